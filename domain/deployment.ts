@@ -1,0 +1,5 @@
+/** Zurich: residents' data stays in Switzerland. */
+export const SERVER_LOCATION = 'europe-west6';
+
+/** Every date is shown and entered in the region's time, wherever the phone or server is. */
+export const TIME_ZONE = 'Europe/Zurich';

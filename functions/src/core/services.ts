@@ -1,0 +1,26 @@
+import type { MediaStore, PushService, SmsService } from '@/domain/services';
+
+export interface SmsPolicy {
+  /** ISO codes of the countries whose mobile numbers get a code. */
+  countries: string[];
+  perAddressHourly: number;
+  totalDaily: number;
+}
+
+export const DEFAULT_SMS_POLICY: SmsPolicy = {
+  countries: ['CH', 'LI'],
+  // A village hall's Wi-Fi on launch evening is one address.
+  perAddressHourly: 100,
+  totalDaily: 2000,
+};
+
+/** What an entry point hands to `createFunctions`. */
+export interface ServerServices {
+  now(): number;
+  smsPolicy: SmsPolicy;
+  /** The public address of an HTTP function, for calendar and website links. */
+  functionUrl(name: string): string;
+  sms?: SmsService;
+  push?: Pick<PushService, 'send'>;
+  media?: Pick<MediaStore, 'remove' | 'ownerOf'>;
+}

@@ -1,0 +1,54 @@
+import type { ComponentType } from 'react';
+
+/** The app's private files. Paths are relative, with `/` between folders. */
+export interface FileStore {
+  /** Synchronous, so that a screen's first frame can come from the cache. */
+  read(path: string): string | null;
+  /** Replaces the file whole or not at all, creating its folders. Writes land in call order. */
+  write(path: string, text: string): Promise<void>;
+  /** Removes a file, or a folder with all it holds. A missing one is fine. */
+  remove(path: string): Promise<void>;
+  /** Copies a temporary picture to `path`, and returns a URI that outlasts a restart. */
+  keepPicture(temporaryUri: string, path: string): Promise<string>;
+}
+
+export interface SecretStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface SharedFile {
+  name: string;
+  mimeType: 'text/calendar' | 'application/json';
+  text: string;
+}
+
+export type PermissionState = 'granted' | 'refused' | 'unasked';
+
+export interface DeviceNotifications {
+  permission(): Promise<PermissionState>;
+  askPermission(): Promise<PermissionState>;
+  /** Reports the link of each tapped notification, the one that started the app included. */
+  onTap(listener: (link: string) => void): () => void;
+}
+
+export interface MomentPickerProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** Milliseconds since 1970, shown and picked in `timeZone`. */
+  value: number;
+  /** The value in the reader's words, for pickers that open from a button. */
+  valueText: string;
+  timeZone: string;
+  onChange: (value: number) => void;
+}
+
+/** What the app needs of the device it runs on. */
+export interface Device {
+  files: FileStore;
+  notifications: DeviceNotifications;
+  shareFile(file: SharedFile): Promise<void>;
+  openSettings(): Promise<void>;
+  MomentPicker: ComponentType<MomentPickerProps>;
+}

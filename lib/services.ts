@@ -1,0 +1,24 @@
+import type { MediaStore, PushService } from '@/domain/services';
+import type { Backend } from '@/lib/api/backend';
+import type { Device } from '@/lib/device/types';
+
+/** What an entry point hands to `startApp`. A feature whose service is absent says so or hides. */
+export interface AppServices {
+  backend: Backend;
+  device: Device;
+  /** For faults that nobody expected; refusals and a missing network are not reported. */
+  reportFault(error: unknown): void;
+  media?: Pick<MediaStore, 'upload' | 'ownerOf'>;
+  push?: Pick<PushService, 'register' | 'onReceive'>;
+}
+
+let provided: AppServices | undefined;
+
+export function provideServices(appServices: AppServices): void {
+  provided = appServices;
+}
+
+export function services(): AppServices {
+  if (!provided) throw new Error('The app was started without its services.');
+  return provided;
+}
