@@ -1,0 +1,22 @@
+import { functionUrl } from '@/dev/addresses';
+import { startEmulators, type EmulatorOptions } from './emulators';
+import { startMediaServer } from './mediaServer';
+import type { Sandbox } from './sandbox';
+import { bundleDevServer } from './serverBundle';
+
+interface BackendOptions extends Omit<EmulatorOptions, 'functions'> {
+  /** Rebuilds the server when its source changes. */
+  watch?: boolean;
+}
+
+/** Everything that the app talks to: Auth, Firestore, the Cloud Functions and the media server. */
+export async function startBackend(
+  sandbox: Sandbox,
+  { watch, ...options }: BackendOptions = {},
+): Promise<void> {
+  await startMediaServer(sandbox);
+  await bundleDevServer(sandbox, { watch });
+  await startEmulators(sandbox, { ...options, functions: true });
+  // Takes the cold start now, so that the first real call does not.
+  await fetch(functionUrl('devInbox'));
+}

@@ -1,0 +1,105 @@
+import { createWriteStream, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { stripVTControlCharacters } from 'node:util';
+import { DEV_PROJECT, type Ports } from '@/dev/ports';
+import { requireFreePorts, requireProgram } from './prerequisites';
+import { start } from './processes';
+import { LOOPBACK, ROOT, type Sandbox } from './sandbox';
+import { Problem } from './script';
+
+export interface EmulatorOptions {
+  /** Also serves the bundle that `bundleDevServer` has left in the sandbox. */
+  functions?: boolean;
+  /** Loads the data from this folder, and saves it there on exit. */
+  keepDataIn?: string;
+  onOutput?(line: string): void;
+}
+
+const DATABASE_PORTS: (keyof Ports)[] = ['firestore', 'auth', 'hub', 'websocket'];
+const FUNCTIONS_PORTS: (keyof Ports)[] = ['functions', 'eventarc', 'tasks', 'debugger'];
+
+function writeJson(file: string, content: object): void {
+  mkdirSync(path.dirname(file), { recursive: true });
+  writeFileSync(file, JSON.stringify(content, null, 2));
+}
+
+/** The CLI takes ports only from a firebase.json, so each sandbox gets its own. */
+function writeConfig({ folder, ports, listenOn }: Sandbox): void {
+  const at = (port: number, host = LOOPBACK) => ({ host, port });
+  writeJson(path.join(folder, 'firebase.json'), {
+    firestore: { rules: path.join(ROOT, 'firestore.rules') },
+    functions: { source: 'functions' },
+    emulators: {
+      firestore: { ...at(ports.firestore, listenOn), websocketPort: ports.websocket },
+      auth: at(ports.auth, listenOn),
+      functions: at(ports.functions, listenOn),
+      hub: at(ports.hub),
+      logging: at(ports.logging),
+      eventarc: at(ports.eventarc),
+      tasks: at(ports.tasks),
+      ui: { enabled: false },
+      singleProjectMode: false,
+    },
+  });
+}
+
+/**
+ * A temp folder of its own keeps the CLI from finding, and exporting, another sandbox's emulators.
+ * Settings of its own keep it from the developer's Google login and from fetching its daily news.
+ */
+function isolateCli({ folder }: Sandbox): Record<string, string> {
+  const home = path.join(folder, 'cli');
+  rmSync(home, { recursive: true, force: true });
+  writeJson(path.join(home, 'configstore/firebase-tools.json'), { motd: { fetched: Date.now() } });
+  return { TMPDIR: home, XDG_CONFIG_HOME: home };
+}
+
+/** Resolves once the emulators answer, and points firebase-admin at them from then on. */
+export async function startEmulators(
+  sandbox: Sandbox,
+  { functions = false, keepDataIn, onOutput }: EmulatorOptions = {},
+): Promise<void> {
+  const { folder, ports } = sandbox;
+  requireProgram(['java'], 'Java is missing: install a JDK, which the Firestore emulator runs on.');
+  const cli = requireProgram(
+    ['firebase'],
+    'The Firebase CLI is missing: install it with `npm install -g firebase-tools@14`.',
+  );
+  await requireFreePorts(sandbox, [...DATABASE_PORTS, ...(functions ? FUNCTIONS_PORTS : [])]);
+  writeConfig(sandbox);
+
+  const args = ['emulators:start', '--project', DEV_PROJECT, '--only'];
+  args.push(functions ? 'auth,firestore,functions' : 'auth,firestore');
+  // With a debugger port, one process serves every function in turn: one cold start, not dozens.
+  if (functions) args.push('--inspect-functions', String(ports.debugger));
+  if (keepDataIn) args.push('--import', keepDataIn, '--export-on-exit');
+
+  // Detached, because a second Ctrl-C makes the CLI quit without saving or stopping Java.
+  const emulators = start(cli, args, {
+    cwd: folder,
+    env: { ...process.env, ...isolateCli(sandbox) },
+    detached: true,
+    all: true,
+    buffer: false,
+  });
+  const logFile = path.join(folder, 'emulators.log');
+  const log = createWriteStream(logFile);
+  await new Promise<void>((resolve, reject) => {
+    const giveUp = () => reject(new Problem(`The emulators did not start: see ${logFile}.`));
+    createInterface(emulators.all!).on('line', (coloured) => {
+      const line = stripVTControlCharacters(coloured);
+      log.write(`${line}\n`);
+      onOutput?.(line);
+      if (line.includes('Failed to load function definition')) giveUp();
+      if (line.includes('All emulators ready')) resolve();
+    });
+    void emulators.then(giveUp);
+  });
+
+  Object.assign(process.env, {
+    GCLOUD_PROJECT: DEV_PROJECT,
+    FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${ports.firestore}`,
+    FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${ports.auth}`,
+  });
+}

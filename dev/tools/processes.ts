@@ -1,0 +1,23 @@
+import execa from 'execa';
+import { ROOT } from './sandbox';
+import { onExit, Problem } from './script';
+
+/** Starts a program that gets one Ctrl-C, and time to act on it, when the script ends. */
+export function start(
+  program: string,
+  args: string[],
+  options: execa.Options = {},
+): execa.ExecaChildProcess {
+  const child = execa(program, args, { cwd: ROOT, preferLocal: true, reject: false, ...options });
+  onExit(() => {
+    child.kill('SIGINT');
+    return child;
+  });
+  return child;
+}
+
+/** Runs a program to its end, and shows its output only if it fails. */
+export async function runQuietly(program: string, args: string[]): Promise<void> {
+  const { failed, all, command } = await start(program, args, { all: true, stdin: 'ignore' });
+  if (failed) throw new Problem(`${all}\n\nThis command failed: ${command}`);
+}

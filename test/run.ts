@@ -1,0 +1,68 @@
+import { existsSync, readFileSync, rmSync } from 'node:fs';
+import path from 'node:path';
+import { startBackend } from '@/dev/tools/backend';
+import { startEmulators } from '@/dev/tools/emulators';
+import { start } from '@/dev/tools/processes';
+import { openSandbox, type Sandbox } from '@/dev/tools/sandbox';
+import { Problem, runScript } from '@/dev/tools/script';
+import { serveWebBuild } from '@/dev/tools/webBuild';
+
+const jestSuite = (...selection: string[]) => ({
+  program: 'jest',
+  args: (report: string) => [...selection, '--json', `--outputFile=${report}`],
+  count: (report) => ({
+    passed: report.numPassedTests,
+    failed: report.numFailedTests + report.numRuntimeErrorTestSuites,
+  }),
+});
+
+const SUITES = {
+  domain: jestSuite('--selectProjects', 'domain'),
+  server: jestSuite('--selectProjects', 'server'),
+  phone: jestSuite('--ignoreProjects', 'domain', 'server'),
+  browser: {
+    program: 'playwright',
+    args: () => ['test', '--reporter=list,json'],
+    count: ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected + stats.flaky }),
+  },
+};
+
+async function startWhatIsNeeded(sandbox: Sandbox, suites: string[]) {
+  if (suites.includes('browser'))
+    await Promise.all([startBackend(sandbox), serveWebBuild(sandbox)]);
+  else if (suites.includes('phone')) await startBackend(sandbox);
+  else if (suites.includes('server')) await startEmulators(sandbox);
+}
+
+async function runSuite(sandbox: Sandbox, name: string, runnerArgs: string[]) {
+  const { program, args, count } = SUITES[name];
+  const report = path.join(sandbox.folder, `${name}.json`);
+  rmSync(report, { force: true });
+  const run = await start(program, [...args(report), ...runnerArgs], {
+    stdio: 'inherit',
+    env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
+  });
+  if (!existsSync(report)) return { passed: 0, failed: 1 };
+  const { passed, failed } = count(JSON.parse(readFileSync(report, 'utf8')));
+  // A runner can also fail outside any test, as when a file does not compile.
+  return { passed, failed: Math.max(failed, Number(run.failed)) };
+}
+
+runScript(async ([chosen, ...runnerArgs]) => {
+  const all = Object.keys(SUITES);
+  if (chosen && !all.includes(chosen)) {
+    throw new Problem(`There is no suite "${chosen}": choose one of ${all.join(', ')}.`);
+  }
+  const suites = chosen ? [chosen] : all;
+  const sandbox = openSandbox('test');
+  await startWhatIsNeeded(sandbox, suites);
+
+  const sum = { passed: 0, failed: 0 };
+  for (const suite of suites) {
+    const { passed, failed } = await runSuite(sandbox, suite, runnerArgs);
+    sum.passed += passed;
+    sum.failed += failed;
+  }
+  console.log(`\n${sum.passed} passed, ${sum.failed} failed`);
+  if (sum.failed > 0) process.exitCode = 1;
+});
