@@ -1,0 +1,35 @@
+/** The demo's invented residents. */
+export const DEMO_PEOPLE = {
+  anna: ['Anna', 'Brunner', '4710'],
+  ruedi: ['Ruedi', 'Fluri', '4710'],
+  claudia: ['Claudia', 'Meister', '4713'],
+  marco: ['Marco', 'Bianchi', '4710'],
+  sandra: ['Sandra', 'Häfeli', '4710'],
+  heidi: ['Heidi', 'Ackermann', '4710'],
+  luc: ['Luc', 'Béguelin', '4712'],
+  arta: ['Arta', 'Krasniqi', '4710'],
+  urs: ['Urs', 'Jäggi', '4719'],
+  nina: ['Nina', 'von Burg', '4710'],
+  peter: ['Peter', 'Tschumi', '4718'],
+  vreni: ['Vreni', 'Eggenschwiler', '4714'],
+} as const;
+
+export type DemoPerson = keyof typeof DEMO_PEOPLE;
+
+export function demoPhone(person: DemoPerson): string {
+  const position = Object.keys(DEMO_PEOPLE).indexOf(person) + 1;
+  return `079 000 10 ${String(position).padStart(2, '0')}`;
+}
+
+function login(person: DemoPerson, note: string): { name: string; phone: string; note: string } {
+  const [firstName, lastName] = DEMO_PEOPLE[person];
+  return { name: `${firstName} ${lastName}`, phone: demoPhone(person), note };
+}
+
+export const DEMO_LOGINS = [
+  login('anna', 'resident'),
+  login('ruedi', 'club president'),
+  login('claudia', 'farm shop'),
+  login('marco', 'moderator'),
+  login('sandra', 'municipal clerk'),
+];

@@ -1,0 +1,55 @@
+import type { Language } from '../language';
+import type { Region } from '../regions';
+
+/** `users/{id}`: private to its owner. */
+export interface User {
+  id: string;
+  firstName: string;
+  lastName: string;
+  /** Rules and callables read this rather than the ID token, which outlives a deleted account. */
+  phoneVerified: boolean;
+  suspended: boolean;
+  role: 'resident' | 'moderator';
+  postalCode: string;
+  homeMunicipalityId: string;
+  regionId: string;
+  audiences: string[];
+  selectedMunicipalityIds: string[];
+  defaultVisibility: 'municipality' | 'region' | 'groups';
+  language: Language;
+  createdAt: number;
+  deletedAt: number | null;
+}
+
+export type UserSettings = Pick<User, 'selectedMunicipalityIds' | 'defaultVisibility' | 'language'>;
+
+/** `profiles/{id}`: what the region sees of a person. */
+export interface Profile {
+  id: string;
+  firstName: string;
+  lastName: string;
+  photoUrl: string | null;
+  bio: string;
+  directoryOptOut: boolean;
+  municipalityId: string;
+  regionId: string;
+}
+
+/** All that the app needs to know before it can ask for a list. */
+export interface Account {
+  user: User;
+  region: Region;
+}
+
+/** The author as stamped on what they wrote. All null for a former member. */
+export interface Byline {
+  authorUserId: string | null;
+  authorName: string | null;
+  authorPhotoUrl: string | null;
+}
+
+export const FORMER_MEMBER: Byline = { authorUserId: null, authorName: null, authorPhotoUrl: null };
+
+export function fullName(person: Pick<User, 'firstName' | 'lastName'>): string {
+  return `${person.firstName} ${person.lastName}`;
+}

@@ -1,0 +1,57 @@
+import type { Translated } from '../language';
+
+/** `notificationPrefs/{userId}`. A missing document or field means the default. */
+export interface NotificationPrefs {
+  groups: boolean;
+  chat: boolean;
+  events: boolean;
+  /** Comments on one's own posts. */
+  feed: boolean;
+  /** New posts in one's own municipality. */
+  localPosts: boolean;
+}
+
+export const DEFAULT_NOTIFICATION_PREFS: NotificationPrefs = {
+  groups: true,
+  chat: true,
+  events: true,
+  feed: true,
+  localPosts: false,
+};
+
+/** `essential` cannot be turned off: a moderator's decision, for example. */
+export type NotificationCategory = keyof NotificationPrefs | 'essential';
+
+export interface Notice {
+  category: NotificationCategory;
+  /** What happened, in every language, so that the list follows a change of language. */
+  headline: Translated;
+  /** People's own words, such as the post's title. */
+  detail: string;
+  /** The route that a tap opens. */
+  link: string;
+  /** Who caused it. They are not told, and neither is anyone who has blocked them. */
+  actorId: string | null;
+  /** The post it is about. Only those who may read it at the time of delivery are told. */
+  postId: string | null;
+}
+
+/** `users/{userId}/notifications/{id}`. */
+export interface Notification extends Notice {
+  id: string;
+  read: boolean;
+  createdAt: number;
+}
+
+/** `users/{userId}/blocks/{id}`, where the id is the blocked person's. */
+export interface Block {
+  id: string;
+  createdAt: number;
+}
+
+export function wants(
+  prefs: Partial<NotificationPrefs> | undefined,
+  category: NotificationCategory,
+): boolean {
+  return category === 'essential' || (prefs?.[category] ?? DEFAULT_NOTIFICATION_PREFS[category]);
+}

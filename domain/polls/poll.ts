@@ -1,0 +1,60 @@
+import { dequal } from 'dequal';
+
+import { refuseUnless } from '../refusal';
+import type { PollInput } from './calls';
+
+export interface PollOption {
+  id: string;
+  label: string;
+  voteCount: number;
+}
+
+export interface Poll {
+  options: PollOption[];
+  closesAt: number;
+}
+
+/** `users/{userId}/votes/{postId}`: only the voter reads it. */
+export interface Vote {
+  postId: string;
+  userId: string;
+  optionId: string;
+}
+
+export function totalVotes(poll: Poll): number {
+  return poll.options.reduce((total, option) => total + option.voteCount, 0);
+}
+
+export function percentOf(option: PollOption, poll: Poll): number {
+  const total = totalVotes(poll);
+  // Multiplying first keeps 23 of 40 at exactly 57.5.
+  return total === 0 ? 0 : Math.round((option.voteCount * 100) / total);
+}
+
+export function isOpen(poll: Poll, now: number): boolean {
+  return now < poll.closesAt;
+}
+
+/** The counts after one person's vote goes from one option, or from none, to another. */
+export function withVoteMoved(poll: Poll, fromId: string | null, toId: string): Poll {
+  const options = poll.options.map((option) => ({
+    ...option,
+    voteCount: option.voteCount + Number(option.id === toId) - Number(option.id === fromId),
+  }));
+  return { ...poll, options };
+}
+
+/** The poll as its author creates or edits it. What people voted on stays as it was. */
+export function revisedPoll(input: PollInput, before: Poll | undefined, now: number): Poll {
+  const labelsBefore = before?.options.map((option) => option.label);
+  const keepsOptions = dequal(labelsBefore, input.options);
+  if (before && keepsOptions && before.closesAt === input.closesAt) return before;
+
+  refuseUnless(!before || isOpen(before, now), 'pollClosed');
+  refuseUnless(input.closesAt > now, 'timeNotInFuture');
+  if (before && keepsOptions) return { ...before, closesAt: input.closesAt };
+
+  refuseUnless(!before || totalVotes(before) === 0, 'pollHasVotes');
+  const options = input.options.map((label, index) => ({ id: `${index}`, label, voteCount: 0 }));
+  return { options, closesAt: input.closesAt };
+}

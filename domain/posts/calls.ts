@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import { contract } from '../contract';
+import { id, line, paragraphs, pictureUrl } from '../fields';
+import { pollInput } from '../polls/calls';
+import { POST_TYPES, VISIBILITIES } from './post';
+
+export const POST_LIMITS = { title: 120, body: 5000, images: 6, groups: 20, hourly: 120 };
+
+export const postInput = z.strictObject({
+  id,
+  sendId: id.nullish(),
+  type: z.enum(POST_TYPES),
+  title: line(POST_LIMITS.title).min(1, 'required'),
+  body: paragraphs(POST_LIMITS.body),
+  imageUrls: z.array(pictureUrl).max(POST_LIMITS.images, 'tooMany').nullish(),
+  visibility: z.enum(VISIBILITIES),
+  municipalityId: id.nullish(),
+  groupIds: z.array(id).max(POST_LIMITS.groups, 'tooMany').nullish(),
+  poll: pollInput.nullish(),
+});
+
+export type PostInput = z.output<typeof postInput>;
+
+/** Creates the post, or edits it when the id exists. */
+export const savePostCall = contract('savePost', postInput).returning<void>();
+
+export const deletePostCall = contract(
+  'deletePost',
+  z.strictObject({ postId: id }),
+).returning<void>();

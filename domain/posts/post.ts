@@ -1,0 +1,75 @@
+import type { Byline, User } from '../accounts/user';
+import type { Poll } from '../polls/poll';
+
+export const SECTIONS = ['feed', 'help', 'market'] as const;
+export type Section = (typeof SECTIONS)[number];
+
+export const POST_TYPES = [
+  'news',
+  'event',
+  'discussion',
+  'poll',
+  'helpSeek',
+  'helpOffer',
+  'marketOffer',
+  'marketSeek',
+] as const;
+export type PostType = (typeof POST_TYPES)[number];
+
+export const SECTION_OF: Record<PostType, Section> = {
+  news: 'feed',
+  event: 'feed',
+  discussion: 'feed',
+  poll: 'feed',
+  helpSeek: 'help',
+  helpOffer: 'help',
+  marketOffer: 'market',
+  marketSeek: 'market',
+};
+
+export function typesIn(section: Section): PostType[] {
+  return POST_TYPES.filter((type) => SECTION_OF[type] === section);
+}
+
+export const VISIBILITIES = ['municipality', 'region', 'groups', 'groupInternal'] as const;
+export type Visibility = (typeof VISIBILITIES)[number];
+
+/** What only some types of post have. */
+export interface PostDetails {
+  poll?: Poll;
+}
+
+/** `posts/{id}`: everything that a card shows, so that a card costs one read. */
+export interface Post extends Byline, PostDetails {
+  id: string;
+  section: Section;
+  type: PostType;
+  authorGroupId: string | null;
+  regionId: string;
+  municipalityId: string;
+  municipalityName: string;
+  visibility: Visibility;
+  groupIds: string[];
+  audiences: string[];
+  inFeed: boolean;
+  inHelp: boolean;
+  title: string;
+  body: string;
+  imageUrls: string[];
+  /** Drafts never leave the device. */
+  status: 'published' | 'hidden' | 'closed';
+  commentCount: number;
+  sendIds: string[];
+  createdAt: number;
+  /** When its author last changed it. */
+  updatedAt: number;
+}
+
+/** Whether the person may edit or delete the post, or change its state. */
+export function mayManage(user: User, post: Post): boolean {
+  return post.authorUserId === user.id;
+}
+
+export function postLink(postId: string): `/post/${string}` {
+  return `/post/${postId}`;
+}

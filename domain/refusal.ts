@@ -1,0 +1,68 @@
+/** Every reason to say no. Each is also the key of its translation, and of a field's message. */
+export const REFUSAL_CODES = [
+  // Any call
+  'offline',
+  'busy',
+  'internal',
+  'storageFull',
+  'notSignedIn',
+  'notVerified',
+  'suspended',
+  'forbidden',
+  'notFound',
+  'tooOften',
+  // Any field
+  'invalidInput',
+  'required',
+  'tooLong',
+  'tooMany',
+  'timeNotInFuture',
+  // Signing in
+  'nameInvalid',
+  'postalCodeNotServed',
+  'chooseMunicipality',
+  'phoneInvalid',
+  'countryNotServed',
+  'smsNotSetUp',
+  'smsFailed',
+  'codeWrong',
+  'codeExpired',
+  'notRegistered',
+  // Posts
+  'notYourMunicipality',
+  'chooseGroup',
+  'audienceLocked',
+  'foreignPicture',
+  'uploadFailed',
+  // Polls
+  'tooFewOptions',
+  'repeatedOption',
+  'pollHasVotes',
+  'pollClosed',
+  // Calendar import
+  'notACalendar',
+  'calendarTooLarge',
+  'calendarTooManyDates',
+  'calendarEntryBroken',
+] as const;
+
+export type RefusalCode = (typeof REFUSAL_CODES)[number];
+export type RefusalDetails = Record<string, string | number>;
+
+/** An expected "no", which the person is told in their language. Anything else is a fault. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: RefusalCode,
+    readonly details: RefusalDetails = {},
+  ) {
+    super(code);
+  }
+}
+
+export function isRefusalCode(code: unknown): code is RefusalCode {
+  return REFUSAL_CODES.some((known) => known === code);
+}
+
+export function refuseUnless(condition: unknown, code: RefusalCode): asserts condition {
+  if (!condition) throw new Refusal(code);
+}

@@ -1,0 +1,24 @@
+// Control characters, halves of an emoji, and marks that reverse the text around them.
+const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/gu;
+
+/** Text as it is stored: composed, trimmed, and with one kind of line break. */
+export function tidy(text: string): string {
+  return text.replace(/\r\n?/g, '\n').replace(UNPRINTABLE, '').normalize('NFC').trim();
+}
+
+export function tidyLine(text: string): string {
+  return tidy(text).replace(/\s+/g, ' ');
+}
+
+/** The length that limits and counters go by. Text past a limit is refused, never cut. */
+export function lengthOf(text: string): number {
+  return [...text].length;
+}
+
+/** The start of a text on one line, cut between words where it has any. */
+export function excerpt(text: string, maxLength: number): string {
+  const line = tidyLine(text);
+  if (lengthOf(line) <= maxLength) return line;
+  const start = [...line].slice(0, maxLength).join('');
+  return `${start.replace(/ \S*$/, '')}…`;
+}
