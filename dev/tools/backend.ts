@@ -9,6 +9,12 @@ interface BackendOptions extends Omit<EmulatorOptions, 'functions'> {
   watch?: boolean;
 }
 
+/** The emulator fires no schedule by itself. This does what the scheduler would each minute. */
+export async function runDueJobs(): Promise<void> {
+  const response = await fetch(functionUrl('runDueJobs-0'), { method: 'POST' });
+  if (!response.ok) throw new Error(`The scheduled jobs failed: ${await response.text()}`);
+}
+
 /** Everything that the app talks to: Auth, Firestore, the Cloud Functions and the media server. */
 export async function startBackend(
   sandbox: Sandbox,

@@ -1,4 +1,5 @@
-import { createWriteStream, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { createWriteStream, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
@@ -6,7 +7,7 @@ import { DEV_PROJECT, type Ports } from '@/dev/ports';
 import { requireFreePorts, requireProgram } from './prerequisites';
 import { start } from './processes';
 import { LOOPBACK, ROOT, type Sandbox } from './sandbox';
-import { Problem } from './script';
+import { onExit, Problem } from './script';
 
 export interface EmulatorOptions {
   /** Also serves the bundle that `bundleDevServer` has left in the sandbox. */
@@ -18,6 +19,12 @@ export interface EmulatorOptions {
 
 const DATABASE_PORTS: (keyof Ports)[] = ['firestore', 'auth', 'hub', 'websocket'];
 const FUNCTIONS_PORTS: (keyof Ports)[] = ['functions', 'eventarc', 'tasks', 'debugger'];
+
+const TUNING = {
+  // By default the CLI lists the functions over a random port from 8000 up, and waits only 10 s.
+  FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
+  FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+};
 
 function writeJson(file: string, content: object): void {
   mkdirSync(path.dirname(file), { recursive: true });
@@ -48,9 +55,9 @@ function writeConfig({ folder, ports, listenOn }: Sandbox): void {
  * A temp folder of its own keeps the CLI from finding, and exporting, another sandbox's emulators.
  * Settings of its own keep it from the developer's Google login and from fetching its daily news.
  */
-function isolateCli({ folder }: Sandbox): Record<string, string> {
-  const home = path.join(folder, 'cli');
-  rmSync(home, { recursive: true, force: true });
+function isolateCli(): Record<string, string> {
+  const home = mkdtempSync(path.join(tmpdir(), 'tilia-'));
+  onExit(() => rmSync(home, { recursive: true, force: true }));
   writeJson(path.join(home, 'configstore/firebase-tools.json'), { motd: { fetched: Date.now() } });
   return { TMPDIR: home, XDG_CONFIG_HOME: home };
 }
@@ -78,7 +85,7 @@ export async function startEmulators(
   // Detached, because a second Ctrl-C makes the CLI quit without saving or stopping Java.
   const emulators = start(cli, args, {
     cwd: folder,
-    env: { ...process.env, ...isolateCli(sandbox) },
+    env: { ...TUNING, ...isolateCli() },
     detached: true,
     all: true,
     buffer: false,

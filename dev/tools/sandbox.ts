@@ -22,7 +22,8 @@ export function openSandbox(purpose: keyof typeof DEFAULT_OFFSETS, host = LOOPBA
   if (offset % 100 !== 0 || offset < 0 || offset > 1900) {
     throw new Problem('TILIA_PORT_OFFSET must be one of 0, 100, 200 … 1900.');
   }
-  const folder = path.join(ROOT, '.tilia', `${purpose}-${offset}`);
+  // Not a dot folder, in which the Functions emulator would notice no change.
+  const folder = path.join(ROOT, 'sandboxes', `${purpose}-${offset}`);
   mkdirSync(folder, { recursive: true });
   // Test runners and the Cloud Functions find the sandbox through these.
   Object.assign(process.env, { TILIA_PORT_OFFSET: String(offset), TILIA_HOST: host });

@@ -8,7 +8,7 @@ import { serve } from './serve';
 export async function serveWebBuild(sandbox: Sandbox): Promise<void> {
   const root = path.join(sandbox.folder, 'web');
   const app = express()
-    .use(express.static(root, { dotfiles: 'allow' }))
+    .use(express.static(root))
     .use((_request, response) => response.sendFile('index.html', { root }));
   await serve(sandbox, 'app', app);
   await runQuietly('expo', [
