@@ -1,0 +1,81 @@
+import { onCall, type CallableRequest } from 'firebase-functions/https';
+import type { z } from 'zod';
+
+import type { User } from '@/domain/accounts/user';
+import type { Contract } from '@/domain/contract';
+import { HOUR } from '@/domain/durations';
+import { refuseUnless } from '@/domain/refusal';
+
+import { users } from './collections';
+import type { Endpoint } from './endpoint';
+import { parseOrRefuse, toHttpsError } from './failures';
+import { spend } from './rateLimit';
+import type { ServerServices } from './services';
+
+export interface Caller {
+  userId: string | null;
+  address: string;
+}
+
+export interface Callable<Input, Result> extends Endpoint {
+  /** The whole call without HTTP around it, checks included. */
+  run(services: ServerServices, caller: Caller, input: Input): Promise<Result>;
+}
+
+export interface Context {
+  services: ServerServices;
+  now: number;
+}
+
+export interface ResidentContext extends Context {
+  user: User;
+}
+
+/** A call that needs no account. Its handler sets its own limits. */
+export function publicCall<Schema extends z.ZodType, Result>(
+  contract: Contract<Schema, Result>,
+  handle: (input: z.output<Schema>, context: Context & Caller) => Promise<NoInfer<Result>>,
+): Callable<z.input<Schema>, Result> {
+  const run = async (services: ServerServices, caller: Caller, input: unknown): Promise<Result> =>
+    handle(parseOrRefuse(contract.input, input), { ...caller, services, now: services.now() });
+  return {
+    name: contract.name,
+    run,
+    deploy: (services) =>
+      onCall((request: CallableRequest<unknown>) =>
+        run(services, callerOf(request), request.data).catch((error: unknown) => {
+          throw toHttpsError(error);
+        }),
+      ),
+  };
+}
+
+export interface Access {
+  hourlyLimit?: number;
+  /** For what a suspension must not stop, such as deleting one's own things. */
+  whileSuspended?: boolean;
+}
+
+const DEFAULT_HOURLY_LIMIT = 600;
+
+/** A call for verified residents, limited for each of them. */
+export function residentCall<Schema extends z.ZodType, Result>(
+  contract: Contract<Schema, Result>,
+  handle: (input: z.output<Schema>, context: ResidentContext) => Promise<NoInfer<Result>>,
+  { hourlyLimit = DEFAULT_HOURLY_LIMIT, whileSuspended = false }: Access = {},
+): Callable<z.input<Schema>, Result> {
+  return publicCall(contract, async (input, { userId, services, now }) => {
+    refuseUnless(userId, 'notSignedIn');
+    const user = (await users().doc(userId).get()).data();
+    refuseUnless(user?.phoneVerified, 'notVerified');
+    refuseUnless(whileSuspended || !user.suspended, 'suspended');
+    await spend([{ key: `${contract.name}/${userId}`, limit: hourlyLimit, period: HOUR }], now);
+    return handle(input, { user, services, now });
+  });
+}
+
+function callerOf({ auth, rawRequest }: CallableRequest<unknown>): Caller {
+  // Google's front end appends the address it saw; earlier entries are the client's own claims.
+  const forwardedFor = rawRequest.get('x-forwarded-for') ?? '';
+  return { userId: auth?.uid ?? null, address: forwardedFor.replace(/.*,/, '').trim() };
+}

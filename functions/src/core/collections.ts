@@ -1,0 +1,38 @@
+import { getFirestore, type CollectionReference, type Query } from 'firebase-admin/firestore';
+
+import type { Profile, User } from '@/domain/accounts/user';
+import type { Comment } from '@/domain/comments/comment';
+import type { Block, Notification, NotificationPrefs } from '@/domain/notifications/notification';
+import type { Vote } from '@/domain/polls/poll';
+import type { Post } from '@/domain/posts/post';
+import type { Municipality, Region } from '@/domain/regions';
+
+/** A typed collection. It is a function, because the database exists only once an entry ran. */
+export function collection<Data>(name: string): () => CollectionReference<Data> {
+  return () => getFirestore().collection(name) as CollectionReference<Data>;
+}
+
+export interface Subcollection<Data> {
+  of(parentId: string): CollectionReference<Data>;
+  /** Across all parents. A filter on it needs a field override in firestore.indexes.json. */
+  all(): Query<Data>;
+}
+
+export function subcollection<Data>(parent: string, name: string): Subcollection<Data> {
+  return {
+    of: (parentId) => collection<Data>(`${parent}/${parentId}/${name}`)(),
+    all: () => getFirestore().collectionGroup(name) as Query as Query<Data>,
+  };
+}
+
+// Those that several areas use. The others are declared in their own area.
+export const regions = collection<Region>('regions');
+export const municipalities = collection<Municipality>('municipalities');
+export const users = collection<User>('users');
+export const profiles = collection<Profile>('profiles');
+export const posts = collection<Post>('posts');
+export const comments = collection<Comment>('comments');
+export const notificationPrefs = collection<Partial<NotificationPrefs>>('notificationPrefs');
+export const notifications = subcollection<Notification>('users', 'notifications');
+export const blocks = subcollection<Block>('users', 'blocks');
+export const votes = subcollection<Vote>('users', 'votes');

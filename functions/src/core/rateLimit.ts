@@ -1,0 +1,40 @@
+import { Timestamp } from 'firebase-admin/firestore';
+
+import { refuseUnless } from '@/domain/refusal';
+
+import { collection } from './collections';
+import { digest } from './secrets';
+import { transact } from './transaction';
+
+interface RateCounter {
+  count: number;
+  /** The end of its period, after which Firestore's expiry removes it. */
+  expiresAt: Timestamp;
+}
+
+const rateCounters = collection<RateCounter>('rateCounters');
+
+export interface Allowance {
+  /** What is counted, and for whom. Only its digest is stored. */
+  key: string;
+  limit: number;
+  period: number;
+}
+
+/** Takes one from every allowance, or from none and refuses. */
+export async function spend(allowances: Allowance[], now: number): Promise<void> {
+  await transact((tx) =>
+    Promise.all(
+      allowances.map(async ({ key, limit, period }) => {
+        const ref = rateCounters().doc(digest(`${key}/${period}`));
+        const stored = await tx.get(ref);
+        const { count, expiresAt } =
+          stored && stored.expiresAt.toMillis() > now
+            ? stored
+            : { count: 0, expiresAt: Timestamp.fromMillis(now + period) };
+        refuseUnless(count < limit, 'tooOften');
+        tx.set(ref, { count: count + 1, expiresAt });
+      }),
+    ),
+  );
+}

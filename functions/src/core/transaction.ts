@@ -1,0 +1,125 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
+import {
+  FieldValue,
+  getFirestore,
+  GrpcStatus,
+  type DocumentData,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Precondition,
+  type Query,
+  type QueryDocumentSnapshot,
+  type UpdateData,
+} from 'firebase-admin/firestore';
+
+import { backOff, SECOND } from '@/domain/durations';
+import { Refusal } from '@/domain/refusal';
+
+/**
+ * Reads without locking, and commits on condition that each document it both read and writes is
+ * unchanged. A decision that rests on a document must therefore write to it, or `touch` it.
+ */
+export class Transaction {
+  private readonly batch = getFirestore().batch();
+  private readonly unwritten = new Map<string, DocumentSnapshot<unknown>>();
+  private hasWrites = false;
+
+  async get<Data>(ref: DocumentReference<Data>): Promise<Data | undefined> {
+    return this.remember(await ref.get()).data();
+  }
+
+  async getAll<Data>(refs: DocumentReference<Data>[]): Promise<(Data | undefined)[]> {
+    if (refs.length === 0) return [];
+    const snapshots = await getFirestore().getAll(...(refs as DocumentReference[]));
+    return snapshots.map((snapshot) => this.remember(snapshot).data() as Data | undefined);
+  }
+
+  async query<Data>(query: Query<Data>): Promise<QueryDocumentSnapshot<Data>[]> {
+    const { docs } = await query.get();
+    docs.forEach((snapshot) => this.remember(snapshot));
+    return docs;
+  }
+
+  set<Data extends DocumentData>(ref: DocumentReference<Data>, data: NoInfer<Data>): void {
+    const read = this.takeForWriting(ref);
+    if (!read) this.batch.set(ref, data);
+    else if (!read.exists) this.batch.create(ref, data);
+    // Only an update takes a condition, so this one replaces every field.
+    else this.batch.update(ref, { ...erasureOf(read), ...data }, unchangedSince(read));
+  }
+
+  update<Data>(ref: DocumentReference<Data>, changes: UpdateData<NoInfer<Data>>): void {
+    const read = this.takeForWriting(ref);
+    const condition = read?.exists ? unchangedSince(read) : { exists: true };
+    this.batch.update(ref, changes as DocumentData, condition);
+  }
+
+  delete<Data>(ref: DocumentReference<Data>): void {
+    const read = this.takeForWriting(ref);
+    this.batch.delete(ref, read?.exists ? unchangedSince(read) : undefined);
+  }
+
+  /** Makes transactions that touch the same document take turns. */
+  touch<Data>(ref: DocumentReference<Data>): void {
+    this.update(ref as DocumentReference, { touches: FieldValue.increment(1) });
+  }
+
+  /** False when someone else was quicker. */
+  async commit(): Promise<boolean> {
+    try {
+      if (this.hasWrites) await this.batch.commit();
+      return true;
+    } catch (error) {
+      if (CONFLICTS.includes((error as { code: GrpcStatus }).code)) return false;
+      throw error;
+    }
+  }
+
+  private remember<Data>(snapshot: DocumentSnapshot<Data>): DocumentSnapshot<Data> {
+    if (!this.unwritten.has(snapshot.ref.path)) this.unwritten.set(snapshot.ref.path, snapshot);
+    return snapshot;
+  }
+
+  /** Only the first write to a document carries the condition; a second would fail it. */
+  private takeForWriting({ path }: { path: string }): DocumentSnapshot<unknown> | undefined {
+    const read = this.unwritten.get(path);
+    this.unwritten.delete(path);
+    this.hasWrites = true;
+    return read;
+  }
+}
+
+const CONFLICTS = [
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.NOT_FOUND,
+  GrpcStatus.ABORTED,
+];
+
+function unchangedSince(read: DocumentSnapshot<unknown>): Precondition {
+  return { lastUpdateTime: read.updateTime };
+}
+
+function erasureOf(read: DocumentSnapshot<unknown>): DocumentData {
+  const fields = Object.keys(read.data() as DocumentData);
+  return Object.fromEntries(fields.map((field) => [field, FieldValue.delete()]));
+}
+
+const MAX_ATTEMPTS = 25;
+
+/**
+ * Runs `work` until it commits, so it must do nothing but read and write through `tx`. Firestore's
+ * own transactions lock, and starve each other when a whole village taps the same button.
+ */
+export async function transact<Result>(
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt += 1) {
+    const tx = new Transaction();
+    const result = await work(tx);
+    if (await tx.commit()) return result;
+    await pause(Math.random() * backOff(attempt, 50, 4 * SECOND));
+  }
+  throw new Refusal('busy');
+}

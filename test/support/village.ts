@@ -1,0 +1,53 @@
+import { randomInt, randomUUID } from 'node:crypto';
+
+import { seedRegion } from '@/dev/demo/region';
+import { signUp } from '@/dev/demo/resident';
+import { savePost } from '@/functions/src/posts/savePost';
+
+export const newPhone = () => `+4179${randomInt(1_000_000, 10_000_000)}`;
+
+/**
+ * A region of its own with two municipalities, so that tests can share a database. `shared` is a
+ * postal code that belongs to both.
+ */
+export async function foundVillage(services) {
+  const regionId = `r${randomUUID().slice(0, 8)}`;
+  const code = () => String(randomInt(10_000_000, 100_000_000));
+  const shared = code();
+  const [balsthal, matzendorf] = ['Balsthal', 'Matzendorf'].map((name) => ({
+    id: `${regionId}-${name}`,
+    name,
+    postalCodes: [code(), shared],
+  }));
+  await seedRegion(regionId, [balsthal, matzendorf]);
+
+  async function resident(name, home = balsthal, details = {}) {
+    const [firstName, ...lastNames] = name.split(' ');
+    return signUp(services, {
+      firstName,
+      lastName: lastNames.join(' ') || 'Muster',
+      postalCode: home.postalCodes[0],
+      phone: newPhone(),
+      language: 'en',
+      ...details,
+    });
+  }
+
+  return { regionId, balsthal, matzendorf, shared, resident };
+}
+
+export const postInput = (fields = {}) => ({
+  id: randomUUID(),
+  type: 'news',
+  title: 'The fountain is running again',
+  body: 'It was repaired this morning.',
+  visibility: 'region',
+  ...fields,
+});
+
+/** Saves a post, and returns what was sent, ready to be changed and sent again. */
+export async function publish(author, fields = {}) {
+  const input = postInput(fields);
+  await author.call(savePost, input);
+  return input;
+}
