@@ -1,0 +1,49 @@
+import type { Profile, User } from '@/domain/accounts/user';
+import { audiencesOfUser } from '@/domain/audiences';
+
+import { profiles, users } from '../core/collections';
+import type { Transaction } from '../core/transaction';
+import { readRegion } from './home';
+import { phoneNumberRef } from './phoneNumbers';
+
+export type Newcomer = Pick<
+  User,
+  'firstName' | 'lastName' | 'postalCode' | 'homeMunicipalityId' | 'regionId' | 'language'
+> &
+  Pick<Profile, 'directoryOptOut'>;
+
+export async function createResident(
+  tx: Transaction,
+  phone: string,
+  { directoryOptOut, ...details }: Newcomer,
+  now: number,
+): Promise<User> {
+  const { firstName, lastName, homeMunicipalityId, regionId } = details;
+  const region = await readRegion(regionId);
+  const { id } = users().doc();
+  const user: User = {
+    ...details,
+    id,
+    phoneVerified: true,
+    suspended: false,
+    role: 'resident',
+    audiences: audiencesOfUser({ id, homeMunicipalityId, audiences: [] }, region),
+    selectedMunicipalityIds: region.municipalityIds,
+    defaultVisibility: 'region',
+    createdAt: now,
+    deletedAt: null,
+  };
+  tx.set(users().doc(id), user);
+  tx.set(profiles().doc(id), {
+    id,
+    firstName,
+    lastName,
+    photoUrl: null,
+    bio: '',
+    directoryOptOut,
+    municipalityId: homeMunicipalityId,
+    regionId,
+  });
+  tx.set(phoneNumberRef(phone), { phone, userId: id });
+  return user;
+}

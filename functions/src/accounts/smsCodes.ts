@@ -1,0 +1,93 @@
+import { randomInt } from 'node:crypto';
+
+import { Timestamp } from 'firebase-admin/firestore';
+import { warn } from 'firebase-functions/logger';
+
+import { SMS_CODE } from '@/domain/accounts/signIn';
+import { DAY, HOUR, SECOND, withDeadline } from '@/domain/durations';
+import type { Language, Translated } from '@/domain/language';
+import { Refusal, refuseUnless } from '@/domain/refusal';
+
+import type { Caller, Context } from '../core/callable';
+import { collection } from '../core/collections';
+import { spend } from '../core/rateLimit';
+import { digest, newSecret } from '../core/secrets';
+import { transact, type Transaction } from '../core/transaction';
+import type { Newcomer } from './newResident';
+
+const SMS_DEADLINE = 12 * SECOND;
+
+interface SmsCode {
+  salt: string;
+  codeDigest: string;
+  triesLeft: number;
+  expiresAt: Timestamp;
+  /** Who to create if the number turns out to have no account. */
+  newcomer: Newcomer | null;
+}
+
+const smsCodes = collection<SmsCode>('smsCodes');
+
+const smsText = (code: string): Translated => ({
+  en: `${code} is your Tilia code. Do not pass it on.`,
+  de: `${code} ist Ihr Tilia-Code. Geben Sie ihn nicht weiter.`,
+  fr: `${code} est votre code Tilia. Ne le transmettez à personne.`,
+  it: `${code} è il suo codice Tilia. Non lo comunichi a nessuno.`,
+});
+
+/** Sends a new code, which replaces the number's earlier one. */
+export async function sendCode(
+  to: { phone: string; language: Language; newcomer: Newcomer | null },
+  { services: { sms, smsPolicy }, address, now }: Context & Pick<Caller, 'address'>,
+): Promise<void> {
+  refuseUnless(sms, 'smsNotSetUp');
+  const allowances = [
+    { key: `sms/${to.phone}`, limit: SMS_CODE.hourly, period: HOUR },
+    { key: `sms/${to.phone}`, limit: SMS_CODE.daily, period: DAY },
+    { key: `sms/from/${address}`, limit: smsPolicy.perAddressHourly, period: HOUR },
+    { key: 'sms', limit: smsPolicy.totalDaily, period: DAY },
+  ];
+  await spend(allowances, now);
+
+  const code = String(randomInt(10 ** SMS_CODE.digits)).padStart(SMS_CODE.digits, '0');
+  const salt = newSecret();
+  const stored: SmsCode = {
+    salt,
+    codeDigest: digest(salt + code),
+    triesLeft: SMS_CODE.tries,
+    expiresAt: Timestamp.fromMillis(now + SMS_CODE.lifetime),
+    newcomer: to.newcomer,
+  };
+  await smsCodes().doc(digest(to.phone)).set(stored);
+
+  await withDeadline(sms.send(to.phone, smsText(code)[to.language]), SMS_DEADLINE).catch(() => {
+    // The service's own error may quote the number or the code, so it stays out of the log.
+    warn('The SMS service failed');
+    throw new Refusal('smsFailed');
+  });
+}
+
+/** Uses the code up and runs `onProof` in the same transaction, or counts a wrong try. */
+export async function redeemCode<Result>(
+  { phone, code }: { phone: string; code: string },
+  now: number,
+  onProof: (tx: Transaction, newcomer: Newcomer | null) => Promise<Result>,
+): Promise<Result> {
+  const ref = smsCodes().doc(digest(phone));
+  const outcome = await transact(async (tx) => {
+    const stored = await tx.get(ref);
+    if (!stored || stored.triesLeft === 0 || stored.expiresAt.toMillis() <= now) {
+      throw new Refusal('codeExpired', { retriesLeft: 0 });
+    }
+    if (digest(stored.salt + code) === stored.codeDigest) {
+      tx.delete(ref);
+      return onProof(tx, stored.newcomer);
+    }
+    const retriesLeft = stored.triesLeft - 1;
+    tx.update(ref, { triesLeft: retriesLeft });
+    // Returned, not thrown, so that the try is committed before anyone learns how it went.
+    return new Refusal('codeWrong', { retriesLeft });
+  });
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}

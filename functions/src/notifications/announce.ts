@@ -1,0 +1,50 @@
+import type { User } from '@/domain/accounts/user';
+import type { Notice } from '@/domain/notifications/notification';
+
+import { notifications, users } from '../core/collections';
+import type { Transaction } from '../core/transaction';
+import { enqueue, pageAfter, STEP_SIZE, type JobKind } from '../jobs/job';
+import { sendPushes } from './sendPushes';
+import { whoShouldHear } from './whoShouldHear';
+
+/** Named people, or everyone who holds one of at most 30 audiences. */
+export type Recipients = { userIds: string[] } | { audiences: string[]; afterId?: string };
+
+/** The one way to tell people something. It commits with its cause, and can never fail it. */
+export function announce(tx: Transaction, notice: Notice, to: Recipients): void {
+  const names = 'userIds' in to ? to.userIds.filter((id) => id !== notice.actorId) : to.audiences;
+  if (names.length > 0) enqueue(tx, fanOut, { notice, to });
+}
+
+export const fanOut: JobKind<{ notice: Notice; to: Recipients }> = {
+  name: 'fanOut',
+  async step({ notice, to }, { tx, jobId, now, services }) {
+    const { people, rest } = await nextPeople(tx, to);
+    const told = await whoShouldHear(tx, people, notice);
+    const notification = { ...notice, id: jobId, read: false, createdAt: now };
+    told.forEach(({ id }) => tx.set(notifications.of(id).doc(jobId), notification));
+    if (services.push && told.length > 0) {
+      const recipients = told.map(({ id, language }) => ({ id, language }));
+      enqueue(tx, sendPushes, { notice, recipients, failures: 0 });
+    }
+    return rest && { notice, to: rest };
+  },
+};
+
+async function nextPeople(
+  tx: Transaction,
+  to: Recipients,
+): Promise<{ people: User[]; rest: Recipients | null }> {
+  if ('userIds' in to) {
+    const userIds = [...new Set(to.userIds)];
+    const found = await tx.getAll(userIds.splice(0, STEP_SIZE).map((id) => users().doc(id)));
+    const people = found.filter((user) => user !== undefined);
+    return { people, rest: userIds.length > 0 ? { userIds } : null };
+  }
+  const holders = users().where('audiences', 'array-contains-any', to.audiences);
+  const { docs, lastId } = await pageAfter(tx, holders, to.afterId);
+  return {
+    people: docs.map((doc) => doc.data()),
+    rest: lastId ? { ...to, afterId: lastId } : null,
+  };
+}

@@ -1,0 +1,9 @@
+import type { Area } from '../core/area';
+import { fanOut } from './announce';
+import { registerPushToken, removePushToken } from './pushTokens';
+import { sendPushes } from './sendPushes';
+
+export const notificationsArea: Area = {
+  endpoints: [registerPushToken, removePushToken],
+  jobs: [fanOut, sendPushes],
+};

@@ -1,0 +1,100 @@
+import { HOUR, MINUTE } from '@/domain/durations';
+import { blocks, notificationPrefs, notifications, users } from '@/functions/src/core/collections';
+import { transact } from '@/functions/src/core/transaction';
+import { STEP_SIZE } from '@/functions/src/jobs/job';
+import { announce } from '@/functions/src/notifications/announce';
+import { pushTokens, registerPushToken } from '@/functions/src/notifications/pushTokens';
+
+import { read, readAll, server } from '../support/server';
+import { publish } from '../support/village';
+
+let village, anna, beat;
+
+beforeEach(async () => {
+  village = await server.foundVillage();
+  anna = await village.resident('Anna');
+  beat = await village.resident('Beat', village.matzendorf, { language: 'fr' });
+});
+
+const headline = { en: 'Hello', de: 'Grüezi', fr: 'Bonjour', it: 'Buongiorno' };
+
+function tellRegion(changes = {}) {
+  const notice = { category: 'events', headline, detail: '', link: '/', postId: null };
+  const to = { audiences: [`region:${village.regionId}`] };
+  return transact(async (tx) => announce(tx, { ...notice, actorId: anna.id, ...changes }, to));
+}
+
+test('everyone but its cause hears of it once, in their language', async () => {
+  await tellRegion();
+  await Promise.all([server.runJobs(), server.runJobs()]);
+  expect(await server.pushesTo(beat)).toEqual(['Bonjour']);
+  expect(await server.pushesTo(anna)).toEqual([]);
+});
+
+test('an audience of more than one step is reached whole', async () => {
+  const template = await read(users().doc(beat.id));
+  await transact(async (tx) => {
+    for (let index = 0; index < STEP_SIZE; index += 1) {
+      tx.set(users().doc(`copy${index}`), { ...template, id: `copy${index}` });
+    }
+  });
+  await tellRegion();
+  await server.runJobs();
+  expect(server.pushes).toHaveLength(STEP_SIZE + 1);
+  expect(new Set(server.pushes.map(({ to }) => to)).size).toBe(STEP_SIZE + 1);
+});
+
+test.each([
+  ['turned the category off', () => notificationPrefs().doc(beat.id).set({ events: false })],
+  ['blocked its cause', () => blocks.of(beat.id).doc(anna.id).set({ id: anna.id })],
+])('someone who has meanwhile %s is not told', async (_, change) => {
+  await tellRegion();
+  await change();
+  expect(await server.pushesTo(beat)).toEqual([]);
+});
+
+test('someone who may not read the post is not told', async () => {
+  await tellRegion({ postId: (await publish(anna, { visibility: 'municipality' })).id });
+  expect(await server.pushesTo(beat)).toEqual([]);
+});
+
+test('new posts in the municipality reach only those who asked for them', async () => {
+  const [keen, quiet] = [await village.resident('Kim'), await village.resident('Quirin')];
+  await notificationPrefs().doc(keen.id).set({ localPosts: true });
+  await publish(anna);
+  expect(await server.pushesTo(keen)).toEqual(['New in Balsthal']);
+  expect(await server.pushesTo(quiet)).toEqual([]);
+});
+
+test('the list in the app works without a push service', async () => {
+  server.services.push = undefined;
+  await tellRegion();
+  await server.runJobs();
+  expect(await readAll(notifications.of(beat.id))).toMatchObject([{ headline, read: false }]);
+});
+
+test('a push that fails is tried again later', async () => {
+  const working = server.services.push;
+  server.services.push = { send: () => Promise.reject(new Error('down')) };
+  await tellRegion();
+  expect(await server.pushesTo(beat)).toEqual([]);
+  server.services.push = working;
+  for (const wait of [MINUTE, HOUR]) {
+    server.time += wait;
+    expect(await server.pushesTo(beat)).toEqual(['Bonjour']);
+  }
+});
+
+test('a token belongs to the last account on that phone, and a dead one is dropped', async () => {
+  await beat.call(registerPushToken, { token: 'handed-on', platform: 'ios' });
+  await anna.call(registerPushToken, { token: 'handed-on', platform: 'ios' });
+  await beat.call(registerPushToken, { token: 'lost', platform: 'android' });
+  const send = jest.fn(async () => ({ deadTokens: ['lost'] }));
+  server.services.push = { send };
+  await tellRegion();
+  await server.runJobs();
+  expect(send.mock.calls.map((call) => call[2])).toEqual([
+    [{ token: 'lost', platform: 'android' }],
+  ]);
+  expect(await readAll(pushTokens().where('userId', '==', beat.id))).toEqual([]);
+});
