@@ -1,0 +1,50 @@
+import { COMMENT_LIMITS, saveCommentCall, type Comment } from '@/domain/comments/comment';
+import type { Post } from '@/domain/posts/post';
+import { refuseUnless } from '@/domain/refusal';
+
+import { readByline } from '../accounts/bylines';
+import { residentCall } from '../core/callable';
+import { comments, posts } from '../core/collections';
+import { readForSend } from '../core/sends';
+import { transact, type Transaction } from '../core/transaction';
+import { announce } from '../notifications/announce';
+import { readOpenPost } from '../posts/access';
+import { aboutPost } from '../posts/notices';
+
+export const saveComment = residentCall(
+  saveCommentCall,
+  async ({ id, sendId, postId, body }, { user, services, now }) => {
+    const byline = await readByline(user.id, services);
+    await transact(async (tx) => {
+      const ref = comments().doc(id);
+      const { before, isRepeat, sendIds } = await readForSend(tx, ref, sendId);
+      if (isRepeat) return;
+      const post = await readOpenPost(tx, postId, user);
+      const text = { body, sendIds, updatedAt: now };
+      if (before) {
+        refuseUnless(before.authorUserId === user.id && before.postId === postId, 'forbidden');
+        if (body !== before.body) tx.update(ref, text);
+      } else {
+        addComment(tx, post, { ...byline, ...text, id, postId, hidden: false, createdAt: now });
+      }
+    });
+  },
+  { hourlyLimit: COMMENT_LIMITS.hourly },
+);
+
+function addComment(tx: Transaction, post: Post, comment: Comment): void {
+  tx.set(comments().doc(comment.id), comment);
+  tx.update(posts().doc(post.id), { commentCount: post.commentCount + 1 });
+  if (!post.authorUserId) return;
+  const headline = {
+    en: `${comment.authorName} commented on your post`,
+    de: `${comment.authorName} hat Ihren Beitrag kommentiert`,
+    fr: `${comment.authorName} a commenté votre publication`,
+    it: `${comment.authorName} ha commentato il suo post`,
+  };
+  announce(
+    tx,
+    { ...aboutPost(post), category: 'feed', headline, actorId: comment.authorUserId },
+    { userIds: [post.authorUserId] },
+  );
+}

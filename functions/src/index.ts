@@ -1,0 +1,17 @@
+import { initializeApp } from 'firebase-admin/app';
+import { projectID } from 'firebase-functions/params';
+
+import { SERVER_LOCATION } from '@/domain/deployment';
+
+import { DEFAULT_SMS_POLICY } from './core/services';
+import { createFunctions } from './createFunctions';
+
+initializeApp();
+
+// An operator adds their own `sms`, `push` and `media` here: see docs/deploy.md.
+module.exports = createFunctions({
+  now: Date.now,
+  smsPolicy: DEFAULT_SMS_POLICY,
+  functionUrl: (name) =>
+    `https://${SERVER_LOCATION}-${projectID.value()}.cloudfunctions.net/${name}`,
+});

@@ -1,0 +1,29 @@
+import { castVoteCall } from '@/domain/polls/calls';
+import { isOpen, withVoteMoved } from '@/domain/polls/poll';
+import { refuseUnless } from '@/domain/refusal';
+
+import { residentCall } from '../core/callable';
+import { posts, votes } from '../core/collections';
+import { transact } from '../core/transaction';
+import { readOpenPost } from '../posts/access';
+import { closeIfDue } from './closing';
+
+export const castVote = residentCall(castVoteCall, async ({ postId, optionId }, { user, now }) => {
+  const voteRef = votes.of(user.id).doc(postId);
+  const wasOpen = await transact(async (tx) => {
+    const [post, earlier] = await Promise.all([readOpenPost(tx, postId, user), tx.get(voteRef)]);
+    const { poll } = post;
+    refuseUnless(poll && poll.options.some(({ id }) => id === optionId), 'invalidInput');
+    if (!isOpen(poll, now)) {
+      closeIfDue(tx, post, now);
+      return false;
+    }
+    if (earlier?.optionId !== optionId) {
+      const counted = withVoteMoved(poll, earlier?.optionId ?? null, optionId);
+      tx.update(posts().doc(postId), { poll: counted });
+      tx.set(voteRef, { postId, userId: user.id, optionId });
+    }
+    return true;
+  });
+  refuseUnless(wasOpen, 'pollClosed');
+});

@@ -1,0 +1,38 @@
+import type { Byline } from '@/domain/accounts/user';
+import { audiencesOfPost } from '@/domain/audiences';
+import { addressingOf } from '@/domain/posts/addressing';
+import { SECTION_OF, type Post } from '@/domain/posts/post';
+import { municipalityName, type Region } from '@/domain/regions';
+
+import { detailsOf } from './details';
+import type { Saving } from './saving';
+
+/** The post as it will be stored. An edit changes only what its author can type. */
+export function buildPost(saving: Saving, byline: Byline, region: Region): Post {
+  const { input, before, user, now } = saving;
+  const section = SECTION_OF[input.type];
+  const lasting = before ?? {
+    ...byline,
+    id: input.id,
+    section,
+    type: input.type,
+    inFeed: section === 'feed',
+    inHelp: section === 'help',
+    status: 'published' as const,
+    commentCount: 0,
+    sendIds: [],
+    createdAt: now,
+  };
+  const addressing = addressingOf(input, before, { user, region });
+  return {
+    ...lasting,
+    ...addressing,
+    ...detailsOf(saving),
+    audiences: audiencesOfPost({ ...addressing, status: lasting.status }),
+    municipalityName: municipalityName(region, addressing.municipalityId),
+    title: input.title,
+    body: input.body,
+    imageUrls: input.imageUrls ?? before?.imageUrls ?? [],
+    updatedAt: now,
+  };
+}

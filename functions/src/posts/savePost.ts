@@ -1,0 +1,50 @@
+import { dequal } from 'dequal';
+
+import { POST_LIMITS, savePostCall } from '@/domain/posts/calls';
+import { mayManage, type Post } from '@/domain/posts/post';
+import { refuseUnless } from '@/domain/refusal';
+
+import { readByline } from '../accounts/bylines';
+import { readRegion } from '../accounts/home';
+import { residentCall } from '../core/callable';
+import { posts } from '../core/collections';
+import { readForSend } from '../core/sends';
+import { transact } from '../core/transaction';
+import { discardPictures, refuseForeignPictures } from '../pictures/pictures';
+import { buildPost } from './buildPost';
+import { applyConsequences } from './consequences';
+import type { Saving } from './saving';
+
+export const savePost = residentCall(
+  savePostCall,
+  async (input, context) => {
+    const { user, services } = context;
+    const [byline, region] = await Promise.all([
+      readByline(user.id, services),
+      readRegion(user.regionId),
+    ]);
+    await transact(async (tx) => {
+      const ref = posts().doc(input.id);
+      const { before, isRepeat, sendIds } = await readForSend(tx, ref, input.sendId);
+      if (isRepeat) return;
+      refuseUnless(!before || mayManage(user, before), 'forbidden');
+      refuseUnless(!before || before.type === input.type, 'invalidInput');
+
+      const saving = { ...context, tx, input, before };
+      const post = buildPost(saving, byline, region);
+      if (dequal(post, { ...before, updatedAt: post.updatedAt })) return;
+      swapPictures(post, saving);
+      tx.set(ref, { ...post, sendIds });
+      await applyConsequences(post, saving);
+    });
+  },
+  { hourlyLimit: POST_LIMITS.hourly },
+);
+
+function swapPictures({ imageUrls }: Post, saving: Saving): void {
+  const urlsBefore = saving.before?.imageUrls ?? [];
+  const added = imageUrls.filter((url) => !urlsBefore.includes(url));
+  const dropped = urlsBefore.filter((url) => !imageUrls.includes(url));
+  refuseForeignPictures(added, saving);
+  discardPictures(saving.tx, dropped);
+}

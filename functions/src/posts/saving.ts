@@ -1,0 +1,13 @@
+import type { PostInput } from '@/domain/posts/calls';
+import type { Post } from '@/domain/posts/post';
+
+import type { ResidentContext } from '../core/callable';
+import type { Transaction } from '../core/transaction';
+
+/** What each part of a save works from. */
+export interface Saving extends ResidentContext {
+  tx: Transaction;
+  input: PostInput;
+  /** The stored post, when this is an edit. */
+  before: Post | undefined;
+}

@@ -1,0 +1,67 @@
+import { DAY } from '@/domain/durations';
+import { posts } from '@/functions/src/core/collections';
+import { castVote } from '@/functions/src/polls/castVote';
+
+import { read, refusalOf, server } from '../support/server';
+import { publish } from '../support/village';
+
+let village, anna, post;
+
+beforeEach(async () => {
+  village = await server.foundVillage();
+  anna = await village.resident('Anna');
+  const poll = { options: ['Bench', 'Fountain', 'Tree'], closesAt: server.time + DAY };
+  post = await publish(anna, { type: 'poll', poll });
+});
+
+const stored = () => read(posts().doc(post.id));
+const counts = async () => (await stored()).poll.options.map((option) => option.voteCount);
+const vote = (voter, optionId) => voter.call(castVote, { postId: post.id, optionId });
+const editPoll = (changes) => publish(anna, { ...post, poll: { ...post.poll, ...changes } });
+
+test('a person has one vote, and can move it', async () => {
+  await vote(anna, '0');
+  await vote(anna, '0');
+  expect(await counts()).toEqual([1, 0, 0]);
+  await vote(anna, '2');
+  expect(await counts()).toEqual([0, 0, 1]);
+  expect(await refusalOf(vote(anna, '3'))).toBe('invalidInput');
+});
+
+test('votes that arrive at once, each twice, are counted exactly', async () => {
+  const voters = await Promise.all(['Al', 'Bo', 'Cy', 'Di'].map((name) => village.resident(name)));
+  await Promise.all([...voters, ...voters].map((voter) => vote(voter, '1')));
+  expect(await counts()).toEqual([0, 4, 0]);
+});
+
+test('the server’s clock closes a poll for good', async () => {
+  server.time += DAY;
+  expect(await refusalOf(vote(anna, '0'))).toBe('pollClosed');
+  expect((await stored()).status).toBe('closed');
+  expect(await refusalOf(editPoll({ closesAt: server.time + DAY }))).toBe('pollClosed');
+});
+
+test('a poll closes by itself, at its latest closing time', async () => {
+  await editPoll({ closesAt: server.time + 2 * DAY });
+  for (const status of ['published', 'closed']) {
+    server.time += DAY;
+    await server.runJobs();
+    expect((await stored()).status).toBe(status);
+  }
+});
+
+test('options are fixed by the first vote, and other edits keep the counts', async () => {
+  await vote(anna, '1');
+  expect(await refusalOf(editPoll({ options: ['Bench', 'Pool', 'Tree'] }))).toBe('pollHasVotes');
+  await editPoll({ closesAt: server.time + 2 * DAY });
+  expect(await counts()).toEqual([0, 1, 0]);
+});
+
+test.each([
+  [{ options: ['Only one', ' '] }, 'tooFewOptions'],
+  [{ options: ['Yes', 'yes '] }, 'repeatedOption'],
+  [{ options: ['Yes', 'n'.repeat(81)] }, 'tooLong'],
+  [{ closesAt: 1000 }, 'timeNotInFuture'],
+])('%j is refused as %s', async (changes, code) => {
+  expect(await refusalOf(editPoll(changes))).toBe(code);
+});
