@@ -1,0 +1,126 @@
+rules_version = '2';
+
+// A client writes only documents that it owns, and of those only the fields named here.
+// Everything shared, counted or privileged goes through a Cloud Function. The rest is denied.
+service cloud.firestore {
+  match /databases/{database}/documents {
+
+    function me() {
+      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+    }
+
+    // An ID token outlives a deleted account by an hour, so the user document decides.
+    function isResident() {
+      return request.auth != null && me().phoneVerified == true;
+    }
+
+    function isOwner(userId) {
+      return isResident() && request.auth.uid == userId;
+    }
+
+    function holdsAnyOf(audiences) {
+      return isResident() && audiences.hasAny(me().audiences);
+    }
+
+    function livesInRegion(regionId) {
+      return isResident() && me().regionId == regionId;
+    }
+
+    function postWithId(postId) {
+      return get(/databases/$(database)/documents/posts/$(postId)).data;
+    }
+
+    function mayReadPost(post) {
+      return holdsAnyOf(post.audiences) || isOwner(post.authorUserId);
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.size() <= maxLength;
+    }
+
+    match /regions/{regionId} {
+      allow read: if true;
+    }
+
+    match /municipalities/{municipalityId} {
+      allow read: if true;
+    }
+
+    match /users/{userId} {
+      function hasValidSettings(user) {
+        let region = get(/databases/$(database)/documents/regions/$(user.regionId)).data;
+        return user.language in ['de', 'fr', 'it', 'en']
+          && user.defaultVisibility in ['municipality', 'region', 'groups']
+          && user.selectedMunicipalityIds is list
+          && user.selectedMunicipalityIds.size() <= region.municipalityIds.size()
+          && user.selectedMunicipalityIds.hasOnly(region.municipalityIds)
+          && user.homeMunicipalityId in user.selectedMunicipalityIds;
+      }
+
+      allow get: if isOwner(userId);
+      allow update: if isOwner(userId)
+        && changesOnly(['language', 'defaultVisibility', 'selectedMunicipalityIds'])
+        && hasValidSettings(request.resource.data);
+
+      match /votes/{postId} {
+        allow read: if isOwner(userId);
+      }
+
+      match /notifications/{notificationId} {
+        allow read: if isOwner(userId);
+        allow update: if isOwner(userId)
+          && changesOnly(['read'])
+          && request.resource.data.read == true;
+      }
+
+      match /blocks/{blockedId} {
+        allow read, delete: if isOwner(userId);
+        allow create, update: if isOwner(userId)
+          && blockedId != userId
+          && request.resource.data.keys().hasOnly(['id', 'createdAt'])
+          && request.resource.data.id == blockedId
+          && request.resource.data.createdAt is int;
+      }
+    }
+
+    match /profiles/{userId} {
+      function isValid(profile) {
+        return isText(profile.bio, 300)
+          && (profile.photoUrl == null || isText(profile.photoUrl, 2000))
+          && profile.directoryOptOut is bool;
+      }
+
+      allow get: if livesInRegion(resource.data.regionId);
+      allow list: if isResident()
+        && resource.data.municipalityId == me().homeMunicipalityId
+        && resource.data.directoryOptOut == false;
+      allow update: if isOwner(userId)
+        && changesOnly(['bio', 'photoUrl', 'directoryOptOut'])
+        && isValid(request.resource.data);
+    }
+
+    match /notificationPrefs/{userId} {
+      allow get: if isOwner(userId);
+      allow create, update: if isOwner(userId)
+        && request.resource.data.keys().hasOnly(['groups', 'chat', 'events', 'feed', 'localPosts'])
+        && request.resource.data.values().hasOnly([true, false]);
+    }
+
+    match /pushTokens/{tokenDigest} {
+      allow read: if isOwner(resource.data.userId);
+    }
+
+    match /posts/{postId} {
+      allow read: if mayReadPost(resource.data);
+    }
+
+    match /comments/{commentId} {
+      allow read: if (resource.data.hidden == false && mayReadPost(postWithId(resource.data.postId)))
+        || isOwner(resource.data.authorUserId);
+    }
+  }
+}
