@@ -3,8 +3,8 @@ import { SERVER_LOCATION } from '@/domain/deployment';
 
 /** Where a service of the current run answers. For code that runs in Node, not for the app. */
 export function originOf(service: keyof Ports): string {
-  const { TILIA_HOST = '127.0.0.1', TILIA_PORT_OFFSET = '0' } = process.env;
-  return `http://${TILIA_HOST}:${portsAt(Number(TILIA_PORT_OFFSET))[service]}`;
+  const ports = portsAt(Number(process.env.TILIA_PORT_OFFSET ?? 0));
+  return `http://${process.env.TILIA_HOST ?? '127.0.0.1'}:${ports[service]}`;
 }
 
 export function functionUrl(name: string): string {

@@ -11,10 +11,10 @@ const USUAL_NAMES = [
 
 /** How Playwright starts the installed Chromium, without its background traffic. */
 export function systemChromium(): LaunchOptions {
-  const { CHROMIUM_PATH } = process.env;
+  const chosen = process.env.CHROMIUM_PATH;
   return {
     executablePath: requireProgram(
-      CHROMIUM_PATH ? [CHROMIUM_PATH] : USUAL_NAMES,
+      chosen ? [chosen] : USUAL_NAMES,
       'Chromium is missing: install it, or set CHROMIUM_PATH to where it is.',
     ),
     args: [
