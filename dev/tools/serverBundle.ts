@@ -11,6 +11,7 @@ export function serverBundle(entry: string, outfile: string): BuildOptions {
     absWorkingDir: ROOT,
     entryPoints: [entry],
     outfile,
+    tsconfig: 'tsconfig.json',
     bundle: true,
     platform: 'node',
     target: 'node20',

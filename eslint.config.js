@@ -1,0 +1,110 @@
+const expo = require('eslint-config-expo/flat');
+const i18next = require('eslint-plugin-i18next');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const { configs: typescript } = require('typescript-eslint');
+
+/** What each folder that ships may import, besides itself. */
+const MAY_IMPORT = {
+  app: ['components', 'hooks', 'lib', 'constants', 'domain'],
+  components: ['hooks', 'lib', 'constants', 'domain'],
+  hooks: ['lib', 'constants', 'domain'],
+  lib: ['constants', 'domain'],
+  constants: ['domain'],
+  admin: ['functions', 'domain'],
+  functions: ['domain'],
+  domain: [],
+};
+const SHIPPED = Object.keys(MAY_IMPORT);
+const NEVER_SHIPPED = ['dev', 'test', 'bench'];
+
+const importDirections = Object.entries(MAY_IMPORT).map(([target, allowed]) => ({
+  target,
+  from: [...SHIPPED, ...NEVER_SHIPPED].filter((from) => ![target, ...allowed].includes(from)),
+  message: `${target}/ may import ${allowed.join(', ') || 'no other folder'}.`,
+}));
+
+const FIREBASE = { regex: '^@?firebase(/|$)', message: 'Only lib/api talks to Firebase.' };
+const SERVER_ONLY = { regex: '^(firebase-(admin|functions)|node:)', message: 'Server only.' };
+const APP_ONLY = { regex: '^@?(react|expo)([-/]|$)', message: 'App only.' };
+const WHOLE_LIBRARY = {
+  regex: '^(date-fns(/locale)?|@expo/vector-icons)$',
+  allowTypeImports: true,
+  message: 'Import by subpath, or all of it ends up in the bundle.',
+};
+
+const COLOUR = '/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\(|(white|black)$)/i';
+const SPOKEN_OR_SHOWN = /^(.*[lL]abel|.*[tT]itle|.*[hH]int|placeholder|alt|message|text)$/;
+
+const within = (...folders) => folders.map((folder) => `${folder}/**/*.{ts,tsx}`);
+const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+
+module.exports = defineConfig(
+  globalIgnores(['**/dist', '**/.expo', 'sandboxes', 'android', 'ios', '**/expo-env.d.ts']),
+  expo,
+  {
+    settings: {
+      'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } },
+      // Parsing the libraries takes longer than all the rest, and tsc checks their exports anyway.
+      'import/ignore': ['node_modules'],
+    },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: within('test'),
+    // Only the rules: Expo's config has already registered the plugin.
+    extends: typescript.recommended.map(({ rules = {} }) => ({ rules })),
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|jpg|ttf)$'] }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  {
+    files: ['index.ts', ...within(...SHIPPED)],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: __dirname,
+          zones: [...importDirections, { target: 'index.ts', from: NEVER_SHIPPED }],
+        },
+      ],
+      'no-restricted-globals': [
+        'error',
+        { name: '__DEV__', message: 'The dev entry hands in whatever differs in development.' },
+      ],
+    },
+  },
+  {
+    files: within('app', 'components', 'hooks', 'lib', 'constants'),
+    rules: forbid(FIREBASE, SERVER_ONLY, WHOLE_LIBRARY),
+  },
+  { files: within('lib/api'), rules: forbid(SERVER_ONLY, WHOLE_LIBRARY) },
+  { files: within('domain'), rules: forbid(FIREBASE, SERVER_ONLY, APP_ONLY, WHOLE_LIBRARY) },
+  { files: within('functions', 'admin'), rules: forbid(FIREBASE, APP_ONLY) },
+  {
+    files: within('app', 'components'),
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': ['error', { mode: 'jsx-text-only' }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `Literal[value=${COLOUR}], TemplateElement[value.raw=${COLOUR}]`,
+          message: 'Colours come from constants/theme.ts.',
+        },
+        {
+          selector: `JSXAttribute[name.name=${SPOKEN_OR_SHOWN}] > Literal[value=/[a-z]{2}/i]`,
+          message: 'Words come from lib/i18n/texts.',
+        },
+      ],
+    },
+  },
+);
