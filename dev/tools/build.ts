@@ -1,0 +1,60 @@
+import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { build } from 'esbuild';
+import { runQuietly } from './processes';
+import { ROOT } from './sandbox';
+import { Problem, runScript } from './script';
+import { serverBundle } from './serverBundle';
+
+interface ExportMetadata {
+  fileMetadata: Record<'android' | 'ios', { bundle: string; assets: { path: string }[] }>;
+}
+
+const NEVER_SHIPPED = /^(dev|test|bench)\//;
+
+const readJson = <T>(file: string): T => JSON.parse(readFileSync(file, 'utf8'));
+
+function megabytes(files: string[]): string {
+  const bytes = [...new Set(files)].reduce((sum, file) => sum + statSync(file).size, 0);
+  return `${(bytes / 1e6).toFixed(2)} MB`;
+}
+
+function requireOnlyShippedCode(bundle: string, entry: string): void {
+  const { sources } = readJson<{ sources: string[] }>(`${bundle}.map`);
+  // Metro names a source /lib/x.ts, and esbuild ../../lib/x.ts.
+  const files = sources.map((source) =>
+    source.startsWith('/')
+      ? source.slice(1)
+      : path.relative(ROOT, path.join(path.dirname(bundle), source)),
+  );
+  if (!files.includes(entry)) throw new Problem(`The source map of ${bundle} lacks ${entry}.`);
+  const strays = files.filter((file) => NEVER_SHIPPED.test(file));
+  if (strays.length > 0) throw new Problem(`${bundle} must not hold ${strays.join(', ')}.`);
+}
+
+async function buildServer(): Promise<void> {
+  const entry = 'functions/src/index.ts';
+  const bundle = path.join(ROOT, 'functions/dist/index.js');
+  await build(serverBundle(entry, bundle));
+  requireOnlyShippedCode(bundle, entry);
+  console.log(`server: ${megabytes([bundle])}`);
+}
+
+async function buildApp(): Promise<void> {
+  await runQuietly('expo', ['export', '--platform=android', '--platform=ios', '--source-maps']);
+  const exported = (file: string) => path.join(ROOT, 'dist', file);
+  const { fileMetadata } = readJson<ExportMetadata>(exported('metadata.json'));
+  for (const [platform, files] of Object.entries(fileMetadata)) {
+    const bundle = exported(files.bundle);
+    const assets = files.assets.map((asset) => exported(asset.path));
+    requireOnlyShippedCode(bundle, 'index.ts');
+    const parts = `${megabytes([bundle])} of bytecode, ${megabytes(assets)} of assets`;
+    console.log(`${platform}: ${megabytes([bundle, ...assets])} (${parts})`);
+  }
+}
+
+runScript(async ([only]) => {
+  if (only && only !== 'app' && only !== 'server') throw new Problem('Build "app" or "server".');
+  if (only !== 'app') await buildServer();
+  if (only !== 'server') await buildApp();
+});
