@@ -34,3 +34,10 @@ export async function recorded<Kind extends Sent['kind']>(
   const { docs } = await (to ? ofKind.where('to', '==', to) : ofKind).get();
   return docs.map((doc) => doc.data() as Extract<Sent, { kind: Kind }>).sort((a, b) => b.at - a.at);
 }
+
+export async function latestSmsCode(phone: string): Promise<string> {
+  const [latest] = await recorded('sms', phone);
+  const code = latest?.message.match(/\d{6}/)?.[0];
+  if (!code) throw new Error(`No code was sent to ${phone}.`);
+  return code;
+}

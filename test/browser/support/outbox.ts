@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { initializeApp } from 'firebase-admin/app';
-import { recorded } from '@/dev/functions/outbox';
+import { latestSmsCode, recorded } from '@/dev/functions/outbox';
 
 initializeApp();
 
@@ -9,8 +9,7 @@ export async function smsCodeAfter(phone: string, askForCode: () => Promise<unkn
   const earlier = await recorded('sms', phone);
   await askForCode();
   await expect.poll(() => recorded('sms', phone)).toHaveLength(earlier.length + 1);
-  const [latest] = await recorded('sms', phone);
-  return latest.message.match(/\d{6}/)[0];
+  return latestSmsCode(phone);
 }
 
 /** What has been pushed to the person so far, newest first. Wait for one with `expect.poll`. */
