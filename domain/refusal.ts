@@ -63,6 +63,11 @@ export function isRefusalCode(code: unknown): code is RefusalCode {
   return REFUSAL_CODES.some((known) => known === code);
 }
 
-export function refuseUnless(condition: unknown, code: RefusalCode): asserts condition {
-  if (!condition) throw new Refusal(code);
+/** `field`, such as `poll.closesAt`, tells a form where to show the refusal. */
+export function refuseUnless(
+  condition: unknown,
+  code: RefusalCode,
+  field?: string,
+): asserts condition {
+  if (!condition) throw new Refusal(code, field ? { field } : {});
 }

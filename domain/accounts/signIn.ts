@@ -23,6 +23,8 @@ export const phone = line(40)
   .min(1, 'required')
   .regex(/(\d\D*){7}/, 'phoneInvalid');
 
+export const phoneOnly = z.object({ phone });
+
 export const signUpDetails = z.object({
   firstName: personName,
   lastName: personName,

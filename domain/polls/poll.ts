@@ -50,11 +50,11 @@ export function revisedPoll(input: PollInput, before: Poll | undefined, now: num
   const keepsOptions = dequal(labelsBefore, input.options);
   if (before && keepsOptions && before.closesAt === input.closesAt) return before;
 
-  refuseUnless(!before || isOpen(before, now), 'pollClosed');
-  refuseUnless(input.closesAt > now, 'timeNotInFuture');
+  refuseUnless(!before || isOpen(before, now), 'pollClosed', 'poll.closesAt');
+  refuseUnless(input.closesAt > now, 'timeNotInFuture', 'poll.closesAt');
   if (before && keepsOptions) return { ...before, closesAt: input.closesAt };
 
-  refuseUnless(!before || totalVotes(before) === 0, 'pollHasVotes');
+  refuseUnless(!before || totalVotes(before) === 0, 'pollHasVotes', 'poll.options');
   const options = input.options.map((label, index) => ({ id: `${index}`, label, voteCount: 0 }));
   return { options, closesAt: input.closesAt };
 }

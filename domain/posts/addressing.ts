@@ -18,18 +18,18 @@ export function addressingOf(
   const municipalityId = input.municipalityId ?? before?.municipalityId ?? user.homeMunicipalityId;
   const allowed =
     visibility === 'municipality' ? [user.homeMunicipalityId] : region.municipalityIds;
-  refuseUnless(allowed.includes(municipalityId), 'notYourMunicipality');
+  refuseUnless(allowed.includes(municipalityId), 'notYourMunicipality', 'visibility');
 
   const groupIds = isForGroups(visibility) ? [...new Set(input.groupIds)] : [];
-  refuseUnless(visibility !== 'groups' || groupIds.length > 0, 'chooseGroup');
-  refuseUnless(visibility !== 'groupInternal' || groupIds.length === 1, 'chooseGroup');
+  refuseUnless(visibility !== 'groups' || groupIds.length > 0, 'chooseGroup', 'groupIds');
+  refuseUnless(visibility !== 'groupInternal' || groupIds.length === 1, 'chooseGroup', 'groupIds');
   const isMemberOfAll = groupIds.every((id) => user.audiences.includes(audience.group(id)));
-  refuseUnless(isMemberOfAll, 'forbidden');
+  refuseUnless(isMemberOfAll, 'forbidden', 'groupIds');
 
   // What members wrote among themselves must not reach others through an edit of the post.
   if (before && isForGroups(before.visibility) && before.commentCount > 0) {
     const staysAmongThem = groupIds.every((id) => before.groupIds.includes(id));
-    refuseUnless(isForGroups(visibility) && staysAmongThem, 'audienceLocked');
+    refuseUnless(isForGroups(visibility) && staysAmongThem, 'audienceLocked', 'visibility');
   }
   return { visibility, municipalityId, groupIds, regionId: region.id, authorGroupId: null };
 }

@@ -22,7 +22,7 @@ export function phoneNumberRef(phone: string): DocumentReference<PhoneNumber> {
 /** A mobile number in E.164 form, however it was typed. */
 export function parseMobileNumber(typed: string, { countries }: SmsPolicy): string {
   const parsed = parsePhoneNumberFromString(typed, 'CH');
-  refuseUnless(parsed?.country && parsed.isValid(), 'phoneInvalid');
-  refuseUnless(countries.includes(parsed.country), 'countryNotServed');
+  refuseUnless(parsed?.country && parsed.isValid(), 'phoneInvalid', 'phone');
+  refuseUnless(countries.includes(parsed.country), 'countryNotServed', 'phone');
   return parsed.number;
 }

@@ -1,10 +1,10 @@
 import type { Byline } from '@/domain/accounts/user';
 import { audiencesOfPost } from '@/domain/audiences';
 import { addressingOf } from '@/domain/posts/addressing';
+import { detailsOf } from '@/domain/posts/details';
 import { SECTION_OF, type Post } from '@/domain/posts/post';
 import { municipalityName, type Region } from '@/domain/regions';
 
-import { detailsOf } from './details';
 import type { Saving } from './saving';
 
 /** The post as it will be stored. An edit changes only what its author can type. */
@@ -27,7 +27,7 @@ export function buildPost(saving: Saving, byline: Byline, region: Region): Post 
   return {
     ...lasting,
     ...addressing,
-    ...detailsOf(saving),
+    ...detailsOf(input, before, now),
     audiences: audiencesOfPost({ ...addressing, status: lasting.status }),
     municipalityName: municipalityName(region, addressing.municipalityId),
     title: input.title,

@@ -1,0 +1,15 @@
+import { revisedPoll } from '../polls/poll';
+import { refuseUnless } from '../refusal';
+import type { PostInput } from './calls';
+import type { Post, PostDetails } from './post';
+
+/** The part of a post that depends on its type, as this save leaves it. */
+export function detailsOf(input: PostInput, before: Post | undefined, now: number): PostDetails {
+  switch (input.type) {
+    case 'poll':
+      refuseUnless(input.poll, 'invalidInput', 'poll');
+      return { poll: revisedPoll(input.poll, before?.poll, now) };
+    default:
+      return {};
+  }
+}
