@@ -1,0 +1,26 @@
+import { deleteCommentCall, saveCommentCall } from '@/domain/comments/comment';
+import type { Comment, CommentInput } from '@/domain/comments/comment';
+import type { Source } from '@/lib/sync/source';
+
+import { call } from './call';
+import { listSource } from './sources';
+
+export function commentsSource(postId: string): Source<Comment> {
+  return listSource<Comment>({
+    collection: 'comments',
+    filters: [
+      ['postId', '==', postId],
+      ['hidden', '==', false],
+    ],
+    order: { field: 'createdAt', direction: 'asc', of: (comment) => comment.createdAt },
+    pageSize: 50,
+  });
+}
+
+export function saveComment(input: CommentInput): Promise<void> {
+  return call(saveCommentCall, input);
+}
+
+export function deleteComment(commentId: string): Promise<void> {
+  return call(deleteCommentCall, { commentId });
+}

@@ -1,0 +1,119 @@
+import {
+  collection,
+  doc,
+  documentId,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  where,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Query,
+  type WhereFilterOp,
+} from 'firebase/firestore';
+
+import { sharesAudience } from '@/domain/audiences';
+import { services } from '@/lib/services';
+import type { Identified, Source } from '@/lib/sync/source';
+
+import { audienceChunks } from './audienceChunks';
+import { listenToAll, listenToDocument } from './listeners';
+
+const PAGE_SIZE = 20;
+
+export type Filter = [field: string, operator: WhereFilterOp, value: unknown];
+
+/** All that an area says about a list. Caching, paging and reconnecting follow from it. */
+export interface ListDescription<Row> {
+  collection: string;
+  filters?: Filter[];
+  /** Only rows for one of these. Any number works. */
+  audiences?: string[];
+  order: {
+    field: string;
+    direction: 'asc' | 'desc';
+    of: (row: Row) => string | number;
+    /** The stored value, where decoding has changed it. */
+    cursorOf?: (row: Row) => unknown;
+  };
+  pageSize?: number;
+  decode?: (snapshot: DocumentSnapshot) => Row;
+  /** For filters that move, such as "from today": a lasting name, and the filter for its rows. */
+  cache?: { name: string; keeps: (row: Row) => boolean };
+}
+
+export function documentAt(collectionPath: string, id: string): DocumentReference {
+  return doc(services().backend.firestore, collectionPath, id);
+}
+
+export function filtered(collectionPath: string, filters: Filter[]): Query {
+  const all = collection(services().backend.firestore, collectionPath);
+  return query(all, ...filters.map((filter) => where(...filter)));
+}
+
+export function asStored<Row>(snapshot: DocumentSnapshot): Row {
+  return { ...snapshot.data(), id: snapshot.id } as Row;
+}
+
+export function listSource<Row extends Identified>(list: ListDescription<Row>): Source<Row> {
+  const { filters = [], audiences, order, pageSize = PAGE_SIZE, decode = asStored<Row> } = list;
+  const question = JSON.stringify([list.collection, filters, order, pageSize]);
+  const sign = order.direction === 'asc' ? 1 : -1;
+  const compare = (one: Row, other: Row): number =>
+    sign * (ascending(order.of(one), order.of(other)) || ascending(one.id, other.id));
+
+  function pageQueries(after: Row | undefined): Query[] {
+    const alternatives = audiences
+      ? audienceChunks(audiences, filters.length).map((chunk): Filter[] => [
+          ['audiences', 'array-contains-any', chunk],
+        ])
+      : [[]];
+    return alternatives.map((alternative) =>
+      query(
+        filtered(list.collection, [...alternative, ...filters]),
+        orderBy(order.field, order.direction),
+        orderBy(documentId(), order.direction),
+        ...(after ? [startAfter((order.cursorOf ?? order.of)(after), after.id)] : []),
+        limit(pageSize),
+      ),
+    );
+  }
+
+  return {
+    key: `${question} ${audiences?.join()}`,
+    cacheName: list.cache?.name ?? question,
+    collection: list.collection,
+    pageSize,
+    compare,
+    keeps: (row: Row & { audiences?: string[] }) =>
+      (!audiences || sharesAudience(audiences, row.audiences ?? [])) &&
+      (list.cache?.keeps(row) ?? true),
+    listen: (after, observer) =>
+      listenToAll(pageQueries(after), observer, (snapshots) => {
+        const rows = snapshots.map(decode).sort(compare);
+        observer.onPage(rows.slice(0, pageSize), rows.length < pageSize);
+      }),
+  };
+}
+
+/** One document, as a list of at most one row. */
+export function documentSource<Data>(path: string, id: string): Source<Data & Identified> {
+  return {
+    key: `${path}/${id}`,
+    cacheName: `${path}/${id}`,
+    collection: path,
+    pageSize: 1,
+    compare: () => 0,
+    keeps: (row) => row.id === id,
+    // An id from a link may hold a slash, which Firestore would take for part of the path.
+    listen: (_, observer) =>
+      listenToDocument(documentAt(path, id.replaceAll('/', '_')), observer, (snapshot) =>
+        observer.onPage(snapshot.exists() ? [asStored(snapshot)] : [], true),
+      ),
+  };
+}
+
+function ascending(one: string | number, other: string | number): number {
+  return Number(one > other) - Number(one < other);
+}

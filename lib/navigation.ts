@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+
+import { postLink, type PostType, type Section } from '@/domain/posts/post';
+
+/** A screen that a link opened has nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** A new post of a type, or the draft or published post with that id. */
+export type ComposerParams = { type?: PostType; draftId?: string; postId?: string };
+
+export function openComposer(params: ComposerParams): void {
+  router.push({ pathname: '/compose', params });
+}
+
+export function openPost(postId: string): void {
+  router.push(postLink(postId));
+}
+
+export function openSection(section: Section): void {
+  router.dismissTo(section === 'feed' ? '/' : `/${section}`);
+}

@@ -1,0 +1,4 @@
+import { commentOutbox } from './comments';
+import { postOutbox } from './posts';
+
+export const OUTBOXES = [postOutbox, commentOutbox];

@@ -1,0 +1,56 @@
+import { SECOND, withDeadline } from '@/domain/durations';
+import { Refusal, refuseUnless, type RefusalCode } from '@/domain/refusal';
+import { useNetwork } from '@/lib/device/network';
+import { newId } from '@/lib/ids';
+import { services } from '@/lib/services';
+import { currentAccount } from '@/lib/stores/session';
+
+import { accountFolder } from './storedJson';
+
+/** On the device, in the media store, or both. */
+export type DraftPicture = { path: string; url: string | null } | { path: null; url: string };
+
+export interface Writing<Content> {
+  /** Becomes the id of the post, comment or message. */
+  id: string;
+  content: Content;
+  pictures: DraftPicture[];
+}
+
+export interface Draft<Content> extends Writing<Content> {
+  /** Only what its author submitted, and the server has not refused, is sent. */
+  state: 'unfinished' | 'waiting' | 'refused';
+  /** The same for every try of one submission. */
+  sendId: string;
+  refusal: RefusalCode | null;
+  savedAt: number;
+}
+
+const UPLOAD_DEADLINE = 90 * SECOND;
+
+export function picturesFolder(userId: string, draftId: string): string {
+  return `${accountFolder(userId)}/drafts/${draftId}`;
+}
+
+/** Copies a picked picture out of the temporary folder, which the system may empty at any time. */
+export async function keepPicture(draftId: string, temporaryUri: string): Promise<DraftPicture> {
+  const path = `${picturesFolder(currentAccount().user.id, draftId)}/${newId()}.jpg`;
+  await services().device.files.keepPicture(temporaryUri, path).catch(refuseAsStorageFull);
+  return { path, url: null };
+}
+
+export function refuseAsStorageFull(): never {
+  throw new Refusal('storageFull');
+}
+
+export function pictureUri(picture: DraftPicture): string {
+  return picture.path === null ? picture.url : services().device.files.uriOf(picture.path);
+}
+
+export async function uploadPicture(uri: string, ownerId: string): Promise<string> {
+  const { media } = services();
+  refuseUnless(media, 'uploadFailed');
+  return withDeadline(media.upload({ uri, ownerId }), UPLOAD_DEADLINE).catch(() => {
+    throw new Refusal(useNetwork.getState().online ? 'uploadFailed' : 'offline');
+  });
+}

@@ -1,0 +1,143 @@
+import { createStore } from 'zustand';
+
+import { backOff, SECOND } from '@/domain/durations';
+import type { RefusalCode } from '@/domain/refusal';
+import { useNetwork } from '@/lib/device/network';
+import { asRefusal, inBackground } from '@/lib/failures';
+import { newId } from '@/lib/ids';
+import { services } from '@/lib/services';
+
+import { picturesFolder, pictureUri, refuseAsStorageFull, uploadPicture } from './draft';
+import type { Draft, Writing } from './draft';
+import { accountFolder, readStored, writeStored } from './storedJson';
+
+/** Hands a draft to the server. Repeating it must change nothing. */
+export type Deliver<Content> = (draft: Draft<Content>, pictureUrls: string[]) => Promise<unknown>;
+
+export interface OutboxState<Content> {
+  /** Oldest first. */
+  drafts: Draft<Content>[];
+  /** The last try got no answer. */
+  stalled: boolean;
+}
+
+/** What passes by itself. An expired token that could not be renewed looks like `notSignedIn`. */
+const PASSING: RefusalCode[] = ['offline', 'busy', 'notSignedIn'];
+
+/** Stores what a person wrote before anything is sent, and sends it in order, exactly once. */
+export class Outbox<Content> {
+  readonly store = createStore<OutboxState<Content>>(() => ({ drafts: [], stalled: false }));
+  private userId: string | null = null;
+  private isSending = false;
+  private failures = 0;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly name: string,
+    private readonly deliver: Deliver<Content>,
+  ) {}
+
+  /** Switches to that person's drafts, or to nobody's. The others stay on disk. */
+  open(userId: string | null): void {
+    this.userId = userId;
+    const drafts = userId ? readStored<Draft<Content>[]>(this.fileOf(userId)) : null;
+    this.store.setState({ drafts: drafts ?? [], stalled: false });
+    this.send();
+  }
+
+  find(id: string): Draft<Content> | undefined {
+    return this.store.getState().drafts.find((draft) => draft.id === id);
+  }
+
+  keepUnfinished(writing: Writing<Content>): Promise<void> {
+    return this.add(writing, 'unfinished');
+  }
+
+  /** Settles once the draft is on disk; sending goes on by itself. */
+  async submit(writing: Writing<Content>): Promise<void> {
+    await this.add(writing, 'waiting');
+    this.send();
+  }
+
+  retry(id: string): void {
+    this.change(id, { state: 'waiting', refusal: null });
+    this.send();
+  }
+
+  discard(id: string): void {
+    if (!this.userId) return;
+    inBackground(this.replace(id, undefined));
+    inBackground(services().device.files.remove(picturesFolder(this.userId, id)));
+  }
+
+  send = (): void => {
+    clearTimeout(this.timer);
+    const { userId } = this;
+    const next = this.store.getState().drafts.find(({ state }) => state === 'waiting');
+    if (!userId || !next || this.isSending || !useNetwork.getState().online) return;
+
+    this.isSending = true;
+    void this.tryToSend(next, userId).then((stalled) => {
+      this.isSending = false;
+      this.store.setState({ stalled });
+      this.failures = stalled ? this.failures + 1 : 0;
+      if (stalled) this.timer = setTimeout(this.send, backOff(this.failures, SECOND, 20 * SECOND));
+      else this.send();
+    });
+  };
+
+  /** Tells whether it got no answer. */
+  private async tryToSend(draft: Draft<Content>, userId: string): Promise<boolean> {
+    // Its author may reopen or discard it, or sign out, while it is on its way.
+    const isCurrent = (): boolean => this.find(draft.id)?.sendId === draft.sendId;
+    try {
+      const pictures = [...draft.pictures];
+      const urls: string[] = [];
+      for (const [index, picture] of draft.pictures.entries()) {
+        const url = picture.url ?? (await uploadPicture(pictureUri(picture), userId));
+        if (!isCurrent()) return false;
+        urls.push(url);
+        pictures[index] = { ...picture, url };
+        this.change(draft.id, { pictures: [...pictures] });
+      }
+      await this.deliver(draft, urls);
+      if (isCurrent()) this.discard(draft.id);
+    } catch (error) {
+      const { code } = asRefusal(error);
+      if (PASSING.includes(code)) return true;
+      if (isCurrent()) this.change(draft.id, { state: 'refused', refusal: code });
+    }
+    return false;
+  }
+
+  private async add(writing: Writing<Content>, state: Draft<Content>['state']): Promise<void> {
+    const draft = { ...writing, state, sendId: newId(), refusal: null, savedAt: Date.now() };
+    await this.replace(writing.id, draft).catch(() => {
+      // It stays in memory, so that nothing typed is lost, but only what is on disk is sent.
+      if (this.find(writing.id) === draft) this.hold(writing.id, { ...draft, state: 'unfinished' });
+      refuseAsStorageFull();
+    });
+  }
+
+  private change(id: string, changes: Partial<Draft<Content>>): void {
+    const draft = this.find(id);
+    if (draft) inBackground(this.replace(id, { ...draft, ...changes }));
+  }
+
+  private async replace(id: string, draft: Draft<Content> | undefined): Promise<void> {
+    if (!this.userId) return;
+    this.hold(id, draft);
+    await writeStored(this.fileOf(this.userId), this.store.getState().drafts);
+  }
+
+  private hold(id: string, draft: Draft<Content> | undefined): void {
+    const byId = new Map(this.store.getState().drafts.map((one) => [one.id, one]));
+    if (draft) byId.set(id, draft);
+    else byId.delete(id);
+    this.store.setState({ drafts: [...byId.values()] });
+  }
+
+  private fileOf(userId: string): string {
+    return `${accountFolder(userId)}/drafts/${this.name}.json`;
+  }
+}
