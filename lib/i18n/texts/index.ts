@@ -1,1 +1,13 @@
+export { comments } from './comments';
+export { composer } from './composer';
+export { dates } from './dates';
+export { drafts } from './drafts';
 export { kit } from './kit';
+export { lists } from './lists';
+export { onboarding } from './onboarding';
+export { pictures } from './pictures';
+export { polls } from './polls';
+export { posts } from './posts';
+export { refusals } from './refusals';
+export { tabs } from './tabs';
+export { village } from './village';

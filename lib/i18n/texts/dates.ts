@@ -1,0 +1,27 @@
+import type { Texts } from '../catalogue';
+
+export const dates = {
+  justNow: { en: 'just now', de: 'gerade eben', fr: 'à l’instant', it: 'proprio ora' },
+  dateOf: {
+    en: '{{label}}: date',
+    de: '{{label}}: Datum',
+    fr: '{{label}} : date',
+    it: '{{label}}: data',
+  },
+  timeOf: {
+    en: '{{label}}: time',
+    de: '{{label}}: Uhrzeit',
+    fr: '{{label}} : heure',
+    it: '{{label}}: ora',
+  },
+  patterns: {
+    time: { en: 'HH:mm', de: 'HH:mm', fr: 'HH:mm', it: 'HH:mm' },
+    date: { en: 'd MMM yyyy', de: 'd. MMM yyyy', fr: 'd MMM yyyy', it: 'd MMM yyyy' },
+    dayAndTime: {
+      en: 'EEE d MMM, HH:mm',
+      de: 'EEEEEE, d. MMM, HH:mm',
+      fr: 'EEE d MMM, HH:mm',
+      it: 'EEE d MMM, HH:mm',
+    },
+  },
+} as const satisfies Texts;
