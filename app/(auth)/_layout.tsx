@@ -1,0 +1,3 @@
+export { PlainStack as default } from '@/components/navigation/PlainStack';
+
+export const unstable_settings = { anchor: 'welcome' };

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CodeEntry } from '@/components/onboarding/CodeEntry';
+import { Step } from '@/components/onboarding/Step';
+import { useSmsCode } from '@/hooks/useSmsCode';
+import { proveCode, sendCode } from '@/lib/session/onboarding';
+import { useSignUp } from '@/lib/stores/signUp';
+
+function signUpInstead(): void {
+  useSignUp.setState({ isNew: true });
+  router.dismissAll();
+  router.push('/name');
+}
+
+export default function CodeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const entry = useSmsCode(proveCode);
+  const action =
+    entry.refusal?.code === 'notRegistered'
+      ? { label: t('onboarding.join'), onPress: signUpInstead }
+      : { label: t('onboarding.code.confirm'), ...entry.confirm };
+  return (
+    <Step name="code" action={action}>
+      <CodeEntry entry={entry} resend={sendCode} />
+    </Step>
+  );
+}

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CommunityRules } from '@/components/onboarding/CommunityRules';
+import { Step } from '@/components/onboarding/Step';
+import { MenuCard } from '@/components/ui/MenuCard';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useSignUp } from '@/lib/stores/signUp';
+
+export default function RulesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { directoryOptOut } = useSignUp();
+  const accept = { label: t('onboarding.rules.accept'), onPress: () => router.push('/phone') };
+  return (
+    <Step name="rules" action={accept}>
+      <CommunityRules />
+      <MenuCard>
+        <SwitchRow
+          label={t('onboarding.rules.directory')}
+          hint={t('onboarding.rules.directoryHint')}
+          value={!directoryOptOut}
+          onChange={(isListed) => useSignUp.setState({ directoryOptOut: !isListed })}
+        />
+      </MenuCard>
+    </Step>
+  );
+}

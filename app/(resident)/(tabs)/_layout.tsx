@@ -1,0 +1,26 @@
+import { Tabs } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TabBar } from '@/components/navigation/TabBar';
+
+const ICONS = {
+  index: 'newspaper',
+  events: 'calendar',
+  help: 'hand-left',
+  market: 'pricetags',
+  village: 'home',
+} as const;
+
+export default function TabsLayout(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(bar) => <TabBar {...bar} icons={ICONS} />}
+    >
+      <Tabs.Screen name="index" options={{ title: t('tabs.feed') }} />
+      <Tabs.Screen name="village" options={{ title: t('tabs.village') }} />
+    </Tabs>
+  );
+}

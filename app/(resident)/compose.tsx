@@ -1,0 +1,47 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AudienceFields } from '@/components/composer/AudienceFields';
+import { ContentFields } from '@/components/composer/ContentFields';
+import { PictureFields } from '@/components/composer/PictureFields';
+import { TypeFields } from '@/components/composer/TypeFields';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SECTION_OF } from '@/domain/posts/post';
+import { useComposer } from '@/hooks/useComposer';
+import { goBack, openSection, type ComposerParams } from '@/lib/navigation';
+import { startPost } from '@/lib/outboxes/startPost';
+
+export default function ComposerScreen(): ReactElement {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<ComposerParams>();
+  const [start] = useState(() => startPost(params));
+  const isEdit = start.content.original !== null;
+  const { control, pictures, setPictures, submit, busy } = useComposer(start, ({ type }) => {
+    if (SECTION_OF[type] === SECTION_OF[start.content.type]) goBack();
+    else openSection(SECTION_OF[type]);
+  });
+
+  return (
+    <Screen
+      title={t(isEdit ? 'composer.editPost' : 'composer.newPost')}
+      onBack={goBack}
+      footer={
+        <Button
+          label={t(isEdit ? 'composer.save' : 'composer.publish')}
+          busy={busy}
+          onPress={submit}
+        />
+      }
+    >
+      <ScrollBody>
+        {!isEdit && <TypeFields control={control} />}
+        <ContentFields control={control} />
+        <PictureFields draftId={start.id} pictures={pictures} onChange={setPictures} />
+        <AudienceFields control={control} />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CommentBar } from '@/components/comments/CommentBar';
+import { CommentList } from '@/components/comments/CommentList';
+import { PendingScreen } from '@/components/lists/PendingScreen';
+import { PostOptions } from '@/components/posts/PostOptions';
+import { PostPage } from '@/components/posts/PostPage';
+import { Screen } from '@/components/ui/Screen';
+import { useLiveDocument } from '@/hooks/useLiveDocument';
+import { postSource } from '@/lib/api/posts';
+import { goBack } from '@/lib/navigation';
+
+export default function PostScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { postId } = useLocalSearchParams<{ postId: string }>();
+  const { data: post, ...loading } = useLiveDocument(postSource(postId));
+  if (!post) return <PendingScreen title={t('posts.post')} of={loading} />;
+
+  return (
+    <Screen
+      title={t(`posts.types.${post.type}`)}
+      onBack={goBack}
+      actions={<PostOptions post={post} />}
+      footer={<CommentBar postId={post.id} />}
+    >
+      <CommentList postId={post.id} header={<PostPage post={post} />} />
+    </Screen>
+  );
+}

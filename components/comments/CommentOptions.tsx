@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OptionsButton } from '@/components/forms/OptionsButton';
+import type { MenuAction } from '@/components/ui/MenuRow';
+import { useAccount } from '@/hooks/useAccount';
+import type { ShownComment } from '@/hooks/useComments';
+import { deleteComment } from '@/lib/api/comments';
+import { attempt } from '@/lib/failures';
+import { reopenComment } from '@/lib/outboxes/comments';
+import { confirm } from '@/lib/stores/dialog';
+
+export function CommentOptions({ comment }: { comment: ShownComment }): ReactElement {
+  const { t } = useTranslation();
+  const isOwn = comment.authorUserId === useAccount().user.id;
+
+  async function remove(): Promise<void> {
+    const isSure = await confirm({
+      title: t('comments.deleteQuestion'),
+      message: t('comments.deleteWarning'),
+      confirmLabel: t('posts.delete'),
+      destructive: true,
+    });
+    if (isSure) await attempt(() => deleteComment(comment.id));
+  }
+
+  const managing: MenuAction[] = [
+    { icon: 'create-outline', label: t('posts.edit'), onPress: () => reopenComment(comment) },
+    { icon: 'trash-outline', tone: 'danger', label: t('posts.delete'), onPress: remove },
+  ];
+  return <OptionsButton label={t('comments.options')} actions={isOwn ? managing : []} />;
+}

@@ -1,0 +1,27 @@
+import { memo, type ReactElement } from 'react';
+
+import { DraftStatus } from '@/components/drafts/DraftStatus';
+import { AuthorLine } from '@/components/people/AuthorLine';
+import { Card } from '@/components/ui/Card';
+import { LinkedText } from '@/components/ui/LinkedText';
+import type { ShownComment } from '@/hooks/useComments';
+import { commentOutbox, reopenComment } from '@/lib/outboxes/comments';
+
+import { CommentOptions } from './CommentOptions';
+
+export const CommentRow = memo(function CommentRow({
+  comment,
+}: {
+  comment: ShownComment;
+}): ReactElement {
+  const { draft } = comment;
+  return (
+    <Card>
+      <AuthorLine of={comment} trailing={!draft && <CommentOptions comment={comment} />} />
+      <LinkedText text={comment.body} />
+      {draft && (
+        <DraftStatus draft={draft} outbox={commentOutbox} onOpen={() => reopenComment(comment)} />
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormText } from '@/components/forms/FormText';
+import { PollFields } from '@/components/polls/PollFields';
+import { POST_LIMITS } from '@/domain/posts/calls';
+import type { ComposerPart } from '@/hooks/useComposer';
+
+/** Title and text, then whatever the post's type needs. */
+export function ContentFields({ control }: ComposerPart): ReactElement {
+  const { t } = useTranslation();
+  const type = useWatch({ control, name: 'type' });
+  const titleLabel = t(type === 'poll' ? 'composer.question' : 'composer.title');
+  return (
+    <>
+      <FormText control={control} name="title" label={titleLabel} limit={POST_LIMITS.title} />
+      <FormText
+        control={control}
+        name="body"
+        label={t('composer.body')}
+        limit={POST_LIMITS.body}
+        multiline
+      />
+      {type === 'poll' && <PollFields control={control} />}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput } from 'react-native';
+
+import { Column } from '@/components/ui/Column';
+import { IconButton } from '@/components/ui/IconButton';
+import { inputColors } from '@/components/ui/inputColors';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { radius, sizes, spacing, typography } from '@/constants/theme';
+import { lengthOf, tidy } from '@/domain/text';
+import { useTheme } from '@/hooks/useTheme';
+import { dotted } from '@/lib/i18n/dotted';
+
+interface Props {
+  label: string;
+  value: string;
+  limit: number;
+  onChangeText: (text: string) => void;
+  onSend: () => void;
+  leading?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+/** The pill input with its round send button, for comments and chat. */
+export function MessageBar({ label, limit, onSend, leading, ...input }: Props): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const [isFocused, setFocused] = useState(false);
+  const used = lengthOf(tidy(input.value));
+  const error = used > limit ? dotted(t('refusals.tooLong'), `${used}/${limit}`) : undefined;
+
+  return (
+    <Column gap="xs">
+      {error !== undefined && (
+        <Text role="alert" variant="small" tone="danger">
+          {error}
+        </Text>
+      )}
+      <Row>
+        {leading}
+        <TextInput
+          {...input}
+          multiline
+          aria-label={label}
+          placeholder={label}
+          placeholderTextColor={theme.quiet}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[styles.input, { color: theme.text }, inputColors(theme, { isFocused, error })]}
+        />
+        <IconButton
+          variant="primary"
+          icon="send"
+          label={t('drafts.send')}
+          disabled={used === 0 || used > limit}
+          onPress={onSend}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.target,
+    maxHeight: 3 * sizes.target,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 11,
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    fontSize: typography.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Field, type FieldTexts } from '@/components/ui/Field';
+import { Row } from '@/components/ui/Row';
+import { TIME_ZONE } from '@/domain/deployment';
+import { formatMoment } from '@/lib/i18n/dates';
+import { services } from '@/lib/services';
+
+interface Props extends FieldTexts {
+  value: number;
+  onChange: (value: number) => void;
+  dateOnly?: boolean;
+}
+
+export function MomentField({ value, onChange, dateOnly, ...texts }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { MomentPicker } = services().device;
+  const modes = dateOnly ? (['date'] as const) : (['date', 'time'] as const);
+  return (
+    <Field {...texts}>
+      <Row wrap>
+        {modes.map((mode) => (
+          <MomentPicker
+            key={mode}
+            mode={mode}
+            label={t(`dates.${mode}Of`, { label: texts.label })}
+            value={value}
+            valueText={formatMoment(value, mode)}
+            timeZone={TIME_ZONE}
+            onChange={onChange}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}

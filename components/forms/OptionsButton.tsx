@@ -1,0 +1,27 @@
+import { useState, type ReactElement } from 'react';
+
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import type { MenuAction } from '@/components/ui/MenuRow';
+
+interface Props {
+  label: string;
+  actions: MenuAction[];
+}
+
+/** The three dots that open a sheet of actions, where there are any. */
+export function OptionsButton({ label, actions }: Props): ReactElement | null {
+  const [isOpen, setOpen] = useState(false);
+  if (actions.length === 0) return null;
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label={label} onPress={() => setOpen(true)} />
+      <ActionSheet
+        visible={isOpen}
+        title={label}
+        actions={actions}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
+import { Skeleton, type SkeletonShape } from '@/components/ui/Skeleton';
+import { spacing } from '@/constants/theme';
+import { useBottomClearance } from '@/hooks/useBottomClearance';
+import { useHeldBack } from '@/hooks/useHeldBack';
+import type { Live } from '@/hooks/useLiveList';
+import type { Identified } from '@/lib/sync/source';
+
+import { ConnectionNote } from './ConnectionNote';
+import { NoRows } from './NoRows';
+
+/** Half the gap between two rows. */
+const GUTTER = 6;
+const AT_THE_TOP = 24;
+
+export interface LiveRowsProps<Row> {
+  list: Live<Row>;
+  /** `previous` is there for headings between rows. Return a memoised component. */
+  renderRow: (row: Row, previous: Row | undefined) => ReactElement;
+  empty: EmptyStateProps;
+  skeleton?: SkeletonShape;
+  header?: ReactElement;
+  columns?: number;
+  /** For lists that grow at the top: new rows wait behind a button while someone is reading. */
+  holdsNewRows?: boolean;
+  /** A row to scroll to, such as the comment just sent. */
+  revealedId?: string;
+}
+
+/** Draws any live list, with its loading, empty, failed and offline states, and its paging. */
+export function LiveRows<Row extends Identified>(props: LiveRowsProps<Row>): ReactElement {
+  const { list, renderRow, empty, skeleton = 'card', header, columns, holdsNewRows } = props;
+  const { t } = useTranslation();
+  const { shown, heldCount, setHolding } = useHeldBack(list.rows);
+  const paddingBottom = useBottomClearance();
+  const scroller = useRef<FlashListRef<Row>>(null);
+  useScrollToTop(scroller);
+
+  const revealedIndex = shown.findIndex(({ id }) => id === props.revealedId);
+  useEffect(() => {
+    if (revealedIndex >= 0)
+      void scroller.current?.scrollToIndex({ index: revealedIndex, viewPosition: 0.5 });
+  }, [revealedIndex]);
+
+  return (
+    <View style={styles.frame}>
+      <ConnectionNote of={list} />
+      <FlashList
+        ref={scroller}
+        data={shown}
+        numColumns={columns}
+        keyExtractor={(row) => row.id}
+        renderItem={({ item, index }) => (
+          <View style={styles.cell}>{renderRow(item, shown[index - 1])}</View>
+        )}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={
+          <View style={styles.cell}>
+            <NoRows of={list} skeleton={skeleton} empty={empty} />
+          </View>
+        }
+        ListFooterComponent={
+          list.hasMore && list.status === 'live' ? <Skeleton shape={skeleton} count={1} /> : null
+        }
+        ListFooterComponentStyle={styles.cell}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={1}
+        onViewableItemsChanged={({ viewableItems }) =>
+          list.show(viewableItems.map(({ key }) => key))
+        }
+        onScroll={({ nativeEvent }) =>
+          setHolding(!!holdsNewRows && nativeEvent.contentOffset.y > AT_THE_TOP)
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshing={false}
+        onRefresh={list.refresh}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: spacing.md - GUTTER, paddingBottom }}
+      />
+      {heldCount > 0 && (
+        <View style={styles.newRows}>
+          <Button
+            compact
+            icon="arrow-up"
+            label={t('lists.newRows', { count: heldCount })}
+            onPress={() => scroller.current?.scrollToTop()}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  cell: { flexGrow: 1, padding: GUTTER },
+  header: { paddingHorizontal: GUTTER },
+  newRows: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
+});

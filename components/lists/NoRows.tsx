@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
+import { Skeleton, type SkeletonShape } from '@/components/ui/Skeleton';
+import type { Loading } from '@/hooks/useLiveList';
+import { useNetwork } from '@/lib/device/network';
+
+import { Gone } from './Gone';
+
+interface Props {
+  of: Loading;
+  skeleton?: SkeletonShape;
+  /** Left out where nothing at all means that the thing is gone. */
+  empty?: EmptyStateProps;
+}
+
+/** What stands in for a list or a document: loading, failed, gone or empty. */
+export function NoRows({ of, skeleton = 'card', empty }: Props): ReactElement {
+  const { t } = useTranslation();
+  const online = useNetwork((network) => network.online);
+  if (of.known) return empty && of.status !== 'denied' ? <EmptyState {...empty} /> : <Gone />;
+  if (online && of.status === 'loading') return <Skeleton shape={skeleton} />;
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title={t(online ? 'lists.failed' : 'lists.offline')}
+      hint={t('lists.failedHint')}
+      action={{ label: t('kit.retry'), onPress: of.refresh }}
+    />
+  );
+}

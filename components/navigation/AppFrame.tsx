@@ -1,0 +1,23 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Overlays } from '@/components/ui/Overlays';
+import { useTheme } from '@/hooks/useTheme';
+
+export function AppFrame({ children }: PropsWithChildren): ReactElement {
+  const { scheme, background } = useTheme();
+  const navigationTheme = useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background } };
+  }, [scheme, background]);
+
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+      <Overlays />
+      <StatusBar />
+    </GestureHandlerRootView>
+  );
+}

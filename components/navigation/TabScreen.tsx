@@ -1,0 +1,17 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { Screen } from '@/components/ui/Screen';
+import { municipalityName } from '@/domain/regions';
+import { useAccount } from '@/hooks/useAccount';
+import { dotted } from '@/lib/i18n/dotted';
+
+/** The frame that every tab shares. */
+export function TabScreen({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+  const { user, region } = useAccount();
+  const subtitle = dotted(municipalityName(region, user.homeMunicipalityId), region.name);
+  return (
+    <Screen large title={title} subtitle={subtitle}>
+      {children}
+    </Screen>
+  );
+}

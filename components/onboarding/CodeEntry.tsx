@@ -1,0 +1,53 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { CodeField } from '@/components/ui/CodeField';
+import { SECOND } from '@/domain/durations';
+import { useAction } from '@/hooks/useAction';
+import type { SmsCodeEntry } from '@/hooks/useSmsCode';
+import { refusalText } from '@/lib/failures';
+
+const SECONDS_BEFORE_RESEND = 30;
+
+interface Props {
+  entry: SmsCodeEntry;
+  resend: () => Promise<void>;
+}
+
+export function CodeEntry({ entry, resend }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { code, refusal, type, check } = entry;
+  const [seconds, setSeconds] = useState(SECONDS_BEFORE_RESEND);
+  const sendAgain = useAction(async () => {
+    await resend();
+    type('');
+    setSeconds(SECONDS_BEFORE_RESEND);
+  });
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSeconds(Math.max(seconds - 1, 0)), SECOND);
+    return () => clearTimeout(timer);
+  }, [seconds]);
+
+  return (
+    <>
+      <CodeField
+        label={t('onboarding.code.label')}
+        error={refusal && refusalText(refusal.code, refusal.details)}
+        value={code}
+        onChangeText={type}
+        onComplete={check}
+      />
+      <Button
+        variant="quiet"
+        label={
+          seconds > 0 ? t('onboarding.code.resendIn', { seconds }) : t('onboarding.code.resend')
+        }
+        disabled={seconds > 0}
+        busy={sendAgain.busy}
+        onPress={sendAgain.run}
+      />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, type Action } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Column';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Text } from '@/components/ui/Text';
+import { goBack } from '@/lib/navigation';
+import { useSignUp } from '@/lib/stores/signUp';
+
+const STEPS = ['name', 'home', 'rules', 'phone', 'code'] as const;
+
+interface Props extends PropsWithChildren {
+  name: (typeof STEPS)[number];
+  action: Action & { busy?: boolean; disabled?: boolean };
+}
+
+/** One question of the sign-up, with the button that answers it. */
+export function Step({ name, action, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { isNew, phone } = useSignUp();
+  const steps = isNew ? STEPS : STEPS.slice(STEPS.indexOf('phone'));
+  const step = steps.indexOf(name) + 1;
+  const title = t('onboarding.step', { step, steps: steps.length });
+
+  return (
+    <Screen title={title} onBack={goBack} footer={<Button {...action} />}>
+      <ScrollBody>
+        <ProgressBar label={title} value={step / steps.length} />
+        <Column gap="sm">
+          <Text role="heading" variant="title">
+            {t(`onboarding.${name}.question`)}
+          </Text>
+          <Text tone="quiet">{t(`onboarding.${name}.hint`, { phone })}</Text>
+        </Column>
+        {children}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column } from '@/components/ui/Column';
+import { Fact } from '@/components/ui/Fact';
+import { Row } from '@/components/ui/Row';
+import { percentOf, totalVotes, type Poll } from '@/domain/polls/poll';
+import type { Post } from '@/domain/posts/post';
+import { useVote } from '@/hooks/useVote';
+import { formatMoment } from '@/lib/i18n/dates';
+
+import { VoteButton } from './VoteButton';
+
+export function PollBallot(props: { post: Post; poll: Poll }): ReactElement {
+  const { t } = useTranslation();
+  const { poll, ownOptionId, isClosed, vote } = useVote(props.post, props.poll);
+  const count = totalVotes(poll);
+  const moment = formatMoment(poll.closesAt, 'dayAndTime');
+
+  return (
+    <Column gap="sm">
+      <Column gap="sm" role="radiogroup" aria-label={props.post.title}>
+        {poll.options.map((option) => (
+          <VoteButton
+            key={option.id}
+            label={option.label}
+            percent={isClosed || count > 0 ? percentOf(option, poll) : undefined}
+            isChosen={option.id === ownOptionId}
+            onPress={() => vote(option.id)}
+          />
+        ))}
+      </Column>
+      <Row wrap spread>
+        <Fact icon="people-outline" text={t('polls.votes', { count })} />
+        {isClosed ? (
+          <Fact icon="lock-closed-outline" text={t('polls.final')} />
+        ) : (
+          <Fact icon="time-outline" text={t('polls.openUntil', { moment })} />
+        )}
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { radius } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { dotted } from '@/lib/i18n/dotted';
+
+interface Props {
+  label: string;
+  percent: number | undefined;
+  isChosen: boolean;
+  onPress: () => void;
+}
+
+export function VoteButton({ label, percent, isChosen, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { tones, border } = useTheme();
+  const share = percent !== undefined && t('polls.percent', { percent });
+  const tone = isChosen ? 'primary' : 'quiet';
+  return (
+    <Tappable
+      role="radio"
+      label={dotted(label, share)}
+      aria-checked={isChosen}
+      onPress={onPress}
+      style={[styles.option, { borderColor: isChosen ? tones.primary.text : border }]}
+    >
+      <View
+        style={[styles.bar, { width: `${percent ?? 0}%`, backgroundColor: tones.primary.tint }]}
+      />
+      <Row style={styles.content}>
+        <Icon name={isChosen ? 'checkmark-circle' : 'ellipse-outline'} size={22} tone={tone} />
+        <Text bold={isChosen} style={styles.label}>
+          {label}
+        </Text>
+        <Text variant="small" tone={tone} bold>
+          {share}
+        </Text>
+      </Row>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { borderRadius: radius.md, borderWidth: 1, overflow: 'hidden' },
+  bar: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+  content: { padding: 12 },
+  label: { flex: 1 },
+});

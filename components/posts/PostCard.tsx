@@ -1,0 +1,44 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PollBallot } from '@/components/polls/PollBallot';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { Row } from '@/components/ui/Row';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import type { Post } from '@/domain/posts/post';
+import { openPost } from '@/lib/navigation';
+
+import { PostHeading } from './PostHeading';
+import { PostPictures } from './PostPictures';
+import { TypePill } from './TypePill';
+
+export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactElement {
+  const { t } = useTranslation();
+  const open = (): void => openPost(post.id);
+  return (
+    <Card role="article">
+      <PostHeading post={post} />
+      <Tappable role="link" label={post.title} onPress={open}>
+        <Column gap="xs">
+          <Text variant="heading">{post.title}</Text>
+          {post.body !== '' && <Text numberOfLines={4}>{post.body}</Text>}
+        </Column>
+      </Tappable>
+      <PostPictures post={post} />
+      {post.poll && <PollBallot post={post} poll={post.poll} />}
+      <Row spread wrap>
+        <TypePill type={post.type} />
+        <Button
+          compact
+          variant="quiet"
+          icon="chatbubble-outline"
+          label={t('comments.count', { count: post.commentCount })}
+          onPress={open}
+        />
+      </Row>
+    </Card>
+  );
+});

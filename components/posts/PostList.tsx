@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { LiveRows, type LiveRowsProps } from '@/components/lists/LiveRows';
+import type { Post } from '@/domain/posts/post';
+import { useLiveList } from '@/hooks/useLiveList';
+import type { Source } from '@/lib/sync/source';
+
+import { PostCard } from './PostCard';
+
+interface Props extends Pick<LiveRowsProps<Post>, 'empty' | 'header'> {
+  source: Source<Post>;
+}
+
+export function PostList({ source, ...rows }: Props): ReactElement {
+  return (
+    <LiveRows
+      {...rows}
+      // Another question starts at the top.
+      key={source.key}
+      list={useLiveList(source)}
+      renderRow={(post) => <PostCard post={post} />}
+      holdsNewRows
+    />
+  );
+}

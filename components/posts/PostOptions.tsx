@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OptionsButton } from '@/components/forms/OptionsButton';
+import type { MenuAction } from '@/components/ui/MenuRow';
+import { mayManage, type Post } from '@/domain/posts/post';
+import { useAccount } from '@/hooks/useAccount';
+import { deletePost } from '@/lib/api/posts';
+import { attempt } from '@/lib/failures';
+import { goBack, openComposer } from '@/lib/navigation';
+import { postOutbox } from '@/lib/outboxes/posts';
+import { confirm } from '@/lib/stores/dialog';
+
+export function PostOptions({ post }: { post: Post }): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+
+  async function remove(): Promise<void> {
+    const isSure = await confirm({
+      title: t('posts.deleteQuestion'),
+      message: t('posts.deleteWarning'),
+      confirmLabel: t('posts.delete'),
+      destructive: true,
+    });
+    if (!isSure || !(await attempt(() => deletePost(post.id)))) return;
+    postOutbox.discard(post.id);
+    goBack();
+  }
+
+  const managing: MenuAction[] = [
+    {
+      icon: 'create-outline',
+      label: t('posts.edit'),
+      onPress: () => openComposer({ postId: post.id }),
+    },
+    { icon: 'trash-outline', tone: 'danger', label: t('posts.delete'), onPress: remove },
+  ];
+  return (
+    <OptionsButton label={t('posts.options')} actions={mayManage(user, post) ? managing : []} />
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { PollBallot } from '@/components/polls/PollBallot';
+import { Card } from '@/components/ui/Card';
+import { LinkedText } from '@/components/ui/LinkedText';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import type { Post } from '@/domain/posts/post';
+
+import { PostHeading } from './PostHeading';
+import { PostPictures } from './PostPictures';
+
+/** The whole post, above its comments. */
+export function PostPage({ post }: { post: Post }): ReactElement {
+  return (
+    <Card role="article" style={styles.page}>
+      <PostHeading post={post} />
+      <Text role="heading" variant="title">
+        {post.title}
+      </Text>
+      {post.body !== '' && <LinkedText text={post.body} />}
+      <PostPictures post={post} />
+      {post.poll && <PollBallot post={post} poll={post.poll} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ page: { marginVertical: spacing.sm } });

@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+
+import { PictureGrid } from '@/components/ui/PictureGrid';
+import type { Post } from '@/domain/posts/post';
+import { storePicture } from '@/lib/media';
+
+export function PostPictures({ post }: { post: Post }): ReactElement | null {
+  const uris = post.imageUrls.filter(storePicture);
+  return uris.length > 0 ? <PictureGrid uris={uris} label={post.title} /> : null;
+}

@@ -1,0 +1,27 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FilterChips } from '@/components/ui/FilterChips';
+import type { PostType, Section } from '@/domain/posts/post';
+
+import { useTypeOptions } from './useTypeOptions';
+
+export type TypeChoice = PostType | 'all';
+
+interface Props extends PropsWithChildren {
+  section: Section;
+  value: TypeChoice;
+  onChange: (type: TypeChoice) => void;
+}
+
+export function TypeFilter({ section, ...chips }: Props): ReactElement {
+  const { t } = useTranslation();
+  const types = useTypeOptions(section);
+  return (
+    <FilterChips<TypeChoice>
+      {...chips}
+      label={t('posts.filter')}
+      options={[{ value: 'all', label: t('posts.all'), icon: 'apps-outline' }, ...types]}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { Page } from '@playwright/test';
+
+import { recorded } from '@/dev/functions/outbox';
+import { parseMobileNumber } from '@/functions/src/accounts/phoneNumbers';
+import { DEFAULT_SMS_POLICY } from '@/functions/src/core/services';
+
+/** On the screen that asks for the number: asks for a code, and returns it. */
+export async function askForCode(page: Page, phone: string): Promise<string> {
+  await page.getByRole('textbox', { name: 'Mobile number' }).fill(phone);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByRole('textbox', { name: 'SMS code' }).waitFor();
+  const [sms] = await recorded('sms', parseMobileNumber(phone, DEFAULT_SMS_POLICY));
+  return sms?.message.replace(/\D/g, '') ?? '';
+}
+
+export function enterCode(page: Page, code: string): Promise<void> {
+  return page.getByRole('textbox', { name: 'SMS code' }).fill(code);
+}
+
+/** Takes a returning resident with an English phone as far as the code, and returns it. */
+export async function startSignIn(page: Page, phone: string): Promise<string> {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'I already have an account' }).click();
+  return askForCode(page, phone);
+}
+
+export async function signIn(page: Page, phone: string): Promise<void> {
+  await enterCode(page, await startSignIn(page, phone));
+  await page.getByRole('tablist').waitFor();
+}

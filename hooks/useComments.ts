@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+
+import { fullName } from '@/domain/accounts/user';
+import type { Comment } from '@/domain/comments/comment';
+import { commentsSource } from '@/lib/api/comments';
+import { commentOutbox, type CommentText } from '@/lib/outboxes/comments';
+import type { Draft } from '@/lib/sync/draft';
+
+import { useAccount } from './useAccount';
+import { useDrafts } from './useDrafts';
+import { useLiveList, type Live } from './useLiveList';
+
+export interface ShownComment extends Omit<Comment, 'hidden' | 'sendIds'> {
+  /** Set while the comment, or an edit of it, has not reached the server. */
+  draft?: Draft<CommentText>;
+}
+
+/** A post's comments, with those that the reader has submitted already among them. */
+export function useComments(postId: string): Live<ShownComment> {
+  const { user } = useAccount();
+  const list = useLiveList(commentsSource(postId));
+  const { drafts } = useDrafts(commentOutbox);
+
+  const rows = useMemo(() => {
+    const byline = { authorUserId: user.id, authorName: fullName(user), authorPhotoUrl: null };
+    const arrived = new Set(list.rows.flatMap((comment) => comment.sendIds));
+    const byId = new Map<string, ShownComment>(list.rows.map((comment) => [comment.id, comment]));
+    for (const draft of drafts) {
+      const { id, content, state, sendId, savedAt } = draft;
+      if (content.postId !== postId || state === 'unfinished' || arrived.has(sendId)) continue;
+      const base = byId.get(id) ?? { ...byline, id, createdAt: savedAt, updatedAt: savedAt };
+      byId.set(id, { ...base, ...content, draft });
+    }
+    return [...byId.values()];
+  }, [list.rows, drafts, postId, user]);
+
+  return { ...list, rows };
+}

@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { holdList, listFor } from '@/lib/sync/lists';
+import type { ListState } from '@/lib/sync/liveList';
+import type { Identified, Source } from '@/lib/sync/source';
+
+export interface Live<Row> extends ListState<Row> {
+  loadMore: () => void;
+  refresh: () => void;
+  show: (visibleIds: string[]) => void;
+}
+
+/** How far a list or a document has come. */
+export type Loading = Pick<Live<unknown>, 'status' | 'known' | 'refresh'>;
+
+/** The source's rows, from the cache at once and then live. The source needs no memo. */
+export function useLiveList<Row extends Identified>(source: Source<Row>): Live<Row> {
+  const list = listFor(source);
+  useEffect(() => holdList(list), [list]);
+  const state = useStore(
+    list.store,
+    useShallow((all) => all),
+  );
+  return { ...state, loadMore: list.loadMore, refresh: list.restart, show: list.show };
+}

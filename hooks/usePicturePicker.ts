@@ -1,0 +1,31 @@
+import { useState } from 'react';
+
+import { pickPictures } from '@/lib/device/pictures';
+import { tellFailure } from '@/lib/failures';
+import { services } from '@/lib/services';
+
+interface PicturePicker {
+  /** False where the operator has set up no media store. */
+  isAvailable: boolean;
+  wasRefused: boolean;
+  busy: boolean;
+  pick: (limit: number) => Promise<void>;
+}
+
+export function usePicturePicker(onPicked: (uris: string[]) => Promise<unknown>): PicturePicker {
+  const [wasRefused, setRefused] = useState(false);
+  const [busy, setBusy] = useState(false);
+
+  async function pick(limit: number): Promise<void> {
+    setBusy(true);
+    try {
+      const picked = await pickPictures(limit);
+      setRefused('refused' in picked);
+      if ('uris' in picked && picked.uris.length > 0) await onPicked(picked.uris);
+    } catch (error) {
+      tellFailure(error);
+    }
+    setBusy(false);
+  }
+  return { isAvailable: services().media !== undefined, wasRefused, busy, pick };
+}

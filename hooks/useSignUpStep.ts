@@ -1,0 +1,21 @@
+import { router, type Href } from 'expo-router';
+import type { DefaultValues } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { useSignUp, type SignUpAnswers } from '@/lib/stores/signUp';
+
+import { useServerForm, type ServerForm } from './useServerForm';
+
+/** The form of one sign-up step: it remembers the answers, checks them and moves on. */
+export function useSignUpStep<Answers extends Partial<SignUpAnswers>>(
+  schema: z.ZodType<Answers, Answers>,
+  next: Href,
+  check?: (answers: Answers) => Promise<void>,
+): ServerForm<Answers> {
+  const soFar: Partial<SignUpAnswers> = useSignUp();
+  return useServerForm(schema, soFar as DefaultValues<Answers>, async (answers) => {
+    useSignUp.setState(answers);
+    await check?.(answers);
+    router.push(next);
+  });
+}

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+
+import { SMS_CODE } from '@/domain/accounts/signIn';
+import type { Refusal } from '@/domain/refusal';
+import { asRefusal } from '@/lib/failures';
+
+export interface SmsCodeEntry {
+  code: string;
+  refusal: Refusal | undefined;
+  type: (code: string) => void;
+  check: (code: string) => Promise<void>;
+  /** The button for a second go, after the first found no network. */
+  confirm: { onPress: () => void; busy: boolean; disabled: boolean };
+}
+
+export function useSmsCode(prove: (code: string) => Promise<void>): SmsCodeEntry {
+  const [code, setCode] = useState('');
+  const [refusal, setRefusal] = useState<Refusal>();
+  const [busy, setBusy] = useState(false);
+
+  function type(typed: string): void {
+    setCode(typed);
+    setRefusal(undefined);
+  }
+
+  async function check(typed: string): Promise<void> {
+    if (busy) return;
+    setBusy(true);
+    await prove(typed).catch((error: unknown) => {
+      const refused = asRefusal(error);
+      setRefusal(refused);
+      if (refused.code === 'codeWrong') setCode('');
+    });
+    setBusy(false);
+  }
+
+  const confirm = { onPress: () => check(code), busy, disabled: code.length < SMS_CODE.digits };
+  return { code, refusal, type, check, confirm };
+}

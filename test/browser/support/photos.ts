@@ -1,0 +1,21 @@
+import sharp from 'sharp';
+
+import { tap } from './test';
+
+/** A portrait photo as cameras store it: lying on its side, with the place where it was taken. */
+export const cameraPhoto = () =>
+  sharp({ create: { width: 2400, height: 1800, channels: 3, background: 'seagreen' } })
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '47/1 18/1 58/1' } })
+    .jpeg()
+    .toBuffer();
+
+/** Taps a button that opens the photo picker, and picks a photo. */
+export async function pickPhoto(page, button = 'Add photos') {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, button)]);
+  await chooser.setFiles({
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await cameraPhoto(),
+  });
+}
