@@ -21,7 +21,10 @@ export function clockSetBack(services: ServerServices, duration: number): Server
   return { ...services, now: () => services.now() - duration };
 }
 
-function acting(who: Pick<Resident, 'id' | 'name' | 'phone'>, services: ServerServices): Resident {
+export function acting(
+  who: Pick<Resident, 'id' | 'name' | 'phone'>,
+  services: ServerServices,
+): Resident {
   return {
     ...who,
     call: (callable, input) => callable.run(services, { userId: who.id, address: ADDRESS }, input),

@@ -1,0 +1,33 @@
+import type { ServerServices } from '@/functions/src/core/services';
+
+import { drawScene } from '../artwork/scenes';
+import type { Demo } from './demo';
+import { seedFeed } from './feed';
+import { DEMO_PEOPLE, demoPhone, type DemoPerson } from './logins';
+import { seedRegion } from './region';
+import { signUp } from './resident';
+
+async function signUpEveryone(services: ServerServices): Promise<Demo['people']> {
+  const people = {} as Demo['people'];
+  for (const person of Object.keys(DEMO_PEOPLE) as DemoPerson[]) {
+    const [firstName, lastName, postalCode] = DEMO_PEOPLE[person];
+    const phone = demoPhone(person);
+    people[person] = await signUp(services, { firstName, lastName, postalCode, phone });
+  }
+  return people;
+}
+
+/** Fills an empty database with the Thal district, through the server's own code. */
+export async function seedDemo(
+  services: ServerServices,
+  storePicture: (ownerId: string, jpeg: Buffer) => Promise<string>,
+): Promise<void> {
+  await seedRegion();
+  const demo: Demo = {
+    services,
+    people: await signUpEveryone(services),
+    pictures: (owner, ...scenes) =>
+      Promise.all(scenes.map(async (scene) => storePicture(owner.id, await drawScene(scene)))),
+  };
+  await seedFeed(demo);
+}
