@@ -26,6 +26,18 @@ service cloud.firestore {
       return isResident() && me().regionId == regionId;
     }
 
+    function roleIn(groupId) {
+      return me().groups.get([groupId, 'role'], null);
+    }
+
+    function isMemberOf(groupId) {
+      return isResident() && roleIn(groupId) != null;
+    }
+
+    function administers(groupId) {
+      return isResident() && roleIn(groupId) in ['admin', 'owner'];
+    }
+
     function postWithId(postId) {
       return get(/databases/$(database)/documents/posts/$(postId)).data;
     }
@@ -112,6 +124,21 @@ service cloud.firestore {
 
     match /pushTokens/{tokenDigest} {
       allow read: if isOwner(resource.data.userId);
+    }
+
+    match /groups/{groupId} {
+      allow read: if livesInRegion(resource.data.regionId) || holdsAnyOf(resource.data.audiences);
+    }
+
+    match /memberships/{membershipId} {
+      // By its id, so that a person can watch their own before it exists.
+      allow get: if isOwner(membershipId.split(':')[1]);
+      allow read: if administers(resource.data.groupId)
+        || (isMemberOf(resource.data.groupId) && resource.data.state == 'active');
+    }
+
+    match /teams/{teamId} {
+      allow read: if isMemberOf(resource.data.groupId);
     }
 
     match /posts/{postId} {

@@ -39,6 +39,17 @@ export const REFUSAL_CODES = [
   'repeatedOption',
   'pollHasVotes',
   'pollClosed',
+  // Groups
+  'groupNameTaken',
+  'websiteInvalid',
+  'tooManyGroups',
+  'lastOwner',
+  'removedFromGroup',
+  'groupFrozen',
+  'requestGone',
+  'notAMember',
+  'tooManyTeams',
+  'teamFull',
   // Calendar import
   'notACalendar',
   'calendarTooLarge',

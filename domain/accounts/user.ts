@@ -1,3 +1,4 @@
+import type { OwnGroup } from '../groups/group';
 import type { Language } from '../language';
 import type { Region } from '../regions';
 
@@ -14,6 +15,8 @@ export interface User {
   homeMunicipalityId: string;
   regionId: string;
   audiences: string[];
+  /** By group id. The server keeps it in step with the memberships and the audiences. */
+  groups: Record<string, OwnGroup>;
   selectedMunicipalityIds: string[];
   defaultVisibility: 'municipality' | 'region' | 'groups';
   language: Language;
@@ -31,6 +34,7 @@ export interface Profile {
   photoUrl: string | null;
   bio: string;
   directoryOptOut: boolean;
+  groupIds: string[];
   municipalityId: string;
   regionId: string;
 }

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+
+import { contract } from '../contract';
+import { id, line, paragraphs, pictureUrl } from '../fields';
+import { GROUP_KINDS, JOIN_MODES } from './group';
+import { ROLES } from './roles';
+import { websiteUrl } from './websiteUrl';
+
+export const GROUP_LIMITS = {
+  name: 80,
+  description: 3000,
+  groupsOfPerson: 100,
+  foundedDaily: 50,
+  /** By one person, at one group. Each request notifies its admins. */
+  joinsDaily: 10,
+  teams: 50,
+  teamName: 60,
+  teamMembers: 200,
+};
+
+export const groupInput = z.strictObject({
+  id,
+  name: line(GROUP_LIMITS.name).min(1, 'required'),
+  kind: z.enum(GROUP_KINDS),
+  description: paragraphs(GROUP_LIMITS.description),
+  joinMode: z.enum(JOIN_MODES),
+  municipalityId: id.nullish(),
+  websiteUrl: websiteUrl.nullish(),
+  portraitImageUrl: pictureUrl.nullish(),
+  contactUserId: id.nullish(),
+});
+
+export type GroupInput = z.output<typeof groupInput>;
+
+/** Founds the group, or replaces its portrait when the id exists. */
+export const saveGroupCall = contract('saveGroup', groupInput).returning<void>();
+
+export const closeGroupCall = contract(
+  'closeGroup',
+  z.strictObject({ groupId: id }),
+).returning<void>();
+
+/** `leave` also withdraws a request. `pardon` lets a removed person join again. */
+export const changeMembershipCall = contract(
+  'changeMembership',
+  z.discriminatedUnion('action', [
+    z.strictObject({ groupId: id, action: z.enum(['join', 'leave']) }),
+    z.strictObject({
+      groupId: id,
+      action: z.enum(['approve', 'refuse', 'remove', 'pardon']),
+      userId: id,
+    }),
+    z.strictObject({ groupId: id, action: z.literal('setRole'), userId: id, role: z.enum(ROLES) }),
+  ]),
+).returning<void>();
+
+export type MembershipChange = z.output<typeof changeMembershipCall.input>;
+
+export const teamName = line(GROUP_LIMITS.teamName).min(1, 'required');
+
+const people = z.array(id).max(GROUP_LIMITS.teamMembers, 'tooMany').nullish();
+
+/**
+ * Creates the team, or changes it when the id exists. It names only what changes, so that two admins
+ * at work on one team do not undo each other.
+ */
+export const saveTeamCall = contract(
+  'saveTeam',
+  z.strictObject({ id, groupId: id, name: teamName.nullish(), add: people, drop: people }),
+).returning<void>();
+
+export type TeamInput = z.output<typeof saveTeamCall.input>;
+
+export const deleteTeamCall = contract(
+  'deleteTeam',
+  z.strictObject({ teamId: id }),
+).returning<void>();

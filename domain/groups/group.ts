@@ -1,0 +1,48 @@
+import type { Role } from './roles';
+
+export const GROUP_KINDS = ['club', 'institution', 'business', 'interest'] as const;
+export type GroupKind = (typeof GROUP_KINDS)[number];
+
+export const JOIN_MODES = ['open', 'request'] as const;
+export type JoinMode = (typeof JOIN_MODES)[number];
+
+/** `groups/{id}`: read by the region, so it counts its members and names none but the contact. */
+export interface Group {
+  id: string;
+  name: string;
+  sortName: string;
+  searchWords: string[];
+  kind: GroupKind;
+  regionId: string;
+  municipalityId: string;
+  municipalityName: string;
+  /** Its members' audience, by which they find it even after moving out of the region. */
+  audiences: string[];
+  description: string;
+  portraitImageUrl: string | null;
+  /** Always a member. Their name and photo are read from their profile, and go with it. */
+  contactUserId: string | null;
+  websiteUrl: string | null;
+  joinMode: JoinMode;
+  memberCount: number;
+  ownerCount: number;
+  createdAt: number;
+}
+
+/** An entry of `user.groups`: what app, rules and server know of a person's group without a read. */
+export interface OwnGroup extends Pick<Group, 'name' | 'kind'> {
+  role: Role;
+}
+
+/** Its last owner's account is gone. Nobody can join until the operator names a new owner. */
+export function isFrozen(group: Group): boolean {
+  return group.ownerCount === 0;
+}
+
+export function groupLink(groupId: string): `/group/${string}` {
+  return `/group/${groupId}`;
+}
+
+export function groupAdminLink(groupId: string): `/group/${string}/admin` {
+  return `/group/${groupId}/admin`;
+}

@@ -1,0 +1,27 @@
+import type { Byline } from '../accounts/user';
+import type { Role } from './roles';
+
+/** Where a person stands with a group. Someone who left, or was turned down, has no standing. */
+export interface Standing {
+  state: 'requested' | 'active' | 'removed';
+  role: Role;
+}
+
+/** `memberships/{groupId}:{userId}`. The byline is the member's, so that a row costs one read. */
+export interface Membership extends Standing, Byline {
+  id: string;
+  groupId: string;
+  userId: string;
+  sortName: string;
+  /** When it came into its state. */
+  since: number;
+}
+
+/** No id holds a colon, so no two pairs give the same result. */
+export function membershipId(groupId: string, userId: string): string {
+  return `${groupId}:${userId}`;
+}
+
+export function activeRole(standing: Standing | undefined): Role | undefined {
+  return standing?.state === 'active' ? standing.role : undefined;
+}

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import { line } from '../fields';
+
+const MAX_LENGTH = 500;
+
+/** A colon before a port number ends a host, not a scheme. */
+const SCHEME = /^[a-z][a-z\d+.-]*:(?!\d)/i;
+
+/** Without the name before an @, behind which a link could pose as another site. */
+const PLAIN_WEB_ADDRESS = /^https?:\/\/[^\s/?#@\\]+\.[^\s/?#@\\]+([/?#]\S*)?$/i;
+
+function withScheme(text: string): string {
+  return text === '' || SCHEME.test(text) ? text : `https://${text}`;
+}
+
+function isWebAddress(text: string): boolean {
+  return PLAIN_WEB_ADDRESS.test(text) && z.url().safeParse(text).success;
+}
+
+/** An http or https link, or nothing. People type `example.ch`, and mean `https://example.ch`. */
+export const websiteUrl = line(MAX_LENGTH)
+  .overwrite(withScheme)
+  .refine((text) => text === '' || isWebAddress(text), 'websiteInvalid');
