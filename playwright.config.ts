@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { systemChromium } from '@/dev/tools/browser/chromium';
+import { systemChromium } from './dev/tools/browser/chromium';
 
 /** Run through `npm test -- browser`, which builds the app and starts its backend. */
 export default defineConfig({
