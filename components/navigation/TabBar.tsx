@@ -1,0 +1,125 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { selectionAsync } from 'expo-haptics';
+import type { ReactElement } from 'react';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { radius, sizes, spacing } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/useBottomClearance';
+import { useSpring } from '@/hooks/useMotion';
+import { useTheme } from '@/hooks/useTheme';
+
+/** An icon that comes both filled and as an outline. */
+type TabIcon<Name = IconName> = Name extends `${infer Filled}-outline` ? Filled : never;
+
+interface TabProps {
+  label: string;
+  icon?: TabIcon;
+  selected: boolean;
+  onPress: () => void;
+}
+
+function Tab({ label, icon = 'ellipse', selected, onPress }: TabProps) {
+  const { tint } = useTheme().tones.primary;
+  const presence = useSpring(selected ? 1 : 0);
+  const tone = selected ? 'primary' : 'quiet';
+  return (
+    <Tappable
+      role="tab"
+      label={label}
+      aria-selected={selected}
+      onPress={onPress}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      style={styles.tab}
+    >
+      <View style={styles.icon}>
+        <Animated.View
+          style={[
+            styles.bubble,
+            { backgroundColor: tint, opacity: presence, transform: [{ scaleX: presence }] },
+          ]}
+        />
+        <Icon name={selected ? icon : `${icon}-outline`} size={22} tone={tone} />
+      </View>
+      <Text variant="caption" tone={tone} bold numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+interface Props extends BottomTabBarProps {
+  /** By route name. */
+  icons: Record<string, TabIcon>;
+}
+
+export function TabBar({ state, descriptors, navigation, icons }: Props): ReactElement {
+  const theme = useTheme();
+  const bottom = useBottomInset();
+  const paddingHorizontal = useWindowDimensions().width < sizes.narrow ? spacing.sm : spacing.md;
+
+  return (
+    <View role="navigation" style={[styles.frame, { bottom, paddingHorizontal }]}>
+      <View
+        role="tablist"
+        style={[
+          styles.pill,
+          {
+            backgroundColor: theme.surface,
+            borderColor: theme.border,
+            boxShadow: theme.shadows.floating,
+          },
+        ]}
+      >
+        {state.routes.map(({ key, name, params }, index) => {
+          const selected = index === state.index;
+          function open() {
+            const event = navigation.emit({
+              type: 'tabPress',
+              target: key,
+              canPreventDefault: true,
+            });
+            if (selected || event.defaultPrevented) return;
+            void selectionAsync();
+            navigation.navigate(name, params);
+          }
+          return (
+            <Tab
+              key={key}
+              label={descriptors[key]?.options.title ?? name}
+              icon={icons[name]}
+              selected={selected}
+              onPress={open}
+            />
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  pill: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: 480,
+    minHeight: sizes.tabBar,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.full,
+    borderWidth: 1,
+  },
+  // A long label takes room from the short ones beside it.
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  icon: { alignItems: 'center', justifyContent: 'center', width: 48, height: 30 },
+  bubble: { ...StyleSheet.absoluteFillObject, borderRadius: radius.full },
+});

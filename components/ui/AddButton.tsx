@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { radius, sizes, spacing } from '@/constants/theme';
+import { useBottomBars } from '@/hooks/useBottomClearance';
+import { useTheme } from '@/hooks/useTheme';
+
+import type { Action } from './Button';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+
+export function AddButton({ label, onPress }: Action): ReactElement {
+  const theme = useTheme();
+  const bottom = useBottomBars() + spacing.md;
+  return (
+    <Tappable
+      label={label}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        { bottom, backgroundColor: theme.primary, boxShadow: theme.shadows.glow },
+      ]}
+    >
+      <Icon name="add" size={32} tone="onPrimary" />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    right: spacing.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.addButton,
+    height: sizes.addButton,
+    borderRadius: radius.full,
+  },
+});

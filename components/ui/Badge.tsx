@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { radius } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+import { Text } from './Text';
+
+const MAX_SHOWN = 99;
+
+interface Props {
+  count: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A count of what is new. The control that wears it puts the count in its own label. */
+export function Badge({ count, style }: Props): ReactElement {
+  const theme = useTheme();
+  return (
+    <View aria-hidden style={[styles.badge, { backgroundColor: theme.destructive }, style]}>
+      <Text variant="caption" tone="onPrimary" bold numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {count > MAX_SHOWN ? `${MAX_SHOWN}+` : count}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignItems: 'center',
+    minWidth: 20,
+    paddingHorizontal: 5,
+    paddingVertical: 2,
+    borderRadius: radius.full,
+  },
+});

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { radius, sizes, spacing, type Tone } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+import type { Action } from './Button';
+import { Column } from './Column';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface Props {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  hint?: string;
+  action?: Action;
+}
+
+export function Banner({ tone, icon, title, hint, action }: Props): ReactElement {
+  const theme = useTheme();
+  return (
+    <Row wrap style={[styles.banner, { backgroundColor: theme.tones[tone].tint }]}>
+      <Row role="status" aria-live="polite" style={styles.message}>
+        <Icon name={icon} size={22} tone={tone} />
+        <Column grow>
+          <Text variant="small" tone={tone} bold>
+            {title}
+          </Text>
+          {!!hint && <Text variant="small">{hint}</Text>}
+        </Column>
+      </Row>
+      {action && (
+        <Tappable
+          label={action.label}
+          onPress={() => action.onPress()}
+          style={[styles.action, { backgroundColor: theme.surface }]}
+        >
+          <Text variant="small" tone={tone} bold centered>
+            {action.label}
+          </Text>
+        </Tappable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    justifyContent: 'flex-end',
+    minHeight: sizes.target,
+    padding: 12,
+    borderRadius: radius.lg,
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: 12 },
+  action: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.md,
+  },
+});

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { radius, spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { answerDialog, type Question } from '@/lib/stores/dialog';
+
+import { Backdrop } from './Backdrop';
+import { Button } from './Button';
+import { Column } from './Column';
+import { Layer } from './Layer';
+import { Text } from './Text';
+
+const cancel = () => answerDialog(false);
+
+export function Dialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+}: Question): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  return (
+    <Layer label={title} onClose={cancel}>
+      <Backdrop onPress={cancel} />
+      <View style={styles.frame}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={[styles.dialog, { backgroundColor: theme.card, borderColor: theme.border }]}
+          contentContainerStyle={styles.content}
+        >
+          <Column gap="sm">
+            <Text role="heading" variant="heading" centered>
+              {title}
+            </Text>
+            <Text tone="quiet" centered>
+              {message}
+            </Text>
+          </Column>
+          <Column gap="sm">
+            <Button
+              label={confirmLabel}
+              variant={destructive ? 'danger' : 'primary'}
+              onPress={() => answerDialog(true)}
+            />
+            <Button label={cancelLabel ?? t('kit.cancel')} variant="quiet" onPress={cancel} />
+          </Column>
+        </ScrollView>
+      </View>
+    </Layer>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxl,
+    pointerEvents: 'box-none',
+  },
+  dialog: { flexGrow: 0, width: '100%', maxWidth: 380, borderRadius: radius.xl, borderWidth: 1 },
+  content: { gap: spacing.lg, padding: spacing.lg, paddingBottom: spacing.md },
+});

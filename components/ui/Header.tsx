@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { sizes, spacing } from '@/constants/theme';
+
+import { Column } from './Column';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Text } from './Text';
+
+/** The header does not scroll, so it must leave room for the content at any text size. */
+const MAX_TEXT_SCALE = 1.4;
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  onBack?: () => void;
+  large?: boolean;
+}
+
+export function Header({
+  title,
+  subtitle,
+  actions,
+  onBack,
+  large = !onBack,
+}: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < sizes.narrow;
+
+  const back = onBack && <IconButton icon="chevron-back" label={t('kit.back')} onPress={onBack} />;
+  const buttons = (
+    <Row gap={isNarrow ? 'xs' : 'sm'} style={styles.actions}>
+      {actions}
+    </Row>
+  );
+  const heading = !!title && (
+    <Text
+      role="heading"
+      variant={large && !isNarrow ? 'title' : 'heading'}
+      numberOfLines={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+    >
+      {title}
+    </Text>
+  );
+  const quietLine = !!subtitle && (
+    <Text variant="small" tone="quiet" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      {subtitle}
+    </Text>
+  );
+
+  if (!large) {
+    return (
+      <Row style={[styles.header, styles.compact]}>
+        {back}
+        <Column grow>
+          {heading}
+          {quietLine}
+        </Column>
+        {buttons}
+      </Row>
+    );
+  }
+
+  return (
+    <Column style={styles.header}>
+      <Row gap="xs" style={styles.titleRow}>
+        <Row style={styles.title}>
+          {back}
+          {heading}
+        </Row>
+        {buttons}
+      </Row>
+      {quietLine}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.md, paddingTop: 12, paddingBottom: spacing.sm },
+  compact: { gap: 12 },
+  // A title too long for its line moves under the buttons instead of breaking mid-word.
+  titleRow: { flexWrap: 'wrap-reverse' },
+  title: { gap: 12, maxWidth: '100%' },
+  actions: { marginLeft: 'auto', minHeight: sizes.target },
+});

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { Modal, type ModalProps } from 'react-native';
+
+interface Props extends Pick<ModalProps, 'visible' | 'children'> {
+  label: string;
+  /** Called for Android's back gesture and the Escape key. */
+  onClose: () => void;
+}
+
+/** Covers the whole window, system bars included, and keeps the focus inside. */
+export function Layer({ label, onClose, ...modal }: Props): ReactElement {
+  return (
+    <Modal
+      {...modal}
+      aria-label={label}
+      onRequestClose={() => onClose()}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    />
+  );
+}

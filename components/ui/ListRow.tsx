@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from './Row';
+import { RowTexts } from './RowTexts';
+import { Tappable } from './Tappable';
+
+interface Props {
+  leading?: ReactNode;
+  title: string;
+  subtitle?: string;
+  /** Lies outside the tappable part, so it may hold controls of its own. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({ leading, title, subtitle, trailing, onPress }: Props): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <RowTexts title={title} hint={subtitle} />
+    </>
+  );
+  return (
+    <Row>
+      {onPress ? (
+        <Tappable
+          label={title}
+          accessibilityHint={subtitle}
+          onPress={() => onPress()}
+          style={styles.main}
+        >
+          {content}
+        </Tappable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
+});

@@ -1,0 +1,26 @@
+import { Children, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+
+import { Card } from './Card';
+
+/** A card of menu, list or switch rows, with a line between them. */
+export function MenuCard({ children }: PropsWithChildren): ReactElement {
+  const { border } = useTheme();
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Card style={styles.card}>
+      {rows.map((row, index) => (
+        <View key={row.key} style={index > 0 && [styles.divided, { borderColor: border }]}>
+          {row}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 2 },
+  divided: { borderTopWidth: 1 },
+});

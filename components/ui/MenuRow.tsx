@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Tone } from '@/constants/theme';
+
+import { Badge } from './Badge';
+import type { Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { RowTexts } from './RowTexts';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+export interface MenuAction extends Action {
+  icon: IconName;
+  tone?: Tone;
+  hint?: string;
+}
+
+interface Props extends MenuAction {
+  value?: string;
+  badge?: number;
+  chevron?: boolean;
+}
+
+export function MenuRow({
+  icon,
+  tone,
+  label,
+  hint,
+  value,
+  badge = 0,
+  chevron = true,
+  onPress,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Tappable
+      label={badge > 0 ? t('kit.withBadge', { label, badge }) : label}
+      accessibilityHint={value ?? hint}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <IconTile icon={icon} tone={tone} />
+      <RowTexts title={label} hint={hint} tone={tone === 'danger' ? tone : undefined} />
+      {!!value && (
+        <Text variant="small" tone="quiet" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {badge > 0 && <Badge count={badge} />}
+      {chevron && <Icon name="chevron-forward" size={18} tone="quiet" />}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
+  value: { maxWidth: '35%', textAlign: 'right' },
+});

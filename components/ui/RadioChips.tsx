@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { Chip } from './Chip';
+import type { ChoiceProps } from './choice';
+import { Row } from './Row';
+
+interface Props<T> extends ChoiceProps<T> {
+  wrap?: boolean;
+}
+
+export function RadioChips<T>({ label, options, value, onChange, wrap }: Props<T>): ReactElement {
+  return (
+    <Row role="radiogroup" aria-label={label} wrap={wrap}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          icon={option.icon}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,94 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, sizes, spacing } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/useBottomClearance';
+import { useSpring } from '@/hooks/useMotion';
+import { useTheme } from '@/hooks/useTheme';
+
+import { Backdrop } from './Backdrop';
+import { IconButton } from './IconButton';
+import { Layer } from './Layer';
+import { Overlays } from './Overlays';
+import { Row } from './Row';
+import { Text } from './Text';
+
+const RISE = 240;
+
+export interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function Panel({ title, onClose, children }: Pick<SheetProps, 'title' | 'onClose' | 'children'>) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const marginTop = useSafeAreaInsets().top + spacing.lg;
+  const paddingBottom = useBottomInset();
+  const translateY = useSpring(0, 1).interpolate({
+    inputRange: [0, 1],
+    outputRange: [0, RISE],
+    extrapolate: 'clamp',
+  });
+
+  return (
+    <Animated.View
+      onAccessibilityEscape={onClose}
+      style={[
+        styles.panel,
+        { marginTop, backgroundColor: theme.surface, transform: [{ translateY }] },
+      ]}
+    >
+      <View style={[styles.handle, { backgroundColor: theme.border }]} />
+      <Row spread style={styles.header}>
+        <Text role="heading" variant="heading" numberOfLines={3}>
+          {title}
+        </Text>
+        <IconButton icon="close" label={t('kit.close')} onPress={onClose} />
+      </Row>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        {children}
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+export function Sheet({ visible, ...panel }: SheetProps): ReactElement {
+  return (
+    <Layer visible={visible} label={panel.title} onClose={panel.onClose}>
+      <Backdrop onPress={panel.onClose} />
+      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        <Panel {...panel} />
+      </KeyboardAvoidingView>
+      <Overlays />
+    </Layer>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.column,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginTop: spacing.sm,
+    borderRadius: radius.full,
+  },
+  header: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+});

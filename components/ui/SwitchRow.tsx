@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+
+import { radius, sizes, spacing } from '@/constants/theme';
+import { useSpring } from '@/hooks/useMotion';
+import { useTheme } from '@/hooks/useTheme';
+
+import { RowTexts } from './RowTexts';
+import { Tappable } from './Tappable';
+
+const THUMB_TRAVEL = 20;
+
+interface Props {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+/** The whole row is the switch. The system's own would be a second control nested inside it. */
+export function SwitchRow({ label, hint, value, onChange, disabled }: Props): ReactElement {
+  const theme = useTheme();
+  const translateX = useSpring(value ? THUMB_TRAVEL : 0);
+  return (
+    <Tappable
+      role="switch"
+      label={label}
+      accessibilityHint={hint}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <RowTexts title={label} hint={hint} />
+      <View
+        style={[
+          styles.track,
+          { backgroundColor: value ? theme.primary : theme.outline },
+          disabled && styles.locked,
+        ]}
+      >
+        <Animated.View
+          style={[styles.thumb, { backgroundColor: theme.onPrimary, transform: [{ translateX }] }]}
+        />
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A locked row stays readable: only its track fades.
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.control,
+    paddingVertical: spacing.sm,
+    opacity: 1,
+  },
+  track: { width: 50, padding: 3, borderRadius: radius.full },
+  thumb: { width: 24, height: 24, borderRadius: radius.full },
+  locked: { opacity: 0.45 },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { sizes } from '@/constants/theme';
+
+interface Props extends Omit<PressableProps, 'style' | 'aria-label'> {
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: labelled, large enough for a thumb, and dimmed while pressed. */
+export function Tappable({ label, role = 'button', style, ...props }: Props): ReactElement {
+  return (
+    <Pressable
+      {...props}
+      role={role}
+      aria-label={label}
+      style={({ pressed }) => [
+        styles.target,
+        props.disabled && styles.disabled,
+        style,
+        pressed && styles.pressed,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.target, minWidth: sizes.target },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+
+import { inkOf, typography, type TextTone } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+export interface StyledTextProps extends TextProps {
+  variant?: keyof typeof typography;
+  tone?: TextTone;
+  centered?: boolean;
+  bold?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone,
+  centered,
+  bold,
+  style,
+  ...props
+}: StyledTextProps): ReactElement {
+  const color = inkOf(useTheme(), tone);
+  return (
+    <NativeText
+      {...props}
+      style={[
+        styles.text,
+        typography[variant],
+        { color },
+        centered && styles.centered,
+        bold && styles.bold,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+  bold: { fontWeight: '600' },
+});

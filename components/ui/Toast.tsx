@@ -1,0 +1,71 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Animated, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, spacing, type Tone } from '@/constants/theme';
+import { useSpring } from '@/hooks/useMotion';
+import { useTheme } from '@/hooks/useTheme';
+import { hideToast, type ToastMessage } from '@/lib/stores/toast';
+
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+
+const NOTICING_MS = 3000;
+const READING_MS_PER_LETTER = 60;
+
+const ICONS: Partial<Record<Tone, IconName>> = {
+  success: 'checkmark-circle',
+  danger: 'alert-circle',
+  warm: 'warning',
+};
+
+export function Toast({ toast }: { toast: ToastMessage }): ReactElement {
+  const theme = useTheme();
+  const top = useSafeAreaInsets().top + spacing.sm;
+  const translateY = useSpring(0, -spacing.lg);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, NOTICING_MS + toast.message.length * READING_MS_PER_LETTER);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <Animated.View style={[styles.frame, { top, transform: [{ translateY }] }]}>
+      <Row
+        accessible
+        role="alert"
+        style={[
+          styles.toast,
+          {
+            backgroundColor: theme.card,
+            borderColor: theme.border,
+            boxShadow: theme.shadows.floating,
+          },
+        ]}
+      >
+        <Icon name={ICONS[toast.tone] ?? 'information-circle'} size={24} tone={toast.tone} />
+        <Text bold>{toast.message}</Text>
+      </Row>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: 420,
+    gap: 12,
+    padding: spacing.md,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+  },
+});
