@@ -145,6 +145,10 @@ service cloud.firestore {
       allow read: if mayReadPost(resource.data);
     }
 
+    match /attendance/{attendanceId} {
+      allow read: if isOwner(resource.data.userId) || mayReadPost(postWithId(resource.data.postId));
+    }
+
     match /comments/{commentId} {
       allow read: if (resource.data.hidden == false && mayReadPost(postWithId(resource.data.postId)))
         || isOwner(resource.data.authorUserId);

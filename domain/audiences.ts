@@ -38,7 +38,7 @@ function addressees(post: Addressing): string[] {
   }
 }
 
-const isGroupAudience = (key: string): boolean => key.startsWith(audience.group(''));
+export const isGroupAudience = (key: string): boolean => key.startsWith(audience.group(''));
 const isTeamAudience = (key: string): boolean => key.startsWith(audience.team(''));
 
 /** What a resident of this home and region holds. Their groups and teams carry over. */

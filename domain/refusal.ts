@@ -50,6 +50,13 @@ export const REFUSAL_CODES = [
   'notAMember',
   'tooManyTeams',
   'teamFull',
+  // Events
+  'endBeforeStart',
+  'eventTooLong',
+  'maximumInvalid',
+  'eventOver',
+  'eventCancelled',
+  'waitlistFull',
   // Calendar import
   'notACalendar',
   'calendarTooLarge',

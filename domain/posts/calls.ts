@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { contract } from '../contract';
+import { eventInput } from '../events/calls';
 import { id, line, paragraphs, pictureUrl } from '../fields';
 import { pollInput } from '../polls/calls';
 import { POST_TYPES, VISIBILITIES } from './post';
@@ -18,6 +19,7 @@ export const postInput = z.strictObject({
   municipalityId: id.nullish(),
   groupIds: z.array(id).max(POST_LIMITS.groups, 'tooMany').nullish(),
   poll: pollInput.nullish(),
+  event: eventInput.nullish(),
 });
 
 export type PostInput = z.output<typeof postInput>;

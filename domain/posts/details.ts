@@ -1,3 +1,4 @@
+import { revisedEvent } from '../events/event';
 import { revisedPoll } from '../polls/poll';
 import { refuseUnless } from '../refusal';
 import type { PostInput } from './calls';
@@ -6,6 +7,9 @@ import type { Post, PostDetails } from './post';
 /** The part of a post that depends on its type, as this save leaves it. */
 export function detailsOf(input: PostInput, before: Post | undefined, now: number): PostDetails {
   switch (input.type) {
+    case 'event':
+      refuseUnless(input.event, 'invalidInput', 'event');
+      return { event: revisedEvent(input.event, before?.event, now) };
     case 'poll':
       refuseUnless(input.poll, 'invalidInput', 'poll');
       return { poll: revisedPoll(input.poll, before?.poll, now) };

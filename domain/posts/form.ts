@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Account, User } from '../accounts/user';
+import { blankEventForm, eventFormOf, eventInputOf, type EventForm } from '../events/form';
 import type { PollInput } from '../polls/calls';
 import { blankPollForm, pollFormOf } from '../polls/form';
 import { Refusal } from '../refusal';
@@ -23,6 +24,7 @@ export interface PostForm {
   municipalityId: string;
   groupIds: string[];
   poll: PollInput;
+  event: EventForm;
 }
 
 export function blankPostForm(user: User, type: PostType, now: number): PostForm {
@@ -35,6 +37,7 @@ export function blankPostForm(user: User, type: PostType, now: number): PostForm
     municipalityId: user.homeMunicipalityId,
     groupIds: [],
     poll: blankPollForm(now),
+    event: blankEventForm(now),
   };
 }
 
@@ -49,6 +52,7 @@ export function postFormOf(post: Post, user: User, now: number): PostForm {
     municipalityId,
     groupIds,
     ...(post.poll && { poll: pollFormOf(post.poll) }),
+    ...(post.event && { event: eventFormOf(post.event) }),
   };
 }
 
@@ -63,6 +67,7 @@ export function postInputOf(id: string, form: PostForm): PostInput {
     municipalityId,
     groupIds,
     ...(type === 'poll' && { poll: form.poll }),
+    ...(type === 'event' && { event: eventInputOf(form.event) }),
   };
 }
 

@@ -1,4 +1,5 @@
 import type { Byline, User } from '../accounts/user';
+import type { EventDetails } from '../events/event';
 import type { Poll } from '../polls/poll';
 
 export const SECTIONS = ['feed', 'help', 'market'] as const;
@@ -37,6 +38,7 @@ export type Visibility = (typeof VISIBILITIES)[number];
 /** What only some types of post have. */
 export interface PostDetails {
   poll?: Poll;
+  event?: EventDetails;
 }
 
 /** `posts/{id}`: everything that a card shows, so that a card costs one read. */

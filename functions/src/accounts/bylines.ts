@@ -17,7 +17,7 @@ export async function readByline(userId: string, { media }: ServerServices): Pro
   };
 }
 
-const COLLECTIONS_WITH_BYLINES = ['posts', 'comments'];
+const COLLECTIONS_WITH_BYLINES = ['posts', 'comments', 'attendance'];
 
 /** Brings a person's bylines up to date with their profile, or with its being gone. */
 export const restampBylines: JobKind<{ userId: string; names?: string[]; afterId?: string }> = {

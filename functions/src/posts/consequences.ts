@@ -2,6 +2,7 @@ import { audience } from '@/domain/audiences';
 import { isForGroups } from '@/domain/posts/addressing';
 import type { Post } from '@/domain/posts/post';
 
+import { followEventEdit } from '../events/followEdit';
 import { announce } from '../notifications/announce';
 import { scheduleClosing } from '../polls/closing';
 import { aboutPost } from './notices';
@@ -11,6 +12,7 @@ import type { Saving } from './saving';
 export async function applyConsequences(post: Post, saving: Saving): Promise<void> {
   tellMunicipality(post, saving);
   scheduleClosing(post, saving);
+  followEventEdit(post, saving);
 }
 
 function tellMunicipality(post: Post, { tx, before, user }: Saving): void {

@@ -5,6 +5,8 @@ import { residentCall } from '../core/callable';
 import { comments, notifications, posts, votes } from '../core/collections';
 import { deleteForGood } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
+import { attendance } from '../events/attendance';
+import { tellOfDeletedEvent } from '../events/notices';
 import { deleteSome, enqueue, type JobKind } from '../jobs/job';
 import { discardPictures } from '../pictures/pictures';
 import { readManagedPost } from './access';
@@ -19,13 +21,14 @@ export const deletePost = residentCall(
 export function removePost(tx: Transaction, post: Post, now: number): void {
   deleteForGood(tx, posts().doc(post.id), now);
   discardPictures(tx, post.imageUrls);
+  tellOfDeletedEvent(tx, post, now);
   enqueue(tx, clearUpAfterPost, { postId: post.id });
 }
 
 export const clearUpAfterPost: JobKind<{ postId: string }> = {
   name: 'clearUpAfterPost',
   async step({ postId }, { tx }) {
-    const dependents = [comments(), votes.all(), notifications.all()];
+    const dependents = [comments(), attendance(), votes.all(), notifications.all()];
     const queries = dependents.map((query) => query.where('postId', '==', postId));
     return (await deleteSome(tx, queries)) ? { postId } : null;
   },

@@ -266,6 +266,42 @@ export const refusals = {
     fr: 'Une équipe peut compter jusqu’à 200 membres.',
     it: 'Una squadra può avere fino a 200 membri.',
   },
+  endBeforeStart: {
+    en: 'The end cannot be before the start.',
+    de: 'Das Ende darf nicht vor dem Beginn liegen.',
+    fr: 'La fin ne peut pas précéder le début.',
+    it: 'La fine non può precedere l’inizio.',
+  },
+  eventTooLong: {
+    en: 'An event lasts a year at most.',
+    de: 'Ein Anlass dauert höchstens ein Jahr.',
+    fr: 'Un événement dure un an au plus.',
+    it: 'Un evento dura al massimo un anno.',
+  },
+  maximumInvalid: {
+    en: 'Enter a number from 1 to 5000, or leave this empty.',
+    de: 'Geben Sie eine Zahl von 1 bis 5000 ein oder lassen Sie das Feld leer.',
+    fr: 'Saisissez un nombre de 1 à 5000 ou laissez ce champ vide.',
+    it: 'Inserisca un numero da 1 a 5000 o lasci vuoto il campo.',
+  },
+  eventOver: {
+    en: 'This event is over.',
+    de: 'Dieser Anlass ist vorbei.',
+    fr: 'Cet événement est terminé.',
+    it: 'Questo evento è terminato.',
+  },
+  eventCancelled: {
+    en: 'This event was cancelled.',
+    de: 'Dieser Anlass wurde abgesagt.',
+    fr: 'Cet événement a été annulé.',
+    it: 'Questo evento è stato annullato.',
+  },
+  waitlistFull: {
+    en: 'The waitlist is full.',
+    de: 'Die Warteliste ist voll.',
+    fr: 'La liste d’attente est complète.',
+    it: 'La lista d’attesa è piena.',
+  },
   notACalendar: {
     en: 'This file is not a calendar. Please choose an .ics file.',
     de: 'Diese Datei ist kein Kalender. Bitte wählen Sie eine .ics-Datei.',

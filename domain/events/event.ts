@@ -1,0 +1,63 @@
+import { refuseUnless } from '../refusal';
+import { EVENT_LIMITS, type EventInput } from './calls';
+import { dayOf, inWholeDays, type Period } from './days';
+import { filled, NOBODY_YET, type Places } from './places';
+
+export interface EventDetails extends Period, Places {
+  /** It then runs from 00:00 on its first day to 00:00 after its last. */
+  allDay: boolean;
+  place: string;
+  cancelled: boolean;
+  /** Rises when it is moved or cancelled, which tells a calendar to replace its entry. */
+  sequence: number;
+}
+
+type WhenAndWhere = Pick<EventDetails, 'startsAt' | 'endsAt' | 'allDay' | 'place'>;
+
+export function isOver(event: Period, now: number): boolean {
+  return event.endsAt <= now;
+}
+
+/** Whether people can still take a place or give one up. */
+export function takesAnswers(event: EventDetails, now: number): boolean {
+  return !event.cancelled && !isOver(event, now);
+}
+
+export function isRescheduled(before: WhenAndWhere, after: WhenAndWhere): boolean {
+  return (['startsAt', 'endsAt', 'allDay'] as const).some((key) => before[key] !== after[key]);
+}
+
+/** Hands free places on, unless there is nothing left to attend. */
+export function settled(event: EventDetails, now: number): EventDetails {
+  return takesAnswers(event, now) ? filled(event) : event;
+}
+
+export function cancelledEvent(event: EventDetails): EventDetails {
+  return event.cancelled ? event : { ...event, cancelled: true, sequence: event.sequence + 1 };
+}
+
+/** The event as its author creates or edits it. Answers and a cancellation carry over. */
+export function revisedEvent(
+  input: EventInput,
+  before: EventDetails | undefined,
+  now: number,
+): EventDetails {
+  const typed = {
+    ...periodOf(input),
+    allDay: input.allDay ?? false,
+    place: input.place,
+    maxParticipants: input.maxParticipants ?? null,
+  };
+  const keepsStart = typed.startsAt === before?.startsAt;
+  refuseUnless(keepsStart || typed.startsAt > now, 'timeNotInFuture', 'event.startsAt');
+  if (!before) return { ...typed, ...NOBODY_YET, cancelled: false, sequence: 0 };
+
+  const isMoved = isRescheduled(before, typed) || before.place !== typed.place;
+  return settled({ ...before, ...typed, sequence: before.sequence + Number(isMoved) }, now);
+}
+
+function periodOf({ startsAt, endsAt, allDay }: EventInput): Period {
+  refuseUnless(allDay ? endsAt > startsAt : endsAt >= startsAt, 'endBeforeStart', 'event.endsAt');
+  refuseUnless(endsAt <= dayOf(startsAt, EVENT_LIMITS.days), 'eventTooLong', 'event.endsAt');
+  return allDay ? inWholeDays({ startsAt, endsAt }) : { startsAt, endsAt };
+}

@@ -1,0 +1,75 @@
+import { onRequest } from 'firebase-functions/https';
+
+import { Refusal, refuseUnless } from '@/domain/refusal';
+
+import type { Context } from '../core/callable';
+import type { Endpoint } from '../core/endpoint';
+import { digest } from '../core/secrets';
+import type { ServerServices } from '../core/services';
+import { ownerOfKey, type FeedOwner } from './feedKeys';
+
+export interface FeedFile {
+  /** Its Content-Type, and whatever else it needs. */
+  headers: Record<string, string>;
+  /** Refuses with `notFound` when the owner is gone. */
+  write(ownerId: string, context: Context): Promise<string>;
+}
+
+interface FeedAnswer {
+  status: number;
+  headers: Record<string, string>;
+  body: string;
+}
+
+export interface SecretFeed<FileName> extends Endpoint {
+  urlOf(services: ServerServices, key: string, file: FileName): string;
+  /** The whole request without HTTP around it. */
+  answer(services: ServerServices, path: string, ifNoneMatch?: string): Promise<FeedAnswer>;
+}
+
+const KEY_AND_FILE = /\/(\w{1,100})\/([^/]+)$/;
+
+// No cache may answer by itself, or a replaced key and a hidden post would live on in it.
+const ALWAYS = { 'Cache-Control': 'private, no-cache', 'X-Content-Type-Options': 'nosniff' };
+
+/** An HTTP function that serves `/<key>/<file>` to whoever knows the key. */
+export function secretFeed<FileName extends string>(
+  name: string,
+  kind: FeedOwner['kind'],
+  files: Record<FileName, FeedFile>,
+): SecretFeed<FileName> {
+  const filesByName = new Map(Object.entries<FeedFile>(files));
+
+  async function serve(services: ServerServices, path: string, known = ''): Promise<FeedAnswer> {
+    const [, key = '', fileName = ''] = KEY_AND_FILE.exec(path) ?? [];
+    const file = filesByName.get(fileName);
+    const owner = file && (await ownerOfKey(key));
+    refuseUnless(file && owner?.kind === kind, 'notFound');
+
+    const body = await file.write(owner.ownerId, { services, now: services.now() });
+    const headers = { ...ALWAYS, ...file.headers, ETag: `"${digest(body)}"` };
+    const isKnown = known.includes(headers.ETag);
+    return isKnown ? { status: 304, headers, body: '' } : { status: 200, headers, body };
+  }
+
+  const answer: SecretFeed<FileName>['answer'] = (...request) => serve(...request).catch(refused);
+  return {
+    name,
+    answer,
+    urlOf: (services, key, file) => `${services.functionUrl(name)}/${key}/${file}`,
+    deploy: (services) =>
+      onRequest(async (request, response) => {
+        const known = request.get('If-None-Match');
+        const { status, headers, body } = await answer(services, request.path, known);
+        response.status(status).set(headers).send(body);
+      }),
+  };
+}
+
+function refused(error: unknown): FeedAnswer {
+  if (!(error instanceof Refusal)) throw error;
+  const headers = { ...ALWAYS, 'Content-Type': 'text/plain' };
+  return error.code === 'notFound'
+    ? { status: 404, headers, body: 'Not Found' }
+    : { status: 429, headers, body: 'Too Many Requests' };
+}

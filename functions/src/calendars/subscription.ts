@@ -1,0 +1,34 @@
+import { CALENDAR_LIMITS, calendarLinkCall } from '@/domain/calendars/calls';
+import { HOUR } from '@/domain/durations';
+import { dayOf } from '@/domain/events/days';
+import { refuseUnless } from '@/domain/refusal';
+
+import { residentCall } from '../core/callable';
+import { users } from '../core/collections';
+import { spend } from '../core/rateLimit';
+import { readAgenda } from './agenda';
+import { feedKeyOf } from './feedKeys';
+import { secretFeed } from './secretFeed';
+import { CALENDAR_TYPE, writeCalendar } from './writeCalendar';
+
+export const calendarFeed = secretFeed('calendarFeed', 'user', {
+  'agenda.ics': {
+    headers: { 'Content-Type': CALENDAR_TYPE },
+    async write(userId, { now }) {
+      const user = (await users().doc(userId).get()).data();
+      refuseUnless(user?.phoneVerified, 'notFound');
+      const { hourly, pastDays } = CALENDAR_LIMITS;
+      await spend([{ key: `calendarFeed/${userId}`, limit: hourly, period: HOUR }], now);
+      return writeCalendar('Tilia', await readAgenda(user, dayOf(now, -pastDays)));
+    },
+  },
+});
+
+export const calendarLink = residentCall(
+  calendarLinkCall,
+  async ({ rotate }, { user, services }) => {
+    const key = await feedKeyOf({ kind: 'user', ownerId: user.id }, rotate ?? false);
+    return { url: calendarFeed.urlOf(services, key, 'agenda.ics') };
+  },
+  { hourlyLimit: CALENDAR_LIMITS.hourly, whileSuspended: true },
+);

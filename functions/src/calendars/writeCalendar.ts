@@ -1,0 +1,46 @@
+import { tz } from '@date-fns/tz';
+import { formatISO } from 'date-fns/formatISO';
+import ical, { ICalEventStatus, type ICalEventData } from 'ical-generator';
+
+import { TIME_ZONE } from '@/domain/deployment';
+import { HOUR, SECOND } from '@/domain/durations';
+import type { EventDetails } from '@/domain/events/event';
+import type { EventPost } from '@/domain/events/eventPost';
+
+export const CALENDAR_TYPE = 'text/calendar; charset=utf-8';
+
+/** An iCalendar file. The same events give the same text, which is what an ETag rests on. */
+export function writeCalendar(name: string, events: EventPost[]): string {
+  const calendar = ical({
+    name,
+    prodId: { company: 'Tilia', product: 'Tilia' },
+    ttl: HOUR / SECOND,
+    events: events.map(entryOf),
+  });
+  // The format ends every line with a break; the library leaves out the last.
+  return `${calendar.toString()}\r\n`;
+}
+
+function entryOf({ id, title, body, event, updatedAt }: EventPost): ICalEventData {
+  return {
+    ...timesOf(event),
+    id,
+    sequence: event.sequence,
+    stamp: new Date(updatedAt),
+    summary: title,
+    description: body || null,
+    location: event.place || null,
+    status: event.cancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+  };
+}
+
+function timesOf(event: EventDetails): Pick<ICalEventData, 'start' | 'end' | 'allDay'> {
+  const { startsAt, endsAt, allDay } = event;
+  if (allDay) return { allDay, start: localDate(startsAt), end: localDate(endsAt) };
+  // An entry's end must lie after its start, so one that takes no time has none.
+  return { start: new Date(startsAt), end: endsAt > startsAt ? new Date(endsAt) : null };
+}
+
+function localDate(moment: number): string {
+  return formatISO(moment, { representation: 'date', in: tz(TIME_ZONE) });
+}

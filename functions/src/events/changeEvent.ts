@@ -1,0 +1,38 @@
+import type { EventDetails } from '@/domain/events/event';
+import type { EventPost } from '@/domain/events/eventPost';
+import { everyoneIn, promotedBetween, stateOf } from '@/domain/events/places';
+
+import { posts } from '../core/collections';
+import type { Transaction } from '../core/transaction';
+import { announce } from '../notifications/announce';
+import { attendanceRef } from './attendance';
+import { eventNotice, newsOf } from './notices';
+
+export interface Change {
+  tx: Transaction;
+  /** Null when the server acts by itself. */
+  actorId: string | null;
+  now: number;
+}
+
+/** Stores new details for an event that `tx` has read, with all that follows from them. */
+export function changeEvent(post: EventPost, event: EventDetails, change: Change): void {
+  change.tx.update(posts().doc(post.id), { event });
+  followEventChange(post.event, { ...post, event }, change);
+}
+
+/** Brings the answers in step with the event, and tells those whom the change concerns. */
+export function followEventChange(before: EventDetails, post: EventPost, change: Change): void {
+  const { tx, actorId, now } = change;
+  const { event } = post;
+  const { endsAt } = event;
+  const promoted = promotedBetween(before, event);
+  for (const userId of endsAt === before.endsAt ? promoted : everyoneIn(event)) {
+    tx.update(attendanceRef(post.id, userId), { state: stateOf(event, userId), endsAt });
+  }
+
+  // It has no actor: a person must hear of their place even if they have blocked who freed it.
+  announce(tx, eventNotice(post, 'promoted', null), { userIds: promoted });
+  const news = newsOf(before, event, now);
+  if (news) announce(tx, eventNotice(post, news, actorId), { userIds: everyoneIn(event) });
+}

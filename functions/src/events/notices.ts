@@ -1,0 +1,58 @@
+import { isOver, isRescheduled, takesAnswers, type EventDetails } from '@/domain/events/event';
+import { isEvent, type EventPost } from '@/domain/events/eventPost';
+import { everyoneIn } from '@/domain/events/places';
+import type { Translated } from '@/domain/language';
+import type { Notice } from '@/domain/notifications/notification';
+import type { Post } from '@/domain/posts/post';
+
+import type { Transaction } from '../core/transaction';
+import { announce } from '../notifications/announce';
+import { aboutPost } from '../posts/notices';
+
+const HEADLINES = {
+  promoted: {
+    en: 'A place is free: you are going',
+    de: 'Ein Platz ist frei: Sie sind dabei',
+    fr: 'Une place s’est libérée\u00a0: vous participez',
+    it: 'Si è liberato un posto: ora partecipa',
+  },
+  rescheduled: {
+    en: 'An event has a new time',
+    de: 'Ein Anlass wurde verschoben',
+    fr: 'Un événement change d’horaire',
+    it: 'Un evento ha un nuovo orario',
+  },
+  relocated: {
+    en: 'An event has a new place',
+    de: 'Ein Anlass hat einen neuen Ort',
+    fr: 'Un événement change de lieu',
+    it: 'Un evento ha un nuovo luogo',
+  },
+  cancelled: {
+    en: 'An event was cancelled',
+    de: 'Ein Anlass wurde abgesagt',
+    fr: 'Un événement a été annulé',
+    it: 'Un evento è stato annullato',
+  },
+} satisfies Record<string, Translated>;
+
+type News = keyof typeof HEADLINES;
+
+export function eventNotice(post: EventPost, news: News, actorId: string | null): Notice {
+  return { ...aboutPost(post), category: 'events', headline: HEADLINES[news], actorId };
+}
+
+/** What those attending or waiting must hear of a change, if anything. */
+export function newsOf(before: EventDetails, after: EventDetails, now: number): News | null {
+  if (isOver(after, now)) return null;
+  if (after.cancelled) return before.cancelled ? null : 'cancelled';
+  if (isRescheduled(before, after)) return 'rescheduled';
+  return before.place === after.place ? null : 'relocated';
+}
+
+/** The post will be gone on delivery, so this notice stands without it. */
+export function tellOfDeletedEvent(tx: Transaction, post: Post, now: number): void {
+  if (!isEvent(post) || post.status === 'hidden' || !takesAnswers(post.event, now)) return;
+  const notice = { ...eventNotice(post, 'cancelled', post.authorUserId), link: '/events' };
+  announce(tx, { ...notice, postId: null }, { userIds: everyoneIn(post.event) });
+}

@@ -1,0 +1,56 @@
+import type { User } from '@/domain/accounts/user';
+import { sharesAudience } from '@/domain/audiences';
+import type { Attendance } from '@/domain/events/attendance';
+import { settled } from '@/domain/events/event';
+import { invitedAudiences, isEvent } from '@/domain/events/eventPost';
+import { without } from '@/domain/events/places';
+import type { Post } from '@/domain/posts/post';
+
+import { posts, users } from '../core/collections';
+import { pageAfter, type JobKind, type StepContext } from '../jobs/job';
+import { attendance, attendanceRef } from './attendance';
+import { changeEvent } from './changeEvent';
+
+type Answers = Pick<Attendance, 'userId'> | Pick<Attendance, 'postId'>;
+
+/**
+ * Goes through the answers of one person, or to one event, and withdraws each whose person is gone
+ * or is no longer among those the event is for. The places go to whoever waits.
+ */
+export const releasePlaces: JobKind<Answers & { afterId?: string }> = {
+  name: 'releasePlaces',
+  async step(state, context) {
+    const query =
+      'userId' in state
+        ? attendance().where('userId', '==', state.userId)
+        : attendance().where('postId', '==', state.postId);
+    const { docs, lastId } = await pageAfter(context.tx, query, state.afterId);
+    const answers = docs.map((doc) => doc.data());
+    const postIds = [...new Set(answers.map(({ postId }) => postId))];
+    await Promise.all(
+      postIds.map((postId) => {
+        const userIds = answers.filter((one) => one.postId === postId).map((one) => one.userId);
+        return releaseIn(postId, userIds, context);
+      }),
+    );
+    return lastId ? { ...state, afterId: lastId } : null;
+  },
+};
+
+async function releaseIn(postId: string, userIds: string[], context: StepContext): Promise<void> {
+  const { tx, now } = context;
+  const [post, people] = await Promise.all([
+    tx.get(posts().doc(postId)),
+    tx.getAll(userIds.map((id) => users().doc(id))),
+  ]);
+  const lostIds = userIds.filter((_, index) => !isInvited(people[index], post));
+  lostIds.forEach((id) => tx.delete(attendanceRef(postId, id)));
+  if (isEvent(post) && lostIds.length > 0) {
+    changeEvent(post, settled(without(post.event, lostIds), now), { tx, actorId: null, now });
+  }
+}
+
+function isInvited(user: User | undefined, post: Post | undefined): boolean {
+  if (!user?.phoneVerified || !post) return false;
+  return sharesAudience(user.audiences, invitedAudiences(post));
+}
