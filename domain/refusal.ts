@@ -62,6 +62,10 @@ export const REFUSAL_CODES = [
   'calendarTooLarge',
   'calendarTooManyDates',
   'calendarEntryBroken',
+  // Market
+  'priceInvalid',
+  'priceAmbiguous',
+  'priceTooHigh',
 ] as const;
 
 export type RefusalCode = (typeof REFUSAL_CODES)[number];

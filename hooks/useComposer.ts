@@ -4,7 +4,8 @@ import { useForm, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { PostInput } from '@/domain/posts/calls';
-import { postFormSchema, type PostForm } from '@/domain/posts/form';
+import type { PostForm } from '@/domain/posts/form';
+import { postFormSchema } from '@/domain/posts/formSchema';
 import { tellFailure } from '@/lib/failures';
 import { keepPostDraft, postOutbox } from '@/lib/outboxes/posts';
 import { showToast } from '@/lib/stores/toast';

@@ -3,8 +3,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormText } from '@/components/forms/FormText';
+import { MarketFields } from '@/components/market/MarketFields';
 import { PollFields } from '@/components/polls/PollFields';
 import { POST_LIMITS } from '@/domain/posts/calls';
+import { SECTION_OF } from '@/domain/posts/post';
 import type { ComposerPart } from '@/hooks/useComposer';
 
 /** Title and text, then whatever the post's type needs. */
@@ -23,6 +25,7 @@ export function ContentFields({ control }: ComposerPart): ReactElement {
         multiline
       />
       {type === 'poll' && <PollFields control={control} />}
+      {SECTION_OF[type] === 'market' && <MarketFields control={control} />}
     </>
   );
 }

@@ -1,32 +1,48 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import type { ChoiceProps } from '@/components/ui/choice';
+import { Column } from '@/components/ui/Column';
 import { Field } from '@/components/ui/Field';
-import { RadioChips } from '@/components/ui/RadioChips';
-import { Sheet } from '@/components/ui/Sheet';
+import { Icon } from '@/components/ui/Icon';
+import { inputColors } from '@/components/ui/inputColors';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { radius, sizes, spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { dotted } from '@/lib/i18n/dotted';
 
-/** A choice among more options than a form has room for. */
-export function SheetChoice<Value>({ onChange, ...choice }: ChoiceProps<Value>): ReactElement {
+import { ChoiceSheet } from './ChoiceSheet';
+
+/** A field for a choice among more options than a form has room for. */
+export function SheetChoice<Value>(choice: ChoiceProps<Value>): ReactElement {
   const [isOpen, setOpen] = useState(false);
+  const colors = inputColors(useTheme(), { isFocused: isOpen });
   const chosen = choice.options.find((option) => option.value === choice.value);
-
-  function choose(value: Value): void {
-    onChange(value);
-    setOpen(false);
-  }
-
   return (
     <Field label={choice.label}>
-      <Button
-        variant="secondary"
-        icon="chevron-down"
-        label={chosen?.label ?? choice.label}
+      <Tappable
+        label={dotted(choice.label, chosen?.label)}
         onPress={() => setOpen(true)}
-      />
-      <Sheet visible={isOpen} title={choice.label} onClose={() => setOpen(false)}>
-        <RadioChips wrap {...choice} onChange={choose} />
-      </Sheet>
+        style={[styles.field, colors]}
+      >
+        <Column grow>
+          <Text>{chosen?.label}</Text>
+        </Column>
+        <Icon name="chevron-down" tone="quiet" />
+      </Tappable>
+      <ChoiceSheet {...choice} visible={isOpen} onClose={() => setOpen(false)} />
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+  },
+});

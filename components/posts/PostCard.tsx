@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Settled } from '@/components/help/Settled';
 import { PollBallot } from '@/components/polls/PollBallot';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -29,6 +30,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
       </Tappable>
       <PostPictures post={post} />
       {post.poll && <PollBallot post={post} poll={post.poll} />}
+      {post.section === 'help' && <Settled post={post} />}
       <Row spread wrap>
         <TypePill type={post.type} />
         <Button

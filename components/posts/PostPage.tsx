@@ -1,18 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Settled } from '@/components/help/Settled';
+import { ItemDetails } from '@/components/market/ItemDetails';
 import { PollBallot } from '@/components/polls/PollBallot';
 import { Card } from '@/components/ui/Card';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import type { Post } from '@/domain/posts/post';
+import { mayManage, type Post } from '@/domain/posts/post';
+import { useAccount } from '@/hooks/useAccount';
 
 import { PostHeading } from './PostHeading';
 import { PostPictures } from './PostPictures';
 
 /** The whole post, above its comments. */
 export function PostPage({ post }: { post: Post }): ReactElement {
+  const { user } = useAccount();
   return (
     <Card role="article" style={styles.page}>
       <PostHeading post={post} />
@@ -22,6 +26,8 @@ export function PostPage({ post }: { post: Post }): ReactElement {
       {post.body !== '' && <LinkedText text={post.body} />}
       <PostPictures post={post} />
       {post.poll && <PollBallot post={post} poll={post.poll} />}
+      {post.market && <ItemDetails post={post} item={post.market} />}
+      {post.section === 'help' && <Settled post={post} changeable={mayManage(user, post)} />}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { contract } from '../contract';
 import { eventInput } from '../events/calls';
 import { id, line, paragraphs, pictureUrl } from '../fields';
+import { ITEM_STATES, marketInput } from '../market/market';
 import { pollInput } from '../polls/calls';
 import { POST_TYPES, VISIBILITIES } from './post';
 
@@ -20,6 +21,7 @@ export const postInput = z.strictObject({
   groupIds: z.array(id).max(POST_LIMITS.groups, 'tooMany').nullish(),
   poll: pollInput.nullish(),
   event: eventInput.nullish(),
+  market: marketInput.nullish(),
 });
 
 export type PostInput = z.output<typeof postInput>;
@@ -30,4 +32,14 @@ export const savePostCall = contract('savePost', postInput).returning<void>();
 export const deletePostCall = contract(
   'deletePost',
   z.strictObject({ postId: id }),
+).returning<void>();
+
+const mark = z.enum([...ITEM_STATES, 'open', 'settled']);
+
+/** The state of a market item, or of a help post. */
+export type PostMark = z.output<typeof mark>;
+
+export const markPostCall = contract(
+  'markPost',
+  z.strictObject({ postId: id, mark }),
 ).returning<void>();

@@ -1,4 +1,5 @@
 import { revisedEvent } from '../events/event';
+import { revisedItem } from '../market/market';
 import { revisedPoll } from '../polls/poll';
 import { refuseUnless } from '../refusal';
 import type { PostInput } from './calls';
@@ -13,6 +14,10 @@ export function detailsOf(input: PostInput, before: Post | undefined, now: numbe
     case 'poll':
       refuseUnless(input.poll, 'invalidInput', 'poll');
       return { poll: revisedPoll(input.poll, before?.poll, now) };
+    case 'marketOffer':
+    case 'marketSeek':
+      refuseUnless(input.market, 'invalidInput', 'market');
+      return { market: revisedItem(input.market, before?.market) };
     default:
       return {};
   }

@@ -1,14 +1,10 @@
-import { z } from 'zod';
-
-import type { Account, User } from '../accounts/user';
+import type { User } from '../accounts/user';
 import { blankEventForm, eventFormOf, eventInputOf, type EventForm } from '../events/form';
+import { BLANK_MARKET_FORM, marketFormOf, marketInputOf, type MarketForm } from '../market/form';
 import type { PollInput } from '../polls/calls';
 import { blankPollForm, pollFormOf } from '../polls/form';
-import { Refusal } from '../refusal';
-import { addressingOf } from './addressing';
-import { postInput, type PostInput } from './calls';
-import { detailsOf } from './details';
-import type { Post, PostType, Visibility } from './post';
+import type { PostInput } from './calls';
+import { SECTION_OF, type Post, type PostType, type Visibility } from './post';
 
 /**
  * A post as it stands in the composer and in a draft. It has the fields of every type, so that
@@ -25,6 +21,7 @@ export interface PostForm {
   groupIds: string[];
   poll: PollInput;
   event: EventForm;
+  market: MarketForm;
 }
 
 export function blankPostForm(user: User, type: PostType, now: number): PostForm {
@@ -38,6 +35,7 @@ export function blankPostForm(user: User, type: PostType, now: number): PostForm
     groupIds: [],
     poll: blankPollForm(now),
     event: blankEventForm(now),
+    market: BLANK_MARKET_FORM,
   };
 }
 
@@ -53,6 +51,7 @@ export function postFormOf(post: Post, user: User, now: number): PostForm {
     groupIds,
     ...(post.poll && { poll: pollFormOf(post.poll) }),
     ...(post.event && { event: eventFormOf(post.event) }),
+    ...(post.market && { market: marketFormOf(post.market) }),
   };
 }
 
@@ -68,27 +67,6 @@ export function postInputOf(id: string, form: PostForm): PostInput {
     groupIds,
     ...(type === 'poll' && { poll: form.poll }),
     ...(type === 'event' && { event: eventInputOf(form.event) }),
+    ...(SECTION_OF[type] === 'market' && { market: marketInputOf(form.market) }),
   };
-}
-
-/** Holds the form to the very rules that the server applies, each problem at its field. */
-export function postFormSchema(
-  account: Account,
-  original: Post | null,
-  now: () => number,
-): z.ZodType<PostInput, PostForm> {
-  const checked = postInput.superRefine((input, context) => {
-    try {
-      detailsOf(input, original ?? undefined, now());
-      addressingOf(input, original ?? undefined, account);
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      const path = String(error.details.field ?? 'type').split('.');
-      context.addIssue({ code: 'custom', message: error.code, path });
-    }
-  });
-  return z
-    .custom<PostForm>()
-    .transform((form) => postInputOf('draft', form))
-    .pipe(checked);
 }

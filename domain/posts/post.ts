@@ -1,5 +1,6 @@
 import type { Byline, User } from '../accounts/user';
 import type { EventDetails } from '../events/event';
+import type { MarketDetails } from '../market/market';
 import type { Poll } from '../polls/poll';
 
 export const SECTIONS = ['feed', 'help', 'market'] as const;
@@ -39,6 +40,7 @@ export type Visibility = (typeof VISIBILITIES)[number];
 export interface PostDetails {
   poll?: Poll;
   event?: EventDetails;
+  market?: MarketDetails;
 }
 
 /** `posts/{id}`: everything that a card shows, so that a card costs one read. */

@@ -1,11 +1,12 @@
 import type { Account } from '@/domain/accounts/user';
 import { followedAudiences } from '@/domain/audiences';
-import { deletePostCall, savePostCall, type PostInput } from '@/domain/posts/calls';
+import { deletePostCall, markPostCall, savePostCall } from '@/domain/posts/calls';
+import type { PostInput, PostMark } from '@/domain/posts/calls';
 import type { Post, PostType } from '@/domain/posts/post';
 import type { Source } from '@/lib/sync/source';
 
 import { call } from './call';
-import { documentSource, listSource, type Filter } from './sources';
+import { documentSource, listSource, unlessAll, type Filter } from './sources';
 
 /** Posts for those audiences, newest first. */
 export function newestPosts(audiences: string[], filters: Filter[]): Source<Post> {
@@ -17,9 +18,15 @@ export function newestPosts(audiences: string[], filters: Filter[]): Source<Post
   });
 }
 
-export function feedSource(account: Account, type: PostType | 'all'): Source<Post> {
-  const ofType: Filter[] = type === 'all' ? [] : [['type', '==', type]];
-  return newestPosts(followedAudiences(account), [['inFeed', '==', true], ...ofType]);
+export function sectionSource(
+  account: Account,
+  section: 'feed' | 'help',
+  type: PostType | 'all',
+): Source<Post> {
+  return newestPosts(followedAudiences(account), [
+    [section === 'feed' ? 'inFeed' : 'inHelp', '==', true],
+    ...unlessAll('type', type),
+  ]);
 }
 
 export function postSource(postId: string): Source<Post> {
@@ -28,6 +35,10 @@ export function postSource(postId: string): Source<Post> {
 
 export function savePost(input: PostInput): Promise<void> {
   return call(savePostCall, input);
+}
+
+export function markPost(postId: string, mark: PostMark): Promise<void> {
+  return call(markPostCall, { postId, mark });
 }
 
 export function deletePost(postId: string): Promise<void> {

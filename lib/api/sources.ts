@@ -24,6 +24,11 @@ const PAGE_SIZE = 20;
 
 export type Filter = [field: string, operator: WhereFilterOp, value: unknown];
 
+/** The filter behind a row of chips, or none while "All" is chosen. */
+export function unlessAll(field: string, choice: unknown): Filter[] {
+  return choice === 'all' ? [] : [[field, '==', choice]];
+}
+
 /** All that an area says about a list. Caching, paging and reconnecting follow from it. */
 export interface ListDescription<Row> {
   collection: string;

@@ -326,4 +326,22 @@ export const refusals = {
     fr: 'L’entrée « {{title}} » contient une date illisible.',
     it: 'La voce «{{title}}» contiene una data illeggibile.',
   },
+  priceInvalid: {
+    en: 'Please write the price in francs, such as 12.50.',
+    de: 'Bitte schreiben Sie den Preis in Franken, zum Beispiel 12.50.',
+    fr: 'Écrivez le prix en francs, par exemple 12.50.',
+    it: 'Scriva il prezzo in franchi, per esempio 12.50.',
+  },
+  priceAmbiguous: {
+    en: 'This price can be read in two ways. Write thousands as 1250, and rappen as 1.25.',
+    de: 'Dieser Preis lässt sich auf zwei Arten lesen. Schreiben Sie Tausender wie 1250 und Rappen wie 1.25.',
+    fr: 'Ce prix peut se lire de deux façons. Écrivez les milliers comme 1250 et les centimes comme 1.25.',
+    it: 'Questo prezzo si può leggere in due modi. Scriva le migliaia come 1250 e i centesimi come 1.25.',
+  },
+  priceTooHigh: {
+    en: 'The highest price is CHF 100’000.',
+    de: 'Der höchste Preis ist CHF 100’000.',
+    fr: 'Le prix maximal est de CHF 100’000.',
+    it: 'Il prezzo massimo è CHF 100’000.',
+  },
 } as const satisfies Record<RefusalCode, Translated>;

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { StatusPill } from '@/components/ui/StatusPill';
+import type { Post } from '@/domain/posts/post';
+import { usePostMark } from '@/hooks/usePostMark';
+
+interface Props {
+  post: Post;
+  changeable?: boolean;
+}
+
+/** Whether help has been found or given, with the button to say so. */
+export function Settled({ post, changeable }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [mark, setMark] = usePostMark(post.id, post.status === 'closed' ? 'settled' : 'open');
+  const isSettled = mark === 'settled';
+  return (
+    <>
+      {isSettled && (
+        <Row>
+          <StatusPill tone="success" icon="checkmark-circle" label={t('help.settled')} />
+        </Row>
+      )}
+      {changeable && (
+        <Button
+          variant="secondary"
+          icon={isSettled ? 'refresh' : 'checkmark-circle-outline'}
+          label={t(isSettled ? 'help.reopen' : 'help.settle')}
+          onPress={() => setMark(isSettled ? 'open' : 'settled')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { Image } from 'expo-image';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import type { Post } from '@/domain/posts/post';
+import { useTheme } from '@/hooks/useTheme';
+import { dotted } from '@/lib/i18n/dotted';
+import { priceText } from '@/lib/i18n/prices';
+import { storePicture } from '@/lib/media';
+import { openPost } from '@/lib/navigation';
+
+import { CATEGORY_ICONS } from './categoryIcons';
+import { ItemBadges } from './ItemBadges';
+
+export const ItemTile = memo(function ItemTile({ post }: { post: Post }): ReactElement | null {
+  const { t } = useTranslation();
+  const { tint } = useTheme().tones.primary;
+  const { market } = post;
+  if (!market) return null;
+  const picture = storePicture(post.imageUrls[0]);
+  const state = market.state !== 'available' && t(`market.states.${market.state}`);
+
+  return (
+    <Card role="article" style={styles.tile}>
+      <Tappable
+        role="link"
+        label={dotted(post.title, t(`posts.types.${post.type}`), priceText(market), state)}
+        onPress={() => openPost(post.id)}
+      >
+        <View style={[styles.picture, { backgroundColor: tint }]}>
+          <Icon name={CATEGORY_ICONS[market.category]} size={44} tone="primary" />
+          {picture !== undefined && (
+            <Image
+              source={picture}
+              recyclingKey={picture}
+              alt={post.title}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+          <View style={styles.badges}>
+            <ItemBadges post={post} state={market.state} />
+          </View>
+        </View>
+        <Column style={styles.texts}>
+          <Text variant="strong" tone={market.isFree ? 'success' : undefined}>
+            {priceText(market)}
+          </Text>
+          <Text variant="small" numberOfLines={2}>
+            {post.title}
+          </Text>
+          <Text variant="caption" tone="quiet" numberOfLines={1}>
+            {post.municipalityName}
+          </Text>
+        </Column>
+      </Tappable>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, padding: 0 },
+  picture: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center' },
+  badges: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm },
+  texts: { padding: 12 },
+});

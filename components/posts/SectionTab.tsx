@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TabScreen } from '@/components/navigation/TabScreen';
+import { AddButton } from '@/components/ui/AddButton';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
+import { typesIn } from '@/domain/posts/post';
+import { useAccount } from '@/hooks/useAccount';
+import { sectionSource } from '@/lib/api/posts';
+import { openComposer } from '@/lib/navigation';
+
+import { PostDrafts } from './PostDrafts';
+import { PostList } from './PostList';
+import { TypeFilter, type TypeChoice } from './TypeFilter';
+
+interface Props {
+  section: 'feed' | 'help';
+  empty: EmptyStateProps;
+}
+
+/** A tab of post cards, with chips for its types and a button to add one. */
+export function SectionTab({ section, empty }: Props): ReactElement {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const [type, setType] = useState<TypeChoice>('all');
+  const write = (): void => openComposer({ type: type === 'all' ? typesIn(section)[0] : type });
+
+  return (
+    <TabScreen title={t(`tabs.${section}`)}>
+      <TypeFilter section={section} value={type} onChange={setType} />
+      <PostList
+        source={sectionSource(account, section, type)}
+        header={<PostDrafts section={section} />}
+        empty={{ ...empty, action: { label: t('posts.write'), onPress: write } }}
+      />
+      <AddButton label={t('composer.newPost')} onPress={write} />
+    </TabScreen>
+  );
+}

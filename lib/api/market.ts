@@ -1,0 +1,23 @@
+import type { Account } from '@/domain/accounts/user';
+import { followedAudiences } from '@/domain/audiences';
+import type { MarketCategory } from '@/domain/market/market';
+import type { Post, PostType } from '@/domain/posts/post';
+import type { Source } from '@/lib/sync/source';
+
+import { newestPosts } from './posts';
+import { unlessAll } from './sources';
+
+export interface MarketFilter {
+  type: PostType | 'all';
+  category: MarketCategory | 'all';
+  onlyFree: boolean;
+}
+
+export function marketSource(account: Account, filter: MarketFilter): Source<Post> {
+  return newestPosts(followedAudiences(account), [
+    ['section', '==', 'market'],
+    ...unlessAll('type', filter.type),
+    ...unlessAll('market.category', filter.category),
+    ...unlessAll('market.isFree', filter.onlyFree || 'all'),
+  ]);
+}

@@ -1,0 +1,52 @@
+import { publish } from '../support/village';
+import { card, control, expect, fill, shown, tap, test } from './support/test';
+
+test('acceptance 7: the owner marks an item sold, and nobody else can', async ({
+  village,
+  phoneOf,
+}) => {
+  const anna = await phoneOf(await village.resident('Anna'));
+  const beat = await phoneOf(await village.resident('Beat'));
+  await tap(anna, 'Market', 'tab');
+  await tap(anna, 'New post');
+  await fill(anna, 'Title', 'Sledge');
+  await fill(anna, 'Price in CHF', '1,250');
+  await tap(anna, 'Publish');
+  await expect(shown(anna, /can be read in two ways/)).toBeVisible();
+  await fill(anna, 'Price in CHF', '12.50');
+  await tap(anna, 'Publish');
+  await tap(anna, 'Sledge · Offer · CHF 12.50', 'link');
+  await tap(anna, 'Sold', 'radio');
+
+  await tap(beat, 'Market', 'tab');
+  await expect(shown(card(beat, 'Sledge'), 'Sold')).toBeVisible();
+  await tap(beat, /^Sledge/, 'link');
+  await expect(control(beat, 'Write a comment', 'textbox')).toBeVisible();
+  await expect(control(beat, 'Available', 'radio')).toBeHidden();
+});
+
+test('the market is filtered by offer or search, category and free', async ({
+  village,
+  phoneOf,
+}) => {
+  const nora = await village.resident('Nora');
+  const items = [
+    ['Free sofa', 'marketOffer', 'furniture', true],
+    ['Oak table', 'marketOffer', 'furniture', false],
+    ['Free books', 'marketOffer', 'media', true],
+    ['Any chair', 'marketSeek', 'furniture', true],
+  ];
+  for (const [title, type, category, isFree] of items)
+    await publish(nora, { title, type, market: { category, isFree } });
+  const page = await phoneOf(nora);
+  await tap(page, 'Market', 'tab');
+  const tiles = page.getByRole('article');
+  await expect(tiles).toHaveCount(4);
+  await tap(page, 'Offer', 'radio');
+  await expect(tiles).toHaveCount(3);
+  await tap(page, 'Free', 'checkbox');
+  await expect(tiles).toHaveCount(2);
+  await tap(page, 'All categories');
+  await tap(page, 'Furniture', 'radio');
+  await expect(tiles).toHaveText([/Free sofa/]);
+});

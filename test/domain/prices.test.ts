@@ -1,0 +1,42 @@
+import fc from 'fast-check';
+
+import { formatAmount, MAX_PRICE_RAPPEN, parsePrice } from '@/domain/market/price';
+
+test.each([
+  ['7,5', 750],
+  ['19.90', 1990],
+  ["1'250.50", 125050],
+  ['1’250.50', 125050],
+  ['20.–', 2000],
+  ['Fr. 20.-', 2000],
+  ['CHF 1 250', 125000],
+  ['1.250,50', 125050],
+  ['1,250.50', 125050],
+  ['15 frs', 1500],
+  ['-.50', 50],
+  ['20.--', 2000],
+  ['0', 0],
+  ['100000', 10000000],
+  [' ', null],
+])('%j is %j rappen', (typed, rappen) => {
+  expect(parsePrice(typed)).toBe(rappen);
+});
+
+test.each([
+  ['1,250', 'priceAmbiguous'],
+  ['Fr. 1.250', 'priceAmbiguous'],
+  ['100000.01', 'priceTooHigh'],
+  ['-5', 'priceInvalid'],
+  ['10-20', 'priceInvalid'],
+  ['12 50', 'priceInvalid'],
+  ['20 €', 'priceInvalid'],
+  ['1e3', 'priceInvalid'],
+  ['Fr.', 'priceInvalid'],
+])('%j is refused as %s', (typed, code) => {
+  expect(() => parsePrice(typed)).toThrow(code);
+});
+
+test('a price that is shown and saved again stays the same', () => {
+  const stays = (rappen) => expect(parsePrice(formatAmount(rappen))).toBe(rappen);
+  fc.assert(fc.property(fc.nat(MAX_PRICE_RAPPEN), stays), { seed: 3 });
+});
