@@ -8,7 +8,7 @@ import { attempt } from '@/lib/failures';
 
 export interface ServerForm<Form extends FieldValues> {
   control: Control<Form, unknown, FieldValues>;
-  submit: () => Promise<void>;
+  submit: () => Promise<unknown>;
   focus: (name: FieldPath<Form>) => void;
   busy: boolean;
 }

@@ -12,7 +12,7 @@ export function asRefusal(error: unknown): Refusal {
 }
 
 export function refusalText(code: RefusalCode, details: RefusalDetails = {}): string {
-  return i18n.t(`refusals.${code}`, { replace: details });
+  return i18n.t(`refusals.${code}`, { replace: details, defaultValue: code });
 }
 
 export function tellFailure(error: unknown): void {

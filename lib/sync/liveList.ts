@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { backOff, SECOND } from '@/domain/durations';
 
 import { readCache, writeCache } from './cache';
-import { isWithin, withPage, type Stretch } from './pages';
+import { continuesAfter, isWithin, withPage, type Stretch } from './pages';
 import type { Identified, Source } from './source';
 
 export type ListStatus = 'loading' | 'live' | 'reconnecting' | 'denied';
@@ -86,17 +86,27 @@ export class LiveList<Row extends Identified> {
 
   private watchWhatIsWanted(): void {
     if (!this.isRunning || this.watches.some((watch) => !watch.answered)) return;
-    const { rows, hasMore } = this.store.getState();
+    const { rows } = this.store.getState();
     const isWatched = (row: Row): boolean => this.watches.some((one) => this.covers(one, row));
-    const stale = rows.findIndex((row) => this.visibleIds.has(row.id) && !isWatched(row));
-    if (stale >= 0) {
+    const wanted = rows.filter(
+      (row) => this.visibleIds.has(row.id) || (this.wantsMore && row === rows.at(-1)),
+    );
+    const stale = wanted.find((row) => !isWatched(row));
+    if (stale) {
       // On the way up, the page ends at the stale row; starting there would cost a page a row.
-      const lastWatched = rows.slice(0, stale).findLastIndex(isWatched);
-      this.watchPageAfter(rows[Math.max(lastWatched, stale - this.source.pageSize)]);
-    } else if (this.wantsMore) {
+      const above = rows.slice(0, rows.indexOf(stale)).slice(-this.source.pageSize);
+      this.watchPageAfter(above.findLast(isWatched) ?? above[0]);
+    } else {
       this.wantsMore = false;
-      if (hasMore) this.watchPageAfter(rows.at(-1));
+      const edge = wanted.find((row) => this.isEdge(row));
+      if (edge) this.watchPageAfter(edge);
     }
+  }
+
+  /** Whether no listener knows what follows the row. */
+  private isEdge(row: Row): boolean {
+    const { compare } = this.source;
+    return !this.watches.some((watch) => watch.answered && continuesAfter(row, watch, compare));
   }
 
   private watchPageAfter(after: Row | undefined): void {
@@ -135,7 +145,7 @@ export class LiveList<Row extends Identified> {
 
     const before = this.store.getState();
     const rows = withPage(before.rows, page, watch, this.source.compare);
-    const hasMore = !isLastPage && (before.hasMore || rows.at(-1)?.id === watch.last?.id);
+    const hasMore = rows.slice(-1).some((last) => this.isEdge(last));
     this.publish({ rows, hasMore, status: 'live', known: true });
     this.watchWhatIsWanted();
   }

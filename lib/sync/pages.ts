@@ -15,6 +15,16 @@ export function isWithin<Row>(row: Row, stretch: Stretch<Row>, compare: Compare<
   return (!after || compare(row, after) > 0) && (!last || compare(row, last) <= 0);
 }
 
+/** Whether the stretch knows what comes right after the row. */
+export function continuesAfter<Row>(
+  row: Row,
+  stretch: Stretch<Row>,
+  compare: Compare<Row>,
+): boolean {
+  const { after, last } = stretch;
+  return (!after || compare(row, after) >= 0) && (!last || compare(row, last) < 0);
+}
+
 /** The list with a stretch replaced. What did not change keeps its identity, and is not redrawn. */
 export function withPage<Row extends Identified>(
   rows: Row[],

@@ -1,7 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
 import { seedRegion } from '@/dev/demo/region';
-import { signUp } from '@/dev/demo/resident';
+import { signUp, type Resident } from '@/dev/demo/resident';
+import type { PostInput } from '@/domain/posts/calls';
+import type { ServerServices } from '@/functions/src/core/services';
 import { savePost } from '@/functions/src/posts/savePost';
 
 export const newPhone = () => `+4179${randomInt(1_000_000, 10_000_000)}`;
@@ -10,18 +12,19 @@ export const newPhone = () => `+4179${randomInt(1_000_000, 10_000_000)}`;
  * A region of its own with two municipalities, so that tests can share a database. `shared` is a
  * postal code that belongs to both.
  */
-export async function foundVillage(services) {
+export async function foundVillage(services: ServerServices) {
   const regionId = `r${randomUUID().slice(0, 8)}`;
   const code = () => String(randomInt(10_000_000, 100_000_000));
   const shared = code();
-  const [balsthal, matzendorf] = ['Balsthal', 'Matzendorf'].map((name) => ({
+  const place = (name: string) => ({
     id: `${regionId}-${name}`,
     name,
     postalCodes: [code(), shared],
-  }));
+  });
+  const [balsthal, matzendorf] = [place('Balsthal'), place('Matzendorf')];
   await seedRegion(regionId, [balsthal, matzendorf]);
 
-  async function resident(name, home = balsthal, details = {}) {
+  async function resident(name: string, home = balsthal, details = {}) {
     const [firstName, ...lastNames] = name.split(' ');
     return signUp(services, {
       firstName,
@@ -36,7 +39,7 @@ export async function foundVillage(services) {
   return { regionId, balsthal, matzendorf, shared, resident };
 }
 
-export const postInput = (fields = {}) => ({
+export const postInput = (fields: Partial<PostInput> = {}): PostInput => ({
   id: randomUUID(),
   type: 'news',
   title: 'The fountain is running again',
@@ -46,7 +49,7 @@ export const postInput = (fields = {}) => ({
 });
 
 /** Saves a post, and returns what was sent, ready to be changed and sent again. */
-export async function publish(author, fields = {}) {
+export async function publish(author: Resident, fields: Partial<PostInput> = {}) {
   const input = postInput(fields);
   await author.call(savePost, input);
   return input;
