@@ -12,11 +12,11 @@ import { useSpring } from '@/hooks/useMotion';
 import { useTheme } from '@/hooks/useTheme';
 
 /** An icon that comes both filled and as an outline. */
-type TabIcon<Name = IconName> = Name extends `${infer Filled}-outline` ? Filled : never;
+type PairedIcon<Name = IconName> = Name extends `${infer Filled}-outline` ? Filled : never;
 
 interface TabProps {
   label: string;
-  icon?: TabIcon;
+  icon?: PairedIcon;
   selected: boolean;
   onPress: () => void;
 }
@@ -53,7 +53,7 @@ function Tab({ label, icon = 'ellipse', selected, onPress }: TabProps) {
 
 interface Props extends BottomTabBarProps {
   /** By route name. */
-  icons: Record<string, TabIcon>;
+  icons: Record<string, PairedIcon>;
 }
 
 export function TabBar({ state, descriptors, navigation, icons }: Props): ReactElement {
