@@ -52,6 +52,8 @@ module.exports = defineConfig(
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
+  // Playwright wants `{}` as the first parameter of a fixture that needs no other.
+  { files: within('test'), rules: { 'no-empty-pattern': 'off' } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: within('test'),
