@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     padding: 12,
     borderRadius: radius.lg,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: 12 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: 12 },
   action: {
     justifyContent: 'center',
     maxWidth: '100%',

@@ -35,7 +35,7 @@ export function SearchField({ label, placeholder = label, ...input }: Props): Re
         placeholderTextColor={theme.quiet}
         autoCapitalize="none"
         autoCorrect={false}
-        enterKeyHint="search"
+        returnKeyType="search"
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={[styles.input, { color: theme.text }]}
