@@ -1,9 +1,13 @@
 import { refuseUnless } from './refusal';
 
-export interface Municipality {
+/** A municipality as the official directory lists it. Its id is its BFS number. */
+export interface Place {
   id: string;
   name: string;
   postalCodes: string[];
+}
+
+export interface Municipality extends Place {
   regionId: string;
 }
 
@@ -14,6 +18,15 @@ export interface Region {
   municipalityIds: string[];
   /** Repeated here, so that one read names them all. */
   municipalityNames: Record<string, string>;
+}
+
+export function regionOf(named: Pick<Region, 'id' | 'name'>, places: Place[], before?: Region): Region {
+  const added = Object.fromEntries(places.map(({ id, name }) => [id, name]));
+  const municipalityNames = { ...before?.municipalityNames, ...added };
+  const municipalityIds = Object.entries(municipalityNames)
+    .sort(([, one], [, other]) => one.localeCompare(other, 'de'))
+    .map(([id]) => id);
+  return { ...named, municipalityIds, municipalityNames };
 }
 
 export function municipalityName(region: Region, municipalityId: string): string {

@@ -1,7 +1,5 @@
-import type { Municipality } from '@/domain/regions';
-import { municipalities, regions } from '@/functions/src/core/collections';
-
-type Place = Omit<Municipality, 'regionId'>;
+import type { Place } from '@/domain/regions';
+import { saveRegion } from '@/functions/src/regions/saveRegion';
 
 /** Numbers and postal codes are from the official directory of localities, ©swisstopo. */
 const THAL: Place[] = [
@@ -16,18 +14,5 @@ const THAL: Place[] = [
 ];
 
 export async function seedRegion(id = 'thal', places = THAL): Promise<void> {
-  const region = {
-    id,
-    name: 'Thal',
-    municipalityIds: places.map((place) => place.id),
-    municipalityNames: Object.fromEntries(places.map((place) => [place.id, place.name])),
-  };
-  await Promise.all([
-    regions().doc(id).set(region),
-    ...places.map((place) =>
-      municipalities()
-        .doc(place.id)
-        .set({ ...place, regionId: id }),
-    ),
-  ]);
+  await saveRegion({ id, name: 'Thal' }, places);
 }

@@ -6,3 +6,4 @@ export { notificationsArea } from './notifications';
 export { picturesArea } from './pictures';
 export { pollsArea } from './polls';
 export { postsArea } from './posts';
+export { regionsArea } from './regions';

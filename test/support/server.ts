@@ -8,9 +8,6 @@ import { JobRunner } from '@/functions/src/jobs/runner';
 
 import { foundVillage } from './village';
 
-// Tests make services fail on purpose, and the server logs that.
-jest.mock('firebase-functions/logger');
-
 export const projectId = `demo-${randomUUID().slice(0, 8)}`;
 
 /**
