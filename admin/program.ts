@@ -1,0 +1,16 @@
+import { Command } from 'commander';
+
+import { addRegionCommands } from './commands/region';
+import { connect } from './connect';
+import type { Terminal } from './terminal';
+
+export function createProgram(print: Terminal['print']): Command {
+  const program = new Command('npm run admin --')
+    .description("Runs Tilia's regions: their municipalities, moderators, groups and accounts.")
+    .option('--project <id>', 'the Firebase project; without it, the emulator of `npm run dev`')
+    .configureHelp({ showGlobalOptions: true })
+    .showHelpAfterError();
+  const terminal = { print, connect: () => connect(program.opts<{ project?: string }>().project) };
+  addRegionCommands(program, terminal);
+  return program;
+}
