@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EventFields } from '@/components/events/EventFields';
 import { FormText } from '@/components/forms/FormText';
 import { MarketFields } from '@/components/market/MarketFields';
 import { PollFields } from '@/components/polls/PollFields';
@@ -24,6 +25,7 @@ export function ContentFields({ control }: ComposerPart): ReactElement {
         limit={POST_LIMITS.body}
         multiline
       />
+      {type === 'event' && <EventFields control={control} />}
       {type === 'poll' && <PollFields control={control} />}
       {SECTION_OF[type] === 'market' && <MarketFields control={control} />}
     </>

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EventGlance } from '@/components/events/EventGlance';
 import { Settled } from '@/components/help/Settled';
 import { PollBallot } from '@/components/polls/PollBallot';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +10,7 @@ import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { isEvent } from '@/domain/events/eventPost';
 import type { Post } from '@/domain/posts/post';
 import { openPost } from '@/lib/navigation';
 
@@ -29,6 +31,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
         </Column>
       </Tappable>
       <PostPictures post={post} />
+      {isEvent(post) && <EventGlance post={post} />}
       {post.poll && <PollBallot post={post} poll={post.poll} />}
       {post.section === 'help' && <Settled post={post} />}
       <Row spread wrap>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useEventActions } from '@/components/events/useEventActions';
 import { OptionsButton } from '@/components/forms/OptionsButton';
 import type { MenuAction } from '@/components/ui/MenuRow';
 import { mayManage, type Post } from '@/domain/posts/post';
@@ -14,6 +15,7 @@ import { confirm } from '@/lib/stores/dialog';
 export function PostOptions({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
+  const eventActions = useEventActions(post);
 
   async function remove(): Promise<void> {
     const isSure = await confirm({
@@ -33,6 +35,7 @@ export function PostOptions({ post }: { post: Post }): ReactElement {
       label: t('posts.edit'),
       onPress: () => openComposer({ postId: post.id }),
     },
+    ...eventActions,
     { icon: 'trash-outline', tone: 'danger', label: t('posts.delete'), onPress: remove },
   ];
   return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { EventPanel } from '@/components/events/EventPanel';
 import { Settled } from '@/components/help/Settled';
 import { ItemDetails } from '@/components/market/ItemDetails';
 import { PollBallot } from '@/components/polls/PollBallot';
@@ -8,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { isEvent } from '@/domain/events/eventPost';
 import { mayManage, type Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/useAccount';
 
@@ -25,6 +27,7 @@ export function PostPage({ post }: { post: Post }): ReactElement {
       </Text>
       {post.body !== '' && <LinkedText text={post.body} />}
       <PostPictures post={post} />
+      {isEvent(post) && <EventPanel post={post} />}
       {post.poll && <PollBallot post={post} poll={post.poll} />}
       {post.market && <ItemDetails post={post} item={post.market} />}
       {post.section === 'help' && <Settled post={post} changeable={mayManage(user, post)} />}

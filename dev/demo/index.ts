@@ -2,6 +2,7 @@ import type { ServerServices } from '@/functions/src/core/services';
 
 import { drawScene } from '../artwork/scenes';
 import type { Demo } from './demo';
+import { seedEvents } from './events';
 import { seedFeed } from './feed';
 import { DEMO_PEOPLE, demoPhone, type DemoPerson } from './logins';
 import { seedRegion } from './region';
@@ -30,4 +31,5 @@ export async function seedDemo(
       Promise.all(scenes.map(async (scene) => storePicture(owner.id, await drawScene(scene)))),
   };
   await seedFeed(demo);
+  await seedEvents(demo);
 }

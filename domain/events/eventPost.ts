@@ -12,3 +12,9 @@ export function isEvent(post: Post | undefined): post is EventPost {
 export function invitedAudiences(post: Post): string[] {
   return audiencesOfPost({ ...post, status: 'published' });
 }
+
+/** Ties go by id, as they do in Firestore. */
+export function byStart(one: EventPost, other: EventPost): number {
+  const byId = Number(one.id > other.id) - Number(one.id < other.id);
+  return one.event.startsAt - other.event.startsAt || byId;
+}

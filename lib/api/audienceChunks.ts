@@ -1,5 +1,5 @@
 // Firestore's limits for one query. The emulator checks only the first.
-const MAX_ALTERNATIVES = 30;
+export const MAX_ALTERNATIVES = 30;
 const MAX_FILTERS_AND_SORTS = 100;
 
 /** Two sorts and the parent path. */
@@ -8,8 +8,11 @@ const FIXED_PARTS = 3;
 /** Splits audiences over as few queries as will do. Each audience repeats the other filters. */
 export function audienceChunks(audiences: string[], otherFilters: number): string[][] {
   const fitting = Math.floor((MAX_FILTERS_AND_SORTS - FIXED_PARTS) / (otherFilters + 1));
-  const size = Math.min(MAX_ALTERNATIVES, fitting);
-  return Array.from({ length: Math.ceil(audiences.length / size) }, (_, index) =>
-    audiences.slice(index * size, (index + 1) * size),
+  return chunksOf(audiences, Math.min(MAX_ALTERNATIVES, fitting));
+}
+
+export function chunksOf<Item>(items: Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
   );
 }

@@ -20,6 +20,7 @@ export default function TabsLayout(): ReactElement {
       tabBar={(bar) => <TabBar {...bar} icons={ICONS} />}
     >
       <Tabs.Screen name="index" options={{ title: t('tabs.feed') }} />
+      <Tabs.Screen name="events" options={{ title: t('tabs.events') }} />
       <Tabs.Screen name="help" options={{ title: t('tabs.help') }} />
       <Tabs.Screen name="market" options={{ title: t('tabs.market') }} />
       <Tabs.Screen name="village" options={{ title: t('tabs.village') }} />

@@ -1,7 +1,9 @@
+export { calendars } from './calendars';
 export { comments } from './comments';
 export { composer } from './composer';
 export { dates } from './dates';
 export { drafts } from './drafts';
+export { events } from './events';
 export { help } from './help';
 export { kit } from './kit';
 export { lists } from './lists';

@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Agenda } from '@/components/events/Agenda';
+import { EventFilters, type EventFilter } from '@/components/events/EventFilters';
+import { MonthEvents } from '@/components/events/MonthEvents';
+import { RegionEvents } from '@/components/events/RegionEvents';
+import { TabScreen } from '@/components/navigation/TabScreen';
+import { AddButton } from '@/components/ui/AddButton';
+import { Segments } from '@/components/ui/Segments';
+import { spacing } from '@/constants/theme';
+import { openComposer } from '@/lib/navigation';
+
+const VIEWS = ['list', 'month', 'agenda'] as const;
+
+export default function EventsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('list');
+  const [filter, setFilter] = useState<EventFilter>('all');
+  const views = VIEWS.map((value) => ({ value, label: t(`events.views.${value}`) }));
+
+  function browse(): void {
+    setView('list');
+    setFilter('all');
+  }
+
+  return (
+    <TabScreen title={t('tabs.events')}>
+      <View style={styles.views}>
+        <Segments label={t('events.view')} options={views} value={view} onChange={setView} />
+      </View>
+      {view !== 'agenda' && <EventFilters value={filter} onChange={setFilter} />}
+      {view === 'list' && <RegionEvents filter={filter} />}
+      {view === 'month' && <MonthEvents filter={filter} />}
+      {view === 'agenda' && <Agenda onBrowse={browse} />}
+      <AddButton label={t('events.new')} onPress={() => openComposer({ type: 'event' })} />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({ views: { paddingHorizontal: spacing.md } });

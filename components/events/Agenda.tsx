@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Row';
+import { spacing } from '@/constants/theme';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { agendaSource } from '@/lib/api/events';
+import { shareCalendar } from '@/lib/shareCalendar';
+
+import { UpcomingEvents } from './UpcomingEvents';
+
+export function Agenda({ onBrowse }: { onBrowse: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const sharing = useAction(shareCalendar);
+  return (
+    <>
+      <Row wrap style={styles.actions}>
+        <Chip
+          icon="share-outline"
+          label={t('calendars.export')}
+          disabled={sharing.busy}
+          onPress={sharing.run}
+        />
+        <Chip
+          icon="sync-outline"
+          label={t('calendars.subscribe')}
+          onPress={() => router.push('/settings/calendar')}
+        />
+      </Row>
+      <UpcomingEvents
+        sourceAt={(now) => agendaSource(user, now)}
+        empty={{
+          icon: 'bookmark-outline',
+          title: t('events.empty.agenda'),
+          hint: t('events.agendaHint'),
+          action: { label: t('events.browse'), onPress: onBrowse },
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { placesLeft } from '@/domain/events/places';
+import { useAccount } from '@/hooks/useAccount';
+import type { Attending } from '@/hooks/useAttendance';
+import { useLiveList } from '@/hooks/useLiveList';
+import { ownAnswerSource } from '@/lib/api/events';
+
+export function AnswerToggle({ postId, of }: { postId: string; of: Attending }): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const { event, state, isSending, accept, decline } = of;
+  // The event itself cannot tell someone who declined from someone who has not answered.
+  const stored = useLiveList(ownAnswerSource(postId, user.id));
+  const hasAnswered = state !== 'declined' || isSending || stored.rows.length > 0;
+  const mustWait = state !== 'accepted' && placesLeft(event) === 0;
+  return (
+    <ChoiceChips
+      label={t('events.yourAnswer')}
+      hint={mustWait ? t('events.waitlistHint') : undefined}
+      options={[
+        { value: true, label: t('events.accept'), icon: 'checkmark' },
+        { value: false, label: t('events.decline'), icon: 'close' },
+      ]}
+      value={hasAnswered ? state !== 'declined' : undefined}
+      onChange={(going) => (going ? accept() : decline())}
+    />
+  );
+}

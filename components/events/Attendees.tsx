@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NoRows } from '@/components/lists/NoRows';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Column';
+import { ListRow } from '@/components/ui/ListRow';
+import type { EventPost } from '@/domain/events/eventPost';
+import { useLiveList } from '@/hooks/useLiveList';
+import { attendeesSource } from '@/lib/api/events';
+import { storePicture } from '@/lib/media';
+
+interface Props {
+  post: EventPost;
+  state: 'accepted' | 'waitlisted';
+}
+
+/** The names of those who attend an event, or of those who wait, in the order of their answers. */
+export function Attendees({ post, state }: Props): ReactElement {
+  const { t } = useTranslation();
+  const list = useLiveList(attendeesSource(post.id, state));
+  if (list.rows.length === 0) {
+    const empty = { icon: 'people-outline', title: t('events.nobodyYet') } as const;
+    return <NoRows of={list} skeleton="row" empty={empty} />;
+  }
+  return (
+    <Column role="group" aria-label={t(`events.people.${state}`)}>
+      {list.rows.map(({ id, userId, authorName, authorPhotoUrl }) => {
+        const name = authorName ?? t('posts.formerMember');
+        const position = post.event.waitingIds.indexOf(userId) + 1;
+        return (
+          <ListRow
+            key={id}
+            leading={<Avatar name={name} uri={storePicture(authorPhotoUrl)} />}
+            title={name}
+            subtitle={position > 0 ? t('events.position', { position }) : undefined}
+          />
+        );
+      })}
+      {list.hasMore && <Button variant="quiet" label={t('events.more')} onPress={list.loadMore} />}
+    </Column>
+  );
+}

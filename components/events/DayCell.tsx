@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { radius } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { formatMoment } from '@/lib/i18n/dates';
+import { dotted } from '@/lib/i18n/dotted';
+
+const MAX_DOTS = 3;
+
+interface Props {
+  day: number;
+  eventCount: number;
+  isToday: boolean;
+  isChosen: boolean;
+  onPress: () => void;
+}
+
+export function DayCell({ day, eventCount, isToday, isChosen, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { primary, onPrimary, tones } = useTheme();
+  const dot = [styles.dot, { backgroundColor: isChosen ? onPrimary : tones.warm.text }];
+  return (
+    <Tappable
+      role="checkbox"
+      label={dotted(formatMoment(day, 'longDay'), t('events.count', { count: eventCount }))}
+      aria-checked={isChosen}
+      onPress={onPress}
+      style={[
+        styles.cell,
+        isToday && { backgroundColor: tones.primary.tint },
+        isChosen && { backgroundColor: primary },
+      ]}
+    >
+      <Text tone={isChosen ? 'onPrimary' : undefined} bold={isToday || eventCount > 0}>
+        {formatMoment(day, 'dayOfMonth')}
+      </Text>
+      <View style={styles.dots}>
+        {Array.from({ length: Math.min(eventCount, MAX_DOTS) }, (_, index) => (
+          <View key={index} style={dot} />
+        ))}
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.md },
+  dots: { flexDirection: 'row', gap: 2, height: 6 },
+  dot: { width: 6, borderRadius: radius.full },
+});

@@ -1,0 +1,36 @@
+import { memo, type ReactElement } from 'react';
+
+import { POST_LOOKS } from '@/components/posts/looks';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { IconTile } from '@/components/ui/IconTile';
+import { Row } from '@/components/ui/Row';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import type { EventPost } from '@/domain/events/eventPost';
+import { useAttendance } from '@/hooks/useAttendance';
+import { dotted } from '@/lib/i18n/dotted';
+import { openPost } from '@/lib/navigation';
+
+import { EventGlance } from './EventGlance';
+
+export const EventCard = memo(function EventCard({ post }: { post: EventPost }): ReactElement {
+  const { event, state } = useAttendance(post);
+  const attends = state === 'accepted' && !event.cancelled;
+  return (
+    <Card role="article" edge={attends ? 'success' : undefined}>
+      <Tappable role="link" label={post.title} onPress={() => openPost(post.id)}>
+        <Row>
+          <IconTile {...POST_LOOKS.event} size={44} />
+          <Column grow>
+            <Text variant="strong">{post.title}</Text>
+            <Text variant="caption" tone="quiet">
+              {dotted(post.authorName, post.municipalityName)}
+            </Text>
+          </Column>
+        </Row>
+      </Tappable>
+      <EventGlance post={post} />
+    </Card>
+  );
+});

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column } from '@/components/ui/Column';
+import { Fact } from '@/components/ui/Fact';
+import type { Attending } from '@/hooks/useAttendance';
+import { dotted } from '@/lib/i18n/dotted';
+import { formatTimes } from '@/lib/i18n/eventTimes';
+
+/** When, where and how many. */
+export function EventFacts({ of: { event, now } }: { of: Attending }): ReactElement {
+  const { t } = useTranslation();
+  const { acceptedCount: count, maxParticipants: max, waitingIds } = event;
+  const going =
+    max === null ? t('events.going', { count }) : t('events.goingOf', { going: count, max });
+  const waiting = waitingIds.length > 0 && t('events.waiting', { waiting: waitingIds.length });
+  return (
+    <Column gap="xs">
+      <Fact icon="time-outline" text={formatTimes(event, now)} />
+      {event.place !== '' && <Fact icon="location-outline" text={event.place} />}
+      {(count > 0 || max !== null) && <Fact icon="people-outline" text={dotted(going, waiting)} />}
+    </Column>
+  );
+}

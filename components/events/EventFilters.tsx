@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FilterChips } from '@/components/ui/FilterChips';
+
+const ICONS = {
+  all: 'apps-outline',
+  week: 'today-outline',
+  accepted: 'checkmark-circle-outline',
+} as const;
+
+export type EventFilter = keyof typeof ICONS;
+
+interface Props {
+  value: EventFilter;
+  onChange: (filter: EventFilter) => void;
+}
+
+export function EventFilters(choice: Props): ReactElement {
+  const { t } = useTranslation();
+  const options = (Object.keys(ICONS) as EventFilter[]).map((value) => ({
+    value,
+    label: t(`events.filters.${value}`),
+    icon: ICONS[value],
+  }));
+  return <FilterChips {...choice} label={t('events.filter')} options={options} />;
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { takesAnswers } from '@/domain/events/event';
+import type { EventPost } from '@/domain/events/eventPost';
+import { useAttendance } from '@/hooks/useAttendance';
+
+import { EventFacts } from './EventFacts';
+import { EventStatus } from './EventStatus';
+
+/** What any card shows of an event: its facts, its status and the one answer that is open. */
+export function EventGlance({ post }: { post: EventPost }): ReactElement {
+  const { t } = useTranslation();
+  const attending = useAttendance(post);
+  const { event, state, now, accept, decline } = attending;
+  const answer =
+    state === 'declined' ? (
+      <Button compact icon="checkmark" label={t('events.accept')} onPress={accept} />
+    ) : (
+      <Button compact variant="secondary" label={t('events.decline')} onPress={decline} />
+    );
+  return (
+    <>
+      <EventFacts of={attending} />
+      <Row spread wrap>
+        <EventStatus of={attending} />
+        {takesAnswers(event, now) && answer}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column } from '@/components/ui/Column';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { takesAnswers } from '@/domain/events/event';
+import type { EventPost } from '@/domain/events/eventPost';
+import { useAttendance } from '@/hooks/useAttendance';
+import { attempt } from '@/lib/failures';
+import { shareCalendar } from '@/lib/shareCalendar';
+
+import { AnswerToggle } from './AnswerToggle';
+import { EventFacts } from './EventFacts';
+import { EventStatus } from './EventStatus';
+import { WhoIsComing } from './WhoIsComing';
+
+/** What an event's own page shows of it. */
+export function EventPanel({ post }: { post: EventPost }): ReactElement {
+  const { t } = useTranslation();
+  const attending = useAttendance(post);
+  const { event, now } = attending;
+  const isOpen = post.status !== 'hidden' && takesAnswers(event, now);
+  return (
+    <>
+      <EventFacts of={attending} />
+      {isOpen && event.maxParticipants !== null && (
+        <ProgressBar
+          label={t('events.placesTaken')}
+          value={Math.min(event.acceptedCount / event.maxParticipants, 1)}
+        />
+      )}
+      <EventStatus of={attending} />
+      {isOpen && <AnswerToggle postId={post.id} of={attending} />}
+      <Column>
+        <WhoIsComing post={post} />
+        {isOpen && (
+          <MenuRow
+            icon="calendar-outline"
+            tone="warm"
+            label={t('calendars.addOne')}
+            onPress={() => attempt(() => shareCalendar(post.id))}
+          />
+        )}
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StatusPill } from '@/components/ui/StatusPill';
+import { isOver } from '@/domain/events/event';
+import { placesLeft } from '@/domain/events/places';
+import type { Attending } from '@/hooks/useAttendance';
+
+/** The one thing about an event that its reader most needs to know. */
+export function EventStatus({ of }: { of: Attending }): ReactElement {
+  const { t } = useTranslation();
+  const { event, state, waitingPosition: position, now } = of;
+  const count = placesLeft(event);
+
+  if (event.cancelled) return <StatusPill tone="danger" label={t('events.cancelled')} />;
+  if (isOver(event, now)) return <StatusPill tone="neutral" label={t('events.over')} />;
+  if (state === 'accepted') return <StatusPill tone="success" label={t('events.youAreGoing')} />;
+  if (position > 0) return <StatusPill tone="warm" label={t('events.youWait', { position })} />;
+  if (count === 0) return <StatusPill tone="warm" label={t('events.full')} />;
+  if (event.startsAt <= now) return <StatusPill tone="teal" label={t('events.running')} />;
+  const label = count === Infinity ? t('events.noLimit') : t('events.placesLeft', { count });
+  return <StatusPill tone="info" label={label} />;
+}

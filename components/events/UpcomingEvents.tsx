@@ -1,0 +1,33 @@
+import { useEffect, useMemo, type ReactElement } from 'react';
+
+import type { LiveRowsProps } from '@/components/lists/LiveRows';
+import { isOver } from '@/domain/events/event';
+import type { EventPost } from '@/domain/events/eventPost';
+import { useLiveList } from '@/hooks/useLiveList';
+import { useNow } from '@/hooks/useNow';
+import type { Source } from '@/lib/sync/source';
+
+import { EventList } from './EventList';
+
+interface Props extends Pick<LiveRowsProps<EventPost>, 'empty' | 'header'> {
+  sourceAt: (now: number) => Source<EventPost>;
+}
+
+/** What is running or still to come. A source starts at midnight, so that it lasts the day. */
+export function UpcomingEvents({ sourceAt, ...frame }: Props): ReactElement {
+  const now = useNow();
+  const source = sourceAt(now);
+  const list = useLiveList(source);
+  const { hasMore, loadMore } = list;
+  const rows = useMemo(
+    () => list.rows.filter(({ event }) => !isOver(event, now)),
+    [list.rows, now],
+  );
+
+  // Late on a busy day, a whole page may be over.
+  useEffect(() => {
+    if (rows.length === 0 && hasMore) loadMore();
+  }, [rows, hasMore, loadMore]);
+
+  return <EventList {...frame} key={source.key} list={{ ...list, rows }} />;
+}

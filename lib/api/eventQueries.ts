@@ -1,0 +1,73 @@
+import { documentId, limit, orderBy, query, startAfter, type Query } from 'firebase/firestore';
+
+import type { Period } from '@/domain/events/days';
+import type { EventPost } from '@/domain/events/eventPost';
+import type { AttendanceState } from '@/domain/events/places';
+
+import { audienceChunks, chunksOf, MAX_ALTERNATIVES } from './audienceChunks';
+import { filtered, type Filter } from './sources';
+
+const MAX_RUNNING = 200;
+const MAX_OWN_ANSWERS = 500;
+
+export interface EventScope {
+  audiences: string[];
+  filters?: Filter[];
+  period: Period;
+  pageSize: number;
+}
+
+function postsFor({ audiences, filters = [] }: EventScope, further: Filter[]): Query[] {
+  return audienceChunks(audiences, filters.length + further.length).map((chunk) =>
+    filtered('posts', [['audiences', 'array-contains-any', chunk], ...filters, ...further]),
+  );
+}
+
+/**
+ * A page of the events that start in the period, and those that run into it. One query for both
+ * would have to scan every past event.
+ */
+export function eventsIn(scope: EventScope, after: EventPost | undefined): Query[] {
+  const { startsAt, endsAt } = scope.period;
+  const running = postsFor(scope, [
+    ['event.endsAt', '>', startsAt],
+    ['event.startsAt', '<', startsAt],
+  ]);
+  const starting = postsFor(scope, [
+    ['event.startsAt', '>=', startsAt],
+    ['event.startsAt', '<', endsAt],
+  ]);
+  const page = [
+    orderBy('event.startsAt'),
+    orderBy(documentId()),
+    ...(after && after.event.startsAt >= startsAt
+      ? [startAfter(after.event.startsAt, after.id)]
+      : []),
+    limit(scope.pageSize),
+  ];
+  return [
+    ...running.map((all) => query(all, orderBy('event.endsAt'), limit(MAX_RUNNING))),
+    ...starting.map((all) => query(all, ...page)),
+  ];
+}
+
+/** Asks through the audiences, so that an event that is hidden or closed off just drops out. */
+export function eventsWithIds(ids: string[], audiences: string[]): Query[] {
+  return audienceChunks(audiences, 1).flatMap((chunk) =>
+    chunksOf(ids, Math.floor(MAX_ALTERNATIVES / chunk.length)).map((someIds) =>
+      filtered('posts', [
+        ['audiences', 'array-contains-any', chunk],
+        ['id', 'in', someIds],
+      ]),
+    ),
+  );
+}
+
+export function ownAnswers(userId: string, states: AttendanceState[], period: Period): Query {
+  const answers = filtered('attendance', [
+    ['userId', '==', userId],
+    ['state', 'in', states],
+    ['endsAt', '>=', period.startsAt],
+  ]);
+  return query(answers, orderBy('endsAt'), limit(MAX_OWN_ANSWERS));
+}

@@ -1,0 +1,68 @@
+import type { DocumentSnapshot, Query } from 'firebase/firestore';
+
+import { sharesAudience } from '@/domain/audiences';
+import type { Attendance } from '@/domain/events/attendance';
+import { overlaps } from '@/domain/events/days';
+import { byStart, type EventPost } from '@/domain/events/eventPost';
+import type { PageObserver, Source } from '@/lib/sync/source';
+
+import { eventsIn, eventsWithIds, type EventScope } from './eventQueries';
+import { listenToAll } from './listeners';
+import { asStored } from './sources';
+
+/** Narrows a list to the events that these answers name, and all events for some audiences. */
+interface Selection {
+  answers: Query;
+  allFor: string[];
+  includes: (post: EventPost) => boolean;
+}
+
+interface EventListDescription extends EventScope {
+  /** It outlasts the period, so that yesterday's cache serves today. */
+  name: string;
+  selection?: Selection;
+}
+
+/** The events that touch a period, in the order of their starts. */
+export function eventSource(list: EventListDescription): Source<EventPost> {
+  const { name, audiences, period, pageSize, selection } = list;
+  const keeps = (post: EventPost): boolean =>
+    sharesAudience(audiences, post.audiences) &&
+    overlaps(post.event, period) &&
+    (!selection || selection.includes(post) || sharesAudience(selection.allFor, post.audiences));
+
+  function listen(after: EventPost | undefined, observer: PageObserver<EventPost>): () => void {
+    const report = (snapshots: DocumentSnapshot[]): void => {
+      const rows = snapshots
+        .map(asStored<EventPost>)
+        .filter((post) => keeps(post) && (!after || byStart(post, after) > 0))
+        .sort(byStart);
+      observer.onPage(rows.slice(0, pageSize), rows.length < pageSize);
+    };
+    if (!selection) return listenToAll(eventsIn(list, after), observer, report);
+
+    let stopEvents: (() => void) | undefined;
+    const stopAnswers = listenToAll([selection.answers], observer, (answers) => {
+      const ids = answers.map((answer) => asStored<Attendance>(answer).postId);
+      const queries = [
+        ...eventsWithIds(
+          ids,
+          audiences.filter((key) => !selection.allFor.includes(key)),
+        ),
+        ...eventsIn({ ...list, audiences: selection.allFor }, after),
+      ];
+      // The new listeners start first, so that Firestore keeps the queries that stay the same.
+      const stopEarlier = stopEvents;
+      stopEvents = listenToAll(queries, observer, report);
+      stopEarlier?.();
+      if (queries.length === 0) report([]);
+    });
+    return () => {
+      stopAnswers();
+      stopEvents?.();
+    };
+  }
+
+  const key = JSON.stringify([name, period, audiences]);
+  return { key, cacheName: name, collection: 'posts', pageSize, compare: byStart, keeps, listen };
+}

@@ -1,0 +1,103 @@
+import type { Account, User } from '@/domain/accounts/user';
+import { audience, followedAudiences, isGroupAudience } from '@/domain/audiences';
+import type { Attendance } from '@/domain/events/attendance';
+import { answerEventCall, cancelEventCall } from '@/domain/events/calls';
+import { fromToday, restOfWeek, wholeMonth, type Period } from '@/domain/events/days';
+import type { EventPost } from '@/domain/events/eventPost';
+import { stateOf, type AttendanceState } from '@/domain/events/places';
+import type { Source } from '@/lib/sync/source';
+
+import { call } from './call';
+import { ownAnswers } from './eventQueries';
+import { eventSource } from './eventSource';
+import { listSource, type Filter } from './sources';
+
+/** The stretch of time that a list of events covers. */
+export interface Span {
+  name: string;
+  period: Period;
+  pageSize: number;
+}
+
+export const span = {
+  upcoming: (now: number): Span => ({ name: 'upcoming', period: fromToday(now), pageSize: 20 }),
+  week: (now: number): Span => ({ name: 'week', period: restOfWeek(now), pageSize: 20 }),
+  // The grid marks every day, so a month comes in one piece.
+  month(moment: number): Span {
+    const period = wholeMonth(moment);
+    return { name: `month ${period.startsAt}`, period, pageSize: 1000 };
+  },
+};
+
+/** With their groups, these reach every post that the person may read, whatever My region says. */
+function publicAudiences(user: User): string[] {
+  return [audience.home(user.homeMunicipalityId), audience.region(user.regionId)];
+}
+
+function answeredSource(
+  user: User,
+  within: Span,
+  states: AttendanceState[],
+  allFor: string[] = [],
+): Source<EventPost> {
+  return eventSource({
+    ...within,
+    audiences: [...publicAudiences(user), ...user.audiences.filter(isGroupAudience)],
+    selection: {
+      answers: ownAnswers(user.id, states, within.period),
+      includes: ({ event }) => states.includes(stateOf(event, user.id)),
+      allFor,
+    },
+  });
+}
+
+export function eventsSource(account: Account, within: Span): Source<EventPost> {
+  const name = `events ${within.name}`;
+  return eventSource({ ...within, name, audiences: followedAudiences(account) });
+}
+
+export function acceptedSource({ user }: Account, within: Span): Source<EventPost> {
+  return answeredSource(user, { ...within, name: `accepted ${within.name}` }, ['accepted']);
+}
+
+/** What the person attends or waits for, and every event of their groups. */
+export function agendaSource(user: User, now: number): Source<EventPost> {
+  // Only the first page is cached, and the agenda should be whole offline.
+  const within = { name: 'agenda', period: fromToday(now), pageSize: 100 };
+  const groups = user.audiences.filter(isGroupAudience);
+  return answeredSource(user, within, ['accepted', 'waitlisted'], groups);
+}
+
+/** All of a group's events for its members, and its public ones for everyone else. */
+export function groupAgendaSource(user: User, groupId: string, now: number): Source<EventPost> {
+  const list = { ...span.upcoming(now), name: `agenda ${groupId}` };
+  const members = audience.group(groupId);
+  if (user.audiences.includes(members)) return eventSource({ ...list, audiences: [members] });
+  const filters: Filter[] = [['authorGroupId', '==', groupId]];
+  return eventSource({ ...list, audiences: publicAudiences(user), filters });
+}
+
+function answersSource(postId: string, filter: Filter): Source<Attendance> {
+  return listSource<Attendance>({
+    collection: 'attendance',
+    filters: [['postId', '==', postId], filter],
+    order: { field: 'updatedAt', direction: 'asc', of: (answer) => answer.updatedAt },
+  });
+}
+
+export function attendeesSource(postId: string, state: AttendanceState): Source<Attendance> {
+  return answersSource(postId, ['state', '==', state]);
+}
+
+/** A list of at most one, since the rules cannot grant a document that is not there yet. */
+export function ownAnswerSource(postId: string, userId: string): Source<Attendance> {
+  return answersSource(postId, ['userId', '==', userId]);
+}
+
+export async function answerEvent(postId: string, going: boolean): Promise<AttendanceState> {
+  return (await call(answerEventCall, { postId, going })).state;
+}
+
+export function cancelEvent(postId: string): Promise<void> {
+  return call(cancelEventCall, { postId });
+}
