@@ -4,6 +4,7 @@ import { drawScene } from '../artwork/scenes';
 import type { Demo } from './demo';
 import { seedEvents } from './events';
 import { seedFeed } from './feed';
+import { seedGroups } from './groups';
 import { DEMO_PEOPLE, demoPhone, type DemoPerson } from './logins';
 import { seedRegion } from './region';
 import { signUp } from './resident';
@@ -30,6 +31,7 @@ export async function seedDemo(
     pictures: (owner, ...scenes) =>
       Promise.all(scenes.map(async (scene) => storePicture(owner.id, await drawScene(scene)))),
   };
+  await seedGroups(demo);
   await seedFeed(demo);
   await seedEvents(demo);
 }

@@ -10,7 +10,7 @@ export const GROUP_LIMITS = {
   name: 80,
   description: 3000,
   groupsOfPerson: 100,
-  foundedDaily: 50,
+  savesHourly: 60,
   /** By one person, at one group. Each request notifies its admins. */
   joinsDaily: 10,
   teams: 50,

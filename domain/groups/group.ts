@@ -43,6 +43,6 @@ export function groupLink(groupId: string): `/group/${string}` {
   return `/group/${groupId}`;
 }
 
-export function groupAdminLink(groupId: string): `/group/${string}/admin` {
-  return `/group/${groupId}/admin`;
+export function requestsLink(groupId: string): `/group/${string}/requests` {
+  return `/group/${groupId}/requests`;
 }

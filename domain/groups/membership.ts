@@ -1,4 +1,5 @@
 import type { Byline } from '../accounts/user';
+import { nameKeys } from './nameKeys';
 import type { Role } from './roles';
 
 /** Where a person stands with a group. Someone who left, or was turned down, has no standing. */
@@ -13,6 +14,8 @@ export interface Membership extends Standing, Byline {
   groupId: string;
   userId: string;
   sortName: string;
+  searchWords: string[];
+  teamIds: string[];
   /** When it came into its state. */
   since: number;
 }
@@ -24,4 +27,9 @@ export function membershipId(groupId: string, userId: string): string {
 
 export function activeRole(standing: Standing | undefined): Role | undefined {
   return standing?.state === 'active' ? standing.role : undefined;
+}
+
+/** All that a membership repeats of its person. */
+export function memberStamp(byline: Byline): Byline & Pick<Membership, 'sortName' | 'searchWords'> {
+  return { ...byline, ...nameKeys(byline.authorName ?? '') };
 }

@@ -1,3 +1,7 @@
+import { refuseUnless } from '../refusal';
+import { GROUP_LIMITS, type TeamInput } from './calls';
+import { nameKeys } from './nameKeys';
+
 /** `teams/{id}`: some of a group's members, with a chat of their own. The whole group reads it. */
 export interface Team {
   id: string;
@@ -5,4 +9,20 @@ export interface Team {
   name: string;
   sortName: string;
   memberIds: string[];
+}
+
+/** The team as this save leaves it. */
+export function revisedTeam(input: TeamInput, before: Team | undefined): Team {
+  const name = input.name ?? before?.name;
+  refuseUnless(name, 'required', 'name');
+  const everyone = new Set([...(before?.memberIds ?? []), ...(input.add ?? [])]);
+  const memberIds = [...everyone].filter((id) => !input.drop?.includes(id));
+  refuseUnless(memberIds.length <= GROUP_LIMITS.teamMembers, 'teamFull');
+  return {
+    id: input.id,
+    groupId: input.groupId,
+    name,
+    sortName: nameKeys(name).sortName,
+    memberIds,
+  };
 }

@@ -2,6 +2,7 @@ export { accountsArea } from './accounts';
 export { calendarsArea } from './calendars';
 export { commentsArea } from './comments';
 export { eventsArea } from './events';
+export { groupsArea } from './groups';
 export { notificationsArea } from './notifications';
 export { picturesArea } from './pictures';
 export { pollsArea } from './polls';

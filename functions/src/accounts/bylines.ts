@@ -1,4 +1,5 @@
 import { FORMER_MEMBER, fullName, type Byline } from '@/domain/accounts/user';
+import { memberStamp } from '@/domain/groups/membership';
 
 import { collection, profiles } from '../core/collections';
 import type { ServerServices } from '../core/services';
@@ -17,7 +18,7 @@ export async function readByline(userId: string, { media }: ServerServices): Pro
   };
 }
 
-const COLLECTIONS_WITH_BYLINES = ['posts', 'comments', 'attendance'];
+const COLLECTIONS_WITH_BYLINES = ['posts', 'comments', 'attendance', 'memberships'];
 
 /** Brings a person's bylines up to date with their profile, or with its being gone. */
 export const restampBylines: JobKind<{ userId: string; names?: string[]; afterId?: string }> = {
@@ -29,7 +30,8 @@ export const restampBylines: JobKind<{ userId: string; names?: string[]; afterId
     const { docs, lastId } = await pageAfter(tx, written, afterId);
     // Read after the page, so that of two jobs the one with the older profile cannot commit last.
     const byline = await readByline(userId, services);
-    docs.forEach(({ ref }) => tx.update(ref, byline));
+    const stamp = name === 'memberships' ? memberStamp(byline) : byline;
+    docs.forEach(({ ref }) => tx.update(ref, stamp));
     return lastId ? { userId, names, afterId: lastId } : { userId, names: later };
   },
 };

@@ -16,6 +16,13 @@ function tombstoneOf<Data>(ref: DocumentReference<Data>): DocumentReference<{ de
   return tombstones().doc(`${ref.parent.id}_${ref.id}`);
 }
 
+export async function wasDeleted<Data>(
+  tx: Transaction,
+  ref: DocumentReference<Data>,
+): Promise<boolean> {
+  return (await tx.get(tombstoneOf(ref))) !== undefined;
+}
+
 /** Reads what a send would change, and tells whether it arrived before or was deleted since. */
 export async function readForSend<Data extends Sent>(
   tx: Transaction,
@@ -24,14 +31,12 @@ export async function readForSend<Data extends Sent>(
 ): Promise<{ before: Data | undefined; isRepeat: boolean; sendIds: string[] }> {
   const before = await tx.get(ref);
   const known = before?.sendIds ?? [];
-  const isRepeat = before
-    ? known.some((earlier) => earlier === sendId)
-    : (await tx.get(tombstoneOf(ref))) !== undefined;
+  const isRepeat = before ? known.some((earlier) => earlier === sendId) : await wasDeleted(tx, ref);
   const sendIds = sendId ? [...known, sendId].slice(-REMEMBERED_SENDS) : known;
   return { before, isRepeat, sendIds };
 }
 
-export function deleteForGood<Data extends Sent>(
+export function deleteForGood<Data>(
   tx: Transaction,
   ref: DocumentReference<Data>,
   now: number,

@@ -1,0 +1,36 @@
+import type { User } from '@/domain/accounts/user';
+import type { Group } from '@/domain/groups/group';
+import { activeRole, type Membership } from '@/domain/groups/membership';
+import { roleMay, type Permission } from '@/domain/groups/roles';
+import { refuseUnless } from '@/domain/refusal';
+
+import type { Transaction } from '../core/transaction';
+import { groups, membershipRef } from './collections';
+
+/**
+ * A group to change, and the caller's own membership. One of another region looks missing. Changes
+ * to one group take turns, so none rests on a role or a count that has changed meanwhile.
+ */
+export async function readGroupAs(
+  tx: Transaction,
+  groupId: string,
+  user: User,
+): Promise<{ group: Group; own: Membership | undefined }> {
+  // The group first: whatever changes after this read fails the commit.
+  const group = await tx.get(groups().doc(groupId));
+  const own = await tx.get(membershipRef(groupId, user.id));
+  refuseUnless(group && (own || group.regionId === user.regionId), 'notFound');
+  tx.touch(groups().doc(groupId));
+  return { group, own };
+}
+
+export async function readGroupFor(
+  tx: Transaction,
+  groupId: string,
+  user: User,
+  permission: Permission,
+): Promise<Group> {
+  const { group, own } = await readGroupAs(tx, groupId, user);
+  refuseUnless(roleMay(activeRole(own), permission), 'forbidden');
+  return group;
+}

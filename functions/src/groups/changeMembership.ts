@@ -1,0 +1,37 @@
+import { DAY } from '@/domain/durations';
+import { changeMembershipCall, GROUP_LIMITS } from '@/domain/groups/calls';
+import { activeRole } from '@/domain/groups/membership';
+import { standingAfter } from '@/domain/groups/standing';
+import { refuseUnless } from '@/domain/refusal';
+
+import { residentCall } from '../core/callable';
+import { spend } from '../core/rateLimit';
+import { transact } from '../core/transaction';
+import { readGroupAs } from './access';
+import { membershipRef } from './collections';
+import { tellOfChange } from './notices';
+import { setStanding } from './setStanding';
+
+export const changeMembership = residentCall(
+  changeMembershipCall,
+  async (change, context) => {
+    const { user, now } = context;
+    const { groupId, action } = change;
+    refuseUnless(action === 'leave' || !user.suspended, 'suspended');
+    if (action === 'join') {
+      const key = `joinGroup/${groupId}/${user.id}`;
+      await spend([{ key, limit: GROUP_LIMITS.joinsDaily, period: DAY }], now);
+    }
+
+    await transact(async (tx) => {
+      const { group, own } = await readGroupAs(tx, groupId, user);
+      const userId = 'userId' in change ? change.userId : user.id;
+      const before = userId === user.id ? own : await tx.get(membershipRef(groupId, userId));
+      const after = standingAfter(change, { group, actorRole: activeRole(own), before });
+      if (after?.state === before?.state && after?.role === before?.role) return;
+      await setStanding(tx, { group, userId, before, after }, context);
+      await tellOfChange(tx, change, group, user);
+    });
+  },
+  { whileSuspended: true },
+);

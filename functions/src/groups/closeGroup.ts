@@ -1,0 +1,62 @@
+import { closeGroupCall } from '@/domain/groups/calls';
+
+import { feedKeyRef } from '../calendars/feedKeys';
+import { residentCall } from '../core/callable';
+import { posts } from '../core/collections';
+import { deleteForGood } from '../core/sends';
+import { transact } from '../core/transaction';
+import { enqueue, type JobKind, type StepContext } from '../jobs/job';
+import { discardPictures } from '../pictures/pictures';
+import { removePost } from '../posts/deletePost';
+import { readGroupFor } from './access';
+import { groups, membershipsOf, teamsOf } from './collections';
+import { shutOut } from './setStanding';
+import { disbandTeam } from './teams';
+
+/** Each member and each post takes several writes. */
+const AT_A_TIME = 50;
+
+export const closeGroup = residentCall(closeGroupCall, ({ groupId }, { user, now }) =>
+  transact(async (tx) => {
+    const { portraitImageUrl } = await readGroupFor(tx, groupId, user, 'close');
+    deleteForGood(tx, groups().doc(groupId), now);
+    tx.delete(feedKeyRef({ kind: 'group', ownerId: groupId }));
+    if (portraitImageUrl) discardPictures(tx, [portraitImageUrl]);
+    enqueue(tx, clearUpAfterGroup, { groupId });
+  }),
+);
+
+export const clearUpAfterGroup: JobKind<{ groupId: string }> = {
+  name: 'clearUpAfterGroup',
+  async step({ groupId }, context) {
+    // Members first, so that nobody is left to add to the rest.
+    for (const clearSome of [endMemberships, disbandNextTeam, removePosts]) {
+      if ((await clearSome(groupId, context)) > 0) return { groupId };
+    }
+    return null;
+  },
+};
+
+async function endMemberships(groupId: string, { tx }: StepContext): Promise<number> {
+  const found = await tx.query(membershipsOf(groupId).limit(AT_A_TIME));
+  await Promise.all(found.map((one) => shutOut(tx, groupId, one.data().userId)));
+  found.forEach(({ ref }) => tx.delete(ref));
+  return found.length;
+}
+
+async function disbandNextTeam(groupId: string, { tx, now }: StepContext): Promise<number> {
+  const found = await tx.query(teamsOf(groupId).limit(1));
+  await Promise.all(found.map((team) => disbandTeam(tx, team.data(), now)));
+  return found.length;
+}
+
+/** What the group wrote, and its forum. What a resident only addressed to it stays theirs. */
+async function removePosts(groupId: string, { tx, now }: StepContext): Promise<number> {
+  const forum = posts()
+    .where('visibility', '==', 'groupInternal')
+    .where('groupIds', 'array-contains', groupId);
+  const own = await tx.query(posts().where('authorGroupId', '==', groupId).limit(AT_A_TIME));
+  const found = own.length > 0 ? own : await tx.query(forum.limit(AT_A_TIME));
+  found.forEach((post) => removePost(tx, post.data(), now));
+  return found.length;
+}

@@ -1,0 +1,72 @@
+/** Keeps what a person's own documents say of their groups and teams in step with the facts. */
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { audience } from '@/domain/audiences';
+import { GROUP_LIMITS } from '@/domain/groups/calls';
+import type { OwnGroup } from '@/domain/groups/group';
+import type { Team } from '@/domain/groups/team';
+import { refuseUnless } from '@/domain/refusal';
+
+import { profiles, users } from '../core/collections';
+import type { Transaction } from '../core/transaction';
+import { pageAfter, type JobKind } from '../jobs/job';
+import { groups, membershipRef, memberships } from './collections';
+
+function presence(value: string, isPresent: boolean): FieldValue {
+  return isPresent ? FieldValue.arrayUnion(value) : FieldValue.arrayRemove(value);
+}
+
+/** Opens the group to the person, or without an `entry` shuts it. Their account may be gone. */
+export async function setOwnGroup(
+  tx: Transaction,
+  userId: string,
+  groupId: string,
+  entry: OwnGroup | undefined,
+): Promise<void> {
+  const [userRef, profileRef] = [users().doc(userId), profiles().doc(userId)];
+  const [user, profile] = await Promise.all([tx.get(userRef), tx.get(profileRef)]);
+  const isMember = entry !== undefined;
+  if (profile) tx.update(profileRef, { groupIds: presence(groupId, isMember) });
+  if (!user) return;
+
+  const others = Object.entries(user.groups).filter(([id]) => id !== groupId);
+  refuseUnless(others.length < GROUP_LIMITS.groupsOfPerson || !isMember, 'tooManyGroups');
+  tx.update(userRef, {
+    groups: { ...Object.fromEntries(others), ...(entry && { [groupId]: entry }) },
+    audiences: presence(audience.group(groupId), isMember),
+  });
+}
+
+export async function setInTeam(
+  tx: Transaction,
+  team: Team,
+  userIds: string[],
+  isIn: boolean,
+): Promise<void> {
+  const [people, members] = await Promise.all([
+    tx.getAll(userIds.map((id) => users().doc(id))),
+    tx.getAll(userIds.map((id) => membershipRef(team.groupId, id))),
+  ]);
+  const audiences = presence(audience.team(team.id), isIn);
+  const teamIds = presence(team.id, isIn);
+  people.forEach((user) => user && tx.update(users().doc(user.id), { audiences }));
+  members.forEach((member) => member && tx.update(memberships().doc(member.id), { teamIds }));
+}
+
+/** After a group has changed its name or kind. */
+export const restampOwnGroups: JobKind<{ groupId: string; afterId?: string }> = {
+  name: 'restampOwnGroups',
+  async step({ groupId, afterId }, { tx }) {
+    const members = users().where('audiences', 'array-contains', audience.group(groupId));
+    const { docs, lastId } = await pageAfter(tx, members, afterId);
+    // Read after the page, so that of two jobs the one with the older name cannot commit last.
+    const group = await tx.get(groups().doc(groupId));
+    if (!group) return null;
+    const stamp = {
+      [`groups.${groupId}.name`]: group.name,
+      [`groups.${groupId}.kind`]: group.kind,
+    };
+    docs.forEach(({ ref }) => tx.update(ref, stamp));
+    return lastId ? { groupId, afterId: lastId } : null;
+  },
+};

@@ -1,0 +1,100 @@
+import { audience } from '@/domain/audiences';
+import { GROUP_LIMITS, saveGroupCall, type GroupInput } from '@/domain/groups/calls';
+import type { Group } from '@/domain/groups/group';
+import { activeRole } from '@/domain/groups/membership';
+import { portraitOf, type Portrait } from '@/domain/groups/portrait';
+import { refuseUnless } from '@/domain/refusal';
+
+import { readRegion } from '../accounts/home';
+import { residentCall, type ResidentContext } from '../core/callable';
+import { wasDeleted } from '../core/sends';
+import { transact, type Transaction } from '../core/transaction';
+import { enqueue } from '../jobs/job';
+import { discardPictures, refuseForeignPictures } from '../pictures/pictures';
+import { readGroupFor } from './access';
+import { groups, membershipRef } from './collections';
+import { restampOwnGroups } from './ownGroups';
+import { setStanding } from './setStanding';
+
+export const saveGroup = residentCall(
+  saveGroupCall,
+  (input, context) =>
+    transact(async (tx) => {
+      const exists = (await tx.get(groups().doc(input.id))) !== undefined;
+      await (exists ? editGroup : foundGroup)(tx, input, context);
+    }),
+  { hourlyLimit: GROUP_LIMITS.savesHourly },
+);
+
+async function foundGroup(
+  tx: Transaction,
+  input: GroupInput,
+  context: ResidentContext,
+): Promise<void> {
+  const { user, now } = context;
+  const ref = groups().doc(input.id);
+  // Whoever took a closed group's id would hold its audience, and read what was written to it.
+  refuseUnless(!(await wasDeleted(tx, ref)), 'notFound');
+  const group: Group = {
+    ...portraitOf(input, await readRegion(user.regionId), user.homeMunicipalityId),
+    id: input.id,
+    regionId: user.regionId,
+    audiences: [audience.group(input.id)],
+    contactUserId: user.id,
+    memberCount: 0,
+    ownerCount: 0,
+    createdAt: now,
+  };
+  await refuseTakenName(tx, group.id, group);
+  swapPicture(tx, null, group, context);
+  tx.set(ref, group);
+  const after = { state: 'active', role: 'owner' } as const;
+  await setStanding(tx, { group, userId: user.id, before: undefined, after }, context);
+}
+
+async function editGroup(
+  tx: Transaction,
+  input: GroupInput,
+  context: ResidentContext,
+): Promise<void> {
+  const groupId = input.id;
+  const before = await readGroupFor(tx, groupId, context.user, 'administer');
+  const portrait = portraitOf(input, await readRegion(before.regionId), before.municipalityId);
+  await refuseTakenName(tx, groupId, portrait);
+  if (portrait.contactUserId) {
+    const contact = await tx.get(membershipRef(groupId, portrait.contactUserId));
+    refuseUnless(activeRole(contact), 'notAMember', 'contactUserId');
+  }
+  swapPicture(tx, before.portraitImageUrl, portrait, context);
+  tx.update(groups().doc(groupId), portrait);
+  restampCopies(tx, before, { ...before, ...portrait });
+}
+
+/** A group's name, kind and picture are repeated wherever showing them would cost a read. */
+function restampCopies(tx: Transaction, before: Group, group: Group): void {
+  if (group.name !== before.name || group.kind !== before.kind) {
+    enqueue(tx, restampOwnGroups, { groupId: group.id });
+  }
+}
+
+async function refuseTakenName(
+  tx: Transaction,
+  groupId: string,
+  { municipalityId, sortName }: Portrait,
+): Promise<void> {
+  const local = groups().where('municipalityId', '==', municipalityId);
+  const namesakes = await tx.query(local.where('sortName', '==', sortName));
+  const isFree = namesakes.length === 0 || namesakes.some(({ id }) => id === groupId);
+  refuseUnless(isFree, 'groupNameTaken', 'name');
+}
+
+function swapPicture(
+  tx: Transaction,
+  urlBefore: string | null,
+  { portraitImageUrl: url }: Portrait,
+  context: ResidentContext,
+): void {
+  if (url === urlBefore) return;
+  if (url) refuseForeignPictures([url], context);
+  if (urlBefore) discardPictures(tx, [urlBefore]);
+}

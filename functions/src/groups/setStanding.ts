@@ -1,0 +1,68 @@
+import type { Group } from '@/domain/groups/group';
+import { activeRole, memberStamp } from '@/domain/groups/membership';
+import type { Membership, Standing } from '@/domain/groups/membership';
+import { countsAfter } from '@/domain/groups/standing';
+
+import { readByline } from '../accounts/bylines';
+import type { Context } from '../core/callable';
+import type { Transaction } from '../core/transaction';
+import { releasePlaces } from '../events/releasePlaces';
+import { enqueue } from '../jobs/job';
+import { groups, membershipRef } from './collections';
+import { setOwnGroup } from './ownGroups';
+import { leaveTeams } from './teams';
+
+export interface Move {
+  group: Group;
+  userId: string;
+  before: Membership | undefined;
+  after: Standing | undefined;
+}
+
+/**
+ * The one place where a membership changes, together with all that rests on it: the group's counts
+ * and contact, and the person's audiences and teams. Returns the group as it leaves it.
+ */
+export async function setStanding(tx: Transaction, move: Move, context: Context): Promise<Group> {
+  const { group, userId, before, after } = move;
+  const role = activeRole(after);
+  if (role) {
+    await setOwnGroup(tx, userId, group.id, { name: group.name, kind: group.kind, role });
+  } else if (activeRole(before)) {
+    await leaveTeams(tx, group.id, userId);
+    await shutOut(tx, group.id, userId);
+  }
+  await writeMembership(tx, move, context);
+
+  const changes = {
+    ...countsAfter(group, before, after),
+    contactUserId: group.contactUserId === userId && !role ? null : group.contactUserId,
+  };
+  tx.update(groups().doc(group.id), changes);
+  return { ...group, ...changes };
+}
+
+/** Takes the group from a former member, and with it their places at its internal events. */
+export async function shutOut(tx: Transaction, groupId: string, userId: string): Promise<void> {
+  await setOwnGroup(tx, userId, groupId, undefined);
+  enqueue(tx, releasePlaces, { userId });
+}
+
+async function writeMembership(
+  tx: Transaction,
+  { group, userId, before, after }: Move,
+  { services, now }: Context,
+): Promise<void> {
+  const ref = membershipRef(group.id, userId);
+  if (!after) return tx.delete(ref);
+  const lasting = before?.state === after.state ? before : { since: now, teamIds: [] };
+  tx.set(ref, {
+    ...lasting,
+    ...memberStamp(await readByline(userId, services)),
+    id: ref.id,
+    groupId: group.id,
+    userId,
+    state: after.state,
+    role: after.role,
+  });
+}

@@ -1,0 +1,58 @@
+import { isFrozen, type Group } from '@/domain/groups/group';
+import { refuseUnless } from '@/domain/refusal';
+
+import type { Context } from '../core/callable';
+import { users } from '../core/collections';
+import { transact, type Transaction } from '../core/transaction';
+import type { JobKind } from '../jobs/job';
+import { groups, membershipRef, memberships, membersInRoles } from './collections';
+import { setStanding } from './setStanding';
+
+/**
+ * Ends every membership and request of a person whose account goes. A group left without an owner
+ * passes to its longest-standing admin, and is frozen if it has none.
+ */
+export const leaveAllGroups: JobKind<{ userId: string }> = {
+  name: 'leaveAllGroups',
+  async step({ userId }, context) {
+    const { tx } = context;
+    const [next] = await tx.query(memberships().where('userId', '==', userId).limit(1));
+    if (!next) return null;
+    const before = next.data();
+    const group = await tx.get(groups().doc(before.groupId));
+    if (group) {
+      const left = await setStanding(tx, { group, userId, before, after: undefined }, context);
+      if (isFrozen(left)) await passToAdmin(tx, left, context);
+    } else {
+      tx.delete(next.ref);
+    }
+    return { userId };
+  },
+};
+
+async function passToAdmin(tx: Transaction, group: Group, context: Context): Promise<void> {
+  const admins = await tx.query(membersInRoles(group.id, ['admin']));
+  const [heir] = admins.map((admin) => admin.data()).sort((one, other) => one.since - other.since);
+  if (heir) await makeOwner(tx, group, heir.userId, context);
+}
+
+/** For the operator: makes a resident an owner, member or not, which also thaws a frozen group. */
+export function nameOwner(groupId: string, userId: string, context: Context): Promise<void> {
+  return transact(async (tx) => {
+    const group = await tx.get(groups().doc(groupId));
+    refuseUnless(group, 'notFound', 'groupId');
+    refuseUnless((await tx.get(users().doc(userId)))?.phoneVerified, 'notFound', 'userId');
+    await makeOwner(tx, group, userId, context);
+  });
+}
+
+async function makeOwner(
+  tx: Transaction,
+  group: Group,
+  userId: string,
+  context: Context,
+): Promise<void> {
+  const before = await tx.get(membershipRef(group.id, userId));
+  const after = { state: 'active', role: 'owner' } as const;
+  await setStanding(tx, { group, userId, before, after }, context);
+}

@@ -1,0 +1,59 @@
+import { deleteTeamCall, GROUP_LIMITS, saveTeamCall } from '@/domain/groups/calls';
+import { activeRole } from '@/domain/groups/membership';
+import { revisedTeam, type Team } from '@/domain/groups/team';
+import { refuseUnless } from '@/domain/refusal';
+
+import { residentCall } from '../core/callable';
+import { deleteForGood, wasDeleted } from '../core/sends';
+import { transact, type Transaction } from '../core/transaction';
+import { readGroupFor } from './access';
+import { membershipRef, teams, teamsOf } from './collections';
+import { setInTeam } from './ownGroups';
+
+export const saveTeam = residentCall(saveTeamCall, (input, { user }) =>
+  transact(async (tx) => {
+    const group = await readGroupFor(tx, input.groupId, user, 'administer');
+    const ref = teams().doc(input.id);
+    const before = await tx.get(ref);
+    refuseUnless(before ? before.groupId === group.id : !(await wasDeleted(tx, ref)), 'notFound');
+    if (!before) await refuseTooManyTeams(group.id);
+
+    const team = revisedTeam(input, before);
+    const idsBefore = before?.memberIds ?? [];
+    const added = team.memberIds.filter((id) => !idsBefore.includes(id));
+    const dropped = idsBefore.filter((id) => !team.memberIds.includes(id));
+    const newcomers = await tx.getAll(added.map((id) => membershipRef(group.id, id)));
+    refuseUnless(newcomers.every(activeRole), 'notAMember');
+
+    await setInTeam(tx, team, added, true);
+    await setInTeam(tx, team, dropped, false);
+    tx.set(ref, team);
+  }),
+);
+
+async function refuseTooManyTeams(groupId: string): Promise<void> {
+  const { count } = (await teamsOf(groupId).count().get()).data();
+  refuseUnless(count < GROUP_LIMITS.teams, 'tooManyTeams');
+}
+
+export const deleteTeam = residentCall(deleteTeamCall, ({ teamId }, { user, now }) =>
+  transact(async (tx) => {
+    const team = await tx.get(teams().doc(teamId));
+    refuseUnless(team, 'notFound');
+    await readGroupFor(tx, team.groupId, user, 'administer');
+    await disbandTeam(tx, team, now);
+  }),
+);
+
+export async function disbandTeam(tx: Transaction, team: Team, now: number): Promise<void> {
+  await setInTeam(tx, team, team.memberIds, false);
+  deleteForGood(tx, teams().doc(team.id), now);
+}
+
+export async function leaveTeams(tx: Transaction, groupId: string, userId: string): Promise<void> {
+  const joined = await tx.query(teamsOf(groupId).where('memberIds', 'array-contains', userId));
+  for (const team of joined) {
+    tx.update(team.ref, { memberIds: team.data().memberIds.filter((id) => id !== userId) });
+    await setInTeam(tx, team.data(), [userId], false);
+  }
+}

@@ -1,0 +1,27 @@
+import { randomUUID } from 'node:crypto';
+
+import { saveGroup } from '@/functions/src/groups/saveGroup';
+import { saveTeam } from '@/functions/src/groups/teams';
+
+export { admit } from '@/dev/demo/members';
+
+/** Founds a club, and returns what was sent, ready to be changed and sent again. */
+export async function foundGroup(owner, fields = {}) {
+  const id = randomUUID();
+  const input = {
+    id,
+    name: `Club ${id.slice(0, 8)}`,
+    kind: 'club',
+    description: 'We meet on Tuesdays.',
+    joinMode: 'request',
+    ...fields,
+  };
+  await owner.call(saveGroup, input);
+  return input;
+}
+
+export async function formTeam(admin, groupId, members, name = 'Committee') {
+  const id = randomUUID();
+  await admin.call(saveTeam, { id, groupId, name, add: members.map((member) => member.id) });
+  return { id, groupId, name };
+}
