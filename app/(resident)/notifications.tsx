@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LiveRows } from '@/components/lists/LiveRows';
+import { NotificationRow } from '@/components/notifications/NotificationRow';
+import { PushHint } from '@/components/notifications/PushHint';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { useAccount } from '@/hooks/useAccount';
+import { useLiveList } from '@/hooks/useLiveList';
+import { useReadOnSight } from '@/hooks/useNotifications';
+import { notificationsSource } from '@/lib/api/notifications';
+import { goBack } from '@/lib/navigation';
+
+export default function NotificationsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const notifications = useLiveList(notificationsSource(useAccount().user.id));
+  const newIds = useReadOnSight();
+  return (
+    <Screen
+      title={t('notifications.title')}
+      onBack={goBack}
+      actions={
+        <IconButton
+          icon="options-outline"
+          label={t('notifications.settings')}
+          onPress={() => router.push('/settings/notifications')}
+        />
+      }
+    >
+      <LiveRows
+        list={notifications}
+        skeleton="row"
+        header={<PushHint />}
+        renderRow={(row) => (
+          <NotificationRow notification={row} isNew={!row.read || newIds.includes(row.id)} />
+        )}
+        empty={{
+          icon: 'notifications-outline',
+          title: t('notifications.empty'),
+          hint: t('notifications.emptyHint'),
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConnectionNote } from '@/components/lists/ConnectionNote';
+import { LanguageRow } from '@/components/settings/LanguageRow';
+import { PrivacySettings } from '@/components/settings/PrivacySettings';
+import { ProfileSettings } from '@/components/settings/ProfileSettings';
+import { Button } from '@/components/ui/Button';
+import { MenuCard } from '@/components/ui/MenuCard';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useOwnProfile } from '@/hooks/useOwnProfile';
+import { useSignOut } from '@/hooks/useSignOut';
+import { goBack } from '@/lib/navigation';
+
+export default function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const profile = useOwnProfile();
+  const signOut = useSignOut();
+  return (
+    <Screen title={t('settings.title')} onBack={goBack}>
+      <ConnectionNote of={profile} />
+      <ScrollBody>
+        <ProfileSettings />
+
+        <SectionTitle>{t('settings.privacy')}</SectionTitle>
+        <PrivacySettings />
+
+        <SectionTitle>{t('settings.app')}</SectionTitle>
+        <MenuCard>
+          <MenuRow
+            icon="notifications-outline"
+            tone="warm"
+            label={t('notifications.settings')}
+            onPress={() => router.push('/settings/notifications')}
+          />
+          <LanguageRow />
+        </MenuCard>
+
+        <Button
+          variant="danger"
+          icon="log-out-outline"
+          label={t('settings.signOut.label')}
+          busy={signOut.busy}
+          onPress={signOut.ask}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConnectionNote } from '@/components/lists/ConnectionNote';
+import { PendingScreen } from '@/components/lists/PendingScreen';
+import { PushHint } from '@/components/notifications/PushHint';
+import { MenuCard } from '@/components/ui/MenuCard';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
+import { wants } from '@/domain/notifications/notification';
+import { useAccount } from '@/hooks/useAccount';
+import { useLiveDocument } from '@/hooks/useLiveDocument';
+import { notificationPrefsSource, saveNotificationPrefs } from '@/lib/api/notifications';
+import { attempt } from '@/lib/failures';
+import { goBack } from '@/lib/navigation';
+
+const CATEGORIES = ['chat', 'groups', 'events', 'feed', 'localPosts'] as const;
+
+export default function NotificationSettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const { data: prefs, ...loading } = useLiveDocument(notificationPrefsSource(user.id));
+  if (!loading.known) return <PendingScreen title={t('notifications.settings')} of={loading} />;
+
+  return (
+    <Screen title={t('notifications.settings')} onBack={goBack}>
+      <ConnectionNote of={loading} />
+      <ScrollBody>
+        <PushHint />
+        <Text tone="quiet">{t('notifications.settingsHint')}</Text>
+        <MenuCard>
+          {CATEGORIES.map((category) => (
+            <SwitchRow
+              key={category}
+              label={t(`notifications.categories.${category}.label`)}
+              hint={t(`notifications.categories.${category}.hint`)}
+              value={wants(prefs, category)}
+              onChange={(isOn) =>
+                attempt(() => saveNotificationPrefs(user.id, { [category]: isOn }))
+              }
+            />
+          ))}
+        </MenuCard>
+      </ScrollBody>
+    </Screen>
+  );
+}

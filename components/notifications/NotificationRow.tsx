@@ -1,0 +1,70 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Row } from '@/components/ui/Row';
+import { StatusPill } from '@/components/ui/StatusPill';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import type { Tone } from '@/constants/theme';
+import type { Notification, NotificationCategory } from '@/domain/notifications/notification';
+import { useAccount } from '@/hooks/useAccount';
+import { useNow } from '@/hooks/useNow';
+import { formatAge } from '@/lib/i18n/dates';
+import { dotted } from '@/lib/i18n/dotted';
+import { openLink } from '@/lib/navigation';
+
+const LOOKS: Record<NotificationCategory, { icon: IconName; tone: Tone }> = {
+  groups: { icon: 'people-outline', tone: 'pink' },
+  chat: { icon: 'chatbubbles-outline', tone: 'primary' },
+  events: { icon: 'calendar-outline', tone: 'success' },
+  feed: { icon: 'chatbubble-outline', tone: 'info' },
+  localPosts: { icon: 'newspaper-outline', tone: 'teal' },
+  essential: { icon: 'shield-checkmark-outline', tone: 'warm' },
+};
+
+interface Props {
+  notification: Notification;
+  isNew: boolean;
+}
+
+export const NotificationRow = memo(function NotificationRow({
+  notification,
+  isNew,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { category, detail, link, createdAt } = notification;
+  const headline = notification.headline[useAccount().user.language];
+  const age = formatAge(createdAt, useNow());
+  return (
+    <Tappable
+      role="link"
+      label={dotted(headline, detail)}
+      accessibilityHint={dotted(isNew && t('notifications.new'), age)}
+      onPress={() => openLink(link)}
+    >
+      <Card edge={isNew ? 'primary' : undefined}>
+        <Row gap="md">
+          <IconTile {...LOOKS[category]} />
+          <Column grow gap="xs">
+            <Text variant={isNew ? 'strong' : 'body'}>{headline}</Text>
+            {detail !== '' && (
+              <Text variant="small" tone="quiet">
+                {detail}
+              </Text>
+            )}
+            <Row spread wrap>
+              <Text variant="caption" tone="quiet">
+                {age}
+              </Text>
+              {isNew && <StatusPill tone="primary" label={t('notifications.new')} />}
+            </Row>
+          </Column>
+        </Row>
+      </Card>
+    </Tappable>
+  );
+});

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OptionsButton } from '@/components/forms/OptionsButton';
+import { fullName, type Profile } from '@/domain/accounts/user';
+import { useBlock } from '@/hooks/useBlock';
+
+/** The menu on someone else's profile. */
+export function ProfileOptions({ profile }: { profile: Profile }): ReactElement {
+  const { t } = useTranslation();
+  const { isBlocked, label, toggle } = useBlock(profile.id, fullName(profile));
+  return (
+    <OptionsButton
+      label={t('people.options')}
+      actions={[
+        { icon: 'ban-outline', tone: isBlocked ? 'primary' : 'danger', label, onPress: toggle },
+      ]}
+    />
+  );
+}

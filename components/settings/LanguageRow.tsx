@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LanguageChoice } from '@/components/forms/LanguageChoice';
+import { LANGUAGE_NAMES } from '@/domain/language';
+import { useAccount } from '@/hooks/useAccount';
+import { saveSettings } from '@/lib/api/accounts';
+import { attempt } from '@/lib/failures';
+
+import { SheetRow } from './SheetRow';
+
+export function LanguageRow(): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  return (
+    <SheetRow
+      icon="language-outline"
+      tone="info"
+      label={t('onboarding.language')}
+      hint={LANGUAGE_NAMES[user.language]}
+    >
+      {(close) => (
+        <LanguageChoice
+          onChange={(language) => {
+            close();
+            void attempt(() => saveSettings(user.id, { language }));
+          }}
+        />
+      )}
+    </SheetRow>
+  );
+}

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MenuCard } from '@/components/ui/MenuCard';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useOwnProfile } from '@/hooks/useOwnProfile';
+import { saveProfile } from '@/lib/api/people';
+import { attempt } from '@/lib/failures';
+
+import { VisibilityRow } from './VisibilityRow';
+
+export function PrivacySettings(): ReactElement {
+  const { t } = useTranslation();
+  const { data: profile } = useOwnProfile();
+  return (
+    <MenuCard>
+      {profile && (
+        <SwitchRow
+          label={t('onboarding.rules.directory')}
+          hint={t('onboarding.rules.directoryHint')}
+          value={!profile.directoryOptOut}
+          onChange={(isListed) =>
+            attempt(() => saveProfile(profile.id, { directoryOptOut: !isListed }))
+          }
+        />
+      )}
+      <VisibilityRow />
+      <MenuRow
+        icon="ban-outline"
+        tone="neutral"
+        label={t('settings.blocked.title')}
+        onPress={() => router.push('/settings/blocked')}
+      />
+    </MenuCard>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PersonRow } from '@/components/people/PersonRow';
+import { Card } from '@/components/ui/Card';
+import { spacing } from '@/constants/theme';
+import { fullName } from '@/domain/accounts/user';
+import { municipalityName } from '@/domain/regions';
+import { useAccount } from '@/hooks/useAccount';
+import { useOwnProfile } from '@/hooks/useOwnProfile';
+
+import { Skyline } from './Skyline';
+
+/** The resident in their village. It opens their profile as the others see it. */
+export function WelcomeCard(): ReactElement {
+  const { t } = useTranslation();
+  const { user, region } = useAccount();
+  const { data: profile } = useOwnProfile();
+  const municipality = municipalityName(region, user.homeMunicipalityId);
+  return (
+    <Card style={styles.card}>
+      <Skyline />
+      <View style={styles.person}>
+        <PersonRow
+          userId={user.id}
+          name={fullName(user)}
+          photoUrl={profile?.photoUrl}
+          subtitle={t('people.atHomeIn', { municipality })}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  person: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,40 @@
+import { onDocumentUpdated } from 'firebase-functions/firestore';
+
+import type { Profile } from '@/domain/accounts/user';
+
+import { restampBylines } from '../accounts/bylines';
+import { profiles } from '../core/collections';
+import type { Endpoint } from '../core/endpoint';
+import type { ServerServices } from '../core/services';
+import { transact } from '../core/transaction';
+import { enqueue } from '../jobs/job';
+import { discardPictures } from '../pictures/pictures';
+
+/** Carries a new photo to all that the person wrote, and takes the old one out of the store. */
+export async function followPhotoChange(
+  before: Profile,
+  after: Profile,
+  { media }: ServerServices,
+): Promise<void> {
+  const { id: userId, photoUrl: oldUrl } = before;
+  if (oldUrl === after.photoUrl) return;
+  await transact(async (tx) => {
+    enqueue(tx, restampBylines, { userId });
+    // Rules cannot tell whose picture a URL is, so a profile may have named someone else's.
+    if (!oldUrl || media?.ownerOf(oldUrl) !== userId) return;
+    // A trigger can arrive after the person has gone back to that photo.
+    const current = await tx.get(profiles().doc(userId));
+    if (current?.photoUrl !== oldUrl) discardPictures(tx, [oldUrl]);
+  });
+}
+
+export const profileChanged: Endpoint = {
+  name: 'profileChanged',
+  deploy: (services) =>
+    onDocumentUpdated(
+      { document: 'profiles/{userId}', retry: true },
+      ({ data }) =>
+        data &&
+        followPhotoChange(data.before.data() as Profile, data.after.data() as Profile, services),
+    ),
+};

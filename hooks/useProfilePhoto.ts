@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { saveProfile } from '@/lib/api/people';
+import { attempt } from '@/lib/failures';
+import { confirm } from '@/lib/stores/dialog';
+import { uploadPicture } from '@/lib/sync/draft';
+
+import { useAction } from './useAction';
+import { usePicturePicker } from './usePicturePicker';
+
+interface ProfilePhoto {
+  isAvailable: boolean;
+  wasRefused: boolean;
+  busy: boolean;
+  choose: () => Promise<void>;
+  remove: () => Promise<void>;
+  /** Set while there is a chosen photo that could not be saved. */
+  retry: (() => Promise<void>) | null;
+}
+
+export function useProfilePhoto(userId: string): ProfilePhoto {
+  const { t } = useTranslation();
+  const [failedUri, setFailedUri] = useState<string>();
+  const { run: upload, busy } = useAction(async (uri: string) =>
+    saveProfile(userId, { photoUrl: await uploadPicture(uri, userId) }),
+  );
+
+  async function save([uri]: string[]): Promise<void> {
+    if (uri) setFailedUri((await upload(uri)) ? undefined : uri);
+  }
+
+  async function remove(): Promise<void> {
+    const isSure = await confirm({
+      title: t('settings.photo.removeQuestion'),
+      message: t('settings.photo.removeHint'),
+      confirmLabel: t('settings.photo.remove'),
+      destructive: true,
+    });
+    if (isSure) await attempt(() => saveProfile(userId, { photoUrl: null }));
+  }
+
+  const { isAvailable, wasRefused, pick } = usePicturePicker(save);
+  const retry = failedUri && !busy ? () => save([failedUri]) : null;
+  return { isAvailable, wasRefused, busy, choose: () => pick(1), remove, retry };
+}

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { tellFailure } from '@/lib/failures';
+import { OUTBOXES } from '@/lib/outboxes';
+import { stopPush } from '@/lib/push';
+import { signOut } from '@/lib/session/session';
+import { confirm } from '@/lib/stores/dialog';
+
+import { useAccount } from './useAccount';
+
+/** Signs out after asking, and after saying what would be lost or left behind. */
+export function useSignOut(): { ask: () => Promise<void>; busy: boolean } {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const [busy, setBusy] = useState(false);
+
+  const agreesTo = (title: string, message: string): Promise<boolean> =>
+    confirm({ title, message, confirmLabel: t('settings.signOut.label'), destructive: true });
+
+  async function ask(): Promise<void> {
+    const count = OUTBOXES.reduce((sum, { store }) => sum + store.getState().drafts.length, 0);
+    const warning = count > 0 ? `${t('settings.signOut.drafts', { count })} ` : '';
+    if (!(await agreesTo(t('settings.signOut.question'), warning + t('settings.signOut.hint'))))
+      return;
+
+    setBusy(true);
+    const mayLeave = await stopPush(user.id).then(
+      () => true,
+      () => agreesTo(t('settings.signOut.anyway'), t('settings.signOut.pushStays')),
+    );
+    if (mayLeave) await signOut().catch(tellFailure);
+    setBusy(false);
+  }
+  return { ask, busy };
+}

@@ -1,0 +1,29 @@
+import { deleteDoc, setDoc } from 'firebase/firestore';
+
+import type { Block } from '@/domain/notifications/notification';
+import type { Source } from '@/lib/sync/source';
+
+import { answerTo } from './call';
+import { documentAt, listSource } from './sources';
+
+/** Far more than anyone blocks, so that the first page holds them all. */
+const BLOCKS_PER_PAGE = 1000;
+
+const blocksOf = (userId: string): string => `users/${userId}/blocks`;
+
+export function blocksSource(userId: string): Source<Block> {
+  return listSource<Block>({
+    collection: blocksOf(userId),
+    order: { field: 'createdAt', direction: 'desc', of: ({ createdAt }) => createdAt },
+    pageSize: BLOCKS_PER_PAGE,
+  });
+}
+
+export function block(userId: string, blockedId: string): Promise<void> {
+  const entry: Block = { id: blockedId, createdAt: Date.now() };
+  return answerTo(setDoc(documentAt(blocksOf(userId), blockedId), entry));
+}
+
+export function unblock(userId: string, blockedId: string): Promise<void> {
+  return answerTo(deleteDoc(documentAt(blocksOf(userId), blockedId)));
+}
