@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
 import { postLink, type PostType, type Section } from '@/domain/posts/post';
 
@@ -21,4 +21,13 @@ export function openPost(postId: string): void {
 
 export function openSection(section: Section): void {
   router.dismissTo(section === 'feed' ? '/' : `/${section}`);
+}
+
+export function openProfile(userId: string): void {
+  router.push(`/user/${userId}`);
+}
+
+/** Follows a notification's link. A push comes from outside, so only the app's own routes open. */
+export function openLink(link: string): void {
+  if (/^\/(\w|$)/.test(link)) router.push(link as Href);
 }

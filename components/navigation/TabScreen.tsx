@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { Screen } from '@/components/ui/Screen';
 import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/useAccount';
@@ -10,7 +11,7 @@ export function TabScreen({ title, children }: PropsWithChildren<{ title: string
   const { user, region } = useAccount();
   const subtitle = dotted(municipalityName(region, user.homeMunicipalityId), region.name);
   return (
-    <Screen large title={title} subtitle={subtitle}>
+    <Screen large title={title} subtitle={subtitle} actions={<NotificationBell />}>
       {children}
     </Screen>
   );

@@ -1,15 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { Byline } from '@/domain/accounts/user';
 import { useNow } from '@/hooks/useNow';
 import { formatAge } from '@/lib/i18n/dates';
 import { dotted } from '@/lib/i18n/dotted';
 import { storePicture } from '@/lib/media';
+import { openProfile } from '@/lib/navigation';
 
 interface Props {
   of: Byline & { createdAt: number; updatedAt: number };
@@ -23,7 +26,9 @@ export function AuthorLine({ of, place, trailing }: Props): ReactElement {
   const now = useNow();
   const name = of.authorName ?? t('posts.formerMember');
   const wasEdited = of.updatedAt > of.createdAt;
-  return (
+  const facts = dotted(place, formatAge(of.createdAt, now), wasEdited && t('posts.edited'));
+  const { authorUserId } = of;
+  const author = (
     <Row>
       <Avatar name={name} uri={storePicture(of.authorPhotoUrl)} size={40} />
       <Column grow>
@@ -31,10 +36,29 @@ export function AuthorLine({ of, place, trailing }: Props): ReactElement {
           {name}
         </Text>
         <Text variant="caption" tone="quiet">
-          {dotted(place, formatAge(of.createdAt, now), wasEdited && t('posts.edited'))}
+          {facts}
         </Text>
       </Column>
+    </Row>
+  );
+  return (
+    <Row>
+      {authorUserId ? (
+        <Tappable
+          role="link"
+          label={name}
+          accessibilityHint={facts}
+          onPress={() => openProfile(authorUserId)}
+          style={styles.author}
+        >
+          {author}
+        </Tappable>
+      ) : (
+        <Column grow>{author}</Column>
+      )}
       {trailing}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ author: { flex: 1, justifyContent: 'center' } });

@@ -31,6 +31,9 @@ export interface Profile {
   id: string;
   firstName: string;
   lastName: string;
+  /** Both follow from the name: see `profileName`. */
+  sortKey: string;
+  searchPrefixes: string[];
   photoUrl: string | null;
   bio: string;
   directoryOptOut: boolean;

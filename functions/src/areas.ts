@@ -4,6 +4,7 @@ export { commentsArea } from './comments';
 export { eventsArea } from './events';
 export { groupsArea } from './groups';
 export { notificationsArea } from './notifications';
+export { peopleArea } from './people';
 export { picturesArea } from './pictures';
 export { pollsArea } from './polls';
 export { postsArea } from './posts';

@@ -6,15 +6,26 @@ import { TabScreen } from '@/components/navigation/TabScreen';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { WelcomeCard } from '@/components/village/WelcomeCard';
+import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/useAccount';
 
 export default function VillageScreen(): ReactElement {
   const { t } = useTranslation();
   const { user, region } = useAccount();
+  const municipality = municipalityName(region, user.homeMunicipalityId);
   return (
     <TabScreen title={t('tabs.village')}>
       <ScrollBody>
+        <WelcomeCard />
         <MenuCard>
+          <MenuRow
+            icon="people-outline"
+            tone="warm"
+            label={t('people.neighbours')}
+            hint={t('people.neighboursHint', { municipality })}
+            onPress={() => router.push('/neighbours')}
+          />
           <MenuRow
             icon="map-outline"
             tone="teal"
@@ -24,6 +35,14 @@ export default function VillageScreen(): ReactElement {
               all: region.municipalityIds.length,
             })}
             onPress={() => router.push('/region')}
+          />
+        </MenuCard>
+        <MenuCard>
+          <MenuRow
+            icon="settings-outline"
+            label={t('settings.title')}
+            hint={t('settings.hint')}
+            onPress={() => router.push('/settings')}
           />
         </MenuCard>
       </ScrollBody>

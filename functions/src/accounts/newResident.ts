@@ -1,5 +1,6 @@
 import type { Profile, User } from '@/domain/accounts/user';
 import { audiencesOfUser } from '@/domain/audiences';
+import { profileName } from '@/domain/people/profile';
 
 import { profiles, users } from '../core/collections';
 import type { Transaction } from '../core/transaction';
@@ -18,7 +19,7 @@ export async function createResident(
   { directoryOptOut, ...details }: Newcomer,
   now: number,
 ): Promise<User> {
-  const { firstName, lastName, homeMunicipalityId, regionId } = details;
+  const { homeMunicipalityId, regionId } = details;
   const region = await readRegion(regionId);
   const { id } = users().doc();
   const user: User = {
@@ -37,8 +38,7 @@ export async function createResident(
   tx.set(users().doc(id), user);
   tx.set(profiles().doc(id), {
     id,
-    firstName,
-    lastName,
+    ...profileName(details),
     photoUrl: null,
     bio: '',
     groupIds: [],
