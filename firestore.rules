@@ -46,6 +46,16 @@ service cloud.firestore {
       return holdsAnyOf(post.audiences) || isOwner(post.authorUserId);
     }
 
+    function moderates(aCase) {
+      return holdsAnyOf(aCase.audiences) && me().role == 'moderator' && !me().suspended;
+    }
+
+    // An author never learns who reported, even if they are a moderator.
+    function mayReview(caseId) {
+      let aCase = get(/databases/$(database)/documents/cases/$(caseId)).data;
+      return moderates(aCase) && aCase.authorUserId != request.auth.uid;
+    }
+
     function changesOnly(fields) {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
@@ -152,6 +162,22 @@ service cloud.firestore {
     match /comments/{commentId} {
       allow read: if (resource.data.hidden == false && mayReadPost(postWithId(resource.data.postId)))
         || isOwner(resource.data.authorUserId);
+    }
+
+    match /cases/{caseId} {
+      allow read: if moderates(resource.data);
+    }
+
+    match /reports/{reportId} {
+      allow read: if mayReview(resource.data.caseId);
+    }
+
+    match /caseLog/{entryId} {
+      allow read: if mayReview(resource.data.caseId);
+    }
+
+    match /decisions/{caseId} {
+      allow get: if isOwner(resource.data.userId);
     }
   }
 }

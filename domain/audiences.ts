@@ -12,6 +12,7 @@ export const audience = {
   from: (municipalityId: string): string => `from:${municipalityId}`,
   group: (groupId: string): string => `group:${groupId}`,
   team: (teamId: string): string => `team:${teamId}`,
+  moderators: (municipalityId: string): string => `moderators:${municipalityId}`,
   user: (userId: string): string => `user:${userId}`,
 };
 
@@ -40,8 +41,10 @@ function addressees(post: Addressing): string[] {
 
 export const isGroupAudience = (key: string): boolean => key.startsWith(audience.group(''));
 const isTeamAudience = (key: string): boolean => key.startsWith(audience.team(''));
+export const isModeratorsAudience = (key: string): boolean =>
+  key.startsWith(audience.moderators(''));
 
-/** What a resident of this home and region holds. Their groups and teams carry over. */
+/** What a resident of this home and region holds. Their groups, teams and offices carry over. */
 export function audiencesOfUser(
   user: Pick<User, 'id' | 'homeMunicipalityId' | 'audiences'>,
   region: Region,
@@ -52,6 +55,7 @@ export function audiencesOfUser(
     audience.region(region.id),
     ...region.municipalityIds.map(audience.from),
     ...user.audiences.filter((key) => isGroupAudience(key) || isTeamAudience(key)),
+    ...user.audiences.filter(isModeratorsAudience),
   ];
 }
 

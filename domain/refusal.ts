@@ -66,6 +66,9 @@ export const REFUSAL_CODES = [
   'priceInvalid',
   'priceAmbiguous',
   'priceTooHigh',
+  // Moderation
+  'ownCase',
+  'cannotObject',
 ] as const;
 
 export type RefusalCode = (typeof REFUSAL_CODES)[number];

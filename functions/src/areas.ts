@@ -3,6 +3,7 @@ export { calendarsArea } from './calendars';
 export { commentsArea } from './comments';
 export { eventsArea } from './events';
 export { groupsArea } from './groups';
+export { moderationArea } from './moderation';
 export { notificationsArea } from './notifications';
 export { peopleArea } from './people';
 export { picturesArea } from './pictures';

@@ -18,7 +18,14 @@ export async function readByline(userId: string, { media }: ServerServices): Pro
   };
 }
 
-const COLLECTIONS_WITH_BYLINES = ['posts', 'comments', 'attendance', 'memberships'];
+const COLLECTIONS_WITH_BYLINES = [
+  'posts',
+  'comments',
+  'attendance',
+  'cases',
+  'caseLog',
+  'memberships',
+];
 
 /** Brings a person's bylines up to date with their profile, or with its being gone. */
 export const restampBylines: JobKind<{ userId: string; names?: string[]; afterId?: string }> = {

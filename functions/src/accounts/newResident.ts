@@ -4,6 +4,7 @@ import { profileName } from '@/domain/people/profile';
 
 import { profiles, users } from '../core/collections';
 import type { Transaction } from '../core/transaction';
+import { inheritSuspension } from '../moderation/suspensions';
 import { readRegion } from './home';
 import { phoneNumberRef } from './phoneNumbers';
 
@@ -26,7 +27,7 @@ export async function createResident(
     ...details,
     id,
     phoneVerified: true,
-    suspended: false,
+    suspended: await inheritSuspension({ ...details, id }, phone, { tx, now }),
     role: 'resident',
     audiences: audiencesOfUser({ id, homeMunicipalityId, audiences: [] }, region),
     groups: {},

@@ -5,6 +5,7 @@ import type { ResidentContext } from '../core/callable';
 import { posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { enqueue, type JobKind } from '../jobs/job';
+import { openReportsShowing } from '../moderation/collections';
 
 const REMOVAL_DEADLINE = 20 * SECOND;
 
@@ -13,7 +14,7 @@ export function refuseForeignPictures(urls: string[], { user, services }: Reside
   refuseUnless(allOwn, 'foreignPicture');
 }
 
-/** Removes pictures from the store once the transaction has committed, unless a post shows them. */
+/** Removes pictures from the store once the transaction has committed, unless they still show. */
 export function discardPictures(tx: Transaction, urls: string[]): void {
   if (urls.length > 0) enqueue(tx, removePictures, { urls });
 }
@@ -24,10 +25,15 @@ export const removePictures: JobKind<{ urls: string[] }> = {
     if (!media) return null;
     await Promise.all(
       urls.map(async (url) => {
-        const showing = await posts().where('imageUrls', 'array-contains', url).limit(1).get();
-        if (showing.empty) await withDeadline(media.remove(url), REMOVAL_DEADLINE);
+        if (!(await isShown(url))) await withDeadline(media.remove(url), REMOVAL_DEADLINE);
       }),
     );
     return null;
   },
 };
+
+async function isShown(url: string): Promise<boolean> {
+  const places = [posts().where('imageUrls', 'array-contains', url), openReportsShowing(url)];
+  const found = await Promise.all(places.map((query) => query.limit(1).get()));
+  return found.some(({ empty }) => !empty);
+}

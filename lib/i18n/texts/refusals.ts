@@ -344,4 +344,16 @@ export const refusals = {
     fr: 'Le prix maximal est de CHF 100’000.',
     it: 'Il prezzo massimo è CHF 100’000.',
   },
+  ownCase: {
+    en: 'This is about you, so another moderator must decide.',
+    de: 'Das betrifft Sie selbst. Jemand anderes aus der Moderation muss entscheiden.',
+    fr: 'Cela vous concerne : une autre personne de la modération doit décider.',
+    it: 'Riguarda Lei: deve decidere un’altra persona della moderazione.',
+  },
+  cannotObject: {
+    en: 'You have objected already, or the decision has changed.',
+    de: 'Sie haben schon Einspruch erhoben, oder der Entscheid wurde geändert.',
+    fr: 'Vous avez déjà contesté, ou la décision a changé.',
+    it: 'Ha già contestato, oppure la decisione è cambiata.',
+  },
 } as const satisfies Record<RefusalCode, Translated>;

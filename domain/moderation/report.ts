@@ -1,0 +1,50 @@
+import { dequal } from 'dequal';
+
+import type { Post } from '../posts/post';
+
+export const TARGET_TYPES = ['post', 'comment', 'user'] as const;
+export type TargetType = (typeof TARGET_TYPES)[number];
+
+export interface Target {
+  targetType: TargetType;
+  targetId: string;
+}
+
+export const REVIEW_STATES = ['open', 'hidden', 'dismissed'] as const;
+export type ReviewState = (typeof REVIEW_STATES)[number];
+
+/** What the reporter saw. It is a moderator's only view into forums and chats. */
+export interface Evidence {
+  kind: 'post' | 'comment' | 'profile' | 'message';
+  title: string;
+  body: string;
+  imageUrls: string[];
+}
+
+/** `reports/{id}`: read by the moderators of its case, unless the case is about them. */
+export interface Report extends Target {
+  id: string;
+  caseId: string;
+  /** Null once that account is deleted. */
+  reporterId: string | null;
+  /** The same for one phone number and case, whichever account holds the number. */
+  reporterKey: string;
+  reason: string;
+  evidence: Evidence;
+  /** The decision that answered it. A later reversal shows in the case. */
+  state: ReviewState;
+  createdAt: number;
+}
+
+export function evidenceOfPost({ title, body, imageUrls, poll, event }: Post): Evidence {
+  const labels = poll?.options.map((option) => option.label) ?? [];
+  const texts = [body, ...labels, event?.place].filter(Boolean);
+  return { kind: 'post', title, body: texts.join('\n'), imageUrls };
+}
+
+/** Whether a person's new report adds nothing to an earlier one of theirs on the same target. */
+export function repeats(report: Report, earlier: Report): boolean {
+  if (earlier.state === report.state) return true;
+  // A profile is reported for what its owner does, which can change while the profile does not.
+  return report.evidence.kind !== 'profile' && dequal(report.evidence, earlier.evidence);
+}

@@ -1,0 +1,79 @@
+import type { Translated } from '@/domain/language';
+import type { TargetType } from '@/domain/moderation/report';
+
+export const TO_MODERATORS = {
+  reported: {
+    en: 'A new report is waiting',
+    de: 'Eine neue Meldung wartet',
+    fr: 'Un nouveau signalement vous attend',
+    it: 'Una nuova segnalazione è in attesa',
+  },
+  hiddenByReports: {
+    en: 'A reported post is hidden until you review it',
+    de: 'Ein gemeldeter Beitrag ist bis zu Ihrer Prüfung ausgeblendet',
+    fr: 'Une publication signalée est masquée jusqu’à votre examen',
+    it: 'Un post segnalato è nascosto fino alla sua verifica',
+  },
+  objected: {
+    en: 'Someone objects to a decision',
+    de: 'Jemand erhebt Einspruch gegen einen Entscheid',
+    fr: 'Une personne conteste une décision',
+    it: 'Qualcuno contesta una decisione',
+  },
+} satisfies Record<string, Translated>;
+
+export const UNDER_REVIEW: Translated = {
+  en: 'Your post is hidden until it is reviewed',
+  de: 'Ihr Beitrag ist bis zur Prüfung ausgeblendet',
+  fr: 'Votre publication est masquée jusqu’à son examen',
+  it: 'Il suo post è nascosto fino alla verifica',
+};
+
+export const UPHELD: Translated = {
+  en: 'Your objection was reviewed: the decision stands',
+  de: 'Ihr Einspruch wurde geprüft: Der Entscheid bleibt',
+  fr: 'Votre contestation a été examinée\u00a0: la décision est maintenue',
+  it: 'La sua contestazione è stata esaminata: la decisione resta',
+};
+
+export const HIDDEN: Record<TargetType, Translated> = {
+  post: {
+    en: 'A moderator has hidden your post',
+    de: 'Die Moderation hat Ihren Beitrag ausgeblendet',
+    fr: 'La modération a masqué votre publication',
+    it: 'La moderazione ha nascosto il suo post',
+  },
+  comment: {
+    en: 'A moderator has hidden your comment',
+    de: 'Die Moderation hat Ihren Kommentar ausgeblendet',
+    fr: 'La modération a masqué votre commentaire',
+    it: 'La moderazione ha nascosto il suo commento',
+  },
+  user: {
+    en: 'A moderator has suspended your account',
+    de: 'Die Moderation hat Ihr Konto gesperrt',
+    fr: 'La modération a suspendu votre compte',
+    it: 'La moderazione ha sospeso il suo account',
+  },
+};
+
+export const RESTORED: Record<TargetType, Translated> = {
+  post: {
+    en: 'Your post is visible again',
+    de: 'Ihr Beitrag ist wieder sichtbar',
+    fr: 'Votre publication est de nouveau visible',
+    it: 'Il suo post è di nuovo visibile',
+  },
+  comment: {
+    en: 'Your comment is visible again',
+    de: 'Ihr Kommentar ist wieder sichtbar',
+    fr: 'Votre commentaire est de nouveau visible',
+    it: 'Il suo commento è di nuovo visibile',
+  },
+  user: {
+    en: 'Your suspension has been lifted',
+    de: 'Ihre Sperre ist aufgehoben',
+    fr: 'Votre suspension est levée',
+    it: 'La sua sospensione è stata revocata',
+  },
+};

@@ -1,0 +1,10 @@
+import type { Area } from '../core/area';
+import { decideCase } from './decideCase';
+import { withdrawNotifications } from './hiding';
+import { objectToDecision } from './objectToDecision';
+import { sendReport } from './sendReport';
+
+export const moderationArea: Area = {
+  endpoints: [sendReport, decideCase, objectToDecision],
+  jobs: [withdrawNotifications],
+};

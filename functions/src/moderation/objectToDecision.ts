@@ -1,0 +1,33 @@
+import { objectToDecisionCall } from '@/domain/moderation/calls';
+import { caseIdOf } from '@/domain/moderation/case';
+import { mayObject } from '@/domain/moderation/decision';
+import { refuseUnless } from '@/domain/refusal';
+
+import { readByline } from '../accounts/bylines';
+import { residentCall } from '../core/callable';
+import { transact } from '../core/transaction';
+import { logStep, storeCase } from './cases';
+import { cases, decisions } from './collections';
+import { tellModerators } from './notices';
+
+/** Puts the case back in the queue. Its target stays hidden meanwhile. */
+export const objectToDecision = residentCall(
+  objectToDecisionCall,
+  async ({ objection, ...target }, { user, services, now }) => {
+    const id = caseIdOf(target);
+    const by = await readByline(user.id, services);
+    await transact(async (tx) => {
+      const ref = decisions().doc(id);
+      const [decided, decision] = await Promise.all([tx.get(cases().doc(id)), tx.get(ref)]);
+      refuseUnless(decided && decision?.userId === user.id, 'notFound');
+      refuseUnless(mayObject(decision), 'cannotObject');
+
+      const change = { tx, now };
+      tx.update(ref, { outcome: 'objected', objection, changedAt: now });
+      storeCase({ ...decided, state: 'open' }, change);
+      logStep(id, { step: 'objected', text: objection, by }, change);
+      tellModerators(decided, 'objected', change);
+    });
+  },
+  { whileSuspended: true },
+);

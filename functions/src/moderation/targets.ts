@@ -1,0 +1,90 @@
+import type { Byline, User } from '@/domain/accounts/user';
+import { sharesAudience } from '@/domain/audiences';
+import { invitedAudiences } from '@/domain/events/eventPost';
+import type { ReportSubject } from '@/domain/moderation/calls';
+import { evidenceOfPost, type Evidence } from '@/domain/moderation/report';
+import type { Post } from '@/domain/posts/post';
+import { refuseUnless } from '@/domain/refusal';
+
+import { readByline } from '../accounts/bylines';
+import type { ResidentContext } from '../core/callable';
+import { collection, comments, posts, profiles, subcollection } from '../core/collections';
+import type { Transaction } from '../core/transaction';
+
+const threads = collection<{ audiences: string[] }>('threads');
+const messages = subcollection<{ senderId: string; text: string; imageUrl: string | null }>(
+  'threads',
+  'messages',
+);
+
+/** What was reported, whose it is, and where it belongs. */
+export interface Finding {
+  author: Byline;
+  place: Pick<Post, 'regionId' | 'municipalityId'>;
+  evidence: Evidence;
+}
+
+/** Copies only what the reporter may read. Anything else looks missing. */
+export async function findTarget(
+  tx: Transaction,
+  subject: ReportSubject,
+  context: ResidentContext,
+): Promise<Finding> {
+  switch (subject.targetType) {
+    case 'post': {
+      const post = await readPostFor(tx, subject.targetId, context.user);
+      return { author: post, place: post, evidence: evidenceOfPost(post) };
+    }
+    case 'comment': {
+      const comment = await tx.get(comments().doc(subject.targetId));
+      refuseUnless(comment, 'notFound');
+      return {
+        author: comment,
+        place: await readPostFor(tx, comment.postId, context.user),
+        evidence: { kind: 'comment', title: '', body: comment.body, imageUrls: [] },
+      };
+    }
+    case 'user':
+      return findPerson(tx, subject, context);
+  }
+}
+
+/** A post that was hidden while the reporter was still typing can be reported all the same. */
+async function readPostFor(tx: Transaction, postId: string, reporter: User): Promise<Post> {
+  const post = await tx.get(posts().doc(postId));
+  refuseUnless(post && sharesAudience(reporter.audiences, invitedAudiences(post)), 'notFound');
+  return post;
+}
+
+async function findPerson(
+  tx: Transaction,
+  subject: ReportSubject,
+  { user, services }: ResidentContext,
+): Promise<Finding> {
+  const profile = await tx.get(profiles().doc(subject.targetId));
+  refuseUnless(profile && (subject.messageId || profile.regionId === user.regionId), 'notFound');
+  const author = await readByline(profile.id, services);
+  const evidence = subject.messageId
+    ? await readMessage(tx, subject, user)
+    : textAndPicture('profile', profile.bio, author.authorPhotoUrl);
+  return { author, place: profile, evidence };
+}
+
+async function readMessage(
+  tx: Transaction,
+  { targetId, threadId, messageId }: ReportSubject,
+  reporter: User,
+): Promise<Evidence> {
+  refuseUnless(threadId && messageId, 'invalidInput');
+  const [thread, message] = await Promise.all([
+    tx.get(threads().doc(threadId)),
+    tx.get(messages.of(threadId).doc(messageId)),
+  ]);
+  refuseUnless(thread && sharesAudience(reporter.audiences, thread.audiences), 'notFound');
+  refuseUnless(message?.senderId === targetId, 'notFound');
+  return textAndPicture('message', message.text, message.imageUrl);
+}
+
+function textAndPicture(kind: Evidence['kind'], body: string, url: string | null): Evidence {
+  return { kind, title: '', body, imageUrls: url ? [url] : [] };
+}
