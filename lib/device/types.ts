@@ -8,8 +8,10 @@ export interface FileStore {
   write(path: string, text: string): Promise<void>;
   /** Removes a file, or a folder with all it holds. A missing one is fine. */
   remove(path: string): Promise<void>;
-  /** Copies a temporary picture to `path`, and returns a URI that outlasts a restart. */
-  keepPicture(temporaryUri: string, path: string): Promise<string>;
+  /** Copies a temporary picture to `path`, where it outlasts a restart. */
+  keepPicture(temporaryUri: string, path: string): Promise<void>;
+  /** Where a kept picture is now. Never store this: iOS moves the app's folder on every update. */
+  uriOf(path: string): string;
 }
 
 export interface SecretStore {

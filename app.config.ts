@@ -1,0 +1,86 @@
+import type { ExpoConfig } from 'expo/config';
+
+// Node reads this file without the bundler, so an import that outlasts the types needs its full path.
+import { themes } from './constants/theme.ts';
+import type { Translated } from './domain/language';
+import type { Settings } from './lib/settings';
+
+const { env } = process;
+const appId = env.TILIA_APP_ID ?? 'ch.tilia.app';
+
+const settings: Settings = {
+  firebaseApiKey: env.TILIA_FIREBASE_API_KEY,
+  firebaseProjectId: env.TILIA_FIREBASE_PROJECT_ID,
+  sentryDsn: env.TILIA_SENTRY_DSN,
+  operatorName: env.TILIA_OPERATOR_NAME,
+  operatorContact: env.TILIA_OPERATOR_CONTACT,
+};
+
+const whyPhotos: Translated = {
+  en: 'Tilia uses only the photos that you choose for a post, a message or your profile.',
+  de: 'Tilia verwendet nur Fotos, die Sie für einen Beitrag, eine Nachricht oder Ihr Profil wählen.',
+  fr: 'Tilia n’utilise que les photos que vous choisissez pour une publication, un message ou votre profil.',
+  it: 'Tilia usa solo le foto che Lei sceglie per un post, un messaggio o il Suo profilo.',
+};
+
+const config: ExpoConfig = {
+  name: 'Tilia',
+  slug: 'tilia',
+  scheme: 'tilia',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  locales: Object.fromEntries(
+    Object.entries(whyPhotos).map(([language, text]) => [
+      language,
+      { ios: { NSPhotoLibraryUsageDescription: text } },
+    ]),
+  ),
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: appId,
+    // Cached chats and drafts stay out of Google's backups.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: themes.light.primary,
+    },
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    '@react-native-community/datetimepicker',
+    ['expo-localization', { supportedLocales: Object.keys(whyPhotos) }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      { photosPermission: whyPhotos.en, cameraPermission: false, microphonePermission: false },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: themes.light.primary }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: themes.light.background,
+        dark: { backgroundColor: themes.dark.background },
+      },
+    ],
+  ],
+  extra: settings,
+};
+
+export default config;

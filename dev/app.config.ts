@@ -1,0 +1,19 @@
+import { getConfig, type ConfigContext, type ExpoConfig } from 'expo/config';
+
+export default function devConfig({ projectRoot }: ConfigContext): ExpoConfig {
+  const { name, slug, scheme, version, userInterfaceStyle, extra } = getConfig(
+    `${projectRoot}/..`,
+  ).exp;
+  return {
+    name,
+    slug,
+    scheme,
+    version,
+    userInterfaceStyle,
+    platforms: ['ios', 'android', 'web'],
+    icon: '../assets/icon.png',
+    web: { bundler: 'metro', output: 'single', favicon: '../assets/favicon.png' },
+    // Without this, the router would take dev/app for the folder of routes.
+    extra: { ...extra, router: { root: '../app' } },
+  };
+}

@@ -1,0 +1,33 @@
+import { createStore, delMany, entries, set } from 'idb-keyval';
+
+import type { FileStore } from '@/lib/device/types';
+
+/** A file's text, or a picture's address in this page. */
+function readable(content: string | Blob): string {
+  return typeof content === 'string' ? content : URL.createObjectURL(content);
+}
+
+/** Files in IndexedDB, mirrored in memory because reads are synchronous. */
+export async function openFiles(): Promise<FileStore> {
+  const disk = createStore('tilia', 'files');
+  const stored = await entries<string, string | Blob>(disk);
+  const mirror = new Map(stored.map(([path, content]) => [path, readable(content)]));
+
+  function write(path: string, content: string | Blob): Promise<void> {
+    mirror.set(path, readable(content));
+    return set(path, content, disk);
+  }
+
+  return {
+    write,
+    read: (path) => mirror.get(path) ?? null,
+    uriOf: (path) => mirror.get(path) ?? 'blob:missing',
+    keepPicture: async (temporaryUri, path) =>
+      write(path, await (await fetch(temporaryUri)).blob()),
+    remove(path) {
+      const paths = [...mirror.keys()].filter((each) => `${each}/`.startsWith(`${path}/`));
+      for (const each of paths) mirror.delete(each);
+      return delMany(paths, disk);
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import { browserLocalPersistence } from 'firebase/auth';
+
+import { connectEmulators, machineServing } from '../emulators';
+import { localPush } from '../push';
+import { startDevApp } from '../startDevApp';
+import { onSystemEvent } from './events';
+import { openFiles } from './files';
+import { mediaOn } from './media';
+import { MomentPicker } from './MomentPicker';
+import { followOfflineMode } from './network';
+import { notifications } from './notifications';
+import { openSettings, shareFile } from './system';
+
+const machine = machineServing(location.origin);
+
+followOfflineMode();
+void openFiles().then((files) =>
+  startDevApp(machine, {
+    // Firebase's browser build takes no store of ours, so the session lies in localStorage.
+    backend: connectEmulators(machine, browserLocalPersistence),
+    device: { files, notifications, shareFile, openSettings, MomentPicker },
+    media: mediaOn(machine),
+    push: { ...localPush(files), onReceive: (listener) => onSystemEvent('tilia:push', listener) },
+  }),
+);

@@ -1,0 +1,15 @@
+import type { SharedFile } from '@/lib/device/types';
+
+/** A download takes the place of the share sheet. */
+export function shareFile({ name, mimeType, text }: SharedFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = name;
+  link.click();
+  return Promise.resolve();
+}
+
+export function openSettings(): Promise<void> {
+  window.alert('On a phone, this opens the system settings for Tilia.');
+  return Promise.resolve();
+}

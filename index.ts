@@ -1,0 +1,16 @@
+import { MomentPicker } from '@/components/device/MomentPicker';
+import { connectBackend, sessionIn } from '@/lib/api/backend';
+import { startDiagnostics } from '@/lib/device/diagnostics';
+import { notifications } from '@/lib/device/notifications';
+import { phone } from '@/lib/device/phone';
+import { secrets } from '@/lib/device/secrets';
+import { firebaseSettings, sentryAddress } from '@/lib/settings';
+import { startApp } from '@/startApp';
+
+// Tilia ships no vendor for pictures or push. Hand yours in here, as `media` and `push`;
+// domain/services.ts says what each has to do.
+startApp({
+  reportFault: startDiagnostics(sentryAddress()),
+  backend: connectBackend(firebaseSettings(), sessionIn(secrets)),
+  device: { ...phone, notifications, MomentPicker },
+});

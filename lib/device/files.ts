@@ -1,0 +1,55 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { FileStore } from './types';
+
+// A move cannot overwrite, so replacing a file takes steps between which the app may be killed.
+// The new text is `.partial` while it is written, and `.ready` until the old file has made way.
+const PARTIAL = '.partial';
+const READY = '.ready';
+
+function fileAt(path: string): File {
+  return new File(Paths.document, path);
+}
+
+function discard(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+function vacate(path: string): File {
+  const file = fileAt(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  discard(file);
+  return file;
+}
+
+function finishReplacing(path: string): void {
+  const ready = fileAt(path + READY);
+  if (ready.exists) ready.move(vacate(path));
+}
+
+export const files: FileStore = {
+  read(path) {
+    finishReplacing(path);
+    const file = fileAt(path);
+    return file.exists ? file.textSync() : null;
+  },
+
+  async write(path, text) {
+    finishReplacing(path);
+    const partial = vacate(path + PARTIAL);
+    partial.write(text);
+    partial.move(fileAt(path + READY));
+    finishReplacing(path);
+  },
+
+  async remove(path) {
+    for (const suffix of [PARTIAL, READY, '']) discard(fileAt(path + suffix));
+    discard(new Directory(Paths.document, path));
+  },
+
+  async keepPicture(temporaryUri, path) {
+    new File(temporaryUri).copy(vacate(path));
+  },
+
+  uriOf: (path) => fileAt(path).uri,
+};

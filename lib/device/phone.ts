@@ -1,0 +1,8 @@
+import { openSettings } from 'expo-linking';
+
+import { files } from './files';
+import { shareFile } from './sharing';
+import type { Device } from './types';
+
+/** Entry points add the notifications, whose library Expo Go on Android cannot even import. */
+export const phone = { files, shareFile, openSettings } satisfies Partial<Device>;

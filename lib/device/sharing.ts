@@ -1,0 +1,16 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { SharedFile } from './types';
+
+const APPLE_TYPES: Record<SharedFile['mimeType'], string> = {
+  'text/calendar': 'com.apple.ical.ics',
+  'application/json': 'public.json',
+};
+
+/** The file stays in the system's cache, since the chosen app may read it after the sheet closes. */
+export async function shareFile({ name, mimeType, text }: SharedFile): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.write(text);
+  await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType] });
+}

@@ -1,0 +1,32 @@
+import Constants from 'expo-constants';
+
+/** What app.config.ts takes from the environment of a build. */
+export interface Settings {
+  firebaseApiKey?: string;
+  firebaseProjectId?: string;
+  sentryDsn?: string;
+  operatorName?: string;
+  operatorContact?: string;
+}
+
+function settings(): Settings {
+  return Constants.expoConfig?.extra ?? {};
+}
+
+export function firebaseSettings(): { apiKey: string; projectId: string } {
+  const { firebaseApiKey: apiKey, firebaseProjectId: projectId } = settings();
+  if (apiKey && projectId) return { apiKey, projectId };
+  throw new Error(
+    'This build names no Firebase project. Set TILIA_FIREBASE_API_KEY and TILIA_FIREBASE_PROJECT_ID, and build again.',
+  );
+}
+
+export function sentryAddress(): string | undefined {
+  return settings().sentryDsn;
+}
+
+/** Who runs this installation and answers for its data. */
+export function operator(): { name: string; contact: string } | null {
+  const { operatorName: name, operatorContact: contact } = settings();
+  return name && contact ? { name, contact } : null;
+}
