@@ -1,9 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
+import * as tsx from 'tsx/cjs/api';
 
-// Node reads this file without the bundler, so an import that outlasts the types needs its full path.
-import { themes } from './constants/theme.ts';
+import type * as Theme from './constants/theme';
 import type { Translated } from './domain/language';
 import type { Settings } from './lib/settings';
+
+// Expo compiles this file alone, not the TypeScript that it imports.
+const { themes } = tsx.require('./constants/theme.ts', __filename) as typeof Theme;
 
 const { env } = process;
 const appId = env.TILIA_APP_ID ?? 'ch.tilia.app';
