@@ -13,7 +13,6 @@ export default function devConfig({ projectRoot }: ConfigContext): ExpoConfig {
     platforms: ['ios', 'android', 'web'],
     icon: '../assets/icon.png',
     web: { bundler: 'metro', output: 'single', favicon: '../assets/favicon.png' },
-    // Without this, the router would take dev/app for the folder of routes.
-    extra: { ...extra, router: { root: '../app' } },
+    extra,
   };
 }
