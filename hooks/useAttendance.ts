@@ -4,6 +4,7 @@ import type { EventDetails } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
 import { answered, stateOf, type AttendanceState } from '@/domain/events/places';
 import { agendaSource, answerEvent } from '@/lib/api/events';
+import { askForNotifications } from '@/lib/push';
 import { confirm } from '@/lib/stores/dialog';
 import { showToast } from '@/lib/stores/toast';
 import { holdList, listFor } from '@/lib/sync/lists';
@@ -49,6 +50,7 @@ export function useAttendance(post: EventPost): Attending {
     // A released list goes on listening, which puts the event in the agenda's offline copy.
     const release = holdList(listFor(agendaSource(user, now)));
     release();
+    askForNotifications();
   }
 
   async function decline(): Promise<void> {

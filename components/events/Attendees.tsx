@@ -2,22 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoRows } from '@/components/lists/NoRows';
-import { Avatar } from '@/components/ui/Avatar';
+import { PersonRow } from '@/components/people/PersonRow';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
-import { ListRow } from '@/components/ui/ListRow';
 import type { EventPost } from '@/domain/events/eventPost';
 import { useLiveList } from '@/hooks/useLiveList';
 import { attendeesSource } from '@/lib/api/events';
-import { storePicture } from '@/lib/media';
 
 interface Props {
   post: EventPost;
   state: 'accepted' | 'waitlisted';
+  onChoose: (userId: string) => void;
 }
 
 /** The names of those who attend an event, or of those who wait, in the order of their answers. */
-export function Attendees({ post, state }: Props): ReactElement {
+export function Attendees({ post, state, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const list = useLiveList(attendeesSource(post.id, state));
   if (list.rows.length === 0) {
@@ -27,14 +26,15 @@ export function Attendees({ post, state }: Props): ReactElement {
   return (
     <Column role="group" aria-label={t(`events.people.${state}`)}>
       {list.rows.map(({ id, userId, authorName, authorPhotoUrl }) => {
-        const name = authorName ?? t('posts.formerMember');
         const position = post.event.waitingIds.indexOf(userId) + 1;
         return (
-          <ListRow
+          <PersonRow
             key={id}
-            leading={<Avatar name={name} uri={storePicture(authorPhotoUrl)} />}
-            title={name}
+            userId={userId}
+            name={authorName ?? t('posts.formerMember')}
+            photoUrl={authorPhotoUrl}
             subtitle={position > 0 ? t('events.position', { position }) : undefined}
+            onPress={() => onChoose(userId)}
           />
         );
       })}

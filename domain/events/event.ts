@@ -42,22 +42,17 @@ export function revisedEvent(
   before: EventDetails | undefined,
   now: number,
 ): EventDetails {
-  const typed = {
-    ...periodOf(input),
-    allDay: input.allDay ?? false,
-    place: input.place,
-    maxParticipants: input.maxParticipants ?? null,
-  };
-  const keepsStart = typed.startsAt === before?.startsAt;
-  refuseUnless(keepsStart || typed.startsAt > now, 'timeNotInFuture', 'event.startsAt');
+  const { startsAt, endsAt, place } = input;
+  const allDay = input.allDay ?? false;
+  const period = allDay ? inWholeDays(input) : { startsAt, endsAt };
+  const keepsStart = period.startsAt === before?.startsAt;
+  refuseUnless(keepsStart || period.startsAt > now, 'timeNotInFuture', 'event.startsAt');
+  refuseUnless(allDay ? endsAt > startsAt : endsAt >= startsAt, 'endBeforeStart', 'event.endsAt');
+  refuseUnless(endsAt <= dayOf(startsAt, EVENT_LIMITS.days), 'eventTooLong', 'event.endsAt');
+
+  const typed = { ...period, allDay, place, maxParticipants: input.maxParticipants ?? null };
   if (!before) return { ...typed, ...NOBODY_YET, cancelled: false, sequence: 0 };
 
   const isMoved = isRescheduled(before, typed) || before.place !== typed.place;
   return settled({ ...before, ...typed, sequence: before.sequence + Number(isMoved) }, now);
-}
-
-function periodOf({ startsAt, endsAt, allDay }: EventInput): Period {
-  refuseUnless(allDay ? endsAt > startsAt : endsAt >= startsAt, 'endBeforeStart', 'event.endsAt');
-  refuseUnless(endsAt <= dayOf(startsAt, EVENT_LIMITS.days), 'eventTooLong', 'event.endsAt');
-  return allDay ? inWholeDays({ startsAt, endsAt }) : { startsAt, endsAt };
 }

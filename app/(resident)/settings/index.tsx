@@ -37,6 +37,12 @@ export default function SettingsScreen(): ReactElement {
             label={t('notifications.settings')}
             onPress={() => router.push('/settings/notifications')}
           />
+          <MenuRow
+            icon="calendar-outline"
+            tone="success"
+            label={t('calendars.subscription')}
+            onPress={() => router.push('/settings/calendar')}
+          />
           <LanguageRow />
         </MenuCard>
 

@@ -1,0 +1,59 @@
+import { calendarLink } from '@/functions/src/calendars/subscription';
+import { posts } from '@/functions/src/core/collections';
+
+import { answer, publishEvent } from '../support/events';
+import { castOfPeople, whoMay } from '../support/rules';
+import { server } from '../support/server';
+
+let people;
+
+beforeAll(async () => {
+  people = await castOfPeople(await server.foundVillage());
+});
+
+async function acceptedByNeighbour(fields) {
+  const post = await publishEvent(people.owner, {}, fields);
+  await answer(people.neighbour, post);
+  return post.id;
+}
+
+const whoMayList = (field, value) =>
+  whoMay(people, (db) => db.collection('attendance').where(field, '==', value).get());
+
+test.each([
+  ['municipality', ['owner', 'neighbour']],
+  ['region', ['owner', 'neighbour', 'nextDoor']],
+])('the answers to an event for the %s are read by %j', async (visibility, readers) => {
+  expect(await whoMayList('postId', await acceptedByNeighbour({ visibility }))).toEqual(readers);
+});
+
+test('the answers to a hidden event are left to its author', async () => {
+  const postId = await acceptedByNeighbour();
+  await posts().doc(postId).update({ status: 'hidden', audiences: [] });
+  expect(await whoMayList('postId', postId)).toEqual(['owner']);
+});
+
+test('only the person themselves can list where they are going', async () => {
+  await acceptedByNeighbour();
+  expect(await whoMayList('userId', people.neighbour.id)).toEqual(['neighbour']);
+});
+
+test('no client writes an answer or a count', async () => {
+  const postId = await acceptedByNeighbour();
+  const path = `attendance/${postId}_${people.neighbour.id}`;
+  for (const write of [
+    (db, person) => db.collection('attendance').add({ postId, userId: person?.id ?? '' }),
+    (db) => db.doc(path).update({ state: 'declined' }),
+    (db) => db.doc(path).delete(),
+    (db) => db.doc(`posts/${postId}`).update({ 'event.acceptedCount': 0 }),
+  ]) {
+    expect(await whoMay(people, write)).toEqual([]);
+  }
+});
+
+test('no client reads a feed key', async () => {
+  await people.owner.call(calendarLink, {});
+  expect(await whoMay(people, (db) => db.doc(`feedKeys/user_${people.owner.id}`).get())).toEqual(
+    [],
+  );
+});

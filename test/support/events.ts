@@ -1,0 +1,31 @@
+import ICAL from 'ical.js';
+
+import { DAY, HOUR } from '@/domain/durations';
+import { answerEvent } from '@/functions/src/events/answerEvent';
+
+import { publish } from './village';
+
+/** An event of two hours, a week from now unless `event` says otherwise. */
+export function publishEvent(author, event = {}, fields = {}) {
+  const { startsAt } = { startsAt: Date.now() + 7 * DAY, ...event };
+  return publish(author, {
+    type: 'event',
+    title: 'Card evening',
+    ...fields,
+    event: { startsAt, endsAt: startsAt + 2 * HOUR, place: 'Parish hall', ...event },
+  });
+}
+
+export async function answer(person, post, going = true) {
+  return (await person.call(answerEvent, { postId: post.id, going })).state;
+}
+
+/** An iCalendar text as read by a library that shares nothing with the one that wrote it. */
+export function entriesIn(text) {
+  const entries = new ICAL.Component(ICAL.parse(text)).getAllSubcomponents('vevent');
+  return entries.map((entry) =>
+    Object.fromEntries(
+      entry.getAllProperties().map((one) => [one.name, String(one.getFirstValue())]),
+    ),
+  );
+}
