@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '@/domain/durations';
-import type { EventInput } from '@/domain/events/calls';
 import { dayOf, type Period } from '@/domain/events/days';
+import type { PostInput } from '@/domain/posts/calls';
 import { answerEvent } from '@/functions/src/events/answerEvent';
 import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { savePost } from '@/functions/src/posts/savePost';
@@ -8,12 +8,8 @@ import { savePost } from '@/functions/src/posts/savePost';
 import type { Demo } from './demo';
 import type { DemoPerson } from './logins';
 
-interface Plan {
-  id: string;
+interface Plan extends Pick<PostInput, 'id' | 'title' | 'body' | 'event' | 'groupIds'> {
   host: DemoPerson;
-  title: string;
-  body: string;
-  event: EventInput;
   /** In the order in which they accept. */
   guests: DemoPerson[];
 }
@@ -54,6 +50,15 @@ function plansFrom(now: number): Plan[] {
       guests: ['luc', 'peter', 'marco'],
     },
     {
+      id: 'probetag',
+      host: 'ruedi',
+      groupIds: ['musikverein'],
+      title: 'Probetag für das Jahreskonzert',
+      body: 'Am Morgen Registerproben, am Nachmittag Gesamtprobe. Das Mittagessen offeriert der Verein.',
+      event: { ...days(16, 16), place: 'Singsaal Balsthal' },
+      guests: ['ruedi', 'nina', 'luc'],
+    },
+    {
       id: 'vollmond',
       host: 'urs',
       title: 'Abendwanderung mit Fondue',
@@ -83,7 +88,8 @@ function plansFrom(now: number): Plan[] {
 export async function seedEvents({ people, services }: Demo): Promise<void> {
   for (const [index, { host, guests, ...post }] of plansFrom(services.now()).entries()) {
     const author = people[host].ago(3 * HOUR + index * DAY);
-    await author.call(savePost, { ...post, type: 'event', visibility: 'region' });
+    const visibility = post.groupIds ? 'groupInternal' : 'region';
+    await author.call(savePost, { ...post, type: 'event', visibility });
     for (const guest of guests) {
       await people[guest].call(answerEvent, { postId: post.id, going: true });
     }

@@ -1,0 +1,124 @@
+import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns/format';
+
+import { TIME_ZONE } from '@/domain/deployment';
+import { DAY, HOUR } from '@/domain/durations';
+import { monthOf } from '@/domain/events/days';
+
+import { answer, publishEvent } from '../support/events';
+import { pushesTo } from './support/outbox';
+import { card, control, expect, fill, shown, tap, test } from './support/test';
+
+test('acceptance 5: when the only place is given up, the person waiting gets it', async ({
+  village,
+  phoneOf,
+}) => {
+  const [first, second] = [await village.resident('Anna'), await village.resident('Beat')];
+  const { id } = await publishEvent(first, { maxParticipants: 1 });
+  const [anna, beat] = await Promise.all([phoneOf(first), phoneOf(second)]);
+
+  await tap(anna, 'Accept');
+  await tap(beat, 'Card evening', 'link');
+  await expect(shown(beat, '1 of 1 going')).toBeVisible();
+  await tap(beat, 'Accept', 'radio');
+  await expect(shown(beat, 'Waitlisted: no. 1')).toBeVisible();
+  await tap(beat, 'Who is coming');
+  await expect(control(beat, 'Waitlist', 'group')).toContainText('Beat Muster');
+
+  await expect(shown(anna, '1 of 1 going · 1 waiting')).toBeVisible();
+  await tap(anna, 'Decline');
+  await tap(anna, 'Give up my place');
+  await expect(control(beat, 'Who is coming', 'group')).toContainText('Beat Muster');
+  await expect(shown(beat, 'You are going')).toBeVisible();
+  await expect
+    .poll(() => pushesTo(second.id))
+    .toEqual([
+      { title: 'A place is free: you are going', body: 'Card evening', link: `/post/${id}` },
+    ]);
+});
+
+test('an Accept shows at once, and corrects itself if the last place has gone', async ({
+  village,
+  phoneOf,
+}) => {
+  const anna = await village.resident('Anna');
+  const post = await publishEvent(anna, { maxParticipants: 1 });
+  const beat = await phoneOf(await village.resident('Beat'));
+  const held = [];
+  await beat.route('**/answerEvent', (route) => held.push(route));
+
+  await tap(beat, 'Accept');
+  await expect(shown(beat, 'You are going')).toBeVisible();
+  await answer(anna, post);
+  await expect.poll(() => held.length).toBe(1);
+  await held[0].continue();
+  await expect(shown(beat, 'The last place has just gone. You are on the waitlist.')).toBeVisible();
+  await expect(shown(beat, 'Waitlisted: no. 1')).toBeVisible();
+});
+
+test('an all-day event written abroad marks its three days, and can be called off', async ({
+  village,
+  phoneOf,
+}) => {
+  const anna = await phoneOf(await village.resident('Anna'), { timezoneId: 'America/Denver' });
+  const month = format(new TZDate(monthOf(Date.now(), 1), TIME_ZONE), 'yyyy-MM');
+  await tap(anna, 'Events', 'tab');
+  await tap(anna, 'New event');
+  await fill(anna, 'Title', 'Village fair');
+  await fill(anna, 'Place', 'The square');
+  await tap(anna, 'All day', 'switch');
+  await anna.getByLabel('Starts: date').fill(`${month}-15`);
+  await anna.getByLabel('Ends: date').fill(`${month}-14`);
+  await tap(anna, 'Publish');
+  await expect(shown(anna, 'The end cannot be before the start.')).toBeVisible();
+  await anna.getByLabel('Ends: date').fill(`${month}-17`);
+  await fill(anna, 'Max participants', '0');
+  await expect(shown(anna, 'Enter a number from 1 to 5000, or leave this empty.')).toBeVisible();
+  await fill(anna, 'Max participants', '40');
+  await tap(anna, 'Publish');
+
+  await tap(anna, 'Month', 'tab');
+  await tap(anna, 'Next month');
+  await expect(anna.getByRole('checkbox', { name: '1 event' })).toHaveText(['15', '16', '17']);
+  await anna.getByRole('checkbox', { name: / 17 / }).click();
+  await tap(anna, 'Village fair', 'link');
+  await tap(anna, 'Post options');
+  await tap(anna, 'Call off the event');
+  await expect(shown(anna, 'Call off this event?')).toBeVisible();
+  await tap(anna, 'Call off the event');
+  await expect(shown(anna, 'Cancelled')).toBeVisible();
+});
+
+test('the list has running events and no past ones, filters, and goes past its first page', async ({
+  village,
+  phoneOf,
+}) => {
+  const host = await village.resident('Anna');
+  const [earlier, now] = [host.ago(5 * DAY), Date.now()];
+  await publishEvent(earlier, { startsAt: now - 3 * HOUR }, { title: 'Just ended' });
+  await publishEvent(
+    earlier,
+    { startsAt: now - 3 * DAY, endsAt: now + DAY },
+    { title: 'Exhibition' },
+  );
+  const lessons = [];
+  for (let number = 1; number <= 22; number += 1) {
+    const startsAt = now + (8 + number) * DAY;
+    lessons.push(await publishEvent(host, { startsAt }, { title: `Lesson ${number}` }));
+  }
+  await answer(host, lessons[20]);
+
+  const anna = await phoneOf(host);
+  const titles = anna.getByRole('article').getByRole('link');
+  await tap(anna, 'Events', 'tab');
+  await tap(anna, 'This week', 'radio');
+  await expect(titles).toHaveText([/Exhibition/]);
+  await tap(anna, 'Accepted', 'radio');
+  await expect(titles).toHaveText([/Lesson 21/]);
+  await tap(anna, 'All', 'radio');
+  await card(anna, 'Exhibition').hover();
+  await expect(async () => {
+    await anna.mouse.wheel(0, 3000);
+    expect(await control(anna, 'Lesson 22', 'link').isVisible()).toBe(true);
+  }).toPass();
+});
