@@ -160,7 +160,7 @@ service cloud.firestore {
     }
 
     match /comments/{commentId} {
-      allow read: if (resource.data.hidden == false && mayReadPost(postWithId(resource.data.postId)))
+      allow read: if (resource.data.hidden == false && holdsAnyOf(postWithId(resource.data.postId).audiences))
         || isOwner(resource.data.authorUserId);
     }
 

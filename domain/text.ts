@@ -1,5 +1,5 @@
 // Control characters, halves of an emoji, and marks that reverse the text around them.
-const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/gu;
+const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069\uFFFE\uFFFF]/gu;
 
 /** Text as it is stored: composed, trimmed, and with one kind of line break. */
 export function tidy(text: string): string {

@@ -9,7 +9,15 @@ export function goBack(): void {
 }
 
 /** A new post of a type, or the draft or published post with that id. */
-export type ComposerParams = { type?: PostType; draftId?: string; postId?: string };
+export type ComposerParams = {
+  type?: PostType;
+  /** The group to write as. */
+  authorGroupId?: string;
+  /** The group in whose forum to write. */
+  forumOf?: string;
+  draftId?: string;
+  postId?: string;
+};
 
 export function openComposer(params: ComposerParams): void {
   router.push({ pathname: '/compose', params });
@@ -23,8 +31,12 @@ export function openSection(section: Section): void {
   router.dismissTo(section === 'feed' ? '/' : `/${section}`);
 }
 
+export function profileLink(userId: string): string {
+  return `/user/${userId}`;
+}
+
 export function openProfile(userId: string): void {
-  router.push(`/user/${userId}`);
+  router.push(profileLink(userId));
 }
 
 /** Follows a notification's link. A push comes from outside, so only the app's own routes open. */

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AudienceFields } from '@/components/composer/AudienceFields';
+import { AuthorField } from '@/components/composer/AuthorField';
 import { ContentFields } from '@/components/composer/ContentFields';
 import { PictureFields } from '@/components/composer/PictureFields';
 import { TypeFields } from '@/components/composer/TypeFields';
@@ -38,6 +39,7 @@ export default function ComposerScreen(): ReactElement {
     >
       <ScrollBody>
         {!isEdit && <TypeFields control={control} />}
+        {!isEdit && <AuthorField control={control} />}
         <ContentFields control={control} />
         <PictureFields draftId={start.id} pictures={pictures} onChange={setPictures} />
         <AudienceFields control={control} />

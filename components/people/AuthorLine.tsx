@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,29 +9,33 @@ import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { Byline } from '@/domain/accounts/user';
+import { groupLink } from '@/domain/groups/group';
+import type { AuthorGroup } from '@/domain/posts/post';
 import { useNow } from '@/hooks/useNow';
 import { formatAge } from '@/lib/i18n/dates';
 import { dotted } from '@/lib/i18n/dotted';
 import { storePicture } from '@/lib/media';
-import { openProfile } from '@/lib/navigation';
+import { profileLink } from '@/lib/navigation';
 
 interface Props {
   of: Byline & { createdAt: number; updatedAt: number };
+  /** The group that it was written as. */
+  group?: AuthorGroup & { id: string };
   place?: string;
   trailing?: ReactNode;
 }
 
 /** Who wrote something, where and when. */
-export function AuthorLine({ of, place, trailing }: Props): ReactElement {
+export function AuthorLine({ of, group, place, trailing }: Props): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const name = of.authorName ?? t('posts.formerMember');
+  const name = group?.name ?? of.authorName ?? t('posts.formerMember');
   const wasEdited = of.updatedAt > of.createdAt;
   const facts = dotted(place, formatAge(of.createdAt, now), wasEdited && t('posts.edited'));
-  const { authorUserId } = of;
+  const link = group ? groupLink(group.id) : of.authorUserId && profileLink(of.authorUserId);
   const author = (
     <Row>
-      <Avatar name={name} uri={storePicture(of.authorPhotoUrl)} size={40} />
+      <Avatar name={name} uri={storePicture(group ? group.portraitImageUrl : of.authorPhotoUrl)} size={40} />
       <Column grow>
         <Text variant="small" bold>
           {name}
@@ -43,12 +48,12 @@ export function AuthorLine({ of, place, trailing }: Props): ReactElement {
   );
   return (
     <Row>
-      {authorUserId ? (
+      {link ? (
         <Tappable
           role="link"
           label={name}
           accessibilityHint={facts}
-          onPress={() => openProfile(authorUserId)}
+          onPress={() => router.push(link)}
           style={styles.author}
         >
           {author}

@@ -2,13 +2,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AuthorLine } from '@/components/people/AuthorLine';
+import { isForGroups } from '@/domain/posts/addressing';
 import type { Post } from '@/domain/posts/post';
+import { useAccount } from '@/hooks/useAccount';
+import { dotted } from '@/lib/i18n/dotted';
 
 export function PostHeading({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
-  const municipality = post.municipalityName;
-  const isLocal = post.visibility === 'municipality';
-  return (
-    <AuthorLine of={post} place={isLocal ? t('posts.onlyIn', { municipality }) : municipality} />
-  );
+  const { user } = useAccount();
+  const { authorGroup, authorGroupId: id, municipalityName: municipality } = post;
+
+  function place(): string {
+    if (isForGroups(post.visibility)) {
+      const names = post.groupIds.flatMap((groupId) => user.groups[groupId]?.name ?? []);
+      return dotted(t('composer.visibilities.groupInternal'), !authorGroup && names.join(', '));
+    }
+    return post.visibility === 'region' ? municipality : t('posts.onlyIn', { municipality });
+  }
+
+  return <AuthorLine of={post} group={authorGroup && id ? { ...authorGroup, id } : undefined} place={place()} />;
 }

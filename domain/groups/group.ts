@@ -24,14 +24,20 @@ export interface Group {
   contactUserId: string | null;
   websiteUrl: string | null;
   joinMode: JoinMode;
+  /** The municipality for which it speaks officially. Only the operator sets it. */
+  officialFor: string | null;
   memberCount: number;
   ownerCount: number;
   createdAt: number;
 }
 
 /** An entry of `user.groups`: what app, rules and server know of a person's group without a read. */
-export interface OwnGroup extends Pick<Group, 'name' | 'kind'> {
+export interface OwnGroup extends Pick<Group, 'name' | 'kind' | 'municipalityId' | 'officialFor'> {
   role: Role;
+}
+
+export function ownGroupOf({ name, kind, municipalityId, officialFor }: Group, role: Role): OwnGroup {
+  return { name, kind, municipalityId, officialFor, role };
 }
 
 /** Its last owner's account is gone. Nobody can join until the operator names a new owner. */

@@ -7,7 +7,7 @@ import { nameKeys } from './nameKeys';
 /** What a group's admins decide about it. */
 export type Portrait = Omit<
   Group,
-  'id' | 'regionId' | 'audiences' | 'memberCount' | 'ownerCount' | 'createdAt'
+  'id' | 'regionId' | 'audiences' | 'officialFor' | 'memberCount' | 'ownerCount' | 'createdAt'
 >;
 
 export function portraitOf(input: GroupInput, region: Region, usualPlaceId: string): Portrait {

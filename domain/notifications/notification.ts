@@ -34,6 +34,8 @@ export interface Notice {
   actorId: string | null;
   /** The post it is about. Only those who may read it at the time of delivery are told. */
   postId: string | null;
+  /** Of the notices that share this id, a person gets only the first. */
+  onceAs?: string;
 }
 
 /** `users/{userId}/notifications/{id}`. */

@@ -1,5 +1,6 @@
-import type { Account } from '../accounts/user';
+import type { Account, User } from '../accounts/user';
 import { audience, type Addressing } from '../audiences';
+import { mayInGroup } from '../groups/roles';
 import { refuseUnless } from '../refusal';
 import type { PostInput } from './calls';
 import type { Post, Visibility } from './post';
@@ -8,28 +9,45 @@ export function isForGroups(visibility: Visibility): boolean {
   return visibility === 'groups' || visibility === 'groupInternal';
 }
 
-/** Whom the post goes to, if its author may address them. */
-export function addressingOf(
-  input: PostInput,
-  before: Post | undefined,
-  { user, region }: Account,
-): Addressing {
+/** Where the author is at home: the group's municipality, or the person's. */
+export function homeOfAuthor(user: User, authorGroupId: string | null): string {
+  const group = user.groups[authorGroupId ?? ''];
+  return group?.officialFor ?? group?.municipalityId ?? user.homeMunicipalityId;
+}
+
+/** Whom the post goes to, if its author may address them. An edit never changes the author. */
+export function addressingOf(input: PostInput, before: Post | undefined, { user, region }: Account): Addressing {
   const { visibility } = input;
-  const municipalityId = input.municipalityId ?? before?.municipalityId ?? user.homeMunicipalityId;
-  const allowed =
-    visibility === 'municipality' ? [user.homeMunicipalityId] : region.municipalityIds;
-  refuseUnless(allowed.includes(municipalityId), 'notYourMunicipality', 'visibility');
+  const authorGroupId = (before ?? input).authorGroupId ?? null;
+  refuseUnless(!authorGroupId || mayInGroup(user, authorGroupId, 'postAsGroup'), 'forbidden', 'authorGroupId');
 
-  const groupIds = isForGroups(visibility) ? [...new Set(input.groupIds)] : [];
-  refuseUnless(visibility !== 'groups' || groupIds.length > 0, 'chooseGroup', 'groupIds');
-  refuseUnless(visibility !== 'groupInternal' || groupIds.length === 1, 'chooseGroup', 'groupIds');
-  const isMemberOfAll = groupIds.every((id) => user.audiences.includes(audience.group(id)));
-  refuseUnless(isMemberOfAll, 'forbidden', 'groupIds');
+  const home = homeOfAuthor(user, authorGroupId);
+  const municipalityId = input.municipalityId ?? before?.municipalityId ?? home;
+  const mayAddress = region.municipalityIds.includes(municipalityId) && (visibility !== 'municipality' || municipalityId === home);
+  refuseUnless(mayAddress, 'notYourMunicipality', 'visibility');
 
+  const groupIds = addressedGroups(input, authorGroupId, user);
   // What members wrote among themselves must not reach others through an edit of the post.
   if (before && isForGroups(before.visibility) && before.commentCount > 0) {
     const staysAmongThem = groupIds.every((id) => before.groupIds.includes(id));
     refuseUnless(isForGroups(visibility) && staysAmongThem, 'audienceLocked', 'visibility');
   }
-  return { visibility, municipalityId, groupIds, regionId: region.id, authorGroupId: null };
+  return { visibility, municipalityId, groupIds, regionId: region.id, authorGroupId };
+}
+
+/** A group writes only to its own members, and a person to groups that they belong to. */
+function addressedGroups(input: PostInput, authorGroupId: string | null, user: User): string[] {
+  if (!isForGroups(input.visibility)) return [];
+  if (authorGroupId) return [authorGroupId];
+  const groupIds = [...new Set(input.groupIds)];
+  const isOneForum = input.visibility !== 'groupInternal' || groupIds.length === 1;
+  refuseUnless(groupIds.length > 0 && isOneForum, 'chooseGroup', 'groupIds');
+  const isMemberOfAll = groupIds.every((id) => user.audiences.includes(audience.group(id)));
+  refuseUnless(isMemberOfAll, 'forbidden', 'groupIds');
+  return groupIds;
+}
+
+/** Only what a group itself says in public can go on its website. */
+export function suitsWebsite(post: Pick<Addressing, 'authorGroupId' | 'visibility'>): boolean {
+  return post.authorGroupId !== null && !isForGroups(post.visibility);
 }

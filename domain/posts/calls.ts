@@ -17,6 +17,8 @@ export const postInput = z.strictObject({
   body: paragraphs(POST_LIMITS.body),
   imageUrls: z.array(pictureUrl).max(POST_LIMITS.images, 'tooMany').nullish(),
   visibility: z.enum(VISIBILITIES),
+  authorGroupId: id.nullish(),
+  onWebsite: z.boolean().nullish(),
   municipalityId: id.nullish(),
   groupIds: z.array(id).max(POST_LIMITS.groups, 'tooMany').nullish(),
   poll: pollInput.nullish(),

@@ -4,35 +4,40 @@ import { BLANK_MARKET_FORM, marketFormOf, marketInputOf, type MarketForm } from 
 import type { PollInput } from '../polls/calls';
 import { blankPollForm, pollFormOf } from '../polls/form';
 import type { PostInput } from './calls';
-import { SECTION_OF, type Post, type PostType, type Visibility } from './post';
+import { SECTION_OF, type Post, type PostType } from './post';
+
+/** What form, call and stored post have in the same shape. */
+type CommonFields = Pick<Post, 'type' | 'title' | 'body' | 'visibility' | 'municipalityId' | 'groupIds' | 'authorGroupId' | 'onWebsite'>;
+
+function commonFields(of: CommonFields): CommonFields {
+  const { type, title, body, visibility, municipalityId, groupIds, authorGroupId, onWebsite } = of;
+  return { type, title, body, visibility, municipalityId, groupIds, authorGroupId, onWebsite };
+}
 
 /**
  * A post as it stands in the composer and in a draft. It has the fields of every type, so that
  * trying another type loses nothing.
  */
-export interface PostForm {
+export interface PostForm extends CommonFields {
   /** The post as it was when the edit began. */
   original: Post | null;
-  type: PostType;
-  title: string;
-  body: string;
-  visibility: Visibility;
-  municipalityId: string;
-  groupIds: string[];
   poll: PollInput;
   event: EventForm;
   market: MarketForm;
 }
 
 export function blankPostForm(user: User, type: PostType, now: number): PostForm {
+  const hasNobodyToAddress = user.defaultVisibility === 'groups' && Object.keys(user.groups).length === 0;
   return {
     original: null,
     type,
     title: '',
     body: '',
-    visibility: user.defaultVisibility,
+    visibility: hasNobodyToAddress ? 'municipality' : user.defaultVisibility,
     municipalityId: user.homeMunicipalityId,
     groupIds: [],
+    authorGroupId: null,
+    onWebsite: false,
     poll: blankPollForm(now),
     event: blankEventForm(now),
     market: BLANK_MARKET_FORM,
@@ -40,15 +45,10 @@ export function blankPostForm(user: User, type: PostType, now: number): PostForm
 }
 
 export function postFormOf(post: Post, user: User, now: number): PostForm {
-  const { title, body, visibility, municipalityId, groupIds } = post;
   return {
     ...blankPostForm(user, post.type, now),
     original: post,
-    title,
-    body,
-    visibility,
-    municipalityId,
-    groupIds,
+    ...commonFields(post),
     ...(post.poll && { poll: pollFormOf(post.poll) }),
     ...(post.event && { event: eventFormOf(post.event) }),
     ...(post.market && { market: marketFormOf(post.market) }),
@@ -56,15 +56,10 @@ export function postFormOf(post: Post, user: User, now: number): PostForm {
 }
 
 export function postInputOf(id: string, form: PostForm): PostInput {
-  const { type, title, body, visibility, municipalityId, groupIds } = form;
+  const { type } = form;
   return {
     id,
-    type,
-    title,
-    body,
-    visibility,
-    municipalityId,
-    groupIds,
+    ...commonFields(form),
     ...(type === 'poll' && { poll: form.poll }),
     ...(type === 'event' && { event: eventInputOf(form.event) }),
     ...(SECTION_OF[type] === 'market' && { market: marketInputOf(form.market) }),

@@ -1,5 +1,7 @@
 import type { Byline, User } from '../accounts/user';
 import type { EventDetails } from '../events/event';
+import type { Group } from '../groups/group';
+import { mayInGroup } from '../groups/roles';
 import type { MarketDetails } from '../market/market';
 import type { Poll } from '../polls/poll';
 
@@ -43,12 +45,15 @@ export interface PostDetails {
   market?: MarketDetails;
 }
 
+export type AuthorGroup = Pick<Group, 'name' | 'kind' | 'portraitImageUrl' | 'officialFor'>;
+
 /** `posts/{id}`: everything that a card shows, so that a card costs one read. */
 export interface Post extends Byline, PostDetails {
   id: string;
   section: Section;
   type: PostType;
   authorGroupId: string | null;
+  authorGroup: AuthorGroup | null;
   regionId: string;
   municipalityId: string;
   municipalityName: string;
@@ -57,6 +62,7 @@ export interface Post extends Byline, PostDetails {
   audiences: string[];
   inFeed: boolean;
   inHelp: boolean;
+  onWebsite: boolean;
   title: string;
   body: string;
   imageUrls: string[];
@@ -71,7 +77,8 @@ export interface Post extends Byline, PostDetails {
 
 /** Whether the person may edit or delete the post, or change its state. */
 export function mayManage(user: User, post: Post): boolean {
-  return post.authorUserId === user.id;
+  const { authorGroupId, authorUserId } = post;
+  return authorGroupId ? mayInGroup(user, authorGroupId, 'postAsGroup') : authorUserId === user.id;
 }
 
 export function postLink(postId: string): `/post/${string}` {

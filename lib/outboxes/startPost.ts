@@ -1,3 +1,6 @@
+import type { User } from '@/domain/accounts/user';
+import { mayInGroup } from '@/domain/groups/roles';
+import { homeOfAuthor } from '@/domain/posts/addressing';
 import { blankPostForm, postFormOf, type PostForm } from '@/domain/posts/form';
 import { POST_TYPES } from '@/domain/posts/post';
 import { postSource } from '@/lib/api/posts';
@@ -22,5 +25,12 @@ export function startPost(params: ComposerParams): Writing<PostForm> {
   }
 
   const type = POST_TYPES.find((known) => known === params.type) ?? 'news';
-  return { id: newId(), content: blankPostForm(user, type, Date.now()), pictures: [] };
+  const content = { ...blankPostForm(user, type, Date.now()), ...groupPreset(params, user) };
+  return { id: newId(), content, pictures: [] };
+}
+
+function groupPreset({ authorGroupId, forumOf }: ComposerParams, user: User): Partial<PostForm> {
+  if (forumOf) return { visibility: 'groupInternal', groupIds: [forumOf] };
+  if (!authorGroupId || !mayInGroup(user, authorGroupId, 'postAsGroup')) return {};
+  return { authorGroupId, municipalityId: homeOfAuthor(user, authorGroupId) };
 }

@@ -3,7 +3,8 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { audience } from '@/domain/audiences';
 import { GROUP_LIMITS } from '@/domain/groups/calls';
-import type { OwnGroup } from '@/domain/groups/group';
+import { ownGroupOf, type OwnGroup } from '@/domain/groups/group';
+import { roleIn } from '@/domain/groups/roles';
 import type { Team } from '@/domain/groups/team';
 import { refuseUnless } from '@/domain/refusal';
 
@@ -53,7 +54,7 @@ export async function setInTeam(
   members.forEach((member) => member && tx.update(memberships().doc(member.id), { teamIds }));
 }
 
-/** After a group has changed its name or kind. */
+/** After a group has changed what its members' documents repeat of it. */
 export const restampOwnGroups: JobKind<{ groupId: string; afterId?: string }> = {
   name: 'restampOwnGroups',
   async step({ groupId, afterId }, { tx }) {
@@ -62,11 +63,10 @@ export const restampOwnGroups: JobKind<{ groupId: string; afterId?: string }> = 
     // Read after the page, so that of two jobs the one with the older name cannot commit last.
     const group = await tx.get(groups().doc(groupId));
     if (!group) return null;
-    const stamp = {
-      [`groups.${groupId}.name`]: group.name,
-      [`groups.${groupId}.kind`]: group.kind,
-    };
-    docs.forEach(({ ref }) => tx.update(ref, stamp));
+    for (const member of docs) {
+      const role = roleIn(member.data(), groupId);
+      if (role) tx.update(member.ref, { [`groups.${groupId}`]: ownGroupOf(group, role) });
+    }
     return lastId ? { groupId, afterId: lastId } : null;
   },
 };

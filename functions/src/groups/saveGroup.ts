@@ -1,3 +1,4 @@
+
 import { audience } from '@/domain/audiences';
 import { GROUP_LIMITS, saveGroupCall, type GroupInput } from '@/domain/groups/calls';
 import type { Group } from '@/domain/groups/group';
@@ -9,11 +10,10 @@ import { readRegion } from '../accounts/home';
 import { residentCall, type ResidentContext } from '../core/callable';
 import { wasDeleted } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
-import { enqueue } from '../jobs/job';
 import { discardPictures, refuseForeignPictures } from '../pictures/pictures';
 import { readGroupFor } from './access';
 import { groups, membershipRef } from './collections';
-import { restampOwnGroups } from './ownGroups';
+import { restampCopies } from './restampCopies';
 import { setStanding } from './setStanding';
 
 export const saveGroup = residentCall(
@@ -41,6 +41,7 @@ async function foundGroup(
     regionId: user.regionId,
     audiences: [audience.group(input.id)],
     contactUserId: user.id,
+    officialFor: null,
     memberCount: 0,
     ownerCount: 0,
     createdAt: now,
@@ -68,13 +69,6 @@ async function editGroup(
   swapPicture(tx, before.portraitImageUrl, portrait, context);
   tx.update(groups().doc(groupId), portrait);
   restampCopies(tx, before, { ...before, ...portrait });
-}
-
-/** A group's name, kind and picture are repeated wherever showing them would cost a read. */
-function restampCopies(tx: Transaction, before: Group, group: Group): void {
-  if (group.name !== before.name || group.kind !== before.kind) {
-    enqueue(tx, restampOwnGroups, { groupId: group.id });
-  }
 }
 
 async function refuseTakenName(

@@ -1,4 +1,4 @@
-import type { Group } from '@/domain/groups/group';
+import { ownGroupOf, type Group } from '@/domain/groups/group';
 import { activeRole, memberStamp } from '@/domain/groups/membership';
 import type { Membership, Standing } from '@/domain/groups/membership';
 import { countsAfter } from '@/domain/groups/standing';
@@ -27,7 +27,7 @@ export async function setStanding(tx: Transaction, move: Move, context: Context)
   const { group, userId, before, after } = move;
   const role = activeRole(after);
   if (role) {
-    await setOwnGroup(tx, userId, group.id, { name: group.name, kind: group.kind, role });
+    await setOwnGroup(tx, userId, group.id, ownGroupOf(group, role));
   } else if (activeRole(before)) {
     await leaveTeams(tx, group.id, userId);
     await shutOut(tx, group.id, userId);

@@ -1,24 +1,25 @@
 import type { User } from '@/domain/accounts/user';
-import { mayRead } from '@/domain/audiences';
+import { sharesAudience } from '@/domain/audiences';
 import { wants, type Notice } from '@/domain/notifications/notification';
 
-import { blocks, notificationPrefs, posts } from '../core/collections';
+import { blocks, notificationPrefs, notifications, posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 
 /** Applies access, blocks and preferences as they are now, not as they were at the cause. */
 export async function whoShouldHear(
   tx: Transaction,
   people: User[],
-  { actorId, postId, category }: Notice,
+  { actorId, postId, category, onceAs }: Notice,
 ): Promise<User[]> {
   const post = postId ? await tx.get(posts().doc(postId)) : undefined;
   if (postId && !post) return [];
   const readers = people.filter(
-    (user) => user.phoneVerified && user.id !== actorId && (!post || mayRead(user, post)),
+    (user) => user.phoneVerified && user.id !== actorId && (!post || sharesAudience(user.audiences, post.audiences)),
   );
-  const [prefs, blocksOfActor] = await Promise.all([
+  const [prefs, earlier, blocksOfActor] = await Promise.all([
     tx.getAll(readers.map(({ id }) => notificationPrefs().doc(id))),
+    tx.getAll(onceAs ? readers.map(({ id }) => notifications.of(id).doc(onceAs)) : []),
     tx.getAll(actorId ? readers.map(({ id }) => blocks.of(id).doc(actorId)) : []),
   ]);
-  return readers.filter((_, index) => wants(prefs[index], category) && !blocksOfActor[index]);
+  return readers.filter((_, index) => wants(prefs[index], category) && !earlier[index] && !blocksOfActor[index]);
 }

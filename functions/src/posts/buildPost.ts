@@ -1,18 +1,20 @@
 import type { Byline } from '@/domain/accounts/user';
 import { audiencesOfPost } from '@/domain/audiences';
-import { addressingOf } from '@/domain/posts/addressing';
+import { addressingOf, suitsWebsite } from '@/domain/posts/addressing';
 import { detailsOf } from '@/domain/posts/details';
 import { SECTION_OF, type Post } from '@/domain/posts/post';
 import { municipalityName, type Region } from '@/domain/regions';
 
 import type { Saving } from './saving';
 
+export type Author = Byline & Pick<Post, 'authorGroup'>;
+
 /** The post as it will be stored. An edit changes only what its author can type. */
-export function buildPost(saving: Saving, byline: Byline, region: Region): Post {
+export function buildPost(saving: Saving, author: Author, region: Region): Post {
   const { input, before, user, now } = saving;
   const section = SECTION_OF[input.type];
   const lasting = before ?? {
-    ...byline,
+    ...author,
     id: input.id,
     section,
     type: input.type,
@@ -30,6 +32,7 @@ export function buildPost(saving: Saving, byline: Byline, region: Region): Post 
     ...detailsOf(input, before, now),
     audiences: audiencesOfPost({ ...addressing, status: lasting.status }),
     municipalityName: municipalityName(region, addressing.municipalityId),
+    onWebsite: suitsWebsite(addressing) && (input.onWebsite ?? before?.onWebsite ?? false),
     title: input.title,
     body: input.body,
     imageUrls: input.imageUrls ?? before?.imageUrls ?? [],

@@ -11,6 +11,7 @@ import { posts } from '../core/collections';
 import { readForSend } from '../core/sends';
 import { transact } from '../core/transaction';
 import { discardPictures, refuseForeignPictures } from '../pictures/pictures';
+import { readAuthorGroup } from './authorGroup';
 import { buildPost } from './buildPost';
 import { applyConsequences } from './consequences';
 import type { Saving } from './saving';
@@ -19,8 +20,9 @@ export const savePost = residentCall(
   savePostCall,
   async (input, context) => {
     const { user, services } = context;
-    const [byline, region] = await Promise.all([
+    const [byline, authorGroup, region] = await Promise.all([
       readByline(user.id, services),
+      readAuthorGroup(input.authorGroupId),
       readRegion(user.regionId),
     ]);
     await transact(async (tx) => {
@@ -31,7 +33,7 @@ export const savePost = residentCall(
       refuseUnless(!before || before.type === input.type, 'invalidInput');
 
       const saving = { ...context, tx, input, before };
-      const post = buildPost(saving, byline, region);
+      const post = buildPost(saving, { ...byline, authorGroup }, region);
       if (dequal(post, { ...before, updatedAt: post.updatedAt })) return;
       swapPictures(post, saving);
       tx.set(ref, { ...post, sendIds });

@@ -70,4 +70,5 @@ export const posts = {
     marketOffer: { en: 'Offer', de: 'Angebot', fr: 'Offre', it: 'Offro' },
     marketSeek: { en: 'Wanted', de: 'Gesucht', fr: 'Recherche', it: 'Cerco' },
   },
+"business": {"en": "Business", "de": "Gewerbe", "fr": "Commerce", "it": "Azienda"},
 } as const satisfies Texts;

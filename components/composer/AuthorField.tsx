@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { fullName } from '@/domain/accounts/user';
+import { homeOfAuthor } from '@/domain/posts/addressing';
+import { useAccount } from '@/hooks/useAccount';
+import type { ComposerPart } from '@/hooks/useComposer';
+import { problemText } from '@/lib/failures';
+
+import { groupOptions } from './groupOptions';
+
+export function AuthorField({ control }: ComposerPart): ReactElement | null {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const { field: author, fieldState } = useController({ control, name: 'authorGroupId' });
+  const { field: target } = useController({ control, name: 'municipalityId' });
+  const groups = groupOptions(user, 'postAsGroup');
+  if (groups.length === 0 && author.value === null) return null;
+
+  function choose(groupId: string | null): void {
+    target.onChange(homeOfAuthor(user, groupId));
+    author.onChange(groupId);
+  }
+
+  return (
+    <ChoiceChips
+      label={t('composer.author')}
+      error={problemText(fieldState.error)}
+      options={[{ value: null, label: fullName(user), icon: 'person-outline' }, ...groups]}
+      value={author.value}
+      onChange={choose}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import type { IconName } from '@/components/ui/Icon';
+import { homeOfAuthor } from '@/domain/posts/addressing';
+import type { Visibility } from '@/domain/posts/post';
+import { municipalityName } from '@/domain/regions';
+import { useAccount } from '@/hooks/useAccount';
+import type { ComposerPart } from '@/hooks/useComposer';
+import { problemText } from '@/lib/failures';
+
+const ICONS: Record<Visibility, IconName> = {
+  municipality: 'home-outline',
+  region: 'map-outline',
+  groups: 'people-outline',
+  groupInternal: 'lock-closed-outline',
+};
+
+/** The choice of readers, and in plain words who they are. */
+export function VisibilityField({ control }: ComposerPart): ReactElement {
+  const { t } = useTranslation();
+  const { user, region } = useAccount();
+  const { field: visibility, fieldState } = useController({ control, name: 'visibility' });
+  const { field: target } = useController({ control, name: 'municipalityId' });
+  const [authorGroupId, groupIds] = useWatch({ control, name: ['authorGroupId', 'groupIds'] });
+  const [beganInForum] = useState(visibility.value === 'groupInternal');
+
+  const offered: Visibility[] = ['municipality', 'region'];
+  if (Object.keys(user.groups).length > 0) offered.push(beganInForum ? 'groupInternal' : 'groups');
+  // What a group addresses to "groups" goes to its own members.
+  const meaningOf = (value: Visibility): Visibility => (authorGroupId && value === 'groups' ? 'groupInternal' : value);
+  const names = {
+    region: region.name,
+    municipality: municipalityName(region, target.value),
+    group: user.groups[authorGroupId ?? groupIds[0] ?? '']?.name ?? '',
+  };
+  const readers = t(`composer.readers.${meaningOf(visibility.value)}`, names);
+  const reachesMembersToo = authorGroupId && meaningOf(visibility.value) !== 'groupInternal';
+
+  function choose(chosen: Visibility): void {
+    if (chosen !== 'region') target.onChange(homeOfAuthor(user, authorGroupId));
+    visibility.onChange(chosen);
+  }
+
+  return (
+    <ChoiceChips
+      label={t('composer.visibility')}
+      hint={reachesMembersToo ? `${readers} ${t('composer.readers.membersToo', names)}` : readers}
+      error={problemText(fieldState.error)}
+      options={offered.map((value) => ({
+        value,
+        icon: ICONS[meaningOf(value)],
+        label: t(`composer.visibilities.${meaningOf(value)}`),
+      }))}
+      value={visibility.value}
+      onChange={choose}
+    />
+  );
+}
