@@ -10,3 +10,4 @@ export { picturesArea } from './pictures';
 export { pollsArea } from './polls';
 export { postsArea } from './posts';
 export { regionsArea } from './regions';
+export { websiteArea } from './website';

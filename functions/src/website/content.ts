@@ -1,0 +1,34 @@
+import type { Query } from 'firebase-admin/firestore';
+
+import { isEvent, type EventPost } from '@/domain/events/eventPost';
+import type { Group } from '@/domain/groups/group';
+import type { Post } from '@/domain/posts/post';
+import { refuseUnless } from '@/domain/refusal';
+import { WEBSITE_LIMITS } from '@/domain/website/calls';
+
+import { posts } from '../core/collections';
+import { groups } from '../groups/collections';
+
+export async function readGroup(groupId: string): Promise<Group> {
+  const group = (await groups().doc(groupId).get()).data();
+  refuseUnless(group, 'notFound');
+  return group;
+}
+
+function markedBy(groupId: string): Query<Post> {
+  return posts().where('authorGroupId', '==', groupId).where('onWebsite', '==', true);
+}
+
+async function readShown(query: Query<Post>): Promise<Post[]> {
+  const { docs } = await query.get();
+  return docs.map((doc) => doc.data()).filter((post) => post.status !== 'hidden');
+}
+
+export function readNews(groupId: string): Promise<Post[]> {
+  return readShown(markedBy(groupId).orderBy('createdAt', 'desc').limit(WEBSITE_LIMITS.news));
+}
+
+export async function readEvents(groupId: string, since: number, limit: number): Promise<EventPost[]> {
+  const found = await readShown(markedBy(groupId).where('event.endsAt', '>', since).limit(limit));
+  return found.filter(isEvent).sort((one, other) => one.event.startsAt - other.event.startsAt);
+}

@@ -1,0 +1,49 @@
+import Mustache from 'mustache';
+
+import type { Language } from '@/domain/language';
+import type { Post } from '@/domain/posts/post';
+
+import type { FeedFile } from '../calendars/secretFeed';
+import { readGroup, readNews } from './content';
+import { eventText } from './words';
+
+const RSS = `<?xml version="1.0" encoding="utf-8"?>
+<rss version="2.0">
+<channel>
+<title>{{name}}</title>
+<link>{{link}}</link>
+<description>{{name}}</description>
+{{#items}}
+<item>
+<guid isPermaLink="false">{{id}}</guid>
+<title>{{title}}</title>
+<description>{{html}}</description>
+<pubDate>{{date}}</pubDate>
+</item>
+{{/items}}
+</channel>
+</rss>
+`;
+
+/** Readers take a description for HTML, so it is escaped here as that, and by the template as XML. */
+function htmlOf({ body, event }: Post, language: Language): string {
+  const text = event ? `${eventText(event, language)}\n${body}` : body;
+  return Mustache.escape(text.trim()).replaceAll('\n', '<br>');
+}
+
+export function rssIn(language: Language): FeedFile {
+  return {
+    headers: { 'Content-Type': 'application/rss+xml; charset=utf-8' },
+    async write(groupId, { services }) {
+      const [{ name, websiteUrl }, news] = await Promise.all([readGroup(groupId), readNews(groupId)]);
+      const items = news.map((post) => ({
+        id: post.id,
+        title: post.title,
+        html: htmlOf(post, language),
+        date: new Date(post.createdAt).toUTCString(),
+      }));
+      // The format demands a link, also of a group that has named no website.
+      return Mustache.render(RSS, { name, items, link: websiteUrl ?? services.functionUrl('') });
+    },
+  };
+}
