@@ -10,6 +10,7 @@ import { useSession } from '@/lib/stores/session';
 import { accountFolder, readStored, writeStored } from '@/lib/sync/storedJson';
 
 const TOKEN_DEADLINE = 10 * SECOND;
+const ASKED_FILE = 'askedForNotifications.json';
 
 /** Null until the system has said, and for good where there is no push service. */
 export const usePushPermission = create<{ state: PermissionState | null }>(() => ({ state: null }));
@@ -28,6 +29,7 @@ const tokenFile = (userId: string): string => `${accountFolder(userId)}/pushToke
 async function register(userId: string): Promise<void> {
   const { push } = services();
   if (!push || userId === registeredUserId || userId !== useSession.getState().userId) return;
+  registeredUserId = null;
   const device = await withDeadline(push.register(), TOKEN_DEADLINE);
   const earlier = readStored<string>(tokenFile(userId));
   if (earlier && earlier !== device.token) await removePushToken(earlier);
@@ -37,12 +39,22 @@ async function register(userId: string): Promise<void> {
   registeredUserId = userId;
 }
 
+/** Android would let the app ask a second time, but one no is enough. */
+async function permissionState(mayAsk: boolean): Promise<PermissionState> {
+  const { notifications } = services().device;
+  const state = await notifications.permission();
+  if (state !== 'unasked') return state;
+  if (readStored<boolean>(ASKED_FILE)) return 'refused';
+  if (!mayAsk) return state;
+  const answer = await notifications.askPermission();
+  inBackground(writeStored(ASKED_FILE, true));
+  return answer;
+}
+
 async function applyPermission({ mayAsk }: { mayAsk: boolean }): Promise<void> {
-  const { push, device } = services();
   const { userId } = useSession.getState();
-  if (!push || !userId) return;
-  let state = await device.notifications.permission();
-  if (state === 'unasked' && mayAsk) state = await device.notifications.askPermission();
+  if (!services().push || !userId) return;
+  const state = await permissionState(mayAsk);
   usePushPermission.setState({ state });
   if (state === 'granted') await inTurn(() => register(userId));
 }

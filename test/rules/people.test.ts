@@ -1,0 +1,28 @@
+import { bioForm, MAX_BIO_LENGTH } from '@/domain/people/profile';
+
+import { castOfPeople, whoMay } from '../support/rules';
+import { server } from '../support/server';
+
+let village, people;
+
+beforeAll(async () => {
+  village = await server.foundVillage();
+  people = await castOfPeople(village);
+});
+
+test('a search finds nobody in another municipality, and nobody who opted out', async () => {
+  const search = (db) =>
+    db
+      .collection('profiles')
+      .where('municipalityId', '==', village.balsthal.id)
+      .where('searchPrefixes', 'array-contains-any', ['olg']);
+  const amongListed = (db) => search(db).where('directoryOptOut', '==', false).get();
+  expect(await whoMay(people, amongListed)).toEqual(['owner', 'neighbour']);
+  expect(await whoMay(people, (db) => search(db).get())).toEqual([]);
+});
+
+test.each(['ü', '🌳'])('the longest bio of %s that the form takes is saved', async (letter) => {
+  const changes = bioForm.parse({ bio: letter.repeat(MAX_BIO_LENGTH) });
+  const save = (db) => db.doc(`profiles/${people.owner.id}`).update(changes);
+  expect(await whoMay(people, save)).toEqual(['owner']);
+});
