@@ -60,8 +60,9 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
 
+    // size() alone counts an emoji twice, where the app's counters count it once.
     function isText(value, maxLength) {
-      return value is string && value.size() <= maxLength;
+      return value is string && value.replace('.', 'x').size() <= maxLength;
     }
 
     match /regions/{regionId} {

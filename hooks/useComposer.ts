@@ -8,6 +8,7 @@ import type { PostForm } from '@/domain/posts/form';
 import { postFormSchema } from '@/domain/posts/formSchema';
 import { tellFailure } from '@/lib/failures';
 import { keepPostDraft, postOutbox } from '@/lib/outboxes/posts';
+import { askForNotifications } from '@/lib/push';
 import { showToast } from '@/lib/stores/toast';
 import type { DraftPicture, Writing } from '@/lib/sync/draft';
 
@@ -57,6 +58,7 @@ export function useComposer(
     await postOutbox
       .submit({ id, content, pictures })
       .then(() => onSubmitted(content), tellFailure);
+    askForNotifications();
   }
 
   return {

@@ -6,6 +6,7 @@ import { seedEvents } from './events';
 import { seedFeed } from './feed';
 import { seedGroups } from './groups';
 import { DEMO_PEOPLE, demoPhone, type DemoPerson } from './logins';
+import { seedPeople } from './people';
 import { seedRegion } from './region';
 import { signUp } from './resident';
 
@@ -31,6 +32,7 @@ export async function seedDemo(
     pictures: (owner, ...scenes) =>
       Promise.all(scenes.map(async (scene) => storePicture(owner.id, await drawScene(scene)))),
   };
+  await seedPeople(demo);
   await seedGroups(demo);
   await seedFeed(demo);
   await seedEvents(demo);

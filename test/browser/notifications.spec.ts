@@ -107,12 +107,17 @@ test('a tap on a push opens its screen, also when it starts the app', async ({
   const anna = await village.resident('Anna');
   const link = `/post/${(await publish(anna)).id}`;
   const page = await phoneOf(anna);
-  const tapPush = (detail) => dispatchEvent(new CustomEvent('tilia:tap', { detail }));
+  const fromSystem = ([name, detail]) => dispatchEvent(new CustomEvent(name, { detail }));
 
-  await page.evaluate(tapPush, link);
+  await page.evaluate(fromSystem, ['tilia:push', { title: 'Beat wrote', body: 'Hello', link }]);
+  await expect(shown(page, 'Beat wrote · Hello')).toBeVisible();
+  await page.evaluate(fromSystem, ['tilia:tap', link]);
   await expect(page).toHaveURL(link);
+  await tap(page, 'Back');
+  await expect(page).toHaveURL('/');
 
-  await page.goto(`/?tapped=${link}`);
+  await page.evaluate((tapped) => sessionStorage.setItem('tilia:startingTap', tapped), link);
+  await page.reload();
   await expect(page).toHaveURL(link);
   await tap(page, 'Back');
   await expect(control(page, 'New post')).toBeVisible();

@@ -5,6 +5,9 @@ import { onSystemEvent } from './events';
 /** Asking grants the permission, unless this entry of localStorage already says `refused`. */
 const PERMISSION_KEY = 'tilia:notifications';
 
+/** A link in this entry of sessionStorage is the tap that starts the app on the next reload. */
+const STARTING_TAP_KEY = 'tilia:startingTap';
+
 function permission(): Promise<PermissionState> {
   return Promise.resolve((localStorage.getItem(PERMISSION_KEY) ?? 'unasked') as PermissionState);
 }
@@ -15,5 +18,10 @@ export const notifications: DeviceNotifications = {
     if ((await permission()) === 'unasked') localStorage.setItem(PERMISSION_KEY, 'granted');
     return permission();
   },
-  onTap: (listener) => onSystemEvent('tilia:tap', listener),
+  onTap(listener) {
+    const startingTap = sessionStorage.getItem(STARTING_TAP_KEY);
+    sessionStorage.removeItem(STARTING_TAP_KEY);
+    if (startingTap) listener(startingTap);
+    return onSystemEvent('tilia:tap', listener);
+  },
 };

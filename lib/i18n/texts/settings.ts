@@ -83,12 +83,24 @@ export const settings = {
     discard: { en: 'Discard', de: 'Verwerfen', fr: 'Abandonner', it: 'Scarta' },
   },
   name: {
+    ask: {
+      en: 'Ask {{name}}: {{contact}}',
+      de: 'Fragen Sie {{name}}: {{contact}}',
+      fr: 'Adressez-vous à {{name}} : {{contact}}',
+      it: 'Si rivolga a {{name}}: {{contact}}',
+    },
+    askOperator: {
+      en: 'Ask the people who run Tilia in your region.',
+      de: 'Fragen Sie die Stelle, die Tilia in Ihrer Region betreibt.',
+      fr: 'Adressez-vous à l’équipe qui gère Tilia dans votre région.',
+      it: 'Si rivolga a chi gestisce Tilia nella sua regione.',
+    },
     label: { en: 'Your name', de: 'Ihr Name', fr: 'Votre nom', it: 'Il suo nome' },
     locked: {
-      en: 'You cannot change it yourself. Ask the people who run Tilia in your region.',
-      de: 'Sie können ihn nicht selbst ändern. Fragen Sie die Stelle, die Tilia in Ihrer Region betreibt.',
-      fr: 'Vous ne pouvez pas le modifier vous-même. Adressez-vous à l’équipe qui gère Tilia dans votre région.',
-      it: 'Non può cambiarlo da sé. Si rivolga a chi gestisce Tilia nella sua regione.',
+      en: 'You cannot change it yourself.',
+      de: 'Sie können ihn nicht selbst ändern.',
+      fr: 'Vous ne pouvez pas le modifier vous-même.',
+      it: 'Non può cambiarlo da sé.',
     },
   },
   visibility: {
