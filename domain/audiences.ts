@@ -70,6 +70,11 @@ export function followedAudiences({ user, region }: Account): string[] {
   ].filter((key) => user.audiences.includes(key));
 }
 
+/** With their groups, these reach every post that the person may read, whatever My region says. */
+export function publicAudiences(user: User): string[] {
+  return [audience.home(user.homeMunicipalityId), audience.region(user.regionId)];
+}
+
 export function isSelected(user: User, municipalityId: string): boolean {
   return (
     municipalityId === user.homeMunicipalityId ||

@@ -10,8 +10,8 @@ export type JoinMode = (typeof JOIN_MODES)[number];
 export interface Group {
   id: string;
   name: string;
-  sortName: string;
-  searchWords: string[];
+  sortKey: string;
+  searchPrefixes: string[];
   kind: GroupKind;
   regionId: string;
   municipalityId: string;
@@ -36,7 +36,10 @@ export interface OwnGroup extends Pick<Group, 'name' | 'kind' | 'municipalityId'
   role: Role;
 }
 
-export function ownGroupOf({ name, kind, municipalityId, officialFor }: Group, role: Role): OwnGroup {
+export function ownGroupOf(
+  { name, kind, municipalityId, officialFor }: Group,
+  role: Role,
+): OwnGroup {
   return { name, kind, municipalityId, officialFor, role };
 }
 

@@ -13,8 +13,8 @@ export interface Membership extends Standing, Byline {
   id: string;
   groupId: string;
   userId: string;
-  sortName: string;
-  searchWords: string[];
+  sortKey: string;
+  searchPrefixes: string[];
   teamIds: string[];
   /** When it came into its state. */
   since: number;
@@ -30,6 +30,8 @@ export function activeRole(standing: Standing | undefined): Role | undefined {
 }
 
 /** All that a membership repeats of its person. */
-export function memberStamp(byline: Byline): Byline & Pick<Membership, 'sortName' | 'searchWords'> {
+export function memberStamp(
+  byline: Byline,
+): Byline & Pick<Membership, 'sortKey' | 'searchPrefixes'> {
   return { ...byline, ...nameKeys(byline.authorName ?? '') };
 }

@@ -1,5 +1,6 @@
+import { sortKey, wordPrefixes } from '../search/words';
+
 /** What a list is ordered and searched by. */
-export function nameKeys(name: string): { sortName: string; searchWords: string[] } {
-  const sortName = name.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-  return { sortName, searchWords: sortName.split(' ') };
+export function nameKeys(name: string): { sortKey: string; searchPrefixes: string[] } {
+  return { sortKey: sortKey(name), searchPrefixes: wordPrefixes(name) };
 }

@@ -1,13 +1,13 @@
 import { refuseUnless } from '../refusal';
+import { sortKey } from '../search/words';
 import { GROUP_LIMITS, type TeamInput } from './calls';
-import { nameKeys } from './nameKeys';
 
 /** `teams/{id}`: some of a group's members, with a chat of their own. The whole group reads it. */
 export interface Team {
   id: string;
   groupId: string;
   name: string;
-  sortName: string;
+  sortKey: string;
   memberIds: string[];
 }
 
@@ -22,7 +22,7 @@ export function revisedTeam(input: TeamInput, before: Team | undefined): Team {
     id: input.id,
     groupId: input.groupId,
     name,
-    sortName: nameKeys(name).sortName,
+    sortKey: sortKey(name),
     memberIds,
   };
 }

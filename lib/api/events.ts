@@ -1,5 +1,5 @@
 import type { Account, User } from '@/domain/accounts/user';
-import { audience, followedAudiences, isGroupAudience } from '@/domain/audiences';
+import { audience, followedAudiences, isGroupAudience, publicAudiences } from '@/domain/audiences';
 import type { Attendance } from '@/domain/events/attendance';
 import { answerEventCall, cancelEventCall } from '@/domain/events/calls';
 import { fromToday, restOfWeek, wholeMonth, type Period } from '@/domain/events/days';
@@ -28,11 +28,6 @@ export const span = {
     return { name: `month ${period.startsAt}`, period, pageSize: 1000 };
   },
 };
-
-/** With their groups, these reach every post that the person may read, whatever My region says. */
-function publicAudiences(user: User): string[] {
-  return [audience.home(user.homeMunicipalityId), audience.region(user.regionId)];
-}
 
 function answeredSource(
   user: User,

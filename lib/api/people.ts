@@ -2,17 +2,11 @@ import { updateDoc } from 'firebase/firestore';
 
 import type { Profile } from '@/domain/accounts/user';
 import type { ProfileChanges } from '@/domain/people/profile';
-import { prefixesToFind } from '@/domain/search/words';
 import type { Source } from '@/lib/sync/source';
 
 import { answerTo } from './call';
-import {
-  documentAt,
-  documentSource,
-  listSource,
-  type Filter,
-  type ListDescription,
-} from './sources';
+import { searchSource } from './searchSource';
+import { documentAt, documentSource, type Filter, type ListDescription } from './sources';
 
 export function profileSource(userId: string): Source<Profile> {
   return documentSource<Profile>('profiles', userId);
@@ -29,18 +23,7 @@ export function neighboursSource(municipalityId: string, search: string): Source
     filters: listed,
     order: { field: 'sortKey', direction: 'asc', of: (profile) => profile.sortKey },
   };
-  const prefixes = prefixesToFind(search);
-  if (prefixes.length === 0) return listSource(everyone);
-
-  return listSource({
-    ...everyone,
-    filters: [...listed, ['searchPrefixes', 'array-contains-any', prefixes]],
-    // All searches share one cache, or typing would push the other lists off the disk.
-    cache: {
-      name: `neighbour search ${municipalityId}`,
-      keeps: (profile) => prefixes.some((prefix) => profile.searchPrefixes.includes(prefix)),
-    },
-  });
+  return searchSource(everyone, search);
 }
 
 export function saveProfile(userId: string, changes: ProfileChanges): Promise<void> {

@@ -20,6 +20,12 @@ export default function VillageScreen(): ReactElement {
         <WelcomeCard />
         <MenuCard>
           <MenuRow
+            icon="flag-outline"
+            label={t('groups.title')}
+            hint={t('groups.hint')}
+            onPress={() => router.push('/groups')}
+          />
+          <MenuRow
             icon="people-outline"
             tone="warm"
             label={t('people.neighbours')}

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ProfileGroups } from '@/components/groups/ProfileGroups';
 import { ConnectionNote } from '@/components/lists/ConnectionNote';
 import { PendingScreen } from '@/components/lists/PendingScreen';
 import { ProfileActions } from '@/components/people/ProfileActions';
@@ -32,6 +33,7 @@ export default function ProfileScreen(): ReactElement {
         <ProfileCard profile={profile}>
           <ProfileActions profile={profile} />
         </ProfileCard>
+        <ProfileGroups profile={profile} />
       </ScrollBody>
     </Screen>
   );

@@ -1,4 +1,3 @@
-
 import { audience } from '@/domain/audiences';
 import { GROUP_LIMITS, saveGroupCall, type GroupInput } from '@/domain/groups/calls';
 import type { Group } from '@/domain/groups/group';
@@ -74,10 +73,10 @@ async function editGroup(
 async function refuseTakenName(
   tx: Transaction,
   groupId: string,
-  { municipalityId, sortName }: Portrait,
+  { municipalityId, sortKey }: Portrait,
 ): Promise<void> {
   const local = groups().where('municipalityId', '==', municipalityId);
-  const namesakes = await tx.query(local.where('sortName', '==', sortName));
+  const namesakes = await tx.query(local.where('sortKey', '==', sortKey));
   const isFree = namesakes.length === 0 || namesakes.some(({ id }) => id === groupId);
   refuseUnless(isFree, 'groupNameTaken', 'name');
 }

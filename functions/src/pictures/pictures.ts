@@ -4,6 +4,7 @@ import { refuseUnless } from '@/domain/refusal';
 import type { ResidentContext } from '../core/callable';
 import { posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
+import { groups } from '../groups/collections';
 import { enqueue, type JobKind } from '../jobs/job';
 import { openReportsShowing } from '../moderation/collections';
 
@@ -33,7 +34,11 @@ export const removePictures: JobKind<{ urls: string[] }> = {
 };
 
 async function isShown(url: string): Promise<boolean> {
-  const places = [posts().where('imageUrls', 'array-contains', url), openReportsShowing(url)];
+  const places = [
+    posts().where('imageUrls', 'array-contains', url),
+    groups().where('portraitImageUrl', '==', url),
+    openReportsShowing(url),
+  ];
   const found = await Promise.all(places.map((query) => query.limit(1).get()));
   return found.some(({ empty }) => !empty);
 }

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { useLiveList } from '@/hooks/useLiveList';
+import { membersSource } from '@/lib/api/groups';
+
+/** Wears the number of requests that wait. */
+export function AdminButton({ groupId }: { groupId: string }): ReactElement {
+  const { t } = useTranslation();
+  const requests = useLiveList(membersSource({ groupId, state: 'requested' }));
+  return (
+    <IconButton
+      icon="settings-outline"
+      label={t('groupAdmin.title')}
+      badge={requests.rows.length}
+      onPress={() => router.push(`/group/${groupId}/admin`)}
+    />
+  );
+}

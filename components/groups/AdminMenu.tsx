@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MenuCard } from '@/components/ui/MenuCard';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { requestsLink, type Group } from '@/domain/groups/group';
+import { useLiveList } from '@/hooks/useLiveList';
+import { membersSource } from '@/lib/api/groups';
+
+export function AdminMenu({ group }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  const requests = useLiveList(membersSource({ groupId: group.id, state: 'requested' }));
+  return (
+    <>
+      <MenuCard>
+        <MenuRow
+          icon="person-add-outline"
+          tone="warm"
+          label={t('groupAdmin.requested.title')}
+          badge={requests.rows.length}
+          onPress={() => router.push(requestsLink(group.id))}
+        />
+        <MenuRow
+          icon="people-outline"
+          label={t('groupAdmin.members')}
+          hint={t('groups.memberCount', { count: group.memberCount })}
+          onPress={() => router.push(`/group/${group.id}/members`)}
+        />
+        <MenuRow
+          icon="person-remove-outline"
+          tone="neutral"
+          label={t('groupAdmin.removed.title')}
+          onPress={() => router.push(`/group/${group.id}/removed`)}
+        />
+      </MenuCard>
+      <MenuCard>
+        <MenuRow
+          icon="image-outline"
+          tone="info"
+          label={t('groupAdmin.form.edit')}
+          hint={t('groupAdmin.form.editHint')}
+          onPress={() => router.push(`/group/${group.id}/edit`)}
+        />
+        <MenuRow
+          icon="id-card-outline"
+          tone="success"
+          label={t('groups.contact.title')}
+          hint={group.contactUserId ? undefined : t('groups.contact.none')}
+          onPress={() => router.push(`/group/${group.id}/contact`)}
+        />
+      </MenuCard>
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { Segments } from '@/components/ui/Segments';
+import { spacing } from '@/constants/theme';
+import type { Group } from '@/domain/groups/group';
+import { mayInGroup } from '@/domain/groups/roles';
+import { useAccount } from '@/hooks/useAccount';
+import { goBack } from '@/lib/navigation';
+
+import { AdminButton } from './AdminButton';
+import { JoinBar } from './JoinBar';
+import { TabContent } from './TabContent';
+import { GROUP_TABS, type GroupTab } from './tabs';
+import { useWriteAction } from './useWriteAction';
+
+export function GroupPage({ group }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const isMember = mayInGroup(user, group.id, 'takePart');
+  const [chosenTab, setTab] = useState<GroupTab>();
+  const tab = chosenTab ?? (isMember ? 'posts' : 'portrait');
+  const write = useWriteAction({ group, tab });
+
+  return (
+    <Screen
+      title={group.name}
+      onBack={goBack}
+      actions={
+        <>{mayInGroup(user, group.id, 'administer') && <AdminButton groupId={group.id} />}</>
+      }
+      footer={
+        isMember ? write && <Button icon="create-outline" {...write} /> : <JoinBar group={group} />
+      }
+    >
+      <View style={styles.tabs}>
+        <Segments
+          label={group.name}
+          options={GROUP_TABS.map((value) => ({ value, label: t(`groups.tabs.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      </View>
+      <TabContent group={group} tab={tab} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+});

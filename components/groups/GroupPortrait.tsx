@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { Fact } from '@/components/ui/Fact';
+import { LinkedText } from '@/components/ui/LinkedText';
+import { PictureGrid } from '@/components/ui/PictureGrid';
+import { Row } from '@/components/ui/Row';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { StatusPill } from '@/components/ui/StatusPill';
+import type { Group } from '@/domain/groups/group';
+import { mayInGroup } from '@/domain/groups/roles';
+import { useAccount } from '@/hooks/useAccount';
+import { storePicture } from '@/lib/media';
+
+import { ContactPerson } from './ContactPerson';
+import { LeaveButton } from './LeaveButton';
+import { GROUP_LOOKS } from './looks';
+import { WebsiteLink } from './WebsiteLink';
+
+export function GroupPortrait({ group }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const picture = storePicture(group.portraitImageUrl);
+  return (
+    <ScrollBody>
+      <Card>
+        {picture && <PictureGrid uris={[picture]} label={group.name} />}
+        <Row>
+          <StatusPill {...GROUP_LOOKS[group.kind]} label={t(`groups.kinds.${group.kind}`)} />
+        </Row>
+        {group.description !== '' && <LinkedText text={group.description} />}
+        <Column gap="xs">
+          <Fact icon="location-outline" text={group.municipalityName} />
+          <Fact
+            icon="people-outline"
+            text={t('groups.memberCount', { count: group.memberCount })}
+          />
+          <Fact icon="enter-outline" text={t(`groups.joinModeHints.${group.joinMode}`)} />
+        </Column>
+      </Card>
+      {group.websiteUrl && <WebsiteLink url={group.websiteUrl} />}
+      {group.contactUserId && <ContactPerson userId={group.contactUserId} />}
+      {mayInGroup(user, group.id, 'takePart') && <LeaveButton group={group} />}
+    </ScrollBody>
+  );
+}

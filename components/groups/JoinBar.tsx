@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { isFrozen, type Group } from '@/domain/groups/group';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { useLiveDocument } from '@/hooks/useLiveDocument';
+import { changeMembership, membershipSource } from '@/lib/api/groups';
+import { askForNotifications } from '@/lib/push';
+import { showToast } from '@/lib/stores/toast';
+
+function Note({ text }: { text: string }): ReactElement {
+  return (
+    <Text role="status" variant="small" tone="quiet" centered>
+      {text}
+    </Text>
+  );
+}
+
+/** Where someone who is no member stands, and what they can do about it. */
+export function JoinBar({ group }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const { data: own } = useLiveDocument(membershipSource(group.id, user.id));
+  const change = useAction(async (action: 'join' | 'leave') => {
+    await changeMembership({ groupId: group.id, action });
+    if (action === 'leave') return;
+    if (group.joinMode === 'open') showToast(t('groups.joining.welcome'), 'success');
+    askForNotifications();
+  });
+
+  if (own?.state === 'removed') return <Note text={t('refusals.removedFromGroup')} />;
+  if (own?.state === 'requested') {
+    return (
+      <>
+        <Note text={t('groups.joining.waiting')} />
+        <Button
+          variant="secondary"
+          label={t('groups.joining.withdraw')}
+          busy={change.busy}
+          onPress={() => change.run('leave')}
+        />
+      </>
+    );
+  }
+  if (isFrozen(group)) return <Note text={t('refusals.groupFrozen')} />;
+  return (
+    <Button
+      icon="person-add-outline"
+      label={t(`groups.joining.${group.joinMode}`)}
+      busy={change.busy}
+      onPress={() => change.run('join')}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OptionsButton } from '@/components/forms/OptionsButton';
+import { MenuCard } from '@/components/ui/MenuCard';
+import type { Membership } from '@/domain/groups/membership';
+
+import { MemberRow } from './MemberRow';
+import { useMemberActions } from './useMemberActions';
+
+export const MemberCard = memo(function MemberCard({
+  member,
+}: {
+  member: Membership;
+}): ReactElement {
+  const { t } = useTranslation();
+  const actions = useMemberActions(member);
+  const label = t('members.options', { name: member.authorName ?? '' });
+  return (
+    <MenuCard>
+      <MemberRow
+        member={member}
+        subtitle={t(`groups.roles.${member.role}`)}
+        trailing={<OptionsButton key={member.id} label={label} actions={actions} />}
+      />
+    </MenuCard>
+  );
+});

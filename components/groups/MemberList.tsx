@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { LiveRows } from '@/components/lists/LiveRows';
+import { Column } from '@/components/ui/Column';
+import { SearchField } from '@/components/ui/SearchField';
+import { spacing } from '@/constants/theme';
+import type { Membership } from '@/domain/groups/membership';
+import { useSearchResults } from '@/hooks/useSearchResults';
+import { membersSource } from '@/lib/api/groups';
+
+import { MemberCard } from './MemberCard';
+
+interface Props {
+  groupId: string;
+  header?: ReactElement;
+  renderMember?: (member: Membership) => ReactElement;
+}
+
+const nameOf = (member: Membership): string => member.authorName ?? '';
+const asCard = (member: Membership): ReactElement => <MemberCard member={member} />;
+
+/** A group's members by name, a page at a time, with a search. */
+export function MemberList({ groupId, header, renderMember = asCard }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const list = useSearchResults(typed, (search) => membersSource({ groupId, search }), nameOf);
+  return (
+    <LiveRows
+      list={list}
+      skeleton="row"
+      renderRow={renderMember}
+      header={
+        <Column gap="md" style={styles.header}>
+          {header}
+          <SearchField label={t('members.search')} value={typed} onChangeText={setTyped} />
+        </Column>
+      }
+      empty={{
+        icon: 'search-outline',
+        title: t('members.noMatch'),
+        hint: t('members.noMatchHint'),
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingVertical: spacing.sm } });

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MenuCard } from '@/components/ui/MenuCard';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import type { Membership } from '@/domain/groups/membership';
+import { usePredicted } from '@/hooks/usePredicted';
+
+interface Props {
+  member: Membership;
+  /** Names what the member is switched into, such as a team. */
+  subject: string;
+  isOn: boolean;
+  save: (isOn: boolean) => Promise<void>;
+}
+
+export function MemberSwitch({ member, subject, isOn, save }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [value, predict] = usePredicted(`${subject}/${member.id}`, isOn, Object.is);
+  return (
+    <MenuCard>
+      <SwitchRow
+        label={member.authorName ?? t('posts.formerMember')}
+        hint={t(`groups.roles.${member.role}`)}
+        value={value}
+        onChange={(wanted) => predict(wanted, () => save(wanted))}
+      />
+    </MenuCard>
+  );
+}

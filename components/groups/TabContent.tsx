@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UpcomingEvents } from '@/components/events/UpcomingEvents';
+import { PostList } from '@/components/posts/PostList';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { mayInGroup } from '@/domain/groups/roles';
+import { useAccount } from '@/hooks/useAccount';
+import { groupAgendaSource } from '@/lib/api/events';
+import { forumSource, publicPostsSource } from '@/lib/api/groups';
+
+import { GroupPortrait } from './GroupPortrait';
+import { MemberList } from './MemberList';
+import type { TabProps } from './tabs';
+import { TeamList } from './TeamList';
+
+export function TabContent({ group, tab }: TabProps): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const texts = (key: 'membersOnly' | 'noPosts' | 'emptyForum' | 'noEvents') => ({
+    title: t(`groups.page.${key}`),
+    hint: t(`groups.page.${key}Hint`),
+  });
+
+  if ((tab === 'forum' || tab === 'members') && !mayInGroup(user, group.id, 'takePart')) {
+    return (
+      <ScrollBody>
+        <EmptyState icon="lock-closed-outline" {...texts('membersOnly')} />
+      </ScrollBody>
+    );
+  }
+  switch (tab) {
+    case 'posts':
+      return (
+        <PostList
+          source={publicPostsSource(group, user)}
+          empty={{ icon: 'newspaper-outline', ...texts('noPosts') }}
+        />
+      );
+    case 'forum':
+      return (
+        <PostList
+          source={forumSource(group.id)}
+          empty={{ icon: 'chatbubbles-outline', ...texts('emptyForum') }}
+        />
+      );
+    case 'agenda':
+      return (
+        <UpcomingEvents
+          sourceAt={(now) => groupAgendaSource(user, group.id, now)}
+          empty={{ icon: 'calendar-outline', ...texts('noEvents') }}
+        />
+      );
+    case 'members':
+      return <MemberList groupId={group.id} header={<TeamList groupId={group.id} />} />;
+    case 'portrait':
+      return <GroupPortrait group={group} />;
+  }
+}

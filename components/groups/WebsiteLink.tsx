@@ -1,0 +1,22 @@
+import { openURL } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MenuCard } from '@/components/ui/MenuCard';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { showToast } from '@/lib/stores/toast';
+
+export function WebsiteLink({ url }: { url: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <MenuCard>
+      <MenuRow
+        icon="globe-outline"
+        tone="info"
+        label={t('groups.page.website')}
+        hint={url}
+        onPress={() => openURL(url).catch(() => showToast(t('kit.linkFailed'), 'danger'))}
+      />
+    </MenuCard>
+  );
+}

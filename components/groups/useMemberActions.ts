@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '@/components/ui/Icon';
+import type { MenuAction } from '@/components/ui/MenuRow';
+import type { Membership } from '@/domain/groups/membership';
+import { mayAssign, roleIn, ROLES, type Role } from '@/domain/groups/roles';
+import { useAccount } from '@/hooks/useAccount';
+import { changeMembership } from '@/lib/api/groups';
+import { attempt } from '@/lib/failures';
+import { confirm } from '@/lib/stores/dialog';
+
+const ROLE_ICONS: Record<Role, IconName> = {
+  member: 'person-outline',
+  editor: 'create-outline',
+  admin: 'shield-checkmark-outline',
+  owner: 'key-outline',
+};
+
+/** What the reader may do to a member. */
+export function useMemberActions(member: Membership): MenuAction[] {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const { groupId, userId } = member;
+  const name = member.authorName ?? '';
+  const ownRole = roleIn(user, groupId);
+  const isSelf = userId === user.id;
+  if (!mayAssign(ownRole, member.role)) return [];
+
+  /** Asks where the reader might not be able to take the change back. */
+  async function isSureOf(role: Role): Promise<boolean> {
+    if (!isSelf && role !== 'owner') return true;
+    return confirm({
+      title: isSelf ? t('members.stepDownQuestion') : t('members.ownerQuestion', { name }),
+      message: t(isSelf ? 'members.stepDownWarning' : 'members.may.owner'),
+      confirmLabel: t(`members.make.${role}`),
+    });
+  }
+
+  async function assign(role: Role): Promise<void> {
+    if (!(await isSureOf(role))) return;
+    await attempt(() => changeMembership({ groupId, userId, action: 'setRole', role }));
+  }
+
+  async function remove(): Promise<void> {
+    const isSure = await confirm({
+      title: t('members.removeQuestion', { name }),
+      message: t('members.removeWarning'),
+      confirmLabel: t('members.remove'),
+      destructive: true,
+    });
+    if (isSure) await attempt(() => changeMembership({ groupId, userId, action: 'remove' }));
+  }
+
+  const otherRoles = ROLES.filter((role) => role !== member.role && mayAssign(ownRole, role));
+  const assignments = otherRoles.map((role) => ({
+    icon: ROLE_ICONS[role],
+    label: t(`members.make.${role}`),
+    hint: t(`members.may.${role}`),
+    onPress: () => assign(role),
+  }));
+  const removal: MenuAction = {
+    icon: 'person-remove-outline',
+    tone: 'danger',
+    label: t('members.remove'),
+    onPress: remove,
+  };
+  return isSelf ? assignments : [...assignments, removal];
+}

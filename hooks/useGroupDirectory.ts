@@ -1,0 +1,31 @@
+import type { Group, GroupKind } from '@/domain/groups/group';
+import { mayInGroup } from '@/domain/groups/roles';
+import { directorySource, groupsSource } from '@/lib/api/groups';
+
+import { useAccount } from './useAccount';
+import type { Live } from './useLiveList';
+import { useSearchResults } from './useSearchResults';
+
+interface GroupDirectory {
+  list: Live<Group>;
+  isOwn: (group: Group) => boolean;
+}
+
+const nameOf = (group: Group): string => group.name;
+
+/** The person's own groups, and after them the rest of the region's. */
+export function useGroupDirectory(kind: GroupKind | 'all', typed: string): GroupDirectory {
+  const { user } = useAccount();
+  const isOwn = (group: Group): boolean => mayInGroup(user, group.id, 'takePart');
+  const regional = useSearchResults(
+    typed,
+    (search) => directorySource(user.regionId, kind, search),
+    nameOf,
+  );
+  const own = useSearchResults(typed, () => groupsSource(Object.keys(user.groups)), nameOf);
+  const rows = [
+    ...own.rows.filter((group) => kind === 'all' || group.kind === kind),
+    ...regional.rows.filter((group) => !isOwn(group)),
+  ];
+  return { list: { ...regional, rows }, isOwn };
+}

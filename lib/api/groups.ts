@@ -1,0 +1,119 @@
+import type { User } from '@/domain/accounts/user';
+import { audience, publicAudiences } from '@/domain/audiences';
+import {
+  changeMembershipCall,
+  closeGroupCall,
+  deleteTeamCall,
+  GROUP_LIMITS,
+  saveGroupCall,
+  saveTeamCall,
+} from '@/domain/groups/calls';
+import type { GroupInput, MembershipChange, TeamInput } from '@/domain/groups/calls';
+import type { Group, GroupKind } from '@/domain/groups/group';
+import { membershipId, type Membership } from '@/domain/groups/membership';
+import type { Team } from '@/domain/groups/team';
+import type { Post } from '@/domain/posts/post';
+import type { Source } from '@/lib/sync/source';
+
+import { call } from './call';
+import { newestPosts } from './posts';
+import { searchSource } from './searchSource';
+import { documentSource, listSource, unlessAll, type Filter } from './sources';
+
+const BY_NAME = {
+  field: 'sortKey',
+  direction: 'asc',
+  of: (row: { sortKey: string }) => row.sortKey,
+} as const;
+
+export function directorySource(
+  regionId: string,
+  kind: GroupKind | 'all',
+  search: string,
+): Source<Group> {
+  const filters: Filter[] = [['regionId', '==', regionId], ...unlessAll('kind', kind)];
+  return searchSource<Group>({ collection: 'groups', filters, order: BY_NAME }, search);
+}
+
+/** All of one person's groups in one page. Those of someone else can be read only by region. */
+export function groupsSource(groupIds: string[], regionId?: string): Source<Group> {
+  return listSource<Group>({
+    collection: 'groups',
+    audiences: [...groupIds].sort().map(audience.group),
+    filters: regionId ? [['regionId', '==', regionId]] : [],
+    order: BY_NAME,
+    pageSize: GROUP_LIMITS.groupsOfPerson,
+  });
+}
+
+export function groupSource(groupId: string): Source<Group> {
+  return documentSource<Group>('groups', groupId);
+}
+
+/** What the group has published for this reader, whichever municipalities they have selected. */
+export function publicPostsSource(group: Group, user: User): Source<Post> {
+  const asMember = group.audiences.filter((key) => user.audiences.includes(key));
+  const audiences = [...publicAudiences(user), ...asMember];
+  return newestPosts(audiences, [
+    ['authorGroupId', '==', group.id],
+    ['visibility', 'in', ['municipality', 'region']],
+  ]);
+}
+
+export function forumSource(groupId: string): Source<Post> {
+  const forMembers: Filter = ['visibility', 'in', ['groups', 'groupInternal']];
+  return { ...newestPosts([audience.group(groupId)], [forMembers]), cacheName: `forum/${groupId}` };
+}
+
+export function membershipSource(groupId: string, userId: string): Source<Membership> {
+  return documentSource<Membership>('memberships', membershipId(groupId, userId));
+}
+
+interface MemberQuestion {
+  groupId: string;
+  state?: Membership['state'];
+  search?: string;
+}
+
+export function membersSource(question: MemberQuestion, more: Filter[] = []): Source<Membership> {
+  const { groupId, state = 'active', search = '' } = question;
+  const filters: Filter[] = [['groupId', '==', groupId], ['state', '==', state], ...more];
+  return searchSource<Membership>({ collection: 'memberships', filters, order: BY_NAME }, search);
+}
+
+export function teamMembersSource({ id, groupId }: Team): Source<Membership> {
+  return membersSource({ groupId }, [['teamIds', 'array-contains', id]]);
+}
+
+export function teamsSource(groupId: string): Source<Team> {
+  return listSource<Team>({
+    collection: 'teams',
+    filters: [['groupId', '==', groupId]],
+    order: BY_NAME,
+    pageSize: GROUP_LIMITS.teams,
+  });
+}
+
+export function teamSource(teamId: string): Source<Team> {
+  return documentSource<Team>('teams', teamId);
+}
+
+export function saveGroup(input: GroupInput): Promise<void> {
+  return call(saveGroupCall, input);
+}
+
+export function closeGroup(groupId: string): Promise<void> {
+  return call(closeGroupCall, { groupId });
+}
+
+export function changeMembership(change: MembershipChange): Promise<void> {
+  return call(changeMembershipCall, change);
+}
+
+export function saveTeam(input: TeamInput): Promise<void> {
+  return call(saveTeamCall, input);
+}
+
+export function deleteTeam(teamId: string): Promise<void> {
+  return call(deleteTeamCall, { teamId });
+}
