@@ -67,6 +67,7 @@ export const REFUSAL_CODES = [
   'priceAmbiguous',
   'priceTooHigh',
   // Moderation
+  'chooseReason',
   'ownCase',
   'cannotObject',
 ] as const;

@@ -1,5 +1,6 @@
 import { router, type Href } from 'expo-router';
 
+import type { ReportSubject } from '@/domain/moderation/calls';
 import { postLink, type PostType, type Section } from '@/domain/posts/post';
 
 /** A screen that a link opened has nothing behind it. */
@@ -33,6 +34,10 @@ export function openSection(section: Section): void {
 
 export function profileLink(userId: string): string {
   return `/user/${userId}`;
+}
+
+export function openReport(params: ReportSubject): void {
+  router.push({ pathname: '/report', params });
 }
 
 export function openProfile(userId: string): void {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionsButton } from '@/components/forms/OptionsButton';
+import { useReportAction } from '@/components/moderation/useReportAction';
 import type { MenuAction } from '@/components/ui/MenuRow';
 import { useAccount } from '@/hooks/useAccount';
 import type { ShownComment } from '@/hooks/useComments';
@@ -13,6 +14,7 @@ import { confirm } from '@/lib/stores/dialog';
 export function CommentOptions({ comment }: { comment: ShownComment }): ReactElement {
   const { t } = useTranslation();
   const isOwn = comment.authorUserId === useAccount().user.id;
+  const report = useReportAction({ targetType: 'comment', targetId: comment.id });
 
   async function remove(): Promise<void> {
     const isSure = await confirm({
@@ -28,5 +30,5 @@ export function CommentOptions({ comment }: { comment: ShownComment }): ReactEle
     { icon: 'create-outline', label: t('posts.edit'), onPress: () => reopenComment(comment) },
     { icon: 'trash-outline', tone: 'danger', label: t('posts.delete'), onPress: remove },
   ];
-  return <OptionsButton label={t('comments.options')} actions={isOwn ? managing : []} />;
+  return <OptionsButton label={t('comments.options')} actions={isOwn ? managing : [report]} />;
 }

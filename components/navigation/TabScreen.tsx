@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { Screen } from '@/components/ui/Screen';
 import { municipalityName } from '@/domain/regions';
@@ -12,6 +13,7 @@ export function TabScreen({ title, children }: PropsWithChildren<{ title: string
   const subtitle = dotted(municipalityName(region, user.homeMunicipalityId), region.name);
   return (
     <Screen large title={title} subtitle={subtitle} actions={<NotificationBell />}>
+      <SuspensionNotice />
       {children}
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionsButton } from '@/components/forms/OptionsButton';
+import { useReportAction } from '@/components/moderation/useReportAction';
 import { fullName, type Profile } from '@/domain/accounts/user';
 import { useBlock } from '@/hooks/useBlock';
 
@@ -9,10 +10,12 @@ import { useBlock } from '@/hooks/useBlock';
 export function ProfileOptions({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
   const { isBlocked, label, toggle } = useBlock(profile.id, fullName(profile));
+  const report = useReportAction({ targetType: 'user', targetId: profile.id });
   return (
     <OptionsButton
       label={t('people.options')}
       actions={[
+        report,
         { icon: 'ban-outline', tone: isBlocked ? 'primary' : 'danger', label, onPress: toggle },
       ]}
     />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useEventActions } from '@/components/events/useEventActions';
 import { OptionsButton } from '@/components/forms/OptionsButton';
+import { useReportAction } from '@/components/moderation/useReportAction';
 import type { MenuAction } from '@/components/ui/MenuRow';
 import { mayManage, type Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/useAccount';
@@ -16,6 +17,7 @@ export function PostOptions({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const eventActions = useEventActions(post);
+  const report = useReportAction({ targetType: 'post', targetId: post.id });
 
   async function remove(): Promise<void> {
     const isSure = await confirm({
@@ -39,6 +41,9 @@ export function PostOptions({ post }: { post: Post }): ReactElement {
     { icon: 'trash-outline', tone: 'danger', label: t('posts.delete'), onPress: remove },
   ];
   return (
-    <OptionsButton label={t('posts.options')} actions={mayManage(user, post) ? managing : []} />
+    <OptionsButton
+      label={t('posts.options')}
+      actions={mayManage(user, post) ? managing : [report]}
+    />
   );
 }

@@ -6,6 +6,7 @@ import { seedEvents } from './events';
 import { seedFeed } from './feed';
 import { seedGroups } from './groups';
 import { DEMO_PEOPLE, demoPhone, type DemoPerson } from './logins';
+import { seedModeration } from './moderation';
 import { seedPeople } from './people';
 import { seedRegion } from './region';
 import { signUp } from './resident';
@@ -36,4 +37,5 @@ export async function seedDemo(
   await seedGroups(demo);
   await seedFeed(demo);
   await seedEvents(demo);
+  await seedModeration(demo);
 }

@@ -52,3 +52,7 @@ export function moderatedAudiences(user: User): string[] {
   const isInOffice = user.role === 'moderator' && !user.suspended;
   return isInOffice ? user.audiences.filter(isModeratorsAudience) : [];
 }
+
+export function moderates(user: User): boolean {
+  return moderatedAudiences(user).length > 0;
+}

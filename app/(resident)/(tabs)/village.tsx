@@ -2,11 +2,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { QueueEntry } from '@/components/moderation/QueueEntry';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { WelcomeCard } from '@/components/village/WelcomeCard';
+import { moderates } from '@/domain/moderation/case';
 import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/useAccount';
 
@@ -44,6 +46,7 @@ export default function VillageScreen(): ReactElement {
           />
         </MenuCard>
         <MenuCard>
+          {moderates(user) && <QueueEntry />}
           <MenuRow
             icon="settings-outline"
             label={t('settings.title')}

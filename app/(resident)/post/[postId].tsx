@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CommentBar } from '@/components/comments/CommentBar';
 import { CommentList } from '@/components/comments/CommentList';
 import { PendingScreen } from '@/components/lists/PendingScreen';
+import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { PostOptions } from '@/components/posts/PostOptions';
 import { PostPage } from '@/components/posts/PostPage';
 import { Screen } from '@/components/ui/Screen';
@@ -23,7 +24,13 @@ export default function PostScreen(): ReactElement {
       title={t(`posts.types.${post.type}`)}
       onBack={goBack}
       actions={<PostOptions post={post} />}
-      footer={<CommentBar postId={post.id} />}
+      footer={
+        post.status === 'hidden' ? (
+          <HiddenNotice targetType="post" targetId={post.id} />
+        ) : (
+          <CommentBar postId={post.id} />
+        )
+      }
     >
       <CommentList postId={post.id} header={<PostPage post={post} />} />
     </Screen>

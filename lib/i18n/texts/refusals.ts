@@ -356,4 +356,10 @@ export const refusals = {
     fr: 'Vous avez déjà contesté, ou la décision a changé.',
     it: 'Ha già contestato, oppure la decisione è cambiata.',
   },
+  chooseReason: {
+    en: 'Please choose a reason.',
+    de: 'Bitte wählen Sie einen Grund.',
+    fr: 'Veuillez choisir un motif.',
+    it: 'Scelga un motivo.',
+  },
 } as const satisfies Record<RefusalCode, Translated>;

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { Column } from '@/components/ui/Column';
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import type { Tone } from '@/constants/theme';
+import { formatMoment } from '@/lib/i18n/dates';
+import { dotted } from '@/lib/i18n/dotted';
+
+interface Props {
+  icon: IconName;
+  tone: Tone;
+  title?: string;
+  text: string;
+  at: number;
+}
+
+/** One dated line of a case: a report, or a step in its history. */
+export function CaseEntry({ icon, tone, title, text, at }: Props): ReactElement {
+  return (
+    <Row gap="md">
+      <IconTile icon={icon} tone={tone} round />
+      <Column grow>
+        {!!title && <Text variant="strong">{title}</Text>}
+        {text !== '' && <Text>{text}</Text>}
+        <Text variant="caption" tone="quiet">
+          {dotted(formatMoment(at, 'date'), formatMoment(at, 'time'))}
+        </Text>
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,46 @@
+import { dequal } from 'dequal';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LiveRows } from '@/components/lists/LiveRows';
+import { Column } from '@/components/ui/Column';
+import type { Report } from '@/domain/moderation/report';
+import { useLiveList } from '@/hooks/useLiveList';
+import { reportsSource } from '@/lib/api/moderation';
+
+import { CaseEntry } from './CaseEntry';
+import { EvidenceCard } from './EvidenceCard';
+
+interface RowProps {
+  report: Report;
+  previous: Report | undefined;
+}
+
+const ReportRow = memo(function ReportRow({ report, previous }: RowProps): ReactElement {
+  const { evidence, state, reason, createdAt } = report;
+  const tone = state === 'open' ? 'warm' : 'neutral';
+  return (
+    <Column gap="md">
+      {!dequal(evidence, previous?.evidence) && <EvidenceCard evidence={evidence} />}
+      <CaseEntry icon="flag-outline" tone={tone} text={reason} at={createdAt} />
+    </Column>
+  );
+});
+
+interface Props {
+  caseId: string;
+  header: ReactElement;
+}
+
+/** The reports, each under the content as it was when that report was made. */
+export function CaseReports({ caseId, header }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <LiveRows
+      list={useLiveList(reportsSource(caseId))}
+      header={header}
+      renderRow={(report, previous) => <ReportRow report={report} previous={previous} />}
+      empty={{ icon: 'flag-outline', title: t('moderation.noReports') }}
+    />
+  );
+}

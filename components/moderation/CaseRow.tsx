@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Row } from '@/components/ui/Row';
+import { RowTexts } from '@/components/ui/RowTexts';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import type { Tone } from '@/constants/theme';
+import { caseLink, type Case } from '@/domain/moderation/case';
+import { useNow } from '@/hooks/useNow';
+import { formatAge } from '@/lib/i18n/dates';
+import { dotted } from '@/lib/i18n/dotted';
+
+import { CaseStanding } from './CaseStanding';
+
+const LOOKS: Record<Case['kind'], { icon: IconName; tone: Tone }> = {
+  post: { icon: 'newspaper-outline', tone: 'primary' },
+  comment: { icon: 'chatbubble-outline', tone: 'info' },
+  profile: { icon: 'person-outline', tone: 'pink' },
+  message: { icon: 'chatbubbles-outline', tone: 'teal' },
+};
+
+export const CaseRow = memo(function CaseRow({ of }: { of: Case }): ReactElement {
+  const { t } = useTranslation();
+  const age = formatAge(of.changedAt, useNow());
+  const name = of.authorName ?? t('posts.formerMember');
+  const facts = dotted(t(`moderation.kinds.${of.kind}`), of.municipalityName, age);
+  return (
+    <Tappable
+      role="link"
+      label={dotted(name, of.excerpt)}
+      accessibilityHint={facts}
+      onPress={() => router.push(caseLink(of.id))}
+    >
+      <Card>
+        <Row gap="md">
+          <IconTile {...LOOKS[of.kind]} />
+          <RowTexts title={name} hint={facts} />
+        </Row>
+        {of.excerpt !== '' && <Text numberOfLines={3}>{of.excerpt}</Text>}
+        <CaseStanding of={of} />
+      </Card>
+    </Tappable>
+  );
+});

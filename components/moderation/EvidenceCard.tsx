@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { PictureGrid } from '@/components/ui/PictureGrid';
+import { Text } from '@/components/ui/Text';
+import type { Evidence } from '@/domain/moderation/report';
+import { dotted } from '@/lib/i18n/dotted';
+import { storePicture } from '@/lib/media';
+
+/** Links stay plain text here, since they may be what was reported. */
+export function EvidenceCard({ evidence }: { evidence: Evidence }): ReactElement {
+  const { t } = useTranslation();
+  const kind = t(`moderation.kinds.${evidence.kind}`);
+  return (
+    <Card role="article">
+      <Text variant="label" tone="quiet">
+        {dotted(kind, t('moderation.asReported'))}
+      </Text>
+      {evidence.title !== '' && <Text variant="heading">{evidence.title}</Text>}
+      {evidence.body !== '' && <Text>{evidence.body}</Text>}
+      <PictureGrid uris={evidence.imageUrls.filter(storePicture)} label={kind} />
+    </Card>
+  );
+}

@@ -1,0 +1,130 @@
+import { caseIdOf } from '@/domain/moderation/case';
+import { saveComment } from '@/functions/src/comments/saveComment';
+import { comments, notifications, posts, users } from '@/functions/src/core/collections';
+import { cases, decisions, reportsIn } from '@/functions/src/moderation/collections';
+import { deletePost } from '@/functions/src/posts/deletePost';
+
+import {
+  dismiss,
+  moderatorOf,
+  report,
+  reportAll,
+  targetOf,
+  threeNeighbours,
+} from '../support/moderation';
+import { read, readAll, refusalOf, server } from '../support/server';
+import { publish } from '../support/village';
+
+let village, anna, marco, reporters, post, target;
+
+beforeAll(async () => {
+  village = await server.foundVillage();
+  marco = await moderatorOf(village, 'Marco');
+  reporters = await threeNeighbours(village);
+});
+
+beforeEach(async () => {
+  anna = await village.resident('Anna');
+  post = await publish(anna, { visibility: 'municipality' });
+  target = targetOf('post', post);
+});
+
+const status = async () => (await read(posts().doc(post.id))).status;
+const filed = () => readAll(reportsIn(caseIdOf(target)));
+
+async function commentBy(person) {
+  const comment = { id: `on-${post.id}`, postId: post.id, body: 'Nonsense' };
+  await person.call(saveComment, comment);
+  return comment;
+}
+
+test('a person counts once, however often they report', async () => {
+  const [rita, rolf] = reporters;
+  const answers = await reportAll([rita, rita, rita, rolf], target);
+  expect(answers.filter(({ isRepeat }) => isRepeat)).toHaveLength(2);
+  await publish(anna, { ...post, body: 'Other words' });
+  expect(await report(rita, target)).toEqual({ isRepeat: true });
+  expect(await filed()).toHaveLength(2);
+  expect(await status()).toBe('published');
+});
+
+test('reports that arrive at once hide a post once, and its author learns of no reporter', async () => {
+  const everyone = [...reporters, await village.resident('Remo')];
+  await reportAll(everyone, target);
+  expect(await read(posts().doc(post.id))).toMatchObject({ status: 'hidden', audiences: [] });
+  expect(await read(cases().doc(caseIdOf(target)))).toMatchObject({ openReportCount: 4 });
+  expect(await server.pushesTo(anna)).toEqual(['Your post is hidden until it is reviewed']);
+  expect(await server.pushesTo(marco)).toContain('A reported post is hidden until you review it');
+
+  const readable = JSON.stringify([
+    await readAll(notifications.of(anna.id)),
+    await read(decisions().doc(caseIdOf(target))),
+    await read(posts().doc(post.id)),
+  ]);
+  expect(readable).not.toMatch(
+    new RegExp(['Insulting', ...everyone.map(({ id }) => id)].join('|')),
+  );
+});
+
+test('editing neither escapes the reports nor unhides, and each report keeps what it saw', async () => {
+  for (const [index, reporter] of reporters.entries()) {
+    await report(reporter, target);
+    await publish(anna, { ...post, body: `Version ${index}` });
+  }
+  expect(await read(posts().doc(post.id))).toMatchObject({ status: 'hidden', audiences: [] });
+  const seen = (await filed()).map(({ evidence }) => evidence.body).sort();
+  expect(seen).toEqual([post.body, 'Version 0', 'Version 1']);
+});
+
+test('after a dismissal the same people can hide only a new text', async () => {
+  await reportAll(reporters, target);
+  await dismiss(marco, target);
+  await reportAll(reporters, target);
+  expect(await status()).toBe('published');
+  await publish(anna, { ...post, body: 'Worse words' });
+  await reportAll(reporters, target);
+  expect(await status()).toBe('hidden');
+});
+
+test('reports alone hide no comment and suspend nobody', async () => {
+  const comment = await commentBy(anna);
+  await reportAll(reporters, targetOf('comment', comment));
+  await reportAll(reporters, targetOf('user', anna));
+  expect((await read(comments().doc(comment.id))).hidden).toBe(false);
+  expect((await read(users().doc(anna.id))).suspended).toBe(false);
+});
+
+test('notifications that quote a hidden post go with it', async () => {
+  const quoting = async () => {
+    await server.runJobs();
+    return readAll(notifications.all().where('postId', '==', post.id));
+  };
+  await commentBy(marco);
+  expect(await quoting()).toHaveLength(1);
+  await reportAll(reporters, target);
+  expect(await quoting()).toEqual([]);
+});
+
+test('a reported picture outlasts its post until the review', async () => {
+  const url = server.uploadPicture(anna);
+  await publish(anna, { ...post, imageUrls: [url] });
+  await report(reporters[0], target);
+  await anna.call(deletePost, { postId: post.id });
+  await server.runJobs();
+  expect(server.pictures).toContain(url);
+  await dismiss(marco, target);
+  await server.runJobs();
+  expect(server.pictures).not.toContain(url);
+  expect(await read(posts().doc(post.id))).toBeUndefined();
+});
+
+test('a report needs a reason, and something of another person that the reporter may read', async () => {
+  const nextDoor = await village.resident('Max', village.matzendorf);
+  const stranger = await (await server.foundVillage()).resident('Sepp');
+  const comment = targetOf('comment', await commentBy(anna));
+  expect(await refusalOf(report(marco, target, ' '))).toBe('required');
+  expect(await refusalOf(report(anna, target))).toBe('forbidden');
+  expect(await refusalOf(report(nextDoor, target))).toBe('notFound');
+  expect(await refusalOf(report(nextDoor, comment))).toBe('notFound');
+  expect(await refusalOf(report(stranger, targetOf('user', anna)))).toBe('notFound');
+});
