@@ -180,5 +180,73 @@ service cloud.firestore {
     match /decisions/{caseId} {
       allow get: if isOwner(resource.data.userId);
     }
+
+    match /threads/{threadId} {
+      allow read: if holdsAnyOf(resource.data.audiences);
+    }
+
+    match /messages/{messageId} {
+      function threadOf(message) {
+        return get(/databases/$(database)/documents/threads/$(message.threadId)).data;
+      }
+
+      function isOwnAndValid(message) {
+        return message.keys().hasOnly(['id', 'threadId', 'text', 'imageUrl', 'authorUserId',
+            'authorName', 'authorPhotoUrl', 'recorded', 'createdAt'])
+          && message.id == messageId
+          && messageId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}')
+          && isOwner(message.authorUserId)
+          && message.authorName == me().firstName + ' ' + me().lastName
+          && message.authorPhotoUrl == null
+          && isText(message.text, 2000)
+          && (message.imageUrl == null ? message.text != '' : isText(message.imageUrl, 2000))
+          && message.recorded == false
+          && message.createdAt == request.time;
+      }
+
+      function mayWriteTo(userId, thread) {
+        let profile = get(/databases/$(database)/documents/profiles/$(userId)).data;
+        return livesInRegion(profile.regionId)
+          && (!profile.directoryOptOut || thread.messageCount > 0 || thread.postId != null)
+          && !exists(/databases/$(database)/documents/users/$(userId)/blocks/$(request.auth.uid));
+      }
+
+      function partnerIn(thread) {
+        return thread.people[thread.people[0].authorUserId == request.auth.uid ? 1 : 0].authorUserId;
+      }
+
+      function mayWriteIn(thread) {
+        return holdsAnyOf(thread.audiences)
+          && !me().suspended
+          && (thread.kind != 'direct' || mayWriteTo(partnerIn(thread), thread));
+      }
+
+      function isWithinHourlyLimit() {
+        let state = /databases/$(database)/documents/chatStates/$(request.auth.uid);
+        let sent = exists(state) ? get(state).data.get('sent', null) : null;
+        return sent == null || sent.count < 600 || sent.until <= request.time.toMillis();
+      }
+
+      allow read: if holdsAnyOf(threadOf(resource.data).audiences);
+      allow create: if isOwnAndValid(request.resource.data)
+        && mayWriteIn(threadOf(request.resource.data))
+        && isWithinHourlyLimit();
+    }
+
+    match /chatStates/{userId} {
+      function isValid(state) {
+        let seen = state.get('seen', {});
+        let mutedIds = state.get('mutedIds', []);
+        return seen is map && seen.size() <= 5000 && mutedIds is list && mutedIds.size() <= 1000;
+      }
+
+      allow get: if isOwner(userId);
+      allow create: if isOwner(userId)
+        && request.resource.data.keys().hasOnly(['seen', 'mutedIds'])
+        && isValid(request.resource.data);
+      allow update: if isOwner(userId)
+        && changesOnly(['seen', 'mutedIds'])
+        && isValid(request.resource.data);
+    }
   }
 }

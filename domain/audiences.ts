@@ -40,7 +40,7 @@ function addressees(post: Addressing): string[] {
 }
 
 export const isGroupAudience = (key: string): boolean => key.startsWith(audience.group(''));
-const isTeamAudience = (key: string): boolean => key.startsWith(audience.team(''));
+export const isTeamAudience = (key: string): boolean => key.startsWith(audience.team(''));
 export const isModeratorsAudience = (key: string): boolean =>
   key.startsWith(audience.moderators(''));
 

@@ -70,6 +70,10 @@ export const REFUSAL_CODES = [
   'chooseReason',
   'ownCase',
   'cannotObject',
+  // Chat
+  'notInRegion',
+  'takesNoMessages',
+  'cannotWriteHere',
 ] as const;
 
 export type RefusalCode = (typeof REFUSAL_CODES)[number];

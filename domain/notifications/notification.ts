@@ -34,6 +34,8 @@ export interface Notice {
   actorId: string | null;
   /** The post it is about. Only those who may read it at the time of delivery are told. */
   postId: string | null;
+  /** The chat it comes from. It is only pushed, and not to those who muted that chat. */
+  threadId?: string;
   /** Of the notices that share this id, a person gets only the first. */
   onceAs?: string;
 }

@@ -1,5 +1,6 @@
 export { accountsArea } from './accounts';
 export { calendarsArea } from './calendars';
+export { chatArea } from './chat';
 export { commentsArea } from './comments';
 export { eventsArea } from './events';
 export { groupsArea } from './groups';

@@ -1,9 +1,11 @@
 import { FORMER_MEMBER, fullName, type Byline } from '@/domain/accounts/user';
 import { memberStamp } from '@/domain/groups/membership';
 
-import { collection, profiles } from '../core/collections';
+import { threadStamps } from '../chat/stamps';
+import { profiles } from '../core/collections';
 import type { ServerServices } from '../core/services';
 import { pageAfter, type JobKind } from '../jobs/job';
+import { bylinesIn, type Stamps } from './stamps';
 
 /** The person as they appear on what they write. */
 export async function readByline(userId: string, { media }: ServerServices): Promise<Byline> {
@@ -18,27 +20,28 @@ export async function readByline(userId: string, { media }: ServerServices): Pro
   };
 }
 
-const COLLECTIONS_WITH_BYLINES = [
-  'posts',
-  'comments',
-  'attendance',
-  'cases',
-  'caseLog',
-  'memberships',
-];
+const STAMPS: Record<string, Stamps<unknown>> = {
+  posts: bylinesIn('posts'),
+  comments: bylinesIn('comments'),
+  attendance: bylinesIn('attendance'),
+  cases: bylinesIn('cases'),
+  caseLog: bylinesIn('caseLog'),
+  memberships: bylinesIn('memberships', memberStamp),
+  messages: bylinesIn('messages'),
+  threads: threadStamps,
+};
 
 /** Brings a person's bylines up to date with their profile, or with its being gone. */
 export const restampBylines: JobKind<{ userId: string; names?: string[]; afterId?: string }> = {
   name: 'restampBylines',
-  async step({ userId, names = COLLECTIONS_WITH_BYLINES, afterId }, { tx, services }) {
+  async step({ userId, names = Object.keys(STAMPS), afterId }, { tx, services }) {
     const [name, ...later] = names;
-    if (!name) return null;
-    const written = collection<Byline>(name)().where('authorUserId', '==', userId);
-    const { docs, lastId } = await pageAfter(tx, written, afterId);
+    const stamps = name && STAMPS[name];
+    if (!stamps) return null;
+    const { docs, lastId } = await pageAfter(tx, stamps.naming(userId), afterId);
     // Read after the page, so that of two jobs the one with the older profile cannot commit last.
     const byline = await readByline(userId, services);
-    const stamp = name === 'memberships' ? memberStamp(byline) : byline;
-    docs.forEach(({ ref }) => tx.update(ref, stamp));
+    docs.forEach((doc) => stamps.restamp(tx, doc, userId, byline));
     return lastId ? { userId, names, afterId: lastId } : { userId, names: later };
   },
 };

@@ -7,15 +7,10 @@ import type { Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
 
 import { readByline } from '../accounts/bylines';
+import { messages, threads } from '../chat/collections';
 import type { ResidentContext } from '../core/callable';
-import { collection, comments, posts, profiles, subcollection } from '../core/collections';
+import { comments, posts, profiles } from '../core/collections';
 import type { Transaction } from '../core/transaction';
-
-const threads = collection<{ audiences: string[] }>('threads');
-const messages = subcollection<{ senderId: string; text: string; imageUrl: string | null }>(
-  'threads',
-  'messages',
-);
 
 /** What was reported, whose it is, and where it belongs. */
 export interface Finding {
@@ -78,10 +73,10 @@ async function readMessage(
   refuseUnless(threadId && messageId, 'invalidInput');
   const [thread, message] = await Promise.all([
     tx.get(threads().doc(threadId)),
-    tx.get(messages.of(threadId).doc(messageId)),
+    tx.get(messages().doc(messageId)),
   ]);
   refuseUnless(thread && sharesAudience(reporter.audiences, thread.audiences), 'notFound');
-  refuseUnless(message?.senderId === targetId, 'notFound');
+  refuseUnless(message?.threadId === threadId && message.authorUserId === targetId, 'notFound');
   return textAndPicture('message', message.text, message.imageUrl);
 }
 

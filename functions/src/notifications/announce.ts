@@ -21,8 +21,10 @@ export const fanOut: JobKind<{ notice: Notice; to: Recipients }> = {
   async step({ notice, to }, { tx, jobId, now, services }) {
     const { people, rest } = await nextPeople(tx, to);
     const told = await whoShouldHear(tx, people, notice);
-    const notification = { ...notice, id: notice.onceAs ?? jobId, read: false, createdAt: now };
-    told.forEach(({ id }) => tx.set(notifications.of(id).doc(notification.id), notification));
+    if (!notice.threadId) {
+      const notification = { ...notice, id: notice.onceAs ?? jobId, read: false, createdAt: now };
+      told.forEach(({ id }) => tx.set(notifications.of(id).doc(notification.id), notification));
+    }
     if (services.push && told.length > 0) {
       const recipients = told.map(({ id, language }) => ({ id, language }));
       enqueue(tx, sendPushes, { notice, recipients, failures: 0 });

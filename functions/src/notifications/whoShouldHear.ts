@@ -1,7 +1,9 @@
 import type { User } from '@/domain/accounts/user';
 import { sharesAudience } from '@/domain/audiences';
+import { isMuted } from '@/domain/chat/chatState';
 import { wants, type Notice } from '@/domain/notifications/notification';
 
+import { chatStates } from '../chat/collections';
 import { blocks, notificationPrefs, notifications, posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 
@@ -9,17 +11,27 @@ import type { Transaction } from '../core/transaction';
 export async function whoShouldHear(
   tx: Transaction,
   people: User[],
-  { actorId, postId, category, onceAs }: Notice,
+  { actorId, postId, threadId, category, onceAs }: Notice,
 ): Promise<User[]> {
   const post = postId ? await tx.get(posts().doc(postId)) : undefined;
   if (postId && !post) return [];
   const readers = people.filter(
-    (user) => user.phoneVerified && user.id !== actorId && (!post || sharesAudience(user.audiences, post.audiences)),
+    (user) =>
+      user.phoneVerified &&
+      user.id !== actorId &&
+      (!post || sharesAudience(user.audiences, post.audiences)),
   );
-  const [prefs, earlier, blocksOfActor] = await Promise.all([
+  const [prefs, earlier, blocksOfActor, chats] = await Promise.all([
     tx.getAll(readers.map(({ id }) => notificationPrefs().doc(id))),
     tx.getAll(onceAs ? readers.map(({ id }) => notifications.of(id).doc(onceAs)) : []),
     tx.getAll(actorId ? readers.map(({ id }) => blocks.of(id).doc(actorId)) : []),
+    tx.getAll(threadId ? readers.map(({ id }) => chatStates().doc(id)) : []),
   ]);
-  return readers.filter((_, index) => wants(prefs[index], category) && !earlier[index] && !blocksOfActor[index]);
+  return readers.filter(
+    (_, index) =>
+      wants(prefs[index], category) &&
+      !earlier[index] &&
+      !blocksOfActor[index] &&
+      !(threadId && isMuted(threadId, chats[index])),
+  );
 }

@@ -362,4 +362,22 @@ export const refusals = {
     fr: 'Veuillez choisir un motif.',
     it: 'Scelga un motivo.',
   },
+  notInRegion: {
+    en: 'You can only write to people who are in Tilia in your region.',
+    de: 'Sie können nur Personen schreiben, die in Ihrer Region bei Tilia sind.',
+    fr: 'Vous ne pouvez écrire qu’aux membres de Tilia de votre région.',
+    it: 'Può scrivere solo ai membri di Tilia della sua regione.',
+  },
+  takesNoMessages: {
+    en: 'This person is not taking messages at the moment.',
+    de: 'Diese Person nimmt zurzeit keine Nachrichten an.',
+    fr: 'Cette personne n’accepte pas de messages pour le moment.',
+    it: 'Al momento questa persona non accetta messaggi.',
+  },
+  cannotWriteHere: {
+    en: 'You cannot write in this chat at the moment.',
+    de: 'Sie können in diesem Chat zurzeit nicht schreiben.',
+    fr: 'Vous ne pouvez pas écrire dans cette conversation pour le moment.',
+    it: 'Al momento non può scrivere in questa chat.',
+  },
 } as const satisfies Record<RefusalCode, Translated>;

@@ -1,0 +1,67 @@
+import { z } from 'zod';
+
+import type { Byline, User } from '../accounts/user';
+import { audience, isGroupAudience, isTeamAudience } from '../audiences';
+import { contract } from '../contract';
+import { id } from '../fields';
+
+/** What the list of chats shows of a message. One with only a picture has no text. */
+export interface Preview extends Byline {
+  text: string;
+}
+
+/** `threads/{id}`: everything that its row in the list of chats shows. */
+export interface Thread {
+  id: string;
+  kind: 'direct' | 'group' | 'team';
+  /** Two people, a group or a team. Access follows the user document, and so ends at once. */
+  audiences: string[];
+  /** The two sides of a direct chat. */
+  people: Byline[];
+  /** The help or market post over which one of them last got in touch. */
+  postId: string | null;
+  /** The name of the group or team. */
+  name: string | null;
+  groupId: string | null;
+  messageCount: number;
+  lastMessage: Preview | null;
+  /** 0 keeps a direct chat out of both lists until someone has written. */
+  activeAt: number;
+}
+
+export const EMPTY_THREAD: Omit<Thread, 'id' | 'kind' | 'audiences'> = {
+  people: [],
+  postId: null,
+  name: null,
+  groupId: null,
+  messageCount: 0,
+  lastMessage: null,
+  activeAt: 0,
+};
+
+export const threadIdOf = {
+  direct: (userId: string, otherId: string): string =>
+    ['direct', ...[userId, otherId].sort()].join('_'),
+  group: (groupId: string): string => `group_${groupId}`,
+  team: (teamId: string): string => `team_${teamId}`,
+};
+
+export function threadLink(threadId: string): `/chat/${string}` {
+  return `/chat/${threadId}`;
+}
+
+export function chatAudiences(user: User): string[] {
+  const shared = user.audiences.filter((key) => isGroupAudience(key) || isTeamAudience(key));
+  return [audience.user(user.id), ...shared];
+}
+
+/** The other side of a direct chat. */
+export function partnerIn(thread: Thread, userId: string): Byline | undefined {
+  return thread.people.find(({ authorUserId }) => authorUserId !== userId);
+}
+
+/** Finds or starts the direct chat with a person. */
+export const openChatCall = contract(
+  'openChat',
+  z.strictObject({ userId: id, postId: id.nullish() }),
+).returning<{ threadId: string }>();

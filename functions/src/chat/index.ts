@@ -1,0 +1,6 @@
+import type { Area } from '../core/area';
+import { openChat } from './openChat';
+import { messageCreated } from './recordMessage';
+import { clearUpAfterThread } from './threads';
+
+export const chatArea: Area = { endpoints: [openChat, messageCreated], jobs: [clearUpAfterThread] };

@@ -1,0 +1,54 @@
+import { onDocumentCreated } from 'firebase-functions/firestore';
+
+import { FORMER_MEMBER } from '@/domain/accounts/user';
+import { afterSending } from '@/domain/chat/chatState';
+import { pictureOf } from '@/domain/chat/message';
+import { excerpt } from '@/domain/text';
+
+import { readByline } from '../accounts/bylines';
+import type { Endpoint } from '../core/endpoint';
+import type { ServerServices } from '../core/services';
+import { transact } from '../core/transaction';
+import { announce } from '../notifications/announce';
+import { chatStates, messages, threads } from './collections';
+import { noticeOfMessage } from './notices';
+
+const PREVIEW_LENGTH = 120;
+
+export const messageCreated: Endpoint = {
+  name: 'messageCreated',
+  deploy: (services) =>
+    onDocumentCreated({ document: 'messages/{messageId}', retry: true }, ({ params }) =>
+      recordMessage(params.messageId, services),
+    ),
+};
+
+/**
+ * Counts a message and tells the others, once, however often and in whatever order its trigger
+ * arrives. The counts take three writes: the message, its thread and the sender's state.
+ */
+export function recordMessage(messageId: string, services: ServerServices): Promise<void> {
+  return transact(async (tx) => {
+    const message = await tx.get(messages().doc(messageId));
+    if (!message || message.recorded) return;
+    const thread = await tx.get(threads().doc(message.threadId));
+    if (!thread) return;
+    const { authorUserId } = message;
+    const byline = authorUserId ? await readByline(authorUserId, services) : FORMER_MEMBER;
+    const imageUrl = pictureOf(message, services.media);
+    tx.update(messages().doc(messageId), { ...byline, imageUrl, recorded: true });
+
+    const preview = { ...byline, text: excerpt(message.text, PREVIEW_LENGTH) };
+    const sentAt = message.createdAt.toMillis();
+    const isLatest = !thread.lastMessage || sentAt >= thread.activeAt;
+    tx.update(threads().doc(thread.id), {
+      messageCount: thread.messageCount + 1,
+      ...(isLatest && { lastMessage: preview, activeAt: sentAt }),
+    });
+
+    if (!byline.authorUserId) return;
+    const stateRef = chatStates().doc(byline.authorUserId);
+    tx.set(stateRef, afterSending((await tx.get(stateRef)) ?? {}, thread.id, services.now()));
+    announce(tx, noticeOfMessage(thread, preview), { audiences: thread.audiences });
+  });
+}

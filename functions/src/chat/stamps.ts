@@ -1,0 +1,35 @@
+import { Filter } from 'firebase-admin/firestore';
+
+import type { Byline } from '@/domain/accounts/user';
+import { audience } from '@/domain/audiences';
+import type { Thread } from '@/domain/chat/thread';
+
+import type { Stamps } from '../accounts/stamps';
+import { threads } from './collections';
+import { removeThread } from './threads';
+
+/** A former member also leaves their direct chats, and a chat that both have left is removed. */
+export const threadStamps: Stamps<Thread> = {
+  naming: (userId) =>
+    threads().where(
+      Filter.or(
+        Filter.where('audiences', 'array-contains', audience.user(userId)),
+        Filter.where('lastMessage.authorUserId', '==', userId),
+      ),
+    ),
+  restamp(tx, doc, userId, byline) {
+    const { audiences, people, lastMessage } = doc.data();
+    const remaining = audiences.filter(
+      (key) => byline.authorUserId || key !== audience.user(userId),
+    );
+    if (remaining.length === 0) return removeThread(tx, doc.id);
+
+    const restamped = <Stamped extends Byline>(stamped: Stamped): Stamped =>
+      stamped.authorUserId === userId ? { ...stamped, ...byline } : stamped;
+    tx.update(doc.ref, {
+      audiences: remaining,
+      people: people.map(restamped),
+      lastMessage: lastMessage && restamped(lastMessage),
+    });
+  },
+};

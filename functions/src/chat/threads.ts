@@ -1,0 +1,49 @@
+import { audience } from '@/domain/audiences';
+import { pictureOf } from '@/domain/chat/message';
+import { EMPTY_THREAD, threadIdOf } from '@/domain/chat/thread';
+
+import type { Transaction } from '../core/transaction';
+import { enqueue, STEP_SIZE, type JobKind } from '../jobs/job';
+import { discardPictures } from '../pictures/pictures';
+import { messages, threads } from './collections';
+
+export interface ThreadOwner {
+  kind: 'group' | 'team';
+  /** The id of the group or team. */
+  id: string;
+  groupId: string;
+  name: string;
+}
+
+/** Creates the chat of a group or team, or renames it. */
+export async function saveThreadOf(
+  tx: Transaction,
+  { kind, id, groupId, name }: ThreadOwner,
+  now: number,
+): Promise<void> {
+  const ref = threads().doc(threadIdOf[kind](id));
+  const before = await tx.get(ref);
+  if (!before) {
+    const audiences = [audience[kind](id)];
+    tx.set(ref, { ...EMPTY_THREAD, id: ref.id, kind, audiences, name, groupId, activeAt: now });
+  } else if (before.name !== name) {
+    tx.update(ref, { name });
+  }
+}
+
+/** Ends access at once. The messages and their pictures follow. */
+export function removeThread(tx: Transaction, threadId: string): void {
+  tx.delete(threads().doc(threadId));
+  enqueue(tx, clearUpAfterThread, { threadId });
+}
+
+export const clearUpAfterThread: JobKind<{ threadId: string }> = {
+  name: 'clearUpAfterThread',
+  async step({ threadId }, { tx, services }) {
+    const docs = await tx.query(messages().where('threadId', '==', threadId).limit(STEP_SIZE));
+    docs.forEach(({ ref }) => tx.delete(ref));
+    const pictures = docs.flatMap((doc) => pictureOf(doc.data(), services.media) ?? []);
+    discardPictures(tx, pictures);
+    return docs.length === STEP_SIZE ? { threadId } : null;
+  },
+};
