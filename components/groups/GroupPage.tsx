@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,15 +15,15 @@ import { goBack } from '@/lib/navigation';
 import { AdminButton } from './AdminButton';
 import { JoinBar } from './JoinBar';
 import { TabContent } from './TabContent';
-import { GROUP_TABS, type GroupTab } from './tabs';
+import { GROUP_TABS } from './tabs';
 import { useWriteAction } from './useWriteAction';
 
 export function GroupPage({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const isMember = mayInGroup(user, group.id, 'takePart');
-  const [chosenTab, setTab] = useState<GroupTab>();
-  const tab = chosenTab ?? (isMember ? 'posts' : 'portrait');
+  const params = useLocalSearchParams<{ tab?: string }>();
+  const tab = GROUP_TABS.find((known) => known === params.tab) ?? (isMember ? 'posts' : 'portrait');
   const write = useWriteAction({ group, tab });
 
   return (
@@ -41,7 +42,7 @@ export function GroupPage({ group }: { group: Group }): ReactElement {
           label={group.name}
           options={GROUP_TABS.map((value) => ({ value, label: t(`groups.tabs.${value}`) }))}
           value={tab}
-          onChange={setTab}
+          onChange={(chosen) => router.setParams({ tab: chosen })}
         />
       </View>
       <TabContent group={group} tab={tab} />

@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Resident } from '@/dev/demo/resident';
+import type { GroupInput } from '@/domain/groups/calls';
 import { saveGroup } from '@/functions/src/groups/saveGroup';
 import { saveTeam } from '@/functions/src/groups/teams';
 
 export { admit } from '@/dev/demo/members';
 
 /** Founds a club, and returns what was sent, ready to be changed and sent again. */
-export async function foundGroup(owner, fields = {}) {
+export async function foundGroup(owner: Resident, fields: Partial<GroupInput> = {}) {
   const id = randomUUID();
-  const input = {
+  const input: GroupInput = {
     id,
     name: `Club ${id.slice(0, 8)}`,
     kind: 'club',
@@ -20,7 +22,7 @@ export async function foundGroup(owner, fields = {}) {
   return input;
 }
 
-export async function formTeam(admin, groupId, members, name = 'Committee') {
+export async function formTeam(admin: Resident, groupId: string, members: Resident[], name = 'Committee') {
   const id = randomUUID();
   await admin.call(saveTeam, { id, groupId, name, add: members.map((member) => member.id) });
   return { id, groupId, name };
