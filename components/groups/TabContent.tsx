@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UpcomingEvents } from '@/components/events/UpcomingEvents';
+import { PostDrafts } from '@/components/posts/PostDrafts';
 import { PostList } from '@/components/posts/PostList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -30,11 +31,13 @@ export function TabContent({ group, tab }: TabProps): ReactElement {
       </ScrollBody>
     );
   }
+  const drafts = <PostDrafts groupId={group.id} />;
   switch (tab) {
     case 'posts':
       return (
         <PostList
           source={publicPostsSource(group, user)}
+          header={drafts}
           empty={{ icon: 'newspaper-outline', ...texts('noPosts') }}
         />
       );
@@ -42,6 +45,7 @@ export function TabContent({ group, tab }: TabProps): ReactElement {
       return (
         <PostList
           source={forumSource(group.id)}
+          header={drafts}
           empty={{ icon: 'chatbubbles-outline', ...texts('emptyForum') }}
         />
       );
@@ -49,6 +53,7 @@ export function TabContent({ group, tab }: TabProps): ReactElement {
       return (
         <UpcomingEvents
           sourceAt={(now) => groupAgendaSource(user, group.id, now)}
+          header={drafts}
           empty={{ icon: 'calendar-outline', ...texts('noEvents') }}
         />
       );

@@ -5,25 +5,33 @@ import { StyleSheet } from 'react-native';
 import { DraftStatus } from '@/components/drafts/DraftStatus';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import type { PostForm } from '@/domain/posts/form';
 import { SECTION_OF, type PostType, type Section } from '@/domain/posts/post';
 import { useDrafts } from '@/hooks/useDrafts';
 import { openComposer } from '@/lib/navigation';
 import { postOutbox } from '@/lib/outboxes/posts';
 
-/** What the person has written for a section and is not published yet. */
-export function PostDrafts({
-  section,
-  type,
-}: {
-  section: Section;
+interface Scope {
+  section?: Section;
   type?: PostType;
-}): ReactElement[] {
+  /** Written as this group, or to it. */
+  groupId?: string;
+}
+
+function isIn({ section, type, groupId }: Scope, post: PostForm): boolean {
+  return (
+    (!section || SECTION_OF[post.type] === section) &&
+    (!type || post.type === type) &&
+    (!groupId || post.authorGroupId === groupId || post.groupIds.includes(groupId))
+  );
+}
+
+/** What the person has written for a list and is not published yet. */
+export function PostDrafts(scope: Scope): ReactElement[] {
   const { t } = useTranslation();
   const { drafts } = useDrafts(postOutbox);
   return drafts
-    .filter(
-      ({ content }) => SECTION_OF[content.type] === section && (!type || content.type === type),
-    )
+    .filter(({ content }) => isIn(scope, content))
     .map((draft) => (
       <Card key={draft.id} edge="warm" style={styles.draft}>
         <Text variant="strong" numberOfLines={2}>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -9,8 +9,12 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
+/** With less of the window than this for each, segments tighten before they wrap. */
+const ROOMY_WIDTH = 74;
+
 export function Segments<T>({ label, options, value, onChange }: ChoiceProps<T>): ReactElement {
   const theme = useTheme();
+  const isTight = useWindowDimensions().width / options.length < ROOMY_WIDTH;
   return (
     <View
       role="tablist"
@@ -27,10 +31,14 @@ export function Segments<T>({ label, options, value, onChange }: ChoiceProps<T>)
             label={option.label}
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, selected && { backgroundColor: theme.tones.primary.tint }]}
+            style={[
+              styles.segment,
+              isTight && styles.tight,
+              selected && { backgroundColor: theme.tones.primary.tint },
+            ]}
           >
             {option.icon && <Icon name={option.icon} size={16} tone={tone} />}
-            <Text variant="small" tone={tone} bold centered>
+            <Text variant={isTight ? 'caption' : 'small'} tone={tone} bold centered>
               {option.label}
             </Text>
           </Tappable>
@@ -57,4 +65,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     borderRadius: radius.md,
   },
+  tight: { paddingHorizontal: 2 },
 });

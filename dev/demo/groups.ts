@@ -4,6 +4,7 @@ import { saveGroup } from '@/functions/src/groups/saveGroup';
 import { saveTeam } from '@/functions/src/groups/teams';
 
 import type { Demo } from './demo';
+import { seedGroupPosts } from './groupPosts';
 import { admit } from './members';
 
 const LONG_AGO = 60 * DAY;
@@ -79,4 +80,5 @@ async function seedOpenGroups({ people, pictures }: Demo): Promise<void> {
 export async function seedGroups(demo: Demo): Promise<void> {
   await seedBrassBand(demo);
   await seedOpenGroups(demo);
+  await seedGroupPosts(demo);
 }

@@ -1,3 +1,4 @@
+import { labelsFromTheTop } from '@/dev/tools/browser/rows';
 import { blocks, profiles } from '@/functions/src/core/collections';
 
 import { publish } from '../support/village';
@@ -10,14 +11,6 @@ async function openNeighbours(page) {
   await tap(page, 'Village', 'tab');
   await tap(page, 'Neighbours');
 }
-
-/** A list recycles its rows, so their order in the page is not their order on the screen. */
-const labelsFromTheTop = (rows) =>
-  rows.evaluateAll((elements) =>
-    elements
-      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-      .map((element) => element.ariaLabel),
-  );
 
 test('acceptance 8: someone who opts out is absent from Neighbours', async ({
   village,

@@ -5,6 +5,8 @@ import { changeMembership } from '@/functions/src/groups/changeMembership';
 import { closeGroup } from '@/functions/src/groups/closeGroup';
 import { saveGroup } from '@/functions/src/groups/saveGroup';
 import { deleteTeam, saveTeam } from '@/functions/src/groups/teams';
+import { deletePost } from '@/functions/src/posts/deletePost';
+import { websiteLinks } from '@/functions/src/website/websiteFeed';
 
 import { admit, formTeam, foundGroup } from '../support/groups';
 import { castOfPeople, whoMay } from '../support/rules';
@@ -99,6 +101,8 @@ describe('the rules', () => {
 
 describe('the calls', () => {
   const newTeam = () => formTeam(people.owner, group.id, []);
+  const postAs = (actor) => publish(actor, { authorGroupId: group.id });
+  const newPost = () => postAs(people.owner);
   const onA = (standing, action, role) => [
     (actor, person) => change(actor, action, person, role),
     () => someone(standing),
@@ -109,6 +113,17 @@ describe('the calls', () => {
     'write in the forum': [
       MEMBERS,
       (actor) => publish(actor, { visibility: 'groupInternal', groupIds: [group.id] }),
+    ],
+    'post as the group': [EDITORS, postAs],
+    'edit its post': [EDITORS, (actor, post) => publish(actor, { ...post, body: 'New' }), newPost],
+    'delete its post': [
+      EDITORS,
+      (actor, { id }) => actor.call(deletePost, { postId: id }),
+      newPost,
+    ],
+    'rotate the feed key': [
+      ADMINS,
+      (actor) => actor.call(websiteLinks, { groupId: group.id, rotate: true }),
     ],
     'edit the portrait': [ADMINS, (actor) => actor.call(saveGroup, group)],
     'approve a request': [ADMINS, ...onA('applicant', 'approve')],

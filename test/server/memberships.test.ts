@@ -141,7 +141,7 @@ describe('leaving', () => {
     expect(await refusalOf(comment(anna, 'late'))).toBe('notFound');
   });
 
-  test('takes an internal event out of one’s calendar, and frees the place', async () => {
+  test('frees one’s place at an internal event', async () => {
     const startsAt = server.time + DAY;
     const event = { startsAt, endsAt: startsAt + HOUR, place: 'Hall', maxParticipants: 1 };
     const { id: postId } = await inForum(ruedi, { type: 'event', event });
