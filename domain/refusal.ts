@@ -74,6 +74,13 @@ export const REFUSAL_CODES = [
   'notInRegion',
   'takesNoMessages',
   'cannotWriteHere',
+  // Series and shifts
+  'seriesTooShort',
+  'seriesTooLong',
+  'neededInvalid',
+  'shiftTooFar',
+  'shiftOver',
+  'shiftGone',
 ] as const;
 
 export type RefusalCode = (typeof REFUSAL_CODES)[number];

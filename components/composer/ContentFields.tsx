@@ -6,6 +6,7 @@ import { EventFields } from '@/components/events/EventFields';
 import { FormText } from '@/components/forms/FormText';
 import { MarketFields } from '@/components/market/MarketFields';
 import { PollFields } from '@/components/polls/PollFields';
+import { ScopeField } from '@/components/series/ScopeField';
 import { POST_LIMITS } from '@/domain/posts/calls';
 import { SECTION_OF } from '@/domain/posts/post';
 import type { ComposerPart } from '@/hooks/useComposer';
@@ -17,6 +18,7 @@ export function ContentFields({ control }: ComposerPart): ReactElement {
   const titleLabel = t(type === 'poll' ? 'composer.question' : 'composer.title');
   return (
     <>
+      <ScopeField control={control} />
       <FormText control={control} name="title" label={titleLabel} limit={POST_LIMITS.title} />
       <FormText
         control={control}

@@ -3,12 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/ui/Column';
 import { Fact } from '@/components/ui/Fact';
+import type { SeriesDetails } from '@/domain/series/series';
 import type { Attending } from '@/hooks/useAttendance';
 import { dotted } from '@/lib/i18n/dotted';
 import { formatTimes } from '@/lib/i18n/eventTimes';
 
+interface Props {
+  of: Attending;
+  series: SeriesDetails | undefined;
+}
+
 /** When, where and how many. */
-export function EventFacts({ of: { event, now } }: { of: Attending }): ReactElement {
+export function EventFacts({ of: { event, now }, series }: Props): ReactElement {
   const { t } = useTranslation();
   const { acceptedCount: count, maxParticipants: max, waitingIds } = event;
   const going =
@@ -17,6 +23,7 @@ export function EventFacts({ of: { event, now } }: { of: Attending }): ReactElem
   return (
     <Column gap="xs">
       <Fact icon="time-outline" text={formatTimes(event, now)} />
+      {series && <Fact icon="repeat-outline" text={t(`series.rhythms.${series.rhythm}`)} />}
       {event.place !== '' && <Fact icon="location-outline" text={event.place} />}
       {(count > 0 || max !== null) && <Fact icon="people-outline" text={dotted(going, waiting)} />}
     </Column>

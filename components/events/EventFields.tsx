@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormText } from '@/components/forms/FormText';
 import { MomentField } from '@/components/forms/MomentField';
+import { RepeatFields } from '@/components/series/RepeatFields';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { EVENT_LIMITS } from '@/domain/events/calls';
 import type { ComposerPart } from '@/hooks/useComposer';
@@ -39,6 +40,7 @@ export function EventFields({ control }: ComposerPart): ReactElement {
         onChange={end.field.onChange}
         error={problemText(end.fieldState.error)}
       />
+      <RepeatFields control={control} />
       <FormText
         control={control}
         name="event.place"

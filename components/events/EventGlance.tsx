@@ -23,7 +23,7 @@ export function EventGlance({ post }: { post: EventPost }): ReactElement {
     );
   return (
     <>
-      <EventFacts of={attending} />
+      <EventFacts of={attending} series={post.series} />
       <Row spread wrap>
         <EventStatus of={attending} />
         {takesAnswers(event, now) && answer}

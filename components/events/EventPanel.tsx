@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AllDates } from '@/components/series/AllDates';
 import { Column } from '@/components/ui/Column';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { takesAnswers } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
+import { isSeriesDate } from '@/domain/series/dates';
 import { useAttendance } from '@/hooks/useAttendance';
 import { attempt } from '@/lib/failures';
 import { shareCalendar } from '@/lib/shareCalendar';
@@ -23,7 +25,7 @@ export function EventPanel({ post }: { post: EventPost }): ReactElement {
   const isOpen = post.status !== 'hidden' && takesAnswers(event, now);
   return (
     <>
-      <EventFacts of={attending} />
+      <EventFacts of={attending} series={post.series} />
       {isOpen && event.maxParticipants !== null && (
         <ProgressBar
           label={t('events.placesTaken')}
@@ -34,6 +36,7 @@ export function EventPanel({ post }: { post: EventPost }): ReactElement {
       {isOpen && <AnswerToggle postId={post.id} of={attending} />}
       <Column>
         <WhoIsComing post={post} />
+        {isSeriesDate(post) && <AllDates post={post} />}
         {isOpen && (
           <MenuRow
             icon="calendar-outline"

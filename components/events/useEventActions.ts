@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useEndSeries } from '@/components/series/useEndSeries';
 import type { MenuAction } from '@/components/ui/MenuRow';
 import { takesAnswers } from '@/domain/events/event';
 import type { Post } from '@/domain/posts/post';
@@ -9,21 +10,25 @@ import { attempt } from '@/lib/failures';
 import { confirm } from '@/lib/stores/dialog';
 
 /** What someone who manages the post can do because it is an event. */
-export function useEventActions({ id, event }: Post): MenuAction[] {
+export function useEventActions(post: Post): MenuAction[] {
   const { t } = useTranslation();
+  const { id, event, series } = post;
   const now = useNow();
+  const cancelFollowing = useEndSeries(post, 'cancel');
+  const label = t(series ? 'series.cancel.one' : 'events.cancel');
   if (!event || !takesAnswers(event, now)) return [];
 
   async function cancel(): Promise<void> {
     const isSure = await confirm({
       title: t('events.cancelQuestion'),
       message: t('events.cancelWarning'),
-      confirmLabel: t('events.cancel'),
+      confirmLabel: label,
       destructive: true,
     });
     if (isSure) await attempt(() => cancelEvent(id));
   }
   return [
-    { icon: 'close-circle-outline', tone: 'warm', label: t('events.cancel'), onPress: cancel },
+    { icon: 'close-circle-outline', tone: 'warm', label, onPress: cancel },
+    ...cancelFollowing,
   ];
 }

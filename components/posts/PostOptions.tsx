@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useEventActions } from '@/components/events/useEventActions';
 import { OptionsButton } from '@/components/forms/OptionsButton';
 import { useReportAction } from '@/components/moderation/useReportAction';
+import { useEndSeries } from '@/components/series/useEndSeries';
 import type { MenuAction } from '@/components/ui/MenuRow';
 import { mayManage, type Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/useAccount';
@@ -17,18 +18,23 @@ export function PostOptions({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const eventActions = useEventActions(post);
+  const deleteFollowing = useEndSeries(post, 'delete', leave);
+  const deleteLabel = t(post.series ? 'series.delete.one' : 'posts.delete');
   const report = useReportAction({ targetType: 'post', targetId: post.id });
+
+  function leave(): void {
+    postOutbox.discard(post.id);
+    goBack();
+  }
 
   async function remove(): Promise<void> {
     const isSure = await confirm({
       title: t('posts.deleteQuestion'),
       message: t('posts.deleteWarning'),
-      confirmLabel: t('posts.delete'),
+      confirmLabel: deleteLabel,
       destructive: true,
     });
-    if (!isSure || !(await attempt(() => deletePost(post.id)))) return;
-    postOutbox.discard(post.id);
-    goBack();
+    if (isSure && (await attempt(() => deletePost(post.id)))) leave();
   }
 
   const managing: MenuAction[] = [
@@ -38,7 +44,8 @@ export function PostOptions({ post }: { post: Post }): ReactElement {
       onPress: () => openComposer({ postId: post.id }),
     },
     ...eventActions,
-    { icon: 'trash-outline', tone: 'danger', label: t('posts.delete'), onPress: remove },
+    { icon: 'trash-outline', tone: 'danger', label: deleteLabel, onPress: remove },
+    ...deleteFollowing,
   ];
   return (
     <OptionsButton

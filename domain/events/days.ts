@@ -14,8 +14,8 @@ export interface Period {
   endsAt: number;
 }
 
-const LOCAL = { in: tz(TIME_ZONE) };
-const DAYS_A_WEEK = 7;
+export const LOCAL = { in: tz(TIME_ZONE) };
+export const DAYS_A_WEEK = 7;
 
 export function dayOf(moment: number, daysLater = 0): number {
   return addDays(startOfDay(moment, LOCAL), daysLater, LOCAL).getTime();

@@ -5,6 +5,7 @@ import { eventInput } from '../events/calls';
 import { id, line, paragraphs, pictureUrl } from '../fields';
 import { ITEM_STATES, marketInput } from '../market/market';
 import { pollInput } from '../polls/calls';
+import { repeatInput } from '../series/calls';
 import { POST_TYPES, VISIBILITIES } from './post';
 
 export const POST_LIMITS = { title: 120, body: 5000, images: 6, groups: 20, hourly: 120 };
@@ -23,6 +24,10 @@ export const postInput = z.strictObject({
   groupIds: z.array(id).max(POST_LIMITS.groups, 'tooMany').nullish(),
   poll: pollInput.nullish(),
   event: eventInput.nullish(),
+  /** Makes a new event the first date of a series. */
+  repeat: repeatInput.nullish(),
+  /** Makes the same edit to the later dates of its series. */
+  andFollowing: z.boolean().nullish(),
   market: marketInput.nullish(),
 });
 

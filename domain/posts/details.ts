@@ -1,7 +1,9 @@
+import type { EventInput } from '../events/calls';
 import { revisedEvent } from '../events/event';
 import { revisedItem } from '../market/market';
 import { revisedPoll } from '../polls/poll';
 import { refuseUnless } from '../refusal';
+import { newSeries } from '../series/series';
 import type { PostInput } from './calls';
 import type { Post, PostDetails } from './post';
 
@@ -10,7 +12,10 @@ export function detailsOf(input: PostInput, before: Post | undefined, now: numbe
   switch (input.type) {
     case 'event':
       refuseUnless(input.event, 'invalidInput', 'event');
-      return { event: revisedEvent(input.event, before?.event, now) };
+      return {
+        event: revisedEvent(input.event, before?.event, now),
+        ...seriesOf(input, input.event, before),
+      };
     case 'poll':
       refuseUnless(input.poll, 'invalidInput', 'poll');
       return { poll: revisedPoll(input.poll, before?.poll, now) };
@@ -21,4 +26,8 @@ export function detailsOf(input: PostInput, before: Post | undefined, now: numbe
     default:
       return {};
   }
+}
+
+function seriesOf({ id, repeat }: PostInput, event: EventInput, before?: Post): PostDetails {
+  return repeat && !before ? { series: newSeries(id, event.startsAt, repeat) } : {};
 }

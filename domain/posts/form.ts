@@ -3,11 +3,22 @@ import { blankEventForm, eventFormOf, eventInputOf, type EventForm } from '../ev
 import { BLANK_MARKET_FORM, marketFormOf, marketInputOf, type MarketForm } from '../market/form';
 import type { PollInput } from '../polls/calls';
 import { blankPollForm, pollFormOf } from '../polls/form';
+import { SINGLE_DATE, type SeriesForm } from '../series/form';
 import type { PostInput } from './calls';
 import { SECTION_OF, type Post, type PostType } from './post';
 
 /** What form, call and stored post have in the same shape. */
-type CommonFields = Pick<Post, 'type' | 'title' | 'body' | 'visibility' | 'municipalityId' | 'groupIds' | 'authorGroupId' | 'onWebsite'>;
+type CommonFields = Pick<
+  Post,
+  | 'type'
+  | 'title'
+  | 'body'
+  | 'visibility'
+  | 'municipalityId'
+  | 'groupIds'
+  | 'authorGroupId'
+  | 'onWebsite'
+>;
 
 function commonFields(of: CommonFields): CommonFields {
   const { type, title, body, visibility, municipalityId, groupIds, authorGroupId, onWebsite } = of;
@@ -18,7 +29,7 @@ function commonFields(of: CommonFields): CommonFields {
  * A post as it stands in the composer and in a draft. It has the fields of every type, so that
  * trying another type loses nothing.
  */
-export interface PostForm extends CommonFields {
+export interface PostForm extends CommonFields, SeriesForm {
   /** The post as it was when the edit began. */
   original: Post | null;
   poll: PollInput;
@@ -27,7 +38,8 @@ export interface PostForm extends CommonFields {
 }
 
 export function blankPostForm(user: User, type: PostType, now: number): PostForm {
-  const hasNobodyToAddress = user.defaultVisibility === 'groups' && Object.keys(user.groups).length === 0;
+  const hasNobodyToAddress =
+    user.defaultVisibility === 'groups' && Object.keys(user.groups).length === 0;
   return {
     original: null,
     type,
@@ -40,6 +52,7 @@ export function blankPostForm(user: User, type: PostType, now: number): PostForm
     onWebsite: false,
     poll: blankPollForm(now),
     event: blankEventForm(now),
+    ...SINGLE_DATE,
     market: BLANK_MARKET_FORM,
   };
 }
@@ -56,12 +69,12 @@ export function postFormOf(post: Post, user: User, now: number): PostForm {
 }
 
 export function postInputOf(id: string, form: PostForm): PostInput {
-  const { type } = form;
+  const { type, repeat, andFollowing } = form;
   return {
     id,
     ...commonFields(form),
     ...(type === 'poll' && { poll: form.poll }),
-    ...(type === 'event' && { event: eventInputOf(form.event) }),
+    ...(type === 'event' && { event: eventInputOf(form.event), repeat, andFollowing }),
     ...(SECTION_OF[type] === 'market' && { market: marketInputOf(form.market) }),
   };
 }

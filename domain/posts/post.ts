@@ -4,6 +4,7 @@ import type { Group } from '../groups/group';
 import { mayInGroup } from '../groups/roles';
 import type { MarketDetails } from '../market/market';
 import type { Poll } from '../polls/poll';
+import type { SeriesDetails } from '../series/series';
 
 export const SECTIONS = ['feed', 'help', 'market'] as const;
 export type Section = (typeof SECTIONS)[number];
@@ -42,6 +43,7 @@ export type Visibility = (typeof VISIBILITIES)[number];
 export interface PostDetails {
   poll?: Poll;
   event?: EventDetails;
+  series?: SeriesDetails;
   market?: MarketDetails;
 }
 

@@ -11,4 +11,5 @@ export { picturesArea } from './pictures';
 export { pollsArea } from './polls';
 export { postsArea } from './posts';
 export { regionsArea } from './regions';
+export { seriesArea } from './series';
 export { websiteArea } from './website';

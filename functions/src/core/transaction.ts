@@ -23,6 +23,7 @@ import { Refusal } from '@/domain/refusal';
 export class Transaction {
   private readonly batch = getFirestore().batch();
   private readonly unwritten = new Map<string, DocumentSnapshot<unknown>>();
+  private readonly seen = new Set<string>();
   private hasWrites = false;
 
   async get<Data>(ref: DocumentReference<Data>): Promise<Data | undefined> {
@@ -63,6 +64,13 @@ export class Transaction {
   /** Makes transactions that touch the same document take turns. */
   touch<Data>(ref: DocumentReference<Data>): void {
     this.update(ref as DocumentReference, { touches: FieldValue.increment(1) });
+  }
+
+  /** True once for each key: for what one commit should cause once, however much it changes. */
+  isFirst(key: string): boolean {
+    if (this.seen.has(key)) return false;
+    this.seen.add(key);
+    return true;
   }
 
   /** False when someone else was quicker. */

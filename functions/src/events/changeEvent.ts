@@ -5,8 +5,9 @@ import { everyoneIn, promotedBetween, stateOf } from '@/domain/events/places';
 import { posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
+import { reviewCards } from '../series/placeCards';
 import { attendanceRef } from './attendance';
-import { eventNotice, newsOf } from './notices';
+import { eventNotice, newsOf, tellOnce } from './notices';
 
 export interface Change {
   tx: Transaction;
@@ -34,5 +35,6 @@ export function followEventChange(before: EventDetails, post: EventPost, change:
   // It has no actor: a person must hear of their place even if they have blocked who freed it.
   announce(tx, eventNotice(post, 'promoted', null), { userIds: promoted });
   const news = newsOf(before, event, now);
-  if (news) announce(tx, eventNotice(post, news, actorId), { userIds: everyoneIn(event) });
+  if (news) tellOnce(tx, post, eventNotice(post, news, actorId));
+  if (event.sequence !== before.sequence) reviewCards(tx, post);
 }

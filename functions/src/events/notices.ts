@@ -50,9 +50,20 @@ export function newsOf(before: EventDetails, after: EventDetails, now: number): 
   return before.place === after.place ? null : 'relocated';
 }
 
+/** Tells all whom the event concerns. Of many dates that change together, each hears of their first. */
+export function tellOnce(
+  tx: Transaction,
+  post: EventPost,
+  notice: Notice,
+  userIds = everyoneIn(post.event),
+): void {
+  const subject = `${post.series?.id ?? post.id}/${notice.headline.en}`;
+  announce(tx, notice, { userIds: userIds.filter((id) => tx.isFirst(`${subject}/${id}`)) });
+}
+
 /** The post will be gone on delivery, so this notice stands without it. */
 export function tellOfDeletedEvent(tx: Transaction, post: Post, now: number): void {
   if (!isEvent(post) || post.status === 'hidden' || !takesAnswers(post.event, now)) return;
   const notice = { ...eventNotice(post, 'cancelled', post.authorUserId), link: '/events' };
-  announce(tx, { ...notice, postId: null }, { userIds: everyoneIn(post.event) });
+  tellOnce(tx, post, { ...notice, postId: null });
 }

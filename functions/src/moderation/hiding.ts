@@ -6,6 +6,7 @@ import type { Case } from '@/domain/moderation/case';
 import { comments, notifications, posts } from '../core/collections';
 import { deleteSome, enqueue, type JobKind } from '../jobs/job';
 import { closeIfDue } from '../polls/closing';
+import { setAlikeDatesHidden } from '../series/hideAlike';
 import type { Change } from './cases';
 import { setSuspended } from './suspensions';
 
@@ -39,7 +40,8 @@ async function setPostHidden(
   tx.update(posts().doc(postId), { status, audiences: audiencesOfPost({ ...post, status }) });
   // A poll's time may have run out while it was hidden.
   closeIfDue(tx, { ...post, status }, now);
-  if (hiddenBy) enqueue(tx, withdrawNotifications, { postId });
+  const postIds = [postId, ...(await setAlikeDatesHidden(tx, post, hiddenBy !== null))];
+  if (hiddenBy) postIds.forEach((id) => enqueue(tx, withdrawNotifications, { postId: id }));
   return hiddenBy ? whenShown : null;
 }
 

@@ -2,6 +2,7 @@ import type { Post } from '@/domain/posts/post';
 
 import { followEventEdit } from '../events/followEdit';
 import { scheduleClosing } from '../polls/closing';
+import { followSeriesSave } from '../series/followSave';
 import { announcePost } from './announcePost';
 import type { Saving } from './saving';
 
@@ -10,4 +11,5 @@ export async function applyConsequences(post: Post, saving: Saving): Promise<voi
   announcePost(post, saving);
   scheduleClosing(post, saving);
   followEventEdit(post, saving);
+  await followSeriesSave(post, saving);
 }

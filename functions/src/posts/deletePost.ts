@@ -9,6 +9,7 @@ import { attendance } from '../events/attendance';
 import { tellOfDeletedEvent } from '../events/notices';
 import { deleteSome, enqueue, type JobKind } from '../jobs/job';
 import { discardPictures } from '../pictures/pictures';
+import { reviewCards } from '../series/placeCards';
 import { readManagedPost } from './access';
 
 export const deletePost = residentCall(
@@ -22,6 +23,7 @@ export function removePost(tx: Transaction, post: Post, now: number): void {
   deleteForGood(tx, posts().doc(post.id), now);
   discardPictures(tx, post.imageUrls);
   tellOfDeletedEvent(tx, post, now);
+  reviewCards(tx, post);
   enqueue(tx, clearUpAfterPost, { postId: post.id });
 }
 

@@ -11,6 +11,7 @@ import { posts } from '../core/collections';
 import { readForSend } from '../core/sends';
 import { transact } from '../core/transaction';
 import { discardPictures, refuseForeignPictures } from '../pictures/pictures';
+import { limitNewSeries } from '../series/followSave';
 import { readAuthorGroup } from './authorGroup';
 import { buildPost } from './buildPost';
 import { applyConsequences } from './consequences';
@@ -25,6 +26,7 @@ export const savePost = residentCall(
       readAuthorGroup(input.authorGroupId),
       readRegion(user.regionId),
     ]);
+    await limitNewSeries(input, context);
     await transact(async (tx) => {
       const ref = posts().doc(input.id);
       const { before, isRepeat, sendIds } = await readForSend(tx, ref, input.sendId);

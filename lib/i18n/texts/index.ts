@@ -21,6 +21,7 @@ export { polls } from './polls';
 export { posts } from './posts';
 export { refusals } from './refusals';
 export { reports } from './reports';
+export { series } from './series';
 export { settings } from './settings';
 export { tabs } from './tabs';
 export { teams } from './teams';

@@ -380,4 +380,40 @@ export const refusals = {
     fr: 'Vous ne pouvez pas écrire dans cette conversation pour le moment.',
     it: 'Al momento non può scrivere in questa chat.',
   },
+  seriesTooShort: {
+    en: 'Choose a later day, so that there is a second date.',
+    de: 'Wählen Sie einen späteren Tag, damit es einen zweiten Termin gibt.',
+    fr: 'Choisissez un jour plus tardif, pour qu’il y ait une deuxième date.',
+    it: 'Scelga un giorno successivo, perché ci sia una seconda data.',
+  },
+  seriesTooLong: {
+    en: 'An event can repeat for up to a year.',
+    de: 'Ein Anlass kann sich höchstens ein Jahr lang wiederholen.',
+    fr: 'Un événement peut se répéter pendant un an au plus.',
+    it: 'Un evento può ripetersi al massimo per un anno.',
+  },
+  neededInvalid: {
+    en: 'Enter a whole number from 1 to 100.',
+    de: 'Geben Sie eine ganze Zahl von 1 bis 100 ein.',
+    fr: 'Saisissez un nombre entier de 1 à 100.',
+    it: 'Inserisca un numero intero da 1 a 100.',
+  },
+  shiftTooFar: {
+    en: 'A shift can be up to a week before or after the event.',
+    de: 'Eine Schicht darf höchstens eine Woche vor oder nach dem Anlass liegen.',
+    fr: 'Un créneau peut se situer au plus une semaine avant ou après l’événement.',
+    it: 'Un turno può cadere al massimo una settimana prima o dopo l’evento.',
+  },
+  shiftOver: {
+    en: 'This shift is over.',
+    de: 'Diese Schicht ist vorbei.',
+    fr: 'Ce créneau est terminé.',
+    it: 'Questo turno è terminato.',
+  },
+  shiftGone: {
+    en: 'The organiser has removed this from the list.',
+    de: 'Dieser Eintrag wurde von der Liste entfernt.',
+    fr: 'Cette entrée a été retirée de la liste.',
+    it: 'Questa voce è stata tolta dalla lista.',
+  },
 } as const satisfies Record<RefusalCode, Translated>;

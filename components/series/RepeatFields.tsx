@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useController, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { MomentField } from '@/components/forms/MomentField';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { usualRepeat } from '@/domain/series/form';
+import { RHYTHMS } from '@/domain/series/rhythm';
+import type { ComposerPart } from '@/hooks/useComposer';
+import { problemText } from '@/lib/failures';
+import { formatRhythm, summariseSeries } from '@/lib/i18n/rhythms';
+
+/** One switch, until the author wants the event to repeat. */
+export function RepeatFields({ control }: ComposerPart): ReactElement | null {
+  const { t } = useTranslation();
+  const [original, first] = useWatch({ control, name: ['original', 'event.startsAt'] });
+  const { value: repeat, onChange } = useController({ control, name: 'repeat' }).field;
+  const problem = useFormState({ control }).errors.repeat?.until;
+  if (original) return null;
+
+  return (
+    <>
+      <SwitchRow
+        label={t('series.repeats')}
+        value={!!repeat}
+        onChange={(isOn) => onChange(isOn ? usualRepeat(first) : null)}
+      />
+      {repeat && (
+        <>
+          <ChoiceChips
+            label={t('series.howOften')}
+            options={RHYTHMS.map((value) => ({ value, label: formatRhythm(value, first) }))}
+            value={repeat.rhythm}
+            onChange={(rhythm) => onChange({ ...repeat, rhythm })}
+          />
+          <MomentField
+            dateOnly
+            label={t('series.until')}
+            value={repeat.until}
+            onChange={(until) => onChange({ ...repeat, until })}
+            hint={summariseSeries(first, repeat)}
+            error={problemText(problem)}
+          />
+        </>
+      )}
+    </>
+  );
+}

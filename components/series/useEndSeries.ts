@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import type { MenuAction } from '@/components/ui/MenuRow';
+import type { Post } from '@/domain/posts/post';
+import type { Ending } from '@/domain/series/calls';
+import { endSeries } from '@/lib/api/series';
+import { attempt } from '@/lib/failures';
+import { confirm } from '@/lib/stores/dialog';
+
+const LOOKS = {
+  cancel: { icon: 'close-circle-outline', tone: 'warm' },
+  delete: { icon: 'trash-outline', tone: 'danger' },
+} as const;
+
+/** The menu's row for "this date and all that follow". A single event has none. */
+export function useEndSeries(post: Post, ending: Ending, onEnded?: () => void): MenuAction[] {
+  const { t } = useTranslation();
+
+  async function end(): Promise<void> {
+    const isSure = await confirm({
+      title: t(`series.${ending}.question`),
+      message: t('series.endWarning'),
+      confirmLabel: t(`series.${ending}.confirm`),
+      destructive: true,
+    });
+    if (isSure && (await attempt(() => endSeries(post.id, ending)))) onEnded?.();
+  }
+
+  return post.series
+    ? [{ ...LOOKS[ending], label: t(`series.${ending}.following`), onPress: end }]
+    : [];
+}

@@ -1,0 +1,49 @@
+import { dequal } from 'dequal';
+
+import { dayOf, type Period } from '../events/days';
+import { isRescheduled } from '../events/event';
+import { movedToDay } from '../events/wallClock';
+import type { PostInput } from '../posts/calls';
+import type { SeriesDate } from './dates';
+import { repeatedDay } from './rhythm';
+
+export interface Edit {
+  before: SeriesDate;
+  after: SeriesDate;
+}
+
+/** The same edit for a later date. What the edit left alone stays as that date has it. */
+export function carriedOver(edit: Edit, date: SeriesDate): PostInput {
+  function latest<Part>(partOf: (post: SeriesDate) => Part): Part {
+    return partOf(dequal(partOf(edit.before), partOf(edit.after)) ? date : edit.after);
+  }
+  return {
+    id: date.id,
+    type: date.type,
+    title: latest((post) => post.title),
+    body: latest((post) => post.body),
+    imageUrls: latest((post) => post.imageUrls),
+    onWebsite: latest((post) => post.onWebsite),
+    ...latest(({ visibility, municipalityId, groupIds }) => ({
+      visibility,
+      municipalityId,
+      groupIds,
+    })),
+    event: {
+      ...timesFor(date, edit),
+      place: latest(({ event }) => event.place),
+      maxParticipants: latest(({ event }) => event.maxParticipants),
+    },
+  };
+}
+
+function timesFor(date: SeriesDate, { before, after }: Edit): Period & { allDay: boolean } {
+  const { startsAt, endsAt, allDay } = date.event;
+  if (!isRescheduled(before.event, after.event)) return { startsAt, endsAt, allDay };
+
+  const { event, series } = after;
+  const keepsDay = dayOf(before.event.startsAt) === dayOf(event.startsAt);
+  const repeats = date.series.position - series.position;
+  const day = keepsDay ? startsAt : repeatedDay(event.startsAt, series.rhythm, repeats);
+  return { ...movedToDay(event, day), allDay: event.allDay };
+}

@@ -1,0 +1,40 @@
+import { dequal } from 'dequal';
+
+import { isOver, takesAnswers } from '../events/event';
+import { byStart, isEvent, type EventPost } from '../events/eventPost';
+import type { Post } from '../posts/post';
+import type { SeriesDetails } from './series';
+
+export type SeriesDate = EventPost & { series: SeriesDetails };
+
+export function isSeriesDate(post: Post | undefined): post is SeriesDate {
+  return isEvent(post) && post.series !== undefined;
+}
+
+function shownInOrder(dates: SeriesDate[]): SeriesDate[] {
+  return dates.filter(({ status }) => status !== 'hidden').sort(byStart);
+}
+
+/** The date that stands for its series in the feed: the next to take place, while there is one. */
+export function cardOf(dates: SeriesDate[], now: number): SeriesDate | undefined {
+  const shown = shownInOrder(dates);
+  return (
+    shown.find(({ event }) => takesAnswers(event, now)) ??
+    shown.find(({ event }) => !isOver(event, now)) ??
+    shown.at(-1)
+  );
+}
+
+/** Only the card is in lists of posts. Every date is in the agendas. */
+export function listing(isCard: boolean): { inFeed: boolean; agendaOnly: boolean } {
+  return { inFeed: isCard, agendaOnly: !isCard };
+}
+
+/** Whether whatever was reported about one date is true of the other. */
+export function saysTheSame(one: SeriesDate, other: SeriesDate): boolean {
+  return dequal(contentOf(one), contentOf(other));
+}
+
+function contentOf({ title, body, imageUrls, event }: SeriesDate): unknown {
+  return [title, body, imageUrls, event.place];
+}

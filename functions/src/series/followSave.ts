@@ -1,0 +1,73 @@
+import { HOUR } from '@/domain/durations';
+import { isOver } from '@/domain/events/event';
+import { movedToDay } from '@/domain/events/wallClock';
+import type { PostInput } from '@/domain/posts/calls';
+import type { Post } from '@/domain/posts/post';
+import { SERIES_LIMITS, type RepeatInput } from '@/domain/series/calls';
+import { carriedOver, type Edit } from '@/domain/series/carryOver';
+import { isSeriesDate, listing, type SeriesDate } from '@/domain/series/dates';
+import { daysOfSeries } from '@/domain/series/series';
+
+import { readRegion } from '../accounts/home';
+import type { ResidentContext } from '../core/callable';
+import { posts } from '../core/collections';
+import { spend } from '../core/rateLimit';
+import { followEventEdit } from '../events/followEdit';
+import { discardPictures } from '../pictures/pictures';
+import { buildPost } from '../posts/buildPost';
+import type { Saving } from '../posts/saving';
+import { reviewCards } from './placeCards';
+import { readLaterDates } from './readDates';
+
+/** A series is dozens of posts, so it has a tighter limit than a post. */
+export async function limitNewSeries(
+  { repeat }: PostInput,
+  { user, now }: ResidentContext,
+): Promise<void> {
+  if (repeat)
+    await spend([{ key: `series/${user.id}`, limit: SERIES_LIMITS.hourly, period: HOUR }], now);
+}
+
+/** Writes the other dates that a save concerns. They commit with the post: all or none. */
+export async function followSeriesSave(post: Post, saving: Saving): Promise<void> {
+  const { before, input } = saving;
+  if (!isSeriesDate(post)) return;
+  if (!before && input.repeat) addLaterDates(post, input.repeat, saving);
+  if (isSeriesDate(before) && input.andFollowing)
+    await editLaterDates({ before, after: post }, saving);
+}
+
+function addLaterDates(first: SeriesDate, repeat: RepeatInput, { tx }: Saving): void {
+  const [, ...laterDays] = daysOfSeries(first.event.startsAt, repeat);
+  for (const [index, day] of laterDays.entries()) {
+    const ref = posts().doc();
+    tx.set(ref, {
+      ...first,
+      id: ref.id,
+      ...listing(false),
+      inHelp: false,
+      event: { ...first.event, ...movedToDay(first.event, day) },
+      series: { ...first.series, position: index + 1 },
+    });
+  }
+  reviewCards(tx, first);
+}
+
+async function editLaterDates(edit: Edit, saving: Saving): Promise<void> {
+  const { tx, user, now } = saving;
+  const [later, region] = await Promise.all([
+    readLaterDates(tx, edit.after),
+    readRegion(user.regionId),
+  ]);
+  const droppedUrls = new Set<string>();
+  for (const before of later.filter(({ event }) => !isOver(event, now))) {
+    const savingDate = { ...saving, before, input: carriedOver(edit, before) };
+    const date = buildPost(savingDate, before, region);
+    tx.set(posts().doc(date.id), date);
+    followEventEdit(date, savingDate);
+    before.imageUrls
+      .filter((url) => !date.imageUrls.includes(url))
+      .forEach((url) => droppedUrls.add(url));
+  }
+  discardPictures(tx, [...droppedUrls]);
+}

@@ -1,0 +1,5 @@
+import type { Area } from '../core/area';
+import { endSeries } from './endSeries';
+import { placeCards } from './placeCards';
+
+export const seriesArea: Area = { endpoints: [endSeries], jobs: [placeCards] };
