@@ -74,6 +74,13 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
+      function isWasteChoice(choice) {
+        return choice.keys().hasOnly(['zoneId', 'mutedKinds'])
+          && choice.zoneId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}')
+          && choice.mutedKinds is list
+          && isText(choice.mutedKinds.join(','), 2000);
+      }
+
       function hasValidSettings(user) {
         let region = get(/databases/$(database)/documents/regions/$(user.regionId)).data;
         return user.language in ['de', 'fr', 'it', 'en']
@@ -81,12 +88,13 @@ service cloud.firestore {
           && user.selectedMunicipalityIds is list
           && user.selectedMunicipalityIds.size() <= region.municipalityIds.size()
           && user.selectedMunicipalityIds.hasOnly(region.municipalityIds)
-          && user.homeMunicipalityId in user.selectedMunicipalityIds;
+          && user.homeMunicipalityId in user.selectedMunicipalityIds
+          && (user.get('waste', null) == null || isWasteChoice(user.waste));
       }
 
       allow get: if isOwner(userId);
       allow update: if isOwner(userId)
-        && changesOnly(['language', 'defaultVisibility', 'selectedMunicipalityIds'])
+        && changesOnly(['language', 'defaultVisibility', 'selectedMunicipalityIds', 'waste'])
         && hasValidSettings(request.resource.data);
 
       match /votes/{postId} {
@@ -129,7 +137,8 @@ service cloud.firestore {
     match /notificationPrefs/{userId} {
       allow get: if isOwner(userId);
       allow create, update: if isOwner(userId)
-        && request.resource.data.keys().hasOnly(['groups', 'chat', 'events', 'feed', 'localPosts'])
+        && request.resource.data.keys()
+          .hasOnly(['groups', 'chat', 'events', 'feed', 'localPosts', 'waste'])
         && request.resource.data.values().hasOnly([true, false]);
     }
 
@@ -150,6 +159,10 @@ service cloud.firestore {
 
     match /teams/{teamId} {
       allow read: if isMemberOf(resource.data.groupId);
+    }
+
+    match /wasteZones/{zoneId} {
+      allow read: if livesInRegion(resource.data.regionId);
     }
 
     match /posts/{postId} {

@@ -62,6 +62,8 @@ export const REFUSAL_CODES = [
   'calendarTooLarge',
   'calendarTooManyDates',
   'calendarEntryBroken',
+  'calendarEmpty',
+  'agendaFull',
   // Market
   'priceInvalid',
   'priceAmbiguous',
@@ -81,6 +83,10 @@ export const REFUSAL_CODES = [
   'shiftTooFar',
   'shiftOver',
   'shiftGone',
+  // Waste days
+  'tooManyZones',
+  'zoneNameTaken',
+  'tooManyWasteKinds',
 ] as const;
 
 export type RefusalCode = (typeof REFUSAL_CODES)[number];

@@ -22,3 +22,10 @@ export function excerpt(text: string, maxLength: number): string {
   const start = [...line].slice(0, maxLength).join('');
   return `${start.replace(/ \S*$/, '')}…`;
 }
+
+/** For text from a file, whose writer cannot be asked to keep to a limit. */
+export function shortened(text: string, maxLength: number): string {
+  // No character takes more than two code units, so the rest of a huge text need not be looked at.
+  const start = [...text.slice(0, 2 * maxLength + 1)];
+  return start.length <= maxLength ? text : `${start.slice(0, maxLength - 1).join('')}…`;
+}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ImportLinks } from '@/components/calendarImport/ImportLinks';
 import { UpcomingEvents } from '@/components/events/UpcomingEvents';
 import { PostDrafts } from '@/components/posts/PostDrafts';
 import { PostList } from '@/components/posts/PostList';
@@ -53,6 +54,7 @@ export function TabContent({ group, tab }: TabProps): ReactElement {
       return (
         <UpcomingEvents
           sourceAt={(now) => groupAgendaSource(user, group.id, now)}
+          header={<ImportLinks groupId={group.id} />}
           header={drafts}
           empty={{ icon: 'calendar-outline', ...texts('noEvents') }}
         />

@@ -23,6 +23,7 @@ const LOOKS: Record<NotificationCategory, { icon: IconName; tone: Tone }> = {
   events: { icon: 'calendar-outline', tone: 'success' },
   feed: { icon: 'chatbubble-outline', tone: 'info' },
   localPosts: { icon: 'newspaper-outline', tone: 'teal' },
+  waste: { icon: 'trash-bin-outline', tone: 'neutral' },
   essential: { icon: 'shield-checkmark-outline', tone: 'warm' },
 };
 

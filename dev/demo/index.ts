@@ -5,6 +5,7 @@ import type { Demo } from './demo';
 import { seedEvents } from './events';
 import { seedFeed } from './feed';
 import { seedGroups } from './groups';
+import { seedImports } from './imports';
 import { DEMO_PEOPLE, demoPhone, type DemoPerson } from './logins';
 import { seedModeration } from './moderation';
 import { seedPeople } from './people';
@@ -37,5 +38,6 @@ export async function seedDemo(
   await seedGroups(demo);
   await seedFeed(demo);
   await seedEvents(demo);
+  await seedImports(demo);
   await seedModeration(demo);
 }

@@ -1,6 +1,7 @@
 import type { OwnGroup } from '../groups/group';
 import type { Language } from '../language';
 import type { Region } from '../regions';
+import type { WasteChoice } from '../waste/zone';
 
 /** `users/{id}`: private to its owner. */
 export interface User {
@@ -20,11 +21,15 @@ export interface User {
   selectedMunicipalityIds: string[];
   defaultVisibility: 'municipality' | 'region' | 'groups';
   language: Language;
+  waste?: WasteChoice | null;
   createdAt: number;
   deletedAt: number | null;
 }
 
-export type UserSettings = Pick<User, 'selectedMunicipalityIds' | 'defaultVisibility' | 'language'>;
+export type UserSettings = Pick<
+  User,
+  'selectedMunicipalityIds' | 'defaultVisibility' | 'language' | 'waste'
+>;
 
 /** `profiles/{id}`: what the region sees of a person. */
 export interface Profile {

@@ -9,6 +9,8 @@ export interface NotificationPrefs {
   feed: boolean;
   /** New posts in one's own municipality. */
   localPosts: boolean;
+  /** The evening before a collection, for those who have chosen a zone. */
+  waste: boolean;
 }
 
 export const DEFAULT_NOTIFICATION_PREFS: NotificationPrefs = {
@@ -17,6 +19,7 @@ export const DEFAULT_NOTIFICATION_PREFS: NotificationPrefs = {
   events: true,
   feed: true,
   localPosts: false,
+  waste: true,
 };
 
 /** `essential` cannot be turned off: a moderator's decision, for example. */

@@ -1,4 +1,5 @@
 import type { Byline, User } from '../accounts/user';
+import type { Origin } from '../calendarImport/origin';
 import type { EventDetails } from '../events/event';
 import type { Group } from '../groups/group';
 import { mayInGroup } from '../groups/roles';
@@ -64,7 +65,11 @@ export interface Post extends Byline, PostDetails {
   audiences: string[];
   inFeed: boolean;
   inHelp: boolean;
+  /** One of many dates, which would flood a group's posts, its forum and its website's news. */
+  agendaOnly: boolean;
   onWebsite: boolean;
+  /** Only on a date that came from a calendar file. */
+  origin?: Origin;
   title: string;
   body: string;
   imageUrls: string[];

@@ -1,4 +1,5 @@
 export { accountsArea } from './accounts';
+export { calendarImportArea } from './calendarImport';
 export { calendarsArea } from './calendars';
 export { chatArea } from './chat';
 export { commentsArea } from './comments';
@@ -12,4 +13,5 @@ export { pollsArea } from './polls';
 export { postsArea } from './posts';
 export { regionsArea } from './regions';
 export { seriesArea } from './series';
+export { wasteArea } from './waste';
 export { websiteArea } from './website';

@@ -1,3 +1,5 @@
+import { chunksOf } from '@/domain/chunks';
+
 // Firestore's limits for one query. The emulator checks only the first.
 export const MAX_ALTERNATIVES = 30;
 const MAX_FILTERS_AND_SORTS = 100;
@@ -9,10 +11,4 @@ const FIXED_PARTS = 3;
 export function audienceChunks(audiences: string[], otherFilters: number): string[][] {
   const fitting = Math.floor((MAX_FILTERS_AND_SORTS - FIXED_PARTS) / (otherFilters + 1));
   return chunksOf(audiences, Math.min(MAX_ALTERNATIVES, fitting));
-}
-
-export function chunksOf<Item>(items: Item[], size: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
 }

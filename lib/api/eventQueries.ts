@@ -1,10 +1,11 @@
 import { documentId, limit, orderBy, query, startAfter, type Query } from 'firebase/firestore';
 
+import { chunksOf } from '@/domain/chunks';
 import type { Period } from '@/domain/events/days';
 import type { EventPost } from '@/domain/events/eventPost';
 import type { AttendanceState } from '@/domain/events/places';
 
-import { audienceChunks, chunksOf, MAX_ALTERNATIVES } from './audienceChunks';
+import { audienceChunks, MAX_ALTERNATIVES } from './audienceChunks';
 import { filtered, type Filter } from './sources';
 
 const MAX_RUNNING = 200;

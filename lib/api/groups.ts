@@ -20,6 +20,8 @@ import { newestPosts } from './posts';
 import { searchSource } from './searchSource';
 import { documentSource, listSource, unlessAll, type Filter } from './sources';
 
+const WITHOUT_MERE_DATES: Filter = ['agendaOnly', '==', false];
+
 const BY_NAME = {
   field: 'sortKey',
   direction: 'asc',
@@ -55,6 +57,7 @@ export function publicPostsSource(group: Group, user: User): Source<Post> {
   const asMember = group.audiences.filter((key) => user.audiences.includes(key));
   const audiences = [...publicAudiences(user), ...asMember];
   return newestPosts(audiences, [
+    WITHOUT_MERE_DATES,
     ['authorGroupId', '==', group.id],
     ['visibility', 'in', ['municipality', 'region']],
   ]);
@@ -62,7 +65,10 @@ export function publicPostsSource(group: Group, user: User): Source<Post> {
 
 export function forumSource(groupId: string): Source<Post> {
   const forMembers: Filter = ['visibility', 'in', ['groups', 'groupInternal']];
-  return { ...newestPosts([audience.group(groupId)], [forMembers]), cacheName: `forum/${groupId}` };
+  return {
+    ...newestPosts([audience.group(groupId)], [WITHOUT_MERE_DATES, forMembers]),
+    cacheName: `forum/${groupId}`,
+  };
 }
 
 export function membershipSource(groupId: string, userId: string): Source<Membership> {

@@ -53,3 +53,9 @@ export const files: FileStore = {
 
   uriOf: (path) => fileAt(path).uri,
 };
+
+/** The picker has copied the file into the app's cache, where it need not stay. */
+export function readPickedFile(uri: string): Promise<string> {
+  const copy = new File(uri);
+  return copy.text().finally(() => discard(copy));
+}

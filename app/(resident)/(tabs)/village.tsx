@@ -8,6 +8,7 @@ import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { WelcomeCard } from '@/components/village/WelcomeCard';
+import { NextCollections } from '@/components/waste/NextCollections';
 import { moderates } from '@/domain/moderation/case';
 import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/useAccount';
@@ -45,6 +46,7 @@ export default function VillageScreen(): ReactElement {
             onPress={() => router.push('/region')}
           />
         </MenuCard>
+        <NextCollections />
         <MenuCard>
           {moderates(user) && <QueueEntry />}
           <MenuRow

@@ -16,7 +16,7 @@ import { notificationPrefsSource, saveNotificationPrefs } from '@/lib/api/notifi
 import { attempt } from '@/lib/failures';
 import { goBack } from '@/lib/navigation';
 
-const CATEGORIES = ['chat', 'groups', 'events', 'feed', 'localPosts'] as const;
+const CATEGORIES = ['chat', 'groups', 'events', 'feed', 'localPosts', 'waste'] as const;
 
 export default function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();

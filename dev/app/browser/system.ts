@@ -13,3 +13,7 @@ export function openSettings(): Promise<void> {
   window.alert('On a phone, this opens the system settings for Tilia.');
   return Promise.resolve();
 }
+
+export async function readPickedFile(uri: string): Promise<string> {
+  return (await fetch(uri)).text();
+}

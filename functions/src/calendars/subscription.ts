@@ -6,6 +6,7 @@ import { refuseUnless } from '@/domain/refusal';
 import { residentCall } from '../core/callable';
 import { users } from '../core/collections';
 import { spend } from '../core/rateLimit';
+import { readWasteEntries } from '../waste/calendarEntries';
 import { readAgenda } from './agenda';
 import { feedKeyOf } from './feedKeys';
 import { secretFeed } from './secretFeed';
@@ -19,7 +20,9 @@ export const calendarFeed = secretFeed('calendarFeed', 'user', {
       refuseUnless(user?.phoneVerified, 'notFound');
       const { hourly, pastDays } = CALENDAR_LIMITS;
       await spend([{ key: `calendarFeed/${userId}`, limit: hourly, period: HOUR }], now);
-      return writeCalendar('Tilia', await readAgenda(user, dayOf(now, -pastDays)));
+      const since = dayOf(now, -pastDays);
+      const entries = await Promise.all([readAgenda(user, since), readWasteEntries(user, since)]);
+      return writeCalendar('Tilia', entries.flat());
     },
   },
 });

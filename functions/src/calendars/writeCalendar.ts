@@ -9,8 +9,12 @@ import type { EventPost } from '@/domain/events/eventPost';
 
 export const CALENDAR_TYPE = 'text/calendar; charset=utf-8';
 
+export interface CalendarEntry extends Pick<EventPost, 'id' | 'title' | 'body' | 'updatedAt'> {
+  event: Pick<EventDetails, 'startsAt' | 'endsAt' | 'allDay' | 'place' | 'cancelled' | 'sequence'>;
+}
+
 /** An iCalendar file. The same events give the same text, which is what an ETag rests on. */
-export function writeCalendar(name: string, events: EventPost[]): string {
+export function writeCalendar(name: string, events: CalendarEntry[]): string {
   const calendar = ical({
     name,
     prodId: { company: 'Tilia', product: 'Tilia' },
@@ -21,7 +25,7 @@ export function writeCalendar(name: string, events: EventPost[]): string {
   return `${calendar.toString()}\r\n`;
 }
 
-function entryOf({ id, title, body, event, updatedAt }: EventPost): ICalEventData {
+function entryOf({ id, title, body, event, updatedAt }: CalendarEntry): ICalEventData {
   return {
     ...timesOf(event),
     id,
@@ -34,7 +38,7 @@ function entryOf({ id, title, body, event, updatedAt }: EventPost): ICalEventDat
   };
 }
 
-function timesOf(event: EventDetails): Pick<ICalEventData, 'start' | 'end' | 'allDay'> {
+function timesOf(event: CalendarEntry['event']): Pick<ICalEventData, 'start' | 'end' | 'allDay'> {
   const { startsAt, endsAt, allDay } = event;
   if (allDay) return { allDay, start: localDate(startsAt), end: localDate(endsAt) };
   // An entry's end must lie after its start, so one that takes no time has none.

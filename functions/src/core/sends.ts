@@ -12,7 +12,9 @@ interface Sent {
   sendIds: string[];
 }
 
-function tombstoneOf<Data>(ref: DocumentReference<Data>): DocumentReference<{ deletedAt: number }> {
+export function tombstoneOf<Data>(
+  ref: DocumentReference<Data>,
+): DocumentReference<{ deletedAt: number }> {
   return tombstones().doc(`${ref.parent.id}_${ref.id}`);
 }
 

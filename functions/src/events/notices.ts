@@ -34,6 +34,12 @@ const HEADLINES = {
     fr: 'Un événement a été annulé',
     it: 'Un evento è stato annullato',
   },
+  reinstated: {
+    en: 'An event takes place after all',
+    de: 'Ein Anlass findet doch statt',
+    fr: 'Un événement a finalement lieu',
+    it: 'Un evento si terrà comunque',
+  },
 } satisfies Record<string, Translated>;
 
 type News = keyof typeof HEADLINES;
@@ -46,6 +52,7 @@ export function eventNotice(post: EventPost, news: News, actorId: string | null)
 export function newsOf(before: EventDetails, after: EventDetails, now: number): News | null {
   if (isOver(after, now)) return null;
   if (after.cancelled) return before.cancelled ? null : 'cancelled';
+  if (before.cancelled) return 'reinstated';
   if (isRescheduled(before, after)) return 'rescheduled';
   return before.place === after.place ? null : 'relocated';
 }

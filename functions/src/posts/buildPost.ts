@@ -20,6 +20,7 @@ export function buildPost(saving: Saving, author: Author, region: Region): Post 
     type: input.type,
     inFeed: section === 'feed',
     inHelp: section === 'help',
+    agendaOnly: false,
     status: 'published' as const,
     commentCount: 0,
     sendIds: [],

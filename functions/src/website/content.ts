@@ -25,10 +25,15 @@ async function readShown(query: Query<Post>): Promise<Post[]> {
 }
 
 export function readNews(groupId: string): Promise<Post[]> {
-  return readShown(markedBy(groupId).orderBy('createdAt', 'desc').limit(WEBSITE_LIMITS.news));
+  const news = markedBy(groupId).where('agendaOnly', '==', false);
+  return readShown(news.orderBy('createdAt', 'desc').limit(WEBSITE_LIMITS.news));
 }
 
-export async function readEvents(groupId: string, since: number, limit: number): Promise<EventPost[]> {
+export async function readEvents(
+  groupId: string,
+  since: number,
+  limit: number,
+): Promise<EventPost[]> {
   const found = await readShown(markedBy(groupId).where('event.endsAt', '>', since).limit(limit));
   return found.filter(isEvent).sort((one, other) => one.event.startsAt - other.event.startsAt);
 }

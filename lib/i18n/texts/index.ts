@@ -1,3 +1,4 @@
+export { calendarImport } from './calendarImport';
 export { calendars } from './calendars';
 export { comments } from './comments';
 export { composer } from './composer';
@@ -27,3 +28,4 @@ export { tabs } from './tabs';
 export { teams } from './teams';
 export { unsaved } from './unsaved';
 export { village } from './village';
+export { waste } from './waste';

@@ -55,4 +55,5 @@ export const lists = {
     fr: '{{count}} nouvelles publications',
     it: '{{count}} nuovi post',
   },
+  more: { en: 'Show more', de: 'Mehr anzeigen', fr: 'Afficher plus', it: 'Mostra di più' },
 } as const satisfies Texts;

@@ -40,6 +40,20 @@ export const notifications = {
     it: 'Le vede solo in Tilia. Può consentirle nelle impostazioni del telefono.',
   },
   categories: {
+    waste: {
+      label: {
+        en: 'Waste days',
+        de: 'Abfuhrdaten',
+        fr: 'Jours de collecte',
+        it: 'Giorni di raccolta',
+      },
+      hint: {
+        en: 'At 18:00 the evening before a collection',
+        de: 'Um 18 Uhr am Vorabend einer Abfuhr',
+        fr: 'À 18 h la veille d’une collecte',
+        it: 'Alle 18 della sera prima di una raccolta',
+      },
+    },
     chat: {
       label: { en: 'Chat', de: 'Chat', fr: 'Messages', it: 'Chat' },
       hint: {

@@ -416,4 +416,34 @@ export const refusals = {
     fr: 'Cette entrée a été retirée de la liste.',
     it: 'Questa voce è stata tolta dalla lista.',
   },
+  calendarEmpty: {
+    en: 'This calendar has no dates in the coming year.',
+    de: 'Dieser Kalender hat keine Termine in den nächsten zwölf Monaten.',
+    fr: 'Ce calendrier n’a aucune date dans les douze prochains mois.',
+    it: 'Questo calendario non ha date nei prossimi dodici mesi.',
+  },
+  agendaFull: {
+    en: 'With these, the agenda would have more than 4,000 dates.',
+    de: 'Damit hätte die Agenda mehr als 4000 Termine.',
+    fr: 'L’agenda compterait alors plus de 4000 dates.',
+    it: 'Così l’agenda avrebbe più di 4000 date.',
+  },
+  tooManyZones: {
+    en: 'A municipality can have up to 30 zones.',
+    de: 'Eine Gemeinde kann bis zu 30 Zonen haben.',
+    fr: 'Une commune peut avoir jusqu’à 30 zones.',
+    it: 'Un comune può avere fino a 30 zone.',
+  },
+  zoneNameTaken: {
+    en: 'There already is a zone with this name.',
+    de: 'Es gibt schon eine Zone mit diesem Namen.',
+    fr: 'Une zone porte déjà ce nom.',
+    it: 'Esiste già una zona con questo nome.',
+  },
+  tooManyWasteKinds: {
+    en: 'This file has over 30 different titles. In a collection calendar, each title is a kind of waste.',
+    de: 'Diese Datei hat über 30 verschiedene Titel. In einem Abfallkalender ist jeder Titel eine Abfallart.',
+    fr: 'Ce fichier a plus de 30 titres différents. Dans un calendrier des collectes, chaque titre est un type de déchet.',
+    it: 'Questo file ha più di 30 titoli diversi. In un calendario delle raccolte ogni titolo è un tipo di rifiuto.',
+  },
 } as const satisfies Record<RefusalCode, Translated>;

@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ImportScreen } from '@/components/calendarImport/ImportScreen';
+import { RemoveButton } from '@/components/calendarImport/RemoveButton';
+import { PendingScreen } from '@/components/lists/PendingScreen';
+import { IconButton } from '@/components/ui/IconButton';
+import type { ZoneOfGroup } from '@/domain/waste/calls';
+import { useFileImport } from '@/hooks/useFileImport';
+import { useLiveDocument } from '@/hooks/useLiveDocument';
+import { deleteWasteZone, importWasteDays, saveWasteZone, wasteZoneSource } from '@/lib/api/waste';
+
+import { reachOf } from './reach';
+import { ZoneNameSheet } from './ZoneNameSheet';
+
+export function ZoneImport({ groupId, zoneId }: ZoneOfGroup): ReactElement {
+  const { t } = useTranslation();
+  const target = { groupId, zoneId };
+  const { data: zone, ...loading } = useLiveDocument(wasteZoneSource(zoneId));
+  const fileImport = useFileImport((ics) => importWasteDays(target, ics, { dryRun: true }));
+  const [isRenaming, setRenaming] = useState(false);
+  if (!zone) return <PendingScreen title={t('waste.title')} of={loading} />;
+
+  return (
+    <ImportScreen
+      of={fileImport}
+      title={zone.name}
+      subtitle={t('waste.title')}
+      intro={{ icon: 'calendar-number-outline', title: reachOf(zone), hint: t('waste.importHint') }}
+      onImport={(ics) => importWasteDays(target, ics, { dryRun: false })}
+      actions={
+        <>
+          <IconButton
+            icon="pencil-outline"
+            label={t('waste.rename')}
+            onPress={() => setRenaming(true)}
+          />
+          <RemoveButton
+            title={t('waste.deleteQuestion')}
+            message={t('waste.deleteWarning')}
+            confirmLabel={t('waste.delete')}
+            onRemove={() => deleteWasteZone(target)}
+          />
+          {isRenaming && (
+            <ZoneNameSheet
+              title={t('waste.rename')}
+              name={zone.name}
+              onSave={(name) => saveWasteZone(target, name)}
+              onClose={() => setRenaming(false)}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}

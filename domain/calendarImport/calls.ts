@@ -1,0 +1,73 @@
+import { z } from 'zod';
+
+import { contract } from '../contract';
+import type { Period } from '../events/days';
+import { id, moment } from '../fields';
+import { MAX_CALENDAR_BYTES } from './limits';
+import { IMPORT_VISIBILITIES, type Readers } from './origin';
+
+export const calendarText = z.string().max(MAX_CALENDAR_BYTES, 'calendarTooLarge');
+
+export interface ListedDate extends Period {
+  title: string;
+  allDay: boolean;
+}
+
+export const previewCalendarCall = contract(
+  'previewCalendar',
+  z
+    .strictObject({ ics: calendarText, from: moment, to: moment })
+    .refine(({ from, to }) => from < to, { error: 'endBeforeStart', path: ['to'] }),
+).returning<{ events: (ListedDate & { cancelled: boolean })[] }>();
+
+export const OUTCOMES = ['cancelled', 'changed', 'added', 'tooLong'] as const;
+export type Outcome = (typeof OUTCOMES)[number];
+
+/** What an import does, or would do, with each date. */
+export interface ImportReport extends Record<Outcome, ListedDate[]> {
+  unchangedCount: number;
+}
+
+export function changesAnything({ added, changed, cancelled }: ImportReport): boolean {
+  return added.length + changed.length + cancelled.length > 0;
+}
+
+/** A calendar from which the group has coming dates. It goes by the first of them. */
+export interface KnownCalendar {
+  id: string;
+  firstTitle: string;
+  dateCount: number;
+}
+
+export interface AgendaReport extends ImportReport {
+  /** The calendar that the file is taken for: one of `known`, or `newCalendarId`. */
+  calendarId: string;
+  newCalendarId: string;
+  known: KnownCalendar[];
+  readers: Readers;
+}
+
+const agendaImport = z.strictObject({
+  groupId: id,
+  ics: calendarText,
+  /** Left out, the calendar is recognised by its dates. */
+  calendarId: id.nullish(),
+  /** Left out, a known calendar keeps its readers, and a new one is for members only. */
+  readers: z
+    .strictObject({ visibility: z.enum(IMPORT_VISIBILITIES), onWebsite: z.boolean() })
+    .nullish(),
+  dryRun: z.boolean().nullish(),
+});
+
+export type AgendaImport = z.output<typeof agendaImport>;
+
+export const importCalendarCall = contract(
+  'importCalendar',
+  agendaImport,
+).returning<AgendaReport>();
+
+/** Deletes the coming dates of one imported calendar. */
+export const removeCalendarCall = contract(
+  'removeCalendar',
+  z.strictObject({ groupId: id, calendarId: id }),
+).returning<void>();

@@ -1,0 +1,32 @@
+import { IMPORTED_DAYS } from '@/domain/calendarImport/limits';
+import type { Origin } from '@/domain/calendarImport/origin';
+import { EVENT_LIMITS } from '@/domain/events/calls';
+import { dayOf } from '@/domain/events/days';
+import { POST_LIMITS } from '@/domain/posts/calls';
+import { shortened, tidyLine } from '@/domain/text';
+
+import { keyOf } from './reader/identity';
+import { readCalendar, type CalendarDate } from './reader/readCalendar';
+
+/** A date of the file, with texts that fit a post. */
+export type FileDate = CalendarDate & Pick<Origin, 'likeness' | 'version'>;
+
+export function readComingYear(ics: string, from: number): CalendarDate[] {
+  return readCalendar(ics, { from, to: dayOf(from, IMPORTED_DAYS) });
+}
+
+export function fileDateOf({ key, ...date }: CalendarDate, untitled: string): FileDate {
+  const content = {
+    ...date,
+    title: tidyLine(shortened(date.title, POST_LIMITS.title)),
+    description: shortened(date.description, POST_LIMITS.body),
+    place: shortened(date.place, EVENT_LIMITS.place),
+  };
+  return {
+    ...content,
+    key,
+    title: content.title || untitled,
+    likeness: keyOf(content.title, content.startsAt),
+    version: keyOf(content),
+  };
+}

@@ -1,0 +1,92 @@
+import {
+  importCalendarCall,
+  type AgendaImport,
+  type AgendaReport,
+} from '@/domain/calendarImport/calls';
+import { HOURLY_IMPORTS, MAX_AGENDA_DATES } from '@/domain/calendarImport/limits';
+import { MEMBERS_ONLY } from '@/domain/calendarImport/origin';
+import { chunksOf } from '@/domain/chunks';
+import { mayInGroup } from '@/domain/groups/roles';
+import { refuseUnless } from '@/domain/refusal';
+
+import { readByline } from '../accounts/bylines';
+import { readRegion } from '../accounts/home';
+import { residentCall } from '../core/callable';
+import { posts } from '../core/collections';
+import { tombstoneOf } from '../core/sends';
+import { transact } from '../core/transaction';
+import { readAuthorGroup } from '../posts/authorGroup';
+import { POSTS_A_COMMIT, readOwnEvents } from './agenda';
+import { fileDateOf, readComingYear, type FileDate } from './fileDates';
+import { calendarsIn, recognise } from './pairing';
+import { planImport, type Step } from './plan';
+import { keyOf } from './reader/identity';
+import { describeCalendars, reportOn } from './report';
+import { writeDate, type Importing } from './writeDate';
+
+export const importCalendar = residentCall(
+  importCalendarCall,
+  async (input, context) => {
+    const { groupId } = input;
+    const { user, services, now } = context;
+    refuseUnless(mayInGroup(user, groupId, 'postAsGroup'), 'forbidden');
+    const [byline, authorGroup, region] = await Promise.all([
+      readByline(user.id, services),
+      readAuthorGroup(groupId),
+      readRegion(user.regionId),
+    ]);
+    refuseUnless(authorGroup, 'notFound');
+
+    const dates = readComingYear(input.ics, now).map((date) => fileDateOf(date, authorGroup.name));
+    refuseUnless(dates.length > 0, 'calendarEmpty');
+    const { steps, report } = await prepare(dates, input, now);
+    const author = { ...byline, authorGroup };
+    if (!input.dryRun) await carryOut(steps, { ...context, groupId, author, region });
+    return report;
+  },
+  { hourlyLimit: HOURLY_IMPORTS },
+);
+
+async function prepare(
+  dates: FileDate[],
+  input: AgendaImport,
+  now: number,
+): Promise<{ steps: Step[]; report: AgendaReport }> {
+  const { groupId } = input;
+  const agenda = await readOwnEvents(groupId, now);
+  const calendars = calendarsIn(agenda);
+  // Not random, so that two imports of one file at the same time write the same posts.
+  const newCalendarId = keyOf(
+    [...calendars.keys()],
+    dates.map(({ key }) => key),
+  );
+  const calendarId = input.calendarId ?? recognise(dates, calendars) ?? newCalendarId;
+  const standing = calendars.get(calendarId)?.find(({ origin }) => !origin.cancelled);
+  const readers = input.readers ?? standing?.origin.readers ?? MEMBERS_ONLY;
+
+  const steps = await withoutDeleted(
+    planImport(dates, agenda, { groupId, calendarId, readers }, now),
+  );
+  const report = reportOn(steps, dates);
+  refuseUnless(agenda.length + report.added.length <= MAX_AGENDA_DATES, 'agendaFull');
+  const known = describeCalendars(calendars);
+  return { steps, report: { ...report, calendarId, newCalendarId, known, readers } };
+}
+
+/** A date that an editor has deleted does not come back. */
+async function withoutDeleted(steps: Step[]): Promise<Step[]> {
+  const tombstones = steps.map(({ postId }) => tombstoneOf(posts().doc(postId)));
+  const found = await transact((tx) => tx.getAll(tombstones));
+  return steps.filter((_, index) => !found[index]);
+}
+
+/** If this is cut short, importing the file again does what is left. */
+async function carryOut(steps: Step[], importing: Omit<Importing, 'tx'>): Promise<void> {
+  const possible = steps.filter(({ outcome }) => outcome !== 'tooLong');
+  for (const some of chunksOf(possible, POSTS_A_COMMIT)) {
+    await transact(async (tx) => {
+      const stored = await tx.getAll(some.map(({ postId }) => posts().doc(postId)));
+      some.forEach((step, index) => writeDate(step, stored[index], { ...importing, tx }));
+    });
+  }
+}

@@ -1,0 +1,9 @@
+import type { Area } from '../core/area';
+import { importCalendar } from './importCalendar';
+import { previewCalendar } from './previewCalendar';
+import { removeCalendar } from './removeCalendar';
+
+export const calendarImportArea: Area = {
+  endpoints: [previewCalendar, importCalendar, removeCalendar],
+  jobs: [],
+};

@@ -1,0 +1,82 @@
+import { dequal } from 'dequal';
+
+import type { ListedDate, Outcome } from '@/domain/calendarImport/calls';
+import type { Origin, Readers } from '@/domain/calendarImport/origin';
+import { EVENT_LIMITS } from '@/domain/events/calls';
+import { dayOf } from '@/domain/events/days';
+import type { EventPost } from '@/domain/events/eventPost';
+
+import type { FileDate } from './fileDates';
+import { calendarsIn, pairUp, unpaired, type ImportedPost } from './pairing';
+import { keyOf } from './reader/identity';
+
+export interface Target {
+  groupId: string;
+  calendarId: string;
+  readers: Readers;
+}
+
+/** What is to become of one post. */
+export interface Step {
+  outcome: Outcome;
+  postId: string;
+  date: ListedDate & Pick<FileDate, 'description' | 'place'>;
+  origin: Origin;
+}
+
+/** The steps that bring one calendar's dates in line with its file. No other event is touched. */
+export function planImport(
+  dates: FileDate[],
+  agenda: EventPost[],
+  target: Target,
+  now: number,
+): Step[] {
+  const stored = calendarsIn(agenda).get(target.calendarId) ?? [];
+  const pairs = pairUp(dates, stored);
+  const fresh = dates.filter((date) => !pairs.has(date) && !date.cancelled);
+  // A date that was postponed by hand is not missing just because the file has it in the past.
+  const missing = unpaired(stored, pairs).filter(({ origin }) => origin.endsAt > now);
+  return [
+    ...additions(fresh, agenda, target),
+    ...[...pairs].flatMap(([date, post]) => revision(post, date, target)),
+    ...missing.flatMap((post) => revision(post, calledOff(post), target)),
+  ].map((step) => (lastsTooLong(step.date) ? { ...step, outcome: 'tooLong' } : step));
+}
+
+/** Leaves out what the agenda already has from another calendar, or by hand. */
+function additions(dates: FileDate[], agenda: EventPost[], target: Target): Step[] {
+  const takenIds = new Set(agenda.map(({ id }) => id));
+  const standing = agenda.filter(
+    ({ origin }) => origin?.calendarId !== target.calendarId && !origin?.cancelled,
+  );
+  const present = new Set(standing.map(({ title, event }) => keyOf(title, event.startsAt)));
+  return dates
+    .filter(({ title, startsAt }) => !present.has(keyOf(title, startsAt)))
+    .map((date) => {
+      const usualId = keyOf(target.groupId, target.calendarId, date.key);
+      const postId = takenIds.has(usualId) ? keyOf(usualId, date.likeness) : usualId;
+      return { outcome: 'added', postId, date, origin: originOf(date, target) };
+    });
+}
+
+function revision(post: ImportedPost, date: FileDate, target: Target): Step[] {
+  // An entry may have been taken out of the file so that the new readers do not see it.
+  const { readers } = date.cancelled ? post.origin : target;
+  const origin = originOf(date, { ...target, readers });
+  if (dequal(origin, post.origin)) return [];
+  const outcome = date.cancelled && !post.event.cancelled ? 'cancelled' : 'changed';
+  return [{ outcome, postId: post.id, date, origin }];
+}
+
+function calledOff({ title, body, event, origin }: ImportedPost): FileDate {
+  return { ...origin, ...event, title, description: body, cancelled: true };
+}
+
+function originOf(date: FileDate, { calendarId, readers }: Target): Origin {
+  const { key, likeness, version, endsAt, cancelled } = date;
+  return { calendarId, key, likeness, version, endsAt, cancelled, readers };
+}
+
+function lastsTooLong({ startsAt, endsAt }: ListedDate): boolean {
+  return endsAt > dayOf(startsAt, EVENT_LIMITS.days);
+}

@@ -1,0 +1,83 @@
+import { dequal } from 'dequal';
+
+import type { EventPost } from '@/domain/events/eventPost';
+import { homeOfAuthor, isForGroups } from '@/domain/posts/addressing';
+import type { PostInput } from '@/domain/posts/calls';
+import type { Post } from '@/domain/posts/post';
+import type { Region } from '@/domain/regions';
+
+import type { ResidentContext } from '../core/callable';
+import { posts } from '../core/collections';
+import type { Transaction } from '../core/transaction';
+import { followEventEdit } from '../events/followEdit';
+import { buildPost, type Author } from '../posts/buildPost';
+import { isImported, type ImportedPost } from './pairing';
+import type { Step } from './plan';
+
+export interface Importing extends ResidentContext {
+  tx: Transaction;
+  groupId: string;
+  author: Author;
+  region: Region;
+}
+
+/** Creates or revises the post of one date. Its answers, comments and pictures carry over. */
+export function writeDate(step: Step, before: Post | undefined, importing: Importing): void {
+  const { tx, author, region, now } = importing;
+  const { origin } = step;
+  if (before && (!isImported(before) || dequal(before.origin, origin))) return;
+
+  const saving = { ...importing, before, input: inputFor(step, before, importing) };
+  // Unlike an event typed in, a date may have begun already: no start lies before time zero.
+  const built = buildPost({ ...saving, now: 0 }, author, region) as EventPost;
+  const post: ImportedPost = {
+    ...built,
+    origin,
+    event: withCancellation(built, step, before),
+    inFeed: false,
+    agendaOnly: true,
+    createdAt: before?.createdAt ?? now,
+    updatedAt: now,
+  };
+  tx.set(posts().doc(post.id), post);
+  followEventEdit(post, saving);
+}
+
+function inputFor(
+  step: Step,
+  before: ImportedPost | undefined,
+  { groupId, user }: Importing,
+): PostInput {
+  const keepsEdits = before?.origin.version === step.origin.version;
+  const date = keepsEdits ? { ...before, ...before.event, description: before.body } : step.date;
+  const { title, description, startsAt, endsAt, allDay, place } = date;
+  const { visibility, onWebsite } =
+    before && keepsReaders(before, step) ? before : step.origin.readers;
+  return {
+    id: step.postId,
+    type: 'event',
+    title,
+    body: description,
+    event: { startsAt, endsAt, allDay, place, maxParticipants: before?.event.maxParticipants },
+    authorGroupId: groupId,
+    visibility,
+    onWebsite,
+    municipalityId: visibility === 'municipality' ? homeOfAuthor(user, groupId) : null,
+  };
+}
+
+/** What members wrote among themselves stays among them, whoever sees the other dates. */
+function keepsReaders(before: ImportedPost, { origin }: Step): boolean {
+  const isLocked = isForGroups(before.visibility) && before.commentCount > 0;
+  return isLocked || dequal(before.origin.readers, origin.readers);
+}
+
+/** A file can take back its own cancellation, but not an editor's. */
+function withCancellation(
+  { event }: EventPost,
+  { origin }: Step,
+  before: ImportedPost | undefined,
+): EventPost['event'] {
+  const cancelled = origin.cancelled || (event.cancelled && !before?.origin.cancelled);
+  return { ...event, cancelled, sequence: event.sequence + Number(cancelled !== event.cancelled) };
+}

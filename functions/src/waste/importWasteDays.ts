@@ -1,0 +1,49 @@
+import { HOURLY_IMPORTS } from '@/domain/calendarImport/limits';
+import { dayOf, monthOf } from '@/domain/events/days';
+import { refuseUnless } from '@/domain/refusal';
+import { shortened, tidyLine } from '@/domain/text';
+import { importWasteDaysCall, WASTE_LIMITS } from '@/domain/waste/calls';
+import { reportOnRevision, revisedPickups } from '@/domain/waste/revision';
+import { kindsIn, type Pickup } from '@/domain/waste/zone';
+
+import { readCalendar } from '../calendarImport/reader/readCalendar';
+import { residentCall } from '../core/callable';
+import { transact } from '../core/transaction';
+import { scheduleReminder } from './reminders';
+import { readZoneAs, wasteZones } from './zones';
+
+/** Far enough for the whole of next year, whenever its calendar comes out. */
+const MONTHS_AHEAD = 24;
+
+export const importWasteDays = residentCall(
+  importWasteDaysCall,
+  (input, { user, now }) => {
+    const today = dayOf(now);
+    const inFile = readPickups(input.ics, today);
+    return transact(async (tx) => {
+      const { zone: before } = await readZoneAs(tx, input, user);
+      refuseUnless(before, 'notFound');
+      const coming = before.pickups.filter(({ day }) => day >= today);
+      const zone = { ...before, pickups: revisedPickups(coming, inFile), importedAt: now };
+      refuseUnless(kindsIn(zone.pickups).length <= WASTE_LIMITS.kinds, 'tooManyWasteKinds');
+      if (!input.dryRun) {
+        tx.set(wasteZones().doc(zone.id), zone);
+        scheduleReminder(tx, zone, today);
+      }
+      return reportOnRevision(coming, zone.pickups);
+    });
+  },
+  { hourlyLimit: HOURLY_IMPORTS },
+);
+
+/** A collection calendar gives the kind of waste as each date's title. */
+function readPickups(ics: string, today: number): Pickup[] {
+  const pickups = readCalendar(ics, { from: today, to: monthOf(today, MONTHS_AHEAD) })
+    .filter(({ title, startsAt, cancelled }) => title !== '' && startsAt >= today && !cancelled)
+    .map(({ title, startsAt }) => ({
+      day: dayOf(startsAt),
+      kind: tidyLine(shortened(title, WASTE_LIMITS.kindName)),
+    }));
+  refuseUnless(pickups.length > 0, 'calendarEmpty');
+  return pickups;
+}

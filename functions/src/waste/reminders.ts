@@ -1,0 +1,87 @@
+import type { User } from '@/domain/accounts/user';
+import { HOUR } from '@/domain/durations';
+import type { Notice } from '@/domain/notifications/notification';
+import { kindsIn, WASTE_LINK, type WasteZone } from '@/domain/waste/zone';
+
+import { users } from '../core/collections';
+import type { Transaction } from '../core/transaction';
+import { enqueue, pageAfter, type JobKind } from '../jobs/job';
+import { announce } from '../notifications/announce';
+import { wasteZones } from './zones';
+
+/** Before midnight, so 18:00. Clocks never change between the two. */
+const NOTICE_TIME = 6 * HOUR;
+
+const HEADLINE = {
+  en: 'Collection tomorrow',
+  de: 'Morgen ist Abfuhr',
+  fr: 'Collecte demain',
+  it: 'Domani c’è la raccolta',
+};
+
+interface Reminder {
+  zoneId: string;
+  day: number;
+  /** Each import starts a chain of reminders, and by this the chain before it knows to stop. */
+  importedAt: number;
+  afterId?: string;
+}
+
+/** For the zone's first collection after the day of `moment`. That reminder schedules the next. */
+export function scheduleReminder(tx: Transaction, zone: WasteZone, moment: number): void {
+  const day = zone.pickups.find((pickup) => pickup.day > moment)?.day;
+  if (day === undefined) return;
+  enqueue(
+    tx,
+    remindOfCollection,
+    { zoneId: zone.id, day, importedAt: zone.importedAt },
+    day - NOTICE_TIME,
+  );
+}
+
+export const remindOfCollection: JobKind<Reminder> = {
+  name: 'remindOfCollection',
+  async step(reminder, { tx, now }) {
+    const zone = await tx.get(wasteZones().doc(reminder.zoneId));
+    if (zone?.importedAt !== reminder.importedAt) return null;
+    // After an outage, "tomorrow" may no longer be true.
+    const afterId = now < reminder.day ? await remindSome(tx, zone, reminder) : null;
+    if (afterId) return { ...reminder, afterId };
+    scheduleReminder(tx, zone, Math.max(reminder.day, now));
+    return null;
+  },
+};
+
+/** Reminds one page of those who chose the zone and still live there. Returns where it ended. */
+async function remindSome(
+  tx: Transaction,
+  zone: WasteZone,
+  { day, afterId }: Reminder,
+): Promise<string | null> {
+  const residents = users()
+    .where('waste.zoneId', '==', zone.id)
+    .where('homeMunicipalityId', '==', zone.municipalityId);
+  const { docs, lastId } = await pageAfter(tx, residents, afterId);
+  const kinds = kindsIn(zone.pickups.filter((pickup) => pickup.day === day));
+  const wantedBy = ({ waste }: User): string =>
+    kinds.filter((kind) => !waste?.mutedKinds.includes(kind)).join(', ');
+
+  const people = docs.map((doc) => doc.data());
+  for (const wanted of new Set(people.map(wantedBy).filter(Boolean))) {
+    const userIds = people.filter((user) => wantedBy(user) === wanted).map(({ id }) => id);
+    announce(tx, noticeOf(day, wanted), { userIds });
+  }
+  return lastId;
+}
+
+function noticeOf(day: number, detail: string): Notice {
+  return {
+    category: 'waste',
+    headline: HEADLINE,
+    detail,
+    link: WASTE_LINK,
+    actorId: null,
+    postId: null,
+    onceAs: `waste_${day}`,
+  };
+}

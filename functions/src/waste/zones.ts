@@ -1,0 +1,27 @@
+import type { User } from '@/domain/accounts/user';
+import { mayInGroup } from '@/domain/groups/roles';
+import { refuseUnless } from '@/domain/refusal';
+import type { ZoneOfGroup } from '@/domain/waste/calls';
+import type { WasteZone } from '@/domain/waste/zone';
+
+import { collection } from '../core/collections';
+import type { Transaction } from '../core/transaction';
+import { groups } from '../groups/collections';
+
+export const wasteZones = collection<WasteZone>('wasteZones');
+
+/** A zone, if it exists yet, for an editor of a group that is official in its municipality. */
+export async function readZoneAs(
+  tx: Transaction,
+  { groupId, zoneId }: ZoneOfGroup,
+  user: User,
+): Promise<{ zone: WasteZone | undefined; place: Pick<WasteZone, 'regionId' | 'municipalityId'> }> {
+  refuseUnless(mayInGroup(user, groupId, 'postAsGroup'), 'forbidden');
+  const [group, zone] = await Promise.all([
+    tx.get(groups().doc(groupId)),
+    tx.get(wasteZones().doc(zoneId)),
+  ]);
+  refuseUnless(group?.officialFor, 'forbidden');
+  refuseUnless(!zone || zone.municipalityId === group.officialFor, 'forbidden');
+  return { zone, place: { regionId: group.regionId, municipalityId: group.officialFor } };
+}

@@ -1,0 +1,116 @@
+import type { Texts } from '../catalogue';
+
+export const waste = {
+  title: { en: 'Waste days', de: 'Abfuhrdaten', fr: 'Jours de collecte', it: 'Giorni di raccolta' },
+  invitation: {
+    en: 'Choose your zone, and be reminded the evening before.',
+    de: 'Wählen Sie Ihre Zone, und Sie werden am Vorabend erinnert.',
+    fr: 'Choisissez votre zone et recevez un rappel la veille.',
+    it: 'Scelga la sua zona e riceverà un promemoria la sera prima.',
+  },
+  zone: { en: 'Your zone', de: 'Ihre Zone', fr: 'Votre zone', it: 'La sua zona' },
+  noZone: { en: 'None', de: 'Keine', fr: 'Aucune', it: 'Nessuna' },
+  kinds: {
+    en: 'What you put out',
+    de: 'Was Sie bereitstellen',
+    fr: 'Ce que vous sortez',
+    it: 'Che cosa mette fuori',
+  },
+  next: {
+    en: 'Next collections',
+    de: 'Nächste Abfuhren',
+    fr: 'Prochaines collectes',
+    it: 'Prossime raccolte',
+  },
+  noneComing: {
+    en: 'No collection is planned for your choice.',
+    de: 'Für Ihre Auswahl ist keine Abfuhr geplant.',
+    fr: 'Aucune collecte n’est prévue pour votre choix.',
+    it: 'Non è prevista nessuna raccolta per la sua scelta.',
+  },
+  remind: {
+    en: 'Remind me',
+    de: 'Mich erinnern',
+    fr: 'Recevoir un rappel',
+    it: 'Ricevi un promemoria',
+  },
+  inSubscription: {
+    en: 'These days are part of it',
+    de: 'Diese Daten sind darin enthalten',
+    fr: 'Ces jours en font partie',
+    it: 'Questi giorni ne fanno parte',
+  },
+  noDates: {
+    en: 'No dates yet',
+    de: 'Noch keine Daten',
+    fr: 'Pas encore de dates',
+    it: 'Ancora nessuna data',
+  },
+  noDatesHint: {
+    en: 'They appear here once your municipality adds its collection calendar.',
+    de: 'Sie erscheinen hier, sobald Ihre Gemeinde ihren Abfallkalender einträgt.',
+    fr: 'Elles apparaîtront ici dès que votre commune aura ajouté son calendrier des collectes.',
+    it: 'Appariranno qui non appena il suo comune avrà aggiunto il calendario delle raccolte.',
+  },
+  until: {
+    en: 'Dates until {{date}}',
+    de: 'Daten bis {{date}}',
+    fr: 'Dates jusqu’au {{date}}',
+    it: 'Date fino al {{date}}',
+  },
+  noZones: {
+    en: 'No zones yet',
+    de: 'Noch keine Zonen',
+    fr: 'Pas encore de zones',
+    it: 'Ancora nessuna zona',
+  },
+  noZonesHint: {
+    en: 'Each zone has its own calendar. If the days are the same everywhere, one zone is enough.',
+    de: 'Jede Zone hat ihren eigenen Kalender. Gelten überall dieselben Tage, genügt eine Zone.',
+    fr: 'Chaque zone a son calendrier. Si les jours sont partout les mêmes, une zone suffit.',
+    it: 'Ogni zona ha il suo calendario. Se i giorni sono uguali ovunque, ne basta una.',
+  },
+  addZone: {
+    en: 'Add a zone',
+    de: 'Zone hinzufügen',
+    fr: 'Ajouter une zone',
+    it: 'Aggiungi una zona',
+  },
+  zoneName: {
+    en: 'Name of the zone',
+    de: 'Name der Zone',
+    fr: 'Nom de la zone',
+    it: 'Nome della zona',
+  },
+  zoneNameHint: {
+    en: 'As residents know it, such as “Old town”.',
+    de: 'So, wie man sie im Dorf kennt, etwa «Dorfkern».',
+    fr: 'Tel que les habitants le connaissent, p. ex. « Vieux bourg ».',
+    it: 'Come la conoscono gli abitanti, per esempio «Nucleo».',
+  },
+  importHint: {
+    en: 'Choose the zone’s collection calendar as an .ics file. It replaces the years in which it has dates, so you can add next year’s early.',
+    de: 'Wählen Sie den Abfallkalender der Zone als .ics-Datei. Er ersetzt die Jahre, in denen er Daten hat. So können Sie das nächste Jahr schon früh ergänzen.',
+    fr: 'Choisissez le calendrier des collectes de la zone au format .ics. Il remplace les années où il a des dates : vous pouvez donc ajouter l’an prochain à l’avance.',
+    it: 'Scelga il calendario delle raccolte della zona come file .ics. Sostituisce gli anni in cui ha delle date, così può aggiungere in anticipo quello del prossimo anno.',
+  },
+  rename: {
+    en: 'Rename zone',
+    de: 'Zone umbenennen',
+    fr: 'Renommer la zone',
+    it: 'Rinomina la zona',
+  },
+  delete: { en: 'Delete zone', de: 'Zone löschen', fr: 'Supprimer la zone', it: 'Elimina la zona' },
+  deleteQuestion: {
+    en: 'Delete this zone?',
+    de: 'Diese Zone löschen?',
+    fr: 'Supprimer cette zone ?',
+    it: 'Eliminare questa zona?',
+  },
+  deleteWarning: {
+    en: 'Those who chose it get no more reminders until they choose another.',
+    de: 'Wer sie gewählt hat, wird erst nach der Wahl einer anderen wieder erinnert.',
+    fr: 'Les personnes qui l’ont choisie n’auront plus de rappel avant d’en choisir une autre.',
+    it: 'Chi l’ha scelta non riceverà più promemoria finché non ne sceglie un’altra.',
+  },
+} as const satisfies Texts;

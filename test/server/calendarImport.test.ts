@@ -1,0 +1,223 @@
+import { calendarFile } from '@/dev/demo/calendarFiles';
+import { MAX_CALENDAR_BYTES } from '@/domain/calendarImport/limits';
+import { readOwnEvents } from '@/functions/src/calendarImport/agenda';
+import { importCalendar } from '@/functions/src/calendarImport/importCalendar';
+import { previewCalendar } from '@/functions/src/calendarImport/previewCalendar';
+import { removeCalendar } from '@/functions/src/calendarImport/removeCalendar';
+import { saveComment } from '@/functions/src/comments/saveComment';
+import { answerEvent } from '@/functions/src/events/answerEvent';
+import { cancelEvent } from '@/functions/src/events/cancelEvent';
+import { deletePost } from '@/functions/src/posts/deletePost';
+
+import { admit, foundGroup } from '../support/groups';
+import { refusalOf, server } from '../support/server';
+import { publish } from '../support/village';
+
+const march = (day) => Date.UTC(2037, 2, day, 12);
+const concert = { uid: 'c', title: 'Concert', day: march(20), hours: ['2000', '2200'] };
+const outing = { uid: 'o', title: 'Outing', day: march(21) };
+const meeting = { uid: 'm', title: 'Meeting', day: march(22) };
+const PUBLIC = { visibility: 'region', onWebsite: true };
+
+let village, editor, member, groupId;
+
+beforeEach(async () => {
+  server.time = march(10);
+  village = await server.foundVillage();
+  [editor, member] = [await village.resident('Edith'), await village.resident('Max')];
+  groupId = (await foundGroup(editor, { name: 'Choir' })).id;
+  await admit(editor, groupId, member);
+  await server.runJobs();
+  server.pushes = [];
+});
+
+const send = (entries, options = {}, person = editor) =>
+  person.call(importCalendar, { groupId, ics: calendarFile(...entries), ...options });
+const agenda = () => readOwnEvents(groupId, server.time);
+const titles = (dates) => dates.map(({ title }) => title);
+const standing = async () => titles((await agenda()).filter(({ event }) => !event.cancelled));
+
+async function attendFirst() {
+  const [{ id }] = await agenda();
+  await member.call(answerEvent, { postId: id, going: true });
+  return id;
+}
+
+test('any resident can preview a file', async () => {
+  const ics = calendarFile(concert, { ...outing, day: march(31) });
+  const { events } = await member.call(previewCalendar, { ics, from: march(1), to: march(25) });
+  expect(events).toMatchObject([
+    {
+      title: 'Concert',
+      startsAt: Date.UTC(2037, 2, 20, 19),
+      endsAt: Date.UTC(2037, 2, 20, 21),
+      allDay: false,
+    },
+  ]);
+});
+
+test('the coming year goes into the members’ agenda, and nobody is told', async () => {
+  await send([{ ...concert, day: march(3), lines: ['RRULE:FREQ=MONTHLY'] }]);
+  const dates = await agenda();
+  expect(dates).toHaveLength(12);
+  expect(dates[0]).toMatchObject({
+    inFeed: false,
+    agendaOnly: true,
+    audiences: [`group:${groupId}`],
+    authorGroup: { name: 'Choir' },
+    createdAt: server.time,
+  });
+  expect(await server.pushesTo(member)).toEqual([]);
+});
+
+test('a dry run reports what an import then does', async () => {
+  await send([concert, outing, meeting]);
+  const next = [{ ...concert, day: march(19) }, meeting, { title: 'Fair', day: march(28) }];
+  const preview = await send(next, { dryRun: true });
+  expect([preview.added, preview.changed, preview.cancelled].map(titles)).toEqual([
+    ['Fair'],
+    ['Concert'],
+    ['Outing'],
+  ]);
+  expect(preview.unchangedCount).toBe(1);
+  expect(await standing()).toEqual(['Concert', 'Outing', 'Meeting']);
+
+  expect(await send(next)).toEqual(preview);
+  expect(await standing()).toEqual(['Concert', 'Meeting', 'Fair']);
+  expect(await send(next)).toMatchObject({ added: [], changed: [], cancelled: [] });
+});
+
+test('two imports of one file at the same time make each date once', async () => {
+  await Promise.all([send([concert, outing]), send([concert, outing])]);
+  expect(titles(await agenda())).toEqual(['Concert', 'Outing']);
+});
+
+test('a date keeps its attendance when it is moved, dropped and brought back', async () => {
+  await send([concert, outing]);
+  const id = await attendFirst();
+  const moved = { ...concert, title: 'Spring concert', day: march(19) };
+  for (const entries of [[moved, outing], [outing], [moved, outing]]) {
+    await send(entries);
+    await server.runJobs();
+  }
+  expect((await agenda())[0]).toMatchObject({
+    id,
+    title: 'Spring concert',
+    event: { acceptedIds: [member.id], cancelled: false, sequence: 3 },
+  });
+  expect(await server.pushesTo(member)).toEqual([
+    'An event has a new time',
+    'An event was cancelled',
+    'An event takes place after all',
+  ]);
+});
+
+test('a file’s own cancellation cancels a known date, and adds no unknown one', async () => {
+  await send([concert, outing]);
+  const lines = ['STATUS:CANCELLED'];
+  await send([{ ...concert, lines }, outing, { ...meeting, lines }]);
+  expect(titles(await agenda())).toEqual(['Concert', 'Outing']);
+  expect(await standing()).toEqual(['Outing']);
+});
+
+test('attendance stays with its date when a program renumbers its entries', async () => {
+  const numbered = (...entries) => entries.map((entry, uid) => ({ ...entry, uid }));
+  await send(numbered(outing, meeting));
+  await attendFirst();
+  await send(numbered(concert, outing, meeting));
+  expect((await agenda()).map(({ title, event }) => [title, event.acceptedCount])).toEqual([
+    ['Concert', 0],
+    ['Outing', 1],
+    ['Meeting', 0],
+  ]);
+});
+
+test('another calendar and events made by hand are neither cancelled nor doubled', async () => {
+  const event = { startsAt: Date.UTC(2037, 2, 20, 19), endsAt: march(21), place: 'Hall' };
+  await publish(editor, { type: 'event', title: 'Concert', authorGroupId: groupId, event });
+  await send([outing]);
+  const { known } = await send([concert, meeting]);
+  expect(known).toMatchObject([{ firstTitle: 'Outing', dateCount: 1 }]);
+  expect(await standing()).toEqual(['Concert', 'Outing', 'Meeting']);
+});
+
+test('the editor can overrule which calendar a file is', async () => {
+  const first = await send([concert, outing]);
+  const { calendarId, newCalendarId } = await send([concert, meeting], { dryRun: true });
+  expect(calendarId).toBe(first.calendarId);
+  await send([concert, meeting], { calendarId: newCalendarId });
+  expect(await standing()).toEqual(['Concert', 'Outing', 'Meeting']);
+});
+
+test('what an editor changed, cancelled or deleted by hand outlasts the next import', async () => {
+  await send([concert, outing, meeting]);
+  const [edited, cancelled, deleted] = await agenda();
+  const event = { startsAt: march(20), endsAt: march(21), place: 'Church', maxParticipants: 40 };
+  await publish(editor, {
+    id: edited.id,
+    type: 'event',
+    title: 'Gala',
+    visibility: 'groups',
+    event,
+  });
+  await editor.call(cancelEvent, { postId: cancelled.id });
+  await editor.call(deletePost, { postId: deleted.id });
+
+  await send([concert, { ...outing, title: 'Long outing' }, meeting], { readers: PUBLIC });
+  expect(await standing()).toEqual(['Gala']);
+  expect((await agenda())[0]).toMatchObject({ ...PUBLIC, event });
+});
+
+test('a calendar made public keeps dropped dates and members’ comments to the members', async () => {
+  await send([concert, outing, meeting]);
+  const [{ id: postId }] = await agenda();
+  await member.call(saveComment, { id: `c${postId}`, postId, body: 'Among ourselves' });
+  await send([concert, meeting], { readers: PUBLIC });
+  expect((await agenda()).map(({ visibility }) => visibility)).toEqual([
+    'groups',
+    'groups',
+    'region',
+  ]);
+  expect((await send([concert, meeting], { dryRun: true })).readers).toEqual(PUBLIC);
+});
+
+test('entries that no form would take are made to fit, or reported', async () => {
+  const { tooLong } = await send([
+    { title: 'Holidays', day: march(7), lines: ['DURATION:P7D'] },
+    { title: 'Term of office', day: march(11), lines: ['DURATION:P800D'] },
+    { ...concert, title: '' },
+    { ...outing, title: 'x'.repeat(500), lines: [`DESCRIPTION:${'y'.repeat(9000)}`] },
+  ]);
+  const dates = await agenda();
+  expect(titles(dates)).toEqual(['Holidays', 'Choir', `${'x'.repeat(119)}…`]);
+  expect(dates[2].body).toHaveLength(5000);
+  expect(titles(tooLong)).toEqual(['Term of office']);
+});
+
+test('a removed calendar leaves the others, and can be imported again', async () => {
+  const { calendarId } = await send([concert]);
+  await send([outing]);
+  await editor.call(removeCalendar, { groupId, calendarId });
+  expect(titles(await agenda())).toEqual(['Outing']);
+  await send([concert], { calendarId });
+  expect(await standing()).toEqual(['Concert', 'Outing']);
+});
+
+test('only editors import or remove a calendar', async () => {
+  const { calendarId } = await send([concert]);
+  for (const person of [member, await village.resident('Nora')]) {
+    expect(await refusalOf(send([outing], { dryRun: true }, person))).toBe('forbidden');
+    expect(await refusalOf(person.call(removeCalendar, { groupId, calendarId }))).toBe('forbidden');
+  }
+});
+
+test.each([
+  ['notACalendar', 'Name;Date\nConcert;20.3.'],
+  ['calendarTooLarge', 'ü'.repeat(MAX_CALENDAR_BYTES / 2 + 1)],
+  ['calendarTooManyDates', calendarFile(meeting, { ...concert, lines: ['RRULE:FREQ=SECONDLY'] })],
+  ['calendarEmpty', calendarFile({ ...concert, day: march(1) })],
+])('a file refused as %s changes nothing', async (code, ics) => {
+  const { calendarId } = await send([outing]);
+  expect(await refusalOf(send([], { ics, calendarId }))).toBe(code);
+  expect(await standing()).toEqual(['Outing']);
+});
