@@ -1,17 +1,14 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { ChosenPicture } from '@/components/pictures/ChosenPicture';
 import { PhotosRefused } from '@/components/pictures/PhotosRefused';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
-import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
-import { radius } from '@/constants/theme';
 import { POST_LIMITS } from '@/domain/posts/calls';
 import { usePicturePicker } from '@/hooks/usePicturePicker';
-import { keepPicture, pictureUri, type DraftPicture } from '@/lib/sync/draft';
+import { keepPicture, type DraftPicture } from '@/lib/sync/draft';
 
 interface Props {
   draftId: string;
@@ -32,20 +29,12 @@ export function PictureFields({ draftId, pictures, onChange }: Props): ReactElem
       {pictures.length > 0 && (
         <Row wrap>
           {pictures.map((picture, index) => (
-            <View key={picture.path ?? picture.url}>
-              <Image
-                source={pictureUri(picture)}
-                alt={t('pictures.numbered', { number: index + 1 })}
-                style={styles.thumbnail}
-              />
-              <View style={styles.remove}>
-                <IconButton
-                  icon="close"
-                  label={t('pictures.remove', { number: index + 1 })}
-                  onPress={() => onChange(pictures.filter((other) => other !== picture))}
-                />
-              </View>
-            </View>
+            <ChosenPicture
+              key={picture.path ?? picture.url}
+              picture={picture}
+              number={index + 1}
+              onRemove={() => onChange(pictures.filter((other) => other !== picture))}
+            />
           ))}
         </Row>
       )}
@@ -62,8 +51,3 @@ export function PictureFields({ draftId, pictures, onChange }: Props): ReactElem
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: { width: 112, height: 112, borderRadius: radius.md },
-  remove: { position: 'absolute', top: 2, right: 2 },
-});

@@ -16,6 +16,8 @@ interface Props {
   label: string;
   value: string;
   limit: number;
+  /** Where something else is sent along, such as a picture. */
+  mayBeEmpty?: boolean;
   onChangeText: (text: string) => void;
   onSend: () => void;
   leading?: ReactNode;
@@ -23,7 +25,14 @@ interface Props {
 }
 
 /** The pill input with its round send button, for comments and chat. */
-export function MessageBar({ label, limit, onSend, leading, ...input }: Props): ReactElement {
+export function MessageBar({
+  label,
+  limit,
+  mayBeEmpty,
+  onSend,
+  leading,
+  ...input
+}: Props): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const [isFocused, setFocused] = useState(false);
@@ -53,7 +62,7 @@ export function MessageBar({ label, limit, onSend, leading, ...input }: Props): 
           variant="primary"
           icon="send"
           label={t('drafts.send')}
-          disabled={used === 0 || used > limit}
+          disabled={(used === 0 && !mayBeEmpty) || used > limit}
           onPress={onSend}
         />
       </Row>

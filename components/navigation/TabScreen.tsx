@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { ChatsButton } from '@/components/chat/ChatsButton';
 import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { Screen } from '@/components/ui/Screen';
@@ -12,7 +13,17 @@ export function TabScreen({ title, children }: PropsWithChildren<{ title: string
   const { user, region } = useAccount();
   const subtitle = dotted(municipalityName(region, user.homeMunicipalityId), region.name);
   return (
-    <Screen large title={title} subtitle={subtitle} actions={<NotificationBell />}>
+    <Screen
+      large
+      title={title}
+      subtitle={subtitle}
+      actions={
+        <>
+          <NotificationBell />
+          <ChatsButton />
+        </>
+      }
+    >
       <SuspensionNotice />
       {children}
     </Screen>

@@ -2,17 +2,17 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
+import { MessageButton } from '@/components/chat/MessageButton';
 import { Button } from '@/components/ui/Button';
 import { fullName, type Profile } from '@/domain/accounts/user';
 import { useAccount } from '@/hooks/useAccount';
-import { useBlock } from '@/hooks/useBlock';
+
+import { UnlessBlocked } from './UnlessBlocked';
 
 /** The main thing to do on a profile. */
-export function ProfileActions({ profile }: { profile: Profile }): ReactElement | null {
+export function ProfileActions({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const { isBlocked, label, toggle } = useBlock(profile.id, fullName(profile));
 
   if (profile.id === user.id) {
     return (
@@ -24,15 +24,9 @@ export function ProfileActions({ profile }: { profile: Profile }): ReactElement 
       />
     );
   }
-  if (isBlocked) {
-    return (
-      <Banner
-        tone="neutral"
-        icon="ban-outline"
-        title={t('people.blocked')}
-        action={{ label, onPress: toggle }}
-      />
-    );
-  }
-  return null;
+  return (
+    <UnlessBlocked userId={profile.id} name={fullName(profile)}>
+      <MessageButton userId={profile.id} />
+    </UnlessBlocked>
+  );
 }

@@ -12,7 +12,9 @@ export interface ChatState {
 
 /** A difference of two counters, so a message costs the same in a chat of 500 as in one of two. */
 export function unreadIn(thread: Thread, state: ChatState | undefined): number {
-  return Math.max(thread.messageCount - (state?.seen?.[thread.id] ?? 0), 0);
+  // No badge is better than a wrong one while the markers are still loading.
+  if (!state) return 0;
+  return Math.max(thread.messageCount - (state.seen?.[thread.id] ?? 0), 0);
 }
 
 export function isMuted(threadId: string, state: ChatState | undefined): boolean {

@@ -60,6 +60,11 @@ export function partnerIn(thread: Thread, userId: string): Byline | undefined {
   return thread.people.find(({ authorUserId }) => authorUserId !== userId);
 }
 
+/** A block cannot keep someone from writing in a group, so their words are folded away there. */
+export function isFoldedAway(thread: Thread, sender: Byline, blockedIds: string[]): boolean {
+  return thread.kind !== 'direct' && blockedIds.some((userId) => userId === sender.authorUserId);
+}
+
 /** Finds or starts the direct chat with a person. */
 export const openChatCall = contract(
   'openChat',

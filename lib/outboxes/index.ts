@@ -1,4 +1,5 @@
 import { commentOutbox } from './comments';
+import { messageOutbox } from './messages';
 import { postOutbox } from './posts';
 
-export const OUTBOXES = [postOutbox, commentOutbox];
+export const OUTBOXES = [postOutbox, commentOutbox, messageOutbox];

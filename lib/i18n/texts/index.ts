@@ -1,5 +1,6 @@
 export { calendarImport } from './calendarImport';
 export { calendars } from './calendars';
+export { chat } from './chat';
 export { comments } from './comments';
 export { composer } from './composer';
 export { dates } from './dates';

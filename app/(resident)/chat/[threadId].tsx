@@ -1,0 +1,41 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Conversation } from '@/components/chat/Conversation';
+import { ThreadFooter } from '@/components/chat/ThreadFooter';
+import { ThreadOptions } from '@/components/chat/ThreadOptions';
+import { ThreadTopic } from '@/components/chat/ThreadTopic';
+import { titleOf } from '@/components/chat/wording';
+import { PendingScreen } from '@/components/lists/PendingScreen';
+import { Screen } from '@/components/ui/Screen';
+import { isMuted } from '@/domain/chat/chatState';
+import { useAccount } from '@/hooks/useAccount';
+import { useChatState } from '@/hooks/useChats';
+import { useLiveDocument } from '@/hooks/useLiveDocument';
+import { threadSource } from '@/lib/api/chat';
+import { dotted } from '@/lib/i18n/dotted';
+import { goBack } from '@/lib/navigation';
+
+export default function ThreadScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const { threadId } = useLocalSearchParams<{ threadId: string }>();
+  const muted = isMuted(threadId, useChatState());
+  const { data: thread, ...loading } = useLiveDocument(threadSource(threadId));
+  if (!thread) return <PendingScreen title={t('chat.title')} of={loading} />;
+
+  const kind = thread.kind !== 'direct' && t(`chat.kinds.${thread.kind}`);
+  return (
+    <Screen
+      title={titleOf(thread, user.id)}
+      subtitle={dotted(kind, muted && t('chat.muted'))}
+      onBack={goBack}
+      actions={<ThreadOptions thread={thread} muted={muted} />}
+      footer={<ThreadFooter thread={thread} />}
+    >
+      {thread.postId !== null && <ThreadTopic postId={thread.postId} />}
+      <Conversation key={thread.id} thread={thread} />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ThreadRow } from '@/components/chat/ThreadRow';
+import { LiveRows } from '@/components/lists/LiveRows';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { isMuted, unreadIn } from '@/domain/chat/chatState';
+import { useChats } from '@/hooks/useChats';
+import { goBack } from '@/lib/navigation';
+
+export default function ThreadsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { state, threads } = useChats();
+  const start = { label: t('chat.start'), onPress: () => router.push('/neighbours') };
+
+  return (
+    <Screen
+      title={t('chat.title')}
+      onBack={goBack}
+      actions={<IconButton icon="create-outline" {...start} />}
+    >
+      <LiveRows
+        list={threads}
+        skeleton="row"
+        renderRow={(thread) => (
+          <ThreadRow
+            thread={thread}
+            unread={unreadIn(thread, state)}
+            muted={isMuted(thread.id, state)}
+          />
+        )}
+        empty={{
+          icon: 'chatbubbles-outline',
+          title: t('chat.empty'),
+          hint: t('chat.emptyHint'),
+          action: start,
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Column } from '@/components/ui/Column';
+import { LinkedText } from '@/components/ui/LinkedText';
+import { PictureGrid } from '@/components/ui/PictureGrid';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { pictureOf } from '@/domain/chat/message';
+import { useDrafts } from '@/hooks/useDrafts';
+import type { ShownMessage } from '@/hooks/useMessages';
+import { useTheme } from '@/hooks/useTheme';
+import { formatMoment } from '@/lib/i18n/dates';
+import { dotted } from '@/lib/i18n/dotted';
+import { messageOutbox } from '@/lib/outboxes/messages';
+import { services } from '@/lib/services';
+import { pictureUri } from '@/lib/sync/draft';
+
+interface Props {
+  message: ShownMessage;
+  isOwn: boolean;
+  hasTail: boolean;
+}
+
+function Progress(): string {
+  const { t } = useTranslation();
+  return t(useDrafts(messageOutbox).stalled ? 'drafts.waiting' : 'drafts.sending');
+}
+
+export function Bubble({ message, isOwn, hasTail }: Props): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { draft, text, createdAt } = message;
+  const unsentPicture = draft?.pictures[0];
+  const picture = unsentPicture ? pictureUri(unsentPicture) : pictureOf(message, services().media);
+  const facts = dotted(formatMoment(createdAt, 'time'), isOwn && !draft && t('chat.sent'));
+  const colors = isOwn
+    ? { backgroundColor: theme.primary, borderColor: theme.primary }
+    : { backgroundColor: theme.card, borderColor: theme.border };
+
+  return (
+    <Column style={[styles.bubble, colors, hasTail && (isOwn ? styles.ownTail : styles.tail)]}>
+      {picture !== null && (
+        <View style={styles.picture}>
+          <PictureGrid uris={[picture]} label={t('chat.photo')} />
+        </View>
+      )}
+      {text !== '' && <LinkedText text={text} tone={isOwn ? 'onPrimary' : undefined} />}
+      <Text variant="caption" tone={isOwn ? 'onPrimary' : 'quiet'} style={styles.facts}>
+        {draft?.state === 'waiting' ? <Progress /> : facts}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    maxWidth: '100%',
+    borderRadius: 18,
+    borderWidth: 1,
+    paddingHorizontal: 12,
+    paddingVertical: spacing.sm,
+  },
+  tail: { borderBottomLeftRadius: spacing.xs },
+  ownTail: { borderBottomRightRadius: spacing.xs },
+  picture: { width: 216, maxWidth: '100%', marginVertical: spacing.xs },
+  facts: { alignSelf: 'flex-end' },
+});

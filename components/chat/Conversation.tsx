@@ -1,0 +1,93 @@
+import { Chat, type MessageType } from '@flyerhq/react-native-chat-ui';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type ViewToken } from 'react-native';
+
+import { ConnectionNote } from '@/components/lists/ConnectionNote';
+import { NoRows } from '@/components/lists/NoRows';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { isFoldedAway, type Thread } from '@/domain/chat/thread';
+import { useAccount } from '@/hooks/useAccount';
+import { useBlockedIds } from '@/hooks/useBlockedIds';
+import { useMarkAsRead } from '@/hooks/useMarkAsRead';
+import { useMessages, type ShownMessage } from '@/hooks/useMessages';
+import { useNow } from '@/hooks/useNow';
+import { useTheme } from '@/hooks/useTheme';
+import { formatMoment } from '@/lib/i18n/dates';
+import { dotted } from '@/lib/i18n/dotted';
+
+import { asChatItems, chatTheme, entryOf } from './chatLibrary';
+import { MessageEntry } from './MessageEntry';
+import { MessageOptions } from './MessageOptions';
+import { dayName } from './wording';
+
+export function Conversation({ thread }: { thread: Thread }): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const now = useNow();
+  const { user } = useAccount();
+  const blockedIds = useBlockedIds();
+  const messages = useMessages(thread.id);
+  useMarkAsRead(thread, messages);
+  const items = useMemo(() => asChatItems(messages.rows), [messages.rows]);
+  const [menu, setMenu] = useState<{ message: ShownMessage; visible: boolean }>();
+  const openMenu = (item: MessageType.Any) => setMenu({ ...entryOf(item), visible: true });
+  // A FlatList accepts only one such listener in its life.
+  const [onViewableItemsChanged] = useState(() => (change: { viewableItems: ViewToken[] }) => {
+    messages.show(change.viewableItems.map(({ key }) => key));
+  });
+
+  if (items.length === 0) {
+    const hint = t(`chat.readers.${thread.kind}`);
+    return (
+      <ScrollBody>
+        <ConnectionNote of={messages} />
+        <NoRows
+          of={messages}
+          skeleton="row"
+          empty={{ icon: 'chatbubble-outline', title: t('chat.noMessages'), hint }}
+        />
+      </ScrollBody>
+    );
+  }
+
+  return (
+    <>
+      <ConnectionNote of={messages} />
+      <Chat
+        messages={items}
+        user={{ id: user.id }}
+        theme={chatTheme(theme)}
+        renderBubble={({ message: item, nextMessageInGroup }) => (
+          <MessageEntry
+            message={entryOf(item).message}
+            showsSender={thread.kind !== 'direct' && entryOf(item).startsTurn}
+            hasTail={!nextMessageInGroup}
+            folded={isFoldedAway(thread, entryOf(item).message, blockedIds)}
+          />
+        )}
+        // The library also separates after a pause, and uses this text as a key: it needs the time.
+        customDateHeaderText={(moment) =>
+          dotted(dayName(moment, now), formatMoment(moment, 'time'))
+        }
+        onMessagePress={openMenu}
+        onMessageLongPress={openMenu}
+        isLastPage={!messages.hasMore}
+        onEndReached={async () => messages.loadMore()}
+        flatListProps={{
+          onViewableItemsChanged,
+          keyboardShouldPersistTaps: 'handled',
+          contentContainerStyle: styles.content,
+        }}
+        disableImageGallery
+        usePreviewData={false}
+        // Its own input waits for a keyboard event that Android never sends. Ours is the screen's footer.
+        customBottomComponent={() => null}
+        onSendPress={() => {}}
+      />
+      {menu && <MessageOptions {...menu} onClose={() => setMenu({ ...menu, visible: false })} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

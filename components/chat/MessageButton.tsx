@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { threadLink } from '@/domain/chat/thread';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { openChat } from '@/lib/api/chat';
+
+interface Props {
+  userId: string;
+  label?: string;
+  /** That person's help or market post, which the chat then shows. */
+  postId?: string;
+}
+
+/** Opens the direct chat with someone else, or says why it cannot. */
+export function MessageButton({ userId, label, postId }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const open = useAction(async () => router.push(threadLink(await openChat(userId, postId))));
+  if (userId === user.id) return null;
+  return (
+    <Button
+      icon="chatbubble-outline"
+      label={label ?? t('chat.message')}
+      busy={open.busy}
+      onPress={open.run}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { DraftStatus } from '@/components/drafts/DraftStatus';
+import { Avatar } from '@/components/ui/Avatar';
+import { Column } from '@/components/ui/Column';
+import { Row } from '@/components/ui/Row';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useAccount } from '@/hooks/useAccount';
+import type { ShownMessage } from '@/hooks/useMessages';
+import { tellFailure } from '@/lib/failures';
+import { dotted } from '@/lib/i18n/dotted';
+import { storePicture } from '@/lib/media';
+import { messageOutbox } from '@/lib/outboxes/messages';
+
+import { Bubble } from './Bubble';
+import { nameOf } from './wording';
+
+interface Props {
+  message: ShownMessage;
+  showsSender: boolean;
+  hasTail: boolean;
+  folded: boolean;
+}
+
+/** A message's bubble, with who wrote it above and what went wrong below. */
+export const MessageEntry = memo(function MessageEntry(props: Props): ReactElement {
+  const { message, showsSender, hasTail, folded } = props;
+  const { draft } = message;
+  const { t } = useTranslation();
+  const isOwn = message.authorUserId === useAccount().user.id;
+  const [isUnfolded, setUnfolded] = useState(false);
+
+  if (folded && !isUnfolded) {
+    const label = dotted(t('chat.folded'), t('chat.unfold'));
+    return (
+      <Tappable label={label} onPress={() => setUnfolded(true)} style={styles.folded}>
+        <Text variant="small" tone="quiet">
+          {label}
+        </Text>
+      </Tappable>
+    );
+  }
+
+  return (
+    <Column role="article" gap="xs" style={isOwn ? styles.own : styles.others}>
+      {showsSender && !isOwn && (
+        <Row>
+          <Avatar name={nameOf(message)} uri={storePicture(message.authorPhotoUrl)} size={32} />
+          <Text variant="small" bold>
+            {nameOf(message)}
+          </Text>
+        </Row>
+      )}
+      <Bubble message={message} isOwn={isOwn} hasTail={hasTail} />
+      {draft?.state === 'refused' && (
+        <DraftStatus
+          draft={draft}
+          outbox={messageOutbox}
+          onOpen={() => messageOutbox.keepUnfinished(draft).catch(tellFailure)}
+        />
+      )}
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  own: { alignItems: 'flex-end' },
+  others: { alignItems: 'flex-start' },
+  folded: { justifyContent: 'center' },
+});

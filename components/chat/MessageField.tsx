@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MessageBar } from '@/components/forms/MessageBar';
+import { ChosenPicture } from '@/components/pictures/ChosenPicture';
+import { PhotosRefused } from '@/components/pictures/PhotosRefused';
+import { IconButton } from '@/components/ui/IconButton';
+import { MESSAGE_LIMITS } from '@/domain/chat/message';
+import { useMessageDraft } from '@/hooks/useMessageDraft';
+import { usePicturePicker } from '@/hooks/usePicturePicker';
+
+export function MessageField({ threadId }: { threadId: string }): ReactElement {
+  const { t } = useTranslation();
+  const draft = useMessageDraft(threadId);
+  const picker = usePicturePicker(draft.attach);
+
+  return (
+    <>
+      {picker.wasRefused && <PhotosRefused />}
+      {draft.picture && (
+        <ChosenPicture picture={draft.picture} number={1} onRemove={draft.detach} />
+      )}
+      <MessageBar
+        label={t('chat.write')}
+        value={draft.text}
+        limit={MESSAGE_LIMITS.text}
+        mayBeEmpty={draft.picture !== undefined}
+        onChangeText={draft.type}
+        onSend={draft.send}
+        leading={
+          picker.isAvailable && (
+            <IconButton
+              icon="image-outline"
+              label={t('chat.addPhoto')}
+              disabled={picker.busy}
+              onPress={() => picker.pick(1)}
+            />
+          )
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OptionsButton } from '@/components/forms/OptionsButton';
+import type { MenuAction } from '@/components/ui/MenuRow';
+import { partnerIn, type Thread } from '@/domain/chat/thread';
+import { groupLink } from '@/domain/groups/group';
+import { useAccount } from '@/hooks/useAccount';
+import { useBlock } from '@/hooks/useBlock';
+import { setMuted } from '@/lib/api/chat';
+import { attempt } from '@/lib/failures';
+import { openProfile } from '@/lib/navigation';
+
+import { titleOf } from './wording';
+
+export function ThreadOptions({ thread, muted }: { thread: Thread; muted: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const { groupId } = thread;
+  const partnerId = partnerIn(thread, user.id)?.authorUserId;
+  const block = useBlock(partnerId ?? '', titleOf(thread, user.id));
+
+  const actions: MenuAction[] = [
+    {
+      icon: muted ? 'notifications-outline' : 'notifications-off-outline',
+      label: t(muted ? 'chat.unmute' : 'chat.mute'),
+      hint: muted ? undefined : t('chat.muteHint'),
+      onPress: () => attempt(() => setMuted(user.id, thread.id, !muted)),
+    },
+  ];
+  if (groupId) {
+    const onPress = () => router.push(groupLink(groupId));
+    actions.push({ icon: 'people-outline', label: t('chat.showGroup'), onPress });
+  }
+  if (partnerId) {
+    actions.push(
+      {
+        icon: 'person-outline',
+        label: t('chat.showProfile'),
+        onPress: () => openProfile(partnerId),
+      },
+      { icon: 'ban-outline', tone: 'danger', label: block.label, onPress: block.toggle },
+    );
+  }
+  return <OptionsButton label={t('chat.options')} actions={actions} />;
+}

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { Column } from '@/components/ui/Column';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Row } from '@/components/ui/Row';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { partnerIn, threadLink, type Thread } from '@/domain/chat/thread';
+import { useAccount } from '@/hooks/useAccount';
+import { useBlockedIds } from '@/hooks/useBlockedIds';
+import { useNow } from '@/hooks/useNow';
+import { dotted } from '@/lib/i18n/dotted';
+import { storePicture } from '@/lib/media';
+
+import { previewOf, timeOrDay, titleOf } from './wording';
+
+const PICTURE_SIZE = 52;
+const TILES = {
+  group: { icon: 'people-outline', tone: 'primary' },
+  team: { icon: 'flag-outline', tone: 'teal' },
+} as const;
+
+interface Props {
+  thread: Thread;
+  unread: number;
+  muted: boolean;
+}
+
+export const ThreadRow = memo(function ThreadRow({ thread, unread, muted }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const title = titleOf(thread, user.id);
+  const preview = previewOf(thread, user.id, useBlockedIds());
+  const time = timeOrDay(thread.activeAt, useNow());
+  const photo = storePicture(partnerIn(thread, user.id)?.authorPhotoUrl);
+
+  return (
+    <Tappable
+      role="link"
+      label={unread > 0 ? t('kit.withBadge', { label: title, badge: unread }) : title}
+      accessibilityHint={dotted(preview, time, muted && t('chat.muted'))}
+      onPress={() => router.push(threadLink(thread.id))}
+      style={styles.row}
+    >
+      {thread.kind === 'direct' ? (
+        <Avatar name={title} uri={photo} size={PICTURE_SIZE} />
+      ) : (
+        <IconTile round {...TILES[thread.kind]} size={PICTURE_SIZE} />
+      )}
+      <Column grow>
+        <Row>
+          <Text variant="strong" numberOfLines={2} style={styles.wide}>
+            {title}
+          </Text>
+          <Text variant="caption" tone={unread > 0 ? 'primary' : 'quiet'}>
+            {time}
+          </Text>
+        </Row>
+        <Row>
+          <Text
+            variant="small"
+            tone={unread > 0 ? undefined : 'quiet'}
+            numberOfLines={2}
+            style={styles.wide}
+          >
+            {preview}
+          </Text>
+          {muted && <Icon name="notifications-off-outline" size={16} tone="quiet" />}
+          {unread > 0 && <Badge count={unread} />}
+        </Row>
+      </Column>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: spacing.xs },
+  wide: { flex: 1 },
+});

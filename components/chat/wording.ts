@@ -1,0 +1,35 @@
+import type { Byline } from '@/domain/accounts/user';
+import { isFoldedAway, partnerIn, type Thread } from '@/domain/chat/thread';
+import { dayOf } from '@/domain/events/days';
+import { i18n } from '@/lib/i18n';
+import { formatMoment } from '@/lib/i18n/dates';
+
+export function nameOf(person: Byline | undefined): string {
+  return person?.authorName ?? i18n.t('posts.formerMember');
+}
+
+export function titleOf(thread: Thread, readerId: string): string {
+  return thread.name ?? nameOf(partnerIn(thread, readerId));
+}
+
+export function previewOf(thread: Thread, readerId: string, blockedIds: string[]): string {
+  const { lastMessage } = thread;
+  if (!lastMessage) return i18n.t('chat.noMessages');
+  if (isFoldedAway(thread, lastMessage, blockedIds)) return i18n.t('chat.folded');
+  const text = lastMessage.text || i18n.t('chat.photo');
+  if (lastMessage.authorUserId === readerId) return i18n.t('chat.youSaid', { text });
+  if (thread.kind === 'direct') return text;
+  return i18n.t('chat.someoneSaid', { name: nameOf(lastMessage), text });
+}
+
+const RECENT_DAYS = 180;
+
+export function dayName(moment: number, now: number): string {
+  if (moment >= dayOf(now)) return i18n.t('chat.today');
+  if (moment >= dayOf(now, -1)) return i18n.t('chat.yesterday');
+  return formatMoment(moment, moment >= dayOf(now, -RECENT_DAYS) ? 'day' : 'date');
+}
+
+export function timeOrDay(moment: number, now: number): string {
+  return moment >= dayOf(now) ? formatMoment(moment, 'time') : dayName(moment, now);
+}

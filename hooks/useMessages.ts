@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { fullName } from '@/domain/accounts/user';
+import { newMessage, type Message } from '@/domain/chat/message';
+import { messagesSource, NOT_YET_ACCEPTED } from '@/lib/api/chat';
+import { messageOutbox, type MessageText } from '@/lib/outboxes/messages';
+import type { Draft } from '@/lib/sync/draft';
+
+import { useAccount } from './useAccount';
+import { useLiveList, type Live } from './useLiveList';
+
+export interface ShownMessage extends Message {
+  /** Set while the message has not reached the server. */
+  draft?: Draft<MessageText>;
+}
+
+/** A thread's messages, newest first, beginning with those that are still in the outbox. */
+export function useMessages(threadId: string): Live<ShownMessage> {
+  const { user } = useAccount();
+  const list = useLiveList(messagesSource(threadId));
+  // Leaves out the draft in the field, so that typing redraws no message.
+  const submitted = useStore(
+    messageOutbox.store,
+    useShallow(({ drafts }) =>
+      drafts.filter(
+        ({ state, content }) => state !== 'unfinished' && content.threadId === threadId,
+      ),
+    ),
+  );
+
+  const rows = useMemo(() => {
+    const sender = { id: user.id, name: fullName(user) };
+    const arrived = list.rows.filter(({ createdAt }) => createdAt !== NOT_YET_ACCEPTED);
+    const unsent = submitted
+      .filter((draft) => !arrived.some(({ id }) => id === draft.id))
+      .map((draft) => {
+        const content = { ...draft.content, id: draft.id, imageUrl: null };
+        return { ...newMessage(content, sender, draft.savedAt), draft };
+      });
+    return [...unsent.reverse(), ...arrived];
+  }, [list.rows, submitted, user]);
+
+  return { ...list, rows };
+}

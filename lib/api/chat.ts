@@ -1,0 +1,94 @@
+import {
+  arrayRemove,
+  arrayUnion,
+  getDocFromServer,
+  serverTimestamp,
+  setDoc,
+  Timestamp,
+  type DocumentData,
+  type DocumentSnapshot,
+} from 'firebase/firestore';
+
+import { fullName, type User } from '@/domain/accounts/user';
+import type { ChatState } from '@/domain/chat/chatState';
+import { newMessage, type Message, type MessageContent } from '@/domain/chat/message';
+import { chatAudiences, openChatCall, type Thread } from '@/domain/chat/thread';
+import { Refusal } from '@/domain/refusal';
+import type { Identified, Source } from '@/lib/sync/source';
+
+import { answerTo, call } from './call';
+import { asStored, documentAt, documentSource, listSource } from './sources';
+
+/** The time of a message that Firestore lists before the server has accepted it. */
+export const NOT_YET_ACCEPTED = Number.MAX_SAFE_INTEGER;
+
+export function threadsSource(user: User): Source<Thread> {
+  return listSource<Thread>({
+    collection: 'threads',
+    audiences: chatAudiences(user),
+    filters: [['activeAt', '>', 0]],
+    order: { field: 'activeAt', direction: 'desc', of: (thread) => thread.activeAt },
+  });
+}
+
+export function threadSource(threadId: string): Source<Thread> {
+  return documentSource<Thread>('threads', threadId);
+}
+
+function decodeMessage(snapshot: DocumentSnapshot): Message {
+  const stored = asStored<Message<Timestamp | null>>(snapshot);
+  return { ...stored, createdAt: stored.createdAt?.toMillis() ?? NOT_YET_ACCEPTED };
+}
+
+/** Newest first. */
+export function messagesSource(threadId: string): Source<Message> {
+  return listSource<Message>({
+    collection: 'messages',
+    filters: [['threadId', '==', threadId]],
+    order: {
+      field: 'createdAt',
+      direction: 'desc',
+      of: (message) => message.createdAt,
+      cursorOf: (message) => Timestamp.fromMillis(message.createdAt),
+    },
+    pageSize: 30,
+    decode: decodeMessage,
+  });
+}
+
+export function chatStateSource(userId: string): Source<ChatState & Identified> {
+  return documentSource<ChatState>('chatStates', userId);
+}
+
+export async function openChat(userId: string, postId?: string): Promise<string> {
+  return (await call(openChatCall, { userId, postId })).threadId;
+}
+
+const isForbidden = (error: unknown): boolean =>
+  error instanceof Refusal && error.code === 'forbidden';
+
+export async function sendMessage(content: MessageContent, sender: User): Promise<void> {
+  const ref = documentAt('messages', content.id);
+  const message = newMessage(content, { id: sender.id, name: fullName(sender) }, serverTimestamp());
+  await answerTo(setDoc(ref, message))
+    .catch((error: unknown) => {
+      // The rules also refuse a message that is already there, and only that one can be read.
+      if (isForbidden(error)) return answerTo(getDocFromServer(ref));
+      throw error;
+    })
+    .catch((error: unknown) => {
+      throw isForbidden(error) ? new Refusal('cannotWriteHere') : error;
+    });
+}
+
+function changeChatState(userId: string, changes: DocumentData): Promise<void> {
+  return answerTo(setDoc(documentAt('chatStates', userId), changes, { merge: true }));
+}
+
+export function markAsRead(userId: string, threadId: string, messageCount: number): Promise<void> {
+  return changeChatState(userId, { seen: { [threadId]: messageCount } });
+}
+
+export function setMuted(userId: string, threadId: string, muted: boolean): Promise<void> {
+  return changeChatState(userId, { mutedIds: (muted ? arrayUnion : arrayRemove)(threadId) });
+}

@@ -1,0 +1,25 @@
+import { tidy } from '@/domain/text';
+import { sendMessage } from '@/lib/api/chat';
+import { currentAccount } from '@/lib/stores/session';
+import type { Draft } from '@/lib/sync/draft';
+import { Outbox } from '@/lib/sync/outbox';
+
+export interface MessageText {
+  threadId: string;
+  text: string;
+}
+
+export const messageOutbox = new Outbox<MessageText>(
+  'messages',
+  ({ id, content: { threadId, text } }, [imageUrl = null]) =>
+    sendMessage({ id, threadId, text: tidy(text), imageUrl }, currentAccount().user),
+);
+
+/** What stands in a chat's field: the unfinished draft that was touched last. */
+export function messageBeingTyped(threadId: string): Draft<MessageText> | undefined {
+  return messageOutbox.store
+    .getState()
+    .drafts.filter(({ state, content }) => state === 'unfinished' && content.threadId === threadId)
+    .sort((one, other) => one.savedAt - other.savedAt)
+    .at(-1);
+}
