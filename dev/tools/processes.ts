@@ -6,9 +6,16 @@ import { onExit, Problem } from './script';
 export function start(
   program: string,
   args: string[],
-  options: execa.Options = {},
+  options: Omit<execa.Options, 'env'> & { env?: Partial<NodeJS.ProcessEnv> } = {},
 ): execa.ExecaChildProcess {
-  const child = execa(program, args, { cwd: ROOT, preferLocal: true, reject: false, ...options });
+  const env = { ...process.env, ...options.env };
+  const child = execa(program, args, {
+    cwd: ROOT,
+    preferLocal: true,
+    reject: false,
+    ...options,
+    env,
+  });
   onExit(() => {
     child.kill('SIGINT');
     return child;

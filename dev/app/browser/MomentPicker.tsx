@@ -19,7 +19,7 @@ export function MomentPicker(props: MomentPickerProps): ReactElement {
   const shown = { date: format(moment, DATE), time: format(moment, TIME) };
 
   function pick(text: string): void {
-    const { date, time } = { ...shown, [mode]: text };
+    const { date, time }: typeof shown = { ...shown, [mode]: text };
     const picked = parse(`${date} ${time}`, `${DATE} ${TIME}`, moment).getTime();
     setHalfTyped(Number.isNaN(picked));
     if (!Number.isNaN(picked)) onChange(picked);

@@ -1,0 +1,16 @@
+const path = require('node:path');
+
+function projectFor(platform) {
+  const { watchPlugins: _globalOnly, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    displayName: platform,
+    rootDir: path.join(__dirname, '../..'),
+    roots: [__dirname],
+    testMatch: [`${__dirname}/*.test.ts?(x)`, `${__dirname}/*.test.${platform}.ts?(x)`],
+    resolver: `${__dirname}/support/resolver.js`,
+    setupFilesAfterEnv: [`${__dirname}/support/nativeModules.ts`],
+  };
+}
+
+module.exports = ['ios', 'android'].map(projectFor);

@@ -1,0 +1,64 @@
+import NetInfo from '@react-native-community/netinfo';
+import * as ImagePicker from 'expo-image-picker';
+import * as Notifications from 'expo-notifications';
+
+import { useNetwork } from '@/lib/device/network';
+import { notifications } from '@/lib/device/notifications';
+import { pickPictures } from '@/lib/device/pictures';
+import { firebaseSettings } from '@/lib/settings';
+
+jest.mock('expo-image-manipulator', () => ({}));
+jest.mock('expo-image-picker', () => ({
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+}));
+jest.mock('expo-notifications', () => ({
+  getPermissionsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+}));
+
+test('only a network known to be down counts as offline, and nobody is pinged', () => {
+  const [report] = NetInfo.addEventListener.mock.lastCall;
+  const seen = [null, false, true].map((isConnected) => {
+    report({ isConnected, isInternetReachable: false });
+    return useNetwork.getState().online;
+  });
+  expect(seen).toEqual([true, false, true]);
+  expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
+});
+
+test('a refused photo permission opens no picker, and cancelling gives no pictures', async () => {
+  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+  expect(await pickPictures(6)).toEqual({ refused: true });
+  expect(ImagePicker.launchImageLibraryAsync).not.toHaveBeenCalled();
+
+  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
+  expect(await pickPictures(6)).toEqual({ uris: [] });
+});
+
+test.each([
+  ['granted', { status: 'granted', granted: true, canAskAgain: true }],
+  ['unasked', { status: 'denied', granted: false, canAskAgain: true }],
+  ['refused', { status: 'denied', granted: false, canAskAgain: false }],
+])('the notification permission reads as %s', async (state, answer) => {
+  Notifications.getPermissionsAsync.mockResolvedValue(answer);
+  expect(await notifications.permission()).toBe(state);
+});
+
+test('tapped notifications report their links, the one that started the app first', () => {
+  const tapOn = (data) => ({ notification: { request: { content: { data } } } });
+  Notifications.getLastNotificationResponse.mockReturnValue(tapOn({ link: '/post/1' }));
+  const links = [];
+  notifications.onTap((link) => links.push(link));
+
+  const [report] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  report(tapOn(null));
+  report(tapOn({ link: '/post/2' }));
+  expect(links).toEqual(['/post/1', '/post/2']);
+});
+
+test('a build without settings says which ones it lacks', () => {
+  expect(firebaseSettings).toThrow('TILIA_FIREBASE_API_KEY and TILIA_FIREBASE_PROJECT_ID');
+});
