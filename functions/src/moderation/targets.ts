@@ -1,5 +1,6 @@
 import type { Byline, User } from '@/domain/accounts/user';
 import { sharesAudience } from '@/domain/audiences';
+import { pictureOf } from '@/domain/chat/message';
 import { invitedAudiences } from '@/domain/events/eventPost';
 import type { ReportSubject } from '@/domain/moderation/calls';
 import { evidenceOfPost, type Evidence } from '@/domain/moderation/report';
@@ -7,6 +8,7 @@ import type { Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
 
 import { readByline } from '../accounts/bylines';
+import { messages, threads } from '../chat/collections';
 import { messages, threads } from '../chat/collections';
 import type { ResidentContext } from '../core/callable';
 import { comments, posts, profiles } from '../core/collections';
@@ -54,13 +56,14 @@ async function readPostFor(tx: Transaction, postId: string, reporter: User): Pro
 async function findPerson(
   tx: Transaction,
   subject: ReportSubject,
-  { user, services }: ResidentContext,
+  context: ResidentContext,
 ): Promise<Finding> {
+  const { user, services } = context;
   const profile = await tx.get(profiles().doc(subject.targetId));
   refuseUnless(profile && (subject.messageId || profile.regionId === user.regionId), 'notFound');
   const author = await readByline(profile.id, services);
   const evidence = subject.messageId
-    ? await readMessage(tx, subject, user)
+    ? await readMessage(tx, subject, context)
     : textAndPicture('profile', profile.bio, author.authorPhotoUrl);
   return { author, place: profile, evidence };
 }
@@ -68,14 +71,14 @@ async function findPerson(
 async function readMessage(
   tx: Transaction,
   { targetId, threadId, messageId }: ReportSubject,
-  reporter: User,
+  { user, services }: ResidentContext,
 ): Promise<Evidence> {
   refuseUnless(threadId && messageId, 'invalidInput');
   const [thread, message] = await Promise.all([
     tx.get(threads().doc(threadId)),
     tx.get(messages().doc(messageId)),
   ]);
-  refuseUnless(thread && sharesAudience(reporter.audiences, thread.audiences), 'notFound');
+  refuseUnless(thread && sharesAudience(user.audiences, thread.audiences), 'notFound');
   refuseUnless(message?.threadId === threadId && message.authorUserId === targetId, 'notFound');
   return textAndPicture('message', message.text, message.imageUrl);
 }
