@@ -9,21 +9,13 @@ import { Fact } from '@/components/ui/Fact';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import type { ReportSubject } from '@/domain/moderation/calls';
-import { DETAILS_LIMIT, REPORT_TOPICS, reportForm } from '@/domain/moderation/forms';
-import { useServerForm } from '@/hooks/useServerForm';
-import { sendReport } from '@/lib/api/moderation';
+import { DETAILS_LIMIT, REPORT_TOPICS } from '@/domain/moderation/forms';
+import { useReportForm } from '@/hooks/useReportForm';
 import { problemText } from '@/lib/failures';
-import { goBack } from '@/lib/navigation';
-import { showToast } from '@/lib/stores/toast';
 
 export function ReportForm({ subject }: { subject: ReportSubject }): ReactElement {
   const { t } = useTranslation();
-  const { control, submit, busy } = useServerForm(reportForm, { details: '' }, async (answer) => {
-    const reason = `${t(`reports.topics.${answer.topic}`)}\n${answer.details}`;
-    const { isRepeat } = await sendReport(subject, reason);
-    showToast(t(isRepeat ? 'reports.repeated' : 'reports.sent'), 'success');
-    goBack();
-  });
+  const { control, submit, busy } = useReportForm(subject);
   const { field, fieldState } = useController({ control, name: 'topic' });
 
   return (

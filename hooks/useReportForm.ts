@@ -1,0 +1,27 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import type { ReportSubject } from '@/domain/moderation/calls';
+import { reportForm } from '@/domain/moderation/forms';
+import { sendReport } from '@/lib/api/moderation';
+import { goBack } from '@/lib/navigation';
+import { showToast } from '@/lib/stores/toast';
+
+import { useLeaveGuard } from './useLeaveGuard';
+import { useServerForm, type ServerForm } from './useServerForm';
+
+export function useReportForm(subject: ReportSubject): ServerForm<z.input<typeof reportForm>> {
+  const { t } = useTranslation();
+  const form = useServerForm(reportForm, { details: '' }, send);
+  const guard = useLeaveGuard(useWatch({ control: form.control, name: 'details' }) !== '');
+
+  async function send({ topic, details }: z.output<typeof reportForm>): Promise<void> {
+    const { isRepeat } = await sendReport(subject, `${t(`reports.topics.${topic}`)}\n${details}`);
+    showToast(t(isRepeat ? 'reports.repeated' : 'reports.sent'), 'success');
+    guard.lift();
+    goBack();
+  }
+
+  return form;
+}
