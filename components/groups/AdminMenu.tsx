@@ -49,6 +49,13 @@ export function AdminMenu({ group }: { group: Group }): ReactElement {
           hint={group.contactUserId ? undefined : t('groups.contact.none')}
           onPress={() => router.push(`/group/${group.id}/contact`)}
         />
+        <MenuRow
+          icon="globe-outline"
+          tone="teal"
+          label={t('website.title')}
+          hint={t('website.hint')}
+          onPress={() => router.push(`/group/${group.id}/website`)}
+        />
       </MenuCard>
     </>
   );

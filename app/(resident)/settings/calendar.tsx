@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SubscriptionLink } from '@/components/events/SubscriptionLink';
@@ -7,27 +7,22 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { useAction } from '@/hooks/useAction';
+import { useSecretLinks } from '@/hooks/useSecretLinks';
 import { calendarLink } from '@/lib/api/calendars';
 import { goBack } from '@/lib/navigation';
-import { confirm } from '@/lib/stores/dialog';
 
 export default function CalendarSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const [url, setUrl] = useState<string>();
-  const { run: fetchLink, busy } = useAction((rotate: boolean) =>
-    calendarLink(rotate).then(setUrl),
-  );
-
-  async function replace(): Promise<void> {
-    const isSure = await confirm({
-      title: t('calendars.replaceQuestion'),
-      message: t('calendars.replaceWarning'),
-      confirmLabel: t('calendars.replace'),
-      destructive: true,
-    });
-    if (isSure) await fetchLink(true);
-  }
+  const {
+    links: url,
+    busy,
+    show,
+    replace,
+  } = useSecretLinks(calendarLink, {
+    title: t('calendars.replaceQuestion'),
+    message: t('calendars.replaceWarning'),
+    confirmLabel: t('calendars.replace'),
+  });
 
   return (
     <Screen title={t('calendars.subscription')} onBack={goBack}>
@@ -36,12 +31,7 @@ export default function CalendarSettingsScreen(): ReactElement {
         {url ? (
           <SubscriptionLink url={url} />
         ) : (
-          <Button
-            icon="link"
-            label={t('calendars.show')}
-            busy={busy}
-            onPress={() => fetchLink(false)}
-          />
+          <Button icon="link" label={t('calendars.show')} busy={busy} onPress={show} />
         )}
         <Banner
           tone="warm"

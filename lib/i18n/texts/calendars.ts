@@ -47,7 +47,6 @@ export const calendars = {
     it: 'Nessuna app apre questo link. Lo copi e lo aggiunga sul sito del suo calendario.',
   },
   copy: { en: 'Copy the link', de: 'Link kopieren', fr: 'Copier le lien', it: 'Copia il link' },
-  copied: { en: 'Link copied', de: 'Link kopiert', fr: 'Lien copié', it: 'Link copiato' },
   secret: {
     en: 'Keep it to yourself',
     de: 'Behalten Sie ihn für sich',

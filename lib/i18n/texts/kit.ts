@@ -43,4 +43,5 @@ export const kit = {
     fr: 'Impossible d’ouvrir ce lien.',
     it: 'Impossibile aprire questo link.',
   },
+  copied: { en: 'Copied', de: 'Kopiert', fr: 'Copié', it: 'Copiato' },
 } as const satisfies Texts;

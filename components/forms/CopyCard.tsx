@@ -1,0 +1,33 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { tellFailure } from '@/lib/failures';
+import { showToast } from '@/lib/stores/toast';
+
+interface Props extends PropsWithChildren {
+  label: string;
+  text: string;
+  copyLabel: string;
+}
+
+/** An address or a snippet to take elsewhere. */
+export function CopyCard({ label, text, copyLabel, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const copy = () => setStringAsync(text).then(() => showToast(t('kit.copied')), tellFailure);
+  return (
+    <Card>
+      <Text variant="label" tone="quiet">
+        {label}
+      </Text>
+      <Text variant="small" selectable>
+        {text}
+      </Text>
+      {children}
+      <Button variant="secondary" icon="copy-outline" label={copyLabel} onPress={copy} />
+    </Card>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CopyCard } from '@/components/forms/CopyCard';
+import { Button } from '@/components/ui/Button';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Text } from '@/components/ui/Text';
+import { useSecretLinks } from '@/hooks/useSecretLinks';
+import { websiteLinks } from '@/lib/api/website';
+
+export function WebsiteSetup({ groupId }: { groupId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { links, busy, show, replace } = useSecretLinks((rotate) => websiteLinks(groupId, rotate), {
+    title: t('website.replaceQuestion'),
+    message: t('website.replaceWarning'),
+    confirmLabel: t('website.replace'),
+  });
+  return (
+    <ScrollBody>
+      <Text tone="quiet">{t('website.explanation')}</Text>
+      {links ? (
+        <>
+          {(['iframe', 'calendarUrl', 'rssUrl'] as const).map((kind) => (
+            <CopyCard
+              key={kind}
+              label={t(`website.${kind}.label`)}
+              text={links[kind]}
+              copyLabel={t(`website.${kind}.copy`)}
+            />
+          ))}
+          <Button variant="danger" label={t('website.replace')} busy={busy} onPress={replace} />
+        </>
+      ) : (
+        <Button icon="link" label={t('website.show')} busy={busy} onPress={show} />
+      )}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,83 @@
+import ICAL from 'ical.js';
+
+import { DAY } from '@/domain/durations';
+import { posts } from '@/functions/src/core/collections';
+import { websiteFeed, websiteLinks } from '@/functions/src/website/websiteFeed';
+
+import { admit, foundGroup } from '../support/groups';
+import { refusalOf, server } from '../support/server';
+import { publish } from '../support/village';
+
+let village, ruedi, group, links;
+
+beforeEach(async () => {
+  village = await server.foundVillage();
+  ruedi = await village.resident('Ruedi Fluri');
+  group = await foundGroup(ruedi);
+  links = await ruedi.call(websiteLinks, { groupId: group.id });
+});
+
+const fetchAll = ({ iframe, rssUrl, calendarUrl }) =>
+  Promise.all(
+    [iframe.match(/src="(.*?)"/)[1], rssUrl, calendarUrl].map((url) =>
+      websiteFeed.answer(server.services, url),
+    ),
+  );
+
+function announce(title, fields) {
+  const event = { startsAt: server.time + DAY, endsAt: server.time + 2 * DAY, place: 'Hall' };
+  return publish(ruedi, {
+    type: 'event',
+    event,
+    title,
+    authorGroupId: group.id,
+    onWebsite: true,
+    ...fields,
+  });
+}
+
+test('all three hold only the group’s marked public posts, and no name', async () => {
+  await announce('Concert');
+  await announce('Secret: unmarked', { onWebsite: false });
+  await announce('Secret: internal', { visibility: 'groupInternal' });
+  await announce('Secret: personal', { authorGroupId: null });
+  const withdrawn = await announce('Secret: withdrawn');
+  await publish(ruedi, { ...withdrawn, visibility: 'groups' });
+  await posts()
+    .doc((await announce('Secret: hidden')).id)
+    .update({ status: 'hidden', audiences: [] });
+
+  for (const { body } of await fetchAll(links)) {
+    expect(body).toContain('Concert');
+    expect(body).not.toMatch(/Secret|Fluri/);
+  }
+});
+
+test('a title stays text', async () => {
+  const title = '<script>alert(1)</script> ]]> & "more"';
+  await announce(title, { body: '<img src=x>' });
+  const [page, rss, calendar] = await fetchAll(links);
+  for (const { body } of [page, rss]) {
+    expect(body).toContain('&lt;script&gt;');
+    expect(body).not.toMatch(/<script|<img|]]>/);
+  }
+  expect(rss.body).toContain('&amp;lt;img');
+  const entry = ICAL.Component.fromString(calendar.body).getFirstSubcomponent('vevent');
+  expect(entry.getFirstPropertyValue('summary')).toBe(title);
+});
+
+test('a rotated key stops working at once', async () => {
+  const rotated = await ruedi.call(websiteLinks, { groupId: group.id, rotate: true });
+  expect((await fetchAll(links)).map(({ status }) => status)).toEqual([404, 404, 404]);
+  expect((await fetchAll(rotated)).map(({ status }) => status)).toEqual([200, 200, 200]);
+});
+
+test.each([
+  ['admin', 'not refused'],
+  ['editor', 'forbidden'],
+  ['member', 'forbidden'],
+])('for the role %s, the key is %s', async (role, answer) => {
+  const person = await village.resident('Eva');
+  await admit(ruedi, group.id, person, role);
+  expect(await refusalOf(person.call(websiteLinks, { groupId: group.id }))).toBe(answer);
+});
