@@ -87,6 +87,9 @@ export const REFUSAL_CODES = [
   'tooManyZones',
   'zoneNameTaken',
   'tooManyWasteKinds',
+  // Official notices
+  'notOfficial',
+  'alertTooLong',
 ] as const;
 
 export type RefusalCode = (typeof REFUSAL_CODES)[number];

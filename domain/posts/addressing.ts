@@ -16,15 +16,29 @@ export function homeOfAuthor(user: User, authorGroupId: string | null): string {
 }
 
 /** Whom the post goes to, if its author may address them. An edit never changes the author. */
-export function addressingOf(input: PostInput, before: Post | undefined, { user, region }: Account): Addressing {
+export function addressingOf(
+  input: PostInput,
+  before: Post | undefined,
+  { user, region }: Account,
+): Addressing {
   const { visibility } = input;
   const authorGroupId = (before ?? input).authorGroupId ?? null;
-  refuseUnless(!authorGroupId || mayInGroup(user, authorGroupId, 'postAsGroup'), 'forbidden', 'authorGroupId');
+  refuseUnless(
+    !authorGroupId || mayInGroup(user, authorGroupId, 'postAsGroup'),
+    'forbidden',
+    'authorGroupId',
+  );
 
   const home = homeOfAuthor(user, authorGroupId);
   const municipalityId = input.municipalityId ?? before?.municipalityId ?? home;
-  const mayAddress = region.municipalityIds.includes(municipalityId) && (visibility !== 'municipality' || municipalityId === home);
+  const mayAddress =
+    region.municipalityIds.includes(municipalityId) &&
+    (visibility !== 'municipality' || municipalityId === home);
   refuseUnless(mayAddress, 'notYourMunicipality', 'visibility');
+
+  const mayAlert =
+    user.groups[authorGroupId ?? '']?.officialFor === municipalityId && !isForGroups(visibility);
+  refuseUnless(mayAlert || !(input.alert ?? before?.alert), 'notOfficial', 'alert.endsAt');
 
   const groupIds = addressedGroups(input, authorGroupId, user);
   // What members wrote among themselves must not reach others through an edit of the post.

@@ -1,6 +1,7 @@
 import type { EventInput } from '../events/calls';
 import { revisedEvent } from '../events/event';
 import { revisedItem } from '../market/market';
+import { revisedAlert } from '../official/alert';
 import { revisedPoll } from '../polls/poll';
 import { refuseUnless } from '../refusal';
 import { newSeries } from '../series/series';
@@ -10,6 +11,8 @@ import type { Post, PostDetails } from './post';
 /** The part of a post that depends on its type, as this save leaves it. */
 export function detailsOf(input: PostInput, before: Post | undefined, now: number): PostDetails {
   switch (input.type) {
+    case 'news':
+      return input.alert ? { alert: revisedAlert(input.alert, before?.alert, now) } : {};
     case 'event':
       refuseUnless(input.event, 'invalidInput', 'event');
       return {

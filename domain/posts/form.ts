@@ -1,6 +1,7 @@
 import type { User } from '../accounts/user';
 import { blankEventForm, eventFormOf, eventInputOf, type EventForm } from '../events/form';
 import { BLANK_MARKET_FORM, marketFormOf, marketInputOf, type MarketForm } from '../market/form';
+import { alertFormOf, alertInputOf, blankAlertForm, type AlertForm } from '../official/form';
 import type { PollInput } from '../polls/calls';
 import { blankPollForm, pollFormOf } from '../polls/form';
 import { SINGLE_DATE, type SeriesForm } from '../series/form';
@@ -32,6 +33,7 @@ function commonFields(of: CommonFields): CommonFields {
 export interface PostForm extends CommonFields, SeriesForm {
   /** The post as it was when the edit began. */
   original: Post | null;
+  alert: AlertForm;
   poll: PollInput;
   event: EventForm;
   market: MarketForm;
@@ -50,6 +52,7 @@ export function blankPostForm(user: User, type: PostType, now: number): PostForm
     groupIds: [],
     authorGroupId: null,
     onWebsite: false,
+    alert: blankAlertForm(now),
     poll: blankPollForm(now),
     event: blankEventForm(now),
     ...SINGLE_DATE,
@@ -62,6 +65,7 @@ export function postFormOf(post: Post, user: User, now: number): PostForm {
     ...blankPostForm(user, post.type, now),
     original: post,
     ...commonFields(post),
+    ...(post.alert && { alert: alertFormOf(post.alert) }),
     ...(post.poll && { poll: pollFormOf(post.poll) }),
     ...(post.event && { event: eventFormOf(post.event) }),
     ...(post.market && { market: marketFormOf(post.market) }),
@@ -73,6 +77,7 @@ export function postInputOf(id: string, form: PostForm): PostInput {
   return {
     id,
     ...commonFields(form),
+    ...(type === 'news' && form.alert.isOn && { alert: alertInputOf(form.alert) }),
     ...(type === 'poll' && { poll: form.poll }),
     ...(type === 'event' && { event: eventInputOf(form.event), repeat, andFollowing }),
     ...(SECTION_OF[type] === 'market' && { market: marketInputOf(form.market) }),

@@ -4,6 +4,7 @@ import type { EventDetails } from '../events/event';
 import type { Group } from '../groups/group';
 import { mayInGroup } from '../groups/roles';
 import type { MarketDetails } from '../market/market';
+import type { Alert } from '../official/alert';
 import type { Poll } from '../polls/poll';
 import type { SeriesDetails } from '../series/series';
 
@@ -42,6 +43,7 @@ export type Visibility = (typeof VISIBILITIES)[number];
 
 /** What only some types of post have. */
 export interface PostDetails {
+  alert?: Alert;
   poll?: Poll;
   event?: EventDetails;
   series?: SeriesDetails;
@@ -76,6 +78,7 @@ export interface Post extends Byline, PostDetails {
   /** Drafts never leave the device. */
   status: 'published' | 'hidden' | 'closed';
   commentCount: number;
+  thankerIds: string[];
   sendIds: string[];
   createdAt: number;
   /** When its author last changed it. */

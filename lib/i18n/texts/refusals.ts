@@ -446,4 +446,16 @@ export const refusals = {
     fr: 'Ce fichier a plus de 30 titres différents. Dans un calendrier des collectes, chaque titre est un type de déchet.',
     it: 'Questo file ha più di 30 titoli diversi. In un calendario delle raccolte ogni titolo è un tipo di rifiuto.',
   },
+  notOfficial: {
+    en: 'Only a municipality’s official groups can send it an alert, and only in public.',
+    de: 'Nur amtliche Gruppen einer Gemeinde können sie warnen, und nur öffentlich.',
+    fr: 'Seuls les groupes officiels d’une commune peuvent l’alerter, et seulement en public.',
+    it: 'Solo i gruppi ufficiali di un comune possono allertarlo, e solo pubblicamente.',
+  },
+  alertTooLong: {
+    en: 'An alert lasts 30 days at most.',
+    de: 'Eine Warnung gilt höchstens 30 Tage.',
+    fr: 'Une alerte dure 30 jours au plus.',
+    it: 'Un’allerta dura al massimo 30 giorni.',
+  },
 } as const satisfies Record<RefusalCode, Translated>;

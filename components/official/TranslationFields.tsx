@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormText } from '@/components/forms/FormText';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { LANGUAGE_NAMES, LANGUAGES } from '@/domain/language';
+import { POST_LIMITS } from '@/domain/posts/calls';
+import type { ComposerPart } from '@/hooks/useComposer';
+import { dotted } from '@/lib/i18n/dotted';
+
+export function TranslationFields({ control }: ComposerPart): ReactElement {
+  const { t } = useTranslation();
+  const { value: language, onChange } = useController({
+    control,
+    name: 'alert.translation.language',
+  }).field;
+  return (
+    <>
+      <ChoiceChips
+        label={t('official.secondLanguage')}
+        options={[null, ...LANGUAGES].map((value) => ({
+          value,
+          label: value ? LANGUAGE_NAMES[value] : t('official.noSecondLanguage'),
+        }))}
+        value={language}
+        onChange={onChange}
+      />
+      {language &&
+        (['title', 'body'] as const).map((part) => (
+          <FormText
+            key={part}
+            control={control}
+            name={`alert.translation.${part}`}
+            label={dotted(t(`composer.${part}`), LANGUAGE_NAMES[language])}
+            limit={POST_LIMITS[part]}
+            multiline={part === 'body'}
+          />
+        ))}
+    </>
+  );
+}

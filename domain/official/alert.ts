@@ -1,0 +1,36 @@
+import { DAY } from '../durations';
+import type { Language } from '../language';
+import type { Post } from '../posts/post';
+import { refuseUnless } from '../refusal';
+
+export const LONGEST_ALERT = 30 * DAY;
+
+export type Wording = Pick<Post, 'title' | 'body'>;
+
+export interface AlertInput {
+  endsAt: number;
+  translation?: (Wording & { language: Language }) | null;
+}
+
+/** What makes an official news post urgent: it is pinned, and sent to every resident. */
+export interface Alert extends Required<AlertInput> {
+  allClear: boolean;
+}
+
+export function isInForce(alert: Alert, now: number): boolean {
+  return !alert.allClear && now < alert.endsAt;
+}
+
+export function revisedAlert(input: AlertInput, before: Alert | undefined, now: number): Alert {
+  const { endsAt, translation = null } = input;
+  if (before?.allClear) return { ...before, translation };
+  refuseUnless(endsAt > now || endsAt === before?.endsAt, 'timeNotInFuture', 'alert.endsAt');
+  refuseUnless(endsAt <= now + LONGEST_ALERT, 'alertTooLong', 'alert.endsAt');
+  return { endsAt, translation, allClear: false };
+}
+
+/** The post's title and text for someone who uses that language. */
+export function wordingIn(language: Language, post: Post): Wording {
+  const translation = post.alert?.translation;
+  return translation?.language === language ? translation : post;
+}

@@ -1,0 +1,24 @@
+import { HOUR } from '../durations';
+import type { Language } from '../language';
+import type { Alert, AlertInput, Wording } from './alert';
+
+export interface AlertForm {
+  isOn: boolean;
+  endsAt: number;
+  translation: Wording & { language: Language | null };
+}
+
+const NO_TRANSLATION = { language: null, title: '', body: '' };
+
+export function blankAlertForm(now: number): AlertForm {
+  return { isOn: false, endsAt: (Math.ceil(now / HOUR) + 6) * HOUR, translation: NO_TRANSLATION };
+}
+
+export function alertFormOf({ endsAt, translation }: Alert): AlertForm {
+  return { isOn: true, endsAt, translation: translation ?? NO_TRANSLATION };
+}
+
+export function alertInputOf({ endsAt, translation }: AlertForm): AlertInput {
+  const { language } = translation;
+  return { endsAt, translation: language && { ...translation, language } };
+}

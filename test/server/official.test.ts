@@ -1,0 +1,88 @@
+import { DAY } from '@/domain/durations';
+import { blocks, posts } from '@/functions/src/core/collections';
+import { saveGroup } from '@/functions/src/groups/saveGroup';
+import { appointModerator } from '@/functions/src/moderation/moderators';
+import { sendReport } from '@/functions/src/moderation/sendReport';
+import { giveAllClear } from '@/functions/src/official/alerts';
+import { setOfficial } from '@/functions/src/official/setOfficial';
+
+import { foundGroup } from '../support/groups';
+import { whoMay } from '../support/rules';
+import { read, refusalOf, server } from '../support/server';
+import { publish } from '../support/village';
+
+let village, clerk, council;
+
+beforeEach(async () => {
+  village = await server.foundVillage();
+  clerk = await village.resident('Sandra');
+  council = await foundGroup(clerk, { kind: 'institution' });
+  await setOfficial(council.id, village.balsthal.id);
+});
+
+function alert(fields) {
+  const translation = { language: 'fr', title: 'Pas d’eau', body: '' };
+  return publish(clerk, {
+    title: 'No water',
+    authorGroupId: council.id,
+    alert: { endsAt: server.time + DAY, translation },
+    ...fields,
+  });
+}
+
+test('an alert and its all-clear reach every resident once, in their language', async () => {
+  const anna = await village.resident('Anna');
+  const luc = await village.resident('Luc', village.balsthal, { language: 'fr' });
+  const max = await village.resident('Max', village.matzendorf);
+  await blocks.of(anna.id).doc(clerk.id).set({ id: clerk.id });
+
+  const post = await alert();
+  await publish(clerk, { ...post, body: 'Corrected' });
+  expect(await server.pushesTo(luc)).toEqual(['Alerte : Pas d’eau']);
+  await Promise.all([1, 2].map(() => clerk.call(giveAllClear, { postId: post.id })));
+  expect(await server.pushesTo(anna)).toEqual(['Alert: No water', 'All clear: No water']);
+  expect(await server.pushesTo(max)).toEqual([]);
+  expect(await refusalOf(anna.call(giveAllClear, { postId: post.id }))).toBe('forbidden');
+});
+
+test('only an official group alerts, only its own municipality, and not for ever', async () => {
+  const club = await foundGroup(clerk);
+  for (const fields of [
+    { authorGroupId: null },
+    { authorGroupId: club.id },
+    { municipalityId: village.matzendorf.id },
+    { visibility: 'groups' },
+  ]) {
+    expect(await refusalOf(alert(fields))).toBe('notOfficial');
+  }
+  expect(await refusalOf(alert({ alert: { endsAt: server.time + 31 * DAY } }))).toBe(
+    'alertTooLong',
+  );
+});
+
+test('nobody gives themselves the seal, and it goes when the operator takes it back', async () => {
+  const officialFor = village.balsthal.id;
+  const club = await foundGroup(clerk);
+  expect(await refusalOf(clerk.call(saveGroup, { ...club, officialFor }))).toBe('invalidInput');
+  expect(
+    await whoMay({ clerk }, (db) => db.doc(`groups/${club.id}`).update({ officialFor })),
+  ).toEqual([]);
+
+  const { id } = await alert();
+  const seal = async () => (await read(posts().doc(id))).authorGroup.officialFor;
+  expect(await seal()).toBe(officialFor);
+  await setOfficial(council.id, null);
+  await server.runJobs();
+  expect(await seal()).toBeNull();
+});
+
+test('a report on an alert notifies the moderators at once', async () => {
+  const [moderator, anna] = [await village.resident('Marco'), await village.resident('Anna')];
+  await appointModerator(moderator.id, village.balsthal.id);
+  await anna.call(sendReport, {
+    targetType: 'post',
+    targetId: (await alert()).id,
+    reason: 'False',
+  });
+  expect(await server.pushesTo(moderator)).toContain('A new report is waiting');
+});
