@@ -1,12 +1,11 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { matchesSearch } from '@/domain/search/words';
 import type { Identified, Source } from '@/lib/sync/source';
 
 import { useLiveList, type Live } from './useLiveList';
+import { useTypingPause } from './useTypingPause';
 
-/** The server is asked once typing has paused this long. */
-const TYPING_PAUSE = 200;
 const ROWS_ON_A_SCREEN = 10;
 
 /**
@@ -18,12 +17,7 @@ export function useSearchResults<Row extends Identified>(
   sourceFor: (search: string) => Source<Row>,
   textOf: (row: Row) => string,
 ): Live<Row> {
-  const [asked, setAsked] = useState(typed);
-  useEffect(() => {
-    const timer = setTimeout(() => setAsked(typed), TYPING_PAUSE);
-    return () => clearTimeout(timer);
-  }, [typed]);
-
+  const asked = useTypingPause(typed);
   const list = useLiveList(sourceFor(asked));
   const { rows: candidates, loadMore } = list;
   const rows = useMemo(

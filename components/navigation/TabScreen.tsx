@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { ChatsButton } from '@/components/chat/ChatsButton';
 import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
+import { SearchButton } from '@/components/search/SearchButton';
 import { Screen } from '@/components/ui/Screen';
 import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/useAccount';
@@ -19,6 +20,7 @@ export function TabScreen({ title, children }: PropsWithChildren<{ title: string
       subtitle={subtitle}
       actions={
         <>
+          <SearchButton />
           <NotificationBell />
           <ChatsButton />
         </>

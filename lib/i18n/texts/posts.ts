@@ -70,5 +70,18 @@ export const posts = {
     marketOffer: { en: 'Offer', de: 'Angebot', fr: 'Offre', it: 'Offro' },
     marketSeek: { en: 'Wanted', de: 'Gesucht', fr: 'Recherche', it: 'Cerco' },
   },
-"business": {"en": "Business", "de": "Gewerbe", "fr": "Commerce", "it": "Azienda"},
+  business: { en: 'Business', de: 'Gewerbe', fr: 'Commerce', it: 'Azienda' },
+  thanks_zero: { en: 'Thanks', de: 'Danke', fr: 'Merci', it: 'Grazie' },
+  thanks_one: {
+    en: 'Thanks · {{count}}',
+    de: 'Danke · {{count}}',
+    fr: 'Merci · {{count}}',
+    it: 'Grazie · {{count}}',
+  },
+  thanks_other: {
+    en: 'Thanks · {{count}}',
+    de: 'Danke · {{count}}',
+    fr: 'Merci · {{count}}',
+    it: 'Grazie · {{count}}',
+  },
 } as const satisfies Texts;

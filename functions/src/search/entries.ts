@@ -1,0 +1,45 @@
+import { audience } from '@/domain/audiences';
+import { invitedAudiences } from '@/domain/events/eventPost';
+import type { Post } from '@/domain/posts/post';
+import { wordPrefixes } from '@/domain/search/words';
+
+import { collection } from '../core/collections';
+import type { Transaction } from '../core/transaction';
+
+/**
+ * `searchEntries/{postId}:{audience}`. Firestore allows one array filter a query, which the words
+ * take, so each audience has an entry of its own. They lie outside the post to keep cards small.
+ */
+interface SearchEntry {
+  postId: string;
+  audience: string;
+  prefixes: string[];
+  createdAt: number;
+}
+
+export const searchEntries = collection<SearchEntry>('searchEntries');
+
+export function searchableText({ title, body, event, alert }: Post): string {
+  return [title, body, event?.place, alert?.translation?.title, alert?.translation?.body].join(' ');
+}
+
+/** Search covers the whole region, whatever is selected under My region. */
+function searchAudiences(post: Post | undefined): string[] {
+  return post
+    ? invitedAudiences(post).filter((key) => key !== audience.from(post.municipalityId))
+    : [];
+}
+
+export function indexPost(post: Post, { tx, before }: { tx: Transaction; before?: Post }): void {
+  const refOf = (key: string) => searchEntries().doc(`${post.id}:${key}`);
+  const entry = {
+    postId: post.id,
+    prefixes: wordPrefixes(searchableText(post)),
+    createdAt: post.createdAt,
+  };
+  const current = searchAudiences(post);
+  current.forEach((key) => tx.set(refOf(key), { ...entry, audience: key }));
+  searchAudiences(before)
+    .filter((key) => !current.includes(key))
+    .forEach((key) => tx.delete(refOf(key)));
+}

@@ -1,0 +1,69 @@
+import type { User } from '@/domain/accounts/user';
+import { audience, isGroupAudience, sharesAudience } from '@/domain/audiences';
+import { chunksOf } from '@/domain/chunks';
+import type { Group } from '@/domain/groups/group';
+import type { Post } from '@/domain/posts/post';
+import { SEARCH_LIMITS, searchCall } from '@/domain/search/calls';
+import { matchesSearch, prefixesToFind } from '@/domain/search/words';
+
+import { residentCall } from '../core/callable';
+import { posts } from '../core/collections';
+import { transact } from '../core/transaction';
+import { groups } from '../groups/collections';
+import { searchableText, searchEntries } from './entries';
+
+/** With a word's two spellings, that makes the 30 alternatives that a query may have. */
+const AUDIENCES_A_QUERY = 15;
+
+export const search = residentCall(
+  searchCall,
+  async ({ query }, { user }) => {
+    if (prefixesToFind(query).length === 0) return { groups: [], posts: [] };
+    const [groups, posts] = await Promise.all([findGroups(query, user), findPosts(query, user)]);
+    return { groups, posts };
+  },
+  { whileSuspended: true },
+);
+
+async function findGroups(query: string, { regionId }: User): Promise<Group[]> {
+  const { docs } = await groups()
+    .where('regionId', '==', regionId)
+    .where('searchPrefixes', 'array-contains-any', prefixesToFind(query))
+    .orderBy('sortKey')
+    .limit(SEARCH_LIMITS.groups)
+    .get();
+  return docs.map((doc) => doc.data()).filter(({ name }) => matchesSearch(name, query));
+}
+
+/** The entries only name candidates. The live post decides who sees it. */
+async function findPosts(query: string, user: User): Promise<Post[]> {
+  const refs = (await candidateIds(query, user)).map((id) => posts().doc(id));
+  const candidates = await transact((tx) => tx.getAll(refs));
+  return candidates
+    .filter((post) => post !== undefined)
+    .filter((post) => sharesAudience(user.audiences, post.audiences))
+    .filter((post) => matchesSearch(searchableText(post), query));
+}
+
+async function candidateIds(query: string, user: User): Promise<string[]> {
+  const held = [
+    audience.home(user.homeMunicipalityId),
+    audience.region(user.regionId),
+    ...user.audiences.filter(isGroupAudience),
+  ];
+  const withWord = searchEntries()
+    .where('prefixes', 'array-contains-any', prefixesToFind(query))
+    .orderBy('createdAt', 'desc')
+    .select('postId', 'createdAt')
+    .limit(SEARCH_LIMITS.candidates);
+  const answers = await Promise.all(
+    chunksOf(held, AUDIENCES_A_QUERY).map((chunk) => withWord.where('audience', 'in', chunk).get()),
+  );
+  const newestFirst = answers
+    .flatMap(({ docs }) => docs.map((doc) => doc.data()))
+    .sort((one, other) => other.createdAt - one.createdAt);
+  return [...new Set<string>(newestFirst.map(({ postId }) => postId))].slice(
+    0,
+    SEARCH_LIMITS.candidates,
+  );
+}
