@@ -1,0 +1,40 @@
+import { HOUR } from '@/domain/durations';
+import { markPost } from '@/functions/src/posts/markPost';
+import { savePost } from '@/functions/src/posts/savePost';
+
+import type { Demo } from './demo';
+
+// prettier-ignore
+const OFFERS = [
+  ['nina', 'bicycle', 'children', 4500, 'Kindervelo, 16 Zoll', 'Zwei Kinder haben darauf fahren gelernt. Neue Pneus.'],
+  ['claudia', 'honey', 'food', 1450, 'Waldhonig, 500 g', 'Von unseren eigenen Völkern. Im Hofladen, solange er reicht.'],
+  ['luc', 'sofa', 'furniture', null, 'Sofa zum Abholen', 'Bequem und sauber. Zwei starke Leute mitbringen.'],
+  ['urs', 'sledge', 'sport', 3000, 'Holzschlitten', 'Platz für zwei, die Kufen sind frisch geschliffen.'],
+  ['claudia', 'vegetables', 'food', 2400, 'Gemüsekorb der Woche', 'Rüebli, Lauch, Randen und Kartoffeln für vier Personen.'],
+  ['vreni', 'table', 'furniture', 18000, 'Esstisch aus Eiche', 'Massiv, 160 × 90 cm, mit Gebrauchsspuren.'],
+  ['anna', 'books', 'media', null, 'Eine Kiste Krimis', 'Alle einmal gelesen.'],
+] as const;
+
+export async function seedMarket({ people, pictures }: Demo): Promise<void> {
+  for (const [index, [who, scene, category, priceRappen, title, body]] of OFFERS.entries()) {
+    await people[who].ago((index * 7 + 1) * HOUR).call(savePost, {
+      id: scene,
+      type: 'marketOffer',
+      authorGroupId: who === 'claudia' ? 'hofladen' : null,
+      visibility: 'region',
+      title,
+      body,
+      imageUrls: await pictures(people[who], scene),
+      market: { category, priceRappen, isFree: priceRappen === null },
+    });
+  }
+  await people.urs.call(markPost, { postId: 'sledge', mark: 'reserved' });
+  await people.peter.ago(60 * HOUR).call(savePost, {
+    id: 'mostpresse',
+    type: 'marketSeek',
+    visibility: 'region',
+    title: 'Kleine Mostpresse',
+    body: 'Darf auch alt sein, Hauptsache dicht.',
+    market: { category: 'garden', isFree: false },
+  });
+}
