@@ -1,44 +1,49 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { EventGlance } from '@/components/events/EventGlance';
 import { Settled } from '@/components/help/Settled';
+import { AlertStatus } from '@/components/official/AlertStatus';
 import { PollBallot } from '@/components/polls/PollBallot';
-import { Button } from '@/components/ui/Button';
+import { ThanksButton } from '@/components/thanks/ThanksButton';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import { isEvent } from '@/domain/events/eventPost';
+import { wordingIn } from '@/domain/official/alert';
 import type { Post } from '@/domain/posts/post';
+import { currentLanguage } from '@/lib/i18n';
 import { openPost } from '@/lib/navigation';
 
+import { CardAction } from './CardAction';
 import { PostHeading } from './PostHeading';
 import { PostPictures } from './PostPictures';
-import { TypePill } from './TypePill';
 
 export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const open = (): void => openPost(post.id);
+  const { title, body } = wordingIn(currentLanguage(), post);
   return (
     <Card role="article">
       <PostHeading post={post} />
-      <Tappable role="link" label={post.title} onPress={open}>
+      {post.alert && <AlertStatus alert={post.alert} />}
+      <Tappable role="link" label={title} onPress={open}>
         <Column gap="xs">
-          <Text variant="heading">{post.title}</Text>
-          {post.body !== '' && <Text numberOfLines={4}>{post.body}</Text>}
+          <Text variant="heading">{title}</Text>
+          {body !== '' && <Text numberOfLines={4}>{body}</Text>}
         </Column>
       </Tappable>
       <PostPictures post={post} />
       {isEvent(post) && <EventGlance post={post} />}
       {post.poll && <PollBallot post={post} poll={post.poll} />}
       {post.section === 'help' && <Settled post={post} />}
-      <Row spread wrap>
-        <TypePill type={post.type} />
-        <Button
-          compact
-          variant="quiet"
+      <Row wrap style={styles.actions}>
+        <ThanksButton post={post} />
+        <CardAction
           icon="chatbubble-outline"
           label={t('comments.count', { count: post.commentCount })}
           onPress={open}
@@ -46,4 +51,8 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
       </Row>
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  actions: { columnGap: spacing.lg, marginVertical: -spacing.sm },
 });

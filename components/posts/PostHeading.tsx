@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Seal } from '@/components/official/Seal';
 import { AuthorLine } from '@/components/people/AuthorLine';
 import { isForGroups } from '@/domain/posts/addressing';
 import type { Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/useAccount';
 import { dotted } from '@/lib/i18n/dotted';
+
+import { TypePill } from './TypePill';
 
 export function PostHeading({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
@@ -20,5 +23,12 @@ export function PostHeading({ post }: { post: Post }): ReactElement {
     return post.visibility === 'region' ? municipality : t('posts.onlyIn', { municipality });
   }
 
-  return <AuthorLine of={post} group={authorGroup && id ? { ...authorGroup, id } : undefined} place={place()} />;
+  return (
+    <AuthorLine
+      of={post}
+      group={authorGroup && id ? { ...authorGroup, id } : undefined}
+      place={place()}
+      trailing={authorGroup?.officialFor ? <Seal /> : <TypePill type={post.type} />}
+    />
+  );
 }

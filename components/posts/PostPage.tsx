@@ -4,14 +4,19 @@ import { StyleSheet } from 'react-native';
 import { EventPanel } from '@/components/events/EventPanel';
 import { Settled } from '@/components/help/Settled';
 import { ItemDetails } from '@/components/market/ItemDetails';
+import { AlertStatus } from '@/components/official/AlertStatus';
+import { AllClearButton } from '@/components/official/AllClearButton';
 import { PollBallot } from '@/components/polls/PollBallot';
+import { ThanksButton } from '@/components/thanks/ThanksButton';
 import { Card } from '@/components/ui/Card';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { isEvent } from '@/domain/events/eventPost';
+import { wordingIn } from '@/domain/official/alert';
 import { mayManage, type Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/useAccount';
+import { currentLanguage } from '@/lib/i18n';
 
 import { PostHeading } from './PostHeading';
 import { PostPictures } from './PostPictures';
@@ -19,18 +24,22 @@ import { PostPictures } from './PostPictures';
 /** The whole post, above its comments. */
 export function PostPage({ post }: { post: Post }): ReactElement {
   const { user } = useAccount();
+  const { title, body } = wordingIn(currentLanguage(), post);
   return (
     <Card role="article" style={styles.page}>
       <PostHeading post={post} />
+      {post.alert && <AlertStatus alert={post.alert} />}
       <Text role="heading" variant="title">
-        {post.title}
+        {title}
       </Text>
-      {post.body !== '' && <LinkedText text={post.body} />}
+      {body !== '' && <LinkedText text={body} />}
       <PostPictures post={post} />
       {isEvent(post) && <EventPanel post={post} />}
       {post.poll && <PollBallot post={post} poll={post.poll} />}
       {post.market && <ItemDetails post={post} item={post.market} />}
       {post.section === 'help' && <Settled post={post} changeable={mayManage(user, post)} />}
+      {post.alert?.allClear === false && mayManage(user, post) && <AllClearButton post={post} />}
+      <ThanksButton post={post} />
     </Card>
   );
 }

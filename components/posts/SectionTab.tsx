@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabScreen } from '@/components/navigation/TabScreen';
+import { PinnedAlerts } from '@/components/official/PinnedAlerts';
 import { AddButton } from '@/components/ui/AddButton';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { typesIn } from '@/domain/posts/post';
@@ -30,7 +31,12 @@ export function SectionTab({ section, empty }: Props): ReactElement {
       <TypeFilter section={section} value={type} onChange={setType} />
       <PostList
         source={sectionSource(account, section, type)}
-        header={<PostDrafts section={section} />}
+        header={
+          <>
+            {section === 'feed' && <PinnedAlerts />}
+            <PostDrafts section={section} />
+          </>
+        }
         empty={{ ...empty, action: { label: t('posts.write'), onPress: write } }}
       />
       <AddButton label={t('composer.newPost')} onPress={write} />

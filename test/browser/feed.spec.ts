@@ -1,15 +1,23 @@
 import { MINUTE } from '@/domain/durations';
 
+import { admit, foundGroup } from '../support/groups';
 import { publish } from '../support/village';
 import { card, control, expect, fill, shown, tap, test } from './support/test';
 
-test('acceptance 9: a municipality that is turned off leaves the feed', async ({
+test('acceptance 9: a municipality that is turned off leaves the feed, but for one’s groups', async ({
   village,
   phoneOf,
 }) => {
-  await publish(await village.resident('Max', village.matzendorf), { title: 'From next door' });
+  const [max, member] = [
+    await village.resident('Max', village.matzendorf),
+    await village.resident('Anna'),
+  ];
+  const club = await foundGroup(max);
+  await admit(max, club.id, member);
+  await publish(max, { title: 'From next door' });
+  await publish(max, { title: 'From her club', authorGroupId: club.id });
   await publish(await village.resident('Nora'), { title: 'From home' });
-  const anna = await phoneOf(await village.resident('Anna'));
+  const anna = await phoneOf(member);
   await expect(card(anna, 'From next door')).toBeVisible();
 
   await tap(anna, 'Village', 'tab');
@@ -20,6 +28,7 @@ test('acceptance 9: a municipality that is turned off leaves the feed', async ({
   await tap(anna, 'Feed', 'tab');
 
   await expect(card(anna, 'From home')).toBeVisible();
+  await expect(card(anna, 'From her club')).toBeVisible();
   await expect(card(anna, 'From next door')).toBeHidden();
 });
 
@@ -46,7 +55,7 @@ test('the feed pages to its end, and a new post does not move what is being read
   await expect(shown(anna, 'Breaking news')).toBeInViewport();
 });
 
-test('people comment on a post, and edit and delete what is theirs', async ({
+test('people thank and comment, and edit and delete what is theirs', async ({
   village,
   phoneOf,
 }) => {
@@ -54,6 +63,10 @@ test('people comment on a post, and edit and delete what is theirs', async ({
   await publish(author, { title: 'Snow clearing', body: 'The plan: www.example.org/snow.' });
   const anna = await phoneOf(author);
   const beat = await phoneOf(await village.resident('Beat'));
+
+  await tap(beat, 'Thanks', 'checkbox');
+  await expect(control(beat, 'Thanks · 1', 'checkbox')).toBeChecked();
+  await expect(control(anna, 'Thanks · 1', 'checkbox')).not.toBeChecked();
 
   await tap(beat, 'Comment');
   await expect(control(beat, 'www.example.org/snow', 'link')).toBeVisible();

@@ -24,6 +24,7 @@ async function write(title, { photo = false } = {}) {
     await control(page, 'Remove photo 1').waitFor();
   }
   await tap(page, 'Publish');
+  await expect(control(page, 'Publish')).toBeHidden();
 }
 
 test('offline, the cached feed opens after a restart, and a post waits with its photo', async ({

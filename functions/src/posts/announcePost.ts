@@ -7,7 +7,7 @@ import { aboutPost } from './notices';
 import type { Saving } from './saving';
 
 export function announcePost(post: Post, saving: Saving): void {
-  if (saving.before) return;
+  if (post.alert || saving.before) return;
   tellMembers(post, saving);
   if (post.inFeed && !isForGroups(post.visibility)) tellMunicipality(post, saving);
 }
@@ -36,7 +36,13 @@ function tellMunicipality(post: Post, { tx, user }: Saving): void {
   };
   announce(
     tx,
-    { ...aboutPost(post), category: 'localPosts', headline, actorId: user.id, onceAs: onceAs(post) },
+    {
+      ...aboutPost(post),
+      category: 'localPosts',
+      headline,
+      actorId: user.id,
+      onceAs: onceAs(post),
+    },
     { audiences: [audience.home(post.municipalityId)] },
   );
 }

@@ -23,6 +23,7 @@ export function buildPost(saving: Saving, author: Author, region: Region): Post 
     agendaOnly: false,
     status: 'published' as const,
     commentCount: 0,
+    thankerIds: [],
     sendIds: [],
     createdAt: now,
   };

@@ -9,6 +9,7 @@ import { attendance } from '../events/attendance';
 import { tellOfDeletedEvent } from '../events/notices';
 import { deleteSome, enqueue, type JobKind } from '../jobs/job';
 import { discardPictures } from '../pictures/pictures';
+import { searchEntries } from '../search/entries';
 import { reviewCards } from '../series/placeCards';
 import { readManagedPost } from './access';
 
@@ -30,7 +31,13 @@ export function removePost(tx: Transaction, post: Post, now: number): void {
 export const clearUpAfterPost: JobKind<{ postId: string }> = {
   name: 'clearUpAfterPost',
   async step({ postId }, { tx }) {
-    const dependents = [comments(), attendance(), votes.all(), notifications.all()];
+    const dependents = [
+      comments(),
+      searchEntries(),
+      attendance(),
+      votes.all(),
+      notifications.all(),
+    ];
     const queries = dependents.map((query) => query.where('postId', '==', postId));
     return (await deleteSome(tx, queries)) ? { postId } : null;
   },
