@@ -9,7 +9,8 @@ import { excerpt } from '@/domain/text';
 
 import { PersonRow } from './PersonRow';
 
-const BIO_EXCERPT = 60;
+/** About one line, so that the list stays quick to scan. */
+const BIO_EXCERPT = 30;
 
 interface Props {
   profile: Profile;

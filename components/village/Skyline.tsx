@@ -41,10 +41,10 @@ function Linden({ size }: { size: number }): ReactElement {
 
 /** A village under its hills, as decoration. */
 export function Skyline(): ReactElement {
-  const { primary, tones } = useTheme();
+  const { primary, onPrimary, tones } = useTheme();
   return (
     <View aria-hidden style={[styles.sky, { backgroundColor: tones.primary.tint }]}>
-      <View style={[styles.sun, { backgroundColor: tones.warm.text }]} />
+      <View style={[styles.sun, { backgroundColor: onPrimary }]} />
       <View style={[styles.hill, styles.farHill, { backgroundColor: primary }]} />
       <View style={[styles.hill, styles.nearHill, { backgroundColor: primary }]} />
       <View style={[styles.street, { borderColor: primary }]}>
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     width: 30,
     height: 30,
     borderRadius: radius.full,
-    opacity: 0.45,
+    opacity: 0.9,
   },
   hill: {
     position: 'absolute',

@@ -6,7 +6,6 @@ import { PersonRow } from '@/components/people/PersonRow';
 import { Card } from '@/components/ui/Card';
 import { spacing } from '@/constants/theme';
 import { fullName } from '@/domain/accounts/user';
-import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/useAccount';
 import { useOwnProfile } from '@/hooks/useOwnProfile';
 
@@ -15,9 +14,8 @@ import { Skyline } from './Skyline';
 /** The resident in their village. It opens their profile as the others see it. */
 export function WelcomeCard(): ReactElement {
   const { t } = useTranslation();
-  const { user, region } = useAccount();
+  const { user } = useAccount();
   const { data: profile } = useOwnProfile();
-  const municipality = municipalityName(region, user.homeMunicipalityId);
   return (
     <Card style={styles.card}>
       <Skyline />
@@ -26,7 +24,7 @@ export function WelcomeCard(): ReactElement {
           userId={user.id}
           name={fullName(user)}
           photoUrl={profile?.photoUrl}
-          subtitle={t('people.atHomeIn', { municipality })}
+          subtitle={t('people.viewOwn')}
         />
       </View>
     </Card>

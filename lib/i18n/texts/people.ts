@@ -8,11 +8,11 @@ export const people = {
     fr: 'Qui habite à {{municipality}}',
     it: 'Chi abita a {{municipality}}',
   },
-  atHomeIn: {
-    en: 'At home in {{municipality}}',
-    de: 'Zu Hause in {{municipality}}',
-    fr: 'Habite à {{municipality}}',
-    it: 'Di casa a {{municipality}}',
+  viewOwn: {
+    en: 'View your profile',
+    de: 'Ihr Profil ansehen',
+    fr: 'Voir votre profil',
+    it: 'Veda il suo profilo',
   },
   search: {
     en: 'Search by name',
