@@ -9,7 +9,6 @@ import { refuseUnless } from '@/domain/refusal';
 
 import { readByline } from '../accounts/bylines';
 import { messages, threads } from '../chat/collections';
-import { messages, threads } from '../chat/collections';
 import type { ResidentContext } from '../core/callable';
 import { comments, posts, profiles } from '../core/collections';
 import type { Transaction } from '../core/transaction';
@@ -80,7 +79,7 @@ async function readMessage(
   ]);
   refuseUnless(thread && sharesAudience(user.audiences, thread.audiences), 'notFound');
   refuseUnless(message?.threadId === threadId && message.authorUserId === targetId, 'notFound');
-  return textAndPicture('message', message.text, message.imageUrl);
+  return textAndPicture('message', message.text, pictureOf(message, services.media));
 }
 
 function textAndPicture(kind: Evidence['kind'], body: string, url: string | null): Evidence {
