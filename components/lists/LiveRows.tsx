@@ -10,6 +10,7 @@ import { Skeleton, type SkeletonShape } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useHeldBack } from '@/hooks/useHeldBack';
+import { useListKey } from '@/hooks/useListKey';
 import type { Live } from '@/hooks/useLiveList';
 import type { Identified } from '@/lib/sync/source';
 
@@ -39,6 +40,7 @@ export function LiveRows<Row extends Identified>(props: LiveRowsProps<Row>): Rea
   const { list, renderRow, empty, skeleton = 'card', header, columns, holdsNewRows } = props;
   const { t } = useTranslation();
   const { shown, heldCount, setHolding } = useHeldBack(list.rows);
+  const listKey = useListKey(shown.length === 0);
   const paddingBottom = useBottomClearance();
   const scroller = useRef<FlashListRef<Row>>(null);
   useScrollToTop(scroller);
@@ -53,6 +55,7 @@ export function LiveRows<Row extends Identified>(props: LiveRowsProps<Row>): Rea
     <View style={styles.frame}>
       <ConnectionNote of={list} />
       <FlashList
+        key={listKey}
         ref={scroller}
         data={shown}
         numColumns={columns}
