@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { OwnDuties } from '@/components/shifts/OwnDuties';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import { spacing } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
+import { useDuties } from '@/hooks/useDuties';
 import { agendaSource } from '@/lib/api/events';
 import { shareCalendar } from '@/lib/shareCalendar';
 
@@ -17,6 +19,7 @@ export function Agenda({ onBrowse }: { onBrowse: () => void }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const sharing = useAction(shareCalendar);
+  const duties = useDuties();
   return (
     <>
       <Row wrap style={styles.actions}>
@@ -34,9 +37,10 @@ export function Agenda({ onBrowse }: { onBrowse: () => void }): ReactElement {
       </Row>
       <UpcomingEvents
         sourceAt={(now) => agendaSource(user, now)}
+        header={<OwnDuties duties={duties} />}
         empty={{
           icon: 'bookmark-outline',
-          title: t('events.empty.agenda'),
+          title: t(duties.length > 0 ? 'shifts.nothingElse' : 'events.empty.agenda'),
           hint: t('events.agendaHint'),
           action: { label: t('events.browse'), onPress: onBrowse },
         }}

@@ -14,7 +14,8 @@ export function AnswerToggle({ postId, of }: { postId: string; of: Attending }):
   const { event, state, isSending, accept, decline } = of;
   // The event itself cannot tell someone who declined from someone who has not answered.
   const stored = useLiveList(ownAnswerSource(postId, user.id));
-  const hasAnswered = state !== 'declined' || isSending || stored.rows.length > 0;
+  const hasAnswered =
+    state !== 'declined' || isSending || stored.rows.some((answer) => answer.state);
   const mustWait = state !== 'accepted' && placesLeft(event) === 0;
   return (
     <ChoiceChips

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/forms/FormText';
 import { MomentField } from '@/components/forms/MomentField';
 import { RepeatFields } from '@/components/series/RepeatFields';
+import { RosterFields } from '@/components/shifts/RosterFields';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { EVENT_LIMITS } from '@/domain/events/calls';
 import type { ComposerPart } from '@/hooks/useComposer';
@@ -54,6 +55,7 @@ export function EventFields({ control }: ComposerPart): ReactElement {
         hint={t('events.maximumHint')}
         inputMode="numeric"
       />
+      <RosterFields control={control} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HelpWanted } from '@/components/shifts/HelpWanted';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { takesAnswers } from '@/domain/events/event';
@@ -24,6 +25,7 @@ export function EventGlance({ post }: { post: EventPost }): ReactElement {
   return (
     <>
       <EventFacts of={attending} series={post.series} />
+      <HelpWanted post={post} now={now} />
       <Row spread wrap>
         <EventStatus of={attending} />
         {takesAnswers(event, now) && answer}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AllDates } from '@/components/series/AllDates';
+import { Roster } from '@/components/shifts/Roster';
 import { Column } from '@/components/ui/Column';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -34,6 +35,7 @@ export function EventPanel({ post }: { post: EventPost }): ReactElement {
       )}
       <EventStatus of={attending} />
       {isOpen && <AnswerToggle postId={post.id} of={attending} />}
+      {event.shifts.length > 0 && <Roster post={post} />}
       <Column>
         <WhoIsComing post={post} />
         {isSeriesDate(post) && <AllDates post={post} />}

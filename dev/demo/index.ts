@@ -14,6 +14,8 @@ import { seedNotices } from './notices';
 import { seedPeople } from './people';
 import { seedRegion } from './region';
 import { signUp } from './resident';
+import { seedSeries } from './series';
+import { seedShifts } from './shifts';
 
 async function signUpEveryone(services: ServerServices): Promise<Demo['people']> {
   const people = {} as Demo['people'];
@@ -44,6 +46,8 @@ export async function seedDemo(
   await seedHelp(demo);
   await seedMarket(demo);
   await seedEvents(demo);
+  await seedSeries(demo);
+  await seedShifts(demo);
   await seedImports(demo);
   await seedModeration(demo);
 }

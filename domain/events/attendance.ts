@@ -6,7 +6,10 @@ export interface Attendance extends Byline {
   id: string;
   postId: string;
   userId: string;
-  state: AttendanceState;
+  /** Null for someone who took a shift and gave no answer to the event itself. */
+  state: AttendanceState | null;
+  /** Whether they have one of its shifts, or wait for one. */
+  helps: boolean;
   /** The event's, so that an agenda need not read the answers to past events. */
   endsAt: number;
   /** When the person gave this answer. A promotion leaves it as it is. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { contract } from '../contract';
 import { id, moment, paragraphs } from '../fields';
+import { shiftsInput } from '../shifts/calls';
 import type { AttendanceState } from './places';
 
 /** `people` counts those attending and those waiting together. */
@@ -17,6 +18,8 @@ export const eventInput = z.strictObject({
     .min(1, 'maximumInvalid')
     .max(EVENT_LIMITS.people, 'maximumInvalid')
     .nullish(),
+  /** An edit without them leaves them as they are. */
+  shifts: shiftsInput.nullish(),
 });
 
 export type EventInput = z.output<typeof eventInput>;

@@ -1,9 +1,11 @@
 import { refuseUnless } from '../refusal';
+import { revisedShifts } from '../shifts/revise';
+import { filledRoster, rosterOf, type Roster } from '../shifts/shift';
 import { EVENT_LIMITS, type EventInput } from './calls';
 import { dayOf, inWholeDays, type Period } from './days';
-import { filled, NOBODY_YET, type Places } from './places';
+import { everyoneIn, filled, NOBODY_YET, without, type Places } from './places';
 
-export interface EventDetails extends Period, Places {
+export interface EventDetails extends Period, Places, Roster {
   /** It then runs from 00:00 on its first day to 00:00 after its last. */
   allDay: boolean;
   place: string;
@@ -29,7 +31,18 @@ export function isRescheduled(before: WhenAndWhere, after: WhenAndWhere): boolea
 
 /** Hands free places on, unless there is nothing left to attend. */
 export function settled(event: EventDetails, now: number): EventDetails {
-  return takesAnswers(event, now) ? filled(event) : event;
+  return { ...(takesAnswers(event, now) ? filled(event) : event), ...filledRoster(event, now) };
+}
+
+/** Takes people out of the event and its shifts, and hands their places on. */
+export function withoutPeople(event: EventDetails, userIds: string[], now: number): EventDetails {
+  const shifts = event.shifts.map((shift) => without(shift, userIds));
+  return settled({ ...without(event, userIds), shifts }, now);
+}
+
+/** Those who attend, wait or help. */
+export function everyoneConcerned(event: EventDetails): string[] {
+  return [...new Set([...everyoneIn(event), ...event.helperIds])];
 }
 
 export function cancelledEvent(event: EventDetails): EventDetails {
@@ -50,7 +63,15 @@ export function revisedEvent(
   refuseUnless(allDay ? endsAt > startsAt : endsAt >= startsAt, 'endBeforeStart', 'event.endsAt');
   refuseUnless(endsAt <= dayOf(startsAt, EVENT_LIMITS.days), 'eventTooLong', 'event.endsAt');
 
-  const typed = { ...period, allDay, place, maxParticipants: input.maxParticipants ?? null };
+  const known = before?.shifts ?? [];
+  const roster = rosterOf(input.shifts ? revisedShifts(input.shifts, known, period) : known);
+  const typed = {
+    ...period,
+    ...roster,
+    allDay,
+    place,
+    maxParticipants: input.maxParticipants ?? null,
+  };
   if (!before) return { ...typed, ...NOBODY_YET, cancelled: false, sequence: 0 };
 
   const isMoved = isRescheduled(before, typed) || before.place !== typed.place;

@@ -1,4 +1,5 @@
 import { HOUR } from '../durations';
+import { shiftFormOf, type ShiftForm } from '../shifts/form';
 import type { EventInput } from './calls';
 import { dayOf, lastMomentOf } from './days';
 import type { EventDetails } from './event';
@@ -13,11 +14,18 @@ export interface EventForm {
   allDay: boolean;
   place: string;
   maxParticipants: string;
+  shifts: ShiftForm[];
 }
 
 export function blankEventForm(now: number): EventForm {
   const tomorrow = dayOf(now, 1);
-  return { ...usualHours(tomorrow, tomorrow), allDay: false, place: '', maxParticipants: '' };
+  return {
+    ...usualHours(tomorrow, tomorrow),
+    allDay: false,
+    place: '',
+    maxParticipants: '',
+    shifts: [],
+  };
 }
 
 export function eventFormOf(event: EventDetails): EventForm {
@@ -27,6 +35,7 @@ export function eventFormOf(event: EventDetails): EventForm {
     allDay,
     place,
     maxParticipants: String(maxParticipants ?? ''),
+    shifts: event.shifts.map(shiftFormOf),
   };
 }
 
@@ -36,6 +45,7 @@ export function eventInputOf(form: EventForm): EventInput {
     ...form,
     ...(form.allDay && { startsAt: dayOf(form.startsAt), endsAt: dayOf(form.endsAt, 1) }),
     maxParticipants: maximum === '' ? null : wholeNumberIn(maximum),
+    shifts: form.shifts.map((shift) => ({ ...shift, needed: wholeNumberIn(shift.needed.trim()) })),
   };
 }
 

@@ -4,6 +4,8 @@ import { dayOf, type Period } from '../events/days';
 import { isRescheduled } from '../events/event';
 import { movedToDay } from '../events/wallClock';
 import type { PostInput } from '../posts/calls';
+import type { ShiftInput } from '../shifts/calls';
+import { shiftInputOf } from '../shifts/revise';
 import type { SeriesDate } from './dates';
 import { repeatedDay } from './rhythm';
 
@@ -33,6 +35,7 @@ export function carriedOver(edit: Edit, date: SeriesDate): PostInput {
       ...timesFor(date, edit),
       place: latest(({ event }) => event.place),
       maxParticipants: latest(({ event }) => event.maxParticipants),
+      shifts: shiftsFor(date, edit),
     },
   };
 }
@@ -46,4 +49,14 @@ function timesFor(date: SeriesDate, { before, after }: Edit): Period & { allDay:
   const repeats = date.series.position - series.position;
   const day = keepsDay ? startsAt : repeatedDay(event.startsAt, series.rhythm, repeats);
   return { ...movedToDay(event, day), allDay: event.allDay };
+}
+
+function shiftsFor(date: SeriesDate, edit: Edit): ShiftInput[] {
+  const [own, before, after] = [shiftsById(date), shiftsById(edit.before), shiftsById(edit.after)];
+  const ids = [...new Set([...own.keys(), ...after.keys()])];
+  return ids.flatMap((id) => (dequal(before.get(id), after.get(id)) ? own : after).get(id) ?? []);
+}
+
+function shiftsById({ event }: SeriesDate): Map<string, ShiftInput> {
+  return new Map(event.shifts.map((shift) => [shift.id, shiftInputOf(shift)]));
 }

@@ -3,6 +3,7 @@ import { dequal } from 'dequal';
 import { isOver, takesAnswers } from '../events/event';
 import { byStart, isEvent, type EventPost } from '../events/eventPost';
 import type { Post } from '../posts/post';
+import { needsHelp } from '../shifts/gaps';
 import type { SeriesDetails } from './series';
 
 export type SeriesDate = EventPost & { series: SeriesDetails };
@@ -25,6 +26,11 @@ export function cardOf(dates: SeriesDate[], now: number): SeriesDate | undefined
   );
 }
 
+/** The date that stands for its series under Help: the next with an open shift. */
+export function helpCardOf(dates: SeriesDate[], now: number): SeriesDate | undefined {
+  return shownInOrder(dates).find(({ event }) => needsHelp(event, now));
+}
+
 /** Only the card is in lists of posts. Every date is in the agendas. */
 export function listing(isCard: boolean): { inFeed: boolean; agendaOnly: boolean } {
   return { inFeed: isCard, agendaOnly: !isCard };
@@ -36,5 +42,5 @@ export function saysTheSame(one: SeriesDate, other: SeriesDate): boolean {
 }
 
 function contentOf({ title, body, imageUrls, event }: SeriesDate): unknown {
-  return [title, body, imageUrls, event.place];
+  return [title, body, imageUrls, event.place, event.shifts.map(({ label }) => label)];
 }

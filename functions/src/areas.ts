@@ -15,6 +15,7 @@ export { postsArea } from './posts';
 export { regionsArea } from './regions';
 export { searchArea } from './search';
 export { seriesArea } from './series';
+export { shiftsArea } from './shifts';
 export { thanksArea } from './thanks';
 export { wasteArea } from './waste';
 export { websiteArea } from './website';

@@ -3,7 +3,6 @@ import { documentId, limit, orderBy, query, startAfter, type Query } from 'fireb
 import { chunksOf } from '@/domain/chunks';
 import type { Period } from '@/domain/events/days';
 import type { EventPost } from '@/domain/events/eventPost';
-import type { AttendanceState } from '@/domain/events/places';
 
 import { audienceChunks, MAX_ALTERNATIVES } from './audienceChunks';
 import { filtered, type Filter } from './sources';
@@ -64,10 +63,10 @@ export function eventsWithIds(ids: string[], audiences: string[]): Query[] {
   );
 }
 
-export function ownAnswers(userId: string, states: AttendanceState[], period: Period): Query {
+export function ownAnswers(userId: string, which: Filter, period: Period): Query {
   const answers = filtered('attendance', [
     ['userId', '==', userId],
-    ['state', 'in', states],
+    which,
     ['endsAt', '>=', period.startsAt],
   ]);
   return query(answers, orderBy('endsAt'), limit(MAX_OWN_ANSWERS));

@@ -29,6 +29,10 @@ export const span = {
   },
 };
 
+export function readableAudiences(user: User): string[] {
+  return [...publicAudiences(user), ...user.audiences.filter(isGroupAudience)];
+}
+
 function answeredSource(
   user: User,
   within: Span,
@@ -37,9 +41,9 @@ function answeredSource(
 ): Source<EventPost> {
   return eventSource({
     ...within,
-    audiences: [...publicAudiences(user), ...user.audiences.filter(isGroupAudience)],
+    audiences: readableAudiences(user),
     selection: {
-      answers: ownAnswers(user.id, states, within.period),
+      answers: ownAnswers(user.id, ['state', 'in', states], within.period),
       includes: ({ event }) => states.includes(stateOf(event, user.id)),
       allFor,
     },

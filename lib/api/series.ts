@@ -4,12 +4,13 @@ import type { SeriesDate } from '@/domain/series/dates';
 import type { Source } from '@/lib/sync/source';
 
 import { call } from './call';
+import { readableAudiences } from './events';
 import { listSource } from './sources';
 
 export function datesSource(user: User, seriesId: string): Source<SeriesDate> {
   return listSource<SeriesDate>({
     collection: 'posts',
-    audiences: user.audiences,
+    audiences: readableAudiences(user),
     filters: [['series.id', '==', seriesId]],
     order: { field: 'event.startsAt', direction: 'asc', of: ({ event }) => event.startsAt },
     pageSize: SERIES_LIMITS.dates,

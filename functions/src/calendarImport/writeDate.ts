@@ -5,6 +5,7 @@ import { homeOfAuthor, isForGroups } from '@/domain/posts/addressing';
 import type { PostInput } from '@/domain/posts/calls';
 import type { Post } from '@/domain/posts/post';
 import type { Region } from '@/domain/regions';
+import { needsHelp } from '@/domain/shifts/gaps';
 
 import type { ResidentContext } from '../core/callable';
 import { posts } from '../core/collections';
@@ -30,11 +31,13 @@ export function writeDate(step: Step, before: Post | undefined, importing: Impor
   const saving = { ...importing, before, input: inputFor(step, before, importing) };
   // Unlike an event typed in, a date may have begun already: no start lies before time zero.
   const built = buildPost({ ...saving, now: 0 }, author, region) as EventPost;
+  const event = withCancellation(built, step, before);
   const post: ImportedPost = {
     ...built,
     origin,
-    event: withCancellation(built, step, before),
+    event,
     inFeed: false,
+    inHelp: needsHelp(event, now),
     agendaOnly: true,
     createdAt: before?.createdAt ?? now,
     updatedAt: now,

@@ -6,13 +6,13 @@ import { refuseUnless } from '@/domain/refusal';
 import { residentCall } from '../core/callable';
 import { transact } from '../core/transaction';
 import { readOpenPost } from '../posts/access';
-import { readAcceptedEvents } from './agenda';
+import { readCommitments } from './agenda';
 import { writeCalendar } from './writeCalendar';
 
 export const exportCalendar = residentCall(
   exportCalendarCall,
   async ({ postId }, { user, now }) => {
-    const events = postId ? [await readEvent(postId, user)] : await readAcceptedEvents(user, now);
+    const events = postId ? [await readEvent(postId, user)] : await readCommitments(user, now);
     return { text: writeCalendar('Tilia', events), eventCount: events.length };
   },
   { hourlyLimit: CALENDAR_LIMITS.hourly, whileSuspended: true },

@@ -29,7 +29,8 @@ export const answerEvent = residentCall(
         changeEvent(post, event, { tx, actorId: user.id, now });
         // The clock is read on each attempt, so that answers sort as they were served.
         const times = { endsAt: event.endsAt, updatedAt: services.now() };
-        tx.set(ref, { ...byline, ...times, id: ref.id, postId, userId: user.id, state });
+        const helps = event.helperIds.includes(user.id);
+        tx.set(ref, { ...byline, ...times, id: ref.id, postId, userId: user.id, state, helps });
       }
       return { state };
     });

@@ -1,11 +1,14 @@
-import type { EventDetails } from '@/domain/events/event';
+import { everyoneConcerned, type EventDetails } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
-import { everyoneIn, promotedBetween, stateOf } from '@/domain/events/places';
+import { promotedBetween } from '@/domain/events/places';
+import { isUnderHelp } from '@/domain/shifts/underHelp';
 
 import { posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
 import { reviewCards } from '../series/placeCards';
+import { watchOpenShifts } from '../shifts/leaveHelp';
+import { tellHelpers } from '../shifts/notices';
 import { attendanceRef } from './attendance';
 import { eventNotice, newsOf, tellOnce } from './notices';
 
@@ -18,7 +21,7 @@ export interface Change {
 
 /** Stores new details for an event that `tx` has read, with all that follows from them. */
 export function changeEvent(post: EventPost, event: EventDetails, change: Change): void {
-  change.tx.update(posts().doc(post.id), { event });
+  change.tx.update(posts().doc(post.id), { event, inHelp: isUnderHelp(event, post, change.now) });
   followEventChange(post.event, { ...post, event }, change);
 }
 
@@ -28,13 +31,17 @@ export function followEventChange(before: EventDetails, post: EventPost, change:
   const { event } = post;
   const { endsAt } = event;
   const promoted = promotedBetween(before, event);
-  for (const userId of endsAt === before.endsAt ? promoted : everyoneIn(event)) {
-    tx.update(attendanceRef(post.id, userId), { state: stateOf(event, userId), endsAt });
+  promoted.forEach((id) => tx.update(attendanceRef(post.id, id), { state: 'accepted' }));
+  if (endsAt !== before.endsAt) {
+    everyoneConcerned(event).forEach((id) => tx.update(attendanceRef(post.id, id), { endsAt }));
   }
 
   // It has no actor: a person must hear of their place even if they have blocked who freed it.
   announce(tx, eventNotice(post, 'promoted', null), { userIds: promoted });
   const news = newsOf(before, event, now);
   if (news) tellOnce(tx, post, eventNotice(post, news, actorId));
+  tellHelpers(tx, before, post, change);
+
+  watchOpenShifts(tx, before, post, now);
   if (event.sequence !== before.sequence) reviewCards(tx, post);
 }

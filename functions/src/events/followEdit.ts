@@ -5,12 +5,18 @@ import type { Post } from '@/domain/posts/post';
 
 import { enqueue } from '../jobs/job';
 import type { Saving } from '../posts/saving';
+import { watchOpenShifts } from '../shifts/leaveHelp';
+import { attendanceRef } from './attendance';
 import { followEventChange } from './changeEvent';
 import { releasePlaces } from './releasePlaces';
 
 export function followEventEdit(post: Post, { tx, before, user, now }: Saving): void {
-  if (!isEvent(before) || !isEvent(post)) return;
+  if (!isEvent(post)) return;
+  if (!isEvent(before)) return watchOpenShifts(tx, undefined, post, now);
+
   followEventChange(before.event, post, { tx, actorId: user.id, now });
+  const dismissed = before.event.helperIds.filter((id) => !post.event.helperIds.includes(id));
+  dismissed.forEach((id) => tx.update(attendanceRef(post.id, id), { helps: false }));
   if (!dequal(invitedAudiences(before), invitedAudiences(post))) {
     enqueue(tx, releasePlaces, { postId: post.id });
   }

@@ -1,6 +1,11 @@
-import { isOver, isRescheduled, takesAnswers, type EventDetails } from '@/domain/events/event';
+import {
+  everyoneConcerned,
+  isOver,
+  isRescheduled,
+  takesAnswers,
+  type EventDetails,
+} from '@/domain/events/event';
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
-import { everyoneIn } from '@/domain/events/places';
 import type { Translated } from '@/domain/language';
 import type { Notice } from '@/domain/notifications/notification';
 import type { Post } from '@/domain/posts/post';
@@ -62,9 +67,9 @@ export function tellOnce(
   tx: Transaction,
   post: EventPost,
   notice: Notice,
-  userIds = everyoneIn(post.event),
+  userIds = everyoneConcerned(post.event),
 ): void {
-  const subject = `${post.series?.id ?? post.id}/${notice.headline.en}`;
+  const subject = `${post.series?.id ?? post.id}/${notice.headline.en}/${notice.detail}`;
   announce(tx, notice, { userIds: userIds.filter((id) => tx.isFirst(`${subject}/${id}`)) });
 }
 

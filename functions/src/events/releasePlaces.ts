@@ -1,9 +1,8 @@
 import type { User } from '@/domain/accounts/user';
 import { sharesAudience } from '@/domain/audiences';
 import type { Attendance } from '@/domain/events/attendance';
-import { settled } from '@/domain/events/event';
+import { withoutPeople } from '@/domain/events/event';
 import { invitedAudiences, isEvent } from '@/domain/events/eventPost';
-import { without } from '@/domain/events/places';
 import type { Post } from '@/domain/posts/post';
 
 import { posts, users } from '../core/collections';
@@ -15,7 +14,7 @@ type Answers = Pick<Attendance, 'userId'> | Pick<Attendance, 'postId'>;
 
 /**
  * Goes through the answers of one person, or to one event, and withdraws each whose person is gone
- * or is no longer among those the event is for. The places go to whoever waits.
+ * or is no longer among those the event is for. Their places and shifts go to whoever waits.
  */
 export const releasePlaces: JobKind<Answers & { afterId?: string }> = {
   name: 'releasePlaces',
@@ -46,7 +45,7 @@ async function releaseIn(postId: string, userIds: string[], context: StepContext
   const lostIds = userIds.filter((_, index) => !isInvited(people[index], post));
   lostIds.forEach((id) => tx.delete(attendanceRef(postId, id)));
   if (isEvent(post) && lostIds.length > 0) {
-    changeEvent(post, settled(without(post.event, lostIds), now), { tx, actorId: null, now });
+    changeEvent(post, withoutPeople(post.event, lostIds, now), { tx, actorId: null, now });
   }
 }
 

@@ -4,6 +4,7 @@ import { addressingOf, suitsWebsite } from '@/domain/posts/addressing';
 import { detailsOf } from '@/domain/posts/details';
 import { SECTION_OF, type Post } from '@/domain/posts/post';
 import { municipalityName, type Region } from '@/domain/regions';
+import { isUnderHelp } from '@/domain/shifts/underHelp';
 
 import type { Saving } from './saving';
 
@@ -19,7 +20,6 @@ export function buildPost(saving: Saving, author: Author, region: Region): Post 
     section,
     type: input.type,
     inFeed: section === 'feed',
-    inHelp: section === 'help',
     agendaOnly: false,
     status: 'published' as const,
     commentCount: 0,
@@ -28,10 +28,12 @@ export function buildPost(saving: Saving, author: Author, region: Region): Post 
     createdAt: now,
   };
   const addressing = addressingOf(input, before, { user, region });
+  const details = detailsOf(input, before, now);
   return {
     ...lasting,
     ...addressing,
-    ...detailsOf(input, before, now),
+    ...details,
+    inHelp: details.event ? isUnderHelp(details.event, before, now) : section === 'help',
     audiences: audiencesOfPost({ ...addressing, status: lasting.status }),
     municipalityName: municipalityName(region, addressing.municipalityId),
     onWebsite: suitsWebsite(addressing) && (input.onWebsite ?? before?.onWebsite ?? false),

@@ -1,5 +1,6 @@
 import type { Post } from '@/domain/posts/post';
-import { cardOf, listing } from '@/domain/series/dates';
+import { cardOf, helpCardOf, listing } from '@/domain/series/dates';
+import { needsHelpUntil } from '@/domain/shifts/gaps';
 
 import { posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
@@ -7,28 +8,32 @@ import { enqueue, type JobKind } from '../jobs/job';
 import { scheduleOnce } from '../jobs/scheduleOnce';
 import { readDates } from './readDates';
 
-/** After a date was added, moved, cancelled, hidden or deleted. */
+/** After a date was added, moved, cancelled, hidden or deleted, or its open shifts changed. */
 export function reviewCards(tx: Transaction, { series }: Post): void {
   if (series && tx.isFirst(`cards/${series.id}`)) enqueue(tx, placeCards, { seriesId: series.id });
 }
 
 /**
- * Hands a series' card on from date to date. All dates were created at the same moment, so the
- * card keeps its place in the feed, and still costs its reader one read.
+ * Hands a series' cards, in the feed and under Help, on from date to date. All dates were created
+ * at the same moment, so a card keeps its place in its list, and costs its reader one read.
  */
 export const placeCards: JobKind<{ seriesId: string }> = {
   name: 'placeCards',
   async step({ seriesId }, { tx, now }) {
     const dates = await readDates(tx, seriesId);
     const card = cardOf(dates, now);
+    const helpCard = helpCardOf(dates, now);
     for (const date of dates) {
-      const isCard = date === card;
-      if (isCard !== date.inFeed) tx.update(posts().doc(date.id), listing(isCard));
+      const flags = { ...listing(date === card), inHelp: date === helpCard };
+      if (flags.inFeed !== date.inFeed || flags.inHelp !== date.inHelp) {
+        tx.update(posts().doc(date.id), flags);
+      }
     }
     if (dates[0]) tx.touch(posts().doc(dates[0].id));
 
-    const dueAt = card?.event.endsAt ?? 0;
-    if (dueAt > now) scheduleOnce(tx, placeCards, { seriesId }, dueAt);
+    for (const dueAt of [card?.event.endsAt, helpCard && needsHelpUntil(helpCard.event, now)]) {
+      if (dueAt && dueAt > now) scheduleOnce(tx, placeCards, { seriesId }, dueAt);
+    }
     return null;
   },
 };

@@ -27,6 +27,7 @@ export { reports } from './reports';
 export { search } from './search';
 export { series } from './series';
 export { settings } from './settings';
+export { shifts } from './shifts';
 export { tabs } from './tabs';
 export { teams } from './teams';
 export { unsaved } from './unsaved';

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MenuRow } from '@/components/ui/MenuRow';
+import type { EventPost } from '@/domain/events/eventPost';
+import { placesLeft } from '@/domain/events/places';
+import { openShifts } from '@/domain/shifts/gaps';
+import { dotted } from '@/lib/i18n/dotted';
+import { openPost } from '@/lib/navigation';
+
+const EXAMPLES = 4;
+
+/** A card's call for helpers, while any are missing. */
+export function HelpWanted({ post, now }: { post: EventPost; now: number }): ReactElement | null {
+  const { t } = useTranslation();
+  const open = openShifts(post.event, now);
+  if (open.length === 0) return null;
+  const count = open.reduce((sum, shift) => sum + placesLeft(shift), 0);
+  const labels = [...new Set(open.map(({ label }) => label))];
+  return (
+    <MenuRow
+      icon="hand-left-outline"
+      tone="pink"
+      label={t('shifts.wanted', { count })}
+      hint={dotted(...labels.slice(0, EXAMPLES), labels.length > EXAMPLES && '…')}
+      onPress={() => openPost(post.id)}
+    />
+  );
+}

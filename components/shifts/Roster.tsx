@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column } from '@/components/ui/Column';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { fullName } from '@/domain/accounts/user';
+import type { EventPost } from '@/domain/events/eventPost';
+import { placesLeft } from '@/domain/events/places';
+import { useAccount } from '@/hooks/useAccount';
+import { useLiveList } from '@/hooks/useLiveList';
+import { helpersSource } from '@/lib/api/shifts';
+
+import { ShiftRow } from './ShiftRow';
+
+/** An event's shifts and things to bring: who has signed up, and where people are missing. */
+export function Roster({ post }: { post: EventPost }): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const { shifts } = post.event;
+  const helpers = useLiveList(helpersSource(post.id)).rows;
+  const names = new Map(helpers.map(({ userId, authorName }) => [userId, authorName])).set(
+    user.id,
+    fullName(user),
+  );
+  const needed = shifts.reduce((sum, shift) => sum + shift.maxParticipants, 0);
+  const taken = shifts.reduce((rest, shift) => rest - placesLeft(shift), needed);
+  const progress = t('shifts.progress', { taken, needed });
+
+  return (
+    <Column gap="sm">
+      <Row spread wrap>
+        <Text role="heading" aria-level={2} variant="heading">
+          {t('shifts.title')}
+        </Text>
+        <Text variant="small" tone="quiet">
+          {progress}
+        </Text>
+      </Row>
+      <ProgressBar label={progress} value={taken / needed} />
+      {shifts.map((shift) => (
+        <ShiftRow key={shift.id} post={post} shift={shift} names={names} />
+      ))}
+    </Column>
+  );
+}

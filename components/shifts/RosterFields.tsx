@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { everyoneIn } from '@/domain/events/places';
+import type { Hours } from '@/domain/events/wallClock';
+import { SHIFT_LIMITS } from '@/domain/shifts/calls';
+import { nextHours } from '@/domain/shifts/form';
+import type { ComposerPart } from '@/hooks/useComposer';
+import { newId } from '@/lib/ids';
+import { confirm } from '@/lib/stores/dialog';
+
+import { ShiftFields } from './ShiftFields';
+
+/** One row, until the organiser asks for helpers. */
+export function RosterFields({ control }: ComposerPart): ReactElement {
+  const { t } = useTranslation();
+  const { fields, append, remove } = useFieldArray({
+    control,
+    name: 'event.shifts',
+    keyName: 'key',
+  });
+  const [original, startsAt, shifts] = useWatch({
+    control,
+    name: ['original', 'event.startsAt', 'event.shifts'],
+  });
+  const [isOpen, setOpen] = useState(fields.length > 0);
+  if (!isOpen) {
+    return (
+      <MenuRow
+        icon="hand-left-outline"
+        tone="pink"
+        label={t('shifts.ask')}
+        hint={t('shifts.askHint')}
+        onPress={() => setOpen(true)}
+      />
+    );
+  }
+
+  function add(hours: Hours | null): void {
+    append(
+      { id: newId(), label: '', needed: '2', hours },
+      { focusName: `event.shifts.${fields.length}.label` },
+    );
+  }
+
+  async function drop(id: string, index: number): Promise<void> {
+    const isTaken = original?.event?.shifts.some(
+      (one) => one.id === id && everyoneIn(one).length > 0,
+    );
+    const question = {
+      title: t('shifts.removeQuestion'),
+      message: t('shifts.removeWarning'),
+      confirmLabel: t('shifts.remove'),
+      destructive: true,
+    };
+    if (!isTaken || (await confirm(question))) remove(index);
+  }
+
+  return (
+    <>
+      <SectionTitle>{t('shifts.ask')}</SectionTitle>
+      {fields.map(({ key, id }, index) => (
+        <ShiftFields
+          key={key}
+          control={control}
+          index={index}
+          day={startsAt}
+          onRemove={() => drop(id, index)}
+        />
+      ))}
+      {fields.length < SHIFT_LIMITS.shifts && (
+        <>
+          <Button
+            variant="secondary"
+            icon="add"
+            label={t('shifts.shift.add')}
+            onPress={() => add(nextHours(startsAt, shifts))}
+          />
+          <Button
+            variant="secondary"
+            icon="add"
+            label={t('shifts.thing.add')}
+            onPress={() => add(null)}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormText } from '@/components/forms/FormText';
+import { MomentField } from '@/components/forms/MomentField';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { hoursOf, periodOn } from '@/domain/events/wallClock';
+import { SHIFT_LIMITS } from '@/domain/shifts/calls';
+import type { ComposerPart } from '@/hooks/useComposer';
+import { problemText } from '@/lib/failures';
+
+interface Props extends ComposerPart {
+  index: number;
+  /** The event's first day. */
+  day: number;
+  onRemove: () => void;
+}
+
+export function ShiftFields({ control, index, day, onRemove }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { field: hours, fieldState } = useController({
+    control,
+    name: `event.shifts.${index}.hours`,
+  });
+  const period = hours.value && periodOn(day, hours.value);
+  const kind = period ? 'shift' : 'thing';
+  const setPeriod = (startsAt: number, endsAt: number): void =>
+    hours.onChange(hoursOf({ startsAt, endsAt }, day));
+
+  return (
+    <Card role="group" aria-label={t(`shifts.${kind}.name`)}>
+      <Row spread>
+        <Text variant="strong">{t(`shifts.${kind}.name`)}</Text>
+        <IconButton icon="trash-outline" label={t('shifts.remove')} onPress={onRemove} />
+      </Row>
+      <FormText
+        control={control}
+        name={`event.shifts.${index}.label`}
+        label={t(`shifts.${kind}.label`)}
+        placeholder={t(`shifts.${kind}.example`)}
+        limit={SHIFT_LIMITS.label}
+      />
+      {period && (
+        <>
+          <MomentField
+            label={t('shifts.from')}
+            value={period.startsAt}
+            onChange={(start) =>
+              setPeriod(start, start + Math.max(period.endsAt - period.startsAt, 0))
+            }
+          />
+          <MomentField
+            label={t('shifts.until')}
+            value={period.endsAt}
+            onChange={(end) => setPeriod(period.startsAt, end)}
+            error={problemText(fieldState.error)}
+          />
+        </>
+      )}
+      <FormText
+        control={control}
+        name={`event.shifts.${index}.needed`}
+        label={t(`shifts.${kind}.needed`)}
+        inputMode="numeric"
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StatusPill } from '@/components/ui/StatusPill';
+import { placesLeft } from '@/domain/events/places';
+import type { Shift } from '@/domain/shifts/shift';
+import type { Place } from '@/hooks/usePlace';
+
+export function ShiftStatus({ of }: { of: Place<Shift> }): ReactElement {
+  const { t } = useTranslation();
+  const { places, waitingPosition: position } = of;
+  const missing = placesLeft(places);
+
+  if (missing > 0) return <StatusPill tone="pink" label={t('shifts.missing', { missing })} />;
+  if (position > 0) return <StatusPill tone="warm" label={t('events.youWait', { position })} />;
+  return <StatusPill tone="success" label={t('shifts.complete')} />;
+}

@@ -1,0 +1,16 @@
+import type { Day } from 'date-fns';
+import { nextDay } from 'date-fns/nextDay';
+
+import { HOUR } from '@/domain/durations';
+import { dayOf, LOCAL } from '@/domain/events/days';
+import type { Hours } from '@/domain/events/wallClock';
+
+const WEEKDAYS = { Tuesday: 2, Saturday: 6 } satisfies Record<string, Day>;
+
+export function next(weekday: keyof typeof WEEKDAYS, after: number): number {
+  return dayOf(nextDay(after, WEEKDAYS[weekday], LOCAL).getTime());
+}
+
+export function between(from: number, until: number): Hours {
+  return { from: from * HOUR, until: until * HOUR };
+}

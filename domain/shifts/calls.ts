@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { contract } from '../contract';
+import { DAY } from '../durations';
+import type { AttendanceState } from '../events/places';
+import { id, line } from '../fields';
+
+/**
+ * `people` counts one shift with its waitlist, and `helpers` everyone of one event. Setting up and
+ * clearing away may lie `daysAround` the event.
+ */
+export const SHIFT_LIMITS = {
+  shifts: 40,
+  label: 60,
+  needed: 100,
+  people: 200,
+  helpers: 1000,
+  daysAround: 7,
+};
+
+const FURTHEST_READING = 400 * DAY;
+
+const reading = z.int().min(-FURTHEST_READING, 'shiftTooFar').max(FURTHEST_READING, 'shiftTooFar');
+
+const shiftInput = z.strictObject({
+  id,
+  label: line(SHIFT_LIMITS.label).min(1, 'required'),
+  needed: z.int('neededInvalid').min(1, 'neededInvalid').max(SHIFT_LIMITS.needed, 'neededInvalid'),
+  hours: z.strictObject({ from: reading, until: reading }).nullish(),
+});
+
+export type ShiftInput = z.output<typeof shiftInput>;
+
+export const shiftsInput = z
+  .array(shiftInput)
+  .max(SHIFT_LIMITS.shifts, 'tooMany')
+  .refine((shifts) => new Set(shifts.map((shift) => shift.id)).size === shifts.length);
+
+export const takeShiftCall = contract(
+  'takeShift',
+  z.strictObject({ postId: id, shiftId: id, taking: z.boolean() }),
+).returning<{ state: AttendanceState }>();

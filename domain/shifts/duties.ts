@@ -1,0 +1,33 @@
+import { dayOf } from '../events/days';
+import type { EventDetails } from '../events/event';
+import type { EventPost } from '../events/eventPost';
+import { SHIFT_LIMITS } from './calls';
+import { periodOfShift, shiftsHeldBy, type Shift } from './shift';
+
+/** A shift that a person holds, with its times worked out. */
+export interface Duty extends Pick<EventDetails, 'startsAt' | 'endsAt' | 'allDay'> {
+  id: string;
+  post: EventPost;
+  shift: Shift;
+}
+
+/** Events that ended before this have no shift that lasts beyond `since`. */
+export function earliestEventEnd(since: number): number {
+  return dayOf(since, -SHIFT_LIMITS.daysAround - 1);
+}
+
+/** The person's shifts in these events that end after `since`, the next first. */
+export function dutiesIn(events: EventPost[], userId: string, since: number): Duty[] {
+  const duties = events.flatMap((post) =>
+    shiftsHeldBy(post.event, userId).map((shift) => ({
+      ...periodOfShift(post.event, shift),
+      allDay: post.event.allDay && !shift.hours,
+      id: `${post.id}.${shift.id}`,
+      post,
+      shift,
+    })),
+  );
+  return duties
+    .filter(({ endsAt }) => endsAt > since)
+    .sort((one, other) => one.startsAt - other.startsAt);
+}

@@ -1,0 +1,20 @@
+import { HOUR } from '../durations';
+import { hoursOf, type Hours } from '../events/wallClock';
+import type { Shift } from './shift';
+
+const USUAL_LENGTH = 2 * HOUR;
+
+export interface ShiftForm extends Pick<Shift, 'id' | 'label' | 'hours'> {
+  needed: string;
+}
+
+export function shiftFormOf({ id, label, hours, maxParticipants }: Shift): ShiftForm {
+  return { id, label, hours, needed: String(maxParticipants) };
+}
+
+/** A new shift starts with the event, or where the one before it ends. */
+export function nextHours(startsAt: number, shifts: ShiftForm[]): Hours {
+  const previous = shifts.filter(({ hours }) => hours).at(-1)?.hours;
+  const from = previous?.until ?? hoursOf({ startsAt, endsAt: startsAt }, startsAt).from;
+  return { from, until: from + USUAL_LENGTH };
+}

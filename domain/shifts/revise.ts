@@ -1,0 +1,31 @@
+import { dayOf, type Period } from '../events/days';
+import { NOBODY_YET } from '../events/places';
+import { periodOn, type Hours } from '../events/wallClock';
+import { refuseUnless } from '../refusal';
+import { SHIFT_LIMITS, type ShiftInput } from './calls';
+import type { Shift } from './shift';
+
+export function shiftInputOf({ id, label, maxParticipants, hours }: Shift): ShiftInput {
+  return { id, label, needed: maxParticipants, hours };
+}
+
+/** The shifts as the organiser leaves them. A shift that keeps its id keeps its people. */
+export function revisedShifts(inputs: ShiftInput[], before: Shift[], event: Period): Shift[] {
+  refuseUnless(inputs.length <= SHIFT_LIMITS.shifts, 'tooMany');
+  return inputs.map(({ id, label, needed, hours }, index) => {
+    if (hours) checkHours(hours, event, `event.shifts.${index}.hours`);
+    const typed = { id, label, maxParticipants: needed, hours: hours ?? null };
+    const known = before.find((shift) => shift.id === id);
+    if (!known) return { ...typed, ...NOBODY_YET, sequence: 0 };
+    const isMoved = known.hours?.from !== hours?.from || known.hours?.until !== hours?.until;
+    return { ...known, ...typed, sequence: known.sequence + Number(isMoved) };
+  });
+}
+
+function checkHours(hours: Hours, event: Period, field: string): void {
+  const { startsAt, endsAt } = periodOn(event.startsAt, hours);
+  const { daysAround } = SHIFT_LIMITS;
+  refuseUnless(hours.until >= hours.from, 'endBeforeStart', field);
+  refuseUnless(startsAt >= dayOf(event.startsAt, -daysAround), 'shiftTooFar', field);
+  refuseUnless(dayOf(endsAt) <= dayOf(event.endsAt, daysAround), 'shiftTooFar', field);
+}

@@ -1,0 +1,49 @@
+import type { Period } from '../events/days';
+import { everyoneIn, filled, stateOf, type Places } from '../events/places';
+import { periodOn, type Hours } from '../events/wallClock';
+
+/** A job at an event, or a thing to bring to it. */
+export interface Shift extends Places {
+  id: string;
+  label: string;
+  maxParticipants: number;
+  /** From the event's first day, so that it moves with the event. Null for a thing to bring. */
+  hours: Hours | null;
+  /** Rises when its hours change. */
+  sequence: number;
+}
+
+export interface Roster {
+  shifts: Shift[];
+  /** Everyone who has a shift or waits for one, in a list that a query can search. */
+  helperIds: string[];
+}
+
+export type StaffedEvent = Period & Roster & { cancelled: boolean };
+
+export function rosterOf(shifts: Shift[]): Roster {
+  return { shifts, helperIds: [...new Set(shifts.flatMap(everyoneIn))] };
+}
+
+export function periodOfShift(
+  { startsAt, endsAt }: Period,
+  { hours }: Pick<Shift, 'hours'>,
+): Period {
+  return hours ? periodOn(startsAt, hours) : { startsAt, endsAt };
+}
+
+/** Whether people can still take the shift or give it up. */
+export function takesHelpers(event: StaffedEvent, shift: Shift, now: number): boolean {
+  return !event.cancelled && periodOfShift(event, shift).endsAt > now;
+}
+
+/** Hands free places on, in the shifts that are still to be done. */
+export function filledRoster(event: StaffedEvent, now: number): Roster {
+  return rosterOf(
+    event.shifts.map((shift) => (takesHelpers(event, shift, now) ? filled(shift) : shift)),
+  );
+}
+
+export function shiftsHeldBy({ shifts }: Roster, userId: string): Shift[] {
+  return shifts.filter((shift) => stateOf(shift, userId) === 'accepted');
+}

@@ -1,0 +1,13 @@
+import type { EventPost } from '@/domain/events/eventPost';
+import type { Duty } from '@/domain/shifts/duties';
+
+/** A shift as an event of its own, which a calendar replaces when the shift or its event moves. */
+export function asCalendarEntry({ id, post, shift, ...times }: Duty): EventPost {
+  const sequence = post.event.sequence + shift.sequence;
+  return {
+    ...post,
+    id,
+    title: `${shift.label} · ${post.title}`,
+    event: { ...post.event, ...times, sequence },
+  };
+}

@@ -1,0 +1,13 @@
+import { dutiesIn, type Duty } from '@/domain/shifts/duties';
+import { helpedEventsSource } from '@/lib/api/shifts';
+
+import { useAccount } from './useAccount';
+import { useLiveList } from './useLiveList';
+import { useNow } from './useNow';
+
+/** The reader's shifts that are running or still to come. */
+export function useDuties(): Duty[] {
+  const { user } = useAccount();
+  const now = useNow();
+  return dutiesIn(useLiveList(helpedEventsSource(user, now)).rows, user.id, now);
+}

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+
+import type { User } from '@/domain/accounts/user';
+import type { EventPost } from '@/domain/events/eventPost';
+import { answered, stateOf, type AttendanceState, type Places } from '@/domain/events/places';
+import { askForNotifications } from '@/lib/push';
+import { confirm } from '@/lib/stores/dialog';
+import { showToast } from '@/lib/stores/toast';
+import { holdList, listFor } from '@/lib/sync/lists';
+import { dropPrediction } from '@/lib/sync/predictions';
+import type { Source } from '@/lib/sync/source';
+
+import { useAccount } from './useAccount';
+import { usePredicted } from './usePredicted';
+
+/** An event or a shift as its reader stands to it, with their latest answer already counted. */
+export interface Place<Of extends Places> {
+  places: Of;
+  state: AttendanceState;
+  /** From 1, or 0 when the reader is not waiting. */
+  waitingPosition: number;
+  isSending: boolean;
+  accept: () => void;
+  decline: () => void;
+}
+
+interface Asking {
+  key: string;
+  send: (wanted: boolean) => Promise<AttendanceState>;
+  /** The list in which the person finds the place again. */
+  ownList: (user: User) => Source<EventPost>;
+}
+
+export function usePlace<Of extends Places>(actual: Of, { key, send, ownList }: Asking): Place<Of> {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const [places, predict] = usePredicted(
+    key,
+    actual,
+    (one, other) => stateOf(one, user.id) === stateOf(other, user.id),
+  );
+  const state = stateOf(places, user.id);
+
+  async function accept(): Promise<void> {
+    const expected = answered(places, user.id, true);
+    const worked = await predict(expected, async () => {
+      const given = await send(true);
+      if (given === stateOf(expected, user.id)) return;
+      dropPrediction(key);
+      if (given === 'waitlisted') showToast(t('events.lastPlaceGone'));
+    });
+    if (!worked) return;
+    // A released list goes on listening, which puts the place in the agenda's offline copy.
+    const release = holdList(listFor(ownList(user)));
+    release();
+    askForNotifications();
+  }
+
+  async function decline(): Promise<void> {
+    const losesTurn = state !== 'declined' && places.waitingIds.some((id) => id !== user.id);
+    const question = {
+      title: t('events.giveUpQuestion'),
+      message: t('events.giveUpWarning'),
+      confirmLabel: t('events.giveUp'),
+    };
+    if (losesTurn && !(await confirm(question))) return;
+    await predict(answered(places, user.id, false), () => send(false));
+  }
+
+  const waitingPosition = places.waitingIds.indexOf(user.id) + 1;
+  return { places, state, waitingPosition, isSending: places !== actual, accept, decline };
+}

@@ -1,0 +1,50 @@
+import type { User } from '@/domain/accounts/user';
+import type { Attendance } from '@/domain/events/attendance';
+import { fromToday } from '@/domain/events/days';
+import type { EventPost } from '@/domain/events/eventPost';
+import type { AttendanceState } from '@/domain/events/places';
+import { SHIFT_LIMITS, takeShiftCall } from '@/domain/shifts/calls';
+import { earliestEventEnd } from '@/domain/shifts/duties';
+import type { Source } from '@/lib/sync/source';
+
+import { call } from './call';
+import { ownAnswers } from './eventQueries';
+import { readableAudiences } from './events';
+import { eventSource } from './eventSource';
+import { listSource, type Filter } from './sources';
+
+const HELPS: Filter = ['helps', '==', true];
+
+/** The events in which the person has a shift or waits for one. */
+export function helpedEventsSource(user: User, now: number): Source<EventPost> {
+  const period = fromToday(earliestEventEnd(now));
+  return eventSource({
+    name: 'helped events',
+    period,
+    pageSize: 100,
+    audiences: readableAudiences(user),
+    selection: {
+      answers: ownAnswers(user.id, HELPS, period),
+      includes: ({ event }) => event.helperIds.includes(user.id),
+      allFor: [],
+    },
+  });
+}
+
+/** The names of an event's helpers, all at once. */
+export function helpersSource(postId: string): Source<Attendance> {
+  return listSource<Attendance>({
+    collection: 'attendance',
+    filters: [['postId', '==', postId], HELPS],
+    order: { field: 'updatedAt', direction: 'asc', of: (helper) => helper.updatedAt },
+    pageSize: SHIFT_LIMITS.helpers,
+  });
+}
+
+export async function takeShift(
+  postId: string,
+  shiftId: string,
+  taking: boolean,
+): Promise<AttendanceState> {
+  return (await call(takeShiftCall, { postId, shiftId, taking })).state;
+}

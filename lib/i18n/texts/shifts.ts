@@ -1,0 +1,133 @@
+import type { Texts } from '../catalogue';
+
+export const shifts = {
+  ask: {
+    en: 'Ask for helpers',
+    de: 'Helfende suchen',
+    fr: 'Chercher des bénévoles',
+    it: 'Cerca volontari',
+  },
+  askHint: {
+    en: 'Shifts, or things to bring',
+    de: 'Schichten oder Sachen zum Mitbringen',
+    fr: 'Créneaux ou choses à apporter',
+    it: 'Turni o cose da portare',
+  },
+  shift: {
+    name: { en: 'Shift', de: 'Schicht', fr: 'Créneau', it: 'Turno' },
+    add: {
+      en: 'Add a shift',
+      de: 'Schicht hinzufügen',
+      fr: 'Ajouter un créneau',
+      it: 'Aggiungi un turno',
+    },
+    label: { en: 'Task', de: 'Aufgabe', fr: 'Tâche', it: 'Compito' },
+    example: {
+      en: 'For example: Grill',
+      de: 'Zum Beispiel: Grill',
+      fr: 'Par exemple : grillades',
+      it: 'Ad esempio: griglia',
+    },
+    needed: {
+      en: 'People needed',
+      de: 'Anzahl Personen',
+      fr: 'Nombre de personnes',
+      it: 'Numero di persone',
+    },
+  },
+  thing: {
+    name: { en: 'To bring', de: 'Zum Mitbringen', fr: 'À apporter', it: 'Da portare' },
+    add: {
+      en: 'Add a thing to bring',
+      de: 'Etwas zum Mitbringen',
+      fr: 'Une chose à apporter',
+      it: 'Una cosa da portare',
+    },
+    label: { en: 'What to bring', de: 'Was', fr: 'Quoi', it: 'Che cosa' },
+    example: {
+      en: 'For example: Cake',
+      de: 'Zum Beispiel: Kuchen',
+      fr: 'Par exemple : gâteau',
+      it: 'Ad esempio: torta',
+    },
+    needed: {
+      en: 'How many should bring it',
+      de: 'Von wie vielen Personen',
+      fr: 'Par combien de personnes',
+      it: 'Da quante persone',
+    },
+  },
+  from: { en: 'From', de: 'Von', fr: 'De', it: 'Dalle' },
+  until: { en: 'Until', de: 'Bis', fr: 'À', it: 'Alle' },
+  remove: { en: 'Remove', de: 'Entfernen', fr: 'Retirer', it: 'Rimuovi' },
+  removeQuestion: {
+    en: 'Remove this from the list?',
+    de: 'Von der Liste entfernen?',
+    fr: 'Retirer de la liste ?',
+    it: 'Togliere dalla lista?',
+  },
+  removeWarning: {
+    en: 'People have signed up for it. They will be told when you save.',
+    de: 'Es haben sich schon Leute eingetragen. Sie erhalten Bescheid, sobald Sie speichern.',
+    fr: 'Des personnes s’y sont inscrites. Elles seront prévenues quand vous enregistrerez.',
+    it: 'Ci sono già persone iscritte. Saranno avvisate quando salva.',
+  },
+  title: { en: 'Lend a hand', de: 'Mithelfen', fr: 'Donner un coup de main', it: 'Dare una mano' },
+  progress: {
+    en: '{{taken, number}} of {{needed, number}} found',
+    de: '{{taken, number}} von {{needed, number}} gefunden',
+    fr: '{{taken, number}} sur {{needed, number}}',
+    it: '{{taken, number}} su {{needed, number}}',
+  },
+  missing: {
+    en: '{{missing, number}} more needed',
+    de: 'Noch {{missing, number}} gesucht',
+    fr: 'Il en manque {{missing, number}}',
+    it: 'Da coprire: {{missing, number}}',
+  },
+  complete: { en: 'Complete', de: 'Vollzählig', fr: 'Complet', it: 'Al completo' },
+  youHelp: {
+    en: 'You have signed up',
+    de: 'Sie sind eingetragen',
+    fr: 'Vous êtes sur la liste',
+    it: 'Lei è sulla lista',
+  },
+  waiting: {
+    en: 'Waitlist: {{names}}',
+    de: 'Warteliste: {{names}}',
+    fr: 'Liste d’attente : {{names}}',
+    it: 'Lista d’attesa: {{names}}',
+  },
+  signUp: { en: 'Sign up', de: 'Eintragen', fr: 'S’inscrire', it: 'Mi iscrivo' },
+  wait: {
+    en: 'Join the waitlist',
+    de: 'Auf die Warteliste',
+    fr: 'Liste d’attente',
+    it: 'Lista d’attesa',
+  },
+  withdraw: { en: 'Withdraw', de: 'Austragen', fr: 'Se retirer', it: 'Mi ritiro' },
+  wanted_one: {
+    en: '{{count}} helper wanted',
+    de: '{{count}} Person zum Helfen gesucht',
+    fr: 'On cherche {{count}} bénévole',
+    it: 'Cercasi {{count}} volontario',
+  },
+  wanted_other: {
+    en: '{{count}} helpers wanted',
+    de: '{{count}} Helfende gesucht',
+    fr: 'On cherche {{count}} bénévoles',
+    it: 'Cercansi {{count}} volontari',
+  },
+  own: {
+    en: 'Where you help',
+    de: 'Hier helfen Sie mit',
+    fr: 'Vos coups de main',
+    it: 'Dove dà una mano',
+  },
+  nothingElse: {
+    en: 'Nothing else is planned',
+    de: 'Sonst ist nichts geplant',
+    fr: 'Rien d’autre n’est prévu',
+    it: 'Non c’è altro in programma',
+  },
+} as const satisfies Texts;

@@ -1,0 +1,154 @@
+import { dayOf } from '@/domain/events/days';
+import { postFormOf, postInputOf } from '@/domain/posts/form';
+import { posts, users } from '@/functions/src/core/collections';
+import { cancelEvent } from '@/functions/src/events/cancelEvent';
+import { jobs } from '@/functions/src/jobs/job';
+import { deletePost } from '@/functions/src/posts/deletePost';
+import { savePost } from '@/functions/src/posts/savePost';
+import { endSeries } from '@/functions/src/series/endSeries';
+
+import { answer } from '../support/events';
+import { admit, foundGroup } from '../support/groups';
+import { datesOf, evening, publishSeries } from '../support/series';
+import { read, readAll, refusalOf, server } from '../support/server';
+
+let village, host, anna, series, dates;
+
+async function start(event, fields) {
+  series = await publishSeries(host, event, fields);
+  dates = await datesOf(series);
+}
+
+beforeEach(async () => {
+  village = await server.foundVillage();
+  [host, anna] = await Promise.all([village.resident('Hans'), village.resident('Anna')]);
+  await start({ maxParticipants: 1 });
+});
+
+async function each(partOf) {
+  await server.runJobs();
+  return (await datesOf(series)).map(partOf);
+}
+
+const cards = async () =>
+  (await each((date) => date)).filter((date) => date.inFeed).map((date) => date.series.position);
+const startsOn = (...days) => days.map((day) => evening(...[day].flat()).startsAt);
+
+async function edit({ id }, event, fields) {
+  const [post, user] = await Promise.all([read(posts().doc(id)), read(users().doc(host.id))]);
+  const input = postInputOf(id, postFormOf(post, user, server.time));
+  await host.call(savePost, { ...input, ...fields, event: { ...input.event, ...event } });
+}
+
+describe('a new series', () => {
+  test('has its dates once, even when it is sent twice at once', async () => {
+    const twice = { id: `${series.id}-2`, sendId: 'first' };
+    await Promise.all([start({}, twice), start({}, twice)]);
+    expect(await each(({ event }) => event.startsAt)).toEqual(startsOn(7, 14, 21, 28));
+    expect(await cards()).toEqual([0]);
+  });
+
+  test('is one notification, for a year of dates too', async () => {
+    const band = await foundGroup(host, { name: 'Band' });
+    await admit(host, band.id, anna);
+    const earlier = await server.pushesTo(anna);
+    await start(
+      {},
+      { authorGroupId: band.id, repeat: { rhythm: 'weekly', until: dayOf(Date.now(), 371) } },
+    );
+    expect(dates).toHaveLength(53);
+    expect(await server.pushesTo(anna)).toEqual([...earlier, 'New post by Band']);
+  });
+
+  test('keeps the places of each date apart', async () => {
+    const states = [
+      await answer(anna, dates[0]),
+      await answer(host, dates[0]),
+      await answer(host, dates[1]),
+    ];
+    expect(states).toEqual(['accepted', 'waitlisted', 'accepted']);
+  });
+});
+
+describe('an edit', () => {
+  test('for later dates changes only what it changed, and leaves earlier ones', async () => {
+    await edit(dates[2], { place: 'Church', ...evening(22) });
+    await edit(dates[1], evening(14, 19), { title: 'Long rehearsal', andFollowing: true });
+    expect(await each(({ title, event }) => `${title}, ${event.place}`)).toEqual([
+      'Rehearsal, Parish hall',
+      'Long rehearsal, Parish hall',
+      'Long rehearsal, Church',
+      'Long rehearsal, Parish hall',
+    ]);
+    expect(await each(({ event }) => event.startsAt)).toEqual(
+      startsOn(7, [14, 19], [22, 19], [28, 19]),
+    );
+  });
+
+  test('to another weekday keeps the answers, and tells each person once', async () => {
+    for (const date of dates) await answer(anna, date);
+    await edit(dates[1], evening(16), { andFollowing: true });
+    expect(await each(({ event }) => event.startsAt)).toEqual(startsOn(7, 16, 23, 30));
+    expect(await each(({ event }) => [event.acceptedCount, event.sequence])).toEqual([
+      [1, 0],
+      [1, 1],
+      [1, 1],
+      [1, 1],
+    ]);
+    expect(await server.pushesTo(anna)).toEqual(['An event has a new time']);
+  });
+});
+
+describe('ending a series', () => {
+  test.each([
+    ['cancel', [false, true, true, true]],
+    ['delete', [false]],
+  ])('to %s from the second date on tells each person once', async (ending, cancelled) => {
+    for (const date of dates) await answer(anna, date);
+    await host.call(endSeries, { postId: dates[1].id, ending });
+    expect(await each(({ event }) => event.cancelled)).toEqual(cancelled);
+    expect(await server.pushesTo(anna)).toEqual(['An event was cancelled']);
+  });
+
+  test('is for its organiser alone', async () => {
+    expect(await refusalOf(anna.call(endSeries, { postId: series.id, ending: 'delete' }))).toBe(
+      'forbidden',
+    );
+  });
+
+  test('removes its picture with the last date that shows it', async () => {
+    const url = server.uploadPicture(host);
+    await start({}, { imageUrls: [url] });
+    await host.call(deletePost, { postId: dates[0].id });
+    await server.runJobs();
+    expect(server.pictures).toContain(url);
+    await host.call(endSeries, { postId: dates[1].id, ending: 'delete' });
+    await server.runJobs();
+    expect(server.pictures).not.toContain(url);
+  });
+});
+
+describe('the card', () => {
+  test('moves on as dates pass, and stays with the last', async () => {
+    const seen = [await cards()];
+    for (const { event } of dates) {
+      server.time = event.endsAt;
+      seen.push(await cards());
+    }
+    expect(seen).toEqual([[0], [1], [2], [3], [3]]);
+    expect(await readAll(jobs().where('state.seriesId', '==', series.id))).toEqual([]);
+  });
+
+  test('passes over dates that are deleted or cancelled at the same moment', async () => {
+    await Promise.all([
+      host.call(deletePost, { postId: dates[0].id }),
+      host.call(cancelEvent, { postId: dates[1].id }),
+    ]);
+    expect(await cards()).toEqual([2]);
+  });
+
+  test('goes to a date that is moved ahead of the others', async () => {
+    await edit(dates[3], evening(2));
+    expect(await cards()).toEqual([3]);
+  });
+});

@@ -1,0 +1,23 @@
+import { HOUR } from '@/domain/durations';
+import { dayOf } from '@/domain/events/days';
+import { periodOn } from '@/domain/events/wallClock';
+import { transact } from '@/functions/src/core/transaction';
+import { readDates } from '@/functions/src/series/readDates';
+
+import { publishEvent } from './events';
+
+/** From 20:00 to 22:00, or from another hour, so many days from today. */
+export const evening = (daysAhead, hour = 20) =>
+  periodOn(dayOf(Date.now(), daysAhead), { from: hour * HOUR, until: 22 * HOUR });
+
+/** Four weekly evenings, the first a week from now. */
+export function publishSeries(author, event = {}, fields = {}) {
+  const repeat = { rhythm: 'weekly', until: evening(28).startsAt };
+  return publishEvent(
+    author,
+    { ...evening(7), ...event },
+    { title: 'Rehearsal', repeat, ...fields },
+  );
+}
+
+export const datesOf = (series) => transact((tx) => readDates(tx, series.id));
