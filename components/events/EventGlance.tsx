@@ -15,12 +15,19 @@ import { EventStatus } from './EventStatus';
 export function EventGlance({ post }: { post: EventPost }): ReactElement {
   const { t } = useTranslation();
   const attending = useAttendance(post);
-  const { event, state, now, accept, decline } = attending;
+  const { event, state, isSending, now, accept, decline } = attending;
+  // Decline takes the place of Accept, where the second half of a double tap would hit it.
   const answer =
     state === 'declined' ? (
       <Button compact icon="checkmark" label={t('events.accept')} onPress={accept} />
     ) : (
-      <Button compact variant="secondary" label={t('events.decline')} onPress={decline} />
+      <Button
+        compact
+        variant="secondary"
+        label={t('events.decline')}
+        disabled={isSending}
+        onPress={decline}
+      />
     );
   return (
     <>

@@ -41,12 +41,16 @@ export function addressingOf(
   refuseUnless(mayAlert || !(input.alert ?? before?.alert), 'notOfficial', 'alert.endsAt');
 
   const groupIds = addressedGroups(input, authorGroupId, user);
-  // What members wrote among themselves must not reach others through an edit of the post.
-  if (before && isForGroups(before.visibility) && before.commentCount > 0) {
+  // What members wrote among themselves, or that they attend, must not get out through an edit.
+  if (before && isForGroups(before.visibility) && hasResponses(before)) {
     const staysAmongThem = groupIds.every((id) => before.groupIds.includes(id));
     refuseUnless(isForGroups(visibility) && staysAmongThem, 'audienceLocked', 'visibility');
   }
   return { visibility, municipalityId, groupIds, regionId: region.id, authorGroupId };
+}
+
+function hasResponses({ commentCount, event }: Post): boolean {
+  return commentCount > 0 || (event?.acceptedCount ?? 0) > 0;
 }
 
 /** A group writes only to its own members, and a person to groups that they belong to. */

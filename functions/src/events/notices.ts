@@ -76,6 +76,8 @@ export function tellOnce(
 /** The post will be gone on delivery, so this notice stands without it. */
 export function tellOfDeletedEvent(tx: Transaction, post: Post, now: number): void {
   if (!isEvent(post) || post.status === 'hidden' || !takesAnswers(post.event, now)) return;
-  const notice = { ...eventNotice(post, 'cancelled', post.authorUserId), link: '/events' };
+  // A group's event may be deleted by someone other than who wrote it.
+  const actorId = post.authorGroupId ? null : post.authorUserId;
+  const notice = { ...eventNotice(post, 'cancelled', actorId), link: '/events' };
   tellOnce(tx, post, { ...notice, postId: null });
 }

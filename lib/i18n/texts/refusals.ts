@@ -165,10 +165,10 @@ export const refusals = {
     it: 'Scelga un gruppo.',
   },
   audienceLocked: {
-    en: 'Members have commented, so this post stays among them.',
-    de: 'Mitglieder haben kommentiert, darum bleibt der Beitrag unter ihnen.',
-    fr: 'Des membres ont commenté : cette publication reste entre eux.',
-    it: 'Alcuni membri hanno commentato, quindi il post resta tra loro.',
+    en: 'Members have responded, so this post stays among them.',
+    de: 'Mitglieder haben geantwortet, darum bleibt der Beitrag unter ihnen.',
+    fr: 'Des membres ont répondu : cette publication reste entre eux.',
+    it: 'Alcuni membri hanno risposto, quindi il post resta tra loro.',
   },
   foreignPicture: {
     en: 'You can only use pictures that you added yourself.',
