@@ -54,8 +54,12 @@ export function TabContent({ group, tab }: TabProps): ReactElement {
       return (
         <UpcomingEvents
           sourceAt={(now) => groupAgendaSource(user, group.id, now)}
-          header={<ImportLinks groupId={group.id} />}
-          header={drafts}
+          header={
+            <>
+              <ImportLinks groupId={group.id} />
+              {drafts}
+            </>
+          }
           empty={{ icon: 'calendar-outline', ...texts('noEvents') }}
         />
       );

@@ -112,6 +112,14 @@ test('a date keeps its attendance when it is moved, dropped and brought back', a
   ]);
 });
 
+test('whoever attends many dates of a moved entry is told once', async () => {
+  const weekly = { ...concert, lines: ['RRULE:FREQ=WEEKLY;COUNT=3'] };
+  await send([weekly]);
+  for (const { id } of await agenda()) await member.call(answerEvent, { postId: id, going: true });
+  await send([{ ...weekly, hours: ['1930', '2130'] }]);
+  expect(await server.pushesTo(member)).toEqual(['An event has a new time']);
+});
+
 test('a file’s own cancellation cancels a known date, and adds no unknown one', async () => {
   await send([concert, outing]);
   const lines = ['STATUS:CANCELLED'];

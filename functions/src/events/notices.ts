@@ -69,7 +69,9 @@ export function tellOnce(
   notice: Notice,
   userIds = everyoneConcerned(post.event),
 ): void {
-  const subject = `${post.series?.id ?? post.id}/${notice.headline.en}/${notice.detail}`;
+  const { id: postId, series, origin, title } = post;
+  const kin = origin ? `${origin.calendarId}/${title}` : (series?.id ?? postId);
+  const subject = `${kin}/${notice.headline.en}/${notice.detail}`;
   announce(tx, notice, { userIds: userIds.filter((id) => tx.isFirst(`${subject}/${id}`)) });
 }
 
