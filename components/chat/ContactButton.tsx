@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { mayManage, type Post } from '@/domain/posts/post';
+import { useAccount } from '@/hooks/useAccount';
+
+import { MessageButton } from './MessageButton';
+
+/** Opens a chat about someone else's help or market post. */
+export function ContactButton({ post }: { post: Post }): ReactElement | null {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  if (post.section === 'feed' || !post.authorUserId || mayManage(user, post)) return null;
+  return <MessageButton userId={post.authorUserId} postId={post.id} label={t('chat.contact')} />;
+}
