@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,9 +6,8 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import type { MenuAction } from '@/components/ui/MenuRow';
 import type { Message } from '@/domain/chat/message';
 import { useAccount } from '@/hooks/useAccount';
-import { tellFailure } from '@/lib/failures';
+import { copyText } from '@/lib/clipboard';
 import { openProfile } from '@/lib/navigation';
-import { showToast } from '@/lib/stores/toast';
 
 import { nameOf } from './wording';
 
@@ -25,7 +23,7 @@ export function MessageOptions({ message, visible, onClose }: Props): ReactEleme
   const { id: messageId, threadId, text } = message;
   const senderId = message.authorUserId ?? '';
   const report = useReportAction({ targetType: 'user', targetId: senderId, threadId, messageId });
-  const copy = () => setStringAsync(text).then(() => showToast(t('chat.copied')), tellFailure);
+  const copy = () => copyText(text);
 
   const actions: MenuAction[] = [];
   if (text) actions.push({ icon: 'copy-outline', label: t('chat.copy'), onPress: copy });

@@ -1,12 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { tellFailure } from '@/lib/failures';
-import { showToast } from '@/lib/stores/toast';
+import { copyText } from '@/lib/clipboard';
 
 interface Props extends PropsWithChildren {
   label: string;
@@ -17,7 +15,7 @@ interface Props extends PropsWithChildren {
 /** An address or a snippet to take elsewhere. */
 export function CopyCard({ label, text, copyLabel, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const copy = () => setStringAsync(text).then(() => showToast(t('kit.copied')), tellFailure);
+  const copy = () => copyText(text);
   return (
     <Card>
       <Text variant="label" tone="quiet">

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ContactButton } from '@/components/chat/ContactButton';
 import { EventPanel } from '@/components/events/EventPanel';
 import { Settled } from '@/components/help/Settled';
 import { ItemDetails } from '@/components/market/ItemDetails';
@@ -39,6 +40,7 @@ export function PostPage({ post }: { post: Post }): ReactElement {
       {post.market && <ItemDetails post={post} item={post.market} />}
       {post.section === 'help' && <Settled post={post} changeable={mayManage(user, post)} />}
       {post.alert?.allClear === false && mayManage(user, post) && <AllClearButton post={post} />}
+      <ContactButton post={post} />
       <ThanksButton post={post} />
     </Card>
   );

@@ -17,14 +17,19 @@ async function talk(demo: Demo, threadId: string, ago: number, lines: Line[]): P
     const [imageUrl] = await pictures(sender, ...scenes);
     const at = services.now() - ago + index * 3 * MINUTE;
     await say(services, sender, { threadId, text, imageUrl, at });
-    await chatStates().doc(sender.id).set({ seen: { [threadId]: index + 1 } }, { merge: true });
+    await chatStates()
+      .doc(sender.id)
+      .set({ seen: { [threadId]: index + 1 } }, { merge: true });
   }
 }
 
 export async function seedChat(demo: Demo): Promise<void> {
   const { anna, heidi, claudia, arta, ruedi } = demo.people;
   await talk(demo, await chatBetween(heidi, anna), 40 * MINUTE, [
-    ['heidi', 'Grüezi Anna, ich bin nächste Woche bei meiner Tochter. Könntest du meinen Briefkasten leeren?'],
+    [
+      'heidi',
+      'Grüezi Anna, ich bin nächste Woche bei meiner Tochter. Könntest du meinen Briefkasten leeren?',
+    ],
     ['anna', 'Sehr gern! Soll ich auch die Pflanzen giessen?'],
     ['heidi', 'Das wäre lieb. Ein Glas Honig steht schon für dich bereit.', 'honey'],
     ['heidi', 'Den Schlüssel bringe ich dir morgen vorbei.'],
@@ -34,18 +39,32 @@ export async function seedChat(demo: Demo): Promise<void> {
     ['claudia', 'Mache ich. Sie liegen mit Ihrem Namen im Kühlschrank.'],
     ['anna', 'Merci vielmal!'],
   ]);
+  await talk(demo, await chatBetween(anna, arta, 'handyhilfe'), 20 * HOUR, [
+    ['anna', 'Mein Vater hat ein neues Handy. Hätten Sie einmal eine Stunde Zeit für ihn?'],
+    ['arta', 'Gern! Passt es ihm am Samstagvormittag?'],
+  ]);
   await talk(demo, await chatBetween(arta, ruedi), 2 * HOUR, [
-    ['arta', 'Guten Tag Herr Fluri, ich habe früher Klarinette gespielt. Leiht der Verein Instrumente aus?'],
+    [
+      'arta',
+      'Guten Tag Herr Fluri, ich habe früher Klarinette gespielt. Leiht der Verein Instrumente aus?',
+    ],
   ]);
   await talk(demo, threadIdOf.group('musikverein'), 5 * HOUR, [
-    ['ruedi', 'Der Singsaal ist besetzt. Die nächste Probe ist im Pfarreiheim, wie immer um 20 Uhr.'],
+    [
+      'ruedi',
+      'Der Singsaal ist besetzt. Die nächste Probe ist im Pfarreiheim, wie immer um 20 Uhr.',
+    ],
     ['peter', 'Kann mich jemand ab Holderbank mitnehmen? Die Tuba müsste auch mit.'],
     ['anna', 'Ich habe Platz für euch beide. Um halb acht bei der Post?'],
     ['peter', 'Perfekt, danke!'],
     ['nina', 'Ich bringe die neuen Noten mit.'],
   ]);
   await talk(demo, threadIdOf.team('festwirtschaft'), DAY, [
-    ['urs', 'Zwölf Festbankgarnituren sind reserviert. So haben wir letztes Jahr aufgestellt:', 'festival'],
+    [
+      'urs',
+      'Zwölf Festbankgarnituren sind reserviert. So haben wir letztes Jahr aufgestellt:',
+      'festival',
+    ],
     ['anna', 'Gut, ich kümmere mich um das Kuchenbuffet.'],
   ]);
 }

@@ -1,6 +1,7 @@
 import type { ServerServices } from '@/functions/src/core/services';
 
 import { drawScene } from '../artwork/scenes';
+import { seedChat } from './chat';
 import type { Demo } from './demo';
 import { seedEvents } from './events';
 import { seedFeed } from './feed';
@@ -50,4 +51,5 @@ export async function seedDemo(
   await seedShifts(demo);
   await seedImports(demo);
   await seedModeration(demo);
+  await seedChat(demo);
 }

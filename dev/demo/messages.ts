@@ -17,7 +17,11 @@ export interface Saying {
   at?: number;
 }
 
-export async function chatBetween(opener: Resident, other: Resident, postId?: string): Promise<string> {
+export async function chatBetween(
+  opener: Resident,
+  other: Resident,
+  postId?: string,
+): Promise<string> {
   return (await opener.call(openChat, { userId: other.id, postId })).threadId;
 }
 
@@ -25,12 +29,18 @@ export async function chatBetween(opener: Resident, other: Resident, postId?: st
 export async function storeMessage(sender: Resident, saying: Saying): Promise<string> {
   const { threadId, text, imageUrl = null, at = Date.now() } = saying;
   const id = randomUUID();
-  await messages().doc(id).set(newMessage({ id, threadId, text, imageUrl }, sender, Timestamp.fromMillis(at)));
+  await messages()
+    .doc(id)
+    .set(newMessage({ id, threadId, text, imageUrl }, sender, Timestamp.fromMillis(at)));
   return id;
 }
 
 /** Stores a message and does what its trigger does, without waiting for one. */
-export async function say(services: ServerServices, sender: Resident, saying: Saying): Promise<string> {
+export async function say(
+  services: ServerServices,
+  sender: Resident,
+  saying: Saying,
+): Promise<string> {
   const id = await storeMessage(sender, saying);
   await recordMessage(id, services);
   return id;

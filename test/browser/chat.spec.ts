@@ -7,9 +7,11 @@ import { blocks } from '@/functions/src/core/collections';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
 
 import { admit, foundGroup } from '../support/groups';
+import { publish } from '../support/village';
 import { cutConnection, restoreConnection } from './support/connection';
 import { pushesTo } from './support/outbox';
 import { pickPhoto } from './support/photos';
+import { answer } from './support/settings';
 import { card as bubble, control, expect, fill, shown, tap, test } from './support/test';
 
 let anna, beat, page, threadId;
@@ -58,7 +60,7 @@ test('two neighbours chat, with a photo, a dropped connection and a block', asyn
 
   await tap(beatsPage, 'Chat options');
   await tap(beatsPage, 'Block');
-  await tap(beatsPage.getByRole('alertdialog'), 'Block');
+  await answer(beatsPage, 'Block');
   await control(beatsPage, 'Unblock').waitFor();
   await expect.poll(async () => (await blocks.of(beat.id).get()).size).toBe(1);
   await send(page, 'Shall I bring her over?');
@@ -98,7 +100,10 @@ test('a message that arrives in the background shows once on return, and is read
 
   await restoreConnection(page);
   await setVisibility('visible');
-  await expect(page.getByRole('article')).toContainText(['While your phone slept', 'While you were away']);
+  await expect(page.getByRole('article')).toContainText([
+    'While your phone slept',
+    'While you were away',
+  ]);
   await expect(page.getByRole('article')).toHaveCount(2);
   await expect.poll(annasMarker).toBe(2);
 });
@@ -122,11 +127,29 @@ test('offline after a restart, a chat is readable and nothing typed is lost', as
   expect((await messages().where('threadId', '==', threadId).get()).size).toBe(2);
 });
 
+test('someone who opted out takes no message out of the blue, but one about their request', async ({
+  village,
+}) => {
+  const olga = await village.resident('Olga', village.balsthal, { directoryOptOut: true });
+  const request = await publish(olga, { type: 'helpSeek', title: 'A lift to the doctor' });
+  await page.goto(`/post/${request.id}`);
+  await tap(page, 'Olga Muster', 'link');
+  await tap(page, 'Message');
+  await expect(shown(page, 'This person is not taking messages at the moment.')).toBeVisible();
+  await tap(page, 'Back');
+  await tap(page, 'Contact');
+  await expect(control(page, 'A lift to the doctor')).toContainText('About this post');
+  await send(page, 'I can drive you');
+  await expect(bubble(page, 'I can drive you')).toContainText('Sent');
+});
+
 test('older messages come on scroll', async () => {
   await chatBetween(beat, anna);
   const start = Date.now() - 100 * HOUR;
   await Promise.all(
-    Array.from({ length: 70 }, (_, index) => storeMessage(beat, { threadId, text: `Number ${index}.`, at: start + index * HOUR })),
+    Array.from({ length: 70 }, (_, index) =>
+      storeMessage(beat, { threadId, text: `Number ${index}.`, at: start + index * HOUR }),
+    ),
   );
   await page.goto(threadLink(threadId));
   await bubble(page, 'Number 69.').hover();
@@ -143,7 +166,9 @@ test('a group chat folds a blocked member away, can be muted, and ends with the 
   threadId = threadIdOf.group(groupId);
   await beatSays('The altos were flat');
   await tap(page, 'Chats, 1 new');
-  await expect(control(page, 'Choir, 1 new', 'link')).toContainText('Message from someone you blocked');
+  await expect(control(page, 'Choir, 1 new', 'link')).toContainText(
+    'Message from someone you blocked',
+  );
   await tap(page, 'Choir, 1 new', 'link');
   await tap(page, 'Message from someone you blocked · Show');
   await expect(bubble(page, 'The altos were flat')).toContainText('Beat Muster');

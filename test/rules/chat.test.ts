@@ -25,12 +25,15 @@ beforeEach(async () => {
 
 function write(db, sender, changes = {}) {
   const content = { id: randomUUID(), threadId, text: 'Hello', imageUrl: null };
-  return db.doc(`messages/${content.id}`).set({ ...newMessage(content, sender ?? owner, serverTimestamp()), ...changes });
+  return db
+    .doc(`messages/${content.id}`)
+    .set({ ...newMessage(content, sender ?? owner, serverTimestamp()), ...changes });
 }
 
 const BOTH = ['owner', 'nextDoor'];
 const writers = (changes) => whoMay(people, (db, person) => write(db, person, changes));
-const readers = () => whoMay(people, (db) => db.collection('messages').where('threadId', '==', threadId).get());
+const readers = () =>
+  whoMay(people, (db) => db.collection('messages').where('threadId', '==', threadId).get());
 const hello = (sender) => say(server.services, sender, { threadId, text: 'Hello' });
 
 test('only its two sides read a direct chat and write in it', async () => {
@@ -40,7 +43,11 @@ test('only its two sides read a direct chat and write in it', async () => {
   for (const path of [`threads/${threadId}`, `messages/${messageId}`]) {
     expect(await whoMay(people, (db) => db.doc(path).get())).toEqual(BOTH);
   }
-  const ownersChats = (db) => db.collection('threads').where('audiences', 'array-contains-any', [`user:${owner.id}`]).get();
+  const ownersChats = (db) =>
+    db
+      .collection('threads')
+      .where('audiences', 'array-contains-any', [`user:${owner.id}`])
+      .get();
   expect(await whoMay(people, ownersChats)).toEqual(['owner']);
   expect(await whoMay(people, (db) => db.collection('messages').get())).toEqual([]);
 });
@@ -94,7 +101,8 @@ test.each([
 });
 
 test('a chat falls silent when one side moves to another region', async () => {
-  for (const collection of [users(), profiles()]) await collection.doc(owner.id).update({ regionId: 'elsewhere' });
+  for (const collection of [users(), profiles()])
+    await collection.doc(owner.id).update({ regionId: 'elsewhere' });
   expect(await writers()).toEqual([]);
 });
 
@@ -113,11 +121,15 @@ test('someone who opted out can be written to about their request for help', asy
 
 test('past the hourly limit, a person waits for the hour to end', async () => {
   const count = MESSAGE_LIMITS.hourly - 1;
-  await chatStates().doc(owner.id).set({ sent: { count, until: Date.now() + HOUR } });
+  await chatStates()
+    .doc(owner.id)
+    .set({ sent: { count, until: Date.now() + HOUR } });
   expect(await writers()).toEqual(BOTH);
   await hello(owner);
   expect(await writers()).toEqual(['nextDoor']);
-  await chatStates().doc(owner.id).update({ 'sent.until': Date.now() - HOUR });
+  await chatStates()
+    .doc(owner.id)
+    .update({ 'sent.until': Date.now() - HOUR });
   expect(await writers()).toEqual(BOTH);
 });
 
@@ -140,7 +152,10 @@ test('the chats of a group and a team are their members’, until they are remov
   const team = await formTeam(owner, groupId, [people.neighbour, nextDoor]);
   async function expectAccess(id, names) {
     threadId = id;
-    expect({ read: await readers(), write: await writers() }).toEqual({ read: names, write: names });
+    expect({ read: await readers(), write: await writers() }).toEqual({
+      read: names,
+      write: names,
+    });
   }
 
   await expectAccess(threadIdOf.group(groupId), ['owner', 'neighbour', 'nextDoor']);

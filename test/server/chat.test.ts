@@ -6,7 +6,12 @@ import { restampBylines } from '@/functions/src/accounts/bylines';
 import { chatStates, messages, threads } from '@/functions/src/chat/collections';
 import { recordMessage } from '@/functions/src/chat/recordMessage';
 import { removeThread } from '@/functions/src/chat/threads';
-import { blocks, notificationPrefs, notifications, profiles } from '@/functions/src/core/collections';
+import {
+  blocks,
+  notificationPrefs,
+  notifications,
+  profiles,
+} from '@/functions/src/core/collections';
 import { transact } from '@/functions/src/core/transaction';
 import { enqueue } from '@/functions/src/jobs/job';
 
@@ -22,10 +27,12 @@ beforeEach(async () => {
   threadId = threadIdOf.direct(anna.id, beat.id);
 });
 
-const send = (sender, text, fields = {}) => say(server.services, sender, { threadId, text, ...fields });
+const send = (sender, text, fields = {}) =>
+  say(server.services, sender, { threadId, text, ...fields });
 const record = (messageId) => recordMessage(messageId, server.services);
 const thread = () => read(threads().doc(threadId));
-const unreadFor = async ({ id }) => unreadIn(await thread(), (await read(chatStates().doc(id))) ?? {});
+const unreadFor = async ({ id }) =>
+  unreadIn(await thread(), (await read(chatStates().doc(id))) ?? {});
 const block = (owner, { id }) => blocks.of(owner.id).doc(id).set({ id, createdAt: 0 });
 
 async function restamp(person) {
@@ -97,7 +104,10 @@ describe('a message', () => {
 
   test('keeps only a picture of its sender, which goes with the thread', async () => {
     const [own, foreign] = [server.uploadPicture(anna), server.uploadPicture(beat)];
-    const ids = [await send(anna, '', { imageUrl: own }), await send(anna, 'Look', { imageUrl: foreign })];
+    const ids = [
+      await send(anna, '', { imageUrl: own }),
+      await send(anna, 'Look', { imageUrl: foreign }),
+    ];
     const stored = await Promise.all(ids.map((id) => read(messages().doc(id))));
     expect(stored).toMatchObject([{ imageUrl: own }, { imageUrl: null }]);
     expect(await server.pushesTo(beat)).toContain('Anna Muster sent a photo');
@@ -114,7 +124,10 @@ describe('a message', () => {
     async function expectEverywhere(byline) {
       await restamp(anna);
       expect(await read(messages().doc(id))).toMatchObject(byline);
-      expect(await thread()).toMatchObject({ lastMessage: byline, people: [byline, { authorUserId: beat.id }] });
+      expect(await thread()).toMatchObject({
+        lastMessage: byline,
+        people: [byline, { authorUserId: beat.id }],
+      });
     }
 
     const photoUrl = server.uploadPicture(anna);
@@ -142,12 +155,22 @@ describe('in a group', () => {
   test('members hear who wrote where', async () => {
     await send(anna, 'Rehearsal at eight');
     await server.runJobs();
-    const payload = { title: 'Anna Muster (Choir)', body: 'Rehearsal at eight', link: `/chat/${threadId}` };
+    const payload = {
+      title: 'Anna Muster (Choir)',
+      body: 'Rehearsal at eight',
+      link: `/chat/${threadId}`,
+    };
     expect(server.pushes).toMatchObject([{ to: beat.id, payload }]);
   });
 
   test.each([
-    ['muted the chat', () => chatStates().doc(beat.id).set({ mutedIds: [threadId] })],
+    [
+      'muted the chat',
+      () =>
+        chatStates()
+          .doc(beat.id)
+          .set({ mutedIds: [threadId] }),
+    ],
     ['blocked the sender', () => block(beat, anna)],
     ['turned chat notifications off', () => notificationPrefs().doc(beat.id).set({ chat: false })],
   ])('a member who has %s gets no push', async (_, change) => {

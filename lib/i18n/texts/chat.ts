@@ -106,7 +106,6 @@ export const chat = {
     it: 'Mostra il gruppo',
   },
   copy: { en: 'Copy text', de: 'Text kopieren', fr: 'Copier le texte', it: 'Copia il testo' },
-  copied: { en: 'Copied', de: 'Kopiert', fr: 'Copié', it: 'Copiato' },
   folded: {
     en: 'Message from someone you blocked',
     de: 'Nachricht einer blockierten Person',
@@ -122,4 +121,5 @@ export const chat = {
   },
   today: { en: 'Today', de: 'Heute', fr: 'Aujourd’hui', it: 'Oggi' },
   yesterday: { en: 'Yesterday', de: 'Gestern', fr: 'Hier', it: 'Ieri' },
+  contact: { en: 'Contact', de: 'Kontakt aufnehmen', fr: 'Contacter', it: 'Contatta' },
 } as const satisfies Texts;
