@@ -1,0 +1,107 @@
+import { saveComment } from '@/functions/src/comments/saveComment';
+
+import {
+  dismiss,
+  hide,
+  moderatorOf,
+  reportAll,
+  targetOf,
+  threeNeighbours,
+} from '../support/moderation';
+import { publish } from '../support/village';
+import { card, control, expect, fill, shown, tap, test } from './support/test';
+
+async function sendReport(page, menu) {
+  await tap(page, menu);
+  await tap(page, 'Report');
+  await tap(page, 'Insult or threat', 'radio');
+  await fill(page, 'More details', 'It is about my son');
+  await tap(page, 'Send report');
+  await expect(shown(page, 'Thank you. The moderators have your report.')).toBeVisible();
+  await expect(control(page, 'Send report')).toBeHidden();
+}
+
+async function openCase(page, name) {
+  await tap(page, 'Village', 'tab');
+  await tap(page, 'Moderation queue, 1 new');
+  await tap(page, name, 'link');
+}
+
+async function decide(page, verdict, reason) {
+  await tap(page, verdict);
+  await fill(page, 'Reason', reason);
+  await tap(page.getByRole('dialog'), verdict);
+}
+
+test('three reports hide a post, a moderator decides, and the author reads why and objects', async ({
+  village,
+  phoneOf,
+}) => {
+  const [rita, ...others] = await threeNeighbours(village);
+  const anna = await village.resident('Anna');
+  const post = await publish(anna, { title: 'Lazy brats', body: 'As first written' });
+  await reportAll(others, targetOf('post', post));
+  const people = [rita, anna, await moderatorOf(village, 'Marco')];
+  const [reporter, author, moderator] = await Promise.all(people.map((one) => phoneOf(one)));
+
+  await tap(reporter, post.title, 'link');
+  await sendReport(reporter, 'Post options');
+  await tap(reporter, 'Back');
+  await expect(shown(reporter, 'Nothing here yet — be the first to post')).toBeVisible();
+
+  await publish(anna, { ...post, body: 'Tidied up afterwards' });
+  await openCase(moderator, /Lazy brats/);
+  await expect(shown(moderator, '3 reports')).toBeVisible();
+  await expect(shown(moderator, 'As first written')).toBeVisible();
+  await expect(shown(moderator, /It is about my son/)).toBeVisible();
+  await decide(moderator, 'Hide', 'It insults children');
+  await expect(shown(moderator, 'Nothing to review')).toBeVisible();
+
+  await tap(author, /^Notifications/);
+  await tap(author, /^A moderator has hidden your post/, 'link');
+  await expect(shown(author, 'Your post is hidden')).toBeVisible();
+  await expect(shown(author, 'It insults children')).toBeVisible();
+  await tap(author, 'Object');
+  await fill(author, 'Your objection', 'I meant my cats');
+  await tap(author, 'Send objection');
+  await expect(control(author, 'Object')).toBeHidden();
+
+  await tap(moderator, /Lazy brats/, 'link');
+  await expect(shown(moderator, 'I meant my cats')).toBeVisible();
+  await tap(moderator, 'Restore');
+  await expect(shown(author, /There is nothing you need to do/)).toBeVisible();
+  await expect(card(reporter, post.title)).toBeVisible();
+});
+
+test('a reported comment goes once a moderator hides it', async ({ village, phoneOf }) => {
+  const [rita, marco] = [await village.resident('Rita'), await moderatorOf(village, 'Marco')];
+  const post = await publish(rita);
+  const comment = { id: post.id, postId: post.id, body: 'Nonsense' };
+  await (await village.resident('Anna')).call(saveComment, comment);
+  const page = await phoneOf(rita);
+  await tap(page, post.title, 'link');
+  await sendReport(page, 'Comment options');
+  await expect(shown(page, comment.body)).toBeVisible();
+  await hide(marco, targetOf('comment', comment));
+  await expect(shown(page, comment.body)).toBeHidden();
+});
+
+test('a reported person is suspended, and the app tells them so and why', async ({
+  village,
+  phoneOf,
+}) => {
+  const [anna, marco] = [await village.resident('Anna'), await moderatorOf(village, 'Marco')];
+  await publish(anna);
+  const [suspended, moderator] = await Promise.all([phoneOf(anna), phoneOf(marco)]);
+  await tap(moderator, anna.name, 'link');
+  await sendReport(moderator, 'Profile options');
+  await tap(moderator, 'Back');
+  await openCase(moderator, anna.name);
+  await decide(moderator, 'Suspend', 'Threats in the chat');
+
+  await expect(shown(suspended, 'Your account is suspended')).toBeVisible();
+  await tap(suspended, 'Why?');
+  await expect(shown(suspended, 'Threats in the chat')).toBeVisible();
+  await dismiss(marco, targetOf('user', anna));
+  await expect(shown(suspended, /There is nothing you need to do/)).toBeVisible();
+});
