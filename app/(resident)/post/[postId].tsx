@@ -26,7 +26,7 @@ export default function PostScreen(): ReactElement {
       actions={<PostOptions post={post} />}
       footer={
         post.status === 'hidden' ? (
-          <HiddenNotice targetType="post" targetId={post.id} />
+          <HiddenNotice targetType="post" targetId={post.series?.hiddenWith ?? post.id} />
         ) : (
           <CommentBar postId={post.id} />
         )
