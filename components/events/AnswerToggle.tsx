@@ -20,7 +20,7 @@ export function AnswerToggle({ postId, of }: { postId: string; of: Attending }):
   return (
     <ChoiceChips
       label={t('events.yourAnswer')}
-      hint={mustWait ? t('events.waitlistHint') : undefined}
+      hint={mustWait ? t(`events.waitlistHints.${state}`) : undefined}
       options={[
         { value: true, label: t('events.accept'), icon: 'checkmark' },
         { value: false, label: t('events.decline'), icon: 'close' },

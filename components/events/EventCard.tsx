@@ -25,7 +25,7 @@ export const EventCard = memo(function EventCard({ post }: { post: EventPost }):
           <Column grow>
             <Text variant="strong">{post.title}</Text>
             <Text variant="caption" tone="quiet">
-              {dotted(post.authorName, post.municipalityName)}
+              {dotted(post.authorGroup?.name ?? post.authorName, post.municipalityName)}
             </Text>
           </Column>
         </Row>

@@ -9,6 +9,7 @@ import { enqueue } from '@/functions/src/jobs/job';
 import { deletePost } from '@/functions/src/posts/deletePost';
 
 import { answer, publishEvent } from '../support/events';
+import { foundGroup } from '../support/groups';
 import { read, readAll, refusalOf, server } from '../support/server';
 
 const PROMOTED = 'A place is free: you are going';
@@ -69,6 +70,12 @@ describe('the waitlist', () => {
     expect(await server.pushesTo(beat)).toEqual([PROMOTED]);
   });
 
+  test('someone suspended can give a place up, and cannot take one', async () => {
+    await users().doc(anna.id).update({ suspended: true });
+    expect(await answer(anna, post, false)).toBe('declined');
+    expect(await refusalOf(answer(anna, post))).toBe('suspended');
+  });
+
   test('an event takes answers while it runs, and none once it is over', async () => {
     server.time = post.event.startsAt + HOUR;
     expect(await answer(host, post)).toBe('waitlisted');
@@ -119,6 +126,13 @@ describe('changes', () => {
     await host.call(deletePost, { postId: post.id });
     expect(await server.pushesTo(anna)).toEqual([CANCELLED]);
     expect(await answers()).toEqual({});
+  });
+
+  test('an internal event that a member attends cannot be made public', async () => {
+    const groupIds = [(await foundGroup(host)).id];
+    post = await publishEvent(host, {}, { visibility: 'groupInternal', groupIds });
+    await answer(host, post);
+    expect(await refusalOf(edit({}, { visibility: 'region' }))).toBe('audienceLocked');
   });
 
   test('a changed name reaches the list of those coming', async () => {

@@ -1,6 +1,6 @@
 import { tz } from '@date-fns/tz';
 import { formatISO } from 'date-fns/formatISO';
-import ical, { ICalEventStatus, type ICalEventData } from 'ical-generator';
+import ical, { escape, ICalEventStatus, type ICalEventData } from 'ical-generator';
 
 import { TIME_ZONE } from '@/domain/deployment';
 import { HOUR, SECOND } from '@/domain/durations';
@@ -16,7 +16,8 @@ export interface CalendarEntry extends Pick<EventPost, 'id' | 'title' | 'body' |
 /** An iCalendar file. The same events give the same text, which is what an ETag rests on. */
 export function writeCalendar(name: string, events: CalendarEntry[]): string {
   const calendar = ical({
-    name,
+    // The library escapes every text but this one.
+    name: escape(name, false),
     prodId: { company: 'Tilia', product: 'Tilia' },
     ttl: HOUR / SECOND,
     events: events.map(entryOf),

@@ -14,6 +14,7 @@ import { changeEvent } from './changeEvent';
 export const answerEvent = residentCall(
   answerEventCall,
   async ({ postId, going }, { user, services, now }) => {
+    refuseUnless(!going || !user.suspended, 'suspended');
     const byline = await readByline(user.id, services);
     const ref = attendanceRef(postId, user.id);
     return transact(async (tx) => {
@@ -35,4 +36,5 @@ export const answerEvent = residentCall(
       return { state };
     });
   },
+  { whileSuspended: true },
 );

@@ -8,11 +8,14 @@ import { transact } from '../core/transaction';
 import { readManagedPost } from '../posts/access';
 import { changeEvent } from './changeEvent';
 
-export const cancelEvent = residentCall(cancelEventCall, ({ postId }, { user, now }) =>
-  transact(async (tx) => {
-    const post = await readManagedPost(tx, postId, user);
-    refuseUnless(isEvent(post), 'invalidInput');
-    refuseUnless(!isOver(post.event, now), 'eventOver');
-    changeEvent(post, cancelledEvent(post.event), { tx, actorId: user.id, now });
-  }),
+export const cancelEvent = residentCall(
+  cancelEventCall,
+  ({ postId }, { user, now }) =>
+    transact(async (tx) => {
+      const post = await readManagedPost(tx, postId, user);
+      refuseUnless(isEvent(post), 'invalidInput');
+      refuseUnless(!isOver(post.event, now), 'eventOver');
+      changeEvent(post, cancelledEvent(post.event), { tx, actorId: user.id, now });
+    }),
+  { whileSuspended: true },
 );

@@ -140,11 +140,19 @@ export const events = {
     fr: 'N° {{position, number}}',
     it: 'N. {{position, number}}',
   },
-  waitlistHint: {
-    en: 'Whoever accepts now joins the waitlist, and is told when a place is theirs.',
-    de: 'Wer jetzt zusagt, kommt auf die Warteliste und erhält beim Nachrücken Bescheid.',
-    fr: 'En acceptant, vous rejoignez la liste d’attente. Un message vous avertit dès qu’une place est à vous.',
-    it: 'Chi accetta ora va in lista d’attesa e riceve un avviso quando ottiene un posto.',
+  waitlistHints: {
+    declined: {
+      en: 'Whoever accepts now joins the waitlist, and is told when a place is theirs.',
+      de: 'Wer jetzt zusagt, kommt auf die Warteliste und erhält beim Nachrücken Bescheid.',
+      fr: 'En acceptant, vous rejoignez la liste d’attente. Un message vous avertit dès qu’une place est à vous.',
+      it: 'Chi accetta ora va in lista d’attesa e riceve un avviso quando ottiene un posto.',
+    },
+    waitlisted: {
+      en: 'You will be told when a place is yours.',
+      de: 'Sie rücken automatisch nach und erhalten dann Bescheid.',
+      fr: 'Un message vous avertit dès qu’une place est à vous.',
+      it: 'Riceverà un avviso appena un posto sarà suo.',
+    },
   },
   lastPlaceGone: {
     en: 'The last place has just gone. You are on the waitlist.',
