@@ -1,21 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
-import { services } from '@/lib/services';
+import { PermissionHint } from '@/components/device/PermissionHint';
 
 export function PhotosRefused(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Banner
-      tone="warm"
-      icon="images-outline"
-      title={t('pictures.refused')}
-      hint={t('pictures.refusedHint')}
-      action={{
-        label: t('pictures.openSettings'),
-        onPress: () => services().device.openSettings(),
-      }}
-    />
-  );
+  return <PermissionHint about="pictures" />;
 }

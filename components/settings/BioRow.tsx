@@ -10,7 +10,7 @@ import type { Profile } from '@/domain/accounts/user';
 import { bioForm, MAX_BIO_LENGTH } from '@/domain/people/profile';
 import { useServerForm } from '@/hooks/useServerForm';
 import { saveProfile } from '@/lib/api/people';
-import { confirm } from '@/lib/stores/dialog';
+import { mayDiscardChanges } from '@/lib/unsaved';
 
 function BioSheet({ profile, onClose }: { profile: Profile; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -20,13 +20,7 @@ function BioSheet({ profile, onClose }: { profile: Profile; onClose: () => void 
   const { isDirty } = useFormState({ control });
 
   async function leave(): Promise<void> {
-    const question = {
-      title: t('settings.bio.discardQuestion'),
-      message: t('settings.bio.discardHint'),
-      confirmLabel: t('settings.bio.discard'),
-      destructive: true,
-    };
-    if (!isDirty || (await confirm(question))) onClose();
+    if (!isDirty || (await mayDiscardChanges())) onClose();
   }
 
   return (

@@ -9,7 +9,7 @@ import { attempt } from '@/lib/failures';
 
 import { SheetRow } from './SheetRow';
 
-const CHOICES = ['municipality', 'region'] as const;
+const CHOICES = ['municipality', 'region', 'groups'] as const;
 
 export function VisibilityRow(): ReactElement {
   const { t } = useTranslation();

@@ -68,19 +68,6 @@ export const settings = {
       fr: 'Toute votre région peut lire ce texte.',
       it: 'Tutti nella sua regione possono leggerlo.',
     },
-    discardQuestion: {
-      en: 'Discard your changes?',
-      de: 'Änderungen verwerfen?',
-      fr: 'Abandonner les modifications ?',
-      it: 'Scartare le modifiche?',
-    },
-    discardHint: {
-      en: 'What you typed has not been saved.',
-      de: 'Was Sie geschrieben haben, ist nicht gespeichert.',
-      fr: 'Ce que vous avez écrit n’est pas enregistré.',
-      it: 'Ciò che ha scritto non è stato salvato.',
-    },
-    discard: { en: 'Discard', de: 'Verwerfen', fr: 'Abandonner', it: 'Scarta' },
   },
   name: {
     ask: {
