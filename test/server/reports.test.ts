@@ -1,4 +1,7 @@
+import { newMessage } from '@/domain/chat/message';
 import { caseIdOf } from '@/domain/moderation/case';
+import { messages } from '@/functions/src/chat/collections';
+import { openChat } from '@/functions/src/chat/openChat';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { comments, notifications, posts, users } from '@/functions/src/core/collections';
 import { cases, decisions, reportsIn } from '@/functions/src/moderation/collections';
@@ -127,4 +130,21 @@ test('a report needs a reason, and something of another person that the reporter
   expect(await refusalOf(report(nextDoor, target))).toBe('notFound');
   expect(await refusalOf(report(nextDoor, comment))).toBe('notFound');
   expect(await refusalOf(report(stranger, targetOf('user', anna)))).toBe('notFound');
+});
+
+test('a message is attached only if its sender is reported by someone who may read it', async () => {
+  const [rita, rolf] = reporters;
+  const { threadId } = await rita.call(openChat, { userId: anna.id });
+  const rolfsChat = await rolf.call(openChat, { userId: anna.id });
+  const content = { id: 'threat', threadId, text: 'Watch out', imageUrl: null };
+  await messages()
+    .doc(content.id)
+    .set(newMessage(content, anna, new Date()));
+  target = { ...targetOf('user', anna), threadId, messageId: content.id };
+
+  expect(await refusalOf(report(rolf, target))).toBe('notFound');
+  expect(await refusalOf(report(rolf, { ...target, ...rolfsChat }))).toBe('notFound');
+  expect(await refusalOf(report(rita, { ...target, targetId: rolf.id }))).toBe('notFound');
+  await report(rita, target);
+  expect(await filed()).toMatchObject([{ evidence: { kind: 'message', body: 'Watch out' } }]);
 });
