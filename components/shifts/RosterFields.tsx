@@ -54,7 +54,7 @@ export function RosterFields({ control }: ComposerPart): ReactElement {
     const question = {
       title: t('shifts.removeQuestion'),
       message: t('shifts.removeWarning'),
-      confirmLabel: t('shifts.remove'),
+      confirmLabel: t('shifts.removeConfirm'),
       destructive: true,
     };
     if (!isTaken || (await confirm(question))) remove(index);

@@ -9,6 +9,7 @@ import { endSeries } from '@/functions/src/series/endSeries';
 
 import { answer } from '../support/events';
 import { admit, foundGroup } from '../support/groups';
+import { dismiss, hide, moderatorOf, report, targetOf } from '../support/moderation';
 import { datesOf, evening, publishSeries } from '../support/series';
 import { read, readAll, refusalOf, server } from '../support/server';
 
@@ -151,4 +152,20 @@ describe('the card', () => {
     await edit(dates[3], evening(2));
     expect(await cards()).toEqual([3]);
   });
+});
+
+test('hiding a date hides those that say the same, and a different one takes the card', async () => {
+  const moderator = await moderatorOf(village, 'Mia');
+  const target = targetOf('post', dates[0]);
+  const shown = () => each(({ audiences }) => audiences.length > 0);
+  await edit(dates[2], {}, { title: 'Concert' });
+  await report(anna, target);
+
+  await hide(moderator, target);
+  expect([await shown(), await cards()]).toEqual([[false, false, true, false], [2]]);
+  await edit(dates[0], { place: 'Church' }, { andFollowing: true });
+  expect(await shown()).toEqual([false, false, true, false]);
+
+  await dismiss(moderator, target);
+  expect([await shown(), await cards()]).toEqual([[true, true, true, true], [0]]);
 });

@@ -130,4 +130,10 @@ export const shifts = {
     fr: 'Rien d’autre n’est prévu',
     it: 'Non c’è altro in programma',
   },
+  removeConfirm: {
+    en: 'Remove it',
+    de: 'Trotzdem entfernen',
+    fr: 'Retirer quand même',
+    it: 'Rimuovi comunque',
+  },
 } as const satisfies Texts;
