@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MessageButton } from '@/components/chat/MessageButton';
 import { ProfileRow } from '@/components/people/ProfileRow';
 import { Card } from '@/components/ui/Card';
 
@@ -9,6 +10,7 @@ export function ContactPerson({ userId }: { userId: string }): ReactElement {
   return (
     <Card>
       <ProfileRow userId={userId} subtitle={t('groups.contact.title')} />
+      <MessageButton userId={userId} />
     </Card>
   );
 }

@@ -13,6 +13,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { goBack } from '@/lib/navigation';
 
 import { AdminButton } from './AdminButton';
+import { ChatButton } from './ChatButton';
 import { JoinBar } from './JoinBar';
 import { TabContent } from './TabContent';
 import { GROUP_TABS } from './tabs';
@@ -31,7 +32,10 @@ export function GroupPage({ group }: { group: Group }): ReactElement {
       title={group.name}
       onBack={goBack}
       actions={
-        <>{mayInGroup(user, group.id, 'administer') && <AdminButton groupId={group.id} />}</>
+        <>
+          {isMember && <ChatButton of="group" id={group.id} />}
+          {mayInGroup(user, group.id, 'administer') && <AdminButton groupId={group.id} />}
+        </>
       }
       footer={
         isMember ? write && <Button icon="create-outline" {...write} /> : <JoinBar group={group} />

@@ -65,6 +65,8 @@ describe('the rules', () => {
       (db) => db.collection('groups').where('regionId', '==', village.regionId).get(),
     ],
     'read the forum': [MEMBERS, (db) => db.doc(`posts/${forumPost.id}`).get()],
+    'read the chat': [MEMBERS, (db) => db.doc(`threads/group_${group.id}`).get()],
+    'read a team’s chat': [['member'], (db) => db.doc(`threads/team_${team.id}`).get()],
     'list the members': [MEMBERS, inState('active')],
     'list the teams': [
       MEMBERS,

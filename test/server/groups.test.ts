@@ -1,3 +1,4 @@
+import { threads } from '@/functions/src/chat/collections';
 import { posts, profiles, users } from '@/functions/src/core/collections';
 import { closeGroup } from '@/functions/src/groups/closeGroup';
 import { groups, membershipRef, membershipsOf, teamsOf } from '@/functions/src/groups/collections';
@@ -21,6 +22,8 @@ beforeEach(async () => {
 
 const stored = () => read(groups().doc(group.id));
 const edit = (changes, admin = ruedi) => admin.call(saveGroup, { ...group, ...changes });
+const chatNames = async () =>
+  (await readAll(threads().where('groupId', '==', group.id))).map(({ name }) => name);
 const heldBy = async (person) =>
   (await read(users().doc(person.id))).audiences.filter((key) => /^(group|team):/.test(key));
 
@@ -48,9 +51,10 @@ describe('a portrait', () => {
     for (const [changes, code] of cases) expect(await refusalOf(edit(changes))).toBe(code);
   });
 
-  test('gives every member its new name', async () => {
+  test('gives its chat and every member its new name', async () => {
     await edit({ name: 'Music shop', kind: 'business' });
     await server.runJobs();
+    expect(await chatNames()).toEqual(['Music shop']);
     expect((await read(users().doc(anna.id))).groups).toMatchObject({
       [group.id]: { name: 'Music shop', kind: 'business', role: 'admin' },
     });
@@ -75,8 +79,10 @@ describe('a team', () => {
     expect(await readAll(teamsOf(group.id))).toMatchObject([{ ...team, memberIds: [anna.id] }]);
     expect(await heldBy(ruedi)).toEqual([`group:${group.id}`]);
     expect(await heldBy(anna)).toContain(`team:${team.id}`);
+    expect(await chatNames()).toEqual(['Brass band', 'Committee']);
 
     await ruedi.call(deleteTeam, { teamId: team.id });
+    expect(await chatNames()).toEqual(['Brass band']);
     expect(await heldBy(anna)).toEqual([`group:${group.id}`]);
     expect((await read(membershipRef(group.id, anna.id))).teamIds).toEqual([]);
   });
@@ -113,6 +119,7 @@ test('closing a group removes what was its own, and its id is never used again',
   expect(await stored()).toBeUndefined();
   expect(await readAll(membershipsOf(group.id))).toEqual([]);
   expect(await readAll(teamsOf(group.id))).toEqual([]);
+  expect(await chatNames()).toEqual([]);
   expect(await heldBy(anna)).toEqual([]);
   expect((await read(profiles().doc(anna.id))).groupIds).toEqual([]);
   const left = await readAll(posts().where('regionId', '==', village.regionId));

@@ -1,6 +1,7 @@
 import { DAY, HOUR } from '@/domain/durations';
 import { GROUP_LIMITS } from '@/domain/groups/calls';
 import { restampBylines } from '@/functions/src/accounts/bylines';
+import { calendarFeed, calendarLink } from '@/functions/src/calendars/subscription';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { posts, profiles, users } from '@/functions/src/core/collections';
 import { transact } from '@/functions/src/core/transaction';
@@ -141,12 +142,16 @@ describe('leaving', () => {
     expect(await refusalOf(comment(anna, 'late'))).toBe('notFound');
   });
 
-  test('frees one’s place at an internal event', async () => {
+  test('takes an internal event out of one’s calendar, and frees the place', async () => {
     const startsAt = server.time + DAY;
     const event = { startsAt, endsAt: startsAt + HOUR, place: 'Hall', maxParticipants: 1 };
     const { id: postId } = await inForum(ruedi, { type: 'event', event });
     for (const person of [anna, ruedi]) await person.call(answerEvent, { postId, going: true });
+    const { url } = await anna.call(calendarLink, {});
+    const calendar = async () => (await calendarFeed.answer(server.services, url)).body;
+    expect(await calendar()).toContain(postId);
     await change(anna, 'leave');
+    expect(await calendar()).not.toContain(postId);
     await server.runJobs();
     expect((await read(posts().doc(postId))).event.acceptedIds).toEqual([ruedi.id]);
   });

@@ -1,6 +1,8 @@
+import { threadIdOf } from '@/domain/chat/thread';
 import { closeGroupCall } from '@/domain/groups/calls';
 
 import { feedKeyRef } from '../calendars/feedKeys';
+import { removeThread } from '../chat/threads';
 import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';
 import { deleteForGood } from '../core/sends';
@@ -20,6 +22,7 @@ export const closeGroup = residentCall(closeGroupCall, ({ groupId }, { user, now
   transact(async (tx) => {
     const { portraitImageUrl } = await readGroupFor(tx, groupId, user, 'close');
     deleteForGood(tx, groups().doc(groupId), now);
+    removeThread(tx, threadIdOf.group(groupId));
     tx.delete(feedKeyRef({ kind: 'group', ownerId: groupId }));
     if (portraitImageUrl) discardPictures(tx, [portraitImageUrl]);
     enqueue(tx, clearUpAfterGroup, { groupId });

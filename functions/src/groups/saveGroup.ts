@@ -6,6 +6,7 @@ import { portraitOf, type Portrait } from '@/domain/groups/portrait';
 import { refuseUnless } from '@/domain/refusal';
 
 import { readRegion } from '../accounts/home';
+import { saveThreadOf } from '../chat/threads';
 import { residentCall, type ResidentContext } from '../core/callable';
 import { wasDeleted } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
@@ -21,6 +22,8 @@ export const saveGroup = residentCall(
     transact(async (tx) => {
       const exists = (await tx.get(groups().doc(input.id))) !== undefined;
       await (exists ? editGroup : foundGroup)(tx, input, context);
+      const { id, name } = input;
+      await saveThreadOf(tx, { kind: 'group', id, groupId: id, name }, context.now);
     }),
   { hourlyLimit: GROUP_LIMITS.savesHourly },
 );

@@ -1,8 +1,10 @@
+import { threadIdOf } from '@/domain/chat/thread';
 import { deleteTeamCall, GROUP_LIMITS, saveTeamCall } from '@/domain/groups/calls';
 import { activeRole } from '@/domain/groups/membership';
 import { revisedTeam, type Team } from '@/domain/groups/team';
 import { refuseUnless } from '@/domain/refusal';
 
+import { removeThread, saveThreadOf } from '../chat/threads';
 import { residentCall } from '../core/callable';
 import { deleteForGood, wasDeleted } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
@@ -10,7 +12,7 @@ import { readGroupFor } from './access';
 import { membershipRef, teams, teamsOf } from './collections';
 import { setInTeam } from './ownGroups';
 
-export const saveTeam = residentCall(saveTeamCall, (input, { user }) =>
+export const saveTeam = residentCall(saveTeamCall, (input, { user, now }) =>
   transact(async (tx) => {
     const group = await readGroupFor(tx, input.groupId, user, 'administer');
     const ref = teams().doc(input.id);
@@ -27,6 +29,7 @@ export const saveTeam = residentCall(saveTeamCall, (input, { user }) =>
 
     await setInTeam(tx, team, added, true);
     await setInTeam(tx, team, dropped, false);
+    await saveThreadOf(tx, { ...team, kind: 'team' }, now);
     tx.set(ref, team);
   }),
 );
@@ -47,6 +50,7 @@ export const deleteTeam = residentCall(deleteTeamCall, ({ teamId }, { user, now 
 
 export async function disbandTeam(tx: Transaction, team: Team, now: number): Promise<void> {
   await setInTeam(tx, team, team.memberIds, false);
+  removeThread(tx, threadIdOf.team(team.id));
   deleteForGood(tx, teams().doc(team.id), now);
 }
 

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChatButton } from '@/components/groups/ChatButton';
 import { TeamAssignment, TeamMembers } from '@/components/groups/TeamMembers';
 import { TeamOptions } from '@/components/groups/TeamOptions';
 import { PendingScreen } from '@/components/lists/PendingScreen';
@@ -28,7 +29,12 @@ export default function TeamScreen(): ReactElement {
       title={team.name}
       subtitle={user.groups[team.groupId]?.name}
       onBack={goBack}
-      actions={<>{isAdmin && <TeamOptions team={team} />}</>}
+      actions={
+        <>
+          {team.memberIds.includes(user.id) && <ChatButton of="team" id={team.id} />}
+          {isAdmin && <TeamOptions team={team} />}
+        </>
+      }
       footer={isAdmin && <Button label={label} onPress={() => setAssigning(!isAssigning)} />}
     >
       {isAdmin && isAssigning ? <TeamAssignment team={team} /> : <TeamMembers team={team} />}
