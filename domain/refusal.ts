@@ -90,6 +90,9 @@ export const REFUSAL_CODES = [
   // Official notices
   'notOfficial',
   'alertTooLong',
+  // Account
+  'movedRecently',
+  'numberTaken',
 ] as const;
 
 export type RefusalCode = (typeof REFUSAL_CODES)[number];

@@ -10,7 +10,7 @@ import { useServerForm, type ServerForm } from './useServerForm';
 export function useSignUpStep<Answers extends Partial<SignUpAnswers>>(
   schema: z.ZodType<Answers, Answers>,
   next: Href,
-  check?: (answers: Answers) => Promise<void>,
+  check?: (answers: Answers) => Promise<unknown>,
 ): ServerForm<Answers> {
   const soFar: Partial<SignUpAnswers> = useSignUp();
   return useServerForm(schema, soFar as DefaultValues<Answers>, async (answers) => {

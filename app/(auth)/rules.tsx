@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LegalRow } from '@/components/legal/LegalRow';
 import { CommunityRules } from '@/components/onboarding/CommunityRules';
 import { Step } from '@/components/onboarding/Step';
 import { MenuCard } from '@/components/ui/MenuCard';
@@ -22,6 +23,7 @@ export default function RulesScreen(): ReactElement {
           value={!directoryOptOut}
           onChange={(isListed) => useSignUp.setState({ directoryOptOut: !isListed })}
         />
+        <LegalRow />
       </MenuCard>
     </Step>
   );

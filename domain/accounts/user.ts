@@ -23,6 +23,7 @@ export interface User {
   language: Language;
   waste?: WasteChoice | null;
   createdAt: number;
+  movedAt?: number;
   deletedAt: number | null;
 }
 

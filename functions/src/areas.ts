@@ -13,6 +13,7 @@ export { picturesArea } from './pictures';
 export { pollsArea } from './polls';
 export { postsArea } from './posts';
 export { regionsArea } from './regions';
+export { rightsArea } from './rights';
 export { searchArea } from './search';
 export { seriesArea } from './series';
 export { shiftsArea } from './shifts';

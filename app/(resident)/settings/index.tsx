@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConnectionNote } from '@/components/lists/ConnectionNote';
+import { AccountMenu } from '@/components/rights/AccountMenu';
 import { LanguageRow } from '@/components/settings/LanguageRow';
 import { PrivacySettings } from '@/components/settings/PrivacySettings';
 import { ProfileSettings } from '@/components/settings/ProfileSettings';
@@ -45,6 +46,9 @@ export default function SettingsScreen(): ReactElement {
           />
           <LanguageRow />
         </MenuCard>
+
+        <SectionTitle>{t('rights.account')}</SectionTitle>
+        <AccountMenu />
 
         <Button
           variant="danger"

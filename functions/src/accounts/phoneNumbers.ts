@@ -20,9 +20,15 @@ export function phoneNumberRef(phone: string): DocumentReference<PhoneNumber> {
 }
 
 /** A mobile number in E.164 form, however it was typed. */
-export function parseMobileNumber(typed: string, { countries }: SmsPolicy): string {
+export function internationalNumber(typed: string): { number: string; country: string } {
   const parsed = parsePhoneNumberFromString(typed, 'CH');
   refuseUnless(parsed?.country && parsed.isValid(), 'phoneInvalid', 'phone');
-  refuseUnless(countries.includes(parsed.country), 'countryNotServed', 'phone');
-  return parsed.number;
+  return { number: parsed.number, country: parsed.country };
+}
+
+/** The same, if codes may be sent there. */
+export function parseMobileNumber(typed: string, { countries }: SmsPolicy): string {
+  const { number, country } = internationalNumber(typed);
+  refuseUnless(countries.includes(country), 'countryNotServed', 'phone');
+  return number;
 }

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { Timestamp } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 
 import { SMS_CODE } from '@/domain/accounts/signIn';
@@ -27,6 +27,10 @@ interface SmsCode {
 }
 
 const smsCodes = collection<SmsCode>('smsCodes');
+
+export function smsCodeRef(phone: string): DocumentReference<SmsCode> {
+  return smsCodes().doc(digest(phone));
+}
 
 const smsText = (code: string): Translated => ({
   en: `${code} is your Tilia code. Do not pass it on.`,
@@ -58,7 +62,7 @@ export async function sendCode(
     expiresAt: Timestamp.fromMillis(now + SMS_CODE.lifetime),
     newcomer: to.newcomer,
   };
-  await smsCodes().doc(digest(to.phone)).set(stored);
+  await smsCodeRef(to.phone).set(stored);
 
   await withDeadline(sms.send(to.phone, smsText(code)[to.language]), SMS_DEADLINE).catch(() => {
     // The service's own error may quote the number or the code, so it stays out of the log.
@@ -73,7 +77,7 @@ export async function redeemCode<Result>(
   now: number,
   onProof: (tx: Transaction, newcomer: Newcomer | null) => Promise<Result>,
 ): Promise<Result> {
-  const ref = smsCodes().doc(digest(phone));
+  const ref = smsCodeRef(phone);
   const outcome = await transact(async (tx) => {
     const stored = await tx.get(ref);
     if (!stored || stored.triesLeft === 0 || stored.expiresAt.toMillis() <= now) {

@@ -1,4 +1,4 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type { DocumentReference, Query } from 'firebase-admin/firestore';
 
 import { collection } from '../core/collections';
 import { newSecret } from '../core/secrets';
@@ -18,6 +18,10 @@ const feedKeys = collection<FeedKey>('feedKeys');
 
 export function feedKeyRef({ kind, ownerId }: FeedOwner): DocumentReference<FeedKey> {
   return feedKeys().doc(`${kind}_${ownerId}`);
+}
+
+export function feedKeysOfUser(userId: string): Query {
+  return feedKeys().where('kind', '==', 'user').where('ownerId', '==', userId);
 }
 
 /** The owner's key, made on first use. `rotate` replaces it, and the old one stops at once. */

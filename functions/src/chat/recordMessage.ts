@@ -10,6 +10,7 @@ import type { Endpoint } from '../core/endpoint';
 import type { ServerServices } from '../core/services';
 import { transact } from '../core/transaction';
 import { announce } from '../notifications/announce';
+import { notePicture } from '../pictures/pictures';
 import { chatStates, messages, threads } from './collections';
 import { noticeOfMessage } from './notices';
 
@@ -37,6 +38,7 @@ export function recordMessage(messageId: string, services: ServerServices): Prom
     const byline = authorUserId ? await readByline(authorUserId, services) : FORMER_MEMBER;
     const imageUrl = pictureOf(message, services.media);
     tx.update(messages().doc(messageId), { ...byline, imageUrl, recorded: true });
+    if (imageUrl && authorUserId) notePicture(tx, imageUrl, authorUserId);
 
     const preview = { ...byline, text: excerpt(message.text, PREVIEW_LENGTH) };
     const sentAt = message.createdAt.toMillis();

@@ -10,7 +10,7 @@ import { saveThreadOf } from '../chat/threads';
 import { residentCall, type ResidentContext } from '../core/callable';
 import { wasDeleted } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
-import { discardPictures, refuseForeignPictures } from '../pictures/pictures';
+import { acceptPictures, discardPictures } from '../pictures/pictures';
 import { readGroupFor } from './access';
 import { groups, membershipRef } from './collections';
 import { restampCopies } from './restampCopies';
@@ -91,6 +91,6 @@ function swapPicture(
   context: ResidentContext,
 ): void {
   if (url === urlBefore) return;
-  if (url) refuseForeignPictures([url], context);
+  if (url) acceptPictures(tx, [url], context);
   if (urlBefore) discardPictures(tx, [urlBefore]);
 }

@@ -2,17 +2,40 @@ import { SECOND, withDeadline } from '@/domain/durations';
 import { refuseUnless } from '@/domain/refusal';
 
 import type { ResidentContext } from '../core/callable';
-import { posts } from '../core/collections';
+import { collection, posts } from '../core/collections';
+import { digest } from '../core/secrets';
 import type { Transaction } from '../core/transaction';
 import { groups } from '../groups/collections';
-import { enqueue, type JobKind } from '../jobs/job';
+import { enqueue, type JobKind, type StepContext } from '../jobs/job';
 import { openReportsShowing } from '../moderation/collections';
 
 const REMOVAL_DEADLINE = 20 * SECOND;
 
-export function refuseForeignPictures(urls: string[], { user, services }: ResidentContext): void {
-  const allOwn = urls.every((url) => services.media?.ownerOf(url) === user.id);
-  refuseUnless(allOwn, 'foreignPicture');
+/** A media store cannot list a person's files, so the server notes each one that it accepts. */
+export const pictures = collection<{ url: string; ownerId: string }>('pictures');
+
+export function notePicture(tx: Transaction, url: string, ownerId: string): void {
+  tx.set(pictures().doc(digest(url)), { url, ownerId });
+}
+
+/** Takes pictures into use, if the caller uploaded them all. */
+export function acceptPictures(
+  tx: Transaction,
+  urls: string[],
+  { user, services }: ResidentContext,
+): void {
+  for (const url of urls) {
+    refuseUnless(services.media?.ownerOf(url) === user.id, 'foreignPicture');
+    notePicture(tx, url, user.id);
+  }
+}
+
+export async function removeFromStore(
+  url: string,
+  { tx, services: { media } }: StepContext,
+): Promise<void> {
+  if (media) await withDeadline(media.remove(url), REMOVAL_DEADLINE);
+  tx.delete(pictures().doc(digest(url)));
 }
 
 /** Removes pictures from the store once the transaction has committed, unless they still show. */
@@ -22,11 +45,10 @@ export function discardPictures(tx: Transaction, urls: string[]): void {
 
 export const removePictures: JobKind<{ urls: string[] }> = {
   name: 'removePictures',
-  async step({ urls }, { services: { media } }) {
-    if (!media) return null;
+  async step({ urls }, context) {
     await Promise.all(
       urls.map(async (url) => {
-        if (!(await isShown(url))) await withDeadline(media.remove(url), REMOVAL_DEADLINE);
+        if (!(await isShown(url))) await removeFromStore(url, context);
       }),
     );
     return null;

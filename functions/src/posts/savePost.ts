@@ -10,7 +10,7 @@ import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';
 import { readForSend } from '../core/sends';
 import { transact } from '../core/transaction';
-import { discardPictures, refuseForeignPictures } from '../pictures/pictures';
+import { acceptPictures, discardPictures } from '../pictures/pictures';
 import { limitNewSeries } from '../series/followSave';
 import { readAuthorGroup } from './authorGroup';
 import { buildPost } from './buildPost';
@@ -49,6 +49,6 @@ function swapPictures({ imageUrls }: Post, saving: Saving): void {
   const urlsBefore = saving.before?.imageUrls ?? [];
   const added = imageUrls.filter((url) => !urlsBefore.includes(url));
   const dropped = urlsBefore.filter((url) => !imageUrls.includes(url));
-  refuseForeignPictures(added, saving);
+  acceptPictures(saving.tx, added, saving);
   discardPictures(saving.tx, dropped);
 }

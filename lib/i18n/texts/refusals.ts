@@ -458,4 +458,16 @@ export const refusals = {
     fr: 'Une alerte dure 30 jours au plus.',
     it: 'Un’allerta dura al massimo 30 giorni.',
   },
+  movedRecently: {
+    en: 'You can change your home only once a month.',
+    de: 'Sie können Ihren Wohnort nur einmal im Monat ändern.',
+    fr: 'Vous ne pouvez changer de domicile qu’une fois par mois.',
+    it: 'Può cambiare domicilio solo una volta al mese.',
+  },
+  numberTaken: {
+    en: 'This number already has an account of its own.',
+    de: 'Zu dieser Nummer gibt es schon ein eigenes Konto.',
+    fr: 'Ce numéro a déjà son propre compte.',
+    it: 'Questo numero ha già un proprio account.',
+  },
 } as const satisfies Record<RefusalCode, Translated>;

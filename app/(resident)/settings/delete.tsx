@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Points } from '@/components/onboarding/Points';
+import { ExportRow } from '@/components/rights/ExportRow';
+import { Button } from '@/components/ui/Button';
+import { MenuCard } from '@/components/ui/MenuCard';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useAction } from '@/hooks/useAction';
+import { deleteAccount } from '@/lib/api/rights';
+import { goBack } from '@/lib/navigation';
+import { signOut } from '@/lib/session/session';
+import { confirm } from '@/lib/stores/dialog';
+import { showToast } from '@/lib/stores/toast';
+
+export default function DeleteAccountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [withPosts, setWithPosts] = useState(false);
+  const { run, busy } = useAction(() => deleteAccount(withPosts).then(signOut));
+
+  async function ask(): Promise<void> {
+    const isSure = await confirm({
+      title: t('rights.deletion.question'),
+      message: t('comments.deleteWarning'),
+      confirmLabel: t('posts.delete'),
+      destructive: true,
+    });
+    if (isSure && (await run())) showToast(t('rights.deletion.done'));
+  }
+
+  return (
+    <Screen
+      title={t('rights.deletion.title')}
+      onBack={goBack}
+      footer={
+        <Button variant="danger" label={t('rights.deletion.button')} busy={busy} onPress={ask} />
+      }
+    >
+      <ScrollBody>
+        <Points
+          points={[
+            { icon: 'trash-outline', tone: 'danger', text: t('rights.deletion.gone') },
+            { icon: 'exit-outline', tone: 'warm', text: t('rights.deletion.ends') },
+            { icon: 'chatbubbles-outline', tone: 'neutral', text: t('rights.deletion.stays') },
+          ]}
+        />
+        <MenuCard>
+          <SwitchRow
+            label={t('rights.deletion.withPosts')}
+            value={withPosts}
+            onChange={setWithPosts}
+          />
+          <ExportRow />
+        </MenuCard>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LegalRow } from '@/components/legal/LegalRow';
+import { MenuCard } from '@/components/ui/MenuCard';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { municipalityName } from '@/domain/regions';
+import { useAccount } from '@/hooks/useAccount';
+
+import { ExportRow } from './ExportRow';
+
+export function AccountMenu(): ReactElement {
+  const { t } = useTranslation();
+  const { user, region } = useAccount();
+  return (
+    <MenuCard>
+      <MenuRow
+        icon="home-outline"
+        tone="teal"
+        label={t('rights.move.title')}
+        hint={`${user.postalCode} ${municipalityName(region, user.homeMunicipalityId)}`}
+        onPress={() => router.push('/settings/move')}
+      />
+      <MenuRow
+        icon="call-outline"
+        label={t('rights.number.title')}
+        onPress={() => router.push('/settings/number')}
+      />
+      <ExportRow />
+      <LegalRow />
+      <MenuRow
+        icon="trash-outline"
+        tone="danger"
+        label={t('rights.deletion.title')}
+        onPress={() => router.push('/settings/delete')}
+      />
+    </MenuCard>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MenuRow } from '@/components/ui/MenuRow';
+import { useAction } from '@/hooks/useAction';
+import { exportData } from '@/lib/api/rights';
+import { services } from '@/lib/services';
+
+async function shareExport(): Promise<void> {
+  const text = JSON.stringify(await exportData(), null, 2);
+  await services().device.shareFile({ name: 'tilia.json', mimeType: 'application/json', text });
+}
+
+export function ExportRow(): ReactElement {
+  const { t } = useTranslation();
+  const { run, busy } = useAction(shareExport);
+  return (
+    <MenuRow
+      icon="download-outline"
+      tone="success"
+      label={t('rights.export')}
+      hint={busy ? t('kit.loading') : undefined}
+      onPress={() => busy || run()}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+
+import { DAY } from '@/domain/durations';
+import { deleteAccountCall } from '@/domain/rights/calls';
+
+import { phoneNumbers } from '../accounts/phoneNumbers';
+import { smsCodeRef } from '../accounts/smsCodes';
+import { residentCall } from '../core/callable';
+import { profiles, users } from '../core/collections';
+import { transact } from '../core/transaction';
+import { releasePlaces } from '../events/releasePlaces';
+import { leaveAllGroups } from '../groups/succession';
+import { enqueue } from '../jobs/job';
+import { eraseAccount } from './eraseAccount';
+
+/** Shuts the door and frees the number in one commit. Jobs, which resume, do all the rest. */
+export function closeAccount(
+  userId: string,
+  withPostsAndComments: boolean,
+  now: number,
+): Promise<void> {
+  return transact(async (tx) => {
+    const [profile, numbers] = await Promise.all([
+      tx.get(profiles().doc(userId)),
+      tx.query(phoneNumbers().where('userId', '==', userId)),
+    ]);
+    if (!profile) return;
+    const husk = { id: userId, phoneVerified: false, audiences: [], groups: {}, deletedAt: now };
+    tx.set(users().doc(userId) as DocumentReference, husk);
+    tx.delete(profiles().doc(userId));
+    for (const number of numbers) {
+      tx.delete(number.ref);
+      tx.delete(smsCodeRef(number.data().phone));
+    }
+
+    enqueue(tx, leaveAllGroups, { userId });
+    enqueue(tx, releasePlaces, { userId });
+    const erasure = { userId, withPostsAndComments, photoUrl: profile.photoUrl, stage: 0 };
+    enqueue(tx, eraseAccount, { ...erasure, isLastSweep: false });
+    // For what was on its way in at this moment, such as a notification with the person's name.
+    enqueue(tx, eraseAccount, { ...erasure, isLastSweep: true }, now + DAY);
+  });
+}
+
+export const deleteAccount = residentCall(
+  deleteAccountCall,
+  ({ withPostsAndComments }, { user, now }) =>
+    closeAccount(user.id, withPostsAndComments ?? false, now),
+  { whileSuspended: true },
+);

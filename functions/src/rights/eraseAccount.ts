@@ -1,0 +1,61 @@
+import { getAuth } from 'firebase-admin/auth';
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { restampBylines } from '../accounts/bylines';
+import { blocks, notifications, posts, users } from '../core/collections';
+import { deleteSome, enqueue, STEP_SIZE, type JobKind } from '../jobs/job';
+import { reports } from '../moderation/collections';
+import { erasePictures } from './erasePictures';
+import { caseFiles, eraseComments, erasePosts } from './eraseWritings';
+import { HOLDINGS } from './holdings';
+import type { Erasure, Stage } from './stage';
+
+const becomeFormerMember: Stage = async ({ userId }, { tx }) => {
+  enqueue(tx, restampBylines, { userId });
+  return false;
+};
+
+const deleteOwnDocuments: Stage = ({ userId }, { tx }) =>
+  deleteSome(tx, [
+    ...Object.values(HOLDINGS).flatMap(({ isDeleted, of }) => (isDeleted ? [of(userId)] : [])),
+    ...caseFiles({ targetType: 'user', targetId: userId }),
+    notifications.all().where('actorId', '==', userId),
+    blocks.all().where('id', '==', userId),
+  ]);
+
+const withdrawThanksAndReports: Stage = async ({ userId }, { tx }) => {
+  const [thanked, made] = await Promise.all([
+    tx.query(posts().where('thankerIds', 'array-contains', userId).limit(STEP_SIZE)),
+    tx.query(reports().where('reporterId', '==', userId).limit(STEP_SIZE)),
+  ]);
+  thanked.forEach(({ ref }) => tx.update(ref, { thankerIds: FieldValue.arrayRemove(userId) }));
+  made.forEach(({ ref }) => tx.update(ref, { reporterId: null }));
+  return thanked.length + made.length > 0;
+};
+
+const deleteIdentity: Stage = async ({ userId, isLastSweep }, { tx }) => {
+  // Unlike `deleteUser`, this accepts an id that is already gone.
+  await getAuth().deleteUsers([userId]);
+  if (isLastSweep) tx.delete(users().doc(userId));
+  return false;
+};
+
+/** A stored job holds its place in this list, so a new stage goes at the end. */
+const STAGES = [
+  erasePosts,
+  eraseComments,
+  becomeFormerMember,
+  deleteOwnDocuments,
+  withdrawThanksAndReports,
+  deleteIdentity,
+  erasePictures,
+];
+
+export const eraseAccount: JobKind<Erasure> = {
+  name: 'eraseAccount',
+  async step(erasure, context) {
+    const stage = STAGES[erasure.stage];
+    if (!stage) return null;
+    return (await stage(erasure, context)) ? erasure : { ...erasure, stage: erasure.stage + 1 };
+  },
+};

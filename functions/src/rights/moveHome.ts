@@ -1,0 +1,46 @@
+import { audiencesOfUser, isSelected } from '@/domain/audiences';
+import { refuseUnless } from '@/domain/refusal';
+import { moveHomeCall, TIME_BETWEEN_MOVES } from '@/domain/rights/calls';
+
+import { findHome, readRegion } from '../accounts/home';
+import { residentCall } from '../core/callable';
+import { profiles, users } from '../core/collections';
+import { transact } from '../core/transaction';
+import { releasePlaces } from '../events/releasePlaces';
+import { enqueue } from '../jobs/job';
+
+export const moveHome = residentCall(
+  moveHomeCall,
+  async ({ postalCode, municipalityId }, { user: { id }, now }) => {
+    const { id: homeMunicipalityId, regionId } = await findHome(postalCode, municipalityId);
+    const region = await readRegion(regionId);
+    await transact(async (tx) => {
+      const before = await tx.get(users().doc(id));
+      refuseUnless(before?.phoneVerified, 'notVerified');
+      if (before.homeMunicipalityId === homeMunicipalityId)
+        return tx.update(users().doc(id), { postalCode });
+      refuseUnless(
+        now - (before.movedAt ?? 0) >= TIME_BETWEEN_MOVES,
+        'movedRecently',
+        'postalCode',
+      );
+
+      const user = {
+        ...before,
+        postalCode,
+        homeMunicipalityId,
+        regionId,
+        movedAt: now,
+        waste: null,
+      };
+      const isOn = (one: string): boolean => regionId !== before.regionId || isSelected(user, one);
+      tx.set(users().doc(id), {
+        ...user,
+        audiences: audiencesOfUser(user, region),
+        selectedMunicipalityIds: region.municipalityIds.filter(isOn),
+      });
+      tx.update(profiles().doc(id), { municipalityId: homeMunicipalityId, regionId });
+      enqueue(tx, releasePlaces, { userId: id });
+    });
+  },
+);

@@ -1,0 +1,25 @@
+import {
+  changeNumberCall,
+  deleteAccountCall,
+  exportDataCall,
+  moveHomeCall,
+} from '@/domain/rights/calls';
+import type { DataExport, HomeInput } from '@/domain/rights/calls';
+
+import { call } from './call';
+
+export function exportData(): Promise<DataExport> {
+  return call(exportDataCall, {});
+}
+
+export function deleteAccount(withPostsAndComments: boolean): Promise<void> {
+  return call(deleteAccountCall, { withPostsAndComments });
+}
+
+export function moveHome(home: HomeInput): Promise<void> {
+  return call(moveHomeCall, home);
+}
+
+export function changeNumber(phone: string, code: string): Promise<void> {
+  return call(changeNumberCall, { phone, code });
+}

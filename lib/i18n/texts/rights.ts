@@ -1,0 +1,113 @@
+import type { Texts } from '../catalogue';
+
+export const rights = {
+  account: { en: 'Account', de: 'Konto', fr: 'Compte', it: 'Account' },
+  export: {
+    en: 'Export my data',
+    de: 'Meine Daten exportieren',
+    fr: 'Exporter mes données',
+    it: 'Esporta i miei dati',
+  },
+  move: {
+    title: {
+      en: 'I have moved',
+      de: 'Ich bin umgezogen',
+      fr: 'J’ai déménagé',
+      it: 'Ho traslocato',
+    },
+    question: {
+      en: 'Do you now live in {{name}}?',
+      de: 'Wohnen Sie jetzt in {{name}}?',
+      fr: 'Habitez-vous désormais à {{name}} ?',
+      it: 'Ora abita a {{name}}?',
+    },
+    hint: {
+      en: 'You can change your home once a month. Your groups stay.',
+      de: 'Sie können Ihren Wohnort einmal im Monat ändern. Ihre Gruppen bleiben.',
+      fr: 'Vous pouvez changer de domicile une fois par mois. Vos groupes restent.',
+      it: 'Può cambiare domicilio una volta al mese. I suoi gruppi restano.',
+    },
+    confirm: {
+      en: 'Yes, I live there',
+      de: 'Ja, dort wohne ich',
+      fr: 'Oui, j’y habite',
+      it: 'Sì, abito lì',
+    },
+    done: {
+      en: 'Welcome to {{name}}',
+      de: 'Willkommen in {{name}}',
+      fr: 'Bienvenue à {{name}}',
+      it: 'Le diamo il benvenuto a {{name}}',
+    },
+  },
+  number: {
+    title: {
+      en: 'Change my number',
+      de: 'Nummer ändern',
+      fr: 'Changer de numéro',
+      it: 'Cambia numero',
+    },
+    hint: {
+      en: 'We send a code to your new number. From then on you sign in with it.',
+      de: 'Wir senden einen Code an Ihre neue Nummer. Danach melden Sie sich mit ihr an.',
+      fr: 'Nous envoyons un code à votre nouveau numéro. Vous vous connecterez ensuite avec lui.',
+      it: 'Inviamo un codice al suo nuovo numero. Da quel momento accederà con quello.',
+    },
+    done: {
+      en: 'Your number is changed.',
+      de: 'Ihre Nummer ist geändert.',
+      fr: 'Votre numéro a été changé.',
+      it: 'Il suo numero è stato cambiato.',
+    },
+  },
+  deletion: {
+    title: {
+      en: 'Delete account',
+      de: 'Konto löschen',
+      fr: 'Supprimer le compte',
+      it: 'Elimina l’account',
+    },
+    gone: {
+      en: 'Your profile, your number and all your pictures are erased.',
+      de: 'Ihr Profil, Ihre Nummer und alle Ihre Bilder werden gelöscht.',
+      fr: 'Votre profil, votre numéro et toutes vos images sont effacés.',
+      it: 'Il suo profilo, il suo numero e tutte le sue immagini vengono cancellati.',
+    },
+    ends: {
+      en: 'You leave all groups and chats, and your places at events go to others.',
+      de: 'Sie verlassen alle Gruppen und Chats, und Ihre Plätze an Anlässen gehen an andere.',
+      fr: 'Vous quittez tous les groupes et conversations, et vos places aux événements vont à d’autres.',
+      it: 'Lascia tutti i gruppi e le chat, e i suoi posti agli eventi vanno ad altri.',
+    },
+    stays: {
+      en: 'What you wrote stays, under “Former member”.',
+      de: 'Was Sie geschrieben haben, bleibt unter «Ehemaliges Mitglied» stehen.',
+      fr: 'Ce que vous avez écrit reste, sous « Ancien membre ».',
+      it: 'Ciò che ha scritto resta, sotto «Ex membro».',
+    },
+    withPosts: {
+      en: 'Also delete my posts and comments',
+      de: 'Auch meine Beiträge und Kommentare löschen',
+      fr: 'Supprimer aussi mes publications et commentaires',
+      it: 'Elimina anche i miei post e commenti',
+    },
+    button: {
+      en: 'Delete my account',
+      de: 'Mein Konto löschen',
+      fr: 'Supprimer mon compte',
+      it: 'Elimina il mio account',
+    },
+    question: {
+      en: 'Delete your account for good?',
+      de: 'Ihr Konto endgültig löschen?',
+      fr: 'Supprimer définitivement votre compte ?',
+      it: 'Eliminare definitivamente il suo account?',
+    },
+    done: {
+      en: 'Your account is deleted.',
+      de: 'Ihr Konto ist gelöscht.',
+      fr: 'Votre compte a été supprimé.',
+      it: 'Il suo account è stato eliminato.',
+    },
+  },
+} as const satisfies Texts;

@@ -1,0 +1,52 @@
+import { readFile } from 'node:fs/promises';
+
+import { askForCode, enterCode } from '@/dev/tools/browser/signIn';
+
+import { newPhone, publish } from '../support/village';
+import { card, control, expect, fill, shown, tap, test } from './support/test';
+
+test('acceptance 12: a deleted account is a former member, and no neighbour', async ({
+  village,
+  phoneOf,
+}) => {
+  const leaver = await village.resident('Zora Zumstein');
+  await publish(leaver, { title: 'Farewell' });
+  const [zora, beat] = [await phoneOf(leaver), await phoneOf(await village.resident('Beat'))];
+  await beat.goto('/neighbours');
+  await expect(shown(beat, 'Zora Zumstein')).toBeVisible();
+
+  await zora.goto('/settings');
+  await tap(zora, 'Delete account');
+  await tap(zora, 'Delete my account');
+  await tap(zora.getByRole('dialog'), 'Delete');
+  await expect(control(zora, 'Join your village')).toBeVisible();
+
+  await expect(shown(beat, 'Zora Zumstein')).toBeHidden();
+  await beat.goto('/');
+  await expect(shown(card(beat, 'Farewell'), 'Former member')).toBeVisible();
+});
+
+test('a resident moves, changes their number, and finds both in their export', async ({
+  village,
+  phoneOf,
+}) => {
+  const page = await phoneOf(await village.resident('Anna'));
+  const phone = newPhone();
+  await page.goto('/settings');
+
+  await tap(page, /^I have moved/);
+  await fill(page, 'Postal code', village.matzendorf.postalCodes[0]);
+  await tap(page, 'Continue');
+  await tap(page, 'Yes, I live there');
+  await expect(shown(page, 'Welcome to Matzendorf')).toBeVisible();
+
+  await tap(page, 'Change my number');
+  await enterCode(page, await askForCode(page, phone));
+  await expect(shown(page, 'Your number is changed.')).toBeVisible();
+
+  const [file] = await Promise.all([page.waitForEvent('download'), tap(page, 'Export my data')]);
+  expect(JSON.parse(await readFile(await file.path(), 'utf8'))).toMatchObject({
+    account: [{ homeMunicipalityId: village.matzendorf.id }],
+    phoneNumbers: [{ phone }],
+  });
+});

@@ -1,0 +1,59 @@
+import { DAY } from '@/domain/durations';
+import { requestCode } from '@/functions/src/accounts/signIn';
+import { profiles, users } from '@/functions/src/core/collections';
+import { changeNumber } from '@/functions/src/rights/changeNumber';
+import { moveHome } from '@/functions/src/rights/moveHome';
+
+import { foundGroup } from '../support/groups';
+import { read, refusalOf, server } from '../support/server';
+import { newPhone } from '../support/village';
+
+let village, anna;
+
+beforeEach(async () => {
+  village = await server.foundVillage();
+  anna = await village.resident('Anna');
+});
+
+test('a move swaps the home’s audiences, keeps the groups, and is allowed once a month', async () => {
+  const club = await foundGroup(anna);
+  const { balsthal, matzendorf, regionId } = await server.foundVillage();
+  const moveTo = ({ postalCodes }) => anna.call(moveHome, { postalCode: postalCodes[0] });
+  await moveTo(matzendorf);
+  expect(await read(users().doc(anna.id))).toMatchObject({
+    selectedMunicipalityIds: [balsthal.id, matzendorf.id],
+    audiences: [
+      `user:${anna.id}`,
+      `home:${matzendorf.id}`,
+      `region:${regionId}`,
+      `from:${balsthal.id}`,
+      `from:${matzendorf.id}`,
+      `group:${club.id}`,
+    ],
+  });
+  expect(await read(profiles().doc(anna.id))).toMatchObject({
+    municipalityId: matzendorf.id,
+    regionId,
+  });
+
+  expect(await refusalOf(moveTo({ postalCodes: ['9999'] }))).toBe('postalCodeNotServed');
+  expect(await refusalOf(moveTo(balsthal))).toBe('movedRecently');
+  server.time += 30 * DAY;
+  expect(await refusalOf(moveTo(balsthal))).toBe('not refused');
+});
+
+test('a proved new number takes over the account, unless it has one', async () => {
+  async function changeTo(phone) {
+    await requestCode.run(server.services, { address: '' }, { phone });
+    await anna.call(changeNumber, { phone, code: server.sms.at(-1).message.slice(0, 6) });
+  }
+  const idOfNumber = async (phone) =>
+    (await village.resident('Eva', village.balsthal, { phone })).id;
+  const phone = newPhone();
+
+  expect(await refusalOf(anna.call(changeNumber, { phone, code: '123456' }))).toBe('codeExpired');
+  expect(await refusalOf(changeTo((await village.resident('Beat')).phone))).toBe('numberTaken');
+  await changeTo(phone);
+  expect(await idOfNumber(phone)).toBe(anna.id);
+  expect(await idOfNumber(anna.phone)).not.toBe(anna.id);
+});

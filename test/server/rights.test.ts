@@ -1,0 +1,211 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
+import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+
+import { newMessage } from '@/domain/chat/message';
+import { DAY, MINUTE } from '@/domain/durations';
+import { requestCode } from '@/functions/src/accounts/signIn';
+import { calendarLink } from '@/functions/src/calendars/subscription';
+import { messages } from '@/functions/src/chat/collections';
+import { openChat } from '@/functions/src/chat/openChat';
+import { recordMessage } from '@/functions/src/chat/recordMessage';
+import { saveComment } from '@/functions/src/comments/saveComment';
+import {
+  blocks,
+  comments,
+  notificationPrefs,
+  posts,
+  profiles,
+} from '@/functions/src/core/collections';
+import { answerEvent } from '@/functions/src/events/answerEvent';
+import { groups } from '@/functions/src/groups/collections';
+import { decideCase } from '@/functions/src/moderation/decideCase';
+import { appointModerator } from '@/functions/src/moderation/moderators';
+import { objectToDecision } from '@/functions/src/moderation/objectToDecision';
+import { sendReport } from '@/functions/src/moderation/sendReport';
+import { registerPushToken } from '@/functions/src/notifications/pushTokens';
+import { castVote } from '@/functions/src/polls/castVote';
+import { deleteAccount } from '@/functions/src/rights/deleteAccount';
+import { exportData } from '@/functions/src/rights/exportData';
+import { HOLDINGS, IMPERSONAL_COLLECTIONS } from '@/functions/src/rights/holdings';
+import { takeShift } from '@/functions/src/shifts/takeShift';
+import { thankPost } from '@/functions/src/thanks/thankPost';
+
+import { admit, formTeam, foundGroup } from '../support/groups';
+import { read, refusalOf, server } from '../support/server';
+import { publish } from '../support/village';
+
+let village, zora, beat, her;
+
+async function write(sender, threadId, text, imageUrl = null) {
+  const { id } = messages().doc();
+  await messages()
+    .doc(id)
+    .set(newMessage({ id, threadId, text, imageUrl }, sender, Timestamp.now()));
+  await recordMessage(id, server.services);
+  return id;
+}
+
+/** Gives Zora every kind of data that there is, and returns the ids of some. */
+async function liveAFullLife() {
+  const picture = () => server.uploadPicture(zora);
+  await profiles().doc(zora.id).update({ photoUrl: picture(), bio: 'Beekeeper' });
+  await notificationPrefs().doc(zora.id).set({ chat: false });
+  await zora.call(registerPushToken, { token: `token-${zora.id}`, platform: 'ios' });
+  await zora.call(calendarLink, {});
+
+  const post = await publish(zora, { imageUrls: [picture()] });
+  await beat.call(saveComment, { id: `b${post.id}`, postId: post.id, body: 'Nice' });
+  await beat.call(thankPost, { postId: post.id, thanks: true });
+  const poll = await publish(beat, {
+    type: 'poll',
+    poll: { options: ['A', 'B'], closesAt: server.time + 60 * DAY },
+  });
+  const commentId = `z${poll.id}`;
+  await zora.call(castVote, { postId: poll.id, optionId: '0' });
+  await zora.call(thankPost, { postId: poll.id, thanks: true });
+  await zora.call(saveComment, { id: commentId, postId: poll.id, body: 'Good question' });
+
+  const when = { startsAt: server.time + 50 * DAY, endsAt: server.time + 51 * DAY };
+  const shifts = [{ id: 'cake', label: 'Cake', needed: 1 }];
+  const event = await publish(beat, {
+    type: 'event',
+    event: { ...when, place: 'Hall', maxParticipants: 1, shifts },
+  });
+  for (const person of [zora, beat])
+    await person.call(answerEvent, { postId: event.id, going: true });
+  await zora.call(takeShift, { postId: event.id, shiftId: 'cake', taking: true });
+
+  const club = await foundGroup(zora, { portraitImageUrl: picture() });
+  await admit(zora, club.id, beat, 'admin');
+  await formTeam(zora, club.id, [zora, beat]);
+  const beatsPicture = server.uploadPicture(beat);
+  const clubPost = await publish(beat, { authorGroupId: club.id, imageUrls: [beatsPicture] });
+  await publish(zora, { ...clubPost, imageUrls: [beatsPicture, picture()] });
+
+  const { threadId } = await zora.call(openChat, { userId: beat.id });
+  await write(beat, threadId, 'Something private');
+  const messageId = await write(zora, threadId, 'Hello', picture());
+  await blocks.of(zora.id).doc('someone').set({ id: 'someone' });
+  await blocks.of('someone').doc(zora.id).set({ id: zora.id });
+
+  const moderator = await village.resident('Marco');
+  await appointModerator(moderator.id, village.balsthal.id);
+  await zora.call(sendReport, { targetType: 'post', targetId: poll.id, reason: 'Dull' });
+  for (const [targetType, targetId] of [
+    ['comment', commentId],
+    ['user', zora.id],
+  ]) {
+    await beat.call(sendReport, { targetType, targetId, reason: 'Something private' });
+  }
+  await server.runJobs();
+  const herself = { targetType: 'user', targetId: zora.id };
+  await moderator.call(decideCase, { ...herself, verdict: 'hidden', reason: 'Rude' });
+  await zora.call(objectToDecision, { ...herself, objection: 'I was not' });
+
+  const again = {
+    phone: zora.phone,
+    firstName: 'Zora',
+    lastName: 'Quastenflosser',
+    postalCode: village.balsthal.postalCodes[0],
+  };
+  await requestCode.run(server.services, { address: '' }, again);
+  return { post, poll, commentId, event, club, clubPost, beatsPicture, messageId };
+}
+
+/** Every collection that the server's code or the rules name. */
+function collectionNames() {
+  const files = readdirSync('functions/src', { recursive: true }).filter((name) =>
+    name.endsWith('.ts'),
+  );
+  const code = files.map((name) => readFileSync(`functions/src/${name}`, 'utf8')).join();
+  const declared = code.matchAll(/collection<[^=]*?>\(\s*(?:'\w+',\s*)?'(\w+)'/g);
+  const ruled = readFileSync('firestore.rules', 'utf8').matchAll(/match \/(\w+)\/{\w+} /g);
+  return [...new Set([...declared, ...ruled].map(([, name]) => name))].sort();
+}
+
+async function wholeDatabase() {
+  const all = await Promise.all(
+    collectionNames().map((name) => getFirestore().collectionGroup(name).get()),
+  );
+  return all.flatMap(({ docs }) =>
+    docs.map((doc) => `${doc.ref.path} ${JSON.stringify(doc.data())}`),
+  );
+}
+
+test('export and erasure know every collection', () => {
+  const known = [
+    ...Object.values(HOLDINGS).map(({ collection }) => collection),
+    ...IMPERSONAL_COLLECTIONS,
+  ];
+  expect([...new Set(known)].sort()).toEqual(collectionNames());
+});
+
+describe('someone with every kind of data', () => {
+  beforeEach(async () => {
+    const db = getFirestore();
+    await Promise.all((await db.listCollections()).map((one) => db.recursiveDelete(one)));
+    village = await server.foundVillage();
+    [zora, beat] = [await village.resident('Zora Quastenflosser'), await village.resident('Beat')];
+    her = await liveAFullLife();
+  });
+
+  test('exports all of it, and nothing private of others', async () => {
+    const exported = await zora.call(exportData, {});
+    expect(Object.keys(exported).filter((kind) => exported[kind].length === 0)).toEqual([]);
+    expect(exported.phoneNumbers).toMatchObject([{ phone: zora.phone }]);
+    expect(JSON.stringify(exported)).not.toMatch(/Something private/);
+    expect(JSON.stringify([exported.posts, exported.reportedContent])).not.toContain(beat.id);
+  });
+
+  test('is a former member at once, and leaves no trace, though the media store fails', async () => {
+    const { remove } = server.services.media;
+    server.services.media.remove = () => Promise.reject(new Error('down'));
+    await zora.call(deleteAccount, {});
+    expect(await refusalOf(zora.call(exportData, {}))).toBe('notVerified');
+    await server.runJobs();
+
+    for (const ref of [
+      posts().doc(her.post.id),
+      comments().doc(her.commentId),
+      messages().doc(her.messageId),
+    ]) {
+      expect(await read(ref)).toMatchObject({
+        authorUserId: null,
+        authorName: null,
+        authorPhotoUrl: null,
+      });
+    }
+    expect((await read(posts().doc(her.event.id))).event.acceptedIds).toEqual([beat.id]);
+    expect(await read(groups().doc(her.club.id))).toMatchObject({
+      memberCount: 1,
+      ownerCount: 1,
+      contactUserId: null,
+    });
+
+    server.services.media.remove = remove;
+    server.time += DAY + MINUTE;
+    await server.runJobs();
+    // A direct chat's id is made of both people's random ids, which then stand for nobody.
+    const trace = new RegExp(
+      `Quastenflosser|Beekeeper|${zora.phone.slice(3)}|(?<!direct_\\w*)${zora.id}`,
+      'i',
+    );
+    expect((await wholeDatabase()).filter((line) => trace.test(line))).toEqual([]);
+    expect([...server.pictures].filter((url) => url.includes(zora.id))).toEqual([]);
+    expect(server.pictures).toContain(her.beatsPicture);
+    expect((await read(posts().doc(her.clubPost.id))).imageUrls).toEqual([her.beatsPicture]);
+  });
+
+  test('can take their posts and comments along, but not shed a suspension', async () => {
+    await zora.call(deleteAccount, { withPostsAndComments: true });
+    await server.runJobs();
+    expect(await read(posts().doc(her.post.id))).toBeUndefined();
+    expect((await read(posts().doc(her.poll.id))).commentCount).toBe(0);
+    expect((await wholeDatabase()).filter((line) => line.includes('Good question'))).toEqual([]);
+
+    const afresh = await village.resident('Zora Neu', village.balsthal, { phone: zora.phone });
+    expect(afresh.id).not.toBe(zora.id);
+    expect(await refusalOf(publish(afresh))).toBe('suspended');
+  });
+});
