@@ -1,5 +1,8 @@
 import { Command } from 'commander';
 
+import { addAccountCommands } from './commands/account';
+import { addGroupCommands } from './commands/group';
+import { addModeratorCommands } from './commands/moderator';
 import { addRegionCommands } from './commands/region';
 import { connect } from './connect';
 import type { Terminal } from './terminal';
@@ -12,5 +15,8 @@ export function createProgram(print: Terminal['print']): Command {
     .showHelpAfterError();
   const terminal = { print, connect: () => connect(program.opts<{ project?: string }>().project) };
   addRegionCommands(program, terminal);
+  addModeratorCommands(program, terminal);
+  addGroupCommands(program, terminal);
+  addAccountCommands(program, terminal);
   return program;
 }

@@ -4,6 +4,7 @@ import { resolve } from 'node:path';
 import { Option, type Command } from 'commander';
 
 import type { Place } from '@/domain/regions';
+import { sortKey } from '@/domain/search/words';
 import { tidyLine } from '@/domain/text';
 import { saveRegion } from '@/functions/src/regions/saveRegion';
 
@@ -31,12 +32,7 @@ async function readPlaces(
 }
 
 function regionIdOf(name: string): string {
-  const id = name
-    .normalize('NFD')
-    .replace(/\p{M}/gu, '')
-    .toLowerCase()
-    .match(/[a-z\d]+/g)
-    ?.join('-');
+  const id = sortKey(name).replaceAll(' ', '-');
   if (!id) throw new Error("The region's name needs at least one letter.");
   return id;
 }
@@ -57,8 +53,10 @@ export function addRegionCommands(program: Command, { print, connect }: Terminal
     .action(async (file: string, options: ImportOptions) => {
       const named = { id: regionIdOf(options.name), name: tidyLine(options.name) };
       const places = await readPlaces(file, options);
-      places.forEach(({ id, name, postalCodes }) =>
-        print(`${id}\t${name}\t${postalCodes.join(', ')}`),
+      print(
+        places
+          .map(({ id, name, postalCodes }) => `${id}\t${name}\t${postalCodes.join(', ')}`)
+          .join('\n'),
       );
       if (options.dryRun) return;
       await connect();
