@@ -1,8 +1,10 @@
+import { ownGroupOf } from '@/domain/groups/group';
 import { refuseUnless } from '@/domain/refusal';
 
 import { readRegion } from '../accounts/home';
 import { transact } from '../core/transaction';
-import { groups } from '../groups/collections';
+import { groups, membersInRoles } from '../groups/collections';
+import { setOwnGroup } from '../groups/ownGroups';
 import { restampCopies } from '../groups/restampCopies';
 
 /** Lets a group speak for a municipality of its region, or with null for none. No call does this. */
@@ -11,8 +13,17 @@ export function setOfficial(groupId: string, officialFor: string | null): Promis
     const group = await tx.get(groups().doc(groupId));
     refuseUnless(group, 'notFound');
     const { municipalityIds } = await readRegion(group.regionId);
-    refuseUnless(officialFor === null || municipalityIds.includes(officialFor), 'notYourMunicipality');
+    refuseUnless(
+      officialFor === null || municipalityIds.includes(officialFor),
+      'notYourMunicipality',
+    );
     tx.update(groups().doc(groupId), { officialFor });
-    restampCopies(tx, group, { ...group, officialFor });
+    const changed = { ...group, officialFor };
+    restampCopies(tx, group, changed);
+    // Those who write as the group gain or lose the right to alert at once, not with a job.
+    for (const editor of await tx.query(membersInRoles(groupId, ['editor', 'admin', 'owner']))) {
+      const { userId, role } = editor.data();
+      await setOwnGroup(tx, userId, groupId, ownGroupOf(changed, role));
+    }
   });
 }
