@@ -7,7 +7,7 @@ import { collection } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 
 /**
- * `searchEntries/{postId}:{audience}`. Firestore allows one array filter a query, which the words
+ * `searchEntries/{topic}:{audience}`. Firestore allows one array filter a query, which the words
  * take, so each audience has an entry of its own. They lie outside the post to keep cards small.
  */
 interface SearchEntry {
@@ -30,8 +30,15 @@ function searchAudiences(post: Post | undefined): string[] {
     : [];
 }
 
+/** The dates of a series, or imported ones of one name, are found once: as the date indexed last. */
+function topicOf({ id, title, series, origin }: Post): string {
+  return origin ? digest(`${origin.calendarId}/${title}`) : (series?.id ?? id);
+}
+
 export function indexPost(post: Post, { tx, before }: { tx: Transaction; before?: Post }): void {
-  const refOf = (key: string) => searchEntries().doc(`${post.id}:${key}`);
+  const topic = topicOf(post);
+  if (!tx.isFirst(`search/${topic}`)) return;
+  const refOf = (key: string) => searchEntries().doc(`${topic}:${key}`);
   const entry = {
     postId: post.id,
     prefixes: wordPrefixes(searchableText(post)),

@@ -6,6 +6,7 @@ import { posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { enqueue, type JobKind } from '../jobs/job';
 import { scheduleOnce } from '../jobs/scheduleOnce';
+import { indexPost } from '../search/entries';
 import { readDates } from './readDates';
 
 /** After a date was added, moved, cancelled, hidden or deleted, or its open shifts changed. */
@@ -29,6 +30,7 @@ export const placeCards: JobKind<{ seriesId: string }> = {
         tx.update(posts().doc(date.id), flags);
       }
     }
+    if (card) indexPost(card, { tx });
     if (dates[0]) tx.touch(posts().doc(dates[0].id));
 
     for (const dueAt of [card?.event.endsAt, helpCard && needsHelpUntil(helpCard.event, now)]) {
