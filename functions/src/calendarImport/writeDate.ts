@@ -12,6 +12,7 @@ import { posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { followEventEdit } from '../events/followEdit';
 import { buildPost, type Author } from '../posts/buildPost';
+import { indexPost } from '../search/entries';
 import { isImported, type ImportedPost } from './pairing';
 import type { Step } from './plan';
 
@@ -44,6 +45,7 @@ export function writeDate(step: Step, before: Post | undefined, importing: Impor
   };
   tx.set(posts().doc(post.id), post);
   followEventEdit(post, saving);
+  indexPost(post, saving);
 }
 
 function inputFor(

@@ -11,6 +11,7 @@ const PLACES = [
   ['posts', 'imageUrls', true],
   ['reports', 'evidence.imageUrls', true],
   ['messages', 'imageUrl', false],
+  ['posts', 'authorGroup.portraitImageUrl', false],
   ['groups', 'portraitImageUrl', false],
 ] as const;
 

@@ -1,10 +1,10 @@
 import type { Query } from 'firebase-admin/firestore';
 
-import { caseIdOf } from '@/domain/moderation/case';
+import { caseIdOf, caseLink } from '@/domain/moderation/case';
 import type { Target } from '@/domain/moderation/report';
 
 import { removeComment } from '../comments/deleteComment';
-import { comments, posts } from '../core/collections';
+import { comments, notifications, posts } from '../core/collections';
 import { deleteSome } from '../jobs/job';
 import { caseLog, cases, reportsIn } from '../moderation/collections';
 import { removePost } from '../posts/deletePost';
@@ -19,6 +19,7 @@ export function caseFiles(target: Target): Query<unknown>[] {
   return [
     cases().where('id', '==', caseId),
     reportsIn(caseId),
+    notifications.all().where('link', '==', caseLink(caseId)),
     caseLog().where('caseId', '==', caseId),
   ];
 }
