@@ -10,9 +10,8 @@ jest.mock('expo-notifications/build/NotificationsEmitterModule', () => ({
   addListener: jest.fn(),
   removeListeners: jest.fn(),
 }));
-jest.mock('expo-splash-screen', () => ({
-  ...jest.requireActual('expo-splash-screen'),
-  hide: jest.fn(),
+jest.mock('expo-notifications/build/NotificationPermissionsModule', () => ({
+  getPermissionsAsync: async () => ({ granted: true }),
 }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('@react-native-community/netinfo', () =>
