@@ -19,7 +19,8 @@ const jestSuite = (...selection: string[]) => ({
 const SUITES = {
   domain: jestSuite('--selectProjects', 'domain'),
   server: jestSuite('--selectProjects', 'server'),
-  phone: jestSuite('--ignoreProjects', 'domain', 'server'),
+  // An app is never shut down, so something of it outlives the last test and would hold Jest open.
+  phone: jestSuite('--forceExit', '--ignoreProjects', 'domain', 'server'),
   browser: {
     program: 'playwright',
     args: () => ['test', '--reporter=list,json'],
