@@ -106,7 +106,7 @@ test('the list has running events and no past ones, filters, and goes past its f
     const startsAt = now + (8 + number) * DAY;
     lessons.push(await publishEvent(host, { startsAt }, { title: `Lesson ${number}` }));
   }
-  await Promise.all(lessons.slice(1).map((lesson) => answer(host, lesson)));
+  for (const lesson of lessons.slice(1)) await answer(host, lesson);
 
   const anna = await phoneOf(host);
   const titles = anna.getByRole('article').getByRole('link');
