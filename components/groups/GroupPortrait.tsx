@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Seal } from '@/components/official/Seal';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Fact } from '@/components/ui/Fact';
@@ -27,8 +28,9 @@ export function GroupPortrait({ group }: { group: Group }): ReactElement {
     <ScrollBody>
       <Card>
         {picture && <PictureGrid uris={[picture]} label={group.name} />}
-        <Row>
+        <Row wrap>
           <StatusPill {...GROUP_LOOKS[group.kind]} label={t(`groups.kinds.${group.kind}`)} />
+          {group.officialFor && <Seal />}
         </Row>
         {group.description !== '' && <LinkedText text={group.description} />}
         <Column gap="xs">

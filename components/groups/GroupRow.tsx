@@ -27,7 +27,7 @@ export const GroupRow = memo(function GroupRow({ group }: { group: Group }): Rea
       }
       title={group.name}
       subtitle={dotted(
-        t(`groups.kinds.${group.kind}`),
+        t(group.officialFor ? 'official.seal' : `groups.kinds.${group.kind}`),
         group.municipalityName,
         t('groups.memberCount', { count: group.memberCount }),
       )}

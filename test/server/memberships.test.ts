@@ -3,7 +3,7 @@ import { GROUP_LIMITS } from '@/domain/groups/calls';
 import { restampBylines } from '@/functions/src/accounts/bylines';
 import { calendarFeed, calendarLink } from '@/functions/src/calendars/subscription';
 import { saveComment } from '@/functions/src/comments/saveComment';
-import { posts, profiles, users } from '@/functions/src/core/collections';
+import { notifications, posts, profiles, users } from '@/functions/src/core/collections';
 import { transact } from '@/functions/src/core/transaction';
 import { answerEvent } from '@/functions/src/events/answerEvent';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
@@ -134,11 +134,15 @@ describe('leaving', () => {
     const { id: postId } = await inForum(ruedi);
     const comment = (author, id) => author.call(saveComment, { id, postId, body: 'Agreed' });
     await comment(anna, 'before');
+    await server.runJobs();
+    const aboutPost = () => readAll(notifications.of(anna.id).where('postId', '==', postId));
+    expect(await aboutPost()).toHaveLength(1);
     await change(anna, 'leave');
     const heard = await server.pushesTo(anna);
     await comment(ruedi, 'after');
     await inForum(ruedi);
     expect(await server.pushesTo(anna)).toEqual(heard);
+    expect(await aboutPost()).toEqual([]);
     expect(await refusalOf(comment(anna, 'late'))).toBe('notFound');
   });
 
@@ -191,6 +195,7 @@ describe('when an account goes', () => {
     await admit(ruedi, group.id, anna, 'editor');
     await runJob(leaveAllGroups, { userId: ruedi.id });
     expect(await refusalOf(change(beat, 'join'))).toBe('groupFrozen');
+    expect(await refusalOf(publish(anna, { authorGroupId: group.id }))).toBe('groupFrozen');
     await nameOwner(group.id, anna.id, { services: server.services, now: server.time });
     await admit(anna, group.id, beat);
     expect(await stored()).toMatchObject({ memberCount: 2, ownerCount: 1 });

@@ -1,6 +1,7 @@
 import type { Area } from '../core/area';
 import { changeMembership } from './changeMembership';
 import { clearUpAfterGroup, closeGroup } from './closeGroup';
+import { forgetForum } from './forgetForum';
 import { restampOwnGroups } from './ownGroups';
 import { saveGroup } from './saveGroup';
 import { leaveAllGroups } from './succession';
@@ -8,5 +9,5 @@ import { deleteTeam, saveTeam } from './teams';
 
 export const groupsArea: Area = {
   endpoints: [saveGroup, closeGroup, changeMembership, saveTeam, deleteTeam],
-  jobs: [restampOwnGroups, clearUpAfterGroup, leaveAllGroups],
+  jobs: [restampOwnGroups, clearUpAfterGroup, leaveAllGroups, forgetForum],
 };

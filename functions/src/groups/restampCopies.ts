@@ -16,4 +16,3 @@ export function restampCopies(tx: Transaction, before: Group, group: Group): voi
     enqueue(tx, restampOwnGroups, { groupId: group.id });
   }
 }
-

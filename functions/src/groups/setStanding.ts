@@ -9,6 +9,7 @@ import type { Transaction } from '../core/transaction';
 import { releasePlaces } from '../events/releasePlaces';
 import { enqueue } from '../jobs/job';
 import { groups, membershipRef } from './collections';
+import { forgetForum } from './forgetForum';
 import { setOwnGroup } from './ownGroups';
 import { leaveTeams } from './teams';
 
@@ -46,6 +47,7 @@ export async function setStanding(tx: Transaction, move: Move, context: Context)
 export async function shutOut(tx: Transaction, groupId: string, userId: string): Promise<void> {
   await setOwnGroup(tx, userId, groupId, undefined);
   enqueue(tx, releasePlaces, { userId });
+  enqueue(tx, forgetForum, { userId, groupId });
 }
 
 async function writeMembership(

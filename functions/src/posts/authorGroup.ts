@@ -1,13 +1,20 @@
-import type { Group } from '@/domain/groups/group';
+import { isFrozen, type Group } from '@/domain/groups/group';
 import type { AuthorGroup } from '@/domain/posts/post';
+import { refuseUnless } from '@/domain/refusal';
 
 import { posts } from '../core/collections';
 import { groups } from '../groups/collections';
 import { pageAfter, type JobKind } from '../jobs/job';
 
-export async function readAuthorGroup(groupId: string | null | undefined): Promise<AuthorGroup | null> {
-  const group = groupId && (await groups().doc(groupId).get()).data();
-  return group ? authorGroupOf(group) : null;
+/** The group that someone is about to write as. Nobody speaks for one that has no owner. */
+export async function readAuthorGroup(
+  groupId: string | null | undefined,
+): Promise<AuthorGroup | null> {
+  if (!groupId) return null;
+  const group = (await groups().doc(groupId).get()).data();
+  refuseUnless(group, 'forbidden', 'authorGroupId');
+  refuseUnless(!isFrozen(group), 'groupFrozen', 'authorGroupId');
+  return authorGroupOf(group);
 }
 
 export function authorGroupOf({ name, kind, portraitImageUrl, officialFor }: Group): AuthorGroup {
@@ -18,8 +25,14 @@ export function authorGroupOf({ name, kind, portraitImageUrl, officialFor }: Gro
 export const restampAuthorGroup: JobKind<{ groupId: string; afterId?: string }> = {
   name: 'restampAuthorGroup',
   async step({ groupId, afterId }, { tx }) {
-    const { docs, lastId } = await pageAfter(tx, posts().where('authorGroupId', '==', groupId), afterId);
-    const authorGroup = await readAuthorGroup(groupId);
+    const { docs, lastId } = await pageAfter(
+      tx,
+      posts().where('authorGroupId', '==', groupId),
+      afterId,
+    );
+    const group = await tx.get(groups().doc(groupId));
+    if (!group) return null;
+    const authorGroup = authorGroupOf(group);
     docs.forEach(({ ref }) => tx.update(ref, { authorGroup }));
     return lastId ? { groupId, afterId: lastId } : null;
   },
