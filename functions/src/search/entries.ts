@@ -4,6 +4,7 @@ import type { Post } from '@/domain/posts/post';
 import { wordPrefixes } from '@/domain/search/words';
 
 import { collection } from '../core/collections';
+import { digest } from '../core/secrets';
 import type { Transaction } from '../core/transaction';
 
 /**
