@@ -8,7 +8,9 @@ import { services } from '@/lib/services';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
-  useEffect(() => services().reportFault(error), [error]);
+  useEffect(() => {
+    services().reportFault(error);
+  }, [error]);
   return (
     <Screen title={t('onboarding.appName')}>
       <EmptyState
