@@ -6,7 +6,7 @@ import { blocks, notifications, posts, users } from '../core/collections';
 import { deleteSome, enqueue, STEP_SIZE, type JobKind } from '../jobs/job';
 import { reports } from '../moderation/collections';
 import { erasePictures } from './erasePictures';
-import { caseFiles, eraseComments, erasePosts } from './eraseWritings';
+import { eraseCases, eraseComments, erasePosts } from './eraseWritings';
 import { HOLDINGS } from './holdings';
 import type { Erasure, Stage } from './stage';
 
@@ -18,7 +18,6 @@ const becomeFormerMember: Stage = async ({ userId }, { tx }) => {
 const deleteOwnDocuments: Stage = ({ userId }, { tx }) =>
   deleteSome(tx, [
     ...Object.values(HOLDINGS).flatMap(({ isDeleted, of }) => (isDeleted ? [of(userId)] : [])),
-    ...caseFiles({ targetType: 'user', targetId: userId }),
     notifications.all().where('actorId', '==', userId),
     blocks.all().where('id', '==', userId),
   ]);
@@ -29,7 +28,7 @@ const withdrawThanksAndReports: Stage = async ({ userId }, { tx }) => {
     tx.query(reports().where('reporterId', '==', userId).limit(STEP_SIZE)),
   ]);
   thanked.forEach(({ ref }) => tx.update(ref, { thankerIds: FieldValue.arrayRemove(userId) }));
-  made.forEach(({ ref }) => tx.update(ref, { reporterId: null }));
+  made.forEach(({ ref }) => tx.update(ref, { reporterId: null, reason: '' }));
   return thanked.length + made.length > 0;
 };
 
@@ -44,6 +43,7 @@ const deleteIdentity: Stage = async ({ userId, isLastSweep }, { tx }) => {
 const STAGES = [
   erasePosts,
   eraseComments,
+  eraseCases,
   becomeFormerMember,
   deleteOwnDocuments,
   withdrawThanksAndReports,
