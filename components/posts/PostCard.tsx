@@ -41,7 +41,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
       {isEvent(post) && <EventGlance post={post} />}
       {post.poll && <PollBallot post={post} poll={post.poll} />}
       {post.section === 'help' && <Settled post={post} />}
-      <Row wrap style={styles.actions}>
+      <Row wrap spread style={styles.actions}>
         <ThanksButton post={post} />
         <CardAction
           icon="chatbubble-outline"
@@ -54,5 +54,5 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
 });
 
 const styles = StyleSheet.create({
-  actions: { columnGap: spacing.lg, marginVertical: -spacing.sm },
+  actions: { marginVertical: -spacing.sm },
 });

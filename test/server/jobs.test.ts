@@ -30,3 +30,15 @@ test('an interrupted job goes on where it was, and does each step once', async (
   expect(await read(tally)).toEqual({ sum: 1 + 2 + 3 });
   expect(await readAll(jobs())).toEqual([]);
 });
+
+test('a transaction may read and write one document several times', async () => {
+  const tally = getFirestore().doc('tallies/twice');
+  await tally.set({ sum: 0 });
+  await transact(async (tx) => {
+    for (const number of [1, 2]) {
+      await tx.get(tally);
+      tx.update(tally, { sum: FieldValue.increment(number) });
+    }
+  });
+  expect(await read(tally)).toEqual({ sum: 3 });
+});

@@ -22,7 +22,8 @@ import { Refusal } from '@/domain/refusal';
  */
 export class Transaction {
   private readonly batch = getFirestore().batch();
-  private readonly unwritten = new Map<string, DocumentSnapshot<unknown>>();
+  /** By path: the document as it was first read, until it has been written. */
+  private readonly unwritten = new Map<string, DocumentSnapshot<unknown> | undefined>();
   private readonly seen = new Set<string>();
   private hasWrites = false;
 
@@ -92,7 +93,7 @@ export class Transaction {
   /** Only the first write to a document carries the condition; a second would fail it. */
   private takeForWriting({ path }: { path: string }): DocumentSnapshot<unknown> | undefined {
     const read = this.unwritten.get(path);
-    this.unwritten.delete(path);
+    this.unwritten.set(path, undefined);
     this.hasWrites = true;
     return read;
   }
