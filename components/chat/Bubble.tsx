@@ -40,7 +40,14 @@ export function Bubble({ message, isOwn, hasTail }: Props): ReactElement {
     : { backgroundColor: theme.card, borderColor: theme.border };
 
   return (
-    <Column style={[styles.bubble, colors, hasTail && (isOwn ? styles.ownTail : styles.tail)]}>
+    <Column
+      style={[
+        styles.bubble,
+        colors,
+        picture !== null && styles.wide,
+        hasTail && (isOwn ? styles.ownTail : styles.tail),
+      ]}
+    >
       {picture !== null && (
         <View style={styles.picture}>
           <PictureGrid uris={[picture]} label={t('chat.photo')} />
@@ -64,6 +71,7 @@ const styles = StyleSheet.create({
   },
   tail: { borderBottomLeftRadius: spacing.xs },
   ownTail: { borderBottomRightRadius: spacing.xs },
-  picture: { width: 216, maxWidth: '100%', marginVertical: spacing.xs },
+  wide: { width: 300 },
+  picture: { marginVertical: spacing.xs },
   facts: { alignSelf: 'flex-end' },
 });

@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useReportAction } from '@/components/moderation/useReportAction';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import type { MenuAction } from '@/components/ui/MenuRow';
-import type { Message } from '@/domain/chat/message';
 import { useAccount } from '@/hooks/useAccount';
+import type { ShownMessage } from '@/hooks/useMessages';
 import { copyText } from '@/lib/clipboard';
 import { openProfile } from '@/lib/navigation';
+import { messageOutbox } from '@/lib/outboxes/messages';
 
 import { nameOf } from './wording';
 
 interface Props {
-  message: Message;
+  message: ShownMessage;
   visible: boolean;
   onClose: () => void;
 }
@@ -26,6 +27,11 @@ export function MessageOptions({ message, visible, onClose }: Props): ReactEleme
   const copy = () => copyText(text);
 
   const actions: MenuAction[] = [];
+  // VoiceOver takes the library's bubble as a whole, and cannot reach the button inside it.
+  if (message.draft?.state === 'refused') {
+    const onPress = () => messageOutbox.retry(messageId);
+    actions.push({ icon: 'refresh', label: t('kit.retry'), onPress });
+  }
   if (text) actions.push({ icon: 'copy-outline', label: t('chat.copy'), onPress: copy });
   if (senderId && senderId !== user.id) {
     const onPress = () => openProfile(senderId);

@@ -19,7 +19,7 @@ export function ThreadOptions({ thread, muted }: { thread: Thread; muted: boolea
   const { user } = useAccount();
   const { groupId } = thread;
   const partnerId = partnerIn(thread, user.id)?.authorUserId;
-  const block = useBlock(partnerId ?? '', titleOf(thread, user.id));
+  const block = useBlock(partnerId ?? '', titleOf(thread, user));
 
   const actions: MenuAction[] = [
     {

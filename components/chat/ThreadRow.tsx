@@ -36,7 +36,7 @@ interface Props {
 export const ThreadRow = memo(function ThreadRow({ thread, unread, muted }: Props): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const title = titleOf(thread, user.id);
+  const title = titleOf(thread, user);
   const preview = previewOf(thread, user.id, useBlockedIds());
   const time = timeOrDay(thread.activeAt, useNow());
   const photo = storePicture(partnerIn(thread, user.id)?.authorPhotoUrl);

@@ -1,15 +1,19 @@
-import type { Byline } from '@/domain/accounts/user';
+import type { Byline, User } from '@/domain/accounts/user';
 import { isFoldedAway, partnerIn, type Thread } from '@/domain/chat/thread';
 import { dayOf } from '@/domain/events/days';
 import { i18n } from '@/lib/i18n';
 import { formatMoment } from '@/lib/i18n/dates';
+import { dotted } from '@/lib/i18n/dotted';
 
 export function nameOf(person: Byline | undefined): string {
   return person?.authorName ?? i18n.t('posts.formerMember');
 }
 
-export function titleOf(thread: Thread, readerId: string): string {
-  return thread.name ?? nameOf(partnerIn(thread, readerId));
+export function titleOf(thread: Thread, reader: User): string {
+  const { kind, name, groupId } = thread;
+  if (!groupId) return nameOf(partnerIn(thread, reader.id));
+  // Every club has its committee, so a team's name alone does not say which.
+  return dotted(name, kind === 'team' && reader.groups[groupId]?.name);
 }
 
 export function previewOf(thread: Thread, readerId: string, blockedIds: string[]): string {

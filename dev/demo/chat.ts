@@ -39,7 +39,7 @@ export async function seedChat(demo: Demo): Promise<void> {
     ['claudia', 'Mache ich. Sie liegen mit Ihrem Namen im Kühlschrank.'],
     ['anna', 'Merci vielmal!'],
   ]);
-  await talk(demo, await chatBetween(anna, arta, 'handyhilfe'), 20 * HOUR, [
+  await talk(demo, await chatBetween(anna, arta, 'handyhilfe'), 2 * DAY, [
     ['anna', 'Mein Vater hat ein neues Handy. Hätten Sie einmal eine Stunde Zeit für ihn?'],
     ['arta', 'Gern! Passt es ihm am Samstagvormittag?'],
   ]);

@@ -11,6 +11,7 @@ import type { ServerServices } from '@/functions/src/core/services';
 import type { Resident } from './resident';
 
 export interface Saying {
+  id?: string;
   threadId: string;
   text: string;
   imageUrl?: string;
@@ -27,8 +28,7 @@ export async function chatBetween(
 
 /** Stores a message as the sender's phone would, and returns its id. */
 export async function storeMessage(sender: Resident, saying: Saying): Promise<string> {
-  const { threadId, text, imageUrl = null, at = Date.now() } = saying;
-  const id = randomUUID();
+  const { id = randomUUID(), threadId, text, imageUrl = null, at = Date.now() } = saying;
   await messages()
     .doc(id)
     .set(newMessage({ id, threadId, text, imageUrl }, sender, Timestamp.fromMillis(at)));

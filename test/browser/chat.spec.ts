@@ -30,6 +30,14 @@ async function send(phone, text) {
   await tap(phone, 'Send');
 }
 
+/** Firestore silently redials a cut stream for most of a minute, but gives up a forgotten one. */
+async function dropListeners() {
+  await page.route('**/channel?*', (route) =>
+    route.fulfill({ status: 400, body: 'Error: Unknown SID' }),
+  );
+  await cutConnection(page, { noticed: false });
+}
+
 const setVisibility = (value) =>
   page.evaluate((state) => {
     Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
@@ -49,14 +57,15 @@ test('two neighbours chat, with a photo, a dropped connection and a block', asyn
   await tap(beatsPage, 'Anna Muster, 1 new', 'link');
   await expect(bubble(beatsPage, 'Is this your cat?').locator('img')).toBeVisible();
 
-  await cutConnection(page, { noticed: false });
+  await dropListeners();
   await send(page, 'She is in my garden');
   await send(beatsPage, 'Yes, that is Minka');
   await expect(bubble(page, 'She is in my garden')).toContainText('Sending…');
-  await expect(shown(page, 'Reconnecting')).toBeVisible({ timeout: 30_000 });
+  await expect(shown(page, 'Reconnecting')).toBeVisible();
   await restoreConnection(page);
-  await expect(bubble(page, 'Yes, that is Minka')).toHaveCount(1, { timeout: 30_000 });
-  await expect(bubble(beatsPage, 'She is in my garden')).toHaveCount(1, { timeout: 30_000 });
+  await page.unrouteAll({ behavior: 'wait' });
+  await expect(bubble(page, 'Yes, that is Minka')).toHaveCount(1);
+  await expect(bubble(beatsPage, 'She is in my garden')).toHaveCount(1);
 
   await tap(beatsPage, 'Chat options');
   await tap(beatsPage, 'Block');
@@ -125,6 +134,23 @@ test('offline after a restart, a chat is readable and nothing typed is lost', as
   await restoreConnection(page);
   await expect(bubble(page, 'I will be there')).toContainText('Sent');
   expect((await messages().where('threadId', '==', threadId).get()).size).toBe(2);
+});
+
+test('a reply that is lost, and a restart, leave one message and no failed draft', async () => {
+  await page.goto(threadLink(await chatBetween(anna, beat)));
+  const idIn = (request) => request.postData()?.match(/messages%2F([\w-]+)/)?.[1];
+  await page.route('**/Write/channel?*', (route) => idIn(route.request()) ?? route.fallback());
+  const [unanswered] = await Promise.all([page.waitForRequest(idIn), send(page, 'Only once')]);
+  const id = await storeMessage(anna, { id: idIn(unanswered), threadId, text: 'Only once' });
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.reload();
+  await send(page, 'The next one');
+  await expect(bubble(page, 'The next one')).toContainText('Sent');
+  await expect(bubble(page, 'Only once')).toHaveCount(1);
+  // A draft that had stayed behind would come out from under the message.
+  await messages().doc(id).delete();
+  await expect(bubble(page, 'Only once')).toHaveCount(0);
 });
 
 test('someone who opted out takes no message out of the blue, but one about their request', async ({

@@ -28,7 +28,7 @@ export default function ThreadScreen(): ReactElement {
   const kind = thread.kind !== 'direct' && t(`chat.kinds.${thread.kind}`);
   return (
     <Screen
-      title={titleOf(thread, user.id)}
+      title={titleOf(thread, user)}
       subtitle={dotted(kind, muted && t('chat.muted'))}
       onBack={goBack}
       actions={<ThreadOptions thread={thread} muted={muted} />}

@@ -2,7 +2,7 @@ import type { Texts } from '../catalogue';
 
 export const chat = {
   title: { en: 'Chats', de: 'Chats', fr: 'Conversations', it: 'Chat' },
-  message: { en: 'Message', de: 'Nachricht', fr: 'Message', it: 'Messaggio' },
+  message: { en: 'Message', de: 'Nachricht schreiben', fr: 'Message', it: 'Messaggio' },
   empty: {
     en: 'No chats yet',
     de: 'Noch keine Chats',
