@@ -34,7 +34,9 @@ export function CaseFile({ of }: { of: Case }): ReactElement {
           place={of.municipalityName}
         />
         <CaseStanding of={of} />
-        {latest?.step === 'objected' && <LogRow entry={latest} targetType={of.targetType} />}
+        {view === 'reports' && latest?.step === 'objected' && (
+          <LogRow entry={latest} targetType={of.targetType} />
+        )}
       </Card>
       <Segments label={t('moderation.review')} options={views} value={view} onChange={setView} />
     </Column>

@@ -41,7 +41,7 @@ export function DecisionPage({ decision }: { decision: Decision }): ReactElement
       ) : (
         <HiddenNotice targetType={targetType} targetId={targetId} explained />
       )}
-      {targetType !== 'user' && <Quote label={t('decisions.yours')} text={excerpt} />}
+      <Quote label={t('decisions.yours')} text={excerpt} />
       <Quote
         label={t('moderation.reason')}
         text={wasCarriedOver ? t('moderation.steps.carriedOver') : reason}

@@ -9,6 +9,7 @@ import { deletePost } from '@/functions/src/posts/deletePost';
 
 import {
   dismiss,
+  hide,
   moderatorOf,
   report,
   reportAll,
@@ -147,4 +148,7 @@ test('a message is attached only if its sender is reported by someone who may re
   expect(await refusalOf(report(rita, { ...target, targetId: rolf.id }))).toBe('notFound');
   await report(rita, target);
   expect(await filed()).toMatchObject([{ evidence: { kind: 'message', body: 'Watch out' } }]);
+
+  await hide(marco, targetOf('user', anna));
+  expect((await read(decisions().doc(caseIdOf(target)))).excerpt).toBe('');
 });

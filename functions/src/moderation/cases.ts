@@ -42,7 +42,8 @@ export async function readOrOpenCase(
     audiences: [audience.moderators(place.municipalityId)],
     municipalityName: municipalityName(region, place.municipalityId),
     kind: evidence.kind,
-    excerpt: excerpt(evidence.title || evidence.body, EXCERPT_LENGTH),
+    // The person concerned may read this, and a quote from a chat would give the reporter away.
+    excerpt: targetType === 'user' ? '' : excerpt(evidence.title || evidence.body, EXCERPT_LENGTH),
     changedAt: now,
   };
 }

@@ -41,7 +41,10 @@ export function tellAuthor(
     upheld: UPHELD,
     restored: RESTORED[targetType],
   };
-  const detail = reason || (targetType === 'user' ? '' : excerpt);
-  const notice = { headline: headlines[outcome], detail, link: decisionLink(id) };
+  const notice = {
+    headline: headlines[outcome],
+    detail: reason || excerpt,
+    link: decisionLink(id),
+  };
   announce(tx, { ...ANONYMOUS, ...notice }, { userIds: [userId] });
 }
