@@ -1,11 +1,12 @@
 import type { Translated } from '@/domain/language';
 import { caseLink, type Case } from '@/domain/moderation/case';
 import { decisionLink, type Outcome } from '@/domain/moderation/decision';
+import { RESTORED } from '@/domain/moderation/restored';
 
 import { announce } from '../notifications/announce';
 import type { Change } from './cases';
 import { decisions } from './collections';
-import { HIDDEN, RESTORED, TO_MODERATORS, UNDER_REVIEW, UPHELD } from './headlines';
+import { HIDDEN, TO_MODERATORS, UNDER_REVIEW, UPHELD } from './headlines';
 
 // A recipient can read a notice's actor, and notices about a post go when it is hidden.
 const ANONYMOUS = { category: 'essential', actorId: null, postId: null } as const;

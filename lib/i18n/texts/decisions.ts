@@ -1,3 +1,5 @@
+import { RESTORED } from '@/domain/moderation/restored';
+
 import type { Texts } from '../catalogue';
 
 export const decisions = {
@@ -22,26 +24,7 @@ export const decisions = {
       it: 'Il suo account è sospeso',
     },
   },
-  restored: {
-    post: {
-      en: 'Your post is visible again',
-      de: 'Ihr Beitrag ist wieder sichtbar',
-      fr: 'Votre publication est de nouveau visible',
-      it: 'Il suo post è di nuovo visibile',
-    },
-    comment: {
-      en: 'Your comment is visible again',
-      de: 'Ihr Kommentar ist wieder sichtbar',
-      fr: 'Votre commentaire est de nouveau visible',
-      it: 'Il suo commento è di nuovo visibile',
-    },
-    user: {
-      en: 'Your suspension has been lifted',
-      de: 'Ihre Sperre ist aufgehoben',
-      fr: 'Votre suspension est levée',
-      it: 'La sua sospensione è stata revocata',
-    },
-  },
+  restored: RESTORED,
   effect: {
     content: {
       en: 'Nobody else can see it.',
