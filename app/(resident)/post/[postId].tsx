@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CommentBar } from '@/components/comments/CommentBar';
 import { CommentList } from '@/components/comments/CommentList';
 import { PendingScreen } from '@/components/lists/PendingScreen';
-import { HiddenNotice } from '@/components/moderation/HiddenNotice';
+import { HiddenPost } from '@/components/moderation/HiddenPost';
 import { PostOptions } from '@/components/posts/PostOptions';
 import { PostPage } from '@/components/posts/PostPage';
 import { Screen } from '@/components/ui/Screen';
@@ -19,20 +19,19 @@ export default function PostScreen(): ReactElement {
   const { data: post, ...loading } = useLiveDocument(postSource(postId));
   if (!post) return <PendingScreen title={t('posts.post')} of={loading} />;
 
+  const isHidden = post.status === 'hidden';
   return (
     <Screen
       title={t(`posts.types.${post.type}`)}
       onBack={goBack}
       actions={<PostOptions post={post} />}
-      footer={
-        post.status === 'hidden' ? (
-          <HiddenNotice targetType="post" targetId={post.series?.hiddenWith ?? post.id} />
-        ) : (
-          <CommentBar postId={post.id} />
-        )
-      }
+      footer={!isHidden && <CommentBar postId={post.id} />}
     >
-      <CommentList postId={post.id} header={<PostPage post={post} />} />
+      {isHidden ? (
+        <HiddenPost post={post} />
+      ) : (
+        <CommentList postId={post.id} header={<PostPage post={post} />} />
+      )}
     </Screen>
   );
 }
