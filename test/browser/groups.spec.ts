@@ -15,10 +15,8 @@ async function openDirectory(page) {
   await tap(page, 'Groups');
 }
 
-test('a club is founded, takes in a member, gives her a role and a team, and closes', async ({
-  village,
-  phoneOf,
-}) => {
+test('the life of a club, from its founding to its closing', async ({ village, phoneOf }) => {
+  test.slow();
   const ruedi = await phoneOf(await village.resident('Ruedi'));
   const anna = await phoneOf(await village.resident('Anna'));
 
@@ -84,6 +82,23 @@ test('a club is founded, takes in a member, gives her a role and a team, and clo
     await expect(control(anna, 'Big band', 'heading')).toBeVisible();
     await expect(control(anna, 'Anna Muster')).toBeVisible();
     await expect(anna.locator('img').filter({ visible: true })).toHaveCount(1);
+  });
+
+  await test.step('the editor’s event reaches the club’s website and calendar', async () => {
+    await tap(anna, 'Agenda', 'tab');
+    await tap(anna, 'Add an event');
+    await fill(anna, 'Title', 'Spring concert');
+    await fill(anna, 'Place', 'Church');
+    await control(anna, 'Also on our website', 'switch').check();
+    await tap(anna, 'Publish');
+    await expect(shown(anna, 'Spring concert')).toBeVisible();
+
+    for (const label of ['Our website', 'Show the addresses']) await tap(ruedi, label);
+    for (const address of [/http\S+\.html/, /http\S+\.ics/]) {
+      const [url] = (await ruedi.getByText(address).textContent()).match(address);
+      expect(await (await fetch(url)).text()).toContain('Spring concert');
+    }
+    await tap(ruedi, 'Back');
   });
 
   await tap(ruedi, 'Close the group');
