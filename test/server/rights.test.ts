@@ -155,7 +155,7 @@ describe('someone with every kind of data', () => {
     expect(Object.keys(exported).filter((kind) => exported[kind].length === 0)).toEqual([]);
     expect(exported.phoneNumbers).toMatchObject([{ phone: zora.phone }]);
     expect(JSON.stringify(exported)).not.toMatch(/Something private/);
-    expect(JSON.stringify([exported.posts, exported.reportedContent])).not.toContain(beat.id);
+    expect(JSON.stringify([exported.posts, exported.moderationDecisions])).not.toContain(beat.id);
   });
 
   test('is a former member at once, and leaves no trace, though the media store fails', async () => {

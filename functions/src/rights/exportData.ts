@@ -4,10 +4,15 @@ import { residentCall } from '../core/callable';
 import { HOLDINGS } from './holdings';
 
 export async function gatherExport(userId: string): Promise<DataExport> {
-  const parts = Object.entries(HOLDINGS).map(async ([kind, holding]) => {
-    const { docs } = await holding.of(userId).get();
-    return [kind, docs.map((doc) => holding.shown(doc.data(), userId))] as const;
-  });
+  const parts = Object.entries(HOLDINGS).flatMap(([kind, { of, shown }]) =>
+    shown
+      ? [
+          of(userId)
+            .get()
+            .then(({ docs }) => [kind, docs.map((doc) => shown(doc.data(), userId))]),
+        ]
+      : [],
+  );
   return Object.fromEntries(await Promise.all(parts));
 }
 

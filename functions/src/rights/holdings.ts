@@ -10,7 +10,7 @@ interface Holding {
   collection: string;
   of(userId: string): Query;
   /** What of a document goes into the export. The rest is other people's, or a secret. */
-  shown(data: DocumentData, userId: string): unknown;
+  shown: ((data: DocumentData, userId: string) => unknown) | null;
   /** Otherwise a stage of `eraseAccount` takes the person out of it. */
   isDeleted: boolean;
 }
@@ -79,10 +79,8 @@ export const HOLDINGS: Record<string, Holding> = {
     ...STAYS,
     shown: only('targetType', 'targetId', 'reason', 'state', 'createdAt'),
   }),
-  reportedContent: holding('cases', 'authorUserId', {
-    ...STAYS,
-    shown: only('targetType', 'targetId', 'state'),
-  }),
+  // An open report could give its reporter away. What was decided is in the decisions.
+  reportedContent: holding('cases', 'authorUserId', { ...STAYS, shown: null }),
   moderationSteps: holding('caseLog', 'authorUserId', {
     ...STAYS,
     shown: only('step', 'createdAt'),
