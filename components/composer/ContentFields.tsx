@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EventFields } from '@/components/events/EventFields';
 import { FormText } from '@/components/forms/FormText';
 import { MarketFields } from '@/components/market/MarketFields';
+import { AlertFields } from '@/components/official/AlertFields';
 import { PollFields } from '@/components/polls/PollFields';
 import { ScopeField } from '@/components/series/ScopeField';
 import { POST_LIMITS } from '@/domain/posts/calls';
@@ -27,6 +28,7 @@ export function ContentFields({ control }: ComposerPart): ReactElement {
         limit={POST_LIMITS.body}
         multiline
       />
+      {type === 'news' && <AlertFields control={control} />}
       {type === 'event' && <EventFields control={control} />}
       {type === 'poll' && <PollFields control={control} />}
       {SECTION_OF[type] === 'market' && <MarketFields control={control} />}
