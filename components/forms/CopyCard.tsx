@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -14,8 +13,6 @@ interface Props extends PropsWithChildren {
 
 /** An address or a snippet to take elsewhere. */
 export function CopyCard({ label, text, copyLabel, children }: Props): ReactElement {
-  const { t } = useTranslation();
-  const copy = () => copyText(text);
   return (
     <Card>
       <Text variant="label" tone="quiet">
@@ -25,7 +22,12 @@ export function CopyCard({ label, text, copyLabel, children }: Props): ReactElem
         {text}
       </Text>
       {children}
-      <Button variant="secondary" icon="copy-outline" label={copyLabel} onPress={copy} />
+      <Button
+        variant="secondary"
+        icon="copy-outline"
+        label={copyLabel}
+        onPress={() => copyText(text)}
+      />
     </Card>
   );
 }

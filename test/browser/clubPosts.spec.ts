@@ -1,9 +1,7 @@
-import ICAL from 'ical.js';
-
 import { changeMembership } from '@/functions/src/groups/changeMembership';
 
 import { admit, foundGroup } from '../support/groups';
-import { control, expect, fill, shown, tap, test } from './support/test';
+import { control, expect, tap, test } from './support/test';
 
 test('acceptance 10: a group is offered as an author only to its editors', async ({
   village,
