@@ -60,6 +60,19 @@ export function blankPostForm(user: User, type: PostType, now: number): PostForm
   };
 }
 
+/** A draft lacks the fields that the form has gained since it was written. They start blank. */
+export function completedPostForm(stored: PostForm, user: User, now: number): PostForm {
+  const blank = blankPostForm(user, stored.type, now);
+  return {
+    ...blank,
+    ...stored,
+    alert: { ...blank.alert, ...stored.alert },
+    poll: { ...blank.poll, ...stored.poll },
+    event: { ...blank.event, ...stored.event },
+    market: { ...blank.market, ...stored.market },
+  };
+}
+
 export function postFormOf(post: Post, user: User, now: number): PostForm {
   return {
     ...blankPostForm(user, post.type, now),

@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 import { backOff, SECOND } from '@/domain/durations';
 import type { RefusalCode } from '@/domain/refusal';
 import { useNetwork } from '@/lib/device/network';
-import { asRefusal, inBackground } from '@/lib/failures';
+import { asRefusal, inBackground, tellFailure } from '@/lib/failures';
 import { newId } from '@/lib/ids';
 import { services } from '@/lib/services';
 
@@ -35,13 +35,16 @@ export class Outbox<Content> {
   constructor(
     private readonly name: string,
     private readonly deliver: Deliver<Content>,
+    /** Completes what an earlier release has stored. */
+    private readonly complete = (stored: Content): Content => stored,
   ) {}
 
   /** Switches to that person's drafts, or to nobody's. The others stay on disk. */
   open(userId: string | null): void {
     this.userId = userId;
-    const drafts = userId ? readStored<Draft<Content>[]>(this.fileOf(userId)) : null;
-    this.store.setState({ drafts: drafts ?? [], stalled: false });
+    const stored = (userId && readStored<Draft<Content>[]>(this.fileOf(userId))) || [];
+    const drafts = stored.map((draft) => ({ ...draft, content: this.complete(draft.content) }));
+    this.store.setState({ drafts, stalled: false });
     this.send();
   }
 
@@ -65,9 +68,7 @@ export class Outbox<Content> {
   }
 
   discard(id: string): void {
-    if (!this.userId) return;
-    inBackground(this.replace(id, undefined));
-    inBackground(services().device.files.remove(picturesFolder(this.userId, id)));
+    this.remove(id).catch(refuseAsStorageFull).catch(tellFailure);
   }
 
   send = (): void => {
@@ -101,7 +102,7 @@ export class Outbox<Content> {
         this.change(draft.id, { pictures: [...pictures] });
       }
       await this.deliver(draft, urls);
-      if (isCurrent()) this.discard(draft.id);
+      if (isCurrent()) inBackground(this.remove(draft.id));
     } catch (error) {
       const { code } = asRefusal(error);
       if (PASSING.includes(code)) return true;
@@ -119,6 +120,13 @@ export class Outbox<Content> {
     });
   }
 
+  private async remove(id: string): Promise<void> {
+    const { userId } = this;
+    await this.replace(id, undefined);
+    // Only now: a draft that is still on disk is sent again after a restart, and needs them.
+    if (userId) await services().device.files.remove(picturesFolder(userId, id));
+  }
+
   private change(id: string, changes: Partial<Draft<Content>>): void {
     const draft = this.find(id);
     if (draft) inBackground(this.replace(id, { ...draft, ...changes }));
@@ -127,7 +135,10 @@ export class Outbox<Content> {
   private async replace(id: string, draft: Draft<Content> | undefined): Promise<void> {
     if (!this.userId) return;
     this.hold(id, draft);
-    await writeStored(this.fileOf(this.userId), this.store.getState().drafts);
+    const file = this.fileOf(this.userId);
+    const { drafts } = this.store.getState();
+    // Removing a file works even on a full disk.
+    await (drafts.length > 0 ? writeStored(file, drafts) : services().device.files.remove(file));
   }
 
   private hold(id: string, draft: Draft<Content> | undefined): void {

@@ -1,0 +1,160 @@
+import { calendarFile } from '@/dev/demo/calendarFiles';
+import { DAY, HOUR } from '@/domain/durations';
+import { ENDPOINTS } from '@/functions/src/createFunctions';
+
+import { server } from './server';
+import { anna, beat, DOCUMENTS, mona, TAKEN_AT } from './snapshot';
+
+export const endpointNamed = (name) => ENDPOINTS.find((endpoint) => endpoint.name === name);
+
+const soon = TAKEN_AT + 2 * DAY;
+const picture = 'https://media.test/anna/new.jpg';
+const ics = calendarFile({ title: 'Glass', day: soon });
+const { calendarId } = Object.values(DOCUMENTS).find(({ origin }) => origin).origin;
+const zone = { groupId: 'council', zoneId: 'old-town' };
+const insult = { targetType: 'comment', targetId: 'insult' };
+const wording = { title: 'Title', body: 'Text' };
+const post = (type, fields) => ({ id: 'new', type, ...wording, visibility: 'region', ...fields });
+const shift = { id: 'tea', label: 'Tea', needed: 2, hours: { from: 10 * HOUR, until: 11 * HOUR } };
+const event = {
+  startsAt: soon,
+  endsAt: soon + HOUR,
+  allDay: false,
+  place: 'Hall',
+  maxParticipants: 9,
+  shifts: [shift],
+};
+
+async function provenNumber() {
+  const phone = '079 000 00 09';
+  const details = { firstName: 'Nora', lastName: 'Neu', postalCode: '4710' };
+  await anna.call(endpointNamed('requestCode'), { ...details, phone });
+  return { phone, code: server.sms.at(-1).message.slice(0, 6) };
+}
+
+/** For each callable: who calls it, and an input that the snapshot accepts or a way to get one. */
+export const VALID_CALLS = [
+  ['answerEvent', anna, { postId: 'fair', going: true }],
+  ['calendarLink', beat, { rotate: true }],
+  ['cancelEvent', anna, { postId: 'fair' }],
+  ['castVote', beat, { postId: 'poll', optionId: '1' }],
+  ['changeMembership', beat, { groupId: 'council', action: 'leave' }],
+  [
+    'changeMembership',
+    anna,
+    { groupId: 'council', action: 'setRole', userId: 'beat', role: 'admin' },
+  ],
+  ['changeNumber', beat, provenNumber],
+  ['closeGroup', anna, { groupId: 'council' }],
+  ['decideCase', mona, { ...insult, verdict: 'dismissed' }],
+  ['deleteAccount', beat, { withPostsAndComments: true }],
+  ['deleteComment', beat, { commentId: 'question' }],
+  ['deletePost', anna, { postId: 'sledge' }],
+  ['deleteTeam', anna, { teamId: 'committee' }],
+  ['deleteWasteZone', anna, zone],
+  ['endSeries', anna, { postId: 'fair', ending: 'delete' }],
+  ['exportCalendar', beat, { postId: 'fair' }],
+  ['exportData', beat, {}],
+  ['giveAllClear', anna, { postId: 'alert' }],
+  [
+    'importCalendar',
+    anna,
+    { groupId: 'council', ics, calendarId, readers: { visibility: 'region', onWebsite: true } },
+  ],
+  ['importWasteDays', anna, { ...zone, ics, dryRun: false }],
+  ['markPost', anna, { postId: 'sledge', mark: 'sold' }],
+  ['moveHome', beat, { postalCode: '4713', municipalityId: '2427' }],
+  ['objectToDecision', beat, { ...insult, objection: 'It was a joke.' }],
+  ['openChat', mona, { userId: 'anna', postId: 'sledge' }],
+  ['previewCalendar', beat, { ics, from: TAKEN_AT, to: soon + DAY }],
+  ['registerPushToken', anna, { token: 'phone-of-anna', platform: 'android' }],
+  ['removeCalendar', anna, { groupId: 'council', calendarId }],
+  ['removePushToken', beat, { token: 'phone-of-beat' }],
+  [
+    'requestCode',
+    anna,
+    {
+      phone: '079 000 00 09',
+      firstName: 'Nora',
+      lastName: 'Neu',
+      postalCode: '4710',
+      language: 'fr',
+    },
+  ],
+  [
+    'saveComment',
+    beat,
+    { id: 'question', sendId: 'again', postId: 'sledge', body: 'Still there?' },
+  ],
+  [
+    'saveGroup',
+    anna,
+    {
+      id: 'council',
+      name: 'Town council',
+      kind: 'institution',
+      description: 'We govern.',
+      joinMode: 'open',
+      municipalityId: '2422',
+      websiteUrl: 'example.ch',
+      portraitImageUrl: picture,
+      contactUserId: 'beat',
+    },
+  ],
+  [
+    'savePost',
+    anna,
+    post('news', {
+      authorGroupId: 'council',
+      onWebsite: true,
+      municipalityId: '2422',
+      alert: { endsAt: soon, translation: { language: 'fr', ...wording } },
+    }),
+  ],
+  [
+    'savePost',
+    anna,
+    post('poll', {
+      visibility: 'groups',
+      groupIds: ['council'],
+      poll: { options: ['Yes', 'No'], closesAt: soon },
+    }),
+  ],
+  ['savePost', anna, post('event', { event, repeat: { rhythm: 'weekly', until: soon + 7 * DAY } })],
+  [
+    'savePost',
+    anna,
+    post('marketOffer', {
+      id: 'sledge',
+      sendId: 'again',
+      imageUrls: [picture],
+      market: { priceRappen: 900, isFree: false, category: 'sport' },
+    }),
+  ],
+  [
+    'saveTeam',
+    anna,
+    { id: 'committee', groupId: 'council', name: 'Board', add: ['beat'], drop: ['anna'] },
+  ],
+  ['saveWasteZone', anna, { ...zone, name: 'Centre' }],
+  ['search', beat, { query: 'fair' }],
+  [
+    'sendReport',
+    anna,
+    {
+      targetType: 'user',
+      targetId: 'beat',
+      threadId: 'direct_anna_beat',
+      messageId: 'offer',
+      reason: 'Rude',
+    },
+  ],
+  ['takeShift', mona, { postId: 'fair', shiftId: 'grill', taking: true }],
+  ['thankPost', mona, { postId: 'alert', thanks: true }],
+  ['verifyCode', anna, provenNumber],
+  ['websiteLinks', anna, { groupId: 'council', rotate: true }],
+].map(([name, caller, input]) => ({
+  name,
+  caller,
+  prepare: typeof input === 'function' ? input : async () => input,
+}));
