@@ -41,16 +41,17 @@ export function addressingOf(
   refuseUnless(mayAlert || !(input.alert ?? before?.alert), 'notOfficial', 'alert.endsAt');
 
   const groupIds = addressedGroups(input, authorGroupId, user);
-  // What members wrote among themselves, or that they attend, must not get out through an edit.
-  if (before && isForGroups(before.visibility) && hasResponses(before)) {
+  if (before && isAudienceLocked(before)) {
     const staysAmongThem = groupIds.every((id) => before.groupIds.includes(id));
     refuseUnless(isForGroups(visibility) && staysAmongThem, 'audienceLocked', 'visibility');
   }
   return { visibility, municipalityId, groupIds, regionId: region.id, authorGroupId };
 }
 
-function hasResponses({ commentCount, event }: Post): boolean {
-  return commentCount > 0 || (event?.acceptedCount ?? 0) > 0;
+/** What members wrote among themselves, and who attends or helps, must not get out by an edit. */
+export function isAudienceLocked({ visibility, commentCount, event }: Post): boolean {
+  const answerCount = event ? event.acceptedCount + event.helperIds.length : 0;
+  return isForGroups(visibility) && commentCount + answerCount > 0;
 }
 
 /** A group writes only to its own members, and a person to groups that they belong to. */

@@ -140,6 +140,13 @@ test('attendance stays with its date when a program renumbers its entries', asyn
   ]);
 });
 
+test('a date that a member attends stays internal when its calendar is made public', async () => {
+  await send([concert, outing]);
+  await attendFirst();
+  await send([concert, outing], { readers: PUBLIC });
+  expect((await agenda()).map(({ onWebsite }) => onWebsite)).toEqual([false, true]);
+});
+
 test('another calendar and events made by hand are neither cancelled nor doubled', async () => {
   const event = { startsAt: Date.UTC(2037, 2, 20, 19), endsAt: march(21), place: 'Hall' };
   await publish(editor, { type: 'event', title: 'Concert', authorGroupId: groupId, event });

@@ -10,6 +10,7 @@ import { enqueue } from '@/functions/src/jobs/job';
 import { deletePost } from '@/functions/src/posts/deletePost';
 
 import { answer, entriesIn, publishEvent } from '../support/events';
+import { admit, foundGroup } from '../support/groups';
 import { datesOf, evening, publishSeries } from '../support/series';
 import { read, refusalOf, server } from '../support/server';
 import { CAKE, GRILL, publishFestival, take } from '../support/shifts';
@@ -171,4 +172,12 @@ test('the subscription has a shift that one holds, and moves it with its event',
   await edit({ ...evening(200), shifts: null });
   expect(await subscribed(anna)).toEqual([[...entry, '1', evening(200).startsAt - 2 * HOUR]]);
   expect(await answerOf(anna)).toMatchObject({ endsAt: evening(200).endsAt });
+});
+
+test('an internal event cannot be made public once a member has a shift in it', async () => {
+  const { id } = await foundGroup(host);
+  await admit(host, id, anna);
+  post = await publishFestival(host, [CAKE], { visibility: 'groupInternal', groupIds: [id] });
+  await take(anna, post, CAKE);
+  expect(await refusalOf(edit({}, { visibility: 'region' }))).toBe('audienceLocked');
 });

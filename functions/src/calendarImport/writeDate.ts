@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 
 import type { EventPost } from '@/domain/events/eventPost';
-import { homeOfAuthor, isForGroups } from '@/domain/posts/addressing';
+import { homeOfAuthor, isAudienceLocked } from '@/domain/posts/addressing';
 import type { PostInput } from '@/domain/posts/calls';
 import type { Post } from '@/domain/posts/post';
 import type { Region } from '@/domain/regions';
@@ -71,10 +71,9 @@ function inputFor(
   };
 }
 
-/** What members wrote among themselves stays among them, whoever sees the other dates. */
+/** A date to which members have responded stays among them, whoever sees the other dates. */
 function keepsReaders(before: ImportedPost, { origin }: Step): boolean {
-  const isLocked = isForGroups(before.visibility) && before.commentCount > 0;
-  return isLocked || dequal(before.origin.readers, origin.readers);
+  return isAudienceLocked(before) || dequal(before.origin.readers, origin.readers);
 }
 
 /** A file can take back its own cancellation, but not an editor's. */

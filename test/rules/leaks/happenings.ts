@@ -1,0 +1,170 @@
+/** What can happen in a world. Each makes its calls, and notes the outcome among the facts. */
+import { randomUUID } from 'node:crypto';
+
+import { say } from '@/dev/demo/messages';
+import { threadIdOf } from '@/domain/chat/thread';
+import { DAY } from '@/domain/durations';
+import { saveComment } from '@/functions/src/comments/saveComment';
+import { users } from '@/functions/src/core/collections';
+import { changeMembership } from '@/functions/src/groups/changeMembership';
+import { savePost } from '@/functions/src/posts/savePost';
+import { deleteAccount } from '@/functions/src/rights/deleteAccount';
+import { moveHome } from '@/functions/src/rights/moveHome';
+
+import { answer } from '../../support/events';
+import { dismiss, hide, report, targetOf } from '../../support/moderation';
+import { refusalOf, server } from '../../support/server';
+import { CAKE, take } from '../../support/shifts';
+import { isMeantFor, isMember, isPublic, maySee } from './whoMaySee';
+import { newWord } from './world';
+
+const TYPES = ['news', 'event', 'event', 'helpSeek', 'marketOffer'];
+
+function detailsOf(type) {
+  const startsAt = server.time + 7 * DAY;
+  const event = { startsAt, endsAt: startsAt, place: 'Hall', shifts: [{ ...CAKE, needed: 9 }] };
+  if (type === 'event') return { event };
+  return type === 'marketOffer' ? { market: { isFree: true, category: 'other' } } : {};
+}
+
+function chooseReaders({ pick, places, groups }, writer, asGroup) {
+  const own = asGroup ? [asGroup] : groups.filter((group) => isMember(writer, group));
+  const region = places.filter(({ regionId }) => regionId === writer.home.regionId);
+  const { home } = asGroup ?? writer;
+  const choice = pick([
+    { visibility: 'region' },
+    ...(region.includes(home) ? [{ visibility: 'municipality', place: home }] : []),
+    ...(own.length > 0 ? [{ visibility: 'groups', groups: [pick(own), pick(own)] }] : []),
+    ...(own.length > 0 ? [{ visibility: 'groupInternal', groups: [pick(own)] }] : []),
+  ]);
+  return { place: pick(region), groups: [], onWebsite: pick([true, true, false]), ...choice };
+}
+
+function save(writer, { id, type, word, visibility, place, groups, asGroup, onWebsite }) {
+  return writer.call(savePost, {
+    ...{ id, type, visibility, onWebsite, title: word, body: '', ...detailsOf(type) },
+    municipalityId: place.id,
+    groupIds: groups.map((group) => group.id),
+    authorGroupId: asGroup?.id,
+  });
+}
+
+export async function write(world, { person, group }) {
+  const asGroup = group.editors.has(person) ? group : undefined;
+  const post = {
+    ...{ id: randomUUID(), word: newWord(world), type: world.pick(TYPES), author: person, asGroup },
+    ...{ isHidden: false, comments: [], coming: new Set(), helping: new Set() },
+    ...chooseReaders(world, person, asGroup),
+  };
+  await save(person, post);
+  world.posts.push(post);
+}
+
+async function changeReaders(world, { post }) {
+  const writer = post.asGroup?.owner ?? post.author;
+  if (writer.isGone) return;
+  const readers = chooseReaders(world, writer, post.asGroup);
+  const hasResponses = post.comments.length + post.coming.size + post.helping.size > 0;
+  const getsOut = isPublic(readers) || readers.groups.some((one) => !post.groups.includes(one));
+  const isLocked = !isPublic(post) && hasResponses && getsOut;
+  const outcome = await refusalOf(save(writer, { ...post, ...readers }));
+  expect(outcome).toBe(isLocked ? 'audienceLocked' : 'not refused');
+  if (!isLocked) Object.assign(post, readers);
+}
+
+async function respond(world, { person, post }) {
+  const comment = { id: randomUUID(), postId: post.id, body: newWord(world) };
+  const ways = [
+    [() => person.call(saveComment, comment), () => post.comments.push({ ...comment, person })],
+    [() => answer(person, post), () => post.coming.add(person)],
+    [() => take(person, post, CAKE), () => post.helping.add(person)],
+  ];
+  const [call, note] = post.type === 'event' ? world.pick(ways) : ways[0];
+  expect(await refusalOf(call())).toBe(maySee(person, post) ? 'not refused' : 'notFound');
+  if (maySee(person, post)) note();
+}
+
+async function moderate({ people, moderator }, { post }) {
+  const reporter = people.find((person) => person !== post.author && isMeantFor(person, post));
+  if (!reporter) return;
+  await report(reporter, targetOf('post', post));
+  await (post.isHidden ? dismiss : hide)(moderator, targetOf('post', post));
+  post.isHidden = !post.isHidden;
+}
+
+async function changeStanding({ pick }, { person, group }) {
+  const ask = (action) => person.call(changeMembership, { groupId: group.id, action });
+  const decide = (action) =>
+    group.owner.call(changeMembership, { groupId: group.id, action, userId: person.id });
+  if (person === group.owner || group.removed.has(person)) return;
+  group.editors.delete(person);
+  if (group.members.delete(person)) {
+    if (pick([true, false])) group.removed.add(person);
+    await (group.removed.has(person) ? decide('remove') : ask('leave'));
+  } else if (group.asking.delete(person)) {
+    await decide('approve');
+    group.members.add(person);
+  } else if (person.home.regionId !== group.home.regionId) {
+    expect(await refusalOf(ask('join'))).toBe('notFound');
+  } else {
+    await ask('join');
+    (group.joinMode === 'open' ? group.members : group.asking).add(person);
+  }
+}
+
+async function chat(world, { group }) {
+  const text = newWord(world);
+  await say(server.services, group.owner, { threadId: threadIdOf.group(group.id), text });
+  group.messages.push(text);
+}
+
+async function turnOff({ places }, { person, place }) {
+  if (place === person.home || place.regionId !== person.home.regionId) return;
+  person.turnedOff.add(place);
+  const on = places.filter((one) => one.regionId === place.regionId && !person.turnedOff.has(one));
+  const selectedMunicipalityIds = on.map(({ id }) => id);
+  await users().doc(person.id).update({ selectedMunicipalityIds });
+}
+
+async function move(_, { person, place }) {
+  if (person.hasMoved) return;
+  await person.call(moveHome, { postalCode: place.postalCodes[0] });
+  if (place.regionId !== person.home.regionId) person.turnedOff.clear();
+  person.turnedOff.delete(place);
+  Object.assign(person, { home: place, hasMoved: true });
+}
+
+async function quit({ people, groups }, { person }) {
+  if (people.some(({ isGone }) => isGone) || groups.some(({ owner }) => owner === person)) return;
+  await person.call(deleteAccount, {});
+  groups.forEach(({ members }) => members.delete(person));
+  person.isGone = true;
+}
+
+const times = (count, happening) => Array(count).fill(happening);
+
+export const HAPPENINGS = [
+  ...times(12, respond),
+  ...times(4, changeStanding),
+  ...times(4, changeReaders),
+  ...times(3, turnOff),
+  ...times(2, write),
+  ...times(2, moderate),
+  ...times(2, chat),
+  ...times(2, move),
+  quit,
+];
+
+export async function letHappen(world, happening) {
+  const { pick, people, groups, posts, places } = world;
+  const person = pick(people.filter(({ isGone }) => !isGone));
+  await happening(world, { person, group: pick(groups), post: pick(posts), place: pick(places) });
+  await server.runJobs();
+  // Whoever an event is no longer meant for loses their place and their shift.
+  for (const post of posts) {
+    for (const outsider of people.filter((one) => !isMeantFor(one, post))) {
+      post.coming.delete(outsider);
+      post.helping.delete(outsider);
+    }
+  }
+}

@@ -1,0 +1,83 @@
+import fc from 'fast-check';
+
+import { notifications } from '@/functions/src/core/collections';
+import { exportData } from '@/functions/src/rights/exportData';
+
+import { takePhoneOf } from '../../support/lists';
+import { readAll, server } from '../../support/server';
+import { HAPPENINGS, letHappen, write } from './happenings';
+import { directViews, listViews, websiteViews } from './views';
+import { isMember, mayOpen } from './whoMaySee';
+import { foundWorld, wordsIn } from './world';
+
+const WORLDS = Number(process.env.TILIA_WORLDS ?? 2);
+const FIRST_POSTS = 10;
+const LATER_HAPPENINGS = 60;
+
+async function expectExactly({ name: whose }, views) {
+  const answers = await Promise.all(views.map(([, answer]) => answer));
+  const byName = (wordsAt) =>
+    Object.fromEntries(views.map(([name], index) => [`${whose}: ${name}`, wordsAt(index)]));
+  expect(byName((at) => wordsIn(answers[at]))).toEqual(byName((at) => wordsIn(views[at][2])));
+}
+
+function expectNothingForbidden(person, { posts, groups }, answer) {
+  const allowed = [
+    ...posts.filter((post) => mayOpen(person, post)).map(({ word }) => word),
+    ...posts
+      .flatMap(({ comments }) => comments.filter((one) => one.person === person))
+      .map(({ body }) => body),
+    ...groups.filter((group) => isMember(person, group)).flatMap(({ messages }) => messages),
+  ];
+  const forbidden = wordsIn(answer).filter((word) => !allowed.includes(word));
+  expect({ [person.name]: forbidden }).toEqual({ [person.name]: [] });
+}
+
+/** Returns the pushes. Each is held against the world as it stood when it was sent. */
+async function liveThrough(world, history) {
+  const all = [];
+  for (const happening of history) {
+    await letHappen(world, happening);
+    for (const push of server.pushes.splice(0)) {
+      const recipient = [...world.people, world.moderator].find(({ id }) => id === push.to);
+      expectNothingForbidden(recipient, world, push);
+      all.push(push);
+    }
+  }
+  return all;
+}
+
+async function expectNoLeaks(draw) {
+  const world = await foundWorld(draw);
+  const pushes = await liveThrough(world, [
+    ...Array(FIRST_POSTS).fill(write),
+    ...Array.from({ length: LATER_HAPPENINGS }, () => world.pick(HAPPENINGS)),
+  ]);
+  expect(wordsIn(pushes)).not.toEqual([]);
+
+  for (const group of world.groups) await expectExactly(group, websiteViews(group, world));
+  for (const person of world.people) {
+    takePhoneOf(person);
+    await expectExactly(person, directViews(person, world));
+    if (person.isGone) continue;
+    await expectExactly(person, await listViews(person, world));
+
+    const pushed = wordsIn(pushes.filter(({ to }) => to === person.id));
+    const listed = wordsIn(await readAll(notifications.of(person.id)));
+    expect(pushed).toEqual(expect.arrayContaining(listed));
+    const exported = await person.call(exportData, {});
+    expectNothingForbidden(person, world, { ...exported, notifications: [] });
+  }
+}
+
+test.each(Array.from({ length: WORLDS }, (_, index) => index + 1))(
+  'in random world %i, everyone sees what is meant for them and nothing else',
+  (seed) =>
+    fc.assert(fc.asyncProperty(fc.gen(), expectNoLeaks), {
+      seed,
+      numRuns: 1,
+      unbiased: true,
+      endOnFailure: true,
+    }),
+  180_000,
+);

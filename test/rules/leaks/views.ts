@@ -1,0 +1,125 @@
+/** Every way in which texts reach a person, as [name, what it gives, what it should give]. */
+import { threadIdOf } from '@/domain/chat/thread';
+import { exportCalendar } from '@/functions/src/calendars/exportCalendar';
+import { calendarFeed } from '@/functions/src/calendars/subscription';
+import { regions, users } from '@/functions/src/core/collections';
+import { groups as storedGroups } from '@/functions/src/groups/collections';
+import { search } from '@/functions/src/search/search';
+import { websiteFeed } from '@/functions/src/website/websiteFeed';
+import { messagesSource, threadsSource } from '@/lib/api/chat';
+import { commentsSource } from '@/lib/api/comments';
+import * as events from '@/lib/api/events';
+import { forumSource, publicPostsSource } from '@/lib/api/groups';
+import { marketSource } from '@/lib/api/market';
+import { postSource, sectionSource } from '@/lib/api/posts';
+import { helpedEventsSource } from '@/lib/api/shifts';
+
+import { rowsOf, rowsUnlessDenied } from '../../support/lists';
+import { read, server } from '../../support/server';
+import * as rule from './whoMaySee';
+
+const fetchFeed = (feed, url) => feed.answer(server.services, new URL(url).pathname);
+const wordsOf = (posts, ...tests) =>
+  posts.filter((post) => tests.every((test) => test(post))).map(({ word }) => word);
+const ofType =
+  (...types) =>
+  (post) =>
+    types.includes(post.type);
+
+/** What anyone can ask for who knows an id or a link, even after their account is gone. */
+export function directViews(person, { posts, groups }) {
+  const sees = (post) => rule.maySee(person, post);
+  const opens = (post) => rule.mayOpen(person, post);
+  const own = groups.filter((group) => rule.isMember(person, group));
+  const ofOwnGroup = (post) => own.some((group) => rule.isForMembersOf(group, post));
+  const isInternal = (post) => !rule.isPublic(post);
+  const concerns = (post) =>
+    post.coming.has(person) || post.helping.has(person) || ofOwnGroup(post);
+  const ofEach = (things, sourceOf) =>
+    Promise.all(things.map(({ id }) => rowsUnlessDenied(sourceOf(id))));
+  const commented = posts.filter(({ comments }) => comments.length > 0);
+  const attended = posts.filter(({ coming }) => coming.size > 0);
+  const whoseGuestsShow = ofEach(attended, (id) => events.attendeesSource(id, 'accepted')).then(
+    (lists) => wordsOf(attended.filter((_, index) => lists[index].length > 0)),
+  );
+  return [
+    ['posts', ofEach(posts, postSource), wordsOf(posts, opens)],
+    ['guests', whoseGuestsShow, wordsOf(attended, opens)],
+    ['forums', ofEach(groups, forumSource), wordsOf(posts, sees, isInternal)],
+    [
+      'comments',
+      ofEach(commented, commentsSource),
+      posts.filter(sees).flatMap(({ comments }) => comments.map(({ body }) => body)),
+    ],
+    [
+      'messages',
+      ofEach(groups, (id) => messagesSource(threadIdOf.group(id))),
+      own.flatMap(({ messages }) => messages),
+    ],
+    [
+      'calendar subscription',
+      fetchFeed(calendarFeed, person.calendarUrl),
+      wordsOf(posts, sees, ofType('event'), concerns),
+    ],
+  ];
+}
+
+/** The app's lists, by its own queries. The rules must grant each of them. */
+export async function listViews(person, { posts, groups }) {
+  const user = await read(users().doc(person.id));
+  const account = { user, region: await read(regions().doc(user.regionId)) };
+  const now = server.time;
+  const upcoming = events.span.upcoming(now);
+  const anyItem = { type: 'all', category: 'all', onlyFree: false };
+  const seen = (...tests) => wordsOf(posts, (post) => rule.maySee(person, post), ...tests);
+  const followed = (...types) => seen((post) => rule.follows(person, post), ofType(...types));
+  const comes = (post) => post.coming.has(person);
+  const helps = (post) => post.helping.has(person);
+  const own = groups.filter((group) => rule.isMember(person, group));
+  const inAgenda = (post) => comes(post) || own.some((group) => rule.isForMembersOf(group, post));
+
+  function pagesOf(group) {
+    const isItsPublic = (post) => post.asGroup === group && rule.isPublic(post);
+    const isItsEvent = own.includes(group)
+      ? (post) => rule.isForMembersOf(group, post)
+      : isItsPublic;
+    return [
+      [
+        `posts of ${group.name}`,
+        read(storedGroups().doc(group.id)).then((stored) =>
+          rowsOf(publicPostsSource(stored, user)),
+        ),
+        seen(isItsPublic),
+      ],
+      [
+        `agenda of ${group.name}`,
+        rowsOf(events.groupAgendaSource(user, group.id, now)),
+        seen(ofType('event'), isItsEvent),
+      ],
+    ];
+  }
+
+  return [
+    ['feed', rowsOf(sectionSource(account, 'feed', 'all')), followed('news', 'event')],
+    ['help', rowsOf(sectionSource(account, 'help', 'all')), followed('helpSeek', 'event')],
+    ['market', rowsOf(marketSource(account, anyItem)), followed('marketOffer')],
+    ['events', rowsOf(events.eventsSource(account, upcoming)), followed('event')],
+    ['accepted', rowsOf(events.acceptedSource(account, upcoming)), seen(comes)],
+    ['shifts', rowsOf(helpedEventsSource(user, now)), seen(helps)],
+    ['agenda', rowsOf(events.agendaSource(user, now)), seen(ofType('event'), inAgenda)],
+    ['chats', rowsOf(threadsSource(user)), own.flatMap(({ messages }) => messages.slice(-1))],
+    ['search', person.call(search, { query: 'linden' }), seen()],
+    ['calendar export', person.call(exportCalendar, {}), [...seen(comes), ...seen(helps)]],
+    ...groups.flatMap(pagesOf),
+  ];
+}
+
+export function websiteViews(group, { posts }) {
+  const { calendarUrl, rssUrl } = group.links;
+  const isShown = (post) => rule.isOnWebsiteOf(group, post);
+  return [
+    ['calendar', fetchFeed(websiteFeed, calendarUrl), wordsOf(posts, isShown, ofType('event'))],
+    ['news', fetchFeed(websiteFeed, rssUrl), wordsOf(posts, isShown)],
+    ['page', fetchFeed(websiteFeed, rssUrl.replace(/rss$/, 'html')), wordsOf(posts, isShown)],
+  ];
+}
