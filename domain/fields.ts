@@ -6,19 +6,35 @@ import { z } from 'zod';
 
 import { lengthOf, tidy, tidyLine } from './text';
 
-/** Safe as a document id and in a route. */
-export const id = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);
+/** Safe as a document id, in a route and as a key of an object, which `constructor` is not. */
+export const id = z
+  .string()
+  .regex(/^[A-Za-z0-9][\w-]{0,127}$/)
+  .refine((name) => !(name in Object.prototype));
 
 const START_OF_2100 = 4_102_444_800_000;
 
 /** Milliseconds since 1970. */
 export const moment = z.number().int().min(0).max(START_OF_2100);
 
-export const pictureUrl = z.string().min(1).max(2000);
+/** Stored as it comes. Firestore takes no half of an emoji. */
+export function verbatim(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .max(maxLength, { abort: true })
+    .regex(/^\P{Cs}+$/u);
+}
+
+/** Pictures are looked up by URL, and Firestore indexes the first 1,500 bytes of a value. */
+export const pictureUrl = verbatim(1500);
+
+/** Room for what tidying takes away. Longer text is refused untouched: tidying it takes minutes. */
+const UNTIDY_ALLOWANCE = 4;
 
 function tidied(clean: (text: string) => string, maxLength: number): z.ZodString {
   return z
     .string()
+    .max(maxLength * UNTIDY_ALLOWANCE, { error: 'tooLong', abort: true })
     .overwrite(clean)
     .refine((text) => lengthOf(text) <= maxLength, 'tooLong');
 }

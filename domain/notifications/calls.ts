@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { contract } from '../contract';
-import { id } from '../fields';
+import { id, verbatim } from '../fields';
 
-const token = z.string().min(1).max(4096);
+const token = verbatim(4096);
 
 export const registerPushTokenCall = contract(
   'registerPushToken',

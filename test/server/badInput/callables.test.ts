@@ -1,0 +1,48 @@
+import { REFUSAL_CODES } from '@/domain/refusal';
+import { ENDPOINTS } from '@/functions/src/createFunctions';
+
+import { server } from '../../support/server';
+import { changedPaths, restoreSnapshot } from '../../support/snapshot';
+import { VALID_CALLS } from '../../support/validCalls';
+import { doubtfulMutations, invalidMutations } from './mutations';
+
+const CALLABLES = ENDPOINTS.map(({ name, deploy }) => [name, deploy(server.services)]).filter(
+  ([, deployed]) => deployed.__endpoint.callableTrigger,
+);
+
+function judge({ details }) {
+  const written = changedPaths();
+  if (written.length > 0) return `refused, but wrote ${written}`;
+  const isRefusal = REFUSAL_CODES.includes(details?.code) && details.code !== 'internal';
+  return isRefusal ? 'refused' : 'failed';
+}
+
+describe.each(CALLABLES)('%s', (name, deployed) => {
+  const examples = VALID_CALLS.filter((call) => call.name === name);
+
+  async function outcomesOf(mutationsOf) {
+    const outcomes = [];
+    for (const { caller, prepare } of examples) {
+      await restoreSnapshot();
+      for (const { label, input } of mutationsOf(await prepare())) {
+        await restoreSnapshot();
+        const request = { data: input, auth: { uid: caller.id }, rawRequest: new Map() };
+        outcomes.push([label, await deployed.run(request).then(() => 'accepted', judge)]);
+      }
+    }
+    return outcomes;
+  }
+
+  test('has an example in VALID_CALLS, and refuses each invalid change to it', async () => {
+    expect(examples).not.toEqual([]);
+    const outcomes = await outcomesOf(invalidMutations);
+    expect(outcomes.filter(([, outcome]) => outcome !== 'refused')).toEqual([]);
+  });
+
+  test('takes a doubtful value or refuses it whole', async () => {
+    const outcomes = await outcomesOf(doubtfulMutations);
+    expect(outcomes.filter(([, outcome]) => !['accepted', 'refused'].includes(outcome))).toEqual(
+      [],
+    );
+  });
+});
