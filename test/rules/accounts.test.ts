@@ -1,5 +1,3 @@
-import { getFirestore } from 'firebase-admin/firestore';
-
 import { notifications } from '@/functions/src/core/collections';
 import { pushTokenRef, registerPushToken } from '@/functions/src/notifications/pushTokens';
 
@@ -122,13 +120,3 @@ test('a push token is read by its owner, and written by nobody', async () => {
   expect(await whoMayRead(path)).toEqual(['owner']);
   expect(await whoMayUpdate(path, { userId: people.neighbour.id })).toEqual([]);
 });
-
-test.each(['phoneNumbers', 'smsCodes', 'rateCounters', 'tombstones', 'jobs', '_devOutbox'])(
-  'no client reads or writes %s',
-  async (name) => {
-    const path = `${name}/${own}`;
-    await getFirestore().doc(path).set({ userId: own });
-    expect(await whoMayRead(path)).toEqual([]);
-    expect(await whoMaySet(path, { userId: own })).toEqual([]);
-  },
-);

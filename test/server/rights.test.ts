@@ -1,5 +1,3 @@
-import { readdirSync, readFileSync } from 'node:fs';
-
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 
 import { newMessage } from '@/domain/chat/message';
@@ -31,6 +29,7 @@ import { HOLDINGS, IMPERSONAL_COLLECTIONS } from '@/functions/src/rights/holding
 import { takeShift } from '@/functions/src/shifts/takeShift';
 import { thankPost } from '@/functions/src/thanks/thankPost';
 
+import { collectionNames } from '../support/collectionNames';
 import { admit, formTeam, foundGroup } from '../support/groups';
 import { read, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
@@ -111,17 +110,6 @@ async function liveAFullLife() {
   };
   await requestCode.run(server.services, { address: '' }, again);
   return { post, poll, commentId, event, club, clubPost, beatsPicture, messageId };
-}
-
-/** Every collection that the server's code or the rules name. */
-function collectionNames() {
-  const files = readdirSync('functions/src', { recursive: true }).filter((name) =>
-    name.endsWith('.ts'),
-  );
-  const code = files.map((name) => readFileSync(`functions/src/${name}`, 'utf8')).join();
-  const declared = code.matchAll(/collection<[^=]*?>\(\s*(?:'\w+',\s*)?'(\w+)'/g);
-  const ruled = readFileSync('firestore.rules', 'utf8').matchAll(/match \/(\w+)\/{\w+} /g);
-  return [...new Set([...declared, ...ruled].map(([, name]) => name))].sort();
 }
 
 async function wholeDatabase() {
