@@ -13,8 +13,11 @@ export const ENDPOINTS = [
   ...jobEndpoints(JOB_KINDS),
 ];
 
+/** The usual 60 would cut off a large import, or a transaction that needs all its attempts. */
+const timeoutSeconds = 300;
+
 /** Every Cloud Function by name, working with the services that the entry point hands in. */
 export function createFunctions(services: ServerServices): Record<string, object> {
-  setGlobalOptions({ region: SERVER_LOCATION });
+  setGlobalOptions({ region: SERVER_LOCATION, timeoutSeconds });
   return Object.fromEntries(ENDPOINTS.map((one) => [one.name, one.deploy(services)]));
 }

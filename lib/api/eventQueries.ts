@@ -18,7 +18,7 @@ export interface EventScope {
 }
 
 function postsFor({ audiences, filters = [] }: EventScope, further: Filter[]): Query[] {
-  return audienceChunks(audiences, filters.length + further.length).map((chunk) =>
+  return audienceChunks(audiences, [...filters, ...further]).map((chunk) =>
     filtered('posts', [['audiences', 'array-contains-any', chunk], ...filters, ...further]),
   );
 }
@@ -53,7 +53,7 @@ export function eventsIn(scope: EventScope, after: EventPost | undefined): Query
 
 /** Asks through the audiences, so that an event that is hidden or closed off just drops out. */
 export function eventsWithIds(ids: string[], audiences: string[]): Query[] {
-  return audienceChunks(audiences, 1).flatMap((chunk) =>
+  return chunksOf(audiences, MAX_ALTERNATIVES).flatMap((chunk) =>
     chunksOf(ids, Math.floor(MAX_ALTERNATIVES / chunk.length)).map((someIds) =>
       filtered('posts', [
         ['audiences', 'array-contains-any', chunk],

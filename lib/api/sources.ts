@@ -70,7 +70,7 @@ export function listSource<Row extends Identified>(list: ListDescription<Row>): 
 
   function pageQueries(after: Row | undefined): Query[] {
     const alternatives = audiences
-      ? audienceChunks(audiences, filters.length).map((chunk): Filter[] => [
+      ? audienceChunks(audiences, filters).map((chunk): Filter[] => [
           ['audiences', 'array-contains-any', chunk],
         ])
       : [[]];

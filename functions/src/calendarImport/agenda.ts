@@ -3,9 +3,6 @@ import { byStart, isEvent, type EventPost } from '@/domain/events/eventPost';
 
 import { posts } from '../core/collections';
 
-/** Keeps a commit well under Firestore's 10 MB, even with the longest texts. */
-export const POSTS_A_COMMIT = 200;
-
 /** The group's own events that are not over, imported or not. */
 export async function readOwnEvents(groupId: string, now: number): Promise<EventPost[]> {
   const { docs } = await posts()

@@ -5,7 +5,6 @@ import {
 } from '@/domain/calendarImport/calls';
 import { HOURLY_IMPORTS, MAX_AGENDA_DATES } from '@/domain/calendarImport/limits';
 import { MEMBERS_ONLY } from '@/domain/calendarImport/origin';
-import { chunksOf } from '@/domain/chunks';
 import { mayInGroup } from '@/domain/groups/roles';
 import { refuseUnless } from '@/domain/refusal';
 
@@ -16,7 +15,8 @@ import { posts } from '../core/collections';
 import { tombstoneOf } from '../core/sends';
 import { transact } from '../core/transaction';
 import { readAuthorGroup } from '../posts/authorGroup';
-import { POSTS_A_COMMIT, readOwnEvents } from './agenda';
+import { readOwnEvents } from './agenda';
+import { inCommits } from './commits';
 import { fileDateOf, readComingYear, type FileDate } from './fileDates';
 import { calendarsIn, recognise } from './pairing';
 import { planImport, type Step } from './plan';
@@ -83,7 +83,7 @@ async function withoutDeleted(steps: Step[]): Promise<Step[]> {
 /** If this is cut short, importing the file again does what is left. */
 async function carryOut(steps: Step[], importing: Omit<Importing, 'tx'>): Promise<void> {
   const possible = steps.filter(({ outcome }) => outcome !== 'tooLong');
-  for (const some of chunksOf(possible, POSTS_A_COMMIT)) {
+  for (const some of inCommits(possible)) {
     await transact(async (tx) => {
       const stored = await tx.getAll(some.map(({ postId }) => posts().doc(postId)));
       some.forEach((step, index) => writeDate(step, stored[index], { ...importing, tx }));

@@ -9,7 +9,8 @@ import { posts } from '../core/collections';
 import { tombstoneOf } from '../core/sends';
 import { transact } from '../core/transaction';
 import { removePost } from '../posts/deletePost';
-import { POSTS_A_COMMIT, readOwnEvents } from './agenda';
+import { readOwnEvents } from './agenda';
+import { POSTS_A_COMMIT } from './commits';
 import { calendarsIn, isImported } from './pairing';
 
 export const removeCalendar = residentCall(

@@ -20,8 +20,14 @@ interface SearchEntry {
 
 export const searchEntries = collection<SearchEntry>('searchEntries');
 
+/**
+ * For all entries of a post together. Each is an index entry of some 250 bytes, and those count
+ * towards the 10 MiB of a commit. So only a very long post to many groups loses its last words.
+ */
+export const MAX_PREFIXES = 20_000;
+
 export function searchableText({ title, body, event, alert }: Post): string {
-  return [title, body, event?.place, alert?.translation?.title, alert?.translation?.body].join(' ');
+  return [title, event?.place, alert?.translation?.title, body, alert?.translation?.body].join(' ');
 }
 
 /** Search covers the whole region, whatever is selected under My region. */
@@ -40,12 +46,12 @@ export function indexPost(post: Post, { tx, before }: { tx: Transaction; before?
   const topic = topicOf(post);
   if (!tx.isFirst(`search/${topic}`)) return;
   const refOf = (key: string) => searchEntries().doc(`${topic}:${key}`);
+  const current = searchAudiences(post);
   const entry = {
     postId: post.id,
-    prefixes: wordPrefixes(searchableText(post)),
+    prefixes: wordPrefixes(searchableText(post)).slice(0, MAX_PREFIXES / current.length),
     createdAt: post.createdAt,
   };
-  const current = searchAudiences(post);
   current.forEach((key) => tx.set(refOf(key), { ...entry, audience: key }));
   searchAudiences(before)
     .filter((key) => !current.includes(key))

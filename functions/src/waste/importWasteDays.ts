@@ -1,4 +1,4 @@
-import { HOURLY_IMPORTS } from '@/domain/calendarImport/limits';
+import { HOURLY_IMPORTS, MAX_CALENDAR_DATES } from '@/domain/calendarImport/limits';
 import { dayOf, monthOf } from '@/domain/events/days';
 import { refuseUnless } from '@/domain/refusal';
 import { shortened, tidyLine } from '@/domain/text';
@@ -26,6 +26,8 @@ export const importWasteDays = residentCall(
       const coming = before.pickups.filter(({ day }) => day >= today);
       const zone = { ...before, pickups: revisedPickups(coming, inFile), importedAt: now };
       refuseUnless(kindsIn(zone.pickups).length <= WASTE_LIMITS.kinds, 'tooManyWasteKinds');
+      // Several files add up, and a zone's dates share one document.
+      refuseUnless(zone.pickups.length <= MAX_CALENDAR_DATES, 'calendarTooManyDates');
       if (!input.dryRun) {
         tx.set(wasteZones().doc(zone.id), zone);
         scheduleReminder(tx, zone, today);
