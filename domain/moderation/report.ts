@@ -37,7 +37,7 @@ export interface Report extends Target {
 }
 
 export function evidenceOfPost({ title, body, imageUrls, poll, event }: Post): Evidence {
-  const labels = poll?.options.map((option) => option.label) ?? [];
+  const labels = (poll?.options ?? event?.shifts ?? []).map(({ label }) => label);
   const texts = [body, ...labels, event?.place].filter(Boolean);
   return { kind: 'post', title, body: texts.join('\n'), imageUrls };
 }

@@ -5,6 +5,7 @@ import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { jobs } from '@/functions/src/jobs/job';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { savePost } from '@/functions/src/posts/savePost';
+import { search } from '@/functions/src/search/search';
 import { endSeries } from '@/functions/src/series/endSeries';
 
 import { answer } from '../support/events';
@@ -146,6 +147,16 @@ describe('the card', () => {
       host.call(cancelEvent, { postId: dates[1].id }),
     ]);
     expect(await cards()).toEqual([2]);
+  });
+
+  test('is what a search finds, whichever date was edited last', async () => {
+    await host.call(deletePost, { postId: dates[0].id });
+    await server.runJobs();
+    await edit(dates[3], {}, { title: 'Concert' });
+    await server.runJobs();
+    expect((await anna.call(search, { query: 'rehears' })).posts).toMatchObject([
+      { id: dates[1].id },
+    ]);
   });
 
   test('goes to a date that is moved ahead of the others', async () => {

@@ -33,8 +33,10 @@ export async function followSeriesSave(post: Post, saving: Saving): Promise<void
   const { before, input } = saving;
   if (!isSeriesDate(post)) return;
   if (!before && input.repeat) addLaterDates(post, input.repeat, saving);
-  if (isSeriesDate(before) && input.andFollowing)
+  if (isSeriesDate(before) && input.andFollowing) {
     await editLaterDates({ before, after: post }, saving);
+  }
+  reviewCards(saving.tx, post);
 }
 
 function addLaterDates(first: SeriesDate, repeat: RepeatInput, { tx }: Saving): void {
@@ -50,7 +52,6 @@ function addLaterDates(first: SeriesDate, repeat: RepeatInput, { tx }: Saving): 
       series: { ...first.series, position: index + 1 },
     });
   }
-  reviewCards(tx, first);
 }
 
 async function editLaterDates(edit: Edit, saving: Saving): Promise<void> {

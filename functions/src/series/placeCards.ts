@@ -9,7 +9,7 @@ import { scheduleOnce } from '../jobs/scheduleOnce';
 import { indexPost } from '../search/entries';
 import { readDates } from './readDates';
 
-/** After a date was added, moved, cancelled, hidden or deleted, or its open shifts changed. */
+/** After a date was saved, cancelled, hidden or deleted, or its open shifts changed. */
 export function reviewCards(tx: Transaction, { series }: Post): void {
   if (series && tx.isFirst(`cards/${series.id}`)) enqueue(tx, placeCards, { seriesId: series.id });
 }
