@@ -6,14 +6,12 @@ import { TIME_ZONE } from '@/domain/deployment';
 import { dayOf } from '@/domain/events/days';
 import { importCalendar } from '@/functions/src/calendarImport/importCalendar';
 import { users } from '@/functions/src/core/collections';
-import { setOfficial } from '@/functions/src/official/setOfficial';
 import { importWasteDays } from '@/functions/src/waste/importWasteDays';
 import { saveWasteZone } from '@/functions/src/waste/manageZones';
 
 import { calendarFile } from './calendarFiles';
 import type { Demo } from './demo';
 
-const BALSTHAL = '2422';
 const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY, SATURDAY] = [1, 2, 3, 4, 5, 6] as const;
 
 const everyWeeks = (interval: number): string => `RRULE:FREQ=WEEKLY;INTERVAL=${interval}`;
@@ -48,7 +46,6 @@ async function seedClubCalendar(demo: Demo): Promise<void> {
 
 async function seedWasteDays(demo: Demo): Promise<void> {
   const { sandra, anna, heidi } = demo.people;
-  await setOfficial('gemeinde', BALSTHAL);
   const zones = [
     { zoneId: 'dorf', name: 'Dorf', refuse: TUESDAY, green: FRIDAY },
     { zoneId: 'klus', name: 'Klus', refuse: THURSDAY, green: MONDAY },

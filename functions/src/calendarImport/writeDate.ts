@@ -45,7 +45,8 @@ export function writeDate(step: Step, before: Post | undefined, importing: Impor
   };
   tx.set(posts().doc(post.id), post);
   followEventEdit(post, saving);
-  indexPost(post, saving);
+  // Dates of one name share a search entry, which should not lead to the one that is off.
+  if (!event.cancelled) indexPost(post, saving);
 }
 
 function inputFor(
