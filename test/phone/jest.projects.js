@@ -9,6 +9,10 @@ function projectFor(platform) {
     roots: [__dirname],
     testMatch: [`${__dirname}/*.test.ts?(x)`, `${__dirname}/*.test.${platform}.ts?(x)`],
     resolver: `${__dirname}/support/resolver.js`,
+    // The chat library is published as ES modules only.
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('|expo|', '|expo|@flyerhq|'),
+    ),
     setupFilesAfterEnv: [`${__dirname}/support/nativeModules.ts`],
   };
 }
