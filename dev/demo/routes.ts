@@ -1,0 +1,64 @@
+import type { DemoPerson } from './logins';
+
+/** Who opens a route. A visitor is not signed in. */
+export type Viewer = DemoPerson | 'visitor';
+
+/**
+ * Every route, by at least one address that the demo fills. Accounts get random ids, so `:heidi`
+ * stands for that person's; `withUserIds` puts them in.
+ */
+const ADDRESSES = {
+  visitor: ['/welcome', '/name', '/home', '/rules', '/phone', '/code', '/legal'],
+  anna: [
+    '/',
+    '/events',
+    '/help',
+    '/market',
+    '/village',
+    '/post/katze',
+    '/post/markttag',
+    '/post/dorffest',
+    '/post/fahrt',
+    '/post/bicycle',
+    '/compose',
+    '/compose?type=poll',
+    '/search',
+    '/notifications',
+    '/chat',
+    '/chat/group_musikverein',
+    '/groups',
+    '/group/new',
+    '/group/hofladen',
+    '/neighbours',
+    '/user/:heidi',
+    '/region',
+    '/waste',
+    '/report?targetType=post&targetId=katze',
+    '/settings',
+    '/settings/blocked',
+    '/settings/calendar',
+    '/settings/delete',
+    '/settings/move',
+    '/settings/notifications',
+    '/settings/number',
+    '/nowhere',
+  ],
+  ruedi: [
+    '/compose?type=event&authorGroupId=musikverein',
+    '/group/musikverein',
+    '/group/musikverein/admin',
+    '/group/musikverein/contact',
+    '/group/musikverein/edit',
+    '/group/musikverein/import',
+    '/group/musikverein/members',
+    '/group/musikverein/removed',
+    '/group/musikverein/requests',
+    '/group/musikverein/team/vorstand',
+    '/group/musikverein/website',
+  ],
+  sandra: ['/post/rohrbruch', '/group/gemeinde/waste', '/group/gemeinde/waste/dorf'],
+  marco: ['/moderation', '/case/post_rendite'],
+  peter: ['/post/rendite', '/decision/post_rendite'],
+} satisfies Partial<Record<Viewer, string[]>>;
+
+export const DEMO_ROUTES = Object.entries(ADDRESSES) as [Viewer, addresses: string[]][];
