@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/theme';
 import { useBottomBars } from '@/hooks/useBottomClearance';
 import { useTheme } from '@/hooks/useTheme';
 
+import { AboveKeyboard } from './AboveKeyboard';
 import { Column } from './Column';
 import { Header, type HeaderProps } from './Header';
 
@@ -23,10 +24,9 @@ export function Screen({ children, footer, ...header }: Props): ReactElement {
   const bottom = useBottomBars();
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <AboveKeyboard
       // The keyboard covers the home bar, so the footer needs no room for it then.
-      keyboardVerticalOffset={footer ? FOOTER_PADDING - bottom : 0}
+      spare={footer ? bottom - FOOTER_PADDING : 0}
       style={[
         styles.screen,
         {
@@ -49,7 +49,7 @@ export function Screen({ children, footer, ...header }: Props): ReactElement {
           </Column>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

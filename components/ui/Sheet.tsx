@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, sizes, spacing } from '@/constants/theme';
@@ -8,6 +8,7 @@ import { useBottomInset } from '@/hooks/useBottomClearance';
 import { useSpring } from '@/hooks/useMotion';
 import { useTheme } from '@/hooks/useTheme';
 
+import { AboveKeyboard } from './AboveKeyboard';
 import { Backdrop } from './Backdrop';
 import { IconButton } from './IconButton';
 import { Layer } from './Layer';
@@ -65,9 +66,9 @@ export function Sheet({ visible, ...panel }: SheetProps): ReactElement {
   return (
     <Layer visible={visible} label={panel.title} onClose={panel.onClose}>
       <Backdrop onPress={panel.onClose} />
-      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+      <AboveKeyboard style={styles.frame}>
         <Panel {...panel} />
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       <Overlays />
     </Layer>
   );
