@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { answerDialog, type Question } from '@/lib/stores/dialog';
+import { answerDialog, passAnswerOn, useDialogStore, type Question } from '@/lib/stores/dialog';
 
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
@@ -14,42 +14,45 @@ import { Text } from './Text';
 
 const cancel = () => answerDialog(false);
 
-export function Dialog({
-  title,
-  message,
-  confirmLabel,
-  cancelLabel,
-  destructive,
-}: Question): ReactElement {
+function Panel({ title, message, confirmLabel, cancelLabel, destructive }: Question): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
+  // The layer removes its content when it has left the screen.
+  useEffect(() => passAnswerOn, []);
   return (
-    <Layer label={title} onClose={cancel}>
+    <View style={styles.frame}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={[styles.dialog, { backgroundColor: theme.card, borderColor: theme.border }]}
+        contentContainerStyle={styles.content}
+      >
+        <Column gap="sm">
+          <Text role="heading" variant="heading" centered>
+            {title}
+          </Text>
+          <Text tone="quiet" centered>
+            {message}
+          </Text>
+        </Column>
+        <Column gap="sm">
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'danger' : 'primary'}
+            onPress={() => answerDialog(true)}
+          />
+          <Button label={cancelLabel ?? t('kit.cancel')} variant="quiet" onPress={cancel} />
+        </Column>
+      </ScrollView>
+    </View>
+  );
+}
+
+export function Dialog(question: Question): ReactElement {
+  const isAnswered = useDialogStore(({ answer }) => answer !== null);
+  return (
+    <Layer visible={!isAnswered} label={question.title} onClose={cancel}>
       <Backdrop onPress={cancel} />
-      <View style={styles.frame}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={[styles.dialog, { backgroundColor: theme.card, borderColor: theme.border }]}
-          contentContainerStyle={styles.content}
-        >
-          <Column gap="sm">
-            <Text role="heading" variant="heading" centered>
-              {title}
-            </Text>
-            <Text tone="quiet" centered>
-              {message}
-            </Text>
-          </Column>
-          <Column gap="sm">
-            <Button
-              label={confirmLabel}
-              variant={destructive ? 'danger' : 'primary'}
-              onPress={() => answerDialog(true)}
-            />
-            <Button label={cancelLabel ?? t('kit.cancel')} variant="quiet" onPress={cancel} />
-          </Column>
-        </ScrollView>
-      </View>
+      <Panel {...question} />
     </Layer>
   );
 }

@@ -10,17 +10,29 @@ export interface Question {
 
 interface DialogState {
   open: { question: Question; resolve: (isConfirmed: boolean) => void } | null;
+  /** Set while the answered dialog is leaving the screen. */
+  answer: boolean | null;
 }
 
-export const useDialogStore = create<DialogState>(() => ({ open: null }));
+export const useDialogStore = create<DialogState>(() => ({ open: null, answer: null }));
 
-export function answerDialog(isConfirmed: boolean): void {
-  useDialogStore.getState().open?.resolve(isConfirmed);
-  useDialogStore.setState({ open: null });
+export function answerDialog(answer: boolean): void {
+  useDialogStore.setState({ answer });
+}
+
+/** Only once the dialog has left: until then, iOS can neither open nor close a sheet or picker. */
+export function passAnswerOn(): void {
+  const { open, answer } = useDialogStore.getState();
+  if (answer === null) return;
+  useDialogStore.setState({ open: null, answer: null });
+  open?.resolve(answer);
 }
 
 /** Asks before going on. A question that is still open counts as cancelled. */
 export function confirm(question: Question): Promise<boolean> {
-  answerDialog(false);
-  return new Promise((resolve) => useDialogStore.setState({ open: { question, resolve } }));
+  const { open, answer } = useDialogStore.getState();
+  open?.resolve(answer ?? false);
+  return new Promise((resolve) => {
+    useDialogStore.setState({ open: { question, resolve }, answer: null });
+  });
 }
