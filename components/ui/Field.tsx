@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 import { Column } from './Column';
 import { Fact } from './Fact';
@@ -20,6 +20,12 @@ export function Field({
   counter,
   children,
 }: FieldTexts & { children: ReactNode }): ReactElement {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (!error || Platform.OS !== 'ios') return;
+    AccessibilityInfo.announceForAccessibilityWithOptions(error, { queue: true });
+  }, [error]);
+
   return (
     <Column gap="sm">
       <Row spread>

@@ -14,6 +14,8 @@ export function Layer({ label, onClose, ...modal }: Props): ReactElement {
       {...modal}
       aria-label={label}
       onRequestClose={() => onClose()}
+      // Or iOS would turn a phone or tablet that lies on its side upright.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
