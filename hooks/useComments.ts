@@ -7,7 +7,7 @@ import { commentOutbox, type CommentText } from '@/lib/outboxes/comments';
 import type { Draft } from '@/lib/sync/draft';
 
 import { useAccount } from './useAccount';
-import { useDrafts } from './useDrafts';
+import { useSubmittedDrafts } from './useDrafts';
 import { useLiveList, type Live } from './useLiveList';
 
 export interface ShownComment extends Omit<Comment, 'hidden' | 'sendIds'> {
@@ -19,15 +19,15 @@ export interface ShownComment extends Omit<Comment, 'hidden' | 'sendIds'> {
 export function useComments(postId: string): Live<ShownComment> {
   const { user } = useAccount();
   const list = useLiveList(commentsSource(postId));
-  const { drafts } = useDrafts(commentOutbox);
+  const drafts = useSubmittedDrafts(commentOutbox);
 
   const rows = useMemo(() => {
     const byline = { authorUserId: user.id, authorName: fullName(user), authorPhotoUrl: null };
     const arrived = new Set(list.rows.flatMap((comment) => comment.sendIds));
     const byId = new Map<string, ShownComment>(list.rows.map((comment) => [comment.id, comment]));
     for (const draft of drafts) {
-      const { id, content, state, sendId, savedAt } = draft;
-      if (content.postId !== postId || state === 'unfinished' || arrived.has(sendId)) continue;
+      const { id, content, sendId, savedAt } = draft;
+      if (content.postId !== postId || arrived.has(sendId)) continue;
       const base = byId.get(id) ?? { ...byline, id, createdAt: savedAt, updatedAt: savedAt };
       byId.set(id, { ...base, ...content, draft });
     }

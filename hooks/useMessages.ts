@@ -1,6 +1,4 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import { fullName } from '@/domain/accounts/user';
 import { newMessage, type Message } from '@/domain/chat/message';
@@ -9,6 +7,7 @@ import { messageOutbox, type MessageText } from '@/lib/outboxes/messages';
 import type { Draft } from '@/lib/sync/draft';
 
 import { useAccount } from './useAccount';
+import { useSubmittedDrafts } from './useDrafts';
 import { useLiveList, type Live } from './useLiveList';
 
 export interface ShownMessage extends Message {
@@ -20,27 +19,20 @@ export interface ShownMessage extends Message {
 export function useMessages(threadId: string): Live<ShownMessage> {
   const { user } = useAccount();
   const list = useLiveList(messagesSource(threadId));
-  // Leaves out the draft in the field, so that typing redraws no message.
-  const submitted = useStore(
-    messageOutbox.store,
-    useShallow(({ drafts }) =>
-      drafts.filter(
-        ({ state, content }) => state !== 'unfinished' && content.threadId === threadId,
-      ),
-    ),
-  );
+  const submitted = useSubmittedDrafts(messageOutbox);
 
   const rows = useMemo(() => {
     const sender = { id: user.id, name: fullName(user) };
     const arrived = list.rows.filter(({ createdAt }) => createdAt !== NOT_YET_ACCEPTED);
     const unsent = submitted
+      .filter(({ content }) => content.threadId === threadId)
       .filter((draft) => !arrived.some(({ id }) => id === draft.id))
       .map((draft) => {
         const content = { ...draft.content, id: draft.id, imageUrl: null };
         return { ...newMessage(content, sender, draft.savedAt), draft };
       });
     return [...unsent.reverse(), ...arrived];
-  }, [list.rows, submitted, user]);
+  }, [list.rows, submitted, threadId, user]);
 
   return { ...list, rows };
 }
