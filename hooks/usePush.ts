@@ -1,8 +1,8 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
 
 import type { PushPayload } from '@/domain/services';
+import { onReturn } from '@/lib/device/foreground';
 import { useNetwork } from '@/lib/device/network';
 import { dotted } from '@/lib/i18n/dotted';
 import { openLink } from '@/lib/navigation';
@@ -16,11 +16,7 @@ export function usePush(): void {
   useEffect(() => {
     resumePush();
     // The permission may have changed in the phone's settings.
-    const watch = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && resumePush(),
-    );
-    return () => watch.remove();
+    return onReturn(resumePush);
   }, [online]);
 
   const pathname = usePathname();

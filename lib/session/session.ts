@@ -1,6 +1,8 @@
 import type { Account } from '@/domain/accounts/user';
+import { SECOND } from '@/domain/durations';
 import { onBackendUser, signInWithCode, signOutOfBackend } from '@/lib/api/accounts';
 import { reconnectNow } from '@/lib/api/connection';
+import { onReturn } from '@/lib/device/foreground';
 import { useNetwork } from '@/lib/device/network';
 import { inBackground } from '@/lib/failures';
 import { showLanguage } from '@/lib/i18n';
@@ -14,6 +16,9 @@ import { watchAccount } from './watchAccount';
 
 const ACCOUNT_FILE = 'account.json';
 
+/** After this long in the background, the system may have cut connections without a word. */
+const LONG_ABSENCE = 30 * SECOND;
+
 let stopWatching: (() => void) | undefined;
 
 /** Opens the account kept on the device. Firebase Auth is not waited for: offline, it takes long. */
@@ -26,10 +31,16 @@ export function resumeSession(): void {
     if (userId && userId !== backendUserId) leave();
   });
   useNetwork.subscribe(({ online }, before) => {
-    if (!online || before.online) return;
-    inBackground(reconnectNow());
-    OUTBOXES.forEach((outbox) => outbox.send());
+    if (online && !before.online) catchUp();
   });
+  onReturn((absence) => {
+    if (absence > LONG_ABSENCE) catchUp();
+  });
+}
+
+function catchUp(): void {
+  inBackground(reconnectNow());
+  OUTBOXES.forEach((outbox) => outbox.send());
 }
 
 export async function signIn(phone: string, code: string): Promise<void> {

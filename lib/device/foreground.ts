@@ -1,0 +1,13 @@
+import { AppState } from 'react-native';
+
+/** Reports each return to the app and how long it was away, until the result is called. */
+export function onReturn(listener: (absence: number) => void): () => void {
+  let leftAt: number | undefined;
+  const subscription = AppState.addEventListener('change', (state) => {
+    leftAt ??= Date.now();
+    if (state !== 'active') return;
+    listener(Date.now() - leftAt);
+    leftAt = undefined;
+  });
+  return () => subscription.remove();
+}
