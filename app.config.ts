@@ -10,6 +10,7 @@ const { themes } = tsx.require('./constants/theme.ts', __filename) as typeof The
 
 const { env } = process;
 const appId = env.TILIA_APP_ID ?? 'ch.tilia.app';
+const buildNumber = env.TILIA_BUILD_NUMBER ?? '1';
 
 const settings: Settings = {
   firebaseApiKey: env.TILIA_FIREBASE_API_KEY,
@@ -42,12 +43,15 @@ const config: ExpoConfig = {
   ),
   ios: {
     bundleIdentifier: appId,
+    buildNumber,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: appId,
+    versionCode: Number(buildNumber),
+    googleServicesFile: env.TILIA_GOOGLE_SERVICES_FILE,
     // Cached chats and drafts stay out of Google's backups.
     allowBackup: false,
     adaptiveIcon: {
@@ -64,7 +68,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: Object.keys(whyPhotos) }],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -72,7 +76,14 @@ const config: ExpoConfig = {
       'expo-image-picker',
       { photosPermission: whyPhotos.en, cameraPermission: false, microphonePermission: false },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: themes.light.primary }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: themes.light.primary,
+        defaultChannel: 'default',
+      },
+    ],
     [
       'expo-splash-screen',
       {
