@@ -1,4 +1,4 @@
-import { setGlobalOptions } from 'firebase-functions/options';
+import { setGlobalOptions, type GlobalOptions } from 'firebase-functions/options';
 
 import { SERVER_LOCATION } from '@/domain/deployment';
 
@@ -13,11 +13,23 @@ export const ENDPOINTS = [
   ...jobEndpoints(JOB_KINDS),
 ];
 
-/** The usual 60 would cut off a large import, or a transaction that needs all its attempts. */
-const timeoutSeconds = 300;
+const OPTIONS: GlobalOptions = {
+  region: SERVER_LOCATION,
+  // The usual 60 would cut off a large import, or a transaction that needs all its attempts.
+  timeoutSeconds: 300,
+  // A new project's quota may refuse the usual 100. Each instance serves 80 calls at once.
+  maxInstances: 10,
+  memory: '512MiB',
+};
 
-/** Every Cloud Function by name, working with the services that the entry point hands in. */
-export function createFunctions(services: ServerServices): Record<string, object> {
-  setGlobalOptions({ region: SERVER_LOCATION, timeoutSeconds });
+/**
+ * Every Cloud Function by name, working with the services that the entry point hands in.
+ * `options` is for what those services need of Firebase, such as their `secrets`.
+ */
+export function createFunctions(
+  services: ServerServices,
+  options?: GlobalOptions,
+): Record<string, object> {
+  setGlobalOptions({ ...OPTIONS, ...options });
   return Object.fromEntries(ENDPOINTS.map((one) => [one.name, one.deploy(services)]));
 }
