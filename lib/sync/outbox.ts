@@ -2,6 +2,7 @@ import { createStore } from 'zustand';
 
 import { backOff, SECOND } from '@/domain/durations';
 import type { RefusalCode } from '@/domain/refusal';
+import { sendIdAfter } from '@/domain/sendIds';
 import { useNetwork } from '@/lib/device/network';
 import { asRefusal, inBackground, tellFailure } from '@/lib/failures';
 import { newId } from '@/lib/ids';
@@ -112,7 +113,8 @@ export class Outbox<Content> {
   }
 
   private async add(writing: Writing<Content>, state: Draft<Content>['state']): Promise<void> {
-    const draft = { ...writing, state, sendId: newId(), refusal: null, savedAt: Date.now() };
+    const sendId = sendIdAfter(this.find(writing.id)?.sendId ?? newId());
+    const draft = { ...writing, state, sendId, refusal: null, savedAt: Date.now() };
     await this.replace(writing.id, draft).catch(() => {
       // It stays in memory, so that nothing typed is lost, but only what is on disk is sent.
       if (this.find(writing.id) === draft) this.hold(writing.id, { ...draft, state: 'unfinished' });

@@ -1,4 +1,5 @@
 import { HOUR, MINUTE } from '@/domain/durations';
+import { sendIdAfter } from '@/domain/sendIds';
 import { deleteComment } from '@/functions/src/comments/deleteComment';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { comments, posts, users } from '@/functions/src/core/collections';
@@ -81,6 +82,12 @@ describe('a repeated send', () => {
     const post = await publish(anna, { sendId: 'first' });
     await publish(anna, { ...post, sendId: 'second', title: 'Corrected' });
     await publish(anna, post);
+    expect((await stored(post)).title).toBe('Corrected');
+  });
+
+  test('that was overtaken by a correction changes nothing', async () => {
+    const post = await publish(anna, { sendId: sendIdAfter('draft_9'), title: 'Corrected' });
+    await publish(anna, { ...post, sendId: 'draft_9', title: 'Late' });
     expect((await stored(post)).title).toBe('Corrected');
   });
 
