@@ -1,3 +1,4 @@
+import { FirebaseError } from 'firebase/app';
 import { httpsCallable } from 'firebase/functions';
 import type { z } from 'zod';
 
@@ -5,6 +6,8 @@ import type { Contract } from '@/domain/contract';
 import { SECOND, withDeadline } from '@/domain/durations';
 import { isRefusalCode, Refusal, type RefusalDetails } from '@/domain/refusal';
 import { services } from '@/lib/services';
+
+import { reconnectNow } from './connection';
 
 const ANSWER_DEADLINE = 20 * SECOND;
 
@@ -20,6 +23,8 @@ export async function call<Schema extends z.ZodType, Result>(
 /** Waits a bounded time for any request to Firebase, and turns its failure into a `Refusal`. */
 export function answerTo<Result>(request: Promise<Result>): Promise<Result> {
   return withDeadline(request, ANSWER_DEADLINE).catch((error: unknown) => {
+    // A connection that has died in silence looks alive to the listeners, until they try anew.
+    if (!(error instanceof FirebaseError)) void reconnectNow();
     throw refusalIn(error);
   });
 }
