@@ -16,11 +16,14 @@ interface Scope {
   type?: PostType;
   /** Written as this group, or to it. */
   groupId?: string;
+  /** An edit of this post. */
+  postId?: string;
 }
 
-function isIn({ section, type, groupId }: Scope, post: PostForm): boolean {
+function isIn({ section, type, groupId, postId }: Scope, post: PostForm): boolean {
   return (
     (!section || SECTION_OF[post.type] === section) &&
+    (!postId || post.original?.id === postId) &&
     (!type || post.type === type) &&
     (!groupId || post.authorGroupId === groupId || post.groupIds.includes(groupId))
   );

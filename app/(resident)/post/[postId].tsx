@@ -6,6 +6,7 @@ import { CommentBar } from '@/components/comments/CommentBar';
 import { CommentList } from '@/components/comments/CommentList';
 import { PendingScreen } from '@/components/lists/PendingScreen';
 import { HiddenPost } from '@/components/moderation/HiddenPost';
+import { PostDrafts } from '@/components/posts/PostDrafts';
 import { PostOptions } from '@/components/posts/PostOptions';
 import { PostPage } from '@/components/posts/PostPage';
 import { Screen } from '@/components/ui/Screen';
@@ -30,7 +31,15 @@ export default function PostScreen(): ReactElement {
       {isHidden ? (
         <HiddenPost post={post} />
       ) : (
-        <CommentList postId={post.id} header={<PostPage post={post} />} />
+        <CommentList
+          postId={post.id}
+          header={
+            <>
+              <PostDrafts postId={post.id} />
+              <PostPage post={post} />
+            </>
+          }
+        />
       )}
     </Screen>
   );
