@@ -1,26 +1,33 @@
+import type { Resident } from '@/dev/demo/resident';
+import type { Target } from '@/domain/moderation/report';
 import { decideCase } from '@/functions/src/moderation/decideCase';
 import { appointModerator } from '@/functions/src/moderation/moderators';
 import { sendReport } from '@/functions/src/moderation/sendReport';
 
-export const targetOf = (targetType, { id }) => ({ targetType, targetId: id });
+import type { Village } from './village';
 
-export async function moderatorOf(village, name, municipality = village.balsthal) {
+export const targetOf = (targetType: Target['targetType'], { id }: { id: string }) => ({
+  targetType,
+  targetId: id,
+});
+
+export async function moderatorOf(village: Village, name: string, municipality = village.balsthal) {
   const moderator = await village.resident(name, municipality);
   await appointModerator(moderator.id, municipality.id);
   return moderator;
 }
 
-export const threeNeighbours = (village) =>
+export const threeNeighbours = (village: Village) =>
   Promise.all(['Rita', 'Rolf', 'Rosa'].map((name) => village.resident(name)));
 
-export const report = (reporter, target, reason = 'Insulting') =>
+export const report = (reporter: Resident, target: Target, reason = 'Insulting') =>
   reporter.call(sendReport, { ...target, reason });
 
-export const reportAll = (reporters, target) =>
+export const reportAll = (reporters: Resident[], target: Target) =>
   Promise.all(reporters.map((reporter) => report(reporter, target)));
 
-export const hide = (moderator, target, reason = 'Against the rules') =>
+export const hide = (moderator: Resident, target: Target, reason = 'Against the rules') =>
   moderator.call(decideCase, { ...target, verdict: 'hidden', reason });
 
-export const dismiss = (moderator, target) =>
+export const dismiss = (moderator: Resident, target: Target) =>
   moderator.call(decideCase, { ...target, verdict: 'dismissed' });

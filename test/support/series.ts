@@ -1,3 +1,4 @@
+import type { Resident } from '@/dev/demo/resident';
 import { HOUR } from '@/domain/durations';
 import { dayOf } from '@/domain/events/days';
 import { periodOn } from '@/domain/events/wallClock';
@@ -7,12 +8,12 @@ import { readDates } from '@/functions/src/series/readDates';
 import { publishEvent } from './events';
 
 /** From 20:00 to 22:00, or from another hour, so many days from today. */
-export const evening = (daysAhead, hour = 20) =>
+export const evening = (daysAhead: number, hour = 20) =>
   periodOn(dayOf(Date.now(), daysAhead), { from: hour * HOUR, until: 22 * HOUR });
 
 /** Four weekly evenings, the first a week from now. */
-export function publishSeries(author, event = {}, fields = {}) {
-  const repeat = { rhythm: 'weekly', until: evening(28).startsAt };
+export function publishSeries(author: Resident, event = {}, fields = {}) {
+  const repeat = { rhythm: 'weekly', until: evening(28).startsAt } as const;
   return publishEvent(
     author,
     { ...evening(7), ...event },
@@ -20,4 +21,4 @@ export function publishSeries(author, event = {}, fields = {}) {
   );
 }
 
-export const datesOf = (series) => transact((tx) => readDates(tx, series.id));
+export const datesOf = (series: { id: string }) => transact((tx) => readDates(tx, series.id));

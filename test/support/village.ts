@@ -39,6 +39,8 @@ export async function foundVillage(services: ServerServices) {
   return { regionId, balsthal, matzendorf, shared, resident };
 }
 
+export type Village = Awaited<ReturnType<typeof foundVillage>>;
+
 export const postInput = (fields: Partial<PostInput> = {}): PostInput => ({
   id: randomUUID(),
   type: 'news',
