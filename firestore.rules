@@ -89,12 +89,15 @@ service cloud.firestore {
           && user.selectedMunicipalityIds.size() <= region.municipalityIds.size()
           && user.selectedMunicipalityIds.hasOnly(region.municipalityIds)
           && user.homeMunicipalityId in user.selectedMunicipalityIds
-          && (user.get('waste', null) == null || isWasteChoice(user.waste));
+          && (user.get('waste', null) == null || isWasteChoice(user.waste))
+          && user.get('wantsLocalPosts', false) is bool;
       }
 
       allow get: if isOwner(userId);
       allow update: if isOwner(userId)
-        && changesOnly(['language', 'defaultVisibility', 'selectedMunicipalityIds', 'waste'])
+        && changesOnly([
+          'language', 'defaultVisibility', 'selectedMunicipalityIds', 'waste', 'wantsLocalPosts'
+        ])
         && hasValidSettings(request.resource.data);
 
       match /votes/{postId} {
@@ -138,7 +141,7 @@ service cloud.firestore {
       allow get: if isOwner(userId);
       allow create, update: if isOwner(userId)
         && request.resource.data.keys()
-          .hasOnly(['groups', 'chat', 'events', 'feed', 'localPosts', 'waste'])
+          .hasOnly(['groups', 'chat', 'events', 'feed', 'waste'])
         && request.resource.data.values().hasOnly([true, false]);
     }
 

@@ -22,6 +22,8 @@ export interface User {
   defaultVisibility: 'municipality' | 'region' | 'groups';
   language: Language;
   waste?: WasteChoice | null;
+  /** Here rather than with the preferences, so that a query finds the few who want them. */
+  wantsLocalPosts?: boolean;
   createdAt: number;
   movedAt?: number;
   deletedAt: number | null;
@@ -29,7 +31,7 @@ export interface User {
 
 export type UserSettings = Pick<
   User,
-  'selectedMunicipalityIds' | 'defaultVisibility' | 'language' | 'waste'
+  'selectedMunicipalityIds' | 'defaultVisibility' | 'language' | 'waste' | 'wantsLocalPosts'
 >;
 
 /** `profiles/{id}`: what the region sees of a person. */

@@ -7,8 +7,6 @@ export interface NotificationPrefs {
   events: boolean;
   /** Comments on one's own posts. */
   feed: boolean;
-  /** New posts in one's own municipality. */
-  localPosts: boolean;
   /** The evening before a collection, for those who have chosen a zone. */
   waste: boolean;
 }
@@ -18,12 +16,14 @@ export const DEFAULT_NOTIFICATION_PREFS: NotificationPrefs = {
   chat: true,
   events: true,
   feed: true,
-  localPosts: false,
   waste: true,
 };
 
-/** `essential` cannot be turned off: a moderator's decision, for example. */
-export type NotificationCategory = keyof NotificationPrefs | 'essential';
+/**
+ * `localPosts`, the new posts of a municipality, go only to users who ask for them. `essential`
+ * cannot be turned off: a moderator's decision, for example.
+ */
+export type NotificationCategory = keyof NotificationPrefs | 'localPosts' | 'essential';
 
 export interface Notice {
   category: NotificationCategory;
@@ -56,9 +56,13 @@ export interface Block {
   createdAt: number;
 }
 
+export function hasPreference(category: NotificationCategory): category is keyof NotificationPrefs {
+  return category in DEFAULT_NOTIFICATION_PREFS;
+}
+
 export function wants(
   prefs: Partial<NotificationPrefs> | undefined,
   category: NotificationCategory,
 ): boolean {
-  return category === 'essential' || (prefs?.[category] ?? DEFAULT_NOTIFICATION_PREFS[category]);
+  return !hasPreference(category) || (prefs?.[category] ?? DEFAULT_NOTIFICATION_PREFS[category]);
 }

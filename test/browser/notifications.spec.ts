@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { signIn } from '@/dev/tools/browser/signIn';
 import { saveComment } from '@/functions/src/comments/saveComment';
-import { notificationPrefs } from '@/functions/src/core/collections';
+import { users } from '@/functions/src/core/collections';
 import { pushTokens } from '@/functions/src/notifications/pushTokens';
 
 import { publish } from '../support/village';
@@ -62,8 +62,8 @@ test('a refused permission leaves a hint, and the switches and the list still wo
   await expect(control(page, 'New posts', 'switch')).not.toBeChecked();
   await tap(page, 'New posts', 'switch');
   await expect
-    .poll(async () => (await notificationPrefs().doc(anna.id).get()).data())
-    .toEqual({ localPosts: true });
+    .poll(async () => (await users().doc(anna.id).get()).data())
+    .toMatchObject({ wantsLocalPosts: true });
 
   await tap(page, 'Back');
   await publish(await village.resident('Beat'));

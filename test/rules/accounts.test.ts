@@ -37,6 +37,7 @@ describe('a user document', () => {
     const settings = {
       language: 'fr',
       defaultVisibility: 'municipality',
+      wantsLocalPosts: true,
       selectedMunicipalityIds: [village.balsthal.id],
     };
     expect(await whoMayUpdate(`users/${own}`, settings)).toEqual(['owner']);
@@ -49,6 +50,7 @@ describe('a user document', () => {
     { suspended: true },
     { homeMunicipalityId: 'other' },
     { language: 'xx' },
+    { wantsLocalPosts: 'yes' },
     { selectedMunicipalityIds: [] },
   ])('refuses %j', async (changes) => {
     expect(await whoMayUpdate(`users/${own}`, changes)).toEqual([]);

@@ -60,7 +60,7 @@ test('someone who may not read the post is not told', async () => {
 
 test('new posts in the municipality reach only those who asked for them', async () => {
   const [keen, quiet] = [await village.resident('Kim'), await village.resident('Quirin')];
-  await notificationPrefs().doc(keen.id).set({ localPosts: true });
+  await users().doc(keen.id).update({ wantsLocalPosts: true });
   await publish(anna);
   expect(await server.pushesTo(keen)).toEqual(['New in Balsthal']);
   expect(await server.pushesTo(quiet)).toEqual([]);

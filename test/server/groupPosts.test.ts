@@ -1,5 +1,5 @@
 import { saveComment } from '@/functions/src/comments/saveComment';
-import { notificationPrefs, posts } from '@/functions/src/core/collections';
+import { posts, users } from '@/functions/src/core/collections';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
 import { saveGroup } from '@/functions/src/groups/saveGroup';
 import { deletePost } from '@/functions/src/posts/deletePost';
@@ -81,7 +81,7 @@ test('someone who has left no longer changes what they wrote as the group', asyn
 });
 
 test('a member who also follows local posts is told once', async () => {
-  await notificationPrefs().doc(people.owner.id).set({ localPosts: true });
+  await users().doc(people.owner.id).update({ wantsLocalPosts: true });
   await publish(people.editor, asGroup);
   expect(await server.pushesTo(people.member)).toEqual(['New post by Farm shop']);
   expect(await server.pushesTo(people.owner)).toHaveLength(1);

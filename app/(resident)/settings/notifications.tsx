@@ -12,11 +12,12 @@ import { Text } from '@/components/ui/Text';
 import { wants } from '@/domain/notifications/notification';
 import { useAccount } from '@/hooks/useAccount';
 import { useLiveDocument } from '@/hooks/useLiveDocument';
+import { saveSettings } from '@/lib/api/accounts';
 import { notificationPrefsSource, saveNotificationPrefs } from '@/lib/api/notifications';
 import { attempt } from '@/lib/failures';
 import { goBack } from '@/lib/navigation';
 
-const CATEGORIES = ['chat', 'groups', 'events', 'feed', 'localPosts', 'waste'] as const;
+const CATEGORIES = ['chat', 'groups', 'events', 'feed', 'waste'] as const;
 
 export default function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -42,6 +43,14 @@ export default function NotificationSettingsScreen(): ReactElement {
               }
             />
           ))}
+          <SwitchRow
+            label={t('notifications.categories.localPosts.label')}
+            hint={t('notifications.categories.localPosts.hint')}
+            value={user.wantsLocalPosts ?? false}
+            onChange={(wantsLocalPosts) =>
+              attempt(() => saveSettings(user.id, { wantsLocalPosts }))
+            }
+          />
         </MenuCard>
       </ScrollBody>
     </Screen>

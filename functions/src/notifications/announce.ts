@@ -7,8 +7,16 @@ import { enqueue, pageAfter, STEP_SIZE, type JobKind } from '../jobs/job';
 import { sendPushes } from './sendPushes';
 import { whoShouldHear } from './whoShouldHear';
 
-/** Named people, or everyone who holds one of at most 30 audiences. */
-export type Recipients = { userIds: string[] } | { audiences: string[]; afterId?: string };
+interface Holders {
+  /** At most 30. */
+  audiences: string[];
+  /** Only those who have turned this on. Nobody else is even read. */
+  who?: 'wantsLocalPosts';
+  afterId?: string;
+}
+
+/** Named people, or everyone who holds one of some audiences. */
+export type Recipients = { userIds: string[] } | Holders;
 
 /** The one way to tell people something. It commits with its cause, and can never fail it. */
 export function announce(tx: Transaction, notice: Notice, to: Recipients): void {
@@ -44,7 +52,8 @@ async function nextPeople(
     return { people, rest: userIds.length > 0 ? { userIds } : null };
   }
   const holders = users().where('audiences', 'array-contains-any', to.audiences);
-  const { docs, lastId } = await pageAfter(tx, holders, to.afterId);
+  const willing = to.who ? holders.where(to.who, '==', true) : holders;
+  const { docs, lastId } = await pageAfter(tx, willing, to.afterId);
   return {
     people: docs.map((doc) => doc.data()),
     rest: lastId ? { ...to, afterId: lastId } : null,

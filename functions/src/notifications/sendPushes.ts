@@ -1,14 +1,16 @@
 import { warn } from 'firebase-functions/logger';
 
 import type { User } from '@/domain/accounts/user';
+import { chunksOf } from '@/domain/chunks';
 import { backOff, HOUR, MINUTE, SECOND, withDeadline } from '@/domain/durations';
 import type { Notice } from '@/domain/notifications/notification';
 
 import { enqueue, type JobKind, type StepContext } from '../jobs/job';
-import { pushTokenRef, pushTokens } from './pushTokens';
+import { pushTokenRef, pushTokens, type PushToken } from './pushTokens';
 
 const PUSH_DEADLINE = 15 * SECOND;
 const MAX_RETRIES = 5;
+const PEOPLE_A_QUERY = 30;
 
 type Recipient = Pick<User, 'id' | 'language'>;
 
@@ -22,7 +24,10 @@ interface Delivery {
 export const sendPushes: JobKind<Delivery> = {
   name: 'sendPushes',
   async step({ notice, recipients, failures }, context) {
-    const results = await Promise.allSettled(recipients.map((to) => push(notice, to, context)));
+    const tokens = await readTokens(recipients);
+    const results = await Promise.allSettled(
+      recipients.map((to) => push(notice, to, tokens, context)),
+    );
     const missed = recipients.filter((_, index) => results[index]?.status === 'rejected');
     if (missed.length === 0) return null;
 
@@ -35,11 +40,28 @@ export const sendPushes: JobKind<Delivery> = {
   },
 };
 
-async function push(notice: Notice, to: Recipient, { tx, services }: StepContext): Promise<void> {
+/** Outside the transaction: a conflict would repeat the step, and with it every push. */
+async function readTokens(recipients: Recipient[]): Promise<PushToken[]> {
+  const chunks = chunksOf(
+    recipients.map(({ id }) => id),
+    PEOPLE_A_QUERY,
+  );
+  const answers = await Promise.all(
+    chunks.map((ids) => pushTokens().where('userId', 'in', ids).get()),
+  );
+  return answers.flatMap(({ docs }) => docs.map((doc) => doc.data()));
+}
+
+async function push(
+  notice: Notice,
+  to: Recipient,
+  tokens: PushToken[],
+  { tx, services }: StepContext,
+): Promise<void> {
   if (!services.push) return;
-  // Read outside the transaction: a conflict would repeat the step, and with it every push.
-  const { docs } = await pushTokens().where('userId', '==', to.id).get();
-  const devices = docs.map((doc) => doc.data()).map(({ token, platform }) => ({ token, platform }));
+  const devices = tokens
+    .filter(({ userId }) => userId === to.id)
+    .map(({ token, platform }) => ({ token, platform }));
   const payload = { title: notice.headline[to.language], body: notice.detail, link: notice.link };
   const sent = services.push.send(to.id, payload, devices);
   const { deadTokens } = await withDeadline(sent, PUSH_DEADLINE);

@@ -1,7 +1,7 @@
 import type { User } from '@/domain/accounts/user';
 import { sharesAudience } from '@/domain/audiences';
 import { isMuted } from '@/domain/chat/chatState';
-import { wants, type Notice } from '@/domain/notifications/notification';
+import { hasPreference, wants, type Notice } from '@/domain/notifications/notification';
 
 import { chatStates } from '../chat/collections';
 import { blocks, notificationPrefs, notifications, posts } from '../core/collections';
@@ -22,7 +22,7 @@ export async function whoShouldHear(
       (!post || sharesAudience(user.audiences, post.audiences)),
   );
   const [prefs, earlier, blocksOfActor, chats] = await Promise.all([
-    tx.getAll(readers.map(({ id }) => notificationPrefs().doc(id))),
+    tx.getAll(hasPreference(category) ? readers.map(({ id }) => notificationPrefs().doc(id)) : []),
     tx.getAll(onceAs ? readers.map(({ id }) => notifications.of(id).doc(onceAs)) : []),
     tx.getAll(actorId ? readers.map(({ id }) => blocks.of(id).doc(actorId)) : []),
     tx.getAll(threadId ? readers.map(({ id }) => chatStates().doc(id)) : []),

@@ -43,7 +43,7 @@ function tellMunicipality(post: Post, { tx, user }: Saving): void {
       actorId: user.id,
       onceAs: onceAs(post),
     },
-    { audiences: [audience.home(post.municipalityId)] },
+    { audiences: [audience.home(post.municipalityId)], who: 'wantsLocalPosts' },
   );
 }
 

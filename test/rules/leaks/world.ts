@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { seedRegion } from '@/dev/demo/region';
 import { signUp } from '@/dev/demo/resident';
 import { calendarLink } from '@/functions/src/calendars/subscription';
-import { notificationPrefs } from '@/functions/src/core/collections';
+import { users } from '@/functions/src/core/collections';
 import { appointModerator } from '@/functions/src/moderation/moderators';
 import { websiteLinks } from '@/functions/src/website/websiteFeed';
 
@@ -29,7 +29,7 @@ async function foundRegion(size) {
 async function settle(firstName, home) {
   const details = { firstName, lastName: 'Muster', postalCode: home.postalCodes[0] };
   const person = await signUp(server.services, { ...details, phone: newPhone() });
-  await notificationPrefs().doc(person.id).set({ localPosts: true });
+  await users().doc(person.id).update({ wantsLocalPosts: true });
   const { url: calendarUrl } = await person.call(calendarLink, {});
   return { ...person, home, calendarUrl, turnedOff: new Set(), isGone: false };
 }
