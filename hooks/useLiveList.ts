@@ -16,9 +16,12 @@ export interface Live<Row> extends ListState<Row> {
 export type Loading = Pick<Live<unknown>, 'status' | 'known' | 'refresh'>;
 
 /** The source's rows, from the cache at once and then live. The source needs no memo. */
-export function useLiveList<Row extends Identified>(source: Source<Row>): Live<Row> {
+export function useLiveList<Row extends Identified>(
+  source: Source<Row>,
+  hold = holdList,
+): Live<Row> {
   const list = listFor(source);
-  useEffect(() => holdList(list), [list]);
+  useEffect(() => hold(list), [hold, list]);
   const state = useStore(
     list.store,
     useShallow((all) => all),

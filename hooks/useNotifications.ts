@@ -6,16 +6,12 @@ import { markNotificationsRead, unreadNotificationsSource } from '@/lib/api/noti
 import { inBackground } from '@/lib/failures';
 
 import { useAccount } from './useAccount';
-import { useLiveList, type Live } from './useLiveList';
-
-export function useUnreadNotifications(): Live<Notification> {
-  return useLiveList(unreadNotificationsSource(useAccount().user.id));
-}
+import { useLiveList } from './useLiveList';
 
 /** Marks everything as read while the screen is in front, and names what was new on this visit. */
 export function useReadOnSight(): string[] {
   const userId = useAccount().user.id;
-  const { rows: unread, status } = useUnreadNotifications();
+  const { rows: unread, status } = useLiveList(unreadNotificationsSource(userId));
   const isInSight = useIsFocused() && status === 'live';
 
   const [newIds, setNewIds] = useState<string[]>([]);

@@ -3,17 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { totalUnread } from '@/domain/chat/chatState';
-import { useChats } from '@/hooks/useChats';
+import { useChatBadge } from '@/hooks/useBadges';
 
 export function ChatsButton(): ReactElement {
   const { t } = useTranslation();
-  const { state, threads } = useChats();
+  const unread = useChatBadge();
   return (
     <IconButton
       icon="chatbubbles-outline"
       label={t('chat.title')}
-      badge={totalUnread(threads.rows, state)}
+      badge={unread}
       onPress={() => router.push('/chat')}
     />
   );

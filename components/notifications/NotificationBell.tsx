@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { useUnreadNotifications } from '@/hooks/useNotifications';
+import { useNotificationBadge } from '@/hooks/useBadges';
 
 export function NotificationBell(): ReactElement {
   const { t } = useTranslation();
-  const { rows: unread } = useUnreadNotifications();
+  const unread = useNotificationBadge();
   return (
     <IconButton
       icon="notifications-outline"
       label={t('notifications.title')}
-      badge={unread.length}
+      badge={unread}
       onPress={() => router.push('/notifications')}
     />
   );

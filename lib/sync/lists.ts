@@ -49,6 +49,22 @@ export function holdList<Row extends Identified>(held: LiveList<Row>): () => voi
   };
 }
 
+/** The same, but after the lists now loading, which would wait for it on the shared connection. */
+export function holdListLast<Row extends Identified>(list: LiveList<Row>): () => void {
+  let isWanted = true;
+  let release: (() => void) | undefined;
+  // Not at once: the lists further down the screen are held only after this one.
+  queueMicrotask(() => {
+    void Promise.all(allLists().map((other) => other.settled())).then(() => {
+      if (isWanted) release = holdList(list);
+    });
+  });
+  return () => {
+    isWanted = false;
+    release?.();
+  };
+}
+
 function closeIdleLists(spared: number): void {
   const idle = [...shared.values()].filter(({ holders }) => holders === 0);
   for (const { list } of idle.slice(0, Math.max(idle.length - spared, 0))) {

@@ -62,6 +62,20 @@ export class LiveList<Row extends Identified> {
     this.listenAgain();
   };
 
+  /** Resolves once the list waits for no first answer. */
+  async settled(): Promise<void> {
+    if (!this.isRunning || this.store.getState().status !== 'loading') return;
+    await new Promise<void>((resolve) => {
+      const settle = (): void => {
+        clearTimeout(deadline);
+        unsubscribe();
+        resolve();
+      };
+      const deadline = setTimeout(settle, PATIENCE);
+      const unsubscribe = this.store.subscribe(settle);
+    });
+  }
+
   stop(): void {
     clearTimeout(this.timer);
     this.watches.splice(0).forEach((watch) => watch.stop());
