@@ -1,7 +1,6 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
-import type { PushPayload } from '@/domain/services';
 import { onReturn } from '@/lib/device/foreground';
 import { useNetwork } from '@/lib/device/network';
 import { dotted } from '@/lib/i18n/dotted';
@@ -20,12 +19,17 @@ export function usePush(): void {
   }, [online]);
 
   const pathname = usePathname();
-  const open = useEffectEvent((link: string) => {
-    if (link !== pathname) openLink(link);
-  });
-  const mention = useEffectEvent(({ title, body, link }: PushPayload) => {
-    if (link !== pathname) showToast(dotted(title, body));
-  });
-  useEffect(() => services().device.notifications.onTap((link) => open(link)), []);
-  useEffect(() => services().push?.onReceive((payload) => mention(payload)), []);
+  useEffect(() => {
+    const { device, push } = services();
+    const stopTaps = device.notifications.onTap((link) => {
+      if (link !== pathname) openLink(link);
+    });
+    const stopPushes = push?.onReceive(({ title, body, link }) => {
+      if (link !== pathname) showToast(dotted(title, body));
+    });
+    return () => {
+      stopTaps();
+      stopPushes?.();
+    };
+  }, [pathname]);
 }
