@@ -6,13 +6,14 @@ import { POST_LIMITS } from '@/domain/posts/calls';
 import { shortened, tidyLine } from '@/domain/text';
 
 import { keyOf } from './reader/identity';
-import { readCalendar, type CalendarDate } from './reader/readCalendar';
+import type { CalendarDate } from './reader/readCalendar';
+import { readFileDates } from './readFileDates';
 
 /** A date of the file, with texts that fit a post. */
 export type FileDate = CalendarDate & Pick<Origin, 'likeness' | 'version'>;
 
-export function readComingYear(ics: string, from: number): CalendarDate[] {
-  return readCalendar(ics, { from, to: dayOf(from, IMPORTED_DAYS) });
+export function readComingYear(ics: string, from: number): Promise<CalendarDate[]> {
+  return readFileDates(ics, { from, to: dayOf(from, IMPORTED_DAYS) });
 }
 
 export function fileDateOf({ key, ...date }: CalendarDate, untitled: string): FileDate {

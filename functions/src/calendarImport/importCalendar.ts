@@ -37,7 +37,9 @@ export const importCalendar = residentCall(
     ]);
     refuseUnless(authorGroup, 'notFound');
 
-    const dates = readComingYear(input.ics, now).map((date) => fileDateOf(date, authorGroup.name));
+    const dates = (await readComingYear(input.ics, now)).map((date) =>
+      fileDateOf(date, authorGroup.name),
+    );
     refuseUnless(dates.length > 0, 'calendarEmpty');
     const { steps, report } = await prepare(dates, input, now);
     const author = { ...byline, authorGroup };

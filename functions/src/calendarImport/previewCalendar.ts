@@ -2,13 +2,13 @@ import { previewCalendarCall } from '@/domain/calendarImport/calls';
 import { HOURLY_IMPORTS } from '@/domain/calendarImport/limits';
 
 import { residentCall } from '../core/callable';
-import { readCalendar } from './reader/readCalendar';
+import { readFileDates } from './readFileDates';
 import { listed } from './report';
 
 export const previewCalendar = residentCall(
   previewCalendarCall,
   async ({ ics, from, to }) => {
-    const dates = readCalendar(ics, { from, to });
+    const dates = await readFileDates(ics, { from, to });
     return { events: dates.map((date) => ({ ...listed(date), cancelled: date.cancelled })) };
   },
   { hourlyLimit: HOURLY_IMPORTS },

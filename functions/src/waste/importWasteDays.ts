@@ -6,7 +6,7 @@ import { importWasteDaysCall, WASTE_LIMITS } from '@/domain/waste/calls';
 import { reportOnRevision, revisedPickups } from '@/domain/waste/revision';
 import { kindsIn, type Pickup } from '@/domain/waste/zone';
 
-import { readCalendar } from '../calendarImport/reader/readCalendar';
+import { readFileDates } from '../calendarImport/readFileDates';
 import { residentCall } from '../core/callable';
 import { transact } from '../core/transaction';
 import { scheduleReminder } from './reminders';
@@ -17,9 +17,9 @@ const MONTHS_AHEAD = 24;
 
 export const importWasteDays = residentCall(
   importWasteDaysCall,
-  (input, { user, now }) => {
+  async (input, { user, now }) => {
     const today = dayOf(now);
-    const inFile = readPickups(input.ics, today);
+    const inFile = await readPickups(input.ics, today);
     return transact(async (tx) => {
       const { zone: before } = await readZoneAs(tx, input, user);
       refuseUnless(before, 'notFound');
@@ -39,8 +39,9 @@ export const importWasteDays = residentCall(
 );
 
 /** A collection calendar gives the kind of waste as each date's title. */
-function readPickups(ics: string, today: number): Pickup[] {
-  const pickups = readCalendar(ics, { from: today, to: monthOf(today, MONTHS_AHEAD) })
+async function readPickups(ics: string, today: number): Promise<Pickup[]> {
+  const dates = await readFileDates(ics, { from: today, to: monthOf(today, MONTHS_AHEAD) });
+  const pickups = dates
     .filter(({ title, startsAt, cancelled }) => title !== '' && startsAt >= today && !cancelled)
     .map(({ title, startsAt }) => ({
       day: dayOf(startsAt),
