@@ -2,7 +2,7 @@
  * Building blocks of every schema. A message is a refusal code. Optional fields are `.nullish()`,
  * because the Firebase client sends `undefined` as `null`.
  */
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { lengthOf, tidy, tidyLine } from './text';
 

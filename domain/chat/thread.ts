@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Byline, User } from '../accounts/user';
 import { audience, isGroupAudience, isTeamAudience } from '../audiences';

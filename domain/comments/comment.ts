@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Byline } from '../accounts/user';
 import { contract } from '../contract';

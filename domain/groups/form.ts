@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { id } from '../fields';
 import { groupInput, teamName, type GroupInput } from './calls';

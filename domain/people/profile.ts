@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { fullName, type Profile } from '../accounts/user';
 import { paragraphs } from '../fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { contract } from '../contract';
 import { id, line, moment } from '../fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { signUpDetails, verifyCodeCall } from '../accounts/signIn';
 import { contract } from '../contract';

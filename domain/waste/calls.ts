@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { calendarText, type ImportReport } from '../calendarImport/calls';
 import { contract } from '../contract';
