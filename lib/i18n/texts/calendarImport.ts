@@ -130,10 +130,10 @@ export const calendarImport = {
     it: 'Chi vede le date',
   },
   readersHint: {
-    en: 'They see each entry with its notes, even one marked as private.',
-    de: 'Sichtbar wird jeder Eintrag samt Notizen, auch ein als privat markierter.',
-    fr: 'Chaque entrée sera visible avec ses notes, même marquée comme privée.',
-    it: 'Ogni voce sarà visibile con le sue note, anche se segnata come privata.',
+    en: 'They see each entry with its notes. Entries marked as private are left out.',
+    de: 'Sichtbar wird jeder Eintrag samt Notizen. Als privat markierte Einträge bleiben weg.',
+    fr: 'Chaque entrée sera visible avec ses notes. Les entrées marquées comme privées sont ignorées.',
+    it: 'Ogni voce sarà visibile con le sue note. Le voci segnate come private sono escluse.',
   },
   everyoneIn: {
     en: 'Everyone in {{place}}',

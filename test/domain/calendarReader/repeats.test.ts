@@ -121,3 +121,9 @@ describe('a changed date', () => {
     expect(starts(dates)).toEqual(['03-22 19:00', '03-30 18:00', '04-05 18:00', '05-01 18:00']);
   });
 });
+
+test('a series or a single date that is marked as private is left out', () => {
+  expect(read(rehearsals('CLASS:PRIVATE'))).toEqual([]);
+  const confidential = changedRehearsal('20270329T200000', '20270329T200000', 'CLASS:CONFIDENTIAL');
+  expect(starts(read(rehearsals(), confidential))).toEqual(['03-22 19:00', '04-05 18:00']);
+});

@@ -54,11 +54,14 @@ function reachOf({ days, elapsed }: Length, range: Range, zone: Zone): Range {
 
 /** The dates of a series around a range, one by one so that the caller can stop at its limit. */
 export function* datesAround(series: Series, range: Range): Generator<CalendarDate> {
+  if (series.entry.isPrivate) return;
   const first = series.entry.start;
   const changes = new Map(
     series.changes.map((change) => [clockInSeries(change.replaces, first), change]),
   );
-  for (const [original, change] of changes) yield dateOf(series, original, change);
+  for (const [original, change] of changes) {
+    if (!change.isPrivate) yield dateOf(series, original, change);
+  }
 
   // Each change to "this and all following" begins a stretch that is moved as far as it is.
   const stretches = [
@@ -69,6 +72,7 @@ export function* datesAround(series: Series, range: Range): Generator<CalendarDa
       .sort((a, b) => a.from - b.from),
   ];
   for (const [index, { from, shift, entry }] of stretches.entries()) {
+    if (entry.isPrivate) continue;
     const reach = reachOf(entry.length, range, first.zone);
     const to = stretches[index + 1]?.from ?? Infinity;
     const originals = startsOf(series.entry, { from: reach.from - shift, to: reach.to - shift });

@@ -17,6 +17,7 @@ export interface Entry extends Schedule {
   description: string;
   place: string;
   cancelled: boolean;
+  isPrivate: boolean;
   replaces?: Moment;
   /** Whether the change also applies to all later dates of the series. */
   replacesFollowing: boolean;
@@ -42,6 +43,7 @@ function readEntry(event: ICAL.Component, zones: Zones, allCancelled: boolean): 
     description: textOf(event, 'description'),
     place,
     cancelled: allCancelled || textOf(event, 'status').toUpperCase() === 'CANCELLED',
+    isPrivate: ['PRIVATE', 'CONFIDENTIAL'].includes(textOf(event, 'class').toUpperCase()),
     replaces: recurrenceId ? readMoment(recurrenceId, zones) : undefined,
     replacesFollowing: recurrenceId?.getFirstParameter('range')?.toUpperCase() === 'THISANDFUTURE',
   };
