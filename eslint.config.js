@@ -32,6 +32,17 @@ const WHOLE_LIBRARY = {
   message: 'Import by subpath, or all of it ends up in the bundle.',
 };
 
+/** Node and Chromium have these, so no test would miss them. */
+const NOT_ON_PHONES = [
+  { property: 'toSorted' },
+  { property: 'isWellFormed' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Promise', property: 'withResolvers' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((feature) => ({ ...feature, message: 'Hermes lacks it.' }));
+
 const COLOUR = '/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\(|(white|black)$)/i';
 const SPOKEN_OR_SHOWN = /^(.*[lL]abel|.*[tT]itle|.*[hH]int|placeholder|alt|message|text)$/;
 
@@ -87,6 +98,10 @@ module.exports = defineConfig(
   {
     files: within('app', 'components', 'hooks', 'lib', 'constants'),
     rules: forbid(FIREBASE, SERVER_ONLY, WHOLE_LIBRARY),
+  },
+  {
+    files: within('app', 'components', 'hooks', 'lib', 'constants', 'domain'),
+    rules: { 'no-restricted-properties': ['error', ...NOT_ON_PHONES] },
   },
   { files: within('lib/api'), rules: forbid(SERVER_ONLY, WHOLE_LIBRARY) },
   { files: within('domain'), rules: forbid(FIREBASE, SERVER_ONLY, APP_ONLY, WHOLE_LIBRARY) },
