@@ -35,6 +35,11 @@ export function showLanguage(language: Language): void {
 
 export function startTranslations(): void {
   // React draws strings as text, so HTML escaping would only garble names such as D'Exemple.
-  void i18n.init({ resources: {}, fallbackLng: false, interpolation: { escapeValue: false } });
+  void i18n.init({
+    resources: {},
+    fallbackLng: false,
+    showSupportNotice: false,
+    interpolation: { escapeValue: false },
+  });
   showLanguage(deviceLanguage());
 }
