@@ -9,6 +9,7 @@ import { refuseUnless } from '@/domain/refusal';
 import { users } from './collections';
 import type { Endpoint } from './endpoint';
 import { parseOrRefuse, toHttpsError } from './failures';
+import { onlyPlainData } from './onlyPlainData';
 import { spend } from './rateLimit';
 import type { ServerServices } from './services';
 
@@ -42,10 +43,12 @@ export function publicCall<Schema extends z.ZodType, Result>(
     name: contract.name,
     run,
     deploy: (services) =>
-      onCall((request: CallableRequest<unknown>) =>
-        run(services, callerOf(request), request.data).catch((error: unknown) => {
-          throw toHttpsError(error);
-        }),
+      onlyPlainData(
+        onCall((request: CallableRequest<unknown>) =>
+          run(services, callerOf(request), request.data).catch((error: unknown) => {
+            throw toHttpsError(error);
+          }),
+        ),
       ),
   };
 }

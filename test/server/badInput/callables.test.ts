@@ -1,14 +1,9 @@
 import { REFUSAL_CODES } from '@/domain/refusal';
-import { ENDPOINTS } from '@/functions/src/createFunctions';
 
-import { server } from '../../support/server';
 import { changedPaths, restoreSnapshot } from '../../support/snapshot';
 import { VALID_CALLS } from '../../support/validCalls';
+import { deployedWith } from './deployed';
 import { doubtfulMutations, invalidMutations } from './mutations';
-
-const CALLABLES = ENDPOINTS.map(({ name, deploy }) => [name, deploy(server.services)]).filter(
-  ([, deployed]) => deployed.__endpoint.callableTrigger,
-);
 
 function judge({ details }) {
   const written = changedPaths();
@@ -17,7 +12,7 @@ function judge({ details }) {
   return isRefusal ? 'refused' : 'failed';
 }
 
-describe.each(CALLABLES)('%s', (name, deployed) => {
+describe.each(deployedWith('callableTrigger'))('%s', (name, deployed) => {
   const examples = VALID_CALLS.filter((call) => call.name === name);
 
   async function outcomesOf(mutationsOf) {

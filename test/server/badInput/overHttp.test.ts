@@ -2,14 +2,8 @@ import { once } from 'node:events';
 
 import express from 'express';
 
-import { ENDPOINTS } from '@/functions/src/createFunctions';
-
-import { server } from '../../support/server';
 import { changedPaths, DOCUMENTS, restoreSnapshot } from '../../support/snapshot';
-
-const HTTP_FUNCTIONS = ENDPOINTS.map(({ name, deploy }) => [name, deploy(server.services)]).filter(
-  ([, deployed]) => deployed.__endpoint.httpsTrigger,
-);
+import { deployedWith } from './deployed';
 
 const VALID_PATHS = {
   calendarFeed: [DOCUMENTS['feedKeys/user_beat'].key, 'agenda.ics'],
@@ -18,21 +12,44 @@ const VALID_PATHS = {
 
 const BAD_PARTS = ['', 'constructor', '__proto__', 'a/b', '..%2F', '%00', '%E0', 'x'.repeat(8000)];
 
-describe.each(HTTP_FUNCTIONS)('%s', (name, deployed) => {
-  let listener;
+const FUNCTIONS = [...deployedWith('httpsTrigger'), ...deployedWith('callableTrigger')];
 
-  beforeAll(() => {
-    listener = express().use(deployed).listen(0, '127.0.0.1');
-    return once(listener, 'listening');
-  });
-  beforeEach(restoreSnapshot);
-  afterAll(() => listener.close().closeAllConnections());
+let listener;
 
-  async function ask(parts, request?) {
-    const url = `http://127.0.0.1:${listener.address().port}/${parts.join('/')}`;
-    const response = await fetch(url, request);
-    return { status: response.status, text: await response.text() };
-  }
+beforeAll(() => {
+  const app = express().use(express.json());
+  FUNCTIONS.forEach(([name, deployed]) => app.use(`/${name}`, deployed));
+  listener = app.listen(0, '127.0.0.1');
+  return once(listener, 'listening');
+});
+beforeEach(restoreSnapshot);
+afterAll(() => listener.close().closeAllConnections());
+
+async function answerAt(parts, request) {
+  const response = await fetch(
+    `http://127.0.0.1:${listener.address().port}/${parts.join('/')}`,
+    request,
+  );
+  return { status: response.status, text: await response.text() };
+}
+
+test.each(deployedWith('callableTrigger'))(
+  '%s refuses what the SDK could not unpack',
+  async (name) => {
+    const headers = { 'Content-Type': 'application/json' };
+    for (const data of ['{"id":{"@type":"x"}}', '['.repeat(40_000) + ']'.repeat(40_000)]) {
+      const { text } = await answerAt([name], {
+        method: 'POST',
+        headers,
+        body: `{"data":${data}}`,
+      });
+      expect(JSON.parse(text).error).toMatchObject({ details: { code: 'invalidInput' } });
+    }
+  },
+);
+
+describe.each(deployedWith('httpsTrigger'))('%s', (name) => {
+  const ask = (parts, request?) => answerAt([name, ...parts], request);
 
   test('has an example in VALID_PATHS, and answers each change to it with a plain 404', async () => {
     const valid = VALID_PATHS[name];
