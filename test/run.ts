@@ -1,11 +1,14 @@
 import { existsSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
+import { DEV_PROJECT } from '@/dev/ports';
 import { startBackend } from '@/dev/tools/backend';
 import { startEmulators } from '@/dev/tools/emulators';
 import { start } from '@/dev/tools/processes';
 import { openSandbox, type Sandbox } from '@/dev/tools/sandbox';
 import { Problem, runScript } from '@/dev/tools/script';
 import { serveWebBuild } from '@/dev/tools/webBuild';
+
+import { complaintAboutIndexes } from './support/indexes';
 
 const jestSuite = (...selection: string[]) => ({
   program: 'jest',
@@ -27,6 +30,8 @@ const SUITES = {
     count: ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected + stats.flaky }),
   },
 };
+
+const usesApp = (suite: string) => suite === 'phone' || suite === 'browser';
 
 async function startWhatIsNeeded(sandbox: Sandbox, suites: string[]) {
   if (suites.includes('browser'))
@@ -63,6 +68,12 @@ runScript(async ([chosen, ...runnerArgs]) => {
     const { passed, failed } = await runSuite(sandbox, suite, runnerArgs);
     sum.passed += passed;
     sum.failed += failed;
+  }
+  // The server suite's files each check their own project. The app's tests share this one.
+  const complaint = suites.some(usesApp) && (await complaintAboutIndexes(DEV_PROJECT));
+  if (complaint) {
+    console.error(`\n${complaint}`);
+    sum.failed += 1;
   }
   console.log(`\n${sum.passed} passed, ${sum.failed} failed`);
   if (sum.failed > 0) process.exitCode = 1;

@@ -110,8 +110,8 @@ test('the author reads the reason and objects once, and every step is logged', a
   server.time += SECOND;
   await dismiss(marco, target);
   expect(await server.pushesTo(anna)).toContain('Your post is visible again');
-  const log = await readAll(caseLog().where('caseId', '==', id).orderBy('createdAt'));
-  expect(log.map(({ step, authorName, text }) => [step, authorName, text])).toEqual([
+  const log = await readAll(caseLog().where('caseId', '==', id).orderBy('createdAt', 'desc'));
+  expect(log.reverse().map(({ step, authorName, text }) => [step, authorName, text])).toEqual([
     ['hidden', marco.name, 'Names a child'],
     ['objected', anna.name, 'It is true'],
     ['hidden', mia.name, 'Still does'],

@@ -6,6 +6,7 @@ import { DEFAULT_SMS_POLICY } from '@/functions/src/core/services';
 import { JOB_KINDS } from '@/functions/src/createFunctions';
 import { JobRunner } from '@/functions/src/jobs/runner';
 
+import { complaintAboutIndexes } from './indexes';
 import { foundVillage } from './village';
 
 export const projectId = `demo-${randomUUID().slice(0, 8)}`;
@@ -60,7 +61,11 @@ function reset() {
 
 beforeAll(reset);
 beforeEach(reset);
-afterAll(() => deleteApp(app));
+afterAll(async () => {
+  await deleteApp(app);
+  const complaint = await complaintAboutIndexes(projectId);
+  if (complaint) throw new Error(complaint);
+});
 
 /** The code that a call is refused with. */
 export async function refusalOf(call) {
