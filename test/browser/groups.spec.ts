@@ -22,7 +22,7 @@ test('the life of a club, from its founding to its closing', async ({ village, p
 
   await test.step('founding it', async () => {
     await openDirectory(ruedi);
-    await tap(ruedi, 'Found a group');
+    await tap(ruedi, 'Start a group');
     await fill(ruedi, 'Name', 'Brass band');
     await fill(ruedi, 'Website (optional)', 'javascript:alert(1)');
     await tap(ruedi, 'Create group');

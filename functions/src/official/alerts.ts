@@ -13,12 +13,12 @@ import { readManagedPost } from '../posts/access';
 import { aboutPost } from '../posts/notices';
 import type { Saving } from '../posts/saving';
 
-const ALERT = { en: 'Alert:', de: 'Warnung:', fr: 'Alerte :', it: 'Allerta:' };
+const ALERT = { en: 'Alert:', de: 'Warnung:', fr: 'Alerte\u00a0:', it: 'Allerta:' };
 const ALL_CLEAR = {
   en: 'All clear:',
   de: 'Entwarnung:',
-  fr: 'Fin d’alerte :',
-  it: 'Cessato allarme:',
+  fr: 'Fin d’alerte\u00a0:',
+  it: 'Fine allerta:',
 };
 
 /** No preference and no block keeps it from anyone who lives there. */

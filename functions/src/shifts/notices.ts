@@ -14,13 +14,13 @@ const HEADLINES = {
     en: 'A place is free: you are helping',
     de: 'Ein Platz ist frei: Sie helfen mit',
     fr: 'Une place s’est libérée\u00a0: on compte sur vous',
-    it: 'Si è liberato un posto: contiamo su di Lei',
+    it: 'Si è liberato un posto: contiamo su di lei',
   },
   moved: {
     en: 'Your shift has a new time',
     de: 'Ihre Schicht wurde verschoben',
     fr: 'Votre créneau change d’horaire',
-    it: 'Il Suo turno ha un nuovo orario',
+    it: 'Il suo turno ha un nuovo orario',
   },
   removed: {
     en: 'This help is no longer needed',

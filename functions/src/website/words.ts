@@ -4,15 +4,29 @@ import type { EventDetails } from '@/domain/events/event';
 import type { Language, Translated } from '@/domain/language';
 
 export const WORDS = {
-  events: { en: 'Coming events', de: 'Nächste Anlässe', fr: 'Prochains événements', it: 'Prossimi eventi' },
+  events: {
+    en: 'Coming events',
+    de: 'Nächste Anlässe',
+    fr: 'Prochains événements',
+    it: 'Prossimi eventi',
+  },
   news: { en: 'News', de: 'Neuigkeiten', fr: 'Actualités', it: 'Notizie' },
-  cancelled: { en: 'Cancelled', de: 'Abgesagt', fr: 'Annulé', it: 'Annullato' },
-  nothing: { en: 'Nothing new at the moment.', de: 'Zurzeit gibt es nichts Neues.', fr: 'Rien de nouveau pour le moment.', it: 'Al momento nessuna novità.' },
+  cancelled: { en: 'Cancelled', de: 'Findet nicht statt', fr: 'Annulé', it: 'Annullato' },
+  nothing: {
+    en: 'Nothing new at the moment.',
+    de: 'Zurzeit gibt es nichts Neues.',
+    fr: 'Rien de nouveau pour le moment.',
+    it: 'Al momento nessuna novità.',
+  },
 } satisfies Record<string, Translated>;
 
 function formatOf(language: Language, withTime: boolean): Intl.DateTimeFormat {
   const timeStyle = withTime ? 'short' : undefined;
-  return new Intl.DateTimeFormat(`${language}-CH`, { timeZone: TIME_ZONE, dateStyle: 'long', timeStyle });
+  return new Intl.DateTimeFormat(`${language}-CH`, {
+    timeZone: TIME_ZONE,
+    dateStyle: 'long',
+    timeStyle,
+  });
 }
 
 export function dateText(moment: number, language: Language): string {
@@ -22,5 +36,7 @@ export function dateText(moment: number, language: Language): string {
 export function eventText(event: EventDetails, language: Language): string {
   const end = event.allDay ? lastMomentOf(event) : event.endsAt;
   const when = formatOf(language, !event.allDay).formatRange(event.startsAt, end);
-  return [event.cancelled && WORDS.cancelled[language], when, event.place].filter(Boolean).join(' · ');
+  return [event.cancelled && WORDS.cancelled[language], when, event.place]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -168,13 +168,13 @@ export const calendarImport = {
   removeWarning_one: {
     en: '{{count}} coming date will be deleted, with its answers and comments.',
     de: '{{count}} kommender Termin wird samt Zusagen und Kommentaren gelöscht.',
-    fr: '{{count}} date à venir sera supprimée, avec ses réponses et commentaires.',
-    it: '{{count}} data futura sarà eliminata, con adesioni e commenti.',
+    fr: '{{count}} date à venir sera supprimée, avec ses inscriptions et commentaires.',
+    it: '{{count}} data futura sarà eliminata, con iscrizioni e commenti.',
   },
   removeWarning_other: {
     en: '{{count}} coming dates will be deleted, with their answers and comments.',
     de: '{{count}} kommende Termine werden samt Zusagen und Kommentaren gelöscht.',
-    fr: '{{count}} dates à venir seront supprimées, avec leurs réponses et commentaires.',
-    it: '{{count}} date future saranno eliminate, con adesioni e commenti.',
+    fr: '{{count}} dates à venir seront supprimées, avec leurs inscriptions et commentaires.',
+    it: '{{count}} date future saranno eliminate, con iscrizioni e commenti.',
   },
 } as const satisfies Texts;

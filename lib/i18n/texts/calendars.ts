@@ -14,7 +14,7 @@ export const calendars = {
     fr: 'Ajouter au calendrier',
     it: 'Aggiungi al calendario',
   },
-  subscribe: { en: 'Subscribe', de: 'Abonnieren', fr: 'S’abonner', it: 'Abbonamento' },
+  subscribe: { en: 'Subscribe', de: 'Abonnieren', fr: 'S’abonner', it: 'Abbonati' },
   subscription: {
     en: 'Calendar subscription',
     de: 'Kalender-Abo',

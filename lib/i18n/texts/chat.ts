@@ -2,7 +2,12 @@ import type { Texts } from '../catalogue';
 
 export const chat = {
   title: { en: 'Chats', de: 'Chats', fr: 'Conversations', it: 'Chat' },
-  message: { en: 'Message', de: 'Nachricht schreiben', fr: 'Message', it: 'Messaggio' },
+  message: {
+    en: 'Message',
+    de: 'Nachricht schreiben',
+    fr: 'Écrire un message',
+    it: 'Scrivi un messaggio',
+  },
   empty: {
     en: 'No chats yet',
     de: 'Noch keine Chats',
@@ -75,7 +80,7 @@ export const chat = {
   },
   options: {
     en: 'Chat options',
-    de: 'Chat-Optionen',
+    de: 'Optionen zum Chat',
     fr: 'Options de la conversation',
     it: 'Opzioni della chat',
   },

@@ -245,7 +245,7 @@ export const events = {
     fr: 'Personne pour l’instant',
     it: 'Finora nessuno',
   },
-  more: { en: 'Show more', de: 'Mehr anzeigen', fr: 'Afficher plus', it: 'Mostra altri' },
+  more: { en: 'Show more', de: 'Mehr anzeigen', fr: 'Afficher plus', it: 'Mostra di più' },
   cancel: {
     en: 'Call off the event',
     de: 'Anlass absagen',

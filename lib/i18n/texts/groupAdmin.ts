@@ -3,14 +3,14 @@ import type { Texts } from '../catalogue';
 export const groupAdmin = {
   form: {
     found: {
-      en: 'Found a group',
+      en: 'Start a group',
       de: 'Gruppe gründen',
-      fr: 'Fonder un groupe',
-      it: 'Fonda un gruppo',
+      fr: 'Créer un groupe',
+      it: 'Crea un gruppo',
     },
     create: {
       en: 'Create group',
-      de: 'Gruppe erstellen',
+      de: 'Gruppe gründen',
       fr: 'Créer le groupe',
       it: 'Crea il gruppo',
     },
@@ -45,7 +45,7 @@ export const groupAdmin = {
     picture: { en: 'Picture', de: 'Bild', fr: 'Image', it: 'Immagine' },
     choosePicture: {
       en: 'Choose a picture',
-      de: 'Bild auswählen',
+      de: 'Bild wählen',
       fr: 'Choisir une image',
       it: 'Scegli un’immagine',
     },
@@ -53,7 +53,7 @@ export const groupAdmin = {
       en: 'Remove the picture',
       de: 'Bild entfernen',
       fr: 'Retirer l’image',
-      it: 'Togli l’immagine',
+      it: 'Rimuovi l’immagine',
     },
     joinMode: { en: 'Joining', de: 'Beitritt', fr: 'Adhésion', it: 'Adesione' },
     joinModes: {
@@ -138,7 +138,7 @@ export const groupAdmin = {
   closeWarning: {
     en: 'Its posts, events, forum, teams and chats are deleted for everyone. This cannot be undone.',
     de: 'Beiträge, Anlässe, Forum, Teams und Chats werden für alle gelöscht. Das lässt sich nicht rückgängig machen.',
-    fr: 'Ses publications, événements, forum, équipes et chats seront supprimés pour tout le monde. C’est irréversible.',
+    fr: 'Ses publications, événements, forum, équipes et conversations seront supprimés pour tout le monde. C’est irréversible.',
     it: 'Post, eventi, forum, squadre e chat saranno eliminati per tutti. Non si può annullare.',
   },
 } as const satisfies Texts;

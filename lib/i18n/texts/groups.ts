@@ -89,14 +89,19 @@ export const groups = {
     },
   },
   tabs: {
-    posts: { en: 'Posts', de: 'Beiträge', fr: 'Actualités', it: 'Post' },
+    posts: { en: 'Posts', de: 'Beiträge', fr: 'Publications', it: 'Post' },
     forum: { en: 'Forum', de: 'Forum', fr: 'Forum', it: 'Forum' },
     agenda: { en: 'Agenda', de: 'Agenda', fr: 'Agenda', it: 'Agenda' },
     members: { en: 'Members', de: 'Mitglieder', fr: 'Membres', it: 'Membri' },
     portrait: { en: 'Portrait', de: 'Porträt', fr: 'Portrait', it: 'Ritratto' },
   },
   page: {
-    chat: { en: 'Group chat', de: 'Gruppenchat', fr: 'Chat du groupe', it: 'Chat del gruppo' },
+    chat: {
+      en: 'Group chat',
+      de: 'Gruppenchat',
+      fr: 'Conversation de groupe',
+      it: 'Chat di gruppo',
+    },
     noPosts: {
       en: 'No public posts yet',
       de: 'Noch keine öffentlichen Beiträge',
@@ -142,7 +147,7 @@ export const groups = {
     membersOnlyHint: {
       en: 'Members see the forum, the chat and each other.',
       de: 'Mitglieder sehen das Forum, den Chat und einander.',
-      fr: 'Les membres voient le forum, le chat et les autres membres.',
+      fr: 'Les membres voient le forum, la conversation et les autres membres.',
       it: 'I membri vedono il forum, la chat e gli altri membri.',
     },
     post: {
@@ -160,8 +165,8 @@ export const groups = {
     addEvent: {
       en: 'Add an event',
       de: 'Anlass erfassen',
-      fr: 'Ajouter un événement',
-      it: 'Aggiungi un evento',
+      fr: 'Créer un événement',
+      it: 'Crea un evento',
     },
     website: { en: 'Website', de: 'Website', fr: 'Site web', it: 'Sito web' },
   },
@@ -206,7 +211,7 @@ export const groups = {
     leaveWarning: {
       en: 'You lose its forum, its chats and your places at its internal events.',
       de: 'Sie verlieren das Forum, die Chats und Ihre Plätze an internen Anlässen.',
-      fr: 'Vous perdez le forum, les chats et vos places aux événements internes.',
+      fr: 'Vous perdez le forum, les conversations et vos places aux événements internes.',
       it: 'Perderà il forum, le chat e i suoi posti agli eventi interni.',
     },
   },

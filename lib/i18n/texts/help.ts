@@ -2,10 +2,10 @@ import type { Texts } from '../catalogue';
 
 export const help = {
   empty: {
-    en: 'Nobody is asking for help right now',
+    en: 'Nobody is seeking or offering help right now',
     de: 'Im Moment sucht oder bietet niemand Hilfe',
-    fr: 'Personne ne demande d’aide pour l’instant',
-    it: 'Al momento nessuno chiede aiuto',
+    fr: 'Personne ne cherche ni ne propose d’aide pour l’instant',
+    it: 'Al momento nessuno cerca o offre aiuto',
   },
   emptyHint: {
     en: 'A lift, a ladder, an hour with the children: ask for it, or offer it.',

@@ -10,7 +10,7 @@ export const kit = {
   withBadge: {
     en: '{{label}}, {{badge, number}} new',
     de: '{{label}}, {{badge, number}} neu',
-    fr: '{{label}}, nouveautés : {{badge, number}}',
+    fr: '{{label}}, nouveautés\u00a0: {{badge, number}}',
     it: '{{label}}, novità: {{badge, number}}',
   },
   picture: {

@@ -50,7 +50,7 @@ export const members = {
     member: {
       en: 'Takes part in the forum and the chat.',
       de: 'Macht im Forum und im Chat mit.',
-      fr: 'Participe au forum et au chat.',
+      fr: 'Participe au forum et à la conversation.',
       it: 'Partecipa al forum e alla chat.',
     },
     editor: {
@@ -105,7 +105,7 @@ export const members = {
   removeWarning: {
     en: 'They lose the forum, the chats and internal events at once, and cannot join again unless an admin allows it.',
     de: 'Die Person verliert sofort Forum, Chats und interne Anlässe. Sie kann nur wieder beitreten, wenn ein Admin es erlaubt.',
-    fr: 'Cette personne perd aussitôt le forum, les chats et les événements internes, et ne peut revenir qu’avec l’accord d’un admin.',
+    fr: 'Cette personne perd aussitôt le forum, les conversations et les événements internes, et ne peut revenir qu’avec l’accord d’un admin.',
     it: 'La persona perde subito forum, chat ed eventi interni e può tornare solo se un admin lo consente.',
   },
 } as const satisfies Texts;

@@ -55,7 +55,7 @@ export const notifications = {
       },
     },
     chat: {
-      label: { en: 'Chat', de: 'Chat', fr: 'Messages', it: 'Chat' },
+      label: { en: 'Chat', de: 'Chat', fr: 'Conversations', it: 'Chat' },
       hint: {
         en: 'Someone writes to you',
         de: 'Jemand schreibt Ihnen',

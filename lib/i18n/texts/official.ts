@@ -13,7 +13,7 @@ export const official = {
     en: 'All clear since {{moment}}',
     de: 'Entwarnung seit {{moment}}',
     fr: 'Fin d’alerte depuis le {{moment}}',
-    it: 'Cessato allarme da {{moment}}',
+    it: 'Fine allerta da {{moment}}',
   },
   ended: {
     en: 'Alert ended {{moment}}',
@@ -25,7 +25,7 @@ export const official = {
     en: 'Give the all-clear',
     de: 'Entwarnung geben',
     fr: 'Lever l’alerte',
-    it: 'Dai il cessato allarme',
+    it: 'Revoca l’allerta',
   },
   allClearWarning: {
     en: 'Everyone in {{municipality}} is told that it is over.',

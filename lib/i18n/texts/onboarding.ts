@@ -31,7 +31,7 @@ export const onboarding = {
   language: { en: 'Language', de: 'Sprache', fr: 'Langue', it: 'Lingua' },
   join: {
     en: 'Join your village',
-    de: 'Neu anmelden',
+    de: 'Jetzt mitmachen',
     fr: 'Rejoindre mon village',
     it: 'Mi iscrivo',
   },
@@ -124,9 +124,9 @@ export const onboarding = {
     },
     directory: {
       en: 'List me among the neighbours',
-      de: 'Mich bei den Nachbarn aufführen',
-      fr: 'Figurer parmi les voisins',
-      it: 'Compari nell’elenco dei vicini',
+      de: 'Mich unter «Nachbarschaft» aufführen',
+      fr: 'Figurer dans le voisinage',
+      it: 'Mostrami nel vicinato',
     },
     directoryHint: {
       en: 'People in your municipality can then find you and write to you. Nobody sees your number.',

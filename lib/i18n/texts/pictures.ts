@@ -13,7 +13,7 @@ export const pictures = {
     en: 'Remove photo {{number, number}}',
     de: 'Foto {{number, number}} entfernen',
     fr: 'Retirer la photo {{number, number}}',
-    it: 'Togli la foto {{number, number}}',
+    it: 'Rimuovi la foto {{number, number}}',
   },
   hint: {
     en: 'Up to {{limit, number}}. Where they were taken is not sent along.',

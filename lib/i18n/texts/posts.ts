@@ -13,7 +13,7 @@ export const posts = {
   emptyHint: {
     en: 'Share news, start a discussion or ask your neighbours.',
     de: 'Teilen Sie Neuigkeiten, starten Sie eine Diskussion oder fragen Sie die Nachbarschaft.',
-    fr: 'Partagez une nouvelle, lancez une discussion ou interrogez vos voisins.',
+    fr: 'Partagez une actualité, lancez une discussion ou interrogez vos voisins.',
     it: 'Condivida una notizia, apra una discussione o chieda ai vicini.',
   },
   write: {
@@ -56,7 +56,7 @@ export const posts = {
     it: 'Sarà rimosso per tutti, con i suoi commenti. Non si può annullare.',
   },
   types: {
-    news: { en: 'News', de: 'Nachricht', fr: 'Nouvelle', it: 'Notizia' },
+    news: { en: 'News', de: 'Neuigkeit', fr: 'Actualité', it: 'Notizia' },
     event: { en: 'Event', de: 'Anlass', fr: 'Événement', it: 'Evento' },
     discussion: { en: 'Discussion', de: 'Diskussion', fr: 'Discussion', it: 'Discussione' },
     poll: { en: 'Poll', de: 'Umfrage', fr: 'Sondage', it: 'Sondaggio' },

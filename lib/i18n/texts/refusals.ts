@@ -348,7 +348,7 @@ export const refusals = {
     en: 'This is about you, so another moderator must decide.',
     de: 'Das betrifft Sie selbst. Jemand anderes aus der Moderation muss entscheiden.',
     fr: 'Cela vous concerne : une autre personne de la modération doit décider.',
-    it: 'Riguarda Lei: deve decidere un’altra persona della moderazione.',
+    it: 'Riguarda lei: deve decidere un’altra persona della moderazione.',
   },
   cannotObject: {
     en: 'You have objected already, or the decision has changed.',
@@ -414,7 +414,7 @@ export const refusals = {
     en: 'The organiser has removed this from the list.',
     de: 'Dieser Eintrag wurde von der Liste entfernt.',
     fr: 'Cette entrée a été retirée de la liste.',
-    it: 'Questa voce è stata tolta dalla lista.',
+    it: 'Questa voce è stata rimossa dalla lista.',
   },
   calendarEmpty: {
     en: 'This calendar has no dates in the coming year.',

@@ -64,7 +64,7 @@ export const shifts = {
     en: 'Remove this from the list?',
     de: 'Von der Liste entfernen?',
     fr: 'Retirer de la liste ?',
-    it: 'Togliere dalla lista?',
+    it: 'Rimuovere dalla lista?',
   },
   removeWarning: {
     en: 'People have signed up for it. They will be told when you save.',

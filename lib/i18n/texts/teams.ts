@@ -7,7 +7,7 @@ export const teams = {
   createHint: {
     en: 'Some of the members, with a chat of their own',
     de: 'Ein Teil der Mitglieder, mit eigenem Chat',
-    fr: 'Une partie des membres, avec son propre chat',
+    fr: 'Une partie des membres, avec sa propre conversation',
     it: 'Una parte dei membri, con una chat propria',
   },
   name: {
@@ -22,7 +22,7 @@ export const teams = {
     fr: 'Vous en faites partie',
     it: 'Ne fa parte',
   },
-  chat: { en: 'Team chat', de: 'Teamchat', fr: 'Chat de l’équipe', it: 'Chat della squadra' },
+  chat: { en: 'Team chat', de: 'Teamchat', fr: 'Conversation d’équipe', it: 'Chat di squadra' },
   options: {
     en: 'Team options',
     de: 'Optionen zum Team',
@@ -57,7 +57,7 @@ export const teams = {
   deleteWarning: {
     en: 'Its chat is deleted too. Its members stay in the group.',
     de: 'Auch der Chat wird gelöscht. Die Mitglieder bleiben in der Gruppe.',
-    fr: 'Son chat sera aussi supprimé. Ses membres restent dans le groupe.',
+    fr: 'Sa conversation sera aussi supprimée. Ses membres restent dans le groupe.',
     it: 'Sarà eliminata anche la chat. I membri restano nel gruppo.',
   },
   empty: {

@@ -35,14 +35,14 @@ export const waste = {
     it: 'Ricevi un promemoria',
   },
   inSubscription: {
-    en: 'These days are part of it',
-    de: 'Diese Daten sind darin enthalten',
-    fr: 'Ces jours en font partie',
-    it: 'Questi giorni ne fanno parte',
+    en: 'It includes your waste days',
+    de: 'Enthält auch Ihre Abfuhrdaten',
+    fr: 'Il comprend vos jours de collecte',
+    it: 'Comprende i suoi giorni di raccolta',
   },
   noDates: {
     en: 'No dates yet',
-    de: 'Noch keine Daten',
+    de: 'Noch keine Abfuhrdaten',
     fr: 'Pas encore de dates',
     it: 'Ancora nessuna data',
   },
@@ -54,7 +54,7 @@ export const waste = {
   },
   until: {
     en: 'Dates until {{date}}',
-    de: 'Daten bis {{date}}',
+    de: 'Abfuhrdaten bis {{date}}',
     fr: 'Dates jusqu’au {{date}}',
     it: 'Date fino al {{date}}',
   },

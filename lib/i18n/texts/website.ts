@@ -5,7 +5,7 @@ export const website = {
   hint: {
     en: 'Show your news and events there',
     de: 'Neuigkeiten und Anlässe dort anzeigen',
-    fr: 'Y afficher vos nouvelles et événements',
+    fr: 'Y afficher vos actualités et événements',
     it: 'Mostri lì notizie ed eventi',
   },
   explanation: {
@@ -58,16 +58,16 @@ export const website = {
     },
   },
   replace: {
-    en: 'Replace the key',
-    de: 'Schlüssel ersetzen',
-    fr: 'Remplacer la clé',
-    it: 'Sostituisci la chiave',
+    en: 'Replace the addresses',
+    de: 'Adressen ersetzen',
+    fr: 'Remplacer les adresses',
+    it: 'Sostituisci gli indirizzi',
   },
   replaceQuestion: {
-    en: 'Replace the key?',
-    de: 'Schlüssel ersetzen?',
-    fr: 'Remplacer la clé ?',
-    it: 'Sostituire la chiave?',
+    en: 'Replace the addresses?',
+    de: 'Adressen ersetzen?',
+    fr: 'Remplacer les adresses ?',
+    it: 'Sostituire gli indirizzi?',
   },
   replaceWarning: {
     en: 'All three addresses stop working at once. You then put the new ones on your website.',
