@@ -13,6 +13,8 @@ export const sizes = {
   tabBar: 64,
   /** Windows narrower than this get tighter headers. */
   narrow: 360,
+  /** Below this width, measured at the usual text size, a long word needs the whole line. */
+  cramped: 240,
   /** The centred column of a tablet or a browser. */
   column: 640,
 } as const;
@@ -33,6 +35,13 @@ export const typography = {
     textTransform: 'uppercase',
   },
 } as const satisfies Record<string, TextStyle>;
+
+const LARGEST_TEXT = 36;
+
+/** Headings grow less than body text, as the system's own do, so that a word still fits its line. */
+export function mostScaleOf(fontSize: number): number {
+  return LARGEST_TEXT / fontSize;
+}
 
 export type Tone = 'primary' | 'warm' | 'success' | 'danger' | 'info' | 'pink' | 'teal' | 'neutral';
 

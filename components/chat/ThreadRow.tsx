@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Column } from '@/components/ui/Column';
+import { Decoration } from '@/components/ui/Decoration';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
@@ -45,15 +46,17 @@ export const ThreadRow = memo(function ThreadRow({ thread, unread, muted }: Prop
     <Tappable
       role="link"
       label={unread > 0 ? t('kit.withBadge', { label: title, badge: unread }) : title}
-      accessibilityHint={dotted(preview, time, muted && t('chat.muted'))}
+      details={dotted(preview, time, muted && t('chat.muted'))}
       onPress={() => router.push(threadLink(thread.id))}
       style={styles.row}
     >
-      {thread.kind === 'direct' ? (
-        <Avatar name={title} uri={photo} size={PICTURE_SIZE} />
-      ) : (
-        <IconTile round {...TILES[thread.kind]} size={PICTURE_SIZE} />
-      )}
+      <Decoration>
+        {thread.kind === 'direct' ? (
+          <Avatar name={title} uri={photo} size={PICTURE_SIZE} />
+        ) : (
+          <IconTile round {...TILES[thread.kind]} size={PICTURE_SIZE} />
+        )}
+      </Decoration>
       <Column grow>
         <Row>
           <Text variant="strong" numberOfLines={2} style={styles.wide}>

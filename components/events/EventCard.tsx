@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { POST_LOOKS } from '@/components/posts/looks';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
+import { Decoration } from '@/components/ui/Decoration';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
@@ -17,15 +18,18 @@ import { EventGlance } from './EventGlance';
 export const EventCard = memo(function EventCard({ post }: { post: EventPost }): ReactElement {
   const { event, state } = useAttendance(post);
   const attends = state === 'accepted' && !event.cancelled;
+  const host = dotted(post.authorGroup?.name ?? post.authorName, post.municipalityName);
   return (
     <Card role="article" edge={attends ? 'success' : undefined}>
-      <Tappable role="link" label={post.title} onPress={() => openPost(post.id)}>
+      <Tappable role="link" label={post.title} details={host} onPress={() => openPost(post.id)}>
         <Row>
-          <IconTile {...POST_LOOKS.event} size={44} />
+          <Decoration>
+            <IconTile {...POST_LOOKS.event} size={44} />
+          </Decoration>
           <Column grow>
             <Text variant="strong">{post.title}</Text>
             <Text variant="caption" tone="quiet">
-              {dotted(post.authorGroup?.name ?? post.authorName, post.municipalityName)}
+              {host}
             </Text>
           </Column>
         </Row>

@@ -50,6 +50,13 @@ export function AdminMenu({ group }: { group: Group }): ReactElement {
           onPress={() => router.push(`/group/${group.id}/contact`)}
         />
         <MenuRow
+          icon="download-outline"
+          tone="pink"
+          label={t('calendarImport.title')}
+          hint={t('calendarImport.intro')}
+          onPress={() => router.push(`/group/${group.id}/import`)}
+        />
+        <MenuRow
           icon="globe-outline"
           tone="teal"
           label={t('website.title')}

@@ -32,6 +32,7 @@ export const ItemTile = memo(function ItemTile({ post }: { post: Post }): ReactE
       <Tappable
         role="link"
         label={dotted(post.title, t(`posts.types.${post.type}`), priceText(market), state)}
+        details={dotted(post.authorGroup?.name, post.municipalityName)}
         onPress={() => openPost(post.id)}
       >
         <View style={[styles.picture, { backgroundColor: tint }]}>

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
+import { Decoration } from '@/components/ui/Decoration';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
@@ -15,7 +16,7 @@ import { useNow } from '@/hooks/useNow';
 import { formatAge } from '@/lib/i18n/dates';
 import { dotted } from '@/lib/i18n/dotted';
 
-import { CaseStanding } from './CaseStanding';
+import { CaseStanding, useStanding } from './CaseStanding';
 
 const LOOKS: Record<Case['kind'], { icon: IconName; tone: Tone }> = {
   post: { icon: 'newspaper-outline', tone: 'primary' },
@@ -29,16 +30,19 @@ export const CaseRow = memo(function CaseRow({ of }: { of: Case }): ReactElement
   const age = formatAge(of.changedAt, useNow());
   const name = of.authorName ?? t('posts.formerMember');
   const facts = dotted(t(`moderation.kinds.${of.kind}`), of.municipalityName, age);
+  const standing = dotted(useStanding(of), t('moderation.count', { count: of.reportCount }));
   return (
     <Tappable
       role="link"
       label={dotted(name, of.excerpt)}
-      accessibilityHint={facts}
+      details={dotted(facts, standing)}
       onPress={() => router.push(caseLink(of.id))}
     >
       <Card>
         <Row gap="md">
-          <IconTile {...LOOKS[of.kind]} />
+          <Decoration>
+            <IconTile {...LOOKS[of.kind]} />
+          </Decoration>
           <RowTexts title={name} hint={facts} />
         </Row>
         {of.excerpt !== '' && <Text numberOfLines={3}>{of.excerpt}</Text>}

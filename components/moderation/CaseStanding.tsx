@@ -8,18 +8,23 @@ import type { Case } from '@/domain/moderation/case';
 
 const TONES = { open: 'warm', hidden: 'danger', dismissed: 'neutral' } as const;
 
-function labelOf({ state, hiddenBy, targetType }: Case) {
+function keyOf({ state, hiddenBy, targetType }: Case) {
   if (state === 'open' && hiddenBy === 'reports') return 'standing.underReview';
   if (state === 'open' && hiddenBy === 'moderator') return 'standing.objected';
   if (state === 'hidden' && targetType === 'user') return 'standing.suspended';
   return `states.${state}` as const;
 }
 
+export function useStanding(of: Case): string {
+  const { t } = useTranslation();
+  return t(`moderation.${keyOf(of)}`);
+}
+
 export function CaseStanding({ of }: { of: Case }): ReactElement {
   const { t } = useTranslation();
   return (
     <Row spread wrap>
-      <StatusPill tone={TONES[of.state]} label={t(`moderation.${labelOf(of)}`)} />
+      <StatusPill tone={TONES[of.state]} label={useStanding(of)} />
       <Fact icon="flag-outline" text={t('moderation.count', { count: of.reportCount })} />
     </Row>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
+import { Decoration } from '@/components/ui/Decoration';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
@@ -44,12 +45,14 @@ export const NotificationRow = memo(function NotificationRow({
     <Tappable
       role="link"
       label={dotted(headline, detail)}
-      accessibilityHint={dotted(isNew && t('notifications.new'), age)}
+      details={dotted(isNew && t('notifications.new'), age)}
       onPress={() => openLink(link)}
     >
       <Card edge={isNew ? 'primary' : undefined}>
         <Row gap="md">
-          <IconTile {...LOOKS[category]} />
+          <Decoration>
+            <IconTile {...LOOKS[category]} />
+          </Decoration>
           <Column grow gap="xs">
             <Text variant={isNew ? 'strong' : 'body'}>{headline}</Text>
             {detail !== '' && (

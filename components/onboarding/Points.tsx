@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
+import { Decoration } from '@/components/ui/Decoration';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
@@ -19,7 +20,9 @@ export function Points({ points }: { points: Point[] }): ReactElement {
     <Card>
       {points.map(({ text, ...tile }) => (
         <Row key={text} gap="md">
-          <IconTile {...tile} />
+          <Decoration>
+            <IconTile {...tile} />
+          </Decoration>
           <Column grow>
             <Text>{text}</Text>
           </Column>

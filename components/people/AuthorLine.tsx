@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Column } from '@/components/ui/Column';
+import { Decoration } from '@/components/ui/Decoration';
 import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -35,7 +36,13 @@ export function AuthorLine({ of, group, place, trailing }: Props): ReactElement 
   const link = group ? groupLink(group.id) : of.authorUserId && profileLink(of.authorUserId);
   const author = (
     <Row>
-      <Avatar name={name} uri={storePicture(group ? group.portraitImageUrl : of.authorPhotoUrl)} size={40} />
+      <Decoration>
+        <Avatar
+          name={name}
+          uri={storePicture(group ? group.portraitImageUrl : of.authorPhotoUrl)}
+          size={40}
+        />
+      </Decoration>
       <Column grow>
         <Text variant="small" bold>
           {name}
@@ -47,23 +54,26 @@ export function AuthorLine({ of, group, place, trailing }: Props): ReactElement 
     </Row>
   );
   return (
-    <Row>
+    <Row wrap>
       {link ? (
         <Tappable
           role="link"
           label={name}
-          accessibilityHint={facts}
+          details={facts}
           onPress={() => router.push(link)}
           style={styles.author}
         >
           {author}
         </Tappable>
       ) : (
-        <Column grow>{author}</Column>
+        <Column style={styles.author}>{author}</Column>
       )}
       {trailing}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ author: { flex: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  // With less room than this, what trails moves to a line of its own.
+  author: { flexGrow: 1, flexShrink: 1, flexBasis: 190, justifyContent: 'center' },
+});

@@ -16,12 +16,16 @@ import { spacing } from '@/constants/theme';
 import { isEvent } from '@/domain/events/eventPost';
 import { wordingIn } from '@/domain/official/alert';
 import type { Post } from '@/domain/posts/post';
+import { shortened } from '@/domain/text';
 import { currentLanguage } from '@/lib/i18n';
 import { openPost } from '@/lib/navigation';
 
 import { CardAction } from './CardAction';
 import { PostHeading } from './PostHeading';
 import { PostPictures } from './PostPictures';
+
+/** About as many characters as the card's lines show. */
+const READ_ALOUD = 200;
 
 export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +35,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
     <Card role="article">
       <PostHeading post={post} />
       {post.alert && <AlertStatus alert={post.alert} />}
-      <Tappable role="link" label={title} onPress={open}>
+      <Tappable role="link" label={title} details={shortened(body, READ_ALOUD)} onPress={open}>
         <Column gap="xs">
           <Text variant="heading">{title}</Text>
           {body !== '' && <Text numberOfLines={4}>{body}</Text>}

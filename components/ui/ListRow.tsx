@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Decoration } from './Decoration';
 import { Row } from './Row';
 import { RowTexts } from './RowTexts';
 import { Tappable } from './Tappable';
@@ -17,19 +18,14 @@ interface Props {
 export function ListRow({ leading, title, subtitle, trailing, onPress }: Props): ReactElement {
   const content = (
     <>
-      {leading}
+      <Decoration>{leading}</Decoration>
       <RowTexts title={title} hint={subtitle} />
     </>
   );
   return (
     <Row>
       {onPress ? (
-        <Tappable
-          label={title}
-          accessibilityHint={subtitle}
-          onPress={() => onPress()}
-          style={styles.main}
-        >
+        <Tappable label={title} details={subtitle} onPress={() => onPress()} style={styles.main}>
           {content}
         </Tappable>
       ) : (

@@ -6,6 +6,7 @@ import type { Tone } from '@/constants/theme';
 
 import { Badge } from './Badge';
 import type { Action } from './Button';
+import { Decoration } from './Decoration';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { RowTexts } from './RowTexts';
@@ -38,11 +39,13 @@ export function MenuRow({
   return (
     <Tappable
       label={badge > 0 ? t('kit.withBadge', { label, badge }) : label}
-      accessibilityHint={value ?? hint}
+      details={[value, hint].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={styles.row}
     >
-      <IconTile icon={icon} tone={tone} />
+      <Decoration>
+        <IconTile icon={icon} tone={tone} />
+      </Decoration>
       <RowTexts title={label} hint={hint} tone={tone === 'danger' ? tone : undefined} />
       {!!value && (
         <Text variant="small" tone="quiet" style={styles.value}>

@@ -11,16 +11,26 @@ import { sizes } from '@/constants/theme';
 
 interface Props extends Omit<PressableProps, 'style' | 'aria-label'> {
   label: string;
+  /** The rest of what it shows. A screen reader reads this and the label, and none of the content. */
+  details?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: labelled, large enough for a thumb, and dimmed while pressed. */
-export function Tappable({ label, role = 'button', style, ...props }: Props): ReactElement {
+export function Tappable({
+  label,
+  details,
+  role = 'button',
+  style,
+  ...props
+}: Props): ReactElement {
   return (
     <Pressable
       {...props}
       role={role}
       aria-label={label}
+      // Not a hint, which comes after a pause and which many people switch off.
+      accessibilityValue={{ text: details }}
       style={({ pressed }) => [
         styles.target,
         props.disabled && styles.disabled,

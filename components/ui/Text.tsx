@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
-import { inkOf, typography, type TextTone } from '@/constants/theme';
+import { inkOf, mostScaleOf, typography, type TextTone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 export interface StyledTextProps extends TextProps {
@@ -22,6 +22,7 @@ export function Text({
   const color = inkOf(useTheme(), tone);
   return (
     <NativeText
+      maxFontSizeMultiplier={mostScaleOf(typography[variant].fontSize)}
       {...props}
       style={[
         styles.text,

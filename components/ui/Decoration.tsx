@@ -1,0 +1,8 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+
+import { useIsCramped } from '@/hooks/useIsCramped';
+
+/** A tile or an avatar beside words. It leaves where large text needs its room. */
+export function Decoration({ children }: PropsWithChildren): ReactNode {
+  return useIsCramped() ? null : children;
+}
