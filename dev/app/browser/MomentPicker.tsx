@@ -49,5 +49,6 @@ const field: CSSProperties = {
   minHeight: sizes.control,
   paddingInline: spacing.sm,
   borderRadius: radius.md,
-  font: `${typography.body.fontSize}px system-ui, sans-serif`,
+  // The families that react-native-web gives all other text.
+  font: `${typography.body.fontSize}px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
 };

@@ -10,10 +10,12 @@ import { MomentPicker } from './MomentPicker';
 import { followOfflineMode } from './network';
 import { notifications } from './notifications';
 import { openSettings, readPickedFile, shareFile } from './system';
+import { layOutTextAsOnPhones } from './text';
 
 const machine = machineServing(location.origin);
 
 followOfflineMode();
+layOutTextAsOnPhones();
 void openFiles().then((files) =>
   startDevApp(machine, {
     // Firebase's browser build takes no store of ours, so the session lies in localStorage.

@@ -1,0 +1,32 @@
+import type { Page } from '@playwright/test';
+import { withUserIds } from '@/dev/demo/userIds';
+
+/** Runs in the page. A skeleton below the window only stands for a list's next page. */
+function isLoaded(): boolean {
+  const loading = [
+    ...document.querySelectorAll('[role=progressbar]:not([aria-valuenow])'),
+    ...[...document.images].filter((image) => !image.complete),
+  ];
+  return !loading.some(
+    (element) => element.checkVisibility() && element.getBoundingClientRect().top < innerHeight,
+  );
+}
+
+/** Waits until a screen is drawn, and none of it is still loading. */
+export async function untilLoaded(page: Page): Promise<void> {
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.getByRole('heading').first().waitFor();
+  await page.waitForFunction(isLoaded);
+}
+
+/** Opens an address of the demo in the running app, which is much quicker than loading it anew. */
+export async function openScreen(page: Page, address: string): Promise<void> {
+  await page.evaluate(
+    (url) => {
+      history.pushState(null, '', url);
+      dispatchEvent(new PopStateEvent('popstate'));
+    },
+    await withUserIds(address),
+  );
+  await untilLoaded(page);
+}

@@ -1,0 +1,60 @@
+import { setTimeout } from 'node:timers/promises';
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+import { openScreen, untilLoaded } from '../browser/screens';
+
+const STILL_FOR_MS = 200;
+const MOST_TRIES = 15;
+const NO_DEV_PANEL = '[aria-label=Development] { display: none }';
+
+export interface Framing {
+  widths: number[];
+  height: number;
+  schemes: ('light' | 'dark')[];
+}
+
+/** Starts the app anew, ready to have its picture taken. */
+export async function pose(page: Page, textPercent = 100): Promise<void> {
+  await page.addInitScript(`localStorage['tilia:textSize'] = ${textPercent}`);
+  await page.goto('/');
+  await page.addStyleTag({ content: NO_DEV_PANEL });
+  await untilLoaded(page);
+}
+
+/** A journey is an address, then the label or text of each thing to tap: `/events > Month`. */
+export async function travel(page: Page, journey: string): Promise<void> {
+  const [address = '/', ...taps] = journey.split('>').map((part) => part.trim());
+  await openScreen(page, address);
+  for (const name of taps) {
+    await page.getByLabel(name).or(page.getByText(name)).filter({ visible: true }).last().click();
+    await untilLoaded(page);
+  }
+}
+
+/** A screenshot from when the screen has stopped changing. */
+export async function stillPicture(page: Page): Promise<Buffer> {
+  let picture = await page.screenshot();
+  for (let tries = 0; tries < MOST_TRIES; tries += 1) {
+    const previous = picture;
+    await setTimeout(STILL_FOR_MS);
+    picture = await page.screenshot();
+    if (picture.equals(previous)) break;
+  }
+  return picture;
+}
+
+export async function contactSheet(
+  page: Page,
+  { widths, height, schemes }: Framing,
+): Promise<sharp.Sharp> {
+  const pictures: Buffer[] = [];
+  for (const colorScheme of schemes) {
+    await page.emulateMedia({ colorScheme });
+    for (const width of widths) {
+      await page.setViewportSize({ width, height });
+      pictures.push(await stillPicture(page));
+    }
+  }
+  if (pictures.length === 1) return sharp(pictures[0]);
+  return sharp(pictures, { join: { across: pictures.length, shim: 16, background: 'gray' } });
+}
