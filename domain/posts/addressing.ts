@@ -31,10 +31,14 @@ export function addressingOf(
 
   const home = homeOfAuthor(user, authorGroupId);
   const municipalityId = input.municipalityId ?? before?.municipalityId ?? home;
-  const mayAddress =
-    region.municipalityIds.includes(municipalityId) &&
-    (visibility !== 'municipality' || municipalityId === home);
-  refuseUnless(mayAddress, 'notYourMunicipality', 'visibility');
+  const isLocal = visibility === 'municipality';
+  // Someone who has moved away can still correct their posts, and write as their groups.
+  const staysPut =
+    municipalityId === before?.municipalityId && (!isLocal || before.visibility === visibility);
+  const isGroupsHome = authorGroupId !== null && municipalityId === home;
+  const mayChoose =
+    region.municipalityIds.includes(municipalityId) && (!isLocal || municipalityId === home);
+  refuseUnless(staysPut || isGroupsHome || mayChoose, 'notYourMunicipality', 'visibility');
 
   const mayAlert =
     user.groups[authorGroupId ?? '']?.officialFor === municipalityId && !isForGroups(visibility);

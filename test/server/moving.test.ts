@@ -1,12 +1,12 @@
 import { DAY } from '@/domain/durations';
 import { requestCode } from '@/functions/src/accounts/signIn';
-import { profiles, users } from '@/functions/src/core/collections';
+import { posts, profiles, users } from '@/functions/src/core/collections';
 import { changeNumber } from '@/functions/src/rights/changeNumber';
 import { moveHome } from '@/functions/src/rights/moveHome';
 
 import { foundGroup } from '../support/groups';
 import { read, refusalOf, server } from '../support/server';
-import { newPhone } from '../support/village';
+import { newPhone, publish } from '../support/village';
 
 let village, anna;
 
@@ -56,4 +56,43 @@ test('a proved new number takes over the account, unless it has one', async () =
   await changeTo(phone);
   expect(await idOfNumber(phone)).toBe(anna.id);
   expect(await idOfNumber(anna.phone)).not.toBe(anna.id);
+});
+
+describe('after a move to another region', () => {
+  async function moveAway() {
+    const { balsthal } = await server.foundVillage();
+    await anna.call(moveHome, { postalCode: balsthal.postalCodes[0] });
+    return balsthal.id;
+  }
+  const atOldHome = () => ({
+    regionId: village.regionId,
+    municipalityId: village.balsthal.id,
+    municipalityName: 'Balsthal',
+  });
+
+  test.each(['municipality', 'region'])(
+    'a post to the old %s can be corrected, but not taken along',
+    async (visibility) => {
+      const post = await publish(anna, { visibility });
+      const municipalityId = await moveAway();
+      await publish(anna, { ...post, title: 'Corrected' });
+      expect(await read(posts().doc(post.id))).toMatchObject({
+        ...atOldHome(),
+        title: 'Corrected',
+      });
+      expect(await refusalOf(publish(anna, { ...post, municipalityId }))).toBe(
+        'notYourMunicipality',
+      );
+    },
+  );
+
+  test('a group’s posts still go to its own region', async () => {
+    const { id: authorGroupId } = await foundGroup(anna);
+    const municipalityId = await moveAway();
+    const post = await publish(anna, { authorGroupId });
+    expect(await read(posts().doc(post.id))).toMatchObject(atOldHome());
+    expect(await refusalOf(publish(anna, { authorGroupId, municipalityId }))).toBe(
+      'notYourMunicipality',
+    );
+  });
 });

@@ -8,13 +8,11 @@ import { MEMBERS_ONLY } from '@/domain/calendarImport/origin';
 import { mayInGroup } from '@/domain/groups/roles';
 import { refuseUnless } from '@/domain/refusal';
 
-import { readByline } from '../accounts/bylines';
-import { readRegion } from '../accounts/home';
 import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';
 import { tombstoneOf } from '../core/sends';
 import { transact } from '../core/transaction';
-import { readAuthorGroup } from '../posts/authorGroup';
+import { readAuthorship } from '../posts/authorship';
 import { readOwnEvents } from './agenda';
 import { inCommits } from './commits';
 import { fileDateOf, readComingYear, type FileDate } from './fileDates';
@@ -28,13 +26,10 @@ export const importCalendar = residentCall(
   importCalendarCall,
   async (input, context) => {
     const { groupId } = input;
-    const { user, services, now } = context;
+    const { user, now } = context;
     refuseUnless(mayInGroup(user, groupId, 'postAsGroup'), 'forbidden');
-    const [byline, authorGroup, region] = await Promise.all([
-      readByline(user.id, services),
-      readAuthorGroup(groupId),
-      readRegion(user.regionId),
-    ]);
+    const authorship = await readAuthorship({ authorGroupId: groupId }, context);
+    const { authorGroup } = authorship.author;
     refuseUnless(authorGroup, 'notFound');
 
     const dates = (await readComingYear(input.ics, now)).map((date) =>
@@ -42,8 +37,7 @@ export const importCalendar = residentCall(
     );
     refuseUnless(dates.length > 0, 'calendarEmpty');
     const { steps, report } = await prepare(dates, input, now);
-    const author = { ...byline, authorGroup };
-    if (!input.dryRun) await carryOut(steps, { ...context, groupId, author, region });
+    if (!input.dryRun) await carryOut(steps, { ...context, ...authorship, groupId });
     return report;
   },
   { hourlyLimit: HOURLY_IMPORTS },

@@ -4,34 +4,32 @@ import type { EventPost } from '@/domain/events/eventPost';
 import { homeOfAuthor, isAudienceLocked } from '@/domain/posts/addressing';
 import type { PostInput } from '@/domain/posts/calls';
 import type { Post } from '@/domain/posts/post';
-import type { Region } from '@/domain/regions';
 import { needsHelp } from '@/domain/shifts/gaps';
 
 import type { ResidentContext } from '../core/callable';
 import { posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { followEventEdit } from '../events/followEdit';
-import { buildPost, type Author } from '../posts/buildPost';
+import type { Authorship } from '../posts/authorship';
+import { buildPost } from '../posts/buildPost';
 import { indexPost } from '../search/entries';
 import { isImported, type ImportedPost } from './pairing';
 import type { Step } from './plan';
 
-export interface Importing extends ResidentContext {
+export interface Importing extends ResidentContext, Authorship {
   tx: Transaction;
   groupId: string;
-  author: Author;
-  region: Region;
 }
 
 /** Creates or revises the post of one date. Its answers, comments and pictures carry over. */
 export function writeDate(step: Step, before: Post | undefined, importing: Importing): void {
-  const { tx, author, region, now } = importing;
+  const { tx, now } = importing;
   const { origin } = step;
   if (before && (!isImported(before) || dequal(before.origin, origin))) return;
 
   const saving = { ...importing, before, input: inputFor(step, before, importing) };
   // Unlike an event typed in, a date may have begun already: no start lies before time zero.
-  const built = buildPost({ ...saving, now: 0 }, author, region) as EventPost;
+  const built = buildPost({ ...saving, now: 0 }) as EventPost;
   const event = withCancellation(built, step, before);
   const post: ImportedPost = {
     ...built,

@@ -1,21 +1,9 @@
-import { isFrozen, type Group } from '@/domain/groups/group';
+import type { Group } from '@/domain/groups/group';
 import type { AuthorGroup } from '@/domain/posts/post';
-import { refuseUnless } from '@/domain/refusal';
 
 import { posts } from '../core/collections';
 import { groups } from '../groups/collections';
 import { pageAfter, type JobKind } from '../jobs/job';
-
-/** The group that someone is about to write as. Nobody speaks for one that has no owner. */
-export async function readAuthorGroup(
-  groupId: string | null | undefined,
-): Promise<AuthorGroup | null> {
-  if (!groupId) return null;
-  const group = (await groups().doc(groupId).get()).data();
-  refuseUnless(group, 'forbidden', 'authorGroupId');
-  refuseUnless(!isFrozen(group), 'groupFrozen', 'authorGroupId');
-  return authorGroupOf(group);
-}
 
 export function authorGroupOf({ name, kind, portraitImageUrl, officialFor }: Group): AuthorGroup {
   return { name, kind, portraitImageUrl, officialFor };

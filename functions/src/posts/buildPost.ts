@@ -1,18 +1,14 @@
-import type { Byline } from '@/domain/accounts/user';
 import { audiencesOfPost } from '@/domain/audiences';
 import { addressingOf, suitsWebsite } from '@/domain/posts/addressing';
 import { detailsOf } from '@/domain/posts/details';
 import { SECTION_OF, type Post } from '@/domain/posts/post';
-import { municipalityName, type Region } from '@/domain/regions';
+import { municipalityName } from '@/domain/regions';
 import { isUnderHelp } from '@/domain/shifts/underHelp';
 
 import type { Saving } from './saving';
 
-export type Author = Byline & Pick<Post, 'authorGroup'>;
-
 /** The post as it will be stored. An edit changes only what its author can type. */
-export function buildPost(saving: Saving, author: Author, region: Region): Post {
-  const { input, before, user, now } = saving;
+export function buildPost({ input, before, author, region, user, now }: Saving): Post {
   const section = SECTION_OF[input.type];
   const lasting = before ?? {
     ...author,

@@ -4,15 +4,13 @@ import { POST_LIMITS, savePostCall } from '@/domain/posts/calls';
 import { mayManage, type Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
 
-import { readByline } from '../accounts/bylines';
-import { readRegion } from '../accounts/home';
 import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';
 import { readForSend } from '../core/sends';
 import { transact } from '../core/transaction';
 import { acceptPictures, discardPictures } from '../pictures/pictures';
 import { limitNewSeries } from '../series/followSave';
-import { readAuthorGroup } from './authorGroup';
+import { readAuthorship } from './authorship';
 import { buildPost } from './buildPost';
 import { applyConsequences } from './consequences';
 import type { Saving } from './saving';
@@ -20,22 +18,17 @@ import type { Saving } from './saving';
 export const savePost = residentCall(
   savePostCall,
   async (input, context) => {
-    const { user, services } = context;
-    const [byline, authorGroup, region] = await Promise.all([
-      readByline(user.id, services),
-      readAuthorGroup(input.authorGroupId),
-      readRegion(user.regionId),
-    ]);
     await limitNewSeries(input, context);
     await transact(async (tx) => {
       const ref = posts().doc(input.id);
       const { before, isRepeat, sendIds } = await readForSend(tx, ref, input.sendId);
       if (isRepeat) return;
-      refuseUnless(!before || mayManage(user, before), 'forbidden');
+      refuseUnless(!before || mayManage(context.user, before), 'forbidden');
       refuseUnless(!before || before.type === input.type, 'invalidInput');
 
-      const saving = { ...context, tx, input, before };
-      const post = buildPost(saving, { ...byline, authorGroup }, region);
+      const authorship = await readAuthorship(before ?? input, context);
+      const saving = { ...context, ...authorship, tx, input, before };
+      const post = buildPost(saving);
       if (dequal(post, { ...before, updatedAt: post.updatedAt })) return;
       swapPictures(post, saving);
       tx.set(ref, { ...post, sendIds });

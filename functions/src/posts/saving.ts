@@ -3,9 +3,10 @@ import type { Post } from '@/domain/posts/post';
 
 import type { ResidentContext } from '../core/callable';
 import type { Transaction } from '../core/transaction';
+import type { Authorship } from './authorship';
 
 /** What each part of a save works from. */
-export interface Saving extends ResidentContext {
+export interface Saving extends ResidentContext, Authorship {
   tx: Transaction;
   input: PostInput;
   /** The stored post, when this is an edit. */

@@ -8,7 +8,6 @@ import { carriedOver, type Edit } from '@/domain/series/carryOver';
 import { isSeriesDate, listing, type SeriesDate } from '@/domain/series/dates';
 import { daysOfSeries } from '@/domain/series/series';
 
-import { readRegion } from '../accounts/home';
 import type { ResidentContext } from '../core/callable';
 import { posts } from '../core/collections';
 import { spend } from '../core/rateLimit';
@@ -55,15 +54,12 @@ function addLaterDates(first: SeriesDate, repeat: RepeatInput, { tx }: Saving): 
 }
 
 async function editLaterDates(edit: Edit, saving: Saving): Promise<void> {
-  const { tx, user, now } = saving;
-  const [later, region] = await Promise.all([
-    readLaterDates(tx, edit.after),
-    readRegion(user.regionId),
-  ]);
+  const { tx, now } = saving;
+  const later = await readLaterDates(tx, edit.after);
   const droppedUrls = new Set<string>();
   for (const before of later.filter(({ event }) => !isOver(event, now))) {
     const savingDate = { ...saving, before, input: carriedOver(edit, before) };
-    const date = buildPost(savingDate, before, region);
+    const date = buildPost(savingDate);
     tx.set(posts().doc(date.id), date);
     followEventEdit(date, savingDate);
     before.imageUrls
