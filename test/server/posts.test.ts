@@ -155,3 +155,15 @@ describe('comments', () => {
     expect(await readAll(comments().where('postId', '==', post.id))).toEqual([]);
   });
 });
+
+test('a repeat of a send that changed nothing undoes no later edit', async () => {
+  const post = await publish(anna, { body: 'Old' });
+  const comment = { id: `on-${post.id}`, postId: post.id, body: 'Old' };
+  await anna.call(saveComment, comment);
+  for (const send of [{ sendId: 'same' }, { sendId: 'edit', body: 'New' }, { sendId: 'same' }]) {
+    await publish(anna, { ...post, ...send });
+    await anna.call(saveComment, { ...comment, ...send });
+  }
+  expect((await stored(post)).body).toBe('New');
+  expect((await read(comments().doc(comment.id))).body).toBe('New');
+});

@@ -23,7 +23,7 @@ export const saveComment = residentCall(
       const text = { body, sendIds, updatedAt: now };
       if (before) {
         refuseUnless(before.authorUserId === user.id && before.postId === postId, 'forbidden');
-        if (body !== before.body) tx.update(ref, text);
+        tx.update(ref, body === before.body ? { sendIds } : text);
       } else {
         addComment(tx, post, { ...byline, ...text, id, postId, hidden: false, createdAt: now });
       }

@@ -29,7 +29,8 @@ export const savePost = residentCall(
       const authorship = await readAuthorship(before ?? input, context);
       const saving = { ...context, ...authorship, tx, input, before };
       const post = buildPost(saving);
-      if (dequal(post, { ...before, updatedAt: post.updatedAt })) return;
+      if (dequal(post, { ...before, updatedAt: post.updatedAt }))
+        return tx.update(ref, { sendIds });
       swapPictures(post, saving);
       tx.set(ref, { ...post, sendIds });
       await applyConsequences(post, saving);
