@@ -96,3 +96,13 @@ describe('after a move to another region', () => {
     );
   });
 });
+
+test('a right code that is turned down still counts as a try', async () => {
+  const { phone } = await village.resident('Beat');
+  await requestCode.run(server.services, { address: '' }, { phone });
+  const code = server.sms.at(-1).message.slice(0, 6);
+  const tries = Array.from({ length: 8 }, () =>
+    refusalOf(anna.call(changeNumber, { phone, code })),
+  );
+  expect((await Promise.all(tries)).filter((answer) => answer === 'numberTaken')).toHaveLength(5);
+});

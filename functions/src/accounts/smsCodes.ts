@@ -71,27 +71,32 @@ export async function sendCode(
   });
 }
 
-/** Uses the code up and runs `onProof` in the same transaction, or counts a wrong try. */
+/** Committed before the code is compared, so that tries which arrive at once all count. */
+function spendTry(phone: string, now: number): Promise<SmsCode> {
+  return transact(async (tx) => {
+    const stored = await tx.get(smsCodeRef(phone));
+    if (!stored || stored.triesLeft === 0 || stored.expiresAt.toMillis() <= now) throw expired();
+    const triesLeft = stored.triesLeft - 1;
+    tx.update(smsCodeRef(phone), { triesLeft });
+    return { ...stored, triesLeft };
+  });
+}
+
+const expired = (): Refusal => new Refusal('codeExpired', { retriesLeft: 0 });
+
+/** Uses a right code up, and runs `onProof` in the same transaction. */
 export async function redeemCode<Result>(
   { phone, code }: { phone: string; code: string },
   now: number,
   onProof: (tx: Transaction, newcomer: Newcomer | null) => Promise<Result>,
 ): Promise<Result> {
-  const ref = smsCodeRef(phone);
-  const outcome = await transact(async (tx) => {
-    const stored = await tx.get(ref);
-    if (!stored || stored.triesLeft === 0 || stored.expiresAt.toMillis() <= now) {
-      throw new Refusal('codeExpired', { retriesLeft: 0 });
-    }
-    if (digest(stored.salt + code) === stored.codeDigest) {
-      tx.delete(ref);
-      return onProof(tx, stored.newcomer);
-    }
-    const retriesLeft = stored.triesLeft - 1;
-    tx.update(ref, { triesLeft: retriesLeft });
-    // Returned, not thrown, so that the try is committed before anyone learns how it went.
-    return new Refusal('codeWrong', { retriesLeft });
+  const { salt, codeDigest, triesLeft, newcomer } = await spendTry(phone, now);
+  if (digest(salt + code) !== codeDigest)
+    throw new Refusal('codeWrong', { retriesLeft: triesLeft });
+  return transact(async (tx) => {
+    const current = await tx.get(smsCodeRef(phone));
+    if (current?.codeDigest !== codeDigest) throw expired();
+    tx.delete(smsCodeRef(phone));
+    return onProof(tx, newcomer);
   });
-  if (outcome instanceof Refusal) throw outcome;
-  return outcome;
 }
