@@ -5,9 +5,12 @@ import { users } from '@/functions/src/core/collections';
 import { digest } from '@/functions/src/core/secrets';
 import { reports, suspendedNumbers } from '@/functions/src/moderation/collections';
 import { objectToDecision } from '@/functions/src/moderation/objectToDecision';
+import { endSeries } from '@/functions/src/series/endSeries';
 
 import { dismiss, hide, moderatorOf, report, targetOf } from '../support/moderation';
+import { datesOf, publishSeries } from '../support/series';
 import { refusalOf, server } from '../support/server';
+import { GRILL, publishFestival, take } from '../support/shifts';
 import { publish } from '../support/village';
 
 let village, anna, marco;
@@ -64,4 +67,14 @@ test('what outlasts an account holds neither its number nor the digest of it', a
     expect(stored).not.toContain(anna.phone.slice(3));
     expect(stored).not.toContain(digest(anna.phone));
   }
+});
+
+test('a suspended person can give up a shift and call off a series, but take nothing on', async () => {
+  const [festival, series] = [await publishFestival(marco, [GRILL]), await publishSeries(anna)];
+  await take(anna, festival, GRILL);
+  await suspend(anna);
+  expect(await take(anna, festival, GRILL, false)).toBe('declined');
+  expect(await refusalOf(take(anna, festival, GRILL))).toBe('suspended');
+  await anna.call(endSeries, { postId: series.id, ending: 'cancel' });
+  expect((await datesOf(series)).filter(({ event }) => event.cancelled)).toHaveLength(4);
 });

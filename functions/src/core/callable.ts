@@ -53,10 +53,10 @@ export function publicCall<Schema extends z.ZodType, Result>(
   };
 }
 
-export interface Access {
+interface Access<Input> {
   hourlyLimit?: number;
-  /** For what a suspension must not stop, such as deleting one's own things. */
-  whileSuspended?: boolean;
+  /** For what a suspension must not stop, such as deleting one's own things or withdrawing. */
+  whileSuspended?: boolean | ((input: Input) => boolean);
 }
 
 const DEFAULT_HOURLY_LIMIT = 600;
@@ -65,13 +65,14 @@ const DEFAULT_HOURLY_LIMIT = 600;
 export function residentCall<Schema extends z.ZodType, Result>(
   contract: Contract<Schema, Result>,
   handle: (input: z.output<Schema>, context: ResidentContext) => Promise<NoInfer<Result>>,
-  { hourlyLimit = DEFAULT_HOURLY_LIMIT, whileSuspended = false }: Access = {},
+  { hourlyLimit = DEFAULT_HOURLY_LIMIT, whileSuspended = false }: Access<z.output<Schema>> = {},
 ): Callable<z.input<Schema>, Result> {
   return publicCall(contract, async (input, { userId, services, now }) => {
     refuseUnless(userId, 'notSignedIn');
     const user = (await users().doc(userId).get()).data();
     refuseUnless(user?.phoneVerified, 'notVerified');
-    refuseUnless(whileSuspended || !user.suspended, 'suspended');
+    const isExempt = typeof whileSuspended === 'function' ? whileSuspended(input) : whileSuspended;
+    refuseUnless(isExempt || !user.suspended, 'suspended');
     await spend([{ key: `${contract.name}/${userId}`, limit: hourlyLimit, period: HOUR }], now);
     return handle(input, { user, services, now });
   });

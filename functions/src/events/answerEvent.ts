@@ -14,7 +14,6 @@ import { changeEvent } from './changeEvent';
 export const answerEvent = residentCall(
   answerEventCall,
   async ({ postId, going }, { user, services, now }) => {
-    refuseUnless(!going || !user.suspended, 'suspended');
     const byline = await readByline(user.id, services);
     const ref = attendanceRef(postId, user.id);
     return transact(async (tx) => {
@@ -36,5 +35,5 @@ export const answerEvent = residentCall(
       return { state };
     });
   },
-  { whileSuspended: true },
+  { whileSuspended: ({ going }) => !going },
 );

@@ -2,7 +2,6 @@ import { DAY } from '@/domain/durations';
 import { changeMembershipCall, GROUP_LIMITS } from '@/domain/groups/calls';
 import { activeRole } from '@/domain/groups/membership';
 import { standingAfter } from '@/domain/groups/standing';
-import { refuseUnless } from '@/domain/refusal';
 
 import { residentCall } from '../core/callable';
 import { spend } from '../core/rateLimit';
@@ -17,7 +16,6 @@ export const changeMembership = residentCall(
   async (change, context) => {
     const { user, now } = context;
     const { groupId, action } = change;
-    refuseUnless(action === 'leave' || !user.suspended, 'suspended');
     if (action === 'join') {
       const key = `joinGroup/${groupId}/${user.id}`;
       await spend([{ key, limit: GROUP_LIMITS.joinsDaily, period: DAY }], now);
@@ -33,5 +31,5 @@ export const changeMembership = residentCall(
       await tellOfChange(tx, change, group, user);
     });
   },
-  { whileSuspended: true },
+  { whileSuspended: ({ action }) => action === 'leave' },
 );

@@ -14,7 +14,6 @@ export const endSeries = residentCall(
   endSeriesCall,
   ({ postId, ending }, { user, now }) =>
     transact(async (tx) => {
-      refuseUnless(ending === 'delete' || !user.suspended, 'suspended');
       const post = await readManagedPost(tx, postId, user);
       refuseUnless(isSeriesDate(post), 'invalidInput');
       for (const date of [post, ...(await readLaterDates(tx, post))]) {

@@ -50,4 +50,5 @@ export const takeShift = residentCall(
       return { state };
     });
   },
+  { whileSuspended: ({ taking }) => !taking },
 );
