@@ -59,7 +59,8 @@ export function revisedEvent(
   const allDay = input.allDay ?? false;
   const period = allDay ? inWholeDays(input) : { startsAt, endsAt };
   const keepsStart = period.startsAt === before?.startsAt;
-  refuseUnless(keepsStart || period.startsAt > now, 'timeNotInFuture', 'event.startsAt');
+  const isAhead = allDay ? period.startsAt >= dayOf(now) : startsAt > now;
+  refuseUnless(keepsStart || isAhead, 'timeNotInFuture', 'event.startsAt');
   refuseUnless(allDay ? endsAt > startsAt : endsAt >= startsAt, 'endBeforeStart', 'event.endsAt');
   refuseUnless(endsAt <= dayOf(startsAt, EVENT_LIMITS.days), 'eventTooLong', 'event.endsAt');
 

@@ -1,4 +1,5 @@
 import { DAY, HOUR } from '@/domain/durations';
+import { dayOf, wholeDay } from '@/domain/events/days';
 import { restampBylines } from '@/functions/src/accounts/bylines';
 import { posts, profiles, users } from '@/functions/src/core/collections';
 import { transact } from '@/functions/src/core/transaction';
@@ -176,4 +177,10 @@ describe('losing access', () => {
     expect(await answers()).toEqual({ Anna: 'accepted' });
     expect(await refusalOf(answer(max, post))).toBe('notFound');
   });
+});
+
+test('an all-day event can be for today, but not for yesterday', async () => {
+  const on = (day) => refusalOf(publishEvent(host, { ...wholeDay(day), allDay: true }));
+  expect(await on(server.time)).toBe('not refused');
+  expect(await on(dayOf(server.time, -1))).toBe('timeNotInFuture');
 });
