@@ -36,9 +36,10 @@ export interface Report extends Target {
   createdAt: number;
 }
 
-export function evidenceOfPost({ title, body, imageUrls, poll, event }: Post): Evidence {
+export function evidenceOfPost({ title, body, imageUrls, poll, event, alert }: Post): Evidence {
   const labels = (poll?.options ?? event?.shifts ?? []).map(({ label }) => label);
-  const texts = [body, ...labels, event?.place].filter(Boolean);
+  const translation = [alert?.translation?.title, alert?.translation?.body];
+  const texts = [body, ...translation, ...labels, event?.place].filter(Boolean);
   return { kind: 'post', title, body: texts.join('\n'), imageUrls };
 }
 

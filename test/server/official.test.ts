@@ -1,14 +1,15 @@
 import { DAY } from '@/domain/durations';
+import { caseIdOf } from '@/domain/moderation/case';
 import { blocks, posts } from '@/functions/src/core/collections';
 import { saveGroup } from '@/functions/src/groups/saveGroup';
-import { appointModerator } from '@/functions/src/moderation/moderators';
-import { sendReport } from '@/functions/src/moderation/sendReport';
+import { reportsIn } from '@/functions/src/moderation/collections';
 import { giveAllClear } from '@/functions/src/official/alerts';
 import { setOfficial } from '@/functions/src/official/setOfficial';
 
 import { foundGroup } from '../support/groups';
+import { moderatorOf, report, targetOf } from '../support/moderation';
 import { whoMay } from '../support/rules';
-import { read, refusalOf, server } from '../support/server';
+import { read, readAll, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
 
 let village, clerk, council;
@@ -76,13 +77,12 @@ test('nobody gives themselves the seal, and it goes when the operator takes it b
   expect(await seal()).toBeNull();
 });
 
-test('a report on an alert notifies the moderators at once', async () => {
-  const [moderator, anna] = [await village.resident('Marco'), await village.resident('Anna')];
-  await appointModerator(moderator.id, village.balsthal.id);
-  await anna.call(sendReport, {
-    targetType: 'post',
-    targetId: (await alert()).id,
-    reason: 'False',
-  });
-  expect(await server.pushesTo(moderator)).toContain('A new report is waiting');
+test('each report on an alert notifies the moderators, and shows them both its texts', async () => {
+  const moderator = await moderatorOf(village, 'Marco', village.balsthal);
+  const target = targetOf('post', await alert());
+  for (const name of ['Anna', 'Beat']) await report(await village.resident(name), target);
+  const pushes = await server.pushesTo(moderator);
+  expect(pushes.filter((title) => title === 'An alert was reported')).toHaveLength(2);
+  const [{ evidence }] = await readAll(reportsIn(caseIdOf(target)));
+  expect(evidence).toMatchObject({ title: 'No water', body: expect.stringContaining('Pas d’eau') });
 });

@@ -8,6 +8,12 @@ export const TO_MODERATORS = {
     fr: 'Un nouveau signalement vous attend',
     it: 'Una nuova segnalazione è in attesa',
   },
+  alertReported: {
+    en: 'An alert was reported',
+    de: 'Eine Warnung wurde gemeldet',
+    fr: 'Une alerte a été signalée',
+    it: 'Un’allerta è stata segnalata',
+  },
   hiddenByReports: {
     en: 'A reported post is hidden until you review it',
     de: 'Ein gemeldeter Beitrag ist bis zu Ihrer Prüfung ausgeblendet',

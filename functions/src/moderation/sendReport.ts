@@ -12,7 +12,7 @@ import { reports, reportsIn } from './collections';
 import { setHidden } from './hiding';
 import { tellAuthor, tellModerators } from './notices';
 import { pseudonymOfUser } from './pseudonyms';
-import { findTarget } from './targets';
+import { findTarget, type Finding } from './targets';
 
 export const sendReport = residentCall(
   sendReportCall,
@@ -38,7 +38,7 @@ export const sendReport = residentCall(
         createdAt: now,
       };
       const isRepeat = await wasReportedBefore(tx, report);
-      if (!isRepeat) await fileReport(report, itsCase, { tx, now });
+      if (!isRepeat) await fileReport(report, finding, itsCase, { tx, now });
       return { isRepeat };
     });
   },
@@ -55,7 +55,12 @@ async function wasReportedBefore(tx: Transaction, report: Report): Promise<boole
   return earlier.some((doc) => repeats(report, doc.data()));
 }
 
-async function fileReport(report: Report, before: Case, change: Change): Promise<void> {
+async function fileReport(
+  report: Report,
+  { isAlert }: Finding,
+  before: Case,
+  change: Change,
+): Promise<void> {
   change.tx.set(reports().doc(report.id), report);
   const after: Case = {
     ...before,
@@ -63,7 +68,9 @@ async function fileReport(report: Report, before: Case, change: Change): Promise
     reportCount: before.reportCount + 1,
     openReportCount: before.openReportCount + Number(report.state === 'open'),
   };
-  if (after.openReportCount === 1) tellModerators(after, 'reported', change);
+  // Three reports take an alert down, so the moderators hear of each.
+  if (isAlert && report.state === 'open') tellModerators(after, 'alertReported', change);
+  else if (after.openReportCount === 1) tellModerators(after, 'reported', change);
   storeCase(isDueToHide(after) ? await hideUntilReview(after, change) : after, change);
 }
 

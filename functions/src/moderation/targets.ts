@@ -18,6 +18,7 @@ export interface Finding {
   author: Byline;
   place: Pick<Post, 'regionId' | 'municipalityId'>;
   evidence: Evidence;
+  isAlert?: boolean;
 }
 
 /** Copies only what the reporter may read. Anything else looks missing. */
@@ -29,7 +30,8 @@ export async function findTarget(
   switch (subject.targetType) {
     case 'post': {
       const post = await readPostFor(tx, subject.targetId, context.user);
-      return { author: post, place: post, evidence: evidenceOfPost(post) };
+      const isAlert = post.alert !== undefined;
+      return { author: post, place: post, evidence: evidenceOfPost(post), isAlert };
     }
     case 'comment': {
       const comment = await tx.get(comments().doc(subject.targetId));
