@@ -22,6 +22,10 @@ export function roleMay(role: Role | undefined, permission: Permission): boolean
   return role !== undefined && ROLES.indexOf(role) >= ROLES.indexOf(LOWEST_ROLE_TO[permission]);
 }
 
+export function rolesThatMay(permission: Permission): Role[] {
+  return ROLES.filter((role) => roleMay(role, permission));
+}
+
 export function roleIn(user: Pick<User, 'groups'>, groupId: string): Role | undefined {
   return user.groups[groupId]?.role;
 }

@@ -4,6 +4,7 @@ import { closeGroup } from '@/functions/src/groups/closeGroup';
 import { groups, membershipRef, membershipsOf, teamsOf } from '@/functions/src/groups/collections';
 import { saveGroup } from '@/functions/src/groups/saveGroup';
 import { deleteTeam, saveTeam } from '@/functions/src/groups/teams';
+import { deleteAccount } from '@/functions/src/rights/deleteAccount';
 
 import { admit, formTeam, foundGroup } from '../support/groups';
 import { read, readAll, refusalOf, server } from '../support/server';
@@ -125,4 +126,16 @@ test('closing a group removes what was its own, and its id is never used again',
   const left = await readAll(posts().where('regionId', '==', village.regionId));
   expect(left.map(({ id }) => id)).toEqual([addressed.id]);
   expect(await refusalOf(beat.call(saveGroup, group))).toBe('notFound');
+});
+
+test('the other members hear that their group was closed', async () => {
+  const closed = 'One of your groups was closed';
+  await ruedi.call(closeGroup, { groupId: group.id });
+  expect(await server.pushesTo(anna)).toContain(closed);
+  for (const person of [ruedi, beat]) expect(await server.pushesTo(person)).not.toContain(closed);
+});
+
+test('an admin hears that the group has passed to them', async () => {
+  await ruedi.call(deleteAccount, {});
+  expect(await server.pushesTo(anna)).toContain('A group has passed to you');
 });

@@ -1,5 +1,6 @@
 import { threadIdOf } from '@/domain/chat/thread';
 import { closeGroupCall } from '@/domain/groups/calls';
+import { rolesThatMay } from '@/domain/groups/roles';
 
 import { feedKeyRef } from '../calendars/feedKeys';
 import { removeThread } from '../chat/threads';
@@ -11,7 +12,8 @@ import { enqueue, type JobKind, type StepContext } from '../jobs/job';
 import { discardPictures } from '../pictures/pictures';
 import { removePost } from '../posts/deletePost';
 import { readGroupFor } from './access';
-import { groups, membershipsOf, teamsOf } from './collections';
+import { groups, membershipsOf, membersInRoles, teamsOf } from './collections';
+import { tellOfGroup } from './notices';
 import { shutOut } from './setStanding';
 import { disbandTeam } from './teams';
 
@@ -20,11 +22,16 @@ const AT_A_TIME = 50;
 
 export const closeGroup = residentCall(closeGroupCall, ({ groupId }, { user, now }) =>
   transact(async (tx) => {
-    const { portraitImageUrl } = await readGroupFor(tx, groupId, user, 'close');
+    const group = await readGroupFor(tx, groupId, user, 'close');
+    // By name, because their audience may be gone before the notice is delivered.
+    const members = await tx.query(membersInRoles(groupId, rolesThatMay('takePart')));
+    const otherIds = members.map((one) => one.data().userId).filter((id) => id !== user.id);
+    tellOfGroup(tx, group, 'closed', otherIds);
+
     deleteForGood(tx, groups().doc(groupId), now);
     removeThread(tx, threadIdOf.group(groupId));
     tx.delete(feedKeyRef({ kind: 'group', ownerId: groupId }));
-    if (portraitImageUrl) discardPictures(tx, [portraitImageUrl]);
+    if (group.portraitImageUrl) discardPictures(tx, [group.portraitImageUrl]);
     enqueue(tx, clearUpAfterGroup, { groupId });
   }),
 );

@@ -1,15 +1,26 @@
 import { fullName, type User } from '@/domain/accounts/user';
 import type { MembershipChange } from '@/domain/groups/calls';
 import { groupLink, requestsLink, type Group } from '@/domain/groups/group';
-import { roleMay, ROLES } from '@/domain/groups/roles';
+import { rolesThatMay } from '@/domain/groups/roles';
+import type { Notice } from '@/domain/notifications/notification';
 
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
 import { membersInRoles } from './collections';
 
-const ADMIN_ROLES = ROLES.filter((role) => roleMay(role, 'administer'));
-
-const ANSWERS = {
+const NEWS = {
+  closed: {
+    en: 'One of your groups was closed',
+    de: 'Eine Ihrer Gruppen wurde aufgelöst',
+    fr: 'Un de vos groupes a été fermé',
+    it: 'Uno dei suoi gruppi è stato chiuso',
+  },
+  madeOwner: {
+    en: 'A group has passed to you',
+    de: 'Eine Gruppe wurde Ihnen übertragen',
+    fr: 'Un groupe vous a été confié',
+    it: 'Le è stato affidato un gruppo',
+  },
   approve: {
     en: 'Your request to join was approved',
     de: 'Ihre Beitrittsanfrage wurde angenommen',
@@ -31,29 +42,40 @@ export async function tellOfChange(
   group: Group,
   actor: User,
 ): Promise<void> {
-  const about = {
-    category: 'groups',
-    detail: group.name,
-    actorId: actor.id,
-    postId: null,
-  } as const;
-
   if (change.action === 'approve' || change.action === 'refuse') {
-    // The group answers, so it arrives even if the applicant has blocked this admin.
-    const answer = { headline: ANSWERS[change.action], link: groupLink(group.id), actorId: null };
-    announce(tx, { ...about, ...answer }, { userIds: [change.userId] });
+    tellOfGroup(tx, group, change.action, [change.userId]);
+  } else if (change.action === 'join' && group.joinMode === 'request') {
+    await tellOfRequest(tx, group, actor);
   }
+}
 
-  if (change.action === 'join' && group.joinMode === 'request') {
-    const name = fullName(actor);
-    const headline = {
+/** The group itself speaks, so it arrives even if the person has blocked whoever acted. */
+export function tellOfGroup(
+  tx: Transaction,
+  { id, name }: Pick<Group, 'id' | 'name'>,
+  news: keyof typeof NEWS,
+  userIds: string[],
+): void {
+  const link = news === 'closed' ? '/groups' : groupLink(id);
+  const notice = { headline: NEWS[news], detail: name, link, actorId: null, postId: null };
+  announce(tx, { ...notice, category: 'groups' }, { userIds });
+}
+
+async function tellOfRequest(tx: Transaction, group: Group, applicant: User): Promise<void> {
+  const name = fullName(applicant);
+  const notice: Notice = {
+    category: 'groups',
+    headline: {
       en: `${name} would like to join`,
       de: `${name} möchte beitreten`,
       fr: `${name} souhaite adhérer`,
       it: `${name} desidera aderire`,
-    };
-    const admins = await tx.query(membersInRoles(group.id, ADMIN_ROLES));
-    const userIds = admins.map((admin) => admin.data().userId);
-    announce(tx, { ...about, headline, link: requestsLink(group.id) }, { userIds });
-  }
+    },
+    detail: group.name,
+    link: requestsLink(group.id),
+    actorId: applicant.id,
+    postId: null,
+  };
+  const admins = await tx.query(membersInRoles(group.id, rolesThatMay('administer')));
+  announce(tx, notice, { userIds: admins.map((admin) => admin.data().userId) });
 }

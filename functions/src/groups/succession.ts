@@ -1,4 +1,5 @@
 import { isFrozen, type Group } from '@/domain/groups/group';
+import { activeRole } from '@/domain/groups/membership';
 import { refuseUnless } from '@/domain/refusal';
 
 import type { Context } from '../core/callable';
@@ -6,6 +7,7 @@ import { users } from '../core/collections';
 import { transact, type Transaction } from '../core/transaction';
 import type { JobKind } from '../jobs/job';
 import { groups, membershipRef, memberships, membersInRoles } from './collections';
+import { tellOfGroup } from './notices';
 import { setStanding } from './setStanding';
 
 /**
@@ -55,4 +57,5 @@ async function makeOwner(
   const before = await tx.get(membershipRef(group.id, userId));
   const after = { state: 'active', role: 'owner' } as const;
   await setStanding(tx, { group, userId, before, after }, context);
+  if (activeRole(before) !== 'owner') tellOfGroup(tx, group, 'madeOwner', [userId]);
 }

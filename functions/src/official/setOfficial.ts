@@ -1,4 +1,5 @@
 import { ownGroupOf } from '@/domain/groups/group';
+import { rolesThatMay } from '@/domain/groups/roles';
 import { refuseUnless } from '@/domain/refusal';
 
 import { readRegion } from '../accounts/home';
@@ -21,7 +22,7 @@ export function setOfficial(groupId: string, officialFor: string | null): Promis
     const changed = { ...group, officialFor };
     restampCopies(tx, group, changed);
     // Those who write as the group gain or lose the right to alert at once, not with a job.
-    for (const editor of await tx.query(membersInRoles(groupId, ['editor', 'admin', 'owner']))) {
+    for (const editor of await tx.query(membersInRoles(groupId, rolesThatMay('postAsGroup')))) {
       const { userId, role } = editor.data();
       await setOwnGroup(tx, userId, groupId, ownGroupOf(changed, role));
     }
