@@ -43,7 +43,9 @@ export function GroupPortrait({ group }: { group: Group }): ReactElement {
         </Column>
       </Card>
       {group.websiteUrl && <WebsiteLink url={group.websiteUrl} />}
-      {group.contactUserId && <ContactPerson userId={group.contactUserId} />}
+      {(group.contactUserId || group.contactHasLeft) && (
+        <ContactPerson userId={group.contactUserId} />
+      )}
       {mayInGroup(user, group.id, 'takePart') && <LeaveButton group={group} />}
     </ScrollBody>
   );

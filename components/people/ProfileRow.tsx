@@ -1,12 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
 import { fullName } from '@/domain/accounts/user';
 import { useLiveDocument } from '@/hooks/useLiveDocument';
 import { profileSource } from '@/lib/api/people';
 
+import { NamelessRow } from './NamelessRow';
 import { PersonRow } from './PersonRow';
 
 type Props = Omit<ComponentProps<typeof PersonRow>, 'name' | 'photoUrl'>;
@@ -20,11 +19,5 @@ export function ProfileRow({ userId, ...row }: Props): ReactElement {
       <PersonRow {...row} userId={userId} name={fullName(profile)} photoUrl={profile.photoUrl} />
     );
   }
-  return (
-    <ListRow
-      {...row}
-      leading={<IconTile round icon="person-outline" tone="neutral" size={44} />}
-      title={t(known ? 'posts.formerMember' : 'kit.loading')}
-    />
-  );
+  return <NamelessRow {...row} title={t(known ? 'posts.formerMember' : 'kit.loading')} />;
 }

@@ -26,5 +26,6 @@ export function portraitOf(input: GroupInput, region: Region, usualPlaceId: stri
     websiteUrl: input.websiteUrl || null,
     portraitImageUrl: input.portraitImageUrl ?? null,
     contactUserId: input.contactUserId ?? null,
+    ...(input.contactUserId && { contactHasLeft: false }),
   };
 }

@@ -139,3 +139,11 @@ test('an admin hears that the group has passed to them', async () => {
   await ruedi.call(deleteAccount, {});
   expect(await server.pushesTo(anna)).toContain('A group has passed to you');
 });
+
+test('a deleted contact person is a former member until another is named', async () => {
+  await ruedi.call(deleteAccount, {});
+  await server.runJobs();
+  expect(await stored()).toMatchObject({ contactUserId: null, contactHasLeft: true });
+  await edit({ contactUserId: anna.id }, anna);
+  expect(await stored()).toMatchObject({ contactUserId: anna.id, contactHasLeft: false });
+});

@@ -35,9 +35,10 @@ export async function setStanding(tx: Transaction, move: Move, context: Context)
   }
   await writeMembership(tx, move, context);
 
+  const losesContact = group.contactUserId === userId && !role;
   const changes = {
     ...countsAfter(group, before, after),
-    contactUserId: group.contactUserId === userId && !role ? null : group.contactUserId,
+    ...(losesContact && { contactUserId: null, contactHasLeft: true }),
   };
   tx.update(groups().doc(group.id), changes);
   return { ...group, ...changes };
