@@ -35,8 +35,8 @@ export function isOpen(poll: Poll, now: number): boolean {
   return now < poll.closesAt;
 }
 
-/** The counts after one person's vote goes from one option, or from none, to another. */
-export function withVoteMoved(poll: Poll, fromId: string | null, toId: string): Poll {
+/** The counts after one person's vote goes from one option to another. Null is no option. */
+export function withVoteMoved(poll: Poll, fromId: string | null, toId: string | null): Poll {
   const options = poll.options.map((option) => ({
     ...option,
     voteCount: option.voteCount + Number(option.id === toId) - Number(option.id === fromId),

@@ -1,6 +1,7 @@
 import { DAY } from '@/domain/durations';
 import { posts } from '@/functions/src/core/collections';
 import { castVote } from '@/functions/src/polls/castVote';
+import { deleteAccount } from '@/functions/src/rights/deleteAccount';
 
 import { read, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
@@ -64,4 +65,16 @@ test.each([
   [{ closesAt: 1000 }, 'timeNotInFuture'],
 ])('%j is refused as %s', async (changes, code) => {
   expect(await refusalOf(editPoll(changes))).toBe(code);
+});
+
+test('a deleted account’s vote leaves an open poll, and stays in a final result', async () => {
+  const [beat, cleo] = [await village.resident('Beat'), await village.resident('Cleo')];
+  for (const voter of [beat, cleo]) await vote(voter, '0');
+  await beat.call(deleteAccount, {});
+  await server.runJobs();
+  expect(await counts()).toEqual([1, 0, 0]);
+  server.time += DAY;
+  await cleo.call(deleteAccount, {});
+  await server.runJobs();
+  expect(await counts()).toEqual([1, 0, 0]);
 });

@@ -6,6 +6,7 @@ import { blocks, notifications, posts, users } from '../core/collections';
 import { deleteSome, enqueue, STEP_SIZE, type JobKind } from '../jobs/job';
 import { reports } from '../moderation/collections';
 import { erasePictures } from './erasePictures';
+import { eraseVotes } from './eraseVotes';
 import { eraseCases, eraseComments, erasePosts } from './eraseWritings';
 import { HOLDINGS } from './holdings';
 import type { Erasure, Stage } from './stage';
@@ -39,7 +40,10 @@ const deleteIdentity: Stage = async ({ userId, isLastSweep }, { tx }) => {
   return false;
 };
 
-/** A stored job holds its place in this list, so a new stage goes at the end. */
+/**
+ * A stored job holds its place in this list, so no stage may move to an earlier one. The pictures
+ * come last, so that a failing media store holds nothing else up.
+ */
 const STAGES = [
   erasePosts,
   eraseComments,
@@ -48,6 +52,7 @@ const STAGES = [
   deleteOwnDocuments,
   withdrawThanksAndReports,
   deleteIdentity,
+  eraseVotes,
   erasePictures,
 ];
 

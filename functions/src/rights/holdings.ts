@@ -60,7 +60,7 @@ export const HOLDINGS: Record<string, Holding> = {
     shown: only('headline', 'detail', 'read', 'createdAt'),
   }),
   blocks: underUser('blocks'),
-  votes: underUser('votes'),
+  votes: underUser('votes', STAYS),
   posts: holding('posts', 'authorUserId', { ...STAYS, shown: shownOfPost }),
   comments: holding('comments', 'authorUserId', STAYS),
   pictures: holding('pictures', 'ownerId', STAYS),
