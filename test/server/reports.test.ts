@@ -6,6 +6,7 @@ import { saveComment } from '@/functions/src/comments/saveComment';
 import { comments, notifications, posts, users } from '@/functions/src/core/collections';
 import { cases, decisions, reportsIn } from '@/functions/src/moderation/collections';
 import { deletePost } from '@/functions/src/posts/deletePost';
+import { deleteAccount } from '@/functions/src/rights/deleteAccount';
 
 import {
   dismiss,
@@ -151,4 +152,13 @@ test('a message is attached only if its sender is reported by someone who may re
 
   await hide(marco, targetOf('user', anna));
   expect((await read(decisions().doc(caseIdOf(target)))).excerpt).toBe('');
+});
+
+test('a reported post that outlasts its author’s account can still be decided', async () => {
+  await report(reporters[0], target, 'Anna is lying');
+  await anna.call(deleteAccount, {});
+  await server.runJobs();
+  expect(await filed()).toMatchObject([{ state: 'open', reason: '' }]);
+  await hide(marco, target);
+  expect(await status()).toBe('hidden');
 });

@@ -14,6 +14,7 @@ import {
   notificationPrefs,
   posts,
   profiles,
+  users,
 } from '@/functions/src/core/collections';
 import { answerEvent } from '@/functions/src/events/answerEvent';
 import { groups } from '@/functions/src/groups/collections';
@@ -30,6 +31,7 @@ import { takeShift } from '@/functions/src/shifts/takeShift';
 import { thankPost } from '@/functions/src/thanks/thankPost';
 
 import { collectionNames } from '../support/collectionNames';
+import { publishEvent } from '../support/events';
 import { admit, formTeam, foundGroup } from '../support/groups';
 import { read, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
@@ -196,4 +198,25 @@ describe('someone with every kind of data', () => {
     expect(afresh.id).not.toBe(zora.id);
     expect(await refusalOf(publish(afresh))).toBe('suspended');
   });
+});
+
+test('a place and a membership that arrive just after a deletion go with the last sweep', async () => {
+  village = await server.foundVillage();
+  [zora, beat] = [await village.resident('Zora'), await village.resident('Beat')];
+  const [event, club] = [await publishEvent(beat), await foundGroup(beat)];
+  const account = users().doc(zora.id);
+  const asTheCallsSawIt = await read(account);
+  await zora.call(deleteAccount, {});
+  await server.runJobs();
+
+  const husk = await read(account);
+  await account.set(asTheCallsSawIt);
+  await zora.call(answerEvent, { postId: event.id, going: true });
+  await admit(beat, club.id, zora);
+  await account.set(husk);
+
+  server.time += DAY;
+  await server.runJobs();
+  expect((await read(posts().doc(event.id))).event.acceptedIds).toEqual([]);
+  expect((await read(groups().doc(club.id))).memberCount).toBe(1);
 });

@@ -18,6 +18,10 @@ export function reportsIn(caseId: string): Query<Report> {
   return reports().where('caseId', '==', caseId);
 }
 
+export function logOf(caseId: string): Query<LogEntry> {
+  return caseLog().where('caseId', '==', caseId);
+}
+
 export function openReportsShowing(postPictureUrl: string): Query<Report> {
   return reports()
     .where('evidence.imageUrls', 'array-contains', postPictureUrl)

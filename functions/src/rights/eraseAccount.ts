@@ -5,9 +5,10 @@ import { restampBylines } from '../accounts/bylines';
 import { blocks, notifications, posts, users } from '../core/collections';
 import { deleteSome, enqueue, STEP_SIZE, type JobKind } from '../jobs/job';
 import { reports } from '../moderation/collections';
+import { eraseCases } from './eraseCases';
 import { erasePictures } from './erasePictures';
 import { eraseVotes } from './eraseVotes';
-import { eraseCases, eraseComments, erasePosts } from './eraseWritings';
+import { eraseComments, erasePosts } from './eraseWritings';
 import { HOLDINGS } from './holdings';
 import type { Erasure, Stage } from './stage';
 
