@@ -1,10 +1,6 @@
 import { useEffect } from 'react';
 
-import { SECOND } from '@/domain/durations';
 import { dropPrediction, predict, usePredictions } from '@/lib/sync/predictions';
-
-/** How long the listeners may lag behind a call's answer. */
-const LISTENER_LAG = 3 * SECOND;
 
 export type Predict<Value> = (value: Value, request: () => Promise<unknown>) => Promise<boolean>;
 
@@ -20,13 +16,11 @@ export function usePredicted<Value>(
 ): [Value, Predict<Value>] {
   const prediction = usePredictions((all) => all[key]);
   const predicted = prediction?.value as Value;
-  const isConfirmed = prediction !== undefined && agrees(actual, predicted);
+  const isConfirmed = !!prediction?.accepted && agrees(actual, predicted);
 
   useEffect(() => {
-    if (!prediction?.accepted) return undefined;
-    const timer = setTimeout(() => dropPrediction(key), isConfirmed ? 0 : LISTENER_LAG);
-    return () => clearTimeout(timer);
-  }, [key, prediction, isConfirmed]);
+    if (isConfirmed) dropPrediction(key);
+  }, [key, isConfirmed]);
 
   return [prediction ? predicted : actual, (value, request) => predict(key, value, request)];
 }

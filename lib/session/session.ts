@@ -10,6 +10,7 @@ import { OUTBOXES } from '@/lib/outboxes';
 import { services } from '@/lib/services';
 import { currentAccount, useSession } from '@/lib/stores/session';
 import { closeAllLists } from '@/lib/sync/lists';
+import { dropAllPredictions } from '@/lib/sync/predictions';
 import { accountFolder, readStored, writeStored } from '@/lib/sync/storedJson';
 
 import { watchAccount } from './watchAccount';
@@ -79,6 +80,7 @@ function leave(): void {
   stopWatching?.();
   stopWatching = undefined;
   closeAllLists();
+  dropAllPredictions();
   OUTBOXES.forEach((outbox) => outbox.open(null));
   inBackground(services().device.files.remove(ACCOUNT_FILE));
   useSession.setState({ userId: null });

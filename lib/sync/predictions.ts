@@ -1,8 +1,14 @@
 import { create } from 'zustand';
 
+import { SECOND } from '@/domain/durations';
+import { refuseUnless } from '@/domain/refusal';
 import { attempt } from '@/lib/failures';
+import { useSession } from '@/lib/stores/session';
 
-export interface Prediction {
+/** How long the listeners may lag behind a call's answer. */
+const LISTENER_LAG = 3 * SECOND;
+
+interface Prediction {
   value: unknown;
   /** The server has said yes, though its documents may not have arrived yet. */
   accepted: boolean;
@@ -17,25 +23,44 @@ export function dropPrediction(key: string): void {
   usePredictions.setState({ [key]: undefined });
 }
 
-/** Shows `value` at once. Requests of one key go in turn, so that the last tap is what counts. */
+export function dropAllPredictions(): void {
+  usePredictions.setState({}, true);
+  lastRequests.clear();
+}
+
+/** Shows `value` at once, and until the request has failed or the listeners have caught up. */
 export function predict(
   key: string,
   value: unknown,
   request: () => Promise<unknown>,
 ): Promise<boolean> {
   return attempt(async () => {
-    const prediction = { value, accepted: false };
-    const isLatest = (): boolean => usePredictions.getState()[key] === prediction;
-    usePredictions.setState({ [key]: prediction });
-
-    const sent = (lastRequests.get(key) ?? Promise.resolve()).then(request, request);
-    lastRequests.set(key, sent);
+    const expected = { value, accepted: false };
+    const accepted = { value, accepted: true };
+    usePredictions.setState({ [key]: expected });
     try {
-      await sent;
-      if (isLatest()) usePredictions.setState({ [key]: { value, accepted: true } });
+      await sendInTurn(key, request);
+      replaceIfLatest(key, expected, accepted);
+      setTimeout(() => replaceIfLatest(key, accepted, undefined), LISTENER_LAG);
     } catch (error) {
-      if (isLatest()) dropPrediction(key);
+      replaceIfLatest(key, expected, undefined);
       throw error;
     }
   });
+}
+
+function replaceIfLatest(key: string, old: Prediction, next: Prediction | undefined): void {
+  if (usePredictions.getState()[key] === old) usePredictions.setState({ [key]: next });
+}
+
+/** One request of a key at a time, so that the last tap counts, and none in someone else's name. */
+function sendInTurn(key: string, request: () => Promise<unknown>): Promise<unknown> {
+  const { userId } = useSession.getState();
+  const send = (): Promise<unknown> => {
+    refuseUnless(useSession.getState().userId === userId, 'notSignedIn');
+    return request();
+  };
+  const sent = (lastRequests.get(key) ?? Promise.resolve()).then(send, send);
+  lastRequests.set(key, sent);
+  return sent;
 }
