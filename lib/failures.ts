@@ -1,6 +1,7 @@
 import { isRefusalCode, Refusal, type RefusalCode, type RefusalDetails } from '@/domain/refusal';
 import { useNetwork } from '@/lib/device/network';
 import { i18n } from '@/lib/i18n';
+import { dotted } from '@/lib/i18n/dotted';
 import { services } from '@/lib/services';
 import { showToast } from '@/lib/stores/toast';
 
@@ -18,6 +19,10 @@ export function refusalText(code: RefusalCode, details: RefusalDetails = {}): st
 export function tellFailure(error: unknown): void {
   const { code, details } = asRefusal(error);
   showToast(refusalText(code, details), 'danger');
+}
+
+export function tellNotSent(code: RefusalCode): void {
+  showToast(dotted(i18n.t('drafts.refused'), refusalText(code)), 'danger');
 }
 
 /** Runs an action that needs the server. If it cannot or does not work, the person is told why. */

@@ -13,16 +13,12 @@ export const commentOutbox = new Outbox<CommentText>('comments', ({ id, sendId, 
   saveComment({ id, sendId, postId: content.postId, body: content.body }),
 );
 
-/** What stands in a post's comment field: the newest of its unfinished drafts. */
 export function commentBeingTyped(postId: string): Draft<CommentText> | undefined {
-  return commentOutbox.store
-    .getState()
-    .drafts.findLast(({ state, content }) => state === 'unfinished' && content.postId === postId);
+  return commentOutbox.beingTyped((comment) => comment.postId === postId);
 }
 
 /** Puts a comment into the field. What was being typed there comes back afterwards. */
 export function reopenComment({ id, postId, body }: CommentText & { id: string }): void {
   const content = { postId, body, isEdit: true };
-  commentOutbox.discard(id);
   commentOutbox.keepUnfinished({ id, content, pictures: [] }).catch(tellFailure);
 }

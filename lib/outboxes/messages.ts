@@ -15,11 +15,6 @@ export const messageOutbox = new Outbox<MessageText>(
     sendMessage({ id, threadId, text: tidy(text), imageUrl }, currentAccount().user),
 );
 
-/** What stands in a chat's field: the unfinished draft that was touched last. */
 export function messageBeingTyped(threadId: string): Draft<MessageText> | undefined {
-  return messageOutbox.store
-    .getState()
-    .drafts.filter(({ state, content }) => state === 'unfinished' && content.threadId === threadId)
-    .sort((one, other) => one.savedAt - other.savedAt)
-    .at(-1);
+  return messageOutbox.beingTyped((message) => message.threadId === threadId);
 }

@@ -4,7 +4,7 @@ import { backOff, SECOND } from '@/domain/durations';
 import type { RefusalCode } from '@/domain/refusal';
 import { sendIdAfter } from '@/domain/sendIds';
 import { useNetwork } from '@/lib/device/network';
-import { asRefusal, inBackground, tellFailure } from '@/lib/failures';
+import { asRefusal, inBackground, tellFailure, tellNotSent } from '@/lib/failures';
 import { newId } from '@/lib/ids';
 import { services } from '@/lib/services';
 
@@ -51,6 +51,15 @@ export class Outbox<Content> {
 
   find(id: string): Draft<Content> | undefined {
     return this.store.getState().drafts.find((draft) => draft.id === id);
+  }
+
+  /** What stands in a field: of the unfinished drafts that belong there, the one touched last. */
+  beingTyped(belongs: (content: Content) => boolean): Draft<Content> | undefined {
+    return this.store
+      .getState()
+      .drafts.filter(({ state, content }) => state === 'unfinished' && belongs(content))
+      .sort((one, other) => one.savedAt - other.savedAt)
+      .at(-1);
   }
 
   keepUnfinished(writing: Writing<Content>): Promise<void> {
@@ -107,9 +116,15 @@ export class Outbox<Content> {
     } catch (error) {
       const { code } = asRefusal(error);
       if (PASSING.includes(code)) return true;
-      if (isCurrent()) this.change(draft.id, { state: 'refused', refusal: code });
+      if (isCurrent()) this.refuse(draft.id, code);
     }
     return false;
+  }
+
+  /** Says so too: by now its author may be on another screen, or the draft's own may be gone. */
+  private refuse(id: string, refusal: RefusalCode): void {
+    this.change(id, { state: 'refused', refusal });
+    tellNotSent(refusal);
   }
 
   private async add(writing: Writing<Content>, state: Draft<Content>['state']): Promise<void> {

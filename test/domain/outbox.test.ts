@@ -171,3 +171,21 @@ test('a draft on its way is not sent as the next person who signs in', async () 
   await timePasses();
   expect(received.size).toBe(1);
 });
+
+test('a refusal is told at once, wherever its author is by then', async () => {
+  server.save = () => Promise.reject(new Refusal('notFound'));
+  await startApp().submit(note);
+  await timePasses();
+  expect(showToast.mock.calls).toEqual([['drafts.refused · refusals.notFound', 'danger']]);
+});
+
+test('a field shows the unfinished draft that was touched last, then the one before', async () => {
+  const outbox = startApp();
+  for (const writing of [note, sofa, note]) {
+    await outbox.keepUnfinished(writing);
+    await timePasses();
+  }
+  expect(outbox.beingTyped(() => true).id).toBe('note');
+  await outbox.submit(note);
+  expect(outbox.beingTyped(() => true).id).toBe('sofa');
+});
