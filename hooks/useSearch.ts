@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { search, type Found } from '@/lib/api/search';
+import { useNetwork } from '@/lib/device/network';
 import { UNKNOWN, type ListState } from '@/lib/sync/liveList';
 
 import type { Live } from './useLiveList';
@@ -10,7 +11,8 @@ const nothing = (): void => undefined;
 /** One answer of the server, in the shape of a list. It is never cached. */
 export function useSearch(query: string): Live<Found> {
   const [tries, setTries] = useState(0);
-  const question = useMemo(() => ({ query, tries }), [query, tries]);
+  const online = useNetwork((network) => network.online);
+  const question = useMemo(() => ({ query, tries, online }), [query, tries, online]);
   const [answer, setAnswer] = useState<{ question: object; state: Partial<ListState<Found>> }>();
 
   useEffect(() => {

@@ -19,8 +19,11 @@ interface Props {
 export function NoRows({ of, skeleton = 'card', empty }: Props): ReactElement {
   const { t } = useTranslation();
   const online = useNetwork((network) => network.online);
-  if (of.known) return empty && of.status !== 'denied' ? <EmptyState {...empty} /> : <Gone />;
-  if (online && of.status === 'loading') return <Skeleton shape={skeleton} />;
+  if (of.status === 'denied') return <Gone />;
+  if (empty && of.known) return <EmptyState {...empty} />;
+  // Not from the cache: that also loses a document which has merely left one list.
+  if (!empty && of.status === 'live') return <Gone />;
+  if (online && of.status !== 'reconnecting') return <Skeleton shape={skeleton} />;
   return (
     <EmptyState
       icon="cloud-offline-outline"

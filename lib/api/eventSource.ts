@@ -55,7 +55,6 @@ export function eventSource(list: EventListDescription): Source<EventPost> {
       const stopEarlier = stopEvents;
       stopEvents = listenToAll(queries, observer, report);
       stopEarlier?.();
-      if (queries.length === 0) report([]);
     });
     return () => {
       stopAnswers();

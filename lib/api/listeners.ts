@@ -49,6 +49,12 @@ export function listenToAll(
   connection: Connection,
   onAnswer: (snapshots: DocumentSnapshot[]) => void,
 ): () => void {
+  if (queries.length === 0) {
+    // Like Firestore, never before the caller has the means to stop it.
+    const answer = setTimeout(() => onAnswer([]));
+    return () => clearTimeout(answer);
+  }
+
   const answers = new Map<Query, DocumentSnapshot[]>();
   const stops = queries.map((query) => {
     const observer = fromServer<QuerySnapshot>(connection, ({ docs }) => {
