@@ -97,7 +97,13 @@ module.exports = defineConfig(
   },
   {
     files: within('app', 'components', 'hooks', 'lib', 'constants'),
-    rules: forbid(FIREBASE, SERVER_ONLY, WHOLE_LIBRARY),
+    rules: {
+      ...forbid(FIREBASE, SERVER_ONLY, WHOLE_LIBRARY),
+      'no-restricted-properties': [
+        'error',
+        { object: 'router', property: 'push', message: 'A double tap pushes twice. Use navigate.' },
+      ],
+    },
   },
   {
     files: within('app', 'components', 'hooks', 'lib', 'constants', 'domain'),

@@ -16,6 +16,6 @@ export function useSignUpStep<Answers extends Partial<SignUpAnswers>>(
   return useServerForm(schema, soFar as DefaultValues<Answers>, async (answers) => {
     useSignUp.setState(answers);
     await check?.(answers);
-    router.push(next);
+    router.navigate(next);
   });
 }

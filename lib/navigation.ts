@@ -21,11 +21,11 @@ export type ComposerParams = {
 };
 
 export function openComposer(params: ComposerParams): void {
-  router.push({ pathname: '/compose', params });
+  router.navigate({ pathname: '/compose', params });
 }
 
 export function openPost(postId: string): void {
-  router.push(postLink(postId));
+  router.navigate(postLink(postId));
 }
 
 export function openSection(section: Section): void {
@@ -37,14 +37,14 @@ export function profileLink(userId: string): string {
 }
 
 export function openReport(params: ReportSubject): void {
-  router.push({ pathname: '/report', params });
+  router.navigate({ pathname: '/report', params });
 }
 
 export function openProfile(userId: string): void {
-  router.push(profileLink(userId));
+  router.navigate(profileLink(userId));
 }
 
 /** Follows a notification's link. A push comes from outside, so only the app's own routes open. */
 export function openLink(link: string): void {
-  if (/^\/(\w|$)/.test(link)) router.push(link as Href);
+  if (/^\/(\w|$)/.test(link)) router.navigate(link as Href);
 }

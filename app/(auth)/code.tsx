@@ -11,7 +11,7 @@ import { useSignUp } from '@/lib/stores/signUp';
 function signUpInstead(): void {
   useSignUp.setState({ isNew: true });
   router.dismissAll();
-  router.push('/name');
+  router.navigate('/name');
 }
 
 export default function CodeScreen(): ReactElement {

@@ -12,7 +12,7 @@ import { useSignUp } from '@/lib/stores/signUp';
 export default function RulesScreen(): ReactElement {
   const { t } = useTranslation();
   const { directoryOptOut } = useSignUp();
-  const accept = { label: t('onboarding.rules.accept'), onPress: () => router.push('/phone') };
+  const accept = { label: t('onboarding.rules.accept'), onPress: () => router.navigate('/phone') };
   return (
     <Step name="rules" action={accept}>
       <CommunityRules />

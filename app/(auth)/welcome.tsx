@@ -15,7 +15,7 @@ import { useSignUp } from '@/lib/stores/signUp';
 
 function begin(isNew: boolean): void {
   useSignUp.setState({ isNew });
-  router.push(isNew ? '/name' : '/phone');
+  router.navigate(isNew ? '/name' : '/phone');
 }
 
 export default function WelcomeScreen(): ReactElement {

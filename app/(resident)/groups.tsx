@@ -30,7 +30,7 @@ export default function GroupsScreen(): ReactElement {
           variant="secondary"
           icon="add"
           label={t('groupAdmin.form.found')}
-          onPress={() => router.push('/group/new')}
+          onPress={() => router.navigate('/group/new')}
         />
       }
     >

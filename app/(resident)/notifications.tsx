@@ -25,7 +25,7 @@ export default function NotificationsScreen(): ReactElement {
         <IconButton
           icon="options-outline"
           label={t('notifications.settings')}
-          onPress={() => router.push('/settings/notifications')}
+          onPress={() => router.navigate('/settings/notifications')}
         />
       }
     >

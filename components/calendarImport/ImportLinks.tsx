@@ -19,13 +19,13 @@ export function ImportLinks({ groupId }: { groupId: string }): ReactElement | nu
       <Chip
         icon="download-outline"
         label={t('calendarImport.title')}
-        onPress={() => router.push(`/group/${groupId}/import`)}
+        onPress={() => router.navigate(`/group/${groupId}/import`)}
       />
       {!!user.groups[groupId]?.officialFor && (
         <Chip
           icon="trash-bin-outline"
           label={t('waste.title')}
-          onPress={() => router.push(`/group/${groupId}/waste`)}
+          onPress={() => router.navigate(`/group/${groupId}/waste`)}
         />
       )}
     </Row>

@@ -13,7 +13,7 @@ export function ChatsButton(): ReactElement {
       icon="chatbubbles-outline"
       label={t('chat.title')}
       badge={unread}
-      onPress={() => router.push('/chat')}
+      onPress={() => router.navigate('/chat')}
     />
   );
 }

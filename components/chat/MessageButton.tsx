@@ -19,7 +19,7 @@ interface Props {
 export function MessageButton({ userId, label, postId }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const open = useAction(async () => router.push(threadLink(await openChat(userId, postId))));
+  const open = useAction(async () => router.navigate(threadLink(await openChat(userId, postId))));
   if (userId === user.id) return null;
   return (
     <Button

@@ -30,7 +30,7 @@ export function ThreadOptions({ thread, muted }: { thread: Thread; muted: boolea
     },
   ];
   if (groupId) {
-    const onPress = () => router.push(groupLink(groupId));
+    const onPress = () => router.navigate(groupLink(groupId));
     actions.push({ icon: 'people-outline', label: t('chat.showGroup'), onPress });
   }
   if (partnerId) {

@@ -47,7 +47,7 @@ export const ThreadRow = memo(function ThreadRow({ thread, unread, muted }: Prop
       role="link"
       label={unread > 0 ? t('kit.withBadge', { label: title, badge: unread }) : title}
       details={dotted(preview, time, muted && t('chat.muted'))}
-      onPress={() => router.push(threadLink(thread.id))}
+      onPress={() => router.navigate(threadLink(thread.id))}
       style={styles.row}
     >
       <Decoration>

@@ -32,7 +32,7 @@ export function Agenda({ onBrowse }: { onBrowse: () => void }): ReactElement {
         <Chip
           icon="sync-outline"
           label={t('calendars.subscribe')}
-          onPress={() => router.push('/settings/calendar')}
+          onPress={() => router.navigate('/settings/calendar')}
         />
       </Row>
       <UpcomingEvents

@@ -15,7 +15,7 @@ export function AdminButton({ groupId }: { groupId: string }): ReactElement {
       icon="settings-outline"
       label={t('groupAdmin.title')}
       badge={requests.rows.length}
-      onPress={() => router.push(`/group/${groupId}/admin`)}
+      onPress={() => router.navigate(`/group/${groupId}/admin`)}
     />
   );
 }

@@ -19,19 +19,19 @@ export function AdminMenu({ group }: { group: Group }): ReactElement {
           tone="warm"
           label={t('groupAdmin.requested.title')}
           badge={requests.rows.length}
-          onPress={() => router.push(requestsLink(group.id))}
+          onPress={() => router.navigate(requestsLink(group.id))}
         />
         <MenuRow
           icon="people-outline"
           label={t('groupAdmin.members')}
           hint={t('groups.memberCount', { count: group.memberCount })}
-          onPress={() => router.push(`/group/${group.id}/members`)}
+          onPress={() => router.navigate(`/group/${group.id}/members`)}
         />
         <MenuRow
           icon="person-remove-outline"
           tone="neutral"
           label={t('groupAdmin.removed.title')}
-          onPress={() => router.push(`/group/${group.id}/removed`)}
+          onPress={() => router.navigate(`/group/${group.id}/removed`)}
         />
       </MenuCard>
       <MenuCard>
@@ -40,28 +40,28 @@ export function AdminMenu({ group }: { group: Group }): ReactElement {
           tone="info"
           label={t('groupAdmin.form.edit')}
           hint={t('groupAdmin.form.editHint')}
-          onPress={() => router.push(`/group/${group.id}/edit`)}
+          onPress={() => router.navigate(`/group/${group.id}/edit`)}
         />
         <MenuRow
           icon="id-card-outline"
           tone="success"
           label={t('groups.contact.title')}
           hint={group.contactUserId ? undefined : t('groups.contact.none')}
-          onPress={() => router.push(`/group/${group.id}/contact`)}
+          onPress={() => router.navigate(`/group/${group.id}/contact`)}
         />
         <MenuRow
           icon="download-outline"
           tone="pink"
           label={t('calendarImport.title')}
           hint={t('calendarImport.intro')}
-          onPress={() => router.push(`/group/${group.id}/import`)}
+          onPress={() => router.navigate(`/group/${group.id}/import`)}
         />
         <MenuRow
           icon="globe-outline"
           tone="teal"
           label={t('website.title')}
           hint={t('website.hint')}
-          onPress={() => router.push(`/group/${group.id}/website`)}
+          onPress={() => router.navigate(`/group/${group.id}/website`)}
         />
       </MenuCard>
     </>

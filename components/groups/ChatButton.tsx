@@ -11,7 +11,7 @@ export function ChatButton({ of, id }: { of: 'group' | 'team'; id: string }): Re
     <IconButton
       icon="chatbubbles-outline"
       label={t(of === 'group' ? 'groups.page.chat' : 'teams.chat')}
-      onPress={() => router.push(threadLink(threadIdOf[of](id)))}
+      onPress={() => router.navigate(threadLink(threadIdOf[of](id)))}
     />
   );
 }

@@ -31,7 +31,7 @@ export const GroupRow = memo(function GroupRow({ group }: { group: Group }): Rea
         group.municipalityName,
         t('groups.memberCount', { count: group.memberCount }),
       )}
-      onPress={() => router.push(groupLink(group.id))}
+      onPress={() => router.navigate(groupLink(group.id))}
     />
   );
 });

@@ -24,7 +24,7 @@ export function TeamList({ groupId, offersNew }: Props): ReactElement | null {
   const { user } = useAccount();
   const { rows } = useLiveList(teamsSource(groupId));
   const [newTeamId, setNewTeamId] = useState<string>();
-  const open = (teamId: string): void => router.push(`/group/${groupId}/team/${teamId}`);
+  const open = (teamId: string): void => router.navigate(`/group/${groupId}/team/${teamId}`);
   if (rows.length === 0 && !offersNew) return null;
 
   return (

@@ -11,7 +11,7 @@ export function LegalRow(): ReactElement {
       icon="shield-checkmark-outline"
       tone="info"
       label={t('legal.title')}
-      onPress={() => router.push('/legal')}
+      onPress={() => router.navigate('/legal')}
     />
   );
 }

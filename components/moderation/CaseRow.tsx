@@ -36,7 +36,7 @@ export const CaseRow = memo(function CaseRow({ of }: { of: Case }): ReactElement
       role="link"
       label={dotted(name, of.excerpt)}
       details={dotted(facts, standing)}
-      onPress={() => router.push(caseLink(of.id))}
+      onPress={() => router.navigate(caseLink(of.id))}
     >
       <Card>
         <Row gap="md">

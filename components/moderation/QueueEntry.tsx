@@ -18,7 +18,7 @@ export function QueueEntry(): ReactElement {
       label={t('moderation.queue')}
       hint={t('moderation.queueHint')}
       badge={waiting.rows.length}
-      onPress={() => router.push('/moderation')}
+      onPress={() => router.navigate('/moderation')}
     />
   );
 }

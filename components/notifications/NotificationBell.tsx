@@ -13,7 +13,7 @@ export function NotificationBell(): ReactElement {
       icon="notifications-outline"
       label={t('notifications.title')}
       badge={unread}
-      onPress={() => router.push('/notifications')}
+      onPress={() => router.navigate('/notifications')}
     />
   );
 }

@@ -60,7 +60,7 @@ export function AuthorLine({ of, group, place, trailing }: Props): ReactElement 
           role="link"
           label={name}
           details={facts}
-          onPress={() => router.push(link)}
+          onPress={() => router.navigate(link)}
           style={styles.author}
         >
           {author}

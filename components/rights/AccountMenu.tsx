@@ -20,12 +20,12 @@ export function AccountMenu(): ReactElement {
         tone="teal"
         label={t('rights.move.title')}
         hint={`${user.postalCode} ${municipalityName(region, user.homeMunicipalityId)}`}
-        onPress={() => router.push('/settings/move')}
+        onPress={() => router.navigate('/settings/move')}
       />
       <MenuRow
         icon="call-outline"
         label={t('rights.number.title')}
-        onPress={() => router.push('/settings/number')}
+        onPress={() => router.navigate('/settings/number')}
       />
       <ExportRow />
       <LegalRow />
@@ -33,7 +33,7 @@ export function AccountMenu(): ReactElement {
         icon="trash-outline"
         tone="danger"
         label={t('rights.deletion.title')}
-        onPress={() => router.push('/settings/delete')}
+        onPress={() => router.navigate('/settings/delete')}
       />
     </MenuCard>
   );

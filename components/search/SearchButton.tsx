@@ -10,7 +10,7 @@ export function SearchButton(): ReactElement {
     <IconButton
       icon="search-outline"
       label={t('search.title')}
-      onPress={() => router.push('/search')}
+      onPress={() => router.navigate('/search')}
     />
   );
 }

@@ -31,7 +31,7 @@ export function PrivacySettings(): ReactElement {
         icon="ban-outline"
         tone="neutral"
         label={t('settings.blocked.title')}
-        onPress={() => router.push('/settings/blocked')}
+        onPress={() => router.navigate('/settings/blocked')}
       />
     </MenuCard>
   );

@@ -43,7 +43,13 @@ export function ShiftRow({ post, shift, names }: Props): ReactElement {
   function action(): ReactElement {
     if (state !== 'declined') {
       return (
-        <Button compact variant="secondary" label={t('shifts.withdraw')} onPress={place.decline} />
+        <Button
+          compact
+          variant="secondary"
+          label={t('shifts.withdraw')}
+          disabled={place.isSending}
+          onPress={place.decline}
+        />
       );
     }
     return placesLeft(places) > 0 ? (

@@ -22,7 +22,7 @@ export function NextCollections(): ReactElement | null {
         icon="calendar-number-outline"
         label={t('waste.title')}
         hint={zone?.name ?? t('waste.invitation')}
-        onPress={() => router.push(WASTE_LINK)}
+        onPress={() => router.navigate(WASTE_LINK)}
       />
       {days.slice(0, SHOWN_DAYS).map((next) => (
         <CollectionRow key={next.day} {...next} today={today} />

@@ -33,7 +33,7 @@ export function WasteReminders(): ReactElement {
           tone="success"
           label={t('calendars.subscription')}
           hint={t('waste.inSubscription')}
-          onPress={() => router.push('/settings/calendar')}
+          onPress={() => router.navigate('/settings/calendar')}
         />
       </MenuCard>
     </>

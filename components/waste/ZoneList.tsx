@@ -27,7 +27,7 @@ export function ZoneList({
   const { t } = useTranslation();
   const zones = useLiveList(wasteZonesSource(group.regionId, municipalityId));
   const [newZoneId, setNewZoneId] = useState<string | null>(null);
-  const open = (zoneId: string): void => router.push(`/group/${group.id}/waste/${zoneId}`);
+  const open = (zoneId: string): void => router.navigate(`/group/${group.id}/waste/${zoneId}`);
 
   return (
     <Screen

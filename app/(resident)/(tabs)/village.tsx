@@ -26,14 +26,14 @@ export default function VillageScreen(): ReactElement {
             icon="flag-outline"
             label={t('groups.title')}
             hint={t('groups.hint')}
-            onPress={() => router.push('/groups')}
+            onPress={() => router.navigate('/groups')}
           />
           <MenuRow
             icon="people-outline"
             tone="warm"
             label={t('people.neighbours')}
             hint={t('people.neighboursHint', { municipality })}
-            onPress={() => router.push('/neighbours')}
+            onPress={() => router.navigate('/neighbours')}
           />
           <MenuRow
             icon="map-outline"
@@ -43,7 +43,7 @@ export default function VillageScreen(): ReactElement {
               selected: user.selectedMunicipalityIds.length,
               all: region.municipalityIds.length,
             })}
-            onPress={() => router.push('/region')}
+            onPress={() => router.navigate('/region')}
           />
         </MenuCard>
         <NextCollections />
@@ -53,7 +53,7 @@ export default function VillageScreen(): ReactElement {
             icon="settings-outline"
             label={t('settings.title')}
             hint={t('settings.hint')}
-            onPress={() => router.push('/settings')}
+            onPress={() => router.navigate('/settings')}
           />
         </MenuCard>
       </ScrollBody>

@@ -13,7 +13,7 @@ import { goBack } from '@/lib/navigation';
 export default function ThreadsScreen(): ReactElement {
   const { t } = useTranslation();
   const { state, threads } = useChats();
-  const start = { label: t('chat.start'), onPress: () => router.push('/neighbours') };
+  const start = { label: t('chat.start'), onPress: () => router.navigate('/neighbours') };
 
   return (
     <Screen

@@ -36,13 +36,13 @@ export default function SettingsScreen(): ReactElement {
             icon="notifications-outline"
             tone="warm"
             label={t('notifications.settings')}
-            onPress={() => router.push('/settings/notifications')}
+            onPress={() => router.navigate('/settings/notifications')}
           />
           <MenuRow
             icon="calendar-outline"
             tone="success"
             label={t('calendars.subscription')}
-            onPress={() => router.push('/settings/calendar')}
+            onPress={() => router.navigate('/settings/calendar')}
           />
           <LanguageRow />
         </MenuCard>
