@@ -1,6 +1,6 @@
-import { useState } from 'react';
-
 import { attempt } from '@/lib/failures';
+
+import { useOneAtATime } from './useOneAtATime';
 
 export interface Action<Args extends unknown[]> {
   /** Tells whether it worked. If not, the person has been told why. */
@@ -12,10 +12,9 @@ export interface Action<Args extends unknown[]> {
 export function useAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
 ): Action<Args> {
-  const [busy, setBusy] = useState(false);
-  function run(...args: Args): Promise<boolean> {
-    setBusy(true);
-    return attempt(() => action(...args)).finally(() => setBusy(false));
+  const { busy, unlessBusy } = useOneAtATime();
+  async function run(...args: Args): Promise<boolean> {
+    return (await unlessBusy(() => attempt(() => action(...args)))) ?? false;
   }
   return { run, busy };
 }

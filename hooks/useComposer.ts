@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useForm, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,9 +10,11 @@ import { tellFailure } from '@/lib/failures';
 import { keepPostDraft, postOutbox } from '@/lib/outboxes/posts';
 import { askForNotifications } from '@/lib/push';
 import { showToast } from '@/lib/stores/toast';
-import type { DraftPicture, Writing } from '@/lib/sync/draft';
+import type { Writing } from '@/lib/sync/draft';
 
 import { useAccount } from './useAccount';
+import { useGallery, type Gallery } from './useGallery';
+import { useOneAtATime } from './useOneAtATime';
 
 /** The props of each group of fields in the composer. */
 export interface ComposerPart {
@@ -20,8 +22,7 @@ export interface ComposerPart {
 }
 
 interface Composer extends ComposerPart {
-  pictures: DraftPicture[];
-  setPictures: (pictures: DraftPicture[]) => void;
+  gallery: Gallery;
   submit: () => Promise<void>;
   busy: boolean;
 }
@@ -34,15 +35,15 @@ export function useComposer(
   const { t } = useTranslation();
   const { id } = start;
   const schema = postFormSchema(useAccount(), start.content.original, Date.now);
-  const { control, subscribe, getValues, handleSubmit, formState } = useForm<
-    PostForm,
-    unknown,
-    PostInput
-  >({
+  const { control, subscribe, getValues, handleSubmit } = useForm<PostForm, unknown, PostInput>({
     defaultValues: start.content,
     resolver: zodResolver(schema),
   });
-  const [pictures, setPictures] = useState(start.pictures);
+  const { busy, unlessBusy } = useOneAtATime();
+  const gallery = useGallery(start, (changed) =>
+    keepPostDraft({ id, content: getValues(), pictures: changed }),
+  );
+  const { pictures } = gallery;
 
   useEffect(
     () =>
@@ -61,14 +62,12 @@ export function useComposer(
     askForNotifications();
   }
 
+  const submit = handleSubmit(send, () => showToast(t('composer.checkFields'), 'danger'));
   return {
     control,
-    pictures,
-    setPictures(changed) {
-      setPictures(changed);
-      keepPostDraft({ id, content: getValues(), pictures: changed });
-    },
-    submit: handleSubmit(send, () => showToast(t('composer.checkFields'), 'danger')),
-    busy: formState.isSubmitting,
+    gallery,
+    submit: () => unlessBusy(submit),
+    // Pictures that are still being shrunk would miss the post.
+    busy: busy || gallery.picker.busy,
   };
 }

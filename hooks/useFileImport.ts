@@ -4,6 +4,8 @@ import type { Refusal } from '@/domain/refusal';
 import { asRefusal } from '@/lib/failures';
 import { pickCalendar, type PickedCalendar } from '@/lib/pickCalendar';
 
+import { useOneAtATime } from './useOneAtATime';
+
 /** Sends the file to the server, which reports what importing it does or would do. */
 type Send<Report> = (ics: string) => Promise<Report>;
 
@@ -23,14 +25,13 @@ export function useFileImport<Report>(firstPreview: Send<Report>): FileImport<Re
   const [file, setFile] = useState<PickedCalendar>();
   const [report, setReport] = useState<Report>();
   const [refusal, setRefusal] = useState<Refusal>();
-  const [busy, setBusy] = useState(false);
+  const { busy, unlessBusy } = useOneAtATime();
 
-  async function run(work: () => Promise<unknown> | undefined): Promise<void> {
-    if (busy) return;
-    setBusy(true);
-    setRefusal(undefined);
-    await work()?.catch((error: unknown) => setRefusal(asRefusal(error)));
-    setBusy(false);
+  function run(work: () => Promise<unknown> | undefined): Promise<void> {
+    return unlessBusy(async () => {
+      setRefusal(undefined);
+      await work()?.catch((error: unknown) => setRefusal(asRefusal(error)));
+    });
   }
 
   async function pickAndPreview(): Promise<void> {

@@ -4,7 +4,9 @@ import { pickPictures } from '@/lib/device/pictures';
 import { tellFailure } from '@/lib/failures';
 import { services } from '@/lib/services';
 
-interface PicturePicker {
+import { useOneAtATime } from './useOneAtATime';
+
+export interface PicturePicker {
   /** False where the operator has set up no media store. */
   isAvailable: boolean;
   wasRefused: boolean;
@@ -14,10 +16,9 @@ interface PicturePicker {
 
 export function usePicturePicker(onPicked: (uris: string[]) => Promise<unknown>): PicturePicker {
   const [wasRefused, setRefused] = useState(false);
-  const [busy, setBusy] = useState(false);
+  const { busy, unlessBusy } = useOneAtATime();
 
   async function pick(limit: number): Promise<void> {
-    setBusy(true);
     try {
       const picked = await pickPictures(limit);
       setRefused('refused' in picked);
@@ -25,7 +26,11 @@ export function usePicturePicker(onPicked: (uris: string[]) => Promise<unknown>)
     } catch (error) {
       tellFailure(error);
     }
-    setBusy(false);
   }
-  return { isAvailable: services().media !== undefined, wasRefused, busy, pick };
+  return {
+    isAvailable: services().media !== undefined,
+    wasRefused,
+    busy,
+    pick: (limit) => unlessBusy(() => pick(limit)),
+  };
 }

@@ -6,6 +6,8 @@ import type { z } from 'zod';
 import { Refusal } from '@/domain/refusal';
 import { attempt } from '@/lib/failures';
 
+import { useOneAtATime } from './useOneAtATime';
+
 export interface ServerForm<Form extends FieldValues> {
   control: Control<Form, unknown, FieldValues>;
   submit: () => Promise<unknown>;
@@ -21,6 +23,8 @@ export function useServerForm<Form extends FieldValues, Answer extends FieldValu
 ): ServerForm<Form> {
   const form = useForm<Form, unknown, Answer>({ defaultValues, resolver: zodResolver(schema) });
 
+  const { busy, unlessBusy } = useOneAtATime();
+
   function showAtField(error: unknown): void {
     const field = error instanceof Refusal && String(error.details.field);
     if (!field || get(form.getValues(), field) === undefined) throw error;
@@ -30,8 +34,8 @@ export function useServerForm<Form extends FieldValues, Answer extends FieldValu
   const submit = form.handleSubmit((answer) => attempt(() => send(answer).catch(showAtField)));
   return {
     control: form.control,
-    submit: () => submit(),
+    submit: () => unlessBusy(submit),
     focus: form.setFocus,
-    busy: form.formState.isSubmitting,
+    busy,
   };
 }

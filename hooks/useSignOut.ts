@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { tellFailure } from '@/lib/failures';
@@ -8,12 +7,13 @@ import { signOut } from '@/lib/session/session';
 import { confirm } from '@/lib/stores/dialog';
 
 import { useAccount } from './useAccount';
+import { useOneAtATime } from './useOneAtATime';
 
 /** Signs out after asking, and after saying what would be lost or left behind. */
 export function useSignOut(): { ask: () => Promise<void>; busy: boolean } {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const [busy, setBusy] = useState(false);
+  const { busy, unlessBusy } = useOneAtATime();
 
   const agreesTo = (title: string, message: string): Promise<boolean> =>
     confirm({ title, message, confirmLabel: t('settings.signOut.label'), destructive: true });
@@ -21,16 +21,16 @@ export function useSignOut(): { ask: () => Promise<void>; busy: boolean } {
   async function ask(): Promise<void> {
     const count = OUTBOXES.reduce((sum, { store }) => sum + store.getState().drafts.length, 0);
     const warning = count > 0 ? `${t('settings.signOut.drafts', { count })} ` : '';
-    if (!(await agreesTo(t('settings.signOut.question'), warning + t('settings.signOut.hint'))))
-      return;
+    const message = warning + t('settings.signOut.hint');
+    if (await agreesTo(t('settings.signOut.question'), message)) await unlessBusy(leave);
+  }
 
-    setBusy(true);
+  async function leave(): Promise<void> {
     const mayLeave = await stopPush(user.id).then(
       () => true,
       () => agreesTo(t('settings.signOut.anyway'), t('settings.signOut.pushStays')),
     );
     if (mayLeave) await signOut().catch(tellFailure);
-    setBusy(false);
   }
   return { ask, busy };
 }

@@ -4,6 +4,8 @@ import { SMS_CODE } from '@/domain/accounts/signIn';
 import type { Refusal } from '@/domain/refusal';
 import { asRefusal } from '@/lib/failures';
 
+import { useOneAtATime } from './useOneAtATime';
+
 export interface SmsCodeEntry {
   code: string;
   refusal: Refusal | undefined;
@@ -16,23 +18,20 @@ export interface SmsCodeEntry {
 export function useSmsCode(prove: (code: string) => Promise<void>): SmsCodeEntry {
   const [code, setCode] = useState('');
   const [refusal, setRefusal] = useState<Refusal>();
-  const [busy, setBusy] = useState(false);
+  const { busy, unlessBusy } = useOneAtATime();
 
   function type(typed: string): void {
     setCode(typed);
     setRefusal(undefined);
   }
 
-  async function check(typed: string): Promise<void> {
-    if (busy) return;
-    setBusy(true);
-    await prove(typed).catch((error: unknown) => {
-      const refused = asRefusal(error);
-      setRefusal(refused);
-      if (refused.code === 'codeWrong') setCode('');
-    });
-    setBusy(false);
+  function showRefusal(error: unknown): void {
+    const refused = asRefusal(error);
+    setRefusal(refused);
+    if (refused.code === 'codeWrong') setCode('');
   }
+
+  const check = (typed: string): Promise<void> => unlessBusy(() => prove(typed).catch(showRefusal));
 
   const confirm = { onPress: () => check(code), busy, disabled: code.length < SMS_CODE.digits };
   return { code, refusal, type, check, confirm };

@@ -20,7 +20,7 @@ export default function ComposerScreen(): ReactElement {
   const params = useLocalSearchParams<ComposerParams>();
   const [start] = useState(() => startPost(params));
   const isEdit = start.content.original !== null;
-  const { control, pictures, setPictures, submit, busy } = useComposer(start, ({ type }) => {
+  const { control, gallery, submit, busy } = useComposer(start, ({ type }) => {
     if (SECTION_OF[type] === SECTION_OF[start.content.type]) goBack();
     else openSection(SECTION_OF[type]);
   });
@@ -41,7 +41,7 @@ export default function ComposerScreen(): ReactElement {
         {!isEdit && <TypeFields control={control} />}
         {!isEdit && <AuthorField control={control} />}
         <ContentFields control={control} />
-        <PictureFields draftId={start.id} pictures={pictures} onChange={setPictures} />
+        <PictureFields {...gallery} />
         <AudienceFields control={control} />
       </ScrollBody>
     </Screen>

@@ -7,20 +7,10 @@ import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
 import { POST_LIMITS } from '@/domain/posts/calls';
-import { usePicturePicker } from '@/hooks/usePicturePicker';
-import { keepPicture, type DraftPicture } from '@/lib/sync/draft';
+import type { Gallery } from '@/hooks/useGallery';
 
-interface Props {
-  draftId: string;
-  pictures: DraftPicture[];
-  onChange: (pictures: DraftPicture[]) => void;
-}
-
-export function PictureFields({ draftId, pictures, onChange }: Props): ReactElement | null {
+export function PictureFields({ pictures, picker, remove }: Gallery): ReactElement | null {
   const { t } = useTranslation();
-  const picker = usePicturePicker(async (uris) => {
-    onChange([...pictures, ...(await Promise.all(uris.map((uri) => keepPicture(draftId, uri))))]);
-  });
   const room = POST_LIMITS.images - pictures.length;
   if (!picker.isAvailable) return null;
 
@@ -33,7 +23,7 @@ export function PictureFields({ draftId, pictures, onChange }: Props): ReactElem
               key={picture.path ?? picture.url}
               picture={picture}
               number={index + 1}
-              onRemove={() => onChange(pictures.filter((other) => other !== picture))}
+              onRemove={() => remove(picture)}
             />
           ))}
         </Row>

@@ -1,4 +1,6 @@
-import { publish } from '../support/village';
+import { newPhone, publish } from '../support/village';
+import { cameraPhoto } from './support/photos';
+import { openSettings } from './support/settings';
 import { card, control, expect, fill, tap, test } from './support/test';
 
 let anna, page;
@@ -15,6 +17,17 @@ const doubleTap = (name, role) =>
     element.click();
   });
 
+/** Keeps the calls of that name from the server, until the first is released. */
+async function holdCalls(name) {
+  const held = [];
+  await page.route(`**/${name}`, (route) => held.push(route));
+  async function release() {
+    await expect.poll(() => held.length).toBeGreaterThan(0);
+    await held[0].continue();
+  }
+  return { held, release };
+}
+
 test('a double tap opens a screen once', async () => {
   await publish(anna, { title: 'Lost cat' });
   await doubleTap('Lost cat', 'link');
@@ -23,4 +36,26 @@ test('a double tap opens a screen once', async () => {
   await fill(page, 'Title', 'Found again');
   await tap(page, 'Publish');
   await expect(card(page, 'Found again')).toBeVisible();
+});
+
+test('Enter pressed twice asks for one SMS code', async () => {
+  await openSettings(page);
+  await tap(page, 'Change my number');
+  const calls = await holdCalls('requestCode');
+  await fill(page, 'Mobile number', newPhone());
+  await page.keyboard.press('Enter');
+  await control(page, 'Mobile number', 'textbox').press('Enter');
+  await calls.release();
+  await expect(control(page, 'Mobile number', 'textbox')).toBeHidden();
+  expect(calls.held).toHaveLength(1);
+});
+
+test('a post cannot be published while its photos are on their way', async () => {
+  await tap(page, 'New post');
+  await fill(page, 'Title', 'With a photo');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Add photos')]);
+  await expect(control(page, 'Publish')).toBeDisabled();
+  await chooser.setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: await cameraPhoto() });
+  await tap(page, 'Publish');
+  await expect(card(page, 'With a photo').locator('img')).toBeVisible();
 });
