@@ -25,6 +25,8 @@ export interface LiveRowsProps<Row> {
   list: Live<Row>;
   /** `previous` is there for headings between rows. Return a memoised component. */
   renderRow: (row: Row, previous: Row | undefined) => ReactElement;
+  /** Where rows differ in build: one that scrolls away passes its views to the next of its kind. */
+  kindOf?: (row: Row) => string;
   empty: EmptyStateProps;
   skeleton?: SkeletonShape;
   header?: ReactElement;
@@ -60,6 +62,7 @@ export function LiveRows<Row extends Identified>(props: LiveRowsProps<Row>): Rea
         data={shown}
         numColumns={columns}
         keyExtractor={(row) => row.id}
+        getItemType={(row?: Row) => row && props.kindOf?.(row)}
         renderItem={({ item, index }) => (
           <View style={styles.cell}>{renderRow(item, shown[index - 1])}</View>
         )}

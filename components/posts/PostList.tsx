@@ -19,6 +19,7 @@ export function PostList({ source, ...rows }: Props): ReactElement {
       key={source.key}
       list={useLiveList(source)}
       renderRow={(post) => <PostCard post={post} />}
+      kindOf={(post) => post.type}
       holdsNewRows
     />
   );
