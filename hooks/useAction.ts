@@ -1,4 +1,5 @@
 import { attempt } from '@/lib/failures';
+import { confirm, type Question } from '@/lib/stores/dialog';
 
 import { useOneAtATime } from './useOneAtATime';
 
@@ -8,12 +9,14 @@ export interface Action<Args extends unknown[]> {
   busy: boolean;
 }
 
-/** For a button that waits for the server. */
+/** For a button that waits for the server, after the question if there is one. */
 export function useAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
+  question?: Question,
 ): Action<Args> {
   const { busy, unlessBusy } = useOneAtATime();
   async function run(...args: Args): Promise<boolean> {
+    if (question && !(await confirm(question))) return false;
     return (await unlessBusy(() => attempt(() => action(...args)))) ?? false;
   }
   return { run, busy };

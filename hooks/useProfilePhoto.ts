@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { saveProfile } from '@/lib/api/people';
-import { attempt } from '@/lib/failures';
-import { confirm } from '@/lib/stores/dialog';
+import { attemptIfSure } from '@/lib/failures';
 import { uploadPicture } from '@/lib/sync/draft';
 
 import { useAction } from './useAction';
@@ -14,7 +13,7 @@ interface ProfilePhoto {
   wasRefused: boolean;
   busy: boolean;
   choose: () => Promise<void>;
-  remove: () => Promise<void>;
+  remove: () => void;
   /** Set while there is a chosen photo that could not be saved. */
   retry: (() => Promise<void>) | null;
 }
@@ -30,16 +29,14 @@ export function useProfilePhoto(userId: string): ProfilePhoto {
     if (uri) setFailedUri((await upload(uri)) ? undefined : uri);
   }
 
-  async function remove(): Promise<void> {
-    const isSure = await confirm({
-      title: t('settings.photo.removeQuestion'),
-      message: t('settings.photo.removeHint'),
-      confirmLabel: t('settings.photo.remove'),
-      destructive: true,
-    });
-    if (isSure) await attempt(() => saveProfile(userId, { photoUrl: null }));
-  }
+  const question = {
+    title: t('settings.photo.removeQuestion'),
+    message: t('settings.photo.removeHint'),
+    confirmLabel: t('settings.photo.remove'),
+    destructive: true,
+  };
 
+  const remove = () => attemptIfSure(question, () => saveProfile(userId, { photoUrl: null }));
   const { isAvailable, wasRefused, pick } = usePicturePicker(save);
   const retry = failedUri && !busy ? () => save([failedUri]) : null;
   return { isAvailable, wasRefused, busy, choose: () => pick(1), remove, retry };

@@ -5,14 +5,15 @@ import type { z } from 'zod';
 import type { ReportSubject } from '@/domain/moderation/calls';
 import { reportForm } from '@/domain/moderation/forms';
 import { sendReport } from '@/lib/api/moderation';
-import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/stores/toast';
 
+import { useCloseScreen } from './useCloseScreen';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useServerForm, type ServerForm } from './useServerForm';
 
 export function useReportForm(subject: ReportSubject): ServerForm<z.input<typeof reportForm>> {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const form = useServerForm(reportForm, { details: '' }, send);
   const guard = useLeaveGuard(useWatch({ control: form.control, name: 'details' }) !== '');
 
@@ -20,7 +21,7 @@ export function useReportForm(subject: ReportSubject): ServerForm<z.input<typeof
     const { isRepeat } = await sendReport(subject, `${t(`reports.topics.${topic}`)}\n${details}`);
     showToast(t(isRepeat ? 'reports.repeated' : 'reports.sent'), 'success');
     guard.lift();
-    goBack();
+    closeScreen();
   }
 
   return form;

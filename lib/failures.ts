@@ -3,6 +3,7 @@ import { useNetwork } from '@/lib/device/network';
 import { i18n } from '@/lib/i18n';
 import { dotted } from '@/lib/i18n/dotted';
 import { services } from '@/lib/services';
+import { confirm, type Question } from '@/lib/stores/dialog';
 import { showToast } from '@/lib/stores/toast';
 
 /** Any failure as something to tell the person. One that nobody expected is also reported. */
@@ -35,6 +36,13 @@ export async function attempt(action: () => Promise<unknown>): Promise<boolean> 
     tellFailure(error);
     return false;
   }
+}
+
+export async function attemptIfSure(
+  question: Question,
+  action: () => Promise<unknown>,
+): Promise<boolean> {
+  return (await confirm(question)) && attempt(action);
 }
 
 /** For work that nobody waits for, and whose failure the person can do nothing about. */

@@ -11,17 +11,19 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SECTION_OF } from '@/domain/posts/post';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useComposer } from '@/hooks/useComposer';
 import { goBack, openSection, type ComposerParams } from '@/lib/navigation';
 import { startPost } from '@/lib/outboxes/startPost';
 
 export default function ComposerScreen(): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const params = useLocalSearchParams<ComposerParams>();
   const [start] = useState(() => startPost(params));
   const isEdit = start.content.original !== null;
   const { control, gallery, submit, busy } = useComposer(start, ({ type }) => {
-    if (SECTION_OF[type] === SECTION_OF[start.content.type]) goBack();
+    if (SECTION_OF[type] === SECTION_OF[start.content.type]) closeScreen();
     else openSection(SECTION_OF[type]);
   });
 

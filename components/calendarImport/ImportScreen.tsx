@@ -10,6 +10,7 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { changesAnything, type ImportReport } from '@/domain/calendarImport/calls';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import type { FileImport } from '@/hooks/useFileImport';
 import { refusalText } from '@/lib/failures';
 import { goBack } from '@/lib/navigation';
@@ -34,13 +35,14 @@ export function ImportScreen<Report extends ImportReport>({
   ...header
 }: Props<Report>): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { fileName = '', report, refusal, busy, pick, commit } = of;
 
   const importAs = (previewed: Report): Promise<void> =>
     commit(async (ics) => {
       await onImport(ics, previewed);
       showToast(t('calendarImport.done'), 'success');
-      goBack();
+      closeScreen();
     });
 
   const footer = (

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useAction } from '@/hooks/useAction';
-import { goBack } from '@/lib/navigation';
-import { confirm, type Question } from '@/lib/stores/dialog';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { type Question } from '@/lib/stores/dialog';
 
 interface Props extends Pick<Question, 'title' | 'message' | 'confirmLabel'> {
   onRemove: () => Promise<void>;
@@ -11,16 +11,10 @@ interface Props extends Pick<Question, 'title' | 'message' | 'confirmLabel'> {
 
 /** Takes back what was imported, after a question, and leaves the screen. */
 export function RemoveButton({ onRemove, ...question }: Props): ReactElement {
-  const { run, busy } = useAction(onRemove);
-  async function remove(): Promise<void> {
-    if ((await confirm({ ...question, destructive: true })) && (await run())) goBack();
-  }
+  const closeScreen = useCloseScreen();
+  const remove = () => onRemove().then(closeScreen);
+  const { run, busy } = useAction(remove, { ...question, destructive: true });
   return (
-    <IconButton
-      icon="trash-outline"
-      label={question.confirmLabel}
-      disabled={busy}
-      onPress={remove}
-    />
+    <IconButton icon="trash-outline" label={question.confirmLabel} disabled={busy} onPress={run} />
   );
 }

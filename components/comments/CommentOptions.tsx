@@ -7,28 +7,32 @@ import type { MenuAction } from '@/components/ui/MenuRow';
 import { useAccount } from '@/hooks/useAccount';
 import type { ShownComment } from '@/hooks/useComments';
 import { deleteComment } from '@/lib/api/comments';
-import { attempt } from '@/lib/failures';
+import { attemptIfSure } from '@/lib/failures';
 import { reopenComment } from '@/lib/outboxes/comments';
-import { confirm } from '@/lib/stores/dialog';
 
 export function CommentOptions({ comment }: { comment: ShownComment }): ReactElement {
   const { t } = useTranslation();
   const isOwn = comment.authorUserId === useAccount().user.id;
   const report = useReportAction({ targetType: 'comment', targetId: comment.id });
 
-  async function remove(): Promise<void> {
-    const isSure = await confirm({
-      title: t('comments.deleteQuestion'),
-      message: t('comments.deleteWarning'),
-      confirmLabel: t('posts.delete'),
-      destructive: true,
-    });
-    if (isSure) await attempt(() => deleteComment(comment.id));
-  }
+  const question = {
+    title: t('comments.deleteQuestion'),
+    message: t('comments.deleteWarning'),
+    confirmLabel: t('posts.delete'),
+    destructive: true,
+  };
 
+  const remove = () => attemptIfSure(question, () => deleteComment(comment.id));
   const managing: MenuAction[] = [
     { icon: 'create-outline', label: t('posts.edit'), onPress: () => reopenComment(comment) },
     { icon: 'trash-outline', tone: 'danger', label: t('posts.delete'), onPress: remove },
   ];
-  return <OptionsButton label={t('comments.options')} actions={isOwn ? managing : [report]} />;
+  return (
+    <OptionsButton
+      // A recycled row must not hand its open menu to another comment.
+      key={comment.id}
+      label={t('comments.options')}
+      actions={isOwn ? managing : [report]}
+    />
+  );
 }

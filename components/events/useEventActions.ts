@@ -6,8 +6,7 @@ import { takesAnswers } from '@/domain/events/event';
 import type { Post } from '@/domain/posts/post';
 import { useNow } from '@/hooks/useNow';
 import { cancelEvent } from '@/lib/api/events';
-import { attempt } from '@/lib/failures';
-import { confirm } from '@/lib/stores/dialog';
+import { attemptIfSure } from '@/lib/failures';
 
 /** What someone who manages the post can do because it is an event. */
 export function useEventActions(post: Post): MenuAction[] {
@@ -18,15 +17,13 @@ export function useEventActions(post: Post): MenuAction[] {
   const label = t(series ? 'series.cancel.one' : 'events.cancel');
   if (!event || !takesAnswers(event, now)) return [];
 
-  async function cancel(): Promise<void> {
-    const isSure = await confirm({
-      title: t('events.cancelQuestion'),
-      message: t('events.cancelWarning'),
-      confirmLabel: label,
-      destructive: true,
-    });
-    if (isSure) await attempt(() => cancelEvent(id));
-  }
+  const question = {
+    title: t('events.cancelQuestion'),
+    message: t('events.cancelWarning'),
+    confirmLabel: label,
+    destructive: true,
+  };
+  const cancel = () => attemptIfSure(question, () => cancelEvent(id));
   return [
     { icon: 'close-circle-outline', tone: 'warm', label, onPress: cancel },
     ...cancelFollowing,

@@ -8,23 +8,19 @@ import { mayInGroup } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { closeGroup } from '@/lib/api/groups';
-import { confirm } from '@/lib/stores/dialog';
 
 export function CloseGroupButton({ group }: { group: Group }): ReactElement | null {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const { run, busy } = useAction(closeGroup);
   const label = t('groupAdmin.close');
+  const close = () => closeGroup(group.id).then(() => router.dismissTo('/groups'));
+  const { run, busy } = useAction(close, {
+    title: t('groupAdmin.closeQuestion', { name: group.name }),
+    message: t('groupAdmin.closeWarning'),
+    confirmLabel: label,
+    destructive: true,
+  });
   if (!mayInGroup(user, group.id, 'close')) return null;
 
-  async function close(): Promise<void> {
-    const isSure = await confirm({
-      title: t('groupAdmin.closeQuestion', { name: group.name }),
-      message: t('groupAdmin.closeWarning'),
-      confirmLabel: label,
-      destructive: true,
-    });
-    if (isSure && (await run(group.id))) router.dismissTo('/groups');
-  }
-  return <Button variant="danger" icon="trash-outline" label={label} busy={busy} onPress={close} />;
+  return <Button variant="danger" icon="trash-outline" label={label} busy={busy} onPress={run} />;
 }

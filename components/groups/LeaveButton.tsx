@@ -5,21 +5,16 @@ import { Button } from '@/components/ui/Button';
 import type { Group } from '@/domain/groups/group';
 import { useAction } from '@/hooks/useAction';
 import { changeMembership } from '@/lib/api/groups';
-import { confirm } from '@/lib/stores/dialog';
 
 export function LeaveButton({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
-  const { run, busy } = useAction(changeMembership);
   const label = t('groups.joining.leave');
+  const { run, busy } = useAction(() => changeMembership({ groupId: group.id, action: 'leave' }), {
+    title: t('groups.joining.leaveQuestion', { name: group.name }),
+    message: t('groups.joining.leaveWarning'),
+    confirmLabel: label,
+    destructive: true,
+  });
 
-  async function leave(): Promise<void> {
-    const isSure = await confirm({
-      title: t('groups.joining.leaveQuestion', { name: group.name }),
-      message: t('groups.joining.leaveWarning'),
-      confirmLabel: label,
-      destructive: true,
-    });
-    if (isSure) await run({ groupId: group.id, action: 'leave' });
-  }
-  return <Button variant="quiet" icon="exit-outline" label={label} busy={busy} onPress={leave} />;
+  return <Button variant="quiet" icon="exit-outline" label={label} busy={busy} onPress={run} />;
 }

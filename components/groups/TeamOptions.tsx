@@ -4,28 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { OptionsButton } from '@/components/forms/OptionsButton';
 import type { MenuAction } from '@/components/ui/MenuRow';
 import type { Team } from '@/domain/groups/team';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { deleteTeam } from '@/lib/api/groups';
-import { attempt } from '@/lib/failures';
-import { goBack } from '@/lib/navigation';
-import { confirm } from '@/lib/stores/dialog';
+import { attemptIfSure } from '@/lib/failures';
 
 import { TeamNameSheet } from './TeamNameSheet';
 
 export function TeamOptions({ team }: { team: Team }): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const [isRenaming, setRenaming] = useState(false);
   const rename = t('teams.rename');
 
-  async function remove(): Promise<void> {
-    const isSure = await confirm({
-      title: t('teams.deleteQuestion', { name: team.name }),
-      message: t('teams.deleteWarning'),
-      confirmLabel: t('teams.delete'),
-      destructive: true,
-    });
-    if (isSure && (await attempt(() => deleteTeam(team.id)))) goBack();
-  }
+  const question = {
+    title: t('teams.deleteQuestion', { name: team.name }),
+    message: t('teams.deleteWarning'),
+    confirmLabel: t('teams.delete'),
+    destructive: true,
+  };
 
+  const remove = () => attemptIfSure(question, () => deleteTeam(team.id).then(closeScreen));
   const actions: MenuAction[] = [
     { icon: 'create-outline', label: rename, onPress: () => setRenaming(true) },
     { icon: 'trash-outline', tone: 'danger', label: t('teams.delete'), onPress: remove },

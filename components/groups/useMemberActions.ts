@@ -6,7 +6,7 @@ import type { Membership } from '@/domain/groups/membership';
 import { mayAssign, roleIn, ROLES, type Role } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/useAccount';
 import { changeMembership } from '@/lib/api/groups';
-import { attempt } from '@/lib/failures';
+import { attempt, attemptIfSure } from '@/lib/failures';
 import { confirm } from '@/lib/stores/dialog';
 
 const ROLE_ICONS: Record<Role, IconName> = {
@@ -41,16 +41,6 @@ export function useMemberActions(member: Membership): MenuAction[] {
     await attempt(() => changeMembership({ groupId, userId, action: 'setRole', role }));
   }
 
-  async function remove(): Promise<void> {
-    const isSure = await confirm({
-      title: t('members.removeQuestion', { name }),
-      message: t('members.removeWarning'),
-      confirmLabel: t('members.remove'),
-      destructive: true,
-    });
-    if (isSure) await attempt(() => changeMembership({ groupId, userId, action: 'remove' }));
-  }
-
   const otherRoles = ROLES.filter((role) => role !== member.role && mayAssign(ownRole, role));
   const assignments = otherRoles.map((role) => ({
     icon: ROLE_ICONS[role],
@@ -58,11 +48,18 @@ export function useMemberActions(member: Membership): MenuAction[] {
     hint: t(`members.may.${role}`),
     onPress: () => assign(role),
   }));
+  const question = {
+    title: t('members.removeQuestion', { name }),
+    message: t('members.removeWarning'),
+    confirmLabel: t('members.remove'),
+    destructive: true,
+  };
   const removal: MenuAction = {
     icon: 'person-remove-outline',
     tone: 'danger',
     label: t('members.remove'),
-    onPress: remove,
+    onPress: () =>
+      attemptIfSure(question, () => changeMembership({ groupId, userId, action: 'remove' })),
   };
   return isSelf ? assignments : [...assignments, removal];
 }

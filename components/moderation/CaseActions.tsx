@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import type { Case } from '@/domain/moderation/case';
 import { useAction } from '@/hooks/useAction';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { dismissCase, hideTarget } from '@/lib/api/moderation';
-import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/stores/toast';
 
 import { StatementButton } from './StatementButton';
@@ -14,12 +14,13 @@ import { wordingFor } from './wording';
 /** Both verdicts on an open case, and on a decided one the verdict that reverses it. */
 export function CaseActions({ of }: { of: Case }): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const wording = wordingFor(of);
   const wasHidden = of.hiddenBy === 'moderator';
 
   function finish(): void {
     showToast(t('moderation.decided'), 'success');
-    goBack();
+    closeScreen();
   }
   const dismissal = useAction(() => dismissCase(of).then(finish));
 

@@ -5,26 +5,21 @@ import { Button } from '@/components/ui/Button';
 import type { Post } from '@/domain/posts/post';
 import { useAction } from '@/hooks/useAction';
 import { giveAllClear } from '@/lib/api/official';
-import { confirm } from '@/lib/stores/dialog';
 
 export function AllClearButton({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
-  const { run, busy } = useAction(giveAllClear);
+  const { run, busy } = useAction(() => giveAllClear(post.id), {
+    title: t('official.giveAllClear'),
+    message: t('official.allClearWarning', { municipality: post.municipalityName }),
+    confirmLabel: t('drafts.send'),
+  });
 
-  async function ask(): Promise<void> {
-    const isSure = await confirm({
-      title: t('official.giveAllClear'),
-      message: t('official.allClearWarning', { municipality: post.municipalityName }),
-      confirmLabel: t('drafts.send'),
-    });
-    if (isSure) await run(post.id);
-  }
   return (
     <Button
       icon="checkmark-circle-outline"
       label={t('official.giveAllClear')}
       busy={busy}
-      onPress={ask}
+      onPress={run}
     />
   );
 }

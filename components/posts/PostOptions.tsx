@@ -8,14 +8,15 @@ import { useEndSeries } from '@/components/series/useEndSeries';
 import type { MenuAction } from '@/components/ui/MenuRow';
 import { mayManage, type Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/useAccount';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { deletePost } from '@/lib/api/posts';
-import { attempt } from '@/lib/failures';
-import { goBack, openComposer } from '@/lib/navigation';
+import { attemptIfSure } from '@/lib/failures';
+import { openComposer } from '@/lib/navigation';
 import { postOutbox } from '@/lib/outboxes/posts';
-import { confirm } from '@/lib/stores/dialog';
 
 export function PostOptions({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { user } = useAccount();
   const eventActions = useEventActions(post);
   const deleteFollowing = useEndSeries(post, 'delete', leave);
@@ -24,19 +25,17 @@ export function PostOptions({ post }: { post: Post }): ReactElement {
 
   function leave(): void {
     postOutbox.discard(post.id);
-    goBack();
+    closeScreen();
   }
 
-  async function remove(): Promise<void> {
-    const isSure = await confirm({
-      title: t('posts.deleteQuestion'),
-      message: t('posts.deleteWarning'),
-      confirmLabel: deleteLabel,
-      destructive: true,
-    });
-    if (isSure && (await attempt(() => deletePost(post.id)))) leave();
-  }
+  const question = {
+    title: t('posts.deleteQuestion'),
+    message: t('posts.deleteWarning'),
+    confirmLabel: deleteLabel,
+    destructive: true,
+  };
 
+  const remove = () => attemptIfSure(question, () => deletePost(post.id).then(leave));
   const managing: MenuAction[] = [
     {
       icon: 'create-outline',

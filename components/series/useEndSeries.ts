@@ -4,8 +4,7 @@ import type { MenuAction } from '@/components/ui/MenuRow';
 import type { Post } from '@/domain/posts/post';
 import type { Ending } from '@/domain/series/calls';
 import { endSeries } from '@/lib/api/series';
-import { attempt } from '@/lib/failures';
-import { confirm } from '@/lib/stores/dialog';
+import { attemptIfSure } from '@/lib/failures';
 
 const LOOKS = {
   cancel: { icon: 'close-circle-outline', tone: 'warm' },
@@ -16,16 +15,14 @@ const LOOKS = {
 export function useEndSeries(post: Post, ending: Ending, onEnded?: () => void): MenuAction[] {
   const { t } = useTranslation();
 
-  async function end(): Promise<void> {
-    const isSure = await confirm({
-      title: t(`series.${ending}.question`),
-      message: t('series.endWarning'),
-      confirmLabel: t(`series.${ending}.confirm`),
-      destructive: true,
-    });
-    if (isSure && (await attempt(() => endSeries(post.id, ending)))) onEnded?.();
-  }
+  const question = {
+    title: t(`series.${ending}.question`),
+    message: t('series.endWarning'),
+    confirmLabel: t(`series.${ending}.confirm`),
+    destructive: true,
+  };
 
+  const end = () => attemptIfSure(question, () => endSeries(post.id, ending).then(onEnded));
   return post.series
     ? [{ ...LOOKS[ending], label: t(`series.${ending}.following`), onPress: end }]
     : [];

@@ -59,3 +59,19 @@ test('a post cannot be published while its photos are on their way', async () =>
   await tap(page, 'Publish');
   await expect(card(page, 'With a photo').locator('img')).toBeVisible();
 });
+
+test('an answer that comes late does not close the screen opened meanwhile', async ({
+  village,
+}) => {
+  await publish(await village.resident('Nora'), { title: 'Cheap watches' });
+  const calls = await holdCalls('sendReport');
+  await tap(page, 'Cheap watches', 'link');
+  await tap(page, 'Post options');
+  await tap(page, 'Report');
+  await page.getByRole('radio', { name: /spam/i }).click();
+  await tap(page, 'Send report');
+  await tap(page, 'Back');
+  await calls.release();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(control(page, 'Post options')).toBeVisible();
+});

@@ -8,34 +8,25 @@ import { MenuCard } from '@/components/ui/MenuCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useAction } from '@/hooks/useAction';
-import { deleteAccount } from '@/lib/api/rights';
+import { useAccountDeletion } from '@/hooks/useAccountDeletion';
 import { goBack } from '@/lib/navigation';
-import { signOut } from '@/lib/session/session';
-import { confirm } from '@/lib/stores/dialog';
-import { showToast } from '@/lib/stores/toast';
 
 export default function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const [withPosts, setWithPosts] = useState(false);
-  const { run, busy } = useAction(() => deleteAccount(withPosts).then(signOut));
-
-  async function ask(): Promise<void> {
-    const isSure = await confirm({
-      title: t('rights.deletion.question'),
-      message: t('comments.deleteWarning'),
-      confirmLabel: t('posts.delete'),
-      destructive: true,
-    });
-    if (isSure && (await run())) showToast(t('rights.deletion.done'));
-  }
+  const { run, busy } = useAccountDeletion();
 
   return (
     <Screen
       title={t('rights.deletion.title')}
       onBack={goBack}
       footer={
-        <Button variant="danger" label={t('rights.deletion.button')} busy={busy} onPress={ask} />
+        <Button
+          variant="danger"
+          label={t('rights.deletion.button')}
+          busy={busy}
+          onPress={() => run(withPosts)}
+        />
       }
     >
       <ScrollBody>

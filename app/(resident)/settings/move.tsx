@@ -6,29 +6,12 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { homeInput } from '@/domain/rights/calls';
-import { useHomeCheck } from '@/hooks/useHomeCheck';
-import { useServerForm } from '@/hooks/useServerForm';
-import { moveHome } from '@/lib/api/rights';
+import { useMove } from '@/hooks/useMove';
 import { goBack } from '@/lib/navigation';
-import { confirm } from '@/lib/stores/dialog';
-import { showToast } from '@/lib/stores/toast';
 
 export default function MoveScreen(): ReactElement {
   const { t } = useTranslation();
-  const { candidates, check } = useHomeCheck();
-  const form = useServerForm(homeInput, { postalCode: '', municipalityId: null }, async (home) => {
-    const { name } = await check(home);
-    const isSure = await confirm({
-      title: t('rights.move.question', { name }),
-      message: t('rights.move.hint'),
-      confirmLabel: t('rights.move.confirm'),
-    });
-    if (!isSure) return;
-    await moveHome(home);
-    showToast(t('rights.move.done', { name }), 'success');
-    goBack();
-  });
+  const { form, candidates } = useMove();
 
   return (
     <Screen

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CodeEntry } from '@/components/onboarding/CodeEntry';
@@ -7,29 +7,12 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { phoneOnly } from '@/domain/accounts/signIn';
-import { useServerForm } from '@/hooks/useServerForm';
-import { useSmsCode } from '@/hooks/useSmsCode';
-import { requestCode } from '@/lib/api/accounts';
-import { changeNumber } from '@/lib/api/rights';
-import { currentLanguage } from '@/lib/i18n';
+import { useNumberChange } from '@/hooks/useNumberChange';
 import { goBack } from '@/lib/navigation';
-import { showToast } from '@/lib/stores/toast';
-
-const sendCodeTo = (phone: string): Promise<void> =>
-  requestCode({ phone, language: currentLanguage() });
 
 export default function NumberScreen(): ReactElement {
   const { t } = useTranslation();
-  const [sentTo, setSentTo] = useState('');
-  const form = useServerForm(phoneOnly, { phone: '' }, ({ phone }) =>
-    sendCodeTo(phone).then(() => setSentTo(phone)),
-  );
-  const entry = useSmsCode(async (code) => {
-    await changeNumber(sentTo, code);
-    showToast(t('rights.number.done'), 'success');
-    goBack();
-  });
+  const { form, sentTo, entry, resend, startOver } = useNumberChange();
   const action = sentTo
     ? { label: t('onboarding.code.confirm'), ...entry.confirm }
     : { label: t('onboarding.phone.send'), onPress: form.submit, busy: form.busy };
@@ -37,18 +20,14 @@ export default function NumberScreen(): ReactElement {
   return (
     <Screen
       title={t('rights.number.title')}
-      onBack={sentTo ? () => setSentTo('') : goBack}
+      onBack={sentTo ? startOver : goBack}
       footer={<Button {...action} />}
     >
       <ScrollBody>
         <Text tone="quiet">
           {sentTo ? t('onboarding.code.hint', { phone: sentTo }) : t('rights.number.hint')}
         </Text>
-        {sentTo ? (
-          <CodeEntry entry={entry} resend={() => sendCodeTo(sentTo)} />
-        ) : (
-          <PhoneField form={form} />
-        )}
+        {sentTo ? <CodeEntry entry={entry} resend={resend} /> : <PhoneField form={form} />}
       </ScrollBody>
     </Screen>
   );

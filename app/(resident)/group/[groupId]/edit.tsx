@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 
 import { GroupEditor } from '@/components/groups/GroupEditor';
 import { WithGroup } from '@/components/groups/WithGroup';
-import { goBack } from '@/lib/navigation';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 
 export default function EditGroupScreen(): ReactElement {
+  const closeScreen = useCloseScreen();
   return (
     <WithGroup needs="administer">
-      {(group) => <GroupEditor group={group} onSaved={goBack} />}
+      {(group) => <GroupEditor group={group} onSaved={closeScreen} />}
     </WithGroup>
   );
 }
