@@ -56,7 +56,7 @@ export function LiveRows<Row extends Identified>(props: LiveRowsProps<Row>): Rea
   return (
     <View style={styles.frame}>
       <ConnectionNote of={list} />
-      <FlashList
+      <FlashList<Row>
         key={listKey}
         ref={scroller}
         data={shown}
