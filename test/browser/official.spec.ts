@@ -26,7 +26,7 @@ test('a clerk alerts the municipality in two languages, and gives the all-clear'
   await expect(shown(card(luc, 'Rupture de conduite'), 'Officiel')).toBeVisible();
   await expect
     .poll(() => pushesTo(resident.id))
-    .toMatchObject([{ title: 'Alerte : Rupture de conduite' }]);
+    .toMatchObject([{ title: 'Alerte\u00a0: Rupture de conduite' }]);
 
   await tap(sandra, 'Read');
   await tap(sandra, 'Give the all-clear');

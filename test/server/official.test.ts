@@ -39,7 +39,7 @@ test('an alert and its all-clear reach every resident once, in their language', 
 
   const post = await alert();
   await publish(clerk, { ...post, body: 'Corrected' });
-  expect(await server.pushesTo(luc)).toEqual(['Alerte : Pas d’eau']);
+  expect(await server.pushesTo(luc)).toEqual(['Alerte\u00a0: Pas d’eau']);
   await Promise.all([1, 2].map(() => clerk.call(giveAllClear, { postId: post.id })));
   expect(await server.pushesTo(anna)).toEqual(['Alert: No water', 'All clear: No water']);
   expect(await server.pushesTo(max)).toEqual([]);
