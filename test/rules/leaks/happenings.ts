@@ -50,7 +50,7 @@ function save(writer, { id, type, word, visibility, place, groups, asGroup, onWe
 }
 
 export async function write(world, { person, group }) {
-  const asGroup = group.editors.has(person) ? group : undefined;
+  const asGroup = group.editors.has(person) ? world.pick([group, group, undefined]) : undefined;
   const post = {
     ...{ id: randomUUID(), word: newWord(world), type: world.pick(TYPES), author: person, asGroup },
     ...{ isHidden: false, comments: [], coming: new Set(), helping: new Set() },
@@ -144,12 +144,12 @@ async function quit({ people, groups }, { person }) {
 const times = (count, happening) => Array(count).fill(happening);
 
 export const HAPPENINGS = [
-  ...times(12, respond),
-  ...times(4, changeStanding),
+  ...times(10, respond),
+  ...times(6, changeStanding),
   ...times(4, changeReaders),
   ...times(3, turnOff),
   ...times(2, write),
-  ...times(2, moderate),
+  ...times(3, moderate),
   ...times(2, chat),
   ...times(2, move),
   quit,
@@ -157,8 +157,10 @@ export const HAPPENINGS = [
 
 export async function letHappen(world, happening) {
   const { pick, people, groups, posts, places } = world;
-  const person = pick(people.filter(({ isGone }) => !isGone));
-  await happening(world, { person, group: pick(groups), post: pick(posts), place: pick(places) });
+  const group = pick(groups);
+  // Half of the time it is one of the group's members, or few would ever leave or write for it.
+  const person = pick(pick([people.filter(({ isGone }) => !isGone), [...group.members]]));
+  await happening(world, { person, group, post: pick(posts), place: pick(places) });
   await server.runJobs();
   // Whoever an event is no longer meant for loses their place and their shift.
   for (const post of posts) {
