@@ -27,10 +27,11 @@ function detailsOf(type) {
   return type === 'marketOffer' ? { market: { isFree: true, category: 'other' } } : {};
 }
 
-function chooseReaders({ pick, places, groups }, writer, asGroup) {
+function chooseReaders({ pick, places, groups }, writer, { asGroup, place }) {
   const own = asGroup ? [asGroup] : groups.filter((group) => isMember(writer, group));
-  const region = places.filter(({ regionId }) => regionId === writer.home.regionId);
   const { home } = asGroup ?? writer;
+  // A post and a group stay in their region when the writer moves away.
+  const region = places.filter(({ regionId }) => regionId === (place ?? home).regionId);
   const choice = pick([
     { visibility: 'region' },
     ...(region.includes(home) ? [{ visibility: 'municipality', place: home }] : []),
@@ -54,7 +55,7 @@ export async function write(world, { person, group }) {
   const post = {
     ...{ id: randomUUID(), word: newWord(world), type: world.pick(TYPES), author: person, asGroup },
     ...{ isHidden: false, comments: [], coming: new Set(), helping: new Set() },
-    ...chooseReaders(world, person, asGroup),
+    ...chooseReaders(world, person, { asGroup }),
   };
   await save(person, post);
   world.posts.push(post);
@@ -63,7 +64,7 @@ export async function write(world, { person, group }) {
 async function changeReaders(world, { post }) {
   const writer = post.asGroup?.owner ?? post.author;
   if (writer.isGone) return;
-  const readers = chooseReaders(world, writer, post.asGroup);
+  const readers = chooseReaders(world, writer, post);
   const hasResponses = post.comments.length + post.coming.size + post.helping.size > 0;
   const getsOut = isPublic(readers) || readers.groups.some((one) => !post.groups.includes(one));
   const isLocked = !isPublic(post) && hasResponses && getsOut;
@@ -84,7 +85,7 @@ async function respond(world, { person, post }) {
   if (maySee(person, post)) note();
 }
 
-async function moderate({ people, moderator }, { post }) {
+export async function moderate({ people, moderator }, { post }) {
   const reporter = people.find((person) => person !== post.author && isMeantFor(person, post));
   if (!reporter) return;
   await report(reporter, targetOf('post', post));

@@ -5,9 +5,9 @@ import { exportData } from '@/functions/src/rights/exportData';
 
 import { takePhoneOf } from '../../support/lists';
 import { readAll, server } from '../../support/server';
-import { HAPPENINGS, letHappen, write } from './happenings';
+import { HAPPENINGS, letHappen, moderate, write } from './happenings';
 import { directViews, listViews, websiteViews } from './views';
-import { isMember, mayOpen } from './whoMaySee';
+import { isMember, isOnWebsiteOf, mayOpen } from './whoMaySee';
 import { foundWorld, wordsIn } from './world';
 
 const WORLDS = Number(process.env.TILIA_WORLDS ?? 2);
@@ -47,6 +47,14 @@ async function liveThrough(world, history) {
   return all;
 }
 
+async function checkWebsite(group, world) {
+  await expectExactly(group, websiteViews(group, world));
+  // Chance alone seldom hides one of the few posts that are on a website.
+  const post = world.posts.find((one) => isOnWebsiteOf(group, one));
+  if (post) await letHappen(world, () => moderate(world, { post }));
+  await expectExactly(group, websiteViews(group, world));
+}
+
 async function expectNoLeaks(draw) {
   const world = await foundWorld(draw);
   const pushes = await liveThrough(world, [
@@ -55,7 +63,7 @@ async function expectNoLeaks(draw) {
   ]);
   expect(wordsIn(pushes)).not.toEqual([]);
 
-  for (const group of world.groups) await expectExactly(group, websiteViews(group, world));
+  for (const group of world.groups) await checkWebsite(group, world);
   for (const person of world.people) {
     takePhoneOf(person);
     await expectExactly(person, directViews(person, world));
