@@ -128,12 +128,18 @@ service cloud.firestore {
           && profile.directoryOptOut is bool;
       }
 
+      function addsNothing(profile) {
+        return profile.bio in ['', resource.data.bio]
+          && profile.photoUrl in [null, resource.data.photoUrl];
+      }
+
       allow get: if livesInRegion(resource.data.regionId);
       allow list: if isResident()
         && resource.data.municipalityId == me().homeMunicipalityId
         && resource.data.directoryOptOut == false;
       allow update: if isOwner(userId)
         && changesOnly(['bio', 'photoUrl', 'directoryOptOut'])
+        && (!me().suspended || addsNothing(request.resource.data))
         && isValid(request.resource.data);
     }
 

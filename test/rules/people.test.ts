@@ -1,4 +1,5 @@
 import { bioForm, MAX_BIO_LENGTH } from '@/domain/people/profile';
+import { profiles, users } from '@/functions/src/core/collections';
 
 import { castOfPeople, whoMay } from '../support/rules';
 import { server } from '../support/server';
@@ -25,4 +26,18 @@ test.each(['ü', '🌳'])('the longest bio of %s that the form takes is saved', 
   const changes = bioForm.parse({ bio: letter.repeat(MAX_BIO_LENGTH) });
   const save = (db) => db.doc(`profiles/${people.owner.id}`).update(changes);
   expect(await whoMay(people, save)).toEqual(['owner']);
+});
+
+test('a suspended person can take things off their profile, but put nothing on it', async () => {
+  const suspended = await village.resident('Sam');
+  await profiles().doc(suspended.id).update({ bio: 'Rude', photoUrl: 'https://media.test/a' });
+  await users().doc(suspended.id).update({ suspended: true });
+  const whoMaySave = (changes) =>
+    whoMay({ suspended }, (db) => db.doc(`profiles/${suspended.id}`).update(changes));
+  for (const changes of [{ bio: 'Ruder' }, { photoUrl: 'https://media.test/b' }]) {
+    expect(await whoMaySave(changes)).toEqual([]);
+  }
+  for (const changes of [{ directoryOptOut: true }, { bio: '' }, { photoUrl: null }]) {
+    expect(await whoMaySave(changes)).toEqual(['suspended']);
+  }
 });
