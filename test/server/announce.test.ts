@@ -1,5 +1,12 @@
 import { HOUR, MINUTE } from '@/domain/durations';
-import { blocks, notificationPrefs, notifications, users } from '@/functions/src/core/collections';
+import { threads } from '@/functions/src/chat/collections';
+import {
+  blocks,
+  notificationPrefs,
+  notifications,
+  posts,
+  users,
+} from '@/functions/src/core/collections';
 import { transact } from '@/functions/src/core/transaction';
 import { STEP_SIZE } from '@/functions/src/jobs/job';
 import { announce } from '@/functions/src/notifications/announce';
@@ -97,4 +104,22 @@ test('a token belongs to the last account on that phone, and a dead one is dropp
     [{ token: 'lost', platform: 'android' }],
   ]);
   expect(await readAll(pushTokens().where('userId', '==', beat.id))).toEqual([]);
+});
+
+test.each([
+  ['post', 'postId', posts],
+  ['chat', 'threadId', threads],
+])('a failed push is not tried again for someone who has lost the %s', async (_, field, all) => {
+  const subject = await all().add({ audiences: [`user:${beat.id}`] });
+  const working = server.services.push;
+  const send = jest.fn().mockRejectedValue(new Error('down'));
+  server.services.push = { send };
+  await tellRegion({ [field]: subject.id });
+  await server.runJobs();
+  expect(send).toHaveBeenCalledWith(beat.id, expect.anything(), []);
+
+  await subject.update({ audiences: [] });
+  server.services.push = working;
+  server.time += HOUR;
+  expect(await server.pushesTo(beat)).toEqual([]);
 });

@@ -5,8 +5,10 @@ import { chunksOf } from '@/domain/chunks';
 import { backOff, HOUR, MINUTE, SECOND, withDeadline } from '@/domain/durations';
 import type { Notice } from '@/domain/notifications/notification';
 
+import { users } from '../core/collections';
 import { enqueue, type JobKind, type StepContext } from '../jobs/job';
 import { pushTokenRef, pushTokens, type PushToken } from './pushTokens';
+import { whoShouldHear } from './whoShouldHear';
 
 const PUSH_DEADLINE = 15 * SECOND;
 const MAX_RETRIES = 5;
@@ -23,7 +25,10 @@ interface Delivery {
 /** Pushes to each recipient, and tries again later for those it could not reach. */
 export const sendPushes: JobKind<Delivery> = {
   name: 'sendPushes',
-  async step({ notice, recipients, failures }, context) {
+  async step(delivery, context) {
+    const { notice, failures } = delivery;
+    const recipients =
+      failures === 0 ? delivery.recipients : await stillToBeTold(delivery, context);
     const tokens = await readTokens(recipients);
     const results = await Promise.allSettled(
       recipients.map((to) => push(notice, to, tokens, context)),
@@ -39,6 +44,18 @@ export const sendPushes: JobKind<Delivery> = {
     return null;
   },
 };
+
+/** By the time of a retry, the post may be hidden or the person out of its group. */
+async function stillToBeTold(
+  { notice, recipients }: Delivery,
+  { tx }: StepContext,
+): Promise<Recipient[]> {
+  const found = await tx.getAll(recipients.map(({ id }) => users().doc(id)));
+  const people = found.filter((user) => user !== undefined);
+  // Their lists hold this very notice by now, which makes it no repeat.
+  const told = await whoShouldHear(tx, people, { ...notice, onceAs: undefined });
+  return told.map(({ id, language }) => ({ id, language }));
+}
 
 /** Outside the transaction: a conflict would repeat the step, and with it every push. */
 async function readTokens(recipients: Recipient[]): Promise<PushToken[]> {

@@ -3,7 +3,7 @@ import { sharesAudience } from '@/domain/audiences';
 import { isMuted } from '@/domain/chat/chatState';
 import { hasPreference, wants, type Notice } from '@/domain/notifications/notification';
 
-import { chatStates } from '../chat/collections';
+import { chatStates, threads } from '../chat/collections';
 import { blocks, notificationPrefs, notifications, posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 
@@ -13,13 +13,12 @@ export async function whoShouldHear(
   people: User[],
   { actorId, postId, threadId, category, onceAs }: Notice,
 ): Promise<User[]> {
-  const post = postId ? await tx.get(posts().doc(postId)) : undefined;
-  if (postId && !post) return [];
+  const audiences = await audiencesOfSubject(tx, { postId, threadId });
   const readers = people.filter(
     (user) =>
       user.phoneVerified &&
       user.id !== actorId &&
-      (!post || sharesAudience(user.audiences, post.audiences)),
+      (!audiences || sharesAudience(user.audiences, audiences)),
   );
   const [prefs, earlier, blocksOfActor, chats] = await Promise.all([
     tx.getAll(hasPreference(category) ? readers.map(({ id }) => notificationPrefs().doc(id)) : []),
@@ -34,4 +33,14 @@ export async function whoShouldHear(
       !blocksOfActor[index] &&
       !(threadId && isMuted(threadId, chats[index])),
   );
+}
+
+/** Who may read the post or chat that a notice is about. Null when it is about neither. */
+async function audiencesOfSubject(
+  tx: Transaction,
+  { postId, threadId }: Pick<Notice, 'postId' | 'threadId'>,
+): Promise<string[] | null> {
+  if (postId) return (await tx.get(posts().doc(postId)))?.audiences ?? [];
+  if (threadId) return (await tx.get(threads().doc(threadId)))?.audiences ?? [];
+  return null;
 }
