@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '@/domain/durations';
+import { DAY, HOUR, MINUTE } from '@/domain/durations';
 import { threads } from '@/functions/src/chat/collections';
 import {
   blocks,
@@ -122,4 +122,11 @@ test.each([
   server.services.push = working;
   server.time += HOUR;
   expect(await server.pushesTo(beat)).toEqual([]);
+});
+
+test('a notification is set to expire after 90 days', async () => {
+  await tellRegion();
+  await server.runJobs();
+  const [{ expiresAt }] = await readAll(notifications.of(beat.id));
+  expect(expiresAt.toMillis()).toBe(server.time + 90 * DAY);
 });

@@ -1,11 +1,16 @@
+import { Timestamp } from 'firebase-admin/firestore';
+
 import type { User } from '@/domain/accounts/user';
-import type { Notice } from '@/domain/notifications/notification';
+import { DAY } from '@/domain/durations';
+import type { Notice, Notification } from '@/domain/notifications/notification';
 
 import { notifications, users } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { enqueue, pageAfter, STEP_SIZE, type JobKind } from '../jobs/job';
 import { sendPushes } from './sendPushes';
 import { whoShouldHear } from './whoShouldHear';
+
+const KEPT_FOR = 90 * DAY;
 
 interface Holders {
   /** At most 30. */
@@ -30,8 +35,8 @@ export const fanOut: JobKind<{ notice: Notice; to: Recipients }> = {
     const { people, rest } = await nextPeople(tx, to);
     const told = await whoShouldHear(tx, people, notice);
     if (!notice.threadId) {
-      const notification = { ...notice, id: notice.onceAs ?? jobId, read: false, createdAt: now };
-      told.forEach(({ id }) => tx.set(notifications.of(id).doc(notification.id), notification));
+      const entry = listEntryOf(notice, notice.onceAs ?? jobId, now);
+      told.forEach(({ id }) => tx.set(notifications.of(id).doc(entry.id), entry));
     }
     if (services.push && told.length > 0) {
       const recipients = told.map(({ id, language }) => ({ id, language }));
@@ -40,6 +45,16 @@ export const fanOut: JobKind<{ notice: Notice; to: Recipients }> = {
     return rest && { notice, to: rest };
   },
 };
+
+/** Firestore's expiry removes it. */
+function listEntryOf(
+  notice: Notice,
+  id: string,
+  now: number,
+): Notification & { expiresAt: Timestamp } {
+  const expiresAt = Timestamp.fromMillis(now + KEPT_FOR);
+  return { ...notice, id, read: false, createdAt: now, expiresAt };
+}
 
 async function nextPeople(
   tx: Transaction,
