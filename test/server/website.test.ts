@@ -1,11 +1,15 @@
 import ICAL from 'ical.js';
 
 import { DAY } from '@/domain/durations';
+import { WEBSITE_LIMITS } from '@/domain/website/calls';
 import { posts } from '@/functions/src/core/collections';
+import { giveAllClear } from '@/functions/src/official/alerts';
+import { setOfficial } from '@/functions/src/official/setOfficial';
+import { markPost } from '@/functions/src/posts/markPost';
 import { websiteFeed, websiteLinks } from '@/functions/src/website/websiteFeed';
 
 import { admit, foundGroup } from '../support/groups';
-import { refusalOf, server } from '../support/server';
+import { read, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
 
 let village, ruedi, group, links;
@@ -80,4 +84,31 @@ test.each([
   const person = await village.resident('Eva');
   await admit(ruedi, group.id, person, role);
   expect(await refusalOf(person.call(websiteLinks, { groupId: group.id }))).toBe(answer);
+});
+
+test('hidden events leave their places on the page to those that follow', async () => {
+  const later = { startsAt: server.time + 3 * DAY, endsAt: server.time + 4 * DAY, place: 'Hall' };
+  await announce('Concert', { event: later });
+  const template = await read(posts().doc((await announce('Rehearsal')).id));
+  const hidden = { ...template, status: 'hidden', audiences: [] };
+  await Promise.all(Array.from({ length: WEBSITE_LIMITS.events }, () => posts().add(hidden)));
+  const [page] = await fetchAll(links);
+  expect(page.body).toContain('Concert');
+});
+
+test('news shows an all-clear, and drops what is sold or settled', async () => {
+  await setOfficial(group.id, village.balsthal.id);
+  const alert = await announce('No water', { type: 'news', alert: { endsAt: server.time + DAY } });
+  const market = { isFree: true, category: 'food' };
+  const item = await announce('Honey', { type: 'marketOffer', market });
+  const request = await announce('Driver', { type: 'helpSeek' });
+  await ruedi.call(giveAllClear, { postId: alert.id });
+  await ruedi.call(markPost, { postId: item.id, mark: 'sold' });
+  await ruedi.call(markPost, { postId: request.id, mark: 'settled' });
+
+  const [page, rss] = await fetchAll(links);
+  for (const { body } of [page, rss]) {
+    expect(body).toContain('All clear: No water');
+    expect(body).not.toMatch(/Honey|Driver/);
+  }
 });

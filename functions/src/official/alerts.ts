@@ -1,6 +1,4 @@
 import { audience } from '@/domain/audiences';
-import type { Language, Translated } from '@/domain/language';
-import { wordingIn } from '@/domain/official/alert';
 import { giveAllClearCall } from '@/domain/official/calls';
 import type { Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
@@ -12,20 +10,11 @@ import { announce } from '../notifications/announce';
 import { readManagedPost } from '../posts/access';
 import { aboutPost } from '../posts/notices';
 import type { Saving } from '../posts/saving';
-
-const ALERT = { en: 'Alert:', de: 'Warnung:', fr: 'Alerte\u00a0:', it: 'Allerta:' };
-const ALL_CLEAR = {
-  en: 'All clear:',
-  de: 'Entwarnung:',
-  fr: 'Fin d’alerte\u00a0:',
-  it: 'Fine allerta:',
-};
+import { alertHeadline } from './headline';
 
 /** No preference and no block keeps it from anyone who lives there. */
-function tellResidents(tx: Transaction, post: Post, lead: Translated): void {
-  const inThe = (language: Language): string =>
-    `${lead[language]} ${wordingIn(language, post).title}`;
-  const headline = { en: inThe('en'), de: inThe('de'), fr: inThe('fr'), it: inThe('it') };
+function tellResidents(tx: Transaction, post: Post): void {
+  const headline = alertHeadline(post);
   const detail = post.authorGroup?.name ?? post.municipalityName;
   announce(
     tx,
@@ -35,7 +24,7 @@ function tellResidents(tx: Transaction, post: Post, lead: Translated): void {
 }
 
 export function raiseAlert(post: Post, { tx, before }: Saving): void {
-  if (post.alert && !before?.alert) tellResidents(tx, post, ALERT);
+  if (post.alert && !before?.alert) tellResidents(tx, post);
 }
 
 export const giveAllClear = residentCall(giveAllClearCall, ({ postId }, { user, now }) =>
@@ -43,7 +32,8 @@ export const giveAllClear = residentCall(giveAllClearCall, ({ postId }, { user, 
     const post = await readManagedPost(tx, postId, user);
     refuseUnless(post.alert, 'invalidInput');
     if (post.alert.allClear) return;
-    tx.update(posts().doc(postId), { alert: { ...post.alert, allClear: true, endsAt: now } });
-    tellResidents(tx, post, ALL_CLEAR);
+    const alert = { ...post.alert, allClear: true, endsAt: now };
+    tx.update(posts().doc(postId), { alert });
+    tellResidents(tx, { ...post, alert });
   }),
 );

@@ -1,5 +1,6 @@
 import type { Query } from 'firebase-admin/firestore';
 
+import { audience } from '@/domain/audiences';
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
 import type { Group } from '@/domain/groups/group';
 import type { Post } from '@/domain/posts/post';
@@ -15,13 +16,21 @@ export async function readGroup(groupId: string): Promise<Group> {
   return group;
 }
 
+/** A hidden post has no audiences, so it takes up none of a page's places. */
 function markedBy(groupId: string): Query<Post> {
-  return posts().where('authorGroupId', '==', groupId).where('onWebsite', '==', true);
+  return posts()
+    .where('audiences', 'array-contains', audience.group(groupId))
+    .where('authorGroupId', '==', groupId)
+    .where('onWebsite', '==', true);
+}
+
+function isDealtWith({ section, status, market }: Post): boolean {
+  return market?.state === 'sold' || (section === 'help' && status === 'closed');
 }
 
 async function readShown(query: Query<Post>): Promise<Post[]> {
   const { docs } = await query.get();
-  return docs.map((doc) => doc.data()).filter((post) => post.status !== 'hidden');
+  return docs.map((doc) => doc.data()).filter((post) => !isDealtWith(post));
 }
 
 export function readNews(groupId: string): Promise<Post[]> {

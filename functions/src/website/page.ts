@@ -5,7 +5,7 @@ import { WEBSITE_LIMITS } from '@/domain/website/calls';
 
 import type { FeedFile } from '../calendars/secretFeed';
 import { readEvents, readGroup, readNews } from './content';
-import { dateText, eventText, WORDS } from './words';
+import { dateText, eventText, newsText, WORDS } from './words';
 
 const PAGE = `<!doctype html>
 <html lang="{{language}}">
@@ -50,13 +50,20 @@ export function pageIn(language: Language): FeedFile {
       const sections = [
         {
           heading: WORDS.events[language],
-          entries: events.map(({ title, body, event }) => ({ title, body, facts: eventText(event, language) })),
+          entries: events.map(({ title, body, event }) => ({
+            title,
+            body,
+            facts: eventText(event, language),
+          })),
         },
         {
           heading: WORDS.news[language],
           entries: news
             .filter((post) => !post.event)
-            .map(({ title, body, createdAt }) => ({ title, body, facts: dateText(createdAt, language) })),
+            .map((post) => ({
+              ...newsText(post, language),
+              facts: dateText(post.createdAt, language),
+            })),
         },
       ].filter(({ entries }) => entries.length > 0);
       return Mustache.render(PAGE, { language, name, sections, nothing: WORDS.nothing[language] });

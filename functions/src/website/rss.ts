@@ -5,7 +5,7 @@ import type { Post } from '@/domain/posts/post';
 
 import type { FeedFile } from '../calendars/secretFeed';
 import { readGroup, readNews } from './content';
-import { eventText } from './words';
+import { eventText, newsText } from './words';
 
 const RSS = `<?xml version="1.0" encoding="utf-8"?>
 <rss version="2.0">
@@ -26,8 +26,9 @@ const RSS = `<?xml version="1.0" encoding="utf-8"?>
 `;
 
 /** Readers take a description for HTML, so it is escaped here as that, and by the template as XML. */
-function htmlOf({ body, event }: Post, language: Language): string {
-  const text = event ? `${eventText(event, language)}\n${body}` : body;
+function htmlOf(post: Post, language: Language): string {
+  const { body } = newsText(post, language);
+  const text = post.event ? `${eventText(post.event, language)}\n${body}` : body;
   return Mustache.escape(text.trim()).replaceAll('\n', '<br>');
 }
 
@@ -35,10 +36,13 @@ export function rssIn(language: Language): FeedFile {
   return {
     headers: { 'Content-Type': 'application/rss+xml; charset=utf-8' },
     async write(groupId, { services }) {
-      const [{ name, websiteUrl }, news] = await Promise.all([readGroup(groupId), readNews(groupId)]);
+      const [{ name, websiteUrl }, news] = await Promise.all([
+        readGroup(groupId),
+        readNews(groupId),
+      ]);
       const items = news.map((post) => ({
         id: post.id,
-        title: post.title,
+        title: newsText(post, language).title,
         html: htmlOf(post, language),
         date: new Date(post.createdAt).toUTCString(),
       }));

@@ -2,6 +2,10 @@ import { TIME_ZONE } from '@/domain/deployment';
 import { lastMomentOf } from '@/domain/events/days';
 import type { EventDetails } from '@/domain/events/event';
 import type { Language, Translated } from '@/domain/language';
+import { wordingIn, type Wording } from '@/domain/official/alert';
+import type { Post } from '@/domain/posts/post';
+
+import { alertHeadline } from '../official/headline';
 
 export const WORDS = {
   events: {
@@ -39,4 +43,10 @@ export function eventText(event: EventDetails, language: Language): string {
   return [event.cancelled && WORDS.cancelled[language], when, event.place]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** A website has no pin to take off, so an alert's title says when it has been called off. */
+export function newsText(post: Post, language: Language): Wording {
+  const { title, body } = wordingIn(language, post);
+  return { title: post.alert?.allClear ? alertHeadline(post)[language] : title, body };
 }
