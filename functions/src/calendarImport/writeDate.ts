@@ -1,9 +1,11 @@
 import { dequal } from 'dequal';
 
+import { settled } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
 import { homeOfAuthor, isAudienceLocked } from '@/domain/posts/addressing';
 import type { PostInput } from '@/domain/posts/calls';
 import type { Post } from '@/domain/posts/post';
+import { kinOf } from '@/domain/series/kin';
 import { needsHelp } from '@/domain/shifts/gaps';
 
 import type { ResidentContext } from '../core/callable';
@@ -13,6 +15,7 @@ import { followEventEdit } from '../events/followEdit';
 import type { Authorship } from '../posts/authorship';
 import { buildPost } from '../posts/buildPost';
 import { indexPost } from '../search/entries';
+import { reviewCards } from '../series/reviewCards';
 import { isImported, type ImportedPost } from './pairing';
 import type { Step } from './plan';
 
@@ -30,7 +33,7 @@ export function writeDate(step: Step, before: Post | undefined, importing: Impor
   const saving = { ...importing, before, input: inputFor(step, before, importing) };
   // Unlike an event typed in, a date may have begun already: no start lies before time zero.
   const built = buildPost({ ...saving, now: 0 }) as EventPost;
-  const event = withCancellation(built, step, before);
+  const event = settled(withCancellation(built, step, before), now);
   const post: ImportedPost = {
     ...built,
     origin,
@@ -43,8 +46,9 @@ export function writeDate(step: Step, before: Post | undefined, importing: Impor
   };
   tx.set(posts().doc(post.id), post);
   followEventEdit(post, saving);
-  // Dates of one name share a search entry, which should not lead to the one that is off.
-  if (!event.cancelled) indexPost(post, saving);
+  // Dates of one name share a search entry, which should lead to the next that takes place.
+  if (!tx.isFirst(`imported/${kinOf(post)}`)) reviewCards(tx, post);
+  else if (!event.cancelled) indexPost(post, saving);
 }
 
 function inputFor(

@@ -6,7 +6,7 @@ import { isUnderHelp } from '@/domain/shifts/underHelp';
 import { posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
-import { reviewCards } from '../series/placeCards';
+import { reviewCards } from '../series/reviewCards';
 import { watchOpenShifts } from '../shifts/leaveHelp';
 import { tellHelpers } from '../shifts/notices';
 import { attendanceRef } from './attendance';

@@ -9,6 +9,7 @@ import { isEvent, type EventPost } from '@/domain/events/eventPost';
 import type { Translated } from '@/domain/language';
 import type { Notice } from '@/domain/notifications/notification';
 import type { Post } from '@/domain/posts/post';
+import { kinOf } from '@/domain/series/kin';
 
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
@@ -69,9 +70,7 @@ export function tellOnce(
   notice: Notice,
   userIds = everyoneConcerned(post.event),
 ): void {
-  const { id: postId, series, origin, title } = post;
-  const kin = origin ? `${origin.calendarId}/${title}` : (series?.id ?? postId);
-  const subject = `${kin}/${notice.headline.en}/${notice.detail}`;
+  const subject = `${kinOf(post)}/${notice.headline.en}/${notice.detail}`;
   announce(tx, notice, { userIds: userIds.filter((id) => tx.isFirst(`${subject}/${id}`)) });
 }
 

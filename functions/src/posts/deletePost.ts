@@ -10,7 +10,7 @@ import { tellOfDeletedEvent } from '../events/notices';
 import { deleteSome, enqueue, type JobKind } from '../jobs/job';
 import { discardPictures } from '../pictures/pictures';
 import { searchEntries } from '../search/entries';
-import { reviewCards } from '../series/placeCards';
+import { reviewCards } from '../series/reviewCards';
 import { readManagedPost } from './access';
 
 export const deletePost = residentCall(

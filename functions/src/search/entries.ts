@@ -2,6 +2,7 @@ import { audience } from '@/domain/audiences';
 import { invitedAudiences } from '@/domain/events/eventPost';
 import type { Post } from '@/domain/posts/post';
 import { wordPrefixes } from '@/domain/search/words';
+import { kinOf } from '@/domain/series/kin';
 
 import { collection } from '../core/collections';
 import { digest } from '../core/secrets';
@@ -37,9 +38,9 @@ function searchAudiences(post: Post | undefined): string[] {
     : [];
 }
 
-/** The dates of a series, or imported ones of one name, are found once: as the date indexed last. */
-function topicOf({ id, title, series, origin }: Post): string {
-  return origin ? digest(`${origin.calendarId}/${title}`) : (series?.id ?? id);
+/** Dates of one kin are found once: as the date indexed last. A title cannot be part of an id. */
+function topicOf(post: Post): string {
+  return post.origin ? digest(kinOf(post)) : kinOf(post);
 }
 
 export function indexPost(post: Post, { tx, before }: { tx: Transaction; before?: Post }): void {

@@ -15,8 +15,8 @@ import { followEventEdit } from '../events/followEdit';
 import { discardPictures } from '../pictures/pictures';
 import { buildPost } from '../posts/buildPost';
 import type { Saving } from '../posts/saving';
-import { reviewCards } from './placeCards';
 import { readLaterDates } from './readDates';
+import { reviewCards } from './reviewCards';
 
 /** A series is dozens of posts, so it has a tighter limit than a post. */
 export async function limitNewSeries(

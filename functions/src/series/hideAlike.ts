@@ -4,8 +4,8 @@ import { isSeriesDate, saysTheSame, type SeriesDate } from '@/domain/series/date
 
 import { posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
-import { reviewCards } from './placeCards';
 import { readDates } from './readDates';
+import { reviewCards } from './reviewCards';
 
 /**
  * Hides or restores, along with a reported date, the dates that say the same. Otherwise the next

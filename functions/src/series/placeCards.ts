@@ -1,18 +1,11 @@
-import type { Post } from '@/domain/posts/post';
 import { cardOf, helpCardOf, listing } from '@/domain/series/dates';
 import { needsHelpUntil } from '@/domain/shifts/gaps';
 
 import { posts } from '../core/collections';
-import type { Transaction } from '../core/transaction';
-import { enqueue, type JobKind } from '../jobs/job';
+import type { JobKind } from '../jobs/job';
 import { scheduleOnce } from '../jobs/scheduleOnce';
 import { indexPost } from '../search/entries';
 import { readDates } from './readDates';
-
-/** After a date was saved, cancelled, hidden or deleted, or its open shifts changed. */
-export function reviewCards(tx: Transaction, { series }: Post): void {
-  if (series && tx.isFirst(`cards/${series.id}`)) enqueue(tx, placeCards, { seriesId: series.id });
-}
 
 /**
  * Hands a series' cards, in the feed and under Help, on from date to date. All dates were created

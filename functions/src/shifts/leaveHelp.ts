@@ -6,7 +6,7 @@ import { posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import type { JobKind } from '../jobs/job';
 import { scheduleOnce } from '../jobs/scheduleOnce';
-import { reviewCards } from '../series/placeCards';
+import { reviewCards } from '../series/reviewCards';
 
 /** Sees to it that an event leaves Help when its last open shift has passed. */
 export function watchOpenShifts(

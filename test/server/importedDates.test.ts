@@ -1,0 +1,51 @@
+import { calendarFile } from '@/dev/demo/calendarFiles';
+import { readOwnEvents } from '@/functions/src/calendarImport/agenda';
+import { importCalendar } from '@/functions/src/calendarImport/importCalendar';
+import { cancelEvent } from '@/functions/src/events/cancelEvent';
+import { deletePost } from '@/functions/src/posts/deletePost';
+import { search } from '@/functions/src/search/search';
+
+import { foundGroup } from '../support/groups';
+import { server } from '../support/server';
+
+const march = (day) => Date.UTC(2037, 2, day, 12);
+const weekly = { title: 'Rehearsal', day: march(11), lines: ['RRULE:FREQ=WEEKLY;COUNT=5'] };
+
+let village, editor, groupId, dates;
+
+async function importIntoNewGroup() {
+  const { id } = await foundGroup(editor);
+  const ics = calendarFile(weekly, { title: 'Concert', day: march(50) });
+  const readers = { visibility: 'region', onWebsite: false };
+  await editor.call(importCalendar, { groupId: id, ics, readers });
+  return id;
+}
+
+beforeEach(async () => {
+  server.time = march(10);
+  village = await server.foundVillage();
+  editor = await village.resident('Edith');
+  groupId = await importIntoNewGroup();
+  dates = await readOwnEvents(groupId, server.time);
+});
+
+async function foundIds() {
+  await server.runJobs();
+  return (await editor.call(search, { query: 'rehears' })).posts.map(({ id }) => id);
+}
+
+test('a search finds the next date of a name, whatever became of those before it', async () => {
+  const found = [await foundIds()];
+  server.time = dates[0].event.endsAt;
+  found.push(await foundIds());
+  await editor.call(deletePost, { postId: dates[1].id });
+  found.push(await foundIds());
+  await editor.call(cancelEvent, { postId: dates[2].id });
+  found.push(await foundIds());
+  expect(found).toEqual(dates.slice(0, 4).map(({ id }) => [id]));
+});
+
+test('two groups that import the same file are both found', async () => {
+  await importIntoNewGroup();
+  expect(await foundIds()).toHaveLength(2);
+});
