@@ -10,7 +10,7 @@ import { HiddenNotice } from './HiddenNotice';
 export function HiddenPost({ post }: { post: Post }): ReactElement {
   return (
     <ScrollBody>
-      <HiddenNotice targetType="post" targetId={post.series?.hiddenWith ?? post.id} />
+      <HiddenNotice targetType="post" targetId={post.hiddenWith ?? post.id} />
       <PostPage post={post} />
     </ScrollBody>
   );

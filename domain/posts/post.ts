@@ -77,6 +77,8 @@ export interface Post extends Byline, PostDetails {
   imageUrls: string[];
   /** Drafts never leave the device. */
   status: 'published' | 'hidden' | 'closed';
+  /** The reported date that this one was hidden along with. */
+  hiddenWith?: string | null;
   commentCount: number;
   thankerIds: string[];
   sendIds: string[];

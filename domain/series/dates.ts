@@ -1,5 +1,3 @@
-import { dequal } from 'dequal';
-
 import { isOver, takesAnswers } from '../events/event';
 import { byStart, isEvent, type EventPost } from '../events/eventPost';
 import type { Post } from '../posts/post';
@@ -34,13 +32,4 @@ export function helpCardOf(dates: SeriesDate[], now: number): SeriesDate | undef
 /** Only the card is in lists of posts. Every date is in the agendas. */
 export function listing(isCard: boolean): { inFeed: boolean; agendaOnly: boolean } {
   return { inFeed: isCard, agendaOnly: !isCard };
-}
-
-/** Whether whatever was reported about one date is true of the other. */
-export function saysTheSame(one: SeriesDate, other: SeriesDate): boolean {
-  return dequal(contentOf(one), contentOf(other));
-}
-
-function contentOf({ title, body, imageUrls, event }: SeriesDate): unknown {
-  return [title, body, imageUrls, event.place, event.shifts.map(({ label }) => label)];
 }

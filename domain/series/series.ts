@@ -10,8 +10,6 @@ export interface SeriesDetails {
   rhythm: Rhythm;
   /** From 0. It stays when the date is moved. */
   position: number;
-  /** The reported date that this one was hidden along with. */
-  hiddenWith: string | null;
 }
 
 export function isWithinAYear(first: number, until: number): boolean {
@@ -33,5 +31,5 @@ export function newSeries(postId: string, first: number, repeat: RepeatInput): S
   const { rhythm, until } = repeat;
   refuseUnless(repeatedDay(first, rhythm, 1) <= until, 'seriesTooShort', 'repeat.until');
   refuseUnless(isWithinAYear(first, until), 'seriesTooLong', 'repeat.until');
-  return { id: postId, rhythm, position: 0, hiddenWith: null };
+  return { id: postId, rhythm, position: 0 };
 }

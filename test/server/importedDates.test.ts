@@ -6,6 +6,7 @@ import { deletePost } from '@/functions/src/posts/deletePost';
 import { search } from '@/functions/src/search/search';
 
 import { foundGroup } from '../support/groups';
+import { dismiss, hide, moderatorOf, report, targetOf } from '../support/moderation';
 import { server } from '../support/server';
 
 const march = (day) => Date.UTC(2037, 2, day, 12);
@@ -48,4 +49,20 @@ test('a search finds the next date of a name, whatever became of those before it
 test('two groups that import the same file are both found', async () => {
   await importIntoNewGroup();
   expect(await foundIds()).toHaveLength(2);
+});
+
+test('dates that say the same are hidden together, and return even without the reported one', async () => {
+  async function shown() {
+    const all = await readOwnEvents(groupId, server.time);
+    return all.filter(({ audiences }) => audiences.length > 0).map(({ title }) => title);
+  }
+  const moderator = await moderatorOf(village, 'Marco', village.balsthal);
+  const target = targetOf('post', dates[1]);
+  await report(moderator, target);
+  await hide(moderator, target);
+  expect(await shown()).toEqual(['Concert']);
+
+  await editor.call(deletePost, { postId: dates[1].id });
+  await dismiss(moderator, target);
+  expect(await shown()).toEqual([...Array(4).fill('Rehearsal'), 'Concert']);
 });

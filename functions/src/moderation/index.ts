@@ -1,6 +1,6 @@
 import type { Area } from '../core/area';
 import { decideCase } from './decideCase';
-import { withdrawNotifications } from './hiding';
+import { withdrawNotifications } from './hidePost';
 import { objectToDecision } from './objectToDecision';
 import { sendReport } from './sendReport';
 

@@ -1,0 +1,88 @@
+import { dequal } from 'dequal';
+
+import { audiencesOfPost } from '@/domain/audiences';
+import { IMPORTED_DAYS } from '@/domain/calendarImport/limits';
+import { CALENDAR_LIMITS } from '@/domain/calendars/calls';
+import { dayOf } from '@/domain/events/days';
+import type { Case } from '@/domain/moderation/case';
+import { evidenceOfPost } from '@/domain/moderation/report';
+import type { Post } from '@/domain/posts/post';
+
+import { namesakesOf, readNamesakes } from '../calendarImport/namesakes';
+import { isImported } from '../calendarImport/pairing';
+import { notifications, posts } from '../core/collections';
+import type { Transaction } from '../core/transaction';
+import { deleteSome, enqueue, type JobKind } from '../jobs/job';
+import { closeIfDue } from '../polls/closing';
+import { readDates } from '../series/readDates';
+import { reviewCards } from '../series/reviewCards';
+import type { Change } from './cases';
+
+/** Hides or restores the post. Returns the status to which a hidden one will return. */
+export async function setPostHidden(
+  { targetId: postId, hiddenBy, statusBefore }: Case,
+  change: Change,
+): Promise<Case['statusBefore']> {
+  const { tx, now } = change;
+  // Also when the reported date has been deleted since.
+  if (!hiddenBy) await restoreAlike(tx, postId);
+  const post = await tx.get(posts().doc(postId));
+  if (!post) return null;
+
+  const whenShown = post.status === 'hidden' ? (statusBefore ?? 'published') : post.status;
+  if (hiddenBy) {
+    setStatus(tx, post, 'hidden');
+    await hideAlike(post, change);
+    return whenShown;
+  }
+  setStatus(tx, post, whenShown);
+  // A poll's time may have run out while it was hidden.
+  closeIfDue(tx, { ...post, status: whenShown }, now);
+  return null;
+}
+
+function setStatus(
+  tx: Transaction,
+  post: Post,
+  status: Post['status'],
+  hiddenWith: string | null = null,
+): void {
+  const audiences = audiencesOfPost({ ...post, status });
+  tx.update(posts().doc(post.id), { status, audiences, hiddenWith });
+  if (status === 'hidden') enqueue(tx, withdrawNotifications, { postId: post.id });
+  reviewCards(tx, post);
+}
+
+/** Dates that say the same go along, or a moderator would hide a year one week at a time. */
+async function hideAlike(reported: Post, change: Change): Promise<void> {
+  const evidence = evidenceOfPost(reported);
+  for (const date of await readKin(reported, change)) {
+    const isAlike = date.id !== reported.id && dequal(evidenceOfPost(date), evidence);
+    if (isAlike && date.status !== 'hidden') setStatus(change.tx, date, 'hidden', reported.id);
+  }
+}
+
+async function restoreAlike(tx: Transaction, reportedId: string): Promise<void> {
+  const alike = await tx.query(posts().where('hiddenWith', '==', reportedId));
+  alike.forEach((date) => setStatus(tx, date.data(), 'published'));
+}
+
+async function readKin(post: Post, { tx, now }: Change): Promise<Post[]> {
+  if (post.series) return readDates(tx, post.series.id);
+  if (!isImported(post)) return [];
+  // A daily date, for as far as calendars look back and an import looks ahead.
+  const { pastDays } = CALENDAR_LIMITS;
+  const span = { since: dayOf(now, -pastDays), limit: pastDays + IMPORTED_DAYS };
+  return readNamesakes(tx, namesakesOf(post), span);
+}
+
+/** Notifications quote a post's title, so they go when it is hidden. */
+export const withdrawNotifications: JobKind<{ postId: string }> = {
+  name: 'withdrawNotifications',
+  async step({ postId }, { tx }) {
+    const post = await tx.get(posts().doc(postId));
+    if (post?.status !== 'hidden') return null;
+    const quoting = notifications.all().where('postId', '==', postId);
+    return (await deleteSome(tx, [quoting])) ? { postId } : null;
+  },
+};
