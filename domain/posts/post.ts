@@ -52,6 +52,10 @@ export interface PostDetails {
 
 export type AuthorGroup = Pick<Group, 'name' | 'kind' | 'portraitImageUrl' | 'officialFor'>;
 
+export function authorGroupOf({ name, kind, portraitImageUrl, officialFor }: Group): AuthorGroup {
+  return { name, kind, portraitImageUrl, officialFor };
+}
+
 /** `posts/{id}`: everything that a card shows, so that a card costs one read. */
 export interface Post extends Byline, PostDetails {
   id: string;

@@ -8,7 +8,7 @@ import {
   users,
 } from '@/functions/src/core/collections';
 import { transact } from '@/functions/src/core/transaction';
-import { STEP_SIZE } from '@/functions/src/jobs/job';
+import { STEP_SIZE } from '@/functions/src/jobs/paging';
 import { announce } from '@/functions/src/notifications/announce';
 import { pushTokens, registerPushToken } from '@/functions/src/notifications/pushTokens';
 

@@ -4,7 +4,8 @@ import { memberStamp } from '@/domain/groups/membership';
 import { threadStamps } from '../chat/stamps';
 import { profiles } from '../core/collections';
 import type { ServerServices } from '../core/services';
-import { pageAfter, type JobKind } from '../jobs/job';
+import type { JobKind } from '../jobs/job';
+import { pageAfter } from '../jobs/paging';
 import { bylinesIn, type Stamps } from './stamps';
 
 /** The person as they appear on what they write. */

@@ -2,8 +2,7 @@ import type { Post } from '@/domain/posts/post';
 
 import { posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
-import type { JobKind } from '../jobs/job';
-import { scheduleOnce } from '../jobs/scheduleOnce';
+import { scheduleOnce, type JobKind } from '../jobs/job';
 import { indexPost } from '../search/entries';
 import { isImported, type ImportedPost } from './pairing';
 

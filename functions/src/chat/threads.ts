@@ -3,7 +3,8 @@ import { pictureOf } from '@/domain/chat/message';
 import { EMPTY_THREAD, threadIdOf } from '@/domain/chat/thread';
 
 import type { Transaction } from '../core/transaction';
-import { enqueue, STEP_SIZE, type JobKind } from '../jobs/job';
+import { enqueue, type JobKind } from '../jobs/job';
+import { STEP_SIZE } from '../jobs/paging';
 import { discardPictures } from '../pictures/pictures';
 import { messages, threads } from './collections';
 

@@ -6,7 +6,8 @@ import { invitedAudiences, isEvent } from '@/domain/events/eventPost';
 import type { Post } from '@/domain/posts/post';
 
 import { posts, users } from '../core/collections';
-import { pageAfter, type JobKind, type StepContext } from '../jobs/job';
+import type { StepContext } from '../jobs/job';
+import { pagedJob } from '../jobs/paging';
 import { attendance, attendanceRef } from './attendance';
 import { changeEvent } from './changeEvent';
 
@@ -16,14 +17,13 @@ type Answers = Pick<Attendance, 'userId'> | Pick<Attendance, 'postId'>;
  * Goes through the answers of one person, or to one event, and withdraws each whose person is gone
  * or is no longer among those the event is for. Their places and shifts go to whoever waits.
  */
-export const releasePlaces: JobKind<Answers & { afterId?: string }> = {
+export const releasePlaces = pagedJob({
   name: 'releasePlaces',
-  async step(state, context) {
-    const query =
-      'userId' in state
-        ? attendance().where('userId', '==', state.userId)
-        : attendance().where('postId', '==', state.postId);
-    const { docs, lastId } = await pageAfter(context.tx, query, state.afterId);
+  over: (whose: Answers) =>
+    'userId' in whose
+      ? attendance().where('userId', '==', whose.userId)
+      : attendance().where('postId', '==', whose.postId),
+  async visit(docs, _, context) {
     const answers = docs.map((doc) => doc.data());
     const postIds = [...new Set(answers.map(({ postId }) => postId))];
     await Promise.all(
@@ -32,9 +32,8 @@ export const releasePlaces: JobKind<Answers & { afterId?: string }> = {
         return releaseIn(postId, userIds, context);
       }),
     );
-    return lastId ? { ...state, afterId: lastId } : null;
   },
-};
+});
 
 async function releaseIn(postId: string, userIds: string[], context: StepContext): Promise<void> {
   const { tx, now } = context;

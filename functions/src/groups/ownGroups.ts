@@ -3,15 +3,13 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { audience } from '@/domain/audiences';
 import { GROUP_LIMITS } from '@/domain/groups/calls';
-import { ownGroupOf, type OwnGroup } from '@/domain/groups/group';
-import { roleIn } from '@/domain/groups/roles';
+import type { OwnGroup } from '@/domain/groups/group';
 import type { Team } from '@/domain/groups/team';
 import { refuseUnless } from '@/domain/refusal';
 
 import { profiles, users } from '../core/collections';
 import type { Transaction } from '../core/transaction';
-import { pageAfter, type JobKind } from '../jobs/job';
-import { groups, membershipRef, memberships } from './collections';
+import { membershipRef, memberships } from './collections';
 
 function presence(value: string, isPresent: boolean): FieldValue {
   return isPresent ? FieldValue.arrayUnion(value) : FieldValue.arrayRemove(value);
@@ -53,20 +51,3 @@ export async function setInTeam(
   people.forEach((user) => user && tx.update(users().doc(user.id), { audiences }));
   members.forEach((member) => member && tx.update(memberships().doc(member.id), { teamIds }));
 }
-
-/** After a group has changed what its members' documents repeat of it. */
-export const restampOwnGroups: JobKind<{ groupId: string; afterId?: string }> = {
-  name: 'restampOwnGroups',
-  async step({ groupId, afterId }, { tx }) {
-    const members = users().where('audiences', 'array-contains', audience.group(groupId));
-    const { docs, lastId } = await pageAfter(tx, members, afterId);
-    // Read after the page, so that of two jobs the one with the older name cannot commit last.
-    const group = await tx.get(groups().doc(groupId));
-    if (!group) return null;
-    for (const member of docs) {
-      const role = roleIn(member.data(), groupId);
-      if (role) tx.update(member.ref, { [`groups.${groupId}`]: ownGroupOf(group, role) });
-    }
-    return lastId ? { groupId, afterId: lastId } : null;
-  },
-};

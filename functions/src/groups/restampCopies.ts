@@ -1,11 +1,15 @@
 import { dequal } from 'dequal';
 
+import { audience } from '@/domain/audiences';
 import { ownGroupOf, type Group } from '@/domain/groups/group';
+import { roleIn } from '@/domain/groups/roles';
+import { authorGroupOf } from '@/domain/posts/post';
 
+import { posts, users } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { enqueue } from '../jobs/job';
-import { authorGroupOf, restampAuthorGroup } from '../posts/authorGroup';
-import { restampOwnGroups } from './ownGroups';
+import { pagedJob } from '../jobs/paging';
+import { groups } from './collections';
 
 /** A group's name, kind and picture are repeated wherever showing them would cost a read. */
 export function restampCopies(tx: Transaction, before: Group, group: Group): void {
@@ -16,3 +20,26 @@ export function restampCopies(tx: Transaction, before: Group, group: Group): voi
     enqueue(tx, restampOwnGroups, { groupId: group.id });
   }
 }
+
+export const restampAuthorGroup = pagedJob({
+  name: 'restampAuthorGroup',
+  over: ({ groupId }: { groupId: string }) => posts().where('authorGroupId', '==', groupId),
+  async visit(docs, { groupId }, { tx }) {
+    const group = await tx.get(groups().doc(groupId));
+    if (group) docs.forEach(({ ref }) => tx.update(ref, { authorGroup: authorGroupOf(group) }));
+  },
+});
+
+export const restampOwnGroups = pagedJob({
+  name: 'restampOwnGroups',
+  over: ({ groupId }: { groupId: string }) =>
+    users().where('audiences', 'array-contains', audience.group(groupId)),
+  async visit(docs, { groupId }, { tx }) {
+    const group = await tx.get(groups().doc(groupId));
+    if (!group) return;
+    for (const member of docs) {
+      const role = roleIn(member.data(), groupId);
+      if (role) tx.update(member.ref, { [`groups.${groupId}`]: ownGroupOf(group, role) });
+    }
+  },
+});

@@ -1,7 +1,6 @@
-import { FieldPath, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
-
 import type { Context } from '../core/callable';
 import { collection } from '../core/collections';
+import { digest } from '../core/secrets';
 import type { Transaction } from '../core/transaction';
 
 /** `jobs/{id}`: work that is too long or too unsure for a call. Deleted when it is done. */
@@ -39,28 +38,13 @@ export function enqueue<State>(
   tx.set(jobs().doc(), { kind: kind.name, state, dueAt, failures: 0 });
 }
 
-export const STEP_SIZE = 200;
-
-export interface Page<Data> {
-  docs: QueryDocumentSnapshot<Data>[];
-  /** Null on the last page. */
-  lastId: string | null;
-}
-
-/** One step's worth of a query on a collection, in the order of ids. */
-export async function pageAfter<Data>(
+/** Commits a job for a time to come. Asking for the same job at the same time again adds none. */
+export function scheduleOnce<State>(
   tx: Transaction,
-  query: Query<Data>,
-  afterId: string | undefined,
-): Promise<Page<Data>> {
-  const ordered = query.orderBy(FieldPath.documentId()).limit(STEP_SIZE);
-  const docs = await tx.query(afterId ? ordered.startAfter(afterId) : ordered);
-  return { docs, lastId: docs[STEP_SIZE - 1]?.id ?? null };
-}
-
-/** Deletes one step's worth of each query, and tells whether any has more. */
-export async function deleteSome(tx: Transaction, queries: Query<unknown>[]): Promise<boolean> {
-  const pages = await Promise.all(queries.map((query) => tx.query(query.limit(STEP_SIZE))));
-  pages.flat().forEach(({ ref }) => tx.delete(ref));
-  return pages.some((page) => page.length === STEP_SIZE);
+  kind: JobKind<State>,
+  state: NoInfer<State>,
+  dueAt: number,
+): void {
+  const job = { kind: kind.name, state, dueAt, failures: 0 };
+  tx.set(jobs().doc(digest(JSON.stringify(job))), job);
 }

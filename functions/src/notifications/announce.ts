@@ -6,7 +6,8 @@ import type { Notice, Notification } from '@/domain/notifications/notification';
 
 import { notifications, users } from '../core/collections';
 import type { Transaction } from '../core/transaction';
-import { enqueue, pageAfter, STEP_SIZE, type JobKind } from '../jobs/job';
+import { enqueue, type JobKind } from '../jobs/job';
+import { pageAfter, STEP_SIZE } from '../jobs/paging';
 import { sendPushes } from './sendPushes';
 import { whoShouldHear } from './whoShouldHear';
 

@@ -1,6 +1,6 @@
 import type { Byline } from '@/domain/accounts/user';
 import { isFrozen, type Group } from '@/domain/groups/group';
-import type { Post } from '@/domain/posts/post';
+import { authorGroupOf, type Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
 import type { Region } from '@/domain/regions';
 
@@ -8,7 +8,6 @@ import { readByline } from '../accounts/bylines';
 import { readRegion } from '../accounts/home';
 import type { ResidentContext } from '../core/callable';
 import { groups } from '../groups/collections';
-import { authorGroupOf } from './authorGroup';
 
 export interface Authorship {
   author: Byline & Pick<Post, 'authorGroup'>;

@@ -1,10 +1,9 @@
 import type { Area } from '../core/area';
-import { restampAuthorGroup } from './authorGroup';
 import { clearUpAfterPost, deletePost } from './deletePost';
 import { markPost } from './markPost';
 import { savePost } from './savePost';
 
 export const postsArea: Area = {
   endpoints: [savePost, markPost, deletePost],
-  jobs: [restampAuthorGroup, clearUpAfterPost],
+  jobs: [clearUpAfterPost],
 };

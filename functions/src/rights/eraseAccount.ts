@@ -3,7 +3,8 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { restampBylines } from '../accounts/bylines';
 import { blocks, notifications, posts, users } from '../core/collections';
-import { deleteSome, enqueue, STEP_SIZE, type JobKind } from '../jobs/job';
+import { enqueue, type JobKind } from '../jobs/job';
+import { deleteSome, STEP_SIZE } from '../jobs/paging';
 import { reports } from '../moderation/collections';
 import { eraseCases } from './eraseCases';
 import { erasePictures } from './erasePictures';

@@ -4,7 +4,7 @@ import type { Target } from '@/domain/moderation/report';
 
 import { comments, notifications, posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
-import { deleteSome } from '../jobs/job';
+import { deleteSome } from '../jobs/paging';
 import { cases, logOf, reportsIn } from '../moderation/collections';
 import type { Stage } from './stage';
 

@@ -1,7 +1,7 @@
 import { isOpen, withVoteMoved } from '@/domain/polls/poll';
 
 import { posts, votes } from '../core/collections';
-import { STEP_SIZE } from '../jobs/job';
+import { STEP_SIZE } from '../jobs/paging';
 import type { Stage } from './stage';
 
 /** An open poll loses the vote, or its voter could sign up afresh and vote a second time. */

@@ -2,8 +2,7 @@ import { cardOf, helpCardOf, listing } from '@/domain/series/dates';
 import { needsHelpUntil } from '@/domain/shifts/gaps';
 
 import { posts } from '../core/collections';
-import type { JobKind } from '../jobs/job';
-import { scheduleOnce } from '../jobs/scheduleOnce';
+import { scheduleOnce, type JobKind } from '../jobs/job';
 import { indexPost } from '../search/entries';
 import { readDates } from './readDates';
 

@@ -4,8 +4,7 @@ import { needsHelp, needsHelpUntil } from '@/domain/shifts/gaps';
 
 import { posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
-import type { JobKind } from '../jobs/job';
-import { scheduleOnce } from '../jobs/scheduleOnce';
+import { scheduleOnce, type JobKind } from '../jobs/job';
 import { reviewCards } from '../series/reviewCards';
 
 /** Sees to it that an event leaves Help when its last open shift has passed. */

@@ -5,7 +5,8 @@ import { kindsIn, WASTE_LINK, type WasteZone } from '@/domain/waste/zone';
 
 import { users } from '../core/collections';
 import type { Transaction } from '../core/transaction';
-import { enqueue, pageAfter, type JobKind } from '../jobs/job';
+import { enqueue, type JobKind } from '../jobs/job';
+import { pageAfter } from '../jobs/paging';
 import { announce } from '../notifications/announce';
 import { wasteZones } from './zones';
 
