@@ -27,6 +27,11 @@ export function audiencesOfPost(post: Addressing & Pick<Post, 'status'>): string
   return [...new Set([...addressees(post), ...members])];
 }
 
+/** For what must outlast a hiding, such as places and search entries: the post may come back. */
+export function audiencesWhenShown(post: Addressing): string[] {
+  return audiencesOfPost({ ...post, status: 'published' });
+}
+
 function addressees(post: Addressing): string[] {
   switch (post.visibility) {
     case 'municipality':

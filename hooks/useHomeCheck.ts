@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import type { HomeInput } from '@/domain/accounts/signIn';
 import { chooseHome, type Municipality } from '@/domain/regions';
-import type { HomeInput } from '@/domain/rights/calls';
 import { municipalitiesWith } from '@/lib/api/accounts';
 
 interface HomeCheck {

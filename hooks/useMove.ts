@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { homeInput, type HomeInput } from '@/domain/rights/calls';
+import { homeInput, type HomeInput } from '@/domain/accounts/signIn';
 import type { Municipality } from '@/domain/regions';
 import { moveHome } from '@/lib/api/rights';
 import { confirm } from '@/lib/stores/dialog';

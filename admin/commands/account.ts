@@ -2,8 +2,8 @@ import type { Command } from 'commander';
 
 import { signUpDetails } from '@/domain/accounts/signIn';
 import { fullName } from '@/domain/accounts/user';
+import { correctName } from '@/functions/src/accounts/correctName';
 import { parseOrRefuse } from '@/functions/src/core/failures';
-import { correctName } from '@/functions/src/rights/correctName';
 import { closeAccount } from '@/functions/src/rights/deleteAccount';
 import { gatherExport } from '@/functions/src/rights/exportData';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HomeFields } from '@/components/onboarding/HomeFields';
 import { Step } from '@/components/onboarding/Step';
-import { homeInput } from '@/domain/rights/calls';
+import { homeInput } from '@/domain/accounts/signIn';
 import { useHomeCheck } from '@/hooks/useHomeCheck';
 import { useSignUpStep } from '@/hooks/useSignUpStep';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FormText } from '@/components/forms/FormText';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import type { HomeInput } from '@/domain/accounts/signIn';
 import type { Municipality } from '@/domain/regions';
-import type { HomeInput } from '@/domain/rights/calls';
 import type { ServerForm } from '@/hooks/useServerForm';
 import { problemText } from '@/lib/failures';
 

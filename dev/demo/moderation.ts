@@ -1,12 +1,12 @@
 import { DAY, HOUR, MINUTE } from '@/domain/durations';
 import type { Target } from '@/domain/moderation/report';
-import { readRegion } from '@/functions/src/accounts/home';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { decideCase } from '@/functions/src/moderation/decideCase';
 import { appointModerator } from '@/functions/src/moderation/moderators';
 import { objectToDecision } from '@/functions/src/moderation/objectToDecision';
 import { sendReport } from '@/functions/src/moderation/sendReport';
 import { savePost } from '@/functions/src/posts/savePost';
+import { readRegion } from '@/functions/src/regions/readRegion';
 
 import type { Demo } from './demo';
 

@@ -33,6 +33,10 @@ export const signUpDetails = z.object({
   directoryOptOut: z.boolean().nullish(),
 });
 
+export const homeInput = signUpDetails.pick({ postalCode: true, municipalityId: true });
+
+export type HomeInput = z.output<typeof homeInput>;
+
 export const requestCodeCall = contract(
   'requestCode',
   z.strictObject({

@@ -1,10 +1,7 @@
-import {
-  changeNumberCall,
-  deleteAccountCall,
-  exportDataCall,
-  moveHomeCall,
-} from '@/domain/rights/calls';
-import type { DataExport, HomeInput } from '@/domain/rights/calls';
+import { changeNumberCall, moveHomeCall } from '@/domain/accounts/changes';
+import type { HomeInput } from '@/domain/accounts/signIn';
+import { deleteAccountCall, exportDataCall } from '@/domain/rights/calls';
+import type { DataExport } from '@/domain/rights/calls';
 
 import { call } from './call';
 

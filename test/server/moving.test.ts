@@ -1,8 +1,8 @@
 import { DAY } from '@/domain/durations';
+import { changeNumber } from '@/functions/src/accounts/changeNumber';
+import { moveHome } from '@/functions/src/accounts/moveHome';
 import { requestCode } from '@/functions/src/accounts/signIn';
 import { posts, profiles, users } from '@/functions/src/core/collections';
-import { changeNumber } from '@/functions/src/rights/changeNumber';
-import { moveHome } from '@/functions/src/rights/moveHome';
 
 import { foundGroup } from '../support/groups';
 import { read, refusalOf, server } from '../support/server';

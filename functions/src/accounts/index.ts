@@ -1,5 +1,10 @@
 import type { Area } from '../core/area';
 import { restampBylines } from './bylines';
+import { changeNumber } from './changeNumber';
+import { moveHome } from './moveHome';
 import { requestCode, verifyCode } from './signIn';
 
-export const accountsArea: Area = { endpoints: [requestCode, verifyCode], jobs: [restampBylines] };
+export const accountsArea: Area = {
+  endpoints: [requestCode, verifyCode, moveHome, changeNumber],
+  jobs: [restampBylines],
+};

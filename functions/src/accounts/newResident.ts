@@ -5,7 +5,7 @@ import { profileName } from '@/domain/people/profile';
 import { profiles, users } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { inheritSuspension } from '../moderation/suspensions';
-import { readRegion } from './home';
+import { readRegion } from '../regions/readRegion';
 import { phoneNumberRef } from './phoneNumbers';
 
 export type Newcomer = Pick<

@@ -1,10 +1,10 @@
+import { isImported, type ImportedPost } from '@/domain/calendarImport/importedPost';
 import type { Post } from '@/domain/posts/post';
 
 import { posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { scheduleOnce, type JobKind } from '../jobs/job';
 import { indexPost } from '../search/entries';
-import { isImported, type ImportedPost } from './pairing';
 
 /** Enough to look past the dates that are called off for a holiday. */
 const DATES_AHEAD = 20;

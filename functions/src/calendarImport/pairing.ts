@@ -1,14 +1,8 @@
+import { isImported, type ImportedPost } from '@/domain/calendarImport/importedPost';
 import type { Origin } from '@/domain/calendarImport/origin';
 import type { EventPost } from '@/domain/events/eventPost';
-import type { Post } from '@/domain/posts/post';
 
 import type { FileDate } from './fileDates';
-
-export type ImportedPost = EventPost & { origin: Origin };
-
-export function isImported(post: Post | undefined): post is ImportedPost {
-  return post?.origin !== undefined;
-}
 
 type Mark = (date: Pick<Origin, 'key' | 'likeness'>) => string;
 

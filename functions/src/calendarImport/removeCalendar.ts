@@ -1,4 +1,5 @@
 import { removeCalendarCall } from '@/domain/calendarImport/calls';
+import { isImported } from '@/domain/calendarImport/importedPost';
 import { HOURLY_IMPORTS } from '@/domain/calendarImport/limits';
 import { chunksOf } from '@/domain/chunks';
 import { mayInGroup } from '@/domain/groups/roles';
@@ -11,7 +12,7 @@ import { transact } from '../core/transaction';
 import { removePost } from '../posts/deletePost';
 import { readOwnEvents } from './agenda';
 import { POSTS_A_COMMIT } from './commits';
-import { calendarsIn, isImported } from './pairing';
+import { calendarsIn } from './pairing';
 
 export const removeCalendar = residentCall(
   removeCalendarCall,

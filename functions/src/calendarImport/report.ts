@@ -4,11 +4,11 @@ import type {
   ListedDate,
   Outcome,
 } from '@/domain/calendarImport/calls';
+import type { ImportedPost } from '@/domain/calendarImport/importedPost';
 import { POST_LIMITS } from '@/domain/posts/calls';
 import { shortened } from '@/domain/text';
 
 import type { FileDate } from './fileDates';
-import type { ImportedPost } from './pairing';
 import type { Step } from './plan';
 
 export function listed({ title, startsAt, endsAt, allDay }: ListedDate): ListedDate {

@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
 
+import { isImported, type ImportedPost } from '@/domain/calendarImport/importedPost';
 import { settled } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
 import { homeOfAuthor, isAudienceLocked } from '@/domain/posts/addressing';
@@ -16,7 +17,6 @@ import type { Authorship } from '../posts/authorship';
 import { buildPost } from '../posts/buildPost';
 import { indexPost } from '../search/entries';
 import { reviewCards } from '../series/reviewCards';
-import { isImported, type ImportedPost } from './pairing';
 import type { Step } from './plan';
 
 export interface Importing extends ResidentContext, Authorship {

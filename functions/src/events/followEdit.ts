@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
 
-import { invitedAudiences, isEvent } from '@/domain/events/eventPost';
+import { audiencesWhenShown } from '@/domain/audiences';
+import { isEvent } from '@/domain/events/eventPost';
 import type { Post } from '@/domain/posts/post';
 
 import { enqueue } from '../jobs/job';
@@ -19,7 +20,7 @@ export function followEventEdit(post: Post, { tx, before, user, now }: Saving): 
   if (post.title !== before.title) reviewCards(tx, before);
   const dismissed = before.event.helperIds.filter((id) => !post.event.helperIds.includes(id));
   dismissed.forEach((id) => tx.update(attendanceRef(post.id, id), { helps: false }));
-  if (!dequal(invitedAudiences(before), invitedAudiences(post))) {
+  if (!dequal(audiencesWhenShown(before), audiencesWhenShown(post))) {
     enqueue(tx, releasePlaces, { postId: post.id });
   }
 }

@@ -1,8 +1,8 @@
 import type { User } from '@/domain/accounts/user';
-import { sharesAudience } from '@/domain/audiences';
+import { audiencesWhenShown, sharesAudience } from '@/domain/audiences';
 import type { Attendance } from '@/domain/events/attendance';
 import { withoutPeople } from '@/domain/events/event';
-import { invitedAudiences, isEvent } from '@/domain/events/eventPost';
+import { isEvent } from '@/domain/events/eventPost';
 import type { Post } from '@/domain/posts/post';
 
 import { posts, users } from '../core/collections';
@@ -50,5 +50,5 @@ async function releaseIn(postId: string, userIds: string[], context: StepContext
 
 function isInvited(user: User | undefined, post: Post | undefined): boolean {
   if (!user?.phoneVerified || !post) return false;
-  return sharesAudience(user.audiences, invitedAudiences(post));
+  return sharesAudience(user.audiences, audiencesWhenShown(post));
 }

@@ -5,12 +5,12 @@ import { activeRole } from '@/domain/groups/membership';
 import { portraitOf, type Portrait } from '@/domain/groups/portrait';
 import { refuseUnless } from '@/domain/refusal';
 
-import { readRegion } from '../accounts/home';
 import { saveThreadOf } from '../chat/threads';
 import { residentCall, type ResidentContext } from '../core/callable';
 import { wasDeleted } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
 import { acceptPictures, discardPictures } from '../pictures/pictures';
+import { readRegion } from '../regions/readRegion';
 import { readGroupFor } from './access';
 import { groups, membershipRef } from './collections';
 import { restampCopies } from './restampCopies';

@@ -5,8 +5,8 @@ import type { Target } from '@/domain/moderation/report';
 import { municipalityName } from '@/domain/regions';
 import { excerpt } from '@/domain/text';
 
-import { readRegion } from '../accounts/home';
 import type { Transaction } from '../core/transaction';
+import { readRegion } from '../regions/readRegion';
 import { caseLog, cases } from './collections';
 import type { Finding } from './targets';
 

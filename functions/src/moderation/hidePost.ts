@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
 
 import { audiencesOfPost } from '@/domain/audiences';
+import { isImported } from '@/domain/calendarImport/importedPost';
 import { IMPORTED_DAYS } from '@/domain/calendarImport/limits';
 import { CALENDAR_LIMITS } from '@/domain/calendars/calls';
 import { dayOf } from '@/domain/events/days';
@@ -9,7 +10,6 @@ import { evidenceOfPost } from '@/domain/moderation/report';
 import type { Post } from '@/domain/posts/post';
 
 import { namesakesOf, readNamesakes } from '../calendarImport/namesakes';
-import { isImported } from '../calendarImport/pairing';
 import { notifications, posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { enqueue, type JobKind } from '../jobs/job';

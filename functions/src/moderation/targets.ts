@@ -1,7 +1,6 @@
 import type { Byline, User } from '@/domain/accounts/user';
-import { sharesAudience } from '@/domain/audiences';
+import { audiencesWhenShown, sharesAudience } from '@/domain/audiences';
 import { pictureOf } from '@/domain/chat/message';
-import { invitedAudiences } from '@/domain/events/eventPost';
 import type { ReportSubject } from '@/domain/moderation/calls';
 import { evidenceOfPost, type Evidence } from '@/domain/moderation/report';
 import type { Post } from '@/domain/posts/post';
@@ -50,7 +49,7 @@ export async function findTarget(
 /** A post that was hidden while the reporter was still typing can be reported all the same. */
 async function readPostFor(tx: Transaction, postId: string, reporter: User): Promise<Post> {
   const post = await tx.get(posts().doc(postId));
-  refuseUnless(post && sharesAudience(reporter.audiences, invitedAudiences(post)), 'notFound');
+  refuseUnless(post && sharesAudience(reporter.audiences, audiencesWhenShown(post)), 'notFound');
   return post;
 }
 

@@ -2,11 +2,11 @@ import { ownGroupOf } from '@/domain/groups/group';
 import { rolesThatMay } from '@/domain/groups/roles';
 import { refuseUnless } from '@/domain/refusal';
 
-import { readRegion } from '../accounts/home';
 import { transact } from '../core/transaction';
 import { groups, membersInRoles } from '../groups/collections';
 import { setOwnGroup } from '../groups/ownGroups';
 import { restampCopies } from '../groups/restampCopies';
+import { readRegion } from '../regions/readRegion';
 
 /** Lets a group speak for a municipality of its region, or with null for none. No call does this. */
 export function setOfficial(groupId: string, officialFor: string | null): Promise<void> {

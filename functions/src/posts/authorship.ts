@@ -5,9 +5,9 @@ import { refuseUnless } from '@/domain/refusal';
 import type { Region } from '@/domain/regions';
 
 import { readByline } from '../accounts/bylines';
-import { readRegion } from '../accounts/home';
 import type { ResidentContext } from '../core/callable';
 import { groups } from '../groups/collections';
+import { readRegion } from '../regions/readRegion';
 
 export interface Authorship {
   author: Byline & Pick<Post, 'authorGroup'>;

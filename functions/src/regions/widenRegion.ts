@@ -1,8 +1,8 @@
 import { audience, audiencesOfUser, isSelected } from '@/domain/audiences';
 
-import { readRegion } from '../accounts/home';
 import { users } from '../core/collections';
 import { pagedJob } from '../jobs/paging';
+import { readRegion } from './readRegion';
 
 /** Turns a region's new municipalities on for everyone who lives there. */
 export const widenRegion = pagedJob({

@@ -1,5 +1,4 @@
-import { audience } from '@/domain/audiences';
-import { invitedAudiences } from '@/domain/events/eventPost';
+import { audience, audiencesWhenShown } from '@/domain/audiences';
 import type { Post } from '@/domain/posts/post';
 import { wordPrefixes } from '@/domain/search/words';
 import { kinOf } from '@/domain/series/kin';
@@ -34,7 +33,7 @@ export function searchableText({ title, body, event, alert }: Post): string {
 /** Search covers the whole region, whatever is selected under My region. */
 function searchAudiences(post: Post | undefined): string[] {
   return post
-    ? invitedAudiences(post).filter((key) => key !== audience.from(post.municipalityId))
+    ? audiencesWhenShown(post).filter((key) => key !== audience.from(post.municipalityId))
     : [];
 }
 

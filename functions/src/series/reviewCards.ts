@@ -1,8 +1,8 @@
+import { isImported } from '@/domain/calendarImport/importedPost';
 import type { Post } from '@/domain/posts/post';
 import { kinOf } from '@/domain/series/kin';
 
 import { indexNextNamesake, namesakesOf } from '../calendarImport/namesakes';
-import { isImported } from '../calendarImport/pairing';
 import type { Transaction } from '../core/transaction';
 import { enqueue } from '../jobs/job';
 import { placeCards } from './placeCards';

@@ -4,12 +4,12 @@ import { randomUUID } from 'node:crypto';
 import { say } from '@/dev/demo/messages';
 import { threadIdOf } from '@/domain/chat/thread';
 import { DAY } from '@/domain/durations';
+import { moveHome } from '@/functions/src/accounts/moveHome';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { users } from '@/functions/src/core/collections';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
 import { savePost } from '@/functions/src/posts/savePost';
 import { deleteAccount } from '@/functions/src/rights/deleteAccount';
-import { moveHome } from '@/functions/src/rights/moveHome';
 
 import { answer } from '../../support/events';
 import { dismiss, hide, report, targetOf } from '../../support/moderation';

@@ -1,9 +1,9 @@
+import { changeNumberCall } from '@/domain/accounts/changes';
 import { refuseUnless } from '@/domain/refusal';
-import { changeNumberCall } from '@/domain/rights/calls';
 
-import { parseMobileNumber, phoneNumberRef, phoneNumbers } from '../accounts/phoneNumbers';
-import { redeemCode } from '../accounts/smsCodes';
 import { residentCall } from '../core/callable';
+import { parseMobileNumber, phoneNumberRef, phoneNumbers } from './phoneNumbers';
+import { redeemCode } from './smsCodes';
 
 export const changeNumber = residentCall(
   changeNumberCall,

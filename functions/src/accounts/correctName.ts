@@ -1,10 +1,10 @@
 import type { User } from '@/domain/accounts/user';
 import { profileName } from '@/domain/people/profile';
 
-import { restampBylines } from '../accounts/bylines';
 import { profiles, users } from '../core/collections';
 import { transact } from '../core/transaction';
 import { enqueue } from '../jobs/job';
+import { restampBylines } from './bylines';
 
 /** For the operator's command. No call changes a name. */
 export function correctName(

@@ -1,13 +1,14 @@
+import { moveHomeCall, TIME_BETWEEN_MOVES } from '@/domain/accounts/changes';
 import { audiencesOfUser, isSelected } from '@/domain/audiences';
 import { refuseUnless } from '@/domain/refusal';
-import { moveHomeCall, TIME_BETWEEN_MOVES } from '@/domain/rights/calls';
 
-import { findHome, readRegion } from '../accounts/home';
 import { residentCall } from '../core/callable';
 import { profiles, users } from '../core/collections';
 import { transact } from '../core/transaction';
 import { releasePlaces } from '../events/releasePlaces';
 import { enqueue } from '../jobs/job';
+import { findHome } from '../regions/findHome';
+import { readRegion } from '../regions/readRegion';
 
 export const moveHome = residentCall(
   moveHomeCall,
