@@ -1,12 +1,10 @@
-import { tz } from '@date-fns/tz';
 import { getYear } from 'date-fns/getYear';
 
 import type { ImportReport, ListedDate } from '../calendarImport/calls';
-import { TIME_ZONE } from '../deployment';
-import { wholeDay } from '../events/days';
+import { LOCAL, wholeDay } from '../events/days';
 import type { Pickup } from './zone';
 
-const yearOf = ({ day }: Pickup): number => getYear(day, { in: tz(TIME_ZONE) });
+const yearOf = ({ day }: Pickup): number => getYear(day, LOCAL);
 const nameOf = ({ day, kind }: Pickup): string => `${day} ${kind}`;
 
 /** A file replaces only the years that it has dates in, so next year's can come before Christmas. */

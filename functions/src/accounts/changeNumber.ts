@@ -2,7 +2,7 @@ import { changeNumberCall } from '@/domain/accounts/changes';
 import { refuseUnless } from '@/domain/refusal';
 
 import { residentCall } from '../core/callable';
-import { parseMobileNumber, phoneNumberRef, phoneNumbers } from './phoneNumbers';
+import { numberOf, parseMobileNumber, phoneNumberRef } from './phoneNumbers';
 import { redeemCode } from './smsCodes';
 
 export const changeNumber = residentCall(
@@ -13,7 +13,7 @@ export const changeNumber = residentCall(
       const holder = await tx.get(phoneNumberRef(phone));
       if (holder?.userId === user.id) return;
       refuseUnless(!holder, 'numberTaken');
-      const [old] = await tx.query(phoneNumbers().where('userId', '==', user.id));
+      const [old] = await tx.query(numberOf(user.id));
       refuseUnless(old, 'notVerified');
       tx.delete(old.ref);
       tx.set(phoneNumberRef(phone), { phone, userId: user.id });

@@ -1,4 +1,4 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type { DocumentReference, Query } from 'firebase-admin/firestore';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 
 import { refuseUnless } from '@/domain/refusal';
@@ -13,10 +13,14 @@ export interface PhoneNumber {
   userId: string;
 }
 
-export const phoneNumbers = collection<PhoneNumber>('phoneNumbers');
+const phoneNumbers = collection<PhoneNumber>('phoneNumbers');
 
 export function phoneNumberRef(phone: string): DocumentReference<PhoneNumber> {
   return phoneNumbers().doc(digest(phone));
+}
+
+export function numberOf(userId: string): Query<PhoneNumber> {
+  return phoneNumbers().where('userId', '==', userId);
 }
 
 /** A mobile number in E.164 form, however it was typed. */

@@ -1,9 +1,8 @@
-import { tz } from '@date-fns/tz';
 import { formatISO } from 'date-fns/formatISO';
 import ical, { escape, ICalEventStatus, type ICalEventData } from 'ical-generator';
 
-import { TIME_ZONE } from '@/domain/deployment';
 import { HOUR, SECOND } from '@/domain/durations';
+import { LOCAL } from '@/domain/events/days';
 import type { EventDetails } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
 
@@ -47,5 +46,5 @@ function timesOf(event: CalendarEntry['event']): Pick<ICalEventData, 'start' | '
 }
 
 function localDate(moment: number): string {
-  return formatISO(moment, { representation: 'date', in: tz(TIME_ZONE) });
+  return formatISO(moment, { representation: 'date', ...LOCAL });
 }

@@ -1,12 +1,11 @@
-import { FieldValue } from 'firebase-admin/firestore';
-
 import { deleteCommentCall, type Comment } from '@/domain/comments/comment';
 import { refuseUnless } from '@/domain/refusal';
 
 import { residentCall } from '../core/callable';
-import { comments, posts } from '../core/collections';
+import { comments } from '../core/collections';
 import { deleteForGood } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
+import { changeCommentCount } from './commentCount';
 
 export const deleteComment = residentCall(
   deleteCommentCall,
@@ -21,9 +20,6 @@ export const deleteComment = residentCall(
 );
 
 export async function removeComment(tx: Transaction, comment: Comment, now: number): Promise<void> {
-  const postRef = posts().doc(comment.postId);
-  if (!comment.hidden && (await tx.get(postRef))) {
-    tx.update(postRef, { commentCount: FieldValue.increment(-1) });
-  }
+  if (!comment.hidden) await changeCommentCount(tx, comment.postId, -1);
   deleteForGood(tx, comments().doc(comment.id), now);
 }

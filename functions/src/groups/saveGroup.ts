@@ -9,7 +9,7 @@ import { saveThreadOf } from '../chat/threads';
 import { residentCall, type ResidentContext } from '../core/callable';
 import { wasDeleted } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
-import { acceptPictures, discardPictures } from '../pictures/pictures';
+import { swapPictures } from '../pictures/pictures';
 import { readRegion } from '../regions/readRegion';
 import { readGroupFor } from './access';
 import { groups, membershipRef } from './collections';
@@ -49,7 +49,7 @@ async function foundGroup(
     createdAt: now,
   };
   await refuseTakenName(tx, group.id, group);
-  swapPicture(tx, null, group, context);
+  swapPictures(tx, { before: [], after: picturesIn(group) }, context);
   tx.set(ref, group);
   const after = { state: 'active', role: 'owner' } as const;
   await setStanding(tx, { group, userId: user.id, before: undefined, after }, context);
@@ -68,7 +68,7 @@ async function editGroup(
     const contact = await tx.get(membershipRef(groupId, portrait.contactUserId));
     refuseUnless(activeRole(contact), 'notAMember', 'contactUserId');
   }
-  swapPicture(tx, before.portraitImageUrl, portrait, context);
+  swapPictures(tx, { before: picturesIn(before), after: picturesIn(portrait) }, context);
   tx.update(groups().doc(groupId), portrait);
   restampCopies(tx, before, { ...before, ...portrait });
 }
@@ -84,13 +84,6 @@ async function refuseTakenName(
   refuseUnless(isFree, 'groupNameTaken', 'name');
 }
 
-function swapPicture(
-  tx: Transaction,
-  urlBefore: string | null,
-  { portraitImageUrl: url }: Portrait,
-  context: ResidentContext,
-): void {
-  if (url === urlBefore) return;
-  if (url) acceptPictures(tx, [url], context);
-  if (urlBefore) discardPictures(tx, [urlBefore]);
+function picturesIn({ portraitImageUrl }: Portrait): string[] {
+  return portraitImageUrl ? [portraitImageUrl] : [];
 }

@@ -1,8 +1,7 @@
-import { FieldValue } from 'firebase-admin/firestore';
-
 import type { Case } from '@/domain/moderation/case';
 
-import { comments, posts } from '../core/collections';
+import { changeCommentCount } from '../comments/commentCount';
+import { comments } from '../core/collections';
 import type { Change } from './cases';
 import { setPostHidden } from './hidePost';
 import { setSuspended } from './suspensions';
@@ -30,8 +29,5 @@ async function setCommentHidden(commentId: string, hidden: boolean, { tx }: Chan
   const comment = await tx.get(comments().doc(commentId));
   if (!comment || comment.hidden === hidden) return;
   tx.update(comments().doc(commentId), { hidden });
-  const postRef = posts().doc(comment.postId);
-  if (await tx.get(postRef)) {
-    tx.update(postRef, { commentCount: FieldValue.increment(hidden ? -1 : 1) });
-  }
+  await changeCommentCount(tx, comment.postId, hidden ? -1 : 1);
 }

@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto';
 
-import { phoneNumbers } from '../accounts/phoneNumbers';
+import { numberOf } from '../accounts/phoneNumbers';
 import { collection } from '../core/collections';
 import { newSecret } from '../core/secrets';
 import { transact } from '../core/transaction';
@@ -31,6 +31,6 @@ export async function pseudonymOfUser(
   userId: string,
   purpose: string,
 ): Promise<string | undefined> {
-  const { docs } = await phoneNumbers().where('userId', '==', userId).limit(1).get();
+  const { docs } = await numberOf(userId).limit(1).get();
   return docs[0] && pseudonymOfNumber(docs[0].data().phone, purpose);
 }

@@ -18,16 +18,18 @@ export function notePicture(tx: Transaction, url: string, ownerId: string): void
   tx.set(pictures().doc(digest(url)), { url, ownerId });
 }
 
-/** Takes pictures into use, if the caller uploaded them all. */
-export function acceptPictures(
+/** Takes the new pictures into use, if the caller uploaded them all, and discards the dropped. */
+export function swapPictures(
   tx: Transaction,
-  urls: string[],
+  { before, after }: { before: string[]; after: string[] },
   { user, services }: ResidentContext,
 ): void {
-  for (const url of urls) {
+  for (const url of after.filter((one) => !before.includes(one))) {
     refuseUnless(services.media?.ownerOf(url) === user.id, 'foreignPicture');
     notePicture(tx, url, user.id);
   }
+  const dropped = before.filter((url) => !after.includes(url));
+  discardPictures(tx, dropped);
 }
 
 export async function removeFromStore(

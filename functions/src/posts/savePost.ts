@@ -1,19 +1,18 @@
 import { dequal } from 'dequal';
 
 import { POST_LIMITS, savePostCall } from '@/domain/posts/calls';
-import { mayManage, type Post } from '@/domain/posts/post';
+import { mayManage } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
 
 import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';
 import { readForSend } from '../core/sends';
 import { transact } from '../core/transaction';
-import { acceptPictures, discardPictures } from '../pictures/pictures';
+import { swapPictures } from '../pictures/pictures';
 import { limitNewSeries } from '../series/followSave';
 import { readAuthorship } from './authorship';
 import { buildPost } from './buildPost';
 import { applyConsequences } from './consequences';
-import type { Saving } from './saving';
 
 export const savePost = residentCall(
   savePostCall,
@@ -31,18 +30,10 @@ export const savePost = residentCall(
       const post = buildPost(saving);
       if (dequal(post, { ...before, updatedAt: post.updatedAt }))
         return tx.update(ref, { sendIds });
-      swapPictures(post, saving);
+      swapPictures(tx, { before: before?.imageUrls ?? [], after: post.imageUrls }, context);
       tx.set(ref, { ...post, sendIds });
       await applyConsequences(post, saving);
     });
   },
   { hourlyLimit: POST_LIMITS.hourly },
 );
-
-function swapPictures({ imageUrls }: Post, saving: Saving): void {
-  const urlsBefore = saving.before?.imageUrls ?? [];
-  const added = imageUrls.filter((url) => !urlsBefore.includes(url));
-  const dropped = urlsBefore.filter((url) => !imageUrls.includes(url));
-  acceptPictures(saving.tx, added, saving);
-  discardPictures(saving.tx, dropped);
-}

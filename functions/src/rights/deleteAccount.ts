@@ -3,7 +3,7 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 import { DAY } from '@/domain/durations';
 import { deleteAccountCall } from '@/domain/rights/calls';
 
-import { phoneNumbers } from '../accounts/phoneNumbers';
+import { numberOf } from '../accounts/phoneNumbers';
 import { smsCodeRef } from '../accounts/smsCodes';
 import { residentCall } from '../core/callable';
 import { profiles, users } from '../core/collections';
@@ -23,7 +23,7 @@ export function closeAccount(
   return transact(async (tx) => {
     const [profile, numbers] = await Promise.all([
       tx.get(profiles().doc(userId)),
-      tx.query(phoneNumbers().where('userId', '==', userId)),
+      tx.query(numberOf(userId)),
     ]);
     if (!profile) return;
     const husk = { id: userId, phoneVerified: false, audiences: [], groups: {}, deletedAt: now };

@@ -1,5 +1,5 @@
 import type { User } from '@/domain/accounts/user';
-import { audience, isGroupAudience, sharesAudience } from '@/domain/audiences';
+import { isGroupAudience, publicAudiences, sharesAudience } from '@/domain/audiences';
 import { chunksOf } from '@/domain/chunks';
 import type { Group } from '@/domain/groups/group';
 import type { Post } from '@/domain/posts/post';
@@ -46,11 +46,7 @@ async function findPosts(query: string, user: User): Promise<Post[]> {
 }
 
 async function candidateIds(query: string, user: User): Promise<string[]> {
-  const held = [
-    audience.home(user.homeMunicipalityId),
-    audience.region(user.regionId),
-    ...user.audiences.filter(isGroupAudience),
-  ];
+  const held = [...publicAudiences(user), ...user.audiences.filter(isGroupAudience)];
   const withWord = searchEntries()
     .where('prefixes', 'array-contains-any', prefixesToFind(query))
     .orderBy('createdAt', 'desc')
