@@ -6,6 +6,7 @@ import {
   type EventDetails,
 } from '@/domain/events/event';
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
+import { promotedBetween } from '@/domain/events/places';
 import type { Translated } from '@/domain/language';
 import type { Notice } from '@/domain/notifications/notification';
 import type { Post } from '@/domain/posts/post';
@@ -14,6 +15,7 @@ import { kinOf } from '@/domain/series/kin';
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
 import { aboutPost } from '../posts/notices';
+import type { Cause } from './cause';
 
 const HEADLINES = {
   promoted: {
@@ -50,12 +52,21 @@ const HEADLINES = {
 
 type News = keyof typeof HEADLINES;
 
-export function eventNotice(post: EventPost, news: News, actorId: string | null): Notice {
+export function tellAttendees(before: EventDetails, post: EventPost, cause: Cause): void {
+  const { tx, actorId, now } = cause;
+  const userIds = promotedBetween(before, post.event);
+  // It has no actor: a person must hear of their place even if they have blocked who freed it.
+  announce(tx, eventNotice(post, 'promoted', null), { userIds });
+  const news = newsOf(before, post.event, now);
+  if (news) tellOnce(tx, post, eventNotice(post, news, actorId));
+}
+
+function eventNotice(post: EventPost, news: News, actorId: string | null): Notice {
   return { ...aboutPost(post), category: 'events', headline: HEADLINES[news], actorId };
 }
 
 /** What those attending or waiting must hear of a change, if anything. */
-export function newsOf(before: EventDetails, after: EventDetails, now: number): News | null {
+function newsOf(before: EventDetails, after: EventDetails, now: number): News | null {
   if (isOver(after, now)) return null;
   if (after.cancelled) return before.cancelled ? null : 'cancelled';
   if (before.cancelled) return 'reinstated';

@@ -9,7 +9,7 @@ import { posts } from '../core/collections';
 import { readForSend } from '../core/sends';
 import { transact } from '../core/transaction';
 import { swapPictures } from '../pictures/pictures';
-import { limitNewSeries } from '../series/followSave';
+import { limitNewSeries } from '../series/limitNewSeries';
 import { readAuthorship } from './authorship';
 import { buildPost } from './buildPost';
 import { applyConsequences } from './consequences';

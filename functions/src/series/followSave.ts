@@ -1,31 +1,18 @@
-import { HOUR } from '@/domain/durations';
 import { isOver } from '@/domain/events/event';
 import { movedToDay } from '@/domain/events/wallClock';
-import type { PostInput } from '@/domain/posts/calls';
 import type { Post } from '@/domain/posts/post';
-import { SERIES_LIMITS, type RepeatInput } from '@/domain/series/calls';
+import type { RepeatInput } from '@/domain/series/calls';
 import { carriedOver, type Edit } from '@/domain/series/carryOver';
 import { isSeriesDate, listing, type SeriesDate } from '@/domain/series/dates';
 import { daysOfSeries } from '@/domain/series/series';
 
-import type { ResidentContext } from '../core/callable';
 import { posts } from '../core/collections';
-import { spend } from '../core/rateLimit';
 import { followEventEdit } from '../events/followEdit';
 import { discardPictures } from '../pictures/pictures';
 import { buildPost } from '../posts/buildPost';
 import type { Saving } from '../posts/saving';
 import { readLaterDates } from './readDates';
 import { reviewCards } from './reviewCards';
-
-/** A series is dozens of posts, so it has a tighter limit than a post. */
-export async function limitNewSeries(
-  { repeat }: PostInput,
-  { user, now }: ResidentContext,
-): Promise<void> {
-  if (repeat)
-    await spend([{ key: `series/${user.id}`, limit: SERIES_LIMITS.hourly, period: HOUR }], now);
-}
 
 /** Writes the other dates that a save concerns. They commit with the post: all or none. */
 export async function followSeriesSave(post: Post, saving: Saving): Promise<void> {

@@ -5,7 +5,7 @@ import type { Translated } from '@/domain/language';
 import type { Notice } from '@/domain/notifications/notification';
 import { takesHelpers } from '@/domain/shifts/shift';
 
-import type { Transaction } from '../core/transaction';
+import type { Cause } from '../events/cause';
 import { tellOnce } from '../events/notices';
 import { aboutPost } from '../posts/notices';
 
@@ -32,10 +32,9 @@ const HEADLINES = {
 
 /** What concerns single shifts. Helpers hear of changes to the whole event with everyone else. */
 export function tellHelpers(
-  tx: Transaction,
   before: EventDetails,
   post: EventPost,
-  { actorId, now }: { actorId: string | null; now: number },
+  { tx, actorId, now }: Cause,
 ): void {
   for (const earlier of before.shifts) {
     const shift = post.event.shifts.find(({ id }) => id === earlier.id);
