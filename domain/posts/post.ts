@@ -82,7 +82,7 @@ export interface Post extends Byline, PostDetails {
   /** Drafts never leave the device. */
   status: 'published' | 'hidden' | 'closed';
   /** The reported date that this one was hidden along with. */
-  hiddenWith?: string | null;
+  hiddenWith?: string;
   commentCount: number;
   thankerIds: string[];
   sendIds: string[];

@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import { audiencesOfPost } from '@/domain/audiences';
 import { isImported } from '@/domain/calendarImport/importedPost';
@@ -46,7 +47,7 @@ function setStatus(
   tx: Transaction,
   post: Post,
   status: Post['status'],
-  hiddenWith: string | null = null,
+  hiddenWith: string | FieldValue = FieldValue.delete(),
 ): void {
   const audiences = audiencesOfPost({ ...post, status });
   tx.update(posts().doc(post.id), { status, audiences, hiddenWith });
