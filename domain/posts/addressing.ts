@@ -53,9 +53,10 @@ export function addressingOf(
 }
 
 /** What members wrote among themselves, and who attends or helps, must not get out by an edit. */
-export function isAudienceLocked({ visibility, commentCount, event }: Post): boolean {
+export function isAudienceLocked(post: Post): boolean {
+  const { visibility, commentCount, hasHiddenComments = false, event } = post;
   const answerCount = event ? event.acceptedCount + event.helperIds.length : 0;
-  return isForGroups(visibility) && commentCount + answerCount > 0;
+  return isForGroups(visibility) && (commentCount + answerCount > 0 || hasHiddenComments);
 }
 
 /** A group writes only to its own members, and a person to groups that they belong to. */

@@ -84,6 +84,8 @@ export interface Post extends Byline, PostDetails {
   /** The reported date that this one was hidden along with. */
   hiddenWith?: string;
   commentCount: number;
+  /** Those are not counted, but may come back. */
+  hasHiddenComments?: boolean;
   thankerIds: string[];
   sendIds: string[];
   createdAt: number;

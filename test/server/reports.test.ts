@@ -8,6 +8,7 @@ import { cases, decisions, reportsIn } from '@/functions/src/moderation/collecti
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { deleteAccount } from '@/functions/src/rights/deleteAccount';
 
+import { admit, foundGroup } from '../support/groups';
 import {
   dismiss,
   hide,
@@ -161,4 +162,14 @@ test('a reported post that outlasts its author’s account can still be decided'
   expect(await filed()).toMatchObject([{ state: 'open', reason: '' }]);
   await hide(marco, target);
   expect(await status()).toBe('hidden');
+});
+
+test('a hidden comment, which may come back, keeps its forum post among the members', async () => {
+  const club = await foundGroup(anna);
+  await admit(anna, club.id, reporters[0]);
+  post = await publish(anna, { visibility: 'groupInternal', groupIds: [club.id] });
+  const comment = targetOf('comment', await commentBy(reporters[0]));
+  await report(anna, comment);
+  await hide(marco, comment);
+  expect(await refusalOf(publish(anna, { ...post, visibility: 'region' }))).toBe('audienceLocked');
 });

@@ -1,7 +1,7 @@
 import type { Case } from '@/domain/moderation/case';
 
 import { changeCommentCount } from '../comments/commentCount';
-import { comments } from '../core/collections';
+import { comments, posts } from '../core/collections';
 import type { Change } from './cases';
 import { setPostHidden } from './hidePost';
 import { setSuspended } from './suspensions';
@@ -30,4 +30,6 @@ async function setCommentHidden(commentId: string, hidden: boolean, { tx }: Chan
   if (!comment || comment.hidden === hidden) return;
   tx.update(comments().doc(commentId), { hidden });
   await changeCommentCount(tx, comment.postId, hidden ? -1 : 1);
+  const postRef = posts().doc(comment.postId);
+  if (hidden && (await tx.get(postRef))) tx.update(postRef, { hasHiddenComments: true });
 }
