@@ -1,9 +1,12 @@
 import { newMessage } from '@/domain/chat/message';
 import { caseIdOf } from '@/domain/moderation/case';
+import { restampBylines } from '@/functions/src/accounts/bylines';
 import { messages } from '@/functions/src/chat/collections';
 import { openChat } from '@/functions/src/chat/openChat';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { comments, notifications, posts, users } from '@/functions/src/core/collections';
+import { jobs } from '@/functions/src/jobs/job';
+import { JobRunner } from '@/functions/src/jobs/runner';
 import { cases, decisions, reportsIn } from '@/functions/src/moderation/collections';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { deleteAccount } from '@/functions/src/rights/deleteAccount';
@@ -172,4 +175,14 @@ test('a hidden comment, which may come back, keeps its forum post among the memb
   await report(anna, comment);
   await hide(marco, comment);
   expect(await refusalOf(publish(anna, { ...post, visibility: 'region' }))).toBe('audienceLocked');
+});
+
+test('reports on a deleted person go, even if a restamp gets there before the erasure', async () => {
+  target = targetOf('user', anna);
+  await report(reporters[0], target);
+  await anna.call(deleteAccount, {});
+  const restamp = { kind: restampBylines.name, state: { userId: anna.id }, dueAt: 0, failures: 0 };
+  await new JobRunner([restampBylines], server.services).run((await jobs().add(restamp)).id);
+  await server.runJobs();
+  expect(await filed()).toEqual([]);
 });

@@ -25,7 +25,8 @@ const STAMPS: Record<string, Stamps<unknown>> = {
   posts: bylinesIn('posts'),
   comments: bylinesIn('comments'),
   attendance: bylinesIn('attendance'),
-  cases: bylinesIn('cases'),
+  // A case keeps its author's id, by which an erasure finds it.
+  cases: bylinesIn('cases', ({ authorName, authorPhotoUrl }) => ({ authorName, authorPhotoUrl })),
   caseLog: bylinesIn('caseLog'),
   memberships: bylinesIn('memberships', memberStamp),
   messages: bylinesIn('messages'),

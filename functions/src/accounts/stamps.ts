@@ -13,7 +13,7 @@ export interface Stamps<Data> {
 
 export function bylinesIn(
   collectionName: string,
-  stampOf = (byline: Byline): Byline => byline,
+  stampOf = (byline: Byline): Partial<Byline> => byline,
 ): Stamps<Byline> {
   return {
     naming: (userId) => collection<Byline>(collectionName)().where('authorUserId', '==', userId),
