@@ -1,32 +1,34 @@
 import { calendarFile } from '@/dev/demo/calendarFiles';
 import { readOwnEvents } from '@/functions/src/calendarImport/agenda';
 import { importCalendar } from '@/functions/src/calendarImport/importCalendar';
+import { removeCalendar } from '@/functions/src/calendarImport/removeCalendar';
+import { attendanceRef } from '@/functions/src/events/attendance';
 import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { search } from '@/functions/src/search/search';
 
+import { answer } from '../support/events';
 import { foundGroup } from '../support/groups';
 import { dismiss, hide, moderatorOf, report, targetOf } from '../support/moderation';
-import { server } from '../support/server';
+import { read, server } from '../support/server';
 
 const march = (day) => Date.UTC(2037, 2, day, 12);
 const weekly = { title: 'Rehearsal', day: march(11), lines: ['RRULE:FREQ=WEEKLY;COUNT=5'] };
 
 let village, editor, groupId, dates;
 
-async function importIntoNewGroup() {
-  const { id } = await foundGroup(editor);
+function importInto(group) {
   const ics = calendarFile(weekly, { title: 'Concert', day: march(50) });
   const readers = { visibility: 'region', onWebsite: false };
-  await editor.call(importCalendar, { groupId: id, ics, readers });
-  return id;
+  return editor.call(importCalendar, { groupId: group, ics, readers });
 }
 
 beforeEach(async () => {
   server.time = march(10);
   village = await server.foundVillage();
   editor = await village.resident('Edith');
-  groupId = await importIntoNewGroup();
+  groupId = (await foundGroup(editor)).id;
+  await importInto(groupId);
   dates = await readOwnEvents(groupId, server.time);
 });
 
@@ -47,7 +49,7 @@ test('a search finds the next date of a name, whatever became of those before it
 });
 
 test('two groups that import the same file are both found', async () => {
-  await importIntoNewGroup();
+  await importInto((await foundGroup(editor)).id);
   expect(await foundIds()).toHaveLength(2);
 });
 
@@ -65,4 +67,13 @@ test('dates that say the same are hidden together, and return even without the r
   await editor.call(deletePost, { postId: dates[1].id });
   await dismiss(moderator, target);
   expect(await shown()).toEqual([...Array(4).fill('Rehearsal'), 'Concert']);
+});
+
+test('clearing up after a removed calendar takes nothing from its next import', async () => {
+  await editor.call(removeCalendar, { groupId, calendarId: dates[0].origin.calendarId });
+  await importInto(groupId);
+  const [first] = await readOwnEvents(groupId, server.time);
+  await answer(editor, first);
+  await server.runJobs();
+  expect(await read(attendanceRef(first.id, editor.id))).toMatchObject({ state: 'accepted' });
 });

@@ -20,6 +20,7 @@ import { calendarsIn, recognise } from './pairing';
 import { planImport, type Step } from './plan';
 import { keyOf } from './reader/identity';
 import { describeCalendars, reportOn } from './report';
+import { unretiredId } from './retiredIds';
 import { writeDate, type Importing } from './writeDate';
 
 export const importCalendar = residentCall(
@@ -52,11 +53,14 @@ async function prepare(
   const agenda = await readOwnEvents(groupId, now);
   const calendars = calendarsIn(agenda);
   // Not random, so that two imports of one file at the same time write the same posts.
-  const newCalendarId = keyOf(
+  const idOfFile = keyOf(
     [...calendars.keys()],
     dates.map(({ key }) => key),
   );
-  const calendarId = input.calendarId ?? recognise(dates, calendars) ?? newCalendarId;
+  const [newCalendarId, calendarId] = await Promise.all([
+    unretiredId(groupId, idOfFile),
+    unretiredId(groupId, input.calendarId ?? recognise(dates, calendars) ?? idOfFile),
+  ]);
   const standing = calendars.get(calendarId)?.find(({ origin }) => !origin.cancelled);
   const readers = input.readers ?? standing?.origin.readers ?? MEMBERS_ONLY;
 

@@ -7,12 +7,12 @@ import { refuseUnless } from '@/domain/refusal';
 
 import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';
-import { tombstoneOf } from '../core/sends';
 import { transact } from '../core/transaction';
 import { removePost } from '../posts/deletePost';
 import { readOwnEvents } from './agenda';
 import { POSTS_A_COMMIT } from './commits';
 import { calendarsIn } from './pairing';
+import { retire } from './retiredIds';
 
 export const removeCalendar = residentCall(
   removeCalendarCall,
@@ -22,13 +22,10 @@ export const removeCalendar = residentCall(
     for (const some of chunksOf(dates, POSTS_A_COMMIT)) {
       await transact(async (tx) => {
         const stored = await tx.getAll(some.map(({ id }) => posts().doc(id)));
-        for (const post of stored.filter(isImported)) {
-          removePost(tx, post, now);
-          // Unlike a single deleted date, a whole calendar may be imported again.
-          tx.delete(tombstoneOf(posts().doc(post.id)));
-        }
+        stored.filter(isImported).forEach((post) => removePost(tx, post, now));
       });
     }
+    await retire(groupId, calendarId, now);
   },
   { hourlyLimit: HOURLY_IMPORTS },
 );
