@@ -42,7 +42,7 @@ export function LiveRows<Row extends Identified>(props: LiveRowsProps<Row>): Rea
   const { list, renderRow, empty, skeleton = 'card', header, columns, holdsNewRows } = props;
   const { t } = useTranslation();
   const { shown, heldCount, setHolding } = useHeldBack(list.rows);
-  const listKey = useListKey(shown.length === 0);
+  const { listKey, onFrameLayout } = useListKey(shown.length === 0);
   const paddingBottom = useBottomClearance();
   const scroller = useRef<FlashListRef<Row>>(null);
   useScrollToTop(scroller);
@@ -54,7 +54,7 @@ export function LiveRows<Row extends Identified>(props: LiveRowsProps<Row>): Rea
   }, [revealedIndex]);
 
   return (
-    <View style={styles.frame}>
+    <View style={styles.frame} onLayout={onFrameLayout}>
       <ConnectionNote of={list} />
       <FlashList<Row>
         key={listKey}
