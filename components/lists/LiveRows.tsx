@@ -10,7 +10,6 @@ import { Skeleton, type SkeletonShape } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useHeldBack } from '@/hooks/useHeldBack';
-import { useListKey } from '@/hooks/useListKey';
 import type { Live } from '@/hooks/useLiveList';
 import type { Identified } from '@/lib/sync/source';
 
@@ -42,7 +41,6 @@ export function LiveRows<Row extends Identified>(props: LiveRowsProps<Row>): Rea
   const { list, renderRow, empty, skeleton = 'card', header, columns, holdsNewRows } = props;
   const { t } = useTranslation();
   const { shown, heldCount, setHolding } = useHeldBack(list.rows);
-  const { listKey, onFrameLayout } = useListKey(shown.length === 0);
   const paddingBottom = useBottomClearance();
   const scroller = useRef<FlashListRef<Row>>(null);
   useScrollToTop(scroller);
@@ -54,10 +52,9 @@ export function LiveRows<Row extends Identified>(props: LiveRowsProps<Row>): Rea
   }, [revealedIndex]);
 
   return (
-    <View style={styles.frame} onLayout={onFrameLayout}>
+    <View style={styles.frame}>
       <ConnectionNote of={list} />
       <FlashList<Row>
-        key={listKey}
         ref={scroller}
         data={shown}
         numColumns={columns}
