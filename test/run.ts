@@ -7,6 +7,7 @@ import { start } from '@/dev/tools/processes';
 import { openSandbox, type Sandbox } from '@/dev/tools/sandbox';
 import { Problem, runScript } from '@/dev/tools/script';
 import { serveWebBuild } from '@/dev/tools/webBuild';
+import { preparePhoneData } from './phone/support/data';
 
 import { complaintAboutIndexes } from './support/indexes';
 
@@ -22,8 +23,11 @@ const jestSuite = (...selection: string[]) => ({
 const SUITES = {
   domain: jestSuite('--selectProjects', 'domain'),
   server: jestSuite('--selectProjects', 'server'),
-  // An app is never shut down, so something of it outlives the last test and would hold Jest open.
-  phone: jestSuite('--forceExit', '--ignoreProjects', 'domain', 'server'),
+  phone: {
+    // One platform after the other: both sign in as the demo's people, and a number has one code.
+    ...jestSuite('--runInBand', '--ignoreProjects', 'domain', 'server'),
+    prepare: preparePhoneData,
+  },
   browser: {
     program: 'playwright',
     args: () => ['test', '--reporter=list,json'],
@@ -41,7 +45,8 @@ async function startWhatIsNeeded(sandbox: Sandbox, suites: string[]) {
 }
 
 async function runSuite(sandbox: Sandbox, name: string, runnerArgs: string[]) {
-  const { program, args, count } = SUITES[name];
+  const { program, args, count, prepare } = SUITES[name];
+  await prepare?.();
   const report = path.join(sandbox.folder, `${name}.json`);
   rmSync(report, { force: true });
   const run = await start(program, [...args(report), ...runnerArgs], {

@@ -9,10 +9,13 @@ function projectFor(platform) {
     roots: [__dirname],
     testMatch: [`${__dirname}/*.test.ts?(x)`, `${__dirname}/*.test.${platform}.ts?(x)`],
     resolver: `${__dirname}/support/resolver.js`,
-    // The chat library is published as ES modules only.
-    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('|expo|', '|expo|@flyerhq|'),
-    ),
+    transformIgnorePatterns: [
+      // The chat library is published as ES modules only.
+      ...preset.transformIgnorePatterns.map((pattern) => pattern.replace('|expo|', '|expo|@flyerhq|')),
+      // Large, and plain JavaScript already.
+      '/Libraries/Renderer/implementations/',
+      '/expo/virtual/streams',
+    ],
     setupFilesAfterEnv: [`${__dirname}/support/nativeModules.ts`],
   };
 }

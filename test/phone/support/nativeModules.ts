@@ -1,12 +1,14 @@
 import { NativeModules } from 'react-native';
 
 // Stand-ins for what is native code on a phone. Everything above them is the real thing.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('expo-file-system', () => jest.requireActual('./fileSystem'));
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => jest.requireActual('./keychain').native);
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
 jest.mock('expo-notifications/build/NotificationsEmitterModule', () => ({
-  getLastNotificationResponse: () => null,
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
   addListener: jest.fn(),
   removeListeners: jest.fn(),
 }));
