@@ -2,11 +2,12 @@ import { router, type Href } from 'expo-router';
 
 import type { ReportSubject } from '@/domain/moderation/calls';
 import { postLink, type PostType, type Section } from '@/domain/posts/post';
+import { useSession } from '@/lib/stores/session';
 
 /** A screen that a link opened has nothing behind it. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else router.replace(useSession.getState().userId ? '/' : '/welcome');
 }
 
 /** A new post of a type, or the draft or published post with that id. */
