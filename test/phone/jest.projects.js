@@ -11,7 +11,9 @@ function projectFor(platform) {
     resolver: `${__dirname}/support/resolver.js`,
     transformIgnorePatterns: [
       // The chat library is published as ES modules only.
-      ...preset.transformIgnorePatterns.map((pattern) => pattern.replace('|expo|', '|expo|@flyerhq|')),
+      ...preset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('|expo|', '|expo|@flyerhq|'),
+      ),
       // Large, and plain JavaScript already.
       '/Libraries/Renderer/implementations/',
       '/expo/virtual/streams',

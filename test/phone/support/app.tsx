@@ -45,9 +45,9 @@ export function installApp() {
     expect(faults.splice(0)).toEqual([]);
   });
   afterAll(async () => {
- await deleteApp(services().backend.auth.app);
- jest.restoreAllMocks();
- });
+    await deleteApp(services().backend.auth.app);
+    jest.restoreAllMocks();
+  });
 }
 
 /** Not through `renderRouter`, whose fake timers would swallow those of Firebase's connections. */
