@@ -3,7 +3,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import { screen } from '@testing-library/react-native';
 import { dequal } from 'dequal';
-import notificationCentre from 'expo-notifications/build/NotificationsEmitterModule';
+import { getLastNotificationResponse } from 'expo-notifications';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
 
@@ -82,7 +82,7 @@ test('a push starts the app in its chat, where a message is sent and drawn', asy
   const choir = { name: `Choir ${id}`, kind: 'club', description: 'We sing.', joinMode: 'open' };
   await call(saveGroupCall, { id, ...choir });
   const request = { content: { data: { link: threadLink(threadIdOf.group(id)) } } };
-  notificationCentre.getLastNotificationResponse.mockReturnValueOnce({ notification: { request } });
+  getLastNotificationResponse.mockReturnValueOnce({ notification: { request } });
   openApp();
 
   await fill('Your message', 'Rehearsal at eight');

@@ -12,12 +12,6 @@ jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
 }));
-jest.mock('expo-notifications', () => ({
-  getPermissionsAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(),
-}));
 
 test('only a network known to be down counts as offline, and nobody is pinged', () => {
   const [report] = NetInfo.addEventListener.mock.lastCall;

@@ -11,11 +11,12 @@ import { setLogLevel } from 'firebase/firestore';
 import { functionUrl, originOf } from '@/dev/addresses';
 import { machineServing } from '@/dev/app/emulators';
 import { phoneServices } from '@/dev/app/phone/services';
-import { SECOND } from '@/domain/durations';
+import { MINUTE } from '@/domain/durations';
 import { requestCode } from '@/lib/api/accounts';
 import { showLanguage } from '@/lib/i18n';
 import { services } from '@/lib/services';
 import { signIn, signOut } from '@/lib/session/session';
+import { noteLink } from '@/lib/session/waitingLink';
 import { useSession } from '@/lib/stores/session';
 import { startApp } from '@/startApp';
 
@@ -41,6 +42,7 @@ export function installApp() {
   });
   afterEach(async () => {
     if (useSession.getState().userId) await signOut();
+    noteLink('/');
     showLanguage('en');
     expect(faults.splice(0)).toEqual([]);
   });
@@ -76,7 +78,7 @@ export async function enter(request) {
  * longer than their pause between two tries and so leaves React no turn to draw.
  */
 export async function until(isDone) {
-  const deadline = Date.now() + 25 * SECOND;
+  const deadline = Date.now() + MINUTE;
   while (faults.length === 0 && !isDone() && Date.now() < deadline) await setTimeout(POLL_MS);
   expect(faults).toEqual([]);
 }

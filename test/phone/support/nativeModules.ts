@@ -5,15 +5,11 @@ jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false
 jest.mock('expo-file-system', () => jest.requireActual('./fileSystem'));
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => jest.requireActual('./keychain').native);
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
-jest.mock('expo-notifications/build/NotificationsEmitterModule', () => ({
+jest.mock('expo-notifications', () => ({
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),
-  addListener: jest.fn(),
-  removeListeners: jest.fn(),
-}));
-jest.mock('expo-notifications/build/NotificationPermissionsModule', () => ({
-  getPermissionsAsync: async () => ({ granted: true }),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('@react-native-community/netinfo', () =>
