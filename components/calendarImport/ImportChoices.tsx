@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SheetChoice } from '@/components/forms/SheetChoice';
+import { SelectField } from '@/components/forms/SelectField';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { AgendaReport } from '@/domain/calendarImport/calls';
@@ -39,7 +39,7 @@ export function ImportChoices({ groupId, report, onChange }: Props): ReactElemen
   return (
     <>
       {known.length > 0 && (
-        <SheetChoice
+        <SelectField
           label={t('calendarImport.whichCalendar')}
           options={[...updates, { value: newCalendarId, label: t('calendarImport.newCalendar') }]}
           value={calendarId}

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
@@ -7,15 +6,15 @@ import { fullName } from '@/domain/accounts/user';
 import { homeOfAuthor } from '@/domain/posts/addressing';
 import { useAccount } from '@/hooks/useAccount';
 import type { ComposerPart } from '@/hooks/useComposer';
-import { problemText } from '@/lib/failures';
+import { useField } from '@/hooks/useField';
 
 import { groupOptions } from './groupOptions';
 
 export function AuthorField({ control }: ComposerPart): ReactElement | null {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const { field: author, fieldState } = useController({ control, name: 'authorGroupId' });
-  const { field: target } = useController({ control, name: 'municipalityId' });
+  const author = useField(control, 'authorGroupId');
+  const target = useField(control, 'municipalityId');
   const groups = groupOptions(user, 'postAsGroup');
   if (groups.length === 0 && author.value === null) return null;
 
@@ -27,9 +26,8 @@ export function AuthorField({ control }: ComposerPart): ReactElement | null {
   return (
     <ChoiceChips
       label={t('composer.author')}
-      error={problemText(fieldState.error)}
       options={[{ value: null, label: fullName(user), icon: 'person-outline' }, ...groups]}
-      value={author.value}
+      {...author}
       onChange={choose}
     />
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
@@ -9,7 +9,7 @@ import type { Visibility } from '@/domain/posts/post';
 import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/useAccount';
 import type { ComposerPart } from '@/hooks/useComposer';
-import { problemText } from '@/lib/failures';
+import { useField } from '@/hooks/useField';
 
 const ICONS: Record<Visibility, IconName> = {
   municipality: 'home-outline',
@@ -22,15 +22,16 @@ const ICONS: Record<Visibility, IconName> = {
 export function VisibilityField({ control }: ComposerPart): ReactElement {
   const { t } = useTranslation();
   const { user, region } = useAccount();
-  const { field: visibility, fieldState } = useController({ control, name: 'visibility' });
-  const { field: target } = useController({ control, name: 'municipalityId' });
+  const visibility = useField(control, 'visibility');
+  const target = useField(control, 'municipalityId');
   const [authorGroupId, groupIds] = useWatch({ control, name: ['authorGroupId', 'groupIds'] });
   const [beganInForum] = useState(visibility.value === 'groupInternal');
 
   const offered: Visibility[] = ['municipality', 'region'];
   if (Object.keys(user.groups).length > 0) offered.push(beganInForum ? 'groupInternal' : 'groups');
   // What a group addresses to "groups" goes to its own members.
-  const meaningOf = (value: Visibility): Visibility => (authorGroupId && value === 'groups' ? 'groupInternal' : value);
+  const meaningOf = (value: Visibility): Visibility =>
+    authorGroupId && value === 'groups' ? 'groupInternal' : value;
   const names = {
     region: region.name,
     municipality: municipalityName(region, target.value),
@@ -48,13 +49,12 @@ export function VisibilityField({ control }: ComposerPart): ReactElement {
     <ChoiceChips
       label={t('composer.visibility')}
       hint={reachesMembersToo ? `${readers} ${t('composer.readers.membersToo', names)}` : readers}
-      error={problemText(fieldState.error)}
       options={offered.map((value) => ({
         value,
         icon: ICONS[meaningOf(value)],
         label: t(`composer.visibilities.${meaningOf(value)}`),
       }))}
-      value={visibility.value}
+      {...visibility}
       onChange={choose}
     />
   );

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormText } from '@/components/forms/FormText';
@@ -9,38 +8,31 @@ import { RosterFields } from '@/components/shifts/RosterFields';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { EVENT_LIMITS } from '@/domain/events/calls';
 import type { ComposerPart } from '@/hooks/useComposer';
-import { problemText } from '@/lib/failures';
+import { useField } from '@/hooks/useField';
 
 export function EventFields({ control }: ComposerPart): ReactElement {
   const { t } = useTranslation();
-  const allDay = useController({ control, name: 'event.allDay' }).field;
-  const start = useController({ control, name: 'event.startsAt' });
-  const end = useController({ control, name: 'event.endsAt' });
+  const allDay = useField(control, 'event.allDay');
+  const start = useField(control, 'event.startsAt');
+  const end = useField(control, 'event.endsAt');
 
   /** The end moves along, as it does in a calendar app. */
   function moveTo(startsAt: number): void {
-    const duration = Math.max(end.field.value - start.field.value, 0);
-    start.field.onChange(startsAt);
-    end.field.onChange(startsAt + duration);
+    const duration = Math.max(end.value - start.value, 0);
+    start.onChange(startsAt);
+    end.onChange(startsAt + duration);
   }
 
   return (
     <>
-      <SwitchRow label={t('events.allDay')} value={allDay.value} onChange={allDay.onChange} />
+      <SwitchRow label={t('events.allDay')} {...allDay} />
       <MomentField
         label={t('events.starts')}
         dateOnly={allDay.value}
-        value={start.field.value}
+        {...start}
         onChange={moveTo}
-        error={problemText(start.fieldState.error)}
       />
-      <MomentField
-        label={t('events.ends')}
-        dateOnly={allDay.value}
-        value={end.field.value}
-        onChange={end.field.onChange}
-        error={problemText(end.fieldState.error)}
-      />
+      <MomentField label={t('events.ends')} dateOnly={allDay.value} {...end} />
       <RepeatFields control={control} />
       <FormText
         control={control}

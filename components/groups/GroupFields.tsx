@@ -1,26 +1,23 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormText } from '@/components/forms/FormText';
-import { SheetChoice } from '@/components/forms/SheetChoice';
+import { MunicipalityField } from '@/components/forms/MunicipalityField';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { GROUP_LIMITS } from '@/domain/groups/calls';
 import type { GroupForm } from '@/domain/groups/form';
 import { JOIN_MODES } from '@/domain/groups/group';
-import { municipalityName } from '@/domain/regions';
-import { useAccount } from '@/hooks/useAccount';
+import { useField } from '@/hooks/useField';
 import type { ServerForm } from '@/hooks/useServerForm';
 
 import { useKindOptions } from './useKindOptions';
 
 export function GroupFields({ control }: Pick<ServerForm<GroupForm>, 'control'>): ReactElement {
   const { t } = useTranslation();
-  const { region } = useAccount();
-  const { field: kind } = useController({ control, name: 'kind' });
-  const { field: place } = useController({ control, name: 'municipalityId' });
-  const { field: joinMode } = useController({ control, name: 'joinMode' });
-  const placeOption = (id: string) => ({ value: id, label: municipalityName(region, id) });
+  const kind = useField(control, 'kind');
+  const place = useField(control, 'municipalityId');
+  const joinMode = useField(control, 'joinMode');
+
   return (
     <>
       <FormText
@@ -29,18 +26,8 @@ export function GroupFields({ control }: Pick<ServerForm<GroupForm>, 'control'>)
         label={t('groupAdmin.form.name')}
         limit={GROUP_LIMITS.name}
       />
-      <ChoiceChips
-        label={t('groupAdmin.form.kind')}
-        options={useKindOptions()}
-        value={kind.value}
-        onChange={kind.onChange}
-      />
-      <SheetChoice
-        label={t('groupAdmin.form.municipality')}
-        options={region.municipalityIds.map(placeOption)}
-        value={place.value}
-        onChange={place.onChange}
-      />
+      <ChoiceChips label={t('groupAdmin.form.kind')} options={useKindOptions()} {...kind} />
+      <MunicipalityField label={t('groupAdmin.form.municipality')} {...place} />
       <FormText
         multiline
         control={control}
@@ -55,8 +42,7 @@ export function GroupFields({ control }: Pick<ServerForm<GroupForm>, 'control'>)
           value,
           label: t(`groupAdmin.form.joinModes.${value}`),
         }))}
-        value={joinMode.value}
-        onChange={joinMode.onChange}
+        {...joinMode}
       />
       <FormText
         control={control}

@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormText } from '@/components/forms/FormText';
-import { SheetChoice } from '@/components/forms/SheetChoice';
+import { SelectField } from '@/components/forms/SelectField';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { ComposerPart } from '@/hooks/useComposer';
+import { useField } from '@/hooks/useField';
 
 import { useCategoryOptions } from './useCategoryOptions';
 
 export function MarketFields({ control }: ComposerPart): ReactElement {
   const { t } = useTranslation();
-  const { field: isFree } = useController({ control, name: 'market.isFree' });
-  const { field: category } = useController({ control, name: 'market.category' });
+  const isFree = useField(control, 'market.isFree');
+  const category = useField(control, 'market.category');
   const categories = useCategoryOptions();
   return (
     <>
       <MenuCard>
-        <SwitchRow label={t('market.free')} value={isFree.value} onChange={isFree.onChange} />
+        <SwitchRow label={t('market.free')} {...isFree} />
       </MenuCard>
       {!isFree.value && (
         <FormText
@@ -29,12 +29,7 @@ export function MarketFields({ control }: ComposerPart): ReactElement {
           inputMode="decimal"
         />
       )}
-      <SheetChoice
-        label={t('market.category')}
-        options={categories}
-        value={category.value}
-        onChange={category.onChange}
-      />
+      <SelectField label={t('market.category')} options={categories} {...category} />
     </>
   );
 }

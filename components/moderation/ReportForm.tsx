@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormText } from '@/components/forms/FormText';
@@ -10,13 +9,13 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import type { ReportSubject } from '@/domain/moderation/calls';
 import { DETAILS_LIMIT, REPORT_TOPICS } from '@/domain/moderation/forms';
+import { useField } from '@/hooks/useField';
 import { useReportForm } from '@/hooks/useReportForm';
-import { problemText } from '@/lib/failures';
 
 export function ReportForm({ subject }: { subject: ReportSubject }): ReactElement {
   const { t } = useTranslation();
   const { control, submit, busy } = useReportForm(subject);
-  const { field, fieldState } = useController({ control, name: 'topic' });
+  const topic = useField(control, 'topic');
 
   return (
     <ScrollBody>
@@ -24,9 +23,7 @@ export function ReportForm({ subject }: { subject: ReportSubject }): ReactElemen
       <ChoiceChips
         label={t('reports.topic')}
         options={REPORT_TOPICS.map((value) => ({ value, label: t(`reports.topics.${value}`) }))}
-        value={field.value}
-        onChange={field.onChange}
-        error={problemText(fieldState.error)}
+        {...topic}
       />
       <FormText
         control={control}

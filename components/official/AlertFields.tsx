@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MomentField } from '@/components/forms/MomentField';
@@ -7,7 +7,7 @@ import { MenuCard } from '@/components/ui/MenuCard';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAccount } from '@/hooks/useAccount';
 import type { ComposerPart } from '@/hooks/useComposer';
-import { problemText } from '@/lib/failures';
+import { useField } from '@/hooks/useField';
 
 import { TranslationFields } from './TranslationFields';
 
@@ -15,8 +15,8 @@ export function AlertFields({ control }: ComposerPart): ReactElement | null {
   const { t } = useTranslation();
   const { user } = useAccount();
   const [authorGroupId, original] = useWatch({ control, name: ['authorGroupId', 'original'] });
-  const { field: isOn } = useController({ control, name: 'alert.isOn' });
-  const { field: endsAt, fieldState } = useController({ control, name: 'alert.endsAt' });
+  const isOn = useField(control, 'alert.isOn');
+  const endsAt = useField(control, 'alert.endsAt');
   if (!user.groups[authorGroupId ?? '']?.officialFor && !isOn.value) return null;
 
   return (
@@ -25,19 +25,13 @@ export function AlertFields({ control }: ComposerPart): ReactElement | null {
         <SwitchRow
           label={t('official.asAlert')}
           hint={t('official.asAlertHint')}
-          value={isOn.value}
-          onChange={isOn.onChange}
+          {...isOn}
           disabled={original?.alert !== undefined}
         />
       </MenuCard>
       {isOn.value && (
         <>
-          <MomentField
-            label={t('official.endsAt')}
-            value={endsAt.value}
-            onChange={endsAt.onChange}
-            error={problemText(fieldState.error)}
-          />
+          <MomentField label={t('official.endsAt')} {...endsAt} />
           <TranslationFields control={control} />
         </>
       )}

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormText } from '@/components/forms/FormText';
@@ -7,14 +6,12 @@ import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/domain/language';
 import { POST_LIMITS } from '@/domain/posts/calls';
 import type { ComposerPart } from '@/hooks/useComposer';
+import { useField } from '@/hooks/useField';
 import { dotted } from '@/lib/i18n/dotted';
 
 export function TranslationFields({ control }: ComposerPart): ReactElement {
   const { t } = useTranslation();
-  const { value: language, onChange } = useController({
-    control,
-    name: 'alert.translation.language',
-  }).field;
+  const { value: language, onChange } = useField(control, 'alert.translation.language');
   return (
     <>
       <ChoiceChips

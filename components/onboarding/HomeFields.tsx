@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormText } from '@/components/forms/FormText';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import type { HomeInput } from '@/domain/accounts/signIn';
 import type { Municipality } from '@/domain/regions';
+import { useField } from '@/hooks/useField';
 import type { ServerForm } from '@/hooks/useServerForm';
-import { problemText } from '@/lib/failures';
 
 interface Props {
   form: ServerForm<HomeInput>;
@@ -16,7 +15,8 @@ interface Props {
 
 export function HomeFields({ form: { control, submit }, candidates }: Props): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'municipalityId' });
+  // Being asked to choose is no mistake, so it shows as a hint.
+  const { error: prompt, ...municipality } = useField(control, 'municipalityId');
   return (
     <>
       <FormText
@@ -31,10 +31,9 @@ export function HomeFields({ form: { control, submit }, candidates }: Props): Re
       {candidates.length > 1 && (
         <ChoiceChips
           label={t('onboarding.home.choose')}
-          hint={problemText(fieldState.error)}
+          hint={prompt}
           options={candidates.map(({ id, name }) => ({ value: id, label: name }))}
-          value={field.value}
-          onChange={field.onChange}
+          {...municipality}
         />
       )}
     </>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, useFormState } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MomentField } from '@/components/forms/MomentField';
@@ -7,12 +7,13 @@ import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { POLL_LIMITS } from '@/domain/polls/calls';
 import type { ComposerPart } from '@/hooks/useComposer';
+import { useField } from '@/hooks/useField';
 import { problemText } from '@/lib/failures';
 
 export function PollFields({ control }: ComposerPart): ReactElement {
   const { t } = useTranslation();
-  const { value: labels, onChange } = useController({ control, name: 'poll.options' }).field;
-  const closing = useController({ control, name: 'poll.closesAt' });
+  const { value: labels, onChange } = useField(control, 'poll.options');
+  const closing = useField(control, 'poll.closesAt');
   const problems = useFormState({ control }).errors.poll?.options;
   const lastIndex = labels.length - 1;
 
@@ -35,12 +36,7 @@ export function PollFields({ control }: ComposerPart): ReactElement {
           onPress={() => onChange([...labels, ''])}
         />
       )}
-      <MomentField
-        label={t('polls.closes')}
-        value={closing.field.value}
-        onChange={closing.field.onChange}
-        error={problemText(closing.fieldState.error)}
-      />
+      <MomentField label={t('polls.closes')} {...closing} />
     </>
   );
 }

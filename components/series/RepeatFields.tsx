@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, useFormState, useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MomentField } from '@/components/forms/MomentField';
@@ -8,6 +8,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { usualRepeat } from '@/domain/series/form';
 import { RHYTHMS } from '@/domain/series/rhythm';
 import type { ComposerPart } from '@/hooks/useComposer';
+import { useField } from '@/hooks/useField';
 import { problemText } from '@/lib/failures';
 import { formatRhythm, summariseSeries } from '@/lib/i18n/rhythms';
 
@@ -15,7 +16,7 @@ import { formatRhythm, summariseSeries } from '@/lib/i18n/rhythms';
 export function RepeatFields({ control }: ComposerPart): ReactElement | null {
   const { t } = useTranslation();
   const [original, first] = useWatch({ control, name: ['original', 'event.startsAt'] });
-  const { value: repeat, onChange } = useController({ control, name: 'repeat' }).field;
+  const { value: repeat, onChange } = useField(control, 'repeat');
   const problem = useFormState({ control }).errors.repeat?.until;
   if (original) return null;
 

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import type { ComposerPart } from '@/hooks/useComposer';
+import { useField } from '@/hooks/useField';
 
 /** Asks which dates an edit is for, when the post is one of a series. */
 export function ScopeField({ control }: ComposerPart): ReactElement | null {
   const { t } = useTranslation();
   const original = useWatch({ control, name: 'original' });
-  const { value, onChange } = useController({ control, name: 'andFollowing' }).field;
+  const { value, onChange } = useField(control, 'andFollowing');
   if (!original?.series) return null;
   return (
     <ChoiceChips

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormText } from '@/components/forms/FormText';
@@ -11,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { hoursOf, periodOn } from '@/domain/events/wallClock';
 import { SHIFT_LIMITS } from '@/domain/shifts/calls';
 import type { ComposerPart } from '@/hooks/useComposer';
-import { problemText } from '@/lib/failures';
+import { useField } from '@/hooks/useField';
 
 interface Props extends ComposerPart {
   index: number;
@@ -22,10 +21,7 @@ interface Props extends ComposerPart {
 
 export function ShiftFields({ control, index, day, onRemove }: Props): ReactElement {
   const { t } = useTranslation();
-  const { field: hours, fieldState } = useController({
-    control,
-    name: `event.shifts.${index}.hours`,
-  });
+  const hours = useField(control, `event.shifts.${index}.hours`);
   const period = hours.value && periodOn(day, hours.value);
   const kind = period ? 'shift' : 'thing';
   const setPeriod = (startsAt: number, endsAt: number): void =>
@@ -57,7 +53,7 @@ export function ShiftFields({ control, index, day, onRemove }: Props): ReactElem
             label={t('shifts.until')}
             value={period.endsAt}
             onChange={(end) => setPeriod(period.startsAt, end)}
-            error={problemText(fieldState.error)}
+            error={hours.error}
           />
         </>
       )}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ChoiceProps } from '@/components/ui/choice';
 import { Column } from '@/components/ui/Column';
-import { Field } from '@/components/ui/Field';
+import { Field, type FieldTexts } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { inputColors } from '@/components/ui/inputColors';
 import { Tappable } from '@/components/ui/Tappable';
@@ -15,12 +15,15 @@ import { dotted } from '@/lib/i18n/dotted';
 import { ChoiceSheet } from './ChoiceSheet';
 
 /** A field for a choice among more options than a form has room for. */
-export function SheetChoice<Value>(choice: ChoiceProps<Value>): ReactElement {
+export function SelectField<Value>({
+  error,
+  ...choice
+}: ChoiceProps<Value> & Pick<FieldTexts, 'error'>): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const colors = inputColors(useTheme(), { isFocused: isOpen });
   const chosen = choice.options.find((option) => option.value === choice.value);
   return (
-    <Field label={choice.label}>
+    <Field label={choice.label} error={error}>
       <Tappable
         label={dotted(choice.label, chosen?.label)}
         onPress={() => setOpen(true)}
