@@ -12,11 +12,11 @@ import { useAccount } from '@/hooks/useAccount';
 import type { ShownMessage } from '@/hooks/useMessages';
 import { tellFailure } from '@/lib/failures';
 import { dotted } from '@/lib/i18n/dotted';
+import { nameOf } from '@/lib/i18n/names';
 import { storePicture } from '@/lib/media';
 import { messageOutbox } from '@/lib/outboxes/messages';
 
 import { Bubble } from './Bubble';
-import { nameOf } from './wording';
 
 interface Props {
   message: ShownMessage;

@@ -7,10 +7,9 @@ import type { MenuAction } from '@/components/ui/MenuRow';
 import { useAccount } from '@/hooks/useAccount';
 import type { ShownMessage } from '@/hooks/useMessages';
 import { copyText } from '@/lib/clipboard';
+import { nameOf } from '@/lib/i18n/names';
 import { openProfile } from '@/lib/navigation';
 import { messageOutbox } from '@/lib/outboxes/messages';
-
-import { nameOf } from './wording';
 
 interface Props {
   message: ShownMessage;

@@ -6,9 +6,9 @@ import { UnlessBlocked } from '@/components/people/UnlessBlocked';
 import { Banner } from '@/components/ui/Banner';
 import { partnerIn, type Thread } from '@/domain/chat/thread';
 import { useAccount } from '@/hooks/useAccount';
+import { nameOf } from '@/lib/i18n/names';
 
 import { MessageField } from './MessageField';
-import { nameOf } from './wording';
 
 /** The field to write in, or the reason why there is none. */
 export function ThreadFooter({ thread }: { thread: Thread }): ReactElement {

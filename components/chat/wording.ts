@@ -1,13 +1,10 @@
-import type { Byline, User } from '@/domain/accounts/user';
+import type { User } from '@/domain/accounts/user';
 import { isFoldedAway, partnerIn, type Thread } from '@/domain/chat/thread';
 import { dayOf } from '@/domain/events/days';
 import { i18n } from '@/lib/i18n';
 import { formatMoment } from '@/lib/i18n/dates';
 import { dotted } from '@/lib/i18n/dotted';
-
-export function nameOf(person: Byline | undefined): string {
-  return person?.authorName ?? i18n.t('posts.formerMember');
-}
+import { nameOf } from '@/lib/i18n/names';
 
 export function titleOf(thread: Thread, reader: User): string {
   const { kind, name, groupId } = thread;

@@ -8,6 +8,7 @@ import { Column } from '@/components/ui/Column';
 import type { EventPost } from '@/domain/events/eventPost';
 import { useLiveList } from '@/hooks/useLiveList';
 import { attendeesSource } from '@/lib/api/events';
+import { nameOf } from '@/lib/i18n/names';
 
 interface Props {
   post: EventPost;
@@ -25,14 +26,14 @@ export function Attendees({ post, state, onChoose }: Props): ReactElement {
   }
   return (
     <Column role="group" aria-label={t(`events.people.${state}`)}>
-      {list.rows.map(({ id, userId, authorName, authorPhotoUrl }) => {
+      {list.rows.map(({ id, userId, ...byline }) => {
         const position = post.event.waitingIds.indexOf(userId) + 1;
         return (
           <PersonRow
             key={id}
             userId={userId}
-            name={authorName ?? t('posts.formerMember')}
-            photoUrl={authorPhotoUrl}
+            name={nameOf(byline)}
+            photoUrl={byline.authorPhotoUrl}
             subtitle={position > 0 ? t('events.position', { position }) : undefined}
             onPress={() => onChoose(userId)}
           />

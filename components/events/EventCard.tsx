@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import type { EventPost } from '@/domain/events/eventPost';
 import { useAttendance } from '@/hooks/useAttendance';
 import { dotted } from '@/lib/i18n/dotted';
+import { nameOf } from '@/lib/i18n/names';
 import { openPost } from '@/lib/navigation';
 
 import { EventGlance } from './EventGlance';
@@ -18,7 +19,7 @@ import { EventGlance } from './EventGlance';
 export const EventCard = memo(function EventCard({ post }: { post: EventPost }): ReactElement {
   const { event, state } = useAttendance(post);
   const attends = state === 'accepted' && !event.cancelled;
-  const host = dotted(post.authorGroup?.name ?? post.authorName, post.municipalityName);
+  const host = dotted(post.authorGroup?.name ?? nameOf(post), post.municipalityName);
   return (
     <Card role="article" edge={attends ? 'success' : undefined}>
       <Tappable role="link" label={post.title} details={host} onPress={() => openPost(post.id)}>

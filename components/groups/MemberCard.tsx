@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { OptionsButton } from '@/components/forms/OptionsButton';
 import { MenuCard } from '@/components/ui/MenuCard';
 import type { Membership } from '@/domain/groups/membership';
+import { nameOf } from '@/lib/i18n/names';
 
 import { MemberRow } from './MemberRow';
 import { useMemberActions } from './useMemberActions';
@@ -15,7 +16,7 @@ export const MemberCard = memo(function MemberCard({
 }): ReactElement {
   const { t } = useTranslation();
   const actions = useMemberActions(member);
-  const label = t('members.options', { name: member.authorName ?? '' });
+  const label = t('members.options', { name: nameOf(member) });
   return (
     <MenuCard>
       <MemberRow

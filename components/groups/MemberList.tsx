@@ -9,6 +9,7 @@ import { spacing } from '@/constants/theme';
 import type { Membership } from '@/domain/groups/membership';
 import { useSearchResults } from '@/hooks/useSearchResults';
 import { membersSource } from '@/lib/api/groups';
+import { nameOf } from '@/lib/i18n/names';
 
 import { MemberCard } from './MemberCard';
 
@@ -18,14 +19,17 @@ interface Props {
   renderMember?: (member: Membership) => ReactElement;
 }
 
-const nameOf = (member: Membership): string => member.authorName ?? '';
 const asCard = (member: Membership): ReactElement => <MemberCard member={member} />;
 
 /** A group's members by name, a page at a time, with a search. */
 export function MemberList({ groupId, header, renderMember = asCard }: Props): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const list = useSearchResults(typed, (search) => membersSource({ groupId, search }), nameOf);
+  const list = useSearchResults<Membership>(
+    typed,
+    (search) => membersSource({ groupId, search }),
+    nameOf,
+  );
   return (
     <LiveRows
       list={list}

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PersonRow } from '@/components/people/PersonRow';
 import type { Membership } from '@/domain/groups/membership';
+import { nameOf } from '@/lib/i18n/names';
 
 interface Props {
   member: Membership;
@@ -11,12 +11,11 @@ interface Props {
 }
 
 export function MemberRow({ member, ...row }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <PersonRow
       {...row}
       userId={member.userId}
-      name={member.authorName ?? t('posts.formerMember')}
+      name={nameOf(member)}
       photoUrl={member.authorPhotoUrl}
     />
   );

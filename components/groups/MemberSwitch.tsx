@@ -5,6 +5,7 @@ import { MenuCard } from '@/components/ui/MenuCard';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Membership } from '@/domain/groups/membership';
 import { usePredicted } from '@/hooks/usePredicted';
+import { nameOf } from '@/lib/i18n/names';
 
 interface Props {
   member: Membership;
@@ -20,7 +21,7 @@ export function MemberSwitch({ member, subject, isOn, save }: Props): ReactEleme
   return (
     <MenuCard>
       <SwitchRow
-        label={member.authorName ?? t('posts.formerMember')}
+        label={nameOf(member)}
         hint={t(`groups.roles.${member.role}`)}
         value={value}
         onChange={(wanted) => predict(wanted, () => save(wanted))}

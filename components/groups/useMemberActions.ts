@@ -7,6 +7,7 @@ import { mayAssign, roleIn, ROLES, type Role } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/useAccount';
 import { changeMembership } from '@/lib/api/groups';
 import { attempt, attemptIfSure } from '@/lib/failures';
+import { nameOf } from '@/lib/i18n/names';
 import { confirm } from '@/lib/stores/dialog';
 
 const ROLE_ICONS: Record<Role, IconName> = {
@@ -21,7 +22,7 @@ export function useMemberActions(member: Membership): MenuAction[] {
   const { t } = useTranslation();
   const { user } = useAccount();
   const { groupId, userId } = member;
-  const name = member.authorName ?? '';
+  const name = nameOf(member);
   const ownRole = roleIn(user, groupId);
   const isSelf = userId === user.id;
   if (!mayAssign(ownRole, member.role)) return [];

@@ -15,6 +15,7 @@ import { caseLink, type Case } from '@/domain/moderation/case';
 import { useNow } from '@/hooks/useNow';
 import { formatAge } from '@/lib/i18n/dates';
 import { dotted } from '@/lib/i18n/dotted';
+import { nameOf } from '@/lib/i18n/names';
 
 import { CaseStanding, useStanding } from './CaseStanding';
 
@@ -28,7 +29,7 @@ const LOOKS: Record<Case['kind'], { icon: IconName; tone: Tone }> = {
 export const CaseRow = memo(function CaseRow({ of }: { of: Case }): ReactElement {
   const { t } = useTranslation();
   const age = formatAge(of.changedAt, useNow());
-  const name = of.authorName ?? t('posts.formerMember');
+  const name = nameOf(of);
   const facts = dotted(t(`moderation.kinds.${of.kind}`), of.municipalityName, age);
   const standing = dotted(useStanding(of), t('moderation.count', { count: of.reportCount }));
   return (

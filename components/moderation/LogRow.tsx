@@ -5,6 +5,7 @@ import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/theme';
 import type { LogEntry } from '@/domain/moderation/case';
 import type { TargetType } from '@/domain/moderation/report';
+import { nameOf } from '@/lib/i18n/names';
 
 import { CaseEntry } from './CaseEntry';
 
@@ -24,7 +25,7 @@ interface Props {
 export const LogRow = memo(function LogRow({ entry, targetType }: Props): ReactElement {
   const { t } = useTranslation();
   const step = entry.step === 'hidden' && targetType === 'user' ? 'suspended' : entry.step;
-  const name = entry.authorName ?? t('posts.formerMember');
+  const name = nameOf(entry);
   const title = t(`moderation.steps.${step}`, { name });
   return <CaseEntry {...LOOKS[entry.step]} title={title} text={entry.text} at={entry.createdAt} />;
 });

@@ -15,6 +15,7 @@ import type { AuthorGroup } from '@/domain/posts/post';
 import { useNow } from '@/hooks/useNow';
 import { formatAge } from '@/lib/i18n/dates';
 import { dotted } from '@/lib/i18n/dotted';
+import { nameOf } from '@/lib/i18n/names';
 import { storePicture } from '@/lib/media';
 import { profileLink } from '@/lib/navigation';
 
@@ -30,7 +31,7 @@ interface Props {
 export function AuthorLine({ of, group, place, trailing }: Props): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const name = group?.name ?? of.authorName ?? t('posts.formerMember');
+  const name = group?.name ?? nameOf(of);
   const wasEdited = of.updatedAt > of.createdAt;
   const facts = dotted(place, formatAge(of.createdAt, now), wasEdited && t('posts.edited'));
   const link = group ? groupLink(group.id) : of.authorUserId && profileLink(of.authorUserId);
