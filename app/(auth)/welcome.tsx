@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LanguageChoice } from '@/components/forms/LanguageChoice';
-import { Points } from '@/components/onboarding/Points';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Logo } from '@/components/ui/Logo';
+import { Points } from '@/components/ui/Points';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';

@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/useAccount';
 import { useLiveList } from '@/hooks/useLiveList';
-import { useReadOnSight } from '@/hooks/useNotifications';
+import { useReadOnSight } from '@/hooks/useReadOnSight';
 import { notificationsSource } from '@/lib/api/notifications';
 import { goBack } from '@/lib/navigation';
 

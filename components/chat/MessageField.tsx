@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PermissionHint } from '@/components/device/PermissionHint';
 import { MessageBar } from '@/components/forms/MessageBar';
 import { ChosenPicture } from '@/components/pictures/ChosenPicture';
-import { PhotosRefused } from '@/components/pictures/PhotosRefused';
 import { IconButton } from '@/components/ui/IconButton';
 import { MESSAGE_LIMITS } from '@/domain/chat/message';
 import { useMessageDraft } from '@/hooks/useMessageDraft';
@@ -16,7 +16,7 @@ export function MessageField({ threadId }: { threadId: string }): ReactElement {
 
   return (
     <>
-      {picker.wasRefused && <PhotosRefused />}
+      {picker.wasRefused && <PermissionHint about="pictures" />}
       {draft.picture && (
         <ChosenPicture picture={draft.picture} number={1} onRemove={draft.detach} />
       )}

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionsButton } from '@/components/forms/OptionsButton';
 import type { MenuAction } from '@/components/ui/MenuRow';
+import { OptionsButton } from '@/components/ui/OptionsButton';
 import { partnerIn, type Thread } from '@/domain/chat/thread';
 import { groupLink } from '@/domain/groups/group';
 import { useAccount } from '@/hooks/useAccount';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionsButton } from '@/components/forms/OptionsButton';
 import { useReportAction } from '@/components/moderation/useReportAction';
 import type { MenuAction } from '@/components/ui/MenuRow';
+import { OptionsButton } from '@/components/ui/OptionsButton';
 import { useAccount } from '@/hooks/useAccount';
 import type { ShownComment } from '@/hooks/useComments';
 import { deleteComment } from '@/lib/api/comments';

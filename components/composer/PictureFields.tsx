@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PermissionHint } from '@/components/device/PermissionHint';
 import { ChosenPicture } from '@/components/pictures/ChosenPicture';
-import { PhotosRefused } from '@/components/pictures/PhotosRefused';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
@@ -28,7 +28,7 @@ export function PictureFields({ pictures, picker, remove }: Gallery): ReactEleme
           ))}
         </Row>
       )}
-      {picker.wasRefused && <PhotosRefused />}
+      {picker.wasRefused && <PermissionHint about="pictures" />}
       {room > 0 && (
         <Button
           variant="secondary"

@@ -9,15 +9,17 @@ import type { EventPost } from '@/domain/events/eventPost';
 import { useLiveList } from '@/hooks/useLiveList';
 import { attendeesSource } from '@/lib/api/events';
 import { nameOf } from '@/lib/i18n/names';
+import { openProfile } from '@/lib/navigation';
 
 interface Props {
   post: EventPost;
   state: 'accepted' | 'waitlisted';
-  onChoose: (userId: string) => void;
+  /** Called before a person's profile opens. */
+  onLeave: () => void;
 }
 
 /** The names of those who attend an event, or of those who wait, in the order of their answers. */
-export function Attendees({ post, state, onChoose }: Props): ReactElement {
+export function Attendees({ post, state, onLeave }: Props): ReactElement {
   const { t } = useTranslation();
   const list = useLiveList(attendeesSource(post.id, state));
   if (list.rows.length === 0) {
@@ -35,7 +37,10 @@ export function Attendees({ post, state, onChoose }: Props): ReactElement {
             name={nameOf(byline)}
             photoUrl={byline.authorPhotoUrl}
             subtitle={position > 0 ? t('events.position', { position }) : undefined}
-            onPress={() => onChoose(userId)}
+            onPress={() => {
+              onLeave();
+              openProfile(userId);
+            }}
           />
         );
       })}

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionsButton } from '@/components/forms/OptionsButton';
 import { MenuCard } from '@/components/ui/MenuCard';
+import { OptionsButton } from '@/components/ui/OptionsButton';
 import type { Membership } from '@/domain/groups/membership';
 import { nameOf } from '@/lib/i18n/names';
 

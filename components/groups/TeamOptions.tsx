@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionsButton } from '@/components/forms/OptionsButton';
 import type { MenuAction } from '@/components/ui/MenuRow';
+import { OptionsButton } from '@/components/ui/OptionsButton';
 import type { Team } from '@/domain/groups/team';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { deleteTeam } from '@/lib/api/groups';

@@ -1,10 +1,9 @@
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { showToast } from '@/lib/stores/toast';
+import { openWebsite } from '@/lib/openWebsite';
 
 export function WebsiteLink({ url }: { url: string }): ReactElement {
   const { t } = useTranslation();
@@ -15,7 +14,7 @@ export function WebsiteLink({ url }: { url: string }): ReactElement {
         tone="info"
         label={t('groups.page.website')}
         hint={url}
-        onPress={() => openURL(url).catch(() => showToast(t('kit.linkFailed'), 'danger'))}
+        onPress={() => openWebsite(url)}
       />
     </MenuCard>
   );

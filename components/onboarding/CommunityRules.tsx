@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Points } from './Points';
+import { Points } from '@/components/ui/Points';
 
 export function CommunityRules(): ReactElement {
   const { t } = useTranslation();

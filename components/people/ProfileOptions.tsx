@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionsButton } from '@/components/forms/OptionsButton';
 import { useReportAction } from '@/components/moderation/useReportAction';
+import { OptionsButton } from '@/components/ui/OptionsButton';
 import { fullName, type Profile } from '@/domain/accounts/user';
 import { useBlock } from '@/hooks/useBlock';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEventActions } from '@/components/events/useEventActions';
-import { OptionsButton } from '@/components/forms/OptionsButton';
 import { useReportAction } from '@/components/moderation/useReportAction';
 import { useEndSeries } from '@/components/series/useEndSeries';
 import type { MenuAction } from '@/components/ui/MenuRow';
+import { OptionsButton } from '@/components/ui/OptionsButton';
 import { mayManage, type Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/useAccount';
 import { useCloseScreen } from '@/hooks/useCloseScreen';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PermissionHint } from '@/components/device/PermissionHint';
 import { ProfileCard } from '@/components/people/ProfileCard';
-import { PhotosRefused } from '@/components/pictures/PhotosRefused';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
@@ -26,7 +26,7 @@ export function OwnProfileCard({ profile }: { profile: Profile }): ReactElement 
   );
   return (
     <ProfileCard profile={profile} photoBadge={camera}>
-      {photo.wasRefused && <PhotosRefused />}
+      {photo.wasRefused && <PermissionHint about="pictures" />}
       {photo.busy && (
         <Banner tone="info" icon="cloud-upload-outline" title={t('settings.photo.saving')} />
       )}

@@ -1,10 +1,8 @@
-import { openURL } from 'expo-linking';
 import { tokenize } from 'linkifyjs';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { showToast } from '@/lib/stores/toast';
+import { openWebsite } from '@/lib/openWebsite';
 
 import { Text, type StyledTextProps } from './Text';
 
@@ -16,9 +14,7 @@ interface Props extends Pick<StyledTextProps, 'variant' | 'tone'> {
 
 /** Selectable text in which web addresses, and no other kind of link, can be tapped. */
 export function LinkedText({ text, variant, tone }: Props): ReactElement {
-  const { t } = useTranslation();
   const tokens = useMemo(() => tokenize(text), [text]);
-  const open = (url: string) => openURL(url).catch(() => showToast(t('kit.linkFailed'), 'danger'));
 
   return (
     <Text selectable variant={variant} tone={tone}>
@@ -29,7 +25,7 @@ export function LinkedText({ text, variant, tone }: Props): ReactElement {
             role="link"
             variant={variant}
             tone={tone ?? 'primary'}
-            onPress={() => void open(token.toHref('https'))}
+            onPress={() => openWebsite(token.toHref('https'))}
             style={styles.link}
           >
             {token.v}

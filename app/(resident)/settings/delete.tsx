@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Points } from '@/components/onboarding/Points';
 import { ExportRow } from '@/components/rights/ExportRow';
 import { Button } from '@/components/ui/Button';
 import { MenuCard } from '@/components/ui/MenuCard';
+import { Points } from '@/components/ui/Points';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SwitchRow } from '@/components/ui/SwitchRow';

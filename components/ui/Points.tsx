@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Column';
-import { Decoration } from '@/components/ui/Decoration';
-import type { IconName } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
+import { Card } from './Card';
+import { Column } from './Column';
+import { Decoration } from './Decoration';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Row } from './Row';
+import { Text } from './Text';
 import type { Tone } from '@/constants/theme';
 
 interface Point {

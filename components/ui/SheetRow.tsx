@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 
-import { MenuRow } from '@/components/ui/MenuRow';
-import { Sheet } from '@/components/ui/Sheet';
+import { MenuRow } from './MenuRow';
+import { Sheet } from './Sheet';
 
 interface Props extends Omit<ComponentProps<typeof MenuRow>, 'onPress'> {
   children: (close: () => void) => ReactNode;

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { ActionSheet } from '@/components/ui/ActionSheet';
-import { IconButton } from '@/components/ui/IconButton';
-import type { MenuAction } from '@/components/ui/MenuRow';
+import { ActionSheet } from './ActionSheet';
+import { IconButton } from './IconButton';
+import type { MenuAction } from './MenuRow';
 
 interface Props {
   label: string;
