@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { EventGlance } from '@/components/events/EventGlance';
 import { Settled } from '@/components/help/Settled';
+import { PriceLine } from '@/components/market/PriceLine';
 import { AlertStatus } from '@/components/official/AlertStatus';
 import { PollBallot } from '@/components/polls/PollBallot';
 import { ThanksButton } from '@/components/thanks/ThanksButton';
@@ -44,6 +45,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
       <PostPictures post={post} />
       {isEvent(post) && <EventGlance post={post} />}
       {post.poll && <PollBallot post={post} poll={post.poll} />}
+      {post.market && <PriceLine post={post} item={post.market} />}
       {post.section === 'help' && <Settled post={post} />}
       <Row wrap spread style={styles.actions}>
         <ThanksButton post={post} />

@@ -1,3 +1,6 @@
+import { markPost } from '@/functions/src/posts/markPost';
+
+import { foundGroup } from '../support/groups';
 import { publish } from '../support/village';
 import { card, control, expect, fill, shown, tap, test } from './support/test';
 
@@ -49,4 +52,21 @@ test('the market is filtered by offer or search, category and free', async ({
   await tap(page, 'All categories');
   await tap(page, 'Furniture', 'radio');
   await expect(tiles).toHaveText([/Free sofa/]);
+});
+
+test('a shop’s own page shows the price and state of its items', async ({ village, phoneOf }) => {
+  const farmer = await village.resident('Vreni');
+  const shop = await foundGroup(farmer, { name: 'Farm shop', kind: 'business' });
+  const market = { priceRappen: 1250, isFree: false, category: 'food' };
+  const honey = await publish(farmer, {
+    type: 'marketOffer',
+    title: 'Honey',
+    authorGroupId: shop.id,
+    market,
+  });
+  await farmer.call(markPost, { postId: honey.id, mark: 'sold' });
+
+  const page = await phoneOf(farmer);
+  await page.goto(`/group/${shop.id}`);
+  await expect(card(page, 'Honey')).toContainText(/12\.50.*Sold/);
 });

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import type { MarketDetails } from '@/domain/market/market';
+import type { Post } from '@/domain/posts/post';
+import { priceText } from '@/lib/i18n/prices';
+
+import { ItemBadges } from './ItemBadges';
+
+export function PriceLine({ post, item }: { post: Post; item: MarketDetails }): ReactElement {
+  return (
+    <Row wrap spread>
+      <Text variant="title" tone={item.isFree ? 'success' : 'primary'}>
+        {priceText(item)}
+      </Text>
+      <ItemBadges post={post} state={item.state} />
+    </Row>
+  );
+}
