@@ -11,7 +11,7 @@ function fileAt(path: string): File {
   return new File(Paths.document, path);
 }
 
-function discard(entry: File | Directory): void {
+export function discard(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 

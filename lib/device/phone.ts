@@ -1,8 +1,15 @@
 import { openSettings } from 'expo-linking';
 
+import { clearCaches } from './caches';
 import { files, readPickedFile } from './files';
 import { shareFile } from './sharing';
 import type { Device } from './types';
 
 /** Entry points add the notifications, whose library Expo Go on Android cannot even import. */
-export const phone = { files, shareFile, readPickedFile, openSettings } satisfies Partial<Device>;
+export const phone = {
+  files,
+  shareFile,
+  clearCaches,
+  readPickedFile,
+  openSettings,
+} satisfies Partial<Device>;

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { SharedFile } from './types';
@@ -8,9 +8,12 @@ const APPLE_TYPES: Record<SharedFile['mimeType'], string> = {
   'application/json': 'public.json',
 };
 
+export const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
+
 /** The file stays in the system's cache, since the chosen app may read it after the sheet closes. */
 export async function shareFile({ name, mimeType, text }: SharedFile): Promise<void> {
-  const file = new File(Paths.cache, name);
+  sharedFolder().create({ idempotent: true });
+  const file = new File(sharedFolder(), name);
   file.write(text);
   await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType] });
 }

@@ -55,7 +55,8 @@ export async function signIn(phone: string, code: string): Promise<void> {
 export async function signOut(): Promise<void> {
   const folder = accountFolder(currentAccount().user.id);
   leave();
-  await Promise.all([signOutOfBackend(), services().device.files.remove(folder)]);
+  const { device } = services();
+  await Promise.all([signOutOfBackend(), device.files.remove(folder), device.clearCaches()]);
 }
 
 function enter(account: Account): void {

@@ -1,6 +1,8 @@
+import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 
 import { media } from '@/dev/app/phone/media';
+import { clearCaches } from '@/lib/device/caches';
 import { files } from '@/lib/device/files';
 import { secrets } from '@/lib/device/secrets';
 import { shareFile } from '@/lib/device/sharing';
@@ -60,8 +62,16 @@ describe('files', () => {
   test('the share sheet gets a file with its name, type and text', async () => {
     await shareFile({ name: 'agenda.ics', mimeType: 'text/calendar', text: 'BEGIN:VCALENDAR' });
     const [uri, { mimeType }] = shareAsync.mock.lastCall;
-    expect([uri, mimeType]).toEqual(['file:///cache/agenda.ics', 'text/calendar']);
+    expect([uri, mimeType]).toEqual(['file:///cache/shared/agenda.ics', 'text/calendar']);
     expect(disk.get(uri)).toBe('BEGIN:VCALENDAR');
+  });
+
+  test('clearing the caches removes what was shared, and the pictures', async () => {
+    const clearPictures = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+    await shareFile({ name: 'tilia.json', mimeType: 'application/json', text: 'all my data' });
+    await clearCaches();
+    expect([...disk.values()]).not.toContain('all my data');
+    expect(clearPictures).toHaveBeenCalled();
   });
 });
 

@@ -9,7 +9,7 @@ import { mediaOn } from './media';
 import { MomentPicker } from './MomentPicker';
 import { followOfflineMode } from './network';
 import { notifications } from './notifications';
-import { openSettings, readPickedFile, shareFile } from './system';
+import { clearCaches, openSettings, readPickedFile, shareFile } from './system';
 import { layOutTextAsOnPhones } from './text';
 
 const machine = machineServing(location.origin);
@@ -20,7 +20,15 @@ void openFiles().then((files) =>
   startDevApp(machine, {
     // Firebase's browser build takes no store of ours, so the session lies in localStorage.
     backend: connectEmulators(machine, browserLocalPersistence),
-    device: { files, notifications, shareFile, readPickedFile, openSettings, MomentPicker },
+    device: {
+      files,
+      notifications,
+      shareFile,
+      clearCaches,
+      readPickedFile,
+      openSettings,
+      MomentPicker,
+    },
     media: mediaOn(machine),
     push: { ...localPush(files), onReceive: (listener) => onSystemEvent('tilia:push', listener) },
   }),

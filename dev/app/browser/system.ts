@@ -9,6 +9,9 @@ export function shareFile({ name, mimeType, text }: SharedFile): Promise<void> {
   return Promise.resolve();
 }
 
+/** Downloads and the picture cache are the browser's own. */
+export async function clearCaches(): Promise<void> {}
+
 export function openSettings(): Promise<void> {
   window.alert('On a phone, this opens the system settings for Tilia.');
   return Promise.resolve();
