@@ -23,8 +23,10 @@ export function useGroupDirectory(kind: GroupKind | 'all', typed: string): Group
     nameOf,
   );
   const own = useSearchResults(typed, () => groupsSource(Object.keys(user.groups)), nameOf);
+  // Whichever list answers first can paint.
+  const ownRows = own.known ? own.rows : regional.rows.filter(isOwn);
   const rows = [
-    ...own.rows.filter((group) => kind === 'all' || group.kind === kind),
+    ...ownRows.filter((group) => kind === 'all' || group.kind === kind),
     ...regional.rows.filter((group) => !isOwn(group)),
   ];
   return { list: { ...regional, rows }, isOwn };
