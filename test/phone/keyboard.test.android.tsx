@@ -7,9 +7,10 @@ const report = (event, screenY) =>
   act(() => DeviceEventEmitter.emit(event, { endCoordinates: { screenY } }));
 
 test('content clears a keyboard that was already open, and gets all its room back', () => {
-  render(<AboveKeyboard key="first screen" />);
+  // An earlier screen.
+  render(<AboveKeyboard />).unmount();
   report('keyboardDidShow', 500);
-  screen.rerender(<AboveKeyboard key="next screen" spare={20} />);
+  render(<AboveKeyboard spare={20} />);
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: { height: 800 } } });
   expect(screen.root).toHaveStyle({ paddingBottom: 280 });
 
