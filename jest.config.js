@@ -16,7 +16,10 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     inNode('domain', ['domain']),
-    { ...inNode('server', ['server', 'rules']), setupFiles: ['<rootDir>/test/support/quietLog.ts'] },
+    {
+      ...inNode('server', ['server', 'rules']),
+      setupFiles: ['<rootDir>/test/support/quietLog.ts'],
+    },
     ...(existsSync(PHONE_PROJECTS) ? require(PHONE_PROJECTS) : []),
   ],
 };

@@ -20,7 +20,11 @@ export interface Region {
   municipalityNames: Record<string, string>;
 }
 
-export function regionOf(named: Pick<Region, 'id' | 'name'>, places: Place[], before?: Region): Region {
+export function regionOf(
+  named: Pick<Region, 'id' | 'name'>,
+  places: Place[],
+  before?: Region,
+): Region {
   const added = Object.fromEntries(places.map(({ id, name }) => [id, name]));
   const municipalityNames = { ...before?.municipalityNames, ...added };
   const municipalityIds = Object.entries(municipalityNames)

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
-import type { Notification } from '@/domain/notifications/notification';
 import { markNotificationsRead, unreadNotificationsSource } from '@/lib/api/notifications';
 import { inBackground } from '@/lib/failures';
 

@@ -12,7 +12,9 @@ export function ItemBadges({ post, state }: { post: Post; state: ItemState }): R
   const isWanted = post.type === 'marketSeek';
   return (
     <Row wrap gap="xs">
-      {post.authorGroup?.kind === 'business' && <StatusPill tone="teal" icon="storefront-outline" label={t('posts.business')} />}
+      {post.authorGroup?.kind === 'business' && (
+        <StatusPill tone="teal" icon="storefront-outline" label={t('posts.business')} />
+      )}
       {isWanted && <TypePill type={post.type} />}
       {state !== 'available' && (
         <StatusPill

@@ -22,7 +22,12 @@ export async function foundGroup(owner: Resident, fields: Partial<GroupInput> = 
   return input;
 }
 
-export async function formTeam(admin: Resident, groupId: string, members: Resident[], name = 'Committee') {
+export async function formTeam(
+  admin: Resident,
+  groupId: string,
+  members: Resident[],
+  name = 'Committee',
+) {
   const id = randomUUID();
   await admin.call(saveTeam, { id, groupId, name, add: members.map((member) => member.id) });
   return { id, groupId, name };

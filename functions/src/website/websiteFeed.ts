@@ -30,14 +30,17 @@ export const websiteFeed = secretFeed<string>('websiteFeed', 'group', {
   ...Object.fromEntries(LANGUAGES.map((language) => [`${language}.rss`, rssIn(language)])),
 });
 
-export const websiteLinks = residentCall(websiteLinksCall, async ({ groupId, rotate }, { user, services }) => {
-  refuseUnless(mayInGroup(user, groupId, 'administer'), 'forbidden');
-  const { name } = await readGroup(groupId);
-  const key = await feedKeyOf({ kind: 'group', ownerId: groupId }, rotate ?? false);
-  const urlOf = (file: string): string => websiteFeed.urlOf(services, key, file);
-  return {
-    calendarUrl: urlOf('events.ics'),
-    rssUrl: urlOf(`${user.language}.rss`),
-    iframe: iframeFor(urlOf(`${user.language}.html`), name),
-  };
-});
+export const websiteLinks = residentCall(
+  websiteLinksCall,
+  async ({ groupId, rotate }, { user, services }) => {
+    refuseUnless(mayInGroup(user, groupId, 'administer'), 'forbidden');
+    const { name } = await readGroup(groupId);
+    const key = await feedKeyOf({ kind: 'group', ownerId: groupId }, rotate ?? false);
+    const urlOf = (file: string): string => websiteFeed.urlOf(services, key, file);
+    return {
+      calendarUrl: urlOf('events.ics'),
+      rssUrl: urlOf(`${user.language}.rss`),
+      iframe: iframeFor(urlOf(`${user.language}.html`), name),
+    };
+  },
+);

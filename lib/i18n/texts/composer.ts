@@ -15,7 +15,13 @@ export const composer = {
   body: { en: 'Text', de: 'Text', fr: 'Texte', it: 'Testo' },
   visibility: { en: 'Who sees it', de: 'Wer sieht es', fr: 'Qui la voit', it: 'Chi lo vede' },
   visibilities: {
-"groups": {"en": "My groups", "de": "Meine Gruppen", "fr": "Mes groupes", "it": "I miei gruppi"}, "groupInternal": {"en": "Members only", "de": "Nur Mitglieder", "fr": "Membres seulement", "it": "Solo membri"},
+    groups: { en: 'My groups', de: 'Meine Gruppen', fr: 'Mes groupes', it: 'I miei gruppi' },
+    groupInternal: {
+      en: 'Members only',
+      de: 'Nur Mitglieder',
+      fr: 'Membres seulement',
+      it: 'Solo membri',
+    },
     municipality: {
       en: 'My municipality',
       de: 'Meine Gemeinde',
@@ -30,7 +36,24 @@ export const composer = {
     },
   },
   readers: {
-"groups": {"en": "Only the members of the groups that you choose.", "de": "Nur die Mitglieder der Gruppen, die Sie wählen.", "fr": "Seulement les membres des groupes que vous choisissez.", "it": "Solo i membri dei gruppi che sceglie."}, "groupInternal": {"en": "Only members of {{group}}.", "de": "Nur Mitglieder von {{group}}.", "fr": "Seulement les membres de {{group}}.", "it": "Solo i membri di {{group}}."}, "membersToo": {"en": "Members of {{group}} see it wherever they live.", "de": "Mitglieder von {{group}} sehen es, wo immer sie wohnen.", "fr": "Les membres de {{group}} la voient où qu’ils habitent.", "it": "I membri di {{group}} lo vedono ovunque abitino."},
+    groups: {
+      en: 'Only the members of the groups that you choose.',
+      de: 'Nur die Mitglieder der Gruppen, die Sie wählen.',
+      fr: 'Seulement les membres des groupes que vous choisissez.',
+      it: 'Solo i membri dei gruppi che sceglie.',
+    },
+    groupInternal: {
+      en: 'Only members of {{group}}.',
+      de: 'Nur Mitglieder von {{group}}.',
+      fr: 'Seulement les membres de {{group}}.',
+      it: 'Solo i membri di {{group}}.',
+    },
+    membersToo: {
+      en: 'Members of {{group}} see it wherever they live.',
+      de: 'Mitglieder von {{group}} sehen es, wo immer sie wohnen.',
+      fr: 'Les membres de {{group}} la voient où qu’ils habitent.',
+      it: 'I membri di {{group}} lo vedono ovunque abitino.',
+    },
     municipality: {
       en: 'Only people who live in {{municipality}}.',
       de: 'Nur wer in {{municipality}} wohnt.',
@@ -58,5 +81,18 @@ export const composer = {
     fr: 'Vérifiez les champs signalés.',
     it: 'Controlli i campi segnalati.',
   },
-"author": {"en": "Write as", "de": "Schreiben als", "fr": "Écrire en tant que", "it": "Scrivi come"}, "groups": {"en": "Which groups", "de": "Welche Gruppen", "fr": "Quels groupes", "it": "Quali gruppi"}, "onWebsite": {"en": "Also on our website", "de": "Auch auf unserer Website", "fr": "Aussi sur notre site web", "it": "Anche sul nostro sito"}, "onWebsiteHint": {"en": "Anyone on the internet can then read its title and text. Comments stay in Tilia.", "de": "Titel und Text sind dann für alle im Internet lesbar. Kommentare bleiben in Tilia.", "fr": "Tout le monde pourra lire son titre et son texte sur Internet. Les commentaires restent dans Tilia.", "it": "Titolo e testo saranno leggibili da chiunque in Internet. I commenti restano in Tilia."},
+  author: { en: 'Write as', de: 'Schreiben als', fr: 'Écrire en tant que', it: 'Scrivi come' },
+  groups: { en: 'Which groups', de: 'Welche Gruppen', fr: 'Quels groupes', it: 'Quali gruppi' },
+  onWebsite: {
+    en: 'Also on our website',
+    de: 'Auch auf unserer Website',
+    fr: 'Aussi sur notre site web',
+    it: 'Anche sul nostro sito',
+  },
+  onWebsiteHint: {
+    en: 'Anyone on the internet can then read its title and text. Comments stay in Tilia.',
+    de: 'Titel und Text sind dann für alle im Internet lesbar. Kommentare bleiben in Tilia.',
+    fr: 'Tout le monde pourra lire son titre et son texte sur Internet. Les commentaires restent dans Tilia.',
+    it: 'Titolo e testo saranno leggibili da chiunque in Internet. I commenti restano in Tilia.',
+  },
 } as const satisfies Texts;

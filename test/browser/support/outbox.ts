@@ -1,5 +1,5 @@
 import { initializeApp } from 'firebase-admin/app';
-import { latestSmsCode, recorded } from '@/dev/functions/outbox';
+import { recorded } from '@/dev/functions/outbox';
 
 initializeApp();
 
