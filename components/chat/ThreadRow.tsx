@@ -62,7 +62,7 @@ export const ThreadRow = memo(function ThreadRow({ thread, unread, muted }: Prop
           <Text variant="strong" numberOfLines={2} style={styles.wide}>
             {title}
           </Text>
-          <Text variant="caption" tone={unread > 0 ? 'primary' : 'quiet'}>
+          <Text variant="caption" tone={unread > 0 ? 'primary' : 'quiet'} style={styles.time}>
             {time}
           </Text>
         </Row>
@@ -85,5 +85,6 @@ export const ThreadRow = memo(function ThreadRow({ thread, unread, muted }: Prop
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: spacing.xs },
+  time: { flexShrink: 0 },
   wide: { flex: 1 },
 });

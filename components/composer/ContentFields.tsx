@@ -21,6 +21,7 @@ export function ContentFields({ control }: ComposerPart): ReactElement {
     <>
       <ScopeField control={control} />
       <FormText control={control} name="title" label={titleLabel} limit={POST_LIMITS.title} />
+      {type === 'poll' && <PollFields control={control} />}
       <FormText
         control={control}
         name="body"
@@ -30,7 +31,6 @@ export function ContentFields({ control }: ComposerPart): ReactElement {
       />
       {type === 'news' && <AlertFields control={control} />}
       {type === 'event' && <EventFields control={control} />}
-      {type === 'poll' && <PollFields control={control} />}
       {SECTION_OF[type] === 'market' && <MarketFields control={control} />}
     </>
   );

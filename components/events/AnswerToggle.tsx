@@ -19,6 +19,7 @@ export function AnswerToggle({ postId, of }: { postId: string; of: Attending }):
   const mustWait = state !== 'accepted' && placesLeft(event) === 0;
   return (
     <ChoiceChips
+      grow
       label={t('events.yourAnswer')}
       hint={mustWait ? t(`events.waitlistHints.${state}`) : undefined}
       options={[

@@ -13,6 +13,7 @@ export function LanguageChoice({
   const { t } = useTranslation();
   return (
     <ChoiceChips
+      grow
       label={t('onboarding.language')}
       options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
       value={currentLanguage()}

@@ -7,6 +7,7 @@ import { TypeFilter } from '@/components/posts/TypeFilter';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import { spacing } from '@/constants/theme';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import type { MarketFilter } from '@/lib/api/market';
 
 import { useCategoryOptions } from './useCategoryOptions';
@@ -20,27 +21,38 @@ export function MarketFilters({ value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const [isChoosing, setChoosing] = useState(false);
   const categories = useCategoryOptions();
+  // The filters stay in view, so with large text they share one line.
+  const isCramped = useIsCramped();
+  const more = (
+    <>
+      <Chip
+        icon="chevron-down"
+        label={t(`market.categories.${value.category}`)}
+        onPress={() => setChoosing(true)}
+      />
+      <Chip
+        icon="gift-outline"
+        role="checkbox"
+        label={t('market.free')}
+        selected={value.onlyFree}
+        onPress={() => onChange({ ...value, onlyFree: !value.onlyFree })}
+      />
+    </>
+  );
   return (
     <>
       <TypeFilter
         section="market"
         value={value.type}
         onChange={(type) => onChange({ ...value, type })}
-      />
-      <Row wrap style={styles.more}>
-        <Chip
-          icon="chevron-down"
-          label={t(`market.categories.${value.category}`)}
-          onPress={() => setChoosing(true)}
-        />
-        <Chip
-          icon="gift-outline"
-          role="checkbox"
-          label={t('market.free')}
-          selected={value.onlyFree}
-          onPress={() => onChange({ ...value, onlyFree: !value.onlyFree })}
-        />
-      </Row>
+      >
+        {isCramped && more}
+      </TypeFilter>
+      {!isCramped && (
+        <Row wrap style={styles.more}>
+          {more}
+        </Row>
+      )}
       <ChoiceSheet<MarketFilter['category']>
         visible={isChoosing}
         onClose={() => setChoosing(false)}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Column } from '@/components/ui/Column';
+import { Decoration } from '@/components/ui/Decoration';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
@@ -21,7 +22,9 @@ interface Props {
 export function CaseEntry({ icon, tone, title, text, at }: Props): ReactElement {
   return (
     <Row gap="md">
-      <IconTile icon={icon} tone={tone} round />
+      <Decoration>
+        <IconTile icon={icon} tone={tone} round />
+      </Decoration>
       <Column grow>
         {!!title && <Text variant="strong">{title}</Text>}
         {text !== '' && <Text>{text}</Text>}

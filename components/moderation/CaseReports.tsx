@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { LiveRows } from '@/components/lists/LiveRows';
 import { Column } from '@/components/ui/Column';
 import type { Report } from '@/domain/moderation/report';
+import { useAccount } from '@/hooks/useAccount';
 import { useLiveList } from '@/hooks/useLiveList';
 import { reportsSource } from '@/lib/api/moderation';
+import { readReason } from '@/lib/i18n/reportReason';
 
 import { CaseEntry } from './CaseEntry';
 import { EvidenceCard } from './EvidenceCard';
@@ -18,11 +20,12 @@ interface RowProps {
 
 const ReportRow = memo(function ReportRow({ report, previous }: RowProps): ReactElement {
   const { evidence, state, reason, createdAt } = report;
+  const { topic, details } = readReason(reason, useAccount().user.language);
   const tone = state === 'open' ? 'warm' : 'neutral';
   return (
     <Column gap="md">
       {!dequal(evidence, previous?.evidence) && <EvidenceCard evidence={evidence} />}
-      <CaseEntry icon="flag-outline" tone={tone} text={reason} at={createdAt} />
+      <CaseEntry icon="flag-outline" tone={tone} title={topic} text={details} at={createdAt} />
     </Column>
   );
 });

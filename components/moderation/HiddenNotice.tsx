@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { caseIdOf } from '@/domain/moderation/case';
 import { decisionLink } from '@/domain/moderation/decision';
 import type { Target } from '@/domain/moderation/report';
+import { useIsCramped } from '@/hooks/useIsCramped';
 
 import { wordingFor } from './wording';
 
@@ -18,12 +19,14 @@ interface Props extends Target {
 export function HiddenNotice({ explained, ...target }: Props): ReactElement {
   const { t } = useTranslation();
   const explain = (): void => router.navigate(decisionLink(caseIdOf(target)));
+  // A suspension stays above every tab, where it must leave room for the list.
+  const isBrief = useIsCramped() && !explained;
   return (
     <Banner
       tone="warm"
       icon="shield-outline"
       title={t(`decisions.hidden.${target.targetType}`)}
-      hint={t(`decisions.effect.${wordingFor(target)}`)}
+      hint={isBrief ? undefined : t(`decisions.effect.${wordingFor(target)}`)}
       action={explained ? undefined : { label: t('decisions.why'), onPress: explain }}
     />
   );

@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { radius } from '@/constants/theme';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useTheme } from '@/hooks/useTheme';
 import { dotted } from '@/lib/i18n/dotted';
 
@@ -20,6 +21,7 @@ interface Props {
 export function VoteButton({ label, percent, isChosen, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const { tones, border } = useTheme();
+  const isCramped = useIsCramped();
   const share = percent !== undefined && t('polls.percent', { percent });
   const tone = isChosen ? 'primary' : 'quiet';
   return (
@@ -33,9 +35,9 @@ export function VoteButton({ label, percent, isChosen, onPress }: Props): ReactE
       <View
         style={[styles.bar, { width: `${percent ?? 0}%`, backgroundColor: tones.primary.tint }]}
       />
-      <Row style={styles.content}>
+      <Row wrap={isCramped} style={styles.content}>
         <Icon name={isChosen ? 'checkmark-circle' : 'ellipse-outline'} size={22} tone={tone} />
-        <Text bold={isChosen} style={styles.label}>
+        <Text bold={isChosen} style={isCramped ? styles.ownLine : styles.label}>
           {label}
         </Text>
         <Text variant="small" tone={tone} bold>
@@ -51,4 +53,5 @@ const styles = StyleSheet.create({
   bar: { position: 'absolute', top: 0, bottom: 0, left: 0 },
   content: { padding: 12 },
   label: { flex: 1 },
+  ownLine: { flexGrow: 1, flexBasis: '80%' },
 });

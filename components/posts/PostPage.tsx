@@ -41,7 +41,7 @@ export function PostPage({ post }: { post: Post }): ReactElement {
       {post.section === 'help' && <Settled post={post} changeable={mayManage(user, post)} />}
       {post.alert?.allClear === false && mayManage(user, post) && <AllClearButton post={post} />}
       <ContactButton post={post} />
-      <ThanksButton post={post} />
+      {post.status !== 'hidden' && <ThanksButton post={post} />}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FilterChips } from '@/components/ui/FilterChips';
@@ -8,7 +8,7 @@ import { useTypeOptions } from './useTypeOptions';
 
 export type TypeChoice = PostType | 'all';
 
-interface Props {
+interface Props extends PropsWithChildren {
   section: Section;
   value: TypeChoice;
   onChange: (type: TypeChoice) => void;

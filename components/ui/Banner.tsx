@@ -6,6 +6,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import type { Action } from './Button';
 import { Column } from './Column';
+import { Decoration } from './Decoration';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Tappable } from './Tappable';
@@ -24,7 +25,9 @@ export function Banner({ tone, icon, title, hint, action }: Props): ReactElement
   return (
     <Row wrap style={[styles.banner, { backgroundColor: theme.tones[tone].tint }]}>
       <Row role="status" aria-live="polite" style={styles.message}>
-        <Icon name={icon} size={22} tone={tone} />
+        <Decoration>
+          <Icon name={icon} size={22} tone={tone} />
+        </Decoration>
         <Column grow>
           <Text variant="small" tone={tone} bold>
             {title}

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { inkOf, radius, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
+import { Decoration } from './Decoration';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -63,7 +64,11 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={inkOf(theme, tone)} />
       ) : (
-        icon && <Icon name={icon} size={compact ? 18 : 20} tone={tone} />
+        icon && (
+          <Decoration>
+            <Icon name={icon} size={compact ? 18 : 20} tone={tone} />
+          </Decoration>
+        )
       )}
       <Text variant={compact ? 'small' : 'body'} tone={tone} bold centered>
         {label}

@@ -15,6 +15,8 @@ interface Props extends Action {
   selected?: boolean;
   role?: 'checkbox' | 'radio';
   disabled?: boolean;
+  /** Takes its share of the line's spare width. */
+  grow?: boolean;
 }
 
 export function Chip({
@@ -24,6 +26,7 @@ export function Chip({
   selected,
   role = 'checkbox',
   disabled,
+  grow,
 }: Props): ReactElement {
   const theme = useTheme();
   const colors = selected
@@ -36,7 +39,7 @@ export function Chip({
       aria-checked={selected}
       onPress={() => onPress()}
       disabled={disabled}
-      style={[styles.chip, colors]}
+      style={[styles.chip, grow && styles.grow, colors]}
     >
       {icon && <Icon name={icon} size={16} tone={selected ? 'onPrimary' : 'primary'} />}
       <Text variant="small" tone={selected ? 'onPrimary' : undefined} bold>
@@ -58,4 +61,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.xl,
     borderWidth: 1,
   },
+  grow: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

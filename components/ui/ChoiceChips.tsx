@@ -8,7 +8,7 @@ export function ChoiceChips<T>({
   error,
   hint,
   ...choice
-}: ChoiceProps<T> & FieldTexts): ReactElement {
+}: ChoiceProps<T> & FieldTexts & { grow?: boolean }): ReactElement {
   return (
     <Field label={choice.label} error={error} hint={hint}>
       <RadioChips {...choice} wrap />

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 
 import { useIsCramped } from '@/hooks/useIsCramped';
 
-/** A tile or an avatar beside words. It leaves where large text needs its room. */
+/** An icon or an avatar beside words. It leaves where large text needs its room. */
 export function Decoration({ children }: PropsWithChildren): ReactNode {
   return useIsCramped() ? null : children;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
+import { useIsCramped } from '@/hooks/useIsCramped';
 
 import { Column } from './Column';
 import { IconButton } from './IconButton';
@@ -30,6 +31,8 @@ export function Header({
   const { t } = useTranslation();
   const isNarrow = useWindowDimensions().width < sizes.narrow;
 
+  const largeVariant = isNarrow ? 'heading' : 'title';
+  const compactVariant = useIsCramped() ? 'strong' : 'heading';
   const back = onBack && <IconButton icon="chevron-back" label={t('kit.back')} onPress={onBack} />;
   const buttons = (
     <Row gap={isNarrow ? 'xs' : 'sm'} style={styles.actions}>
@@ -39,7 +42,7 @@ export function Header({
   const heading = !!title && (
     <Text
       role="heading"
-      variant={large && !isNarrow ? 'title' : 'heading'}
+      variant={large ? largeVariant : compactVariant}
       numberOfLines={2}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
     >

@@ -6,15 +6,24 @@ import { Row } from './Row';
 
 interface Props<T> extends ChoiceProps<T> {
   wrap?: boolean;
+  grow?: boolean;
 }
 
-export function RadioChips<T>({ label, options, value, onChange, wrap }: Props<T>): ReactElement {
+export function RadioChips<T>({
+  label,
+  options,
+  value,
+  onChange,
+  wrap,
+  grow,
+}: Props<T>): ReactElement {
   return (
     <Row role="radiogroup" aria-label={label} wrap={wrap}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
           role="radio"
+          grow={grow}
           label={option.label}
           icon={option.icon}
           selected={option.value === value}

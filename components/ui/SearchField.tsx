@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { radius, sizes, spacing, typography } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
+import { Decoration } from './Decoration';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { inputColors } from './inputColors';
@@ -26,7 +27,9 @@ export function SearchField({ label, placeholder = label, ...input }: Props): Re
 
   return (
     <Row style={[styles.box, inputColors(theme, { isFocused })]}>
-      <Icon name="search-outline" tone="quiet" />
+      <Decoration>
+        <Icon name="search-outline" tone="quiet" />
+      </Decoration>
       <TextInput
         {...input}
         role="searchbox"

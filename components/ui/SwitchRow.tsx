@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { radius, sizes, spacing } from '@/constants/theme';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useSpring } from '@/hooks/useMotion';
 import { useTheme } from '@/hooks/useTheme';
 
+import { Row } from './Row';
 import { RowTexts } from './RowTexts';
 import { Tappable } from './Tappable';
 
@@ -21,6 +23,7 @@ interface Props {
 /** The whole row is the switch. The system's own would be a second control nested inside it. */
 export function SwitchRow({ label, hint, value, onChange, disabled }: Props): ReactElement {
   const theme = useTheme();
+  const isCramped = useIsCramped();
   const translateX = useSpring(value ? THUMB_TRAVEL : 0);
   return (
     <Tappable
@@ -32,7 +35,9 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: Props): Re
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <RowTexts title={label} hint={hint} />
+      <Row style={isCramped ? styles.ownLine : styles.texts}>
+        <RowTexts title={label} hint={hint} />
+      </Row>
       <View
         style={[
           styles.track,
@@ -53,11 +58,16 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    alignContent: 'center',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
     minHeight: sizes.control,
     paddingVertical: spacing.sm,
     opacity: 1,
   },
+  texts: { flex: 1 },
+  ownLine: { width: '100%' },
   track: { width: 50, padding: 3, borderRadius: radius.full },
   thumb: { width: 24, height: 24, borderRadius: radius.full },
   locked: { opacity: 0.45 },

@@ -37,7 +37,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
   bold: { fontWeight: '600' },
 });

@@ -31,7 +31,7 @@ export function ZoneImport({ groupId, zoneId }: ZoneOfGroup): ReactElement {
       actions={
         <>
           <IconButton
-            icon="pencil-outline"
+            icon="create-outline"
             label={t('waste.rename')}
             onPress={() => setRenaming(true)}
           />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CopyCard } from '@/components/forms/CopyCard';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { useSecretLinks } from '@/hooks/useSecretLinks';
@@ -17,9 +18,9 @@ export function WebsiteSetup({ groupId }: { groupId: string }): ReactElement {
   });
   return (
     <ScrollBody>
-      <Text tone="quiet">{t('website.explanation')}</Text>
       {links ? (
         <>
+          <Text tone="quiet">{t('website.explanation')}</Text>
           {(['iframe', 'calendarUrl', 'rssUrl'] as const).map((kind) => (
             <CopyCard
               key={kind}
@@ -31,7 +32,14 @@ export function WebsiteSetup({ groupId }: { groupId: string }): ReactElement {
           <Button variant="danger" label={t('website.replace')} busy={busy} onPress={replace} />
         </>
       ) : (
-        <Button icon="link" label={t('website.show')} busy={busy} onPress={show} />
+        <>
+          <EmptyState
+            icon="globe-outline"
+            title={t('website.intro')}
+            hint={t('website.explanation')}
+          />
+          <Button icon="link" label={t('website.show')} busy={busy} onPress={show} />
+        </>
       )}
     </ScrollBody>
   );

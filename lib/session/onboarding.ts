@@ -1,3 +1,4 @@
+import { signUpDetails } from '@/domain/accounts/signIn';
 import { requestCode } from '@/lib/api/accounts';
 import { currentLanguage } from '@/lib/i18n';
 import { useSignUp } from '@/lib/stores/signUp';
@@ -6,7 +7,9 @@ import { signIn } from './session';
 
 export function sendCode(): Promise<void> {
   const { isNew, phone, ...details } = useSignUp.getState();
-  return requestCode({ ...(isNew && details), phone, language: currentLanguage() });
+  // A link can open a late step. Without the earlier answers, it can only be a sign-in.
+  const signsUp = isNew && signUpDetails.safeParse(details).success;
+  return requestCode({ ...(signsUp && details), phone, language: currentLanguage() });
 }
 
 export async function proveCode(code: string): Promise<void> {

@@ -13,7 +13,7 @@ export interface SignUpAnswers {
 
 /** What has been answered so far, so that going back a step loses nothing. */
 export const useSignUp = create<SignUpAnswers>(() => ({
-  isNew: false,
+  isNew: true,
   firstName: '',
   lastName: '',
   postalCode: '',

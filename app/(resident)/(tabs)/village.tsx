@@ -22,6 +22,7 @@ export default function VillageScreen(): ReactElement {
       <ScrollBody>
         <WelcomeCard />
         <MenuCard>
+          {moderates(user) && <QueueEntry />}
           <MenuRow
             icon="flag-outline"
             label={t('groups.title')}
@@ -48,7 +49,6 @@ export default function VillageScreen(): ReactElement {
         </MenuCard>
         <NextCollections />
         <MenuCard>
-          {moderates(user) && <QueueEntry />}
           <MenuRow
             icon="settings-outline"
             label={t('settings.title')}

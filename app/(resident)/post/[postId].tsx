@@ -23,7 +23,7 @@ export default function PostScreen(): ReactElement {
   const isHidden = post.status === 'hidden';
   return (
     <Screen
-      title={t(`posts.types.${post.type}`)}
+      title={t(post.alert ? 'official.alert' : `posts.types.${post.type}`)}
       onBack={goBack}
       actions={<PostOptions post={post} />}
       footer={!isHidden && <CommentBar postId={post.id} />}

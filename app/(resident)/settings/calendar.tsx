@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { SubscriptionLink } from '@/components/events/SubscriptionLink';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { Text } from '@/components/ui/Text';
 import { useSecretLinks } from '@/hooks/useSecretLinks';
 import { calendarLink } from '@/lib/api/calendars';
 import { goBack } from '@/lib/navigation';
@@ -27,7 +27,11 @@ export default function CalendarSettingsScreen(): ReactElement {
   return (
     <Screen title={t('calendars.subscription')} onBack={goBack}>
       <ScrollBody>
-        <Text tone="quiet">{t('calendars.explanation')}</Text>
+        <EmptyState
+          icon="sync-outline"
+          title={t('calendars.intro')}
+          hint={t('calendars.explanation')}
+        />
         {url ? (
           <SubscriptionLink url={url} />
         ) : (

@@ -77,4 +77,10 @@ export const calendars = {
     fr: 'L’ancien lien cesse aussitôt de fonctionner. Votre calendrier aura besoin du nouveau.',
     it: 'Il vecchio link smette subito di funzionare. Al suo calendario servirà quello nuovo.',
   },
+  intro: {
+    en: 'Tilia in your own calendar',
+    de: 'Tilia in Ihrem Kalender',
+    fr: 'Tilia dans votre calendrier',
+    it: 'Tilia nel suo calendario',
+  },
 } as const satisfies Texts;

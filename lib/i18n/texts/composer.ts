@@ -9,7 +9,12 @@ export const composer = {
     it: 'Modifica il post',
   },
   section: { en: 'Where', de: 'Wo', fr: 'Où', it: 'Dove' },
-  type: { en: 'What', de: 'Was', fr: 'Quoi', it: 'Cosa' },
+  type: {
+    en: 'Kind of post',
+    de: 'Art des Beitrags',
+    fr: 'Type de publication',
+    it: 'Tipo di post',
+  },
   title: { en: 'Title', de: 'Titel', fr: 'Titre', it: 'Titolo' },
   question: { en: 'Question', de: 'Frage', fr: 'Question', it: 'Domanda' },
   body: { en: 'Text', de: 'Text', fr: 'Texte', it: 'Testo' },

@@ -64,7 +64,7 @@ export const groupAdmin = {
   requested: {
     title: {
       en: 'Requests to join',
-      de: 'Beitrittsanfragen',
+      de: 'Beitritts\u00adanfragen',
       fr: 'Demandes d’adhésion',
       it: 'Richieste di adesione',
     },

@@ -58,4 +58,5 @@ export const official = {
     it: 'Seconda lingua',
   },
   noSecondLanguage: { en: 'None', de: 'Keine', fr: 'Aucune', it: 'Nessuna' },
+  alert: { en: 'Alert', de: 'Warnung', fr: 'Alerte', it: 'Allerta' },
 } as const satisfies Texts;

@@ -190,10 +190,10 @@ export const onboarding = {
       it: 'Invia un nuovo codice',
     },
     resendIn: {
-      en: 'New code in {{seconds, number}} s',
-      de: 'Neuer Code in {{seconds, number}} s',
-      fr: 'Nouveau code dans {{seconds, number}} s',
-      it: 'Nuovo codice tra {{seconds, number}} s',
+      en: 'New code in {{seconds, number}}\u00a0s',
+      de: 'Neuer Code in {{seconds, number}}\u00a0s',
+      fr: 'Nouveau code dans {{seconds, number}}\u00a0s',
+      it: 'Nuovo codice tra {{seconds, number}}\u00a0s',
     },
   },
 } as const satisfies Texts;

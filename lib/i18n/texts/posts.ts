@@ -68,7 +68,7 @@ export const posts = {
       it: 'Offro aiuto',
     },
     marketOffer: { en: 'Offer', de: 'Angebot', fr: 'Offre', it: 'Offro' },
-    marketSeek: { en: 'Wanted', de: 'Gesucht', fr: 'Recherche', it: 'Cerco' },
+    marketSeek: { en: 'Wanted', de: 'Gesucht', fr: 'Demande', it: 'Cerco' },
   },
   business: { en: 'Business', de: 'Gewerbe', fr: 'Commerce', it: 'Azienda' },
   thanks_zero: { en: 'Thanks', de: 'Danke', fr: 'Merci', it: 'Grazie' },

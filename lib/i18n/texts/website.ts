@@ -75,4 +75,10 @@ export const website = {
     fr: 'Les trois adresses cessent aussitôt de fonctionner. Vous mettrez ensuite les nouvelles sur votre site.',
     it: 'I tre indirizzi smettono subito di funzionare. Dovrà poi mettere quelli nuovi sul sito.',
   },
+  intro: {
+    en: 'Your news on your own website',
+    de: 'Ihre Neuigkeiten auf Ihrer Website',
+    fr: 'Vos actualités sur votre site',
+    it: 'Le sue notizie sul suo sito',
+  },
 } as const satisfies Texts;
