@@ -41,7 +41,7 @@ export const ItemTile = memo(function ItemTile({ post }: { post: Post }): ReactE
             <Image
               source={picture}
               recyclingKey={picture}
-              alt={post.title}
+              accessibilityLabel=""
               style={StyleSheet.absoluteFill}
             />
           )}

@@ -20,7 +20,7 @@ export function ChosenPicture({ picture, number, onRemove }: Props): ReactElemen
     <View style={styles.frame}>
       <Image
         source={pictureUri(picture)}
-        alt={t('pictures.numbered', { number })}
+        accessibilityLabel={t('pictures.numbered', { number })}
         style={styles.thumbnail}
       />
       <View style={styles.remove}>
