@@ -7,6 +7,7 @@ import { AuthorField } from '@/components/composer/AuthorField';
 import { ContentFields } from '@/components/composer/ContentFields';
 import { PictureFields } from '@/components/composer/PictureFields';
 import { TypeFields } from '@/components/composer/TypeFields';
+import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -39,6 +40,7 @@ export default function ComposerScreen(): ReactElement {
         />
       }
     >
+      <SuspensionNotice />
       <ScrollBody>
         {!isEdit && <TypeFields control={control} />}
         {!isEdit && <AuthorField control={control} />}

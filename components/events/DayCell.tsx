@@ -10,6 +10,8 @@ import { formatMoment } from '@/lib/i18n/dates';
 import { dotted } from '@/lib/i18n/dotted';
 
 const MAX_DOTS = 3;
+/** Any larger, and the numbers of a week would run into each other. */
+const MAX_TEXT_SCALE = 1.6;
 
 interface Props {
   day: number;
@@ -35,7 +37,11 @@ export function DayCell({ day, eventCount, isToday, isChosen, onPress }: Props):
         isChosen && { backgroundColor: primary },
       ]}
     >
-      <Text tone={isChosen ? 'onPrimary' : undefined} bold={isToday || eventCount > 0}>
+      <Text
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        tone={isChosen ? 'onPrimary' : undefined}
+        bold={isToday || eventCount > 0}
+      >
         {formatMoment(day, 'dayOfMonth')}
       </Text>
       <View style={styles.dots}>

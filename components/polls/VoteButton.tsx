@@ -37,7 +37,11 @@ export function VoteButton({ label, percent, isChosen, onPress }: Props): ReactE
       />
       <Row wrap={isCramped} style={styles.content}>
         <Icon name={isChosen ? 'checkmark-circle' : 'ellipse-outline'} size={22} tone={tone} />
-        <Text bold={isChosen} style={isCramped ? styles.ownLine : styles.label}>
+        <Text
+          variant={isCramped ? 'small' : 'body'}
+          bold={isChosen}
+          style={isCramped ? styles.ownLine : styles.label}
+        >
           {label}
         </Text>
         <Text variant="small" tone={tone} bold>
