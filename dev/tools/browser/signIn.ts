@@ -1,16 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { recorded } from '@/dev/functions/outbox';
-import { parseMobileNumber } from '@/functions/src/accounts/phoneNumbers';
-import { DEFAULT_SMS_POLICY } from '@/functions/src/core/services';
+import { latestSmsCode } from '@/dev/functions/outbox';
+import { internationalNumber } from '@/functions/src/accounts/phoneNumbers';
 
 /** On the screen that asks for the number: asks for a code, and returns it. */
 export async function askForCode(page: Page, phone: string): Promise<string> {
   await page.getByRole('textbox', { name: 'Mobile number' }).fill(phone);
   await page.getByRole('button', { name: 'Send code' }).click();
   await page.getByRole('textbox', { name: 'SMS code' }).waitFor();
-  const [sms] = await recorded('sms', parseMobileNumber(phone, DEFAULT_SMS_POLICY));
-  return sms?.message.replace(/\D/g, '') ?? '';
+  return latestSmsCode(internationalNumber(phone).number);
 }
 
 export function enterCode(page: Page, code: string): Promise<void> {
