@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GROUP_LOOKS } from '@/components/groups/looks';
 import { TypePill } from '@/components/posts/TypePill';
 import { Row } from '@/components/ui/Row';
 import { StatusPill } from '@/components/ui/StatusPill';
@@ -13,7 +14,7 @@ export function ItemBadges({ post, state }: { post: Post; state: ItemState }): R
   return (
     <Row wrap gap="xs">
       {post.authorGroup?.kind === 'business' && (
-        <StatusPill tone="teal" icon="storefront-outline" label={t('posts.business')} />
+        <StatusPill {...GROUP_LOOKS.business} label={t('posts.business')} />
       )}
       {isWanted && <TypePill type={post.type} />}
       {state !== 'available' && (
