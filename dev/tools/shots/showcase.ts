@@ -10,7 +10,7 @@ import { openStudio } from './studio';
 const SCENES = [
   ['/', 'light'],
   ['/post/dorffest', 'dark'],
-  ['/events > Month', 'light'],
+  ['/village', 'light'],
   ['/market', 'dark'],
   ['/chat/group_musikverein', 'light'],
 ] as const;
