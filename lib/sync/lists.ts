@@ -1,6 +1,6 @@
 /** Shares one live list among all who ask the same question. */
 import { clearCache, dropFromCaches } from './cache';
-import { LiveList, UNKNOWN } from './liveList';
+import { LiveList } from './liveList';
 import type { Identified, Source } from './source';
 
 /** Lists that nobody shows keep listening for a while, so that going back costs no read. */
@@ -93,7 +93,8 @@ export function reloadAllLists(): void {
   closeIdleLists(0);
   clearCache();
   for (const list of allLists()) {
-    list.store.setState(UNKNOWN);
+    // What is on screen waits for its answer, or a form that rests on it would lose its typing.
+    list.store.setState({ known: false });
     list.restart();
   }
 }

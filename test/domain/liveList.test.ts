@@ -139,6 +139,15 @@ test('rows go, from the cache too, when access ends', () => {
   expect(other.afterRestart().rows).toEqual([]);
 });
 
+test('a list on screen keeps its rows while access to something else ends', () => {
+  const db = database([1]);
+  const list = open(db);
+  reloadAllLists();
+  expect(list.state().rows).toEqual(db.rows);
+  db.answer();
+  expect(db.afterRestart().rows).toEqual(db.rows);
+});
+
 test('a listener that fails keeps its rows and subscribes again', () => {
   const db = database([1]);
   const list = open(db);
