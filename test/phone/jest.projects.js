@@ -10,9 +10,9 @@ function projectFor(platform) {
     testMatch: [`${__dirname}/*.test.ts?(x)`, `${__dirname}/*.test.${platform}.ts?(x)`],
     resolver: `${__dirname}/support/resolver.js`,
     transformIgnorePatterns: [
-      // The chat library is published as ES modules only.
+      // The chat library and FlashList are published as ES modules only.
       ...preset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('|expo|', '|expo|@flyerhq|'),
+        pattern.replace('|expo|', '|expo|@flyerhq|@shopify/flash-list|'),
       ),
       // Large, and plain JavaScript already.
       '/Libraries/Renderer/implementations/',
