@@ -1,5 +1,6 @@
 import { dutiesIn, type Duty } from '@/domain/shifts/duties';
 import { helpedEventsSource } from '@/lib/api/shifts';
+import { holdListLast } from '@/lib/sync/lists';
 
 import { useAccount } from './useAccount';
 import { useLiveList } from './useLiveList';
@@ -9,5 +10,6 @@ import { useNow } from './useNow';
 export function useDuties(): Duty[] {
   const { user } = useAccount();
   const now = useNow();
-  return dutiesIn(useLiveList(helpedEventsSource(user, now)).rows, user.id, now);
+  const { rows } = useLiveList(helpedEventsSource(user, now), holdListLast);
+  return dutiesIn(rows, user.id, now);
 }
