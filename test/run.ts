@@ -25,7 +25,8 @@ const SUITES = {
   server: jestSuite('--selectProjects', 'server'),
   phone: {
     // One platform after the other: both sign in as the demo's people, and a number has one code.
-    ...jestSuite('--runInBand', '--ignoreProjects', 'domain', 'server'),
+    // Something of the app can outlive the last test and hold Jest open.
+    ...jestSuite('--runInBand', '--forceExit', '--ignoreProjects', 'domain', 'server'),
     prepare: preparePhoneData,
   },
   browser: {
