@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { onReturn } from '@/lib/device/foreground';
 import { useNetwork } from '@/lib/device/network';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 import { openLink } from '@/lib/navigation';
 import { resumePush } from '@/lib/push';
 import { services } from '@/lib/services';

@@ -12,7 +12,7 @@ import { useDrafts } from '@/hooks/useDrafts';
 import type { ShownMessage } from '@/hooks/useMessages';
 import { useTheme } from '@/hooks/useTheme';
 import { formatMoment } from '@/lib/i18n/dates';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 import { messageOutbox } from '@/lib/outboxes/messages';
 import { services } from '@/lib/services';
 import { pictureUri } from '@/lib/sync/draft';

@@ -14,7 +14,7 @@ import { useMessages, type ShownMessage } from '@/hooks/useMessages';
 import { useNow } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
 import { formatMoment } from '@/lib/i18n/dates';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 
 import { asChatItems, chatTheme, entryOf } from './chatLibrary';
 import { MessageEntry } from './MessageEntry';

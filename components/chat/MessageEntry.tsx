@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
 import type { ShownMessage } from '@/hooks/useMessages';
 import { tellFailure } from '@/lib/failures';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 import { nameOf } from '@/lib/i18n/names';
 import { storePicture } from '@/lib/media';
 import { messageOutbox } from '@/lib/outboxes/messages';

@@ -17,7 +17,7 @@ import { partnerIn, threadLink, type Thread } from '@/domain/chat/thread';
 import { useAccount } from '@/hooks/useAccount';
 import { useBlockedIds } from '@/hooks/useBlockedIds';
 import { useNow } from '@/hooks/useNow';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 import { storePicture } from '@/lib/media';
 
 import { previewOf, timeOrDay, titleOf } from './wording';

@@ -3,7 +3,7 @@ import { isFoldedAway, partnerIn, type Thread } from '@/domain/chat/thread';
 import { dayOf } from '@/domain/events/days';
 import { i18n } from '@/lib/i18n';
 import { formatMoment } from '@/lib/i18n/dates';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 import { nameOf } from '@/lib/i18n/names';
 
 export function titleOf(thread: Thread, reader: User): string {

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { radius } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { formatMoment } from '@/lib/i18n/dates';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 
 const MAX_DOTS = 3;
 /** Any larger, and the numbers of a week would run into each other. */

@@ -10,7 +10,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { EventPost } from '@/domain/events/eventPost';
 import { useAttendance } from '@/hooks/useAttendance';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 import { nameOf } from '@/lib/i18n/names';
 import { openPost } from '@/lib/navigation';
 

@@ -5,7 +5,7 @@ import { Column } from '@/components/ui/Column';
 import { Fact } from '@/components/ui/Fact';
 import type { SeriesDetails } from '@/domain/series/series';
 import type { Attending } from '@/hooks/useAttendance';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 import { formatTimes } from '@/lib/i18n/eventTimes';
 
 interface Props {

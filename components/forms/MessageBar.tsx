@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { radius, sizes, spacing, typography } from '@/constants/theme';
 import { lengthOf, tidy } from '@/domain/text';
 import { useTheme } from '@/hooks/useTheme';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 
 interface Props {
   label: string;

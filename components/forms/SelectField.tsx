@@ -10,7 +10,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { radius, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 
 import { ChoiceSheet } from './ChoiceSheet';
 

@@ -6,7 +6,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { groupLink, type Group } from '@/domain/groups/group';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 import { storePicture } from '@/lib/media';
 
 import { GROUP_LOOKS } from './looks';

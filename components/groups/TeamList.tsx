@@ -9,7 +9,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useAccount } from '@/hooks/useAccount';
 import { useLiveList } from '@/hooks/useLiveList';
 import { teamsSource } from '@/lib/api/groups';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 import { newId } from '@/lib/ids';
 
 import { TeamNameSheet } from './TeamNameSheet';

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { Post } from '@/domain/posts/post';
 import { useTheme } from '@/hooks/useTheme';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 import { priceText } from '@/lib/i18n/prices';
 import { storePicture } from '@/lib/media';
 import { openPost } from '@/lib/navigation';

@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
 import { formatMoment } from '@/lib/i18n/dates';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 
 interface Props {
   icon: IconName;

@@ -14,7 +14,7 @@ import type { Tone } from '@/constants/theme';
 import { caseLink, type Case } from '@/domain/moderation/case';
 import { useNow } from '@/hooks/useNow';
 import { formatAge } from '@/lib/i18n/dates';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 import { nameOf } from '@/lib/i18n/names';
 
 import { CaseStanding, useStanding } from './CaseStanding';

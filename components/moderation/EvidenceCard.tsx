@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { PictureGrid } from '@/components/ui/PictureGrid';
 import { Text } from '@/components/ui/Text';
 import type { Evidence } from '@/domain/moderation/report';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 import { storePicture } from '@/lib/media';
 
 /** Links stay plain text here, since they may be what was reported. */

@@ -7,7 +7,7 @@ import { SearchButton } from '@/components/search/SearchButton';
 import { Screen } from '@/components/ui/Screen';
 import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/useAccount';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 
 /** The frame that every tab shares. */
 export function TabScreen({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {

@@ -15,7 +15,7 @@ import type { Notification, NotificationCategory } from '@/domain/notifications/
 import { useAccount } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
 import { formatAge } from '@/lib/i18n/dates';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 import { openLink } from '@/lib/navigation';
 
 const LOOKS: Record<NotificationCategory, { icon: IconName; tone: Tone }> = {

@@ -7,7 +7,7 @@ import { LANGUAGE_NAMES, LANGUAGES } from '@/domain/language';
 import { POST_LIMITS } from '@/domain/posts/calls';
 import type { ComposerPart } from '@/hooks/useComposer';
 import { useField } from '@/hooks/useField';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 
 export function TranslationFields({ control }: ComposerPart): ReactElement {
   const { t } = useTranslation();

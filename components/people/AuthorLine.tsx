@@ -14,7 +14,7 @@ import { groupLink } from '@/domain/groups/group';
 import type { AuthorGroup } from '@/domain/posts/post';
 import { useNow } from '@/hooks/useNow';
 import { formatAge } from '@/lib/i18n/dates';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 import { nameOf } from '@/lib/i18n/names';
 import { storePicture } from '@/lib/media';
 import { profileLink } from '@/lib/navigation';

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { radius } from '@/constants/theme';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useTheme } from '@/hooks/useTheme';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 
 interface Props {
   label: string;

@@ -6,7 +6,7 @@ import { AuthorLine } from '@/components/people/AuthorLine';
 import { isForGroups } from '@/domain/posts/addressing';
 import type { Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/useAccount';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 
 import { TypePill } from './TypePill';
 

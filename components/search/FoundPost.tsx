@@ -8,7 +8,7 @@ import { wordingIn } from '@/domain/official/alert';
 import type { Post } from '@/domain/posts/post';
 import { currentLanguage } from '@/lib/i18n';
 import { formatMoment } from '@/lib/i18n/dates';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 import { priceText } from '@/lib/i18n/prices';
 import { openPost } from '@/lib/navigation';
 

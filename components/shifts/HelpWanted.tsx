@@ -5,7 +5,7 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import type { EventPost } from '@/domain/events/eventPost';
 import { placesLeft } from '@/domain/events/places';
 import { openShifts } from '@/domain/shifts/gaps';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 import { openPost } from '@/lib/navigation';
 
 const EXAMPLES = 4;

@@ -7,7 +7,7 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { Duty } from '@/domain/shifts/duties';
 import { useNow } from '@/hooks/useNow';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 import { formatTimes } from '@/lib/i18n/eventTimes';
 import { openPost } from '@/lib/navigation';
 

@@ -3,7 +3,7 @@ import type { EventDetails } from '@/domain/events/event';
 
 import { i18n } from '.';
 import { formatMoment } from './dates';
-import { dotted } from './dotted';
+import { dotted } from '@/domain/dotted';
 
 type Times = Pick<EventDetails, 'startsAt' | 'endsAt'> & { allDay?: boolean };
 

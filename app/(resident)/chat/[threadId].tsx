@@ -14,7 +14,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useChatState } from '@/hooks/useChats';
 import { useLiveDocument } from '@/hooks/useLiveDocument';
 import { threadSource } from '@/lib/api/chat';
-import { dotted } from '@/lib/i18n/dotted';
+import { dotted } from '@/domain/dotted';
 import { goBack } from '@/lib/navigation';
 
 export default function ThreadScreen(): ReactElement {

@@ -1,4 +1,5 @@
 import { TIME_ZONE } from '@/domain/deployment';
+import { dotted } from '@/domain/dotted';
 import { lastMomentOf } from '@/domain/events/days';
 import type { EventDetails } from '@/domain/events/event';
 import type { Language, Translated } from '@/domain/language';
@@ -40,9 +41,7 @@ export function dateText(moment: number, language: Language): string {
 export function eventText(event: EventDetails, language: Language): string {
   const end = event.allDay ? lastMomentOf(event) : event.endsAt;
   const when = formatOf(language, !event.allDay).formatRange(event.startsAt, end);
-  return [event.cancelled && WORDS.cancelled[language], when, event.place]
-    .filter(Boolean)
-    .join(' · ');
+  return dotted(event.cancelled && WORDS.cancelled[language], when, event.place);
 }
 
 /** A website has no pin to take off, so an alert's title says when it has been called off. */
