@@ -3,7 +3,6 @@ import type { Command } from 'commander';
 import { nameOwner } from '@/functions/src/groups/succession';
 import { setOfficial } from '@/functions/src/official/setOfficial';
 
-import { operatorContext } from '../context';
 import { groupCalled, nameOfMunicipality, userIdWith } from '../lookUp';
 import type { Terminal } from '../terminal';
 
@@ -20,7 +19,7 @@ export function addGroupCommands(program: Command, { print, connect }: Terminal)
     .argument('<phone>')
     .action(async (nameOrId: string, phone: string) => {
       const { id, name } = await groupCalled(nameOrId);
-      await nameOwner(id, await userIdWith(phone), operatorContext());
+      await nameOwner(id, await userIdWith(phone), Date.now());
       print(`${phone} is an owner of ${name}.`);
     });
 

@@ -196,7 +196,7 @@ describe('when an account goes', () => {
     await runJob(leaveAllGroups, { userId: ruedi.id });
     expect(await refusalOf(change(beat, 'join'))).toBe('groupFrozen');
     expect(await refusalOf(publish(anna, { authorGroupId: group.id }))).toBe('groupFrozen');
-    await nameOwner(group.id, anna.id, { services: server.services, now: server.time });
+    await nameOwner(group.id, anna.id, server.time);
     await admit(anna, group.id, beat);
     expect(await stored()).toMatchObject({ memberCount: 2, ownerCount: 1 });
   });

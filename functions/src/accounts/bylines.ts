@@ -9,7 +9,10 @@ import { pageAfter } from '../jobs/paging';
 import { bylinesIn, type Stamps } from './stamps';
 
 /** The person as they appear on what they write. */
-export async function readByline(userId: string, { media }: ServerServices): Promise<Byline> {
+export async function readByline(
+  userId: string,
+  { media }: Pick<ServerServices, 'media'>,
+): Promise<Byline> {
   const profile = (await profiles().doc(userId).get()).data();
   if (!profile) return FORMER_MEMBER;
   // People write their own profile, and rules cannot tell whose picture a URL is.

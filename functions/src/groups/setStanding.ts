@@ -4,7 +4,7 @@ import type { Membership, Standing } from '@/domain/groups/membership';
 import { countsAfter } from '@/domain/groups/standing';
 
 import { readByline } from '../accounts/bylines';
-import type { Context } from '../core/callable';
+import type { ServerServices } from '../core/services';
 import type { Transaction } from '../core/transaction';
 import { releasePlaces } from '../events/releasePlaces';
 import { enqueue } from '../jobs/job';
@@ -20,11 +20,20 @@ export interface Move {
   after: Standing | undefined;
 }
 
+export interface MoveContext {
+  now: number;
+  services: Pick<ServerServices, 'media'>;
+}
+
 /**
  * The one place where a membership changes, together with all that rests on it: the group's counts
  * and contact, and the person's audiences and teams. Returns the group as it leaves it.
  */
-export async function setStanding(tx: Transaction, move: Move, context: Context): Promise<Group> {
+export async function setStanding(
+  tx: Transaction,
+  move: Move,
+  context: MoveContext,
+): Promise<Group> {
   const { group, userId, before, after } = move;
   const role = activeRole(after);
   if (role) {
@@ -54,7 +63,7 @@ export async function shutOut(tx: Transaction, groupId: string, userId: string):
 async function writeMembership(
   tx: Transaction,
   { group, userId, before, after }: Move,
-  { services, now }: Context,
+  { services, now }: MoveContext,
 ): Promise<void> {
   const ref = membershipRef(group.id, userId);
   if (!after) return tx.delete(ref);

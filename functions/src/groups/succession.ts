@@ -2,13 +2,13 @@ import { isFrozen, type Group } from '@/domain/groups/group';
 import { activeRole } from '@/domain/groups/membership';
 import { refuseUnless } from '@/domain/refusal';
 
-import type { Context } from '../core/callable';
+import { restampBylines } from '../accounts/bylines';
 import { users } from '../core/collections';
 import { transact, type Transaction } from '../core/transaction';
-import type { JobKind } from '../jobs/job';
+import { enqueue, type JobKind } from '../jobs/job';
 import { groups, membershipRef, memberships, membersInRoles } from './collections';
 import { tellOfGroup } from './notices';
-import { setStanding } from './setStanding';
+import { setStanding, type MoveContext } from './setStanding';
 
 /**
  * Ends every membership and request of a person whose account goes. A group left without an owner
@@ -32,19 +32,21 @@ export const leaveAllGroups: JobKind<{ userId: string }> = {
   },
 };
 
-async function passToAdmin(tx: Transaction, group: Group, context: Context): Promise<void> {
+async function passToAdmin(tx: Transaction, group: Group, context: MoveContext): Promise<void> {
   const admins = await tx.query(membersInRoles(group.id, ['admin']));
   const [heir] = admins.map((admin) => admin.data()).sort((one, other) => one.since - other.since);
   if (heir) await makeOwner(tx, group, heir.userId, context);
 }
 
 /** For the operator: makes a resident an owner, member or not, which also thaws a frozen group. */
-export function nameOwner(groupId: string, userId: string, context: Context): Promise<void> {
+export function nameOwner(groupId: string, userId: string, now: number): Promise<void> {
   return transact(async (tx) => {
     const group = await tx.get(groups().doc(groupId));
     refuseUnless(group, 'notFound', 'groupId');
     refuseUnless((await tx.get(users().doc(userId)))?.phoneVerified, 'notFound', 'userId');
-    await makeOwner(tx, group, userId, context);
+    await makeOwner(tx, group, userId, { now, services: {} });
+    // Only the deployed server knows the media store, so it adds the person's photo.
+    enqueue(tx, restampBylines, { userId });
   });
 }
 
@@ -52,7 +54,7 @@ async function makeOwner(
   tx: Transaction,
   group: Group,
   userId: string,
-  context: Context,
+  context: MoveContext,
 ): Promise<void> {
   const before = await tx.get(membershipRef(group.id, userId));
   const after = { state: 'active', role: 'owner' } as const;
