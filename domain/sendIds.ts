@@ -11,8 +11,7 @@ export function sendIdAfter(sendId: string): string {
   return `${stem}_${count + 1}`;
 }
 
-/** Whether this send, or a later one of the same draft, has arrived already. */
-export function isAmong(sendId: string, arrivedIds: string[]): boolean {
+export function isRepeatedOrOutdated(sendId: string, arrivedIds: string[]): boolean {
   const { stem, count } = partsOf(sendId);
   return arrivedIds.map(partsOf).some((arrived) => arrived.stem === stem && arrived.count >= count);
 }

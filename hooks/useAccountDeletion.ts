@@ -4,9 +4,9 @@ import { deleteAccount } from '@/lib/api/rights';
 import { signOut } from '@/lib/session/session';
 import { showToast } from '@/lib/stores/toast';
 
-import { useAction, type Action } from './useAction';
+import { useAction, type ServerAction } from './useAction';
 
-export function useAccountDeletion(): Action<[withPostsAndComments: boolean]> {
+export function useAccountDeletion(): ServerAction<[withPostsAndComments: boolean]> {
   const { t } = useTranslation();
 
   async function deleteAndSignOut(withPostsAndComments: boolean): Promise<void> {

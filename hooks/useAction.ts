@@ -3,7 +3,7 @@ import { confirm, type Question } from '@/lib/stores/dialog';
 
 import { useOneAtATime } from './useOneAtATime';
 
-export interface Action<Args extends unknown[]> {
+export interface ServerAction<Args extends unknown[]> {
   /** Tells whether it worked. If not, the person has been told why. */
   run: (...args: Args) => Promise<boolean>;
   busy: boolean;
@@ -13,7 +13,7 @@ export interface Action<Args extends unknown[]> {
 export function useAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
   question?: Question,
-): Action<Args> {
+): ServerAction<Args> {
   const { busy, unlessBusy } = useOneAtATime();
   async function run(...args: Args): Promise<boolean> {
     if (question && !(await confirm(question))) return false;

@@ -5,8 +5,7 @@ import { blankGroupForm, groupForm, groupFormOf, type GroupForm } from '@/domain
 import type { Group } from '@/domain/groups/group';
 import { saveGroup } from '@/lib/api/groups';
 import { newId } from '@/lib/ids';
-import { storePicture } from '@/lib/media';
-import { uploadPicture } from '@/lib/sync/draft';
+import { storePicture, uploadPicture } from '@/lib/media';
 
 import { useAccount } from './useAccount';
 import { useLeaveGuard } from './useLeaveGuard';

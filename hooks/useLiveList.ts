@@ -9,7 +9,7 @@ import type { Identified, Source } from '@/lib/sync/source';
 export interface Live<Row> extends ListState<Row> {
   loadMore: () => void;
   refresh: () => void;
-  show: (visibleIds: string[]) => void;
+  setVisibleIds: (ids: string[]) => void;
 }
 
 /** How far a list or a document has come. */
@@ -26,5 +26,6 @@ export function useLiveList<Row extends Identified>(
     list.store,
     useShallow((all) => all),
   );
-  return { ...state, loadMore: list.loadMore, refresh: list.restart, show: list.show };
+  const { loadMore, restart, setVisibleIds } = list;
+  return { ...state, loadMore, refresh: restart, setVisibleIds };
 }

@@ -6,7 +6,7 @@ import { answered, stateOf, type AttendanceState, type Places } from '@/domain/e
 import { askForNotifications } from '@/lib/push';
 import { confirm } from '@/lib/stores/dialog';
 import { showToast } from '@/lib/stores/toast';
-import { holdList, listFor } from '@/lib/sync/lists';
+import { updateOfflineCopy } from '@/lib/sync/lists';
 import { dropPrediction } from '@/lib/sync/predictions';
 import type { Source } from '@/lib/sync/source';
 
@@ -50,9 +50,7 @@ export function usePlace<Of extends Places>(actual: Of, { key, send, ownList }: 
       if (given === 'waitlisted') showToast(t('events.lastPlaceGone'));
     });
     if (!worked) return;
-    // A released list goes on listening, which puts the place in the agenda's offline copy.
-    const release = holdList(listFor(ownList(user)));
-    release();
+    updateOfflineCopy(ownList(user));
     askForNotifications();
   }
 

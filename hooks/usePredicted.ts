@@ -16,7 +16,7 @@ export function usePredicted<Value>(
 ): [Value, Predict<Value>] {
   const prediction = usePredictions((all) => all[key]);
   const predicted = prediction?.value as Value;
-  const isConfirmed = !!prediction?.accepted && agrees(actual, predicted);
+  const isConfirmed = !!prediction?.acknowledged && agrees(actual, predicted);
 
   useEffect(() => {
     if (isConfirmed) dropPrediction(key);

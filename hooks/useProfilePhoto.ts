@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { saveProfile } from '@/lib/api/people';
 import { attemptIfSure } from '@/lib/failures';
-import { uploadPicture } from '@/lib/sync/draft';
+import { uploadPicture } from '@/lib/media';
 
 import { useAction } from './useAction';
 import { usePicturePicker } from './usePicturePicker';

@@ -34,6 +34,6 @@ export function useSearch(query: string): Live<Found> {
     ...(answer?.question === question && answer.state),
     refresh: () => setTries(tries + 1),
     loadMore: nothing,
-    show: nothing,
+    setVisibleIds: nothing,
   };
 }

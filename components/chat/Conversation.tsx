@@ -34,7 +34,7 @@ export function Conversation({ thread }: { thread: Thread }): ReactElement {
   const openMenu = (item: MessageType.Any) => setMenu({ ...entryOf(item), visible: true });
   // A FlatList accepts only one such listener in its life.
   const [onViewableItemsChanged] = useState(() => (change: { viewableItems: ViewToken[] }) => {
-    messages.show(change.viewableItems.map(({ key }) => key));
+    messages.setVisibleIds(change.viewableItems.map(({ key }) => key));
   });
 
   if (items.length === 0) {

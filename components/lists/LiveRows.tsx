@@ -77,7 +77,7 @@ export function LiveRows<Row extends Identified>(props: LiveRowsProps<Row>): Rea
         onEndReached={list.loadMore}
         onEndReachedThreshold={1}
         onViewableItemsChanged={({ viewableItems }) =>
-          list.show(viewableItems.map(({ key }) => key))
+          list.setVisibleIds(viewableItems.map(({ key }) => key))
         }
         onScroll={({ nativeEvent }) =>
           setHolding(!!holdsNewRows && nativeEvent.contentOffset.y > AT_THE_TOP)

@@ -18,7 +18,7 @@ interface RowProps {
   previous: Report | undefined;
 }
 
-const ReportRow = memo(function ReportRow({ report, previous }: RowProps): ReactElement {
+const FiledReport = memo(function FiledReport({ report, previous }: RowProps): ReactElement {
   const { evidence, state, reason, createdAt } = report;
   const { topic, details } = readReason(reason, useAccount().user.language);
   const tone = state === 'open' ? 'warm' : 'neutral';
@@ -42,7 +42,7 @@ export function CaseReports({ caseId, header }: Props): ReactElement {
     <LiveRows
       list={useLiveList(reportsSource(caseId))}
       header={header}
-      renderRow={(report, previous) => <ReportRow report={report} previous={previous} />}
+      renderRow={(report, previous) => <FiledReport report={report} previous={previous} />}
       empty={{ icon: 'flag-outline', title: t('moderation.noReports') }}
     />
   );

@@ -1,6 +1,4 @@
-import { SECOND, withDeadline } from '@/domain/durations';
-import { Refusal, refuseUnless, type RefusalCode } from '@/domain/refusal';
-import { useNetwork } from '@/lib/device/network';
+import { Refusal, type RefusalCode } from '@/domain/refusal';
 import { newId } from '@/lib/ids';
 import { services } from '@/lib/services';
 import { currentAccount } from '@/lib/stores/session';
@@ -26,8 +24,6 @@ export interface Draft<Content> extends Writing<Content> {
   savedAt: number;
 }
 
-const UPLOAD_DEADLINE = 90 * SECOND;
-
 export function picturesFolder(userId: string, draftId: string): string {
   return `${accountFolder(userId)}/drafts/${draftId}`;
 }
@@ -45,12 +41,4 @@ export function refuseAsStorageFull(): never {
 
 export function pictureUri(picture: DraftPicture): string {
   return picture.path === null ? picture.url : services().device.files.uriOf(picture.path);
-}
-
-export async function uploadPicture(uri: string, ownerId: string): Promise<string> {
-  const { media } = services();
-  refuseUnless(media, 'uploadFailed');
-  return withDeadline(media.upload({ uri, ownerId }), UPLOAD_DEADLINE).catch(() => {
-    throw new Refusal(useNetwork.getState().online ? 'uploadFailed' : 'offline');
-  });
 }

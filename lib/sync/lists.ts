@@ -65,6 +65,12 @@ export function holdListLast<Row extends Identified>(list: LiveList<Row>): () =>
   };
 }
 
+/** An idle list goes on listening, and writes what it hears to the cache. */
+export function updateOfflineCopy<Row extends Identified>(source: Source<Row>): void {
+  const release = holdList(listFor(source));
+  release();
+}
+
 function closeIdleLists(spared: number): void {
   const idle = [...shared.values()].filter(({ holders }) => holders === 0);
   for (const { list } of idle.slice(0, Math.max(idle.length - spared, 0))) {

@@ -86,8 +86,7 @@ export class LiveList<Row extends Identified> {
     this.watchWhatIsWanted();
   };
 
-  /** Names the rows on screen, so that they are kept up to date. */
-  show = (ids: string[]): void => {
+  setVisibleIds = (ids: string[]): void => {
     this.visibleIds = new Set(ids);
     this.watchWhatIsWanted();
   };

@@ -6,9 +6,10 @@ import { sendIdAfter } from '@/domain/sendIds';
 import { useNetwork } from '@/lib/device/network';
 import { asRefusal, inBackground, tellFailure, tellNotSent } from '@/lib/failures';
 import { newId } from '@/lib/ids';
+import { uploadPicture } from '@/lib/media';
 import { services } from '@/lib/services';
 
-import { picturesFolder, pictureUri, refuseAsStorageFull, uploadPicture } from './draft';
+import { picturesFolder, pictureUri, refuseAsStorageFull } from './draft';
 import type { Draft, Writing } from './draft';
 import { accountFolder, readStored, writeStored } from './storedJson';
 
@@ -88,7 +89,8 @@ export class Outbox<Content> {
     if (!userId || !next || this.isSending || !useNetwork.getState().online) return;
 
     this.isSending = true;
-    void this.tryToSend(next, userId).then((stalled) => {
+    void this.tryToSend(next, userId).then((outcome) => {
+      const stalled = outcome === 'unanswered';
       this.isSending = false;
       this.store.setState({ stalled });
       this.failures = stalled ? this.failures + 1 : 0;
@@ -97,8 +99,10 @@ export class Outbox<Content> {
     });
   };
 
-  /** Tells whether it got no answer. */
-  private async tryToSend(draft: Draft<Content>, userId: string): Promise<boolean> {
+  private async tryToSend(
+    draft: Draft<Content>,
+    userId: string,
+  ): Promise<'settled' | 'unanswered'> {
     // Its author may reopen or discard it, or sign out, while it is on its way.
     const isCurrent = (): boolean => this.find(draft.id)?.sendId === draft.sendId;
     try {
@@ -106,7 +110,7 @@ export class Outbox<Content> {
       const urls: string[] = [];
       for (const [index, picture] of draft.pictures.entries()) {
         const url = picture.url ?? (await uploadPicture(pictureUri(picture), userId));
-        if (!isCurrent()) return false;
+        if (!isCurrent()) return 'settled';
         urls.push(url);
         pictures[index] = { ...picture, url };
         this.change(draft.id, { pictures: [...pictures] });
@@ -115,10 +119,10 @@ export class Outbox<Content> {
       if (isCurrent()) inBackground(this.remove(draft.id));
     } catch (error) {
       const { code } = asRefusal(error);
-      if (PASSING.includes(code)) return true;
+      if (PASSING.includes(code)) return 'unanswered';
       if (isCurrent()) this.refuse(draft.id, code);
     }
-    return false;
+    return 'settled';
   }
 
   /** Says so too: by now its author may be on another screen, or the draft's own may be gone. */

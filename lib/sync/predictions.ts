@@ -11,7 +11,7 @@ const LISTENER_LAG = 3 * SECOND;
 interface Prediction {
   value: unknown;
   /** The server has said yes, though its documents may not have arrived yet. */
-  accepted: boolean;
+  acknowledged: boolean;
 }
 
 /** Kept by key rather than in a component, since lists recycle rows and two screens may show one. */
@@ -35,13 +35,13 @@ export function predict(
   request: () => Promise<unknown>,
 ): Promise<boolean> {
   return attempt(async () => {
-    const expected = { value, accepted: false };
-    const accepted = { value, accepted: true };
+    const expected = { value, acknowledged: false };
+    const acknowledged = { value, acknowledged: true };
     usePredictions.setState({ [key]: expected });
     try {
       await sendInTurn(key, request);
-      replaceIfLatest(key, expected, accepted);
-      setTimeout(() => replaceIfLatest(key, accepted, undefined), LISTENER_LAG);
+      replaceIfLatest(key, expected, acknowledged);
+      setTimeout(() => replaceIfLatest(key, acknowledged, undefined), LISTENER_LAG);
     } catch (error) {
       replaceIfLatest(key, expected, undefined);
       throw error;

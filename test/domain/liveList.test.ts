@@ -46,7 +46,7 @@ function open(db) {
 
 function scrollThrough(list, db) {
   for (let index = 0; index < list.state().rows.length; index += 1) {
-    list.show([list.state().rows[index].id]);
+    list.setVisibleIds([list.state().rows[index].id]);
     db.answer();
     if (index >= list.state().rows.length - 1) list.loadMore();
     db.answer();

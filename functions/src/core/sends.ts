@@ -1,7 +1,7 @@
 /** The outbox sends again when a reply is lost. These make the second send change nothing. */
 import type { DocumentReference } from 'firebase-admin/firestore';
 
-import { isAmong } from '@/domain/sendIds';
+import { isRepeatedOrOutdated } from '@/domain/sendIds';
 
 import { collection } from './collections';
 import type { Transaction } from './transaction';
@@ -35,7 +35,9 @@ export async function readForSend<Data extends Sent>(
 ): Promise<{ before: Data | undefined; isRepeat: boolean; sendIds: string[] }> {
   const before = await tx.get(ref);
   const known = before?.sendIds ?? [];
-  const isRepeat = before ? Boolean(sendId && isAmong(sendId, known)) : await wasDeleted(tx, ref);
+  const isRepeat = before
+    ? Boolean(sendId && isRepeatedOrOutdated(sendId, known))
+    : await wasDeleted(tx, ref);
   const sendIds = sendId ? [...known, sendId].slice(-REMEMBERED_SENDS) : known;
   return { before, isRepeat, sendIds };
 }

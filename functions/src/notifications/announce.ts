@@ -8,6 +8,7 @@ import { notifications, users } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { enqueue, type JobKind } from '../jobs/job';
 import { pageAfter, STEP_SIZE } from '../jobs/paging';
+import { readPeople, recipientOf } from './recipients';
 import { sendPushes } from './sendPushes';
 import { whoShouldHear } from './whoShouldHear';
 
@@ -40,8 +41,7 @@ export const fanOut: JobKind<{ notice: Notice; to: Recipients }> = {
       told.forEach(({ id }) => tx.set(notifications.of(id).doc(entry.id), entry));
     }
     if (services.push && told.length > 0) {
-      const recipients = told.map(({ id, language }) => ({ id, language }));
-      enqueue(tx, sendPushes, { notice, recipients, failures: 0 });
+      enqueue(tx, sendPushes, { notice, recipients: told.map(recipientOf), failures: 0 });
     }
     return rest && { notice, to: rest };
   },
@@ -63,8 +63,7 @@ async function nextPeople(
 ): Promise<{ people: User[]; rest: Recipients | null }> {
   if ('userIds' in to) {
     const userIds = [...new Set(to.userIds)];
-    const found = await tx.getAll(userIds.splice(0, STEP_SIZE).map((id) => users().doc(id)));
-    const people = found.filter((user) => user !== undefined);
+    const people = await readPeople(tx, userIds.splice(0, STEP_SIZE));
     return { people, rest: userIds.length > 0 ? { userIds } : null };
   }
   const holders = users().where('audiences', 'array-contains-any', to.audiences);

@@ -1,20 +1,17 @@
 import { warn } from 'firebase-functions/logger';
 
-import type { User } from '@/domain/accounts/user';
 import { chunksOf } from '@/domain/chunks';
 import { backOff, HOUR, MINUTE, SECOND, withDeadline } from '@/domain/durations';
 import type { Notice } from '@/domain/notifications/notification';
 
-import { users } from '../core/collections';
 import { enqueue, type JobKind, type StepContext } from '../jobs/job';
 import { pushTokenRef, pushTokens, type PushToken } from './pushTokens';
+import { readPeople, recipientOf, type Recipient } from './recipients';
 import { whoShouldHear } from './whoShouldHear';
 
 const PUSH_DEADLINE = 15 * SECOND;
 const MAX_RETRIES = 5;
 const PEOPLE_A_QUERY = 30;
-
-type Recipient = Pick<User, 'id' | 'language'>;
 
 interface Delivery {
   notice: Notice;
@@ -50,11 +47,11 @@ async function stillToBeTold(
   { notice, recipients }: Delivery,
   { tx }: StepContext,
 ): Promise<Recipient[]> {
-  const found = await tx.getAll(recipients.map(({ id }) => users().doc(id)));
-  const people = found.filter((user) => user !== undefined);
+  const userIds = recipients.map(({ id }) => id);
+  const people = await readPeople(tx, userIds);
   // Their lists hold this very notice by now, which makes it no repeat.
   const told = await whoShouldHear(tx, people, { ...notice, onceAs: undefined });
-  return told.map(({ id, language }) => ({ id, language }));
+  return told.map(recipientOf);
 }
 
 /** Outside the transaction: a conflict would repeat the step, and with it every push. */
