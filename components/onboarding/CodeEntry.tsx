@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { CodeField } from '@/components/ui/CodeField';
+import { Text } from '@/components/ui/Text';
 import { SECOND } from '@/domain/durations';
 import { useAction } from '@/hooks/useAction';
 import type { SmsCodeEntry } from '@/hooks/useSmsCode';
@@ -39,15 +40,18 @@ export function CodeEntry({ entry, resend }: Props): ReactElement {
         onChangeText={type}
         onComplete={check}
       />
-      <Button
-        variant="quiet"
-        label={
-          seconds > 0 ? t('onboarding.code.resendIn', { seconds }) : t('onboarding.code.resend')
-        }
-        disabled={seconds > 0}
-        busy={sendAgain.busy}
-        onPress={sendAgain.run}
-      />
+      {seconds > 0 ? (
+        <Text tone="quiet" centered>
+          {t('onboarding.code.resendIn', { seconds })}
+        </Text>
+      ) : (
+        <Button
+          variant="quiet"
+          label={t('onboarding.code.resend')}
+          busy={sendAgain.busy}
+          onPress={sendAgain.run}
+        />
+      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,20 +9,20 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { goBack } from '@/lib/navigation';
-import { useSignUp } from '@/lib/stores/signUp';
-
-const STEPS = ['name', 'home', 'rules', 'phone', 'code'] as const;
+import { hasReached, stepsFor, useSignUp, type SignUpStep } from '@/lib/stores/signUp';
 
 interface Props extends PropsWithChildren {
-  name: (typeof STEPS)[number];
+  name: SignUpStep;
   action: Action & { busy?: boolean; disabled?: boolean };
 }
 
 /** One question of the sign-up, with the button that answers it. */
 export function Step({ name, action, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const { isNew, phone } = useSignUp();
-  const steps = isNew ? STEPS : STEPS.slice(STEPS.indexOf('phone'));
+  const answers = useSignUp();
+  if (!hasReached(name, answers)) return <Redirect href="/welcome" />;
+
+  const steps = stepsFor(answers);
   const step = steps.indexOf(name) + 1;
   const title = t('onboarding.step', { step, steps: steps.length });
 
@@ -33,7 +34,7 @@ export function Step({ name, action, children }: Props): ReactElement {
           <Text role="heading" variant="title">
             {t(`onboarding.${name}.question`)}
           </Text>
-          <Text tone="quiet">{t(`onboarding.${name}.hint`, { phone })}</Text>
+          <Text tone="quiet">{t(`onboarding.${name}.hint`, { phone: answers.phone })}</Text>
         </Column>
         {children}
       </ScrollBody>

@@ -61,4 +61,12 @@ const ADDRESSES = {
   peter: ['/post/rendite', '/decision/post_rendite'],
 } satisfies Partial<Record<Viewer, string[]>>;
 
+/** What the visitor has answered, so that every step of the sign-up opens. */
+export const VISITOR_ANSWERS = {
+  firstName: 'Lea',
+  lastName: 'Muster',
+  postalCode: '4710',
+  phone: '079 000 20 01',
+};
+
 export const DEMO_ROUTES = Object.entries(ADDRESSES) as [Viewer, addresses: string[]][];

@@ -1,4 +1,3 @@
-import { signUpDetails } from '@/domain/accounts/signIn';
 import { requestCode } from '@/lib/api/accounts';
 import { currentLanguage } from '@/lib/i18n';
 import { useSignUp } from '@/lib/stores/signUp';
@@ -7,9 +6,7 @@ import { signIn } from './session';
 
 export function sendCode(): Promise<void> {
   const { isNew, phone, ...details } = useSignUp.getState();
-  // A link can open a late step. Without the earlier answers, it can only be a sign-in.
-  const signsUp = isNew && signUpDetails.safeParse(details).success;
-  return requestCode({ ...(signsUp && details), phone, language: currentLanguage() });
+  return requestCode({ ...(isNew && details), phone, language: currentLanguage() });
 }
 
 export async function proveCode(code: string): Promise<void> {

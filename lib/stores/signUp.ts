@@ -21,3 +21,16 @@ export const useSignUp = create<SignUpAnswers>(() => ({
   directoryOptOut: false,
   phone: '',
 }));
+
+export type SignUpStep = 'name' | 'home' | 'rules' | 'phone' | 'code';
+
+export function stepsFor({ isNew }: SignUpAnswers): SignUpStep[] {
+  return isNew ? ['name', 'home', 'rules', 'phone', 'code'] : ['phone', 'code'];
+}
+
+/** A link can name a step whose earlier questions were never asked. */
+export function hasReached(step: SignUpStep, answers: SignUpAnswers): boolean {
+  const { lastName: name, postalCode: home, phone } = answers;
+  const typedAt: Partial<Record<SignUpStep, string>> = { name, home, phone };
+  return stepsFor(answers).find((one) => one === step || typedAt[one] === '') === step;
+}

@@ -32,6 +32,12 @@ test('acceptance 1: a new number signs up and lands on the empty feed', async ({
   await expect(shown(page, 'Matzendorf · Thal')).toBeVisible();
 });
 
+test('a link into the middle of the sign-up leads to its beginning', async ({ page }) => {
+  await page.goto('/code');
+  await tap(page, 'Join your village');
+  await expect(shown(page, 'Step 1 of 5')).toBeVisible();
+});
+
 test('acceptance 2: an unknown postal code is not served, and creates no account', async ({
   page,
 }) => {

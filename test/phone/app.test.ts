@@ -10,7 +10,9 @@ import { AppState } from 'react-native';
 import { Gone } from '@/components/lists/Gone';
 import { NoRows } from '@/components/lists/NoRows';
 import { demoPhone } from '@/dev/demo/logins';
+import { VISITOR_ANSWERS } from '@/dev/demo/routes';
 import { threadIdOf, threadLink } from '@/domain/chat/thread';
+import { useSignUp } from '@/lib/stores/signUp';
 import { HOUR, SECOND } from '@/domain/durations';
 import { saveGroupCall } from '@/domain/groups/calls';
 import { call } from '@/lib/api/call';
@@ -112,7 +114,8 @@ test('the app connects anew after a long time in the background, but not after a
 });
 
 test.each(Object.entries(tours))('every route draws for %s', async (viewer, addresses) => {
-  if (viewer !== 'visitor') await enter({ phone: demoPhone(viewer) });
+  if (viewer === 'visitor') useSignUp.setState(VISITOR_ANSWERS);
+  else await enter({ phone: demoPhone(viewer) });
   openApp();
 
   const state = () => ({

@@ -1,12 +1,14 @@
 import type { PushPayload } from '@/domain/services';
+import type { SignUpAnswers } from '@/lib/stores/signUp';
 
 /**
- * What a phone's system would tell the app. A test or the console says it instead:
+ * What a phone or its owner would tell the app. A test or the console says it instead:
  * `dispatchEvent(new CustomEvent('tilia:tap', { detail: '/post/abc' }))`.
  */
 interface SystemEvents {
   'tilia:tap': string;
   'tilia:push': PushPayload;
+  'tilia:answers': Partial<SignUpAnswers>;
 }
 
 export function onSystemEvent<Name extends keyof SystemEvents>(

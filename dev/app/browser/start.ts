@@ -1,5 +1,7 @@
 import { browserLocalPersistence } from 'firebase/auth';
 
+import { useSignUp } from '@/lib/stores/signUp';
+
 import { connectEmulators, machineServing } from '../emulators';
 import { localPush } from '../push';
 import { startDevApp } from '../startDevApp';
@@ -16,6 +18,7 @@ const machine = machineServing(location.origin);
 
 followOfflineMode();
 layOutTextAsOnPhones();
+onSystemEvent('tilia:answers', useSignUp.setState);
 void openFiles().then((files) =>
   startDevApp(machine, {
     // Firebase's browser build takes no store of ours, so the session lies in localStorage.

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { VISITOR_ANSWERS } from '@/dev/demo/routes';
 import { withUserIds } from '@/dev/demo/userIds';
 
 /** Runs in the page. A skeleton below the window only stands for a list's next page. */
@@ -22,11 +23,12 @@ export async function untilLoaded(page: Page): Promise<void> {
 /** Opens an address of the demo in the running app, which is much quicker than loading it anew. */
 export async function openScreen(page: Page, address: string): Promise<void> {
   await page.evaluate(
-    (url) => {
+    ({ url, detail }) => {
+      dispatchEvent(new CustomEvent('tilia:answers', { detail }));
       history.pushState(null, '', url);
       dispatchEvent(new PopStateEvent('popstate'));
     },
-    await withUserIds(address),
+    { url: await withUserIds(address), detail: VISITOR_ANSWERS },
   );
   await untilLoaded(page);
 }
