@@ -256,10 +256,14 @@ service cloud.firestore {
     }
 
     match /chatStates/{userId} {
+      // The server counts messages here, and could not if the owner had filled the document.
       function isValid(state) {
         let seen = state.get('seen', {});
         let mutedIds = state.get('mutedIds', []);
-        return seen is map && seen.size() <= 5000 && mutedIds is list && mutedIds.size() <= 1000;
+        return seen is map && seen.size() <= 5000
+          && mutedIds is list && mutedIds.size() <= 1000
+          && seen.values().join(',').matches('([0-9]{1,9}(,|$))*')
+          && seen.keys().concat(mutedIds).join(',').toUtf8().size() <= 500000;
       }
 
       allow get: if isOwner(userId);

@@ -48,12 +48,20 @@ describe('a user document', () => {
     { firstName: 'Someone' },
     { audiences: ['group:board'] },
     { suspended: true },
-    { homeMunicipalityId: 'other' },
+    { groups: { board: { role: 'owner' } } },
     { language: 'xx' },
     { wantsLocalPosts: 'yes' },
     { selectedMunicipalityIds: [] },
   ])('refuses %j', async (changes) => {
     expect(await whoMayUpdate(`users/${own}`, changes)).toEqual([]);
+  });
+
+  test('refuses a move, however well its fields agree', async () => {
+    const abroad = await server.foundVillage();
+    for (const { regionId, matzendorf } of [village, abroad]) {
+      const home = { homeMunicipalityId: matzendorf.id, selectedMunicipalityIds: [matzendorf.id] };
+      expect(await whoMayUpdate(`users/${own}`, { ...home, regionId })).toEqual([]);
+    }
   });
 
   test('refuses a selection outside the region', async () => {
@@ -85,9 +93,20 @@ describe('a profile', () => {
     expect(await whoMayUpdate(`profiles/${own}`, changes)).toEqual(['owner']);
   });
 
-  test.each([{ lastName: 'Other' }, { municipalityId: 'other' }, { bio: 'x'.repeat(301) }])(
-    'refuses change %#',
-    async (changes) => expect(await whoMayUpdate(`profiles/${own}`, changes)).toEqual([]),
+  test('is neither created nor deleted', async () => {
+    expect(await whoMaySet('profiles/new', { bio: '', regionId: village.regionId })).toEqual([]);
+    expect(await whoMayDelete(`profiles/${own}`)).toEqual([]);
+  });
+
+  test.each([
+    { lastName: 'Other' },
+    { municipalityId: 'other' },
+    { regionId: 'other' },
+    { bio: 'x'.repeat(301) },
+    { photoUrl: 7 },
+    { directoryOptOut: 'no' },
+  ])('refuses change %#', async (changes) =>
+    expect(await whoMayUpdate(`profiles/${own}`, changes)).toEqual([]),
   );
 });
 
@@ -97,6 +116,7 @@ test('notification preferences belong to their owner, and are switches', async (
   expect(await whoMayRead(path)).toEqual(['owner']);
   expect(await whoMaySet(path, { chat: 'no' })).toEqual([]);
   expect(await whoMaySet(path, { other: true })).toEqual([]);
+  expect(await whoMayDelete(path)).toEqual([]);
 });
 
 test('a notification is read and marked by its recipient, and written by nobody', async () => {
@@ -104,7 +124,9 @@ test('a notification is read and marked by its recipient, and written by nobody'
   await ref.set({ read: false, link: '/' });
   expect(await whoMayRead(ref.path)).toEqual(['owner']);
   expect(await whoMayUpdate(ref.path, { read: true })).toEqual(['owner']);
+  expect(await whoMayUpdate(ref.path, { read: false })).toEqual([]);
   expect(await whoMayUpdate(ref.path, { link: '/other' })).toEqual([]);
+  expect(await whoMayDelete(ref.path)).toEqual([]);
   expect(await whoMaySet(`users/${own}/notifications/forged`, { read: true })).toEqual([]);
 });
 
@@ -114,6 +136,15 @@ test('a block is known only to the person who made it', async () => {
   expect(await whoMaySet(path, { id, createdAt: server.time })).toEqual(['owner']);
   expect(await whoMayRead(path)).toEqual(['owner']);
   expect(await whoMayDelete(path)).toEqual(['owner']);
+});
+
+test('a block names someone else, and holds nothing more', async () => {
+  const { id } = people.neighbour;
+  const block = { id, createdAt: server.time };
+  for (const fault of [{ id: 'other' }, { createdAt: 'now' }, { note: 'Rude' }]) {
+    expect(await whoMaySet(`users/${own}/blocks/${id}`, { ...block, ...fault })).toEqual([]);
+  }
+  expect(await whoMaySet(`users/${own}/blocks/${own}`, { ...block, id: own })).toEqual([]);
 });
 
 test('a push token is read by its owner, and written by nobody', async () => {

@@ -140,7 +140,10 @@ test('read markers and mutes are their owner’s, and the hourly counter is the 
   expect(await merging(reset)).toEqual([]);
   expect(await merging({ seen: { [threadId]: 1 } })).toEqual(['owner']);
   expect(await merging({ mutedIds: [threadId] })).toEqual(['owner']);
-  expect(await merging({ mutedIds: 7 })).toEqual([]);
+  const filler = 'x'.repeat(600_000);
+  for (const mutedIds of [7, [filler], [{ filler }]])
+    expect(await merging({ mutedIds })).toEqual([]);
+  for (const seen of [7, { filler }]) expect(await merging({ seen })).toEqual([]);
   expect(await merging(reset)).toEqual([]);
   expect(await whoMay(people, (db) => db.doc(path).get())).toEqual(['owner']);
   expect(await whoMay(people, (db) => db.doc(path).delete())).toEqual([]);
