@@ -3,13 +3,13 @@ import { AccessibilityInfo, Animated, Platform } from 'react-native';
 
 const useNativeDriver = Platform.OS !== 'web';
 
-/** Plays an animation, or calls `skip` where the system asks for less motion. Returns its stop. */
-function play(animation: Animated.CompositeAnimation, skip?: () => void): () => void {
+/** Plays an animation, unless the system asks for less motion. Returns its stop. */
+function play(animation: Animated.CompositeAnimation, onEnd?: () => void): () => void {
   let isStopped = false;
   void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
     if (isStopped) return;
-    if (isReduced) skip?.();
-    else animation.start();
+    if (isReduced) onEnd?.();
+    else animation.start(({ finished }) => finished && onEnd?.());
   });
   return () => {
     isStopped = true;
@@ -17,18 +17,19 @@ function play(animation: Animated.CompositeAnimation, skip?: () => void): () => 
   };
 }
 
+export function springTo(value: Animated.Value, toValue: number): () => void {
+  const spring = Animated.spring(value, { toValue, speed: 20, bounciness: 4, useNativeDriver });
+  return play(spring, () => value.setValue(toValue));
+}
+
+export function slideTo(value: Animated.Value, toValue: number, onEnd: () => void): void {
+  play(Animated.timing(value, { toValue, duration: 180, useNativeDriver }), onEnd);
+}
+
 /** A value that springs to its target whenever that changes. */
 export function useSpring(target: number, from = target): Animated.Value {
   const [value] = useState(() => new Animated.Value(from));
-  useEffect(() => {
-    const spring = Animated.spring(value, {
-      toValue: target,
-      speed: 20,
-      bounciness: 4,
-      useNativeDriver,
-    });
-    return play(spring, () => value.setValue(target));
-  }, [value, target]);
+  useEffect(() => springTo(value, target), [value, target]);
   return value;
 }
 

@@ -1,3 +1,4 @@
+import { selectionAsync } from 'expo-haptics';
 import { useEffect } from 'react';
 
 import { dropPrediction, predict, usePredictions } from '@/lib/sync/predictions';
@@ -22,5 +23,9 @@ export function usePredicted<Value>(
     if (isConfirmed) dropPrediction(key);
   }, [key, isConfirmed]);
 
-  return [prediction ? predicted : actual, (value, request) => predict(key, value, request)];
+  const predictWithTick: Predict<Value> = (value, request) => {
+    void selectionAsync();
+    return predict(key, value, request);
+  };
+  return [prediction ? predicted : actual, predictWithTick];
 }

@@ -1,3 +1,4 @@
+import { selectionAsync } from 'expo-haptics';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
@@ -39,6 +40,11 @@ export function MessageBar({
   const used = lengthOf(tidy(input.value));
   const error = used > limit ? dotted(t('refusals.tooLong'), `${used}/${limit}`) : undefined;
 
+  function send(): void {
+    void selectionAsync();
+    onSend();
+  }
+
   return (
     <Column gap="xs">
       {error !== undefined && (
@@ -63,7 +69,7 @@ export function MessageBar({
           icon="send"
           label={t('drafts.send')}
           disabled={(used === 0 && !mayBeEmpty) || used > limit}
-          onPress={onSend}
+          onPress={send}
         />
       </Row>
     </Column>

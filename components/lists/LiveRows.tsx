@@ -11,6 +11,7 @@ import { spacing } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useHeldBack } from '@/hooks/useHeldBack';
 import type { Live } from '@/hooks/useLiveList';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { Identified } from '@/lib/sync/source';
 
 import { ConnectionNote } from './ConnectionNote';
@@ -41,6 +42,7 @@ export function LiveRows<Row extends Identified>(props: LiveRowsProps<Row>): Rea
   const { list, renderRow, empty, skeleton = 'card', header, columns, holdsNewRows } = props;
   const { t } = useTranslation();
   const { shown, heldCount, setHolding } = useHeldBack(list.rows);
+  const pull = usePullToRefresh(list);
   const paddingBottom = useBottomClearance();
   const scroller = useRef<FlashListRef<Row>>(null);
   useScrollToTop(scroller);
@@ -83,8 +85,7 @@ export function LiveRows<Row extends Identified>(props: LiveRowsProps<Row>): Rea
           setHolding(!!holdsNewRows && nativeEvent.contentOffset.y > AT_THE_TOP)
         }
         maintainVisibleContentPosition={{ disabled: true }}
-        refreshing={false}
-        onRefresh={list.refresh}
+        {...pull}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: spacing.md - GUTTER, paddingBottom }}
       />

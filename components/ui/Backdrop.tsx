@@ -1,17 +1,22 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 
+interface Props {
+  opacity: Animated.AnimatedInterpolation<number>;
+  onPress: () => void;
+}
+
 /** Dims what lies behind. It takes no focus, since whatever it frames has a button that closes. */
-export function Backdrop({ onPress }: { onPress: () => void }): ReactElement {
+export function Backdrop({ opacity, onPress }: Props): ReactElement {
   const { backdrop } = useTheme();
   return (
-    <View
+    <Animated.View
       aria-hidden
       onStartShouldSetResponder={() => true}
       onResponderRelease={() => onPress()}
-      style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}
+      style={[StyleSheet.absoluteFill, { backgroundColor: backdrop, opacity }]}
     />
   );
 }

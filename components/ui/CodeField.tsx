@@ -6,6 +6,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { Field, type FieldTexts } from './Field';
 import { inputColors } from './inputColors';
+import { Pop } from './Pop';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -42,9 +43,13 @@ export function CodeField({ value, onChangeText, onComplete, ...texts }: Props):
                 inputColors(theme, { isFocused: box === activeBox, error: texts.error }),
               ]}
             >
-              <Text variant="title" maxFontSizeMultiplier={1.5}>
-                {value[box]}
-              </Text>
+              {box < value.length && (
+                <Pop fromScale={0.5}>
+                  <Text variant="title" maxFontSizeMultiplier={1.5}>
+                    {value[box]}
+                  </Text>
+                </Pop>
+              )}
             </View>
           ))}
         </Row>

@@ -1,8 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { radius, spacing } from '@/constants/theme';
+import { useSpring } from '@/hooks/useMotion';
 import { useTheme } from '@/hooks/useTheme';
 import { answerDialog, passAnswerOn, useDialogStore, type Question } from '@/lib/stores/dialog';
 
@@ -10,6 +11,7 @@ import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { Column } from './Column';
 import { Layer } from './Layer';
+import { Pop } from './Pop';
 import { Text } from './Text';
 
 const cancel = () => answerDialog(false);
@@ -20,7 +22,7 @@ function Panel({ title, message, confirmLabel, cancelLabel, destructive }: Quest
   // The layer removes its content when it has left the screen.
   useEffect(() => passAnswerOn, []);
   return (
-    <View style={styles.frame}>
+    <Pop fromScale={0.9} style={styles.frame}>
       <ScrollView
         alwaysBounceVertical={false}
         style={[styles.dialog, { backgroundColor: theme.card, borderColor: theme.border }]}
@@ -43,15 +45,16 @@ function Panel({ title, message, confirmLabel, cancelLabel, destructive }: Quest
           <Button label={cancelLabel ?? t('kit.cancel')} variant="quiet" onPress={cancel} />
         </Column>
       </ScrollView>
-    </View>
+    </Pop>
   );
 }
 
 export function Dialog(question: Question): ReactElement {
   const isAnswered = useDialogStore(({ answer }) => answer !== null);
+  const opacity = useSpring(1, 0);
   return (
     <Layer visible={!isAnswered} label={question.title} onClose={cancel}>
-      <Backdrop onPress={cancel} />
+      <Backdrop opacity={opacity} onPress={cancel} />
       <Panel {...question} />
     </Layer>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Modal, type ModalProps } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 interface Props extends Pick<ModalProps, 'visible' | 'children'> {
   label: string;
@@ -8,10 +9,10 @@ interface Props extends Pick<ModalProps, 'visible' | 'children'> {
 }
 
 /** Covers the whole window, system bars included, and keeps the focus inside. */
-export function Layer({ label, onClose, ...modal }: Props): ReactElement {
+export function Layer({ visible = true, label, onClose, children }: Props): ReactElement {
   return (
     <Modal
-      {...modal}
+      visible={visible}
       aria-label={label}
       onRequestClose={() => onClose()}
       // Or iOS would turn a phone or tablet that lies on its side upright.
@@ -19,6 +20,9 @@ export function Layer({ label, onClose, ...modal }: Props): ReactElement {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-    />
+    >
+      {/* On Android a modal is a window of its own, which the app's root does not reach. */}
+      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+    </Modal>
   );
 }

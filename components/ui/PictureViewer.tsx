@@ -2,7 +2,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '@/constants/theme';
@@ -38,7 +37,7 @@ export function PictureViewer({ uris, label, startIndex = 0, onClose }: Props): 
   return (
     <Layer label={label} onClose={onClose}>
       <StatusBar style="light" />
-      <GestureHandlerRootView style={[styles.stage, { backgroundColor: stage }]}>
+      <View style={[styles.stage, { backgroundColor: stage }]}>
         <ZoomablePicture
           key={index}
           uri={uris[index]}
@@ -67,7 +66,7 @@ export function PictureViewer({ uris, label, startIndex = 0, onClose }: Props): 
             />
           </Row>
         )}
-      </GestureHandlerRootView>
+      </View>
     </Layer>
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, sizes, spacing } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomClearance';
-import { useSpring } from '@/hooks/useMotion';
+import { useSheetMotion } from '@/hooks/useSheetMotion';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AboveKeyboard } from './AboveKeyboard';
@@ -15,8 +16,6 @@ import { Layer } from './Layer';
 import { Overlays } from './Overlays';
 import { Row } from './Row';
 import { Text } from './Text';
-
-const RISE = 240;
 
 export interface SheetProps {
   visible: boolean;
@@ -30,45 +29,47 @@ function Panel({ title, onClose, children }: Pick<SheetProps, 'title' | 'onClose
   const theme = useTheme();
   const marginTop = useSafeAreaInsets().top + spacing.lg;
   const paddingBottom = useBottomInset();
-  const translateY = useSpring(0, 1).interpolate({
-    inputRange: [0, 1],
-    outputRange: [0, RISE],
-    extrapolate: 'clamp',
-  });
+  const { translateY, backdropOpacity, drag, close } = useSheetMotion(onClose);
 
   return (
-    <Animated.View
-      onAccessibilityEscape={onClose}
-      style={[
-        styles.panel,
-        { marginTop, backgroundColor: theme.surface, transform: [{ translateY }] },
-      ]}
-    >
-      <View style={[styles.handle, { backgroundColor: theme.border }]} />
-      <Row spread style={styles.header}>
-        <Text role="heading" variant="heading" numberOfLines={3}>
-          {title}
-        </Text>
-        <IconButton icon="close" label={t('kit.close')} onPress={onClose} />
-      </Row>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, { paddingBottom }]}
-      >
-        {children}
-      </ScrollView>
-    </Animated.View>
+    <>
+      <Backdrop opacity={backdropOpacity} onPress={close} />
+      <AboveKeyboard style={styles.frame}>
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            { marginTop, backgroundColor: theme.surface, transform: [{ translateY }] },
+          ]}
+        >
+          <GestureDetector gesture={drag}>
+            <View collapsable={false}>
+              <View style={[styles.handle, { backgroundColor: theme.border }]} />
+              <Row spread style={styles.header}>
+                <Text role="heading" variant="heading" numberOfLines={3}>
+                  {title}
+                </Text>
+                <IconButton icon="close" label={t('kit.close')} onPress={close} />
+              </Row>
+            </View>
+          </GestureDetector>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={[styles.content, { paddingBottom }]}
+          >
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </AboveKeyboard>
+    </>
   );
 }
 
 export function Sheet({ visible, ...panel }: SheetProps): ReactElement {
   return (
     <Layer visible={visible} label={panel.title} onClose={panel.onClose}>
-      <Backdrop onPress={panel.onClose} />
-      <AboveKeyboard style={styles.frame}>
-        <Panel {...panel} />
-      </AboveKeyboard>
+      <Panel {...panel} />
       <Overlays />
     </Layer>
   );

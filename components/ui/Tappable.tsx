@@ -16,7 +16,7 @@ interface Props extends Omit<PressableProps, 'style' | 'aria-label'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: labelled, large enough for a thumb, and dimmed while pressed. */
+/** The base of every control: labelled, large enough for a thumb, and giving way while pressed. */
 export function Tappable({
   label,
   details,
@@ -43,6 +43,6 @@ export function Tappable({
 
 const styles = StyleSheet.create({
   target: { minHeight: sizes.target, minWidth: sizes.target },
-  pressed: { opacity: 0.65 },
+  pressed: { opacity: 0.75, transform: [{ scale: 0.98 }] },
   disabled: { opacity: 0.5 },
 });
