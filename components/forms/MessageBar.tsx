@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { radius, sizes, spacing, typography } from '@/constants/theme';
 import { lengthOf, tidy } from '@/domain/text';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useTheme } from '@/hooks/useTheme';
 import { dotted } from '@/domain/dotted';
 
@@ -37,6 +38,8 @@ export function MessageBar({
   const { t } = useTranslation();
   const theme = useTheme();
   const [isFocused, setFocused] = useState(false);
+  const isCramped = useIsCramped();
+  const takesWholeLine = isCramped && input.value !== '';
   const used = lengthOf(tidy(input.value));
   const error = used > limit ? dotted(t('refusals.tooLong'), `${used}/${limit}`) : undefined;
 
@@ -52,18 +55,24 @@ export function MessageBar({
           {error}
         </Text>
       )}
-      <Row>
-        {leading}
+      <Row spread wrap={takesWholeLine}>
+        {!takesWholeLine && leading}
         <TextInput
           {...input}
           multiline
           aria-label={label}
-          placeholder={label}
+          placeholder={isCramped ? t('kit.write') : label}
           placeholderTextColor={theme.quiet}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={[styles.input, { color: theme.text }, inputColors(theme, { isFocused, error })]}
+          style={[
+            styles.input,
+            takesWholeLine && styles.wholeLine,
+            { color: theme.text },
+            inputColors(theme, { isFocused, error }),
+          ]}
         />
+        {takesWholeLine && <Row>{leading}</Row>}
         <IconButton
           variant="primary"
           icon="send"
@@ -78,7 +87,8 @@ export function MessageBar({
 
 const styles = StyleSheet.create({
   input: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     minWidth: 0,
     minHeight: sizes.target,
     maxHeight: 3 * sizes.target,
@@ -90,4 +100,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  wholeLine: { flexBasis: '100%' },
 });

@@ -13,13 +13,14 @@ interface Props extends Action {
 }
 
 /** A light control at the foot of a card. */
-export function CardAction({ icon, label, checked, onPress }: Props): ReactElement {
+export function CardAction({ icon, label, details, checked, onPress }: Props): ReactElement {
   const tone = checked ? 'pink' : 'quiet';
   return (
     <Tappable
       role={checked === undefined ? 'button' : 'checkbox'}
       aria-checked={checked}
       label={label}
+      details={details}
       onPress={() => onPress()}
       style={styles.action}
     >

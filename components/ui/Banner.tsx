@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { radius, sizes, spacing, type Tone } from '@/constants/theme';
+import { useSpoken } from '@/hooks/useSpoken';
 import { useTheme } from '@/hooks/useTheme';
 
 import type { Action } from './Button';
@@ -22,9 +23,10 @@ interface Props {
 
 export function Banner({ tone, icon, title, hint, action }: Props): ReactElement {
   const theme = useTheme();
+  useSpoken(title);
   return (
     <Row wrap style={[styles.banner, { backgroundColor: theme.tones[tone].tint }]}>
-      <Row role="status" aria-live="polite" style={styles.message}>
+      <Row role="status" style={styles.message}>
         <Decoration>
           <Icon name={icon} size={22} tone={tone} />
         </Decoration>
@@ -38,6 +40,7 @@ export function Banner({ tone, icon, title, hint, action }: Props): ReactElement
       {action && (
         <Tappable
           label={action.label}
+          details={title}
           onPress={() => action.onPress()}
           style={[styles.action, { backgroundColor: theme.surface }]}
         >

@@ -18,6 +18,8 @@ const TONES = {
 
 export interface Action {
   label: string;
+  /** What it acts on, for a screen reader that meets the same label on every card. */
+  details?: string;
   onPress: () => void;
 }
 
@@ -31,6 +33,7 @@ interface Props extends Action {
 
 export function Button({
   label,
+  details,
   onPress,
   variant = 'primary',
   icon,
@@ -51,6 +54,7 @@ export function Button({
   return (
     <Tappable
       label={label}
+      details={details}
       onPress={() => onPress()}
       disabled={disabled || busy}
       aria-busy={busy}

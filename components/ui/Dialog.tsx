@@ -23,20 +23,20 @@ function Panel({ title, message, confirmLabel, cancelLabel, destructive }: Quest
   useEffect(() => passAnswerOn, []);
   return (
     <Pop fromScale={0.9} style={styles.frame}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={[styles.dialog, { backgroundColor: theme.card, borderColor: theme.border }]}
-        contentContainerStyle={styles.content}
-      >
-        <Column gap="sm">
+      <Column style={[styles.dialog, { backgroundColor: theme.card, borderColor: theme.border }]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          persistentScrollbar
+          contentContainerStyle={styles.question}
+        >
           <Text role="heading" variant="heading" centered>
             {title}
           </Text>
           <Text tone="quiet" centered>
             {message}
           </Text>
-        </Column>
-        <Column gap="sm">
+        </ScrollView>
+        <Column gap="sm" style={styles.answers}>
           <Button
             label={confirmLabel}
             variant={destructive ? 'danger' : 'primary'}
@@ -44,7 +44,7 @@ function Panel({ title, message, confirmLabel, cancelLabel, destructive }: Quest
           />
           <Button label={cancelLabel ?? t('kit.cancel')} variant="quiet" onPress={cancel} />
         </Column>
-      </ScrollView>
+      </Column>
     </Pop>
   );
 }
@@ -65,10 +65,11 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xxl,
     pointerEvents: 'box-none',
   },
-  dialog: { flexGrow: 0, width: '100%', maxWidth: 380, borderRadius: radius.xl, borderWidth: 1 },
-  content: { gap: spacing.lg, padding: spacing.lg, paddingBottom: spacing.md },
+  dialog: { flexShrink: 1, width: '100%', maxWidth: 344, borderRadius: radius.xl, borderWidth: 1 },
+  question: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.lg },
+  answers: { padding: spacing.md, paddingTop: spacing.sm },
 });

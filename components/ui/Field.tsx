@@ -1,5 +1,8 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { dotted } from '@/domain/dotted';
+import { useSpoken } from '@/hooks/useSpoken';
 
 import { Column } from './Column';
 import { Fact } from './Fact';
@@ -13,6 +16,7 @@ export interface FieldTexts {
   counter?: { used: number; max: number };
 }
 
+/** The error stands above the input, where neither the keyboard nor a footer can hide it. */
 export function Field({
   label,
   error,
@@ -20,11 +24,7 @@ export function Field({
   counter,
   children,
 }: FieldTexts & { children: ReactNode }): ReactElement {
-  useEffect(() => {
-    // iOS has no live regions.
-    if (!error || Platform.OS !== 'ios') return;
-    AccessibilityInfo.announceForAccessibilityWithOptions(error, { queue: true });
-  }, [error]);
+  useSpoken(error && dotted(label, error));
 
   return (
     <Column gap="sm">
@@ -42,12 +42,12 @@ export function Field({
           </Text>
         )}
       </Row>
-      {children}
       {!!error && (
-        <Row role="alert" aria-live="assertive" accessible>
+        <Row role="alert" accessible>
           <Fact icon="alert-circle" text={error} tone="danger" />
         </Row>
       )}
+      {children}
       {!!hint && !error && (
         <Text variant="small" tone="quiet">
           {hint}

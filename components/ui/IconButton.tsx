@@ -22,6 +22,7 @@ interface Props extends Action {
 export function IconButton({
   icon,
   label,
+  details,
   onPress,
   variant = 'outlined',
   badge = 0,
@@ -32,6 +33,7 @@ export function IconButton({
   return (
     <Tappable
       label={badge > 0 ? t('kit.withBadge', { label, badge }) : label}
+      details={details}
       onPress={() => onPress()}
       disabled={disabled}
       style={[

@@ -1,21 +1,26 @@
 import { useState, type ReactElement } from 'react';
 
 import { ActionSheet } from './ActionSheet';
+import type { Action } from './Button';
 import { IconButton } from './IconButton';
 import type { MenuAction } from './MenuRow';
 
-interface Props {
-  label: string;
+interface Props extends Omit<Action, 'onPress'> {
   actions: MenuAction[];
 }
 
 /** The three dots that open a sheet of actions, where there are any. */
-export function OptionsButton({ label, actions }: Props): ReactElement | null {
+export function OptionsButton({ label, details, actions }: Props): ReactElement | null {
   const [isOpen, setOpen] = useState(false);
   if (actions.length === 0) return null;
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={label} onPress={() => setOpen(true)} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={label}
+        details={details}
+        onPress={() => setOpen(true)}
+      />
       <ActionSheet
         visible={isOpen}
         title={label}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { radius, sizes, spacing, typography } from '@/constants/theme';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Decoration } from './Decoration';
@@ -11,17 +12,15 @@ import { IconButton } from './IconButton';
 import { inputColors } from './inputColors';
 import { Row } from './Row';
 
-interface Props extends Pick<
-  TextInputProps,
-  'placeholder' | 'autoFocus' | 'maxLength' | 'onSubmitEditing'
-> {
+interface Props extends Pick<TextInputProps, 'autoFocus' | 'maxLength' | 'onSubmitEditing'> {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, placeholder = label, ...input }: Props): ReactElement {
+export function SearchField({ label, ...input }: Props): ReactElement {
   const { t } = useTranslation();
+  const placeholder = useIsCramped() ? t('kit.search') : label;
   const theme = useTheme();
   const [isFocused, setFocused] = useState(false);
 

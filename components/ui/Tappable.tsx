@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -27,7 +28,8 @@ export function Tappable({
   return (
     <Pressable
       {...props}
-      role={role}
+      // React Native gives a tab no trait on iOS.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       // Not a hint, which comes after a pause and which many people switch off.
       accessibilityValue={{ text: details }}

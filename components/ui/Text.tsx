@@ -23,6 +23,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={mostScaleOf(typography[variant].fontSize)}
+      android_hyphenationFrequency="normal"
       {...props}
       style={[
         styles.text,

@@ -1,12 +1,14 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Animated, StyleSheet } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing, type Tone } from '@/constants/theme';
 import { useSpring } from '@/hooks/useMotion';
 import { useTheme } from '@/hooks/useTheme';
+import { speak } from '@/lib/device/speech';
 import { hideToast, type ToastMessage } from '@/lib/stores/toast';
 
+import { Decoration } from './Decoration';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -26,7 +28,7 @@ export function Toast({ toast }: { toast: ToastMessage }): ReactElement {
   const translateY = useSpring(0, -spacing.lg);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    speak(toast.message);
     const timer = setTimeout(hideToast, NOTICING_MS + toast.message.length * READING_MS_PER_LETTER);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -45,7 +47,9 @@ export function Toast({ toast }: { toast: ToastMessage }): ReactElement {
           },
         ]}
       >
-        <Icon name={ICONS[toast.tone] ?? 'information-circle'} size={24} tone={toast.tone} />
+        <Decoration>
+          <Icon name={ICONS[toast.tone] ?? 'information-circle'} size={24} tone={toast.tone} />
+        </Decoration>
         <Text bold>{toast.message}</Text>
       </Row>
     </Animated.View>

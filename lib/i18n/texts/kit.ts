@@ -6,6 +6,8 @@ export const kit = {
   retry: { en: 'Retry', de: 'Nochmals versuchen', fr: 'Réessayer', it: 'Riprova' },
   close: { en: 'Close', de: 'Schliessen', fr: 'Fermer', it: 'Chiudi' },
   loading: { en: 'Loading', de: 'Wird geladen', fr: 'Chargement', it: 'Caricamento' },
+  search: { en: 'Search', de: 'Suchen', fr: 'Chercher', it: 'Cerca' },
+  write: { en: 'Write', de: 'Schreiben', fr: 'Écrire', it: 'Scrivi' },
   clearSearch: { en: 'Clear', de: 'Leeren', fr: 'Effacer', it: 'Cancella' },
   withBadge: {
     en: '{{label}}, {{badge, number}} new',
