@@ -18,6 +18,7 @@ const settings: Settings = {
   sentryDsn: env.TILIA_SENTRY_DSN,
   operatorName: env.TILIA_OPERATOR_NAME,
   operatorContact: env.TILIA_OPERATOR_CONTACT,
+  downloadUrl: env.TILIA_DOWNLOAD_URL,
 };
 
 const whyPhotos: Translated = {

@@ -7,6 +7,7 @@ export interface Settings {
   sentryDsn?: string;
   operatorName?: string;
   operatorContact?: string;
+  downloadUrl?: string;
 }
 
 function settings(): Settings {
@@ -23,6 +24,10 @@ export function firebaseSettings(): { apiKey: string; projectId: string } {
 
 export function sentryAddress(): string | undefined {
   return settings().sentryDsn;
+}
+
+export function downloadAddress(): string | undefined {
+  return settings().downloadUrl;
 }
 
 /** Who runs this installation and answers for its data. */

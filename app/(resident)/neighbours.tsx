@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LiveRows } from '@/components/lists/LiveRows';
+import { InviteButton } from '@/components/people/InviteButton';
 import { NeighbourRow } from '@/components/people/NeighbourRow';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -27,7 +28,12 @@ export default function NeighboursScreen(): ReactElement {
   const municipality = municipalityName(region, homeId);
 
   return (
-    <Screen title={t('people.neighbours')} subtitle={municipality} onBack={goBack}>
+    <Screen
+      title={t('people.neighbours')}
+      subtitle={municipality}
+      onBack={goBack}
+      footer={!typed && <InviteButton municipality={municipality} />}
+    >
       <View style={styles.search}>
         <SearchField label={t('people.search')} value={typed} onChangeText={setTyped} />
       </View>

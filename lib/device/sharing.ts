@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 import type { SharedFile } from './types';
 
@@ -7,6 +8,10 @@ const APPLE_TYPES: Record<SharedFile['mimeType'], string> = {
   'text/calendar': 'com.apple.ical.ics',
   'application/json': 'public.json',
 };
+
+export async function shareText(message: string): Promise<void> {
+  await Share.share({ message });
+}
 
 export const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
 

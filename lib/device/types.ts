@@ -51,6 +51,7 @@ export interface Device {
   files: FileStore;
   notifications: DeviceNotifications;
   shareFile(file: SharedFile): Promise<void>;
+  shareText(message: string): Promise<void>;
   /** Removes the system's copies of shared files and of pictures that were shown. */
   clearCaches(): Promise<void>;
   /** The text of a file from the document picker. */

@@ -9,6 +9,7 @@ import { itCH } from 'date-fns/locale/it-CH';
 
 import { TIME_ZONE } from '@/domain/deployment';
 import { DAY, MINUTE } from '@/domain/durations';
+import { withOrdinalFirst } from '@/domain/french';
 import type { Language } from '@/domain/language';
 
 import { currentLanguage, i18n } from '.';
@@ -20,8 +21,10 @@ export type DateStyle = keyof typeof dates.patterns;
 
 /** A moment in the region's time and the reader's language. */
 export function formatMoment(moment: number, style: DateStyle): string {
-  const options = { locale: LOCALES[currentLanguage()], in: tz(TIME_ZONE) };
-  return format(moment, i18n.t(`dates.patterns.${style}`), options);
+  const language = currentLanguage();
+  const options = { locale: LOCALES[language], in: tz(TIME_ZONE) };
+  const text = format(moment, i18n.t(`dates.patterns.${style}`), options);
+  return language === 'fr' ? withOrdinalFirst(text) : text;
 }
 
 /** "5 minutes ago", or the date once that says more. */

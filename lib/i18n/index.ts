@@ -5,6 +5,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { atPlace } from '@/domain/french';
 import { DEFAULT_LANGUAGE, isLanguage, type Language } from '@/domain/language';
 
 import { catalogueOf, type InLanguage } from './catalogue';
@@ -41,5 +42,6 @@ export function startTranslations(): void {
     showSupportNotice: false,
     interpolation: { escapeValue: false },
   });
+  i18n.services.formatter?.add('atPlace', atPlace);
   showLanguage(deviceLanguage());
 }

@@ -11,7 +11,7 @@ import { mediaOn } from './media';
 import { MomentPicker } from './MomentPicker';
 import { followOfflineMode } from './network';
 import { notifications } from './notifications';
-import { clearCaches, openSettings, readPickedFile, shareFile } from './system';
+import { clearCaches, openSettings, readPickedFile, shareFile, shareText } from './system';
 import { layOutTextAsOnPhones } from './text';
 
 const machine = machineServing(location.origin);
@@ -27,6 +27,7 @@ void openFiles().then((files) =>
       files,
       notifications,
       shareFile,
+      shareText,
       clearCaches,
       readPickedFile,
       openSettings,

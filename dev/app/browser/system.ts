@@ -9,6 +9,11 @@ export function shareFile({ name, mimeType, text }: SharedFile): Promise<void> {
   return Promise.resolve();
 }
 
+export function shareText(message: string): Promise<void> {
+  window.prompt('On a phone, this goes to the share sheet.', message);
+  return Promise.resolve();
+}
+
 /** Downloads and the picture cache are the browser's own. */
 export async function clearCaches(): Promise<void> {}
 

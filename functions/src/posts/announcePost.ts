@@ -1,4 +1,5 @@
 import { audience, isGroupAudience } from '@/domain/audiences';
+import { atPlace } from '@/domain/french';
 import { isForGroups } from '@/domain/posts/addressing';
 import type { Post } from '@/domain/posts/post';
 
@@ -17,7 +18,7 @@ function tellMembers(post: Post, { tx, user }: Saving): void {
   const headline = {
     en: `New post by ${author}`,
     de: `Neuer Beitrag von ${author}`,
-    fr: `Nouvelle publication de ${author}`,
+    fr: `${author} vient de publier`,
     it: `Nuovo post di ${author}`,
   };
   announce(
@@ -31,7 +32,7 @@ function tellMunicipality(post: Post, { tx, user }: Saving): void {
   const headline = {
     en: `New in ${post.municipalityName}`,
     de: `Neu in ${post.municipalityName}`,
-    fr: `Nouveau à ${post.municipalityName}`,
+    fr: `Nouveau ${atPlace(post.municipalityName)}`,
     it: `Novità a ${post.municipalityName}`,
   };
   announce(

@@ -138,7 +138,7 @@ export const calendarImport = {
   everyoneIn: {
     en: 'Everyone in {{place}}',
     de: 'Alle in {{place}}',
-    fr: 'Tout le monde à {{place}}',
+    fr: 'Tout le monde {{place, atPlace}}',
     it: 'Tutti a {{place}}',
   },
   wholeRegion: {

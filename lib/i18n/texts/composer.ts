@@ -62,7 +62,7 @@ export const composer = {
     municipality: {
       en: 'Only people who live in {{municipality}}.',
       de: 'Nur wer in {{municipality}} wohnt.',
-      fr: 'Seulement les personnes qui habitent à {{municipality}}.',
+      fr: 'Seulement les personnes qui habitent {{municipality, atPlace}}.',
       it: 'Solo chi abita a {{municipality}}.',
     },
     region: {

@@ -30,7 +30,7 @@ export const official = {
   allClearWarning: {
     en: 'Everyone in {{municipality}} is told that it is over.',
     de: 'Alle in {{municipality}} erfahren, dass es vorbei ist.',
-    fr: 'Tout le monde à {{municipality}} apprendra que c’est terminé.',
+    fr: 'Tout le monde {{municipality, atPlace}} apprendra que c’est terminé.',
     it: 'Tutti a {{municipality}} sapranno che è finita.',
   },
   asAlert: {

@@ -5,7 +5,7 @@ export const people = {
   neighboursHint: {
     en: 'Who lives in {{municipality}}',
     de: 'Wer in {{municipality}} wohnt',
-    fr: 'Qui habite à {{municipality}}',
+    fr: 'Qui habite {{municipality, atPlace}}',
     it: 'Chi abita a {{municipality}}',
   },
   viewOwn: {
@@ -33,10 +33,22 @@ export const people = {
     it: 'Non c’è ancora nessuno',
   },
   whoIsListed: {
-    en: 'You see the people of {{municipality}} who use Tilia and want to be listed.',
-    de: 'Sie sehen, wer in {{municipality}} Tilia nutzt und eingetragen sein möchte.',
-    fr: 'Vous voyez les personnes qui utilisent Tilia à {{municipality}} et souhaitent figurer ici.',
-    it: 'Qui vede chi usa Tilia a {{municipality}} e desidera comparire nell’elenco.',
+    en: 'You see the people of {{municipality}} who use Tilia and want to be listed. To reach anyone else in the region, tap their name on a post.',
+    de: 'Sie sehen, wer in {{municipality}} Tilia nutzt und eingetragen sein möchte. Andere aus der Region erreichen Sie über den Namen bei einem Beitrag.',
+    fr: 'Vous voyez les personnes qui utilisent Tilia {{municipality, atPlace}} et souhaitent figurer ici. Pour joindre une autre personne de la région, touchez son nom sur une publication.',
+    it: 'Qui vede chi usa Tilia a {{municipality}} e desidera comparire nell’elenco. Per raggiungere altre persone della regione, tocchi il loro nome in un post.',
+  },
+  invite: {
+    en: 'Invite someone',
+    de: 'Jemanden einladen',
+    fr: 'Inviter quelqu’un',
+    it: 'Invita qualcuno',
+  },
+  invitation: {
+    en: 'Join me on Tilia, the app for neighbours in {{municipality}}: news, events, help and a market, with no ads.',
+    de: 'Auch dabei? Tilia ist die App für die Nachbarschaft in {{municipality}}: Neuigkeiten, Anlässe, Hilfe und ein Markt, ohne Werbung.',
+    fr: 'On se retrouve sur Tilia\u00a0? C’est l’application du voisinage {{municipality, atPlace}}\u00a0: actualités, événements, entraide et marché, sans publicité.',
+    it: 'Ci vediamo su Tilia? È l’app del vicinato a {{municipality}}: notizie, eventi, aiuto e un mercatino, senza pubblicità.',
   },
   profile: { en: 'Profile', de: 'Profil', fr: 'Profil', it: 'Profilo' },
   editProfile: {

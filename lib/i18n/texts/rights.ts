@@ -18,7 +18,7 @@ export const rights = {
     question: {
       en: 'Do you now live in {{name}}?',
       de: 'Wohnen Sie jetzt in {{name}}?',
-      fr: 'Habitez-vous désormais à {{name}} ?',
+      fr: 'Habitez-vous désormais {{name, atPlace}} ?',
       it: 'Ora abita a {{name}}?',
     },
     hint: {
@@ -36,7 +36,7 @@ export const rights = {
     done: {
       en: 'Welcome to {{name}}',
       de: 'Willkommen in {{name}}',
-      fr: 'Bienvenue à {{name}}',
+      fr: 'Bienvenue {{name, atPlace}}',
       it: 'Le diamo il benvenuto a {{name}}',
     },
   },
