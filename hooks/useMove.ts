@@ -1,23 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import { homeInput, type HomeInput } from '@/domain/accounts/signIn';
-import type { Municipality } from '@/domain/regions';
+import { findHome } from '@/lib/api/accounts';
 import { moveHome } from '@/lib/api/rights';
 import { confirm } from '@/lib/stores/dialog';
 import { showToast } from '@/lib/stores/toast';
 
 import { useCloseScreen } from './useCloseScreen';
-import { useHomeCheck } from './useHomeCheck';
 import { useServerForm, type ServerForm } from './useServerForm';
 
 /** The form with which a resident moves to another postal code. */
-export function useMove(): { form: ServerForm<HomeInput>; candidates: Municipality[] } {
+export function useMove(): ServerForm<HomeInput> {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const { candidates, check } = useHomeCheck();
 
   async function move(home: HomeInput): Promise<void> {
-    const { name } = await check(home);
+    const { name } = await findHome(home);
     const isSure = await confirm({
       title: t('rights.move.question', { name }),
       message: t('rights.move.hint'),
@@ -29,6 +27,5 @@ export function useMove(): { form: ServerForm<HomeInput>; candidates: Municipali
     closeScreen();
   }
 
-  const form = useServerForm(homeInput, { postalCode: '', municipalityId: null }, move);
-  return { form, candidates };
+  return useServerForm(homeInput, { postalCode: '', municipalityId: null }, move);
 }

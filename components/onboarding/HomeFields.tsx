@@ -4,25 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/forms/FormText';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import type { HomeInput } from '@/domain/accounts/signIn';
-import type { Municipality } from '@/domain/regions';
 import { useField } from '@/hooks/useField';
+import { useMunicipalitiesWith } from '@/hooks/useMunicipalitiesWith';
 import type { ServerForm } from '@/hooks/useServerForm';
 
 interface Props {
   form: ServerForm<HomeInput>;
-  candidates: Municipality[];
 }
 
-export function HomeFields({ form: { control, submit }, candidates }: Props): ReactElement {
+export function HomeFields({ form: { control, submit } }: Props): ReactElement {
   const { t } = useTranslation();
   // Being asked to choose is no mistake, so it shows as a hint.
   const { error: prompt, ...municipality } = useField(control, 'municipalityId');
+  const postalCode = useField(control, 'postalCode');
+  const candidates = useMunicipalitiesWith(postalCode.value, !!prompt);
   return (
     <>
       <FormText
         control={control}
         name="postalCode"
         label={t('onboarding.home.postalCode')}
+        hint={postalCode.error && t('onboarding.home.notFoundHint')}
         autoComplete="postal-code"
         inputMode="numeric"
         autoFocus

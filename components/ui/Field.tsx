@@ -48,7 +48,7 @@ export function Field({
         </Row>
       )}
       {children}
-      {!!hint && !error && (
+      {!!hint && (
         <Text variant="small" tone="quiet">
           {hint}
         </Text>

@@ -1,9 +1,14 @@
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
 import { getDocsFromServer, updateDoc } from 'firebase/firestore';
 
-import { requestCodeCall, verifyCodeCall, type CodeRequest } from '@/domain/accounts/signIn';
+import {
+  requestCodeCall,
+  verifyCodeCall,
+  type CodeRequest,
+  type HomeInput,
+} from '@/domain/accounts/signIn';
 import type { Account, User, UserSettings } from '@/domain/accounts/user';
-import type { Municipality, Region } from '@/domain/regions';
+import { chooseHome, type Municipality, type Region } from '@/domain/regions';
 import { services } from '@/lib/services';
 import type { Source } from '@/lib/sync/source';
 
@@ -14,6 +19,10 @@ export async function municipalitiesWith(postalCode: string): Promise<Municipali
   const served = filtered('municipalities', [['postalCodes', 'array-contains', postalCode]]);
   const { docs } = await answerTo(getDocsFromServer(served));
   return docs.map(asStored<Municipality>);
+}
+
+export async function findHome({ postalCode, municipalityId }: HomeInput): Promise<Municipality> {
+  return chooseHome(await municipalitiesWith(postalCode), municipalityId);
 }
 
 export function requestCode(request: CodeRequest): Promise<void> {

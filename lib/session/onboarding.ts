@@ -1,6 +1,9 @@
+import { fullName } from '@/domain/accounts/user';
 import { requestCode } from '@/lib/api/accounts';
-import { currentLanguage } from '@/lib/i18n';
+import { currentLanguage, i18n } from '@/lib/i18n';
+import { currentAccount } from '@/lib/stores/session';
 import { useSignUp } from '@/lib/stores/signUp';
+import { showToast } from '@/lib/stores/toast';
 
 import { signIn } from './session';
 
@@ -10,6 +13,12 @@ export function sendCode(): Promise<void> {
 }
 
 export async function proveCode(code: string): Promise<void> {
-  await signIn(useSignUp.getState().phone, code);
+  const typed = useSignUp.getState();
+  await signIn(typed.phone, code);
   useSignUp.setState(useSignUp.getInitialState());
+
+  const { user } = currentAccount();
+  const name = fullName(user);
+  const isAsTyped = name === fullName(typed) && user.postalCode === typed.postalCode;
+  if (typed.isNew && !isAsTyped) showToast(i18n.t('onboarding.hadAccount', { name }));
 }

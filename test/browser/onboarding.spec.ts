@@ -11,7 +11,6 @@ async function giveNameAndPostalCode(page, lastName, postalCode) {
   await fill(page, 'Last name', lastName);
   await tap(page, 'Continue');
   await fill(page, 'Postal code', postalCode);
-  await tap(page, 'Continue');
 }
 
 test('acceptance 1: a new number signs up and lands on the empty feed', async ({
@@ -32,6 +31,16 @@ test('acceptance 1: a new number signs up and lands on the empty feed', async ({
   await expect(shown(page, 'Matzendorf · Thal')).toBeVisible();
 });
 
+test('signing up with a known number says whose account it opened', async ({ page, village }) => {
+  const { phone, lastName } = await village.resident('Beat');
+  await giveNameAndPostalCode(page, 'Anders', village.shared);
+  await tap(page, 'Matzendorf', 'radio');
+  await tap(page, 'Continue');
+  await tap(page, 'I accept the rules');
+  await enterCode(page, await askForCode(page, phone));
+  await expect(page.getByText(`You are signed in as Beat ${lastName}.`)).toBeVisible();
+});
+
 test('a link into the middle of the sign-up leads to its beginning', async ({ page }) => {
   await page.goto('/code');
   await tap(page, 'Join your village');
@@ -42,6 +51,7 @@ test('acceptance 2: an unknown postal code is not served, and creates no account
   page,
 }) => {
   await giveNameAndPostalCode(page, 'Auswärtig', '9999');
+  await tap(page, 'Continue');
   await expect(shown(page, 'Postal code not served')).toBeVisible();
   expect((await users().where('lastName', '==', 'Auswärtig').get()).size).toBe(0);
 });

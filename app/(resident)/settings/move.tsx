@@ -11,7 +11,7 @@ import { goBack } from '@/lib/navigation';
 
 export default function MoveScreen(): ReactElement {
   const { t } = useTranslation();
-  const { form, candidates } = useMove();
+  const form = useMove();
 
   return (
     <Screen
@@ -21,7 +21,7 @@ export default function MoveScreen(): ReactElement {
     >
       <ScrollBody>
         <Text tone="quiet">{t('onboarding.home.hint')}</Text>
-        <HomeFields form={form} candidates={candidates} />
+        <HomeFields form={form} />
       </ScrollBody>
     </Screen>
   );

@@ -53,7 +53,7 @@ export const comments = {
   deleteWarning: {
     en: 'This cannot be undone.',
     de: 'Das lässt sich nicht rückgängig machen.',
-    fr: 'C’est définitif.',
+    fr: 'Il sera impossible de revenir en arrière.',
     it: 'Non si può annullare.',
   },
 } as const satisfies Texts;

@@ -21,7 +21,7 @@ export const legal = {
   },
   rules: {
     en: 'Community rules',
-    de: 'Gemeinschaftsregeln',
+    de: 'Unsere Regeln',
     fr: 'Règles de la communauté',
     it: 'Regole della comunità',
   },

@@ -29,6 +29,12 @@ export const onboarding = {
     },
   },
   language: { en: 'Language', de: 'Sprache', fr: 'Langue', it: 'Lingua' },
+  hadAccount: {
+    en: 'This number already has an account. You are signed in as {{name}}.',
+    de: 'Diese Nummer hat schon ein Konto. Sie sind als {{name}} angemeldet.',
+    fr: 'Ce numéro a déjà un compte, au nom de {{name}}. Vous y voici.',
+    it: 'Questo numero ha già un account. Ha effettuato l’accesso come {{name}}.',
+  },
   join: {
     en: 'Join your village',
     de: 'Jetzt mitmachen',
@@ -77,6 +83,12 @@ export const onboarding = {
       fr: 'Votre code postal détermine la commune et la région que vous voyez.',
       it: 'Il numero postale decide quale comune e quale regione vede.',
     },
+    notFoundHint: {
+      en: 'A postal code has four digits. If Tilia is not in your village yet, ask your municipality about it.',
+      de: 'Eine Postleitzahl hat vier Ziffern. Gibt es Tilia bei Ihnen noch nicht, fragen Sie Ihre Gemeinde danach.',
+      fr: 'Un code postal a quatre chiffres. Si Tilia n’existe pas encore chez vous, parlez-en à votre commune.',
+      it: 'Un numero postale ha quattro cifre. Se Tilia non c’è ancora da lei, ne parli al suo comune.',
+    },
     postalCode: { en: 'Postal code', de: 'Postleitzahl', fr: 'Code postal', it: 'Numero postale' },
     choose: {
       en: 'Which municipality is yours?',
@@ -119,13 +131,13 @@ export const onboarding = {
     local: {
       en: 'Keep it local and lawful. Offers belong in the market.',
       de: 'Bleiben Sie lokal und beim Erlaubten. Angebote gehören auf den Markt.',
-      fr: 'Restez local et dans la légalité. Les offres vont au marché.',
+      fr: 'Restez local et dans la légalité. Les annonces ont leur place dans le Marché.',
       it: 'Resti nel locale e nel lecito. Le offerte vanno nel mercato.',
     },
     directory: {
       en: 'List me among the neighbours',
       de: 'Mich unter «Nachbarschaft» aufführen',
-      fr: 'Figurer dans le voisinage',
+      fr: 'Figurer dans la liste des voisins',
       it: 'Mostrami nel vicinato',
     },
     directoryHint: {
@@ -161,10 +173,10 @@ export const onboarding = {
       it: 'Numero di cellulare',
     },
     example: {
-      en: 'For example 079 123 45 67',
-      de: 'Zum Beispiel 079 123 45 67',
-      fr: 'Par exemple 079 123 45 67',
-      it: 'Per esempio 079 123 45 67',
+      en: 'For example 079\u00a0123\u00a045\u00a067',
+      de: 'Zum Beispiel 079\u00a0123\u00a045\u00a067',
+      fr: 'Par exemple 079\u00a0123\u00a045\u00a067',
+      it: 'Per esempio 079\u00a0123\u00a045\u00a067',
     },
     send: { en: 'Send code', de: 'Code senden', fr: 'Envoyer le code', it: 'Invia il codice' },
   },
