@@ -28,6 +28,15 @@ const whyPhotos: Translated = {
   it: 'Tilia usa solo le foto che Lei sceglie per un post, un messaggio o il Suo profilo.',
 };
 
+const whyCamera: Translated = {
+  en: 'Tilia uses the camera only when you take a photo for a post.',
+  de: 'Tilia verwendet die Kamera nur, wenn Sie ein Foto für einen Beitrag aufnehmen.',
+  fr: 'Tilia n’utilise l’appareil photo que lorsque vous prenez une photo pour une publication.',
+  it: 'Tilia usa la fotocamera solo quando Lei scatta una foto per un post.',
+};
+
+const languages = Object.keys(whyPhotos) as (keyof Translated)[];
+
 const config: ExpoConfig = {
   name: 'Tilia',
   slug: 'tilia',
@@ -37,9 +46,14 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   locales: Object.fromEntries(
-    Object.entries(whyPhotos).map(([language, text]) => [
+    languages.map((language) => [
       language,
-      { ios: { NSPhotoLibraryUsageDescription: text } },
+      {
+        ios: {
+          NSPhotoLibraryUsageDescription: whyPhotos[language],
+          NSCameraUsageDescription: whyCamera[language],
+        },
+      },
     ]),
   ),
   ios: {
@@ -71,11 +85,15 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     '@react-native-community/datetimepicker',
-    ['expo-localization', { supportedLocales: Object.keys(whyPhotos) }],
+    ['expo-localization', { supportedLocales: languages }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',
-      { photosPermission: whyPhotos.en, cameraPermission: false, microphonePermission: false },
+      {
+        photosPermission: whyPhotos.en,
+        cameraPermission: whyCamera.en,
+        microphonePermission: false,
+      },
     ],
     [
       'expo-notifications',

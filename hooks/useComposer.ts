@@ -68,6 +68,6 @@ export function useComposer(
     gallery,
     submit: () => unlessBusy(submit),
     // Pictures that are still being shrunk would miss the post.
-    busy: busy || gallery.picker.busy,
+    busy: busy || gallery.library.busy || gallery.camera.busy,
   };
 }

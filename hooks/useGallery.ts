@@ -6,7 +6,8 @@ import { usePicturePicker, type PicturePicker } from './usePicturePicker';
 
 export interface Gallery {
   pictures: DraftPicture[];
-  picker: PicturePicker;
+  library: PicturePicker;
+  camera: PicturePicker;
   remove: (picture: DraftPicture) => void;
 }
 
@@ -25,14 +26,15 @@ export function useGallery(
     onChange(changed);
   }
 
-  const picker = usePicturePicker(async (uris) => {
+  async function add(uris: string[]): Promise<void> {
     const added = await Promise.all(uris.map((uri) => keepPicture(draft.id, uri)));
     changeTo([...latest.current, ...added]);
-  });
+  }
 
   return {
     pictures,
-    picker,
+    library: usePicturePicker(add),
+    camera: usePicturePicker(add, 'camera'),
     remove: (picture) => changeTo(latest.current.filter((other) => other !== picture)),
   };
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { pickPictures } from '@/lib/device/pictures';
+import { pickPictures, type PictureSource } from '@/lib/device/pictures';
 import { tellFailure } from '@/lib/failures';
 import { services } from '@/lib/services';
 
@@ -14,13 +14,16 @@ export interface PicturePicker {
   pick: (limit: number) => Promise<void>;
 }
 
-export function usePicturePicker(onPicked: (uris: string[]) => Promise<unknown>): PicturePicker {
+export function usePicturePicker(
+  onPicked: (uris: string[]) => Promise<unknown>,
+  source: PictureSource = 'library',
+): PicturePicker {
   const [wasRefused, setRefused] = useState(false);
   const { busy, unlessBusy } = useOneAtATime();
 
   async function pick(limit: number): Promise<void> {
     try {
-      const picked = await pickPictures(limit);
+      const picked = await pickPictures(limit, source);
       setRefused('refused' in picked);
       if ('uris' in picked && picked.uris.length > 0) await onPicked(picked.uris);
     } catch (error) {

@@ -9,10 +9,10 @@ import { Row } from '@/components/ui/Row';
 import { POST_LIMITS } from '@/domain/posts/calls';
 import type { Gallery } from '@/hooks/useGallery';
 
-export function PictureFields({ pictures, picker, remove }: Gallery): ReactElement | null {
+export function PictureFields({ pictures, library, camera, remove }: Gallery): ReactElement | null {
   const { t } = useTranslation();
   const room = POST_LIMITS.images - pictures.length;
-  if (!picker.isAvailable) return null;
+  if (!library.isAvailable) return null;
 
   return (
     <Field label={t('pictures.label')} hint={t('pictures.hint', { limit: POST_LIMITS.images })}>
@@ -28,15 +28,27 @@ export function PictureFields({ pictures, picker, remove }: Gallery): ReactEleme
           ))}
         </Row>
       )}
-      {picker.wasRefused && <PermissionHint about="pictures" />}
+      {library.wasRefused && <PermissionHint about="pictures" />}
+      {camera.wasRefused && <PermissionHint about="camera" />}
       {room > 0 && (
-        <Button
-          variant="secondary"
-          icon="images-outline"
-          label={t('pictures.add')}
-          busy={picker.busy}
-          onPress={() => picker.pick(room)}
-        />
+        <>
+          <Button
+            variant="secondary"
+            icon="images-outline"
+            label={t('pictures.add')}
+            busy={library.busy}
+            disabled={camera.busy}
+            onPress={() => library.pick(room)}
+          />
+          <Button
+            variant="secondary"
+            icon="camera-outline"
+            label={t('camera.take')}
+            busy={camera.busy}
+            disabled={library.busy}
+            onPress={() => camera.pick(1)}
+          />
+        </>
       )}
     </Field>
   );

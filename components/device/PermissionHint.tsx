@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { services } from '@/lib/services';
 
-const ICONS = { pictures: 'images-outline', notifications: 'notifications-off-outline' } as const;
+const ICONS = {
+  pictures: 'images-outline',
+  camera: 'camera-outline',
+  notifications: 'notifications-off-outline',
+} as const;
 
 /** Says that a permission was refused, and leads to the phone's settings. */
 export function PermissionHint({ about }: { about: keyof typeof ICONS }): ReactElement {

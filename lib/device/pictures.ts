@@ -1,5 +1,17 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
+} from 'expo-image-picker';
+
+const SOURCES = {
+  library: { askPermission: requestMediaLibraryPermissionsAsync, open: launchImageLibraryAsync },
+  camera: { askPermission: requestCameraPermissionsAsync, open: launchCameraAsync },
+};
+
+export type PictureSource = keyof typeof SOURCES;
 
 const LONGEST_SIDE = 1600;
 const JPEG_QUALITY = 0.8;
@@ -18,11 +30,15 @@ async function redraw(uri: string): Promise<string> {
 }
 
 /** Lets the person choose up to `limit` pictures, as temporary JPEGs. Cancelling gives none. */
-export async function pickPictures(limit: number): Promise<{ refused: true } | { uris: string[] }> {
-  const { granted } = await requestMediaLibraryPermissionsAsync();
+export async function pickPictures(
+  limit: number,
+  source: PictureSource,
+): Promise<{ refused: true } | { uris: string[] }> {
+  const { askPermission, open } = SOURCES[source];
+  const { granted } = await askPermission();
   if (!granted) return { refused: true };
 
-  const { assets } = await launchImageLibraryAsync({
+  const { assets } = await open({
     mediaTypes: 'images',
     allowsMultipleSelection: limit > 1,
     selectionLimit: limit,

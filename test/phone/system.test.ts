@@ -10,7 +10,9 @@ import { firebaseSettings } from '@/lib/settings';
 jest.mock('expo-image-manipulator', () => ({}));
 jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: jest.fn(),
-  launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+  requestCameraPermissionsAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
 }));
 
 test('only a network known to be down counts as offline, and nobody is pinged', () => {
@@ -23,13 +25,17 @@ test('only a network known to be down counts as offline, and nobody is pinged', 
   expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
 });
 
-test('a refused photo permission opens no picker, and cancelling gives no pictures', async () => {
-  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
-  expect(await pickPictures(6)).toEqual({ refused: true });
-  expect(ImagePicker.launchImageLibraryAsync).not.toHaveBeenCalled();
+test.each([
+  ['library', ImagePicker.requestMediaLibraryPermissionsAsync, ImagePicker.launchImageLibraryAsync],
+  ['camera', ImagePicker.requestCameraPermissionsAsync, ImagePicker.launchCameraAsync],
+])('the %s stays shut if refused, and gives nothing if cancelled', async (source, ask, open) => {
+  ask.mockResolvedValue({ granted: false });
+  expect(await pickPictures(6, source)).toEqual({ refused: true });
+  expect(open).not.toHaveBeenCalled();
 
-  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
-  expect(await pickPictures(6)).toEqual({ uris: [] });
+  ask.mockResolvedValue({ granted: true });
+  open.mockResolvedValue({ canceled: true, assets: null });
+  expect(await pickPictures(6, source)).toEqual({ uris: [] });
 });
 
 test.each([

@@ -1,5 +1,6 @@
 export { calendarImport } from './calendarImport';
 export { calendars } from './calendars';
+export { camera } from './camera';
 export { chat } from './chat';
 export { comments } from './comments';
 export { composer } from './composer';
