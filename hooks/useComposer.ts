@@ -7,7 +7,7 @@ import type { PostInput } from '@/domain/posts/calls';
 import type { PostForm } from '@/domain/posts/form';
 import { postFormSchema } from '@/domain/posts/formSchema';
 import { tellFailure } from '@/lib/failures';
-import { keepPostDraft, postOutbox } from '@/lib/outboxes/posts';
+import { keepPostDraft, postOutbox, tellIfUnfinished } from '@/lib/outboxes/posts';
 import { askForNotifications } from '@/lib/push';
 import { showToast } from '@/lib/stores/toast';
 import type { Writing } from '@/lib/sync/draft';
@@ -54,6 +54,8 @@ export function useComposer(
     [subscribe, id, pictures],
   );
 
+  useEffect(() => () => tellIfUnfinished(id), [id]);
+
   async function send(): Promise<void> {
     const content = getValues();
     await postOutbox
@@ -62,7 +64,10 @@ export function useComposer(
     askForNotifications();
   }
 
-  const submit = handleSubmit(send, () => showToast(t('composer.checkFields'), 'danger'));
+  const submit = handleSubmit(send, (problems) => {
+    // The title takes the focus, and a toast would cover its error.
+    if (!problems.title) showToast(t('composer.checkFields'), 'danger');
+  });
   return {
     control,
     gallery,

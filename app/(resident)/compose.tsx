@@ -6,6 +6,7 @@ import { AudienceFields } from '@/components/composer/AudienceFields';
 import { AuthorField } from '@/components/composer/AuthorField';
 import { ContentFields } from '@/components/composer/ContentFields';
 import { PictureFields } from '@/components/composer/PictureFields';
+import { ReadersLine } from '@/components/composer/ReadersLine';
 import { TypeFields } from '@/components/composer/TypeFields';
 import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
 import { Button } from '@/components/ui/Button';
@@ -33,11 +34,14 @@ export default function ComposerScreen(): ReactElement {
       title={t(isEdit ? 'composer.editPost' : 'composer.newPost')}
       onBack={goBack}
       footer={
-        <Button
-          label={t(isEdit ? 'composer.save' : 'composer.publish')}
-          busy={busy}
-          onPress={submit}
-        />
+        <>
+          <ReadersLine control={control} />
+          <Button
+            label={t(isEdit ? 'composer.save' : 'composer.publish')}
+            busy={busy}
+            onPress={submit}
+          />
+        </>
       }
     >
       <SuspensionNotice />

@@ -8,6 +8,7 @@ import { useAccount } from '@/hooks/useAccount';
 import type { ShownComment } from '@/hooks/useComments';
 import { deleteComment } from '@/lib/api/comments';
 import { attemptIfSure } from '@/lib/failures';
+import { nameOf } from '@/lib/i18n/names';
 import { reopenComment } from '@/lib/outboxes/comments';
 
 export function CommentOptions({ comment }: { comment: ShownComment }): ReactElement {
@@ -32,6 +33,7 @@ export function CommentOptions({ comment }: { comment: ShownComment }): ReactEle
       // A recycled row must not hand its open menu to another comment.
       key={comment.id}
       label={t('comments.options')}
+      details={nameOf(comment)}
       actions={isOwn ? managing : [report]}
     />
   );

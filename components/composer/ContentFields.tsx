@@ -12,16 +12,24 @@ import { POST_LIMITS } from '@/domain/posts/calls';
 import { SECTION_OF } from '@/domain/posts/post';
 import type { ComposerPart } from '@/hooks/useComposer';
 
-/** Title and text, then whatever the post's type needs. */
+/** Title and text, and whatever the post's type needs. */
 export function ContentFields({ control }: ComposerPart): ReactElement {
   const { t } = useTranslation();
-  const type = useWatch({ control, name: 'type' });
+  const [type, original] = useWatch({ control, name: ['type', 'original'] });
+  const example = t('composer.example', { title: t(`composer.examples.${type}`) });
   const titleLabel = t(type === 'poll' ? 'composer.question' : 'composer.title');
   return (
     <>
       <ScopeField control={control} />
-      <FormText control={control} name="title" label={titleLabel} limit={POST_LIMITS.title} />
+      <FormText
+        control={control}
+        name="title"
+        label={titleLabel}
+        hint={original ? undefined : example}
+        limit={POST_LIMITS.title}
+      />
       {type === 'poll' && <PollFields control={control} />}
+      {SECTION_OF[type] === 'market' && <MarketFields control={control} />}
       <FormText
         control={control}
         name="body"
@@ -31,7 +39,6 @@ export function ContentFields({ control }: ComposerPart): ReactElement {
       />
       {type === 'news' && <AlertFields control={control} />}
       {type === 'event' && <EventFields control={control} />}
-      {SECTION_OF[type] === 'market' && <MarketFields control={control} />}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import type { IconName } from '@/components/ui/Icon';
-import { homeOfAuthor } from '@/domain/posts/addressing';
+import { homeOfAuthor, meaningOf } from '@/domain/posts/addressing';
 import type { Visibility } from '@/domain/posts/post';
 import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/useAccount';
@@ -29,16 +29,14 @@ export function VisibilityField({ control }: ComposerPart): ReactElement {
 
   const offered: Visibility[] = ['municipality', 'region'];
   if (Object.keys(user.groups).length > 0) offered.push(beganInForum ? 'groupInternal' : 'groups');
-  // What a group addresses to "groups" goes to its own members.
-  const meaningOf = (value: Visibility): Visibility =>
-    authorGroupId && value === 'groups' ? 'groupInternal' : value;
+  const meaning = meaningOf(visibility.value, authorGroupId);
   const names = {
     region: region.name,
     municipality: municipalityName(region, target.value),
     group: user.groups[authorGroupId ?? groupIds[0] ?? '']?.name ?? '',
   };
-  const readers = t(`composer.readers.${meaningOf(visibility.value)}`, names);
-  const reachesMembersToo = authorGroupId && meaningOf(visibility.value) !== 'groupInternal';
+  const readers = t(`composer.readers.${meaning}`, names);
+  const reachesMembersToo = authorGroupId && meaning !== 'groupInternal';
 
   function choose(chosen: Visibility): void {
     if (chosen !== 'region') target.onChange(homeOfAuthor(user, authorGroupId));
@@ -51,8 +49,8 @@ export function VisibilityField({ control }: ComposerPart): ReactElement {
       hint={reachesMembersToo ? `${readers} ${t('composer.readers.membersToo', names)}` : readers}
       options={offered.map((value) => ({
         value,
-        icon: ICONS[meaningOf(value)],
-        label: t(`composer.visibilities.${meaningOf(value)}`),
+        icon: ICONS[meaningOf(value, authorGroupId)],
+        label: t(`composer.visibilities.${meaningOf(value, authorGroupId)}`),
       }))}
       {...visibility}
       onChange={choose}

@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 import { useDrafts } from '@/hooks/useDrafts';
+import { useSpoken } from '@/hooks/useSpoken';
 import { refusalText } from '@/lib/failures';
 import { confirm } from '@/lib/stores/dialog';
 import type { Draft } from '@/lib/sync/draft';
@@ -19,17 +20,22 @@ const TONES = {
   refused: 'danger',
 } as const;
 
-interface Props<Content> {
+export interface DraftStatusProps<Content> {
   draft: Draft<Content>;
   outbox: Outbox<Content>;
   onOpen: () => void;
 }
 
 /** Where a draft stands, and what its author can do about it. */
-export function DraftStatus<Content>({ draft, outbox, onOpen }: Props<Content>): ReactElement {
+export function DraftStatus<Content>({
+  draft,
+  outbox,
+  onOpen,
+}: DraftStatusProps<Content>): ReactElement {
   const { t } = useTranslation();
   const { stalled } = useDrafts(outbox);
   const state = draft.state === 'waiting' && !stalled ? 'sending' : draft.state;
+  useSpoken((state === 'sending' || state === 'waiting') && t(`drafts.${state}`));
 
   async function discard(): Promise<void> {
     const isSure = await confirm({

@@ -52,6 +52,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
         <CardAction
           icon="chatbubble-outline"
           label={t('comments.count', { count: post.commentCount })}
+          details={title}
           onPress={open}
         />
       </Row>

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { DraftStatus } from '@/components/drafts/DraftStatus';
-import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
+import { DraftCard } from '@/components/drafts/DraftCard';
 import type { PostForm } from '@/domain/posts/form';
 import { SECTION_OF, type PostType, type Section } from '@/domain/posts/post';
 import { useDrafts } from '@/hooks/useDrafts';
@@ -36,17 +33,12 @@ export function PostDrafts(scope: Scope): ReactElement[] {
   return drafts
     .filter(({ content }) => isIn(scope, content))
     .map((draft) => (
-      <Card key={draft.id} edge="warm" style={styles.draft}>
-        <Text variant="strong" numberOfLines={2}>
-          {draft.content.title.trim() || t('drafts.untitled')}
-        </Text>
-        <DraftStatus
-          draft={draft}
-          outbox={postOutbox}
-          onOpen={() => openComposer({ draftId: draft.id })}
-        />
-      </Card>
+      <DraftCard
+        key={draft.id}
+        title={draft.content.title.trim() || t('drafts.untitled')}
+        draft={draft}
+        outbox={postOutbox}
+        onOpen={() => openComposer({ draftId: draft.id })}
+      />
     ));
 }
-
-const styles = StyleSheet.create({ draft: { marginVertical: 6 } });

@@ -36,12 +36,19 @@ export function PostOptions({ post }: { post: Post }): ReactElement {
   };
 
   const remove = () => attemptIfSure(question, () => deletePost(post.id).then(leave));
+  const comesAgain = (post.market ?? post.event) && post.status !== 'hidden';
+  const copy: MenuAction = {
+    icon: 'copy-outline',
+    label: t('posts.copy'),
+    onPress: () => openComposer({ copyOf: post.id }),
+  };
   const managing: MenuAction[] = [
     {
       icon: 'create-outline',
       label: t('posts.edit'),
       onPress: () => openComposer({ postId: post.id }),
     },
+    ...(comesAgain ? [copy] : []),
     ...eventActions,
     { icon: 'trash-outline', tone: 'danger', label: deleteLabel, onPress: remove },
     ...deleteFollowing,

@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RefusedComments } from '@/components/comments/RefusedComments';
+import { useNoneMatch } from '@/components/lists/useNoneMatch';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { PinnedAlerts } from '@/components/official/PinnedAlerts';
 import { AddButton } from '@/components/ui/AddButton';
@@ -24,6 +26,7 @@ export function SectionTab({ section, empty }: Props): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
   const [type, setType] = useState<TypeChoice>('all');
+  const noneMatch = useNoneMatch(() => setType('all'));
   const write = (): void => openComposer({ type: type === 'all' ? typesIn(section)[0] : type });
 
   return (
@@ -35,9 +38,14 @@ export function SectionTab({ section, empty }: Props): ReactElement {
           <>
             {section === 'feed' && <PinnedAlerts />}
             <PostDrafts section={section} />
+            {section === 'feed' && <RefusedComments />}
           </>
         }
-        empty={{ ...empty, action: { label: t('posts.write'), onPress: write } }}
+        empty={
+          type === 'all'
+            ? { ...empty, action: { label: t('posts.write'), onPress: write } }
+            : noneMatch
+        }
       />
       <AddButton label={t('composer.newPost')} onPress={write} />
     </TabScreen>

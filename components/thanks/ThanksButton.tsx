@@ -21,6 +21,7 @@ export function ThanksButton({ post }: { post: Post }): ReactElement {
     <CardAction
       icon={hasThanked ? 'heart' : 'heart-outline'}
       label={t('posts.thanks', { count: thankerIds.length })}
+      details={post.title}
       checked={hasThanked}
       onPress={() =>
         predict(withThanks(thankerIds, userId, !hasThanked), () => thankPost(post.id, !hasThanked))

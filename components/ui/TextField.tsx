@@ -28,6 +28,7 @@ export function TextField({
       <TextInput
         aria-label={label}
         aria-invalid={!!error}
+        accessibilityHint={error}
         placeholderTextColor={theme.quiet}
         {...input}
         onFocus={(event) => {

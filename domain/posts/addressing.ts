@@ -71,6 +71,11 @@ function addressedGroups(input: PostInput, authorGroupId: string | null, user: U
   return groupIds;
 }
 
+/** What a group addresses to "groups" goes to its own members. */
+export function meaningOf(visibility: Visibility, authorGroupId: string | null): Visibility {
+  return authorGroupId && visibility === 'groups' ? 'groupInternal' : visibility;
+}
+
 /** Only what a group itself says in public can go on its website. */
 export function suitsWebsite(post: Pick<Addressing, 'authorGroupId' | 'visibility'>): boolean {
   return post.authorGroupId !== null && !isForGroups(post.visibility);

@@ -18,6 +18,9 @@ export function newestPosts(audiences: string[], filters: Filter[]): Source<Post
   });
 }
 
+/** An event is under Help only while it lacks helpers. */
+const SEEKS_HELP: Filter = ['type', 'in', ['helpSeek', 'event']];
+
 export function sectionSource(
   account: Account,
   section: 'feed' | 'help',
@@ -25,7 +28,7 @@ export function sectionSource(
 ): Source<Post> {
   return newestPosts(followedAudiences(account), [
     [section === 'feed' ? 'inFeed' : 'inHelp', '==', true],
-    ...unlessAll('type', type),
+    ...(type === 'helpSeek' ? [SEEKS_HELP] : unlessAll('type', type)),
   ]);
 }
 

@@ -1,16 +1,28 @@
 import { completedPostForm, postInputOf, type PostForm } from '@/domain/posts/form';
 import { savePost } from '@/lib/api/posts';
 import { tellFailure } from '@/lib/failures';
+import { i18n } from '@/lib/i18n';
 import { currentAccount } from '@/lib/stores/session';
-import type { Writing } from '@/lib/sync/draft';
+import { showToast } from '@/lib/stores/toast';
+import type { Draft, Writing } from '@/lib/sync/draft';
 import { Outbox } from '@/lib/sync/outbox';
 
-export const postOutbox = new Outbox<PostForm>(
-  'posts',
-  ({ id, sendId, content }, imageUrls) =>
-    savePost({ ...postInputOf(id, content), sendId, imageUrls }),
-  (stored) => completedPostForm(stored, currentAccount().user, Date.now()),
+async function publish(
+  { id, sendId, content }: Draft<PostForm>,
+  imageUrls: string[],
+): Promise<void> {
+  await savePost({ ...postInputOf(id, content), sendId, imageUrls });
+  // The list on screen may not be the one that shows it.
+  showToast(i18n.t(content.original ? 'composer.saved' : 'composer.published'), 'success');
+}
+
+export const postOutbox = new Outbox<PostForm>('posts', publish, (stored) =>
+  completedPostForm(stored, currentAccount().user, Date.now()),
 );
+
+export function tellIfUnfinished(draftId: string): void {
+  if (postOutbox.find(draftId)?.state === 'unfinished') showToast(i18n.t('composer.keptAsDraft'));
+}
 
 /** Keeps what is being written, unless nothing has been written. */
 export function keepPostDraft(writing: Writing<PostForm>): void {

@@ -1,6 +1,8 @@
+import { dequal } from 'dequal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useNoneMatch } from '@/components/lists/useNoneMatch';
 import { ItemGrid } from '@/components/market/ItemGrid';
 import { MarketFilters } from '@/components/market/MarketFilters';
 import { TabScreen } from '@/components/navigation/TabScreen';
@@ -18,6 +20,13 @@ export default function MarketScreen(): ReactElement {
   const source = marketSource(useAccount(), filter);
   const add = (): void =>
     openComposer({ type: filter.type === 'all' ? 'marketOffer' : filter.type });
+  const noneMatch = useNoneMatch(() => setFilter(EVERYTHING));
+  const nothingYet = {
+    icon: 'pricetags-outline',
+    title: t('market.empty'),
+    hint: t('market.emptyHint'),
+    action: { label: t('market.add'), onPress: add },
+  } as const;
 
   return (
     <TabScreen title={t('tabs.market')}>
@@ -25,12 +34,7 @@ export default function MarketScreen(): ReactElement {
       <ItemGrid
         source={source}
         header={<PostDrafts section="market" />}
-        empty={{
-          icon: 'pricetags-outline',
-          title: t('market.empty'),
-          hint: t('market.emptyHint'),
-          action: { label: t('market.add'), onPress: add },
-        }}
+        empty={dequal(filter, EVERYTHING) ? nothingYet : noneMatch}
       />
       <AddButton label={t('composer.newPost')} onPress={add} />
     </TabScreen>

@@ -18,7 +18,59 @@ export const composer = {
   title: { en: 'Title', de: 'Titel', fr: 'Titre', it: 'Titolo' },
   question: { en: 'Question', de: 'Frage', fr: 'Question', it: 'Domanda' },
   body: { en: 'Text', de: 'Text', fr: 'Texte', it: 'Testo' },
-  visibility: { en: 'Who sees it', de: 'Wer sieht es', fr: 'Qui la voit', it: 'Chi lo vede' },
+  example: {
+    en: 'For example: {{title}}',
+    de: 'Zum Beispiel: {{title}}',
+    fr: 'Par exemple\u00a0: {{title}}',
+    it: 'Per esempio: {{title}}',
+  },
+  examples: {
+    news: { en: 'Keys found', de: 'Schlüssel gefunden', fr: 'Clés trouvées', it: 'Chiavi trovate' },
+    event: { en: 'Cards evening', de: 'Jassabend', fr: 'Soirée jass', it: 'Serata di jass' },
+    discussion: {
+      en: 'A safe way to school',
+      de: 'Sicherer Schulweg',
+      fr: 'Le chemin de l’école',
+      it: 'Il percorso casa-scuola',
+    },
+    poll: {
+      en: 'Which day suits you?',
+      de: 'Welcher Tag passt?',
+      fr: 'Quel jour vous convient\u00a0?',
+      it: 'Che giorno va bene?',
+    },
+    helpSeek: {
+      en: 'A lift to the doctor',
+      de: 'Fahrt zum Arzt',
+      fr: 'Trajet chez le médecin',
+      it: 'Un passaggio dal medico',
+    },
+    helpOffer: {
+      en: 'I can do your shopping',
+      de: 'Ich gehe für Sie einkaufen',
+      fr: 'Je fais vos courses',
+      it: 'Faccio la spesa per lei',
+    },
+    marketOffer: {
+      en: 'Child’s bicycle',
+      de: 'Kindervelo',
+      fr: 'Vélo d’enfant',
+      it: 'Bici per bambini',
+    },
+    marketSeek: {
+      en: 'A long ladder',
+      de: 'Lange Leiter',
+      fr: 'Grande échelle',
+      it: 'Scala lunga',
+    },
+  },
+  visibility: { en: 'Who sees it', de: 'Wer sieht es', fr: 'Visible par', it: 'Chi lo vede' },
+  visibleTo: {
+    en: 'For: {{readers}}',
+    de: 'Für: {{readers}}',
+    fr: 'Pour\u00a0: {{readers}}',
+    it: 'Per: {{readers}}',
+  },
   visibilities: {
     groups: { en: 'My groups', de: 'Meine Gruppen', fr: 'Mes groupes', it: 'I miei gruppi' },
     groupInternal: {
@@ -80,6 +132,19 @@ export const composer = {
   },
   publish: { en: 'Publish', de: 'Veröffentlichen', fr: 'Publier', it: 'Pubblica' },
   save: { en: 'Save', de: 'Speichern', fr: 'Enregistrer', it: 'Salva' },
+  published: { en: 'Published', de: 'Veröffentlicht', fr: 'C’est publié', it: 'Pubblicato' },
+  saved: {
+    en: 'Changes saved',
+    de: 'Änderungen gespeichert',
+    fr: 'Modifications enregistrées',
+    it: 'Modifiche salvate',
+  },
+  keptAsDraft: {
+    en: 'Kept as a draft, at the top of the list',
+    de: 'Als Entwurf behalten, zuoberst in der Liste',
+    fr: 'Brouillon conservé, en haut de la liste',
+    it: 'Bozza conservata, in cima all’elenco',
+  },
   checkFields: {
     en: 'Please check the marked fields.',
     de: 'Bitte prüfen Sie die markierten Felder.',

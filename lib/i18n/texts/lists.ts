@@ -55,5 +55,12 @@ export const lists = {
     fr: '{{count}} nouvelles publications',
     it: '{{count}} nuovi post',
   },
+  noneMatch: {
+    en: 'Nothing for this filter',
+    de: 'Nichts zu dieser Auswahl',
+    fr: 'Rien pour ce filtre',
+    it: 'Niente per questo filtro',
+  },
+  showAll: { en: 'Show everything', de: 'Alles anzeigen', fr: 'Tout afficher', it: 'Mostra tutto' },
   more: { en: 'Show more', de: 'Mehr anzeigen', fr: 'Afficher plus', it: 'Mostra di più' },
 } as const satisfies Texts;

@@ -7,7 +7,7 @@ export const posts = {
   empty: {
     en: 'Nothing here yet — be the first to post',
     de: 'Noch nichts hier – schreiben Sie den ersten Beitrag',
-    fr: 'Rien pour l’instant – publiez en premier',
+    fr: 'Rien pour l’instant – à vous de commencer',
     it: 'Ancora niente qui – scriva il primo post',
   },
   emptyHint: {
@@ -42,6 +42,12 @@ export const posts = {
     it: 'Opzioni del post',
   },
   edit: { en: 'Edit', de: 'Bearbeiten', fr: 'Modifier', it: 'Modifica' },
+  copy: {
+    en: 'Copy into a new post',
+    de: 'Als Vorlage verwenden',
+    fr: 'Utiliser comme modèle',
+    it: 'Usa come modello',
+  },
   delete: { en: 'Delete', de: 'Löschen', fr: 'Supprimer', it: 'Elimina' },
   deleteQuestion: {
     en: 'Delete this post?',

@@ -1,0 +1,66 @@
+import { deletePost } from '@/functions/src/posts/deletePost';
+
+import { publish } from '../support/village';
+import { cutConnection, restoreConnection } from './support/connection';
+import { pickPhoto } from './support/photos';
+import { card, control, expect, fill, shown, tap, test } from './support/test';
+
+let page;
+
+test.beforeEach(async ({ village, phoneOf }) => {
+  page = await phoneOf(await village.resident('Anna'));
+});
+
+test('a writer learns where their post is, also when a filter hides it', async () => {
+  await tap(page, 'Poll', 'radio');
+  await tap(page, 'New post');
+  await tap(page, 'News', 'radio');
+  await fill(page, 'Title', 'Keys found');
+  await tap(page, 'Back');
+  await expect(shown(page, 'Kept as a draft, at the top of the list')).toBeVisible();
+
+  await tap(page, 'Open');
+  await tap(page, 'My municipality', 'radio');
+  await expect(shown(page, 'For: My municipality')).toBeVisible();
+  await tap(page, 'Publish');
+  await expect(shown(page, 'Published')).toBeVisible();
+  await tap(page, 'Show everything');
+  await expect(card(page, 'Keys found')).toBeVisible();
+});
+
+test('a sold item is offered afresh, with its photo and price', async () => {
+  await tap(page, 'Market', 'tab');
+  await tap(page, 'New post');
+  await fill(page, 'Title', 'Eggs');
+  await fill(page, 'Price in CHF', '4.50');
+  await pickPhoto(page, 'Take a photo');
+  await control(page, 'Remove photo 1').waitFor();
+  await tap(page, 'Publish');
+  await tap(page, /^Eggs/, 'link');
+  await tap(page, 'Sold', 'radio');
+
+  await tap(page, 'Post options');
+  await tap(page, 'Copy into a new post');
+  await tap(page, 'Publish');
+  await expect(control(page, 'Publish')).toBeHidden();
+  await tap(page, 'Back');
+  await expect(card(page, 'Eggs')).toHaveText([/^CHF\s4\.50/, /Sold/]);
+  await expect(card(page, 'Eggs').locator('img')).toHaveCount(2);
+});
+
+test('a comment whose post has gone comes back to its writer', async ({ village }) => {
+  const nora = await village.resident('Nora');
+  const post = await publish(nora, { title: 'Soon gone' });
+  await tap(page, 'Soon gone', 'link');
+  await cutConnection(page);
+  await fill(page, 'Write a comment', 'Too late');
+  await tap(page, 'Send');
+  await tap(page, 'Back');
+  await nora.call(deletePost, { postId: post.id });
+  await restoreConnection(page);
+
+  await expect(shown(page, 'Too late')).toBeVisible();
+  await tap(page, 'Discard');
+  await tap(page.getByRole('dialog'), 'Discard');
+  await expect(shown(page, 'Too late')).toBeHidden();
+});
