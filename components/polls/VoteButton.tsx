@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { radius } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useTheme } from '@/hooks/useTheme';
 import { dotted } from '@/domain/dotted';
@@ -24,19 +24,24 @@ export function VoteButton({ label, percent, isChosen, onPress }: Props): ReactE
   const isCramped = useIsCramped();
   const share = percent !== undefined && t('polls.percent', { percent });
   const tone = isChosen ? 'primary' : 'quiet';
+  const { text: ink, tint } = tones.primary;
+  const mark = (
+    <Icon name={isChosen ? 'checkmark-circle' : 'ellipse-outline'} size={22} tone={tone} />
+  );
   return (
     <Tappable
       role="radio"
       label={dotted(label, share)}
       aria-checked={isChosen}
       onPress={onPress}
-      style={[styles.option, { borderColor: isChosen ? tones.primary.text : border }]}
+      style={[
+        styles.option,
+        isChosen ? { borderColor: ink, backgroundColor: tint } : { borderColor: border },
+      ]}
     >
-      <View
-        style={[styles.bar, { width: `${percent ?? 0}%`, backgroundColor: tones.primary.tint }]}
-      />
+      <View style={[styles.bar, { width: `${percent ?? 0}%`, backgroundColor: ink }]} />
       <Row wrap={isCramped} style={styles.content}>
-        <Icon name={isChosen ? 'checkmark-circle' : 'ellipse-outline'} size={22} tone={tone} />
+        {!isCramped && mark}
         <Text
           variant={isCramped ? 'small' : 'body'}
           bold={isChosen}
@@ -44,6 +49,7 @@ export function VoteButton({ label, percent, isChosen, onPress }: Props): ReactE
         >
           {label}
         </Text>
+        {isCramped && mark}
         <Text variant="small" tone={tone} bold>
           {share}
         </Text>
@@ -54,8 +60,8 @@ export function VoteButton({ label, percent, isChosen, onPress }: Props): ReactE
 
 const styles = StyleSheet.create({
   option: { borderRadius: radius.md, borderWidth: 1, overflow: 'hidden' },
-  bar: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+  bar: { position: 'absolute', bottom: 0, left: 0, height: spacing.xs },
   content: { padding: 12 },
   label: { flex: 1 },
-  ownLine: { flexGrow: 1, flexBasis: '80%' },
+  ownLine: { flexBasis: '100%' },
 });

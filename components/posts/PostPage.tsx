@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ContactButton } from '@/components/chat/ContactButton';
@@ -10,6 +11,7 @@ import { AllClearButton } from '@/components/official/AllClearButton';
 import { PollBallot } from '@/components/polls/PollBallot';
 import { ThanksButton } from '@/components/thanks/ThanksButton';
 import { Card } from '@/components/ui/Card';
+import { Fact } from '@/components/ui/Fact';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
@@ -24,6 +26,7 @@ import { PostPictures } from './PostPictures';
 
 /** The whole post, above its comments. */
 export function PostPage({ post }: { post: Post }): ReactElement {
+  const { t } = useTranslation();
   const { user } = useAccount();
   const { title, body } = wordingIn(currentLanguage(), post);
   return (
@@ -37,6 +40,7 @@ export function PostPage({ post }: { post: Post }): ReactElement {
       <PostPictures post={post} />
       {isEvent(post) && <EventPanel post={post} />}
       {post.poll && <PollBallot post={post} poll={post.poll} />}
+      {post.poll && <Fact icon="eye-off-outline" text={t('polls.secret')} />}
       {post.market && <ItemDetails post={post} item={post.market} />}
       {post.section === 'help' && <Settled post={post} changeable={mayManage(user, post)} />}
       {post.alert?.allClear === false && mayManage(user, post) && <AllClearButton post={post} />}

@@ -21,6 +21,12 @@ export const polls = {
     it: 'Aperto fino a {{moment}}',
   },
   final: { en: 'Final result', de: 'Endergebnis', fr: 'Résultat final', it: 'Risultato finale' },
+  secret: {
+    en: 'Others do not see how you voted.',
+    de: 'Andere sehen nicht, wie Sie gestimmt haben.',
+    fr: 'Les autres ne voient pas votre vote.',
+    it: 'Gli altri non vedono come ha votato.',
+  },
   percent: {
     en: '{{percent, number}}%',
     de: '{{percent, number}} %',
