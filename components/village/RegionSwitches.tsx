@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Chip } from '@/components/ui/Chip';
 import { MenuCard } from '@/components/ui/MenuCard';
+import { Row } from '@/components/ui/Row';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { isSelected } from '@/domain/audiences';
 import { municipalityName } from '@/domain/regions';
@@ -14,27 +16,38 @@ export function RegionSwitches(): ReactElement {
   const { t } = useTranslation();
   const { user, region } = useAccount();
 
-  function toggle(toggledId: string, isOn: boolean): void {
-    const selectedMunicipalityIds = region.municipalityIds.filter((id) =>
-      id === toggledId ? isOn : isSelected(user, id),
-    );
+  const homeId = user.homeMunicipalityId;
+  const homeFirst = [...new Set([homeId, ...region.municipalityIds])];
+
+  function select(isWanted: (id: string) => boolean): void {
+    const selectedMunicipalityIds = region.municipalityIds.filter(isWanted);
     void attempt(() => saveSettings(user.id, { selectedMunicipalityIds }));
   }
 
   return (
-    <MenuCard>
-      {region.municipalityIds.map((id) => (
-        <SwitchRow
-          key={id}
-          label={municipalityName(region, id)}
-          value={isSelected(user, id)}
-          onChange={(isOn) => toggle(id, isOn)}
-          {...(id === user.homeMunicipalityId && {
-            disabled: true,
-            hint: t('village.homeAlwaysOn'),
-          })}
+    <>
+      <Row wrap>
+        <Chip icon="map-outline" label={t('village.allOn')} onPress={() => select(() => true)} />
+        <Chip
+          icon="home-outline"
+          label={t('village.onlyHome')}
+          onPress={() => select((id) => id === homeId)}
         />
-      ))}
-    </MenuCard>
+      </Row>
+      <MenuCard>
+        {homeFirst.map((id) => (
+          <SwitchRow
+            key={id}
+            label={municipalityName(region, id)}
+            value={isSelected(user, id)}
+            onChange={(isOn) => select((one) => (one === id ? isOn : isSelected(user, one)))}
+            {...(id === homeId && {
+              disabled: true,
+              hint: t('village.homeAlwaysOn'),
+            })}
+          />
+        ))}
+      </MenuCard>
+    </>
   );
 }

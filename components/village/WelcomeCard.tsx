@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PersonRow } from '@/components/people/PersonRow';
 import { Card } from '@/components/ui/Card';
+import { Decoration } from '@/components/ui/Decoration';
 import { spacing } from '@/constants/theme';
 import { fullName } from '@/domain/accounts/user';
 import { useAccount } from '@/hooks/useAccount';
@@ -18,7 +19,9 @@ export function WelcomeCard(): ReactElement {
   const { data: profile } = useOwnProfile();
   return (
     <Card style={styles.card}>
-      <Skyline />
+      <Decoration>
+        <Skyline />
+      </Decoration>
       <View style={styles.person}>
         <PersonRow
           userId={user.id}

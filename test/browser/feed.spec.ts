@@ -23,6 +23,10 @@ test('acceptance 9: a municipality that is turned off leaves the feed, but for o
   await tap(anna, 'Village', 'tab');
   await tap(anna, /^My region/);
   await expect(control(anna, /^Balsthal/, 'switch')).toBeDisabled();
+  await tap(anna, 'Only mine');
+  await expect(control(anna, 'Matzendorf', 'switch')).not.toBeChecked();
+  await tap(anna, 'All');
+  await expect(control(anna, 'Matzendorf', 'switch')).toBeChecked();
   await tap(anna, 'Matzendorf', 'switch');
   await tap(anna, 'Back');
   await tap(anna, 'Feed', 'tab');

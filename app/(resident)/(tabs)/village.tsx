@@ -7,6 +7,7 @@ import { TabScreen } from '@/components/navigation/TabScreen';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { OwnGroups } from '@/components/village/OwnGroups';
 import { WelcomeCard } from '@/components/village/WelcomeCard';
 import { NextCollections } from '@/components/waste/NextCollections';
 import { moderates } from '@/domain/moderation/case';
@@ -47,6 +48,7 @@ export default function VillageScreen(): ReactElement {
             onPress={() => router.navigate('/region')}
           />
         </MenuCard>
+        <OwnGroups />
         <NextCollections />
         <MenuCard>
           <MenuRow

@@ -5,8 +5,8 @@ export const village = {
   selected: {
     en: '{{selected, number}} of {{all, number}} municipalities',
     de: '{{selected, number}} von {{all, number}} Gemeinden',
-    fr: '{{selected, number}} communes sur {{all, number}}',
-    it: '{{selected, number}} comuni su {{all, number}}',
+    fr: 'Communes\u00a0: {{selected, number}} sur {{all, number}}',
+    it: 'Comuni: {{selected, number}} su {{all, number}}',
   },
   myRegionHint: {
     en: 'Choose the municipalities whose posts you see. Posts of your groups always show.',
@@ -14,6 +14,8 @@ export const village = {
     fr: 'Choisissez les communes dont vous voyez les publications. Celles de vos groupes s’affichent toujours.',
     it: 'Scelga i comuni di cui vuole vedere i post. Quelli dei suoi gruppi compaiono sempre.',
   },
+  allOn: { en: 'All', de: 'Alle', fr: 'Toutes', it: 'Tutti' },
+  onlyHome: { en: 'Only mine', de: 'Nur meine', fr: 'Seulement la mienne', it: 'Solo il mio' },
   homeAlwaysOn: {
     en: 'Your home is always on',
     de: 'Ihre Wohngemeinde ist immer dabei',
