@@ -4,14 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { GroupRow } from '@/components/groups/GroupRow';
 import { LiveRows } from '@/components/lists/LiveRows';
 import { useSearch } from '@/hooks/useSearch';
+import { useSpoken } from '@/hooks/useSpoken';
 
 import { FoundPost } from './FoundPost';
 
 export function FoundList({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();
+  const list = useSearch(query);
+  useSpoken(list.known && t('search.found', { found: list.rows.length }));
   return (
     <LiveRows
-      list={useSearch(query)}
+      list={list}
       renderRow={(found) =>
         'post' in found ? <FoundPost post={found.post} /> : <GroupRow group={found.group} />
       }

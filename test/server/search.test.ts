@@ -32,6 +32,13 @@ test('a word or its start finds posts and groups, whatever its case and accents'
   for (const query of ['kindervelo bern', '?!', '']) expect(await found(query)).toEqual([]);
 });
 
+test('articles and prepositions do not stand in the way', async () => {
+  await publish(max, { title: 'Vélo d’enfant', body: 'Dienstag' });
+  for (const query of ['un vélo', 'Vélo pour enfant', 'ein Velo', 'die']) {
+    expect(await found(query)).toEqual(['Vélo d’enfant']);
+  }
+});
+
 test('it shows only what the reader may see now', async () => {
   const club = await foundGroup(max);
   await admit(max, club.id, anna);

@@ -4,6 +4,7 @@ import { chunksOf } from '@/domain/chunks';
 import type { Group } from '@/domain/groups/group';
 import type { Post } from '@/domain/posts/post';
 import { SEARCH_LIMITS, searchCall } from '@/domain/search/calls';
+import { keywordsOf } from '@/domain/search/keywords';
 import { matchesSearch, prefixesToFind } from '@/domain/search/words';
 
 import { residentCall } from '../core/callable';
@@ -17,7 +18,8 @@ const AUDIENCES_A_QUERY = 15;
 
 export const search = residentCall(
   searchCall,
-  async ({ query }, { user }) => {
+  async (input, { user }) => {
+    const query = keywordsOf(input.query);
     if (prefixesToFind(query).length === 0) return { groups: [], posts: [] };
     const [groups, posts] = await Promise.all([findGroups(query, user), findPosts(query, user)]);
     return { groups, posts };

@@ -20,6 +20,12 @@ export const search = {
     fr: 'Trouvez publications, événements, entraide, annonces et groupes. Le début d’un mot suffit.',
     it: 'Trovi post, eventi, aiuto, annunci e gruppi. Basta l’inizio di una parola.',
   },
+  found: {
+    en: 'Results: {{found, number}}',
+    de: 'Treffer: {{found, number}}',
+    fr: 'Résultats\u00a0: {{found, number}}',
+    it: 'Risultati: {{found, number}}',
+  },
   nothing: {
     en: 'Nothing found',
     de: 'Nichts gefunden',
