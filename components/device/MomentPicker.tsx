@@ -4,14 +4,13 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
-import { Text } from '@/components/ui/Text';
-import { radius, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { MomentPickerProps } from '@/lib/device/types';
+
+import { MomentFace } from './MomentFace';
 
 const MONDAY = 1;
 
@@ -53,25 +52,8 @@ export function MomentPicker(props: MomentPickerProps): ReactElement {
     });
 
   return (
-    <Tappable
-      label={`${label}, ${valueText}`}
-      onPress={openDialog}
-      style={[styles.button, { backgroundColor: theme.surface, borderColor: theme.outline }]}
-    >
-      <Icon name={mode === 'date' ? 'calendar-outline' : 'time-outline'} tone="primary" />
-      <Text>{valueText}</Text>
+    <Tappable label={`${label}, ${valueText}`} onPress={openDialog}>
+      <MomentFace mode={mode} valueText={valueText} />
     </Tappable>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.control,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.md,
-    borderWidth: 1,
-  },
-});

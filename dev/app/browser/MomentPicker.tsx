@@ -2,17 +2,20 @@ import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { useState, type CSSProperties, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { radius, sizes, spacing, typography } from '@/constants/theme';
+import { MomentFace } from '@/components/device/MomentFace';
 import { useTheme } from '@/hooks/useTheme';
 import type { MomentPickerProps } from '@/lib/device/types';
 
 const DATE = 'yyyy-MM-dd';
 const TIME = 'HH:mm';
 
+/** The browser's input lies unseen over the app's words, since it writes dates its own way. */
 export function MomentPicker(props: MomentPickerProps): ReactElement {
-  const { mode, label, value, timeZone, onChange } = props;
-  const theme = useTheme();
+  const { mode, label, value, valueText, timeZone, onChange } = props;
+  const { scheme } = useTheme();
+  const [isFocused, setFocused] = useState(false);
   // An input that is half typed reads as empty, and must not be reset under the typist's hands.
   const [halfTyped, setHalfTyped] = useState(false);
   const moment = new TZDate(value, timeZone);
@@ -26,29 +29,30 @@ export function MomentPicker(props: MomentPickerProps): ReactElement {
   }
 
   return (
-    <input
-      type={mode}
-      aria-label={label}
-      value={halfTyped ? '' : shown[mode]}
-      onChange={(event) => pick(event.target.value)}
-      onBlur={() => setHalfTyped(false)}
-      style={{
-        ...field,
-        color: theme.text,
-        colorScheme: theme.scheme,
-        background: theme.surface,
-        border: `1px solid ${theme.outline}`,
-      }}
-    />
+    <View>
+      <MomentFace mode={mode} valueText={valueText} isFocused={isFocused} />
+      <input
+        type={mode}
+        aria-label={label}
+        value={isFocused && halfTyped ? '' : shown[mode]}
+        onChange={(event) => pick(event.target.value)}
+        onClick={(event) => event.currentTarget.showPicker()}
+        onFocus={() => {
+          setFocused(true);
+          setHalfTyped(false);
+        }}
+        onBlur={() => setFocused(false)}
+        style={{ ...unseen, colorScheme: scheme }}
+      />
+    </View>
   );
 }
 
-const field: CSSProperties = {
+const unseen: CSSProperties = {
+  position: 'absolute',
   boxSizing: 'border-box',
-  minWidth: 0,
-  minHeight: sizes.control,
-  paddingInline: spacing.sm,
-  borderRadius: radius.md,
-  // The families that react-native-web gives all other text.
-  font: `${typography.body.fontSize}px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
+  width: '100%',
+  height: '100%',
+  opacity: 0,
+  cursor: 'pointer',
 };
