@@ -38,6 +38,9 @@ export const typography = {
 
 const LARGEST_TEXT = 36;
 
+/** What does not scroll must leave room for the content at any text size. */
+export const MOST_FIXED_SCALE = 1.4;
+
 /** Headings grow less than body text, as the system's own do, so that a word still fits its line. */
 export function mostScaleOf(fontSize: number): number {
   return LARGEST_TEXT / fontSize;

@@ -2,16 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { sizes, spacing } from '@/constants/theme';
+import { MOST_FIXED_SCALE, sizes, spacing } from '@/constants/theme';
 import { useIsCramped } from '@/hooks/useIsCramped';
 
 import { Column } from './Column';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
-
-/** The header does not scroll, so it must leave room for the content at any text size. */
-const MAX_TEXT_SCALE = 1.4;
 
 export interface HeaderProps {
   title: string;
@@ -44,13 +41,13 @@ export function Header({
       role="heading"
       variant={large ? largeVariant : compactVariant}
       numberOfLines={2}
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={MOST_FIXED_SCALE}
     >
       {title}
     </Text>
   );
   const quietLine = !!subtitle && (
-    <Text variant="small" tone="quiet" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+    <Text variant="small" tone="quiet" maxFontSizeMultiplier={MOST_FIXED_SCALE}>
       {subtitle}
     </Text>
   );

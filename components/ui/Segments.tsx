@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { radius, spacing } from '@/constants/theme';
+import { MOST_FIXED_SCALE, radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import type { ChoiceProps } from './choice';
@@ -38,7 +38,13 @@ export function Segments<T>({ label, options, value, onChange }: ChoiceProps<T>)
             ]}
           >
             {option.icon && <Icon name={option.icon} size={16} tone={tone} />}
-            <Text variant={isTight ? 'caption' : 'small'} tone={tone} bold centered>
+            <Text
+              variant={isTight ? 'caption' : 'small'}
+              tone={tone}
+              bold
+              centered
+              maxFontSizeMultiplier={MOST_FIXED_SCALE}
+            >
               {option.label}
             </Text>
           </Tappable>

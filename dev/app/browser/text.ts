@@ -1,12 +1,12 @@
 import { Dimensions } from 'react-native';
 
-import { mostScaleOf, typography } from '@/constants/theme';
+import { MOST_FIXED_SCALE, mostScaleOf, typography } from '@/constants/theme';
 
 /** A browser ignores `maxFontSizeMultiplier`, so these stand for the app's own limits. */
 const MOST_SCALE = {
   ':root': Infinity,
-  '[role=main] > :first-child': 1.4,
-  '[role=navigation]': 1.15,
+  '[role=main] > :first-child, [role=tablist]': MOST_FIXED_SCALE,
+  '[role=navigation] [role=tablist]': 1.15,
   '[aria-hidden=true]': 1,
 };
 
