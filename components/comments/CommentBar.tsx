@@ -2,13 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MessageBar } from '@/components/forms/MessageBar';
+import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { Banner } from '@/components/ui/Banner';
 import { COMMENT_LIMITS } from '@/domain/comments/comment';
+import { useAccount } from '@/hooks/useAccount';
 import { useCommentDraft } from '@/hooks/useCommentDraft';
 
 export function CommentBar({ postId }: { postId: string }): ReactElement {
   const { t } = useTranslation();
+  const { user } = useAccount();
   const draft = useCommentDraft(postId);
+  if (user.suspended) return <HiddenNotice targetType="user" targetId={user.id} />;
   return (
     <>
       {draft.isEdit && (

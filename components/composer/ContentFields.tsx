@@ -15,7 +15,7 @@ import type { ComposerPart } from '@/hooks/useComposer';
 /** Title and text, and whatever the post's type needs. */
 export function ContentFields({ control }: ComposerPart): ReactElement {
   const { t } = useTranslation();
-  const [type, original] = useWatch({ control, name: ['type', 'original'] });
+  const [type, original, isAlert] = useWatch({ control, name: ['type', 'original', 'alert.isOn'] });
   const example = t('composer.example', { title: t(`composer.examples.${type}`) });
   const titleLabel = t(type === 'poll' ? 'composer.question' : 'composer.title');
   return (
@@ -25,7 +25,7 @@ export function ContentFields({ control }: ComposerPart): ReactElement {
         control={control}
         name="title"
         label={titleLabel}
-        hint={original ? undefined : example}
+        hint={original || isAlert ? undefined : example}
         limit={POST_LIMITS.title}
       />
       {type === 'poll' && <PollFields control={control} />}

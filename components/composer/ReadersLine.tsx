@@ -4,16 +4,27 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
 import { meaningOf } from '@/domain/posts/addressing';
+import { municipalityName } from '@/domain/regions';
+import { useAccount } from '@/hooks/useAccount';
 import type { ComposerPart } from '@/hooks/useComposer';
+import { formatMoment } from '@/lib/i18n/dates';
 
 /** Stands by the button, which can be pressed without scrolling to the choice of readers. */
 export function ReadersLine({ control }: ComposerPart): ReactElement {
   const { t } = useTranslation();
-  const [visibility, authorGroupId] = useWatch({ control, name: ['visibility', 'authorGroupId'] });
+  const { region } = useAccount();
+  const [visibility, authorGroupId, municipalityId, isAlert, endsAt] = useWatch({
+    control,
+    name: ['visibility', 'authorGroupId', 'municipalityId', 'alert.isOn', 'alert.endsAt'],
+  });
+  const alert = {
+    municipality: municipalityName(region, municipalityId),
+    moment: formatMoment(endsAt, 'dayAndTime'),
+  };
   const readers = t(`composer.visibilities.${meaningOf(visibility, authorGroupId)}`);
   return (
-    <Text variant="caption" tone="quiet" bold centered>
-      {t('composer.visibleTo', { readers })}
+    <Text variant="caption" tone={isAlert ? 'danger' : 'quiet'} bold centered>
+      {isAlert ? t('composer.alertsEveryone', alert) : t('composer.visibleTo', { readers })}
     </Text>
   );
 }

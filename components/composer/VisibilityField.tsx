@@ -24,11 +24,15 @@ export function VisibilityField({ control }: ComposerPart): ReactElement {
   const { user, region } = useAccount();
   const visibility = useField(control, 'visibility');
   const target = useField(control, 'municipalityId');
-  const [authorGroupId, groupIds] = useWatch({ control, name: ['authorGroupId', 'groupIds'] });
+  const [authorGroupId, groupIds, isAlert] = useWatch({
+    control,
+    name: ['authorGroupId', 'groupIds', 'alert.isOn'],
+  });
   const [beganInForum] = useState(visibility.value === 'groupInternal');
 
   const offered: Visibility[] = ['municipality', 'region'];
-  if (Object.keys(user.groups).length > 0) offered.push(beganInForum ? 'groupInternal' : 'groups');
+  const mayAddressGroups = Object.keys(user.groups).length > 0 && !isAlert;
+  if (mayAddressGroups) offered.push(beganInForum ? 'groupInternal' : 'groups');
   const meaning = meaningOf(visibility.value, authorGroupId);
   const names = {
     region: region.name,

@@ -1,14 +1,17 @@
+import { setOfficial } from '@/functions/src/official/setOfficial';
 import { deletePost } from '@/functions/src/posts/deletePost';
 
+import { foundGroup } from '../support/groups';
 import { publish } from '../support/village';
 import { cutConnection, restoreConnection } from './support/connection';
 import { pickPhoto } from './support/photos';
 import { card, control, expect, fill, shown, tap, test } from './support/test';
 
-let page;
+let anna, page;
 
 test.beforeEach(async ({ village, phoneOf }) => {
-  page = await phoneOf(await village.resident('Anna'));
+  anna = await village.resident('Anna');
+  page = await phoneOf(anna);
 });
 
 test('a writer learns where their post is, also when a filter hides it', async () => {
@@ -46,6 +49,18 @@ test('a sold item is offered afresh, with its photo and price', async () => {
   await tap(page, 'Back');
   await expect(card(page, 'Eggs').filter({ hasNotText: 'Sold' })).toContainText('4.50');
   await expect(card(page, 'Eggs').locator('img')).toHaveCount(2);
+});
+
+test('one tap turns a clerk’s post into an alert by the council', async ({ village }) => {
+  const council = await foundGroup(anna, { name: 'Council', kind: 'institution' });
+  await setOfficial(council.id, village.balsthal.id);
+  await tap(page, 'New post');
+  await tap(page, 'Alert', 'radio');
+  await expect(shown(page, /^Alerts everyone in Balsthal, until/)).toBeVisible();
+  await expect(control(page, 'Members only', 'radio')).toBeHidden();
+  await fill(page, 'Title', 'Burst water main');
+  await tap(page, 'Publish');
+  await expect(card(page, 'Burst water main')).toContainText(/Council.*Alert until/);
 });
 
 test('a comment whose post has gone comes back to its writer', async ({ village }) => {

@@ -32,13 +32,23 @@ test('acceptance 1: a new number signs up and lands on the empty feed', async ({
 });
 
 test('signing up with a known number says whose account it opened', async ({ page, village }) => {
-  const { phone, lastName } = await village.resident('Beat');
+  const { phone } = await village.resident('Beat');
   await giveNameAndPostalCode(page, 'Anders', village.shared);
   await tap(page, 'Matzendorf', 'radio');
   await tap(page, 'Continue');
   await tap(page, 'I accept the rules');
   await enterCode(page, await askForCode(page, phone));
-  await expect(page.getByText(`You are signed in as Beat ${lastName}.`)).toBeVisible();
+  await expect(page.getByText('You are signed in as Beat Muster.')).toBeVisible();
+});
+
+test('the first resident of a village can invite others', async ({ village, phoneOf }) => {
+  const page = await phoneOf(await village.resident('Anna'));
+  const shared = [];
+  page.on('dialog', (sheet) => shared.push(sheet.defaultValue()) && sheet.dismiss());
+  await tap(page, 'Village', 'tab');
+  await tap(page, 'Neighbours');
+  await tap(page, 'Invite someone');
+  await expect.poll(() => shared.join()).toContain('Tilia, the app for neighbours in Balsthal');
 });
 
 test('a link into the middle of the sign-up leads to its beginning', async ({ page }) => {

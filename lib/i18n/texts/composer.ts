@@ -71,6 +71,12 @@ export const composer = {
     fr: 'Pour\u00a0: {{readers}}',
     it: 'Per: {{readers}}',
   },
+  alertsEveryone: {
+    en: 'Alerts everyone in {{municipality}}, until {{moment}}',
+    de: 'Warnt alle in {{municipality}}, bis {{moment}}',
+    fr: 'Alerte tout le monde {{municipality, atPlace}}, jusqu’au {{moment}}',
+    it: 'Avvisa tutti a {{municipality}}, fino a {{moment}}',
+  },
   visibilities: {
     groups: { en: 'My groups', de: 'Meine Gruppen', fr: 'Mes groupes', it: 'I miei gruppi' },
     groupInternal: {

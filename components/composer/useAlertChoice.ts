@@ -1,0 +1,32 @@
+import { homeOfAuthor, isForGroups } from '@/domain/posts/addressing';
+import { useAccount } from '@/hooks/useAccount';
+import type { ComposerPart } from '@/hooks/useComposer';
+import { useField } from '@/hooks/useField';
+
+import { groupOptions } from './groupOptions';
+
+interface AlertChoice {
+  isOffered: boolean;
+  isOn: boolean;
+  setOn: (isOn: boolean) => void;
+}
+
+/** An alert is news by an official group for its municipality. In a hurry, one tap sets all that. */
+export function useAlertChoice({ control }: ComposerPart): AlertChoice {
+  const { user } = useAccount();
+  const alert = useField(control, 'alert.isOn');
+  const author = useField(control, 'authorGroupId');
+  const target = useField(control, 'municipalityId');
+  const visibility = useField(control, 'visibility');
+  const groupIds = groupOptions(user, 'postAsGroup').map(({ value }) => value);
+  const senderId = [author.value, ...groupIds].find((id) => id && user.groups[id]?.officialFor);
+
+  function setOn(isOn: boolean): void {
+    alert.onChange(isOn);
+    if (!isOn || !senderId) return;
+    author.onChange(senderId);
+    target.onChange(homeOfAuthor(user, senderId));
+    if (isForGroups(visibility.value)) visibility.onChange('municipality');
+  }
+  return { isOffered: !!senderId, isOn: alert.value, setOn };
+}
