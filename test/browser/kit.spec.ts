@@ -39,6 +39,8 @@ test('with large text on a small phone, errors and a dialog’s answers are in v
   await tap(page, 'Post options');
   await tap(page, 'Delete');
   await expect(control(page, 'Cancel')).toBeInViewport({ ratio: 1 });
+  await page.mouse.click(4, 4);
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await page.goto('/settings/move');
   await fill(page, 'Postal code', '9999');
