@@ -72,6 +72,7 @@ export const REFUSAL_CODES = [
   'chooseReason',
   'ownCase',
   'cannotObject',
+  'reportFull',
   // Chat
   'notInRegion',
   'takesNoMessages',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LiveRows } from '@/components/lists/LiveRows';
 import { Column } from '@/components/ui/Column';
+import { dotted } from '@/domain/dotted';
 import type { Report } from '@/domain/moderation/report';
 import { useAccount } from '@/hooks/useAccount';
 import { useLiveList } from '@/hooks/useLiveList';
@@ -19,13 +20,15 @@ interface RowProps {
 }
 
 const FiledReport = memo(function FiledReport({ report, previous }: RowProps): ReactElement {
-  const { evidence, state, reason, createdAt } = report;
+  const { t } = useTranslation();
+  const { evidence, state, reason, isAddition, createdAt } = report;
   const { topic, details } = readReason(reason, useAccount().user.language);
+  const title = dotted(topic, isAddition && t('moderation.addition'));
   const tone = state === 'open' ? 'warm' : 'neutral';
   return (
     <Column gap="md">
       {!dequal(evidence, previous?.evidence) && <EvidenceCard evidence={evidence} />}
-      <CaseEntry icon="flag-outline" tone={tone} title={topic} text={details} at={createdAt} />
+      <CaseEntry icon="flag-outline" tone={tone} title={title} text={details} at={createdAt} />
     </Column>
   );
 });

@@ -4,7 +4,7 @@ import { contract } from '../contract';
 import { id, paragraphs } from '../fields';
 import { TARGET_TYPES } from './report';
 
-export const MODERATION_LIMITS = { text: 1000, reportsHourly: 30 };
+export const MODERATION_LIMITS = { text: 1000, reportsHourly: 30, additions: 10 };
 
 const target = { targetType: z.enum(TARGET_TYPES), targetId: id };
 
@@ -20,7 +20,7 @@ export const reportSubject = z.object({
 
 export type ReportSubject = z.output<typeof reportSubject>;
 
-/** Reporting the same thing again changes nothing, and says so. */
+/** Reporting the same thing again changes nothing, and says so. Anything new joins the open report. */
 export const sendReportCall = contract(
   'sendReport',
   z.strictObject({ ...reportSubject.shape, reason: statement }),

@@ -31,6 +31,8 @@ export interface Report extends Target {
   reporterKey: string;
   reason: string;
   evidence: Evidence;
+  /** More evidence for the same person's open report. It is not counted. */
+  isAddition?: boolean;
   /** The decision that answered it. A later reversal shows in the case. */
   state: ReviewState;
   createdAt: number;
@@ -45,7 +47,8 @@ export function evidenceOfPost({ title, body, imageUrls, poll, event, alert }: P
 
 /** Whether a person's new report adds nothing to an earlier one of theirs on the same target. */
 export function repeats(report: Report, earlier: Report): boolean {
-  if (earlier.state === report.state) return true;
+  if (report.state === 'hidden' && earlier.state === 'hidden') return true;
   // A profile is reported for what its owner does, which can change while the profile does not.
-  return report.evidence.kind !== 'profile' && dequal(report.evidence, earlier.evidence);
+  if (report.evidence.kind === 'profile' && earlier.state !== 'open') return false;
+  return dequal(report.evidence, earlier.evidence);
 }

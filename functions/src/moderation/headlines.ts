@@ -8,6 +8,12 @@ export const TO_MODERATORS = {
     fr: 'Un nouveau signalement vous attend',
     it: 'Una nuova segnalazione è in attesa',
   },
+  addedTo: {
+    en: 'Something was added to a report',
+    de: 'Eine Meldung wurde ergänzt',
+    fr: 'Un signalement a été complété',
+    it: 'Una segnalazione è stata integrata',
+  },
   alertReported: {
     en: 'An alert was reported',
     de: 'Eine Warnung wurde gemeldet',

@@ -37,22 +37,33 @@ export const sendReport = residentCall(
         state: itsCase.state === 'hidden' ? 'hidden' : 'open',
         createdAt: now,
       };
-      const isRepeat = await wasReportedBefore(tx, report);
-      if (!isRepeat) await fileReport(report, finding, itsCase, { tx, now });
-      return { isRepeat };
+      const earlier = await readEarlierReports(tx, report);
+      if (earlier.some((one) => repeats(report, one))) return { isRepeat: true };
+
+      const open = earlier.filter(({ state }) => state === 'open');
+      refuseUnless(open.length <= MODERATION_LIMITS.additions, 'reportFull');
+      if (open.length > 0) addToOpenReport(report, itsCase, { tx, now });
+      else await fileReport(report, finding, itsCase, { tx, now });
+      return { isRepeat: false };
     });
   },
   { hourlyLimit: MODERATION_LIMITS.reportsHourly },
 );
 
 /** The key recognises a person with a new account, and the id one with a new number. */
-async function wasReportedBefore(tx: Transaction, report: Report): Promise<boolean> {
+async function readEarlierReports(tx: Transaction, report: Report): Promise<Report[]> {
   const bySamePerson = Filter.or(
     Filter.where('reporterKey', '==', report.reporterKey),
     Filter.where('reporterId', '==', report.reporterId),
   );
   const earlier = await tx.query(reportsIn(report.caseId).where(bySamePerson));
-  return earlier.some((doc) => repeats(report, doc.data()));
+  return earlier.map((doc) => doc.data());
+}
+
+function addToOpenReport(report: Report, itsCase: Case, change: Change): void {
+  change.tx.set(reports().doc(report.id), { ...report, isAddition: true });
+  storeCase(itsCase, change);
+  tellModerators(itsCase, 'addedTo', change);
 }
 
 async function fileReport(

@@ -78,6 +78,12 @@ export const moderation = {
     fr: 'Au moment du signalement',
     it: 'Al momento della segnalazione',
   },
+  addition: {
+    en: 'Added to an earlier report',
+    de: 'Nachtrag zu einer Meldung',
+    fr: 'Ajout à un signalement',
+    it: 'Aggiunta a una segnalazione',
+  },
   noReports: {
     en: 'No reports',
     de: 'Keine Meldungen',

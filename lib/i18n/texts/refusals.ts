@@ -356,6 +356,12 @@ export const refusals = {
     fr: 'Vous avez déjà contesté, ou la décision a changé.',
     it: 'Ha già contestato, oppure la decisione è cambiata.',
   },
+  reportFull: {
+    en: 'Your report cannot take any more. You can report again once the moderators have reviewed it.',
+    de: 'Mehr passt nicht in Ihre Meldung. Sobald die Moderation sie geprüft hat, können Sie wieder melden.',
+    fr: 'Votre signalement est complet. Vous pourrez en faire un autre dès que la modération l’aura examiné.',
+    it: 'La sua segnalazione è al completo. Potrà farne un’altra appena la moderazione l’avrà esaminata.',
+  },
   chooseReason: {
     en: 'Please choose a reason.',
     de: 'Bitte wählen Sie einen Grund.',
