@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MomentField } from '@/components/forms/MomentField';
+import { Banner } from '@/components/ui/Banner';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAccount } from '@/hooks/useAccount';
@@ -19,14 +20,24 @@ export function AlertFields({ control }: ComposerPart): ReactElement | null {
   const endsAt = useField(control, 'alert.endsAt');
   if (!user.groups[authorGroupId ?? '']?.officialFor && !isOn.value) return null;
 
+  if (original?.alert?.allClear) {
+    return (
+      <>
+        <Banner tone="info" icon="checkmark-circle-outline" title={t('official.needsNewAlert')} />
+        <TranslationFields control={control} />
+      </>
+    );
+  }
+
+  const wasSent = original?.alert !== undefined;
   return (
     <>
       <MenuCard>
         <SwitchRow
           label={t('official.asAlert')}
-          hint={t('official.asAlertHint')}
+          hint={t(wasSent ? 'official.updateHint' : 'official.asAlertHint')}
           {...isOn}
-          disabled={original?.alert !== undefined}
+          disabled={wasSent}
         />
       </MenuCard>
       {isOn.value && (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { spacing } from '@/constants/theme';
+import { dotted } from '@/domain/dotted';
 import { isInForce, wordingIn } from '@/domain/official/alert';
 import { useAccount } from '@/hooks/useAccount';
 import { useLiveList } from '@/hooks/useLiveList';
@@ -23,7 +24,7 @@ export function PinnedAlerts(): ReactElement[] {
         <Banner
           tone="danger"
           icon="warning"
-          title={wordingIn(currentLanguage(), post).title}
+          title={dotted(t('official.alert'), wordingIn(currentLanguage(), post).title)}
           hint={post.authorGroup?.name}
           action={{ label: t('official.read'), onPress: () => openPost(post.id) }}
         />

@@ -9,6 +9,8 @@ import type { ComposerPart } from '@/hooks/useComposer';
 import { useField } from '@/hooks/useField';
 import { dotted } from '@/domain/dotted';
 
+import { StaleWordingNote } from './StaleWordingNote';
+
 export function TranslationFields({ control }: ComposerPart): ReactElement {
   const { t } = useTranslation();
   const { value: language, onChange } = useField(control, 'alert.translation.language');
@@ -23,6 +25,7 @@ export function TranslationFields({ control }: ComposerPart): ReactElement {
         value={language}
         onChange={onChange}
       />
+      {language && <StaleWordingNote control={control} />}
       {language &&
         (['title', 'body'] as const).map((part) => (
           <FormText

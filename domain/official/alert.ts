@@ -1,3 +1,5 @@
+import { dequal } from 'dequal';
+
 import { DAY } from '../durations';
 import type { Language } from '../language';
 import type { Post } from '../posts/post';
@@ -27,6 +29,15 @@ export function revisedAlert(input: AlertInput, before: Alert | undefined, now: 
   refuseUnless(endsAt > now || endsAt === before?.endsAt, 'timeNotInFuture', 'alert.endsAt');
   refuseUnless(endsAt <= now + LONGEST_ALERT, 'alertTooLong', 'alert.endsAt');
   return { endsAt, translation, allClear: false };
+}
+
+/** Whether two versions of an alert have the same words, in both languages, and the same end. */
+export function saysTheSame(one: Post, other: Post): boolean {
+  return isSameWording(one, other) && dequal(one.alert, other.alert);
+}
+
+export function isSameWording(one: Wording, other: Wording): boolean {
+  return one.title === other.title && one.body === other.body;
 }
 
 /** The post's title and text for someone who uses that language. */

@@ -1,6 +1,7 @@
 import { HOUR } from '../durations';
 import type { Language } from '../language';
-import type { Alert, AlertInput, Wording } from './alert';
+import type { Post } from '../posts/post';
+import { isSameWording, type Alert, type AlertInput, type Wording } from './alert';
 
 export interface AlertForm {
   isOn: boolean;
@@ -21,4 +22,11 @@ export function alertFormOf({ endsAt, translation }: Alert): AlertForm {
 export function alertInputOf({ endsAt, translation }: AlertForm): AlertInput {
   const { language } = translation;
   return { endsAt, translation: language && { ...translation, language } };
+}
+
+/** Whether an edit changes one of an alert's two languages and leaves the other behind. */
+export function isHalfCorrected(original: Post, wording: Wording, translation: Wording): boolean {
+  const translated = original.alert?.translation;
+  if (!translated) return false;
+  return isSameWording(original, wording) !== isSameWording(translated, translation);
 }

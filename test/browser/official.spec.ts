@@ -1,6 +1,9 @@
+import { DAY } from '@/domain/durations';
+import { giveAllClear } from '@/functions/src/official/alerts';
 import { setOfficial } from '@/functions/src/official/setOfficial';
 
 import { foundGroup } from '../support/groups';
+import { publish } from '../support/village';
 import { pushesTo } from './support/outbox';
 import { card, control, expect, fill, shown, tap, test } from './support/test';
 
@@ -33,4 +36,38 @@ test('a clerk alerts the municipality in two languages, and gives the all-clear'
   await tap(sandra.getByRole('dialog'), 'Send');
   await expect(shown(luc, /^Fin d’alerte depuis/)).toBeVisible();
   await expect(control(luc, 'Lire')).toBeHidden();
+});
+
+async function alertIn(village) {
+  const clerk = await village.resident('Sandra');
+  const council = await foundGroup(clerk, { kind: 'institution' });
+  await setOfficial(council.id, village.balsthal.id);
+  const translation = { language: 'fr', title: 'Pas d’eau', body: '' };
+  const alert = { endsAt: Date.now() + DAY, translation };
+  const post = await publish(clerk, { title: 'No water', authorGroupId: council.id, alert });
+  return { clerk, post };
+}
+
+test('a clerk who corrects one language is reminded of the other', async ({ village, phoneOf }) => {
+  const page = await phoneOf((await alertIn(village)).clerk);
+  const reminder = shown(page, /^You have changed only one language/);
+  await expect(shown(page, 'Alert · No water')).toBeVisible();
+  await tap(page, 'Read');
+  await tap(page, 'Post options');
+  await tap(page, 'Edit');
+  await fill(page, 'Title', 'Boil your water');
+  await expect(reminder).toBeVisible();
+  await fill(page, 'Title · Français', 'Faites bouillir l’eau');
+  await expect(reminder).toBeHidden();
+});
+
+test('after the all-clear an alert has no end to change', async ({ village, phoneOf }) => {
+  const { clerk, post } = await alertIn(village);
+  await clerk.call(giveAllClear, { postId: post.id });
+  const page = await phoneOf(clerk);
+  await tap(page, post.title, 'link');
+  await tap(page, 'Post options');
+  await tap(page, 'Edit');
+  await expect(shown(page, /send a new alert/)).toBeVisible();
+  await expect(shown(page, 'In force until')).toBeHidden();
 });

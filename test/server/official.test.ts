@@ -38,12 +38,35 @@ test('an alert and its all-clear reach every resident once, in their language', 
   await blocks.of(anna.id).doc(clerk.id).set({ id: clerk.id });
 
   const post = await alert();
-  await publish(clerk, { ...post, body: 'Corrected' });
   expect(await server.pushesTo(luc)).toEqual(['Alerte\u00a0: Pas d’eau']);
   await Promise.all([1, 2].map(() => clerk.call(giveAllClear, { postId: post.id })));
   expect(await server.pushesTo(anna)).toEqual(['Alert: No water', 'All clear: No water']);
   expect(await server.pushesTo(max)).toEqual([]);
   expect(await refusalOf(anna.call(giveAllClear, { postId: post.id }))).toBe('forbidden');
+});
+
+test('an alert is announced again when its words or its end change, unless it is over', async () => {
+  const luc = await village.resident('Luc', village.balsthal, { language: 'fr' });
+  let post = await alert();
+  async function pushesFor(fields) {
+    const { length } = await server.pushesTo(luc);
+    post = await publish(clerk, { ...post, ...fields, alert: { ...post.alert, ...fields.alert } });
+    return (await server.pushesTo(luc)).slice(length);
+  }
+  const update = ['Alerte mise à jour\u00a0: Pas d’eau'];
+  const translation = { ...post.alert.translation, body: 'Corrigé' };
+
+  expect(await pushesFor({ body: 'Corrected' })).toEqual(update);
+  expect(await server.pushesTo(clerk)).toContain('Alert updated: No water');
+  expect(await pushesFor({ alert: { translation } })).toEqual(update);
+  expect(await pushesFor({ alert: { endsAt: server.time + 2 * DAY } })).toEqual(update);
+  expect(await pushesFor({ imageUrls: [server.uploadPicture(clerk)] })).toEqual([]);
+
+  server.time += 3 * DAY;
+  expect(await pushesFor({ body: 'It has ended' })).toEqual([]);
+  expect(await pushesFor({ alert: { endsAt: server.time + DAY } })).toEqual(update);
+  await clerk.call(giveAllClear, { postId: post.id });
+  expect(await pushesFor({ body: 'Thank you' })).toEqual([]);
 });
 
 test('only an official group alerts, only its own municipality, and not for ever', async () => {

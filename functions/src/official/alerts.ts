@@ -1,4 +1,6 @@
 import { audience } from '@/domain/audiences';
+import type { Translated } from '@/domain/language';
+import { isInForce, saysTheSame } from '@/domain/official/alert';
 import { giveAllClearCall } from '@/domain/official/calls';
 import type { Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
@@ -10,11 +12,10 @@ import { announce } from '../notifications/announce';
 import { readManagedPost } from '../posts/access';
 import { aboutPost } from '../posts/notices';
 import type { Saving } from '../posts/saving';
-import { alertHeadline } from './headline';
+import { alertHeadline, updateHeadline } from './headline';
 
 /** No preference and no block keeps it from anyone who lives there. */
-function tellResidents(tx: Transaction, post: Post): void {
-  const headline = alertHeadline(post);
+function tellResidents(tx: Transaction, post: Post, headline: Translated): void {
   const detail = post.authorGroup?.name ?? post.municipalityName;
   announce(
     tx,
@@ -23,8 +24,11 @@ function tellResidents(tx: Transaction, post: Post): void {
   );
 }
 
-export function raiseAlert(post: Post, { tx, before }: Saving): void {
-  if (post.alert && !before?.alert) tellResidents(tx, post);
+/** Announces a new alert, and each change to what it says for as long as it is in force. */
+export function raiseAlert(post: Post, { tx, before, now }: Saving): void {
+  if (!post.alert || !isInForce(post.alert, now)) return;
+  if (!before?.alert) tellResidents(tx, post, alertHeadline(post));
+  else if (!saysTheSame(before, post)) tellResidents(tx, post, updateHeadline(post));
 }
 
 export const giveAllClear = residentCall(giveAllClearCall, ({ postId }, { user, now }) =>
@@ -34,6 +38,7 @@ export const giveAllClear = residentCall(giveAllClearCall, ({ postId }, { user, 
     if (post.alert.allClear) return;
     const alert = { ...post.alert, allClear: true, endsAt: now };
     tx.update(posts().doc(postId), { alert });
-    tellResidents(tx, { ...post, alert });
+    const cleared = { ...post, alert };
+    tellResidents(tx, cleared, alertHeadline(cleared));
   }),
 );

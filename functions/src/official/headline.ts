@@ -3,6 +3,12 @@ import { wordingIn } from '@/domain/official/alert';
 import type { Post } from '@/domain/posts/post';
 
 const ALERT = { en: 'Alert:', de: 'Warnung:', fr: 'Alerte\u00a0:', it: 'Allerta:' };
+const UPDATE = {
+  en: 'Alert updated:',
+  de: 'Warnung aktualisiert:',
+  fr: 'Alerte mise à jour\u00a0:',
+  it: 'Allerta aggiornata:',
+};
 const ALL_CLEAR = {
   en: 'All clear:',
   de: 'Entwarnung:',
@@ -12,7 +18,14 @@ const ALL_CLEAR = {
 
 /** An alert's title, behind the word for where it stands. */
 export function alertHeadline(post: Post): Translated {
-  const lead = post.alert?.allClear ? ALL_CLEAR : ALERT;
+  return titleBehind(post.alert?.allClear ? ALL_CLEAR : ALERT, post);
+}
+
+export function updateHeadline(post: Post): Translated {
+  return titleBehind(UPDATE, post);
+}
+
+function titleBehind(lead: Translated, post: Post): Translated {
   const inThe = (language: Language): string =>
     `${lead[language]} ${wordingIn(language, post).title}`;
   return { en: inThe('en'), de: inThe('de'), fr: inThe('fr'), it: inThe('it') };

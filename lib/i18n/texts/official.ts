@@ -45,6 +45,24 @@ export const official = {
     fr: 'Épinglée en haut du fil et envoyée à toute la population de la commune.',
     it: 'Fissata in cima e inviata a tutti gli abitanti del comune.',
   },
+  updateHint: {
+    en: 'If you change its words or its end while it is in force, every resident is told again.',
+    de: 'Ändern Sie Text oder Ende einer geltenden Warnung, werden alle nochmals benachrichtigt.',
+    fr: 'Si vous changez le texte ou la fin d’une alerte en vigueur, tout le monde est de nouveau averti.',
+    it: 'Se cambia il testo o la fine di un’allerta in vigore, tutti vengono avvisati di nuovo.',
+  },
+  needsNewAlert: {
+    en: 'The all-clear has been given. To warn people again, send a new alert.',
+    de: 'Die Entwarnung ist gegeben. Um wieder zu warnen, senden Sie eine neue Warnung.',
+    fr: 'L’alerte est levée. Pour avertir de nouveau, envoyez une nouvelle alerte.',
+    it: 'L’allerta è revocata. Per avvisare di nuovo, invii una nuova allerta.',
+  },
+  halfCorrected: {
+    en: 'You have changed only one language. Check that both still say the same.',
+    de: 'Sie haben nur eine Sprache geändert. Prüfen Sie, ob beide noch dasselbe sagen.',
+    fr: 'Vous n’avez modifié qu’une langue. Vérifiez que les deux disent encore la même chose.',
+    it: 'Ha modificato una sola lingua. Verifichi che entrambe dicano ancora la stessa cosa.',
+  },
   endsAt: {
     en: 'In force until',
     de: 'Gilt bis',
