@@ -12,11 +12,13 @@ import {
   blocks,
   comments,
   notificationPrefs,
+  notifications,
   posts,
   profiles,
   users,
 } from '@/functions/src/core/collections';
 import { answerEvent } from '@/functions/src/events/answerEvent';
+import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { groups } from '@/functions/src/groups/collections';
 import { decideCase } from '@/functions/src/moderation/decideCase';
 import { appointModerator } from '@/functions/src/moderation/moderators';
@@ -31,9 +33,9 @@ import { takeShift } from '@/functions/src/shifts/takeShift';
 import { thankPost } from '@/functions/src/thanks/thankPost';
 
 import { collectionNames } from '../support/collectionNames';
-import { publishEvent } from '../support/events';
+import { answer, publishEvent } from '../support/events';
 import { admit, formTeam, foundGroup } from '../support/groups';
-import { read, refusalOf, server } from '../support/server';
+import { read, readAll, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
 
 let village, zora, beat, her;
@@ -219,4 +221,49 @@ test('a place and a membership that arrive just after a deletion go with the las
   await server.runJobs();
   expect((await read(posts().doc(event.id))).event.acceptedIds).toEqual([]);
   expect((await read(groups().doc(club.id))).memberCount).toBe(1);
+});
+
+describe('what someone leaves behind', () => {
+  const stored = ({ id }) => read(posts().doc(id));
+  const nextWeek = () => ({ startsAt: server.time + 7 * DAY, maxParticipants: 1 });
+
+  beforeEach(async () => {
+    village = await server.foundVillage();
+    [zora, beat] = [await village.resident('Zora'), await village.resident('Beat')];
+  });
+
+  test('their event, item and help post are closed, and their group’s event is not', async () => {
+    const party = await publishEvent(zora, nextWeek());
+    const market = { isFree: true, category: 'sport' };
+    const bike = await publish(zora, { type: 'marketOffer', market });
+    const lift = await publish(zora, { type: 'helpOffer' });
+    const club = await foundGroup(zora);
+    const concert = await publishEvent(zora, nextWeek(), { authorGroupId: club.id });
+    await zora.call(deleteAccount, {});
+    await server.runJobs();
+
+    expect(await stored(party)).toMatchObject({ authorName: null, event: { cancelled: true } });
+    expect((await stored(bike)).market.state).toBe('sold');
+    expect((await stored(lift)).status).toBe('closed');
+    expect((await stored(concert)).event.cancelled).toBe(false);
+  });
+
+  test.each([
+    ['leaves the post', { withPostsAndComments: false }],
+    ['takes the post along', { withPostsAndComments: true }],
+    ['has cancelled it first', { cancelsFirst: true }],
+  ])('a waiting guest hears only that it is off, if the host %s', async (_, choice) => {
+    const { cancelsFirst, ...deletion } = choice;
+    const party = await publishEvent(zora, nextWeek());
+    for (const person of [zora, beat]) await answer(person, party);
+    if (cancelsFirst) await zora.call(cancelEvent, { postId: party.id });
+    await zora.call(deleteAccount, deletion);
+    await server.runJobs();
+    server.time += DAY + MINUTE;
+
+    expect(await server.pushesTo(beat)).toEqual(['An event was cancelled']);
+    expect(await readAll(notifications.of(beat.id))).toMatchObject([
+      { headline: { en: 'An event was cancelled' }, actorId: null },
+    ]);
+  });
 });

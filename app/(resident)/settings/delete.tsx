@@ -34,6 +34,7 @@ export default function DeleteAccountScreen(): ReactElement {
           points={[
             { icon: 'trash-outline', tone: 'danger', text: t('rights.deletion.gone') },
             { icon: 'exit-outline', tone: 'warm', text: t('rights.deletion.ends') },
+            { icon: 'calendar-outline', tone: 'warm', text: t('rights.deletion.closes') },
             { icon: 'chatbubbles-outline', tone: 'neutral', text: t('rights.deletion.stays') },
           ]}
         />

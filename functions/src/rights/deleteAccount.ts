@@ -7,12 +7,9 @@ import { numberOf } from '../accounts/phoneNumbers';
 import { smsCodeRef } from '../accounts/smsCodes';
 import { residentCall } from '../core/callable';
 import { profiles, users } from '../core/collections';
-import { transact, type Transaction } from '../core/transaction';
-import { releasePlaces } from '../events/releasePlaces';
-import { leaveAllGroups } from '../groups/succession';
+import { transact } from '../core/transaction';
 import { enqueue } from '../jobs/job';
 import { eraseAccount } from './eraseAccount';
-import type { Erasure } from './stage';
 
 /** Shuts the door and frees the number in one commit. Jobs, which resume, do all the rest. */
 export function closeAccount(
@@ -35,17 +32,10 @@ export function closeAccount(
     }
 
     const erasure = { userId, withPostsAndComments, photoUrl: profile.photoUrl, stage: 0 };
-    sweep(tx, { ...erasure, isLastSweep: false });
+    enqueue(tx, eraseAccount, { ...erasure, isLastSweep: false });
     // For what was on its way in at this moment, such as an answer or a notification.
-    sweep(tx, { ...erasure, isLastSweep: true }, now + DAY);
+    enqueue(tx, eraseAccount, { ...erasure, isLastSweep: true }, now + DAY);
   });
-}
-
-function sweep(tx: Transaction, erasure: Erasure, dueAt?: number): void {
-  const { userId } = erasure;
-  enqueue(tx, leaveAllGroups, { userId }, dueAt);
-  enqueue(tx, releasePlaces, { userId }, dueAt);
-  enqueue(tx, eraseAccount, erasure, dueAt);
 }
 
 export const deleteAccount = residentCall(

@@ -3,6 +3,8 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { restampBylines } from '../accounts/bylines';
 import { blocks, notifications, posts, users } from '../core/collections';
+import { releasePlaces } from '../events/releasePlaces';
+import { leaveAllGroups } from '../groups/succession';
 import { enqueue, type JobKind } from '../jobs/job';
 import { deleteSome, STEP_SIZE } from '../jobs/paging';
 import { reports } from '../moderation/collections';
@@ -13,6 +15,13 @@ import { eraseComments, erasePosts } from './eraseWritings';
 import { HOLDINGS } from './holdings';
 import type { Erasure, Stage } from './stage';
 
+/** Only once their own events are off, or someone would be promised the host's place. */
+const leaveGroupsAndPlaces: Stage = async ({ userId }, { tx }) => {
+  enqueue(tx, leaveAllGroups, { userId });
+  enqueue(tx, releasePlaces, { userId });
+  return false;
+};
+
 const becomeFormerMember: Stage = async ({ userId }, { tx }) => {
   enqueue(tx, restampBylines, { userId });
   return false;
@@ -21,9 +30,20 @@ const becomeFormerMember: Stage = async ({ userId }, { tx }) => {
 const deleteOwnDocuments: Stage = ({ userId }, { tx }) =>
   deleteSome(tx, [
     ...Object.values(HOLDINGS).flatMap(({ isDeleted, of }) => (isDeleted ? [of(userId)] : [])),
-    notifications.all().where('actorId', '==', userId),
     blocks.all().where('id', '==', userId),
   ]);
+
+/** News of an event names nobody, and people still need to know that it has moved or is off. */
+const withdrawNotices: Stage = async ({ userId }, { tx }) => {
+  const caused = await tx.query(
+    notifications.all().where('actorId', '==', userId).limit(STEP_SIZE),
+  );
+  for (const notice of caused) {
+    if (notice.data().category === 'events') tx.update(notice.ref, { actorId: null });
+    else tx.delete(notice.ref);
+  }
+  return caused.length === STEP_SIZE;
+};
 
 const withdrawThanksAndReports: Stage = async ({ userId }, { tx }) => {
   const [thanked, made] = await Promise.all([
@@ -48,10 +68,12 @@ const deleteIdentity: Stage = async ({ userId, isLastSweep }, { tx }) => {
  */
 const STAGES = [
   erasePosts,
+  leaveGroupsAndPlaces,
   eraseComments,
   eraseCases,
   becomeFormerMember,
   deleteOwnDocuments,
+  withdrawNotices,
   withdrawThanksAndReports,
   deleteIdentity,
   eraseVotes,

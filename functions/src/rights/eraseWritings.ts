@@ -1,17 +1,18 @@
 import { removeComment } from '../comments/deleteComment';
 import { comments, posts } from '../core/collections';
 import { removePost } from '../posts/deletePost';
+import { leavePost } from './leavePost';
 import type { Stage } from './stage';
 
 /** Each takes several writes. */
 const AT_A_TIME = 20;
 
-/** What the person wrote as a group is the group's, and stays. */
+/** What the person wrote as a group is the group's, and stays as it is. */
 export const erasePosts: Stage = async ({ userId, withPostsAndComments }, { tx, now }) => {
-  if (!withPostsAndComments) return false;
   const own = posts().where('authorUserId', '==', userId).where('authorGroupId', '==', null);
   const found = await tx.query(own.limit(AT_A_TIME));
-  found.forEach((post) => removePost(tx, post.data(), now));
+  const giveUp = withPostsAndComments ? removePost : leavePost;
+  found.forEach((post) => giveUp(tx, post.data(), now));
   return found.length > 0;
 };
 

@@ -79,6 +79,12 @@ export const rights = {
       fr: 'Vous quittez tous les groupes et conversations, et vos places aux événements vont à d’autres.',
       it: 'Lascia tutti i gruppi e le chat, e i suoi posti agli eventi vanno ad altri.',
     },
+    closes: {
+      en: 'Your own coming events are cancelled, and your items and help posts are closed.',
+      de: 'Ihre eigenen kommenden Anlässe werden abgesagt, Ihre Beiträge in Markt und Hilfe abgeschlossen.',
+      fr: 'Vos propres événements à venir sont annulés, et vos annonces du marché et de l’entraide sont closes.',
+      it: 'I suoi prossimi eventi vengono annullati, e i suoi annunci di mercato e di aiuto vengono chiusi.',
+    },
     stays: {
       en: 'What you wrote stays, under “Former member”.',
       de: 'Was Sie geschrieben haben, bleibt unter «Ehemaliges Mitglied» stehen.',
