@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { askForCode, enterCode } from '@/dev/tools/browser/signIn';
 
+import { admit, foundGroup } from '../support/groups';
 import { newPhone, publish } from '../support/village';
 import { card, control, expect, fill, shown, tap, test } from './support/test';
 
@@ -49,4 +50,22 @@ test('a resident moves, changes their number, and finds both in their export', a
     account: [{ homeMunicipalityId: village.matzendorf.id }],
     phoneNumbers: [{ phone }],
   });
+});
+
+test('before a deletion, a group’s only owner is led to hand it over', async ({
+  village,
+  phoneOf,
+}) => {
+  const [ruedi, beat] = [await village.resident('Ruedi'), await village.resident('Beat')];
+  const band = await foundGroup(ruedi, { name: 'Brass band' });
+  const choir = await foundGroup(ruedi, { name: 'Choir' });
+  await admit(ruedi, band.id, beat);
+  await admit(ruedi, choir.id, beat, 'owner');
+  const page = await phoneOf(ruedi);
+  await page.goto('/settings/delete');
+
+  await expect(shown(page, 'Hand your group over first')).toBeVisible();
+  await expect(shown(page, 'Choir')).toBeHidden();
+  await tap(page, 'Brass band');
+  await expect(shown(page, beat.name)).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExportRow } from '@/components/rights/ExportRow';
+import { GroupsToHandOver } from '@/components/rights/GroupsToHandOver';
 import { Button } from '@/components/ui/Button';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { Points } from '@/components/ui/Points';
@@ -30,6 +31,7 @@ export default function DeleteAccountScreen(): ReactElement {
       }
     >
       <ScrollBody>
+        <GroupsToHandOver />
         <Points
           points={[
             { icon: 'trash-outline', tone: 'danger', text: t('rights.deletion.gone') },

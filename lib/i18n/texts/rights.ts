@@ -60,6 +60,32 @@ export const rights = {
       it: 'Il suo numero è stato cambiato.',
     },
   },
+  handOver: {
+    title_one: {
+      en: 'Hand your group over first',
+      de: 'Übergeben Sie zuerst Ihre Gruppe',
+      fr: 'Transmettez d’abord votre groupe',
+      it: 'Prima ceda il suo gruppo',
+    },
+    title_other: {
+      en: 'Hand your groups over first',
+      de: 'Übergeben Sie zuerst Ihre Gruppen',
+      fr: 'Transmettez d’abord vos groupes',
+      it: 'Prima ceda i suoi gruppi',
+    },
+    otherwise: {
+      en: 'Otherwise the longest-standing admin takes over. If there is none, nobody can run the group or join it.',
+      de: 'Sonst übernimmt, wer am längsten Admin ist. Ohne Admin kann niemand mehr die Gruppe führen oder ihr beitreten.',
+      fr: 'Sinon, l’admin le plus ancien prend le relais. Sans admin, personne ne pourra gérer le groupe ni le rejoindre.',
+      it: 'Altrimenti subentra chi è admin da più tempo. Senza admin, nessuno potrà gestire il gruppo né entrarvi.',
+    },
+    how: {
+      en: 'Give someone the role “{{role}}”',
+      de: 'Jemandem die Rolle «{{role}}» geben',
+      fr: 'Donner le rôle « {{role}} » à quelqu’un',
+      it: 'Dia a qualcuno il ruolo «{{role}}»',
+    },
+  },
   deletion: {
     title: {
       en: 'Delete account',
