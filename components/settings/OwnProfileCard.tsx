@@ -7,14 +7,23 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Profile } from '@/domain/accounts/user';
+import { useAccount } from '@/hooks/useAccount';
 import { useProfilePhoto } from '@/hooks/useProfilePhoto';
 
-/** One's own profile, with the means to change its photo. */
+/** One's own profile, with the means to change its photo, or while suspended to remove it. */
 export function OwnProfileCard({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
+  const { user } = useAccount();
   const photo = useProfilePhoto(profile.id);
   const [isChoosing, setChoosing] = useState(false);
   if (!photo.isAvailable) return <ProfileCard profile={profile} />;
+
+  if (user.suspended) {
+    const bin = (
+      <IconButton icon="trash-outline" label={t('settings.photo.remove')} onPress={photo.remove} />
+    );
+    return <ProfileCard profile={profile} photoBadge={profile.photoUrl ? bin : undefined} />;
+  }
 
   const camera = (
     <IconButton

@@ -1,9 +1,11 @@
 import { saveComment } from '@/functions/src/comments/saveComment';
+import { profiles } from '@/functions/src/core/collections';
 
 import {
   dismiss,
   hide,
   moderatorOf,
+  report,
   reportAll,
   targetOf,
   threeNeighbours,
@@ -106,4 +108,21 @@ test('a reported person is suspended, and the app tells them so and why', async 
   await expect(shown(suspended, 'Threats in the chat')).toBeVisible();
   await dismiss(marco, targetOf('user', anna));
   await expect(shown(suspended, /There is nothing you need to do/)).toBeVisible();
+});
+
+test('a suspended person can only take things off their profile', async ({ village, phoneOf }) => {
+  const [anna, marco] = [await village.resident('Anna'), await moderatorOf(village, 'Marco')];
+  await profiles().doc(anna.id).update({ bio: 'Rude words' });
+  await report(marco, targetOf('user', anna));
+  await hide(marco, targetOf('user', anna));
+  const page = await phoneOf(anna);
+  await page.goto('/settings');
+
+  await expect(shown(page, 'Rude words')).toBeVisible();
+  await expect(shown(page, 'Your account is suspended')).toBeVisible();
+  await expect(control(page, 'Choose a photo')).toBeHidden();
+  await expect(control(page, 'About me')).toBeHidden();
+  await tap(page, 'Remove “About me”');
+  await tap(page.getByRole('dialog'), 'Remove “About me”');
+  await expect(shown(page, 'Rude words')).toBeHidden();
 });

@@ -62,6 +62,18 @@ export const settings = {
       fr: 'Quelques mots sur vous',
       it: 'Qualche parola su di lei',
     },
+    remove: {
+      en: 'Remove “About me”',
+      de: '«Über mich» entfernen',
+      fr: 'Retirer « À propos de moi »',
+      it: 'Rimuovi «Su di me»',
+    },
+    removeQuestion: {
+      en: 'Remove the text about you?',
+      de: 'Den Text über Sie entfernen?',
+      fr: 'Retirer le texte qui vous présente ?',
+      it: 'Rimuovere il testo su di lei?',
+    },
     readers: {
       en: 'Everyone in your region can read this.',
       de: 'Alle in Ihrer Region können das lesen.',
