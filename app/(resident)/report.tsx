@@ -11,9 +11,10 @@ import { goBack } from '@/lib/navigation';
 export default function ReportScreen(): ReactElement {
   const { t } = useTranslation();
   const { data: subject } = reportSubject.safeParse(useLocalSearchParams());
+  if (subject) return <ReportForm subject={subject} />;
   return (
     <Screen title={t('reports.report')} onBack={goBack}>
-      {subject ? <ReportForm subject={subject} /> : <Gone />}
+      <Gone />
     </Screen>
   );
 }

@@ -5,7 +5,8 @@ import { Button } from '@/components/ui/Button';
 import type { Case } from '@/domain/moderation/case';
 import { useAction } from '@/hooks/useAction';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { dismissCase, hideTarget } from '@/lib/api/moderation';
+import { useLiveList } from '@/hooks/useLiveList';
+import { caseLogSource, dismissCase, hideTarget } from '@/lib/api/moderation';
 import { showToast } from '@/lib/stores/toast';
 
 import { StatementButton } from './StatementButton';
@@ -17,6 +18,8 @@ export function CaseActions({ of }: { of: Case }): ReactElement {
   const closeScreen = useCloseScreen();
   const wording = wordingFor(of);
   const wasHidden = of.hiddenBy === 'moderator';
+  const log = useLiveList(caseLogSource(of.id));
+  const contested = wasHidden ? log.rows.find(({ step }) => step === 'hidden') : undefined;
 
   function finish(): void {
     showToast(t('moderation.decided'), 'success');
@@ -28,9 +31,11 @@ export function CaseActions({ of }: { of: Case }): ReactElement {
     <>
       {of.state !== 'hidden' && (
         <StatementButton
+          key={contested?.id}
           variant="danger"
           label={t(`moderation.${wording}.${wasHidden ? 'keep' : 'hide'}`)}
           field={{ label: t('moderation.reason'), hint: t(`moderation.${wording}.hint`) }}
+          initialText={contested?.text}
           onSend={(reason) => hideTarget(of, reason).then(finish)}
         />
       )}

@@ -6,6 +6,7 @@ import { LiveRows } from '@/components/lists/LiveRows';
 import { AuthorLine } from '@/components/people/AuthorLine';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
+import { Fact } from '@/components/ui/Fact';
 import { Segments } from '@/components/ui/Segments';
 import { spacing } from '@/constants/theme';
 import type { Case } from '@/domain/moderation/case';
@@ -34,6 +35,9 @@ export function CaseFile({ of }: { of: Case }): ReactElement {
           place={of.municipalityName}
         />
         <CaseStanding of={of} />
+        {of.hiddenBy === 'reports' && (
+          <Fact icon="eye-outline" text={t('moderation.dismissalRestores')} />
+        )}
         {view === 'reports' && latest?.step === 'objected' && (
           <LogRow entry={latest} targetType={of.targetType} />
         )}

@@ -11,7 +11,7 @@ const TONES = { open: 'warm', hidden: 'danger', dismissed: 'neutral' } as const;
 function keyOf({ state, hiddenBy, targetType }: Case) {
   if (state === 'open' && hiddenBy === 'reports') return 'standing.underReview';
   if (state === 'open' && hiddenBy === 'moderator') return 'standing.objected';
-  if (state === 'hidden' && targetType === 'user') return 'standing.suspended';
+  if (state === 'hidden') return targetType === 'user' ? 'standing.suspended' : 'standing.hidden';
   return `states.${state}` as const;
 }
 

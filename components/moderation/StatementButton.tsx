@@ -11,18 +11,23 @@ interface Props {
   label: string;
   variant?: 'danger';
   field: { label: string; hint: string };
+  initialText?: string;
   sendLabel?: string;
   onSend: (text: string) => Promise<void>;
 }
 
 /** A button that first asks for a few words, in a sheet. Closing the sheet keeps what was typed. */
 export function StatementButton(props: Props): ReactElement {
-  const { label, variant, field, sendLabel = label, onSend } = props;
+  const { label, variant, field, initialText = '', sendLabel = label, onSend } = props;
   const [isOpen, setOpen] = useState(false);
-  const { control, submit, busy } = useServerForm(statementForm, { text: '' }, async ({ text }) => {
-    await onSend(text);
-    setOpen(false);
-  });
+  const { control, submit, busy } = useServerForm(
+    statementForm,
+    { text: initialText },
+    async ({ text }) => {
+      await onSend(text);
+      setOpen(false);
+    },
+  );
   return (
     <>
       <Button label={label} variant={variant} onPress={() => setOpen(true)} />

@@ -1,5 +1,6 @@
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { profiles } from '@/functions/src/core/collections';
+import { objectToDecision } from '@/functions/src/moderation/objectToDecision';
 
 import {
   dismiss,
@@ -54,6 +55,7 @@ test('three reports hide a post, a moderator decides, and the author reads why a
   await publish(anna, { ...post, body: 'Tidied up afterwards' });
   await openCase(moderator, /Lazy brats/);
   await expect(shown(moderator, '3 reports')).toBeVisible();
+  await expect(shown(moderator, /the post is visible again at once/)).toBeVisible();
   await expect(shown(moderator, 'As first written')).toBeVisible();
   await expect(shown(moderator, /It is about my son/)).toBeVisible();
   await decide(moderator, 'Hide', 'It insults children');
@@ -125,4 +127,24 @@ test('a suspended person can only take things off their profile', async ({ villa
   await tap(page, 'Remove “About me”');
   await tap(page.getByRole('dialog'), 'Remove “About me”');
   await expect(shown(page, 'Rude words')).toBeHidden();
+});
+
+test('a moderator upholds a suspension without typing its reason again', async ({
+  village,
+  phoneOf,
+}) => {
+  const [anna, marco] = [await village.resident('Anna'), await moderatorOf(village, 'Marco')];
+  const target = targetOf('user', anna);
+  await report(marco, target);
+  await hide(marco, target, 'Threats in the chat');
+  await anna.call(objectToDecision, { ...target, objection: 'It was a joke' });
+  const page = await phoneOf(marco);
+
+  await openCase(page, anna.name);
+  await expect(shown(page, 'It was a joke')).toBeVisible();
+  await tap(page, 'Keep suspended');
+  await expect(control(page, 'Reason', 'textbox')).toHaveValue('Threats in the chat');
+  await tap(page.getByRole('dialog'), 'Keep suspended');
+  await tap(page, 'Action taken', 'tab');
+  await expect(shown(page, 'Suspended')).toBeVisible();
 });

@@ -10,8 +10,8 @@ export const moderation = {
   },
   states: {
     open: { en: 'Open', de: 'Offen', fr: 'À examiner', it: 'Da esaminare' },
-    hidden: { en: 'Hidden', de: 'Ausgeblendet', fr: 'Masqué', it: 'Nascosto' },
-    dismissed: { en: 'Dismissed', de: 'Abgewiesen', fr: 'Rejeté', it: 'Respinto' },
+    hidden: { en: 'Action taken', de: 'Verstoss', fr: 'Infraction', it: 'Violazione' },
+    dismissed: { en: 'Dismissed', de: 'Kein Verstoss', fr: 'En règle', it: 'In regola' },
   },
   empty: {
     open: {
@@ -21,10 +21,10 @@ export const moderation = {
       it: 'Niente da esaminare',
     },
     hidden: {
-      en: 'Nothing is hidden',
-      de: 'Nichts ist ausgeblendet',
-      fr: 'Rien n’est masqué',
-      it: 'Niente è nascosto',
+      en: 'Nothing is hidden, and nobody is suspended',
+      de: 'Nichts ist ausgeblendet, niemand ist gesperrt',
+      fr: 'Rien n’est masqué, personne n’est suspendu',
+      it: 'Niente è nascosto, nessuno è sospeso',
     },
     dismissed: {
       en: 'No dismissed reports',
@@ -53,6 +53,7 @@ export const moderation = {
       it: 'Nascosto fino alla verifica',
     },
     objected: { en: 'Objection', de: 'Einspruch', fr: 'Contestation', it: 'Contestazione' },
+    hidden: { en: 'Hidden', de: 'Ausgeblendet', fr: 'Masqué', it: 'Nascosto' },
     suspended: { en: 'Suspended', de: 'Gesperrt', fr: 'Suspendu', it: 'Sospeso' },
   },
   count_one: {
@@ -111,9 +112,9 @@ export const moderation = {
     },
     dismissed: {
       en: 'Dismissed by {{name}}',
-      de: 'Abgewiesen von {{name}}',
-      fr: 'Rejeté par {{name}}',
-      it: 'Respinto da {{name}}',
+      de: 'Meldung abgewiesen von {{name}}',
+      fr: 'Signalement rejeté par {{name}}',
+      it: 'Segnalazione respinta da {{name}}',
     },
     objected: {
       en: 'Objection from {{name}}',
@@ -134,7 +135,18 @@ export const moderation = {
       it: 'Un account precedente con questo numero era sospeso',
     },
   },
-  dismiss: { en: 'Dismiss', de: 'Abweisen', fr: 'Rejeter', it: 'Respingi' },
+  dismiss: {
+    en: 'Dismiss',
+    de: 'Meldung abweisen',
+    fr: 'Rejeter le signalement',
+    it: 'Respingi la segnalazione',
+  },
+  dismissalRestores: {
+    en: 'If you dismiss the reports, the post is visible again at once.',
+    de: 'Weisen Sie die Meldungen ab, ist der Beitrag sofort wieder sichtbar.',
+    fr: 'Si vous rejetez les signalements, la publication redevient aussitôt visible.',
+    it: 'Se respinge le segnalazioni, il post torna subito visibile.',
+  },
   content: {
     hide: { en: 'Hide', de: 'Ausblenden', fr: 'Masquer', it: 'Nascondi' },
     keep: {
