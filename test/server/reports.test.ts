@@ -9,6 +9,7 @@ import { comments, notifications, posts, users } from '@/functions/src/core/coll
 import { jobs } from '@/functions/src/jobs/job';
 import { JobRunner } from '@/functions/src/jobs/runner';
 import { cases, decisions, reportsIn } from '@/functions/src/moderation/collections';
+import { appointModerator } from '@/functions/src/moderation/moderators';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { deleteAccount } from '@/functions/src/rights/deleteAccount';
 
@@ -188,6 +189,27 @@ test('a message is attached only if its sender is reported by someone who may re
 
   await hide(marco, targetOf('user', anna));
   expect((await read(decisions().doc(caseIdOf(target)))).excerpt).toBe('');
+});
+
+test('the queue quotes a message, unless its sender can read the queue', async () => {
+  target = await messageTo(reporters[0], 'Watch out');
+  await report(reporters[0], target);
+  expect((await itsCase()).excerpt).toBe('Watch out');
+  await appointModerator(anna.id, village.balsthal.id);
+  expect((await itsCase()).excerpt).toBe('');
+  await report(reporters[1], await messageTo(reporters[1], 'You too'));
+  expect((await itsCase()).excerpt).toBe('');
+});
+
+test('a reporter hears once of the review, and not of its outcome', async () => {
+  const remo = await village.resident('Remo');
+  await report(remo, target);
+  await publish(anna, { ...post, body: 'Worse words' });
+  await report(remo, target);
+  await hide(marco, target);
+  await dismiss(marco, target);
+  expect(await server.pushesTo(remo)).toEqual(['A moderator has reviewed your report. Thank you.']);
+  expect(await readAll(notifications.of(remo.id))).toMatchObject([{ detail: '', actorId: null }]);
 });
 
 test('a reported post that outlasts its author’s account can still be decided', async () => {

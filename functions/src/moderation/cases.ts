@@ -21,7 +21,7 @@ export interface Change {
 /** The case of that target, new or with its history, described as the target is now. */
 export async function readOrOpenCase(
   { targetType, targetId }: Target,
-  { author, place, evidence }: Finding,
+  { author, place, evidence, mustNotBeQuoted }: Finding,
   { tx, now }: Change,
 ): Promise<Case> {
   const id = caseIdOf({ targetType, targetId });
@@ -42,8 +42,7 @@ export async function readOrOpenCase(
     audiences: [audience.moderators(place.municipalityId)],
     municipalityName: municipalityName(region, place.municipalityId),
     kind: evidence.kind,
-    // The person concerned may read this, and a quote from a chat would give the reporter away.
-    excerpt: targetType === 'user' ? '' : excerpt(evidence.title || evidence.body, EXCERPT_LENGTH),
+    excerpt: mustNotBeQuoted ? '' : excerpt(evidence.title || evidence.body, EXCERPT_LENGTH),
     changedAt: now,
   };
 }

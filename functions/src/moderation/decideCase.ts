@@ -10,7 +10,7 @@ import { discardPictures } from '../pictures/pictures';
 import { logStep, storeCase, type Change } from './cases';
 import { cases, decisions, reportsIn } from './collections';
 import { setHidden } from './hiding';
-import { tellAuthor } from './notices';
+import { tellAuthor, tellReporters } from './notices';
 
 export const decideCase = residentCall(decideCaseCall, async (input, { user, services, now }) => {
   const { verdict } = input;
@@ -33,11 +33,14 @@ export const decideCase = residentCall(decideCaseCall, async (input, { user, ser
   });
 });
 
-async function closeReports(caseId: string, state: Verdict, { tx }: Change): Promise<void> {
+async function closeReports(caseId: string, state: Verdict, change: Change): Promise<void> {
+  const { tx } = change;
   const open = await tx.query(reportsIn(caseId).where('state', '==', 'open'));
   open.forEach(({ ref }) => tx.update(ref, { state }));
+  const reviewed = open.map((doc) => doc.data());
+  tellReporters(reviewed, change);
   // Pictures that the author has taken out of the post since were kept only for this review.
-  const ofPosts = open.map((doc) => doc.data().evidence).filter(({ kind }) => kind === 'post');
+  const ofPosts = reviewed.map(({ evidence }) => evidence).filter(({ kind }) => kind === 'post');
   discardPictures(tx, [...new Set(ofPosts.flatMap(({ imageUrls }) => imageUrls))]);
 }
 

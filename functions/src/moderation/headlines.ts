@@ -34,6 +34,13 @@ export const TO_MODERATORS = {
   },
 } satisfies Record<string, Translated>;
 
+export const REVIEWED: Translated = {
+  en: 'A moderator has reviewed your report. Thank you.',
+  de: 'Die Moderation hat Ihre Meldung geprüft. Danke.',
+  fr: 'La modération a examiné votre signalement. Merci.',
+  it: 'La moderazione ha esaminato la sua segnalazione. Grazie.',
+};
+
 export const UNDER_REVIEW: Translated = {
   en: 'Your post is hidden until it is reviewed',
   de: 'Ihr Beitrag ist bis zur Prüfung ausgeblendet',

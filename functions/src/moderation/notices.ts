@@ -1,12 +1,13 @@
 import type { Translated } from '@/domain/language';
 import { caseLink, type Case } from '@/domain/moderation/case';
 import { decisionLink, type Outcome } from '@/domain/moderation/decision';
+import type { Report } from '@/domain/moderation/report';
 import { RESTORED } from '@/domain/moderation/restored';
 
 import { announce } from '../notifications/announce';
 import type { Change } from './cases';
 import { decisions } from './collections';
-import { HIDDEN, TO_MODERATORS, UNDER_REVIEW, UPHELD } from './headlines';
+import { HIDDEN, REVIEWED, TO_MODERATORS, UNDER_REVIEW, UPHELD } from './headlines';
 
 // A recipient can read a notice's actor, and notices about a post go when it is hidden.
 const ANONYMOUS = { category: 'essential', actorId: null, postId: null } as const;
@@ -20,6 +21,12 @@ export function tellModerators(
   announce(tx, { ...ANONYMOUS, ...notice }, { audiences });
 }
 
+/** The verdict concerns only the author, so this leads to the rules by which it was reached. */
+export function tellReporters(reviewed: Report[], { tx }: Change): void {
+  const userIds = reviewed.flatMap(({ reporterId }) => reporterId ?? []);
+  announce(tx, { ...ANONYMOUS, headline: REVIEWED, detail: '', link: '/legal' }, { userIds });
+}
+
 interface News {
   outcome: Exclude<Outcome, 'objected'>;
   reason?: string;
@@ -28,11 +35,13 @@ interface News {
 
 /** Writes the author's view of the case, and notifies them of it. */
 export function tellAuthor(
-  { id, targetType, targetId, excerpt, authorUserId: userId }: Case,
+  { id, targetType, targetId, excerpt: quote, authorUserId: userId }: Case,
   { outcome, reason = '', objection = '' }: News,
   { tx, now }: Change,
 ): void {
   if (!userId) return;
+  // A quote from a chat would give the reporter away.
+  const excerpt = targetType === 'user' ? '' : quote;
   const subject = { id, targetType, targetId, userId, excerpt };
   tx.set(decisions().doc(id), { ...subject, outcome, reason, objection, changedAt: now });
 

@@ -9,7 +9,7 @@ import { refuseUnless } from '@/domain/refusal';
 import { readByline } from '../accounts/bylines';
 import { messages, threads } from '../chat/collections';
 import type { ResidentContext } from '../core/callable';
-import { comments, posts, profiles } from '../core/collections';
+import { comments, posts, profiles, users } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 
 /** What was reported, whose it is, and where it belongs. */
@@ -18,6 +18,8 @@ export interface Finding {
   place: Pick<Post, 'regionId' | 'municipalityId'>;
   evidence: Evidence;
   isAlert?: boolean;
+  /** A moderator reads the case about themselves, where a message would give its reporter away. */
+  mustNotBeQuoted?: boolean;
 }
 
 /** Copies only what the reporter may read. Anything else looks missing. */
@@ -65,7 +67,8 @@ async function findPerson(
   const evidence = subject.messageId
     ? await readMessage(tx, subject, context)
     : textAndPicture('profile', profile.bio, author.authorPhotoUrl);
-  return { author, place: profile, evidence };
+  const account = await tx.get(users().doc(profile.id));
+  return { author, place: profile, evidence, mustNotBeQuoted: account?.role === 'moderator' };
 }
 
 async function readMessage(
