@@ -6,6 +6,7 @@ import { NoRows } from '@/components/lists/NoRows';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { CollectionDays } from '@/components/waste/CollectionDays';
+import { ManageZonesRow } from '@/components/waste/ManageZonesRow';
 import { WasteChoices } from '@/components/waste/WasteChoices';
 import { WasteReminders } from '@/components/waste/WasteReminders';
 import { useWasteDays } from '@/hooks/useWasteDays';
@@ -18,6 +19,7 @@ export default function WasteScreen(): ReactElement {
     <Screen title={t('waste.title')} onBack={goBack}>
       <ConnectionNote of={zones} />
       <ScrollBody>
+        <ManageZonesRow />
         {zones.rows.length > 0 ? (
           <WasteChoices zones={zones.rows} zone={zone} />
         ) : (
@@ -30,8 +32,8 @@ export default function WasteScreen(): ReactElement {
             }}
           />
         )}
-        {zone && <CollectionDays days={days} today={today} />}
         {zone && <WasteReminders />}
+        {zone && <CollectionDays zone={zone} days={days} today={today} />}
       </ScrollBody>
     </Screen>
   );

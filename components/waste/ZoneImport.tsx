@@ -11,6 +11,7 @@ import { useLiveDocument } from '@/hooks/useLiveDocument';
 import { deleteWasteZone, importWasteDays, saveWasteZone, wasteZoneSource } from '@/lib/api/waste';
 
 import { reachOf } from './reach';
+import { ZoneDatesSheet } from './ZoneDatesSheet';
 import { ZoneNameSheet } from './ZoneNameSheet';
 
 export function ZoneImport({ groupId, zoneId }: ZoneOfGroup): ReactElement {
@@ -19,14 +20,21 @@ export function ZoneImport({ groupId, zoneId }: ZoneOfGroup): ReactElement {
   const { data: zone, ...loading } = useLiveDocument(wasteZoneSource(zoneId));
   const fileImport = useFileImport((ics) => importWasteDays(target, ics, { dryRun: true }));
   const [isRenaming, setRenaming] = useState(false);
+  const [isChecking, setChecking] = useState(false);
   if (!zone) return <PendingScreen title={t('waste.title')} of={loading} />;
 
+  const check = { label: t('waste.showDates'), onPress: () => setChecking(true) };
   return (
     <ImportScreen
       of={fileImport}
       title={zone.name}
       subtitle={t('waste.title')}
-      intro={{ icon: 'calendar-number-outline', title: reachOf(zone), hint: t('waste.importHint') }}
+      intro={{
+        icon: 'calendar-number-outline',
+        title: reachOf(zone),
+        hint: t('waste.importHint'),
+        action: zone.pickups.length > 0 ? check : undefined,
+      }}
       onImport={(ics) => importWasteDays(target, ics, { dryRun: false })}
       actions={
         <>
@@ -41,6 +49,7 @@ export function ZoneImport({ groupId, zoneId }: ZoneOfGroup): ReactElement {
             confirmLabel={t('waste.delete')}
             onRemove={() => deleteWasteZone(target)}
           />
+          {isChecking && <ZoneDatesSheet zone={zone} onClose={() => setChecking(false)} />}
           {isRenaming && (
             <ZoneNameSheet
               title={t('waste.rename')}

@@ -1,3 +1,6 @@
+import type { User } from '../accounts/user';
+import { roleMay } from '../groups/roles';
+
 /** One kind of waste, collected on one day. The day is named by its first moment. */
 export interface Pickup {
   day: number;
@@ -27,6 +30,14 @@ export interface CollectionDay {
 }
 
 export const WASTE_LINK = '/waste';
+
+/** The official group, if any, as which the person may manage the zones of their home. */
+export function zoneKeeperOf({ groups, homeMunicipalityId }: User): string | undefined {
+  return Object.entries(groups).find(
+    ([, { officialFor, role }]) =>
+      officialFor === homeMunicipalityId && roleMay(role, 'postAsGroup'),
+  )?.[0];
+}
 
 export function kindsIn(pickups: Pickup[]): string[] {
   return [...new Set(pickups.map(({ kind }) => kind))].sort((one, other) =>

@@ -28,6 +28,12 @@ export const waste = {
     fr: 'Aucune collecte n’est prévue pour votre choix.',
     it: 'Non è prevista nessuna raccolta per la sua scelta.',
   },
+  notEntered: {
+    en: 'Your municipality has not entered the coming dates for this zone yet.',
+    de: 'Ihre Gemeinde hat die nächsten Daten für diese Zone noch nicht eingetragen.',
+    fr: 'Votre commune n’a pas encore saisi les prochaines dates de cette zone.',
+    it: 'Il suo comune non ha ancora inserito le prossime date di questa zona.',
+  },
   remind: {
     en: 'Remind me',
     de: 'Mich erinnern',
@@ -57,6 +63,18 @@ export const waste = {
     de: 'Abfuhrdaten bis {{date}}',
     fr: 'Dates jusqu’au {{date}}',
     it: 'Date fino al {{date}}',
+  },
+  manage: {
+    en: 'Manage zones and dates',
+    de: 'Zonen und Daten verwalten',
+    fr: 'Gérer les zones et les dates',
+    it: 'Gestisci zone e date',
+  },
+  showDates: {
+    en: 'Show the dates',
+    de: 'Daten anzeigen',
+    fr: 'Voir les dates',
+    it: 'Mostra le date',
   },
   noZones: {
     en: 'No zones yet',

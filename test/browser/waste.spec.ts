@@ -1,0 +1,45 @@
+import { calendarFile } from '@/dev/demo/calendarFiles';
+import { dayOf } from '@/domain/events/days';
+import { importWasteDays } from '@/functions/src/waste/importWasteDays';
+import { deleteWasteZone } from '@/functions/src/waste/manageZones';
+
+import { chooseZone, foundZone } from '../support/waste';
+import { control, expect, shown, tap, test } from './support/test';
+
+async function openWasteDays(page) {
+  await tap(page, 'Village', 'tab');
+  await tap(page, 'Waste days');
+}
+
+test('a clerk finds the way to the first zone under Village', async ({ village, phoneOf }) => {
+  const sandra = await village.resident('Sandra');
+  await sandra.call(deleteWasteZone, await foundZone(sandra, village.balsthal.id));
+  const page = await phoneOf(sandra);
+  await openWasteDays(page);
+  await tap(page, 'Manage zones and dates');
+  await expect(control(page, 'Add a zone')).toBeVisible();
+});
+
+test('a clerk checks the dates that a zone holds', async ({ village, phoneOf }) => {
+  const sandra = await village.resident('Sandra');
+  const zone = await foundZone(sandra, village.balsthal.id);
+  const ics = calendarFile({ title: 'Glass', day: dayOf(Date.now(), 2) });
+  await sandra.call(importWasteDays, { ...zone, ics });
+  const page = await phoneOf(sandra);
+  await page.goto(`/group/${zone.groupId}/waste/${zone.zoneId}`);
+  await tap(page, 'Show the dates');
+  await expect(shown(page, 'Glass')).toBeVisible();
+});
+
+test('a zone without dates does not claim that nothing is collected', async ({
+  village,
+  phoneOf,
+}) => {
+  const { zoneId } = await foundZone(await village.resident('Sandra'), village.balsthal.id);
+  const anna = await village.resident('Anna');
+  await chooseZone(anna, zoneId);
+  const page = await phoneOf(anna);
+  await openWasteDays(page);
+  await expect(shown(page, /has not entered the coming dates/)).toBeVisible();
+  await expect(control(page, 'Manage zones and dates')).toBeHidden();
+});
