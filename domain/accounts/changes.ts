@@ -1,8 +1,14 @@
 import { contract } from '../contract';
 import { DAY } from '../durations';
 import { homeInput, verifyCodeCall } from './signIn';
+import type { User } from './user';
 
-export const TIME_BETWEEN_MOVES = 30 * DAY;
+const TIME_BETWEEN_MOVES = 30 * DAY;
+
+/** From when on the person may move to another municipality. */
+export function nextMoveAt({ movedAt = 0 }: User): number {
+  return movedAt + TIME_BETWEEN_MOVES;
+}
 
 export const moveHomeCall = contract('moveHome', homeInput.strict()).returning<void>();
 

@@ -40,6 +40,9 @@ test('a resident moves, changes their number, and finds both in their export', a
   await tap(page, 'Continue');
   await tap(page, 'Yes, I live there');
   await expect(shown(page, 'Welcome to Matzendorf')).toBeVisible();
+  await tap(page, /^I have moved/);
+  await expect(shown(page, /^You can move to another municipality from/)).toBeVisible();
+  await tap(page, 'Back');
 
   await tap(page, 'Change my number');
   await enterCode(page, await askForCode(page, phone));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HomeFields } from '@/components/onboarding/HomeFields';
+import { NextMoveNote } from '@/components/rights/NextMoveNote';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -20,6 +21,7 @@ export default function MoveScreen(): ReactElement {
       footer={<Button label={t('onboarding.next')} busy={form.busy} onPress={form.submit} />}
     >
       <ScrollBody>
+        <NextMoveNote />
         <Text tone="quiet">{t('onboarding.home.hint')}</Text>
         <HomeFields form={form} />
       </ScrollBody>

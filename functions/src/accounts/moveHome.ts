@@ -1,4 +1,4 @@
-import { moveHomeCall, TIME_BETWEEN_MOVES } from '@/domain/accounts/changes';
+import { moveHomeCall, nextMoveAt } from '@/domain/accounts/changes';
 import { audiencesOfUser, isSelected } from '@/domain/audiences';
 import { refuseUnless } from '@/domain/refusal';
 
@@ -20,11 +20,7 @@ export const moveHome = residentCall(
       refuseUnless(before?.phoneVerified, 'notVerified');
       if (before.homeMunicipalityId === homeMunicipalityId)
         return tx.update(users().doc(id), { postalCode });
-      refuseUnless(
-        now - (before.movedAt ?? 0) >= TIME_BETWEEN_MOVES,
-        'movedRecently',
-        'postalCode',
-      );
+      refuseUnless(now >= nextMoveAt(before), 'movedRecently', 'postalCode');
 
       const user = {
         ...before,

@@ -27,6 +27,12 @@ export const rights = {
       fr: 'Vous pouvez changer de domicile une fois par mois. Vos groupes restent.',
       it: 'Può cambiare domicilio una volta al mese. I suoi gruppi restano.',
     },
+    next: {
+      en: 'You can move to another municipality from {{moment}}.',
+      de: 'Eine andere Gemeinde können Sie ab {{moment}} wählen.',
+      fr: 'Vous pourrez choisir une autre commune dès le {{moment}}.',
+      it: 'Potrà scegliere un altro comune da {{moment}}.',
+    },
     confirm: {
       en: 'Yes, I live there',
       de: 'Ja, dort wohne ich',
