@@ -33,6 +33,12 @@ export const official = {
     fr: 'Tout le monde {{municipality, atPlace}} apprendra que c’est terminé.',
     it: 'Tutti a {{municipality}} sapranno che è finita.',
   },
+  deleteAfterwards: {
+    en: 'After that you can delete the alert.',
+    de: 'Danach können Sie die Warnung löschen.',
+    fr: 'Vous pourrez ensuite supprimer l’alerte.',
+    it: 'Dopo potrà eliminare l’allerta.',
+  },
   asAlert: {
     en: 'Send as an alert',
     de: 'Als Warnung senden',
@@ -74,6 +80,18 @@ export const official = {
     de: 'Zweite Sprache',
     fr: 'Deuxième langue',
     it: 'Seconda lingua',
+  },
+  showOriginal: {
+    en: 'Read the original',
+    de: 'Original lesen',
+    fr: 'Lire l’original',
+    it: 'Leggi l’originale',
+  },
+  showTranslation: {
+    en: 'Read the translation ({{name}})',
+    de: 'Übersetzung lesen ({{name}})',
+    fr: 'Lire la traduction ({{name}})',
+    it: 'Leggi la traduzione ({{name}})',
   },
   noSecondLanguage: { en: 'None', de: 'Keine', fr: 'Aucune', it: 'Nessuna' },
   alert: { en: 'Alert', de: 'Warnung', fr: 'Alerte', it: 'Allerta' },
