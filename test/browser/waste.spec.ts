@@ -1,7 +1,6 @@
-import { calendarFile } from '@/dev/demo/calendarFiles';
 import { dayOf } from '@/domain/events/days';
-import { importWasteDays } from '@/functions/src/waste/importWasteDays';
 import { deleteWasteZone } from '@/functions/src/waste/manageZones';
+import { wasteZones } from '@/functions/src/waste/zones';
 
 import { chooseZone, foundZone } from '../support/waste';
 import { control, expect, shown, tap, test } from './support/test';
@@ -23,8 +22,8 @@ test('a clerk finds the way to the first zone under Village', async ({ village, 
 test('a clerk checks the dates that a zone holds', async ({ village, phoneOf }) => {
   const sandra = await village.resident('Sandra');
   const zone = await foundZone(sandra, village.balsthal.id);
-  const ics = calendarFile({ title: 'Glass', day: dayOf(Date.now(), 2) });
-  await sandra.call(importWasteDays, { ...zone, ics });
+  const pickups = [{ kind: 'Glass', day: dayOf(Date.now(), 2) }];
+  await wasteZones().doc(zone.zoneId).update({ pickups });
   const page = await phoneOf(sandra);
   await page.goto(`/group/${zone.groupId}/waste/${zone.zoneId}`);
   await tap(page, 'Show the dates');
