@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { LANGUAGE_NAMES } from '@/domain/language';
 import type { Post } from '@/domain/posts/post';
 import { currentLanguage } from '@/lib/i18n';
 
-/** Opens that one of an alert's two texts which the reader is not shown. */
+/** Opens an alert's text in the language that the reader is not shown. */
 export function OtherWording({ post }: { post: Post }): ReactElement | null {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
@@ -29,7 +30,8 @@ export function OtherWording({ post }: { post: Post }): ReactElement | null {
         label={label}
         onPress={() => setOpen(true)}
       />
-      <Sheet visible={isOpen} title={title} onClose={() => setOpen(false)}>
+      <Sheet visible={isOpen} title={label} onClose={() => setOpen(false)}>
+        <Text variant="strong">{title}</Text>
         {body !== '' && <LinkedText text={body} />}
       </Sheet>
     </>
