@@ -11,6 +11,7 @@ import { deletePost } from '@/functions/src/posts/deletePost';
 
 import { admit, foundGroup } from '../support/groups';
 import { refusalOf, server } from '../support/server';
+import { CAKE } from '../support/shifts';
 import { publish } from '../support/village';
 
 const march = (day) => Date.UTC(2037, 2, day, 12);
@@ -181,6 +182,29 @@ test('what an editor changed, cancelled or deleted by hand outlasts the next imp
   await send([concert, { ...outing, title: 'Long outing' }, meeting], { readers: PUBLIC });
   expect(await standing()).toEqual(['Gala']);
   expect((await agenda())[0]).toMatchObject({ ...PUBLIC, event });
+});
+
+test('what an editor added stays when the file changes the date and says nothing of it', async () => {
+  await send([concert]);
+  const [{ id, event }] = await agenda();
+  const added = { body: 'Wear black.', imageUrls: [server.uploadPicture(editor)] };
+  await publish(editor, {
+    ...added,
+    id,
+    type: 'event',
+    visibility: 'groups',
+    event: { startsAt: event.startsAt, endsAt: event.endsAt, place: 'Church', shifts: [CAKE] },
+  });
+
+  await send([{ ...concert, day: march(19) }]);
+  expect(await agenda()).toMatchObject([
+    {
+      ...added,
+      event: { startsAt: Date.UTC(2037, 2, 19, 19), place: 'Church', shifts: [{ label: 'Cake' }] },
+    },
+  ]);
+  await send([{ ...concert, lines: ['LOCATION:School'] }]);
+  expect(await agenda()).toMatchObject([{ ...added, event: { place: 'School' } }]);
 });
 
 test('a calendar made public keeps dropped dates and members’ comments to the members', async () => {

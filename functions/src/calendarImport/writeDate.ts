@@ -24,7 +24,7 @@ export interface Importing extends ResidentContext, Authorship {
   groupId: string;
 }
 
-/** Creates or revises the post of one date. Its answers, comments and pictures carry over. */
+/** Creates or revises the post of one date. Answers, comments, pictures and shifts carry over. */
 export function writeDate(step: Step, before: Post | undefined, importing: Importing): void {
   const { tx, now } = importing;
   const { origin } = step;
@@ -56,8 +56,7 @@ function inputFor(
   before: ImportedPost | undefined,
   { groupId, user }: Importing,
 ): PostInput {
-  const keepsEdits = before?.origin.version === step.origin.version;
-  const date = keepsEdits ? { ...before, ...before.event, description: before.body } : step.date;
+  const date = before ? withEdits(step, before) : step.date;
   const { title, description, startsAt, endsAt, allDay, place } = date;
   const { visibility, onWebsite } =
     before && keepsReaders(before, step) ? before : step.origin.readers;
@@ -71,6 +70,17 @@ function inputFor(
     visibility,
     onWebsite,
     municipalityId: visibility === 'municipality' ? homeOfAuthor(user, groupId) : null,
+  };
+}
+
+/** What editors typed stays while the file leaves the date alone, and wherever it says nothing. */
+function withEdits({ date, origin }: Step, before: ImportedPost): Step['date'] {
+  const edited = { ...before.event, title: before.title, description: before.body };
+  if (before.origin.version === origin.version) return edited;
+  return {
+    ...date,
+    description: date.description || edited.description,
+    place: date.place || edited.place,
   };
 }
 
