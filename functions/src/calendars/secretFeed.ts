@@ -66,10 +66,9 @@ export function secretFeed<FileName extends string>(
   };
 }
 
+/** Without words, since a group's website would show them to visitors of any language. */
 function refused(error: unknown): FeedAnswer {
   if (!(error instanceof Refusal)) throw error;
   const headers = { ...ALWAYS, 'Content-Type': 'text/plain' };
-  return error.code === 'notFound'
-    ? { status: 404, headers, body: 'Not Found' }
-    : { status: 429, headers, body: 'Too Many Requests' };
+  return { status: error.code === 'notFound' ? 404 : 429, headers, body: '' };
 }
