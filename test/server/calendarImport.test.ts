@@ -192,14 +192,16 @@ test('what an editor added stays when the file changes the date and says nothing
     ...added,
     id,
     type: 'event',
+    title: 'Gala',
     visibility: 'groups',
     event: { startsAt: event.startsAt, endsAt: event.endsAt, place: 'Church', shifts: [CAKE] },
   });
 
-  await send([{ ...concert, day: march(19) }]);
+  await send([{ ...concert, title: '', day: march(19) }]);
   expect(await agenda()).toMatchObject([
     {
       ...added,
+      title: 'Gala',
       event: { startsAt: Date.UTC(2037, 2, 19, 19), place: 'Church', shifts: [{ label: 'Cake' }] },
     },
   ]);

@@ -79,6 +79,8 @@ function withEdits({ date, origin }: Step, before: ImportedPost): Step['date'] {
   if (before.origin.version === origin.version) return edited;
   return {
     ...date,
+    // The group's name stands in for a missing title.
+    title: date.title === before.authorGroup?.name ? edited.title : date.title,
     description: date.description || edited.description,
     place: date.place || edited.place,
   };
