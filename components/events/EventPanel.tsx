@@ -2,13 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AllDates } from '@/components/series/AllDates';
+import { ProlongSeries } from '@/components/series/ProlongSeries';
 import { Roster } from '@/components/shifts/Roster';
 import { Column } from '@/components/ui/Column';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { takesAnswers } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
+import { mayManage } from '@/domain/posts/post';
 import { isSeriesDate } from '@/domain/series/dates';
+import { useAccount } from '@/hooks/useAccount';
 import { useAttendance } from '@/hooks/useAttendance';
 import { attempt } from '@/lib/failures';
 import { shareCalendar } from '@/lib/shareCalendar';
@@ -21,9 +24,11 @@ import { WhoIsComing } from './WhoIsComing';
 /** What an event's own page shows of it. */
 export function EventPanel({ post }: { post: EventPost }): ReactElement {
   const { t } = useTranslation();
+  const { user } = useAccount();
   const attending = useAttendance(post);
   const { event, now } = attending;
   const isOpen = post.status !== 'hidden' && takesAnswers(event, now);
+  const mayProlong = post.status !== 'hidden' && mayManage(user, post);
   return (
     <>
       <EventFacts of={attending} series={post.series} />
@@ -39,6 +44,7 @@ export function EventPanel({ post }: { post: EventPost }): ReactElement {
       <Column>
         <WhoIsComing post={post} />
         {isSeriesDate(post) && <AllDates post={post} />}
+        {isSeriesDate(post) && mayProlong && <ProlongSeries post={post} />}
         {isOpen && (
           <MenuRow
             icon="calendar-outline"

@@ -21,7 +21,7 @@ export function ComingDates({ seriesId, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const now = useNow();
-  const list = useLiveList(datesSource(user, seriesId));
+  const list = useLiveList(datesSource(user, seriesId, now));
   const coming = list.rows.filter(({ event }) => !isOver(event, now));
   if (coming.length === 0) {
     return (

@@ -14,7 +14,7 @@ export interface EventDetails extends Period, Places, Roster {
   sequence: number;
 }
 
-type WhenAndWhere = Pick<EventDetails, 'startsAt' | 'endsAt' | 'allDay' | 'place'>;
+export type EventTimes = Pick<EventDetails, 'startsAt' | 'endsAt' | 'allDay'>;
 
 export function isOver(event: Period, now: number): boolean {
   return event.endsAt <= now;
@@ -25,7 +25,7 @@ export function takesAnswers(event: EventDetails, now: number): boolean {
   return !event.cancelled && !isOver(event, now);
 }
 
-export function isRescheduled(before: WhenAndWhere, after: WhenAndWhere): boolean {
+export function isRescheduled(before: EventTimes, after: EventTimes): boolean {
   return (['startsAt', 'endsAt', 'allDay'] as const).some((key) => before[key] !== after[key]);
 }
 

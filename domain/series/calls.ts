@@ -21,3 +21,11 @@ export const endSeriesCall = contract(
   'endSeries',
   z.strictObject({ postId: id, ending }),
 ).returning<void>();
+
+export const prolongForm = repeatInput.pick({ until: true });
+
+/** Adds copies of one date to the end of its series, up to a new last day. */
+export const prolongSeriesCall = contract(
+  'prolongSeries',
+  prolongForm.extend({ postId: id }),
+).returning<{ addedCount: number }>();

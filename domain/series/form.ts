@@ -1,5 +1,6 @@
 import type { RepeatInput } from './calls';
 import { repeatedDay } from './rhythm';
+import { furthestDay } from './series';
 
 const USUAL_MONTHS = 3;
 
@@ -13,4 +14,9 @@ export const SINGLE_DATE: SeriesForm = { repeat: null, andFollowing: false };
 
 export function usualRepeat(first: number): RepeatInput {
   return { rhythm: 'weekly', until: repeatedDay(first, 'monthly', USUAL_MONTHS) };
+}
+
+/** The new last day to suggest for a series that runs until `last`. */
+export function usualProlonging(last: number, now: number): number {
+  return Math.min(usualRepeat(last).until, furthestDay(now));
 }

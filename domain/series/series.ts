@@ -12,8 +12,12 @@ export interface SeriesDetails {
   position: number;
 }
 
+export function furthestDay(from: number): number {
+  return repeatedDay(from, 'monthly', SERIES_LIMITS.months);
+}
+
 export function isWithinAYear(first: number, until: number): boolean {
-  return dayOf(until) <= repeatedDay(first, 'monthly', SERIES_LIMITS.months);
+  return dayOf(until) <= furthestDay(first);
 }
 
 /** The days of all dates, the first included. */

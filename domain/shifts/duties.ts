@@ -1,11 +1,11 @@
 import { dayOf } from '../events/days';
-import type { EventDetails } from '../events/event';
+import type { EventTimes } from '../events/event';
 import type { EventPost } from '../events/eventPost';
 import { SHIFT_LIMITS } from './calls';
 import { periodOfShift, shiftsHeldBy, type Shift } from './shift';
 
 /** A shift that a person holds, with its times worked out. */
-export interface Duty extends Pick<EventDetails, 'startsAt' | 'endsAt' | 'allDay'> {
+export interface Duty extends EventTimes {
   id: string;
   post: EventPost;
   shift: Shift;

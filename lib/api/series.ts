@@ -1,5 +1,11 @@
 import type { User } from '@/domain/accounts/user';
-import { endSeriesCall, SERIES_LIMITS, type Ending } from '@/domain/series/calls';
+import { dayOf } from '@/domain/events/days';
+import {
+  endSeriesCall,
+  prolongSeriesCall,
+  SERIES_LIMITS,
+  type Ending,
+} from '@/domain/series/calls';
 import type { SeriesDate } from '@/domain/series/dates';
 import type { Source } from '@/lib/sync/source';
 
@@ -7,16 +13,26 @@ import { call } from './call';
 import { readableAudiences } from './events';
 import { listSource } from './sources';
 
-export function datesSource(user: User, seriesId: string): Source<SeriesDate> {
+/** From today on, since a series that is prolonged gathers years of past dates. */
+export function datesSource(user: User, seriesId: string, now: number): Source<SeriesDate> {
+  const today = dayOf(now);
   return listSource<SeriesDate>({
     collection: 'posts',
     audiences: readableAudiences(user),
-    filters: [['series.id', '==', seriesId]],
+    filters: [
+      ['series.id', '==', seriesId],
+      ['event.startsAt', '>=', today],
+    ],
     order: { field: 'event.startsAt', direction: 'asc', of: ({ event }) => event.startsAt },
     pageSize: SERIES_LIMITS.dates,
+    cache: { name: `dates ${seriesId}`, keeps: ({ event }) => event.startsAt >= today },
   });
 }
 
 export function endSeries(postId: string, ending: Ending): Promise<void> {
   return call(endSeriesCall, { postId, ending });
+}
+
+export async function prolongSeries(postId: string, until: number): Promise<number> {
+  return (await call(prolongSeriesCall, { postId, until })).addedCount;
 }

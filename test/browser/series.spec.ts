@@ -2,6 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 
 import { TIME_ZONE } from '@/domain/deployment';
+import { DAY } from '@/domain/durations';
 
 import { datesOf, evening, publishSeries } from '../support/series';
 import { card, control, expect, fill, shown, tap, test } from './support/test';
@@ -68,4 +69,29 @@ test('an organiser changes all later dates and calls one off, and the card moves
   await tap(ruedi, 'Delete the dates');
   await expect(card(ruedi, 'Church')).toContainText(day(7, 'EEE d MMM'));
   expect(await datesOf(series)).toHaveLength(1);
+});
+
+test('a season of a year is prolonged, and its past dates do not crowd out the new', async ({
+  village,
+  phoneOf,
+}) => {
+  const host = await village.resident('Ruedi');
+  const repeat = { rhythm: 'weekly', until: evening(7).startsAt };
+  await publishSeries(host.ago(360 * DAY), evening(-357), { repeat });
+  const ruedi = await phoneOf(host);
+
+  await tap(ruedi, 'Events', 'tab');
+  await tap(ruedi, 'Rehearsal', 'link');
+  await tap(ruedi, 'Add more dates');
+  await expect(shown(ruedi, `Last date so far: ${day(7, 'd MMM yyyy')}`)).toBeVisible();
+  const until = ruedi.getByLabel('Repeat until: date');
+  await until.fill(day(400, 'yyyy-MM-dd'));
+  await tap(ruedi, 'Add the dates');
+  await expect(shown(ruedi, 'An event can repeat for up to a year.')).toBeVisible();
+  await until.fill(day(21, 'yyyy-MM-dd'));
+  await tap(ruedi, 'Add the dates');
+  await expect(shown(ruedi, '2 dates added')).toBeVisible();
+
+  await tap(ruedi, 'Coming dates');
+  await expect(ruedi.getByRole('button', { name: /20:00–22:00/ })).toHaveCount(3);
 });

@@ -34,7 +34,7 @@ const SOURCES = {
     events.agendaSource(user, TAKEN_AT),
     events.groupAgendaSource(user, 'other', TAKEN_AT),
   ],
-  'an event': () => [datesSource(user, 'fair'), events.ownAnswerSource('fair', user.id)],
+  'an event': () => [datesSource(user, 'fair', TAKEN_AT), events.ownAnswerSource('fair', user.id)],
   shifts: () => [helpedEventsSource(user, TAKEN_AT), helpersSource('fair')],
   directories: () =>
     ['', 'c'].flatMap((search) => [

@@ -7,12 +7,14 @@ import { deletePost } from '@/functions/src/posts/deletePost';
 import { savePost } from '@/functions/src/posts/savePost';
 import { search } from '@/functions/src/search/search';
 import { endSeries } from '@/functions/src/series/endSeries';
+import { prolongSeries } from '@/functions/src/series/prolongSeries';
 
 import { answer } from '../support/events';
 import { admit, foundGroup } from '../support/groups';
 import { dismiss, hide, moderatorOf, report, targetOf } from '../support/moderation';
 import { datesOf, evening, publishSeries } from '../support/series';
 import { read, readAll, refusalOf, server } from '../support/server';
+import { CAKE, take } from '../support/shifts';
 
 let village, host, anna, series, dates;
 
@@ -127,6 +129,65 @@ describe('ending a series', () => {
     await host.call(endSeries, { postId: dates[1].id, ending: 'delete' });
     await server.runJobs();
     expect(server.pictures).not.toContain(url);
+  });
+});
+
+describe('prolonging a series', () => {
+  const prolong = ({ id }, daysAhead, person = host) =>
+    person.call(prolongSeries, { postId: id, until: dayOf(Date.now(), daysAhead) });
+  const added = async () => (await each(({ event }) => event.startsAt)).slice(dates.length);
+
+  test('adds each date once, also when it is asked for again or twice at once', async () => {
+    await Promise.all([prolong(dates[1], 42), prolong(dates[2], 42)]);
+    expect(await prolong(dates[0], 42)).toEqual({ addedCount: 0 });
+    expect(await added()).toEqual(startsOn(35, 42));
+    expect(await cards()).toEqual([0]);
+  });
+
+  test('copies what was typed, and neither answers nor a cancellation', async () => {
+    await start({ maxParticipants: 5, shifts: [CAKE] });
+    await answer(anna, dates[3]);
+    await take(anna, dates[3], CAKE);
+    await host.call(cancelEvent, { postId: dates[3].id });
+    await prolong(dates[3], 35);
+    expect((await datesOf(series))[4]).toMatchObject({
+      title: 'Rehearsal',
+      event: { ...dates[0].event, ...evening(35) },
+    });
+  });
+
+  test.each([
+    ['the last date to another day and hour', 3, evening(30, 18), false, [35, 42]],
+    ['the last date by a whole week', 3, evening(35), false, [42]],
+    ['the first date', 0, evening(8), false, [35, 42]],
+    [
+      'all later dates',
+      2,
+      evening(20, 19),
+      true,
+      [
+        [34, 19],
+        [41, 19],
+      ],
+    ],
+  ])('keeps the rhythm after moving %s', async (_, position, times, andFollowing, days) => {
+    await edit(dates[position], times, { andFollowing });
+    await prolong(dates[position], 42);
+    expect(await added()).toEqual(startsOn(...days));
+  });
+
+  test('that is over leaves out the past, and hands the card on', async () => {
+    server.time = evening(45).startsAt;
+    await prolong(dates[3], 56);
+    expect(await added()).toEqual(startsOn(49, 56));
+    expect(await cards()).toEqual([6]);
+  });
+
+  test('is for its organiser, within a year, and not from a hidden date', async () => {
+    expect(await refusalOf(prolong(series, 42, anna))).toBe('forbidden');
+    expect(await refusalOf(prolong(series, 370))).toBe('seriesTooLong');
+    await posts().doc(series.id).update({ status: 'hidden', audiences: [] });
+    expect(await refusalOf(prolong(series, 42))).toBe('forbidden');
   });
 });
 

@@ -67,6 +67,7 @@ export const VALID_CALLS = [
   ['objectToDecision', beat, { ...insult, objection: 'It was a joke.' }],
   ['openChat', mona, { userId: 'anna', postId: 'sledge' }],
   ['previewCalendar', beat, { ics, from: TAKEN_AT, to: soon + DAY }],
+  ['prolongSeries', anna, { postId: 'fair', until: soon + 28 * DAY }],
   ['registerPushToken', anna, { token: 'phone-of-anna', platform: 'android' }],
   ['removeCalendar', anna, { groupId: 'council', calendarId }],
   ['removePushToken', beat, { token: 'phone-of-beat' }],

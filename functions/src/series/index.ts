@@ -1,5 +1,6 @@
 import type { Area } from '../core/area';
 import { endSeries } from './endSeries';
 import { placeCards } from './placeCards';
+import { prolongSeries } from './prolongSeries';
 
-export const seriesArea: Area = { endpoints: [endSeries], jobs: [placeCards] };
+export const seriesArea: Area = { endpoints: [endSeries, prolongSeries], jobs: [placeCards] };

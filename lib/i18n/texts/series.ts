@@ -95,6 +95,50 @@ export const series = {
     fr: 'Aucune autre date n’est prévue',
     it: 'Non sono previste altre date',
   },
+  prolong: {
+    title: {
+      en: 'Add more dates',
+      de: 'Weitere Termine anhängen',
+      fr: 'Ajouter d’autres dates',
+      it: 'Aggiungi altre date',
+    },
+    hint: {
+      en: 'The new dates keep the usual day and time, up to a year ahead. They get the text and place of this date.',
+      de: 'Die neuen Termine folgen am gewohnten Tag zur gewohnten Zeit, höchstens ein Jahr im Voraus. Sie übernehmen Text und Ort dieses Termins.',
+      fr: 'Les nouvelles dates gardent le jour et l’heure habituels, jusqu’à un an à l’avance. Elles reprennent le texte et le lieu de cette date.',
+      it: 'Le nuove date mantengono il giorno e l’ora abituali, fino a un anno in anticipo. Riprendono il testo e il luogo di questa data.',
+    },
+    soFar: {
+      en: 'Last date so far: {{last}}',
+      de: 'Bisher letzter Termin: {{last}}',
+      fr: 'Dernière date prévue : {{last}}',
+      it: 'Ultima data prevista: {{last}}',
+    },
+    confirm: {
+      en: 'Add the dates',
+      de: 'Termine anhängen',
+      fr: 'Ajouter les dates',
+      it: 'Aggiungi le date',
+    },
+    added_one: {
+      en: '{{count}} date added',
+      de: '{{count}} Termin angehängt',
+      fr: '{{count}} date ajoutée',
+      it: '{{count}} data aggiunta',
+    },
+    added_other: {
+      en: '{{count}} dates added',
+      de: '{{count}} Termine angehängt',
+      fr: '{{count}} dates ajoutées',
+      it: '{{count}} date aggiunte',
+    },
+    noneAdded: {
+      en: 'There is no new date up to that day. Choose a later one.',
+      de: 'Bis zu diesem Tag gibt es keinen neuen Termin. Wählen Sie einen späteren.',
+      fr: 'Il n’y a pas de nouvelle date jusqu’à ce jour-là. Choisissez un jour plus tardif.',
+      it: 'Fino a quel giorno non ci sono nuove date. Ne scelga uno successivo.',
+    },
+  },
   cancel: {
     one: {
       en: 'Call off this date',
