@@ -17,3 +17,7 @@ export const LANGUAGE_NAMES: Translated = {
 export function isLanguage(code: unknown): code is Language {
   return LANGUAGES.some((language) => language === code);
 }
+
+export function inEveryLanguage(textIn: (language: Language) => string): Translated {
+  return { de: textIn('de'), fr: textIn('fr'), it: textIn('it'), en: textIn('en') };
+}

@@ -11,7 +11,11 @@ import { StatusPill } from '@/components/ui/StatusPill';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
-import type { Notification, NotificationCategory } from '@/domain/notifications/notification';
+import {
+  detailIn,
+  type Notification,
+  type NotificationCategory,
+} from '@/domain/notifications/notification';
 import { useAccount } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
 import { formatAge } from '@/lib/i18n/dates';
@@ -38,8 +42,10 @@ export const NotificationRow = memo(function NotificationRow({
   isNew,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { category, detail, link, createdAt } = notification;
-  const headline = notification.headline[useAccount().user.language];
+  const { language } = useAccount().user;
+  const { category, link, createdAt } = notification;
+  const headline = notification.headline[language];
+  const detail = detailIn(language, notification);
   const age = formatAge(createdAt, useNow());
   return (
     <Tappable

@@ -1,4 +1,5 @@
-import type { Translated } from '../language';
+import { dotted } from '../dotted';
+import type { Language, Translated } from '../language';
 
 /** `notificationPrefs/{userId}`. A missing document or field means the default. */
 export interface NotificationPrefs {
@@ -31,6 +32,8 @@ export interface Notice {
   headline: Translated;
   /** People's own words, such as the post's title. */
   detail: string;
+  /** The date and time of the event that it is about. */
+  when?: Translated;
   /** The route that a tap opens. */
   link: string;
   /** Who caused it. They are not told, and neither is anyone who has blocked them. */
@@ -54,6 +57,10 @@ export interface Notification extends Notice {
 export interface Block {
   id: string;
   createdAt: number;
+}
+
+export function detailIn(language: Language, { detail, when }: Notice): string {
+  return dotted(detail, when?.[language]);
 }
 
 export function hasPreference(category: NotificationCategory): category is keyof NotificationPrefs {

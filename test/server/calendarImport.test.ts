@@ -121,6 +121,13 @@ test('whoever attends many dates of a moved entry is told once', async () => {
   expect(await server.pushesTo(member)).toEqual(['An event has a new time']);
 });
 
+test('a member hears once of an import that moves many entries', async () => {
+  await send([concert, outing, meeting]);
+  await send([concert, { ...outing, day: march(25) }, { ...meeting, day: march(24) }]);
+  expect(await server.pushesTo(member)).toEqual(['An event has a new time']);
+  expect(server.pushes[0].payload.body).toMatch(/^Meeting · .*24 March · 2 dates in all$/);
+});
+
 test('a file’s own cancellation cancels a known date, and adds no unknown one', async () => {
   await send([concert, outing]);
   const lines = ['STATUS:CANCELLED'];

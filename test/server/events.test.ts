@@ -10,7 +10,7 @@ import { enqueue } from '@/functions/src/jobs/job';
 import { deletePost } from '@/functions/src/posts/deletePost';
 
 import { answer, publishEvent } from '../support/events';
-import { foundGroup } from '../support/groups';
+import { admit, foundGroup } from '../support/groups';
 import { read, readAll, refusalOf, server } from '../support/server';
 
 const PROMOTED = 'A place is free: you are going';
@@ -113,6 +113,15 @@ describe('changes', () => {
     expect(await readAll(attendance().where('userId', '==', beat.id))).toMatchObject([{ endsAt }]);
   });
 
+  test('a notice says the new time, in the language of its reader', async () => {
+    await users().doc(beat.id).update({ language: 'fr' });
+    await edit({ startsAt: Date.UTC(2037, 4, 1, 17), endsAt: Date.UTC(2037, 4, 1, 19) });
+    await server.runJobs();
+    const bodyFor = ({ id }) => server.pushes.find(({ to }) => to === id).payload.body;
+    expect(bodyFor(anna)).toMatch(/^Card evening · Friday,? 1 May.+19:00.+21:00$/);
+    expect(bodyFor(beat)).toMatch(/^Card evening · vendredi 1er mai.+19:00.+21:00$/);
+  });
+
   test('only the author cancels, and a cancelled event stays so and promotes nobody', async () => {
     const cancelAs = (person) => person.call(cancelEvent, { postId: post.id });
     expect(await refusalOf(cancelAs(anna))).toBe('forbidden');
@@ -140,6 +149,34 @@ describe('changes', () => {
     await profiles().doc(anna.id).update({ firstName: 'Annina' });
     await runJob(restampBylines, anna);
     expect(await answers()).toMatchObject({ Annina: 'accepted' });
+  });
+});
+
+describe('members of a group', () => {
+  let groupId;
+
+  beforeEach(async () => {
+    groupId = (await foundGroup(host)).id;
+    for (const member of [anna, beat]) await admit(host, groupId, member);
+  });
+
+  test.each([
+    ['its own for members', () => ({ authorGroupId: groupId, visibility: 'groups' })],
+    ['its own in public', () => ({ authorGroupId: groupId, visibility: 'region' })],
+    ['in its forum', () => ({ visibility: 'groupInternal', groupIds: [groupId] })],
+  ])('hear once of each change to an event, %s, answered or not', async (_, addressing) => {
+    post = await publishEvent(host, {}, addressing());
+    await answer(anna, post);
+    await server.runJobs();
+    server.pushes = [];
+
+    await edit({ endsAt: post.event.endsAt + HOUR });
+    await server.runJobs();
+    await host.call(cancelEvent, { postId: post.id });
+    for (const member of [anna, beat]) {
+      expect(await server.pushesTo(member)).toEqual(['An event has a new time', CANCELLED]);
+    }
+    expect([await server.pushesTo(host), await server.pushesTo(cleo)]).toEqual([[], []]);
   });
 });
 

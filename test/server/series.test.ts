@@ -114,6 +114,27 @@ describe('ending a series', () => {
     expect(await server.pushesTo(anna)).toEqual(['An event was cancelled']);
   });
 
+  test.each(['cancel', 'delete'])(
+    'to %s tells each member once, and of how many dates',
+    async (ending) => {
+      const [{ id: authorGroupId }, beat] = [
+        await foundGroup(host),
+        await village.resident('Beat'),
+      ];
+      for (const member of [anna, beat]) await admit(host, authorGroupId, member);
+      await start({}, { authorGroupId, visibility: 'groups' });
+      await answer(anna, dates[3]);
+      await server.runJobs();
+      server.pushes = [];
+
+      await host.call(endSeries, { postId: dates[1].id, ending });
+      for (const member of [anna, beat]) {
+        expect(await server.pushesTo(member)).toEqual(['An event was cancelled']);
+      }
+      expect(server.pushes[0].payload.body).toMatch(/ · 3 dates in all$/);
+    },
+  );
+
   test('is for its organiser alone', async () => {
     expect(await refusalOf(anna.call(endSeries, { postId: series.id, ending: 'delete' }))).toBe(
       'forbidden',

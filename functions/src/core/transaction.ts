@@ -25,6 +25,7 @@ export class Transaction {
   /** By path: the document as it was first read, until it has been written. */
   private readonly unwritten = new Map<string, DocumentSnapshot<unknown> | undefined>();
   private readonly seen = new Set<string>();
+  private readonly gathered = new Map<string, { items: unknown[]; finish: () => void }>();
   private hasWrites = false;
 
   async get<Data>(ref: DocumentReference<Data>): Promise<Data | undefined> {
@@ -74,8 +75,15 @@ export class Transaction {
     return true;
   }
 
+  /** For what one commit should cause once, and can say only when it knows all items of a key. */
+  gather<Item>(key: string, item: Item, beforeCommit: (items: Item[]) => void): void {
+    const items = [...((this.gathered.get(key)?.items ?? []) as Item[]), item];
+    this.gathered.set(key, { items, finish: () => beforeCommit(items) });
+  }
+
   /** False when someone else was quicker. */
   async commit(): Promise<boolean> {
+    this.gathered.forEach(({ finish }) => finish());
     try {
       if (this.hasWrites) await this.batch.commit();
       return true;

@@ -1,21 +1,15 @@
-import {
-  everyoneConcerned,
-  isOver,
-  isRescheduled,
-  takesAnswers,
-  type EventDetails,
-} from '@/domain/events/event';
+import { isOver, isRescheduled, takesAnswers, type EventDetails } from '@/domain/events/event';
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
 import { promotedBetween } from '@/domain/events/places';
 import type { Translated } from '@/domain/language';
 import type { Notice } from '@/domain/notifications/notification';
 import type { Post } from '@/domain/posts/post';
-import { kinOf } from '@/domain/series/kin';
 
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
 import { aboutPost } from '../posts/notices';
 import type { Cause } from './cause';
+import { tellOfChange } from './tellOnce';
 
 const HEADLINES = {
   promoted: {
@@ -58,7 +52,7 @@ export function tellAttendees(before: EventDetails, post: EventPost, cause: Caus
   // It has no actor: a person must hear of their place even if they have blocked who freed it.
   announce(tx, eventNotice(post, 'promoted', null), { userIds });
   const news = newsOf(before, post.event, now);
-  if (news) tellOnce(tx, post, eventNotice(post, news, actorId));
+  if (news && post.status !== 'hidden') tellOfChange(tx, post, eventNotice(post, news, actorId));
 }
 
 function eventNotice(post: EventPost, news: News, actorId: string | null): Notice {
@@ -74,22 +68,11 @@ function newsOf(before: EventDetails, after: EventDetails, now: number): News | 
   return before.place === after.place ? null : 'relocated';
 }
 
-/** Tells all whom the event concerns. Of many dates that change together, each hears of their first. */
-export function tellOnce(
-  tx: Transaction,
-  post: EventPost,
-  notice: Notice,
-  userIds = everyoneConcerned(post.event),
-): void {
-  const subject = `${kinOf(post)}/${notice.headline.en}/${notice.detail}`;
-  announce(tx, notice, { userIds: userIds.filter((id) => tx.isFirst(`${subject}/${id}`)) });
-}
-
 /** The post will be gone on delivery, so this notice stands without it. */
 export function tellOfDeletedEvent(tx: Transaction, post: Post, now: number): void {
   if (!isEvent(post) || post.status === 'hidden' || !takesAnswers(post.event, now)) return;
   // A group's event may be deleted by someone other than who wrote it.
   const actorId = post.authorGroupId ? null : post.authorUserId;
   const notice = { ...eventNotice(post, 'cancelled', actorId), link: '/events' };
-  tellOnce(tx, post, { ...notice, postId: null });
+  tellOfChange(tx, post, { ...notice, postId: null });
 }

@@ -19,6 +19,8 @@ interface Holders {
   audiences: string[];
   /** Only those who have turned this on. Nobody else is even read. */
   who?: 'wantsLocalPosts';
+  /** Those who are told in another way. */
+  exceptIds?: string[];
   afterId?: string;
 }
 
@@ -70,7 +72,7 @@ async function nextPeople(
   const willing = to.who ? holders.where(to.who, '==', true) : holders;
   const { docs, lastId } = await pageAfter(tx, willing, to.afterId);
   return {
-    people: docs.map((doc) => doc.data()),
+    people: docs.filter(({ id }) => !to.exceptIds?.includes(id)).map((doc) => doc.data()),
     rest: lastId ? { ...to, afterId: lastId } : null,
   };
 }

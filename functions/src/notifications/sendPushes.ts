@@ -2,7 +2,7 @@ import { warn } from 'firebase-functions/logger';
 
 import { chunksOf } from '@/domain/chunks';
 import { backOff, HOUR, MINUTE, SECOND, withDeadline } from '@/domain/durations';
-import type { Notice } from '@/domain/notifications/notification';
+import { detailIn, type Notice } from '@/domain/notifications/notification';
 
 import { enqueue, type JobKind, type StepContext } from '../jobs/job';
 import { pushTokenRef, pushTokens, type PushToken } from './pushTokens';
@@ -76,7 +76,11 @@ async function push(
   const devices = tokens
     .filter(({ userId }) => userId === to.id)
     .map(({ token, platform }) => ({ token, platform }));
-  const payload = { title: notice.headline[to.language], body: notice.detail, link: notice.link };
+  const payload = {
+    title: notice.headline[to.language],
+    body: detailIn(to.language, notice),
+    link: notice.link,
+  };
   const sent = services.push.send(to.id, payload, devices);
   const { deadTokens } = await withDeadline(sent, PUSH_DEADLINE);
   deadTokens.forEach((token) => tx.delete(pushTokenRef(token)));
