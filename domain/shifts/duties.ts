@@ -11,6 +11,10 @@ export interface Duty extends EventTimes {
   shift: Shift;
 }
 
+export function timesOfShift(event: EventTimes, shift: Shift): EventTimes {
+  return { ...periodOfShift(event, shift), allDay: event.allDay && !shift.hours };
+}
+
 /** Events that ended before this have no shift that lasts beyond `since`. */
 export function earliestEventEnd(since: number): number {
   return dayOf(since, -SHIFT_LIMITS.daysAround - 1);
@@ -20,8 +24,7 @@ export function earliestEventEnd(since: number): number {
 export function dutiesIn(events: EventPost[], userId: string, since: number): Duty[] {
   const duties = events.flatMap((post) =>
     shiftsHeldBy(post.event, userId).map((shift) => ({
-      ...periodOfShift(post.event, shift),
-      allDay: post.event.allDay && !shift.hours,
+      ...timesOfShift(post.event, shift),
       id: `${post.id}.${shift.id}`,
       post,
       shift,

@@ -48,6 +48,14 @@ describe('places', () => {
     expect(await server.pushesTo(beat)).toEqual([PROMOTED]);
   });
 
+  test('the organiser hears of a withdrawal once, and only if it leaves a place open', async () => {
+    await take(anna, post, GRILL, false);
+    expect(await server.pushesTo(host)).toEqual([]);
+    await Promise.all([take(beat, post, GRILL, false), take(beat, post, GRILL, false)]);
+    expect(await server.pushesTo(host)).toEqual(['Someone has withdrawn: a helper is missing']);
+    expect(server.pushes.at(-1).payload.body).toMatch(/^Grill · Festival · .*18:00.+20:00$/);
+  });
+
   test('needing more people promotes, and needing fewer turns nobody out', async () => {
     await edit({ shifts: [{ ...GRILL, needed: 2 }] });
     await edit({ shifts: [GRILL] });

@@ -3,10 +3,13 @@ import type { EventPost } from '@/domain/events/eventPost';
 import { everyoneIn, promotedBetween } from '@/domain/events/places';
 import type { Translated } from '@/domain/language';
 import type { Notice } from '@/domain/notifications/notification';
-import { takesHelpers } from '@/domain/shifts/shift';
+import { timesOfShift } from '@/domain/shifts/duties';
+import { takesHelpers, type Shift } from '@/domain/shifts/shift';
 
 import type { Cause } from '../events/cause';
-import { tellOnce } from '../events/notices';
+import { tellOnce } from '../events/tellOnce';
+import { whenOf } from '../events/when';
+import { announce } from '../notifications/announce';
 import { aboutPost } from '../posts/notices';
 
 const HEADLINES = {
@@ -28,6 +31,12 @@ const HEADLINES = {
     fr: 'Cette aide n’est plus nécessaire',
     it: 'Questo aiuto non serve più',
   },
+  withdrawn: {
+    en: 'Someone has withdrawn: a helper is missing',
+    de: 'Jemand hat sich ausgetragen: Es fehlt eine Person',
+    fr: 'Quelqu’un s’est retiré\u00a0: il manque une personne',
+    it: 'Qualcuno si è ritirato: manca una persona',
+  },
 } satisfies Record<string, Translated>;
 
 /** What concerns single shifts. Helpers hear of changes to the whole event with everyone else. */
@@ -40,16 +49,36 @@ export function tellHelpers(
     const shift = post.event.shifts.find(({ id }) => id === earlier.id);
     if (!takesHelpers(post.event, shift ?? earlier, now)) continue;
 
-    const notice = (news: keyof typeof HEADLINES): Notice => ({
-      ...aboutPost(post),
-      category: 'events',
-      headline: HEADLINES[news],
-      detail: `${(shift ?? earlier).label} · ${post.title}`,
-      actorId: news === 'promoted' ? null : actorId,
-    });
-    if (shift) tellOnce(tx, post, notice('promoted'), promotedBetween(earlier, shift));
+    const promotedIds = shift ? promotedBetween(earlier, shift) : [];
+    if (shift && promotedIds.length > 0) {
+      tellOnce(tx, post, shiftNotice(post, shift, 'promoted', null), promotedIds);
+    }
     if (shift?.sequence !== earlier.sequence) {
-      tellOnce(tx, post, notice(shift ? 'moved' : 'removed'), everyoneIn(earlier));
+      const notice = shiftNotice(post, shift ?? earlier, shift ? 'moved' : 'removed', actorId);
+      tellOnce(tx, post, notice, everyoneIn(earlier));
     }
   }
+}
+
+export function tellOrganiserOfGap(post: EventPost, shift: Shift, { tx, actorId }: Cause): void {
+  // The author stands for whoever is responsible for the event.
+  const organiserId = post.authorUserId;
+  if (!organiserId) return;
+  announce(tx, shiftNotice(post, shift, 'withdrawn', actorId), { userIds: [organiserId] });
+}
+
+function shiftNotice(
+  post: EventPost,
+  shift: Shift,
+  news: keyof typeof HEADLINES,
+  actorId: string | null,
+): Notice {
+  return {
+    ...aboutPost(post),
+    category: 'events',
+    headline: HEADLINES[news],
+    detail: `${shift.label} · ${post.title}`,
+    when: whenOf(timesOfShift(post.event, shift)),
+    actorId,
+  };
 }

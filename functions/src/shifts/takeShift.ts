@@ -1,5 +1,5 @@
 import { isEvent } from '@/domain/events/eventPost';
-import { answered, everyoneIn, stateOf } from '@/domain/events/places';
+import { answered, everyoneIn, placesLeft, stateOf } from '@/domain/events/places';
 import { refuseUnless } from '@/domain/refusal';
 import { SHIFT_LIMITS, takeShiftCall } from '@/domain/shifts/calls';
 import { rosterOf, takesHelpers } from '@/domain/shifts/shift';
@@ -10,6 +10,7 @@ import { transact } from '../core/transaction';
 import { attendanceRef } from '../events/attendance';
 import { changeEvent } from '../events/changeEvent';
 import { readOpenPost } from '../posts/access';
+import { tellOrganiserOfGap } from './notices';
 
 export const takeShift = residentCall(
   takeShiftCall,
@@ -46,7 +47,9 @@ export const takeShift = residentCall(
         helps: roster.helperIds.includes(user.id),
         endsAt: post.event.endsAt,
       });
-      changeEvent(post, { ...post.event, ...roster }, { tx, actorId: user.id, now });
+      const cause = { tx, actorId: user.id, now };
+      changeEvent(post, { ...post.event, ...roster }, cause);
+      if (placesLeft(shift) > placesLeft(before)) tellOrganiserOfGap(post, shift, cause);
       return { state };
     });
   },
