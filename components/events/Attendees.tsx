@@ -5,7 +5,9 @@ import { NoRows } from '@/components/lists/NoRows';
 import { PersonRow } from '@/components/people/PersonRow';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { EventPost } from '@/domain/events/eventPost';
+import type { AttendanceState } from '@/domain/events/places';
 import { useLiveList } from '@/hooks/useLiveList';
 import { attendeesSource } from '@/lib/api/events';
 import { nameOf } from '@/lib/i18n/names';
@@ -13,21 +15,25 @@ import { openProfile } from '@/lib/navigation';
 
 interface Props {
   post: EventPost;
-  state: 'accepted' | 'waitlisted';
+  state: AttendanceState;
   /** Called before a person's profile opens. */
   onLeave: () => void;
 }
 
-/** The names of those who attend an event, or of those who wait, in the order of their answers. */
-export function Attendees({ post, state, onLeave }: Props): ReactElement {
+/** The names of those who attend, wait or have declined, in the order of their answers. */
+export function Attendees({ post, state, onLeave }: Props): ReactElement | null {
   const { t } = useTranslation();
   const list = useLiveList(attendeesSource(post.id, state));
+  const title = t(`events.people.${state}`);
+  // The sheet is named after those who attend. The others are sections, left out while empty.
+  const isSection = state !== 'accepted';
   if (list.rows.length === 0) {
     const empty = { icon: 'people-outline', title: t('events.nobodyYet') } as const;
-    return <NoRows of={list} skeleton="row" empty={empty} />;
+    return isSection ? null : <NoRows of={list} skeleton="row" empty={empty} />;
   }
   return (
-    <Column role="group" aria-label={t(`events.people.${state}`)}>
+    <Column role="group" aria-label={title}>
+      {isSection && <SectionTitle>{title}</SectionTitle>}
       {list.rows.map(({ id, userId, ...byline }) => {
         const position = post.event.waitingIds.indexOf(userId) + 1;
         return (

@@ -1,25 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SheetRow } from '@/components/ui/SheetRow';
 import type { EventPost } from '@/domain/events/eventPost';
+import { mayManage } from '@/domain/posts/post';
+import { useAccount } from '@/hooks/useAccount';
 
 import { Attendees } from './Attendees';
 
 export function WhoIsComing({ post }: { post: EventPost }): ReactElement {
   const { t } = useTranslation();
+  const { user } = useAccount();
   return (
     <SheetRow icon="people-outline" tone="teal" label={t('events.people.accepted')}>
       {(close) => (
         <>
           <Attendees post={post} state="accepted" onLeave={close} />
           {post.event.waitingIds.length > 0 && (
-            <>
-              <SectionTitle>{t('events.people.waitlisted')}</SectionTitle>
-              <Attendees post={post} state="waitlisted" onLeave={close} />
-            </>
+            <Attendees post={post} state="waitlisted" onLeave={close} />
           )}
+          {mayManage(user, post) && <Attendees post={post} state="declined" onLeave={close} />}
         </>
       )}
     </SheetRow>

@@ -37,6 +37,23 @@ test('acceptance 5: when the only place is given up, the person waiting gets it'
     ]);
 });
 
+test('the organiser sees who declined, and other guests do not', async ({ village, phoneOf }) => {
+  const people = [await village.resident('Anna'), await village.resident('Beat')];
+  await publishEvent(people[0]);
+  const [anna, beat] = await Promise.all(people.map((person) => phoneOf(person)));
+
+  for (const page of [anna, beat]) await tap(page, 'Card evening', 'link');
+  await tap(anna, 'Accept', 'radio');
+  await expect(control(anna, 'Accepted', 'radio')).toBeChecked();
+  await tap(beat, 'Decline', 'radio');
+  await expect(control(beat, 'Declined', 'radio')).toBeChecked();
+
+  for (const page of [beat, anna]) await tap(page, 'Who is coming');
+  await expect(control(anna, 'Who is not coming', 'group')).toContainText('Beat Muster');
+  await expect(control(beat, 'Who is coming', 'group')).toContainText('Anna Muster');
+  await expect(control(beat, 'Who is not coming', 'group')).toBeHidden();
+});
+
 test('an Accept shows at once, and corrects itself if the last place has gone', async ({
   village,
   phoneOf,

@@ -238,12 +238,18 @@ export const events = {
   people: {
     accepted: { en: 'Who is coming', de: 'Wer kommt', fr: 'Qui vient', it: 'Chi partecipa' },
     waitlisted: { en: 'Waitlist', de: 'Warteliste', fr: 'Liste d’attente', it: 'Lista d’attesa' },
+    declined: {
+      en: 'Who is not coming',
+      de: 'Wer nicht kommt',
+      fr: 'Qui ne vient pas',
+      it: 'Chi non partecipa',
+    },
   },
   nobodyYet: {
-    en: 'Nobody so far',
-    de: 'Bisher niemand',
-    fr: 'Personne pour l’instant',
-    it: 'Finora nessuno',
+    en: 'Nobody has accepted yet',
+    de: 'Noch keine Zusagen',
+    fr: 'Pas encore d’inscriptions',
+    it: 'Ancora nessuna iscrizione',
   },
   more: { en: 'Show more', de: 'Mehr anzeigen', fr: 'Afficher plus', it: 'Mostra di più' },
   cancel: {
