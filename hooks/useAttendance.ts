@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import type { EventDetails } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
 import { agendaSource, answerEvent } from '@/lib/api/events';
@@ -11,11 +13,13 @@ export interface Attending extends Omit<Place<EventDetails>, 'places'> {
 }
 
 export function useAttendance(post: EventPost): Attending {
+  const { t } = useTranslation();
   const now = useNow(post.event.endsAt);
   const { places: event, ...place } = usePlace(post.event, {
     key: `answer/${post.id}`,
     send: (going) => answerEvent(post.id, going),
     ownList: (user) => agendaSource(user, now),
+    spoken: { accepted: t('events.youAreGoing'), declined: t('events.youAreNotGoing') },
   });
   return { ...place, event, now };
 }

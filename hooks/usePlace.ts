@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { User } from '@/domain/accounts/user';
 import type { EventPost } from '@/domain/events/eventPost';
 import { answered, stateOf, type AttendanceState, type Places } from '@/domain/events/places';
+import { speak } from '@/lib/device/speech';
 import { askForNotifications } from '@/lib/push';
 import { confirm } from '@/lib/stores/dialog';
 import { showToast } from '@/lib/stores/toast';
@@ -29,9 +30,12 @@ interface Asking {
   send: (wanted: boolean) => Promise<AttendanceState>;
   /** The list in which the person finds the place again. */
   ownList: (user: User) => Source<EventPost>;
+  /** What a screen reader says once the server has agreed. */
+  spoken: { accepted: string; declined: string };
 }
 
-export function usePlace<Of extends Places>(actual: Of, { key, send, ownList }: Asking): Place<Of> {
+export function usePlace<Of extends Places>(actual: Of, asking: Asking): Place<Of> {
+  const { key, send, ownList, spoken } = asking;
   const { t } = useTranslation();
   const { user } = useAccount();
   const [places, predict] = usePredicted(
@@ -40,14 +44,17 @@ export function usePlace<Of extends Places>(actual: Of, { key, send, ownList }: 
     (one, other) => stateOf(one, user.id) === stateOf(other, user.id),
   );
   const state = stateOf(places, user.id);
+  const positionIn = ({ waitingIds }: Places): number => waitingIds.indexOf(user.id) + 1;
 
   async function accept(): Promise<void> {
     const expected = answered(places, user.id, true);
     const worked = await predict(expected, async () => {
       const given = await send(true);
-      if (given === stateOf(expected, user.id)) return;
-      dropPrediction(key);
-      if (given === 'waitlisted') showToast(t('events.lastPlaceGone'));
+      const isAsExpected = given === stateOf(expected, user.id);
+      if (!isAsExpected) dropPrediction(key);
+      if (given === 'accepted') speak(spoken.accepted);
+      else if (isAsExpected) speak(t('events.youWait', { position: positionIn(expected) }));
+      else showToast(t('events.lastPlaceGone'));
     });
     if (!worked) return;
     updateOfflineCopy(ownList(user));
@@ -62,9 +69,9 @@ export function usePlace<Of extends Places>(actual: Of, { key, send, ownList }: 
       confirmLabel: t('events.giveUp'),
     };
     if (losesTurn && !(await confirm(question))) return;
-    await predict(answered(places, user.id, false), () => send(false));
+    if (await predict(answered(places, user.id, false), () => send(false))) speak(spoken.declined);
   }
 
-  const waitingPosition = places.waitingIds.indexOf(user.id) + 1;
+  const waitingPosition = positionIn(places);
   return { places, state, waitingPosition, isSending: places !== actual, accept, decline };
 }

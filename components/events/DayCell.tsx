@@ -27,9 +27,9 @@ export function DayCell({ day, eventCount, isToday, isChosen, onPress }: Props):
   const dot = [styles.dot, { backgroundColor: isChosen ? onPrimary : tones.warm.text }];
   return (
     <Tappable
-      role="checkbox"
       label={dotted(formatMoment(day, 'longDay'), t('events.count', { count: eventCount }))}
-      aria-checked={isChosen}
+      // Not aria-selected, which a phone allows on a button and the web does not.
+      accessibilityState={{ selected: isChosen }}
       onPress={onPress}
       style={[
         styles.cell,

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { POST_LOOKS } from '@/components/posts/looks';
 import { Card } from '@/components/ui/Card';
@@ -9,6 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { EventPost } from '@/domain/events/eventPost';
+import { isForGroups } from '@/domain/posts/addressing';
 import { useAttendance } from '@/hooks/useAttendance';
 import { dotted } from '@/domain/dotted';
 import { nameOf } from '@/lib/i18n/names';
@@ -17,9 +19,13 @@ import { openPost } from '@/lib/navigation';
 import { EventGlance } from './EventGlance';
 
 export const EventCard = memo(function EventCard({ post }: { post: EventPost }): ReactElement {
+  const { t } = useTranslation();
   const { event, state } = useAttendance(post);
   const attends = state === 'accepted' && !event.cancelled;
-  const host = dotted(post.authorGroup?.name ?? nameOf(post), post.municipalityName);
+  const reach = isForGroups(post.visibility)
+    ? t('composer.visibilities.groupInternal')
+    : post.municipalityName;
+  const host = dotted(post.authorGroup?.name ?? nameOf(post), reach);
   return (
     <Card role="article" edge={attends ? 'success' : undefined}>
       <Tappable role="link" label={post.title} details={host} onPress={() => openPost(post.id)}>

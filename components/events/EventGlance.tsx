@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { HelpWanted } from '@/components/shifts/HelpWanted';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
+import { dotted } from '@/domain/dotted';
 import { takesAnswers } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
 import { useAttendance } from '@/hooks/useAttendance';
+import { formatMoment } from '@/lib/i18n/dates';
 
 import { EventFacts } from './EventFacts';
 import { EventStatus } from './EventStatus';
@@ -16,15 +18,23 @@ export function EventGlance({ post }: { post: EventPost }): ReactElement {
   const { t } = useTranslation();
   const attending = useAttendance(post);
   const { event, state, isSending, now, accept, decline } = attending;
+  const details = dotted(post.title, formatMoment(event.startsAt, 'longDay'));
   // Decline takes the place of Accept, where the second half of a double tap would hit it.
   const answer =
     state === 'declined' ? (
-      <Button compact icon="checkmark" label={t('events.accept')} onPress={accept} />
+      <Button
+        compact
+        icon="checkmark"
+        label={t('events.accept')}
+        details={details}
+        onPress={accept}
+      />
     ) : (
       <Button
         compact
         variant="secondary"
         label={t('events.decline')}
+        details={details}
         disabled={isSending}
         onPress={decline}
       />

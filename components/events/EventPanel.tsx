@@ -40,7 +40,7 @@ export function EventPanel({ post }: { post: EventPost }): ReactElement {
       )}
       <EventStatus of={attending} />
       {isOpen && <AnswerToggle postId={post.id} of={attending} />}
-      {event.shifts.length > 0 && <Roster post={post} />}
+      {event.shifts.length > 0 && <Roster key={post.id} post={post} />}
       <Column>
         <WhoIsComing post={post} />
         {isSeriesDate(post) && <AllDates post={post} />}

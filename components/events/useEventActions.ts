@@ -21,6 +21,7 @@ export function useEventActions(post: Post): MenuAction[] {
     title: t('events.cancelQuestion'),
     message: t('events.cancelWarning'),
     confirmLabel: label,
+    cancelLabel: t('events.keep'),
     destructive: true,
   };
   const cancel = () => attemptIfSure(question, () => cancelEvent(id));

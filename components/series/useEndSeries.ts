@@ -19,6 +19,7 @@ export function useEndSeries(post: Post, ending: Ending, onEnded?: () => void): 
     title: t(`series.${ending}.question`),
     message: t('series.endWarning'),
     confirmLabel: t(`series.${ending}.confirm`),
+    cancelLabel: t('series.keep'),
     destructive: true,
   };
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/ui/Column';
@@ -8,8 +8,10 @@ import { Text } from '@/components/ui/Text';
 import { fullName } from '@/domain/accounts/user';
 import type { EventPost } from '@/domain/events/eventPost';
 import { placesLeft } from '@/domain/events/places';
+import { openShifts } from '@/domain/shifts/gaps';
 import { useAccount } from '@/hooks/useAccount';
 import { useLiveList } from '@/hooks/useLiveList';
+import { useNow } from '@/hooks/useNow';
 import { helpersSource } from '@/lib/api/shifts';
 
 import { ShiftRow } from './ShiftRow';
@@ -19,6 +21,13 @@ export function Roster({ post }: { post: EventPost }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const { shifts } = post.event;
+  const now = useNow();
+  // As they stood when the page opened, or a row would jump away under the finger that fills it.
+  const [openIds] = useState(() => openShifts(post.event, now).map(({ id }) => id));
+  const openFirst = [
+    ...shifts.filter(({ id }) => openIds.includes(id)),
+    ...shifts.filter(({ id }) => !openIds.includes(id)),
+  ];
   const helpers = useLiveList(helpersSource(post.id)).rows;
   const names = new Map(helpers.map(({ userId, authorName }) => [userId, authorName])).set(
     user.id,
@@ -39,7 +48,7 @@ export function Roster({ post }: { post: EventPost }): ReactElement {
         </Text>
       </Row>
       <ProgressBar label={progress} value={taken / needed} />
-      {shifts.map((shift) => (
+      {openFirst.map((shift) => (
         <ShiftRow key={shift.id} post={post} shift={shift} names={names} />
       ))}
     </Column>

@@ -8,6 +8,7 @@ import { Fact } from '@/components/ui/Fact';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { dotted } from '@/domain/dotted';
 import type { EventPost } from '@/domain/events/eventPost';
 import { placesLeft } from '@/domain/events/places';
 import { periodOfShift, takesHelpers, type Shift } from '@/domain/shifts/shift';
@@ -17,6 +18,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { helpedEventsSource, takeShift } from '@/lib/api/shifts';
 import { formatTimes } from '@/lib/i18n/eventTimes';
 
+import { HelperNames } from './HelperNames';
 import { ShiftStatus } from './ShiftStatus';
 
 interface Props {
@@ -34,17 +36,18 @@ export function ShiftRow({ post, shift, names }: Props): ReactElement {
     key: `shift/${post.id}/${shift.id}`,
     send: (taking) => takeShift(post.id, shift.id, taking),
     ownList: (user) => helpedEventsSource(user, now),
+    spoken: { accepted: t('shifts.youHelp'), declined: t('shifts.youWithdrew') },
   });
   const { places, state } = place;
   const isOpen = post.status !== 'hidden' && takesHelpers(post.event, shift, now);
-  const named = (ids: string[]): string => ids.flatMap((id) => names.get(id) ?? []).join(', ');
-  const [helping, waiting] = [named(places.acceptedIds), named(places.waitingIds)];
+  const when = shift.hours ? formatTimes(period, now) : t('shifts.thing.name');
+  const button = { compact: true, details: dotted(shift.label, when) };
 
   function action(): ReactElement {
     if (state !== 'declined') {
       return (
         <Button
-          compact
+          {...button}
           variant="secondary"
           label={t('shifts.withdraw')}
           disabled={place.isSending}
@@ -53,9 +56,9 @@ export function ShiftRow({ post, shift, names }: Props): ReactElement {
       );
     }
     return placesLeft(places) > 0 ? (
-      <Button compact label={t('shifts.signUp')} onPress={place.accept} />
+      <Button {...button} label={t('shifts.signUp')} onPress={place.accept} />
     ) : (
-      <Button compact variant="secondary" label={t('shifts.wait')} onPress={place.accept} />
+      <Button {...button} variant="secondary" label={t('shifts.wait')} onPress={place.accept} />
     );
   }
 
@@ -67,15 +70,19 @@ export function ShiftRow({ post, shift, names }: Props): ReactElement {
       style={[styles.row, { borderColor: border }]}
     >
       <Text variant="strong">{shift.label}</Text>
-      {shift.hours ? (
-        <Fact icon="time-outline" text={formatTimes(period, now)} />
-      ) : (
-        <Fact icon="basket-outline" text={t('shifts.thing.name')} />
-      )}
-      {helping !== '' && <Fact icon="people-outline" text={helping} />}
-      {waiting !== '' && (
-        <Fact icon="hourglass-outline" text={t('shifts.waiting', { names: waiting })} />
-      )}
+      <Fact icon={shift.hours ? 'time-outline' : 'basket-outline'} text={when} />
+      <HelperNames
+        icon="people-outline"
+        label={t('shifts.helpers')}
+        userIds={places.acceptedIds}
+        names={names}
+      />
+      <HelperNames
+        icon="hourglass-outline"
+        label={t('events.people.waitlisted')}
+        userIds={places.waitingIds}
+        names={names}
+      />
       {state === 'accepted' && (
         <Fact icon="checkmark-circle" tone="success" text={t('shifts.youHelp')} />
       )}

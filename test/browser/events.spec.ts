@@ -22,6 +22,7 @@ test('acceptance 5: when the only place is given up, the person waiting gets it'
   await expect(shown(beat, '1 of 1 going')).toBeVisible();
   await tap(beat, 'Accept', 'radio');
   await expect(shown(beat, 'Waitlisted: no. 1')).toBeVisible();
+  await expect(control(beat, 'On the waitlist', 'radio')).toBeChecked();
   await tap(beat, 'Who is coming');
   await expect(control(beat, 'Waitlist', 'group')).toContainText('Beat Muster');
 
@@ -96,12 +97,13 @@ test('an all-day event written abroad marks its three days, and can be called of
 
   await tap(anna, 'Month', 'tab');
   await tap(anna, 'Next month');
-  await expect(anna.getByRole('checkbox', { name: '1 event' })).toHaveText(['15', '16', '17']);
-  await anna.getByRole('checkbox', { name: / 17 / }).click();
+  await expect(anna.getByRole('button', { name: '1 event' })).toHaveText(['15', '16', '17']);
+  await anna.getByRole('button', { name: / 17 / }).click();
   await tap(anna, 'Village fair', 'link');
   await tap(anna, 'Post options');
   await tap(anna, 'Call off the event');
   await expect(shown(anna, 'Call off this event?')).toBeVisible();
+  await expect(control(anna, 'No, keep it')).toBeVisible();
   await tap(anna, 'Call off the event');
   await expect(shown(anna, 'Cancelled')).toBeVisible();
 });

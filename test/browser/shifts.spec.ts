@@ -60,7 +60,24 @@ test('removing a shift that someone took asks first, and the others keep their h
   await tap(ruedi, 'Save');
 
   await expect(control(ruedi, 'Cake', 'group')).toContainText(
-    /Anna Muster.*Waitlist: Ruedi Muster/,
+    /Anna Muster.*Waitlist.*Ruedi Muster/,
   );
   await expect(control(ruedi, 'Grill', 'group')).toBeHidden();
+});
+
+test('open shifts come first and stay put when filled, and a name opens its profile', async ({
+  village,
+  phoneOf,
+}) => {
+  const [host, anna] = [await village.resident('Ruedi'), await village.resident('Anna')];
+  await take(anna, await publishFestival(host, [GRILL, CAKE]), GRILL);
+  const ruedi = await phoneOf(host);
+  const rows = ruedi.getByRole('group', { name: /Grill|Cake/ });
+
+  await tap(ruedi, 'Festival', 'link');
+  await tap(ruedi, 'Sign up');
+  await expect(shown(ruedi, '2 of 2 found')).toBeVisible();
+  await expect(rows).toHaveText([/Cake/, /Grill/]);
+  await tap(ruedi, 'Anna Muster', 'link');
+  await expect(control(ruedi, 'Message')).toBeVisible();
 });

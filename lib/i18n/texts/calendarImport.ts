@@ -166,15 +166,15 @@ export const calendarImport = {
     it: 'Rimuovere questo calendario dall’agenda?',
   },
   removeWarning_one: {
-    en: '{{count}} coming date will be deleted, with its answers and comments.',
-    de: '{{count}} kommender Termin wird samt Zusagen und Kommentaren gelöscht.',
-    fr: '{{count}} date à venir sera supprimée, avec ses inscriptions et commentaires.',
-    it: '{{count}} data futura sarà eliminata, con iscrizioni e commenti.',
+    en: '{{count}} coming date will be deleted, with its answers and comments. Members will be told.',
+    de: '{{count}} kommender Termin wird samt Zusagen und Kommentaren gelöscht. Die Mitglieder erhalten Bescheid.',
+    fr: '{{count}} date à venir sera supprimée, avec ses inscriptions et commentaires. Les membres seront avertis.',
+    it: '{{count}} data futura sarà eliminata, con iscrizioni e commenti. I membri saranno avvisati.',
   },
   removeWarning_other: {
-    en: '{{count}} coming dates will be deleted, with their answers and comments.',
-    de: '{{count}} kommende Termine werden samt Zusagen und Kommentaren gelöscht.',
-    fr: '{{count}} dates à venir seront supprimées, avec leurs inscriptions et commentaires.',
-    it: '{{count}} date future saranno eliminate, con iscrizioni e commenti.',
+    en: '{{count}} coming dates will be deleted, with their answers and comments. Members will be told.',
+    de: '{{count}} kommende Termine werden samt Zusagen und Kommentaren gelöscht. Die Mitglieder erhalten Bescheid.',
+    fr: '{{count}} dates à venir seront supprimées, avec leurs inscriptions et commentaires. Les membres seront avertis.',
+    it: '{{count}} date future saranno eliminate, con iscrizioni e commenti. I membri saranno avvisati.',
   },
 } as const satisfies Texts;

@@ -5,8 +5,8 @@ export const calendars = {
   nothingToExport: {
     en: 'Accept an event first: the file holds those that you are going to.',
     de: 'Sagen Sie zuerst bei einem Anlass zu: Die Datei enthält Ihre Zusagen.',
-    fr: 'Acceptez d’abord un événement : le fichier contient ceux auxquels vous participez.',
-    it: 'Accetti prima un evento: il file contiene quelli a cui partecipa.',
+    fr: 'Inscrivez-vous d’abord à un événement : le fichier contient ceux auxquels vous participez.',
+    it: 'Si iscriva prima a un evento: il file contiene quelli a cui partecipa.',
   },
   addOne: {
     en: 'Add to calendar',
@@ -24,8 +24,8 @@ export const calendars = {
   explanation: {
     en: 'With this link, your own calendar shows the events that you accept and those of your groups, and keeps them up to date.',
     de: 'Mit diesem Link zeigt Ihr eigener Kalender Ihre zugesagten Anlässe und die Ihrer Gruppen und hält sie aktuell.',
-    fr: 'Avec ce lien, votre calendrier affiche les événements que vous acceptez et ceux de vos groupes, et les tient à jour.',
-    it: 'Con questo link il suo calendario mostra gli eventi che accetta e quelli dei suoi gruppi, e li tiene aggiornati.',
+    fr: 'Avec ce lien, votre calendrier affiche les événements auxquels vous participez et ceux de vos groupes, et les tient à jour.',
+    it: 'Con questo link il suo calendario mostra gli eventi a cui partecipa e quelli dei suoi gruppi, e li tiene aggiornati.',
   },
   show: {
     en: 'Show my link',

@@ -11,7 +11,7 @@ export const events = {
   filters: {
     all: { en: 'All', de: 'Alle', fr: 'Tous', it: 'Tutti' },
     week: { en: 'This week', de: 'Diese Woche', fr: 'Cette semaine', it: 'Questa settimana' },
-    accepted: { en: 'Accepted', de: 'Zugesagt', fr: 'Acceptés', it: 'Accettati' },
+    accepted: { en: 'Accepted', de: 'Zugesagt', fr: 'Mes inscriptions', it: 'Le mie iscrizioni' },
   },
   empty: {
     all: {
@@ -29,8 +29,8 @@ export const events = {
     accepted: {
       en: 'No accepted events',
       de: 'Keine zugesagten Anlässe',
-      fr: 'Aucun événement accepté',
-      it: 'Nessun evento accettato',
+      fr: 'Aucune inscription',
+      it: 'Nessuna iscrizione',
     },
     agenda: {
       en: 'Your agenda is empty',
@@ -60,14 +60,14 @@ export const events = {
   acceptHint: {
     en: 'Tap Accept on an event, and you will find it here.',
     de: 'Tippen Sie bei einem Anlass auf Zusagen, dann finden Sie ihn hier.',
-    fr: 'Touchez Accepter sur un événement pour le retrouver ici.',
-    it: 'Tocchi Accetta su un evento e lo ritroverà qui.',
+    fr: 'Touchez « Je participe » sur un événement pour le retrouver ici.',
+    it: 'Tocchi «Partecipo» su un evento e lo ritroverà qui.',
   },
   agendaHint: {
     en: 'Events that you accept appear here, and so do those of your groups.',
     de: 'Hier stehen Ihre zugesagten Anlässe und die Ihrer Gruppen.',
-    fr: 'Les événements que vous acceptez et ceux de vos groupes apparaissent ici.',
-    it: 'Qui trova gli eventi che accetta e quelli dei suoi gruppi.',
+    fr: 'Les événements auxquels vous participez et ceux de vos groupes apparaissent ici.',
+    it: 'Qui trova gli eventi a cui partecipa e quelli dei suoi gruppi.',
   },
   browse: {
     en: 'See what is on',
@@ -120,8 +120,24 @@ export const events = {
     it: 'Lasci vuoto se c’è posto per tutti.',
   },
   yourAnswer: { en: 'Your answer', de: 'Ihre Antwort', fr: 'Votre réponse', it: 'La sua risposta' },
-  accept: { en: 'Accept', de: 'Zusagen', fr: 'Accepter', it: 'Accetta' },
-  decline: { en: 'Decline', de: 'Absagen', fr: 'Décliner', it: 'Rifiuta' },
+  accept: { en: 'Accept', de: 'Zusagen', fr: 'Je participe', it: 'Partecipo' },
+  decline: { en: 'Decline', de: 'Abmelden', fr: 'Je ne viens pas', it: 'Non partecipo' },
+  answers: {
+    accepted: { en: 'Accepted', de: 'Zugesagt', fr: 'Inscription faite', it: 'Iscrizione fatta' },
+    waitlisted: {
+      en: 'On the waitlist',
+      de: 'Auf der Warteliste',
+      fr: 'En liste d’attente',
+      it: 'In lista d’attesa',
+    },
+    declined: { en: 'Declined', de: 'Abgemeldet', fr: 'Absence notée', it: 'Assenza segnata' },
+  },
+  youAreNotGoing: {
+    en: 'You are not going',
+    de: 'Sie sind abgemeldet',
+    fr: 'Vous ne participez pas',
+    it: 'Non partecipa',
+  },
   youAreGoing: {
     en: 'You are going',
     de: 'Sie sind dabei',
@@ -144,8 +160,8 @@ export const events = {
     declined: {
       en: 'Whoever accepts now joins the waitlist, and is told when a place is theirs.',
       de: 'Wer jetzt zusagt, kommt auf die Warteliste und erhält beim Nachrücken Bescheid.',
-      fr: 'En acceptant, vous rejoignez la liste d’attente. Un message vous avertit dès qu’une place est à vous.',
-      it: 'Chi accetta ora va in lista d’attesa e riceve un avviso quando ottiene un posto.',
+      fr: 'En vous inscrivant, vous rejoignez la liste d’attente. Un message vous avertit dès qu’une place est à vous.',
+      it: 'Chi si iscrive ora va in lista d’attesa e riceve un avviso quando ottiene un posto.',
     },
     waitlisted: {
       en: 'You will be told when a place is yours.',
@@ -169,8 +185,8 @@ export const events = {
   giveUpWarning: {
     en: 'Others are waiting. If you accept again later, you go to the end of the waitlist.',
     de: 'Andere warten schon. Wenn Sie später wieder zusagen, kommen Sie ans Ende der Warteliste.',
-    fr: 'D’autres attendent. Si vous acceptez à nouveau, vous passerez en fin de liste.',
-    it: 'Altri sono in attesa. Se accetta di nuovo, finirà in fondo alla lista.',
+    fr: 'D’autres attendent. Si vous vous réinscrivez, vous passerez en fin de liste.',
+    it: 'Altri sono in attesa. Se si iscrive di nuovo, finirà in fondo alla lista.',
   },
   giveUp: {
     en: 'Give up my place',
@@ -265,9 +281,15 @@ export const events = {
     it: 'Annullare questo evento?',
   },
   cancelWarning: {
-    en: 'Everyone who is going or waiting will be told. This cannot be undone.',
-    de: 'Alle, die zugesagt haben oder warten, erhalten Bescheid. Das lässt sich nicht rückgängig machen.',
-    fr: 'Les personnes inscrites ou en attente seront averties. Cette action est définitive.',
-    it: 'Chi partecipa o è in attesa riceverà un avviso. L’azione è definitiva.',
+    en: 'Everyone who has it in their agenda will be told. This cannot be undone.',
+    de: 'Alle, die den Anlass in ihrer Agenda haben, erhalten Bescheid. Das lässt sich nicht rückgängig machen.',
+    fr: 'Les personnes qui l’ont dans leur agenda seront averties. Cette action est définitive.',
+    it: 'Chi lo ha in agenda riceverà un avviso. L’azione è definitiva.',
+  },
+  keep: {
+    en: 'No, keep it',
+    de: 'Nein, beibehalten',
+    fr: 'Non, le maintenir',
+    it: 'No, mantienilo',
   },
 } as const satisfies Texts;

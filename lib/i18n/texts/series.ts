@@ -192,9 +192,15 @@ export const series = {
     },
   },
   endWarning: {
-    en: 'Everyone who signed up will be told once. Earlier dates stay. This cannot be undone.',
-    de: 'Alle Angemeldeten erhalten einmal Bescheid. Frühere Termine bleiben. Das lässt sich nicht rückgängig machen.',
-    fr: 'Chaque personne inscrite sera prévenue une fois. Les dates précédentes restent. Cette action est définitive.',
-    it: 'Ogni persona iscritta sarà avvisata una volta. Le date precedenti restano. L’operazione è definitiva.',
+    en: 'Everyone who has them in their agenda will be told once. Earlier dates stay. This cannot be undone.',
+    de: 'Alle, die sie in ihrer Agenda haben, erhalten einmal Bescheid. Frühere Termine bleiben. Das lässt sich nicht rückgängig machen.',
+    fr: 'Chaque personne qui les a dans son agenda sera prévenue une fois. Les dates précédentes restent. Cette action est définitive.',
+    it: 'Chi le ha in agenda riceverà un solo avviso. Le date precedenti restano. L’operazione è definitiva.',
+  },
+  keep: {
+    en: 'No, keep them',
+    de: 'Nein, beibehalten',
+    fr: 'Non, les maintenir',
+    it: 'No, mantienile',
   },
 } as const satisfies Texts;

@@ -89,15 +89,16 @@ export const shifts = {
   youHelp: {
     en: 'You have signed up',
     de: 'Sie sind eingetragen',
-    fr: 'Vous êtes sur la liste',
-    it: 'Lei è sulla lista',
+    fr: 'On compte sur vous',
+    it: 'Contiamo su di lei',
   },
-  waiting: {
-    en: 'Waitlist: {{names}}',
-    de: 'Warteliste: {{names}}',
-    fr: 'Liste d’attente : {{names}}',
-    it: 'Lista d’attesa: {{names}}',
+  youWithdrew: {
+    en: 'You have withdrawn',
+    de: 'Sie sind ausgetragen',
+    fr: 'Votre inscription est retirée',
+    it: 'La sua iscrizione è ritirata',
   },
+  helpers: { en: 'Helpers', de: 'Helfende', fr: 'Bénévoles', it: 'Volontari' },
   signUp: { en: 'Sign up', de: 'Eintragen', fr: 'S’inscrire', it: 'Mi iscrivo' },
   wait: {
     en: 'Join the waitlist',

@@ -1,0 +1,36 @@
+import { act, render, renderHook, screen } from '@testing-library/react-native';
+
+import { DayCell } from '@/components/events/DayCell';
+import { NOBODY_YET } from '@/domain/events/places';
+import { usePlace } from '@/hooks/usePlace';
+import { speak } from '@/lib/device/speech';
+import { showLanguage, startTranslations } from '@/lib/i18n';
+
+jest.mock('@/hooks/useAccount', () => ({ useAccount: () => ({ user: { id: 'anna' } }) }));
+jest.mock('@/lib/device/speech');
+jest.mock('@/lib/push');
+jest.mock('@/lib/sync/lists');
+jest.useFakeTimers();
+
+beforeAll(() => {
+  startTranslations();
+  showLanguage('en');
+});
+
+test.each([
+  ['accept', 'accepted', {}, 'Going'],
+  ['accept', 'waitlisted', { acceptedIds: ['beat'], waitingIds: ['cleo'] }, 'Waitlisted: no. 2'],
+  ['decline', 'declined', { acceptedIds: ['anna'] }, 'Not going'],
+])('to %s and be %s is spoken', async (action, given, taken, words) => {
+  const places = { ...NOBODY_YET, ...taken, maxParticipants: 1 };
+  const spoken = { accepted: 'Going', declined: 'Not going' };
+  const asking = { key: given, send: async () => given, ownList: jest.fn(), spoken };
+  const { result } = renderHook(() => usePlace(places, asking));
+  await act(() => result.current[action]());
+  expect(speak).toHaveBeenLastCalledWith(words);
+});
+
+test('the chosen day of a month is a selected button', () => {
+  render(<DayCell day={0} eventCount={1} isToday={false} isChosen onPress={jest.fn()} />);
+  expect(screen.getByRole('button', { selected: true })).toBeOnTheScreen();
+});
