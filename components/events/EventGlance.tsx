@@ -24,7 +24,7 @@ export function EventGlance({ post }: { post: EventPost }): ReactElement {
     state === 'declined' ? (
       <Button
         compact
-        icon="checkmark"
+
         label={t('events.accept')}
         details={details}
         onPress={accept}

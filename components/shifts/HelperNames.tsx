@@ -1,31 +1,29 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Fact } from '@/components/ui/Fact';
-import type { IconName } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
-import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { openProfile } from '@/lib/navigation';
 
 interface Props {
-  icon: IconName;
-  label: string;
   userIds: string[];
   names: Map<string, string | null>;
+  waiting?: boolean;
 }
 
 /** Each name opens its profile, from where the organiser can write to the person. */
-export function HelperNames({ icon, label, userIds, names }: Props): ReactElement | null {
+export function HelperNames({ userIds, names, waiting }: Props): ReactElement | null {
+  const { t } = useTranslation();
   const people = userIds.flatMap((id) => {
     const name = names.get(id);
     return name ? { id, name } : [];
   });
   if (people.length === 0) return null;
   return (
-    <Row wrap style={styles.names}>
-      <Fact icon={icon} text={label} />
+    <View style={styles.names}>
+      {waiting && <Fact icon="hourglass-outline" text={t('events.people.waitlisted')} />}
       {people.map(({ id, name }) => (
         <Tappable
           key={id}
@@ -34,16 +32,14 @@ export function HelperNames({ icon, label, userIds, names }: Props): ReactElemen
           onPress={() => openProfile(id)}
           style={styles.name}
         >
-          <Text variant="small" tone="primary" bold>
-            {name}
-          </Text>
+          <Fact icon="person-outline" tone="primary" text={name} />
         </Tappable>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  names: { rowGap: 0, columnGap: spacing.md },
+  names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   name: { justifyContent: 'center', maxWidth: '100%' },
 });

@@ -71,18 +71,8 @@ export function ShiftRow({ post, shift, names }: Props): ReactElement {
     >
       <Text variant="strong">{shift.label}</Text>
       <Fact icon={shift.hours ? 'time-outline' : 'basket-outline'} text={when} />
-      <HelperNames
-        icon="people-outline"
-        label={t('shifts.helpers')}
-        userIds={places.acceptedIds}
-        names={names}
-      />
-      <HelperNames
-        icon="hourglass-outline"
-        label={t('events.people.waitlisted')}
-        userIds={places.waitingIds}
-        names={names}
-      />
+      <HelperNames userIds={places.acceptedIds} names={names} />
+      <HelperNames waiting userIds={places.waitingIds} names={names} />
       {state === 'accepted' && (
         <Fact icon="checkmark-circle" tone="success" text={t('shifts.youHelp')} />
       )}

@@ -98,7 +98,6 @@ export const shifts = {
     fr: 'Votre inscription est retirée',
     it: 'La sua iscrizione è ritirata',
   },
-  helpers: { en: 'Helpers', de: 'Helfende', fr: 'Bénévoles', it: 'Volontari' },
   signUp: { en: 'Sign up', de: 'Eintragen', fr: 'S’inscrire', it: 'Mi iscrivo' },
   wait: {
     en: 'Join the waitlist',
