@@ -5,6 +5,7 @@ import { posts, profiles, users } from '@/functions/src/core/collections';
 import { transact } from '@/functions/src/core/transaction';
 import { attendance } from '@/functions/src/events/attendance';
 import { cancelEvent } from '@/functions/src/events/cancelEvent';
+import { tellOfRestoredEvent } from '@/functions/src/events/notices';
 import { releasePlaces } from '@/functions/src/events/releasePlaces';
 import { enqueue } from '@/functions/src/jobs/job';
 import { deletePost } from '@/functions/src/posts/deletePost';
@@ -203,6 +204,18 @@ describe('losing access', () => {
     await runJob(releasePlaces, anna);
     expect((await stored()).acceptedIds).toEqual([anna.id]);
     expect(await refusalOf(answer(host, post))).toBe('notFound');
+  });
+
+  test('a cancellation while it is hidden is told once it is restored', async () => {
+    const ref = posts().doc(post.id);
+    const { status, audiences } = await read(ref);
+    await ref.update({ status: 'hidden', audiences: [] });
+    await host.call(cancelEvent, { postId: post.id });
+    expect(await server.pushesTo(anna)).toEqual([]);
+
+    await ref.update({ status, audiences });
+    await transact(async (tx) => tellOfRestoredEvent(tx, await read(ref), server.time));
+    expect(await server.pushesTo(anna)).toEqual([CANCELLED]);
   });
 
   test('narrowing an event frees the places of those it shuts out', async () => {

@@ -76,3 +76,9 @@ export function tellOfDeletedEvent(tx: Transaction, post: Post, now: number): vo
   const notice = { ...eventNotice(post, 'cancelled', actorId), link: '/events' };
   tellOfChange(tx, post, { ...notice, postId: null });
 }
+
+/** Nobody hears of a hidden event, and hiding it withdrew what they had heard before. */
+export function tellOfRestoredEvent(tx: Transaction, post: Post, now: number): void {
+  if (!isEvent(post) || !post.event.cancelled || isOver(post.event, now)) return;
+  tellOfChange(tx, post, eventNotice(post, 'cancelled', null));
+}
