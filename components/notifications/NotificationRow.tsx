@@ -30,6 +30,8 @@ const LOOKS: Record<NotificationCategory, { icon: IconName; tone: Tone }> = {
   localPosts: { icon: 'newspaper-outline', tone: 'teal' },
   waste: { icon: 'trash-bin-outline', tone: 'neutral' },
   essential: { icon: 'shield-checkmark-outline', tone: 'warm' },
+  alert: { icon: 'warning', tone: 'danger' },
+  allClear: { icon: 'checkmark-circle', tone: 'success' },
 };
 
 interface Props {

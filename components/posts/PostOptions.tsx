@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useEventActions } from '@/components/events/useEventActions';
 import { useReportAction } from '@/components/moderation/useReportAction';
+import { useAllClearFirst } from '@/components/official/useAllClear';
 import { useEndSeries } from '@/components/series/useEndSeries';
 import type { MenuAction } from '@/components/ui/MenuRow';
 import { OptionsButton } from '@/components/ui/OptionsButton';
@@ -19,6 +20,7 @@ export function PostOptions({ post }: { post: Post }): ReactElement {
   const closeScreen = useCloseScreen();
   const { user } = useAccount();
   const eventActions = useEventActions(post);
+  const allClearFirst = useAllClearFirst(post);
   const deleteFollowing = useEndSeries(post, 'delete', leave);
   const deleteLabel = t(post.series ? 'series.delete.one' : 'posts.delete');
   const report = useReportAction({ targetType: 'post', targetId: post.id });
@@ -50,7 +52,7 @@ export function PostOptions({ post }: { post: Post }): ReactElement {
     },
     ...(comesAgain ? [copy] : []),
     ...eventActions,
-    { icon: 'trash-outline', tone: 'danger', label: deleteLabel, onPress: remove },
+    allClearFirst ?? { icon: 'trash-outline', tone: 'danger', label: deleteLabel, onPress: remove },
     ...deleteFollowing,
   ];
   return (

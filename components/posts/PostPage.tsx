@@ -8,6 +8,7 @@ import { Settled } from '@/components/help/Settled';
 import { ItemDetails } from '@/components/market/ItemDetails';
 import { AlertStatus } from '@/components/official/AlertStatus';
 import { AllClearButton } from '@/components/official/AllClearButton';
+import { OtherWording } from '@/components/official/OtherWording';
 import { PollBallot } from '@/components/polls/PollBallot';
 import { ThanksButton } from '@/components/thanks/ThanksButton';
 import { Card } from '@/components/ui/Card';
@@ -37,6 +38,7 @@ export function PostPage({ post }: { post: Post }): ReactElement {
         {title}
       </Text>
       {body !== '' && <LinkedText text={body} />}
+      <OtherWording post={post} />
       <PostPictures post={post} />
       {isEvent(post) && <EventPanel post={post} />}
       {post.poll && <PollBallot post={post} poll={post.poll} />}

@@ -22,9 +22,10 @@ export const DEFAULT_NOTIFICATION_PREFS: NotificationPrefs = {
 
 /**
  * `localPosts`, the new posts of a municipality, go only to users who ask for them. `essential`
- * cannot be turned off: a moderator's decision, for example.
+ * cannot be turned off: a moderator's decision, for example. Nor can an alert or its all-clear.
  */
-export type NotificationCategory = keyof NotificationPrefs | 'localPosts' | 'essential';
+export type NotificationCategory =
+  keyof NotificationPrefs | 'localPosts' | 'essential' | 'alert' | 'allClear';
 
 export interface Notice {
   category: NotificationCategory;

@@ -71,3 +71,23 @@ test('after the all-clear an alert has no end to change', async ({ village, phon
   await expect(shown(page, /send a new alert/)).toBeVisible();
   await expect(shown(page, 'In force until')).toBeHidden();
 });
+
+test('the reader of a translation can read the original', async ({ village, phoneOf }) => {
+  const { post } = await alertIn(village);
+  const page = await phoneOf(await village.resident('Luc', village.balsthal, { language: 'fr' }));
+  await tap(page, 'Lire');
+  await tap(page, 'Lire l’original');
+  await expect(shown(page, post.title)).toBeVisible();
+});
+
+test('an alert can be deleted only after its all-clear', async ({ village, phoneOf }) => {
+  const page = await phoneOf((await alertIn(village)).clerk);
+  await tap(page, 'Read');
+  await tap(page, 'Post options');
+  await expect(control(page, 'Edit')).toBeVisible();
+  await expect(control(page, 'Delete')).toBeHidden();
+  await tap(page.getByRole('dialog'), 'Give the all-clear');
+  await tap(page.getByRole('dialog'), 'Send');
+  await tap(page, 'Post options');
+  await expect(control(page, 'Delete')).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import { DAY } from '@/domain/durations';
 import { caseIdOf } from '@/domain/moderation/case';
-import { blocks, posts } from '@/functions/src/core/collections';
+import { blocks, notifications, posts } from '@/functions/src/core/collections';
 import { saveGroup } from '@/functions/src/groups/saveGroup';
 import { reportsIn } from '@/functions/src/moderation/collections';
 import { giveAllClear } from '@/functions/src/official/alerts';
@@ -41,6 +41,8 @@ test('an alert and its all-clear reach every resident once, in their language', 
   expect(await server.pushesTo(luc)).toEqual(['Alerte\u00a0: Pas d’eau']);
   await Promise.all([1, 2].map(() => clerk.call(giveAllClear, { postId: post.id })));
   expect(await server.pushesTo(anna)).toEqual(['Alert: No water', 'All clear: No water']);
+  const listed = await readAll(notifications.of(anna.id));
+  expect(listed.map(({ category }) => category).sort()).toEqual(['alert', 'allClear']);
   expect(await server.pushesTo(max)).toEqual([]);
   expect(await refusalOf(anna.call(giveAllClear, { postId: post.id }))).toBe('forbidden');
 });

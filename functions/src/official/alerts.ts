@@ -16,10 +16,11 @@ import { alertHeadline, updateHeadline } from './headline';
 
 /** No preference and no block keeps it from anyone who lives there. */
 function tellResidents(tx: Transaction, post: Post, headline: Translated): void {
+  const category = post.alert?.allClear ? 'allClear' : 'alert';
   const detail = post.authorGroup?.name ?? post.municipalityName;
   announce(
     tx,
-    { ...aboutPost(post), category: 'essential', headline, detail, actorId: null },
+    { ...aboutPost(post), category, headline, detail, actorId: null },
     { audiences: [audience.home(post.municipalityId)] },
   );
 }
