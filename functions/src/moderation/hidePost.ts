@@ -12,7 +12,7 @@ import type { Post } from '@/domain/posts/post';
 
 import { namesakesOf, readNamesakes } from '../calendarImport/namesakes';
 import { notifications, posts } from '../core/collections';
-import type { Transaction } from '../core/transaction';
+import { tellOfRestoredEvent } from '../events/notices';
 import { enqueue, type JobKind } from '../jobs/job';
 import { deleteSome } from '../jobs/paging';
 import { closeIfDue } from '../polls/closing';
@@ -27,24 +27,24 @@ export async function setPostHidden(
 ): Promise<Case['statusBefore']> {
   const { tx, now } = change;
   // Also when the reported date has been deleted since.
-  if (!hiddenBy) await restoreAlike(tx, postId);
+  if (!hiddenBy) await restoreAlike(postId, change);
   const post = await tx.get(posts().doc(postId));
   if (!post) return null;
 
   const whenShown = post.status === 'hidden' ? (statusBefore ?? 'published') : post.status;
   if (hiddenBy) {
-    setStatus(tx, post, 'hidden');
+    setStatus(change, post, 'hidden');
     await hideAlike(post, change);
     return whenShown;
   }
-  setStatus(tx, post, whenShown);
+  setStatus(change, post, whenShown);
   // A poll's time may have run out while it was hidden.
   closeIfDue(tx, { ...post, status: whenShown }, now);
   return null;
 }
 
 function setStatus(
-  tx: Transaction,
+  { tx, now }: Change,
   post: Post,
   status: Post['status'],
   hiddenWith: string | FieldValue = FieldValue.delete(),
@@ -52,6 +52,7 @@ function setStatus(
   const audiences = audiencesOfPost({ ...post, status });
   tx.update(posts().doc(post.id), { status, audiences, hiddenWith });
   if (status === 'hidden') enqueue(tx, withdrawNotifications, { postId: post.id });
+  else if (post.status === 'hidden') tellOfRestoredEvent(tx, { ...post, audiences }, now);
   reviewCards(tx, post);
 }
 
@@ -60,13 +61,13 @@ async function hideAlike(reported: Post, change: Change): Promise<void> {
   const evidence = evidenceOfPost(reported);
   for (const date of await readKin(reported, change)) {
     const isAlike = date.id !== reported.id && dequal(evidenceOfPost(date), evidence);
-    if (isAlike && date.status !== 'hidden') setStatus(change.tx, date, 'hidden', reported.id);
+    if (isAlike && date.status !== 'hidden') setStatus(change, date, 'hidden', reported.id);
   }
 }
 
-async function restoreAlike(tx: Transaction, reportedId: string): Promise<void> {
-  const alike = await tx.query(posts().where('hiddenWith', '==', reportedId));
-  alike.forEach((date) => setStatus(tx, date.data(), 'published'));
+async function restoreAlike(reportedId: string, change: Change): Promise<void> {
+  const alike = await change.tx.query(posts().where('hiddenWith', '==', reportedId));
+  alike.forEach((date) => setStatus(change, date.data(), 'published'));
 }
 
 async function readKin(post: Post, { tx, now }: Change): Promise<Post[]> {
