@@ -10,6 +10,7 @@ import { MessageButton } from './MessageButton';
 export function ContactButton({ post }: { post: Post }): ReactElement | null {
   const { t } = useTranslation();
   const { user } = useAccount();
-  if (post.section === 'feed' || !post.authorUserId || mayManage(user, post)) return null;
-  return <MessageButton userId={post.authorUserId} postId={post.id} label={t('chat.contact')} />;
+  const hasAuthor = post.authorGroupId !== null || post.authorUserId !== null;
+  if (post.section === 'feed' || !hasAuthor || mayManage(user, post)) return null;
+  return <MessageButton postId={post.id} label={t('chat.contact')} />;
 }

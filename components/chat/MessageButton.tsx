@@ -3,23 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { threadLink } from '@/domain/chat/thread';
+import { threadLink, type ChatRequest } from '@/domain/chat/thread';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { openChat } from '@/lib/api/chat';
 
-interface Props {
-  userId: string;
+interface Props extends ChatRequest {
   label?: string;
-  /** That person's help or market post, which the chat then shows. */
-  postId?: string;
 }
 
 /** Opens the direct chat with someone else, or says why it cannot. */
 export function MessageButton({ userId, label, postId }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const open = useAction(async () => router.navigate(threadLink(await openChat(userId, postId))));
+  const open = useAction(async () =>
+    router.navigate(threadLink(await openChat({ userId, postId }))),
+  );
   if (userId === user.id) return null;
   return (
     <Button

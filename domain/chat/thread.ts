@@ -65,8 +65,10 @@ export function isFoldedAway(thread: Thread, sender: Byline, blockedIds: string[
   return thread.kind !== 'direct' && blockedIds.some((userId) => userId === sender.authorUserId);
 }
 
-/** Finds or starts the direct chat with a person. */
+/** Finds or starts the direct chat with a person, or with whoever answers for a post. */
 export const openChatCall = contract(
   'openChat',
-  z.strictObject({ userId: id, postId: id.nullish() }),
+  z.strictObject({ userId: id.nullish(), postId: id.nullish() }),
 ).returning<{ threadId: string }>();
+
+export type ChatRequest = z.output<typeof openChatCall.input>;

@@ -15,7 +15,12 @@ export interface Comment extends Byline {
   updatedAt: number;
 }
 
-export const COMMENT_LIMITS = { body: 1000, hourly: 300 };
+export const COMMENT_LIMITS = {
+  body: 1000,
+  hourly: 300,
+  /** The writers of this many of a post's latest comments hear of the next. */
+  followed: 30,
+};
 
 export const commentBody = paragraphs(COMMENT_LIMITS.body).min(1, 'required');
 

@@ -6,7 +6,7 @@ export interface NotificationPrefs {
   groups: boolean;
   chat: boolean;
   events: boolean;
-  /** Comments on one's own posts. */
+  /** Comments on one's own posts, and those that follow one's own comment. */
   feed: boolean;
   /** The evening before a collection, for those who have chosen a zone. */
   waste: boolean;

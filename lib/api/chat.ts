@@ -12,7 +12,7 @@ import {
 import { fullName, type User } from '@/domain/accounts/user';
 import type { ChatState } from '@/domain/chat/chatState';
 import { newMessage, type Message, type MessageContent } from '@/domain/chat/message';
-import { chatAudiences, openChatCall, type Thread } from '@/domain/chat/thread';
+import { chatAudiences, openChatCall, type ChatRequest, type Thread } from '@/domain/chat/thread';
 import { Refusal } from '@/domain/refusal';
 import type { Identified, Source } from '@/lib/sync/source';
 
@@ -60,8 +60,8 @@ export function chatStateSource(userId: string): Source<ChatState & Identified> 
   return documentSource<ChatState>('chatStates', userId);
 }
 
-export async function openChat(userId: string, postId?: string): Promise<string> {
-  return (await call(openChatCall, { userId, postId })).threadId;
+export async function openChat(request: ChatRequest): Promise<string> {
+  return (await call(openChatCall, request)).threadId;
 }
 
 const isForbidden = (error: unknown): boolean =>

@@ -1,6 +1,6 @@
 import type { User } from '@/domain/accounts/user';
 import { audience } from '@/domain/audiences';
-import { EMPTY_THREAD, openChatCall, threadIdOf } from '@/domain/chat/thread';
+import { EMPTY_THREAD, openChatCall, threadIdOf, type ChatRequest } from '@/domain/chat/thread';
 import { refuseUnless } from '@/domain/refusal';
 
 import { readByline } from '../accounts/bylines';
@@ -8,13 +8,16 @@ import { residentCall } from '../core/callable';
 import { blocks, profiles } from '../core/collections';
 import { transact, type Transaction } from '../core/transaction';
 import { readOpenPost } from '../posts/access';
+import { responsibleFor } from '../posts/responsible';
 import { threads } from './collections';
 
 /** Refuses early, and with a reason, what `mayWriteTo` in firestore.rules would refuse later. */
 export const openChat = residentCall(
   openChatCall,
-  ({ userId, postId = null }, { user, services }) =>
+  (request, { user, services }) =>
     transact(async (tx) => {
+      const { postId = null } = request;
+      const userId = await whomToWrite(tx, request, user);
       refuseUnless(userId !== user.id, 'invalidInput', 'userId');
       const ref = threads().doc(threadIdOf.direct(user.id, userId));
       const [before, other, block] = await Promise.all([
@@ -23,7 +26,6 @@ export const openChat = residentCall(
         tx.get(blocks.of(userId).doc(user.id)),
       ]);
       refuseUnless(other?.regionId === user.regionId, 'notInRegion');
-      if (postId) await refuseUnlessOpenToContact(tx, postId, userId, user);
       const isExpected = !other.directoryOptOut || postId || before?.messageCount;
       // One answer for both, so that nobody learns that they were blocked.
       refuseUnless(isExpected && !block, 'takesNoMessages');
@@ -41,12 +43,18 @@ export const openChat = residentCall(
   { hourlyLimit: 120 },
 );
 
-async function refuseUnlessOpenToContact(
+async function whomToWrite(
   tx: Transaction,
-  postId: string,
-  authorId: string,
+  { userId, postId }: ChatRequest,
   reader: User,
-): Promise<void> {
+): Promise<string> {
+  if (!postId) {
+    refuseUnless(userId, 'invalidInput', 'userId');
+    return userId;
+  }
   const post = await readOpenPost(tx, postId, reader);
-  refuseUnless(post.authorUserId === authorId && post.section !== 'feed', 'forbidden');
+  refuseUnless(post.section !== 'feed' && (!userId || userId === post.authorUserId), 'forbidden');
+  const responsibleId = await responsibleFor(tx, post);
+  refuseUnless(responsibleId, 'takesNoMessages');
+  return responsibleId;
 }

@@ -7,14 +7,17 @@ import { residentCall } from '../core/callable';
 import { comments, posts } from '../core/collections';
 import { readForSend } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
-import { announce } from '../notifications/announce';
 import { readOpenPost } from '../posts/access';
-import { aboutPost } from '../posts/notices';
+import { readRecentCommenters, tellOfComment } from './notices';
 
 export const saveComment = residentCall(
   saveCommentCall,
   async ({ id, sendId, postId, body }, { user, services, now }) => {
-    const byline = await readByline(user.id, services);
+    // Read once, since the transaction starts again whenever someone else was quicker.
+    const [byline, commenterIds] = await Promise.all([
+      readByline(user.id, services),
+      readRecentCommenters(postId),
+    ]);
     await transact(async (tx) => {
       const ref = comments().doc(id);
       const { before, isRepeat, sendIds } = await readForSend(tx, ref, sendId);
@@ -26,6 +29,7 @@ export const saveComment = residentCall(
         tx.update(ref, body === before.body ? { sendIds } : text);
       } else {
         addComment(tx, post, { ...byline, ...text, id, postId, hidden: false, createdAt: now });
+        await tellOfComment(tx, post, user, commenterIds);
       }
     });
   },
@@ -35,16 +39,4 @@ export const saveComment = residentCall(
 function addComment(tx: Transaction, post: Post, comment: Comment): void {
   tx.set(comments().doc(comment.id), comment);
   tx.update(posts().doc(post.id), { commentCount: post.commentCount + 1 });
-  if (!post.authorUserId) return;
-  const headline = {
-    en: `${comment.authorName} commented on your post`,
-    de: `${comment.authorName} hat Ihren Beitrag kommentiert`,
-    fr: `${comment.authorName} a commenté votre publication`,
-    it: `${comment.authorName} ha commentato il suo post`,
-  };
-  announce(
-    tx,
-    { ...aboutPost(post), category: 'feed', headline, actorId: comment.authorUserId },
-    { userIds: [post.authorUserId] },
-  );
 }

@@ -6,8 +6,9 @@ import { restampBylines } from '../accounts/bylines';
 import { users } from '../core/collections';
 import { transact, type Transaction } from '../core/transaction';
 import { enqueue, type JobKind } from '../jobs/job';
-import { groups, membershipRef, memberships, membersInRoles } from './collections';
+import { groups, membershipRef, memberships } from './collections';
 import { tellOfGroup } from './notices';
+import { idsBySeniority } from './seniority';
 import { setStanding, type MoveContext } from './setStanding';
 
 /**
@@ -33,9 +34,8 @@ export const leaveAllGroups: JobKind<{ userId: string }> = {
 };
 
 async function passToAdmin(tx: Transaction, group: Group, context: MoveContext): Promise<void> {
-  const admins = await tx.query(membersInRoles(group.id, ['admin']));
-  const [heir] = admins.map((admin) => admin.data()).sort((one, other) => one.since - other.since);
-  if (heir) await makeOwner(tx, group, heir.userId, context);
+  const [heirId] = await idsBySeniority(tx, group.id, 'admin');
+  if (heirId) await makeOwner(tx, group, heirId, context);
 }
 
 /** For the operator: makes a resident an owner, member or not, which also thaws a frozen group. */

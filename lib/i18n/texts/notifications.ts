@@ -84,10 +84,10 @@ export const notifications = {
     feed: {
       label: { en: 'Comments', de: 'Kommentare', fr: 'Commentaires', it: 'Commenti' },
       hint: {
-        en: 'Someone comments on your post',
-        de: 'Jemand kommentiert Ihren Beitrag',
-        fr: 'Quelqu’un commente votre publication',
-        it: 'Qualcuno commenta un suo post',
+        en: 'Someone comments on your post, or after your comment',
+        de: 'Jemand kommentiert Ihren Beitrag oder schreibt nach Ihrem Kommentar',
+        fr: 'Quelqu’un commente votre publication ou écrit après votre commentaire',
+        it: 'Qualcuno commenta un suo post o scrive dopo un suo commento',
       },
     },
     localPosts: {
