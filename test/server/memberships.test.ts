@@ -111,6 +111,22 @@ describe('an owner always remains', () => {
   });
 });
 
+test.each(['editor', 'admin', 'owner'])('someone who is made %s is told', async (role) => {
+  await admit(ruedi, group.id, anna, role);
+  expect(await server.pushesTo(anna)).toContain(`You are now an ${role} of a group`);
+});
+
+test.each([
+  ['leaves', () => change(ruedi, 'leave')],
+  ['is removed', () => change(anna, 'remove', { userId: ruedi.id })],
+])('when the contact person %s, an owner takes over and is told', async (_, goAway) => {
+  server.time += DAY;
+  await admit(ruedi, group.id, anna, 'owner');
+  await goAway();
+  expect(await stored()).toMatchObject({ contactUserId: anna.id, contactHasLeft: false });
+  expect(await server.pushesTo(anna)).toContain('You are now a group’s contact person');
+});
+
 describe('leaving', () => {
   beforeEach(() => admit(ruedi, group.id, anna));
   const inForum = (author, fields) =>

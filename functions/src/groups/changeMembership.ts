@@ -10,6 +10,7 @@ import { readGroupAs } from './access';
 import { membershipRef } from './collections';
 import { tellOfChange } from './notices';
 import { setStanding } from './setStanding';
+import { passContactOn } from './succession';
 
 export const changeMembership = residentCall(
   changeMembershipCall,
@@ -28,6 +29,7 @@ export const changeMembership = residentCall(
       const after = standingAfter(change, { group, actorRole: activeRole(own), before });
       if (after?.state === before?.state && after?.role === before?.role) return;
       await setStanding(tx, { group, userId, before, after }, context);
+      if (group.contactUserId === userId && !activeRole(after)) await passContactOn(tx, group);
       await tellOfChange(tx, change, group, user);
     });
   },

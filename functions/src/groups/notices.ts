@@ -21,6 +21,30 @@ const NEWS = {
     fr: 'Un groupe vous a été confié',
     it: 'Le è stato affidato un gruppo',
   },
+  madeContact: {
+    en: 'You are now a group’s contact person',
+    de: 'Sie sind jetzt Kontaktperson einer Gruppe',
+    fr: 'Vous êtes maintenant la personne de contact d’un groupe',
+    it: 'Ora è la persona di contatto di un gruppo',
+  },
+  editor: {
+    en: 'You are now an editor of a group',
+    de: 'Sie sind jetzt in der Redaktion einer Gruppe',
+    fr: 'Vous faites maintenant partie de la rédaction d’un groupe',
+    it: 'Ora fa parte della redazione di un gruppo',
+  },
+  admin: {
+    en: 'You are now an admin of a group',
+    de: 'Sie sind jetzt Admin einer Gruppe',
+    fr: 'Vous êtes maintenant admin d’un groupe',
+    it: 'Ora è admin di un gruppo',
+  },
+  owner: {
+    en: 'You are now an owner of a group',
+    de: 'Sie sind jetzt in der Leitung einer Gruppe',
+    fr: 'Vous êtes maintenant responsable d’un groupe',
+    it: 'Ora è responsabile di un gruppo',
+  },
   approve: {
     en: 'Your request to join was approved',
     de: 'Ihre Beitrittsanfrage wurde angenommen',
@@ -35,7 +59,7 @@ const NEWS = {
   },
 };
 
-/** Admins hear of a request, and the applicant of its answer. */
+/** Admins hear of a request, the applicant of its answer, and a member of their new role. */
 export async function tellOfChange(
   tx: Transaction,
   change: MembershipChange,
@@ -44,6 +68,8 @@ export async function tellOfChange(
 ): Promise<void> {
   if (change.action === 'approve' || change.action === 'refuse') {
     tellOfGroup(tx, group, change.action, [change.userId]);
+  } else if (change.action === 'setRole' && change.role !== 'member') {
+    if (change.userId !== actor.id) tellOfGroup(tx, group, change.role, [change.userId]);
   } else if (change.action === 'join' && group.joinMode === 'request') {
     await tellOfRequest(tx, group, actor);
   }

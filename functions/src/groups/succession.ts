@@ -38,6 +38,15 @@ async function passToAdmin(tx: Transaction, group: Group, context: MoveContext):
   if (heirId) await makeOwner(tx, group, heirId, context);
 }
 
+/** So that people can still write to a group whose contact person has left it. */
+export async function passContactOn(tx: Transaction, group: Group): Promise<void> {
+  const ownerIds = await idsBySeniority(tx, group.id, 'owner');
+  const heirId = ownerIds.find((id) => id !== group.contactUserId);
+  if (!heirId) return;
+  tx.update(groups().doc(group.id), { contactUserId: heirId, contactHasLeft: false });
+  tellOfGroup(tx, group, 'madeContact', [heirId]);
+}
+
 /** For the operator: makes a resident an owner, member or not, which also thaws a frozen group. */
 export function nameOwner(groupId: string, userId: string, now: number): Promise<void> {
   return transact(async (tx) => {
