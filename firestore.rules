@@ -60,6 +60,10 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
 
+    function isId(value) {
+      return value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
+    }
+
     // size() alone counts an emoji twice, where the app's counters count it once.
     function isText(value, maxLength) {
       return value is string && value.replace('.', 'x').size() <= maxLength;
@@ -76,7 +80,7 @@ service cloud.firestore {
     match /users/{userId} {
       function isWasteChoice(choice) {
         return choice.keys().hasOnly(['zoneId', 'mutedKinds'])
-          && choice.zoneId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}')
+          && isId(choice.zoneId)
           && choice.mutedKinds is list
           && isText(choice.mutedKinds.join(','), 2000);
       }
@@ -213,15 +217,16 @@ service cloud.firestore {
       }
 
       function isOwnAndValid(message) {
-        return message.keys().hasOnly(['id', 'threadId', 'text', 'imageUrl', 'authorUserId',
-            'authorName', 'authorPhotoUrl', 'recorded', 'createdAt'])
+        return message.keys().hasOnly(['id', 'threadId', 'text', 'imageUrl', 'postId',
+            'authorUserId', 'authorName', 'authorPhotoUrl', 'recorded', 'createdAt'])
           && message.id == messageId
-          && messageId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}')
+          && isId(messageId)
           && isOwner(message.authorUserId)
           && message.authorName == me().firstName + ' ' + me().lastName
           && message.authorPhotoUrl == null
           && isText(message.text, 2000)
           && (message.imageUrl == null ? message.text != '' : isText(message.imageUrl, 2000))
+          && (!('postId' in message) || isId(message.postId))
           && message.recorded == false
           && message.createdAt == request.time;
       }

@@ -15,11 +15,21 @@ interface MessageDraft {
   send: () => void;
 }
 
-/** The message being written in a thread. It is on disk from the first letter. */
-export function useMessageDraft(threadId: string): MessageDraft {
+/** The message being written in a thread, perhaps about a post. It is on disk from the first letter. */
+export function useMessageDraft(threadId: string, postId?: string): MessageDraft {
   const draft = useStore(messageOutbox.store, () => messageBeingTyped(threadId));
-  const current = (): Writing<MessageText> =>
-    messageBeingTyped(threadId) ?? { id: newId(), content: { threadId, text: '' }, pictures: [] };
+
+  function current(changes?: Partial<MessageText>): Writing<MessageText> {
+    const typed = messageBeingTyped(threadId);
+    const content = {
+      threadId,
+      text: '',
+      ...typed?.content,
+      ...(postId && { postId }),
+      ...changes,
+    };
+    return { id: typed?.id ?? newId(), content, pictures: typed?.pictures ?? [] };
+  }
 
   function keep(writing: Writing<MessageText>): void {
     const isEmpty = writing.content.text === '' && writing.pictures.length === 0;
@@ -30,7 +40,7 @@ export function useMessageDraft(threadId: string): MessageDraft {
   return {
     text: draft?.content.text ?? '',
     picture: draft?.pictures[0],
-    type: (text) => keep({ ...current(), content: { threadId, text } }),
+    type: (text) => keep(current({ text })),
     async attach(uris) {
       const writing = current();
       // Stored first, so that what is typed while the picture is copied joins the same draft.
@@ -40,8 +50,8 @@ export function useMessageDraft(threadId: string): MessageDraft {
     },
     detach: () => keep({ ...current(), pictures: [] }),
     send() {
-      const typed = messageBeingTyped(threadId);
-      if (typed) messageOutbox.submit(typed).then(askForNotifications, tellFailure);
+      if (!messageBeingTyped(threadId)) return;
+      messageOutbox.submit(current()).then(askForNotifications, tellFailure);
     },
   };
 }

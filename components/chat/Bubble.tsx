@@ -17,6 +17,8 @@ import { messageOutbox } from '@/lib/outboxes/messages';
 import { services } from '@/lib/services';
 import { pictureUri } from '@/lib/sync/draft';
 
+import { readingOf, topicOf } from './wording';
+
 interface Props {
   message: ShownMessage;
   isOwn: boolean;
@@ -34,6 +36,7 @@ export function Bubble({ message, isOwn, hasTail }: Props): ReactElement {
   const { draft, text, createdAt } = message;
   const unsentPicture = draft?.pictures[0];
   const picture = unsentPicture ? pictureUri(unsentPicture) : pictureOf(message, services().media);
+  const topic = topicOf(message);
   const facts = dotted(formatMoment(createdAt, 'time'), isOwn && !draft && t('chat.sent'));
   const colors = isOwn
     ? { backgroundColor: theme.primary, borderColor: theme.primary }
@@ -48,12 +51,19 @@ export function Bubble({ message, isOwn, hasTail }: Props): ReactElement {
         hasTail && (isOwn ? styles.ownTail : styles.tail),
       ]}
     >
-      {picture !== null && (
-        <View style={styles.picture}>
-          <PictureGrid uris={[picture]} label={t('chat.photo')} />
-        </View>
-      )}
-      {text !== '' && <LinkedText text={text} tone={isOwn ? 'onPrimary' : undefined} />}
+      <View role="group" aria-label={readingOf(message, isOwn)}>
+        {!!topic && (
+          <Text variant="small" tone={isOwn ? 'onPrimary' : 'primary'} bold numberOfLines={2}>
+            {topic}
+          </Text>
+        )}
+        {picture !== null && (
+          <View style={styles.picture}>
+            <PictureGrid uris={[picture]} label={t('chat.photo')} />
+          </View>
+        )}
+        {text !== '' && <LinkedText text={text} tone={isOwn ? 'onPrimary' : undefined} />}
+      </View>
       <Text variant="caption" tone={isOwn ? 'onPrimary' : 'quiet'} style={styles.facts}>
         {draft?.state === 'waiting' ? <Progress /> : facts}
       </Text>

@@ -19,6 +19,7 @@ import { dotted } from '@/domain/dotted';
 import { asChatItems, chatTheme, entryOf } from './chatLibrary';
 import { MessageEntry } from './MessageEntry';
 import { MessageOptions } from './MessageOptions';
+import { useSpokenArrivals } from './useSpokenArrivals';
 import { dayName } from './wording';
 
 export function Conversation({ thread }: { thread: Thread }): ReactElement {
@@ -29,6 +30,7 @@ export function Conversation({ thread }: { thread: Thread }): ReactElement {
   const blockedIds = useBlockedIds();
   const messages = useMessages(thread.id);
   useMarkAsRead(thread, messages);
+  useSpokenArrivals(thread, messages);
   const items = useMemo(() => asChatItems(messages.rows), [messages.rows]);
   const [menu, setMenu] = useState<{ message: ShownMessage; visible: boolean }>();
   const openMenu = (item: MessageType.Any) => setMenu({ ...entryOf(item), visible: true });

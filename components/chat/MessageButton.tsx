@@ -16,9 +16,10 @@ interface Props extends ChatRequest {
 export function MessageButton({ userId, label, postId }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const open = useAction(async () =>
-    router.navigate(threadLink(await openChat({ userId, postId }))),
-  );
+  const open = useAction(async () => {
+    const threadId = await openChat({ userId, postId });
+    router.navigate(threadLink(threadId, postId));
+  });
   if (userId === user.id) return null;
   return (
     <Button

@@ -47,7 +47,8 @@ export const MessageEntry = memo(function MessageEntry(props: Props): ReactEleme
   return (
     <Column role="article" gap="xs" style={isOwn ? styles.own : styles.others}>
       {showsSender && !isOwn && (
-        <Row>
+        // The bubble's label names the sender.
+        <Row aria-hidden>
           <Avatar name={nameOf(message)} uri={storePicture(message.authorPhotoUrl)} size={32} />
           <Text variant="small" bold>
             {nameOf(message)}

@@ -9,9 +9,14 @@ import { MESSAGE_LIMITS } from '@/domain/chat/message';
 import { useMessageDraft } from '@/hooks/useMessageDraft';
 import { usePicturePicker } from '@/hooks/usePicturePicker';
 
-export function MessageField({ threadId }: { threadId: string }): ReactElement {
+interface Props {
+  threadId: string;
+  postId?: string;
+}
+
+export function MessageField({ threadId, postId }: Props): ReactElement {
   const { t } = useTranslation();
-  const draft = useMessageDraft(threadId);
+  const draft = useMessageDraft(threadId, postId);
   const picker = usePicturePicker(draft.attach);
 
   return (

@@ -8,7 +8,7 @@ import { useAccount } from '@/hooks/useAccount';
 import type { ShownMessage } from '@/hooks/useMessages';
 import { copyText } from '@/lib/clipboard';
 import { nameOf } from '@/lib/i18n/names';
-import { openProfile } from '@/lib/navigation';
+import { openPost, openProfile } from '@/lib/navigation';
 import { messageOutbox } from '@/lib/outboxes/messages';
 
 interface Props {
@@ -20,7 +20,7 @@ interface Props {
 export function MessageOptions({ message, visible, onClose }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const { id: messageId, threadId, text } = message;
+  const { id: messageId, threadId, text, postId } = message;
   const senderId = message.authorUserId ?? '';
   const report = useReportAction({ targetType: 'user', targetId: senderId, threadId, messageId });
   const copy = () => copyText(text);
@@ -32,6 +32,10 @@ export function MessageOptions({ message, visible, onClose }: Props): ReactEleme
     actions.push({ icon: 'refresh', label: t('kit.retry'), onPress });
   }
   if (text) actions.push({ icon: 'copy-outline', label: t('chat.copy'), onPress: copy });
+  if (postId) {
+    const onPress = () => openPost(postId);
+    actions.push({ icon: 'newspaper-outline', label: t('chat.showPost'), onPress });
+  }
   if (senderId && senderId !== user.id) {
     const onPress = () => openProfile(senderId);
     actions.push({ icon: 'person-outline', label: t('chat.showProfile'), onPress }, report);

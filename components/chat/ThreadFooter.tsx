@@ -10,12 +10,18 @@ import { nameOf } from '@/lib/i18n/names';
 
 import { MessageField } from './MessageField';
 
+interface Props {
+  thread: Thread;
+  /** The post that the person came to write about. */
+  postId?: string;
+}
+
 /** The field to write in, or the reason why there is none. */
-export function ThreadFooter({ thread }: { thread: Thread }): ReactElement {
+export function ThreadFooter({ thread, postId }: Props): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const partner = partnerIn(thread, user.id);
-  const field = <MessageField threadId={thread.id} />;
+  const field = <MessageField threadId={thread.id} postId={postId} />;
 
   if (user.suspended) return <HiddenNotice targetType="user" targetId={user.id} />;
   if (!partner) return field;

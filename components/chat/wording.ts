@@ -1,4 +1,5 @@
 import type { User } from '@/domain/accounts/user';
+import type { Message } from '@/domain/chat/message';
 import { isFoldedAway, partnerIn, type Thread } from '@/domain/chat/thread';
 import { dayOf } from '@/domain/events/days';
 import { i18n } from '@/lib/i18n';
@@ -21,6 +22,17 @@ export function previewOf(thread: Thread, readerId: string, blockedIds: string[]
   if (lastMessage.authorUserId === readerId) return i18n.t('chat.youSaid', { text });
   if (thread.kind === 'direct') return text;
   return i18n.t('chat.someoneSaid', { name: nameOf(lastMessage), text });
+}
+
+export function topicOf({ postTitle }: Message): string | undefined {
+  return postTitle && i18n.t('chat.aboutTitle', { title: postTitle });
+}
+
+/** For someone who cannot see on which side a bubble stands. */
+export function readingOf(message: Message, isOwn: boolean): string {
+  const text = dotted(message.imageUrl && i18n.t('chat.photo'), message.text, topicOf(message));
+  if (isOwn) return i18n.t('chat.youSaid', { text });
+  return i18n.t('chat.someoneSaid', { name: nameOf(message), text });
 }
 
 const RECENT_DAYS = 180;

@@ -15,6 +15,7 @@ export interface Saying {
   threadId: string;
   text: string;
   imageUrl?: string;
+  postId?: string;
   at?: number;
 }
 
@@ -28,10 +29,10 @@ export async function chatBetween(
 
 /** Stores a message as the sender's phone would, and returns its id. */
 export async function storeMessage(sender: Resident, saying: Saying): Promise<string> {
-  const { id = randomUUID(), threadId, text, imageUrl = null, at = Date.now() } = saying;
+  const { id = randomUUID(), imageUrl = null, at = Date.now(), ...content } = saying;
   await messages()
     .doc(id)
-    .set(newMessage({ id, threadId, text, imageUrl }, sender, Timestamp.fromMillis(at)));
+    .set(newMessage({ ...content, id, imageUrl }, sender, Timestamp.fromMillis(at)));
   return id;
 }
 

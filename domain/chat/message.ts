@@ -7,13 +7,17 @@ export interface Message<Time = number> extends Byline {
   threadId: string;
   text: string;
   imageUrl: string | null;
+  /** The post over which its sender got in touch. */
+  postId?: string;
+  /** That post's title at the time, added by the server so that showing it costs no read. */
+  postTitle?: string;
   /** Whether the server has counted it, checked its picture and told the others. */
   recorded: boolean;
   /** The server's time, so it is stored as a Firestore timestamp. */
   createdAt: Time;
 }
 
-export type MessageContent = Pick<Message, 'id' | 'threadId' | 'text' | 'imageUrl'>;
+export type MessageContent = Pick<Message, 'id' | 'threadId' | 'text' | 'imageUrl' | 'postId'>;
 
 /** firestore.rules enforces the same numbers. */
 export const MESSAGE_LIMITS = { text: 2000, hourly: 600 };

@@ -46,8 +46,9 @@ export const threadIdOf = {
   team: (teamId: string): string => `team_${teamId}`,
 };
 
-export function threadLink(threadId: string): `/chat/${string}` {
-  return `/chat/${threadId}`;
+/** With a post, what the person then writes is marked as being about it. */
+export function threadLink(threadId: string, postId?: string | null): `/chat/${string}` {
+  return postId ? `/chat/${threadId}?about=${postId}` : `/chat/${threadId}`;
 }
 
 export function chatAudiences(user: User): string[] {

@@ -7,12 +7,13 @@ import { Outbox } from '@/lib/sync/outbox';
 export interface MessageText {
   threadId: string;
   text: string;
+  postId?: string;
 }
 
 export const messageOutbox = new Outbox<MessageText>(
   'messages',
-  ({ id, content: { threadId, text } }, [imageUrl = null]) =>
-    sendMessage({ id, threadId, text: tidy(text), imageUrl }, currentAccount().user),
+  ({ id, content }, [imageUrl = null]) =>
+    sendMessage({ ...content, id, text: tidy(content.text), imageUrl }, currentAccount().user),
 );
 
 export function messageBeingTyped(threadId: string): Draft<MessageText> | undefined {

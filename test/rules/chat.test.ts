@@ -65,6 +65,9 @@ test('a message has no other shape than the app gives it', async () => {
     { id: 'another' },
     { threadId: 'missing' },
     { authorPhotoUrl: 'https://media.test/someone/face.jpg' },
+    { postId: 7 },
+    { postId: 'posts/eggs' },
+    { postId: 'eggs', postTitle: 'Eggs' },
     { recorded: true },
     { createdAt: new Date(0) },
     { extra: true },
@@ -72,6 +75,7 @@ test('a message has no other shape than the app gives it', async () => {
   for (const fault of faults) {
     expect([fault, await whoMay({ owner }, (db) => write(db, owner, fault))]).toEqual([fault, []]);
   }
+  expect(await writers({ postId: 'eggs' })).toEqual(BOTH);
   expect(await writers({ text: '', imageUrl: server.uploadPicture(owner) })).toEqual(BOTH);
 });
 

@@ -102,6 +102,17 @@ describe('a message', () => {
     expect([await unreadFor(anna), await unreadFor(beat)]).toEqual([1, 1]);
   });
 
+  test('gets the title of its post only if its sender may read that', async () => {
+    const club = await foundGroup(beat);
+    const open = await publish(beat, { type: 'helpOffer', title: 'Ladder' });
+    const secret = await publish(beat, { visibility: 'groupInternal', groupIds: [club.id] });
+    const titleFor = async (postId) =>
+      (await read(messages().doc(await send(anna, 'Yes please', { postId })))).postTitle;
+    expect(await titleFor(open.id)).toBe('Ladder');
+    expect(await titleFor(secret.id)).toBeUndefined();
+    expect(await titleFor('missing')).toBeUndefined();
+  });
+
   test('keeps only a picture of its sender, which goes with the thread', async () => {
     const [own, foreign] = [server.uploadPicture(anna), server.uploadPicture(beat)];
     const ids = [

@@ -20,19 +20,20 @@ import { goBack } from '@/lib/navigation';
 export default function ThreadScreen(): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const { threadId } = useLocalSearchParams<{ threadId: string }>();
+  const { threadId, about } = useLocalSearchParams<{ threadId: string; about?: string }>();
   const muted = isMuted(threadId, useChatState());
   const { data: thread, ...loading } = useLiveDocument(threadSource(threadId));
   if (!thread) return <PendingScreen title={t('chat.title')} of={loading} />;
 
   const kind = thread.kind !== 'direct' && t(`chat.kinds.${thread.kind}`);
+  const postId = about === thread.postId ? about : undefined;
   return (
     <Screen
       title={titleOf(thread, user)}
       subtitle={dotted(kind, muted && t('chat.muted'))}
       onBack={goBack}
       actions={<ThreadOptions thread={thread} muted={muted} />}
-      footer={<ThreadFooter thread={thread} />}
+      footer={<ThreadFooter thread={thread} postId={postId} />}
     >
       {thread.postId !== null && <ThreadTopic postId={thread.postId} />}
       <Conversation key={thread.id} thread={thread} />

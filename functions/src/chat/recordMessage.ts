@@ -1,14 +1,16 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
 
 import { FORMER_MEMBER } from '@/domain/accounts/user';
+import { sharesAudience } from '@/domain/audiences';
 import { afterSending } from '@/domain/chat/chatState';
-import { pictureOf } from '@/domain/chat/message';
+import { pictureOf, type Message } from '@/domain/chat/message';
 import { excerpt } from '@/domain/text';
 
 import { readByline } from '../accounts/bylines';
+import { posts, users } from '../core/collections';
 import type { Endpoint } from '../core/endpoint';
 import type { ServerServices } from '../core/services';
-import { transact } from '../core/transaction';
+import { transact, type Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
 import { notePicture } from '../pictures/pictures';
 import { chatStates, messages, threads } from './collections';
@@ -37,7 +39,8 @@ export function recordMessage(messageId: string, services: ServerServices): Prom
     const { authorUserId } = message;
     const byline = authorUserId ? await readByline(authorUserId, services) : FORMER_MEMBER;
     const imageUrl = pictureOf(message, services.media);
-    tx.update(messages().doc(messageId), { ...byline, imageUrl, recorded: true });
+    const topic = await readTopic(tx, message);
+    tx.update(messages().doc(messageId), { ...byline, ...topic, imageUrl, recorded: true });
     if (imageUrl && authorUserId) notePicture(tx, imageUrl, authorUserId);
 
     const preview = { ...byline, text: excerpt(message.text, PREVIEW_LENGTH) };
@@ -53,4 +56,18 @@ export function recordMessage(messageId: string, services: ServerServices): Prom
     tx.set(stateRef, afterSending((await tx.get(stateRef)) ?? {}, thread.id, services.now()));
     announce(tx, noticeOfMessage(thread, preview), { audiences: thread.audiences });
   });
+}
+
+/** A sender can name any post, so only one that they may read gives its title. */
+async function readTopic(
+  tx: Transaction,
+  { postId, authorUserId }: Message<unknown>,
+): Promise<Pick<Message, 'postTitle'>> {
+  if (!postId || !authorUserId) return {};
+  const [post, sender] = await Promise.all([
+    tx.get(posts().doc(postId)),
+    tx.get(users().doc(authorUserId)),
+  ]);
+  const isOpen = post && sender && sharesAudience(sender.audiences, post.audiences);
+  return isOpen ? { postTitle: post.title } : {};
 }

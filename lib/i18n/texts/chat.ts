@@ -78,6 +78,12 @@ export const chat = {
     fr: 'Au sujet de cette publication',
     it: 'A proposito di questo post',
   },
+  aboutTitle: {
+    en: 'About: {{title}}',
+    de: 'Betrifft: {{title}}',
+    fr: 'Concerne\u00a0: {{title}}',
+    it: 'Oggetto: {{title}}',
+  },
   options: {
     en: 'Chat options',
     de: 'Optionen zum Chat',
@@ -103,6 +109,12 @@ export const chat = {
     de: 'Profil ansehen',
     fr: 'Voir le profil',
     it: 'Mostra il profilo',
+  },
+  showPost: {
+    en: 'Show post',
+    de: 'Beitrag ansehen',
+    fr: 'Voir la publication',
+    it: 'Mostra il post',
   },
   showGroup: {
     en: 'Show group',
