@@ -4,23 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { requestsLink, type Group } from '@/domain/groups/group';
-import { useLiveList } from '@/hooks/useLiveList';
-import { membersSource } from '@/lib/api/groups';
+import type { Group } from '@/domain/groups/group';
+
+import { Newcomers } from './Newcomers';
 
 export function AdminMenu({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
-  const requests = useLiveList(membersSource({ groupId: group.id, state: 'requested' }));
   return (
     <>
+      <Newcomers group={group} />
       <MenuCard>
-        <MenuRow
-          icon="person-add-outline"
-          tone="warm"
-          label={t('groupAdmin.requested.title')}
-          badge={requests.rows.length}
-          onPress={() => router.navigate(requestsLink(group.id))}
-        />
         <MenuRow
           icon="people-outline"
           label={t('groupAdmin.members')}

@@ -4,25 +4,36 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
 import type { Group } from '@/domain/groups/group';
 import { groupInputOf } from '@/domain/groups/form';
+import { usePredicted } from '@/hooks/usePredicted';
 import { saveGroup } from '@/lib/api/groups';
+import { nameOf } from '@/lib/i18n/names';
 
+import { ContactOption } from './ContactOption';
 import { MemberList } from './MemberList';
-import { MemberSwitch } from './MemberSwitch';
 
 export function ContactChoice({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
+  const [contactId, predict] = usePredicted(`contact/${group.id}`, group.contactUserId, Object.is);
+  const optionFor = (contactUserId: string | null) => ({
+    selected: contactUserId === contactId,
+    onPress: () =>
+      predict(contactUserId, () => saveGroup({ ...groupInputOf(group), contactUserId })),
+  });
+
   return (
     <MemberList
       groupId={group.id}
-      header={<Text tone="quiet">{t('groups.contact.hint')}</Text>}
+      header={
+        <>
+          <Text tone="quiet">{t('groups.contact.hint')}</Text>
+          <ContactOption label={t('groups.contact.none')} {...optionFor(null)} />
+        </>
+      }
       renderMember={(member) => (
-        <MemberSwitch
-          member={member}
-          subject="contact"
-          isOn={member.userId === group.contactUserId}
-          save={(isOn) =>
-            saveGroup({ ...groupInputOf(group), contactUserId: isOn ? member.userId : null })
-          }
+        <ContactOption
+          label={nameOf(member)}
+          hint={t(`groups.roles.${member.role}`)}
+          {...optionFor(member.userId)}
         />
       )}
     />

@@ -14,17 +14,18 @@ import { goBack } from '@/lib/navigation';
 
 import { AdminButton } from './AdminButton';
 import { ChatButton } from './ChatButton';
-import { JoinBar } from './JoinBar';
 import { TabContent } from './TabContent';
 import { GROUP_TABS } from './tabs';
 import { useWriteAction } from './useWriteAction';
+import { VisitorBar } from './VisitorBar';
 
 export function GroupPage({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const isMember = mayInGroup(user, group.id, 'takePart');
   const params = useLocalSearchParams<{ tab?: string }>();
-  const tab = GROUP_TABS.find((known) => known === params.tab) ?? (isMember ? 'posts' : 'portrait');
+  const firstTab = isMember || group.kind === 'business' ? 'posts' : 'portrait';
+  const tab = GROUP_TABS.find((known) => known === params.tab) ?? firstTab;
   const write = useWriteAction({ group, tab });
 
   return (
@@ -38,7 +39,11 @@ export function GroupPage({ group }: { group: Group }): ReactElement {
         </>
       }
       footer={
-        isMember ? write && <Button icon="create-outline" {...write} /> : <JoinBar group={group} />
+        isMember ? (
+          write && <Button icon="create-outline" {...write} />
+        ) : (
+          <VisitorBar group={group} tab={tab} />
+        )
       }
     >
       <View style={styles.tabs}>

@@ -18,6 +18,7 @@ import { storePicture } from '@/lib/media';
 import { ContactPerson } from './ContactPerson';
 import { LeaveButton } from './LeaveButton';
 import { GROUP_LOOKS } from './looks';
+import { Vacancy } from './Vacancy';
 import { WebsiteLink } from './WebsiteLink';
 
 export function GroupPortrait({ group }: { group: Group }): ReactElement {
@@ -26,6 +27,7 @@ export function GroupPortrait({ group }: { group: Group }): ReactElement {
   const picture = storePicture(group.portraitImageUrl);
   return (
     <ScrollBody>
+      <Vacancy group={group} />
       <Card>
         {picture && <PictureGrid uris={[picture]} label={group.name} />}
         <Row wrap>

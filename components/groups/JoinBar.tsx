@@ -20,7 +20,7 @@ function Note({ text }: { text: string }): ReactElement {
 }
 
 /** Where someone who is no member stands, and what they can do about it. */
-export function JoinBar({ group }: { group: Group }): ReactElement {
+export function JoinBar({ group, quiet }: { group: Group; quiet?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const { data: own } = useLiveDocument(membershipSource(group.id, user.id));
@@ -48,6 +48,7 @@ export function JoinBar({ group }: { group: Group }): ReactElement {
   if (isFrozen(group)) return <Note text={t('refusals.groupFrozen')} />;
   return (
     <Button
+      variant={quiet ? 'quiet' : 'primary'}
       icon="person-add-outline"
       label={t(`groups.joining.${group.joinMode}`)}
       busy={change.busy}

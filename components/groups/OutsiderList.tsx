@@ -11,6 +11,7 @@ import { useLiveList } from '@/hooks/useLiveList';
 import { useNow } from '@/hooks/useNow';
 import { changeMembership, membersSource } from '@/lib/api/groups';
 import { formatAge } from '@/lib/i18n/dates';
+import { nameOf } from '@/lib/i18n/names';
 
 import { MemberRow } from './MemberRow';
 
@@ -22,14 +23,16 @@ interface DecisionProps {
   action: (typeof DECISIONS)[Outside][number];
 }
 
-function DecisionButton({ about: { groupId, userId }, action }: DecisionProps): ReactElement {
+function DecisionButton({ about, action }: DecisionProps): ReactElement {
   const { t } = useTranslation();
+  const { groupId, userId } = about;
   const { run, busy } = useAction(changeMembership);
   return (
     <Button
       compact
       variant={action === 'approve' ? 'primary' : 'secondary'}
       label={t(`groupAdmin.decisions.${action}`)}
+      details={nameOf(about)}
       busy={busy}
       onPress={() => run({ groupId, userId, action })}
     />

@@ -10,17 +10,19 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { mayInGroup } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/useAccount';
 import { groupAgendaSource } from '@/lib/api/events';
-import { forumSource, publicPostsSource } from '@/lib/api/groups';
+import { forumSource } from '@/lib/api/groups';
 
 import { GroupPortrait } from './GroupPortrait';
 import { MemberList } from './MemberList';
+import { Newcomers } from './Newcomers';
+import { PublicPosts } from './PublicPosts';
 import type { TabProps } from './tabs';
 import { TeamList } from './TeamList';
 
 export function TabContent({ group, tab }: TabProps): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const texts = (key: 'membersOnly' | 'noPosts' | 'emptyForum' | 'noEvents') => ({
+  const texts = (key: 'membersOnly' | 'emptyForum' | 'noEvents') => ({
     title: t(`groups.page.${key}`),
     hint: t(`groups.page.${key}Hint`),
   });
@@ -35,13 +37,7 @@ export function TabContent({ group, tab }: TabProps): ReactElement {
   const drafts = <PostDrafts groupId={group.id} />;
   switch (tab) {
     case 'posts':
-      return (
-        <PostList
-          source={publicPostsSource(group, user)}
-          header={drafts}
-          empty={{ icon: 'newspaper-outline', ...texts('noPosts') }}
-        />
-      );
+      return <PublicPosts group={group} />;
     case 'forum':
       return (
         <PostList
@@ -64,7 +60,17 @@ export function TabContent({ group, tab }: TabProps): ReactElement {
         />
       );
     case 'members':
-      return <MemberList groupId={group.id} header={<TeamList groupId={group.id} />} />;
+      return (
+        <MemberList
+          groupId={group.id}
+          header={
+            <>
+              <Newcomers group={group} />
+              <TeamList groupId={group.id} />
+            </>
+          }
+        />
+      );
     case 'portrait':
       return <GroupPortrait group={group} />;
   }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Action } from '@/components/ui/Button';
+import { isFrozen } from '@/domain/groups/group';
 import { mayInGroup } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/useAccount';
 import { openComposer } from '@/lib/navigation';
@@ -10,17 +11,18 @@ import type { TabProps } from './tabs';
 /** What a member can add to the open tab, if anything. */
 export function useWriteAction({ group, tab }: TabProps): Action | null {
   const { t } = useTranslation();
-  const isEditor = mayInGroup(useAccount().user, group.id, 'postAsGroup');
+  const { user } = useAccount();
+  const speaksForGroup = mayInGroup(user, group.id, 'postAsGroup') && !isFrozen(group);
 
   if (tab === 'forum') {
     const onPress = (): void => openComposer({ forumOf: group.id, type: 'discussion' });
     return { label: t('groups.page.writeInForum'), onPress };
   }
-  if (tab === 'agenda' && isEditor) {
+  if (tab === 'agenda' && speaksForGroup) {
     const onPress = (): void => openComposer({ authorGroupId: group.id, type: 'event' });
     return { label: t('groups.page.addEvent'), onPress };
   }
-  if (tab === 'posts' && isEditor) {
+  if (tab === 'posts' && speaksForGroup) {
     const type = group.kind === 'business' ? 'marketOffer' : 'news';
     const onPress = (): void => openComposer({ authorGroupId: group.id, type });
     return { label: t('groups.page.post'), onPress };

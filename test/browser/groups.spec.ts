@@ -2,6 +2,7 @@ import { labelsFromTheTop } from '@/dev/tools/browser/rows';
 import { DAY, HOUR } from '@/domain/durations';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
+import { deleteAccount } from '@/functions/src/rights/deleteAccount';
 
 import { admit, foundGroup } from '../support/groups';
 import { publish } from '../support/village';
@@ -32,6 +33,7 @@ test('the life of a club, from its founding to its closing', async ({ village, p
     await fill(ruedi, 'Website (optional)', 'band.example');
     await tap(ruedi, 'Create group');
     await expect(control(ruedi, 'Post as the group')).toBeVisible();
+    await expect(control(ruedi, 'Invite members')).toBeVisible();
   });
 
   await test.step('a request, withdrawn, made again and approved', async () => {
@@ -72,15 +74,15 @@ test('the life of a club, from its founding to its closing', async ({ village, p
     await tap(anna, 'Portrait', 'tab');
     await expect(control(anna, 'Message')).toBeVisible();
     await tap(ruedi, 'Contact person');
-    await tap(ruedi, 'Anna Muster', 'switch');
-    await expect(control(ruedi, 'Ruedi Muster', 'switch')).not.toBeChecked();
+    await tap(ruedi, 'Anna Muster', 'radio');
+    await expect(control(ruedi, 'Ruedi Muster', 'radio')).not.toBeChecked();
+    await expect(control(anna, 'Anna Muster')).toBeVisible();
     for (const label of ['Back', 'Edit portrait']) await tap(ruedi, label);
     await fill(ruedi, 'Name', 'Big band');
     await pickPhoto(ruedi, 'Choose a picture');
     await expect(control(ruedi, 'Remove the picture')).toBeVisible();
     await tap(ruedi, 'Save');
     await expect(control(anna, 'Big band', 'heading')).toBeVisible();
-    await expect(control(anna, 'Anna Muster')).toBeVisible();
     await expect(anna.locator('img').filter({ visible: true })).toHaveCount(1);
   });
 
@@ -184,4 +186,67 @@ test('a removed member loses the open forum at once, and cannot join again', asy
   await ruedi.call(changeMembership, { groupId, userId: resident.id, action: 'remove' });
   await expect(shown(anna, 'For members only')).toBeVisible();
   await expect(anna.getByText('You were removed from this group.')).toBeVisible();
+});
+
+test.describe('a club with one owner', () => {
+  let ruedi, anna, groupId;
+
+  test.beforeEach(async ({ village }) => {
+    [ruedi, anna] = [await village.resident('Ruedi'), await village.resident('Anna')];
+    groupId = (await foundGroup(ruedi)).id;
+  });
+
+  test('shows a request under Members, and leads from its posts to those for members', async ({
+    phoneOf,
+  }) => {
+    const internal = { authorGroupId: groupId, visibility: 'groupInternal', groupIds: [groupId] };
+    const { title } = await publish(ruedi, internal);
+    await anna.call(changeMembership, { groupId, action: 'join' });
+    const page = await phoneOf(ruedi);
+    await page.goto(`/group/${groupId}?tab=members`);
+    await expect(control(page, 'Invite members')).toBeVisible();
+    for (const label of ['Requests to join, 1 new', 'Approve', 'Back']) await tap(page, label);
+    await tap(page, 'Posts', 'tab');
+    await tap(page, 'Posts for members are in the forum');
+    await expect(shown(page, title)).toBeVisible();
+  });
+
+  test('is handed over before that owner leaves', async ({ phoneOf }) => {
+    await admit(ruedi, groupId, anna);
+    const page = await phoneOf(ruedi);
+    await page.goto(`/group/${groupId}?tab=portrait`);
+    await tap(page, 'Leave group');
+    await answer(page, 'Choose someone');
+    for (const label of ['Manage Anna Muster', 'Make an owner']) await tap(page, label);
+    await expect(shown(page, 'Make Anna Muster an owner?')).toBeVisible();
+    await answer(page, 'Make an owner');
+    await expect(shown(page, 'Owner')).toHaveCount(2);
+    for (const label of ['Back', 'Leave group']) await tap(page, label);
+    await answer(page, 'Leave group');
+    await expect(control(page, 'Anna Muster')).toContainText('Contact person');
+  });
+
+  test('asks its heir for a new contact person when that account is deleted', async ({
+    phoneOf,
+  }) => {
+    await admit(ruedi, groupId, anna, 'admin');
+    await ruedi.call(deleteAccount, {});
+    const page = await phoneOf(anna);
+    await page.goto(`/group/${groupId}?tab=portrait`);
+    await expect(shown(page, 'Former member')).toBeVisible();
+    await tap(page, 'Choose someone');
+    await tap(page, 'Anna Muster', 'radio');
+    await tap(page, 'Back');
+    await expect(control(page, 'Anna Muster')).toContainText('Contact person');
+    await expect(control(page, 'Choose someone')).toBeHidden();
+  });
+
+  test('tells its members whom to ask when there is no heir', async ({ phoneOf }) => {
+    await admit(ruedi, groupId, anna, 'editor');
+    await ruedi.call(deleteAccount, {});
+    const page = await phoneOf(anna);
+    await page.goto(`/group/${groupId}`);
+    await expect(shown(page, /Would you take it on\? Ask /)).toBeVisible();
+    await expect(control(page, 'Post as the group')).toBeHidden();
+  });
 });

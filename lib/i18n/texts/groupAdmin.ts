@@ -23,7 +23,7 @@ export const groupAdmin = {
     edit: {
       en: 'Edit portrait',
       de: 'Porträt bearbeiten',
-      fr: 'Modifier le portrait',
+      fr: 'Modifier la présentation',
       it: 'Modifica il ritratto',
     },
     editHint: {

@@ -39,6 +39,12 @@ export const groups = {
     it: '{{count}} membri',
   },
   save: { en: 'Save', de: 'Speichern', fr: 'Enregistrer', it: 'Salva' },
+  chooseSomeone: {
+    en: 'Choose someone',
+    de: 'Person wählen',
+    fr: 'Choisir une personne',
+    it: 'Scegli una persona',
+  },
   directory: {
     search: {
       en: 'Search groups',
@@ -93,7 +99,7 @@ export const groups = {
     forum: { en: 'Forum', de: 'Forum', fr: 'Forum', it: 'Forum' },
     agenda: { en: 'Agenda', de: 'Agenda', fr: 'Agenda', it: 'Agenda' },
     members: { en: 'Members', de: 'Mitglieder', fr: 'Membres', it: 'Membri' },
-    portrait: { en: 'Portrait', de: 'Porträt', fr: 'Portrait', it: 'Ritratto' },
+    portrait: { en: 'Portrait', de: 'Porträt', fr: 'À propos', it: 'Ritratto' },
   },
   page: {
     chat: {
@@ -156,6 +162,12 @@ export const groups = {
       fr: 'Publier au nom du groupe',
       it: 'Pubblica come gruppo',
     },
+    toForum: {
+      en: 'Posts for members are in the forum',
+      de: 'Beiträge für Mitglieder stehen im Forum',
+      fr: 'Les publications pour les membres sont dans le forum',
+      it: 'I post per i membri sono nel forum',
+    },
     writeInForum: {
       en: 'Write in the forum',
       de: 'Ins Forum schreiben',
@@ -215,6 +227,34 @@ export const groups = {
       it: 'Perderà il forum, le chat e i suoi posti agli eventi interni.',
     },
   },
+  onlyOwner: {
+    title: {
+      en: 'You are the only owner',
+      de: 'Sie leiten die Gruppe allein',
+      fr: 'Vous êtes l’unique responsable',
+      it: 'Solo lei è responsabile del gruppo',
+    },
+    alone: {
+      en: 'There is no other member to take over. Invite someone, or close the group.',
+      de: 'Es gibt kein anderes Mitglied, das übernehmen kann. Laden Sie jemanden ein oder lösen Sie die Gruppe auf.',
+      fr: 'Aucun autre membre ne peut prendre le relais. Invitez quelqu’un ou dissolvez le groupe.',
+      it: 'Non c’è un altro membro che possa subentrare. Inviti qualcuno o sciolga il gruppo.',
+    },
+  },
+  frozen: {
+    title: {
+      en: 'This group has no owner',
+      de: 'Diese Gruppe hat keine Leitung',
+      fr: 'Ce groupe n’a plus de responsable',
+      it: 'Questo gruppo non ha un responsabile',
+    },
+    hint: {
+      en: 'Until it has one, nobody can join or post in its name. Would you take it on?',
+      de: 'Zurzeit kann niemand beitreten oder in ihrem Namen schreiben. Möchten Sie die Leitung übernehmen?',
+      fr: 'Pour l’instant, personne ne peut y adhérer ni publier en son nom. Voulez-vous le reprendre\u00a0?',
+      it: 'Per ora nessuno può aderire o pubblicare a nome del gruppo. Vuole occuparsene lei?',
+    },
+  },
   contact: {
     title: {
       en: 'Contact person',
@@ -227,6 +267,12 @@ export const groups = {
       de: 'Die ganze Region sieht dieses Mitglied und kann ihm schreiben.',
       fr: 'Toute la région voit ce membre et peut lui écrire.',
       it: 'Tutta la regione vede questo membro e può scrivergli.',
+    },
+    needed: {
+      en: 'This group needs a new contact person',
+      de: 'Diese Gruppe braucht eine neue Kontaktperson',
+      fr: 'Ce groupe a besoin d’une nouvelle personne de contact',
+      it: 'Al gruppo serve una nuova persona di contatto',
     },
     none: {
       en: 'No contact person',

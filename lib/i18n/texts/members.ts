@@ -19,6 +19,18 @@ export const members = {
     fr: 'Essayez le début d’un prénom ou d’un nom.',
     it: 'Provi l’inizio di un nome o di un cognome.',
   },
+  invite: {
+    en: 'Invite members',
+    de: 'Mitglieder einladen',
+    fr: 'Inviter des membres',
+    it: 'Invita membri',
+  },
+  invitation: {
+    en: 'Join “{{name}}” on Tilia, the app for our village. You will find us under Village, then Groups.',
+    de: 'Machen Sie mit bei «{{name}}» auf Tilia, der App für unser Dorf. Sie finden uns unter Dorf, dann Gruppen.',
+    fr: 'Rejoignez «\u00a0{{name}}\u00a0» sur Tilia, l’application de notre village. Vous nous trouverez sous Village, puis Groupes.',
+    it: 'Si unisca a «{{name}}» su Tilia, l’app del nostro paese. Ci trova sotto Paese, poi Gruppi.',
+  },
   options: {
     en: 'Manage {{name}}',
     de: '{{name}} verwalten',
@@ -62,7 +74,7 @@ export const members = {
     admin: {
       en: 'Also manages members, teams and the portrait.',
       de: 'Verwaltet auch Mitglieder, Teams und das Porträt.',
-      fr: 'Gère aussi les membres, les équipes et le portrait.',
+      fr: 'Gère aussi les membres, les équipes et la présentation.',
       it: 'Gestisce anche membri, squadre e ritratto.',
     },
     owner: {

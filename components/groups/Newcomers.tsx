@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { MenuCard } from '@/components/ui/MenuCard';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { isFrozen, type Group } from '@/domain/groups/group';
+import { mayInGroup } from '@/domain/groups/roles';
+import { useAccount } from '@/hooks/useAccount';
+
+import { RequestsRow } from './RequestsRow';
+import { useInviteAction } from './useInviteAction';
+
+/** The ways by which a group grows: any member invites, and admins answer requests. */
+export function Newcomers({ group }: { group: Group }): ReactElement | null {
+  const { user } = useAccount();
+  const invitation = useInviteAction(group);
+  if (isFrozen(group)) return null;
+  return (
+    <MenuCard>
+      {mayInGroup(user, group.id, 'administer') && <RequestsRow groupId={group.id} />}
+      <MenuRow {...invitation} chevron={false} />
+    </MenuCard>
+  );
+}

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PostDrafts } from '@/components/posts/PostDrafts';
+import { PostList } from '@/components/posts/PostList';
+import { Button } from '@/components/ui/Button';
+import type { Group } from '@/domain/groups/group';
+import { mayInGroup } from '@/domain/groups/roles';
+import { useAccount } from '@/hooks/useAccount';
+import { publicPostsSource } from '@/lib/api/groups';
+
+import { useInviteAction } from './useInviteAction';
+import { Vacancy } from './Vacancy';
+
+export function PublicPosts({ group }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const invitation = useInviteAction(group);
+  const isEditor = mayInGroup(user, group.id, 'postAsGroup');
+  const isAlone = group.memberCount === 1;
+  return (
+    <PostList
+      source={publicPostsSource(group, user)}
+      header={
+        <>
+          <Vacancy group={group} />
+          {isEditor && !isAlone && (
+            <Button
+              compact
+              variant="quiet"
+              icon="lock-closed-outline"
+              label={t('groups.page.toForum')}
+              onPress={() => router.setParams({ tab: 'forum' })}
+            />
+          )}
+          <PostDrafts groupId={group.id} />
+        </>
+      }
+      empty={{
+        icon: 'newspaper-outline',
+        title: t('groups.page.noPosts'),
+        hint: t('groups.page.noPostsHint'),
+        action: isAlone && mayInGroup(user, group.id, 'administer') ? invitation : undefined,
+      }}
+    />
+  );
+}
