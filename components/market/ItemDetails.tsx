@@ -10,6 +10,7 @@ import { usePostMark } from '@/hooks/usePostMark';
 
 import { CATEGORY_ICONS } from './categoryIcons';
 import { PriceLine } from './PriceLine';
+import { stateName } from './wording';
 
 export function ItemDetails({ post, item }: { post: Post; item: MarketDetails }): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +22,10 @@ export function ItemDetails({ post, item }: { post: Post; item: MarketDetails })
           { value: 'available', label: t('market.stillWanted') },
           { value: 'sold', label: t('market.found') },
         ] as const)
-      : ITEM_STATES.map((value) => ({ value, label: t(`market.states.${value}`) }));
+      : ITEM_STATES.map((value) => ({
+          value,
+          label: stateName(post.type, { ...item, state: value }),
+        }));
 
   return (
     <>

@@ -18,6 +18,7 @@ import { openPost } from '@/lib/navigation';
 
 import { CATEGORY_ICONS } from './categoryIcons';
 import { ItemBadges } from './ItemBadges';
+import { stateName } from './wording';
 
 export const ItemTile = memo(function ItemTile({ post }: { post: Post }): ReactElement | null {
   const { t } = useTranslation();
@@ -25,7 +26,7 @@ export const ItemTile = memo(function ItemTile({ post }: { post: Post }): ReactE
   const { market } = post;
   if (!market) return null;
   const picture = storePicture(post.imageUrls[0]);
-  const state = market.state !== 'available' && t(`market.states.${market.state}`);
+  const state = market.state !== 'available' && stateName(post.type, market);
 
   return (
     <Card role="article" style={styles.tile}>
@@ -46,7 +47,7 @@ export const ItemTile = memo(function ItemTile({ post }: { post: Post }): ReactE
             />
           )}
           <View style={styles.badges}>
-            <ItemBadges post={post} state={market.state} />
+            <ItemBadges post={post} item={market} />
           </View>
         </View>
         <Column style={styles.texts}>
@@ -56,6 +57,11 @@ export const ItemTile = memo(function ItemTile({ post }: { post: Post }): ReactE
           <Text variant="small" numberOfLines={2}>
             {post.title}
           </Text>
+          {post.authorGroup && (
+            <Text variant="caption" tone="quiet" bold numberOfLines={1}>
+              {post.authorGroup.name}
+            </Text>
+          )}
           <Text variant="caption" tone="quiet" numberOfLines={1}>
             {post.municipalityName}
           </Text>

@@ -14,7 +14,7 @@ export function PriceLine({ post, item }: { post: Post; item: MarketDetails }): 
       <Text variant="title" tone={item.isFree ? 'success' : 'primary'}>
         {priceText(item)}
       </Text>
-      <ItemBadges post={post} state={item.state} />
+      <ItemBadges post={post} item={item} />
     </Row>
   );
 }

@@ -70,3 +70,25 @@ test('a shop’s own page shows the price and state of its items', async ({ vill
   await page.goto(`/group/${shop.id}`);
   await expect(card(page, 'Honey')).toContainText(/12\.50.*Sold/);
 });
+
+test('a customer sees whose item it is, and lands on that shop’s offers', async ({
+  village,
+  phoneOf,
+}) => {
+  const farmer = await village.resident('Vreni');
+  const shop = await foundGroup(farmer, { name: 'Farm shop', kind: 'business' });
+  const offer = { type: 'marketOffer', title: 'Windfalls', authorGroupId: shop.id };
+  const { id } = await publish(farmer, { ...offer, market: { isFree: true, category: 'food' } });
+  await farmer.call(markPost, { postId: id, mark: 'sold' });
+
+  const page = await phoneOf(await village.resident('Anna'));
+  await tap(page, 'Market', 'tab');
+  await expect(card(page, 'Windfalls')).toContainText(/Given away.*Farm shop/);
+  await tap(page, /^Windfalls/, 'link');
+  await tap(page, 'Farm shop', 'link');
+  await expect(control(page, 'Posts', 'tab')).toHaveAttribute('aria-selected', 'true');
+  await expect(control(page, 'Message')).toBeVisible();
+  await expect(control(page, 'Ask to join')).toBeHidden();
+  await tap(page, 'Portrait', 'tab');
+  await expect(control(page, 'Ask to join')).toBeVisible();
+});

@@ -29,10 +29,10 @@ export const market = {
   },
   price: { en: 'Price in CHF', de: 'Preis in CHF', fr: 'Prix en CHF', it: 'Prezzo in CHF' },
   priceHint: {
-    en: 'Leave it empty to agree on a price later.',
-    de: 'Lassen Sie das Feld leer, wenn Sie den Preis später absprechen.',
-    fr: 'Laissez vide pour convenir du prix plus tard.',
-    it: 'Lasci vuoto per concordare il prezzo più tardi.',
+    en: 'For a price per kg or per piece, say so in the title. Leave the price empty to agree on it later.',
+    de: 'Gilt der Preis pro kg oder pro Stück, schreiben Sie das in den Titel. Lassen Sie das Feld leer, wenn Sie den Preis später absprechen.',
+    fr: 'Pour un prix au kilo ou à la pièce, précisez-le dans le titre. Laissez vide pour convenir du prix plus tard.',
+    it: 'Se il prezzo è al kg o al pezzo, lo scriva nel titolo. Lasci vuoto per concordare il prezzo più tardi.',
   },
   category: { en: 'Category', de: 'Kategorie', fr: 'Catégorie', it: 'Categoria' },
   state: { en: 'Mark as', de: 'Markieren als', fr: 'Marquer comme', it: 'Segna come' },
@@ -47,6 +47,7 @@ export const market = {
     fr: 'Toujours recherché',
     it: 'Ancora cercato',
   },
+  givenAway: { en: 'Given away', de: 'Verschenkt', fr: 'Donné', it: 'Regalato' },
   found: { en: 'Found', de: 'Gefunden', fr: 'Trouvé', it: 'Trovato' },
   categories: {
     all: {
