@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CopyCard } from '@/components/forms/CopyCard';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { Text } from '@/components/ui/Text';
 import { useSecretLinks } from '@/hooks/useSecretLinks';
 import { websiteLinks } from '@/lib/api/website';
+import { openWebsite } from '@/lib/openWebsite';
 
 export function WebsiteSetup({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +21,17 @@ export function WebsiteSetup({ groupId }: { groupId: string }): ReactElement {
     <ScrollBody>
       {links ? (
         <>
-          <Text tone="quiet">{t('website.explanation')}</Text>
+          <Banner
+            tone="info"
+            icon="information-circle-outline"
+            title={t('website.condition')}
+            hint={t('website.conditionHint')}
+          />
+          <Button
+            icon="open-outline"
+            label={t('website.open')}
+            onPress={() => openWebsite(links.pageUrl)}
+          />
           {(['iframe', 'calendarUrl', 'rssUrl'] as const).map((kind) => (
             <CopyCard
               key={kind}

@@ -9,6 +9,8 @@ export const WEBSITE_LIMITS = { news: 20, events: 20 };
 export interface WebsiteLinks {
   calendarUrl: string;
   rssUrl: string;
+  /** What the iframe shows. */
+  pageUrl: string;
   iframe: string;
 }
 

@@ -100,6 +100,12 @@ test('the life of a club, from its founding to its closing', async ({ village, p
       const [url] = (await ruedi.getByText(address).textContent()).match(address);
       expect(await (await fetch(url)).text()).toContain('Spring concert');
     }
+    const [website] = await Promise.all([
+      ruedi.context().waitForEvent('page'),
+      tap(ruedi, 'Open the page'),
+    ]);
+    await expect(shown(website, 'Spring concert')).toBeVisible();
+    await website.close();
     await tap(ruedi, 'Back');
   });
 

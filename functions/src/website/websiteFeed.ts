@@ -37,10 +37,12 @@ export const websiteLinks = residentCall(
     const { name } = await readGroup(groupId);
     const key = await feedKeyOf({ kind: 'group', ownerId: groupId }, rotate ?? false);
     const urlOf = (file: string): string => websiteFeed.urlOf(services, key, file);
+    const pageUrl = urlOf(`${user.language}.html`);
     return {
       calendarUrl: urlOf('events.ics'),
       rssUrl: urlOf(`${user.language}.rss`),
-      iframe: iframeFor(urlOf(`${user.language}.html`), name),
+      pageUrl,
+      iframe: iframeFor(pageUrl, name),
     };
   },
 );

@@ -20,6 +20,19 @@ export const website = {
     fr: 'Afficher les adresses',
     it: 'Mostra gli indirizzi',
   },
+  condition: {
+    en: 'The page is empty until you mark a post',
+    de: 'Die Seite ist leer, bis Sie einen Beitrag markieren',
+    fr: 'La page reste vide tant qu’aucune publication n’est marquée',
+    it: 'La pagina resta vuota finché non segna un post',
+  },
+  conditionHint: {
+    en: 'Write or edit a public post as the group, and switch on “Also on our website”.',
+    de: 'Schreiben oder bearbeiten Sie einen öffentlichen Beitrag der Gruppe und schalten Sie «Auch auf unserer Website» ein.',
+    fr: 'Écrivez ou modifiez une publication publique du groupe et activez «\u00a0Aussi sur notre site web\u00a0».',
+    it: 'Scriva o modifichi un post pubblico del gruppo e attivi «Anche sul nostro sito».',
+  },
+  open: { en: 'Open the page', de: 'Seite öffnen', fr: 'Ouvrir la page', it: 'Apri la pagina' },
   iframe: {
     label: {
       en: 'To paste into your website',
