@@ -169,30 +169,6 @@ test('someone who opted out takes no message out of the blue, but one about thei
   await expect(bubble(page, 'I can drive you')).toContainText('Sent');
 });
 
-test('each order keeps its item, and names its sender, for both sides', async ({ phoneOf }) => {
-  const market = { isFree: false, category: 'food' };
-  const orders = Object.entries({ Eggs: '2 of those please', Cheese: 'Is it mild?' });
-  for (const [title, text] of orders) {
-    const { id } = await publish(beat, { type: 'marketOffer', title, market });
-    await page.goto(`/post/${id}`);
-    await tap(page, 'Contact');
-    await expect(control(page, title)).toContainText('About this post');
-    await send(page, text);
-    await expect(control(page, `You: ${text} · About: ${title}`, 'group')).toBeVisible();
-  }
-
-  const seller = await phoneOf(beat);
-  await seller.goto(threadLink(threadId));
-  await send(seller, 'Both are ready');
-  await expect(control(page, 'Beat Muster: Both are ready', 'group')).toBeVisible();
-  for (const [title, text] of orders) {
-    await expect(bubble(seller, text)).toContainText(`About: ${title}`);
-  }
-  await bubble(seller, '2 of those please').click();
-  await tap(seller, 'Show post');
-  await expect(control(seller, 'Eggs', 'heading')).toBeVisible();
-});
-
 test('older messages come on scroll', async () => {
   await chatBetween(beat, anna);
   const start = Date.now() - 100 * HOUR;

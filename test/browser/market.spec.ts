@@ -1,3 +1,4 @@
+import { threadIdOf, threadLink } from '@/domain/chat/thread';
 import { markPost } from '@/functions/src/posts/markPost';
 
 import { foundGroup } from '../support/groups';
@@ -91,4 +92,38 @@ test('a customer sees whose item it is, and lands on that shop’s offers', asyn
   await expect(control(page, 'Ask to join')).toBeHidden();
   await tap(page, 'Portrait', 'tab');
   await expect(control(page, 'Ask to join')).toBeVisible();
+});
+
+test('each order keeps its item, and names its sender, for both sides', async ({
+  village,
+  phoneOf,
+}) => {
+  const [anna, beat] = [await village.resident('Anna'), await village.resident('Beat')];
+  const page = await phoneOf(anna);
+  async function send(phone, text) {
+    await fill(phone, 'Your message', text);
+    await tap(phone, 'Send');
+  }
+
+  const market = { isFree: false, category: 'food' };
+  const orders = Object.entries({ Eggs: '2 of those please', Cheese: 'Is it mild?' });
+  for (const [title, text] of orders) {
+    const { id } = await publish(beat, { type: 'marketOffer', title, market });
+    await page.goto(`/post/${id}`);
+    await tap(page, 'Contact');
+    await expect(control(page, title)).toContainText('About this post');
+    await send(page, text);
+    await expect(control(page, `You: ${text} · About: ${title}`, 'group')).toBeVisible();
+  }
+
+  const seller = await phoneOf(beat);
+  await seller.goto(threadLink(threadIdOf.direct(anna.id, beat.id)));
+  await send(seller, 'Both are ready');
+  await expect(control(page, 'Beat Muster: Both are ready', 'group')).toBeVisible();
+  for (const [title, text] of orders) {
+    await expect(bubble(seller, text)).toContainText(`About: ${title}`);
+  }
+  await bubble(seller, '2 of those please').click();
+  await tap(seller, 'Show post');
+  await expect(control(seller, 'Eggs', 'heading')).toBeVisible();
 });

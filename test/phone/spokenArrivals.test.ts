@@ -1,0 +1,29 @@
+import { renderHook } from '@testing-library/react-native';
+
+import { useSpokenArrivals } from '@/components/chat/useSpokenArrivals';
+import { speak } from '@/lib/device/speech';
+import { i18n } from '@/lib/i18n';
+
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+jest.mock('@/hooks/useAccount', () => ({ useAccount: () => ({ user: { id: 'Anna' } }) }));
+jest.mock('@/hooks/useBlockedIds', () => ({ useBlockedIds: () => ['Sepp'] }));
+jest.mock('@/lib/device/speech');
+
+test('an open chat speaks what arrives once, but nothing old, one’s own or folded away', async () => {
+  await i18n.changeLanguage('en');
+  let rows = [];
+  const { rerender } = renderHook((list) => useSpokenArrivals({ kind: 'group' }, list), {
+    initialProps: { rows, status: 'loading' },
+  });
+  function arrive(name, text) {
+    const message = { authorUserId: name, authorName: name, text, createdAt: rows.length + 1 };
+    rows = [message, ...rows].map((row) => ({ ...row }));
+    rerender({ rows, status: 'live' });
+  }
+
+  arrive('Beat', 'From yesterday');
+  arrive('Beat', 'Are you coming?');
+  arrive('Anna', 'Yes');
+  arrive('Sepp', 'Me too');
+  expect(speak.mock.calls).toEqual([['Beat: Are you coming?']]);
+});
