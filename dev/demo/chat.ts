@@ -10,13 +10,20 @@ import { chatBetween, say } from './messages';
 type Line = [speaker: DemoPerson, text: string, ...picture: SceneName[]];
 
 /** Everyone has read as far as their own last line. */
-async function talk(demo: Demo, threadId: string, ago: number, lines: Line[]): Promise<void> {
+async function talk(
+  demo: Demo,
+  threadId: string,
+  ago: number,
+  lines: Line[],
+  topicId?: string,
+): Promise<void> {
   const { services, people, pictures } = demo;
   for (const [index, [speaker, text, ...scenes]] of lines.entries()) {
     const sender = people[speaker];
     const [imageUrl] = await pictures(sender, ...scenes);
     const at = services.now() - ago + index * 3 * MINUTE;
-    await say(services, sender, { threadId, text, imageUrl, at });
+    const postId = index === 0 && topicId;
+    await say(services, sender, { ...(postId && { postId }), threadId, text, imageUrl, at });
     await chatStates()
       .doc(sender.id)
       .set({ seen: { [threadId]: index + 1 } }, { merge: true });
@@ -39,10 +46,16 @@ export async function seedChat(demo: Demo): Promise<void> {
     ['claudia', 'Mache ich. Sie liegen mit Ihrem Namen im Kühlschrank.'],
     ['anna', 'Merci vielmal!'],
   ]);
-  await talk(demo, await chatBetween(anna, arta, 'handyhilfe'), 2 * DAY, [
-    ['anna', 'Mein Vater hat ein neues Handy. Hätten Sie einmal eine Stunde Zeit für ihn?'],
-    ['arta', 'Gern! Passt es ihm am Samstagvormittag?'],
-  ]);
+  await talk(
+    demo,
+    await chatBetween(anna, arta, 'handyhilfe'),
+    2 * DAY,
+    [
+      ['anna', 'Mein Vater hat ein neues Handy. Hätten Sie einmal eine Stunde Zeit für ihn?'],
+      ['arta', 'Gern! Passt es ihm am Samstagvormittag?'],
+    ],
+    'handyhilfe',
+  );
   await talk(demo, await chatBetween(arta, ruedi), 2 * HOUR, [
     [
       'arta',

@@ -121,9 +121,9 @@ test('each order keeps its item, and names its sender, for both sides', async ({
   await send(seller, 'Both are ready');
   await expect(control(page, 'Beat Muster: Both are ready', 'group')).toBeVisible();
   for (const [title, text] of orders) {
-    await expect(bubble(seller, text)).toContainText(`About: ${title}`);
+    await expect(card(seller, text)).toContainText(`About: ${title}`);
   }
-  await bubble(seller, '2 of those please').click();
+  await card(seller, '2 of those please').click();
   await tap(seller, 'Show post');
   await expect(control(seller, 'Eggs', 'heading')).toBeVisible();
 });

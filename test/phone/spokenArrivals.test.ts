@@ -2,15 +2,16 @@ import { renderHook } from '@testing-library/react-native';
 
 import { useSpokenArrivals } from '@/components/chat/useSpokenArrivals';
 import { speak } from '@/lib/device/speech';
-import { i18n } from '@/lib/i18n';
+import { showLanguage, startTranslations } from '@/lib/i18n';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
 jest.mock('@/hooks/useAccount', () => ({ useAccount: () => ({ user: { id: 'Anna' } }) }));
 jest.mock('@/hooks/useBlockedIds', () => ({ useBlockedIds: () => ['Sepp'] }));
 jest.mock('@/lib/device/speech');
 
-test('an open chat speaks what arrives once, but nothing old, one’s own or folded away', async () => {
-  await i18n.changeLanguage('en');
+test('an open chat speaks what arrives once, but nothing old, one’s own or folded away', () => {
+  startTranslations();
+  showLanguage('en');
   let rows = [];
   const { rerender } = renderHook((list) => useSpokenArrivals({ kind: 'group' }, list), {
     initialProps: { rows, status: 'loading' },
