@@ -18,14 +18,14 @@ export function PublicPosts({ group }: { group: Group }): ReactElement {
   const { user } = useAccount();
   const invitation = useInviteAction(group);
   const isEditor = mayInGroup(user, group.id, 'postAsGroup');
-  const isAlone = group.memberCount === 1;
+  const runsItAlone = group.memberCount === 1 && mayInGroup(user, group.id, 'administer');
   return (
     <PostList
       source={publicPostsSource(group, user)}
       header={
         <>
           <Vacancy group={group} />
-          {isEditor && !isAlone && (
+          {isEditor && (
             <Button
               compact
               variant="quiet"
@@ -41,7 +41,7 @@ export function PublicPosts({ group }: { group: Group }): ReactElement {
         icon: 'newspaper-outline',
         title: t('groups.page.noPosts'),
         hint: t('groups.page.noPostsHint'),
-        action: isAlone && mayInGroup(user, group.id, 'administer') ? invitation : undefined,
+        action: runsItAlone ? invitation : undefined,
       }}
     />
   );

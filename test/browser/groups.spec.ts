@@ -260,7 +260,7 @@ test('an admin learns why the website’s page is empty, and opens it', async ({
   const page = await phoneOf(ruedi);
   await page.goto(`/group/${id}/website`);
   await tap(page, 'Show the addresses');
-  await expect(shown(page, 'The page is empty until you mark a post')).toBeVisible();
+  await expect(shown(page, 'The page stays empty until you mark a post')).toBeVisible();
   await tap(page, 'Open the page');
   await expect(shown(page, 'Nothing new at the moment.')).toBeVisible();
 });

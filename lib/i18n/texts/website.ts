@@ -21,8 +21,8 @@ export const website = {
     it: 'Mostra gli indirizzi',
   },
   condition: {
-    en: 'The page is empty until you mark a post',
-    de: 'Die Seite ist leer, bis Sie einen Beitrag markieren',
+    en: 'The page stays empty until you mark a post',
+    de: 'Die Seite bleibt leer, bis Sie einen Beitrag markieren',
     fr: 'La page reste vide tant qu’aucune publication n’est marquée',
     it: 'La pagina resta vuota finché non segna un post',
   },
