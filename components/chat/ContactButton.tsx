@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { mayManage, type Post } from '@/domain/posts/post';
+import { hasAuthor, mayManage, type Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/useAccount';
 
 import { MessageButton } from './MessageButton';
@@ -10,7 +10,6 @@ import { MessageButton } from './MessageButton';
 export function ContactButton({ post }: { post: Post }): ReactElement | null {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const hasAuthor = post.authorGroupId !== null || post.authorUserId !== null;
-  if (post.section === 'feed' || !hasAuthor || mayManage(user, post)) return null;
+  if (post.section === 'feed' || !hasAuthor(post) || mayManage(user, post)) return null;
   return <MessageButton postId={post.id} label={t('chat.contact')} />;
 }

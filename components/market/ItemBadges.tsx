@@ -21,7 +21,7 @@ export function ItemBadges({ post, item }: { post: Post; item: MarketDetails }):
       {item.state !== 'available' && (
         <StatusPill
           tone={item.state === 'sold' ? 'danger' : 'warm'}
-          label={stateName(post.type, item)}
+          label={stateName(post, item)}
         />
       )}
     </Row>

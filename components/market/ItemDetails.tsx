@@ -24,7 +24,7 @@ export function ItemDetails({ post, item }: { post: Post; item: MarketDetails })
         ] as const)
       : ITEM_STATES.map((value) => ({
           value,
-          label: stateName(post.type, { ...item, state: value }),
+          label: stateName(post, { ...item, state: value }),
         }));
 
   return (

@@ -26,7 +26,7 @@ export const ItemTile = memo(function ItemTile({ post }: { post: Post }): ReactE
   const { market } = post;
   if (!market) return null;
   const picture = storePicture(post.imageUrls[0]);
-  const state = market.state !== 'available' && stateName(post.type, market);
+  const state = market.state !== 'available' && stateName(post, market);
 
   return (
     <Card role="article" style={styles.tile}>

@@ -99,6 +99,10 @@ export function mayManage(user: User, post: Post): boolean {
   return authorGroupId ? mayInGroup(user, authorGroupId, 'postAsGroup') : authorUserId === user.id;
 }
 
+export function hasAuthor({ authorGroupId, authorUserId }: Post): boolean {
+  return authorGroupId !== null || authorUserId !== null;
+}
+
 export function postLink(postId: string): `/post/${string}` {
   return `/post/${postId}`;
 }

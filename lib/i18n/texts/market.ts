@@ -10,7 +10,7 @@ export const market = {
   emptyHint: {
     en: 'Pass something on instead of throwing it away.',
     de: 'Geben Sie etwas weiter, statt es wegzuwerfen.',
-    fr: 'Transmettez un objet au lieu de le jeter.',
+    fr: 'Vendez ou donnez un objet au lieu de le jeter.',
     it: 'Ceda qualcosa invece di buttarlo.',
   },
   add: {
@@ -48,6 +48,7 @@ export const market = {
     it: 'Ancora cercato',
   },
   givenAway: { en: 'Given away', de: 'Verschenkt', fr: 'Donné', it: 'Regalato' },
+  withdrawn: { en: 'Withdrawn', de: 'Zurückgezogen', fr: 'Retiré', it: 'Ritirato' },
   found: { en: 'Found', de: 'Gefunden', fr: 'Trouvé', it: 'Trovato' },
   categories: {
     all: {
