@@ -11,6 +11,7 @@ import { tellOnce } from '../events/tellOnce';
 import { whenOf } from '../events/when';
 import { announce } from '../notifications/announce';
 import { aboutPost } from '../posts/notices';
+import { responsibleFor } from '../posts/responsible';
 
 const HEADLINES = {
   promoted: {
@@ -60,9 +61,12 @@ export function tellHelpers(
   }
 }
 
-export function tellOrganiserOfGap(post: EventPost, shift: Shift, { tx, actorId }: Cause): void {
-  // The author stands for whoever is responsible for the event.
-  const organiserId = post.authorUserId;
+export async function tellOrganiserOfGap(
+  post: EventPost,
+  shift: Shift,
+  { tx, actorId }: Cause,
+): Promise<void> {
+  const organiserId = await responsibleFor(tx, post);
   if (!organiserId) return;
   announce(tx, shiftNotice(post, shift, 'withdrawn', actorId), { userIds: [organiserId] });
 }

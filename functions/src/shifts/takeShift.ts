@@ -49,7 +49,7 @@ export const takeShift = residentCall(
       });
       const cause = { tx, actorId: user.id, now };
       changeEvent(post, { ...post.event, ...roster }, cause);
-      if (placesLeft(shift) > placesLeft(before)) tellOrganiserOfGap(post, shift, cause);
+      if (placesLeft(shift) > placesLeft(before)) await tellOrganiserOfGap(post, shift, cause);
       return { state };
     });
   },
