@@ -1,9 +1,9 @@
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
+import { dotted } from '@/domain/dotted';
 import { onReturn } from '@/lib/device/foreground';
 import { useNetwork } from '@/lib/device/network';
-import { dotted } from '@/domain/dotted';
 import { openLink } from '@/lib/navigation';
 import { resumePush } from '@/lib/push';
 import { services } from '@/lib/services';

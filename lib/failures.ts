@@ -1,7 +1,7 @@
+import { dotted } from '@/domain/dotted';
 import { isRefusalCode, Refusal, type RefusalCode, type RefusalDetails } from '@/domain/refusal';
 import { useNetwork } from '@/lib/device/network';
 import { i18n } from '@/lib/i18n';
-import { dotted } from '@/domain/dotted';
 import { services } from '@/lib/services';
 import { confirm, type Question } from '@/lib/stores/dialog';
 import { showToast } from '@/lib/stores/toast';

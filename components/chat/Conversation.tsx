@@ -7,6 +7,7 @@ import { ConnectionNote } from '@/components/lists/ConnectionNote';
 import { NoRows } from '@/components/lists/NoRows';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { isFoldedAway, type Thread } from '@/domain/chat/thread';
+import { dotted } from '@/domain/dotted';
 import { useAccount } from '@/hooks/useAccount';
 import { useBlockedIds } from '@/hooks/useBlockedIds';
 import { useMarkAsRead } from '@/hooks/useMarkAsRead';
@@ -14,7 +15,6 @@ import { useMessages, type ShownMessage } from '@/hooks/useMessages';
 import { useNow } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
 import { formatMoment } from '@/lib/i18n/dates';
-import { dotted } from '@/domain/dotted';
 
 import { asChatItems, chatTheme, entryOf } from './chatLibrary';
 import { MessageEntry } from './MessageEntry';

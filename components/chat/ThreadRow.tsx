@@ -14,10 +14,10 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { partnerIn, threadLink, type Thread } from '@/domain/chat/thread';
+import { dotted } from '@/domain/dotted';
 import { useAccount } from '@/hooks/useAccount';
 import { useBlockedIds } from '@/hooks/useBlockedIds';
 import { useNow } from '@/hooks/useNow';
-import { dotted } from '@/domain/dotted';
 import { storePicture } from '@/lib/media';
 
 import { previewOf, timeOrDay, titleOf } from './wording';

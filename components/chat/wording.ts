@@ -1,10 +1,10 @@
 import type { User } from '@/domain/accounts/user';
 import type { Message } from '@/domain/chat/message';
 import { isFoldedAway, partnerIn, type Thread } from '@/domain/chat/thread';
+import { dotted } from '@/domain/dotted';
 import { dayOf } from '@/domain/events/days';
 import { i18n } from '@/lib/i18n';
 import { formatMoment } from '@/lib/i18n/dates';
-import { dotted } from '@/domain/dotted';
 import { nameOf } from '@/lib/i18n/names';
 
 export function titleOf(thread: Thread, reader: User): string {

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { radius } from '@/constants/theme';
+import { dotted } from '@/domain/dotted';
 import { useTheme } from '@/hooks/useTheme';
 import { formatMoment } from '@/lib/i18n/dates';
-import { dotted } from '@/domain/dotted';
 
 const MAX_DOTS = 3;
 /** Any larger, and the numbers of a week would run into each other. */

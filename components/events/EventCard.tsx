@@ -9,10 +9,10 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { dotted } from '@/domain/dotted';
 import type { EventPost } from '@/domain/events/eventPost';
 import { isForGroups } from '@/domain/posts/addressing';
 import { useAttendance } from '@/hooks/useAttendance';
-import { dotted } from '@/domain/dotted';
 import { nameOf } from '@/lib/i18n/names';
 import { openPost } from '@/lib/navigation';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/ui/Column';
 import { Fact } from '@/components/ui/Fact';
+import { dotted } from '@/domain/dotted';
 import type { SeriesDetails } from '@/domain/series/series';
 import type { Attending } from '@/hooks/useAttendance';
-import { dotted } from '@/domain/dotted';
 import { formatTimes } from '@/lib/i18n/eventTimes';
 
 interface Props {

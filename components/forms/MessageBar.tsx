@@ -9,10 +9,10 @@ import { inputColors } from '@/components/ui/inputColors';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { radius, sizes, spacing, typography } from '@/constants/theme';
+import { dotted } from '@/domain/dotted';
 import { lengthOf, tidy } from '@/domain/text';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useTheme } from '@/hooks/useTheme';
-import { dotted } from '@/domain/dotted';
 
 interface Props {
   label: string;

@@ -9,8 +9,8 @@ import { inputColors } from '@/components/ui/inputColors';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { radius, sizes, spacing } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
 import { dotted } from '@/domain/dotted';
+import { useTheme } from '@/hooks/useTheme';
 
 import { ChoiceSheet } from './ChoiceSheet';
 

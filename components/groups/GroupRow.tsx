@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { groupLink, type Group } from '@/domain/groups/group';
 import { dotted } from '@/domain/dotted';
+import { groupLink, type Group } from '@/domain/groups/group';
 import { storePicture } from '@/lib/media';
 
 import { GROUP_LOOKS } from './looks';

@@ -6,10 +6,10 @@ import { Column } from '@/components/ui/Column';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { dotted } from '@/domain/dotted';
 import { useAccount } from '@/hooks/useAccount';
 import { useLiveList } from '@/hooks/useLiveList';
 import { teamsSource } from '@/lib/api/groups';
-import { dotted } from '@/domain/dotted';
 import { newId } from '@/lib/ids';
 
 import { TeamNameSheet } from './TeamNameSheet';

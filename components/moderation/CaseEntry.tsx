@@ -7,8 +7,8 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
-import { formatMoment } from '@/lib/i18n/dates';
 import { dotted } from '@/domain/dotted';
+import { formatMoment } from '@/lib/i18n/dates';
 
 interface Props {
   icon: IconName;

@@ -11,10 +11,10 @@ import { RowTexts } from '@/components/ui/RowTexts';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
+import { dotted } from '@/domain/dotted';
 import { caseLink, type Case } from '@/domain/moderation/case';
 import { useNow } from '@/hooks/useNow';
 import { formatAge } from '@/lib/i18n/dates';
-import { dotted } from '@/domain/dotted';
 import { nameOf } from '@/lib/i18n/names';
 
 import { CaseStanding, useStanding } from './CaseStanding';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { PictureGrid } from '@/components/ui/PictureGrid';
 import { Text } from '@/components/ui/Text';
-import type { Evidence } from '@/domain/moderation/report';
 import { dotted } from '@/domain/dotted';
+import type { Evidence } from '@/domain/moderation/report';
 import { storePicture } from '@/lib/media';
 
 /** Links stay plain text here, since they may be what was reported. */

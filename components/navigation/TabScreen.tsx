@@ -5,9 +5,9 @@ import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { SearchButton } from '@/components/search/SearchButton';
 import { Screen } from '@/components/ui/Screen';
+import { dotted } from '@/domain/dotted';
 import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/useAccount';
-import { dotted } from '@/domain/dotted';
 
 /** The frame that every tab shares. */
 export function TabScreen({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {

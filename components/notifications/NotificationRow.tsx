@@ -11,6 +11,7 @@ import { StatusPill } from '@/components/ui/StatusPill';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
+import { dotted } from '@/domain/dotted';
 import {
   detailIn,
   type Notification,
@@ -19,7 +20,6 @@ import {
 import { useAccount } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
 import { formatAge } from '@/lib/i18n/dates';
-import { dotted } from '@/domain/dotted';
 import { openLink } from '@/lib/navigation';
 
 const LOOKS: Record<NotificationCategory, { icon: IconName; tone: Tone }> = {

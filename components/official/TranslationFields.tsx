@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { FormText } from '@/components/forms/FormText';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { dotted } from '@/domain/dotted';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/domain/language';
 import { POST_LIMITS } from '@/domain/posts/calls';
 import type { ComposerPart } from '@/hooks/useComposer';
 import { useField } from '@/hooks/useField';
-import { dotted } from '@/domain/dotted';
 
 import { StaleWordingNote } from './StaleWordingNote';
 

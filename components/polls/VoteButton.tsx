@@ -7,9 +7,9 @@ import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/theme';
+import { dotted } from '@/domain/dotted';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useTheme } from '@/hooks/useTheme';
-import { dotted } from '@/domain/dotted';
 
 interface Props {
   label: string;

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Seal } from '@/components/official/Seal';
 import { AuthorLine } from '@/components/people/AuthorLine';
+import { dotted } from '@/domain/dotted';
 import { isForGroups } from '@/domain/posts/addressing';
 import type { Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/useAccount';
-import { dotted } from '@/domain/dotted';
 
 import { TypePill } from './TypePill';
 

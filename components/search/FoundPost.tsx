@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { POST_LOOKS } from '@/components/posts/looks';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { dotted } from '@/domain/dotted';
 import { wordingIn } from '@/domain/official/alert';
 import type { Post } from '@/domain/posts/post';
 import { currentLanguage } from '@/lib/i18n';
 import { formatMoment } from '@/lib/i18n/dates';
-import { dotted } from '@/domain/dotted';
 import { priceText } from '@/lib/i18n/prices';
 import { openPost } from '@/lib/navigation';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuRow } from '@/components/ui/MenuRow';
+import { dotted } from '@/domain/dotted';
 import type { EventPost } from '@/domain/events/eventPost';
 import { placesLeft } from '@/domain/events/places';
 import { openShifts } from '@/domain/shifts/gaps';
-import { dotted } from '@/domain/dotted';
 import { openPost } from '@/lib/navigation';
 
 const EXAMPLES = 4;

@@ -5,9 +5,9 @@ import { Column } from '@/components/ui/Column';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { dotted } from '@/domain/dotted';
 import type { Duty } from '@/domain/shifts/duties';
 import { useNow } from '@/hooks/useNow';
-import { dotted } from '@/domain/dotted';
 import { formatTimes } from '@/lib/i18n/eventTimes';
 import { openPost } from '@/lib/navigation';
 

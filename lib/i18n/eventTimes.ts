@@ -1,9 +1,9 @@
+import { dotted } from '@/domain/dotted';
 import { dayOf, lastMomentOf } from '@/domain/events/days';
 import type { EventDetails } from '@/domain/events/event';
 
 import { i18n } from '.';
 import { formatMoment } from './dates';
-import { dotted } from '@/domain/dotted';
 
 type Times = Pick<EventDetails, 'startsAt' | 'endsAt'> & { allDay?: boolean };
 

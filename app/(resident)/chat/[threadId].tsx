@@ -10,11 +10,11 @@ import { titleOf } from '@/components/chat/wording';
 import { PendingScreen } from '@/components/lists/PendingScreen';
 import { Screen } from '@/components/ui/Screen';
 import { isMuted } from '@/domain/chat/chatState';
+import { dotted } from '@/domain/dotted';
 import { useAccount } from '@/hooks/useAccount';
 import { useChatState } from '@/hooks/useChats';
 import { useLiveDocument } from '@/hooks/useLiveDocument';
 import { threadSource } from '@/lib/api/chat';
-import { dotted } from '@/domain/dotted';
 import { goBack } from '@/lib/navigation';
 
 export default function ThreadScreen(): ReactElement {
