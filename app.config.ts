@@ -41,7 +41,7 @@ const config: ExpoConfig = {
   name: 'Tilia',
   slug: 'tilia',
   scheme: 'tilia',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
