@@ -15,8 +15,7 @@ import { endpointNamed } from '../support/validCalls';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('@react-native-community/netinfo', () => ({ configure() {}, addEventListener() {} }));
-jest.mock('@/lib/i18n', () => ({}));
-jest.mock('@/lib/stores/toast', () => ({}));
+jest.mock('@/lib/i18n', () => ({ i18n: { t: (key) => key } }));
 jest.mock('@/lib/api/call', () => ({ ...jest.requireActual('@/lib/api/call'), call: jest.fn() }));
 
 const POSTS_FILE = 'accounts/anna/drafts/posts.json';

@@ -1,3 +1,5 @@
+import 'react-native-gesture-handler/jestSetup';
+
 import { NativeModules } from 'react-native';
 
 // Stand-ins for what is native code on a phone. Everything above them is the real thing.
