@@ -76,6 +76,8 @@ export interface Post extends Byline, PostDetails {
   onWebsite: boolean;
   /** Only on a date that came from a calendar file. */
   origin?: Origin;
+  /** Digests of its description and place in that file. Any other text was typed by an editor. */
+  fileTexts?: string[];
   title: string;
   body: string;
   imageUrls: string[];

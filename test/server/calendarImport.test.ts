@@ -1,3 +1,5 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 import { calendarFile } from '@/dev/demo/calendarFiles';
 import { MAX_CALENDAR_BYTES } from '@/domain/calendarImport/limits';
 import { readOwnEvents } from '@/functions/src/calendarImport/agenda';
@@ -189,6 +191,20 @@ test('what an editor changed, cancelled or deleted by hand outlasts the next imp
   await send([concert, { ...outing, title: 'Long outing' }, meeting], { readers: PUBLIC });
   expect(await standing()).toEqual(['Gala']);
   expect((await agenda())[0]).toMatchObject({ ...PUBLIC, event });
+});
+
+test.each([
+  ['knows what the file said', {}, undefined],
+  ['does not, and gets new readers', { fileTexts: FieldValue.delete() }, PUBLIC],
+])('a text taken out of the file goes from a date that %s', async (_, stored, readers) => {
+  await send([{ ...concert, lines: ['DESCRIPTION:Door code 4711', 'LOCATION:Cellar'] }]);
+  const [{ id }] = await agenda();
+  await posts()
+    .doc(id)
+    .update({ id, ...stored });
+
+  await send([concert], readers);
+  expect(await agenda()).toMatchObject([{ body: '', event: { place: '' } }]);
 });
 
 test('what an editor added stays when the file changes the date and says nothing of it', async () => {

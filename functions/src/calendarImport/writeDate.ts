@@ -17,6 +17,7 @@ import type { Authorship } from '../posts/authorship';
 import { buildPost } from '../posts/buildPost';
 import { indexPost } from '../search/entries';
 import { reviewCards } from '../series/reviewCards';
+import { fileTextsOf, withEdits } from './edits';
 import type { Step } from './plan';
 
 export interface Importing extends ResidentContext, Authorship {
@@ -37,6 +38,7 @@ export function writeDate(step: Step, before: Post | undefined, importing: Impor
   const post: ImportedPost = {
     ...built,
     origin,
+    ...(before?.origin.version !== origin.version && { fileTexts: fileTextsOf(step) }),
     event,
     inFeed: false,
     inHelp: needsHelp(event, now),
@@ -70,19 +72,6 @@ function inputFor(
     visibility,
     onWebsite,
     municipalityId: visibility === 'municipality' ? homeOfAuthor(user, groupId) : null,
-  };
-}
-
-/** What editors typed stays while the file leaves the date alone, and wherever it says nothing. */
-function withEdits({ date, origin }: Step, before: ImportedPost): Step['date'] {
-  const edited = { ...before.event, title: before.title, description: before.body };
-  if (before.origin.version === origin.version) return edited;
-  return {
-    ...date,
-    // The group's name stands in for a missing title.
-    title: date.title === before.authorGroup?.name ? edited.title : date.title,
-    description: date.description || edited.description,
-    place: date.place || edited.place,
   };
 }
 
