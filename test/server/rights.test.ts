@@ -266,4 +266,14 @@ describe('what someone leaves behind', () => {
       { headline: { en: 'An event was cancelled' }, actorId: null },
     ]);
   });
+
+  test('the notice of a host’s comment goes, since it names them', async () => {
+    const party = await publishEvent(zora, nextWeek());
+    await answer(beat, party);
+    await zora.call(saveComment, { id: party.id, postId: party.id, body: 'Bring a chair' });
+    expect(await server.pushesTo(beat)).toEqual([expect.stringContaining('Zora')]);
+    await zora.call(deleteAccount, {});
+    await server.runJobs();
+    expect(JSON.stringify(await readAll(notifications.of(beat.id)))).not.toContain('Zora');
+  });
 });

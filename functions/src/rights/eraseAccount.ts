@@ -33,13 +33,13 @@ const deleteOwnDocuments: Stage = ({ userId }, { tx }) =>
     blocks.all().where('id', '==', userId),
   ]);
 
-/** News of an event names nobody, and people still need to know that it has moved or is off. */
+/** Dated news of an event names nobody, and people still need to know that it has moved or is off. */
 const withdrawNotices: Stage = async ({ userId }, { tx }) => {
   const caused = await tx.query(
     notifications.all().where('actorId', '==', userId).limit(STEP_SIZE),
   );
   for (const notice of caused) {
-    if (notice.data().category === 'events') tx.update(notice.ref, { actorId: null });
+    if (notice.data().when) tx.update(notice.ref, { actorId: null });
     else tx.delete(notice.ref);
   }
   return caused.length === STEP_SIZE;
