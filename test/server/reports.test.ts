@@ -83,6 +83,13 @@ test('a worse message and the profile join the open report, and the moderator he
   expect(await server.pushesTo(marco)).toContain('Something was added to a report');
 });
 
+test('a moderator is not notified of a report about themselves', async () => {
+  const mona = await moderatorOf(village, 'Mona');
+  await report(reporters[0], targetOf('user', mona));
+  expect(await server.pushesTo(mona)).toEqual([]);
+  expect(await server.pushesTo(marco)).toHaveLength(1);
+});
+
 test('a report takes only so many additions, and after its review a new one begins', async () => {
   const remo = await village.resident('Remo');
   for (let count = 0; count <= MODERATION_LIMITS.additions; count += 1) {

@@ -13,12 +13,14 @@ import { HIDDEN, REVIEWED, TO_MODERATORS, UNDER_REVIEW, UPHELD } from './headlin
 const ANONYMOUS = { category: 'essential', actorId: null, postId: null } as const;
 
 export function tellModerators(
-  { id, audiences, municipalityName }: Case,
+  { id, audiences, municipalityName, authorUserId }: Case,
   news: keyof typeof TO_MODERATORS,
   { tx }: Change,
 ): void {
   const notice = { headline: TO_MODERATORS[news], detail: municipalityName, link: caseLink(id) };
-  announce(tx, { ...ANONYMOUS, ...notice }, { audiences });
+  // The moment of a report could tell a reported moderator who made it.
+  const exceptIds = authorUserId ? [authorUserId] : [];
+  announce(tx, { ...ANONYMOUS, ...notice }, { audiences, exceptIds });
 }
 
 /** The verdict concerns only the author, so this leads to the rules by which it was reached. */
