@@ -1,6 +1,7 @@
 import { threadIdOf } from '@/domain/chat/thread';
 import { openChat } from '@/functions/src/chat/openChat';
 import { saveComment } from '@/functions/src/comments/saveComment';
+import { profiles } from '@/functions/src/core/collections';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
 import { saveGroup } from '@/functions/src/groups/saveGroup';
 import { deleteAccount } from '@/functions/src/rights/deleteAccount';
@@ -60,6 +61,12 @@ test('an app that names the former editor reaches the contact person too', async
   await change(editor, 'leave');
   const { threadId } = await customer.call(openChat, { userId: editor.id, postId });
   expect(threadId).toBe(threadIdOf.direct(customer.id, contact.id));
+});
+
+test('someone who opted out gets no chat about what another person wrote', async () => {
+  await change(editor, 'leave');
+  await profiles().doc(contact.id).update({ directoryOptOut: true });
+  expect(await refusalOf(customer.call(openChat, { postId }))).toBe('takesNoMessages');
 });
 
 test('a customer is told when nobody is left to write to', async () => {

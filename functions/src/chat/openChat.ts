@@ -17,7 +17,7 @@ export const openChat = residentCall(
   (request, { user, services }) =>
     transact(async (tx) => {
       const { postId = null } = request;
-      const userId = await whomToWrite(tx, request, user);
+      const { userId, isAuthor } = await whomToWrite(tx, request, user);
       refuseUnless(userId !== user.id, 'invalidInput', 'userId');
       const ref = threads().doc(threadIdOf.direct(user.id, userId));
       const [before, other, block] = await Promise.all([
@@ -26,7 +26,7 @@ export const openChat = residentCall(
         tx.get(blocks.of(userId).doc(user.id)),
       ]);
       refuseUnless(other?.regionId === user.regionId, 'notInRegion');
-      const isExpected = !other.directoryOptOut || postId || before?.messageCount;
+      const isExpected = !other.directoryOptOut || isAuthor || before?.messageCount;
       // One answer for both, so that nobody learns that they were blocked.
       refuseUnless(isExpected && !block, 'takesNoMessages');
 
@@ -47,14 +47,14 @@ async function whomToWrite(
   tx: Transaction,
   { userId, postId }: ChatRequest,
   reader: User,
-): Promise<string> {
+): Promise<{ userId: string; isAuthor: boolean }> {
   if (!postId) {
     refuseUnless(userId, 'invalidInput', 'userId');
-    return userId;
+    return { userId, isAuthor: false };
   }
   const post = await readOpenPost(tx, postId, reader);
   refuseUnless(post.section !== 'feed' && (!userId || userId === post.authorUserId), 'forbidden');
   const responsibleId = await responsibleFor(tx, post);
   refuseUnless(responsibleId, 'takesNoMessages');
-  return responsibleId;
+  return { userId: responsibleId, isAuthor: responsibleId === post.authorUserId };
 }
