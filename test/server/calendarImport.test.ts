@@ -130,6 +130,19 @@ test('a member hears once of an import that moves many entries', async () => {
   expect(server.pushes[0].payload.body).toMatch(/^Meeting · .*24 March · 2 dates in all$/);
 });
 
+test('signing up for one moved entry does not keep a member from hearing of another', async () => {
+  await send([outing, meeting]);
+  const { id: postId } = (await agenda()).find(({ title }) => title === 'Outing');
+  await member.call(answerEvent, { postId, going: true });
+  await send([
+    { ...outing, day: march(25) },
+    { ...meeting, day: march(24) },
+  ]);
+  await server.runJobs();
+  const subjects = server.pushes.map(({ payload }) => payload.body.split(' · ')[0]);
+  expect(subjects.sort()).toEqual(['Meeting', 'Outing']);
+});
+
 test('a file’s own cancellation cancels a known date, and adds no unknown one', async () => {
   await send([concert, outing]);
   const lines = ['STATUS:CANCELLED'];

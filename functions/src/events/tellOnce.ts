@@ -33,13 +33,18 @@ export function tellOfChange(tx: Transaction, post: EventPost, notice: Notice): 
 
 /** Those who signed up hear of their own first date, and a group's other members of its first. */
 function tellOfAll(tx: Transaction, changes: Change[]): void {
-  const exceptIds = [...new Set(changes.flatMap(({ post }) => everyoneConcerned(post.event)))];
   const toldGroups = new Set<string>();
   for (const { post, notice } of changes.sort((one, other) => byStart(one.post, other.post))) {
     const dated = { ...notice, when: whenOf(post.event, changes.length) };
     tellOnce(tx, post, dated, everyoneConcerned(post.event));
     const audiences = post.audiences.filter((key) => isGroupAudience(key) && !toldGroups.has(key));
     audiences.forEach((key) => toldGroups.add(key));
-    announce(tx, dated, { audiences, exceptIds });
+    if (audiences.length > 0)
+      announce(tx, dated, { audiences, exceptIds: signedUpForKin(post, changes) });
   }
+}
+
+function signedUpForKin(date: EventPost, changes: Change[]): string[] {
+  const kin = changes.filter(({ post }) => kinOf(post) === kinOf(date));
+  return [...new Set(kin.flatMap(({ post }) => everyoneConcerned(post.event)))];
 }
