@@ -5,5 +5,5 @@ export function atPlace(name: string): string {
 
 /** "lundi 1er février": only the first day of a month is an ordinal. */
 export function withOrdinalFirst(date: string): string {
-  return date.replace(/\b1(?= )/, '1er');
+  return date.replace(/\b1(?=\s)/g, '1er');
 }

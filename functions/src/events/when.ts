@@ -26,5 +26,7 @@ function timesIn(language: Language, times: EventTimes): string {
     month: 'long',
     ...(!times.allDay && { hour: '2-digit', minute: '2-digit' }),
   }).formatRange(times.startsAt, times.allDay ? lastMomentOf(times) : times.endsAt);
-  return language === 'fr' ? withOrdinalFirst(text) : text;
+  // In an Italian range of days, Intl writes "sabato 01".
+  const unpadded = text.replace(/ 0(?=\d\s)/g, ' ');
+  return language === 'fr' ? withOrdinalFirst(unpadded) : unpadded;
 }

@@ -1,4 +1,4 @@
-import type { Language, Translated } from '@/domain/language';
+import { inEveryLanguage, type Translated } from '@/domain/language';
 import { wordingIn } from '@/domain/official/alert';
 import type { Post } from '@/domain/posts/post';
 
@@ -26,7 +26,5 @@ export function updateHeadline(post: Post): Translated {
 }
 
 function titleBehind(lead: Translated, post: Post): Translated {
-  const inThe = (language: Language): string =>
-    `${lead[language]} ${wordingIn(language, post).title}`;
-  return { en: inThe('en'), de: inThe('de'), fr: inThe('fr'), it: inThe('it') };
+  return inEveryLanguage((language) => `${lead[language]} ${wordingIn(language, post).title}`);
 }

@@ -1,3 +1,4 @@
+import { dotted } from '@/domain/dotted';
 import type { EventPost } from '@/domain/events/eventPost';
 import type { Duty } from '@/domain/shifts/duties';
 
@@ -7,7 +8,7 @@ export function asCalendarEntry({ id, post, shift, ...times }: Duty): EventPost 
   return {
     ...post,
     id,
-    title: `${shift.label} · ${post.title}`,
+    title: dotted(shift.label, post.title),
     event: { ...post.event, ...times, sequence },
   };
 }

@@ -1,3 +1,4 @@
+import { dotted } from '@/domain/dotted';
 import type { EventDetails } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
 import { everyoneIn, promotedBetween } from '@/domain/events/places';
@@ -81,7 +82,7 @@ function shiftNotice(
     ...aboutPost(post),
     category: 'events',
     headline: HEADLINES[news],
-    detail: `${shift.label} · ${post.title}`,
+    detail: dotted(shift.label, post.title),
     when: whenOf(timesOfShift(post.event, shift)),
     actorId,
   };

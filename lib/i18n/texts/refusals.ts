@@ -359,7 +359,7 @@ export const refusals = {
   reportFull: {
     en: 'Your report cannot take any more. You can report again once the moderators have reviewed it.',
     de: 'Mehr passt nicht in Ihre Meldung. Sobald die Moderation sie geprüft hat, können Sie wieder melden.',
-    fr: 'Votre signalement est complet. Vous pourrez en faire un autre dès que la modération l’aura examiné.',
+    fr: 'Vous ne pouvez plus rien ajouter à ce signalement. Vous pourrez en faire un autre dès que la modération l’aura examiné.',
     it: 'La sua segnalazione è al completo. Potrà farne un’altra appena la moderazione l’avrà esaminata.',
   },
   chooseReason: {
