@@ -13,10 +13,11 @@ import { formatMoment } from '@/lib/i18n/dates';
 export function ReadersLine({ control }: ComposerPart): ReactElement {
   const { t } = useTranslation();
   const { region } = useAccount();
-  const [visibility, authorGroupId, municipalityId, isAlert, endsAt] = useWatch({
+  const [type, original, visibility, authorGroupId, municipalityId, { isOn, endsAt }] = useWatch({
     control,
-    name: ['visibility', 'authorGroupId', 'municipalityId', 'alert.isOn', 'alert.endsAt'],
+    name: ['type', 'original', 'visibility', 'authorGroupId', 'municipalityId', 'alert'],
   });
+  const isAlert = type === 'news' && isOn && !original?.alert?.allClear;
   const alert = {
     municipality: municipalityName(region, municipalityId),
     moment: formatMoment(endsAt, 'dayAndTime'),

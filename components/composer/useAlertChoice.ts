@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { homeOfAuthor, isForGroups } from '@/domain/posts/addressing';
 import { useAccount } from '@/hooks/useAccount';
 import type { ComposerPart } from '@/hooks/useComposer';
@@ -18,12 +20,19 @@ export function useAlertChoice({ control }: ComposerPart): AlertChoice {
   const author = useField(control, 'authorGroupId');
   const target = useField(control, 'municipalityId');
   const visibility = useField(control, 'visibility');
+  const undo = useRef<() => void>(null);
   const groupIds = groupOptions(user, 'postAsGroup').map(({ value }) => value);
   const senderId = [author.value, ...groupIds].find((id) => id && user.groups[id]?.officialFor);
 
   function setOn(isOn: boolean): void {
+    if (isOn === alert.value) return;
     alert.onChange(isOn);
-    if (!isOn || !senderId) return;
+    if (!isOn || !senderId) return undo.current?.();
+    undo.current = () => {
+      author.onChange(author.value);
+      target.onChange(target.value);
+      visibility.onChange(visibility.value);
+    };
     author.onChange(senderId);
     target.onChange(homeOfAuthor(user, senderId));
     if (isForGroups(visibility.value)) visibility.onChange('municipality');

@@ -55,6 +55,8 @@ test('one tap turns a clerk’s post into an alert by the council', async ({ vil
   const council = await foundGroup(anna, { name: 'Council', kind: 'institution' });
   await setOfficial(council.id, village.balsthal.id);
   await tap(page, 'New post');
+  for (const choice of ['My groups', 'Alert', 'Discussion']) await tap(page, choice, 'radio');
+  await expect(shown(page, 'For: My groups')).toBeVisible();
   await tap(page, 'Alert', 'radio');
   await expect(shown(page, /^Alerts everyone in Balsthal, until/)).toBeVisible();
   await expect(control(page, 'Members only', 'radio')).toBeHidden();
