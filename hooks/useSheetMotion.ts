@@ -1,7 +1,8 @@
-import { useWindowDimensions, type Animated } from 'react-native';
+import { useEffect, useReducer, useState } from 'react';
+import { Animated, useWindowDimensions } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 
-import { slideTo, springTo, useSpring } from './useMotion';
+import { slideTo, springTo } from './useMotion';
 
 const CLOSING_DISTANCE = 80;
 const CLOSING_SPEED = 800;
@@ -14,17 +15,20 @@ interface SheetMotion {
 }
 
 /** A sheet rises, follows the finger down, and has slid away by the time it closes. */
-export function useSheetMotion(onClose: () => void): SheetMotion {
+export function useSheetMotion(isOpen: boolean, onClose: () => void): SheetMotion {
   const { height } = useWindowDimensions();
-  const depth = useSpring(0, height);
+  const [depth] = useState(() => new Animated.Value(height));
+  const [closings, countClosing] = useReducer((count: number) => count + 1, 0);
+  // It rises again if it was kept open, to ask about what was typed.
+  useEffect(() => (isOpen ? springTo(depth, 0) : undefined), [depth, isOpen, closings]);
+
   const between = (...outputRange: [atRest: number, away: number]) =>
     depth.interpolate<number>({ inputRange: [0, height], outputRange, extrapolate: 'clamp' });
 
   function close(): void {
     slideTo(depth, height, () => {
       onClose();
-      // It may stay open, to ask about what was typed.
-      springTo(depth, 0);
+      countClosing();
     });
   }
 

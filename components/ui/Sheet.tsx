@@ -24,12 +24,12 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-function Panel({ title, onClose, children }: Pick<SheetProps, 'title' | 'onClose' | 'children'>) {
+function Panel({ visible, title, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const theme = useTheme();
   const marginTop = useSafeAreaInsets().top + spacing.lg;
   const paddingBottom = useBottomInset();
-  const { translateY, backdropOpacity, drag, close } = useSheetMotion(onClose);
+  const { translateY, backdropOpacity, drag, close } = useSheetMotion(visible, onClose);
 
   return (
     <>
@@ -66,9 +66,9 @@ function Panel({ title, onClose, children }: Pick<SheetProps, 'title' | 'onClose
   );
 }
 
-export function Sheet({ visible, ...panel }: SheetProps): ReactElement {
+export function Sheet(panel: SheetProps): ReactElement {
   return (
-    <Layer visible={visible} label={panel.title} onClose={panel.onClose}>
+    <Layer visible={panel.visible} label={panel.title} onClose={panel.onClose}>
       <Panel {...panel} />
       <Overlays />
     </Layer>
