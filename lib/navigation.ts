@@ -19,8 +19,6 @@ export type ComposerParams = {
   forumOf?: string;
   draftId?: string;
   postId?: string;
-  /** The post to start a new one from. */
-  copyOf?: string;
 };
 
 export function openComposer(params: ComposerParams): void {

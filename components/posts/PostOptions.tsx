@@ -11,8 +11,9 @@ import { mayManage, type Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/useAccount';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { deletePost } from '@/lib/api/posts';
-import { attemptIfSure } from '@/lib/failures';
+import { attempt, attemptIfSure } from '@/lib/failures';
 import { openComposer } from '@/lib/navigation';
+import { copyIntoDraft } from '@/lib/outboxes/copyPost';
 import { postOutbox } from '@/lib/outboxes/posts';
 
 export function PostOptions({ post }: { post: Post }): ReactElement {
@@ -42,7 +43,7 @@ export function PostOptions({ post }: { post: Post }): ReactElement {
   const copy: MenuAction = {
     icon: 'copy-outline',
     label: t('posts.copy'),
-    onPress: () => openComposer({ copyOf: post.id }),
+    onPress: () => attempt(() => copyIntoDraft(post).then(openComposer)),
   };
   const managing: MenuAction[] = [
     {

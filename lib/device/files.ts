@@ -51,6 +51,10 @@ export const files: FileStore = {
     new File(temporaryUri).copy(vacate(path));
   },
 
+  async downloadPicture(url, path) {
+    await File.downloadFileAsync(url, vacate(path));
+  },
+
   uriOf: (path) => fileAt(path).uri,
 };
 

@@ -10,6 +10,7 @@ export interface FileStore {
   remove(path: string): Promise<void>;
   /** Copies a temporary picture to `path`, where it outlasts a restart. */
   keepPicture(temporaryUri: string, path: string): Promise<void>;
+  downloadPicture(url: string, path: string): Promise<void>;
   /** Where a kept picture is now. Never store this: iOS moves the app's folder on every update. */
   uriOf(path: string): string;
 }

@@ -2,11 +2,10 @@ import type { User } from '@/domain/accounts/user';
 import { mayInGroup } from '@/domain/groups/roles';
 import { homeOfAuthor } from '@/domain/posts/addressing';
 import { blankPostForm, postFormOf, type PostForm } from '@/domain/posts/form';
-import { POST_TYPES, type Post } from '@/domain/posts/post';
+import { POST_TYPES } from '@/domain/posts/post';
 import { postSource } from '@/lib/api/posts';
 import { newId } from '@/lib/ids';
 import type { ComposerParams } from '@/lib/navigation';
-import { services } from '@/lib/services';
 import { currentAccount } from '@/lib/stores/session';
 import type { Writing } from '@/lib/sync/draft';
 import { peekRow } from '@/lib/sync/lists';
@@ -19,25 +18,15 @@ export function startPost(params: ComposerParams): Writing<PostForm> {
   const draft = postOutbox.find(params.draftId ?? params.postId ?? '');
   if (draft) return draft;
 
-  const postId = params.postId ?? params.copyOf;
-  const post = postId && peekRow(postSource(postId));
-  if (post) return params.postId ? editOf(post, user) : copyOf(post, user);
+  const post = params.postId && peekRow(postSource(params.postId));
+  if (post) {
+    const pictures = post.imageUrls.map((url) => ({ path: null, url }));
+    return { id: post.id, content: postFormOf(post, user, Date.now()), pictures };
+  }
 
   const type = POST_TYPES.find((known) => known === params.type) ?? 'news';
   const content = { ...blankPostForm(user, type, Date.now()), ...groupPreset(params, user) };
   return { id: newId(), content, pictures: [] };
-}
-
-function editOf(post: Post, user: User): Writing<PostForm> {
-  const pictures = post.imageUrls.map((url) => ({ path: null, url }));
-  return { id: post.id, content: postFormOf(post, user, Date.now()), pictures };
-}
-
-function copyOf(post: Post, user: User): Writing<PostForm> {
-  // The server takes no picture that another editor uploaded.
-  const imageUrls = post.imageUrls.filter((url) => services().media?.ownerOf(url) === user.id);
-  const { content, pictures } = editOf({ ...post, imageUrls }, user);
-  return { id: newId(), content: { ...content, original: null }, pictures };
 }
 
 function groupPreset({ authorGroupId, forumOf }: ComposerParams, user: User): Partial<PostForm> {

@@ -28,9 +28,22 @@ export function picturesFolder(userId: string, draftId: string): string {
   return `${accountFolder(userId)}/drafts/${draftId}`;
 }
 
+function newPicturePath(draftId: string): string {
+  return `${picturesFolder(currentAccount().user.id, draftId)}/${newId()}.jpg`;
+}
+
+export async function downloadPicture(draftId: string, url: string): Promise<DraftPicture> {
+  const path = newPicturePath(draftId);
+  const { files } = services().device;
+  await files.downloadPicture(url, path).catch(() => {
+    throw new Refusal('offline');
+  });
+  return { path, url: null };
+}
+
 /** Copies a picked picture out of the temporary folder, which the system may empty at any time. */
 export async function keepPicture(draftId: string, temporaryUri: string): Promise<DraftPicture> {
-  const path = `${picturesFolder(currentAccount().user.id, draftId)}/${newId()}.jpg`;
+  const path = newPicturePath(draftId);
   await services().device.files.keepPicture(temporaryUri, path).catch(refuseAsStorageFull);
   return { path, url: null };
 }

@@ -18,12 +18,16 @@ export async function openFiles(): Promise<FileStore> {
     return set(path, content, disk);
   }
 
+  async function keepPicture(uri: string, path: string): Promise<void> {
+    await write(path, await (await fetch(uri)).blob());
+  }
+
   return {
     write,
     read: (path) => mirror.get(path) ?? null,
     uriOf: (path) => mirror.get(path) ?? 'blob:missing',
-    keepPicture: async (temporaryUri, path) =>
-      write(path, await (await fetch(temporaryUri)).blob()),
+    keepPicture,
+    downloadPicture: keepPicture,
     remove(path) {
       const paths = [...mirror.keys()].filter((each) => `${each}/`.startsWith(`${path}/`));
       for (const each of paths) mirror.delete(each);
