@@ -7,6 +7,7 @@ import { importCalendar } from '@/functions/src/calendarImport/importCalendar';
 import { previewCalendar } from '@/functions/src/calendarImport/previewCalendar';
 import { removeCalendar } from '@/functions/src/calendarImport/removeCalendar';
 import { saveComment } from '@/functions/src/comments/saveComment';
+import { posts } from '@/functions/src/core/collections';
 import { answerEvent } from '@/functions/src/events/answerEvent';
 import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { deletePost } from '@/functions/src/posts/deletePost';
