@@ -217,7 +217,7 @@ test.each([
     .doc(id)
     .update({ id, ...stored });
 
-  await send([concert], readers);
+  await send([concert], { readers });
   expect(await agenda()).toMatchObject([{ body: '', event: { place: '' } }]);
 });
 
