@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useReportAction } from '@/components/moderation/useReportAction';
 import type { MenuAction } from '@/components/ui/MenuRow';
 import { OptionsButton } from '@/components/ui/OptionsButton';
 import { partnerIn, type Thread } from '@/domain/chat/thread';
@@ -20,6 +21,7 @@ export function ThreadOptions({ thread, muted }: { thread: Thread; muted: boolea
   const { groupId } = thread;
   const partnerId = partnerIn(thread, user.id)?.authorUserId;
   const block = useBlock(partnerId ?? '', titleOf(thread, user));
+  const report = useReportAction({ targetType: 'user', targetId: partnerId ?? '' });
 
   const actions: MenuAction[] = [
     {
@@ -40,6 +42,7 @@ export function ThreadOptions({ thread, muted }: { thread: Thread; muted: boolea
         label: t('chat.showProfile'),
         onPress: () => openProfile(partnerId),
       },
+      { ...report, hint: t('chat.reportHint') },
       { icon: 'ban-outline', tone: 'danger', label: block.label, onPress: block.toggle },
     );
   }

@@ -91,6 +91,12 @@ export const chat = {
     it: 'Opzioni della chat',
   },
   mute: { en: 'Mute', de: 'Stummschalten', fr: 'Mettre en sourdine', it: 'Silenzia' },
+  reportHint: {
+    en: 'To report one message, tap that message.',
+    de: 'Um eine einzelne Nachricht zu melden, tippen Sie darauf.',
+    fr: 'Pour signaler un message précis, touchez-le.',
+    it: 'Per segnalare un singolo messaggio, lo tocchi.',
+  },
   muteHint: {
     en: 'No notifications from this chat',
     de: 'Keine Mitteilungen aus diesem Chat',
