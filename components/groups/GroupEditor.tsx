@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -28,6 +29,7 @@ export function GroupEditor({ group, onSaved }: Props): ReactElement {
       onBack={goBack}
       footer={<Button label={label} busy={busy} onPress={submit} />}
     >
+      <SuspensionNotice />
       <ScrollBody>
         {!group && <Text tone="quiet">{t('groupAdmin.form.foundHint')}</Text>}
         <GroupFields control={control} />

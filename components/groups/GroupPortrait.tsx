@@ -10,7 +10,7 @@ import { PictureGrid } from '@/components/ui/PictureGrid';
 import { Row } from '@/components/ui/Row';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { StatusPill } from '@/components/ui/StatusPill';
-import type { Group } from '@/domain/groups/group';
+import { isFrozen, type Group } from '@/domain/groups/group';
 import { mayInGroup } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/useAccount';
 import { storePicture } from '@/lib/media';
@@ -41,7 +41,9 @@ export function GroupPortrait({ group }: { group: Group }): ReactElement {
             icon="people-outline"
             text={t('groups.memberCount', { count: group.memberCount })}
           />
-          <Fact icon="enter-outline" text={t(`groups.joinModeHints.${group.joinMode}`)} />
+          {!isFrozen(group) && (
+            <Fact icon="enter-outline" text={t(`groups.joinModeHints.${group.joinMode}`)} />
+          )}
         </Column>
       </Card>
       {group.websiteUrl && <WebsiteLink url={group.websiteUrl} />}
