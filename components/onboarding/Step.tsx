@@ -24,6 +24,7 @@ export function Step({ name, action, children }: Props): ReactElement {
 
   const steps = stepsFor(answers);
   const step = steps.indexOf(name) + 1;
+  const unbrokenNumber = answers.phone.replaceAll(' ', '\u00a0');
   const title = t('onboarding.step', { step, steps: steps.length });
 
   return (
@@ -34,7 +35,7 @@ export function Step({ name, action, children }: Props): ReactElement {
           <Text role="heading" variant="title">
             {t(`onboarding.${name}.question`)}
           </Text>
-          <Text tone="quiet">{t(`onboarding.${name}.hint`, { phone: answers.phone })}</Text>
+          <Text tone="quiet">{t(`onboarding.${name}.hint`, { phone: unbrokenNumber })}</Text>
         </Column>
         {children}
       </ScrollBody>
