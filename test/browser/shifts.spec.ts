@@ -29,6 +29,7 @@ test('an organiser asks for helpers, and a neighbour finds the shift under Help'
   await expect(control(ruedi, 'Grill', 'group')).toContainText('1 more needed');
 
   await tap(anna, 'Help', 'tab');
+  await tap(anna, 'Seeking help', 'radio');
   await tap(anna, '1 helper wanted');
   await tap(anna, 'Sign up');
   await expect(shown(anna, 'You have signed up')).toBeVisible();
