@@ -125,7 +125,7 @@ module.exports = defineConfig(
         },
         {
           selector: `JSXAttribute[name.name=${SPOKEN_OR_SHOWN}] > Literal[value=/[a-z]{2}/i]`,
-          message: 'Words come from lib/i18n/texts.',
+          message: 'Words come from domain/i18n/texts.',
         },
       ],
     },

@@ -1,8 +1,7 @@
 import type { Group } from '@/domain/groups/group';
-import { sortKey } from '@/domain/search/words';
-import { internationalNumber, phoneNumberRef } from '@/functions/src/accounts/phoneNumbers';
-import { municipalities } from '@/functions/src/core/collections';
-import { groups } from '@/functions/src/groups/collections';
+import { sortKey } from '@/domain/words';
+import { groups, municipalities } from '@/functions/src/core/collections';
+import { internationalNumber, phoneNumberRef } from '@/functions/src/people/phoneNumbers';
 
 export async function userIdWith(phone: string): Promise<string> {
   const known = (await phoneNumberRef(internationalNumber(phone).number).get()).data();

@@ -21,3 +21,8 @@ export function isLanguage(code: unknown): code is Language {
 export function inEveryLanguage(textIn: (language: Language) => string): Translated {
   return { de: textIn('de'), fr: textIn('fr'), it: textIn('it'), en: textIn('en') };
 }
+
+/** An area's texts, each with its four languages side by side. */
+export interface Texts {
+  readonly [key: string]: Translated | Texts;
+}

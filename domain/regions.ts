@@ -1,13 +1,13 @@
 import { refuseUnless } from './refusal';
 
 /** A municipality as the official directory lists it. Its id is its BFS number. */
-export interface Place {
+export interface ListedMunicipality {
   id: string;
   name: string;
   postalCodes: string[];
 }
 
-export interface Municipality extends Place {
+export interface Municipality extends ListedMunicipality {
   regionId: string;
 }
 
@@ -22,7 +22,7 @@ export interface Region {
 
 export function regionOf(
   named: Pick<Region, 'id' | 'name'>,
-  places: Place[],
+  places: ListedMunicipality[],
   before?: Region,
 ): Region {
   const added = Object.fromEntries(places.map(({ id, name }) => [id, name]));

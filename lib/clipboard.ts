@@ -1,9 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
-
-import { tellFailure } from '@/lib/failures';
+import { showFailure } from '@/lib/failures';
 import { i18n } from '@/lib/i18n';
 import { showToast } from '@/lib/stores/toast';
 
 export function copyText(text: string): void {
-  setStringAsync(text).then(() => showToast(i18n.t('kit.copied')), tellFailure);
+  setStringAsync(text).then(() => showToast(i18n.t('kit.copied')), showFailure);
 }

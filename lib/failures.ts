@@ -17,12 +17,12 @@ export function refusalText(code: RefusalCode, details: RefusalDetails = {}): st
   return i18n.t(`refusals.${code}`, { replace: details, defaultValue: code });
 }
 
-export function tellFailure(error: unknown): void {
+export function showFailure(error: unknown): void {
   const { code, details } = asRefusal(error);
   showToast(refusalText(code, details), 'danger');
 }
 
-export function tellNotSent(code: RefusalCode): void {
+export function showNotSent(code: RefusalCode): void {
   showToast(dotted(i18n.t('drafts.refused'), refusalText(code)), 'danger');
 }
 
@@ -33,7 +33,7 @@ export async function attempt(action: () => Promise<unknown>): Promise<boolean> 
     await action();
     return true;
   } catch (error) {
-    tellFailure(error);
+    showFailure(error);
     return false;
   }
 }

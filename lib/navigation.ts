@@ -1,8 +1,10 @@
+import { openURL } from 'expo-linking';
 import { router, type Href } from 'expo-router';
-
 import type { ReportSubject } from '@/domain/moderation/calls';
 import { postLink, type PostType, type Section } from '@/domain/posts/post';
 import { useSession } from '@/lib/stores/session';
+import { i18n } from './i18n';
+import { showToast } from './stores/toast';
 
 /** A screen that a link opened has nothing behind it. */
 export function goBack(): void {
@@ -48,4 +50,8 @@ export function openProfile(userId: string): void {
 /** Follows a notification's link. A push comes from outside, so only the app's own routes open. */
 export function openLink(link: string): void {
   if (/^\/(\w|$)/.test(link)) router.navigate(link as Href);
+}
+
+export function openWebsite(url: string): void {
+  openURL(url).catch(() => showToast(i18n.t('kit.linkFailed'), 'danger'));
 }

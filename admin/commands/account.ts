@@ -1,12 +1,10 @@
 import type { Command } from 'commander';
-
 import { signUpDetails } from '@/domain/accounts/signIn';
 import { fullName } from '@/domain/accounts/user';
-import { correctName } from '@/functions/src/accounts/correctName';
 import { parseOrRefuse } from '@/functions/src/core/failures';
-import { closeAccount } from '@/functions/src/rights/deleteAccount';
-import { gatherExport } from '@/functions/src/rights/exportData';
-
+import { correctName } from '@/functions/src/people/correctName';
+import { closeAccount } from '@/functions/src/privacy/deleteAccount';
+import { gatherExport } from '@/functions/src/privacy/exportData';
 import { userIdWith } from '../lookUp';
 import type { Terminal } from '../terminal';
 

@@ -1,8 +1,6 @@
 import type { Command } from 'commander';
-
+import { setOfficial } from '@/functions/src/groups/setOfficial';
 import { nameOwner } from '@/functions/src/groups/succession';
-import { setOfficial } from '@/functions/src/official/setOfficial';
-
 import { groupCalled, nameOfMunicipality, userIdWith } from '../lookUp';
 import type { Terminal } from '../terminal';
 

@@ -1,13 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
-
 import { Option, type Command } from 'commander';
-
-import type { Place } from '@/domain/regions';
-import { sortKey } from '@/domain/search/words';
+import type { ListedMunicipality } from '@/domain/regions';
 import { tidyLine } from '@/domain/text';
+import { sortKey } from '@/domain/words';
 import { saveRegion } from '@/functions/src/regions/saveRegion';
-
 import { readDirectory } from '../directory/readDirectory';
 import { selectByCanton, selectByNumbers } from '../directory/select';
 import type { Terminal } from '../terminal';
@@ -22,7 +19,7 @@ interface ImportOptions {
 async function readPlaces(
   file: string,
   { canton, municipalities }: ImportOptions,
-): Promise<Place[]> {
+): Promise<ListedMunicipality[]> {
   // npm runs scripts in the project's root, and says here where it was called.
   const directory = readDirectory(await readFile(resolve(process.env.INIT_CWD ?? '', file)));
   if (canton !== undefined) return selectByCanton(directory, canton);

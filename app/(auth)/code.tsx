@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { CodeEntry } from '@/components/onboarding/CodeEntry';
 import { Step } from '@/components/onboarding/Step';
-import { useSmsCode } from '@/hooks/useSmsCode';
+import { useSmsCode } from '@/hooks/account/useSmsCode';
 import { proveCode, sendCode } from '@/lib/session/onboarding';
 import { useSignUp } from '@/lib/stores/signUp';
 

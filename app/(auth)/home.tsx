@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { HomeFields } from '@/components/onboarding/HomeFields';
 import { Step } from '@/components/onboarding/Step';
 import { homeInput } from '@/domain/accounts/signIn';
-import { useSignUpStep } from '@/hooks/useSignUpStep';
+import { useSignUpStep } from '@/hooks/account/useSignUpStep';
 import { findHome } from '@/lib/api/accounts';
 
 export default function HomeScreen(): ReactElement {

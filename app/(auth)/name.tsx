@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { FormText } from '@/components/forms/FormText';
 import { Step } from '@/components/onboarding/Step';
 import { signUpDetails } from '@/domain/accounts/signIn';
-import { useSignUpStep } from '@/hooks/useSignUpStep';
+import { useSignUpStep } from '@/hooks/account/useSignUpStep';
 
 const names = signUpDetails.pick({ firstName: true, lastName: true });
 

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { PhoneField } from '@/components/onboarding/PhoneField';
 import { Step } from '@/components/onboarding/Step';
 import { phoneOnly } from '@/domain/accounts/signIn';
-import { useSignUpStep } from '@/hooks/useSignUpStep';
+import { useSignUpStep } from '@/hooks/account/useSignUpStep';
 import { sendCode } from '@/lib/session/onboarding';
 
 export default function PhoneScreen(): ReactElement {

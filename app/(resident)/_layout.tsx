@@ -1,7 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
-
 import { PlainStack } from '@/components/navigation/PlainStack';
-import { usePush } from '@/hooks/usePush';
+import { usePush } from '@/hooks/notifications/usePush';
 import { openWaitingLink } from '@/lib/session/waitingLink';
 
 export const unstable_settings = { anchor: '(tabs)' };

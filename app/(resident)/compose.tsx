@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { AudienceFields } from '@/components/composer/AudienceFields';
 import { AuthorField } from '@/components/composer/AuthorField';
 import { ContentFields } from '@/components/composer/ContentFields';
@@ -13,8 +12,8 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SECTION_OF } from '@/domain/posts/post';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useComposer } from '@/hooks/useComposer';
+import { useComposer } from '@/hooks/posts/useComposer';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
 import { goBack, openSection, type ComposerParams } from '@/lib/navigation';
 import { startPost } from '@/lib/outboxes/startPost';
 

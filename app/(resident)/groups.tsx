@@ -2,22 +2,21 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { GroupDirectory } from '@/components/groups/GroupDirectory';
-import { useKindOptions } from '@/components/groups/useKindOptions';
+import { kindOptions } from '@/components/groups/looks';
 import { Button } from '@/components/ui/Button';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/constants/theme';
 import type { GroupKind } from '@/domain/groups/group';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 import { goBack } from '@/lib/navigation';
 
 export default function GroupsScreen(): ReactElement {
   const { t } = useTranslation();
   const { region } = useAccount();
-  const kinds = useKindOptions();
+  const kinds = kindOptions();
   const [kind, setKind] = useState<GroupKind | 'all'>('all');
   const [search, setSearch] = useState('');
   return (

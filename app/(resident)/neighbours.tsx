@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { LiveRows } from '@/components/lists/LiveRows';
 import { InviteButton } from '@/components/people/InviteButton';
 import { NeighbourRow } from '@/components/people/NeighbourRow';
@@ -10,8 +9,8 @@ import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/constants/theme';
 import { fullName, type Profile } from '@/domain/accounts/user';
 import { municipalityName } from '@/domain/regions';
-import { useAccount } from '@/hooks/useAccount';
-import { useSearchResults } from '@/hooks/useSearchResults';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useSearchResults } from '@/hooks/search/useSearchResults';
 import { neighboursSource } from '@/lib/api/people';
 import { goBack } from '@/lib/navigation';
 

@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { LiveRows } from '@/components/lists/LiveRows';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { PushHint } from '@/components/notifications/PushHint';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { useAccount } from '@/hooks/useAccount';
-import { useLiveList } from '@/hooks/useLiveList';
-import { useReadOnSight } from '@/hooks/useReadOnSight';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useLiveList } from '@/hooks/lists/useLiveList';
+import { useReadOnSight } from '@/hooks/notifications/useReadOnSight';
 import { notificationsSource } from '@/lib/api/notifications';
 import { goBack } from '@/lib/navigation';
 

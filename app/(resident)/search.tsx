@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { FoundList } from '@/components/search/FoundList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -9,13 +8,13 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/constants/theme';
 import { SEARCH_LIMITS } from '@/domain/search/calls';
-import { useTypingPause } from '@/hooks/useTypingPause';
+import { useDebouncedText } from '@/hooks/search/useDebouncedText';
 import { goBack } from '@/lib/navigation';
 
 export default function SearchScreen(): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const query = useTypingPause(typed.trim());
+  const query = useDebouncedText(typed.trim());
   return (
     <Screen title={t('search.title')} onBack={goBack}>
       <View style={styles.field}>

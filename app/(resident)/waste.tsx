@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ConnectionNote } from '@/components/lists/ConnectionNote';
 import { NoRows } from '@/components/lists/NoRows';
 import { Screen } from '@/components/ui/Screen';
@@ -9,7 +8,7 @@ import { CollectionDays } from '@/components/waste/CollectionDays';
 import { ManageZonesRow } from '@/components/waste/ManageZonesRow';
 import { WasteChoices } from '@/components/waste/WasteChoices';
 import { WasteReminders } from '@/components/waste/WasteReminders';
-import { useWasteDays } from '@/hooks/useWasteDays';
+import { useWasteDays } from '@/hooks/waste/useWasteDays';
 import { goBack } from '@/lib/navigation';
 
 export default function WasteScreen(): ReactElement {

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { Group } from '@/domain/groups/group';
-import { useFileImport } from '@/hooks/useFileImport';
+import { useFileImport } from '@/hooks/forms/useFileImport';
 import { importCalendar, removeCalendar } from '@/lib/api/calendarImport';
-
 import { ImportChoices, type Choices } from './ImportChoices';
 import { ImportScreen } from './ImportScreen';
 import { RemoveButton } from './RemoveButton';

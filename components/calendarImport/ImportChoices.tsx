@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { SelectField } from '@/components/forms/SelectField';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { AgendaReport } from '@/domain/calendarImport/calls';
-import { IMPORT_VISIBILITIES, MEMBERS_ONLY } from '@/domain/calendarImport/origin';
+import { IMPORT_VISIBILITIES, MEMBERS_ONLY } from '@/domain/events/origin';
 import { homeOfAuthor } from '@/domain/posts/addressing';
 import { municipalityName } from '@/domain/regions';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 
 export type Choices = Pick<AgendaReport, 'calendarId' | 'readers'>;
 

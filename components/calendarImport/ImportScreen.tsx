@@ -1,21 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
+import { EmptyState } from '@/components/ui/EmptyState';
 import type { HeaderProps } from '@/components/ui/Header';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import type { EmptyStateProps } from '@/constants/ui';
 import { changesAnything, type ImportReport } from '@/domain/calendarImport/calls';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import type { FileImport } from '@/hooks/useFileImport';
+import type { FileImport } from '@/hooks/forms/useFileImport';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
 import { refusalText } from '@/lib/failures';
 import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/stores/toast';
-
 import { ReportLists } from './ReportLists';
 
 interface Props<Report> extends Pick<HeaderProps, 'title' | 'subtitle' | 'actions'> {

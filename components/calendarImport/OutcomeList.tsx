@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { LongCard } from '@/components/lists/LongCard';
-import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import type { Tone } from '@/constants/theme';
+import type { Look } from '@/constants/ui';
 import type { ListedDate, Outcome } from '@/domain/calendarImport/calls';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/ui/useNow';
 import { formatTimes } from '@/lib/i18n/eventTimes';
 
-const LOOKS: Record<Outcome, { icon: IconName; tone: Tone }> = {
+const LOOKS: Record<Outcome, Look> = {
   added: { icon: 'add', tone: 'success' },
   changed: { icon: 'swap-horizontal', tone: 'info' },
   cancelled: { icon: 'close', tone: 'danger' },

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-
 import { IconButton } from '@/components/ui/IconButton';
-import { useAction } from '@/hooks/useAction';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { type Question } from '@/lib/stores/dialog';
+import { useAction } from '@/hooks/actions/useAction';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
+import type { Question } from '@/lib/stores/dialog';
 
 interface Props extends Pick<Question, 'title' | 'message' | 'confirmLabel'> {
   onRemove: () => Promise<void>;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Column } from '@/components/ui/Column';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { PictureGrid } from '@/components/ui/PictureGrid';
@@ -9,15 +8,14 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { pictureOf } from '@/domain/chat/message';
 import { dotted } from '@/domain/dotted';
-import { useDrafts } from '@/hooks/useDrafts';
-import type { ShownMessage } from '@/hooks/useMessages';
-import { useTheme } from '@/hooks/useTheme';
+import type { ShownMessage } from '@/hooks/chat/useMessages';
+import { useDrafts } from '@/hooks/posts/useDrafts';
+import { useTheme } from '@/hooks/ui/useTheme';
+import { readingOf, topicOf } from '@/lib/i18n/chat';
 import { formatMoment } from '@/lib/i18n/dates';
 import { messageOutbox } from '@/lib/outboxes/messages';
 import { services } from '@/lib/services';
 import { pictureUri } from '@/lib/sync/draft';
-
-import { readingOf, topicOf } from './wording';
 
 interface Props {
   message: ShownMessage;

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { hasAuthor, mayManage, type Post } from '@/domain/posts/post';
-import { useAccount } from '@/hooks/useAccount';
-
+import { useAccount } from '@/hooks/account/useAccount';
 import { MessageButton } from './MessageButton';
 
 /** Opens a chat about someone else's help or market post. */

@@ -2,25 +2,23 @@ import { Chat, type MessageType } from '@flyerhq/react-native-chat-ui';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ViewToken } from 'react-native';
-
 import { ConnectionNote } from '@/components/lists/ConnectionNote';
 import { NoRows } from '@/components/lists/NoRows';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { isFoldedAway, type Thread } from '@/domain/chat/thread';
 import { dotted } from '@/domain/dotted';
-import { useAccount } from '@/hooks/useAccount';
-import { useBlockedIds } from '@/hooks/useBlockedIds';
-import { useMarkAsRead } from '@/hooks/useMarkAsRead';
-import { useMessages, type ShownMessage } from '@/hooks/useMessages';
-import { useNow } from '@/hooks/useNow';
-import { useTheme } from '@/hooks/useTheme';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useMarkAsRead } from '@/hooks/chat/useMarkAsRead';
+import { useMessages, type ShownMessage } from '@/hooks/chat/useMessages';
+import { useSpokenArrivals } from '@/hooks/chat/useSpokenArrivals';
+import { useBlockedIds } from '@/hooks/people/useBlockedIds';
+import { useNow } from '@/hooks/ui/useNow';
+import { useTheme } from '@/hooks/ui/useTheme';
+import { dayName } from '@/lib/i18n/chat';
 import { formatMoment } from '@/lib/i18n/dates';
-
 import { asChatItems, chatTheme, entryOf } from './chatLibrary';
 import { MessageEntry } from './MessageEntry';
 import { MessageOptions } from './MessageOptions';
-import { useSpokenArrivals } from './useSpokenArrivals';
-import { dayName } from './wording';
 
 export function Conversation({ thread }: { thread: Thread }): ReactElement {
   const { t } = useTranslation();

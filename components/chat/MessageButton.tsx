@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/ui/Button';
 import { threadLink, type ChatRequest } from '@/domain/chat/thread';
-import { useAccount } from '@/hooks/useAccount';
-import { useAction } from '@/hooks/useAction';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useAction } from '@/hooks/actions/useAction';
 import { openChat } from '@/lib/api/chat';
 
 interface Props extends ChatRequest {

@@ -1,7 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { DraftStatus } from '@/components/drafts/DraftStatus';
 import { Avatar } from '@/components/ui/Avatar';
 import { Column } from '@/components/ui/Column';
@@ -9,13 +8,12 @@ import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { dotted } from '@/domain/dotted';
-import { useAccount } from '@/hooks/useAccount';
-import type { ShownMessage } from '@/hooks/useMessages';
-import { tellFailure } from '@/lib/failures';
+import { useAccount } from '@/hooks/account/useAccount';
+import type { ShownMessage } from '@/hooks/chat/useMessages';
+import { showFailure } from '@/lib/failures';
 import { nameOf } from '@/lib/i18n/names';
 import { storePicture } from '@/lib/media';
 import { messageOutbox } from '@/lib/outboxes/messages';
-
 import { Bubble } from './Bubble';
 
 interface Props {
@@ -60,7 +58,7 @@ export const MessageEntry = memo(function MessageEntry(props: Props): ReactEleme
         <DraftStatus
           draft={draft}
           outbox={messageOutbox}
-          onOpen={() => messageOutbox.keepUnfinished(draft).catch(tellFailure)}
+          onOpen={() => messageOutbox.keepUnfinished(draft).catch(showFailure)}
         />
       )}
     </Column>

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { PermissionHint } from '@/components/device/PermissionHint';
 import { MessageBar } from '@/components/forms/MessageBar';
 import { ChosenPicture } from '@/components/pictures/ChosenPicture';
 import { IconButton } from '@/components/ui/IconButton';
 import { MESSAGE_LIMITS } from '@/domain/chat/message';
-import { useMessageDraft } from '@/hooks/useMessageDraft';
-import { usePicturePicker } from '@/hooks/usePicturePicker';
+import { useMessageDraft } from '@/hooks/chat/useMessageDraft';
+import { usePicturePicker } from '@/hooks/pictures/usePicturePicker';
 
 interface Props {
   threadId: string;

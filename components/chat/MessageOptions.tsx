@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { useReportAction } from '@/components/moderation/useReportAction';
 import { ActionSheet } from '@/components/ui/ActionSheet';
-import type { MenuAction } from '@/components/ui/MenuRow';
-import { useAccount } from '@/hooks/useAccount';
-import type { ShownMessage } from '@/hooks/useMessages';
+import type { MenuAction } from '@/constants/ui';
+import { useAccount } from '@/hooks/account/useAccount';
+import type { ShownMessage } from '@/hooks/chat/useMessages';
+import { useReportAction } from '@/hooks/moderation/useReportAction';
 import { copyText } from '@/lib/clipboard';
 import { nameOf } from '@/lib/i18n/names';
 import { openPost, openProfile } from '@/lib/navigation';

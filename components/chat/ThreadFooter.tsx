@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { UnlessBlocked } from '@/components/people/UnlessBlocked';
 import { Banner } from '@/components/ui/Banner';
 import { partnerIn, type Thread } from '@/domain/chat/thread';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 import { nameOf } from '@/lib/i18n/names';
-
 import { MessageField } from './MessageField';
 
 interface Props {

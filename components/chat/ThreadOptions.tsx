@@ -1,19 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { useReportAction } from '@/components/moderation/useReportAction';
-import type { MenuAction } from '@/components/ui/MenuRow';
 import { OptionsButton } from '@/components/ui/OptionsButton';
+import type { MenuAction } from '@/constants/ui';
 import { partnerIn, type Thread } from '@/domain/chat/thread';
 import { groupLink } from '@/domain/groups/group';
-import { useAccount } from '@/hooks/useAccount';
-import { useBlock } from '@/hooks/useBlock';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useReportAction } from '@/hooks/moderation/useReportAction';
+import { useBlock } from '@/hooks/people/useBlock';
 import { setMuted } from '@/lib/api/chat';
 import { attempt } from '@/lib/failures';
+import { titleOf } from '@/lib/i18n/chat';
 import { openProfile } from '@/lib/navigation';
-
-import { titleOf } from './wording';
 
 export function ThreadOptions({ thread, muted }: { thread: Thread; muted: boolean }): ReactElement {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Column } from '@/components/ui/Column';
@@ -15,12 +14,11 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { partnerIn, threadLink, type Thread } from '@/domain/chat/thread';
 import { dotted } from '@/domain/dotted';
-import { useAccount } from '@/hooks/useAccount';
-import { useBlockedIds } from '@/hooks/useBlockedIds';
-import { useNow } from '@/hooks/useNow';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useBlockedIds } from '@/hooks/people/useBlockedIds';
+import { useNow } from '@/hooks/ui/useNow';
+import { previewOf, timeOrDay, titleOf } from '@/lib/i18n/chat';
 import { storePicture } from '@/lib/media';
-
-import { previewOf, timeOrDay, titleOf } from './wording';
 
 const PICTURE_SIZE = 52;
 const TILES = {

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { POST_LOOKS } from '@/components/posts/looks';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { spacing } from '@/constants/theme';
 import { excerpt } from '@/domain/text';
-import { useLiveDocument } from '@/hooks/useLiveDocument';
+import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { postSource } from '@/lib/api/posts';
 import { openPost } from '@/lib/navigation';
 

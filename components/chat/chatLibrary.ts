@@ -4,10 +4,9 @@ import {
   type MessageType,
   type Theme as ChatTheme,
 } from '@flyerhq/react-native-chat-ui';
-
 import { typography, type Theme } from '@/constants/theme';
 import { MINUTE } from '@/domain/durations';
-import type { ShownMessage } from '@/hooks/useMessages';
+import type { ShownMessage } from '@/hooks/chat/useMessages';
 
 /** The silence after which the library draws a separator. */
 const PAUSE = 15 * MINUTE;

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { MessageBar } from '@/components/forms/MessageBar';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { Banner } from '@/components/ui/Banner';
 import { COMMENT_LIMITS } from '@/domain/comments/comment';
-import { useAccount } from '@/hooks/useAccount';
-import { useCommentDraft } from '@/hooks/useCommentDraft';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useCommentDraft } from '@/hooks/comments/useCommentDraft';
 
 export function CommentBar({ postId }: { postId: string }): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { LiveRows } from '@/components/lists/LiveRows';
-import { useComments } from '@/hooks/useComments';
-
+import { useComments } from '@/hooks/comments/useComments';
 import { CommentRow } from './CommentRow';
 
 export function CommentList({

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { useReportAction } from '@/components/moderation/useReportAction';
-import type { MenuAction } from '@/components/ui/MenuRow';
 import { OptionsButton } from '@/components/ui/OptionsButton';
-import { useAccount } from '@/hooks/useAccount';
-import type { ShownComment } from '@/hooks/useComments';
+import type { MenuAction } from '@/constants/ui';
+import { useAccount } from '@/hooks/account/useAccount';
+import type { ShownComment } from '@/hooks/comments/useComments';
+import { useReportAction } from '@/hooks/moderation/useReportAction';
 import { deleteComment } from '@/lib/api/comments';
 import { attemptIfSure } from '@/lib/failures';
 import { nameOf } from '@/lib/i18n/names';

@@ -1,12 +1,10 @@
 import { memo, type ReactElement } from 'react';
-
 import { DraftStatus } from '@/components/drafts/DraftStatus';
 import { AuthorLine } from '@/components/people/AuthorLine';
 import { Card } from '@/components/ui/Card';
 import { LinkedText } from '@/components/ui/LinkedText';
-import type { ShownComment } from '@/hooks/useComments';
+import type { ShownComment } from '@/hooks/comments/useComments';
 import { commentOutbox, reopenComment } from '@/lib/outboxes/comments';
-
 import { CommentOptions } from './CommentOptions';
 
 export const CommentRow = memo(function CommentRow({

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-
 import { DraftCard } from '@/components/drafts/DraftCard';
-import { useDrafts } from '@/hooks/useDrafts';
+import { useDrafts } from '@/hooks/posts/useDrafts';
 import { openPost } from '@/lib/navigation';
 import { commentOutbox } from '@/lib/outboxes/comments';
 

@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import { MunicipalityField } from '@/components/forms/MunicipalityField';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MultiChoiceChips } from '@/components/ui/MultiChoiceChips';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { suitsWebsite } from '@/domain/posts/addressing';
-import { useAccount } from '@/hooks/useAccount';
-import type { ComposerPart } from '@/hooks/useComposer';
-import { useField } from '@/hooks/useField';
-
+import { useAccount } from '@/hooks/account/useAccount';
+import { useField } from '@/hooks/forms/useField';
+import type { ComposerPart } from '@/hooks/posts/useComposer';
 import { groupOptions } from './groupOptions';
 import { VisibilityField } from './VisibilityField';
 

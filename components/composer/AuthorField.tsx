@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { fullName } from '@/domain/accounts/user';
 import { homeOfAuthor } from '@/domain/posts/addressing';
-import { useAccount } from '@/hooks/useAccount';
-import type { ComposerPart } from '@/hooks/useComposer';
-import { useField } from '@/hooks/useField';
-
+import { useAccount } from '@/hooks/account/useAccount';
+import { useField } from '@/hooks/forms/useField';
+import type { ComposerPart } from '@/hooks/posts/useComposer';
 import { groupOptions } from './groupOptions';
 
 export function AuthorField({ control }: ComposerPart): ReactElement | null {

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import { EventFields } from '@/components/events/EventFields';
 import { FormText } from '@/components/forms/FormText';
 import { MarketFields } from '@/components/market/MarketFields';
-import { AlertFields } from '@/components/official/AlertFields';
+import { AlertFields } from '@/components/news/AlertFields';
 import { PollFields } from '@/components/polls/PollFields';
 import { ScopeField } from '@/components/series/ScopeField';
 import { POST_LIMITS } from '@/domain/posts/calls';
 import { SECTION_OF } from '@/domain/posts/post';
-import type { ComposerPart } from '@/hooks/useComposer';
+import type { ComposerPart } from '@/hooks/posts/useComposer';
 
 /** Title and text, and whatever the post's type needs. */
 export function ContentFields({ control }: ComposerPart): ReactElement {

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { PermissionHint } from '@/components/device/PermissionHint';
 import { ChosenPicture } from '@/components/pictures/ChosenPicture';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
 import { POST_LIMITS } from '@/domain/posts/calls';
-import type { Gallery } from '@/hooks/useGallery';
+import type { Gallery } from '@/hooks/pictures/useGallery';
 
 export function PictureFields({ pictures, library, camera, remove }: Gallery): ReactElement | null {
   const { t } = useTranslation();

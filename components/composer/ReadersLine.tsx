@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import { Text } from '@/components/ui/Text';
 import { meaningOf } from '@/domain/posts/addressing';
 import { municipalityName } from '@/domain/regions';
-import { useAccount } from '@/hooks/useAccount';
-import type { ComposerPart } from '@/hooks/useComposer';
+import { useAccount } from '@/hooks/account/useAccount';
+import type { ComposerPart } from '@/hooks/posts/useComposer';
 import { formatMoment } from '@/lib/i18n/dates';
 
 /** Stands by the button, which can be pressed without scrolling to the choice of readers. */

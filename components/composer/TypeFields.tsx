@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { useTypeOptions } from '@/components/posts/useTypeOptions';
+import { typeOptions } from '@/components/posts/looks';
 import type { Option } from '@/components/ui/choice';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Segments } from '@/components/ui/Segments';
 import { SECTION_OF, SECTIONS, typesIn, type PostType } from '@/domain/posts/post';
-import type { ComposerPart } from '@/hooks/useComposer';
-import { useField } from '@/hooks/useField';
-
+import { useField } from '@/hooks/forms/useField';
+import type { ComposerPart } from '@/hooks/posts/useComposer';
 import { useAlertChoice } from './useAlertChoice';
 
 type Kind = PostType | 'alert';
@@ -17,7 +15,7 @@ export function TypeFields({ control }: ComposerPart): ReactElement {
   const { t } = useTranslation();
   const { value: type, onChange } = useField(control, 'type');
   const alert = useAlertChoice({ control });
-  const kinds: Option<Kind>[] = useTypeOptions(SECTION_OF[type]);
+  const kinds: Option<Kind>[] = typeOptions(SECTION_OF[type]);
   if (alert.isOffered && SECTION_OF[type] === 'feed') {
     kinds.push({ value: 'alert', label: t('official.alert'), icon: 'warning-outline' });
   }

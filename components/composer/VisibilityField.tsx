@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
-import type { IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/constants/ui';
 import { homeOfAuthor, meaningOf } from '@/domain/posts/addressing';
 import type { Visibility } from '@/domain/posts/post';
 import { municipalityName } from '@/domain/regions';
-import { useAccount } from '@/hooks/useAccount';
-import type { ComposerPart } from '@/hooks/useComposer';
-import { useField } from '@/hooks/useField';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useField } from '@/hooks/forms/useField';
+import type { ComposerPart } from '@/hooks/posts/useComposer';
 
 const ICONS: Record<Visibility, IconName> = {
   municipality: 'home-outline',

@@ -1,10 +1,8 @@
 import { useRef } from 'react';
-
 import { homeOfAuthor, isForGroups } from '@/domain/posts/addressing';
-import { useAccount } from '@/hooks/useAccount';
-import type { ComposerPart } from '@/hooks/useComposer';
-import { useField } from '@/hooks/useField';
-
+import { useAccount } from '@/hooks/account/useAccount';
+import { useField } from '@/hooks/forms/useField';
+import type { ComposerPart } from '@/hooks/posts/useComposer';
 import { groupOptions } from './groupOptions';
 
 interface AlertChoice {

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { Icon } from '@/components/ui/Icon';
 import { inputColors } from '@/components/ui/inputColors';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { radius, sizes, spacing } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 import type { MomentPickerProps } from '@/lib/device/types';
 
 interface Props extends Pick<MomentPickerProps, 'mode' | 'valueText'> {

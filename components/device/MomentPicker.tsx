@@ -5,11 +5,9 @@ import DateTimePicker, {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-
 import { Tappable } from '@/components/ui/Tappable';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 import type { MomentPickerProps } from '@/lib/device/types';
-
 import { MomentFace } from './MomentFace';
 
 const MONDAY = 1;

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
-import { useDrafts } from '@/hooks/useDrafts';
-import { useSpoken } from '@/hooks/useSpoken';
+import { useDrafts } from '@/hooks/posts/useDrafts';
+import { useSpoken } from '@/hooks/ui/useSpoken';
 import { refusalText } from '@/lib/failures';
 import { confirm } from '@/lib/stores/dialog';
 import type { Draft } from '@/lib/sync/draft';

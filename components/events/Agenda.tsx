@@ -2,17 +2,15 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { OwnDuties } from '@/components/shifts/OwnDuties';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import { spacing } from '@/constants/theme';
-import { useAccount } from '@/hooks/useAccount';
-import { useAction } from '@/hooks/useAction';
-import { useDuties } from '@/hooks/useDuties';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useAction } from '@/hooks/actions/useAction';
+import { useDuties } from '@/hooks/events/useDuties';
 import { agendaSource } from '@/lib/api/events';
 import { shareCalendar } from '@/lib/shareCalendar';
-
 import { UpcomingEvents } from './UpcomingEvents';
 
 export function Agenda({ onBrowse }: { onBrowse: () => void }): ReactElement {

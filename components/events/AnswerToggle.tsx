@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
-import { placesLeft } from '@/domain/events/places';
-import { useAccount } from '@/hooks/useAccount';
-import type { Attending } from '@/hooks/useAttendance';
-import { useLiveList } from '@/hooks/useLiveList';
+import { placesLeft } from '@/domain/participants';
+import { useAccount } from '@/hooks/account/useAccount';
+import type { Attending } from '@/hooks/events/useAttendance';
+import { useLiveList } from '@/hooks/lists/useLiveList';
 import { ownAnswerSource } from '@/lib/api/events';
 
 const ICONS = {

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { NoRows } from '@/components/lists/NoRows';
 import { PersonRow } from '@/components/people/PersonRow';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { EventPost } from '@/domain/events/eventPost';
-import type { AttendanceState } from '@/domain/events/places';
-import { useLiveList } from '@/hooks/useLiveList';
+import type { AttendanceState } from '@/domain/participants';
+import { useLiveList } from '@/hooks/lists/useLiveList';
 import { attendeesSource } from '@/lib/api/events';
 import { nameOf } from '@/lib/i18n/names';
 import { openProfile } from '@/lib/navigation';

@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { POST_LOOKS } from '@/components/posts/looks';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
@@ -12,10 +11,9 @@ import { Text } from '@/components/ui/Text';
 import { dotted } from '@/domain/dotted';
 import type { EventPost } from '@/domain/events/eventPost';
 import { isForGroups } from '@/domain/posts/addressing';
-import { useAttendance } from '@/hooks/useAttendance';
+import { useAttendance } from '@/hooks/events/useAttendance';
 import { nameOf } from '@/lib/i18n/names';
 import { openPost } from '@/lib/navigation';
-
 import { EventGlance } from './EventGlance';
 
 export const EventCard = memo(function EventCard({ post }: { post: EventPost }): ReactElement {

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Column } from '@/components/ui/Column';
 import { Fact } from '@/components/ui/Fact';
 import { dotted } from '@/domain/dotted';
 import type { SeriesDetails } from '@/domain/series/series';
-import type { Attending } from '@/hooks/useAttendance';
+import type { Attending } from '@/hooks/events/useAttendance';
 import { formatTimes } from '@/lib/i18n/eventTimes';
 
 interface Props {

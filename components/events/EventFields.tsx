@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { FormText } from '@/components/forms/FormText';
 import { MomentField } from '@/components/forms/MomentField';
 import { RepeatFields } from '@/components/series/RepeatFields';
 import { RosterFields } from '@/components/shifts/RosterFields';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { EVENT_LIMITS } from '@/domain/events/calls';
-import type { ComposerPart } from '@/hooks/useComposer';
-import { useField } from '@/hooks/useField';
+import { useField } from '@/hooks/forms/useField';
+import type { ComposerPart } from '@/hooks/posts/useComposer';
 
 export function EventFields({ control }: ComposerPart): ReactElement {
   const { t } = useTranslation();

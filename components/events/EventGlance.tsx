@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { HelpWanted } from '@/components/shifts/HelpWanted';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { dotted } from '@/domain/dotted';
 import { takesAnswers } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
-import { useAttendance } from '@/hooks/useAttendance';
+import { useAttendance } from '@/hooks/events/useAttendance';
 import { formatMoment } from '@/lib/i18n/dates';
-
 import { EventFacts } from './EventFacts';
 import { EventStatus } from './EventStatus';
 

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-
 import { LiveRows, type LiveRowsProps } from '@/components/lists/LiveRows';
 import { Column } from '@/components/ui/Column';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { dayOf } from '@/domain/events/days';
 import type { EventPost } from '@/domain/events/eventPost';
-import { useNow } from '@/hooks/useNow';
+import { dayOf } from '@/domain/time/days';
+import { useNow } from '@/hooks/ui/useNow';
 import { formatDayHeading } from '@/lib/i18n/eventTimes';
-
 import { EventCard } from './EventCard';
 
 interface Props extends Pick<LiveRowsProps<EventPost>, 'list' | 'empty' | 'header'> {

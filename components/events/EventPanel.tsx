@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { AllDates } from '@/components/series/AllDates';
 import { ProlongSeries } from '@/components/series/ProlongSeries';
 import { Roster } from '@/components/shifts/Roster';
@@ -9,13 +8,12 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { takesAnswers } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
+import { isSeriesDate } from '@/domain/events/seriesDates';
 import { mayManage } from '@/domain/posts/post';
-import { isSeriesDate } from '@/domain/series/dates';
-import { useAccount } from '@/hooks/useAccount';
-import { useAttendance } from '@/hooks/useAttendance';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useAttendance } from '@/hooks/events/useAttendance';
 import { attempt } from '@/lib/failures';
 import { shareCalendar } from '@/lib/shareCalendar';
-
 import { AnswerToggle } from './AnswerToggle';
 import { EventFacts } from './EventFacts';
 import { EventStatus } from './EventStatus';

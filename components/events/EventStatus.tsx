@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { StatusPill } from '@/components/ui/StatusPill';
 import { isOver } from '@/domain/events/event';
-import { placesLeft } from '@/domain/events/places';
-import type { Attending } from '@/hooks/useAttendance';
+import { placesLeft } from '@/domain/participants';
+import type { Attending } from '@/hooks/events/useAttendance';
 
 /** The one thing about an event that its reader most needs to know. */
 export function EventStatus({ of }: { of: Attending }): ReactElement {

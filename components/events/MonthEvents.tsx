@@ -1,12 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { dayOf, monthOf, overlaps, restOfWeek } from '@/domain/events/days';
-import { useAccount } from '@/hooks/useAccount';
-import { useLiveList } from '@/hooks/useLiveList';
-import { useNow } from '@/hooks/useNow';
+import { dayOf, monthOf, overlaps, restOfWeek } from '@/domain/time/days';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useLiveList } from '@/hooks/lists/useLiveList';
+import { useNow } from '@/hooks/ui/useNow';
 import { acceptedSource, eventsSource, span } from '@/lib/api/events';
-
 import type { EventFilter } from './EventFilters';
 import { EventList } from './EventList';
 import { MonthGrid, type MonthChoice } from './MonthGrid';

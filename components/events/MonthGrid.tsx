@@ -1,14 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { monthOf, overlaps, weeksOf, wholeMonth, type Period } from '@/domain/events/days';
+import { monthOf, overlaps, weeksOf, wholeMonth, type Period } from '@/domain/time/days';
 import { formatMoment } from '@/lib/i18n/dates';
-
 import { DayCell } from './DayCell';
 
 /** A month, and the one day of it that is chosen, if any. */

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { PostDrafts } from '@/components/posts/PostDrafts';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 import { acceptedSource, eventsSource, span } from '@/lib/api/events';
 import { openComposer } from '@/lib/navigation';
-
 import type { EventFilter } from './EventFilters';
 import { UpcomingEvents } from './UpcomingEvents';
 

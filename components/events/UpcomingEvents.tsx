@@ -1,12 +1,10 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
-
 import type { LiveRowsProps } from '@/components/lists/LiveRows';
 import { isOver } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
-import { useLiveList } from '@/hooks/useLiveList';
-import { useNow } from '@/hooks/useNow';
+import { useLiveList } from '@/hooks/lists/useLiveList';
+import { useNow } from '@/hooks/ui/useNow';
 import type { Source } from '@/lib/sync/source';
-
 import { EventList } from './EventList';
 
 interface Props extends Pick<LiveRowsProps<EventPost>, 'empty' | 'header'> {

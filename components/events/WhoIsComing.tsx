@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { SheetRow } from '@/components/ui/SheetRow';
 import type { EventPost } from '@/domain/events/eventPost';
 import { mayManage } from '@/domain/posts/post';
-import { useAccount } from '@/hooks/useAccount';
-
+import { useAccount } from '@/hooks/account/useAccount';
 import { Attendees } from './Attendees';
 
 export function WhoIsComing({ post }: { post: EventPost }): ReactElement {

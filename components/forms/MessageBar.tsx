@@ -2,7 +2,6 @@ import { selectionAsync } from 'expo-haptics';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
-
 import { Column } from '@/components/ui/Column';
 import { IconButton } from '@/components/ui/IconButton';
 import { inputColors } from '@/components/ui/inputColors';
@@ -11,8 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { radius, sizes, spacing, typography } from '@/constants/theme';
 import { dotted } from '@/domain/dotted';
 import { lengthOf, tidy } from '@/domain/text';
-import { useIsCramped } from '@/hooks/useIsCramped';
-import { useTheme } from '@/hooks/useTheme';
+import { useIsCramped } from '@/hooks/ui/useIsCramped';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 interface Props {
   label: string;

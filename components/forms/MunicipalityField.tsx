@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-
 import type { ChoiceProps } from '@/components/ui/choice';
 import { municipalityName } from '@/domain/regions';
-import { useAccount } from '@/hooks/useAccount';
-
+import { useAccount } from '@/hooks/account/useAccount';
 import { SelectField } from './SelectField';
 
 /** A choice among the municipalities of one's region. */

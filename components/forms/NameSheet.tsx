@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { useServerForm } from '@/hooks/useServerForm';
-
+import { useServerForm } from '@/hooks/forms/useServerForm';
 import { FormText } from './FormText';
 
 export interface NameSheetProps {

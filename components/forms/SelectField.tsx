@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
 import type { ChoiceProps } from '@/components/ui/choice';
 import { Column } from '@/components/ui/Column';
 import { Field, type FieldTexts } from '@/components/ui/Field';
@@ -10,8 +9,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { radius, sizes, spacing } from '@/constants/theme';
 import { dotted } from '@/domain/dotted';
-import { useTheme } from '@/hooks/useTheme';
-
+import { useTheme } from '@/hooks/ui/useTheme';
 import { ChoiceSheet } from './ChoiceSheet';
 
 /** A field for a choice among more options than a form has room for. */

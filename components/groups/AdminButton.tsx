@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { IconButton } from '@/components/ui/IconButton';
-import { useLiveList } from '@/hooks/useLiveList';
+import { useLiveList } from '@/hooks/lists/useLiveList';
 import { membersSource } from '@/lib/api/groups';
 
 /** Wears the number of requests that wait. */

@@ -1,23 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Text } from '@/components/ui/Text';
-import type { Group } from '@/domain/groups/group';
 import { groupInputOf } from '@/domain/groups/form';
-import { usePredicted } from '@/hooks/usePredicted';
+import type { Group } from '@/domain/groups/group';
+import { useOptimisticValue } from '@/hooks/actions/useOptimisticValue';
 import { saveGroup } from '@/lib/api/groups';
 import { nameOf } from '@/lib/i18n/names';
-
 import { ContactOption } from './ContactOption';
 import { MemberList } from './MemberList';
 
 export function ContactChoice({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
-  const [contactId, predict] = usePredicted(`contact/${group.id}`, group.contactUserId, Object.is);
+  const [contactId, updateOptimistically] = useOptimisticValue(
+    `contact/${group.id}`,
+    group.contactUserId,
+    Object.is,
+  );
   const optionFor = (contactUserId: string | null) => ({
     selected: contactUserId === contactId,
     onPress: () =>
-      predict(contactUserId, () => saveGroup({ ...groupInputOf(group), contactUserId })),
+      updateOptimistically(contactUserId, () =>
+        saveGroup({ ...groupInputOf(group), contactUserId }),
+      ),
   });
 
   return (

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { LiveRows } from '@/components/lists/LiveRows';
 import { Column } from '@/components/ui/Column';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { GroupKind } from '@/domain/groups/group';
-import { useGroupDirectory } from '@/hooks/useGroupDirectory';
-
+import { useGroupDirectory } from '@/hooks/groups/useGroupDirectory';
 import { GroupRow } from './GroupRow';
 
 interface Props {

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import type { Group } from '@/domain/groups/group';
-import { useGroupForm } from '@/hooks/useGroupForm';
+import { useGroupForm } from '@/hooks/groups/useGroupForm';
 import { goBack } from '@/lib/navigation';
-
 import { GroupFields } from './GroupFields';
 import { PortraitPictureField } from './PortraitPictureField';
 

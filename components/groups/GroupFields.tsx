@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { FormText } from '@/components/forms/FormText';
 import { MunicipalityField } from '@/components/forms/MunicipalityField';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { GROUP_LIMITS } from '@/domain/groups/calls';
 import type { GroupForm } from '@/domain/groups/form';
 import { JOIN_MODES } from '@/domain/groups/group';
-import { useField } from '@/hooks/useField';
-import type { ServerForm } from '@/hooks/useServerForm';
-
-import { useKindOptions } from './useKindOptions';
+import { useField } from '@/hooks/forms/useField';
+import type { ServerForm } from '@/hooks/forms/useServerForm';
+import { kindOptions } from './looks';
 
 export function GroupFields({ control }: Pick<ServerForm<GroupForm>, 'control'>): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +24,7 @@ export function GroupFields({ control }: Pick<ServerForm<GroupForm>, 'control'>)
         label={t('groupAdmin.form.name')}
         limit={GROUP_LIMITS.name}
       />
-      <ChoiceChips label={t('groupAdmin.form.kind')} options={useKindOptions()} {...kind} />
+      <ChoiceChips label={t('groupAdmin.form.kind')} options={kindOptions()} {...kind} />
       <MunicipalityField label={t('groupAdmin.form.municipality')} {...place} />
       <FormText
         multiline

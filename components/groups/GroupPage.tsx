@@ -2,22 +2,21 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
+import { MessageButton } from '@/components/chat/MessageButton';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
+import { GROUP_TABS, type TabProps } from '@/constants/groupTabs';
 import { spacing } from '@/constants/theme';
 import type { Group } from '@/domain/groups/group';
 import { mayInGroup } from '@/domain/groups/roles';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useWriteAction } from '@/hooks/groups/useWriteAction';
 import { goBack } from '@/lib/navigation';
-
 import { AdminButton } from './AdminButton';
 import { ChatButton } from './ChatButton';
+import { JoinBar } from './JoinBar';
 import { TabContent } from './TabContent';
-import { GROUP_TABS } from './tabs';
-import { useWriteAction } from './useWriteAction';
-import { VisitorBar } from './VisitorBar';
 
 export function GroupPage({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
@@ -57,6 +56,13 @@ export function GroupPage({ group }: { group: Group }): ReactElement {
       <TabContent group={group} tab={tab} />
     </Screen>
   );
+}
+
+/** People come to a club to join it, but to a business as its customers. */
+function VisitorBar({ group, tab }: TabProps): ReactElement {
+  if (group.kind !== 'business') return <JoinBar group={group} />;
+  if (tab === 'posts' && group.contactUserId) return <MessageButton userId={group.contactUserId} />;
+  return <JoinBar quiet group={group} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { Seal } from '@/components/official/Seal';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Fact } from '@/components/ui/Fact';
@@ -12,12 +10,12 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { isFrozen, type Group } from '@/domain/groups/group';
 import { mayInGroup } from '@/domain/groups/roles';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 import { storePicture } from '@/lib/media';
-
 import { ContactPerson } from './ContactPerson';
 import { LeaveButton } from './LeaveButton';
 import { GROUP_LOOKS } from './looks';
+import { Seal } from './Seal';
 import { Vacancy } from './Vacancy';
 import { WebsiteLink } from './WebsiteLink';
 

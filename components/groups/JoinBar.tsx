@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { isFrozen, type Group } from '@/domain/groups/group';
-import { useAccount } from '@/hooks/useAccount';
-import { useAction } from '@/hooks/useAction';
-import { useLiveDocument } from '@/hooks/useLiveDocument';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useAction } from '@/hooks/actions/useAction';
+import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { changeMembership, membershipSource } from '@/lib/api/groups';
 import { askForNotifications } from '@/lib/push';
 import { showToast } from '@/lib/stores/toast';

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/ui/Button';
 import type { Group } from '@/domain/groups/group';
 import { roleIn } from '@/domain/groups/roles';
-import { useAccount } from '@/hooks/useAccount';
-import { useAction } from '@/hooks/useAction';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useAction } from '@/hooks/actions/useAction';
 import { changeMembership } from '@/lib/api/groups';
 import { confirm } from '@/lib/stores/dialog';
 

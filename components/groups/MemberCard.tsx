@@ -1,13 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { MenuCard } from '@/components/ui/MenuCard';
 import { OptionsButton } from '@/components/ui/OptionsButton';
 import type { Membership } from '@/domain/groups/membership';
+import { useMemberActions } from '@/hooks/groups/useMemberActions';
 import { nameOf } from '@/lib/i18n/names';
-
 import { MemberRow } from './MemberRow';
-import { useMemberActions } from './useMemberActions';
 
 export const MemberCard = memo(function MemberCard({
   member,

@@ -1,16 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { LiveRows } from '@/components/lists/LiveRows';
 import { Column } from '@/components/ui/Column';
 import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/constants/theme';
 import type { Membership } from '@/domain/groups/membership';
-import { useSearchResults } from '@/hooks/useSearchResults';
+import { useSearchResults } from '@/hooks/search/useSearchResults';
 import { membersSource } from '@/lib/api/groups';
 import { nameOf } from '@/lib/i18n/names';
-
 import { MemberCard } from './MemberCard';
 
 interface Props {

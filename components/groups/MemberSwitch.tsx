@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { MenuCard } from '@/components/ui/MenuCard';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Membership } from '@/domain/groups/membership';
-import { usePredicted } from '@/hooks/usePredicted';
+import { useOptimisticValue } from '@/hooks/actions/useOptimisticValue';
 import { nameOf } from '@/lib/i18n/names';
 
 interface Props {
@@ -17,14 +16,18 @@ interface Props {
 
 export function MemberSwitch({ member, subject, isOn, save }: Props): ReactElement {
   const { t } = useTranslation();
-  const [value, predict] = usePredicted(`${subject}/${member.id}`, isOn, Object.is);
+  const [value, updateOptimistically] = useOptimisticValue(
+    `${subject}/${member.id}`,
+    isOn,
+    Object.is,
+  );
   return (
     <MenuCard>
       <SwitchRow
         label={nameOf(member)}
         hint={t(`groups.roles.${member.role}`)}
         value={value}
-        onChange={(wanted) => predict(wanted, () => save(wanted))}
+        onChange={(wanted) => updateOptimistically(wanted, () => save(wanted))}
       />
     </MenuCard>
   );

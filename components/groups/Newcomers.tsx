@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { isFrozen, type Group } from '@/domain/groups/group';
 import { mayInGroup } from '@/domain/groups/roles';
-import { useAccount } from '@/hooks/useAccount';
-
+import { useAccount } from '@/hooks/account/useAccount';
+import { useInviteAction } from '@/hooks/groups/useInviteAction';
 import { RequestsRow } from './RequestsRow';
-import { useInviteAction } from './useInviteAction';
 
 /** The ways by which a group grows: any member invites, and admins answer requests. */
 export function Newcomers({ group }: { group: Group }): ReactElement | null {

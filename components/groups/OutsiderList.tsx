@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { LiveRows } from '@/components/lists/LiveRows';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import type { Membership } from '@/domain/groups/membership';
-import { useAction } from '@/hooks/useAction';
-import { useLiveList } from '@/hooks/useLiveList';
-import { useNow } from '@/hooks/useNow';
+import { useAction } from '@/hooks/actions/useAction';
+import { useLiveList } from '@/hooks/lists/useLiveList';
+import { useNow } from '@/hooks/ui/useNow';
 import { changeMembership, membersSource } from '@/lib/api/groups';
 import { formatAge } from '@/lib/i18n/dates';
 import { nameOf } from '@/lib/i18n/names';
-
 import { MemberRow } from './MemberRow';
 
 const DECISIONS = { requested: ['approve', 'refuse'], removed: ['pardon'] } as const;

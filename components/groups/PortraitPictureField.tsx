@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { PermissionHint } from '@/components/device/PermissionHint';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { PictureGrid } from '@/components/ui/PictureGrid';
-import { usePicturePicker } from '@/hooks/usePicturePicker';
+import { usePicturePicker } from '@/hooks/pictures/usePicturePicker';
 
 interface Props {
   uri: string | undefined;

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { MenuCard } from '@/components/ui/MenuCard';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { Profile } from '@/domain/accounts/user';
-import { useLiveList } from '@/hooks/useLiveList';
+import { useLiveList } from '@/hooks/lists/useLiveList';
 import { groupsSource } from '@/lib/api/groups';
-
 import { GroupRow } from './GroupRow';
 
 export function ProfileGroups({ profile }: { profile: Profile }): ReactElement | null {

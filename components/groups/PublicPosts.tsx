@@ -1,16 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { PostDrafts } from '@/components/posts/PostDrafts';
 import { PostList } from '@/components/posts/PostList';
 import { Button } from '@/components/ui/Button';
 import type { Group } from '@/domain/groups/group';
 import { mayInGroup } from '@/domain/groups/roles';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useInviteAction } from '@/hooks/groups/useInviteAction';
 import { publicPostsSource } from '@/lib/api/groups';
-
-import { useInviteAction } from './useInviteAction';
 import { Vacancy } from './Vacancy';
 
 export function PublicPosts({ group }: { group: Group }): ReactElement {

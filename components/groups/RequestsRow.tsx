@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { MenuRow } from '@/components/ui/MenuRow';
 import { requestsLink } from '@/domain/groups/group';
-import { useLiveList } from '@/hooks/useLiveList';
+import { useLiveList } from '@/hooks/lists/useLiveList';
 import { membersSource } from '@/lib/api/groups';
 
 export function RequestsRow({ groupId }: { groupId: string }): ReactElement {

@@ -1,22 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ImportLinks } from '@/components/calendarImport/ImportLinks';
 import { UpcomingEvents } from '@/components/events/UpcomingEvents';
 import { PostDrafts } from '@/components/posts/PostDrafts';
 import { PostList } from '@/components/posts/PostList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import type { TabProps } from '@/constants/groupTabs';
 import { mayInGroup } from '@/domain/groups/roles';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 import { groupAgendaSource } from '@/lib/api/events';
 import { forumSource } from '@/lib/api/groups';
-
 import { GroupPortrait } from './GroupPortrait';
 import { MemberList } from './MemberList';
 import { Newcomers } from './Newcomers';
 import { PublicPosts } from './PublicPosts';
-import type { TabProps } from './tabs';
 import { TeamList } from './TeamList';
 
 export function TabContent({ group, tab }: TabProps): ReactElement {

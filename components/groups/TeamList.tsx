@@ -1,17 +1,15 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Column } from '@/components/ui/Column';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { dotted } from '@/domain/dotted';
-import { useAccount } from '@/hooks/useAccount';
-import { useLiveList } from '@/hooks/useLiveList';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useLiveList } from '@/hooks/lists/useLiveList';
 import { teamsSource } from '@/lib/api/groups';
 import { newId } from '@/lib/ids';
-
 import { TeamNameSheet } from './TeamNameSheet';
 
 interface Props {

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { LiveRows } from '@/components/lists/LiveRows';
 import type { Team } from '@/domain/groups/team';
-import { useLiveList } from '@/hooks/useLiveList';
+import { useLiveList } from '@/hooks/lists/useLiveList';
 import { saveTeam, teamMembersSource } from '@/lib/api/groups';
-
 import { MemberCard } from './MemberCard';
 import { MemberList } from './MemberList';
 import { MemberSwitch } from './MemberSwitch';

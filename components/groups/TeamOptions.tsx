@@ -1,13 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import type { MenuAction } from '@/components/ui/MenuRow';
 import { OptionsButton } from '@/components/ui/OptionsButton';
+import type { MenuAction } from '@/constants/ui';
 import type { Team } from '@/domain/groups/team';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
 import { deleteTeam } from '@/lib/api/groups';
 import { attemptIfSure } from '@/lib/failures';
-
 import { TeamNameSheet } from './TeamNameSheet';
 
 export function TeamOptions({ team }: { team: Team }): ReactElement {

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Banner } from '@/components/ui/Banner';
 import { isFrozen, type Group } from '@/domain/groups/group';
 import { mayInGroup } from '@/domain/groups/roles';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 import { operator } from '@/lib/settings';
 
 /** Tells those who can do something about it that the owner or the contact person is gone. */

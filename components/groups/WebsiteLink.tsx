@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { openWebsite } from '@/lib/openWebsite';
+import { openWebsite } from '@/lib/navigation';
 
 export function WebsiteLink({ url }: { url: string }): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,11 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { PendingScreen } from '@/components/lists/PendingScreen';
 import { groupLink, type Group } from '@/domain/groups/group';
 import { mayInGroup, type Permission } from '@/domain/groups/roles';
-import { useAccount } from '@/hooks/useAccount';
-import { useLiveDocument } from '@/hooks/useLiveDocument';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { groupSource } from '@/lib/api/groups';
 
 interface Props {

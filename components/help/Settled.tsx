@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { StatusPill } from '@/components/ui/StatusPill';
 import type { Post } from '@/domain/posts/post';
-import { usePostMark } from '@/hooks/usePostMark';
+import { usePostMark } from '@/hooks/posts/usePostMark';
 
 interface Props {
   post: Post;

@@ -1,10 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { StatusPill } from '@/components/ui/StatusPill';
 import { spacing } from '@/constants/theme';
-import type { Loading } from '@/hooks/useLiveList';
+import type { Loading } from '@/hooks/lists/useLiveList';
 import { useNetwork } from '@/lib/device/network';
 
 /** A server that answers within this time needs no marker. */

@@ -3,17 +3,15 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Button } from '@/components/ui/Button';
-import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { Skeleton, type SkeletonShape } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
-import { useBottomClearance } from '@/hooks/useBottomClearance';
-import { useHeldBack } from '@/hooks/useHeldBack';
-import type { Live } from '@/hooks/useLiveList';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import type { EmptyStateProps } from '@/constants/ui';
+import { useHeldBack } from '@/hooks/lists/useHeldBack';
+import type { Live } from '@/hooks/lists/useLiveList';
+import { usePullToRefresh } from '@/hooks/lists/usePullToRefresh';
+import { useBottomClearance } from '@/hooks/ui/useBottomClearance';
 import type { Identified } from '@/lib/sync/source';
-
 import { ConnectionNote } from './ConnectionNote';
 import { NoRows } from './NoRows';
 

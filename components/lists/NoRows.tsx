@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton, type SkeletonShape } from '@/components/ui/Skeleton';
-import type { Loading } from '@/hooks/useLiveList';
+import type { EmptyStateProps } from '@/constants/ui';
+import type { Loading } from '@/hooks/lists/useLiveList';
 import { useNetwork } from '@/lib/device/network';
-
 import { Gone } from './Gone';
 
 interface Props {

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import type { Loading } from '@/hooks/useLiveList';
+import type { Loading } from '@/hooks/lists/useLiveList';
 import { goBack } from '@/lib/navigation';
-
 import { NoRows } from './NoRows';
 
 /** A screen about one document, for as long as that document is not there. */

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Fact } from '@/components/ui/Fact';
 import { ITEM_STATES, type MarketDetails } from '@/domain/market/market';
 import { mayManage, type Post } from '@/domain/posts/post';
-import { useAccount } from '@/hooks/useAccount';
-import { usePostMark } from '@/hooks/usePostMark';
-
-import { CATEGORY_ICONS } from './categoryIcons';
+import { useAccount } from '@/hooks/account/useAccount';
+import { usePostMark } from '@/hooks/posts/usePostMark';
+import { CATEGORY_ICONS } from './categories';
 import { PriceLine } from './PriceLine';
 import { stateName } from './wording';
 

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-
 import { LiveRows, type LiveRowsProps } from '@/components/lists/LiveRows';
 import { sizes } from '@/constants/theme';
 import type { Post } from '@/domain/posts/post';
-import { useLiveList } from '@/hooks/useLiveList';
+import { useLiveList } from '@/hooks/lists/useLiveList';
 import type { Source } from '@/lib/sync/source';
-
 import { ItemTile } from './ItemTile';
 
 const NARROWEST_TILE = 160;

@@ -2,7 +2,6 @@ import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Icon } from '@/components/ui/Icon';
@@ -11,12 +10,11 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { dotted } from '@/domain/dotted';
 import type { Post } from '@/domain/posts/post';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { priceText } from '@/lib/i18n/prices';
 import { storePicture } from '@/lib/media';
 import { openPost } from '@/lib/navigation';
-
-import { CATEGORY_ICONS } from './categoryIcons';
+import { CATEGORY_ICONS } from './categories';
 import { ItemBadges } from './ItemBadges';
 import { stateName } from './wording';
 

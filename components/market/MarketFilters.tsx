@@ -1,16 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { ChoiceSheet } from '@/components/forms/ChoiceSheet';
 import { TypeFilter } from '@/components/posts/TypeFilter';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import { spacing } from '@/constants/theme';
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsCramped } from '@/hooks/ui/useIsCramped';
 import type { MarketFilter } from '@/lib/api/market';
-
-import { useCategoryOptions } from './useCategoryOptions';
+import { categoryOptions } from './categories';
 
 interface Props {
   value: MarketFilter;
@@ -20,7 +18,7 @@ interface Props {
 export function MarketFilters({ value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const [isChoosing, setChoosing] = useState(false);
-  const categories = useCategoryOptions();
+  const categories = categoryOptions();
   // The filters stay in view, so with large text they share one line.
   const isCramped = useIsCramped();
   const more = (

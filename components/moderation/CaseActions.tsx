@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/ui/Button';
 import type { Case } from '@/domain/moderation/case';
-import { useAction } from '@/hooks/useAction';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useLiveList } from '@/hooks/useLiveList';
+import { useAction } from '@/hooks/actions/useAction';
+import { useLiveList } from '@/hooks/lists/useLiveList';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
 import { caseLogSource, dismissCase, hideTarget } from '@/lib/api/moderation';
 import { showToast } from '@/lib/stores/toast';
-
 import { StatementButton } from './StatementButton';
 import { wordingFor } from './wording';
 

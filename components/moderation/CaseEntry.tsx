@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-
 import { Column } from '@/components/ui/Column';
 import { Decoration } from '@/components/ui/Decoration';
-import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
+import type { IconName } from '@/constants/ui';
 import { dotted } from '@/domain/dotted';
 import { formatMoment } from '@/lib/i18n/dates';
 

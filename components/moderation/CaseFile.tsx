@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { LiveRows } from '@/components/lists/LiveRows';
 import { AuthorLine } from '@/components/people/AuthorLine';
 import { Card } from '@/components/ui/Card';
@@ -10,9 +9,8 @@ import { Fact } from '@/components/ui/Fact';
 import { Segments } from '@/components/ui/Segments';
 import { spacing } from '@/constants/theme';
 import type { Case } from '@/domain/moderation/case';
-import { useLiveList } from '@/hooks/useLiveList';
+import { useLiveList } from '@/hooks/lists/useLiveList';
 import { caseLogSource } from '@/lib/api/moderation';
-
 import { CaseReports } from './CaseReports';
 import { CaseStanding } from './CaseStanding';
 import { LogRow } from './LogRow';

@@ -1,16 +1,14 @@
 import { dequal } from 'dequal';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { LiveRows } from '@/components/lists/LiveRows';
 import { Column } from '@/components/ui/Column';
 import { dotted } from '@/domain/dotted';
 import type { Report } from '@/domain/moderation/report';
-import { useAccount } from '@/hooks/useAccount';
-import { useLiveList } from '@/hooks/useLiveList';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useLiveList } from '@/hooks/lists/useLiveList';
 import { reportsSource } from '@/lib/api/moderation';
 import { readReason } from '@/lib/i18n/reportReason';
-
 import { CaseEntry } from './CaseEntry';
 import { EvidenceCard } from './EvidenceCard';
 

@@ -1,25 +1,22 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Card } from '@/components/ui/Card';
 import { Decoration } from '@/components/ui/Decoration';
-import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { RowTexts } from '@/components/ui/RowTexts';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import type { Tone } from '@/constants/theme';
+import type { Look } from '@/constants/ui';
 import { dotted } from '@/domain/dotted';
 import { caseLink, type Case } from '@/domain/moderation/case';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/ui/useNow';
 import { formatAge } from '@/lib/i18n/dates';
 import { nameOf } from '@/lib/i18n/names';
-
 import { CaseStanding, useStanding } from './CaseStanding';
 
-const LOOKS: Record<Case['kind'], { icon: IconName; tone: Tone }> = {
+const LOOKS: Record<Case['kind'], Look> = {
   post: { icon: 'newspaper-outline', tone: 'primary' },
   comment: { icon: 'chatbubble-outline', tone: 'info' },
   profile: { icon: 'person-outline', tone: 'pink' },

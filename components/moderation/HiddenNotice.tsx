@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Banner } from '@/components/ui/Banner';
 import { caseIdOf } from '@/domain/moderation/case';
 import { decisionLink } from '@/domain/moderation/decision';
 import type { Target } from '@/domain/moderation/report';
-import { useIsCramped } from '@/hooks/useIsCramped';
-
+import { useIsCramped } from '@/hooks/ui/useIsCramped';
 import { wordingFor } from './wording';
 
 interface Props extends Target {

@@ -1,15 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import type { IconName } from '@/components/ui/Icon';
-import type { Tone } from '@/constants/theme';
+import type { Look } from '@/constants/ui';
 import type { LogEntry } from '@/domain/moderation/case';
 import type { TargetType } from '@/domain/moderation/report';
 import { nameOf } from '@/lib/i18n/names';
-
 import { CaseEntry } from './CaseEntry';
 
-const LOOKS: Record<LogEntry['step'], { icon: IconName; tone: Tone }> = {
+const LOOKS: Record<LogEntry['step'], Look> = {
   hidden: { icon: 'eye-off-outline', tone: 'danger' },
   hiddenByReports: { icon: 'eye-off-outline', tone: 'warm' },
   dismissed: { icon: 'checkmark', tone: 'success' },

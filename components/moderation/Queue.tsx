@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { LiveRows } from '@/components/lists/LiveRows';
 import type { ReviewState } from '@/domain/moderation/report';
-import { useAccount } from '@/hooks/useAccount';
-import { useLiveList } from '@/hooks/useLiveList';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useLiveList } from '@/hooks/lists/useLiveList';
 import { queueSource } from '@/lib/api/moderation';
-
 import { CaseRow } from './CaseRow';
 
 export function Queue({ state }: { state: ReviewState }): ReactElement {

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { MenuRow } from '@/components/ui/MenuRow';
-import { useAccount } from '@/hooks/useAccount';
-import { useLiveList } from '@/hooks/useLiveList';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useLiveList } from '@/hooks/lists/useLiveList';
 import { queueSource } from '@/lib/api/moderation';
 
 /** A moderator's way to the queue, with the number of cases that wait. */

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { FormText } from '@/components/forms/FormText';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
@@ -10,8 +9,8 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import type { ReportSubject } from '@/domain/moderation/calls';
 import { DETAILS_LIMIT, REPORT_TOPICS } from '@/domain/moderation/forms';
-import { useField } from '@/hooks/useField';
-import { useReportForm } from '@/hooks/useReportForm';
+import { useField } from '@/hooks/forms/useField';
+import { useReportForm } from '@/hooks/moderation/useReportForm';
 import { goBack } from '@/lib/navigation';
 
 export function ReportForm({ subject }: { subject: ReportSubject }): ReactElement {

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
-
 import { FormText } from '@/components/forms/FormText';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { MODERATION_LIMITS } from '@/domain/moderation/calls';
 import { statementForm } from '@/domain/moderation/forms';
-import { useServerForm } from '@/hooks/useServerForm';
+import { useServerForm } from '@/hooks/forms/useServerForm';
 
 interface Props {
   label: string;

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { spacing } from '@/constants/theme';
-import { useAccount } from '@/hooks/useAccount';
-
+import { useAccount } from '@/hooks/account/useAccount';
 import { HiddenNotice } from './HiddenNotice';
 
 export function SuspensionNotice(): ReactElement | null {

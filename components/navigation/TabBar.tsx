@@ -2,14 +2,14 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
-
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { radius, sizes, spacing } from '@/constants/theme';
-import { useBottomInset } from '@/hooks/useBottomClearance';
-import { useSpring } from '@/hooks/useMotion';
-import { useTheme } from '@/hooks/useTheme';
+import type { IconName } from '@/constants/ui';
+import { useBottomInset } from '@/hooks/ui/useBottomClearance';
+import { useSpring } from '@/hooks/ui/useMotion';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 /** An icon that comes both filled and as an outline. */
 type PairedIcon<Name = IconName> = Name extends `${infer Filled}-outline` ? Filled : never;

@@ -1,13 +1,14 @@
+import { router } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
-
+import { useTranslation } from 'react-i18next';
 import { ChatsButton } from '@/components/chat/ChatsButton';
 import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
-import { SearchButton } from '@/components/search/SearchButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { dotted } from '@/domain/dotted';
 import { municipalityName } from '@/domain/regions';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 
 /** The frame that every tab shares. */
 export function TabScreen({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
@@ -29,5 +30,16 @@ export function TabScreen({ title, children }: PropsWithChildren<{ title: string
       <SuspensionNotice />
       {children}
     </Screen>
+  );
+}
+
+function SearchButton(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon="search-outline"
+      label={t('search.title')}
+      onPress={() => router.navigate('/search')}
+    />
   );
 }

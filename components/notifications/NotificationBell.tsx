@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { IconButton } from '@/components/ui/IconButton';
-import { useNotificationBadge } from '@/hooks/useBadges';
+import { useNotificationBadge } from '@/hooks/notifications/useBadges';
 
 export function NotificationBell(): ReactElement {
   const { t } = useTranslation();

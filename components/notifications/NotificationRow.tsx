@@ -1,28 +1,26 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Decoration } from '@/components/ui/Decoration';
-import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import type { Tone } from '@/constants/theme';
+import type { Look } from '@/constants/ui';
 import { dotted } from '@/domain/dotted';
 import {
   detailIn,
   type Notification,
   type NotificationCategory,
 } from '@/domain/notifications/notification';
-import { useAccount } from '@/hooks/useAccount';
-import { useNow } from '@/hooks/useNow';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useNow } from '@/hooks/ui/useNow';
 import { formatAge } from '@/lib/i18n/dates';
 import { openLink } from '@/lib/navigation';
 
-const LOOKS: Record<NotificationCategory, { icon: IconName; tone: Tone }> = {
+const LOOKS: Record<NotificationCategory, Look> = {
   groups: { icon: 'people-outline', tone: 'pink' },
   chat: { icon: 'chatbubbles-outline', tone: 'primary' },
   events: { icon: 'calendar-outline', tone: 'success' },

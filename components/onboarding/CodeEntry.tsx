@@ -1,12 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/ui/Button';
 import { CodeField } from '@/components/ui/CodeField';
 import { Text } from '@/components/ui/Text';
 import { SECOND } from '@/domain/durations';
-import { useAction } from '@/hooks/useAction';
-import type { SmsCodeEntry } from '@/hooks/useSmsCode';
+import type { SmsCodeEntry } from '@/hooks/account/useSmsCode';
+import { useAction } from '@/hooks/actions/useAction';
 import { refusalText } from '@/lib/failures';
 
 const SECONDS_BEFORE_RESEND = 30;

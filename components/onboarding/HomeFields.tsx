@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { FormText } from '@/components/forms/FormText';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import type { HomeInput } from '@/domain/accounts/signIn';
-import { useField } from '@/hooks/useField';
-import { useMunicipalitiesWith } from '@/hooks/useMunicipalitiesWith';
-import type { ServerForm } from '@/hooks/useServerForm';
+import { useMunicipalitiesWith } from '@/hooks/account/useMunicipalitiesWith';
+import { useField } from '@/hooks/forms/useField';
+import type { ServerForm } from '@/hooks/forms/useServerForm';
 
 interface Props {
   form: ServerForm<HomeInput>;

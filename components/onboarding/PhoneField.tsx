@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { FormText } from '@/components/forms/FormText';
-import type { ServerForm } from '@/hooks/useServerForm';
+import type { ServerForm } from '@/hooks/forms/useServerForm';
 
 export function PhoneField({ form }: { form: ServerForm<{ phone: string }> }): ReactElement {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { Redirect } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { Button, type Action } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
+import type { Action } from '@/constants/ui';
 import { goBack } from '@/lib/navigation';
 import { hasReached, stepsFor, useSignUp, type SignUpStep } from '@/lib/stores/signUp';
 

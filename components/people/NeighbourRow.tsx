@@ -1,12 +1,10 @@
 import { memo, type ReactElement } from 'react';
-
 import { Column } from '@/components/ui/Column';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { initialOf } from '@/domain/accounts/profile';
 import { fullName, type Profile } from '@/domain/accounts/user';
-import { initialOf } from '@/domain/people/profile';
 import { excerpt } from '@/domain/text';
-
 import { PersonRow } from './PersonRow';
 
 /** About one line, so that the list stays quick to scan. */

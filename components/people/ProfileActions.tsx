@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { MessageButton } from '@/components/chat/MessageButton';
 import { Button } from '@/components/ui/Button';
 import { fullName, type Profile } from '@/domain/accounts/user';
-import { useAccount } from '@/hooks/useAccount';
-
+import { useAccount } from '@/hooks/account/useAccount';
 import { UnlessBlocked } from './UnlessBlocked';
 
 /** The main thing to do on a profile. */

@@ -1,6 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
@@ -9,8 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/theme';
 import { fullName, type Profile } from '@/domain/accounts/user';
 import { municipalityName } from '@/domain/regions';
-import { useAccount } from '@/hooks/useAccount';
-import { useTheme } from '@/hooks/useTheme';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { photoOf } from '@/lib/media';
 
 interface Props extends PropsWithChildren {

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { useReportAction } from '@/components/moderation/useReportAction';
 import { OptionsButton } from '@/components/ui/OptionsButton';
 import { fullName, type Profile } from '@/domain/accounts/user';
-import { useBlock } from '@/hooks/useBlock';
+import { useReportAction } from '@/hooks/moderation/useReportAction';
+import { useBlock } from '@/hooks/people/useBlock';
 
 /** The menu on someone else's profile. */
 export function ProfileOptions({ profile }: { profile: Profile }): ReactElement {

@@ -1,10 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { fullName } from '@/domain/accounts/user';
-import { useLiveDocument } from '@/hooks/useLiveDocument';
+import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { profileSource } from '@/lib/api/people';
-
 import { NamelessRow } from './NamelessRow';
 import { PersonRow } from './PersonRow';
 

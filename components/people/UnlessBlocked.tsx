@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Banner } from '@/components/ui/Banner';
-import { useBlock } from '@/hooks/useBlock';
+import { useBlock } from '@/hooks/people/useBlock';
 
 interface Props {
   userId: string;

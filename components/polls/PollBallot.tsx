@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Column } from '@/components/ui/Column';
 import { Fact } from '@/components/ui/Fact';
 import { Row } from '@/components/ui/Row';
 import { percentOf, totalVotes, type Poll } from '@/domain/polls/poll';
 import type { Post } from '@/domain/posts/post';
-import { useVote } from '@/hooks/useVote';
+import { useVote } from '@/hooks/polls/useVote';
 import { formatMoment } from '@/lib/i18n/dates';
-
 import { VoteButton } from './VoteButton';
 
 export function PollBallot(props: { post: Post; poll: Poll }): ReactElement {

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import { MomentField } from '@/components/forms/MomentField';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { POLL_LIMITS } from '@/domain/polls/calls';
-import type { ComposerPart } from '@/hooks/useComposer';
-import { useField } from '@/hooks/useField';
+import { useField } from '@/hooks/forms/useField';
+import type { ComposerPart } from '@/hooks/posts/useComposer';
 import { problemText } from '@/lib/failures';
 
 export function PollFields({ control }: ComposerPart): ReactElement {

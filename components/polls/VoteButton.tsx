@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/theme';
 import { dotted } from '@/domain/dotted';
-import { useIsCramped } from '@/hooks/useIsCramped';
-import { useTheme } from '@/hooks/useTheme';
+import { useIsCramped } from '@/hooks/ui/useIsCramped';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 interface Props {
   label: string;

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
-import type { Action } from '@/components/ui/Button';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import type { Action, IconName } from '@/constants/ui';
 
 interface Props extends Action {
   icon: IconName;

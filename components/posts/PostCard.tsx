@@ -1,13 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { EventGlance } from '@/components/events/EventGlance';
 import { Settled } from '@/components/help/Settled';
 import { PriceLine } from '@/components/market/PriceLine';
-import { AlertStatus } from '@/components/official/AlertStatus';
+import { AlertStatus } from '@/components/news/AlertStatus';
 import { PollBallot } from '@/components/polls/PollBallot';
-import { ThanksButton } from '@/components/thanks/ThanksButton';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
@@ -15,15 +13,15 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { isEvent } from '@/domain/events/eventPost';
-import { wordingIn } from '@/domain/official/alert';
+import { wordingIn } from '@/domain/news/alert';
 import type { Post } from '@/domain/posts/post';
 import { shortened } from '@/domain/text';
 import { currentLanguage } from '@/lib/i18n';
 import { openPost } from '@/lib/navigation';
-
 import { CardAction } from './CardAction';
 import { PostHeading } from './PostHeading';
 import { PostPictures } from './PostPictures';
+import { ThanksButton } from './ThanksButton';
 
 /** About as many characters as the card's lines show. */
 const READ_ALOUD = 200;

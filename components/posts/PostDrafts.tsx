@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { DraftCard } from '@/components/drafts/DraftCard';
 import type { PostForm } from '@/domain/posts/form';
 import { SECTION_OF, type PostType, type Section } from '@/domain/posts/post';
-import { useDrafts } from '@/hooks/useDrafts';
+import { useDrafts } from '@/hooks/posts/useDrafts';
 import { openComposer } from '@/lib/navigation';
 import { postOutbox } from '@/lib/outboxes/posts';
 

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { Seal } from '@/components/official/Seal';
+import { Seal } from '@/components/groups/Seal';
 import { AuthorLine } from '@/components/people/AuthorLine';
 import { dotted } from '@/domain/dotted';
 import { isForGroups } from '@/domain/posts/addressing';
 import type { Post } from '@/domain/posts/post';
-import { useAccount } from '@/hooks/useAccount';
-
+import { useAccount } from '@/hooks/account/useAccount';
 import { TypePill } from './TypePill';
 
 export function PostHeading({ post }: { post: Post }): ReactElement {

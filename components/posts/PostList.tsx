@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-
 import { LiveRows, type LiveRowsProps } from '@/components/lists/LiveRows';
 import type { Post } from '@/domain/posts/post';
-import { useLiveList } from '@/hooks/useLiveList';
+import { useLiveList } from '@/hooks/lists/useLiveList';
 import type { Source } from '@/lib/sync/source';
-
 import { PostCard } from './PostCard';
 
 interface Props extends Pick<LiveRowsProps<Post>, 'empty' | 'header'> {

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { useEventActions } from '@/components/events/useEventActions';
-import { useReportAction } from '@/components/moderation/useReportAction';
-import { useAllClearFirst } from '@/components/official/useAllClear';
-import { useEndSeries } from '@/components/series/useEndSeries';
-import type { MenuAction } from '@/components/ui/MenuRow';
 import { OptionsButton } from '@/components/ui/OptionsButton';
+import type { MenuAction } from '@/constants/ui';
 import { mayManage, type Post } from '@/domain/posts/post';
-import { useAccount } from '@/hooks/useAccount';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useEndSeries } from '@/hooks/events/useEndSeries';
+import { useEventActions } from '@/hooks/events/useEventActions';
+import { useReportAction } from '@/hooks/moderation/useReportAction';
+import { useAllClearFirst } from '@/hooks/news/useAllClear';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
 import { deletePost } from '@/lib/api/posts';
 import { attempt, attemptIfSure } from '@/lib/failures';
 import { openComposer } from '@/lib/navigation';

@@ -1,29 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { ContactButton } from '@/components/chat/ContactButton';
 import { EventPanel } from '@/components/events/EventPanel';
 import { Settled } from '@/components/help/Settled';
 import { ItemDetails } from '@/components/market/ItemDetails';
-import { AlertStatus } from '@/components/official/AlertStatus';
-import { AllClearButton } from '@/components/official/AllClearButton';
-import { OtherWording } from '@/components/official/OtherWording';
+import { AlertStatus } from '@/components/news/AlertStatus';
+import { AllClearButton } from '@/components/news/AllClearButton';
+import { OtherWording } from '@/components/news/OtherWording';
 import { PollBallot } from '@/components/polls/PollBallot';
-import { ThanksButton } from '@/components/thanks/ThanksButton';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { isEvent } from '@/domain/events/eventPost';
-import { wordingIn } from '@/domain/official/alert';
+import { wordingIn } from '@/domain/news/alert';
 import { mayManage, type Post } from '@/domain/posts/post';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 import { currentLanguage } from '@/lib/i18n';
-
 import { PostHeading } from './PostHeading';
 import { PostPictures } from './PostPictures';
+import { ThanksButton } from './ThanksButton';
 
 /** The whole post, above its comments. */
 export function PostPage({ post }: { post: Post }): ReactElement {

@@ -1,17 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { RefusedComments } from '@/components/comments/RefusedComments';
-import { useNoneMatch } from '@/components/lists/useNoneMatch';
 import { TabScreen } from '@/components/navigation/TabScreen';
-import { PinnedAlerts } from '@/components/official/PinnedAlerts';
+import { PinnedAlerts } from '@/components/news/PinnedAlerts';
 import { AddButton } from '@/components/ui/AddButton';
-import type { EmptyStateProps } from '@/components/ui/EmptyState';
+import type { EmptyStateProps } from '@/constants/ui';
 import { typesIn } from '@/domain/posts/post';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useNoneMatch } from '@/hooks/lists/useNoneMatch';
 import { sectionSource } from '@/lib/api/posts';
 import { openComposer } from '@/lib/navigation';
-
 import { PostDrafts } from './PostDrafts';
 import { PostList } from './PostList';
 import { TypeFilter, type TypeChoice } from './TypeFilter';

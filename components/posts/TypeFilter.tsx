@@ -1,10 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { FilterChips } from '@/components/ui/FilterChips';
 import type { PostType, Section } from '@/domain/posts/post';
-
-import { useTypeOptions } from './useTypeOptions';
+import { typeOptions } from './looks';
 
 export type TypeChoice = PostType | 'all';
 
@@ -16,7 +14,7 @@ interface Props extends PropsWithChildren {
 
 export function TypeFilter({ section, ...chips }: Props): ReactElement {
   const { t } = useTranslation();
-  const types = useTypeOptions(section);
+  const types = typeOptions(section);
   return (
     <FilterChips<TypeChoice>
       {...chips}

@@ -1,8 +1,9 @@
-import type { IconName } from '@/components/ui/Icon';
-import type { Tone } from '@/constants/theme';
-import type { PostType } from '@/domain/posts/post';
+import type { Option } from '@/components/ui/choice';
+import type { Look } from '@/constants/ui';
+import { typesIn, type PostType, type Section } from '@/domain/posts/post';
+import { i18n } from '@/lib/i18n';
 
-export const POST_LOOKS: Record<PostType, { icon: IconName; tone: Tone }> = {
+export const POST_LOOKS: Record<PostType, Look> = {
   news: { icon: 'megaphone-outline', tone: 'info' },
   event: { icon: 'calendar-outline', tone: 'warm' },
   discussion: { icon: 'chatbubbles-outline', tone: 'teal' },
@@ -12,3 +13,11 @@ export const POST_LOOKS: Record<PostType, { icon: IconName; tone: Tone }> = {
   marketOffer: { icon: 'pricetag-outline', tone: 'primary' },
   marketSeek: { icon: 'search-outline', tone: 'info' },
 };
+
+export function typeOptions(section: Section): Option<PostType>[] {
+  return typesIn(section).map((type) => ({
+    value: type,
+    label: i18n.t(`posts.types.${type}`),
+    icon: POST_LOOKS[type].icon,
+  }));
+}

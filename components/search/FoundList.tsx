@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { GroupRow } from '@/components/groups/GroupRow';
 import { LiveRows } from '@/components/lists/LiveRows';
-import { useSearch } from '@/hooks/useSearch';
-import { useSpoken } from '@/hooks/useSpoken';
-
+import { useSearch } from '@/hooks/search/useSearch';
+import { useSpoken } from '@/hooks/ui/useSpoken';
 import { FoundPost } from './FoundPost';
 
 export function FoundList({ query }: { query: string }): ReactElement {

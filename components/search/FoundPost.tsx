@@ -1,11 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { POST_LOOKS } from '@/components/posts/looks';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { dotted } from '@/domain/dotted';
-import { wordingIn } from '@/domain/official/alert';
+import { wordingIn } from '@/domain/news/alert';
 import type { Post } from '@/domain/posts/post';
 import { currentLanguage } from '@/lib/i18n';
 import { formatMoment } from '@/lib/i18n/dates';

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { SheetRow } from '@/components/ui/SheetRow';
-import type { SeriesDate } from '@/domain/series/dates';
+import type { SeriesDate } from '@/domain/events/seriesDates';
 import { openPost } from '@/lib/navigation';
-
 import { ComingDates } from './ComingDates';
 
 export function AllDates({ post }: { post: SeriesDate }): ReactElement {

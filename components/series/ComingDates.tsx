@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { NoRows } from '@/components/lists/NoRows';
 import { Column } from '@/components/ui/Column';
-import { MenuRow, type MenuAction } from '@/components/ui/MenuRow';
+import { MenuRow } from '@/components/ui/MenuRow';
+import type { MenuAction } from '@/constants/ui';
 import { isOver, type EventDetails } from '@/domain/events/event';
-import { stateOf } from '@/domain/events/places';
-import { useAccount } from '@/hooks/useAccount';
-import { useLiveList } from '@/hooks/useLiveList';
-import { useNow } from '@/hooks/useNow';
+import { stateOf } from '@/domain/participants';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useLiveList } from '@/hooks/lists/useLiveList';
+import { useNow } from '@/hooks/ui/useNow';
 import { datesSource } from '@/lib/api/series';
 import { formatTimes } from '@/lib/i18n/eventTimes';
 

@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { MomentField } from '@/components/forms/MomentField';
 import { NoRows } from '@/components/lists/NoRows';
 import { Button } from '@/components/ui/Button';
 import { SheetRow } from '@/components/ui/SheetRow';
 import { Text } from '@/components/ui/Text';
+import type { SeriesDate } from '@/domain/events/seriesDates';
 import { prolongForm } from '@/domain/series/calls';
-import type { SeriesDate } from '@/domain/series/dates';
 import { usualProlonging } from '@/domain/series/form';
-import { useAccount } from '@/hooks/useAccount';
-import { useField } from '@/hooks/useField';
-import { useLiveList } from '@/hooks/useLiveList';
-import { useNow } from '@/hooks/useNow';
-import { useServerForm } from '@/hooks/useServerForm';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useField } from '@/hooks/forms/useField';
+import { useServerForm } from '@/hooks/forms/useServerForm';
+import { useLiveList } from '@/hooks/lists/useLiveList';
+import { useNow } from '@/hooks/ui/useNow';
 import { datesSource, prolongSeries } from '@/lib/api/series';
 import { formatMoment } from '@/lib/i18n/dates';
 import { showToast } from '@/lib/stores/toast';

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import { MomentField } from '@/components/forms/MomentField';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { usualRepeat } from '@/domain/series/form';
 import { RHYTHMS } from '@/domain/series/rhythm';
-import type { ComposerPart } from '@/hooks/useComposer';
-import { useField } from '@/hooks/useField';
+import { useField } from '@/hooks/forms/useField';
+import type { ComposerPart } from '@/hooks/posts/useComposer';
 import { problemText } from '@/lib/failures';
 import { formatRhythm, summariseSeries } from '@/lib/i18n/rhythms';
 

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
-import type { ComposerPart } from '@/hooks/useComposer';
-import { useField } from '@/hooks/useField';
+import { useField } from '@/hooks/forms/useField';
+import type { ComposerPart } from '@/hooks/posts/useComposer';
 
 /** Asks which dates an edit is for, when the post is one of a series. */
 export function ScopeField({ control }: ComposerPart): ReactElement | null {

@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import { FormText } from '@/components/forms/FormText';
 import { Button } from '@/components/ui/Button';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { bioForm, MAX_BIO_LENGTH } from '@/domain/accounts/profile';
 import type { Profile } from '@/domain/accounts/user';
-import { bioForm, MAX_BIO_LENGTH } from '@/domain/people/profile';
-import { useServerForm } from '@/hooks/useServerForm';
+import { useServerForm } from '@/hooks/forms/useServerForm';
 import { saveProfile } from '@/lib/api/people';
-import { mayDiscardChanges } from '@/lib/unsaved';
+import { mayDiscardChanges } from '@/lib/stores/dialog';
 
 function BioSheet({ profile, onClose }: { profile: Profile; onClose: () => void }): ReactElement {
   const { t } = useTranslation();

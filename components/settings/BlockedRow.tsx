@@ -1,10 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ProfileRow } from '@/components/people/ProfileRow';
 import { Button } from '@/components/ui/Button';
 import { MenuCard } from '@/components/ui/MenuCard';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 import { unblock } from '@/lib/api/blocks';
 import { attempt } from '@/lib/failures';
 

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { LanguageChoice } from '@/components/forms/LanguageChoice';
 import { SheetRow } from '@/components/ui/SheetRow';
 import { LANGUAGE_NAMES } from '@/domain/language';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 import { saveSettings } from '@/lib/api/accounts';
 import { attempt } from '@/lib/failures';
 

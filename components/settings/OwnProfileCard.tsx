@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { PermissionHint } from '@/components/device/PermissionHint';
 import { ProfileCard } from '@/components/people/ProfileCard';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Profile } from '@/domain/accounts/user';
-import { useAccount } from '@/hooks/useAccount';
-import { useProfilePhoto } from '@/hooks/useProfilePhoto';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useProfilePhoto } from '@/hooks/people/useProfilePhoto';
 
 /** One's own profile, with the means to change its photo, or while suspended to remove it. */
 export function OwnProfileCard({ profile }: { profile: Profile }): ReactElement {

@@ -1,14 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useOwnProfile } from '@/hooks/useOwnProfile';
+import { useOwnProfile } from '@/hooks/people/useOwnProfile';
 import { saveProfile } from '@/lib/api/people';
 import { attempt } from '@/lib/failures';
-
 import { VisibilityRow } from './VisibilityRow';
 
 export function PrivacySettings(): ReactElement {

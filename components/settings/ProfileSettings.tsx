@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-
 import { NoRows } from '@/components/lists/NoRows';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { MenuCard } from '@/components/ui/MenuCard';
-import { useAccount } from '@/hooks/useAccount';
-import { useOwnProfile } from '@/hooks/useOwnProfile';
-
+import { useAccount } from '@/hooks/account/useAccount';
+import { useOwnProfile } from '@/hooks/people/useOwnProfile';
 import { BioRow } from './BioRow';
 import { NameRow } from './NameRow';
 import { OwnProfileCard } from './OwnProfileCard';

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SheetRow } from '@/components/ui/SheetRow';
 import type { User } from '@/domain/accounts/user';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 import { saveSettings } from '@/lib/api/accounts';
 import { attempt } from '@/lib/failures';
 

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { MenuRow } from '@/components/ui/MenuRow';
 import { dotted } from '@/domain/dotted';
 import type { EventPost } from '@/domain/events/eventPost';
-import { placesLeft } from '@/domain/events/places';
-import { openShifts } from '@/domain/shifts/gaps';
+import { placesLeft } from '@/domain/participants';
+import { openShifts } from '@/domain/shifts/shift';
 import { openPost } from '@/lib/navigation';
 
 const EXAMPLES = 4;

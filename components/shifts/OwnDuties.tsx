@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Column } from '@/components/ui/Column';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { dotted } from '@/domain/dotted';
-import type { Duty } from '@/domain/shifts/duties';
-import { useNow } from '@/hooks/useNow';
+import type { Duty } from '@/domain/events/duties';
+import { useNow } from '@/hooks/ui/useNow';
 import { formatTimes } from '@/lib/i18n/eventTimes';
 import { openPost } from '@/lib/navigation';
 

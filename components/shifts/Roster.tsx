@@ -1,19 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Column } from '@/components/ui/Column';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { fullName } from '@/domain/accounts/user';
 import type { EventPost } from '@/domain/events/eventPost';
-import { placesLeft } from '@/domain/events/places';
-import { openShifts } from '@/domain/shifts/gaps';
-import { useAccount } from '@/hooks/useAccount';
-import { useLiveList } from '@/hooks/useLiveList';
-import { useNow } from '@/hooks/useNow';
+import { placesLeft } from '@/domain/participants';
+import { openShifts } from '@/domain/shifts/shift';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useLiveList } from '@/hooks/lists/useLiveList';
+import { useNow } from '@/hooks/ui/useNow';
 import { helpersSource } from '@/lib/api/shifts';
-
 import { ShiftRow } from './ShiftRow';
 
 /** An event's shifts and things to bring: who has signed up, and where people are missing. */

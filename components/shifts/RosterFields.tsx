@@ -1,18 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/ui/Button';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { everyoneIn } from '@/domain/events/places';
-import type { Hours } from '@/domain/events/wallClock';
+import { everyoneIn } from '@/domain/participants';
 import { SHIFT_LIMITS } from '@/domain/shifts/calls';
 import { nextHours } from '@/domain/shifts/form';
-import type { ComposerPart } from '@/hooks/useComposer';
+import type { Hours } from '@/domain/time/wallClock';
+import type { ComposerPart } from '@/hooks/posts/useComposer';
 import { newId } from '@/lib/ids';
 import { confirm } from '@/lib/stores/dialog';
-
 import { ShiftFields } from './ShiftFields';
 
 /** One row, until the organiser asks for helpers. */

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { FormText } from '@/components/forms/FormText';
 import { MomentField } from '@/components/forms/MomentField';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { hoursOf, periodOn } from '@/domain/events/wallClock';
 import { SHIFT_LIMITS } from '@/domain/shifts/calls';
-import type { ComposerPart } from '@/hooks/useComposer';
-import { useField } from '@/hooks/useField';
+import { hoursOf, periodOn } from '@/domain/time/wallClock';
+import { useField } from '@/hooks/forms/useField';
+import type { ComposerPart } from '@/hooks/posts/useComposer';
 
 interface Props extends ComposerPart {
   index: number;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Fact } from '@/components/ui/Fact';
@@ -10,14 +9,13 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { dotted } from '@/domain/dotted';
 import type { EventPost } from '@/domain/events/eventPost';
-import { placesLeft } from '@/domain/events/places';
+import { placesLeft } from '@/domain/participants';
 import { periodOfShift, takesHelpers, type Shift } from '@/domain/shifts/shift';
-import { useNow } from '@/hooks/useNow';
-import { usePlace } from '@/hooks/usePlace';
-import { useTheme } from '@/hooks/useTheme';
+import { useRsvp } from '@/hooks/events/useRsvp';
+import { useNow } from '@/hooks/ui/useNow';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { helpedEventsSource, takeShift } from '@/lib/api/shifts';
 import { formatTimes } from '@/lib/i18n/eventTimes';
-
 import { HelperNames } from './HelperNames';
 import { ShiftStatus } from './ShiftStatus';
 
@@ -32,7 +30,7 @@ export function ShiftRow({ post, shift, names }: Props): ReactElement {
   const { border } = useTheme();
   const period = periodOfShift(post.event, shift);
   const now = useNow(period.endsAt);
-  const place = usePlace(shift, {
+  const place = useRsvp(shift, {
     key: `shift/${post.id}/${shift.id}`,
     send: (taking) => takeShift(post.id, shift.id, taking),
     ownList: (user) => helpedEventsSource(user, now),

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { StatusPill } from '@/components/ui/StatusPill';
-import { placesLeft } from '@/domain/events/places';
+import { placesLeft } from '@/domain/participants';
 import type { Shift } from '@/domain/shifts/shift';
-import type { Place } from '@/hooks/usePlace';
+import type { Rsvp } from '@/hooks/events/useRsvp';
 
-export function ShiftStatus({ of }: { of: Place<Shift> }): ReactElement {
+export function ShiftStatus({ of }: { of: Rsvp<Shift> }): ReactElement {
   const { t } = useTranslation();
   const { places, waitingPosition: position } = of;
   const missing = placesLeft(places);

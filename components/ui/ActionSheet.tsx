@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-
-import { MenuRow, type MenuAction } from './MenuRow';
+import type { MenuAction } from '@/constants/ui';
+import { MenuRow } from './MenuRow';
 import { Sheet, type SheetProps } from './Sheet';
 
 interface Props extends Pick<SheetProps, 'visible' | 'title' | 'onClose'> {

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { radius, sizes, spacing } from '@/constants/theme';
-import { useBottomBars } from '@/hooks/useBottomClearance';
-import { useTheme } from '@/hooks/useTheme';
-
-import type { Action } from './Button';
+import type { Action } from '@/constants/ui';
+import { useBottomBars } from '@/hooks/ui/useBottomClearance';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 

@@ -1,10 +1,8 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { radius, type Tone } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
-
+import { useTheme } from '@/hooks/ui/useTheme';
 import { Text } from './Text';
 
 const TONES: Tone[] = ['primary', 'warm', 'success', 'info', 'pink', 'teal'];

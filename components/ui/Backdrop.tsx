@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Animated, StyleSheet } from 'react-native';
-
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 interface Props {
   opacity: Animated.AnimatedInterpolation<number>;

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { radius, sizes, spacing, type Tone } from '@/constants/theme';
-import { useSpoken } from '@/hooks/useSpoken';
-import { useTheme } from '@/hooks/useTheme';
-
-import type { Action } from './Button';
+import type { Action, IconName } from '@/constants/ui';
+import { useSpoken } from '@/hooks/ui/useSpoken';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { Column } from './Column';
 import { Decoration } from './Decoration';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Row } from './Row';
 import { Tappable } from './Tappable';
 import { Text } from './Text';

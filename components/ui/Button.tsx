@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-
 import { inkOf, radius, sizes, spacing } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
-
+import type { Action, IconName } from '@/constants/ui';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { Decoration } from './Decoration';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -15,13 +14,6 @@ const TONES = {
   quiet: 'primary',
   danger: 'danger',
 } as const;
-
-export interface Action {
-  label: string;
-  /** What it acts on, for a screen reader that meets the same label on every card. */
-  details?: string;
-  onPress: () => void;
-}
 
 interface Props extends Action {
   variant?: keyof typeof TONES;

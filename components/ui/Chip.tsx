@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { radius, spacing } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
-
-import type { Action } from './Button';
-import { Icon, type IconName } from './Icon';
+import type { Action, IconName } from '@/constants/ui';
+import { useTheme } from '@/hooks/ui/useTheme';
+import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 

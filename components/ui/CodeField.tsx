@@ -1,9 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-
 import { radius, typography } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
-
+import { useTheme } from '@/hooks/ui/useTheme';
 import { Field, type FieldTexts } from './Field';
 import { inputColors } from './inputColors';
 import { Pop } from './Pop';

@@ -1,12 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-
 import { radius, spacing } from '@/constants/theme';
-import { useSpring } from '@/hooks/useMotion';
-import { useTheme } from '@/hooks/useTheme';
+import { useSpring } from '@/hooks/ui/useMotion';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { answerDialog, passAnswerOn, useDialogStore, type Question } from '@/lib/stores/dialog';
-
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { Column } from './Column';

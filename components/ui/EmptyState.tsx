@@ -1,21 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { radius, spacing } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
-
-import { Button, type Action } from './Button';
+import type { EmptyStateProps } from '@/constants/ui';
+import { useTheme } from '@/hooks/ui/useTheme';
+import { Button } from './Button';
 import { Column } from './Column';
-import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
-
-export interface EmptyStateProps {
-  icon: IconName;
-  title: string;
-  hint?: string;
-  action?: Action;
-}
 
 export function EmptyState({ icon, title, hint, action }: EmptyStateProps): ReactElement {
   const { border } = useTheme();

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
 import type { TextTone } from '@/constants/theme';
-
-import { Icon, type IconName } from './Icon';
+import type { IconName } from '@/constants/ui';
+import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 

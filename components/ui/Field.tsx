@@ -1,9 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { dotted } from '@/domain/dotted';
-import { useSpoken } from '@/hooks/useSpoken';
-
+import { useSpoken } from '@/hooks/ui/useSpoken';
 import { Column } from './Column';
 import { Fact } from './Fact';
 import { Row } from './Row';

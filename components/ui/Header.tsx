@@ -1,10 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-
 import { MOST_FIXED_SCALE, sizes, spacing } from '@/constants/theme';
-import { useIsCramped } from '@/hooks/useIsCramped';
-
+import { useIsCramped } from '@/hooks/ui/useIsCramped';
 import { Column } from './Column';
 import { IconButton } from './IconButton';
 import { Row } from './Row';

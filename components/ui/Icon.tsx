@@ -1,10 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-
 import { inkOf, type TextTone } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
-
-export type IconName = keyof typeof Ionicons.glyphMap;
+import type { IconName } from '@/constants/ui';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 interface Props {
   name: IconName;

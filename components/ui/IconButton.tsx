@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { radius, sizes, spacing } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
-
+import type { Action, IconName } from '@/constants/ui';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { Badge } from './Badge';
-import type { Action } from './Button';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
 const TONES = { outlined: undefined, primary: 'onPrimary', quiet: 'quiet' } as const;

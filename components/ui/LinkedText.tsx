@@ -1,9 +1,7 @@
 import { tokenize } from 'linkifyjs';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
-import { openWebsite } from '@/lib/openWebsite';
-
+import { openWebsite } from '@/lib/navigation';
 import { Text, type StyledTextProps } from './Text';
 
 const WEB_ADDRESS = /^(https?:\/\/|www\.)/i;

@@ -1,8 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 /** The linden leaf on its violet tile, as on the home screen. */
 export function Logo({ size = 96 }: { size?: number }): ReactElement {

@@ -1,8 +1,6 @@
 import { Children, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-import { useTheme } from '@/hooks/useTheme';
-
+import { useTheme } from '@/hooks/ui/useTheme';
 import { Card } from './Card';
 
 /** A card of menu, list or switch rows, with a line between them. */

@@ -1,23 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
-import type { Tone } from '@/constants/theme';
-
+import type { MenuAction } from '@/constants/ui';
 import { Badge } from './Badge';
-import type { Action } from './Button';
 import { Decoration } from './Decoration';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { RowTexts } from './RowTexts';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-
-export interface MenuAction extends Action {
-  icon: IconName;
-  tone?: Tone;
-  hint?: string;
-}
 
 interface Props extends MenuAction {
   value?: string;

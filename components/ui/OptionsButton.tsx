@@ -1,9 +1,7 @@
 import { useState, type ReactElement } from 'react';
-
+import type { Action, MenuAction } from '@/constants/ui';
 import { ActionSheet } from './ActionSheet';
-import type { Action } from './Button';
 import { IconButton } from './IconButton';
-import type { MenuAction } from './MenuRow';
 
 interface Props extends Omit<Action, 'onPress'> {
   actions: MenuAction[];

@@ -2,10 +2,8 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-
 import { radius } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
-
+import { useTheme } from '@/hooks/ui/useTheme';
 import { PictureViewer } from './PictureViewer';
 import { Tappable } from './Tappable';
 

@@ -3,11 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { radius, spacing } from '@/constants/theme';
-import { useBottomInset } from '@/hooks/useBottomClearance';
-import { useTheme } from '@/hooks/useTheme';
-
+import { useBottomInset } from '@/hooks/ui/useBottomClearance';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { IconButton } from './IconButton';
 import { Layer } from './Layer';
 import { Row } from './Row';

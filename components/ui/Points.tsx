@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-
+import type { Tone } from '@/constants/theme';
+import type { IconName } from '@/constants/ui';
 import { Card } from './Card';
 import { Column } from './Column';
 import { Decoration } from './Decoration';
-import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Row } from './Row';
 import { Text } from './Text';
-import type { Tone } from '@/constants/theme';
 
 interface Point {
   icon: IconName;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Animated, type ViewProps } from 'react-native';
-
-import { useSpring } from '@/hooks/useMotion';
+import { useSpring } from '@/hooks/ui/useMotion';
 
 /** Springs to its full size when it appears. */
 export function Pop({

@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { sizes, spacing } from '@/constants/theme';
-import { useBottomBars } from '@/hooks/useBottomClearance';
-import { useTheme } from '@/hooks/useTheme';
-
+import { useBottomBars } from '@/hooks/ui/useBottomClearance';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Column } from './Column';
 import { Header, type HeaderProps } from './Header';

@@ -1,8 +1,7 @@
 import type { ComponentPropsWithRef, ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-
 import { spacing } from '@/constants/theme';
-import { useBottomClearance } from '@/hooks/useBottomClearance';
+import { useBottomClearance } from '@/hooks/ui/useBottomClearance';
 
 export function ScrollBody(props: ComponentPropsWithRef<typeof ScrollView>): ReactElement {
   const paddingBottom = useBottomClearance();

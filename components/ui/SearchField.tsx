@@ -1,11 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-
 import { radius, sizes, spacing, typography } from '@/constants/theme';
-import { useIsCramped } from '@/hooks/useIsCramped';
-import { useTheme } from '@/hooks/useTheme';
-
+import { useIsCramped } from '@/hooks/ui/useIsCramped';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { Decoration } from './Decoration';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-
 import { MOST_FIXED_SCALE, radius, spacing } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
-
+import { useTheme } from '@/hooks/ui/useTheme';
 import type { ChoiceProps } from './choice';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';

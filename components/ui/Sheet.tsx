@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { radius, sizes, spacing } from '@/constants/theme';
-import { useBottomInset } from '@/hooks/useBottomClearance';
-import { useSheetMotion } from '@/hooks/useSheetMotion';
-import { useTheme } from '@/hooks/useTheme';
-
+import { useBottomInset } from '@/hooks/ui/useBottomClearance';
+import { useSheetMotion } from '@/hooks/ui/useSheetMotion';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Backdrop } from './Backdrop';
 import { IconButton } from './IconButton';

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View, type ViewStyle } from 'react-native';
-
 import { radius } from '@/constants/theme';
-import { usePulse } from '@/hooks/useMotion';
-import { useTheme } from '@/hooks/useTheme';
-
+import { usePulse } from '@/hooks/ui/useMotion';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { Card } from './Card';
 import { Column } from './Column';
 import { Row } from './Row';

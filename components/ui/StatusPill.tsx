@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { radius, spacing, type Tone } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
-
-import { Icon, type IconName } from './Icon';
+import type { IconName } from '@/constants/ui';
+import { useTheme } from '@/hooks/ui/useTheme';
+import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-
 import { radius, sizes, spacing } from '@/constants/theme';
-import { useIsCramped } from '@/hooks/useIsCramped';
-import { useSpring } from '@/hooks/useMotion';
-import { useTheme } from '@/hooks/useTheme';
-
+import { useIsCramped } from '@/hooks/ui/useIsCramped';
+import { useSpring } from '@/hooks/ui/useMotion';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { Row } from './Row';
 import { RowTexts } from './RowTexts';
 import { Tappable } from './Tappable';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { inkOf, mostScaleOf, typography, type TextTone } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 export interface StyledTextProps extends TextProps {
   variant?: keyof typeof typography;

@@ -1,9 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-
 import { radius, sizes, spacing, typography } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
-
+import { useTheme } from '@/hooks/ui/useTheme';
 import { Field, type FieldTexts } from './Field';
 import { inputColors } from './inputColors';
 

@@ -1,15 +1,14 @@
 import { useEffect, type ReactElement } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { radius, spacing, type Tone } from '@/constants/theme';
-import { useSpring } from '@/hooks/useMotion';
-import { useTheme } from '@/hooks/useTheme';
+import type { IconName } from '@/constants/ui';
+import { useSpring } from '@/hooks/ui/useMotion';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { speak } from '@/lib/device/speech';
 import { hideToast, type ToastMessage } from '@/lib/stores/toast';
-
 import { Decoration } from './Decoration';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 

@@ -1,4 +1,4 @@
-import type { IconName } from './Icon';
+import type { IconName } from '@/constants/ui';
 
 export interface Option<T> {
   value: T;

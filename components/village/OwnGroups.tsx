@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { groupOptions } from '@/components/composer/groupOptions';
 import { Chip } from '@/components/ui/Chip';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { groupLink } from '@/domain/groups/group';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 
 /** With more, the directory is the shorter way. */
 const MOST_SHORTCUTS = 8;

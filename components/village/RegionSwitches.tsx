@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Chip } from '@/components/ui/Chip';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { Row } from '@/components/ui/Row';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { isSelected } from '@/domain/audiences';
+import { isSelected } from '@/domain/accounts/audiences';
 import { municipalityName } from '@/domain/regions';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 import { saveSettings } from '@/lib/api/accounts';
 import { attempt } from '@/lib/failures';
 

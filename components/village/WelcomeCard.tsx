@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { PersonRow } from '@/components/people/PersonRow';
 import { Card } from '@/components/ui/Card';
 import { Decoration } from '@/components/ui/Decoration';
 import { spacing } from '@/constants/theme';
 import { fullName } from '@/domain/accounts/user';
-import { useAccount } from '@/hooks/useAccount';
-import { useOwnProfile } from '@/hooks/useOwnProfile';
-
+import { useAccount } from '@/hooks/account/useAccount';
+import { useOwnProfile } from '@/hooks/people/useOwnProfile';
 import { Skyline } from './Skyline';
 
 /** The resident in their village. It opens their profile as the others see it. */

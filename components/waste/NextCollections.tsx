@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { WASTE_LINK, zoneKeeperOf } from '@/domain/waste/zone';
-import { useAccount } from '@/hooks/useAccount';
-import { useWasteDays } from '@/hooks/useWasteDays';
-
+import { useAccount } from '@/hooks/account/useAccount';
+import { useWasteDays } from '@/hooks/waste/useWasteDays';
 import { CollectionRow } from './CollectionRow';
 
 const SHOWN_DAYS = 2;

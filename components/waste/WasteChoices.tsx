@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { MultiChoiceChips } from '@/components/ui/MultiChoiceChips';
-import { kindsIn, type WasteChoice, type WasteZone } from '@/domain/waste/zone';
-import { useAccount } from '@/hooks/useAccount';
+import type { WasteChoice } from '@/domain/accounts/user';
+import { kindsIn, type WasteZone } from '@/domain/waste/zone';
+import { useAccount } from '@/hooks/account/useAccount';
 import { saveSettings } from '@/lib/api/accounts';
 import { attempt } from '@/lib/failures';
 

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { PushHint } from '@/components/notifications/PushHint';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { wants } from '@/domain/notifications/notification';
-import { useAccount } from '@/hooks/useAccount';
-import { useLiveDocument } from '@/hooks/useLiveDocument';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { notificationPrefsSource, saveNotificationPrefs } from '@/lib/api/notifications';
 import { attempt } from '@/lib/failures';
 

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-
 import { Sheet } from '@/components/ui/Sheet';
-import { dayOf } from '@/domain/events/days';
+import { dayOf } from '@/domain/time/days';
 import { collectionDays, type WasteZone } from '@/domain/waste/zone';
-import { useNow } from '@/hooks/useNow';
-
+import { useNow } from '@/hooks/ui/useNow';
 import { CollectionDays } from './CollectionDays';
 
 interface Props {

@@ -1,15 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ImportScreen } from '@/components/calendarImport/ImportScreen';
 import { RemoveButton } from '@/components/calendarImport/RemoveButton';
 import { PendingScreen } from '@/components/lists/PendingScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import type { ZoneOfGroup } from '@/domain/waste/calls';
-import { useFileImport } from '@/hooks/useFileImport';
-import { useLiveDocument } from '@/hooks/useLiveDocument';
+import { useFileImport } from '@/hooks/forms/useFileImport';
+import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { deleteWasteZone, importWasteDays, saveWasteZone, wasteZoneSource } from '@/lib/api/waste';
-
 import { reachOf } from './reach';
 import { ZoneDatesSheet } from './ZoneDatesSheet';
 import { ZoneNameSheet } from './ZoneNameSheet';

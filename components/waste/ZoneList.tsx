@@ -1,18 +1,16 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { LiveRows } from '@/components/lists/LiveRows';
 import { Button } from '@/components/ui/Button';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
 import type { Group } from '@/domain/groups/group';
-import { useLiveList } from '@/hooks/useLiveList';
+import { useLiveList } from '@/hooks/lists/useLiveList';
 import { saveWasteZone, wasteZonesSource } from '@/lib/api/waste';
 import { newId } from '@/lib/ids';
 import { goBack } from '@/lib/navigation';
-
 import { reachOf } from './reach';
 import { ZoneNameSheet } from './ZoneNameSheet';
 

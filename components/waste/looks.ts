@@ -1,5 +1,5 @@
-import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/theme';
+import type { IconName } from '@/constants/ui';
 
 interface Look {
   icon: IconName;

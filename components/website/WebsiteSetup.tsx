@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { CopyCard } from '@/components/forms/CopyCard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useSecretLinks } from '@/hooks/useSecretLinks';
+import { useSecretLinks } from '@/hooks/forms/useSecretLinks';
 import { websiteLinks } from '@/lib/api/website';
-import { openWebsite } from '@/lib/openWebsite';
+import { openWebsite } from '@/lib/navigation';
 
 export function WebsiteSetup({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation();

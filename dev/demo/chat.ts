@@ -1,7 +1,6 @@
 import { threadIdOf } from '@/domain/chat/thread';
 import { DAY, HOUR, MINUTE } from '@/domain/durations';
-import { chatStates } from '@/functions/src/chat/collections';
-
+import { chatStates } from '@/functions/src/core/collections';
 import type { SceneName } from '../artwork/scenes';
 import type { Demo } from './demo';
 import type { DemoPerson } from './logins';

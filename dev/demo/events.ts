@@ -1,10 +1,9 @@
 import { DAY, HOUR } from '@/domain/durations';
-import { dayOf, type Period } from '@/domain/events/days';
 import type { PostInput } from '@/domain/posts/calls';
+import { dayOf, type Period } from '@/domain/time/days';
 import { answerEvent } from '@/functions/src/events/answerEvent';
 import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { savePost } from '@/functions/src/posts/savePost';
-
 import type { Demo } from './demo';
 import type { DemoPerson } from './logins';
 

@@ -1,14 +1,12 @@
 import { tz } from '@date-fns/tz';
 import type { Day } from 'date-fns';
 import { nextDay } from 'date-fns/nextDay';
-
 import { TIME_ZONE } from '@/domain/deployment';
-import { dayOf } from '@/domain/events/days';
+import { dayOf } from '@/domain/time/days';
 import { importCalendar } from '@/functions/src/calendarImport/importCalendar';
 import { users } from '@/functions/src/core/collections';
 import { importWasteDays } from '@/functions/src/waste/importWasteDays';
 import { saveWasteZone } from '@/functions/src/waste/manageZones';
-
 import { calendarFile } from './calendarFiles';
 import type { Demo } from './demo';
 

@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
-
 import { Timestamp } from 'firebase-admin/firestore';
-
 import { newMessage } from '@/domain/chat/message';
-import { messages } from '@/functions/src/chat/collections';
 import { openChat } from '@/functions/src/chat/openChat';
 import { recordMessage } from '@/functions/src/chat/recordMessage';
+import { messages } from '@/functions/src/core/collections';
 import type { ServerServices } from '@/functions/src/core/services';
-
 import type { Resident } from './resident';
 
 export interface Saying {

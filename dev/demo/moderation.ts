@@ -6,8 +6,7 @@ import { appointModerator } from '@/functions/src/moderation/moderators';
 import { objectToDecision } from '@/functions/src/moderation/objectToDecision';
 import { sendReport } from '@/functions/src/moderation/sendReport';
 import { savePost } from '@/functions/src/posts/savePost';
-import { readRegion } from '@/functions/src/regions/readRegion';
-
+import { readRegion } from '@/functions/src/regions/lookUp';
 import type { Demo } from './demo';
 
 async function seedHiddenPost({ people: { peter, heidi, luc, arta } }: Demo): Promise<void> {

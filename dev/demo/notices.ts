@@ -1,8 +1,7 @@
 import { DAY, HOUR } from '@/domain/durations';
-import { setOfficial } from '@/functions/src/official/setOfficial';
+import { setOfficial } from '@/functions/src/groups/setOfficial';
 import { savePost } from '@/functions/src/posts/savePost';
-import { thankPost } from '@/functions/src/thanks/thankPost';
-
+import { thankPost } from '@/functions/src/posts/thankPost';
 import type { Demo } from './demo';
 
 /** What the municipality and the brass band have to say. */

@@ -1,6 +1,5 @@
-import type { ProfileChanges } from '@/domain/people/profile';
+import type { ProfileChanges } from '@/domain/accounts/profile';
 import { profiles } from '@/functions/src/core/collections';
-
 import type { SceneName } from '../artwork/scenes';
 import type { Demo } from './demo';
 import type { DemoPerson } from './logins';

@@ -1,8 +1,8 @@
-import type { Place } from '@/domain/regions';
+import type { ListedMunicipality } from '@/domain/regions';
 import { saveRegion } from '@/functions/src/regions/saveRegion';
 
 /** Numbers and postal codes are from the official directory of localities, ©swisstopo. */
-const THAL: Place[] = [
+const THAL: ListedMunicipality[] = [
   { id: '2421', name: 'Aedermannsdorf', postalCodes: ['4714', '4717'] },
   { id: '2422', name: 'Balsthal', postalCodes: ['4710', '4717'] },
   { id: '2424', name: 'Herbetswil', postalCodes: ['4715', '4716'] },

@@ -1,12 +1,11 @@
 import { DAY } from '@/domain/durations';
-import { dayOf } from '@/domain/events/days';
-import { periodOn } from '@/domain/events/wallClock';
+import { dayOf } from '@/domain/time/days';
+import { periodOn } from '@/domain/time/wallClock';
 import { transact } from '@/functions/src/core/transaction';
 import { answerEvent } from '@/functions/src/events/answerEvent';
 import { cancelEvent } from '@/functions/src/events/cancelEvent';
+import { readDates } from '@/functions/src/events/readDates';
 import { savePost } from '@/functions/src/posts/savePost';
-import { readDates } from '@/functions/src/series/readDates';
-
 import type { Demo } from './demo';
 import { between, next } from './weekdays';
 

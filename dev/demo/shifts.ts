@@ -1,11 +1,10 @@
 import { HOUR } from '@/domain/durations';
-import { dayOf } from '@/domain/events/days';
-import { periodOn } from '@/domain/events/wallClock';
 import type { ShiftInput } from '@/domain/shifts/calls';
+import { dayOf } from '@/domain/time/days';
+import { periodOn } from '@/domain/time/wallClock';
 import { answerEvent } from '@/functions/src/events/answerEvent';
+import { takeShift } from '@/functions/src/events/takeShift';
 import { savePost } from '@/functions/src/posts/savePost';
-import { takeShift } from '@/functions/src/shifts/takeShift';
-
 import type { Demo } from './demo';
 import type { DemoPerson } from './logins';
 import { between, next } from './weekdays';

@@ -1,6 +1,5 @@
-import { parseMobileNumber, phoneNumberRef } from '@/functions/src/accounts/phoneNumbers';
 import { DEFAULT_SMS_POLICY } from '@/functions/src/core/services';
-
+import { parseMobileNumber, phoneNumberRef } from '@/functions/src/people/phoneNumbers';
 import { demoPhone, type DemoPerson } from './logins';
 
 /** Needs a database that holds the demo. */

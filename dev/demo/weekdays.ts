@@ -1,9 +1,8 @@
 import type { Day } from 'date-fns';
 import { nextDay } from 'date-fns/nextDay';
-
 import { HOUR } from '@/domain/durations';
-import { dayOf, LOCAL } from '@/domain/events/days';
-import type { Hours } from '@/domain/events/wallClock';
+import { dayOf, LOCAL } from '@/domain/time/days';
+import type { Hours } from '@/domain/time/wallClock';
 
 const WEEKDAYS = { Tuesday: 2, Saturday: 6 } satisfies Record<string, Day>;
 

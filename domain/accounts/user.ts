@@ -1,7 +1,6 @@
 import type { OwnGroup } from '../groups/group';
 import type { Language } from '../language';
 import type { Region } from '../regions';
-import type { WasteChoice } from '../waste/zone';
 
 /** `users/{id}`: private to its owner. */
 export interface User {
@@ -27,6 +26,12 @@ export interface User {
   createdAt: number;
   movedAt?: number;
   deletedAt: number | null;
+}
+
+/** `user.waste`. It names the unwanted kinds, so that nobody misses a new or renamed one. */
+export interface WasteChoice {
+  zoneId: string;
+  mutedKinds: string[];
 }
 
 export type UserSettings = Pick<
@@ -55,15 +60,6 @@ export interface Account {
   user: User;
   region: Region;
 }
-
-/** The author as stamped on what they wrote. All null for a former member. */
-export interface Byline {
-  authorUserId: string | null;
-  authorName: string | null;
-  authorPhotoUrl: string | null;
-}
-
-export const FORMER_MEMBER: Byline = { authorUserId: null, authorName: null, authorPhotoUrl: null };
 
 export function fullName(person: Pick<User, 'firstName' | 'lastName'>): string {
   return `${person.firstName} ${person.lastName}`;

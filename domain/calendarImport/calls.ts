@@ -1,10 +1,9 @@
 import * as z from 'zod';
-
 import { contract } from '../contract';
-import type { Period } from '../events/days';
+import { IMPORT_VISIBILITIES, type Readers } from '../events/origin';
 import { id, moment } from '../fields';
+import type { Period } from '../time/days';
 import { MAX_CALENDAR_BYTES } from './limits';
-import { IMPORT_VISIBILITIES, type Readers } from './origin';
 
 export const calendarText = z.string().max(MAX_CALENDAR_BYTES, 'calendarTooLarge');
 

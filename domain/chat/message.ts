@@ -1,4 +1,4 @@
-import type { Byline } from '../accounts/user';
+import type { Byline } from '../byline';
 import type { MediaStore } from '../services';
 
 /** `messages/{id}`: written once by its sender, and read by whoever may read its thread. */

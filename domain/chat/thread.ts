@@ -1,7 +1,7 @@
 import * as z from 'zod';
-
-import type { Byline, User } from '../accounts/user';
-import { audience, isGroupAudience, isTeamAudience } from '../audiences';
+import { audience, isGroupAudience, isTeamAudience } from '../accounts/audiences';
+import type { User } from '../accounts/user';
+import type { Byline } from '../byline';
 import { contract } from '../contract';
 import { id } from '../fields';
 

@@ -1,6 +1,5 @@
 import * as z from 'zod';
-
-import type { Byline } from '../accounts/user';
+import type { Byline } from '../byline';
 import { contract } from '../contract';
 import { id, paragraphs } from '../fields';
 

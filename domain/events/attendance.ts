@@ -1,5 +1,5 @@
-import type { Byline } from '../accounts/user';
-import type { AttendanceState } from './places';
+import type { Byline } from '../byline';
+import type { AttendanceState } from '../participants';
 
 /** `attendance/{postId}_{userId}`: one person's answer, under their name. */
 export interface Attendance extends Byline {

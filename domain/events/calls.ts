@@ -1,9 +1,8 @@
 import * as z from 'zod';
-
 import { contract } from '../contract';
 import { id, moment, paragraphs } from '../fields';
+import type { AttendanceState } from '../participants';
 import { shiftsInput } from '../shifts/calls';
-import type { AttendanceState } from './places';
 
 /** `people` counts those attending and those waiting together. */
 export const EVENT_LIMITS = { place: 200, people: 5000, days: 366 };

@@ -1,11 +1,11 @@
+import { everyoneIn, filled, NOBODY_YET, without, type Participants } from '../participants';
 import { refuseUnless } from '../refusal';
 import { revisedShifts } from '../shifts/revise';
 import { filledRoster, rosterOf, type Roster } from '../shifts/shift';
+import { dayOf, inWholeDays, type Period } from '../time/days';
 import { EVENT_LIMITS, type EventInput } from './calls';
-import { dayOf, inWholeDays, type Period } from './days';
-import { everyoneIn, filled, NOBODY_YET, without, type Places } from './places';
 
-export interface EventDetails extends Period, Places, Roster {
+export interface EventDetails extends Period, Participants, Roster {
   /** It then runs from 00:00 on its first day to 00:00 after its last. */
   allDay: boolean;
   place: string;

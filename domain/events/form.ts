@@ -1,7 +1,7 @@
 import { HOUR } from '../durations';
 import { shiftFormOf, type ShiftForm } from '../shifts/form';
+import { dayOf, lastMomentOf } from '../time/days';
 import type { EventInput } from './calls';
-import { dayOf, lastMomentOf } from './days';
 import type { EventDetails } from './event';
 
 const USUAL_START = 19 * HOUR;

@@ -1,5 +1,5 @@
-import type { Byline } from '../accounts/user';
-import { nameKeys } from './nameKeys';
+import type { Byline } from '../byline';
+import { nameKeys } from '../words';
 import type { Role } from './roles';
 
 /** Where a person stands with a group. Someone who left, or was turned down, has no standing. */

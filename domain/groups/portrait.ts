@@ -1,8 +1,8 @@
 import { refuseUnless } from '../refusal';
 import { municipalityName, type Region } from '../regions';
+import { nameKeys } from '../words';
 import type { GroupInput } from './calls';
 import type { Group } from './group';
-import { nameKeys } from './nameKeys';
 
 /** What a group's admins decide about it. */
 export type Portrait = Omit<

@@ -1,5 +1,3 @@
-import type { User } from '../accounts/user';
-
 /** From the lowest to the highest. Each may do all that those before it may. */
 export const ROLES = ['member', 'editor', 'admin', 'owner'] as const;
 export type Role = (typeof ROLES)[number];
@@ -26,15 +24,16 @@ export function rolesThatMay(permission: Permission): Role[] {
   return ROLES.filter((role) => roleMay(role, permission));
 }
 
-export function roleIn(user: Pick<User, 'groups'>, groupId: string): Role | undefined {
+/** A user, whose groups are filed by id. */
+interface HasRoles {
+  groups: Record<string, { role: Role }>;
+}
+
+export function roleIn(user: HasRoles, groupId: string): Role | undefined {
   return user.groups[groupId]?.role;
 }
 
-export function mayInGroup(
-  user: Pick<User, 'groups'>,
-  groupId: string,
-  permission: Permission,
-): boolean {
+export function mayInGroup(user: HasRoles, groupId: string, permission: Permission): boolean {
   return roleMay(roleIn(user, groupId), permission);
 }
 

@@ -1,5 +1,5 @@
 import { refuseUnless } from '../refusal';
-import { sortKey } from '../search/words';
+import { sortKey } from '../words';
 import { GROUP_LIMITS, type TeamInput } from './calls';
 
 /** `teams/{id}`: some of a group's members, with a chat of their own. The whole group reads it. */

@@ -1,5 +1,6 @@
-import type { Byline, User } from '../accounts/user';
-import { isModeratorsAudience } from '../audiences';
+import { isModeratorsAudience } from '../accounts/audiences';
+import type { User } from '../accounts/user';
+import type { Byline } from '../byline';
 import type { Post } from '../posts/post';
 import type { Evidence, ReviewState, Target } from './report';
 

@@ -1,5 +1,5 @@
+import { audience, type Addressing } from '../accounts/audiences';
 import type { Account, User } from '../accounts/user';
-import { audience, type Addressing } from '../audiences';
 import { mayInGroup } from '../groups/roles';
 import { refuseUnless } from '../refusal';
 import type { PostInput } from './calls';

@@ -1,7 +1,7 @@
 import type { EventInput } from '../events/calls';
 import { revisedEvent } from '../events/event';
 import { revisedItem } from '../market/market';
-import { revisedAlert } from '../official/alert';
+import { revisedAlert } from '../news/alert';
 import { revisedPoll } from '../polls/poll';
 import { refuseUnless } from '../refusal';
 import { newSeries } from '../series/series';

@@ -1,7 +1,7 @@
 import type { User } from '../accounts/user';
 import { blankEventForm, eventFormOf, eventInputOf, type EventForm } from '../events/form';
 import { BLANK_MARKET_FORM, marketFormOf, marketInputOf, type MarketForm } from '../market/form';
-import { alertFormOf, alertInputOf, blankAlertForm, type AlertForm } from '../official/form';
+import { alertFormOf, alertInputOf, blankAlertForm, type AlertForm } from '../news/form';
 import type { PollInput } from '../polls/calls';
 import { blankPollForm, pollFormOf } from '../polls/form';
 import { SINGLE_DATE, type SeriesForm } from '../series/form';

@@ -1,10 +1,11 @@
-import type { Byline, User } from '../accounts/user';
-import type { Origin } from '../calendarImport/origin';
+import type { User } from '../accounts/user';
+import type { Byline } from '../byline';
 import type { EventDetails } from '../events/event';
+import type { Origin } from '../events/origin';
 import type { Group } from '../groups/group';
 import { mayInGroup } from '../groups/roles';
 import type { MarketDetails } from '../market/market';
-import type { Alert } from '../official/alert';
+import type { Alert } from '../news/alert';
 import type { Poll } from '../polls/poll';
 import type { SeriesDetails } from '../series/series';
 

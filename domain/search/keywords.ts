@@ -1,4 +1,4 @@
-import { prefixesToFind } from './words';
+import { prefixesToFind } from '../words';
 
 /** Articles and prepositions of the four languages. */
 const FILLERS = new Set(

@@ -1,8 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { getDate } from 'date-fns/getDate';
 import { getDay } from 'date-fns/getDay';
-
-import { dayOf, DAYS_A_WEEK, LOCAL, monthOf } from '../events/days';
+import { dayOf, DAYS_A_WEEK, LOCAL, monthOf } from '../time/days';
 
 export const RHYTHMS = ['weekly', 'fortnightly', 'monthlyByWeekday', 'monthly'] as const;
 export type Rhythm = (typeof RHYTHMS)[number];

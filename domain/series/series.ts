@@ -1,5 +1,5 @@
-import { dayOf } from '../events/days';
 import { refuseUnless } from '../refusal';
+import { dayOf } from '../time/days';
 import { SERIES_LIMITS, type RepeatInput } from './calls';
 import { repeatedDay, type Rhythm } from './rhythm';
 

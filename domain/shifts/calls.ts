@@ -1,9 +1,8 @@
 import * as z from 'zod';
-
 import { contract } from '../contract';
 import { DAY } from '../durations';
-import type { AttendanceState } from '../events/places';
 import { id, line } from '../fields';
+import type { AttendanceState } from '../participants';
 
 /**
  * `people` counts one shift with its waitlist, and `helpers` everyone of one event. Setting up and

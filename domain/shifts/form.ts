@@ -1,5 +1,5 @@
 import { HOUR } from '../durations';
-import { hoursOf, type Hours } from '../events/wallClock';
+import { hoursOf, type Hours } from '../time/wallClock';
 import type { Shift } from './shift';
 
 const USUAL_LENGTH = 2 * HOUR;

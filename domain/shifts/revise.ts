@@ -1,7 +1,7 @@
-import { dayOf, type Period } from '../events/days';
-import { NOBODY_YET } from '../events/places';
-import { periodOn, type Hours } from '../events/wallClock';
+import { NOBODY_YET } from '../participants';
 import { refuseUnless } from '../refusal';
+import { dayOf, type Period } from '../time/days';
+import { periodOn, type Hours } from '../time/wallClock';
 import { SHIFT_LIMITS, type ShiftInput } from './calls';
 import type { Shift } from './shift';
 

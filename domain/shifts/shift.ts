@@ -1,9 +1,9 @@
-import type { Period } from '../events/days';
-import { everyoneIn, filled, stateOf, type Places } from '../events/places';
-import { periodOn, type Hours } from '../events/wallClock';
+import { everyoneIn, filled, placesLeft, stateOf, type Participants } from '../participants';
+import type { Period } from '../time/days';
+import { periodOn, type Hours } from '../time/wallClock';
 
 /** A job at an event, or a thing to bring to it. */
-export interface Shift extends Places {
+export interface Shift extends Participants {
   id: string;
   label: string;
   maxParticipants: number;
@@ -46,4 +46,17 @@ export function filledRoster(event: StaffedEvent, now: number): Roster {
 
 export function shiftsHeldBy({ shifts }: Roster, userId: string): Shift[] {
   return shifts.filter((shift) => stateOf(shift, userId) === 'accepted');
+}
+
+export function openShifts(event: StaffedEvent, now: number): Shift[] {
+  return event.shifts.filter((shift) => placesLeft(shift) > 0 && takesHelpers(event, shift, now));
+}
+
+export function needsHelp(event: StaffedEvent, now: number): boolean {
+  return openShifts(event, now).length > 0;
+}
+
+/** When the last open shift ends, unless someone takes it first. Zero if there is none. */
+export function needsHelpUntil(event: StaffedEvent, now: number): number {
+  return Math.max(0, ...openShifts(event, now).map((shift) => periodOfShift(event, shift).endsAt));
 }

@@ -1,7 +1,6 @@
 import { getYear } from 'date-fns/getYear';
-
 import type { ImportReport, ListedDate } from '../calendarImport/calls';
-import { LOCAL, wholeDay } from '../events/days';
+import { LOCAL, wholeDay } from '../time/days';
 import type { Pickup } from './zone';
 
 const yearOf = ({ day }: Pickup): number => getYear(day, LOCAL);

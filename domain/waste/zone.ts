@@ -18,12 +18,6 @@ export interface WasteZone {
   importedAt: number;
 }
 
-/** `user.waste`. It names the unwanted kinds, so that nobody misses a new or renamed one. */
-export interface WasteChoice {
-  zoneId: string;
-  mutedKinds: string[];
-}
-
 export interface CollectionDay {
   day: number;
   kinds: string[];

@@ -1,10 +1,8 @@
 import { setGlobalOptions, type GlobalOptions } from 'firebase-functions/options';
-
 import { SERVER_LOCATION } from '@/domain/deployment';
-
 import * as areas from './areas';
+import { jobEndpoints } from './core/jobRunner';
 import type { ServerServices } from './core/services';
-import { jobEndpoints } from './jobs/endpoints';
 
 export const JOB_KINDS = Object.values(areas).flatMap((area) => area.jobs);
 

@@ -1,9 +1,7 @@
 import { documentId, limit, orderBy, query, startAfter, type Query } from 'firebase/firestore';
-
 import { chunksOf } from '@/domain/chunks';
-import type { Period } from '@/domain/events/days';
 import type { EventPost } from '@/domain/events/eventPost';
-
+import type { Period } from '@/domain/time/days';
 import { audienceChunks, MAX_ALTERNATIVES } from './audienceChunks';
 import { filtered, type Filter } from './sources';
 

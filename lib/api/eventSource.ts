@@ -1,11 +1,9 @@
 import type { DocumentSnapshot, Query } from 'firebase/firestore';
-
-import { sharesAudience } from '@/domain/audiences';
+import { sharesAudience } from '@/domain/accounts/audiences';
 import type { Attendance } from '@/domain/events/attendance';
-import { overlaps } from '@/domain/events/days';
 import { byStart, type EventPost } from '@/domain/events/eventPost';
+import { overlaps } from '@/domain/time/days';
 import type { PageObserver, Source } from '@/lib/sync/source';
-
 import { eventsIn, eventsWithIds, type EventScope } from './eventQueries';
 import { listenToAll } from './listeners';
 import { asStored } from './sources';

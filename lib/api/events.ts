@@ -1,12 +1,16 @@
+import {
+  audience,
+  followedAudiences,
+  isGroupAudience,
+  publicAudiences,
+} from '@/domain/accounts/audiences';
 import type { Account, User } from '@/domain/accounts/user';
-import { audience, followedAudiences, isGroupAudience, publicAudiences } from '@/domain/audiences';
 import type { Attendance } from '@/domain/events/attendance';
 import { answerEventCall, cancelEventCall } from '@/domain/events/calls';
-import { fromToday, restOfWeek, wholeMonth, type Period } from '@/domain/events/days';
 import type { EventPost } from '@/domain/events/eventPost';
-import { stateOf, type AttendanceState } from '@/domain/events/places';
+import { stateOf, type AttendanceState } from '@/domain/participants';
+import { fromToday, restOfWeek, wholeMonth, type Period } from '@/domain/time/days';
 import type { Source } from '@/lib/sync/source';
-
 import { call } from './call';
 import { ownAnswers } from './eventQueries';
 import { eventSource } from './eventSource';

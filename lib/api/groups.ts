@@ -1,5 +1,5 @@
+import { audience, publicAudiences } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
-import { audience, publicAudiences } from '@/domain/audiences';
 import {
   changeMembershipCall,
   closeGroupCall,
@@ -7,14 +7,15 @@ import {
   GROUP_LIMITS,
   saveGroupCall,
   saveTeamCall,
+  type GroupInput,
+  type MembershipChange,
+  type TeamInput,
 } from '@/domain/groups/calls';
-import type { GroupInput, MembershipChange, TeamInput } from '@/domain/groups/calls';
 import type { Group, GroupKind } from '@/domain/groups/group';
 import { membershipId, type Membership } from '@/domain/groups/membership';
 import type { Team } from '@/domain/groups/team';
 import type { Post } from '@/domain/posts/post';
 import type { Source } from '@/lib/sync/source';
-
 import { call } from './call';
 import { newestPosts } from './posts';
 import { searchSource } from './searchSource';

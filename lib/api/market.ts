@@ -1,9 +1,8 @@
+import { followedAudiences } from '@/domain/accounts/audiences';
 import type { Account } from '@/domain/accounts/user';
-import { followedAudiences } from '@/domain/audiences';
 import type { MarketCategory } from '@/domain/market/market';
 import type { Post, PostType } from '@/domain/posts/post';
 import type { Source } from '@/lib/sync/source';
-
 import { newestPosts } from './posts';
 import { unlessAll } from './sources';
 

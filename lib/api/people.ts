@@ -1,9 +1,7 @@
 import { updateDoc } from 'firebase/firestore';
-
+import type { ProfileChanges } from '@/domain/accounts/profile';
 import type { Profile } from '@/domain/accounts/user';
-import type { ProfileChanges } from '@/domain/people/profile';
 import type { Source } from '@/lib/sync/source';
-
 import { answerTo } from './call';
 import { searchSource } from './searchSource';
 import { documentAt, documentSource, type Filter, type ListDescription } from './sources';

@@ -1,10 +1,15 @@
+import { followedAudiences } from '@/domain/accounts/audiences';
 import type { Account } from '@/domain/accounts/user';
-import { followedAudiences } from '@/domain/audiences';
-import { deletePostCall, markPostCall, savePostCall } from '@/domain/posts/calls';
-import type { PostInput, PostMark } from '@/domain/posts/calls';
+import {
+  deletePostCall,
+  markPostCall,
+  savePostCall,
+  type PostInput,
+  type PostMark,
+} from '@/domain/posts/calls';
 import type { Post, PostType } from '@/domain/posts/post';
+import { thankPostCall } from '@/domain/posts/thanks';
 import type { Source } from '@/lib/sync/source';
-
 import { call } from './call';
 import { documentSource, listSource, unlessAll, type Filter } from './sources';
 
@@ -46,4 +51,8 @@ export function markPost(postId: string, mark: PostMark): Promise<void> {
 
 export function deletePost(postId: string): Promise<void> {
   return call(deletePostCall, { postId });
+}
+
+export function thankPost(postId: string, thanks: boolean): Promise<void> {
+  return call(thankPostCall, { postId, thanks });
 }

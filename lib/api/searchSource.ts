@@ -1,6 +1,5 @@
-import { prefixesToFind } from '@/domain/search/words';
+import { prefixesToFind } from '@/domain/words';
 import type { Identified, Source } from '@/lib/sync/source';
-
 import { listSource, type ListDescription } from './sources';
 
 /** The list, narrowed by the longest word of a search. `useSearchResults` checks the others. */

@@ -1,14 +1,13 @@
 import type { User } from '@/domain/accounts/user';
-import { dayOf } from '@/domain/events/days';
+import type { SeriesDate } from '@/domain/events/seriesDates';
 import {
   endSeriesCall,
   prolongSeriesCall,
   SERIES_LIMITS,
   type Ending,
 } from '@/domain/series/calls';
-import type { SeriesDate } from '@/domain/series/dates';
+import { dayOf } from '@/domain/time/days';
 import type { Source } from '@/lib/sync/source';
-
 import { call } from './call';
 import { readableAudiences } from './events';
 import { listSource } from './sources';

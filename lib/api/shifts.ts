@@ -1,12 +1,11 @@
 import type { User } from '@/domain/accounts/user';
 import type { Attendance } from '@/domain/events/attendance';
-import { fromToday } from '@/domain/events/days';
+import { earliestEventEnd } from '@/domain/events/duties';
 import type { EventPost } from '@/domain/events/eventPost';
-import type { AttendanceState } from '@/domain/events/places';
+import type { AttendanceState } from '@/domain/participants';
 import { SHIFT_LIMITS, takeShiftCall } from '@/domain/shifts/calls';
-import { earliestEventEnd } from '@/domain/shifts/duties';
+import { fromToday } from '@/domain/time/days';
 import type { Source } from '@/lib/sync/source';
-
 import { call } from './call';
 import { ownAnswers } from './eventQueries';
 import { readableAudiences } from './events';

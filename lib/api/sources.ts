@@ -12,11 +12,9 @@ import {
   type Query,
   type WhereFilterOp,
 } from 'firebase/firestore';
-
-import { sharesAudience } from '@/domain/audiences';
+import { sharesAudience } from '@/domain/accounts/audiences';
 import { services } from '@/lib/services';
 import type { Identified, Source } from '@/lib/sync/source';
-
 import { audienceChunks } from './audienceChunks';
 import { listenToAll, listenToDocument } from './listeners';
 

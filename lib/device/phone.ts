@@ -1,8 +1,7 @@
+import { Image } from 'expo-image';
 import { openSettings } from 'expo-linking';
-
-import { clearCaches } from './caches';
-import { files, readPickedFile } from './files';
-import { shareFile, shareText } from './sharing';
+import { discard, files, readPickedFile } from './files';
+import { sharedFolder, shareFile, shareText } from './sharing';
 import type { Device } from './types';
 
 /** Entry points add the notifications, whose library Expo Go on Android cannot even import. */
@@ -14,3 +13,8 @@ export const phone = {
   readPickedFile,
   openSettings,
 } satisfies Partial<Device>;
+
+async function clearCaches(): Promise<void> {
+  discard(sharedFolder());
+  await Image.clearDiskCache();
+}

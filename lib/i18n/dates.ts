@@ -6,14 +6,12 @@ import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 import { frCH } from 'date-fns/locale/fr-CH';
 import { itCH } from 'date-fns/locale/it-CH';
-
 import { TIME_ZONE } from '@/domain/deployment';
 import { DAY, MINUTE } from '@/domain/durations';
-import { withOrdinalFirst } from '@/domain/french';
+import { withOrdinalFirst } from '@/domain/i18n/french';
+import type { dates } from '@/domain/i18n/texts/dates';
 import type { Language } from '@/domain/language';
-
 import { currentLanguage, i18n } from '.';
-import type { dates } from './texts/dates';
 
 const LOCALES: Record<Language, Locale> = { de, fr: frCH, it: itCH, en: enGB };
 

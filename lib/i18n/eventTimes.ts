@@ -1,7 +1,6 @@
 import { dotted } from '@/domain/dotted';
-import { dayOf, lastMomentOf } from '@/domain/events/days';
 import type { EventDetails } from '@/domain/events/event';
-
+import { dayOf, lastMomentOf } from '@/domain/time/days';
 import { i18n } from '.';
 import { formatMoment } from './dates';
 

@@ -4,12 +4,10 @@ import 'intl-pluralrules';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-
-import { atPlace } from '@/domain/french';
+import { catalogueOf, type InLanguage } from '@/domain/i18n/catalogue';
+import { atPlace } from '@/domain/i18n/french';
+import * as texts from '@/domain/i18n/texts';
 import { DEFAULT_LANGUAGE, isLanguage, type Language } from '@/domain/language';
-
-import { catalogueOf, type InLanguage } from './catalogue';
-import * as texts from './texts';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

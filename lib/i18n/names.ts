@@ -1,5 +1,4 @@
-import type { Byline } from '@/domain/accounts/user';
-
+import type { Byline } from '@/domain/byline';
 import { i18n } from '.';
 
 /** A byline loses its name when the account is deleted. */

@@ -1,6 +1,5 @@
+import { reports } from '@/domain/i18n/texts/reports';
 import type { Language } from '@/domain/language';
-
-import { reports } from './texts/reports';
 
 /** A reason begins with its topic in the reporter's language, which need not be the moderator's. */
 export function readReason(

@@ -1,5 +1,5 @@
 import { saveComment } from '@/lib/api/comments';
-import { tellFailure } from '@/lib/failures';
+import { showFailure } from '@/lib/failures';
 import type { Draft } from '@/lib/sync/draft';
 import { Outbox } from '@/lib/sync/outbox';
 
@@ -20,5 +20,5 @@ export function commentBeingTyped(postId: string): Draft<CommentText> | undefine
 /** Puts a comment into the field. What was being typed there comes back afterwards. */
 export function reopenComment({ id, postId, body }: CommentText & { id: string }): void {
   const content = { postId, body, isEdit: true };
-  commentOutbox.keepUnfinished({ id, content, pictures: [] }).catch(tellFailure);
+  commentOutbox.keepUnfinished({ id, content, pictures: [] }).catch(showFailure);
 }

@@ -1,6 +1,6 @@
 import { completedPostForm, postInputOf, type PostForm } from '@/domain/posts/form';
 import { savePost } from '@/lib/api/posts';
-import { tellFailure } from '@/lib/failures';
+import { showFailure } from '@/lib/failures';
 import { i18n } from '@/lib/i18n';
 import { currentAccount } from '@/lib/stores/session';
 import { showToast } from '@/lib/stores/toast';
@@ -20,7 +20,7 @@ export const postOutbox = new Outbox<PostForm>('posts', publish, (stored) =>
   completedPostForm(stored, currentAccount().user, Date.now()),
 );
 
-export function tellIfUnfinished(draftId: string): void {
+export function showDraftKept(draftId: string): void {
   if (postOutbox.find(draftId)?.state === 'unfinished') showToast(i18n.t('composer.keptAsDraft'));
 }
 
@@ -29,5 +29,5 @@ export function keepPostDraft(writing: Writing<PostForm>): void {
   const { title, body, poll } = writing.content;
   const isBlank = [title, body, ...poll.options].join('').trim() === '';
   if (isBlank && writing.pictures.length === 0) postOutbox.discard(writing.id);
-  else postOutbox.keepUnfinished(writing).catch(tellFailure);
+  else postOutbox.keepUnfinished(writing).catch(showFailure);
 }

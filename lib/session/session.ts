@@ -10,9 +10,8 @@ import { OUTBOXES } from '@/lib/outboxes';
 import { services } from '@/lib/services';
 import { currentAccount, useSession } from '@/lib/stores/session';
 import { closeAllLists } from '@/lib/sync/lists';
-import { dropAllPredictions } from '@/lib/sync/predictions';
+import { dropAllOptimisticUpdates } from '@/lib/sync/optimistic';
 import { accountFolder, readStored, writeStored } from '@/lib/sync/storedJson';
-
 import { watchAccount } from './watchAccount';
 
 const ACCOUNT_FILE = 'account.json';
@@ -81,7 +80,7 @@ function leave(): void {
   stopWatching?.();
   stopWatching = undefined;
   closeAllLists();
-  dropAllPredictions();
+  dropAllOptimisticUpdates();
   OUTBOXES.forEach((outbox) => outbox.open(null));
   inBackground(services().device.files.remove(ACCOUNT_FILE));
   useSession.setState({ userId: null });

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { i18n } from '@/lib/i18n';
 
 export interface Question {
   title: string;
@@ -34,5 +35,14 @@ export function confirm(question: Question): Promise<boolean> {
   open?.resolve(answer ?? false);
   return new Promise((resolve) => {
     useDialogStore.setState({ open: { question, resolve }, answer: null });
+  });
+}
+
+export function mayDiscardChanges(): Promise<boolean> {
+  return confirm({
+    title: i18n.t('unsaved.question'),
+    message: i18n.t('unsaved.warning'),
+    confirmLabel: i18n.t('unsaved.discard'),
+    destructive: true,
   });
 }

@@ -1,16 +1,13 @@
 import { createStore } from 'zustand';
-
 import { backOff, SECOND } from '@/domain/durations';
 import type { RefusalCode } from '@/domain/refusal';
 import { sendIdAfter } from '@/domain/sendIds';
 import { useNetwork } from '@/lib/device/network';
-import { asRefusal, inBackground, tellFailure, tellNotSent } from '@/lib/failures';
+import { asRefusal, inBackground, showFailure, showNotSent } from '@/lib/failures';
 import { newId } from '@/lib/ids';
 import { uploadPicture } from '@/lib/media';
 import { services } from '@/lib/services';
-
-import { picturesFolder, pictureUri, refuseAsStorageFull } from './draft';
-import type { Draft, Writing } from './draft';
+import { picturesFolder, pictureUri, refuseAsStorageFull, type Draft, type Writing } from './draft';
 import { accountFolder, readStored, writeStored } from './storedJson';
 
 /** Hands a draft to the server. Repeating it must change nothing. */
@@ -79,7 +76,7 @@ export class Outbox<Content> {
   }
 
   discard(id: string): void {
-    this.remove(id).catch(refuseAsStorageFull).catch(tellFailure);
+    this.remove(id).catch(refuseAsStorageFull).catch(showFailure);
   }
 
   send = (): void => {
@@ -128,7 +125,7 @@ export class Outbox<Content> {
   /** Says so too: by now its author may be on another screen, or the draft's own may be gone. */
   private refuse(id: string, refusal: RefusalCode): void {
     this.change(id, { state: 'refused', refusal });
-    tellNotSent(refusal);
+    showNotSent(refusal);
   }
 
   private async add(writing: Writing<Content>, state: Draft<Content>['state']): Promise<void> {

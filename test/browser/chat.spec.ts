@@ -2,10 +2,8 @@ import { chatBetween, say, storeMessage } from '@/dev/demo/messages';
 import { devServices } from '@/dev/functions/services';
 import { threadIdOf, threadLink } from '@/domain/chat/thread';
 import { HOUR } from '@/domain/durations';
-import { chatStates, messages } from '@/functions/src/chat/collections';
-import { blocks } from '@/functions/src/core/collections';
+import { blocks, chatStates, messages } from '@/functions/src/core/collections';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
-
 import { admit, foundGroup } from '../support/groups';
 import { publish } from '../support/village';
 import { cutConnection, restoreConnection } from './support/connection';

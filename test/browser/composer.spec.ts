@@ -1,6 +1,5 @@
-import { setOfficial } from '@/functions/src/official/setOfficial';
+import { setOfficial } from '@/functions/src/groups/setOfficial';
 import { deletePost } from '@/functions/src/posts/deletePost';
-
 import { foundGroup } from '../support/groups';
 import { publish } from '../support/village';
 import { cutConnection, restoreConnection } from './support/connection';

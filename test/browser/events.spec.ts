@@ -1,10 +1,8 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
-
 import { TIME_ZONE } from '@/domain/deployment';
 import { DAY, HOUR } from '@/domain/durations';
-import { monthOf } from '@/domain/events/days';
-
+import { monthOf } from '@/domain/time/days';
 import { answer, publishEvent } from '../support/events';
 import { pushesTo } from './support/outbox';
 import { card, control, expect, fill, shown, tap, test } from './support/test';

@@ -2,8 +2,7 @@ import { labelsFromTheTop } from '@/dev/tools/browser/rows';
 import { DAY, HOUR } from '@/domain/durations';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
-import { deleteAccount } from '@/functions/src/rights/deleteAccount';
-
+import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
 import { admit, foundGroup } from '../support/groups';
 import { publish } from '../support/village';
 import { storedText } from './support/files';

@@ -1,7 +1,6 @@
 import { calendarFile } from '@/dev/demo/calendarFiles';
-import { dayOf } from '@/domain/events/days';
-import { setOfficial } from '@/functions/src/official/setOfficial';
-
+import { dayOf } from '@/domain/time/days';
+import { setOfficial } from '@/functions/src/groups/setOfficial';
 import { foundGroup } from '../support/groups';
 import { card, control, expect, fill, shown, tap, test } from './support/test';
 

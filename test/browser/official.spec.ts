@@ -1,7 +1,6 @@
 import { DAY } from '@/domain/durations';
-import { giveAllClear } from '@/functions/src/official/alerts';
-import { setOfficial } from '@/functions/src/official/setOfficial';
-
+import { setOfficial } from '@/functions/src/groups/setOfficial';
+import { giveAllClear } from '@/functions/src/news/alerts';
 import { foundGroup } from '../support/groups';
 import { publish } from '../support/village';
 import { pushesTo } from './support/outbox';

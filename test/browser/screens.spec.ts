@@ -1,13 +1,10 @@
 import { execFileSync } from 'node:child_process';
-
 import AxeBuilder from '@axe-core/playwright';
-
 import { demoPhone } from '@/dev/demo/logins';
 import { DEMO_ROUTES } from '@/dev/demo/routes';
 import { openScreen, untilLoaded } from '@/dev/tools/browser/screens';
 import { signIn } from '@/dev/tools/browser/signIn';
-import { lists } from '@/lib/i18n/texts/lists';
-
+import { lists } from '@/domain/i18n/texts/lists';
 import { expect, shown, test } from './support/test';
 
 // One after the other, since they share the demo.

@@ -1,7 +1,6 @@
-import { dayOf } from '@/domain/events/days';
+import { dayOf } from '@/domain/time/days';
 import { deleteWasteZone } from '@/functions/src/waste/manageZones';
 import { wasteZones } from '@/functions/src/waste/zones';
-
 import { chooseZone, foundZone } from '../support/waste';
 import { control, expect, shown, tap, test } from './support/test';
 

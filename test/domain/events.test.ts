@@ -1,8 +1,8 @@
 import { HOUR } from '@/domain/durations';
 import { eventInput } from '@/domain/events/calls';
-import { overlaps, restOfWeek, weeksOf, wholeMonth } from '@/domain/events/days';
 import { revisedEvent } from '@/domain/events/event';
 import { blankEventForm, eventFormOf, eventInputOf } from '@/domain/events/form';
+import { overlaps, restOfWeek, weeksOf, wholeMonth } from '@/domain/time/days';
 
 const at = Date.parse;
 const NOW = at('2027-01-07T12:00Z');

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
-
-import { answered, everyoneIn, filled, NOBODY_YET, promotedBetween } from '@/domain/events/places';
+import { answered, everyoneIn, filled, NOBODY_YET, promotedBetween } from '@/domain/participants';
 
 const maximum = fc.option(fc.integer({ min: 1, max: 5 }));
 const answer = fc.record({ userId: fc.constantFrom(...'ABCDEFGH'), going: fc.boolean() });

@@ -1,11 +1,10 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import fc from 'fast-check';
-
 import { TIME_ZONE } from '@/domain/deployment';
 import { HOUR, MINUTE } from '@/domain/durations';
-import { movedToDay } from '@/domain/events/wallClock';
 import { daysOfSeries, newSeries } from '@/domain/series/series';
+import { movedToDay } from '@/domain/time/wallClock';
 
 const noon = (day) => Date.parse(`${day}T11:00Z`);
 const local = (moment, pattern) => format(new TZDate(moment, TIME_ZONE), pattern);

@@ -1,7 +1,7 @@
+import * as texts from '@/domain/i18n/texts';
 import { LANGUAGES } from '@/domain/language';
 import { i18n, startTranslations } from '@/lib/i18n';
 import { formatMoment } from '@/lib/i18n/dates';
-import * as texts from '@/lib/i18n/texts';
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'fr' }] }));
 

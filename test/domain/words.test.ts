@@ -1,7 +1,6 @@
 import fc from 'fast-check';
-
 import { personName } from '@/domain/accounts/signIn';
-import { matchesSearch, prefixesToFind, sortKey, wordPrefixes } from '@/domain/search/words';
+import { matchesSearch, prefixesToFind, sortKey, wordPrefixes } from '@/domain/words';
 
 /** Both halves of a search: the server's query, then the check on the device. */
 const finds = (typed, text) =>

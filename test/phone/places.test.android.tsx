@@ -1,12 +1,11 @@
 import { act, render, renderHook, screen } from '@testing-library/react-native';
-
 import { DayCell } from '@/components/events/DayCell';
-import { NOBODY_YET } from '@/domain/events/places';
-import { usePlace } from '@/hooks/usePlace';
+import { NOBODY_YET } from '@/domain/participants';
+import { useRsvp } from '@/hooks/events/useRsvp';
 import { speak } from '@/lib/device/speech';
 import { showLanguage, startTranslations } from '@/lib/i18n';
 
-jest.mock('@/hooks/useAccount', () => ({ useAccount: () => ({ user: { id: 'anna' } }) }));
+jest.mock('@/hooks/account/useAccount', () => ({ useAccount: () => ({ user: { id: 'anna' } }) }));
 jest.mock('@/lib/device/speech');
 jest.mock('@/lib/push');
 jest.mock('@/lib/sync/lists');
@@ -25,7 +24,7 @@ test.each([
   const places = { ...NOBODY_YET, ...taken, maxParticipants: 1 };
   const spoken = { accepted: 'Going', declined: 'Not going' };
   const asking = { key: given, send: async () => given, ownList: jest.fn(), spoken };
-  const { result } = renderHook(() => usePlace(places, asking));
+  const { result } = renderHook(() => useRsvp(places, asking));
   await act(() => result.current[action]());
   expect(speak).toHaveBeenLastCalledWith(words);
 });

@@ -1,12 +1,11 @@
 import { renderHook } from '@testing-library/react-native';
-
-import { useSpokenArrivals } from '@/components/chat/useSpokenArrivals';
+import { useSpokenArrivals } from '@/hooks/chat/useSpokenArrivals';
 import { speak } from '@/lib/device/speech';
 import { showLanguage, startTranslations } from '@/lib/i18n';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
-jest.mock('@/hooks/useAccount', () => ({ useAccount: () => ({ user: { id: 'Anna' } }) }));
-jest.mock('@/hooks/useBlockedIds', () => ({ useBlockedIds: () => ['Sepp'] }));
+jest.mock('@/hooks/account/useAccount', () => ({ useAccount: () => ({ user: { id: 'Anna' } }) }));
+jest.mock('@/hooks/people/useBlockedIds', () => ({ useBlockedIds: () => ['Sepp'] }));
 jest.mock('@/lib/device/speech');
 
 test('an open chat speaks what arrives once, but nothing old, one’s own or folded away', () => {

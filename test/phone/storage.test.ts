@@ -1,12 +1,10 @@
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
-
+import { clearCaches } from '@/dev/app/browser/system';
 import { media } from '@/dev/app/phone/media';
-import { clearCaches } from '@/lib/device/caches';
 import { files } from '@/lib/device/files';
 import { secrets } from '@/lib/device/secrets';
 import { shareFile } from '@/lib/device/sharing';
-
 import { disk, File } from './support/fileSystem';
 import { keychain, native } from './support/keychain';
 

@@ -1,15 +1,11 @@
 import { randomUUID } from 'node:crypto';
-
 import { serverTimestamp } from 'firebase/firestore';
-
 import { chatBetween, say } from '@/dev/demo/messages';
 import { MESSAGE_LIMITS, newMessage } from '@/domain/chat/message';
 import { threadIdOf } from '@/domain/chat/thread';
 import { HOUR } from '@/domain/durations';
-import { chatStates } from '@/functions/src/chat/collections';
-import { blocks, profiles, users } from '@/functions/src/core/collections';
+import { blocks, chatStates, profiles, users } from '@/functions/src/core/collections';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
-
 import { admit, formTeam, foundGroup } from '../support/groups';
 import { castOfPeople, whoMay } from '../support/rules';
 import { server } from '../support/server';

@@ -1,16 +1,15 @@
 /** Asks every combination of filters once, so that each is held against the deployed indexes. */
+import { alertsSource } from '@/lib/api/alerts';
 import { threadsSource } from '@/lib/api/chat';
 import * as events from '@/lib/api/events';
 import * as groups from '@/lib/api/groups';
 import { marketSource } from '@/lib/api/market';
 import { caseLogSource, reportsSource } from '@/lib/api/moderation';
 import { unreadNotificationsSource } from '@/lib/api/notifications';
-import { alertsSource } from '@/lib/api/official';
 import { neighboursSource } from '@/lib/api/people';
 import { sectionSource } from '@/lib/api/posts';
 import { datesSource } from '@/lib/api/series';
 import { helpedEventsSource, helpersSource } from '@/lib/api/shifts';
-
 import { rowsOf, takePhoneOf } from '../support/lists';
 import { beat, DOCUMENTS, mona, restoreSnapshot, TAKEN_AT } from '../support/snapshot';
 

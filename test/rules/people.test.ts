@@ -1,6 +1,5 @@
-import { bioForm, MAX_BIO_LENGTH } from '@/domain/people/profile';
+import { bioForm, MAX_BIO_LENGTH } from '@/domain/accounts/profile';
 import { profiles, users } from '@/functions/src/core/collections';
-
 import { castOfPeople, whoMay } from '../support/rules';
 import { server } from '../support/server';
 

@@ -1,17 +1,16 @@
 import { DAY, HOUR, MINUTE } from '@/domain/durations';
-import { threads } from '@/functions/src/chat/collections';
 import {
   blocks,
   notificationPrefs,
   notifications,
   posts,
+  threads,
   users,
 } from '@/functions/src/core/collections';
+import { STEP_SIZE } from '@/functions/src/core/paging';
 import { transact } from '@/functions/src/core/transaction';
-import { STEP_SIZE } from '@/functions/src/jobs/paging';
 import { announce } from '@/functions/src/notifications/announce';
 import { pushTokens, registerPushToken } from '@/functions/src/notifications/pushTokens';
-
 import { read, readAll, server } from '../support/server';
 import { publish } from '../support/village';
 
@@ -25,14 +24,14 @@ beforeEach(async () => {
 
 const headline = { en: 'Hello', de: 'Grüezi', fr: 'Bonjour', it: 'Buongiorno' };
 
-function tellRegion(changes = {}) {
+function notifyRegion(changes = {}) {
   const notice = { category: 'events', headline, detail: '', link: '/', postId: null };
   const to = { audiences: [`region:${village.regionId}`] };
   return transact(async (tx) => announce(tx, { ...notice, actorId: anna.id, ...changes }, to));
 }
 
 test('everyone but its cause hears of it once, in their language', async () => {
-  await tellRegion();
+  await notifyRegion();
   await Promise.all([server.runJobs(), server.runJobs()]);
   expect(await server.pushesTo(beat)).toEqual(['Bonjour']);
   expect(await server.pushesTo(anna)).toEqual([]);
@@ -45,7 +44,7 @@ test('an audience of more than one step is reached whole', async () => {
       tx.set(users().doc(`copy${index}`), { ...template, id: `copy${index}` });
     }
   });
-  await tellRegion();
+  await notifyRegion();
   await server.runJobs();
   expect(server.pushes).toHaveLength(STEP_SIZE + 1);
   expect(new Set(server.pushes.map(({ to }) => to)).size).toBe(STEP_SIZE + 1);
@@ -55,13 +54,13 @@ test.each([
   ['turned the category off', () => notificationPrefs().doc(beat.id).set({ events: false })],
   ['blocked its cause', () => blocks.of(beat.id).doc(anna.id).set({ id: anna.id })],
 ])('someone who has meanwhile %s is not told', async (_, change) => {
-  await tellRegion();
+  await notifyRegion();
   await change();
   expect(await server.pushesTo(beat)).toEqual([]);
 });
 
 test('someone who may not read the post is not told', async () => {
-  await tellRegion({ postId: (await publish(anna, { visibility: 'municipality' })).id });
+  await notifyRegion({ postId: (await publish(anna, { visibility: 'municipality' })).id });
   expect(await server.pushesTo(beat)).toEqual([]);
 });
 
@@ -75,7 +74,7 @@ test('new posts in the municipality reach only those who asked for them', async 
 
 test('the list in the app works without a push service', async () => {
   server.services.push = undefined;
-  await tellRegion();
+  await notifyRegion();
   await server.runJobs();
   expect(await readAll(notifications.of(beat.id))).toMatchObject([{ headline, read: false }]);
 });
@@ -83,7 +82,7 @@ test('the list in the app works without a push service', async () => {
 test('a push that fails is tried again later', async () => {
   const working = server.services.push;
   server.services.push = { send: () => Promise.reject(new Error('down')) };
-  await tellRegion();
+  await notifyRegion();
   expect(await server.pushesTo(beat)).toEqual([]);
   server.services.push = working;
   for (const wait of [MINUTE, HOUR]) {
@@ -98,7 +97,7 @@ test('a token belongs to the last account on that phone, and a dead one is dropp
   await beat.call(registerPushToken, { token: 'lost', platform: 'android' });
   const send = jest.fn(async () => ({ deadTokens: ['lost'] }));
   server.services.push = { send };
-  await tellRegion();
+  await notifyRegion();
   await server.runJobs();
   expect(send.mock.calls.map((call) => call[2])).toEqual([
     [{ token: 'lost', platform: 'android' }],
@@ -114,7 +113,7 @@ test.each([
   const working = server.services.push;
   const send = jest.fn().mockRejectedValue(new Error('down'));
   server.services.push = { send };
-  await tellRegion({ [field]: subject.id });
+  await notifyRegion({ [field]: subject.id });
   await server.runJobs();
   expect(send).toHaveBeenCalledWith(beat.id, expect.anything(), []);
 
@@ -125,7 +124,7 @@ test.each([
 });
 
 test('a notification is set to expire after 90 days', async () => {
-  await tellRegion();
+  await notifyRegion();
   await server.runJobs();
   const [{ expiresAt }] = await readAll(notifications.of(beat.id));
   expect(expiresAt.toMillis()).toBe(server.time + 90 * DAY);

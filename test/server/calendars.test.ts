@@ -1,13 +1,11 @@
 import { FieldValue } from 'firebase-admin/firestore';
-
-import { audience } from '@/domain/audiences';
+import { audience } from '@/domain/accounts/audiences';
 import { DAY } from '@/domain/durations';
 import { exportCalendar } from '@/functions/src/calendars/exportCalendar';
 import { feedKeyOf } from '@/functions/src/calendars/feedKeys';
 import { calendarFeed, calendarLink } from '@/functions/src/calendars/subscription';
 import { posts, users } from '@/functions/src/core/collections';
 import { cancelEvent } from '@/functions/src/events/cancelEvent';
-
 import { answer, entriesIn, publishEvent } from '../support/events';
 import { refusalOf, server } from '../support/server';
 

@@ -1,20 +1,21 @@
 import { chatBetween, say, storeMessage } from '@/dev/demo/messages';
-import { FORMER_MEMBER } from '@/domain/accounts/user';
+import { FORMER_MEMBER } from '@/domain/byline';
 import { unreadIn } from '@/domain/chat/chatState';
 import { threadIdOf } from '@/domain/chat/thread';
-import { restampBylines } from '@/functions/src/accounts/bylines';
-import { chatStates, messages, threads } from '@/functions/src/chat/collections';
 import { recordMessage } from '@/functions/src/chat/recordMessage';
 import { removeThread } from '@/functions/src/chat/threads';
 import {
   blocks,
+  chatStates,
+  messages,
   notificationPrefs,
   notifications,
   profiles,
+  threads,
 } from '@/functions/src/core/collections';
+import { enqueue } from '@/functions/src/core/jobs';
 import { transact } from '@/functions/src/core/transaction';
-import { enqueue } from '@/functions/src/jobs/job';
-
+import { restampBylines } from '@/functions/src/people/restampBylines';
 import { admit, foundGroup } from '../support/groups';
 import { read, readAll, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';

@@ -1,14 +1,13 @@
 import { DAY, HOUR } from '@/domain/durations';
-import { dayOf, wholeDay } from '@/domain/events/days';
-import { restampBylines } from '@/functions/src/accounts/bylines';
+import { dayOf, wholeDay } from '@/domain/time/days';
 import { posts, profiles, users } from '@/functions/src/core/collections';
+import { enqueue } from '@/functions/src/core/jobs';
 import { transact } from '@/functions/src/core/transaction';
 import { attendance } from '@/functions/src/events/attendance';
 import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { releasePlaces } from '@/functions/src/events/releasePlaces';
-import { enqueue } from '@/functions/src/jobs/job';
+import { restampBylines } from '@/functions/src/people/restampBylines';
 import { deletePost } from '@/functions/src/posts/deletePost';
-
 import { answer, publishEvent } from '../support/events';
 import { admit, foundGroup } from '../support/groups';
 import { dismiss, moderatorOf, reportAll, targetOf, threeNeighbours } from '../support/moderation';

@@ -2,9 +2,8 @@ import { DAY, MINUTE } from '@/domain/durations';
 import { requestCode } from '@/functions/src/accounts/signIn';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { notifications, posts, profiles } from '@/functions/src/core/collections';
-import { jobs } from '@/functions/src/jobs/job';
+import { jobs } from '@/functions/src/core/jobs';
 import { deletePost } from '@/functions/src/posts/deletePost';
-
 import { read, readAll, refusalOf, server } from '../support/server';
 import { anna, beat, DOCUMENTS, restoreSnapshot } from '../support/snapshot';
 import { endpointNamed } from '../support/validCalls';

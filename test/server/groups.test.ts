@@ -1,11 +1,9 @@
-import { threads } from '@/functions/src/chat/collections';
-import { posts, profiles, users } from '@/functions/src/core/collections';
+import { groups, posts, profiles, threads, users } from '@/functions/src/core/collections';
+import { membershipRef, membershipsOf, teamsOf } from '@/functions/src/core/memberships';
 import { closeGroup } from '@/functions/src/groups/closeGroup';
-import { groups, membershipRef, membershipsOf, teamsOf } from '@/functions/src/groups/collections';
 import { saveGroup } from '@/functions/src/groups/saveGroup';
 import { deleteTeam, saveTeam } from '@/functions/src/groups/teams';
-import { deleteAccount } from '@/functions/src/rights/deleteAccount';
-
+import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
 import { admit, formTeam, foundGroup } from '../support/groups';
 import { read, readAll, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';

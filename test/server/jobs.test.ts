@@ -1,10 +1,8 @@
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
-
 import { MINUTE } from '@/domain/durations';
+import { JobRunner } from '@/functions/src/core/jobRunner';
+import { enqueue, jobs } from '@/functions/src/core/jobs';
 import { transact } from '@/functions/src/core/transaction';
-import { enqueue, jobs } from '@/functions/src/jobs/job';
-import { JobRunner } from '@/functions/src/jobs/runner';
-
 import { read, readAll, server } from '../support/server';
 
 test('an interrupted job goes on where it was, and does each step once', async () => {

@@ -1,16 +1,23 @@
 import { DAY, HOUR } from '@/domain/durations';
 import { GROUP_LIMITS } from '@/domain/groups/calls';
-import { restampBylines } from '@/functions/src/accounts/bylines';
 import { calendarFeed, calendarLink } from '@/functions/src/calendars/subscription';
 import { saveComment } from '@/functions/src/comments/saveComment';
-import { notifications, posts, profiles, users } from '@/functions/src/core/collections';
+import {
+  groups,
+  memberships,
+  notifications,
+  posts,
+  profiles,
+  teams,
+  users,
+} from '@/functions/src/core/collections';
+import { enqueue } from '@/functions/src/core/jobs';
+import { membershipRef } from '@/functions/src/core/memberships';
 import { transact } from '@/functions/src/core/transaction';
 import { answerEvent } from '@/functions/src/events/answerEvent';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
-import { groups, membershipRef, memberships, teams } from '@/functions/src/groups/collections';
 import { leaveAllGroups, nameOwner } from '@/functions/src/groups/succession';
-import { enqueue } from '@/functions/src/jobs/job';
-
+import { restampBylines } from '@/functions/src/people/restampBylines';
 import { admit, formTeam, foundGroup } from '../support/groups';
 import { read, readAll, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';

@@ -2,10 +2,9 @@ import { DAY } from '@/domain/durations';
 import { caseIdOf } from '@/domain/moderation/case';
 import { blocks, notifications, posts } from '@/functions/src/core/collections';
 import { saveGroup } from '@/functions/src/groups/saveGroup';
+import { setOfficial } from '@/functions/src/groups/setOfficial';
 import { reportsIn } from '@/functions/src/moderation/collections';
-import { giveAllClear } from '@/functions/src/official/alerts';
-import { setOfficial } from '@/functions/src/official/setOfficial';
-
+import { giveAllClear } from '@/functions/src/news/alerts';
 import { foundGroup } from '../support/groups';
 import { moderatorOf, report, targetOf } from '../support/moderation';
 import { whoMay } from '../support/rules';

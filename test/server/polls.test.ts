@@ -1,8 +1,7 @@
 import { DAY } from '@/domain/durations';
 import { posts } from '@/functions/src/core/collections';
 import { castVote } from '@/functions/src/polls/castVote';
-import { deleteAccount } from '@/functions/src/rights/deleteAccount';
-
+import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
 import { read, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
 

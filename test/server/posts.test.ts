@@ -3,10 +3,9 @@ import { sendIdAfter } from '@/domain/sendIds';
 import { deleteComment } from '@/functions/src/comments/deleteComment';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { comments, posts, users } from '@/functions/src/core/collections';
-import { spend } from '@/functions/src/core/rateLimit';
+import { consumeRateLimit } from '@/functions/src/core/rateLimit';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { savePost } from '@/functions/src/posts/savePost';
-
 import { read, readAll, refusalOf, server } from '../support/server';
 import { postInput, publish } from '../support/village';
 
@@ -58,9 +57,9 @@ test('only a signed-in, verified resident who is not suspended posts', async () 
 
 test('an allowance runs out and comes back', async () => {
   const allowance = [{ key: anna.id, limit: 1, period: HOUR }];
-  await spend(allowance, server.time);
-  expect(await refusalOf(spend(allowance, server.time + MINUTE))).toBe('tooOften');
-  expect(await refusalOf(spend(allowance, server.time + HOUR))).toBe('not refused');
+  await consumeRateLimit(allowance, server.time);
+  expect(await refusalOf(consumeRateLimit(allowance, server.time + MINUTE))).toBe('tooOften');
+  expect(await refusalOf(consumeRateLimit(allowance, server.time + HOUR))).toBe('not refused');
 });
 
 test('only its author edits or deletes a post', async () => {

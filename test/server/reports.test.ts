@@ -1,18 +1,16 @@
 import { newMessage } from '@/domain/chat/message';
 import { MODERATION_LIMITS } from '@/domain/moderation/calls';
 import { caseIdOf } from '@/domain/moderation/case';
-import { restampBylines } from '@/functions/src/accounts/bylines';
-import { messages } from '@/functions/src/chat/collections';
 import { openChat } from '@/functions/src/chat/openChat';
 import { saveComment } from '@/functions/src/comments/saveComment';
-import { comments, notifications, posts, users } from '@/functions/src/core/collections';
-import { jobs } from '@/functions/src/jobs/job';
-import { JobRunner } from '@/functions/src/jobs/runner';
+import { comments, messages, notifications, posts, users } from '@/functions/src/core/collections';
+import { JobRunner } from '@/functions/src/core/jobRunner';
+import { jobs } from '@/functions/src/core/jobs';
 import { cases, decisions, reportsIn } from '@/functions/src/moderation/collections';
 import { appointModerator } from '@/functions/src/moderation/moderators';
+import { restampBylines } from '@/functions/src/people/restampBylines';
 import { deletePost } from '@/functions/src/posts/deletePost';
-import { deleteAccount } from '@/functions/src/rights/deleteAccount';
-
+import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
 import { admit, foundGroup } from '../support/groups';
 import {
   dismiss,

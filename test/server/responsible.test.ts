@@ -4,8 +4,7 @@ import { saveComment } from '@/functions/src/comments/saveComment';
 import { profiles } from '@/functions/src/core/collections';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
 import { saveGroup } from '@/functions/src/groups/saveGroup';
-import { deleteAccount } from '@/functions/src/rights/deleteAccount';
-
+import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
 import { admit, foundGroup } from '../support/groups';
 import { refusalOf, server } from '../support/server';
 import { publish } from '../support/village';

@@ -1,14 +1,13 @@
-import { dayOf } from '@/domain/events/days';
 import { postFormOf, postInputOf } from '@/domain/posts/form';
+import { dayOf } from '@/domain/time/days';
 import { posts, users } from '@/functions/src/core/collections';
+import { jobs } from '@/functions/src/core/jobs';
 import { cancelEvent } from '@/functions/src/events/cancelEvent';
-import { jobs } from '@/functions/src/jobs/job';
+import { endSeries } from '@/functions/src/events/endSeries';
+import { prolongSeries } from '@/functions/src/events/prolongSeries';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { savePost } from '@/functions/src/posts/savePost';
 import { search } from '@/functions/src/search/search';
-import { endSeries } from '@/functions/src/series/endSeries';
-import { prolongSeries } from '@/functions/src/series/prolongSeries';
-
 import { answer } from '../support/events';
 import { admit, foundGroup } from '../support/groups';
 import { dismiss, hide, moderatorOf, report, targetOf } from '../support/moderation';

@@ -2,13 +2,12 @@ import { between } from '@/dev/demo/weekdays';
 import { HOUR } from '@/domain/durations';
 import { calendarFeed, calendarLink } from '@/functions/src/calendars/subscription';
 import { posts, users } from '@/functions/src/core/collections';
+import { enqueue } from '@/functions/src/core/jobs';
 import { transact } from '@/functions/src/core/transaction';
 import { attendanceRef } from '@/functions/src/events/attendance';
 import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { releasePlaces } from '@/functions/src/events/releasePlaces';
-import { enqueue } from '@/functions/src/jobs/job';
 import { deletePost } from '@/functions/src/posts/deletePost';
-
 import { answer, entriesIn, publishEvent } from '../support/events';
 import { admit, foundGroup } from '../support/groups';
 import { datesOf, evening, publishSeries } from '../support/series';

@@ -1,6 +1,6 @@
 import { DAY } from '@/domain/durations';
 import { calendarFeed } from '@/functions/src/calendars/subscription';
-import { jobs } from '@/functions/src/jobs/job';
+import { jobs } from '@/functions/src/core/jobs';
 import { search } from '@/functions/src/search/search';
 import { messagesSource, threadsSource } from '@/lib/api/chat';
 import { commentsSource } from '@/lib/api/comments';
@@ -11,7 +11,6 @@ import { queueSource } from '@/lib/api/moderation';
 import { neighboursSource } from '@/lib/api/people';
 import { sectionSource } from '@/lib/api/posts';
 import { wasteZonesSource } from '@/lib/api/waste';
-
 import { entriesIn } from '../support/events';
 import { rowsOf, takePhoneOf } from '../support/lists';
 import { readAll, server } from '../support/server';

@@ -1,12 +1,10 @@
-import { messages } from '@/functions/src/chat/collections';
-import { comments, posts } from '@/functions/src/core/collections';
+import { comments, messages, posts } from '@/functions/src/core/collections';
 import { call } from '@/lib/api/call';
 import { OUTBOXES } from '@/lib/outboxes';
 import { postOutbox } from '@/lib/outboxes/posts';
 import { provideServices } from '@/lib/services';
 import { useSession } from '@/lib/stores/session';
 import { readStored } from '@/lib/sync/storedJson';
-
 import { newDisk } from '../support/disk';
 import { clientOf } from '../support/rules';
 import { read } from '../support/server';

@@ -1,12 +1,11 @@
 import { signUp } from '@/dev/demo/resident';
 import { DAY } from '@/domain/durations';
-import { phoneNumberRef } from '@/functions/src/accounts/phoneNumbers';
 import { users } from '@/functions/src/core/collections';
 import { digest } from '@/functions/src/core/secrets';
+import { endSeries } from '@/functions/src/events/endSeries';
 import { reports, suspendedNumbers } from '@/functions/src/moderation/collections';
 import { objectToDecision } from '@/functions/src/moderation/objectToDecision';
-import { endSeries } from '@/functions/src/series/endSeries';
-
+import { phoneNumberRef } from '@/functions/src/people/phoneNumbers';
 import { dismiss, hide, moderatorOf, report, targetOf } from '../support/moderation';
 import { datesOf, publishSeries } from '../support/series';
 import { refusalOf, server } from '../support/server';

@@ -1,6 +1,5 @@
 import { posts } from '@/functions/src/core/collections';
-import { thankPost } from '@/functions/src/thanks/thankPost';
-
+import { thankPost } from '@/functions/src/posts/thankPost';
 import { read, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
 

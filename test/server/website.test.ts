@@ -1,13 +1,11 @@
 import ICAL from 'ical.js';
-
 import { DAY } from '@/domain/durations';
 import { WEBSITE_LIMITS } from '@/domain/website/calls';
 import { posts } from '@/functions/src/core/collections';
-import { giveAllClear } from '@/functions/src/official/alerts';
-import { setOfficial } from '@/functions/src/official/setOfficial';
+import { setOfficial } from '@/functions/src/groups/setOfficial';
+import { giveAllClear } from '@/functions/src/news/alerts';
 import { markPost } from '@/functions/src/posts/markPost';
 import { websiteFeed, websiteLinks } from '@/functions/src/website/websiteFeed';
-
 import { admit, foundGroup } from '../support/groups';
 import { read, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';

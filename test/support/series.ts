@@ -1,10 +1,9 @@
 import type { Resident } from '@/dev/demo/resident';
 import { HOUR } from '@/domain/durations';
-import { dayOf } from '@/domain/events/days';
-import { periodOn } from '@/domain/events/wallClock';
+import { dayOf } from '@/domain/time/days';
+import { periodOn } from '@/domain/time/wallClock';
 import { transact } from '@/functions/src/core/transaction';
-import { readDates } from '@/functions/src/series/readDates';
-
+import { readDates } from '@/functions/src/events/readDates';
 import { publishEvent } from './events';
 
 /** From 20:00 to 22:00, or from another hour, so many days from today. */

@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
-
 import { deleteApp, initializeApp } from 'firebase-admin/app';
-
+import { JobRunner } from '@/functions/src/core/jobRunner';
 import { DEFAULT_SMS_POLICY } from '@/functions/src/core/services';
 import { JOB_KINDS } from '@/functions/src/createFunctions';
-import { JobRunner } from '@/functions/src/jobs/runner';
-
 import { complaintAboutIndexes } from './indexes';
 import { foundVillage } from './village';
 

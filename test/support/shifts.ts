@@ -1,8 +1,7 @@
 import type { Resident } from '@/dev/demo/resident';
 import { between } from '@/dev/demo/weekdays';
 import type { ShiftInput } from '@/domain/shifts/calls';
-import { takeShift } from '@/functions/src/shifts/takeShift';
-
+import { takeShift } from '@/functions/src/events/takeShift';
 import { publishEvent } from './events';
 import { evening } from './series';
 

@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-
 import type { Resident } from '@/dev/demo/resident';
 import { users } from '@/functions/src/core/collections';
-import { setOfficial } from '@/functions/src/official/setOfficial';
+import { setOfficial } from '@/functions/src/groups/setOfficial';
 import { saveWasteZone } from '@/functions/src/waste/manageZones';
-
 import { foundGroup } from './groups';
 
 /** Founds an official group with an empty zone, and returns what calls name that zone by. */

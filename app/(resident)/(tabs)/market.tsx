@@ -1,14 +1,13 @@
 import { dequal } from 'dequal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { useNoneMatch } from '@/components/lists/useNoneMatch';
 import { ItemGrid } from '@/components/market/ItemGrid';
 import { MarketFilters } from '@/components/market/MarketFilters';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { PostDrafts } from '@/components/posts/PostDrafts';
 import { AddButton } from '@/components/ui/AddButton';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useNoneMatch } from '@/hooks/lists/useNoneMatch';
 import { marketSource, type MarketFilter } from '@/lib/api/market';
 import { openComposer } from '@/lib/navigation';
 

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { QueueEntry } from '@/components/moderation/QueueEntry';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { MenuCard } from '@/components/ui/MenuCard';
@@ -12,7 +11,7 @@ import { WelcomeCard } from '@/components/village/WelcomeCard';
 import { NextCollections } from '@/components/waste/NextCollections';
 import { moderates } from '@/domain/moderation/case';
 import { municipalityName } from '@/domain/regions';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 
 export default function VillageScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,20 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Conversation } from '@/components/chat/Conversation';
 import { ThreadFooter } from '@/components/chat/ThreadFooter';
 import { ThreadOptions } from '@/components/chat/ThreadOptions';
 import { ThreadTopic } from '@/components/chat/ThreadTopic';
-import { titleOf } from '@/components/chat/wording';
 import { PendingScreen } from '@/components/lists/PendingScreen';
 import { Screen } from '@/components/ui/Screen';
 import { isMuted } from '@/domain/chat/chatState';
 import { dotted } from '@/domain/dotted';
-import { useAccount } from '@/hooks/useAccount';
-import { useChatState } from '@/hooks/useChats';
-import { useLiveDocument } from '@/hooks/useLiveDocument';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useChatState } from '@/hooks/chat/useChats';
+import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { threadSource } from '@/lib/api/chat';
+import { titleOf } from '@/lib/i18n/chat';
 import { goBack } from '@/lib/navigation';
 
 export default function ThreadScreen(): ReactElement {

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ThreadRow } from '@/components/chat/ThreadRow';
 import { LiveRows } from '@/components/lists/LiveRows';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { isMuted, unreadIn } from '@/domain/chat/chatState';
-import { useChats } from '@/hooks/useChats';
+import { useChats } from '@/hooks/chat/useChats';
 import { goBack } from '@/lib/navigation';
 
 export default function ThreadsScreen(): ReactElement {

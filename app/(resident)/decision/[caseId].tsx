@@ -1,12 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ConnectionNote } from '@/components/lists/ConnectionNote';
 import { PendingScreen } from '@/components/lists/PendingScreen';
 import { DecisionPage } from '@/components/moderation/DecisionPage';
 import { Screen } from '@/components/ui/Screen';
-import { useLiveDocument } from '@/hooks/useLiveDocument';
+import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { decisionSource } from '@/lib/api/moderation';
 import { goBack } from '@/lib/navigation';
 

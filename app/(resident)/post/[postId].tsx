@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { CommentBar } from '@/components/comments/CommentBar';
 import { CommentList } from '@/components/comments/CommentList';
 import { PendingScreen } from '@/components/lists/PendingScreen';
@@ -10,7 +9,7 @@ import { PostDrafts } from '@/components/posts/PostDrafts';
 import { PostOptions } from '@/components/posts/PostOptions';
 import { PostPage } from '@/components/posts/PostPage';
 import { Screen } from '@/components/ui/Screen';
-import { useLiveDocument } from '@/hooks/useLiveDocument';
+import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { postSource } from '@/lib/api/posts';
 import { goBack } from '@/lib/navigation';
 

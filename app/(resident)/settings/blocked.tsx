@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { LiveRows } from '@/components/lists/LiveRows';
 import { BlockedRow } from '@/components/settings/BlockedRow';
 import { Screen } from '@/components/ui/Screen';
-import { useAccount } from '@/hooks/useAccount';
-import { useLiveList } from '@/hooks/useLiveList';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useLiveList } from '@/hooks/lists/useLiveList';
 import { blocksSource } from '@/lib/api/blocks';
 import { goBack } from '@/lib/navigation';
 

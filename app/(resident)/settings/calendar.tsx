@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { SubscriptionLink } from '@/components/events/SubscriptionLink';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useSecretLinks } from '@/hooks/useSecretLinks';
+import { useSecretLinks } from '@/hooks/forms/useSecretLinks';
 import { calendarLink } from '@/lib/api/calendars';
 import { goBack } from '@/lib/navigation';
 

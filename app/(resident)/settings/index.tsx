@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ConnectionNote } from '@/components/lists/ConnectionNote';
-import { AccountMenu } from '@/components/rights/AccountMenu';
+import { AccountMenu } from '@/components/privacy/AccountMenu';
 import { LanguageRow } from '@/components/settings/LanguageRow';
 import { PrivacySettings } from '@/components/settings/PrivacySettings';
 import { ProfileSettings } from '@/components/settings/ProfileSettings';
@@ -13,8 +12,8 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { useOwnProfile } from '@/hooks/useOwnProfile';
-import { useSignOut } from '@/hooks/useSignOut';
+import { useSignOut } from '@/hooks/account/useSignOut';
+import { useOwnProfile } from '@/hooks/people/useOwnProfile';
 import { goBack } from '@/lib/navigation';
 
 export default function SettingsScreen(): ReactElement {
@@ -47,7 +46,7 @@ export default function SettingsScreen(): ReactElement {
           <LanguageRow />
         </MenuCard>
 
-        <SectionTitle>{t('rights.account')}</SectionTitle>
+        <SectionTitle>{t('account.account')}</SectionTitle>
         <AccountMenu />
 
         <Button

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ConnectionNote } from '@/components/lists/ConnectionNote';
 import { PendingScreen } from '@/components/lists/PendingScreen';
 import { PushHint } from '@/components/notifications/PushHint';
@@ -10,8 +9,8 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { wants } from '@/domain/notifications/notification';
-import { useAccount } from '@/hooks/useAccount';
-import { useLiveDocument } from '@/hooks/useLiveDocument';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { saveSettings } from '@/lib/api/accounts';
 import { notificationPrefsSource, saveNotificationPrefs } from '@/lib/api/notifications';
 import { attempt } from '@/lib/failures';

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { CodeEntry } from '@/components/onboarding/CodeEntry';
 import { PhoneField } from '@/components/onboarding/PhoneField';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { useNumberChange } from '@/hooks/useNumberChange';
+import { useNumberChange } from '@/hooks/account/useNumberChange';
 import { goBack } from '@/lib/navigation';
 
 export default function NumberScreen(): ReactElement {
@@ -19,13 +18,13 @@ export default function NumberScreen(): ReactElement {
 
   return (
     <Screen
-      title={t('rights.number.title')}
+      title={t('account.number.title')}
       onBack={sentTo ? startOver : goBack}
       footer={<Button {...action} />}
     >
       <ScrollBody>
         <Text tone="quiet">
-          {sentTo ? t('onboarding.code.hint', { phone: sentTo }) : t('rights.number.hint')}
+          {sentTo ? t('onboarding.code.hint', { phone: sentTo }) : t('account.number.hint')}
         </Text>
         {sentTo ? <CodeEntry entry={entry} resend={resend} /> : <PhoneField form={form} />}
       </ScrollBody>

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ProfileGroups } from '@/components/groups/ProfileGroups';
 import { ConnectionNote } from '@/components/lists/ConnectionNote';
 import { PendingScreen } from '@/components/lists/PendingScreen';
@@ -10,8 +9,8 @@ import { ProfileCard } from '@/components/people/ProfileCard';
 import { ProfileOptions } from '@/components/people/ProfileOptions';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useAccount } from '@/hooks/useAccount';
-import { useLiveDocument } from '@/hooks/useLiveDocument';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { profileSource } from '@/lib/api/people';
 import { goBack } from '@/lib/navigation';
 

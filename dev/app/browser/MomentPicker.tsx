@@ -3,9 +3,8 @@ import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { useState, type CSSProperties, type ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { MomentFace } from '@/components/device/MomentFace';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 import type { MomentPickerProps } from '@/lib/device/types';
 
 const DATE = 'yyyy-MM-dd';

@@ -1,8 +1,7 @@
 import type { DeviceNotifications, PermissionState } from '@/lib/device/types';
-
 import { onSystemEvent } from './events';
 
-/** Asking grants the permission, unless this entry of localStorage already says `refused`. */
+/** RsvpOptions grants the permission, unless this entry of localStorage already says `refused`. */
 const PERMISSION_KEY = 'tilia:notifications';
 
 /** A link in this entry of sessionStorage is the tap that starts the app on the next reload. */

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
-
 import { latestSmsCode } from '@/dev/functions/outbox';
-import { internationalNumber } from '@/functions/src/accounts/phoneNumbers';
+import { internationalNumber } from '@/functions/src/people/phoneNumbers';
 
 /** On the screen that asks for the number: asks for a code, and returns it. */
 export async function askForCode(page: Page, phone: string): Promise<string> {

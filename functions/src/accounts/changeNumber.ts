@@ -1,8 +1,7 @@
 import { changeNumberCall } from '@/domain/accounts/changes';
 import { refuseUnless } from '@/domain/refusal';
-
 import { residentCall } from '../core/callable';
-import { numberOf, parseMobileNumber, phoneNumberRef } from './phoneNumbers';
+import { numberOf, parseMobileNumber, phoneNumberRef } from '../people/phoneNumbers';
 import { redeemCode } from './smsCodes';
 
 export const changeNumber = residentCall(

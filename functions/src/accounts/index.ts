@@ -1,5 +1,5 @@
 import type { Area } from '../core/area';
-import { restampBylines } from './bylines';
+import { restampBylines } from '../people/restampBylines';
 import { changeNumber } from './changeNumber';
 import { moveHome } from './moveHome';
 import { requestCode, verifyCode } from './signIn';

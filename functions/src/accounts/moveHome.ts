@@ -1,14 +1,12 @@
+import { audiencesOfUser, isSelected } from '@/domain/accounts/audiences';
 import { moveHomeCall, nextMoveAt } from '@/domain/accounts/changes';
-import { audiencesOfUser, isSelected } from '@/domain/audiences';
 import { refuseUnless } from '@/domain/refusal';
-
 import { residentCall } from '../core/callable';
 import { profiles, users } from '../core/collections';
+import { enqueue } from '../core/jobs';
 import { transact } from '../core/transaction';
 import { releasePlaces } from '../events/releasePlaces';
-import { enqueue } from '../jobs/job';
-import { findHome } from '../regions/findHome';
-import { readRegion } from '../regions/readRegion';
+import { findHome, readRegion } from '../regions/lookUp';
 
 export const moveHome = residentCall(
   moveHomeCall,

@@ -1,12 +1,11 @@
+import { audiencesOfUser } from '@/domain/accounts/audiences';
+import { profileName } from '@/domain/accounts/profile';
 import type { Profile, User } from '@/domain/accounts/user';
-import { audiencesOfUser } from '@/domain/audiences';
-import { profileName } from '@/domain/people/profile';
-
 import { profiles, users } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { inheritSuspension } from '../moderation/suspensions';
-import { readRegion } from '../regions/readRegion';
-import { phoneNumberRef } from './phoneNumbers';
+import { phoneNumberRef } from '../people/phoneNumbers';
+import { readRegion } from '../regions/lookUp';
 
 export type Newcomer = Pick<
   User,

@@ -1,5 +1,4 @@
 import { getAuth } from 'firebase-admin/auth';
-
 import {
   requestCodeCall,
   signUpDetails,
@@ -8,14 +7,12 @@ import {
 } from '@/domain/accounts/signIn';
 import { DEFAULT_LANGUAGE, type Language } from '@/domain/language';
 import { refuseUnless } from '@/domain/refusal';
-
 import { publicCall } from '../core/callable';
 import { users } from '../core/collections';
 import { parseOrRefuse } from '../core/failures';
-import { findHome } from '../regions/findHome';
-import { readRegion } from '../regions/readRegion';
+import { parseMobileNumber, phoneNumberRef } from '../people/phoneNumbers';
+import { findHome, readRegion } from '../regions/lookUp';
 import { createResident, type Newcomer } from './newResident';
-import { parseMobileNumber, phoneNumberRef } from './phoneNumbers';
 import { redeemCode, sendCode } from './smsCodes';
 
 /** Never looks at the accounts, so its answer cannot tell whether the number has one. */

@@ -1,17 +1,15 @@
 import { randomInt } from 'node:crypto';
-
 import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
-
 import { SMS_CODE } from '@/domain/accounts/signIn';
 import { DAY, HOUR, SECOND, withDeadline } from '@/domain/durations';
 import type { Language, Translated } from '@/domain/language';
 import { Refusal, refuseUnless } from '@/domain/refusal';
-
-import type { Caller, Context } from '../core/callable';
+import type { Caller } from '../core/callable';
 import { collection } from '../core/collections';
-import { spend } from '../core/rateLimit';
+import { consumeRateLimit } from '../core/rateLimit';
 import { digest, newSecret } from '../core/secrets';
+import type { Context } from '../core/services';
 import { transact, type Transaction } from '../core/transaction';
 import type { Newcomer } from './newResident';
 
@@ -45,13 +43,13 @@ export async function sendCode(
   { services: { sms, smsPolicy }, address, now }: Context & Pick<Caller, 'address'>,
 ): Promise<void> {
   refuseUnless(sms, 'smsNotSetUp');
-  const allowances = [
+  const limits = [
     { key: `sms/${to.phone}`, limit: SMS_CODE.hourly, period: HOUR },
     { key: `sms/${to.phone}`, limit: SMS_CODE.daily, period: DAY },
     { key: `sms/from/${address}`, limit: smsPolicy.perAddressHourly, period: HOUR },
     { key: 'sms', limit: smsPolicy.totalDaily, period: DAY },
   ];
-  await spend(allowances, now);
+  await consumeRateLimit(limits, now);
 
   const code = String(randomInt(10 ** SMS_CODE.digits)).padStart(SMS_CODE.digits, '0');
   const salt = newSecret();
@@ -72,7 +70,7 @@ export async function sendCode(
 }
 
 /** Committed before the code is compared, so that tries which arrive at once all count. */
-function spendTry(phone: string, now: number): Promise<SmsCode> {
+function consumeTry(phone: string, now: number): Promise<SmsCode> {
   return transact(async (tx) => {
     const stored = await tx.get(smsCodeRef(phone));
     if (!stored || stored.triesLeft === 0 || stored.expiresAt.toMillis() <= now) throw expired();
@@ -90,7 +88,7 @@ export async function redeemCode<Result>(
   now: number,
   onProof: (tx: Transaction, newcomer: Newcomer | null) => Promise<Result>,
 ): Promise<Result> {
-  const { salt, codeDigest, triesLeft, newcomer } = await spendTry(phone, now);
+  const { salt, codeDigest, triesLeft, newcomer } = await consumeTry(phone, now);
   if (digest(salt + code) !== codeDigest)
     throw new Refusal('codeWrong', { retriesLeft: triesLeft });
   return transact(async (tx) => {

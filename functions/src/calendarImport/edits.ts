@@ -1,7 +1,5 @@
 import { dequal } from 'dequal';
-
-import type { ImportedPost } from '@/domain/calendarImport/importedPost';
-
+import type { ImportedPost } from '@/domain/events/eventPost';
 import type { Step } from './plan';
 import { keyOf } from './reader/identity';
 

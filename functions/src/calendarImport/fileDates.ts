@@ -1,10 +1,9 @@
 import { IMPORTED_DAYS } from '@/domain/calendarImport/limits';
-import type { Origin } from '@/domain/calendarImport/origin';
 import { EVENT_LIMITS } from '@/domain/events/calls';
-import { dayOf } from '@/domain/events/days';
+import type { Origin } from '@/domain/events/origin';
 import { POST_LIMITS } from '@/domain/posts/calls';
 import { shortened, tidyLine } from '@/domain/text';
-
+import { dayOf } from '@/domain/time/days';
 import { keyOf } from './reader/identity';
 import type { CalendarDate } from './reader/readCalendar';
 import { readFileDates } from './readFileDates';

@@ -4,15 +4,14 @@ import {
   type AgendaReport,
 } from '@/domain/calendarImport/calls';
 import { HOURLY_IMPORTS, MAX_AGENDA_DATES } from '@/domain/calendarImport/limits';
-import { MEMBERS_ONLY } from '@/domain/calendarImport/origin';
+import { MEMBERS_ONLY } from '@/domain/events/origin';
 import { mayInGroup } from '@/domain/groups/roles';
 import { refuseUnless } from '@/domain/refusal';
-
 import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';
 import { tombstoneOf } from '../core/sends';
 import { transact } from '../core/transaction';
-import { readAuthorship } from '../posts/authorship';
+import { readAuthorship } from '../postBase/authorship';
 import { readOwnEvents } from './agenda';
 import { inCommits } from './commits';
 import { fileDateOf, readComingYear, type FileDate } from './fileDates';
@@ -21,7 +20,7 @@ import { planImport, type Step } from './plan';
 import { keyOf } from './reader/identity';
 import { describeCalendars, reportOn } from './report';
 import { unretiredId } from './retiredIds';
-import { writeDate, type Importing } from './writeDate';
+import { writeDate, type ImportContext } from './writeDate';
 
 export const importCalendar = residentCall(
   importCalendarCall,
@@ -81,12 +80,12 @@ async function withoutDeleted(steps: Step[]): Promise<Step[]> {
 }
 
 /** If this is cut short, importing the file again does what is left. */
-async function carryOut(steps: Step[], importing: Omit<Importing, 'tx'>): Promise<void> {
+async function carryOut(steps: Step[], context: Omit<ImportContext, 'tx'>): Promise<void> {
   const possible = steps.filter(({ outcome }) => outcome !== 'tooLong');
   for (const some of inCommits(possible)) {
     await transact(async (tx) => {
       const stored = await tx.getAll(some.map(({ postId }) => posts().doc(postId)));
-      some.forEach((step, index) => writeDate(step, stored[index], { ...importing, tx }));
+      some.forEach((step, index) => writeDate(step, stored[index], { ...context, tx }));
     });
   }
 }

@@ -1,7 +1,5 @@
-import { isImported, type ImportedPost } from '@/domain/calendarImport/importedPost';
-import type { Origin } from '@/domain/calendarImport/origin';
-import type { EventPost } from '@/domain/events/eventPost';
-
+import { isImported, type EventPost, type ImportedPost } from '@/domain/events/eventPost';
+import type { Origin } from '@/domain/events/origin';
 import type { FileDate } from './fileDates';
 
 type Mark = (date: Pick<Origin, 'key' | 'likeness'>) => string;

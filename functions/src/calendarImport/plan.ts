@@ -1,12 +1,9 @@
 import { dequal } from 'dequal';
-
 import type { ListedDate, Outcome } from '@/domain/calendarImport/calls';
-import type { ImportedPost } from '@/domain/calendarImport/importedPost';
-import type { Origin, Readers } from '@/domain/calendarImport/origin';
 import { EVENT_LIMITS } from '@/domain/events/calls';
-import { dayOf } from '@/domain/events/days';
-import type { EventPost } from '@/domain/events/eventPost';
-
+import type { EventPost, ImportedPost } from '@/domain/events/eventPost';
+import type { Origin, Readers } from '@/domain/events/origin';
+import { dayOf } from '@/domain/time/days';
 import type { FileDate } from './fileDates';
 import { calendarsIn, pairUp, unpaired } from './pairing';
 import { keyOf } from './reader/identity';

@@ -1,10 +1,9 @@
 import { removeCalendarCall } from '@/domain/calendarImport/calls';
-import { isImported } from '@/domain/calendarImport/importedPost';
 import { HOURLY_IMPORTS } from '@/domain/calendarImport/limits';
 import { chunksOf } from '@/domain/chunks';
+import { isImported } from '@/domain/events/eventPost';
 import { mayInGroup } from '@/domain/groups/roles';
 import { refuseUnless } from '@/domain/refusal';
-
 import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';
 import { transact } from '../core/transaction';

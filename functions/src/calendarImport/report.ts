@@ -4,10 +4,9 @@ import type {
   ListedDate,
   Outcome,
 } from '@/domain/calendarImport/calls';
-import type { ImportedPost } from '@/domain/calendarImport/importedPost';
+import type { ImportedPost } from '@/domain/events/eventPost';
 import { POST_LIMITS } from '@/domain/posts/calls';
 import { shortened } from '@/domain/text';
-
 import type { FileDate } from './fileDates';
 import type { Step } from './plan';
 

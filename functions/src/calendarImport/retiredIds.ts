@@ -1,5 +1,5 @@
+import { groups } from '../core/collections';
 import { tombstoneOf } from '../core/sends';
-import { groups } from '../groups/collections';
 import { keyOf } from './reader/identity';
 
 /** A removed calendar may be imported again, but under a new id, so that its dates are new posts. */

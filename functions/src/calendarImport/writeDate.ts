@@ -1,39 +1,40 @@
 import { dequal } from 'dequal';
-
-import { isImported, type ImportedPost } from '@/domain/calendarImport/importedPost';
 import { settled } from '@/domain/events/event';
-import type { EventPost } from '@/domain/events/eventPost';
+import {
+  isImported,
+  seriesKey,
+  type EventPost,
+  type ImportedPost,
+} from '@/domain/events/eventPost';
 import { homeOfAuthor, isAudienceLocked } from '@/domain/posts/addressing';
 import type { PostInput } from '@/domain/posts/calls';
 import type { Post } from '@/domain/posts/post';
-import { kinOf } from '@/domain/series/kin';
-import { needsHelp } from '@/domain/shifts/gaps';
-
+import { needsHelp } from '@/domain/shifts/shift';
 import type { ResidentContext } from '../core/callable';
 import { posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { followEventEdit } from '../events/followEdit';
-import type { Authorship } from '../posts/authorship';
-import { buildPost } from '../posts/buildPost';
+import { refreshSeriesCards } from '../events/seriesCards';
+import type { Authorship } from '../postBase/authorship';
+import { buildPost } from '../postBase/buildPost';
 import { indexPost } from '../search/entries';
-import { reviewCards } from '../series/reviewCards';
 import { fileTextsOf, withEdits } from './edits';
 import type { Step } from './plan';
 
-export interface Importing extends ResidentContext, Authorship {
+export interface ImportContext extends ResidentContext, Authorship {
   tx: Transaction;
   groupId: string;
 }
 
 /** Creates or revises the post of one date. Answers, comments, pictures and shifts carry over. */
-export function writeDate(step: Step, before: Post | undefined, importing: Importing): void {
-  const { tx, now } = importing;
+export function writeDate(step: Step, before: Post | undefined, context: ImportContext): void {
+  const { tx, now } = context;
   const { origin } = step;
   if (before && (!isImported(before) || dequal(before.origin, origin))) return;
 
-  const saving = { ...importing, before, input: inputFor(step, before, importing) };
+  const saveContext = { ...context, before, input: inputFor(step, before, context) };
   // Unlike an event typed in, a date may have begun already: no start lies before time zero.
-  const built = buildPost({ ...saving, now: 0 }) as EventPost;
+  const built = buildPost({ ...saveContext, now: 0 }) as EventPost;
   const event = settled(withCancellation(built, step, before), now);
   const post: ImportedPost = {
     ...built,
@@ -47,16 +48,16 @@ export function writeDate(step: Step, before: Post | undefined, importing: Impor
     updatedAt: now,
   };
   tx.set(posts().doc(post.id), post);
-  followEventEdit(post, saving);
+  followEventEdit(post, saveContext);
   // Dates of one name share a search entry, which should lead to the next that takes place.
-  if (!tx.isFirst(`imported/${kinOf(post)}`)) reviewCards(tx, post);
-  else if (!event.cancelled) indexPost(post, saving);
+  if (!tx.isFirst(`imported/${seriesKey(post)}`)) refreshSeriesCards(tx, post);
+  else if (!event.cancelled) indexPost(post, saveContext);
 }
 
 function inputFor(
   step: Step,
   before: ImportedPost | undefined,
-  { groupId, user }: Importing,
+  { groupId, user }: ImportContext,
 ): PostInput {
   const date = before ? withEdits(step, before) : step.date;
   const { title, description, startsAt, endsAt, allDay, place } = date;

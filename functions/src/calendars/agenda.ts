@@ -1,11 +1,10 @@
+import { isGroupAudience, sharesAudience } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
-import { isGroupAudience, sharesAudience } from '@/domain/audiences';
 import { CALENDAR_LIMITS } from '@/domain/calendars/calls';
+import { dotted } from '@/domain/dotted';
+import { dutiesIn, earliestEventEnd, type Duty } from '@/domain/events/duties';
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
-import { dutiesIn, earliestEventEnd } from '@/domain/shifts/duties';
-
 import { posts } from '../core/collections';
-import { asCalendarEntry } from '../shifts/calendarEntries';
 
 async function readEvents(list: string, member: string, since: number): Promise<EventPost[]> {
   const { docs } = await posts()
@@ -44,4 +43,15 @@ export async function readAgenda(user: User, since: number): Promise<EventPost[]
     ...user.audiences.filter(isGroupAudience).map((group) => readEventsFor(group, since)),
   ]);
   return [...new Map(lists.flat().map((post) => [post.id, post])).values()];
+}
+
+/** A shift as an event of its own, which a calendar replaces when the shift or its event moves. */
+function asCalendarEntry({ id, post, shift, ...times }: Duty): EventPost {
+  const sequence = post.event.sequence + shift.sequence;
+  return {
+    ...post,
+    id,
+    title: dotted(shift.label, post.title),
+    event: { ...post.event, ...times, sequence },
+  };
 }

@@ -2,10 +2,9 @@ import type { User } from '@/domain/accounts/user';
 import { CALENDAR_LIMITS, exportCalendarCall } from '@/domain/calendars/calls';
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
 import { refuseUnless } from '@/domain/refusal';
-
 import { residentCall } from '../core/callable';
 import { transact } from '../core/transaction';
-import { readOpenPost } from '../posts/access';
+import { readOpenPost } from '../postBase/access';
 import { readCommitments } from './agenda';
 import { writeCalendar } from './writeCalendar';
 

@@ -1,11 +1,8 @@
 import { onRequest } from 'firebase-functions/https';
-
 import { Refusal, refuseUnless } from '@/domain/refusal';
-
-import type { Context } from '../core/callable';
-import type { Endpoint } from '../core/endpoint';
+import type { Endpoint } from '../core/area';
 import { digest } from '../core/secrets';
-import type { ServerServices } from '../core/services';
+import type { Context, ServerServices } from '../core/services';
 import { ownerOfKey, type FeedOwner } from './feedKeys';
 
 export interface FeedFile {

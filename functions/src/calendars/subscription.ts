@@ -1,15 +1,14 @@
 import { CALENDAR_LIMITS, calendarLinkCall } from '@/domain/calendars/calls';
 import { HOUR } from '@/domain/durations';
-import { dayOf } from '@/domain/events/days';
 import { refuseUnless } from '@/domain/refusal';
-
+import { dayOf } from '@/domain/time/days';
 import { residentCall } from '../core/callable';
 import { users } from '../core/collections';
-import { spend } from '../core/rateLimit';
-import { readWasteEntries } from '../waste/calendarEntries';
+import { consumeRateLimit } from '../core/rateLimit';
 import { readAgenda } from './agenda';
 import { feedKeyOf } from './feedKeys';
 import { secretFeed } from './secretFeed';
+import { readWasteEntries } from './wasteEntries';
 import { CALENDAR_TYPE, writeCalendar } from './writeCalendar';
 
 export const calendarFeed = secretFeed('calendarFeed', 'user', {
@@ -19,7 +18,7 @@ export const calendarFeed = secretFeed('calendarFeed', 'user', {
       const user = (await users().doc(userId).get()).data();
       refuseUnless(user?.phoneVerified, 'notFound');
       const { hourly, pastDays } = CALENDAR_LIMITS;
-      await spend([{ key: `calendarFeed/${userId}`, limit: hourly, period: HOUR }], now);
+      await consumeRateLimit([{ key: `calendarFeed/${userId}`, limit: hourly, period: HOUR }], now);
       const since = dayOf(now, -pastDays);
       const entries = await Promise.all([readAgenda(user, since), readWasteEntries(user, since)]);
       return writeCalendar('Tilia', entries.flat());

@@ -1,10 +1,9 @@
 import { formatISO } from 'date-fns/formatISO';
 import ical, { escape, ICalEventStatus, type ICalEventData } from 'ical-generator';
-
 import { HOUR, SECOND } from '@/domain/durations';
-import { LOCAL } from '@/domain/events/days';
 import type { EventDetails } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
+import { LOCAL } from '@/domain/time/days';
 
 export const CALENDAR_TYPE = 'text/calendar; charset=utf-8';
 

@@ -1,15 +1,13 @@
+import { audience } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
-import { audience } from '@/domain/audiences';
 import { EMPTY_THREAD, openChatCall, threadIdOf, type ChatRequest } from '@/domain/chat/thread';
 import { refuseUnless } from '@/domain/refusal';
-
-import { readByline } from '../accounts/bylines';
+import { readByline } from '../core/bylines';
 import { residentCall } from '../core/callable';
-import { blocks, profiles } from '../core/collections';
+import { blocks, profiles, threads } from '../core/collections';
 import { transact, type Transaction } from '../core/transaction';
-import { readOpenPost } from '../posts/access';
-import { responsibleFor } from '../posts/responsible';
-import { threads } from './collections';
+import { readOpenPost } from '../postBase/access';
+import { responsibleFor } from '../postBase/responsible';
 
 /** Refuses early, and with a reason, what `mayWriteTo` in firestore.rules would refuse later. */
 export const openChat = residentCall(

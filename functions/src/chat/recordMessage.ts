@@ -1,19 +1,16 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
-
-import { FORMER_MEMBER } from '@/domain/accounts/user';
-import { sharesAudience } from '@/domain/audiences';
+import { sharesAudience } from '@/domain/accounts/audiences';
+import { FORMER_MEMBER } from '@/domain/byline';
 import { afterSending } from '@/domain/chat/chatState';
 import { pictureOf, type Message } from '@/domain/chat/message';
 import { excerpt } from '@/domain/text';
-
-import { readByline } from '../accounts/bylines';
-import { posts, users } from '../core/collections';
-import type { Endpoint } from '../core/endpoint';
+import type { Endpoint } from '../core/area';
+import { readByline } from '../core/bylines';
+import { chatStates, messages, posts, threads, users } from '../core/collections';
 import type { ServerServices } from '../core/services';
 import { transact, type Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
 import { notePicture } from '../pictures/pictures';
-import { chatStates, messages, threads } from './collections';
 import { noticeOfMessage } from './notices';
 
 const PREVIEW_LENGTH = 120;

@@ -1,11 +1,9 @@
 import { Filter } from 'firebase-admin/firestore';
-
-import type { Byline } from '@/domain/accounts/user';
-import { audience } from '@/domain/audiences';
+import { audience } from '@/domain/accounts/audiences';
+import type { Byline } from '@/domain/byline';
 import type { Thread } from '@/domain/chat/thread';
-
-import type { Stamps } from '../accounts/stamps';
-import { threads } from './collections';
+import type { Stamps } from '../core/bylines';
+import { threads } from '../core/collections';
 import { removeThread } from './threads';
 
 /** A former member also leaves their direct chats, and a chat that both have left is removed. */

@@ -1,12 +1,11 @@
-import { audience } from '@/domain/audiences';
+import { audience } from '@/domain/accounts/audiences';
 import { pictureOf } from '@/domain/chat/message';
 import { EMPTY_THREAD, threadIdOf } from '@/domain/chat/thread';
-
+import { messages, threads } from '../core/collections';
+import { enqueue, type JobKind } from '../core/jobs';
+import { STEP_SIZE } from '../core/paging';
 import type { Transaction } from '../core/transaction';
-import { enqueue, type JobKind } from '../jobs/job';
-import { STEP_SIZE } from '../jobs/paging';
 import { discardPictures } from '../pictures/pictures';
-import { messages, threads } from './collections';
 
 export interface ThreadOwner {
   kind: 'group' | 'team';

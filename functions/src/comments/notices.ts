@@ -4,12 +4,11 @@ import { everyoneConcerned } from '@/domain/events/event';
 import type { Translated } from '@/domain/language';
 import type { NotificationCategory } from '@/domain/notifications/notification';
 import { mayManage, type Post } from '@/domain/posts/post';
-
 import { comments } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
-import { aboutPost } from '../posts/notices';
-import { responsibleFor } from '../posts/responsible';
+import { aboutPost } from '../postBase/notices';
+import { responsibleFor } from '../postBase/responsible';
 
 const HEADLINES = {
   ownPost: (name) => ({
@@ -39,22 +38,26 @@ export async function readRecentCommenters(postId: string): Promise<string[]> {
 }
 
 /** Each person hears once, for the first of the reasons that holds for them. */
-export async function tellOfComment(
+export async function notifyOfComment(
   tx: Transaction,
   post: Post,
   writer: User,
   commenterIds: string[],
 ): Promise<void> {
-  function tell(news: keyof typeof HEADLINES, category: NotificationCategory, ids: string[]): void {
+  function notify(
+    news: keyof typeof HEADLINES,
+    category: NotificationCategory,
+    ids: string[],
+  ): void {
     const headline = HEADLINES[news](fullName(writer));
     const userIds = ids.filter((id) => tx.isFirst(`comment/${id}`));
     announce(tx, { ...aboutPost(post), category, headline, actorId: writer.id }, { userIds });
   }
 
   const responsibleId = await responsibleFor(tx, post);
-  if (responsibleId) tell('ownPost', 'feed', [responsibleId]);
+  if (responsibleId) notify('ownPost', 'feed', [responsibleId]);
   if (post.event && mayManage(writer, post)) {
-    tell('fromOrganiser', 'events', everyoneConcerned(post.event));
+    notify('fromOrganiser', 'events', everyoneConcerned(post.event));
   }
-  tell('reply', 'feed', commenterIds);
+  notify('reply', 'feed', commenterIds);
 }

@@ -1,14 +1,13 @@
 import { COMMENT_LIMITS, saveCommentCall, type Comment } from '@/domain/comments/comment';
 import type { Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
-
-import { readByline } from '../accounts/bylines';
+import { readByline } from '../core/bylines';
 import { residentCall } from '../core/callable';
 import { comments, posts } from '../core/collections';
 import { readForSend } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
-import { readOpenPost } from '../posts/access';
-import { readRecentCommenters, tellOfComment } from './notices';
+import { readOpenPost } from '../postBase/access';
+import { notifyOfComment, readRecentCommenters } from './notices';
 
 export const saveComment = residentCall(
   saveCommentCall,
@@ -29,7 +28,7 @@ export const saveComment = residentCall(
         tx.update(ref, body === before.body ? { sendIds } : text);
       } else {
         addComment(tx, post, { ...byline, ...text, id, postId, hidden: false, createdAt: now });
-        await tellOfComment(tx, post, user, commenterIds);
+        await notifyOfComment(tx, post, user, commenterIds);
       }
     });
   },

@@ -1,17 +1,15 @@
 import { onCall, type CallableRequest } from 'firebase-functions/https';
 import type { z } from 'zod';
-
 import type { User } from '@/domain/accounts/user';
 import type { Contract } from '@/domain/contract';
 import { HOUR } from '@/domain/durations';
 import { refuseUnless } from '@/domain/refusal';
-
+import type { Endpoint } from './area';
 import { users } from './collections';
-import type { Endpoint } from './endpoint';
 import { parseOrRefuse, toHttpsError } from './failures';
 import { onlyPlainData } from './onlyPlainData';
-import { spend } from './rateLimit';
-import type { ServerServices } from './services';
+import { consumeRateLimit } from './rateLimit';
+import type { Context, ServerServices } from './services';
 
 export interface Caller {
   userId: string | null;
@@ -21,11 +19,6 @@ export interface Caller {
 export interface Callable<Input, Result> extends Endpoint {
   /** The whole call without HTTP around it, checks included. */
   run(services: ServerServices, caller: Caller, input: Input): Promise<Result>;
-}
-
-export interface Context {
-  services: ServerServices;
-  now: number;
 }
 
 export interface ResidentContext extends Context {
@@ -73,7 +66,10 @@ export function residentCall<Schema extends z.ZodType, Result>(
     refuseUnless(user?.phoneVerified, 'notVerified');
     const isExempt = typeof whileSuspended === 'function' ? whileSuspended(input) : whileSuspended;
     refuseUnless(isExempt || !user.suspended, 'suspended');
-    await spend([{ key: `${contract.name}/${userId}`, limit: hourlyLimit, period: HOUR }], now);
+    await consumeRateLimit(
+      [{ key: `${contract.name}/${userId}`, limit: hourlyLimit, period: HOUR }],
+      now,
+    );
     return handle(input, { user, services, now });
   });
 }

@@ -1,7 +1,17 @@
-import { getFirestore, type CollectionReference, type Query } from 'firebase-admin/firestore';
-
+import {
+  getFirestore,
+  type CollectionReference,
+  type Query,
+  type Timestamp,
+} from 'firebase-admin/firestore';
 import type { Profile, User } from '@/domain/accounts/user';
+import type { ChatState } from '@/domain/chat/chatState';
+import type { Message } from '@/domain/chat/message';
+import type { Thread } from '@/domain/chat/thread';
 import type { Comment } from '@/domain/comments/comment';
+import type { Group } from '@/domain/groups/group';
+import type { Membership } from '@/domain/groups/membership';
+import type { Team } from '@/domain/groups/team';
 import type { Block, Notification, NotificationPrefs } from '@/domain/notifications/notification';
 import type { Vote } from '@/domain/polls/poll';
 import type { Post } from '@/domain/posts/post';
@@ -36,3 +46,9 @@ export const notificationPrefs = collection<Partial<NotificationPrefs>>('notific
 export const notifications = subcollection<Notification>('users', 'notifications');
 export const blocks = subcollection<Block>('users', 'blocks');
 export const votes = subcollection<Vote>('users', 'votes');
+export const threads = collection<Thread>('threads');
+export const messages = collection<Message<Timestamp>>('messages');
+export const chatStates = collection<ChatState>('chatStates');
+export const groups = collection<Group>('groups');
+export const memberships = collection<Membership>('memberships');
+export const teams = collection<Team>('teams');

@@ -1,7 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
-
 import { refuseUnless } from '@/domain/refusal';
-
 import { collection } from './collections';
 import { digest } from './secrets';
 import { transact } from './transaction';
@@ -14,18 +12,18 @@ interface RateCounter {
 
 const rateCounters = collection<RateCounter>('rateCounters');
 
-export interface Allowance {
+export interface RateLimit {
   /** What is counted, and for whom. Only its digest is stored. */
   key: string;
   limit: number;
   period: number;
 }
 
-/** Takes one from every allowance, or from none and refuses. */
-export async function spend(allowances: Allowance[], now: number): Promise<void> {
+/** Counts one use against every limit. If any is used up, it counts none and refuses. */
+export async function consumeRateLimit(limits: RateLimit[], now: number): Promise<void> {
   await transact((tx) =>
     Promise.all(
-      allowances.map(async ({ key, limit, period }) => {
+      limits.map(async ({ key, limit, period }) => {
         const ref = rateCounters().doc(digest(`${key}/${period}`));
         const stored = await tx.get(ref);
         const { count, expiresAt } =

@@ -24,3 +24,8 @@ export interface ServerServices {
   push?: Pick<PushService, 'send'>;
   media?: Pick<MediaStore, 'remove' | 'ownerOf'>;
 }
+
+export interface Context {
+  services: ServerServices;
+  now: number;
+}

@@ -1,13 +1,12 @@
 import { answerEventCall, EVENT_LIMITS } from '@/domain/events/calls';
 import { isOver } from '@/domain/events/event';
 import { isEvent } from '@/domain/events/eventPost';
-import { answered, everyoneIn, stateOf } from '@/domain/events/places';
+import { answered, everyoneIn, stateOf } from '@/domain/participants';
 import { refuseUnless } from '@/domain/refusal';
-
-import { readByline } from '../accounts/bylines';
+import { readByline } from '../core/bylines';
 import { residentCall } from '../core/callable';
 import { transact } from '../core/transaction';
-import { readOpenPost } from '../posts/access';
+import { readOpenPost } from '../postBase/access';
 import { attendanceRef } from './attendance';
 import { changeEvent } from './changeEvent';
 

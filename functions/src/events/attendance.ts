@@ -1,10 +1,8 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
-
 import type { Attendance } from '@/domain/events/attendance';
 import { everyoneConcerned, type EventDetails } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
-import { promotedBetween } from '@/domain/events/places';
-
+import { promotedBetween } from '@/domain/participants';
 import { collection } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 

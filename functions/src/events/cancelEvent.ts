@@ -2,10 +2,9 @@ import { cancelEventCall } from '@/domain/events/calls';
 import { cancelledEvent, isOver } from '@/domain/events/event';
 import { isEvent } from '@/domain/events/eventPost';
 import { refuseUnless } from '@/domain/refusal';
-
 import { residentCall } from '../core/callable';
 import { transact } from '../core/transaction';
-import { readManagedPost } from '../posts/access';
+import { readManagedPost } from '../postBase/access';
 import { changeEvent } from './changeEvent';
 
 export const cancelEvent = residentCall(

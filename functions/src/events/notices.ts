@@ -1,15 +1,14 @@
 import { isOver, isRescheduled, takesAnswers, type EventDetails } from '@/domain/events/event';
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
-import { promotedBetween } from '@/domain/events/places';
 import type { Translated } from '@/domain/language';
 import type { Notice } from '@/domain/notifications/notification';
+import { promotedBetween } from '@/domain/participants';
 import type { Post } from '@/domain/posts/post';
-
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
-import { aboutPost } from '../posts/notices';
-import type { Cause } from './cause';
-import { tellOfChange } from './tellOnce';
+import type { ChangeContext } from '../postBase/lifecycle';
+import { aboutPost } from '../postBase/notices';
+import { notifyOfChange } from './notifyOnce';
 
 const HEADLINES = {
   promoted: {
@@ -46,13 +45,17 @@ const HEADLINES = {
 
 type News = keyof typeof HEADLINES;
 
-export function tellAttendees(before: EventDetails, post: EventPost, cause: Cause): void {
-  const { tx, actorId, now } = cause;
+export function notifyAttendees(
+  before: EventDetails,
+  post: EventPost,
+  context: ChangeContext,
+): void {
+  const { tx, actorId, now } = context;
   const userIds = promotedBetween(before, post.event);
   // It has no actor: a person must hear of their place even if they have blocked who freed it.
   announce(tx, eventNotice(post, 'promoted', null), { userIds });
   const news = newsOf(before, post.event, now);
-  if (news && post.status !== 'hidden') tellOfChange(tx, post, eventNotice(post, news, actorId));
+  if (news && post.status !== 'hidden') notifyOfChange(tx, post, eventNotice(post, news, actorId));
 }
 
 function eventNotice(post: EventPost, news: News, actorId: string | null): Notice {
@@ -69,16 +72,16 @@ function newsOf(before: EventDetails, after: EventDetails, now: number): News | 
 }
 
 /** The post will be gone on delivery, so this notice stands without it. */
-export function tellOfDeletedEvent(tx: Transaction, post: Post, now: number): void {
+export function notifyOfDeletedEvent(tx: Transaction, post: Post, now: number): void {
   if (!isEvent(post) || post.status === 'hidden' || !takesAnswers(post.event, now)) return;
   // A group's event may be deleted by someone other than who wrote it.
   const actorId = post.authorGroupId ? null : post.authorUserId;
   const notice = { ...eventNotice(post, 'cancelled', actorId), link: '/events' };
-  tellOfChange(tx, post, { ...notice, postId: null });
+  notifyOfChange(tx, post, { ...notice, postId: null });
 }
 
 /** Nobody hears of a hidden event, and hiding it withdrew what they had heard before. */
-export function tellOfRestoredEvent(tx: Transaction, post: Post, now: number): void {
+export function notifyOfRestoredEvent(tx: Transaction, post: Post, now: number): void {
   if (!isEvent(post) || !post.event.cancelled || isOver(post.event, now)) return;
-  tellOfChange(tx, post, eventNotice(post, 'cancelled', null));
+  notifyOfChange(tx, post, eventNotice(post, 'cancelled', null));
 }

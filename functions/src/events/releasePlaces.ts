@@ -1,13 +1,12 @@
+import { audiencesWhenShown, sharesAudience } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
-import { audiencesWhenShown, sharesAudience } from '@/domain/audiences';
 import type { Attendance } from '@/domain/events/attendance';
 import { withoutPeople } from '@/domain/events/event';
 import { isEvent } from '@/domain/events/eventPost';
 import type { Post } from '@/domain/posts/post';
-
 import { posts, users } from '../core/collections';
-import type { StepContext } from '../jobs/job';
-import { pagedJob } from '../jobs/paging';
+import type { StepContext } from '../core/jobs';
+import { pagedJob } from '../core/paging';
 import { attendance, attendanceRef } from './attendance';
 import { changeEvent } from './changeEvent';
 

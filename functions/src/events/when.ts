@@ -1,9 +1,9 @@
 import { TIME_ZONE } from '@/domain/deployment';
 import { dotted } from '@/domain/dotted';
-import { lastMomentOf } from '@/domain/events/days';
 import type { EventTimes } from '@/domain/events/event';
-import { withOrdinalFirst } from '@/domain/french';
+import { withOrdinalFirst } from '@/domain/i18n/french';
 import { inEveryLanguage, type Language, type Translated } from '@/domain/language';
+import { lastMomentOf } from '@/domain/time/days';
 
 /** "Saturday, 27 March, 20:00–22:00", and how many dates a notice stands for if they are several. */
 export function whenOf(times: EventTimes, dateCount = 1): Translated {

@@ -3,9 +3,9 @@ import type { Group } from '@/domain/groups/group';
 import { activeRole, type Membership } from '@/domain/groups/membership';
 import { roleMay, type Permission } from '@/domain/groups/roles';
 import { refuseUnless } from '@/domain/refusal';
-
+import { groups } from '../core/collections';
+import { membershipRef } from '../core/memberships';
 import type { Transaction } from '../core/transaction';
-import { groups, membershipRef } from './collections';
 
 /**
  * A group to change, and the caller's own membership. One of another region looks missing. Changes

@@ -2,13 +2,12 @@ import { DAY } from '@/domain/durations';
 import { changeMembershipCall, GROUP_LIMITS } from '@/domain/groups/calls';
 import { activeRole } from '@/domain/groups/membership';
 import { standingAfter } from '@/domain/groups/standing';
-
 import { residentCall } from '../core/callable';
-import { spend } from '../core/rateLimit';
+import { membershipRef } from '../core/memberships';
+import { consumeRateLimit } from '../core/rateLimit';
 import { transact } from '../core/transaction';
 import { readGroupAs } from './access';
-import { membershipRef } from './collections';
-import { tellOfChange } from './notices';
+import { notifyOfMembership } from './notices';
 import { setStanding } from './setStanding';
 import { passContactOn } from './succession';
 
@@ -19,7 +18,7 @@ export const changeMembership = residentCall(
     const { groupId, action } = change;
     if (action === 'join') {
       const key = `joinGroup/${groupId}/${user.id}`;
-      await spend([{ key, limit: GROUP_LIMITS.joinsDaily, period: DAY }], now);
+      await consumeRateLimit([{ key, limit: GROUP_LIMITS.joinsDaily, period: DAY }], now);
     }
 
     await transact(async (tx) => {
@@ -30,7 +29,7 @@ export const changeMembership = residentCall(
       if (after?.state === before?.state && after?.role === before?.role) return;
       await setStanding(tx, { group, userId, before, after }, context);
       if (group.contactUserId === userId && !activeRole(after)) await passContactOn(tx, group);
-      await tellOfChange(tx, change, group, user);
+      await notifyOfMembership(tx, change, group, user);
     });
   },
   { whileSuspended: ({ action }) => action === 'leave' },

@@ -1,19 +1,18 @@
 import { threadIdOf } from '@/domain/chat/thread';
 import { closeGroupCall } from '@/domain/groups/calls';
 import { rolesThatMay } from '@/domain/groups/roles';
-
 import { feedKeyRef } from '../calendars/feedKeys';
 import { removeThread } from '../chat/threads';
 import { residentCall } from '../core/callable';
-import { posts } from '../core/collections';
+import { groups, posts } from '../core/collections';
+import { enqueue, type JobKind, type StepContext } from '../core/jobs';
+import { membershipsOf, membersInRoles, teamsOf } from '../core/memberships';
 import { deleteForGood } from '../core/sends';
 import { transact } from '../core/transaction';
-import { enqueue, type JobKind, type StepContext } from '../jobs/job';
 import { discardPictures } from '../pictures/pictures';
 import { removePost } from '../posts/deletePost';
 import { readGroupFor } from './access';
-import { groups, membershipsOf, membersInRoles, teamsOf } from './collections';
-import { tellOfGroup } from './notices';
+import { notifyOfGroup } from './notices';
 import { shutOut } from './setStanding';
 import { disbandTeam } from './teams';
 
@@ -26,7 +25,7 @@ export const closeGroup = residentCall(closeGroupCall, ({ groupId }, { user, now
     // By name, because their audience may be gone before the notice is delivered.
     const members = await tx.query(membersInRoles(groupId, rolesThatMay('takePart')));
     const otherIds = members.map((one) => one.data().userId).filter((id) => id !== user.id);
-    tellOfGroup(tx, group, 'closed', otherIds);
+    notifyOfGroup(tx, group, 'closed', otherIds);
 
     deleteForGood(tx, groups().doc(groupId), now);
     removeThread(tx, threadIdOf.group(groupId));

@@ -1,7 +1,6 @@
-import { mayRead } from '@/domain/audiences';
-
+import { mayRead } from '@/domain/accounts/audiences';
 import { notifications, posts, users } from '../core/collections';
-import { pagedJob } from '../jobs/paging';
+import { pagedJob } from '../core/paging';
 
 /** Takes a former member's notifications of the group's internal posts, which hold their titles. */
 export const forgetForum = pagedJob({

@@ -3,10 +3,9 @@ import type { MembershipChange } from '@/domain/groups/calls';
 import { groupLink, requestsLink, type Group } from '@/domain/groups/group';
 import { rolesThatMay } from '@/domain/groups/roles';
 import type { Notice } from '@/domain/notifications/notification';
-
+import { membersInRoles } from '../core/memberships';
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
-import { membersInRoles } from './collections';
 
 const NEWS = {
   closed: {
@@ -60,23 +59,23 @@ const NEWS = {
 };
 
 /** Admins hear of a request, the applicant of its answer, and a member of their new role. */
-export async function tellOfChange(
+export async function notifyOfMembership(
   tx: Transaction,
   change: MembershipChange,
   group: Group,
   actor: User,
 ): Promise<void> {
   if (change.action === 'approve' || change.action === 'refuse') {
-    tellOfGroup(tx, group, change.action, [change.userId]);
+    notifyOfGroup(tx, group, change.action, [change.userId]);
   } else if (change.action === 'setRole' && change.role !== 'member') {
-    if (change.userId !== actor.id) tellOfGroup(tx, group, change.role, [change.userId]);
+    if (change.userId !== actor.id) notifyOfGroup(tx, group, change.role, [change.userId]);
   } else if (change.action === 'join' && group.joinMode === 'request') {
-    await tellOfRequest(tx, group, actor);
+    await notifyOfRequest(tx, group, actor);
   }
 }
 
 /** The group itself speaks, so it arrives even if the person has blocked whoever acted. */
-export function tellOfGroup(
+export function notifyOfGroup(
   tx: Transaction,
   { id, name }: Pick<Group, 'id' | 'name'>,
   news: keyof typeof NEWS,
@@ -87,7 +86,7 @@ export function tellOfGroup(
   announce(tx, { ...notice, category: 'groups' }, { userIds });
 }
 
-async function tellOfRequest(tx: Transaction, group: Group, applicant: User): Promise<void> {
+async function notifyOfRequest(tx: Transaction, group: Group, applicant: User): Promise<void> {
   const name = fullName(applicant);
   const notice: Notice = {
     category: 'groups',

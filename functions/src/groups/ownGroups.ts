@@ -1,15 +1,13 @@
 /** Keeps what a person's own documents say of their groups and teams in step with the facts. */
 import { FieldValue } from 'firebase-admin/firestore';
-
-import { audience } from '@/domain/audiences';
+import { audience } from '@/domain/accounts/audiences';
 import { GROUP_LIMITS } from '@/domain/groups/calls';
 import type { OwnGroup } from '@/domain/groups/group';
 import type { Team } from '@/domain/groups/team';
 import { refuseUnless } from '@/domain/refusal';
-
-import { profiles, users } from '../core/collections';
+import { memberships, profiles, users } from '../core/collections';
+import { membershipRef } from '../core/memberships';
 import type { Transaction } from '../core/transaction';
-import { membershipRef, memberships } from './collections';
 
 function presence(value: string, isPresent: boolean): FieldValue {
   return isPresent ? FieldValue.arrayUnion(value) : FieldValue.arrayRemove(value);

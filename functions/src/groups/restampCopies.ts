@@ -1,15 +1,12 @@
 import { dequal } from 'dequal';
-
-import { audience } from '@/domain/audiences';
+import { audience } from '@/domain/accounts/audiences';
 import { ownGroupOf, type Group } from '@/domain/groups/group';
 import { roleIn } from '@/domain/groups/roles';
 import { authorGroupOf } from '@/domain/posts/post';
-
-import { posts, users } from '../core/collections';
+import { groups, posts, users } from '../core/collections';
+import { enqueue } from '../core/jobs';
+import { pagedJob } from '../core/paging';
 import type { Transaction } from '../core/transaction';
-import { enqueue } from '../jobs/job';
-import { pagedJob } from '../jobs/paging';
-import { groups } from './collections';
 
 /** A group's name, kind and picture are repeated wherever showing them would cost a read. */
 export function restampCopies(tx: Transaction, before: Group, group: Group): void {

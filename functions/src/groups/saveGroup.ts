@@ -1,18 +1,18 @@
-import { audience } from '@/domain/audiences';
+import { audience } from '@/domain/accounts/audiences';
 import { GROUP_LIMITS, saveGroupCall, type GroupInput } from '@/domain/groups/calls';
 import type { Group } from '@/domain/groups/group';
 import { activeRole } from '@/domain/groups/membership';
 import { portraitOf, type Portrait } from '@/domain/groups/portrait';
 import { refuseUnless } from '@/domain/refusal';
-
 import { saveThreadOf } from '../chat/threads';
 import { residentCall, type ResidentContext } from '../core/callable';
+import { groups } from '../core/collections';
+import { membershipRef } from '../core/memberships';
 import { wasDeleted } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
 import { swapPictures } from '../pictures/pictures';
-import { readRegion } from '../regions/readRegion';
+import { readRegion } from '../regions/lookUp';
 import { readGroupFor } from './access';
-import { groups, membershipRef } from './collections';
 import { restampCopies } from './restampCopies';
 import { setStanding } from './setStanding';
 

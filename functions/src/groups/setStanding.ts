@@ -1,14 +1,18 @@
 import { ownGroupOf, type Group } from '@/domain/groups/group';
-import { activeRole, memberStamp } from '@/domain/groups/membership';
-import type { Membership, Standing } from '@/domain/groups/membership';
+import {
+  activeRole,
+  memberStamp,
+  type Membership,
+  type Standing,
+} from '@/domain/groups/membership';
 import { countsAfter } from '@/domain/groups/standing';
-
-import { readByline } from '../accounts/bylines';
+import { readByline } from '../core/bylines';
+import { groups } from '../core/collections';
+import { enqueue } from '../core/jobs';
+import { membershipRef } from '../core/memberships';
 import type { ServerServices } from '../core/services';
 import type { Transaction } from '../core/transaction';
 import { releasePlaces } from '../events/releasePlaces';
-import { enqueue } from '../jobs/job';
-import { groups, membershipRef } from './collections';
 import { forgetForum } from './forgetForum';
 import { setOwnGroup } from './ownGroups';
 import { leaveTeams } from './teams';

@@ -1,14 +1,12 @@
 import { isFrozen, type Group } from '@/domain/groups/group';
 import { activeRole } from '@/domain/groups/membership';
 import { refuseUnless } from '@/domain/refusal';
-
-import { restampBylines } from '../accounts/bylines';
-import { users } from '../core/collections';
+import { groups, memberships, users } from '../core/collections';
+import { enqueue, type JobKind } from '../core/jobs';
+import { idsBySeniority, membershipRef } from '../core/memberships';
 import { transact, type Transaction } from '../core/transaction';
-import { enqueue, type JobKind } from '../jobs/job';
-import { groups, membershipRef, memberships } from './collections';
-import { tellOfGroup } from './notices';
-import { idsBySeniority } from './seniority';
+import { restampBylines } from '../people/restampBylines';
+import { notifyOfGroup } from './notices';
 import { setStanding, type MoveContext } from './setStanding';
 
 /**
@@ -44,7 +42,7 @@ export async function passContactOn(tx: Transaction, group: Group): Promise<void
   const heirId = ownerIds.find((id) => id !== group.contactUserId);
   if (!heirId) return;
   tx.update(groups().doc(group.id), { contactUserId: heirId, contactHasLeft: false });
-  tellOfGroup(tx, group, 'madeContact', [heirId]);
+  notifyOfGroup(tx, group, 'madeContact', [heirId]);
 }
 
 /** For the operator: makes a resident an owner, member or not, which also thaws a frozen group. */
@@ -68,5 +66,5 @@ async function makeOwner(
   const before = await tx.get(membershipRef(group.id, userId));
   const after = { state: 'active', role: 'owner' } as const;
   await setStanding(tx, { group, userId, before, after }, context);
-  if (activeRole(before) !== 'owner') tellOfGroup(tx, group, 'madeOwner', [userId]);
+  if (activeRole(before) !== 'owner') notifyOfGroup(tx, group, 'madeOwner', [userId]);
 }

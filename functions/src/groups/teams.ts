@@ -3,13 +3,13 @@ import { deleteTeamCall, GROUP_LIMITS, saveTeamCall } from '@/domain/groups/call
 import { activeRole } from '@/domain/groups/membership';
 import { revisedTeam, type Team } from '@/domain/groups/team';
 import { refuseUnless } from '@/domain/refusal';
-
 import { removeThread, saveThreadOf } from '../chat/threads';
 import { residentCall } from '../core/callable';
+import { teams } from '../core/collections';
+import { membershipRef, teamsOf } from '../core/memberships';
 import { deleteForGood, wasDeleted } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
 import { readGroupFor } from './access';
-import { membershipRef, teams, teamsOf } from './collections';
 import { setInTeam } from './ownGroups';
 
 export const saveTeam = residentCall(saveTeamCall, (input, { user, now }) =>

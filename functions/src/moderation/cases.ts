@@ -1,12 +1,11 @@
-import { FORMER_MEMBER, type Byline } from '@/domain/accounts/user';
-import { audience } from '@/domain/audiences';
+import { audience } from '@/domain/accounts/audiences';
+import { FORMER_MEMBER, type Byline } from '@/domain/byline';
 import { caseIdOf, type Case, type LogEntry } from '@/domain/moderation/case';
 import type { Target } from '@/domain/moderation/report';
 import { municipalityName } from '@/domain/regions';
 import { excerpt } from '@/domain/text';
-
 import type { Transaction } from '../core/transaction';
-import { readRegion } from '../regions/readRegion';
+import { readRegion } from '../regions/lookUp';
 import { caseLog, cases } from './collections';
 import type { Finding } from './targets';
 

@@ -1,16 +1,15 @@
-import { sharesAudience } from '@/domain/audiences';
+import { sharesAudience } from '@/domain/accounts/audiences';
 import { decideCaseCall } from '@/domain/moderation/calls';
 import { caseIdOf, moderatedAudiences, type Case, type Verdict } from '@/domain/moderation/case';
 import { refuseUnless } from '@/domain/refusal';
-
-import { readByline } from '../accounts/bylines';
+import { readByline } from '../core/bylines';
 import { residentCall } from '../core/callable';
 import { transact } from '../core/transaction';
 import { discardPictures } from '../pictures/pictures';
 import { logStep, storeCase, type Change } from './cases';
 import { cases, decisions, reportsIn } from './collections';
 import { setHidden } from './hiding';
-import { tellAuthor, tellReporters } from './notices';
+import { notifyAuthor, notifyReporters } from './notices';
 
 export const decideCase = residentCall(decideCaseCall, async (input, { user, services, now }) => {
   const { verdict } = input;
@@ -38,7 +37,7 @@ async function closeReports(caseId: string, state: Verdict, change: Change): Pro
   const open = await tx.query(reportsIn(caseId).where('state', '==', 'open'));
   open.forEach(({ ref }) => tx.update(ref, { state }));
   const reviewed = open.map((doc) => doc.data());
-  tellReporters(reviewed, change);
+  notifyReporters(reviewed, change);
   // Pictures that the author has taken out of the post since were kept only for this review.
   const ofPosts = reviewed.map(({ evidence }) => evidence).filter(({ kind }) => kind === 'post');
   discardPictures(tx, [...new Set(ofPosts.flatMap(({ imageUrls }) => imageUrls))]);
@@ -47,13 +46,13 @@ async function closeReports(caseId: string, state: Verdict, change: Change): Pro
 async function hide(before: Case, reason: string, change: Change): Promise<Case> {
   const told = await change.tx.get(decisions().doc(before.id));
   const objection = told?.outcome === 'objected' ? told.objection : '';
-  tellAuthor(before, { outcome: objection ? 'upheld' : 'hidden', reason, objection }, change);
+  notifyAuthor(before, { outcome: objection ? 'upheld' : 'hidden', reason, objection }, change);
   return setHidden(before, 'moderator', change);
 }
 
 /** An author never hears of reports that came to nothing. */
 async function dismiss(before: Case, change: Change): Promise<Case> {
   if (!before.hiddenBy) return before;
-  tellAuthor(before, { outcome: 'restored' }, change);
+  notifyAuthor(before, { outcome: 'restored' }, change);
   return setHidden(before, null, change);
 }

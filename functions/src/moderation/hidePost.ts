@@ -1,23 +1,21 @@
 import { dequal } from 'dequal';
 import { FieldValue } from 'firebase-admin/firestore';
-
-import { audiencesOfPost } from '@/domain/audiences';
-import { isImported } from '@/domain/calendarImport/importedPost';
+import { audiencesOfPost } from '@/domain/accounts/audiences';
 import { IMPORTED_DAYS } from '@/domain/calendarImport/limits';
 import { CALENDAR_LIMITS } from '@/domain/calendars/calls';
-import { dayOf } from '@/domain/events/days';
+import { isImported } from '@/domain/events/eventPost';
 import type { Case } from '@/domain/moderation/case';
 import { evidenceOfPost } from '@/domain/moderation/report';
 import type { Post } from '@/domain/posts/post';
-
-import { namesakesOf, readNamesakes } from '../calendarImport/namesakes';
+import { dayOf } from '@/domain/time/days';
 import { notifications, posts } from '../core/collections';
-import { tellOfRestoredEvent } from '../events/notices';
-import { enqueue, type JobKind } from '../jobs/job';
-import { deleteSome } from '../jobs/paging';
+import { enqueue, type JobKind } from '../core/jobs';
+import { deleteSome } from '../core/paging';
+import { importedSeriesOf, readImportedSeries } from '../events/importedSeries';
+import { notifyOfRestoredEvent } from '../events/notices';
+import { readDates } from '../events/readDates';
+import { refreshSeriesCards } from '../events/seriesCards';
 import { closeIfDue } from '../polls/closing';
-import { readDates } from '../series/readDates';
-import { reviewCards } from '../series/reviewCards';
 import type { Change } from './cases';
 
 /** Hides or restores the post. Returns the status to which a hidden one will return. */
@@ -52,8 +50,8 @@ function setStatus(
   const audiences = audiencesOfPost({ ...post, status });
   tx.update(posts().doc(post.id), { status, audiences, hiddenWith });
   if (status === 'hidden') enqueue(tx, withdrawNotifications, { postId: post.id });
-  else if (post.status === 'hidden') tellOfRestoredEvent(tx, { ...post, audiences }, now);
-  reviewCards(tx, post);
+  else if (post.status === 'hidden') notifyOfRestoredEvent(tx, { ...post, audiences }, now);
+  refreshSeriesCards(tx, post);
 }
 
 /** Dates that say the same go along, or a moderator would hide a year one week at a time. */
@@ -76,7 +74,7 @@ async function readKin(post: Post, { tx, now }: Change): Promise<Post[]> {
   // A daily date, for as far as calendars look back and an import looks ahead.
   const { pastDays } = CALENDAR_LIMITS;
   const span = { since: dayOf(now, -pastDays), limit: pastDays + IMPORTED_DAYS };
-  return readNamesakes(tx, namesakesOf(post), span);
+  return readImportedSeries(tx, importedSeriesOf(post), span);
 }
 
 /** Notifications quote a post's title, so they go when it is hidden. */

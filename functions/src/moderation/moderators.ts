@@ -1,8 +1,7 @@
 /** For the operator's command. No call grants or withdraws the role. */
-import { audience, isModeratorsAudience } from '@/domain/audiences';
+import { audience, isModeratorsAudience } from '@/domain/accounts/audiences';
 import { caseIdOf } from '@/domain/moderation/case';
 import { refuseUnless } from '@/domain/refusal';
-
 import { municipalities, users } from '../core/collections';
 import { transact, type Transaction } from '../core/transaction';
 import { cases } from './collections';

@@ -3,7 +3,6 @@ import { caseLink, type Case } from '@/domain/moderation/case';
 import { decisionLink, type Outcome } from '@/domain/moderation/decision';
 import type { Report } from '@/domain/moderation/report';
 import { RESTORED } from '@/domain/moderation/restored';
-
 import { announce } from '../notifications/announce';
 import type { Change } from './cases';
 import { decisions } from './collections';
@@ -12,7 +11,7 @@ import { HIDDEN, REVIEWED, TO_MODERATORS, UNDER_REVIEW, UPHELD } from './headlin
 // A recipient can read a notice's actor, and notices about a post go when it is hidden.
 const ANONYMOUS = { category: 'essential', actorId: null, postId: null } as const;
 
-export function tellModerators(
+export function notifyModerators(
   { id, audiences, municipalityName, authorUserId }: Case,
   news: keyof typeof TO_MODERATORS,
   { tx }: Change,
@@ -24,7 +23,7 @@ export function tellModerators(
 }
 
 /** The verdict concerns only the author, so this leads to the rules by which it was reached. */
-export function tellReporters(reviewed: Report[], { tx }: Change): void {
+export function notifyReporters(reviewed: Report[], { tx }: Change): void {
   const userIds = reviewed.flatMap(({ reporterId }) => reporterId ?? []);
   announce(tx, { ...ANONYMOUS, headline: REVIEWED, detail: '', link: '/legal' }, { userIds });
 }
@@ -36,7 +35,7 @@ interface News {
 }
 
 /** Writes the author's view of the case, and notifies them of it. */
-export function tellAuthor(
+export function notifyAuthor(
   { id, targetType, targetId, excerpt: quote, authorUserId: userId }: Case,
   { outcome, reason = '', objection = '' }: News,
   { tx, now }: Change,

@@ -2,13 +2,12 @@ import { objectToDecisionCall } from '@/domain/moderation/calls';
 import { caseIdOf } from '@/domain/moderation/case';
 import { mayObject } from '@/domain/moderation/decision';
 import { refuseUnless } from '@/domain/refusal';
-
-import { readByline } from '../accounts/bylines';
+import { readByline } from '../core/bylines';
 import { residentCall } from '../core/callable';
 import { transact } from '../core/transaction';
 import { logStep, storeCase } from './cases';
 import { cases, decisions } from './collections';
-import { tellModerators } from './notices';
+import { notifyModerators } from './notices';
 
 /** Puts the case back in the queue. Its target stays hidden meanwhile. */
 export const objectToDecision = residentCall(
@@ -26,7 +25,7 @@ export const objectToDecision = residentCall(
       tx.update(ref, { outcome: 'objected', objection, changedAt: now });
       storeCase({ ...decided, state: 'open' }, change);
       logStep(id, { step: 'objected', text: objection, by }, change);
-      tellModerators(decided, 'objected', change);
+      notifyModerators(decided, 'objected', change);
     });
   },
   { whileSuspended: true },

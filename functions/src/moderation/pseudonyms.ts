@@ -1,9 +1,8 @@
 import { createHmac } from 'node:crypto';
-
-import { numberOf } from '../accounts/phoneNumbers';
 import { collection } from '../core/collections';
 import { newSecret } from '../core/secrets';
 import { transact } from '../core/transaction';
+import { numberOf } from '../people/phoneNumbers';
 
 const serverKeys = collection<{ key: string }>('serverKeys');
 

@@ -1,16 +1,14 @@
 import { Filter } from 'firebase-admin/firestore';
-
 import { MODERATION_LIMITS, sendReportCall } from '@/domain/moderation/calls';
 import { caseIdOf, isDueToHide, type Case } from '@/domain/moderation/case';
 import { repeats, type Report } from '@/domain/moderation/report';
 import { refuseUnless } from '@/domain/refusal';
-
 import { residentCall } from '../core/callable';
 import { transact, type Transaction } from '../core/transaction';
 import { logStep, readOrOpenCase, storeCase, type Change } from './cases';
 import { reports, reportsIn } from './collections';
 import { setHidden } from './hiding';
-import { tellAuthor, tellModerators } from './notices';
+import { notifyAuthor, notifyModerators } from './notices';
 import { pseudonymOfUser } from './pseudonyms';
 import { findTarget, type Finding } from './targets';
 
@@ -63,7 +61,7 @@ async function readEarlierReports(tx: Transaction, report: Report): Promise<Repo
 function addToOpenReport(report: Report, itsCase: Case, change: Change): void {
   change.tx.set(reports().doc(report.id), { ...report, isAddition: true });
   storeCase(itsCase, change);
-  tellModerators(itsCase, 'addedTo', change);
+  notifyModerators(itsCase, 'addedTo', change);
 }
 
 async function fileReport(
@@ -80,14 +78,14 @@ async function fileReport(
     openReportCount: before.openReportCount + Number(report.state === 'open'),
   };
   // Three reports take an alert down, so the moderators hear of each.
-  if (isAlert && report.state === 'open') tellModerators(after, 'alertReported', change);
-  else if (after.openReportCount === 1) tellModerators(after, 'reported', change);
+  if (isAlert && report.state === 'open') notifyModerators(after, 'alertReported', change);
+  else if (after.openReportCount === 1) notifyModerators(after, 'reported', change);
   storeCase(isDueToHide(after) ? await hideUntilReview(after, change) : after, change);
 }
 
 function hideUntilReview(reported: Case, change: Change): Promise<Case> {
   logStep(reported.id, { step: 'hiddenByReports' }, change);
-  tellAuthor(reported, { outcome: 'underReview' }, change);
-  tellModerators(reported, 'hiddenByReports', change);
+  notifyAuthor(reported, { outcome: 'underReview' }, change);
+  notifyModerators(reported, 'hiddenByReports', change);
   return setHidden(reported, 'reports', change);
 }

@@ -1,9 +1,8 @@
 import { fullName, type User } from '@/domain/accounts/user';
-
 import { users } from '../core/collections';
 import { logStep, readOrOpenCase, storeCase, type Change } from './cases';
 import { suspendedNumbers } from './collections';
-import { tellAuthor } from './notices';
+import { notifyAuthor } from './notices';
 import { pseudonymOfNumber, pseudonymOfUser } from './pseudonyms';
 import type { Finding } from './targets';
 
@@ -42,6 +41,6 @@ export async function inheritSuspension(
   const opened = await readOrOpenCase({ targetType: 'user', targetId: user.id }, finding, change);
   storeCase({ ...opened, state: 'hidden', hiddenBy: 'moderator' }, change);
   logStep(opened.id, { step: 'carriedOver' }, change);
-  tellAuthor(opened, { outcome: 'hidden' }, change);
+  notifyAuthor(opened, { outcome: 'hidden' }, change);
   return true;
 }

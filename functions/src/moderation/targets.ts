@@ -1,15 +1,14 @@
-import type { Byline, User } from '@/domain/accounts/user';
-import { audiencesWhenShown, sharesAudience } from '@/domain/audiences';
+import { audiencesWhenShown, sharesAudience } from '@/domain/accounts/audiences';
+import type { User } from '@/domain/accounts/user';
+import type { Byline } from '@/domain/byline';
 import { pictureOf } from '@/domain/chat/message';
 import type { ReportSubject } from '@/domain/moderation/calls';
 import { evidenceOfPost, type Evidence } from '@/domain/moderation/report';
 import type { Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
-
-import { readByline } from '../accounts/bylines';
-import { messages, threads } from '../chat/collections';
+import { readByline } from '../core/bylines';
 import type { ResidentContext } from '../core/callable';
-import { comments, posts, profiles, users } from '../core/collections';
+import { comments, messages, posts, profiles, threads, users } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 
 /** What was reported, whose it is, and where it belongs. */

@@ -1,13 +1,11 @@
 import { Timestamp } from 'firebase-admin/firestore';
-
 import type { User } from '@/domain/accounts/user';
 import { DAY } from '@/domain/durations';
 import type { Notice, Notification } from '@/domain/notifications/notification';
-
 import { notifications, users } from '../core/collections';
+import { enqueue, type JobKind } from '../core/jobs';
+import { pageAfter, STEP_SIZE } from '../core/paging';
 import type { Transaction } from '../core/transaction';
-import { enqueue, type JobKind } from '../jobs/job';
-import { pageAfter, STEP_SIZE } from '../jobs/paging';
 import { readPeople, recipientOf } from './recipients';
 import { sendPushes } from './sendPushes';
 import { whoShouldHear } from './whoShouldHear';

@@ -1,10 +1,8 @@
 import { warn } from 'firebase-functions/logger';
-
 import { chunksOf } from '@/domain/chunks';
 import { backOff, HOUR, MINUTE, SECOND, withDeadline } from '@/domain/durations';
 import { detailIn, type Notice } from '@/domain/notifications/notification';
-
-import { enqueue, type JobKind, type StepContext } from '../jobs/job';
+import { enqueue, type JobKind, type StepContext } from '../core/jobs';
 import { pushTokenRef, pushTokens, type PushToken } from './pushTokens';
 import { readPeople, recipientOf, type Recipient } from './recipients';
 import { whoShouldHear } from './whoShouldHear';

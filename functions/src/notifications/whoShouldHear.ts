@@ -1,10 +1,15 @@
+import { sharesAudience } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
-import { sharesAudience } from '@/domain/audiences';
 import { isMuted } from '@/domain/chat/chatState';
 import { hasPreference, wants, type Notice } from '@/domain/notifications/notification';
-
-import { chatStates, threads } from '../chat/collections';
-import { blocks, notificationPrefs, notifications, posts } from '../core/collections';
+import {
+  blocks,
+  chatStates,
+  notificationPrefs,
+  notifications,
+  posts,
+  threads,
+} from '../core/collections';
 import type { Transaction } from '../core/transaction';
 
 /** Applies access, blocks and preferences as they are now, not as they were at the cause. */

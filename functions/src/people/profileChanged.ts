@@ -1,14 +1,12 @@
 import { onDocumentUpdated } from 'firebase-functions/firestore';
-
 import type { Profile } from '@/domain/accounts/user';
-
-import { restampBylines } from '../accounts/bylines';
+import type { Endpoint } from '../core/area';
 import { profiles } from '../core/collections';
-import type { Endpoint } from '../core/endpoint';
+import { enqueue } from '../core/jobs';
 import type { ServerServices } from '../core/services';
 import { transact } from '../core/transaction';
-import { enqueue } from '../jobs/job';
 import { discardPictures } from '../pictures/pictures';
+import { restampBylines } from './restampBylines';
 
 /** Carries a new photo to all that the person wrote, and takes the old one out of the store. */
 export async function followPhotoChange(

@@ -1,12 +1,10 @@
 import { SECOND, withDeadline } from '@/domain/durations';
 import { refuseUnless } from '@/domain/refusal';
-
 import type { ResidentContext } from '../core/callable';
-import { collection, posts } from '../core/collections';
+import { collection, groups, posts } from '../core/collections';
+import { enqueue, type JobKind, type StepContext } from '../core/jobs';
 import { digest } from '../core/secrets';
 import type { Transaction } from '../core/transaction';
-import { groups } from '../groups/collections';
-import { enqueue, type JobKind, type StepContext } from '../jobs/job';
 import { openReportsShowing } from '../moderation/collections';
 
 const REMOVAL_DEADLINE = 20 * SECOND;

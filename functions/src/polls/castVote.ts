@@ -1,11 +1,10 @@
 import { castVoteCall } from '@/domain/polls/calls';
 import { isOpen, withVoteMoved } from '@/domain/polls/poll';
 import { refuseUnless } from '@/domain/refusal';
-
 import { residentCall } from '../core/callable';
 import { posts, votes } from '../core/collections';
 import { transact } from '../core/transaction';
-import { readOpenPost } from '../posts/access';
+import { readOpenPost } from '../postBase/access';
 import { closeIfDue } from './closing';
 
 export const castVote = residentCall(castVoteCall, async ({ postId, optionId }, { user, now }) => {

@@ -1,12 +1,11 @@
 import { isOpen } from '@/domain/polls/poll';
 import type { Post } from '@/domain/posts/post';
-
 import { posts } from '../core/collections';
+import { enqueue, type JobKind } from '../core/jobs';
 import type { Transaction } from '../core/transaction';
-import { enqueue, type JobKind } from '../jobs/job';
-import type { Saving } from '../posts/saving';
+import type { SaveContext } from '../postBase/lifecycle';
 
-export function scheduleClosing({ id, poll }: Post, { tx, before }: Saving): void {
+export function scheduleClosing({ id, poll }: Post, { tx, before }: SaveContext): void {
   if (poll && poll.closesAt !== before?.poll?.closesAt) {
     enqueue(tx, closePoll, { postId: id }, poll.closesAt);
   }

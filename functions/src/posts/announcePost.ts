@@ -1,19 +1,18 @@
-import { audience, isGroupAudience } from '@/domain/audiences';
-import { atPlace } from '@/domain/french';
+import { audience, isGroupAudience } from '@/domain/accounts/audiences';
+import { atPlace } from '@/domain/i18n/french';
 import { isForGroups } from '@/domain/posts/addressing';
 import type { Post } from '@/domain/posts/post';
-
 import { announce } from '../notifications/announce';
-import { aboutPost } from './notices';
-import type { Saving } from './saving';
+import type { SaveContext } from '../postBase/lifecycle';
+import { aboutPost } from '../postBase/notices';
 
-export function announcePost(post: Post, saving: Saving): void {
-  if (post.alert || saving.before) return;
-  tellMembers(post, saving);
-  if (post.inFeed && !isForGroups(post.visibility)) tellMunicipality(post, saving);
+export function announcePost(post: Post, context: SaveContext): void {
+  if (post.alert || context.before) return;
+  notifyMembers(post, context);
+  if (post.inFeed && !isForGroups(post.visibility)) notifyMunicipality(post, context);
 }
 
-function tellMembers(post: Post, { tx, user }: Saving): void {
+function notifyMembers(post: Post, { tx, user }: SaveContext): void {
   const author = post.authorGroup?.name ?? post.authorName;
   const headline = {
     en: `New post by ${author}`,
@@ -28,7 +27,7 @@ function tellMembers(post: Post, { tx, user }: Saving): void {
   );
 }
 
-function tellMunicipality(post: Post, { tx, user }: Saving): void {
+function notifyMunicipality(post: Post, { tx, user }: SaveContext): void {
   const headline = {
     en: `New in ${post.municipalityName}`,
     de: `Neu in ${post.municipalityName}`,

@@ -1,19 +1,18 @@
 import type { Post } from '@/domain/posts/post';
-
 import { followEventEdit } from '../events/followEdit';
-import { raiseAlert } from '../official/alerts';
+import { followSeriesSave } from '../events/saveSeries';
+import { raiseAlert } from '../news/alerts';
 import { scheduleClosing } from '../polls/closing';
+import type { SaveContext } from '../postBase/lifecycle';
 import { indexPost } from '../search/entries';
-import { followSeriesSave } from '../series/followSave';
 import { announcePost } from './announcePost';
-import type { Saving } from './saving';
 
 /** What else follows from a save. It all commits with the post. */
-export async function applyConsequences(post: Post, saving: Saving): Promise<void> {
-  announcePost(post, saving);
-  raiseAlert(post, saving);
-  indexPost(post, saving);
-  scheduleClosing(post, saving);
-  followEventEdit(post, saving);
-  await followSeriesSave(post, saving);
+export async function applyConsequences(post: Post, context: SaveContext): Promise<void> {
+  announcePost(post, context);
+  raiseAlert(post, context);
+  indexPost(post, context);
+  scheduleClosing(post, context);
+  followEventEdit(post, context);
+  await followSeriesSave(post, context);
 }

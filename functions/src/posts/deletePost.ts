@@ -1,18 +1,17 @@
 import { deletePostCall } from '@/domain/posts/calls';
 import type { Post } from '@/domain/posts/post';
-
 import { residentCall } from '../core/callable';
 import { comments, notifications, posts, votes } from '../core/collections';
+import { enqueue, type JobKind } from '../core/jobs';
+import { deleteSome } from '../core/paging';
 import { deleteForGood } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
 import { attendance } from '../events/attendance';
-import { tellOfDeletedEvent } from '../events/notices';
-import { enqueue, type JobKind } from '../jobs/job';
-import { deleteSome } from '../jobs/paging';
+import { notifyOfDeletedEvent } from '../events/notices';
+import { refreshSeriesCards } from '../events/seriesCards';
 import { discardPictures } from '../pictures/pictures';
+import { readManagedPost } from '../postBase/access';
 import { searchEntries } from '../search/entries';
-import { reviewCards } from '../series/reviewCards';
-import { readManagedPost } from './access';
 
 export const deletePost = residentCall(
   deletePostCall,
@@ -24,8 +23,8 @@ export const deletePost = residentCall(
 export function removePost(tx: Transaction, post: Post, now: number): void {
   deleteForGood(tx, posts().doc(post.id), now);
   discardPictures(tx, post.imageUrls);
-  tellOfDeletedEvent(tx, post, now);
-  reviewCards(tx, post);
+  notifyOfDeletedEvent(tx, post, now);
+  refreshSeriesCards(tx, post);
   enqueue(tx, clearUpAfterPost, { postId: post.id });
 }
 

@@ -1,10 +1,9 @@
 import { markPostCall } from '@/domain/posts/calls';
 import { refuseUnless } from '@/domain/refusal';
-
 import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';
 import { transact } from '../core/transaction';
-import { readManagedPost } from './access';
+import { readManagedPost } from '../postBase/access';
 
 export const markPost = residentCall(markPostCall, ({ postId, mark }, { user }) =>
   transact(async (tx) => {

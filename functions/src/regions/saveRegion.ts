@@ -1,12 +1,14 @@
-import { regionOf, type Place, type Region } from '@/domain/regions';
-
+import { regionOf, type ListedMunicipality, type Region } from '@/domain/regions';
 import { municipalities, regions } from '../core/collections';
+import { enqueue } from '../core/jobs';
 import { transact } from '../core/transaction';
-import { enqueue } from '../jobs/job';
 import { widenRegion } from './widenRegion';
 
 /** Creates the region, or updates and adds municipalities. None ever leaves, with its residents. */
-export function saveRegion(named: Pick<Region, 'id' | 'name'>, places: Place[]): Promise<Region> {
+export function saveRegion(
+  named: Pick<Region, 'id' | 'name'>,
+  places: ListedMunicipality[],
+): Promise<Region> {
   const regionId = named.id;
   return transact(async (tx) => {
     const before = await tx.get(regions().doc(regionId));

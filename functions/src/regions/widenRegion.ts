@@ -1,8 +1,7 @@
-import { audience, audiencesOfUser, isSelected } from '@/domain/audiences';
-
+import { audience, audiencesOfUser, isSelected } from '@/domain/accounts/audiences';
 import { users } from '../core/collections';
-import { pagedJob } from '../jobs/paging';
-import { readRegion } from './readRegion';
+import { pagedJob } from '../core/paging';
+import { readRegion } from './lookUp';
 
 /** Turns a region's new municipalities on for everyone who lives there. */
 export const widenRegion = pagedJob({

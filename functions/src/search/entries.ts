@@ -1,8 +1,7 @@
-import { audience, audiencesWhenShown } from '@/domain/audiences';
+import { audience, audiencesWhenShown } from '@/domain/accounts/audiences';
+import { seriesKey } from '@/domain/events/eventPost';
 import type { Post } from '@/domain/posts/post';
-import { wordPrefixes } from '@/domain/search/words';
-import { kinOf } from '@/domain/series/kin';
-
+import { wordPrefixes } from '@/domain/words';
 import { collection } from '../core/collections';
 import { digest } from '../core/secrets';
 import type { Transaction } from '../core/transaction';
@@ -37,9 +36,9 @@ function searchAudiences(post: Post | undefined): string[] {
     : [];
 }
 
-/** Dates of one kin are found once: as the date indexed last. A title cannot be part of an id. */
+/** A series is found once, as the date indexed last. An imported one's key holds a title, hence the digest. */
 function topicOf(post: Post): string {
-  return post.origin ? digest(kinOf(post)) : kinOf(post);
+  return post.origin ? digest(seriesKey(post)) : seriesKey(post);
 }
 
 export function indexPost(post: Post, { tx, before }: { tx: Transaction; before?: Post }): void {

@@ -1,16 +1,14 @@
+import { isGroupAudience, publicAudiences, sharesAudience } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
-import { isGroupAudience, publicAudiences, sharesAudience } from '@/domain/audiences';
 import { chunksOf } from '@/domain/chunks';
 import type { Group } from '@/domain/groups/group';
 import type { Post } from '@/domain/posts/post';
 import { SEARCH_LIMITS, searchCall } from '@/domain/search/calls';
 import { keywordsOf } from '@/domain/search/keywords';
-import { matchesSearch, prefixesToFind } from '@/domain/search/words';
-
+import { matchesSearch, prefixesToFind } from '@/domain/words';
 import { residentCall } from '../core/callable';
-import { posts } from '../core/collections';
+import { groups, posts } from '../core/collections';
 import { transact } from '../core/transaction';
-import { groups } from '../groups/collections';
 import { searchableText, searchEntries } from './entries';
 
 /** With a word's two spellings, that makes the 30 alternatives that a query may have. */

@@ -1,11 +1,10 @@
 import { HOURLY_IMPORTS, MAX_CALENDAR_DATES } from '@/domain/calendarImport/limits';
-import { dayOf, monthOf } from '@/domain/events/days';
 import { refuseUnless } from '@/domain/refusal';
 import { shortened, tidyLine } from '@/domain/text';
+import { dayOf, monthOf } from '@/domain/time/days';
 import { importWasteDaysCall, WASTE_LIMITS } from '@/domain/waste/calls';
 import { reportOnRevision, revisedPickups } from '@/domain/waste/revision';
 import { kindsIn, type Pickup } from '@/domain/waste/zone';
-
 import { readFileDates } from '../calendarImport/readFileDates';
 import { residentCall } from '../core/callable';
 import { transact } from '../core/transaction';

@@ -2,11 +2,10 @@ import type { User } from '@/domain/accounts/user';
 import { HOUR } from '@/domain/durations';
 import type { Notice } from '@/domain/notifications/notification';
 import { kindsIn, WASTE_LINK, type WasteZone } from '@/domain/waste/zone';
-
 import { users } from '../core/collections';
+import { enqueue, type JobKind } from '../core/jobs';
+import { pageAfter } from '../core/paging';
 import type { Transaction } from '../core/transaction';
-import { enqueue, type JobKind } from '../jobs/job';
-import { pageAfter } from '../jobs/paging';
 import { announce } from '../notifications/announce';
 import { wasteZones } from './zones';
 

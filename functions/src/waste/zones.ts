@@ -3,10 +3,8 @@ import { mayInGroup } from '@/domain/groups/roles';
 import { refuseUnless } from '@/domain/refusal';
 import type { ZoneOfGroup } from '@/domain/waste/calls';
 import type { WasteZone } from '@/domain/waste/zone';
-
-import { collection } from '../core/collections';
+import { collection, groups } from '../core/collections';
 import type { Transaction } from '../core/transaction';
-import { groups } from '../groups/collections';
 
 export const wasteZones = collection<WasteZone>('wasteZones');
 

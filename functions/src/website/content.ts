@@ -1,14 +1,11 @@
 import type { Query } from 'firebase-admin/firestore';
-
-import { audience } from '@/domain/audiences';
+import { audience } from '@/domain/accounts/audiences';
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
 import type { Group } from '@/domain/groups/group';
 import type { Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
 import { WEBSITE_LIMITS } from '@/domain/website/calls';
-
-import { posts } from '../core/collections';
-import { groups } from '../groups/collections';
+import { groups, posts } from '../core/collections';
 
 export async function readGroup(groupId: string): Promise<Group> {
   const group = (await groups().doc(groupId).get()).data();

@@ -1,10 +1,9 @@
 import { CALENDAR_LIMITS } from '@/domain/calendars/calls';
-import { dayOf } from '@/domain/events/days';
 import { mayInGroup } from '@/domain/groups/roles';
 import { LANGUAGES } from '@/domain/language';
 import { refuseUnless } from '@/domain/refusal';
+import { dayOf } from '@/domain/time/days';
 import { websiteLinksCall } from '@/domain/website/calls';
-
 import { feedKeyOf } from '../calendars/feedKeys';
 import { secretFeed, type FeedFile } from '../calendars/secretFeed';
 import { CALENDAR_TYPE, writeCalendar } from '../calendars/writeCalendar';

@@ -1,12 +1,11 @@
 import { TIME_ZONE } from '@/domain/deployment';
 import { dotted } from '@/domain/dotted';
-import { lastMomentOf } from '@/domain/events/days';
 import type { EventDetails } from '@/domain/events/event';
 import type { Language, Translated } from '@/domain/language';
-import { wordingIn, type Wording } from '@/domain/official/alert';
+import { wordingIn, type Wording } from '@/domain/news/alert';
 import type { Post } from '@/domain/posts/post';
-
-import { alertHeadline } from '../official/headline';
+import { lastMomentOf } from '@/domain/time/days';
+import { alertHeadline } from '../news/headline';
 
 export const WORDS = {
   events: {

@@ -1,6 +1,5 @@
 /** What can happen in a world. Each makes its calls, and notes the outcome among the facts. */
 import { randomUUID } from 'node:crypto';
-
 import { say } from '@/dev/demo/messages';
 import { threadIdOf } from '@/domain/chat/thread';
 import { DAY } from '@/domain/durations';
@@ -9,8 +8,7 @@ import { saveComment } from '@/functions/src/comments/saveComment';
 import { users } from '@/functions/src/core/collections';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
 import { savePost } from '@/functions/src/posts/savePost';
-import { deleteAccount } from '@/functions/src/rights/deleteAccount';
-
+import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
 import { answer } from '../../support/events';
 import { dismiss, hide, report, targetOf } from '../../support/moderation';
 import { refusalOf, server } from '../../support/server';

@@ -1,8 +1,6 @@
 import fc from 'fast-check';
-
 import { notifications } from '@/functions/src/core/collections';
-import { exportData } from '@/functions/src/rights/exportData';
-
+import { exportData } from '@/functions/src/privacy/exportData';
 import { takePhoneOf } from '../../support/lists';
 import { readAll, server } from '../../support/server';
 import { HAPPENINGS, letHappen, moderate, write } from './happenings';

@@ -2,8 +2,7 @@
 import { threadIdOf } from '@/domain/chat/thread';
 import { exportCalendar } from '@/functions/src/calendars/exportCalendar';
 import { calendarFeed } from '@/functions/src/calendars/subscription';
-import { regions, users } from '@/functions/src/core/collections';
-import { groups as storedGroups } from '@/functions/src/groups/collections';
+import { groups as storedGroups, regions, users } from '@/functions/src/core/collections';
 import { search } from '@/functions/src/search/search';
 import { websiteFeed } from '@/functions/src/website/websiteFeed';
 import { messagesSource, threadsSource } from '@/lib/api/chat';
@@ -13,7 +12,6 @@ import { forumSource, publicPostsSource } from '@/lib/api/groups';
 import { marketSource } from '@/lib/api/market';
 import { postSource, sectionSource } from '@/lib/api/posts';
 import { helpedEventsSource } from '@/lib/api/shifts';
-
 import { rowsOf, rowsUnlessDenied } from '../../support/lists';
 import { read, server } from '../../support/server';
 import * as rule from './whoMaySee';

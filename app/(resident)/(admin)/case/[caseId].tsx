@@ -1,14 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { PendingScreen } from '@/components/lists/PendingScreen';
 import { CaseActions } from '@/components/moderation/CaseActions';
 import { CaseFile } from '@/components/moderation/CaseFile';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { useAccount } from '@/hooks/useAccount';
-import { useLiveDocument } from '@/hooks/useLiveDocument';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { caseSource } from '@/lib/api/moderation';
 import { goBack } from '@/lib/navigation';
 

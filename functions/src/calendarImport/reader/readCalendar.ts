@@ -1,9 +1,7 @@
 import { runInNewContext } from 'node:vm';
-
 import { MAX_CALENDAR_BYTES, MAX_CALENDAR_DATES } from '@/domain/calendarImport/limits';
 import { SECOND } from '@/domain/durations';
 import { Refusal } from '@/domain/refusal';
-
 import type { Range } from './clock';
 import { datesAround, type CalendarDate } from './dates';
 import { readEntries } from './entry';

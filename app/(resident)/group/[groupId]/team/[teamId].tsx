@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ChatButton } from '@/components/groups/ChatButton';
 import { TeamAssignment, TeamMembers } from '@/components/groups/TeamMembers';
 import { TeamOptions } from '@/components/groups/TeamOptions';
@@ -9,8 +8,8 @@ import { PendingScreen } from '@/components/lists/PendingScreen';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { mayInGroup } from '@/domain/groups/roles';
-import { useAccount } from '@/hooks/useAccount';
-import { useLiveDocument } from '@/hooks/useLiveDocument';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { teamSource } from '@/lib/api/groups';
 import { goBack } from '@/lib/navigation';
 

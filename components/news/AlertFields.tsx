@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { MomentField } from '@/components/forms/MomentField';
+import { Banner } from '@/components/ui/Banner';
+import { MenuCard } from '@/components/ui/MenuCard';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useField } from '@/hooks/forms/useField';
+import type { ComposerPart } from '@/hooks/posts/useComposer';
+import { TranslationFields } from './TranslationFields';
+
+export function AlertFields({ control }: ComposerPart): ReactElement | null {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const [authorGroupId, original] = useWatch({ control, name: ['authorGroupId', 'original'] });
+  const isOn = useField(control, 'alert.isOn');
+  const endsAt = useField(control, 'alert.endsAt');
+  if (!user.groups[authorGroupId ?? '']?.officialFor && !isOn.value) return null;
+
+  if (original?.alert?.allClear) {
+    return (
+      <>
+        <Banner tone="info" icon="checkmark-circle-outline" title={t('official.needsNewAlert')} />
+        <TranslationFields control={control} />
+      </>
+    );
+  }
+
+  const wasSent = original?.alert !== undefined;
+  return (
+    <>
+      <MenuCard>
+        <SwitchRow
+          label={t('official.asAlert')}
+          hint={t(wasSent ? 'official.updateHint' : 'official.asAlertHint')}
+          {...isOn}
+          disabled={wasSent}
+        />
+      </MenuCard>
+      {isOn.value && (
+        <>
+          <MomentField label={t('official.endsAt')} {...endsAt} />
+          <TranslationFields control={control} />
+        </>
+      )}
+    </>
+  );
+}

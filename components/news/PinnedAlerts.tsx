@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { spacing } from '@/constants/theme';
+import { dotted } from '@/domain/dotted';
+import { isInForce, wordingIn } from '@/domain/news/alert';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useLiveList } from '@/hooks/lists/useLiveList';
+import { useNow } from '@/hooks/ui/useNow';
+import { alertsSource } from '@/lib/api/alerts';
+import { currentLanguage } from '@/lib/i18n';
+import { openPost } from '@/lib/navigation';
+
+export function PinnedAlerts(): ReactElement[] {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { rows } = useLiveList(alertsSource(useAccount().user, now));
+  return rows
+    .filter(({ alert }) => alert && isInForce(alert, now))
+    .map((post) => (
+      <View key={post.id} style={styles.pinned}>
+        <Banner
+          tone="danger"
+          icon="warning"
+          title={dotted(t('official.alert'), wordingIn(currentLanguage(), post).title)}
+          hint={post.authorGroup?.name}
+          action={{ label: t('official.read'), onPress: () => openPost(post.id) }}
+        />
+      </View>
+    ));
+}
+
+const styles = StyleSheet.create({ pinned: { marginVertical: spacing.xs } });

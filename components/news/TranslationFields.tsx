@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormText } from '@/components/forms/FormText';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { dotted } from '@/domain/dotted';
+import { LANGUAGE_NAMES, LANGUAGES } from '@/domain/language';
+import { POST_LIMITS } from '@/domain/posts/calls';
+import { useField } from '@/hooks/forms/useField';
+import type { ComposerPart } from '@/hooks/posts/useComposer';
+import { StaleWordingNote } from './StaleWordingNote';
+
+export function TranslationFields({ control }: ComposerPart): ReactElement {
+  const { t } = useTranslation();
+  const { value: language, onChange } = useField(control, 'alert.translation.language');
+  return (
+    <>
+      <ChoiceChips
+        label={t('official.secondLanguage')}
+        options={[null, ...LANGUAGES].map((value) => ({
+          value,
+          label: value ? LANGUAGE_NAMES[value] : t('official.noSecondLanguage'),
+        }))}
+        value={language}
+        onChange={onChange}
+      />
+      {language && <StaleWordingNote control={control} />}
+      {language &&
+        (['title', 'body'] as const).map((part) => (
+          <FormText
+            key={part}
+            control={control}
+            name={`alert.translation.${part}`}
+            label={dotted(t(`composer.${part}`), LANGUAGE_NAMES[language])}
+            limit={POST_LIMITS[part]}
+            multiline={part === 'body'}
+          />
+        ))}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LegalRow } from '@/components/legal/LegalRow';
+import { MenuCard } from '@/components/ui/MenuCard';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { municipalityName } from '@/domain/regions';
+import { useAccount } from '@/hooks/account/useAccount';
+import { ExportRow } from './ExportRow';
+
+export function AccountMenu(): ReactElement {
+  const { t } = useTranslation();
+  const { user, region } = useAccount();
+  return (
+    <MenuCard>
+      <MenuRow
+        icon="home-outline"
+        tone="teal"
+        label={t('account.move.title')}
+        hint={`${user.postalCode} ${municipalityName(region, user.homeMunicipalityId)}`}
+        onPress={() => router.navigate('/settings/move')}
+      />
+      <MenuRow
+        icon="call-outline"
+        label={t('account.number.title')}
+        onPress={() => router.navigate('/settings/number')}
+      />
+      <ExportRow />
+      <LegalRow />
+      <MenuRow
+        icon="trash-outline"
+        tone="danger"
+        label={t('account.deletion.title')}
+        onPress={() => router.navigate('/settings/delete')}
+      />
+    </MenuCard>
+  );
+}

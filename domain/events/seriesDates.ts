@@ -1,0 +1,35 @@
+import type { Post } from '../posts/post';
+import type { SeriesDetails } from '../series/series';
+import { needsHelp } from '../shifts/shift';
+import { isOver, takesAnswers } from './event';
+import { byStart, isEvent, type EventPost } from './eventPost';
+
+export type SeriesDate = EventPost & { series: SeriesDetails };
+
+export function isSeriesDate(post: Post | undefined): post is SeriesDate {
+  return isEvent(post) && post.series !== undefined;
+}
+
+function shownInOrder(dates: SeriesDate[]): SeriesDate[] {
+  return dates.filter(({ status }) => status !== 'hidden').sort(byStart);
+}
+
+/** The date that stands for its series in the feed: the next to take place, while there is one. */
+export function cardOf(dates: SeriesDate[], now: number): SeriesDate | undefined {
+  const shown = shownInOrder(dates);
+  return (
+    shown.find(({ event }) => takesAnswers(event, now)) ??
+    shown.find(({ event }) => !isOver(event, now)) ??
+    shown.at(-1)
+  );
+}
+
+/** The date that stands for its series under Help: the next with an open shift. */
+export function helpCardOf(dates: SeriesDate[], now: number): SeriesDate | undefined {
+  return shownInOrder(dates).find(({ event }) => needsHelp(event, now));
+}
+
+/** Only the card is in lists of posts. Every date is in the agendas. */
+export function listing(isCard: boolean): { inFeed: boolean; agendaOnly: boolean } {
+  return { inFeed: isCard, agendaOnly: !isCard };
+}

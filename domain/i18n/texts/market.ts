@@ -1,0 +1,77 @@
+import type { Texts } from '../../language';
+
+export const market = {
+  empty: {
+    en: 'No items here yet',
+    de: 'Hier gibt es noch nichts',
+    fr: 'Aucune annonce pour l’instant',
+    it: 'Ancora nessun annuncio',
+  },
+  emptyHint: {
+    en: 'Pass something on instead of throwing it away.',
+    de: 'Geben Sie etwas weiter, statt es wegzuwerfen.',
+    fr: 'Vendez ou donnez un objet au lieu de le jeter.',
+    it: 'Ceda qualcosa invece di buttarlo.',
+  },
+  add: {
+    en: 'Add an item',
+    de: 'Inserat aufgeben',
+    fr: 'Publier une annonce',
+    it: 'Pubblica un annuncio',
+  },
+  free: { en: 'Free', de: 'Gratis', fr: 'Gratuit', it: 'Gratis' },
+  byAgreement: { en: 'By agreement', de: 'Nach Absprache', fr: 'À convenir', it: 'Da concordare' },
+  francs: {
+    en: 'CHF {{amount}}',
+    de: 'CHF {{amount}}',
+    fr: 'CHF {{amount}}',
+    it: 'CHF {{amount}}',
+  },
+  price: { en: 'Price in CHF', de: 'Preis in CHF', fr: 'Prix en CHF', it: 'Prezzo in CHF' },
+  priceHint: {
+    en: 'For a price per kg or per piece, say so in the title. Leave the price empty to agree on it later.',
+    de: 'Gilt der Preis pro kg oder pro Stück, schreiben Sie das in den Titel. Lassen Sie das Feld leer, wenn Sie den Preis später absprechen.',
+    fr: 'Pour un prix au kilo ou à la pièce, précisez-le dans le titre. Laissez vide pour convenir du prix plus tard.',
+    it: 'Se il prezzo è al kg o al pezzo, lo scriva nel titolo. Lasci vuoto per concordare il prezzo più tardi.',
+  },
+  category: { en: 'Category', de: 'Kategorie', fr: 'Catégorie', it: 'Categoria' },
+  state: { en: 'Mark as', de: 'Markieren als', fr: 'Marquer comme', it: 'Segna come' },
+  states: {
+    available: { en: 'Available', de: 'Verfügbar', fr: 'Disponible', it: 'Disponibile' },
+    reserved: { en: 'Reserved', de: 'Reserviert', fr: 'Réservé', it: 'Riservato' },
+    sold: { en: 'Sold', de: 'Verkauft', fr: 'Vendu', it: 'Venduto' },
+  },
+  stillWanted: {
+    en: 'Still wanted',
+    de: 'Noch gesucht',
+    fr: 'Toujours recherché',
+    it: 'Ancora cercato',
+  },
+  givenAway: { en: 'Given away', de: 'Verschenkt', fr: 'Donné', it: 'Regalato' },
+  withdrawn: { en: 'Withdrawn', de: 'Zurückgezogen', fr: 'Retiré', it: 'Ritirato' },
+  found: { en: 'Found', de: 'Gefunden', fr: 'Trouvé', it: 'Trovato' },
+  categories: {
+    all: {
+      en: 'All categories',
+      de: 'Alle Kategorien',
+      fr: 'Toutes catégories',
+      it: 'Tutte le categorie',
+    },
+    household: { en: 'Household', de: 'Haushalt', fr: 'Ménage', it: 'Casa' },
+    furniture: { en: 'Furniture', de: 'Möbel', fr: 'Meubles', it: 'Mobili' },
+    children: { en: 'Children', de: 'Kinder', fr: 'Enfants', it: 'Bambini' },
+    clothing: { en: 'Clothing', de: 'Kleider', fr: 'Vêtements', it: 'Abbigliamento' },
+    sport: { en: 'Sport', de: 'Sport', fr: 'Sport', it: 'Sport' },
+    garden: { en: 'Garden', de: 'Garten', fr: 'Jardin', it: 'Giardino' },
+    electronics: { en: 'Electronics', de: 'Elektronik', fr: 'Électronique', it: 'Elettronica' },
+    media: {
+      en: 'Books and media',
+      de: 'Bücher und Medien',
+      fr: 'Livres et médias',
+      it: 'Libri e media',
+    },
+    vehicles: { en: 'Vehicles', de: 'Fahrzeuge', fr: 'Véhicules', it: 'Veicoli' },
+    food: { en: 'Food', de: 'Lebensmittel', fr: 'Alimentation', it: 'Alimentari' },
+    other: { en: 'Other', de: 'Anderes', fr: 'Divers', it: 'Altro' },
+  },
+} as const satisfies Texts;

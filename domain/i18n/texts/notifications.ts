@@ -1,0 +1,108 @@
+import type { Texts } from '../../language';
+
+export const notifications = {
+  title: { en: 'Notifications', de: 'Mitteilungen', fr: 'Notifications', it: 'Notifiche' },
+  new: { en: 'New', de: 'Neu', fr: 'Nouveau', it: 'Nuovo' },
+  empty: {
+    en: 'No notifications yet',
+    de: 'Noch keine Mitteilungen',
+    fr: 'Pas encore de notifications',
+    it: 'Ancora nessuna notifica',
+  },
+  emptyHint: {
+    en: 'Comments on your posts and news of your groups and events will show here.',
+    de: 'Hier erscheinen Kommentare zu Ihren Beiträgen und Neues von Ihren Gruppen und Anlässen.',
+    fr: 'Les commentaires sur vos publications et les nouvelles de vos groupes et événements s’afficheront ici.',
+    it: 'Qui compariranno i commenti ai suoi post e le novità dei suoi gruppi ed eventi.',
+  },
+  settings: {
+    en: 'Notification settings',
+    de: 'Mitteilungen einstellen',
+    fr: 'Réglages des notifications',
+    it: 'Impostazioni delle notifiche',
+  },
+  settingsHint: {
+    en: 'Choose what Tilia tells you about. A moderator’s decision always reaches you.',
+    de: 'Wählen Sie, worüber Tilia Sie informiert. Entscheide der Moderation erhalten Sie immer.',
+    fr: 'Choisissez ce dont Tilia vous informe. Les décisions de la modération vous parviennent toujours.',
+    it: 'Scelga di che cosa Tilia la informa. Le decisioni della moderazione le arrivano sempre.',
+  },
+  refused: {
+    en: 'This phone shows no notifications',
+    de: 'Dieses Telefon zeigt keine Mitteilungen',
+    fr: 'Ce téléphone n’affiche pas de notifications',
+    it: 'Questo telefono non mostra notifiche',
+  },
+  refusedHint: {
+    en: 'You see them only in Tilia. You can allow them in your phone’s settings.',
+    de: 'Sie sehen sie nur in Tilia. In den Einstellungen Ihres Telefons können Sie sie erlauben.',
+    fr: 'Vous ne les voyez que dans Tilia. Vous pouvez les autoriser dans les réglages du téléphone.',
+    it: 'Le vede solo in Tilia. Può consentirle nelle impostazioni del telefono.',
+  },
+  categories: {
+    waste: {
+      label: {
+        en: 'Waste days',
+        de: 'Abfuhrdaten',
+        fr: 'Jours de collecte',
+        it: 'Giorni di raccolta',
+      },
+      hint: {
+        en: 'At 18:00 the evening before a collection',
+        de: 'Um 18 Uhr am Vorabend einer Abfuhr',
+        fr: 'À 18 h la veille d’une collecte',
+        it: 'Alle 18 della sera prima di una raccolta',
+      },
+    },
+    chat: {
+      label: { en: 'Chat', de: 'Chat', fr: 'Conversations', it: 'Chat' },
+      hint: {
+        en: 'Someone writes to you',
+        de: 'Jemand schreibt Ihnen',
+        fr: 'Quelqu’un vous écrit',
+        it: 'Qualcuno le scrive',
+      },
+    },
+    groups: {
+      label: { en: 'Groups', de: 'Gruppen', fr: 'Groupes', it: 'Gruppi' },
+      hint: {
+        en: 'Posts and requests in your groups',
+        de: 'Beiträge und Anfragen in Ihren Gruppen',
+        fr: 'Publications et demandes dans vos groupes',
+        it: 'Post e richieste nei suoi gruppi',
+      },
+    },
+    events: {
+      label: { en: 'Events', de: 'Anlässe', fr: 'Événements', it: 'Eventi' },
+      hint: {
+        en: 'A place comes free, or plans change',
+        de: 'Ein Platz wird frei oder etwas ändert sich',
+        fr: 'Une place se libère ou le programme change',
+        it: 'Si libera un posto o cambia il programma',
+      },
+    },
+    feed: {
+      label: { en: 'Comments', de: 'Kommentare', fr: 'Commentaires', it: 'Commenti' },
+      hint: {
+        en: 'Someone comments on your post, or after your comment',
+        de: 'Jemand kommentiert Ihren Beitrag oder schreibt nach Ihrem Kommentar',
+        fr: 'Quelqu’un commente votre publication ou écrit après votre commentaire',
+        it: 'Qualcuno commenta un suo post o scrive dopo un suo commento',
+      },
+    },
+    localPosts: {
+      label: {
+        en: 'New posts',
+        de: 'Neue Beiträge',
+        fr: 'Nouvelles publications',
+        it: 'Nuovi post',
+      },
+      hint: {
+        en: 'Someone posts in your municipality',
+        de: 'Jemand schreibt in Ihrer Gemeinde',
+        fr: 'Quelqu’un publie dans votre commune',
+        it: 'Qualcuno pubblica nel suo comune',
+      },
+    },
+  },
+} as const satisfies Texts;

@@ -1,0 +1,46 @@
+import { dequal } from 'dequal';
+import { DAY } from '../durations';
+import type { Language } from '../language';
+import type { Post } from '../posts/post';
+import { refuseUnless } from '../refusal';
+
+export const LONGEST_ALERT = 30 * DAY;
+
+export type Wording = Pick<Post, 'title' | 'body'>;
+
+export interface AlertInput {
+  endsAt: number;
+  translation?: (Wording & { language: Language }) | null;
+}
+
+/** What makes an official news post urgent: it is pinned, and sent to every resident. */
+export interface Alert extends Required<AlertInput> {
+  allClear: boolean;
+}
+
+export function isInForce(alert: Alert, now: number): boolean {
+  return !alert.allClear && now < alert.endsAt;
+}
+
+export function revisedAlert(input: AlertInput, before: Alert | undefined, now: number): Alert {
+  const { endsAt, translation = null } = input;
+  if (before?.allClear) return { ...before, translation };
+  refuseUnless(endsAt > now || endsAt === before?.endsAt, 'timeNotInFuture', 'alert.endsAt');
+  refuseUnless(endsAt <= now + LONGEST_ALERT, 'alertTooLong', 'alert.endsAt');
+  return { endsAt, translation, allClear: false };
+}
+
+/** Whether two versions of an alert have the same words, in both languages, and the same end. */
+export function saysTheSame(one: Post, other: Post): boolean {
+  return isSameWording(one, other) && dequal(one.alert, other.alert);
+}
+
+export function isSameWording(one: Wording, other: Wording): boolean {
+  return one.title === other.title && one.body === other.body;
+}
+
+/** The post's title and text for someone who uses that language. */
+export function wordingIn(language: Language, post: Post): Wording {
+  const translation = post.alert?.translation;
+  return translation?.language === language ? translation : post;
+}

@@ -1,0 +1,25 @@
+import type { User } from '@/domain/accounts/user';
+import { wholeDay } from '@/domain/time/days';
+import { collectionDays } from '@/domain/waste/zone';
+import { digest } from '../core/secrets';
+import { wasteZones } from '../waste/zones';
+import type { CalendarEntry } from './writeCalendar';
+
+/** The collections that the person has chosen, for their calendar subscription. */
+export async function readWasteEntries(
+  { waste, homeMunicipalityId }: User,
+  since: number,
+): Promise<CalendarEntry[]> {
+  if (!waste) return [];
+  const zone = (await wasteZones().doc(waste.zoneId).get()).data();
+  if (zone?.municipalityId !== homeMunicipalityId) return [];
+  return collectionDays(zone, since, waste.mutedKinds).flatMap(({ day, kinds }) =>
+    kinds.map((kind) => ({
+      id: digest(`${zone.id}/${day}/${kind}`),
+      title: kind,
+      body: zone.name,
+      updatedAt: zone.importedAt,
+      event: { ...wholeDay(day), allDay: true, place: '', cancelled: false, sequence: 0 },
+    })),
+  );
+}

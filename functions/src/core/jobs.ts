@@ -1,0 +1,50 @@
+import { collection } from './collections';
+import { digest } from './secrets';
+import type { Context } from './services';
+import type { Transaction } from './transaction';
+
+/** `jobs/{id}`: work that is too long or too unsure for a call. Deleted when it is done. */
+export interface Job {
+  kind: string;
+  state: unknown;
+  /** Not to be run before this time. A runner moves it ahead to keep others off. */
+  dueAt: number;
+  failures: number;
+}
+
+export const jobs = collection<Job>('jobs');
+
+export interface StepContext extends Context {
+  tx: Transaction;
+  jobId: string;
+}
+
+export interface JobKind<State> {
+  name: string;
+  /**
+   * Does a bounded piece, and returns where to go on, or null when done. Its writes commit
+   * together with that state, so each piece happens once however often the job is interrupted.
+   */
+  step(state: State, context: StepContext): Promise<State | null>;
+}
+
+/** Commits the job with its cause. It starts at once, or within a minute of `dueAt`. */
+export function enqueue<State>(
+  tx: Transaction,
+  kind: JobKind<State>,
+  state: NoInfer<State>,
+  dueAt = 0,
+): void {
+  tx.set(jobs().doc(), { kind: kind.name, state, dueAt, failures: 0 });
+}
+
+/** Commits a job for a time to come. RsvpOptions for the same job at the same time again adds none. */
+export function scheduleOnce<State>(
+  tx: Transaction,
+  kind: JobKind<State>,
+  state: NoInfer<State>,
+  dueAt: number,
+): void {
+  const job = { kind: kind.name, state, dueAt, failures: 0 };
+  tx.set(jobs().doc(digest(JSON.stringify(job))), job);
+}

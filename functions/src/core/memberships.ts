@@ -1,0 +1,35 @@
+import type { DocumentReference, Query } from 'firebase-admin/firestore';
+import { membershipId, type Membership } from '@/domain/groups/membership';
+import type { Role } from '@/domain/groups/roles';
+import type { Team } from '@/domain/groups/team';
+import { memberships, teams } from './collections';
+import { Transaction } from './transaction';
+
+export function membershipRef(groupId: string, userId: string): DocumentReference<Membership> {
+  return memberships().doc(membershipId(groupId, userId));
+}
+
+export function membershipsOf(groupId: string): Query<Membership> {
+  return memberships().where('groupId', '==', groupId);
+}
+
+export function membersInRoles(groupId: string, roles: Role[]): Query<Membership> {
+  return membershipsOf(groupId).where('state', '==', 'active').where('role', 'in', roles);
+}
+
+export function teamsOf(groupId: string): Query<Team> {
+  return teams().where('groupId', '==', groupId);
+}
+
+/** Those who hold a role, beginning with whoever has been a member longest. */
+export async function idsBySeniority(
+  tx: Transaction,
+  groupId: string,
+  role: Role,
+): Promise<string[]> {
+  const holders = await tx.query(membersInRoles(groupId, [role]));
+  return holders
+    .map((holder) => holder.data())
+    .sort((one, other) => one.since - other.since)
+    .map(({ userId }) => userId);
+}

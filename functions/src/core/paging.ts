@@ -1,0 +1,52 @@
+import { FieldPath, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { JobKind, StepContext } from './jobs';
+import type { Transaction } from './transaction';
+
+export const STEP_SIZE = 200;
+
+export interface Page<Data> {
+  docs: QueryDocumentSnapshot<Data>[];
+  /** Null on the last page. */
+  lastId: string | null;
+}
+
+/** One step's worth of a query on a collection, in the order of ids. */
+export async function pageAfter<Data>(
+  tx: Transaction,
+  query: Query<Data>,
+  afterId: string | undefined,
+): Promise<Page<Data>> {
+  const ordered = query.orderBy(FieldPath.documentId()).limit(STEP_SIZE);
+  const docs = await tx.query(afterId ? ordered.startAfter(afterId) : ordered);
+  return { docs, lastId: docs[STEP_SIZE - 1]?.id ?? null };
+}
+
+/** Deletes one step's worth of each query, and tells whether any has more. */
+export async function deleteSome(tx: Transaction, queries: Query<unknown>[]): Promise<boolean> {
+  const pages = await Promise.all(queries.map((query) => tx.query(query.limit(STEP_SIZE))));
+  pages.flat().forEach(({ ref }) => tx.delete(ref));
+  return pages.some((page) => page.length === STEP_SIZE);
+}
+
+interface PagedWork<State, Data> {
+  name: string;
+  over(state: State): Query<Data>;
+  /** What it reads is newer than the page, so of two jobs the staler one cannot commit last. */
+  visit(docs: QueryDocumentSnapshot<Data>[], state: State, context: StepContext): Promise<void>;
+}
+
+/** A job that goes through all results of a query, a page a step. */
+export function pagedJob<State, Data>({
+  name,
+  over,
+  visit,
+}: PagedWork<State, Data>): JobKind<State & { afterId?: string }> {
+  return {
+    name,
+    async step(state, context) {
+      const { docs, lastId } = await pageAfter(context.tx, over(state), state.afterId);
+      await visit(docs, state, context);
+      return lastId ? { ...state, afterId: lastId } : null;
+    },
+  };
+}

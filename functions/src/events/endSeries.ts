@@ -1,0 +1,27 @@
+import { cancelledEvent, takesAnswers } from '@/domain/events/event';
+import { isSeriesDate } from '@/domain/events/seriesDates';
+import { refuseUnless } from '@/domain/refusal';
+import { endSeriesCall } from '@/domain/series/calls';
+import { residentCall } from '../core/callable';
+import { transact } from '../core/transaction';
+import { readManagedPost } from '../postBase/access';
+import { removePost } from '../posts/deletePost';
+import { changeEvent } from './changeEvent';
+import { readLaterDates } from './readDates';
+
+export const endSeries = residentCall(
+  endSeriesCall,
+  ({ postId, ending }, { user, now }) =>
+    transact(async (tx) => {
+      const post = await readManagedPost(tx, postId, user);
+      refuseUnless(isSeriesDate(post), 'invalidInput');
+      for (const date of [post, ...(await readLaterDates(tx, post))]) {
+        if (ending === 'delete') {
+          removePost(tx, date, now);
+        } else if (takesAnswers(date.event, now)) {
+          changeEvent(date, cancelledEvent(date.event), { tx, actorId: user.id, now });
+        }
+      }
+    }),
+  { whileSuspended: true },
+);

@@ -1,0 +1,47 @@
+import { isImported, type ImportedPost } from '@/domain/events/eventPost';
+import type { Post } from '@/domain/posts/post';
+import { posts } from '../core/collections';
+import { scheduleOnce, type JobKind } from '../core/jobs';
+import type { Transaction } from '../core/transaction';
+import { indexPost } from '../search/entries';
+
+/** Enough to look past the dates that are called off for a holiday. */
+const DATES_AHEAD = 20;
+
+/** The dates of one calendar that share a title, such as a weekly rehearsal. */
+interface ImportedSeries extends Pick<Post, 'authorGroupId' | 'title'> {
+  calendarId: string;
+}
+
+export function importedSeriesOf({ authorGroupId, title, origin }: ImportedPost): ImportedSeries {
+  return { authorGroupId, title, calendarId: origin.calendarId };
+}
+
+/** Those that are not hidden and end after `since`, the earliest first. */
+export async function readImportedSeries(
+  tx: Transaction,
+  { authorGroupId, calendarId, title }: ImportedSeries,
+  { since, limit }: { since: number; limit: number },
+): Promise<ImportedPost[]> {
+  const query = posts()
+    .where('authorGroupId', '==', authorGroupId)
+    .where('origin.calendarId', '==', calendarId)
+    .where('status', '==', 'published')
+    .where('title', '==', title)
+    .where('event.endsAt', '>', since);
+  return (await tx.query(query.limit(limit))).map((doc) => doc.data()).filter(isImported);
+}
+
+/** Hands their search entry on from date to date, as a series does with its card. */
+export const indexNextNamesake: JobKind<ImportedSeries> = {
+  name: 'indexNextNamesake',
+  async step(namesakes, { tx, now }) {
+    const dates = await readImportedSeries(tx, namesakes, { since: now, limit: DATES_AHEAD });
+    const next = dates.find(({ event }) => !event.cancelled) ?? dates[0];
+    if (!next) return null;
+    indexPost(next, { tx });
+    if (dates.length > 1)
+      scheduleOnce(tx, indexNextNamesake, importedSeriesOf(next), next.event.endsAt);
+    return null;
+  },
+};

@@ -1,0 +1,67 @@
+import { furtherSlots, type Slot } from '@/domain/events/prolong';
+import { isSeriesDate, listing, type SeriesDate } from '@/domain/events/seriesDates';
+import type { PostInput } from '@/domain/posts/calls';
+import { refuseUnless } from '@/domain/refusal';
+import { prolongSeriesCall, SERIES_LIMITS } from '@/domain/series/calls';
+import { shiftInputOf } from '@/domain/shifts/revise';
+import { residentCall } from '../core/callable';
+import { posts } from '../core/collections';
+import { transact } from '../core/transaction';
+import { readManagedPost } from '../postBase/access';
+import { readAuthorship } from '../postBase/authorship';
+import { buildPost } from '../postBase/buildPost';
+import { readDates } from './readDates';
+import { refreshSeriesCards } from './seriesCards';
+
+export const prolongSeries = residentCall(
+  prolongSeriesCall,
+  ({ postId, until }, context) =>
+    transact(async (tx) => {
+      const model = await readManagedPost(tx, postId, context.user);
+      refuseUnless(isSeriesDate(model), 'invalidInput');
+      refuseUnless(model.status !== 'hidden', 'forbidden');
+      const [dates, authorship] = await Promise.all([
+        readDates(tx, model.series.id),
+        readAuthorship(model, context),
+      ]);
+
+      const slots = furtherSlots(dates, until, context.now);
+      for (const slot of slots) {
+        const input = copyOf(model, slot);
+        tx.set(posts().doc(input.id), {
+          ...buildPost({ ...context, ...authorship, tx, input, before: undefined }),
+          ...listing(false),
+          inHelp: false,
+          series: { ...model.series, position: slot.position },
+          // As old as the other dates, so that the card keeps its place in the feed.
+          createdAt: model.createdAt,
+          updatedAt: model.updatedAt,
+        });
+      }
+      // Two calls at once take turns, whichever dates they name.
+      tx.touch(posts().doc((dates[0] ?? model).id));
+      refreshSeriesCards(tx, model);
+      return { addedCount: slots.length };
+    }),
+  { hourlyLimit: SERIES_LIMITS.hourly },
+);
+
+/** What was typed for the model, without the answers, comments and thanks that it has had. */
+function copyOf(model: SeriesDate, { startsAt, endsAt, allDay }: Slot): PostInput {
+  const { type, title, body, imageUrls } = model;
+  const { authorGroupId, visibility, municipalityId, groupIds, onWebsite } = model;
+  const { place, maxParticipants, shifts } = model.event;
+  return {
+    id: posts().doc().id,
+    type,
+    title,
+    body,
+    imageUrls,
+    authorGroupId,
+    visibility,
+    municipalityId,
+    groupIds,
+    onWebsite,
+    event: { startsAt, endsAt, allDay, place, maxParticipants, shifts: shifts.map(shiftInputOf) },
+  };
+}

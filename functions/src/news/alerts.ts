@@ -1,0 +1,44 @@
+import { audience } from '@/domain/accounts/audiences';
+import type { Translated } from '@/domain/language';
+import { isInForce, saysTheSame } from '@/domain/news/alert';
+import { giveAllClearCall } from '@/domain/news/calls';
+import type { Post } from '@/domain/posts/post';
+import { refuseUnless } from '@/domain/refusal';
+import { residentCall } from '../core/callable';
+import { posts } from '../core/collections';
+import { transact, type Transaction } from '../core/transaction';
+import { announce } from '../notifications/announce';
+import { readManagedPost } from '../postBase/access';
+import type { SaveContext } from '../postBase/lifecycle';
+import { aboutPost } from '../postBase/notices';
+import { alertHeadline, updateHeadline } from './headline';
+
+/** No preference and no block keeps it from anyone who lives there. */
+function notifyResidents(tx: Transaction, post: Post, headline: Translated): void {
+  const category = post.alert?.allClear ? 'allClear' : 'alert';
+  const detail = post.authorGroup?.name ?? post.municipalityName;
+  announce(
+    tx,
+    { ...aboutPost(post), category, headline, detail, actorId: null },
+    { audiences: [audience.home(post.municipalityId)] },
+  );
+}
+
+/** Announces a new alert, and each change to what it says for as long as it is in force. */
+export function raiseAlert(post: Post, { tx, before, now }: SaveContext): void {
+  if (!post.alert || !isInForce(post.alert, now)) return;
+  if (!before?.alert) notifyResidents(tx, post, alertHeadline(post));
+  else if (!saysTheSame(before, post)) notifyResidents(tx, post, updateHeadline(post));
+}
+
+export const giveAllClear = residentCall(giveAllClearCall, ({ postId }, { user, now }) =>
+  transact(async (tx) => {
+    const post = await readManagedPost(tx, postId, user);
+    refuseUnless(post.alert, 'invalidInput');
+    if (post.alert.allClear) return;
+    const alert = { ...post.alert, allClear: true, endsAt: now };
+    tx.update(posts().doc(postId), { alert });
+    const cleared = { ...post, alert };
+    notifyResidents(tx, cleared, alertHeadline(cleared));
+  }),
+);

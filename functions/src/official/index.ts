@@ -1,4 +1,0 @@
-import type { Area } from '../core/area';
-import { giveAllClear } from './alerts';
-
-export const officialArea: Area = { endpoints: [giveAllClear], jobs: [] };

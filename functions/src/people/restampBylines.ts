@@ -1,0 +1,32 @@
+import { memberStamp } from '@/domain/groups/membership';
+import { threadStamps } from '../chat/stamps';
+import { bylinesIn, readByline, type Stamps } from '../core/bylines';
+import type { JobKind } from '../core/jobs';
+import { pageAfter } from '../core/paging';
+
+const STAMPS: Record<string, Stamps<unknown>> = {
+  posts: bylinesIn('posts'),
+  comments: bylinesIn('comments'),
+  attendance: bylinesIn('attendance'),
+  // A case keeps its author's id, by which an erasure finds it.
+  cases: bylinesIn('cases', ({ authorName, authorPhotoUrl }) => ({ authorName, authorPhotoUrl })),
+  caseLog: bylinesIn('caseLog'),
+  memberships: bylinesIn('memberships', memberStamp),
+  messages: bylinesIn('messages'),
+  threads: threadStamps,
+};
+
+/** Brings a person's bylines up to date with their profile, or with its being gone. */
+export const restampBylines: JobKind<{ userId: string; names?: string[]; afterId?: string }> = {
+  name: 'restampBylines',
+  async step({ userId, names = Object.keys(STAMPS), afterId }, { tx, services }) {
+    const [name, ...later] = names;
+    const stamps = name && STAMPS[name];
+    if (!stamps) return null;
+    const { docs, lastId } = await pageAfter(tx, stamps.naming(userId), afterId);
+    // Read after the page, so that of two jobs the one with the older profile cannot commit last.
+    const byline = await readByline(userId, services);
+    docs.forEach((doc) => stamps.restamp(tx, doc, userId, byline));
+    return lastId ? { userId, names, afterId: lastId } : { userId, names: later };
+  },
+};

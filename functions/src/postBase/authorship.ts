@@ -1,0 +1,35 @@
+import type { Byline } from '@/domain/byline';
+import { isFrozen, type Group } from '@/domain/groups/group';
+import { authorGroupOf, type Post } from '@/domain/posts/post';
+import { refuseUnless } from '@/domain/refusal';
+import type { Region } from '@/domain/regions';
+import { readByline } from '../core/bylines';
+import type { ResidentContext } from '../core/callable';
+import { groups } from '../core/collections';
+import { readRegion } from '../regions/lookUp';
+
+export interface Authorship {
+  author: Byline & Pick<Post, 'authorGroup'>;
+  region: Region;
+}
+
+/** Who writes, and where. A post stays in its region and a group in its own, whoever moves. */
+export async function readAuthorship(
+  { authorGroupId, regionId }: Partial<Pick<Post, 'authorGroupId' | 'regionId'>>,
+  { user, services }: ResidentContext,
+): Promise<Authorship> {
+  const group = authorGroupId ? await readGroupToWriteAs(authorGroupId) : null;
+  const [byline, region] = await Promise.all([
+    readByline(user.id, services),
+    readRegion(regionId ?? (group ?? user).regionId),
+  ]);
+  return { author: { ...byline, authorGroup: group && authorGroupOf(group) }, region };
+}
+
+/** Nobody speaks for a group that has no owner. */
+async function readGroupToWriteAs(groupId: string): Promise<Group> {
+  const group = (await groups().doc(groupId).get()).data();
+  refuseUnless(group, 'forbidden', 'authorGroupId');
+  refuseUnless(!isFrozen(group), 'groupFrozen', 'authorGroupId');
+  return group;
+}

@@ -1,0 +1,44 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { DAY } from '@/domain/durations';
+import { deleteAccountCall } from '@/domain/privacy/calls';
+import { smsCodeRef } from '../accounts/smsCodes';
+import { residentCall } from '../core/callable';
+import { profiles, users } from '../core/collections';
+import { enqueue } from '../core/jobs';
+import { transact } from '../core/transaction';
+import { numberOf } from '../people/phoneNumbers';
+import { eraseAccount } from './eraseAccount';
+
+/** Shuts the door and frees the number in one commit. Jobs, which resume, do all the rest. */
+export function closeAccount(
+  userId: string,
+  withPostsAndComments: boolean,
+  now: number,
+): Promise<void> {
+  return transact(async (tx) => {
+    const [profile, numbers] = await Promise.all([
+      tx.get(profiles().doc(userId)),
+      tx.query(numberOf(userId)),
+    ]);
+    if (!profile) return;
+    const husk = { id: userId, phoneVerified: false, audiences: [], groups: {}, deletedAt: now };
+    tx.set(users().doc(userId) as DocumentReference, husk);
+    tx.delete(profiles().doc(userId));
+    for (const number of numbers) {
+      tx.delete(number.ref);
+      tx.delete(smsCodeRef(number.data().phone));
+    }
+
+    const erasure = { userId, withPostsAndComments, photoUrl: profile.photoUrl, stage: 0 };
+    enqueue(tx, eraseAccount, { ...erasure, isLastSweep: false });
+    // For what was on its way in at this moment, such as an answer or a notification.
+    enqueue(tx, eraseAccount, { ...erasure, isLastSweep: true }, now + DAY);
+  });
+}
+
+export const deleteAccount = residentCall(
+  deleteAccountCall,
+  ({ withPostsAndComments }, { user, now }) =>
+    closeAccount(user.id, withPostsAndComments ?? false, now),
+  { whileSuspended: true },
+);

@@ -1,0 +1,89 @@
+import { getAuth } from 'firebase-admin/auth';
+import { FieldValue } from 'firebase-admin/firestore';
+import { blocks, notifications, posts, users } from '../core/collections';
+import { enqueue, type JobKind } from '../core/jobs';
+import { deleteSome, STEP_SIZE } from '../core/paging';
+import { releasePlaces } from '../events/releasePlaces';
+import { leaveAllGroups } from '../groups/succession';
+import { reports } from '../moderation/collections';
+import { restampBylines } from '../people/restampBylines';
+import { eraseCases } from './eraseCases';
+import { erasePictures } from './erasePictures';
+import { eraseVotes } from './eraseVotes';
+import { eraseComments, erasePosts } from './eraseWritings';
+import { PERSONAL_DATA } from './personalData';
+import type { Erasure, Stage } from './stage';
+
+/** Only once their own events are off, or someone would be promised the host's place. */
+const leaveGroupsAndPlaces: Stage = async ({ userId }, { tx }) => {
+  enqueue(tx, leaveAllGroups, { userId });
+  enqueue(tx, releasePlaces, { userId });
+  return false;
+};
+
+const becomeFormerMember: Stage = async ({ userId }, { tx }) => {
+  enqueue(tx, restampBylines, { userId });
+  return false;
+};
+
+const deleteOwnDocuments: Stage = ({ userId }, { tx }) =>
+  deleteSome(tx, [
+    ...Object.values(PERSONAL_DATA).flatMap(({ isDeleted, of }) => (isDeleted ? [of(userId)] : [])),
+    blocks.all().where('id', '==', userId),
+  ]);
+
+/** Dated news of an event names nobody, and people still need to know that it has moved or is off. */
+const withdrawNotices: Stage = async ({ userId }, { tx }) => {
+  const caused = await tx.query(
+    notifications.all().where('actorId', '==', userId).limit(STEP_SIZE),
+  );
+  for (const notice of caused) {
+    if (notice.data().when) tx.update(notice.ref, { actorId: null });
+    else tx.delete(notice.ref);
+  }
+  return caused.length === STEP_SIZE;
+};
+
+const withdrawThanksAndReports: Stage = async ({ userId }, { tx }) => {
+  const [thanked, made] = await Promise.all([
+    tx.query(posts().where('thankerIds', 'array-contains', userId).limit(STEP_SIZE)),
+    tx.query(reports().where('reporterId', '==', userId).limit(STEP_SIZE)),
+  ]);
+  thanked.forEach(({ ref }) => tx.update(ref, { thankerIds: FieldValue.arrayRemove(userId) }));
+  made.forEach(({ ref }) => tx.update(ref, { reporterId: null, reason: '' }));
+  return thanked.length + made.length > 0;
+};
+
+const deleteIdentity: Stage = async ({ userId, isLastSweep }, { tx }) => {
+  // Unlike `deleteUser`, this accepts an id that is already gone.
+  await getAuth().deleteUsers([userId]);
+  if (isLastSweep) tx.delete(users().doc(userId));
+  return false;
+};
+
+/**
+ * A stored job holds its place in this list, so no stage may move to an earlier one. The pictures
+ * come last, so that a failing media store holds nothing else up.
+ */
+const STAGES = [
+  erasePosts,
+  leaveGroupsAndPlaces,
+  eraseComments,
+  eraseCases,
+  becomeFormerMember,
+  deleteOwnDocuments,
+  withdrawNotices,
+  withdrawThanksAndReports,
+  deleteIdentity,
+  eraseVotes,
+  erasePictures,
+];
+
+export const eraseAccount: JobKind<Erasure> = {
+  name: 'eraseAccount',
+  async step(erasure, context) {
+    const stage = STAGES[erasure.stage];
+    if (!stage) return null;
+    return (await stage(erasure, context)) ? erasure : { ...erasure, stage: erasure.stage + 1 };
+  },
+};

@@ -1,0 +1,9 @@
+import type { Area } from '../core/area';
+import { deleteAccount } from './deleteAccount';
+import { eraseAccount } from './eraseAccount';
+import { exportData } from './exportData';
+
+export const privacyArea: Area = {
+  endpoints: [exportData, deleteAccount],
+  jobs: [eraseAccount],
+};

@@ -1,0 +1,13 @@
+import type { StepContext } from '../core/jobs';
+
+export interface Erasure {
+  userId: string;
+  withPostsAndComments: boolean;
+  /** As the profile named it, so it may be anyone's. */
+  photoUrl: string | null;
+  isLastSweep: boolean;
+  stage: number;
+}
+
+/** Does a bounded piece of an erasure, and tells whether it may have more to do. */
+export type Stage = (erasure: Erasure, context: StepContext) => Promise<boolean>;

@@ -1,9 +1,0 @@
-import type { Area } from '../core/area';
-import { deleteAccount } from './deleteAccount';
-import { eraseAccount } from './eraseAccount';
-import { exportData } from './exportData';
-
-export const rightsArea: Area = {
-  endpoints: [exportData, deleteAccount],
-  jobs: [eraseAccount],
-};

@@ -1,4 +1,0 @@
-import type { Area } from '../core/area';
-import { thankPost } from './thankPost';
-
-export const thanksArea: Area = { endpoints: [thankPost], jobs: [] };

@@ -1,0 +1,15 @@
+import { peekRow } from '@/lib/sync/lists';
+import type { Identified, Source } from '@/lib/sync/source';
+import { useLiveList, type Loading } from './useLiveList';
+
+export interface LiveDocument<Data> extends Loading {
+  /** Undefined until it is `known`, and when it is missing or not for this person. */
+  data: Data | undefined;
+}
+
+export function useLiveDocument<Data extends Identified>(source: Source<Data>): LiveDocument<Data> {
+  const { rows, status, known, refresh } = useLiveList(source);
+  const hasAnswer = status === 'live' || status === 'denied';
+  const data = hasAnswer ? rows[0] : peekRow(source);
+  return { data, status, known: known || data !== undefined, refresh };
+}

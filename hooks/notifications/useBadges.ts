@@ -1,0 +1,19 @@
+/** The counts in every tab's header. They load last, so that the tab's own list never waits. */
+import { totalUnread } from '@/domain/chat/chatState';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useLiveList } from '@/hooks/lists/useLiveList';
+import { chatStateSource, threadsSource } from '@/lib/api/chat';
+import { unreadNotificationsSource } from '@/lib/api/notifications';
+import { holdListLast } from '@/lib/sync/lists';
+
+export function useNotificationBadge(): number {
+  const { user } = useAccount();
+  return useLiveList(unreadNotificationsSource(user.id), holdListLast).rows.length;
+}
+
+export function useChatBadge(): number {
+  const { user } = useAccount();
+  const states = useLiveList(chatStateSource(user.id), holdListLast);
+  const threads = useLiveList(threadsSource(user), holdListLast);
+  return states.known ? totalUnread(threads.rows, states.rows[0] ?? {}) : 0;
+}

@@ -1,0 +1,27 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useLiveList } from '@/hooks/lists/useLiveList';
+import { markNotificationsRead, unreadNotificationsSource } from '@/lib/api/notifications';
+import { inBackground } from '@/lib/failures';
+
+/** Marks everything as read while the screen is in front, and names what was new on this visit. */
+export function useReadOnSight(): string[] {
+  const userId = useAccount().user.id;
+  const { rows: unread, status } = useLiveList(unreadNotificationsSource(userId));
+  const isInSight = useIsFocused() && status === 'live';
+
+  const [newIds, setNewIds] = useState<string[]>([]);
+  const arrivals = unread.map(({ id }) => id).filter((id) => !newIds.includes(id));
+  if (isInSight && arrivals.length > 0) setNewIds([...newIds, ...arrivals]);
+
+  // Each is tried once a visit: a refused write brings its rows back as unread.
+  const markedCount = useRef(0);
+  useEffect(() => {
+    const ids = newIds.slice(markedCount.current);
+    markedCount.current = newIds.length;
+    if (ids.length > 0) inBackground(markNotificationsRead(userId, ids));
+  }, [userId, newIds]);
+
+  return newIds;
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@/hooks/actions/useAction';
+import { usePicturePicker } from '@/hooks/pictures/usePicturePicker';
+import { saveProfile } from '@/lib/api/people';
+import { attemptIfSure } from '@/lib/failures';
+import { uploadPicture } from '@/lib/media';
+
+interface ProfilePhoto {
+  isAvailable: boolean;
+  wasRefused: boolean;
+  busy: boolean;
+  choose: () => Promise<void>;
+  remove: () => void;
+  /** Set while there is a chosen photo that could not be saved. */
+  retry: (() => Promise<void>) | null;
+}
+
+export function useProfilePhoto(userId: string): ProfilePhoto {
+  const { t } = useTranslation();
+  const [failedUri, setFailedUri] = useState<string>();
+  const { run: upload, busy } = useAction(async (uri: string) =>
+    saveProfile(userId, { photoUrl: await uploadPicture(uri, userId) }),
+  );
+
+  async function save([uri]: string[]): Promise<void> {
+    if (uri) setFailedUri((await upload(uri)) ? undefined : uri);
+  }
+
+  const question = {
+    title: t('settings.photo.removeQuestion'),
+    message: t('settings.photo.removeHint'),
+    confirmLabel: t('settings.photo.remove'),
+    destructive: true,
+  };
+
+  const remove = () => attemptIfSure(question, () => saveProfile(userId, { photoUrl: null }));
+  const { isAvailable, wasRefused, pick } = usePicturePicker(save);
+  const retry = failedUri && !busy ? () => save([failedUri]) : null;
+  return { isAvailable, wasRefused, busy, choose: () => pick(1), remove, retry };
+}

@@ -1,0 +1,38 @@
+import { useRef, useState } from 'react';
+import { keepPicture, type DraftPicture, type Writing } from '@/lib/sync/draft';
+import { usePicturePicker, type PicturePicker } from './usePicturePicker';
+
+export interface Gallery {
+  pictures: DraftPicture[];
+  library: PicturePicker;
+  camera: PicturePicker;
+  remove: (picture: DraftPicture) => void;
+}
+
+/** The pictures of a draft, with the means to add and remove some. */
+export function useGallery(
+  draft: Writing<unknown>,
+  onChange: (pictures: DraftPicture[]) => void,
+): Gallery {
+  const [pictures, setPictures] = useState(draft.pictures);
+  // One may be removed while others are being picked.
+  const latest = useRef(pictures);
+
+  function changeTo(changed: DraftPicture[]): void {
+    latest.current = changed;
+    setPictures(changed);
+    onChange(changed);
+  }
+
+  async function add(uris: string[]): Promise<void> {
+    const added = await Promise.all(uris.map((uri) => keepPicture(draft.id, uri)));
+    changeTo([...latest.current, ...added]);
+  }
+
+  return {
+    pictures,
+    library: usePicturePicker(add),
+    camera: usePicturePicker(add, 'camera'),
+    remove: (picture) => changeTo(latest.current.filter((other) => other !== picture)),
+  };
+}

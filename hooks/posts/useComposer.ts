@@ -1,0 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
+import { useForm, type Control, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { PostInput } from '@/domain/posts/calls';
+import type { PostForm } from '@/domain/posts/form';
+import { postFormSchema } from '@/domain/posts/formSchema';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useOneAtATime } from '@/hooks/actions/useOneAtATime';
+import { useGallery, type Gallery } from '@/hooks/pictures/useGallery';
+import { showFailure } from '@/lib/failures';
+import { keepPostDraft, postOutbox, showDraftKept } from '@/lib/outboxes/posts';
+import { askForNotifications } from '@/lib/push';
+import { showToast } from '@/lib/stores/toast';
+import type { Writing } from '@/lib/sync/draft';
+
+/** The props of each group of fields in the composer. */
+export interface ComposerPart {
+  control: Control<PostForm, unknown, FieldValues>;
+}
+
+interface Composer extends ComposerPart {
+  gallery: Gallery;
+  submit: () => Promise<void>;
+  busy: boolean;
+}
+
+/** A post's form, which keeps every change as a draft and hands the result to the outbox. */
+export function useComposer(
+  start: Writing<PostForm>,
+  onSubmitted: (form: PostForm) => void,
+): Composer {
+  const { t } = useTranslation();
+  const { id } = start;
+  const schema = postFormSchema(useAccount(), start.content.original, Date.now);
+  const { control, subscribe, getValues, handleSubmit } = useForm<PostForm, unknown, PostInput>({
+    defaultValues: start.content,
+    resolver: zodResolver(schema),
+  });
+  const { busy, unlessBusy } = useOneAtATime();
+  const gallery = useGallery(start, (changed) =>
+    keepPostDraft({ id, content: getValues(), pictures: changed }),
+  );
+  const { pictures } = gallery;
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => keepPostDraft({ id, content: values, pictures }),
+      }),
+    [subscribe, id, pictures],
+  );
+
+  useEffect(() => () => showDraftKept(id), [id]);
+
+  async function send(): Promise<void> {
+    const content = getValues();
+    await postOutbox
+      .submit({ id, content, pictures })
+      .then(() => onSubmitted(content), showFailure);
+    askForNotifications();
+  }
+
+  const submit = handleSubmit(send, (problems) => {
+    // The title takes the focus, and a toast would cover its error.
+    if (!problems.title) showToast(t('composer.checkFields'), 'danger');
+  });
+  return {
+    control,
+    gallery,
+    submit: () => unlessBusy(submit),
+    // Pictures that are still being shrunk would miss the post.
+    busy: busy || gallery.library.busy || gallery.camera.busy,
+  };
+}
