@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const expo = require('eslint-config-expo/flat');
 const i18next = require('eslint-plugin-i18next');
 const { defineConfig, globalIgnores } = require('eslint/config');
@@ -22,6 +23,78 @@ const importDirections = Object.entries(MAY_IMPORT).map(([target, allowed]) => (
   from: [...SHIPPED, ...NEVER_SHIPPED].filter((from) => ![target, ...allowed].includes(from)),
   message: `${target}/ may import ${allowed.join(', ') || 'no other folder'}.`,
 }));
+
+/** Stands for every folder that is not named: those of the post types, which need no line here. */
+const POST_TYPES = Symbol('post types');
+
+/** From the lowest up. A folder imports only those before it, so no two can form a circle. */
+const LAYERS = {
+  domain: [
+    'time',
+    'i18n',
+    'groups',
+    'accounts',
+    'postBase',
+    'shifts',
+    'series',
+    POST_TYPES,
+    'posts',
+    'comments',
+    'chat',
+    'calendarImport',
+    'waste',
+    'calendars',
+    'search',
+    'website',
+    'moderation',
+    'notifications',
+    'privacy',
+  ],
+  'functions/src': [
+    'core',
+    'regions',
+    'pictures',
+    'notifications',
+    'search',
+    'postBase',
+    POST_TYPES,
+    'posts',
+    'series',
+    'comments',
+    'chat',
+    'people',
+    'calendarImport',
+    'waste',
+    'calendars',
+    'groups',
+    'website',
+    'moderation',
+    'accounts',
+    'privacy',
+    'migrations',
+  ],
+};
+
+function layerZones([root, layers]) {
+  const entries = readdirSync(`${__dirname}/${root}`, { withFileTypes: true });
+  const folders = entries.filter((entry) => entry.isDirectory()).map(({ name }) => name);
+  const levelOf = (folder) => layers.indexOf(layers.includes(folder) ? folder : POST_TYPES);
+  return folders
+    .map((folder) => ({
+      target: `${root}/${folder}`,
+      from: folders
+        .filter((other) => other !== folder && levelOf(other) >= levelOf(folder))
+        .map((other) => `${root}/${other}`),
+      message: `${folder}/ may import only the folders before it in LAYERS.`,
+    }))
+    .filter(({ from }) => from.length > 0);
+}
+
+/** The loose files of domain/ lie below its folders, and those of the server above them. */
+const LOOSE_FILES = [
+  { target: 'domain/*.ts', from: 'domain/*/**/*.ts' },
+  { target: 'functions/src/*/**/*.ts', from: 'functions/src/*.ts' },
+];
 
 const FIREBASE = { regex: '^@?firebase(/|$)', message: 'Only lib/api talks to Firebase.' };
 const SERVER_ONLY = { regex: '^(firebase-(admin|functions)|node:)', message: 'Server only.' };
@@ -86,7 +159,12 @@ module.exports = defineConfig(
         'error',
         {
           basePath: __dirname,
-          zones: [...importDirections, { target: 'index.ts', from: NEVER_SHIPPED }],
+          zones: [
+            ...importDirections,
+            ...Object.entries(LAYERS).flatMap(layerZones),
+            ...LOOSE_FILES,
+            { target: 'index.ts', from: NEVER_SHIPPED },
+          ],
         },
       ],
       'no-restricted-globals': [
@@ -101,16 +179,19 @@ module.exports = defineConfig(
       ...forbid(FIREBASE, SERVER_ONLY, WHOLE_LIBRARY),
       'no-restricted-properties': [
         'error',
+        ...NOT_ON_PHONES,
         { object: 'router', property: 'push', message: 'A double tap pushes twice. Use navigate.' },
       ],
     },
   },
-  {
-    files: within('app', 'components', 'hooks', 'lib', 'constants', 'domain'),
-    rules: { 'no-restricted-properties': ['error', ...NOT_ON_PHONES] },
-  },
   { files: within('lib/api'), rules: forbid(SERVER_ONLY, WHOLE_LIBRARY) },
-  { files: within('domain'), rules: forbid(FIREBASE, SERVER_ONLY, APP_ONLY, WHOLE_LIBRARY) },
+  {
+    files: within('domain'),
+    rules: {
+      ...forbid(FIREBASE, SERVER_ONLY, APP_ONLY, WHOLE_LIBRARY),
+      'no-restricted-properties': ['error', ...NOT_ON_PHONES],
+    },
+  },
   { files: within('functions', 'admin'), rules: forbid(FIREBASE, APP_ONLY) },
   {
     files: within('app', 'components'),

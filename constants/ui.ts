@@ -28,3 +28,13 @@ export interface EmptyStateProps {
   hint?: string;
   action?: Action;
 }
+
+/** The entries of a post's menu that any type can use. */
+export interface PostMenu {
+  edit: MenuAction;
+  /** Empty for a hidden post. */
+  copy: MenuAction[];
+  remove(label?: string): MenuAction;
+  /** Leaves the post's screen, after a type has deleted it in a way of its own. */
+  onDeleted(): void;
+}

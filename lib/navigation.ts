@@ -1,7 +1,8 @@
 import { openURL } from 'expo-linking';
 import { router, type Href } from 'expo-router';
 import type { ReportSubject } from '@/domain/moderation/calls';
-import { postLink, type PostType, type Section } from '@/domain/posts/post';
+import { postLink, type Section } from '@/domain/postBase/basePost';
+import type { PostType } from '@/domain/posts/post';
 import { useSession } from '@/lib/stores/session';
 import { i18n } from './i18n';
 import { showToast } from './stores/toast';

@@ -11,7 +11,7 @@ import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { SECTION_OF } from '@/domain/posts/post';
+import { sectionOf } from '@/domain/posts/definitions';
 import { useComposer } from '@/hooks/posts/useComposer';
 import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
 import { goBack, openSection, type ComposerParams } from '@/lib/navigation';
@@ -24,8 +24,8 @@ export default function ComposerScreen(): ReactElement {
   const [start] = useState(() => startPost(params));
   const isEdit = start.content.original !== null;
   const { control, gallery, submit, busy } = useComposer(start, ({ type }) => {
-    if (SECTION_OF[type] === SECTION_OF[start.content.type]) closeScreen();
-    else openSection(SECTION_OF[type]);
+    if (sectionOf(type) === sectionOf(start.content.type)) closeScreen();
+    else openSection(sectionOf(type));
   });
 
   return (

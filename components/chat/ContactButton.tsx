@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasAuthor, mayManage, type Post } from '@/domain/posts/post';
+import { hasAuthor, mayManage } from '@/domain/postBase/basePost';
+import type { Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/account/useAccount';
 import { MessageButton } from './MessageButton';
 

@@ -5,7 +5,7 @@ import { ChosenPicture } from '@/components/pictures/ChosenPicture';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
-import { POST_LIMITS } from '@/domain/posts/calls';
+import { POST_LIMITS } from '@/domain/postBase/input';
 import type { Gallery } from '@/hooks/pictures/useGallery';
 
 export function PictureFields({ pictures, library, camera, remove }: Gallery): ReactElement | null {

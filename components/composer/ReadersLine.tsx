@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
+import { isAlert } from '@/domain/news/alert';
 import { meaningOf } from '@/domain/posts/addressing';
 import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/account/useAccount';
+import { useIsAlert } from '@/hooks/news/useAlertChoice';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
 import { formatMoment } from '@/lib/i18n/dates';
 
@@ -12,19 +14,20 @@ import { formatMoment } from '@/lib/i18n/dates';
 export function ReadersLine({ control }: ComposerPart): ReactElement {
   const { t } = useTranslation();
   const { region } = useAccount();
-  const [type, original, visibility, authorGroupId, municipalityId, { isOn, endsAt }] = useWatch({
+  const [original, visibility, authorGroupId, municipalityId, endsAt] = useWatch({
     control,
-    name: ['type', 'original', 'visibility', 'authorGroupId', 'municipalityId', 'alert'],
+    name: ['original', 'visibility', 'authorGroupId', 'municipalityId', 'alert.endsAt'],
   });
-  const isAlert = type === 'news' && isOn && !original?.alert?.allClear;
+  const isCleared = isAlert(original) && original.alert.allClear;
+  const alertsEveryone = useIsAlert({ control }) && !isCleared;
   const alert = {
     municipality: municipalityName(region, municipalityId),
     moment: formatMoment(endsAt, 'dayAndTime'),
   };
   const readers = t(`composer.visibilities.${meaningOf(visibility, authorGroupId)}`);
   return (
-    <Text variant="caption" tone={isAlert ? 'danger' : 'quiet'} bold centered>
-      {isAlert ? t('composer.alertsEveryone', alert) : t('composer.visibleTo', { readers })}
+    <Text variant="caption" tone={alertsEveryone ? 'danger' : 'quiet'} bold centered>
+      {alertsEveryone ? t('composer.alertsEveryone', alert) : t('composer.visibleTo', { readers })}
     </Text>
   );
 }

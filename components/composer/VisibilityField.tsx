@@ -3,11 +3,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import type { IconName } from '@/constants/ui';
+import type { Visibility } from '@/domain/accounts/audiences';
 import { homeOfAuthor, meaningOf } from '@/domain/posts/addressing';
-import type { Visibility } from '@/domain/posts/post';
 import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useField } from '@/hooks/forms/useField';
+import { useIsAlert } from '@/hooks/news/useAlertChoice';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
 
 const ICONS: Record<Visibility, IconName> = {
@@ -23,10 +24,11 @@ export function VisibilityField({ control }: ComposerPart): ReactElement {
   const { user, region } = useAccount();
   const visibility = useField(control, 'visibility');
   const target = useField(control, 'municipalityId');
-  const [authorGroupId, groupIds, isAlert] = useWatch({
+  const [authorGroupId, groupIds] = useWatch({
     control,
-    name: ['authorGroupId', 'groupIds', 'alert.isOn'],
+    name: ['authorGroupId', 'groupIds'],
   });
+  const isAlert = useIsAlert({ control });
   const [beganInForum] = useState(visibility.value === 'groupInternal');
 
   const offered: Visibility[] = ['municipality', 'region'];

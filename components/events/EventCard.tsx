@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { POST_LOOKS } from '@/components/posts/looks';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Decoration } from '@/components/ui/Decoration';
@@ -8,13 +7,14 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { isForGroups } from '@/domain/accounts/audiences';
 import { dotted } from '@/domain/dotted';
 import type { EventPost } from '@/domain/events/eventPost';
-import { isForGroups } from '@/domain/posts/addressing';
 import { useAttendance } from '@/hooks/events/useAttendance';
 import { nameOf } from '@/lib/i18n/names';
 import { openPost } from '@/lib/navigation';
 import { EventGlance } from './EventGlance';
+import { eventView } from './view';
 
 export const EventCard = memo(function EventCard({ post }: { post: EventPost }): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export const EventCard = memo(function EventCard({ post }: { post: EventPost }):
       <Tappable role="link" label={post.title} details={host} onPress={() => openPost(post.id)}>
         <Row>
           <Decoration>
-            <IconTile {...POST_LOOKS.event} size={44} />
+            <IconTile {...eventView.look} size={44} />
           </Decoration>
           <Column grow>
             <Text variant="strong">{post.title}</Text>

@@ -9,7 +9,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { takesAnswers } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
 import { isSeriesDate } from '@/domain/events/seriesDates';
-import { mayManage } from '@/domain/posts/post';
+import { mayManage } from '@/domain/postBase/basePost';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAttendance } from '@/hooks/events/useAttendance';
 import { attempt } from '@/lib/failures';

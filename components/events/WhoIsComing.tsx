@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SheetRow } from '@/components/ui/SheetRow';
 import type { EventPost } from '@/domain/events/eventPost';
-import { mayManage } from '@/domain/posts/post';
+import { mayManage } from '@/domain/postBase/basePost';
 import { useAccount } from '@/hooks/account/useAccount';
 import { Attendees } from './Attendees';
 

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { StatusPill } from '@/components/ui/StatusPill';
-import type { Post } from '@/domain/posts/post';
+import type { HelpPost } from '@/domain/help/definition';
 import { usePostMark } from '@/hooks/posts/usePostMark';
 
 interface Props {
-  post: Post;
+  post: HelpPost;
   changeable?: boolean;
 }
 

@@ -14,6 +14,7 @@ import { useBottomClearance } from '@/hooks/ui/useBottomClearance';
 import type { Identified } from '@/lib/sync/source';
 import { ConnectionNote } from './ConnectionNote';
 import { NoRows } from './NoRows';
+import { RowBoundary } from './RowBoundary';
 
 /** Half the gap between two rows. */
 const GUTTER = 6;
@@ -61,7 +62,9 @@ export function LiveRows<Row extends Identified>(props: LiveRowsProps<Row>): Rea
         keyExtractor={(row) => row.id}
         getItemType={(row?: Row) => row && props.kindOf?.(row)}
         renderItem={({ item, index }) => (
-          <View style={styles.cell}>{renderRow(item, shown[index - 1])}</View>
+          <View style={styles.cell}>
+            <RowBoundary row={item} render={() => renderRow(item, shown[index - 1])} />
+          </View>
         )}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}

@@ -1,23 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { GROUP_LOOKS } from '@/components/groups/looks';
-import { TypePill } from '@/components/posts/TypePill';
 import { Row } from '@/components/ui/Row';
 import { StatusPill } from '@/components/ui/StatusPill';
-import type { MarketDetails } from '@/domain/market/market';
-import type { Post } from '@/domain/posts/post';
-
+import type { MarketDetails, MarketPost } from '@/domain/market/market';
+import { ITEM_TYPES } from './looks';
 import { stateName } from './wording';
 
-export function ItemBadges({ post, item }: { post: Post; item: MarketDetails }): ReactElement {
+export function ItemBadges({
+  post,
+  item,
+}: {
+  post: MarketPost;
+  item: MarketDetails;
+}): ReactElement {
   const { t } = useTranslation();
+  const { look, name } = ITEM_TYPES[post.type];
   return (
     <Row wrap gap="xs">
       {post.authorGroup?.kind === 'business' && (
         <StatusPill {...GROUP_LOOKS.business} label={t('posts.business')} />
       )}
-      {post.type === 'marketSeek' && <TypePill type={post.type} />}
+      {post.type === 'marketSeek' && <StatusPill {...look} label={name()} />}
       {item.state !== 'available' && (
         <StatusPill
           tone={item.state === 'sold' ? 'danger' : 'warm'}

@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Fact } from '@/components/ui/Fact';
-import { ITEM_STATES, type MarketDetails } from '@/domain/market/market';
-import { mayManage, type Post } from '@/domain/posts/post';
+import { ITEM_STATES, type MarketPost } from '@/domain/market/market';
+import { mayManage } from '@/domain/postBase/basePost';
 import { useAccount } from '@/hooks/account/useAccount';
 import { usePostMark } from '@/hooks/posts/usePostMark';
 import { CATEGORY_ICONS } from './categories';
 import { PriceLine } from './PriceLine';
 import { stateName } from './wording';
 
-export function ItemDetails({ post, item }: { post: Post; item: MarketDetails }): ReactElement {
+export function ItemDetails({ post }: { post: MarketPost }): ReactElement {
+  const item = post.market;
   const { t } = useTranslation();
   const { user } = useAccount();
   const [state, setState] = usePostMark(post.id, item.state);

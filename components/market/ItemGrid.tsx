@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { LiveRows, type LiveRowsProps } from '@/components/lists/LiveRows';
+import { PostCard } from '@/components/posts/PostCard';
 import { sizes } from '@/constants/theme';
+import { isItem } from '@/domain/market/market';
 import type { Post } from '@/domain/posts/post';
 import { useLiveList } from '@/hooks/lists/useLiveList';
 import type { Source } from '@/lib/sync/source';
@@ -22,7 +24,7 @@ export function ItemGrid({ source, ...rows }: Props): ReactElement {
       key={source.key}
       list={useLiveList(source)}
       columns={Math.max(fitting, 1)}
-      renderRow={(post) => <ItemTile post={post} />}
+      renderRow={(post) => (isItem(post) ? <ItemTile post={post} /> : <PostCard post={post} />)}
       skeleton="tile"
       holdsNewRows
     />

@@ -9,20 +9,22 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { dotted } from '@/domain/dotted';
-import type { Post } from '@/domain/posts/post';
+import type { MarketPost } from '@/domain/market/market';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { priceText } from '@/lib/i18n/prices';
 import { storePicture } from '@/lib/media';
 import { openPost } from '@/lib/navigation';
 import { CATEGORY_ICONS } from './categories';
 import { ItemBadges } from './ItemBadges';
+import { ITEM_TYPES } from './looks';
 import { stateName } from './wording';
 
-export const ItemTile = memo(function ItemTile({ post }: { post: Post }): ReactElement | null {
-  const { t } = useTranslation();
+export const ItemTile = memo(function ItemTile({ post }: { post: MarketPost }): ReactElement {
+  // Its words come from helpers, and must follow a change of language.
+  useTranslation();
   const { tint } = useTheme().tones.primary;
   const { market } = post;
-  if (!market) return null;
+
   const picture = storePicture(post.imageUrls[0]);
   const state = market.state !== 'available' && stateName(post, market);
 
@@ -30,7 +32,7 @@ export const ItemTile = memo(function ItemTile({ post }: { post: Post }): ReactE
     <Card role="article" style={styles.tile}>
       <Tappable
         role="link"
-        label={dotted(post.title, t(`posts.types.${post.type}`), priceText(market), state)}
+        label={dotted(post.title, ITEM_TYPES[post.type].name(), priceText(market), state)}
         details={dotted(post.authorGroup?.name, post.municipalityName)}
         onPress={() => openPost(post.id)}
       >

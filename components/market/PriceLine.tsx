@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
-
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import type { MarketDetails } from '@/domain/market/market';
-import type { Post } from '@/domain/posts/post';
+import type { MarketDetails, MarketPost } from '@/domain/market/market';
 import { priceText } from '@/lib/i18n/prices';
-
 import { ItemBadges } from './ItemBadges';
 
-export function PriceLine({ post, item }: { post: Post; item: MarketDetails }): ReactElement {
+export function PriceLine({ post, item }: { post: MarketPost; item: MarketDetails }): ReactElement {
   return (
     <Row wrap spread>
       <Text variant="title" tone={item.isFree ? 'success' : 'primary'}>

@@ -1,9 +1,9 @@
-import type { MarketDetails } from '@/domain/market/market';
-import { hasAuthor, type Post } from '@/domain/posts/post';
+import type { MarketDetails, MarketPost } from '@/domain/market/market';
+import { hasAuthor } from '@/domain/postBase/basePost';
 import { i18n } from '@/lib/i18n';
 
 /** `sold` stands for gone, which has other words for what was orphaned, wanted or free. */
-export function stateName(post: Post, { state, isFree }: MarketDetails): string {
+export function stateName(post: MarketPost, { state, isFree }: MarketDetails): string {
   if (state === 'sold' && !hasAuthor(post)) return i18n.t('market.withdrawn');
   if (state === 'sold' && post.type === 'marketSeek') return i18n.t('market.found');
   if (state === 'sold' && isFree) return i18n.t('market.givenAway');

@@ -5,6 +5,7 @@ import { MomentField } from '@/components/forms/MomentField';
 import { Banner } from '@/components/ui/Banner';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { isAlert } from '@/domain/news/alert';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useField } from '@/hooks/forms/useField';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
@@ -18,7 +19,7 @@ export function AlertFields({ control }: ComposerPart): ReactElement | null {
   const endsAt = useField(control, 'alert.endsAt');
   if (!user.groups[authorGroupId ?? '']?.officialFor && !isOn.value) return null;
 
-  if (original?.alert?.allClear) {
+  if (isAlert(original) && original.alert.allClear) {
     return (
       <>
         <Banner tone="info" icon="checkmark-circle-outline" title={t('official.needsNewAlert')} />
@@ -27,7 +28,7 @@ export function AlertFields({ control }: ComposerPart): ReactElement | null {
     );
   }
 
-  const wasSent = original?.alert !== undefined;
+  const wasSent = isAlert(original);
   return (
     <>
       <MenuCard>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import type { Post } from '@/domain/posts/post';
+import type { NewsPost } from '@/domain/news/alert';
 import { useAllClear } from '@/hooks/news/useAllClear';
 
-export function AllClearButton({ post }: { post: Post }): ReactElement {
+export function AllClearButton({ post }: { post: NewsPost }): ReactElement {
   const { t } = useTranslation();
   const { run, busy } = useAllClear(post);
 

@@ -5,11 +5,11 @@ import { LinkedText } from '@/components/ui/LinkedText';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { LANGUAGE_NAMES } from '@/domain/language';
-import type { Post } from '@/domain/posts/post';
+import type { NewsPost } from '@/domain/news/alert';
 import { currentLanguage } from '@/lib/i18n';
 
 /** Opens an alert's text in the language that the reader is not shown. */
-export function OtherWording({ post }: { post: Post }): ReactElement | null {
+export function OtherWording({ post }: { post: NewsPost }): ReactElement | null {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const translation = post.alert?.translation;

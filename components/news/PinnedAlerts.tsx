@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { spacing } from '@/constants/theme';
 import { dotted } from '@/domain/dotted';
-import { isInForce, wordingIn } from '@/domain/news/alert';
+import { isInForce } from '@/domain/news/alert';
+import { wordingIn } from '@/domain/posts/definitions';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveList } from '@/hooks/lists/useLiveList';
 import { useNow } from '@/hooks/ui/useNow';
@@ -17,7 +18,7 @@ export function PinnedAlerts(): ReactElement[] {
   const now = useNow();
   const { rows } = useLiveList(alertsSource(useAccount().user, now));
   return rows
-    .filter(({ alert }) => alert && isInForce(alert, now))
+    .filter(({ alert }) => isInForce(alert, now))
     .map((post) => (
       <View key={post.id} style={styles.pinned}>
         <Banner

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
+import { isAlert } from '@/domain/news/alert';
 import { isHalfCorrected } from '@/domain/news/form';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
 
@@ -11,6 +12,6 @@ export function StaleWordingNote({ control }: ComposerPart): ReactElement | null
     control,
     name: ['original', 'title', 'body', 'alert.translation'],
   });
-  if (!original || !isHalfCorrected(original, { title, body }, translation)) return null;
+  if (!isAlert(original) || !isHalfCorrected(original, { title, body }, translation)) return null;
   return <Banner tone="warm" icon="language-outline" title={t('official.halfCorrected')} />;
 }

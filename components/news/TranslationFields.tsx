@@ -4,7 +4,7 @@ import { FormText } from '@/components/forms/FormText';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { dotted } from '@/domain/dotted';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/domain/language';
-import { POST_LIMITS } from '@/domain/posts/calls';
+import { POST_LIMITS } from '@/domain/postBase/input';
 import { useField } from '@/hooks/forms/useField';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
 import { StaleWordingNote } from './StaleWordingNote';

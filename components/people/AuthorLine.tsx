@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import type { Byline } from '@/domain/byline';
 import { dotted } from '@/domain/dotted';
 import { groupLink } from '@/domain/groups/group';
-import type { AuthorGroup } from '@/domain/posts/post';
+import type { AuthorGroup } from '@/domain/postBase/basePost';
 import { useNow } from '@/hooks/ui/useNow';
 import { formatAge } from '@/lib/i18n/dates';
 import { nameOf } from '@/lib/i18n/names';

@@ -3,21 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/ui/Column';
 import { Fact } from '@/components/ui/Fact';
 import { Row } from '@/components/ui/Row';
-import { percentOf, totalVotes, type Poll } from '@/domain/polls/poll';
-import type { Post } from '@/domain/posts/post';
+import { percentOf, totalVotes, type PollPost } from '@/domain/polls/poll';
 import { useVote } from '@/hooks/polls/useVote';
 import { formatMoment } from '@/lib/i18n/dates';
 import { VoteButton } from './VoteButton';
 
-export function PollBallot(props: { post: Post; poll: Poll }): ReactElement {
+export function PollBallot({ post }: { post: PollPost }): ReactElement {
   const { t } = useTranslation();
-  const { poll, ownOptionId, isClosed, vote } = useVote(props.post, props.poll);
+  const { poll, ownOptionId, isClosed, vote } = useVote(post);
   const count = totalVotes(poll);
   const moment = formatMoment(poll.closesAt, 'dayAndTime');
 
   return (
     <Column gap="sm">
-      <Column gap="sm" role="radiogroup" aria-label={props.post.title}>
+      <Column gap="sm" role="radiogroup" aria-label={post.title}>
         {poll.options.map((option) => (
           <VoteButton
             key={option.id}

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DraftCard } from '@/components/drafts/DraftCard';
+import type { Section } from '@/domain/postBase/basePost';
+import { sectionOf } from '@/domain/posts/definitions';
 import type { PostForm } from '@/domain/posts/form';
-import { SECTION_OF, type PostType, type Section } from '@/domain/posts/post';
+import type { PostType } from '@/domain/posts/post';
 import { useDrafts } from '@/hooks/posts/useDrafts';
 import { openComposer } from '@/lib/navigation';
 import { postOutbox } from '@/lib/outboxes/posts';
@@ -18,7 +20,7 @@ interface Scope {
 
 function isIn({ section, type, groupId, postId }: Scope, post: PostForm): boolean {
   return (
-    (!section || SECTION_OF[post.type] === section) &&
+    (!section || sectionOf(post.type) === section) &&
     (!postId || post.original?.id === postId) &&
     (!type || post.type === type) &&
     (!groupId || post.authorGroupId === groupId || post.groupIds.includes(groupId))

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Seal } from '@/components/groups/Seal';
 import { AuthorLine } from '@/components/people/AuthorLine';
+import { StatusPill } from '@/components/ui/StatusPill';
+import { isForGroups } from '@/domain/accounts/audiences';
 import { dotted } from '@/domain/dotted';
-import { isForGroups } from '@/domain/posts/addressing';
 import type { Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/account/useAccount';
-import { TypePill } from './TypePill';
+import { viewOf } from './views';
 
 export function PostHeading({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
@@ -29,4 +30,9 @@ export function PostHeading({ post }: { post: Post }): ReactElement {
       trailing={authorGroup?.officialFor ? <Seal /> : <TypePill type={post.type} />}
     />
   );
+}
+
+function TypePill({ type }: { type: Post['type'] }): ReactElement {
+  const { look, name } = viewOf(type);
+  return <StatusPill {...look} label={name()} />;
 }

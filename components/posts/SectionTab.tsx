@@ -5,7 +5,7 @@ import { TabScreen } from '@/components/navigation/TabScreen';
 import { PinnedAlerts } from '@/components/news/PinnedAlerts';
 import { AddButton } from '@/components/ui/AddButton';
 import type { EmptyStateProps } from '@/constants/ui';
-import { typesIn } from '@/domain/posts/post';
+import { typesIn } from '@/domain/posts/definitions';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useNoneMatch } from '@/hooks/lists/useNoneMatch';
 import { sectionSource } from '@/lib/api/posts';

@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips } from '@/components/ui/FilterChips';
-import type { PostType, Section } from '@/domain/posts/post';
-import { typeOptions } from './looks';
+import type { Section } from '@/domain/postBase/basePost';
+import type { PostType } from '@/domain/posts/post';
+import { typeOptions } from './views';
 
 export type TypeChoice = PostType | 'all';
 

@@ -1,27 +1,24 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { POST_LOOKS } from '@/components/posts/looks';
+import { viewOf } from '@/components/posts/views';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { dotted } from '@/domain/dotted';
-import { wordingIn } from '@/domain/news/alert';
+import { wordingIn } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
 import { currentLanguage } from '@/lib/i18n';
 import { formatMoment } from '@/lib/i18n/dates';
-import { priceText } from '@/lib/i18n/prices';
 import { openPost } from '@/lib/navigation';
 
 export const FoundPost = memo(function FoundPost({ post }: { post: Post }): ReactElement {
-  const { t } = useTranslation();
-  const date = formatMoment(post.event?.startsAt ?? post.createdAt, 'date');
+  const { look, name, summary } = viewOf(post.type);
   return (
     <ListRow
-      leading={<IconTile {...POST_LOOKS[post.type]} size={52} />}
+      leading={<IconTile {...look} size={52} />}
       title={wordingIn(currentLanguage(), post).title}
       subtitle={dotted(
-        t(`posts.types.${post.type}`),
+        name(),
         post.municipalityName,
-        post.market ? priceText(post.market) : date,
+        summary?.(post) ?? formatMoment(post.createdAt, 'date'),
       )}
       onPress={() => openPost(post.id)}
     />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { isSeriesDate } from '@/domain/events/seriesDates';
 import { useField } from '@/hooks/forms/useField';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
 
@@ -10,7 +11,7 @@ export function ScopeField({ control }: ComposerPart): ReactElement | null {
   const { t } = useTranslation();
   const original = useWatch({ control, name: 'original' });
   const { value, onChange } = useField(control, 'andFollowing');
-  if (!original?.series) return null;
+  if (!isSeriesDate(original)) return null;
   return (
     <ChoiceChips
       label={t('series.scope')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { isEvent } from '@/domain/events/eventPost';
 import { everyoneIn } from '@/domain/participants';
 import { SHIFT_LIMITS } from '@/domain/shifts/calls';
 import { nextHours } from '@/domain/shifts/form';
@@ -46,9 +47,9 @@ export function RosterFields({ control }: ComposerPart): ReactElement {
   }
 
   async function drop(id: string, index: number): Promise<void> {
-    const isTaken = original?.event?.shifts.some(
-      (one) => one.id === id && everyoneIn(one).length > 0,
-    );
+    const isTaken =
+      isEvent(original) &&
+      original.event.shifts.some((one) => one.id === id && everyoneIn(one).length > 0);
     const question = {
       title: t('shifts.removeQuestion'),
       message: t('shifts.removeWarning'),

@@ -2,7 +2,6 @@
  * Who may read what. The server stamps each post with the audiences it is for, and each user with
  * the audiences they hold; a person may read a post when the two share one.
  */
-import type { Post } from '../posts/post';
 import type { Region } from '../regions';
 import type { Account, User } from './user';
 
@@ -16,20 +15,25 @@ export const audience = {
   user: (userId: string): string => `user:${userId}`,
 };
 
-export type Addressing = Pick<
-  Post,
-  'visibility' | 'municipalityId' | 'regionId' | 'groupIds' | 'authorGroupId'
->;
+export const VISIBILITIES = ['municipality', 'region', 'groups', 'groupInternal'] as const;
+export type Visibility = (typeof VISIBILITIES)[number];
 
-export function audiencesOfPost(post: Addressing & Pick<Post, 'status'>): string[] {
-  if (post.status === 'hidden') return [];
-  const members = post.authorGroupId ? [audience.group(post.authorGroupId)] : [];
-  return [...new Set([...addressees(post), ...members])];
+export interface Addressing {
+  visibility: Visibility;
+  regionId: string;
+  municipalityId: string;
+  groupIds: string[];
+  authorGroupId: string | null;
+}
+
+export function isForGroups(visibility: Visibility): boolean {
+  return visibility === 'groups' || visibility === 'groupInternal';
 }
 
 /** For what must outlast a hiding, such as places and search entries: the post may come back. */
 export function audiencesWhenShown(post: Addressing): string[] {
-  return audiencesOfPost({ ...post, status: 'published' });
+  const members = post.authorGroupId ? [audience.group(post.authorGroupId)] : [];
+  return [...new Set([...addressees(post), ...members])];
 }
 
 function addressees(post: Addressing): string[] {
@@ -89,9 +93,4 @@ export function isSelected(user: User, municipalityId: string): boolean {
 
 export function sharesAudience(held: string[], wanted: string[]): boolean {
   return wanted.some((key) => held.includes(key));
-}
-
-/** The same test that `mayReadPost` makes in firestore.rules. */
-export function mayRead(user: User, post: Pick<Post, 'audiences' | 'authorUserId'>): boolean {
-  return post.authorUserId === user.id || sharesAudience(user.audiences, post.audiences);
 }

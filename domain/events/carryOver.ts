@@ -1,11 +1,11 @@
 import { dequal } from 'dequal';
-import type { PostInput } from '../posts/calls';
 import { repeatedDay } from '../series/rhythm';
 import type { ShiftInput } from '../shifts/calls';
 import { shiftInputOf } from '../shifts/revise';
 import { dayOf, type Period } from '../time/days';
 import { movedToDay } from '../time/wallClock';
 import { isRescheduled } from './event';
+import type { EventPostInput } from './eventPost';
 import type { SeriesDate } from './seriesDates';
 
 export interface Edit {
@@ -14,7 +14,7 @@ export interface Edit {
 }
 
 /** The same edit for a later date. What the edit left alone stays as that date has it. */
-export function carriedOver(edit: Edit, date: SeriesDate): PostInput {
+export function carriedOver(edit: Edit, date: SeriesDate): EventPostInput {
   function latest<Part>(partOf: (post: SeriesDate) => Part): Part {
     return partOf(dequal(partOf(edit.before), partOf(edit.after)) ? date : edit.after);
   }

@@ -1,12 +1,30 @@
-import type { Post } from '../posts/post';
+import type { BasePost } from '../postBase/basePost';
+import type { BaseInput } from '../postBase/input';
+import type { SeriesDetails } from '../series/series';
 import { needsHelp, type StaffedEvent } from '../shifts/shift';
+import type { EventInput } from './calls';
 import type { EventDetails } from './event';
 import type { Origin } from './origin';
 
-export type EventPost = Post & { event: EventDetails };
+export interface EventPost extends BasePost<'event'> {
+  event: EventDetails;
+  series?: SeriesDetails;
+  /** Only on a date that came from a calendar file. */
+  origin?: Origin;
+  /** Digests of its description and place in that file. Any other text was typed by an editor. */
+  fileTexts?: string[];
+}
 
-export function isEvent(post: Post | undefined): post is EventPost {
-  return post?.event !== undefined;
+export type ImportedPost = EventPost & { origin: Origin };
+
+export type EventPostInput = BaseInput & { type: 'event'; event: EventInput };
+
+export function isEvent(post: BasePost | null | undefined): post is EventPost {
+  return post?.type === 'event';
+}
+
+export function isImported(post: BasePost | undefined): post is ImportedPost {
+  return isEvent(post) && post.origin !== undefined;
 }
 
 /** Ties go by id, as they do in Firestore. */
@@ -15,18 +33,16 @@ export function byStart(one: EventPost, other: EventPost): number {
   return one.event.startsAt - other.event.startsAt || byId;
 }
 
-/** A series is under Help once, so a date of one gets there only when that card is handed to it. */
-export function isUnderHelp(event: StaffedEvent, before: Post | undefined, now: number): boolean {
-  return needsHelp(event, now) && (!before?.series || before.inHelp);
-}
-
 /** Equal for all dates of a series. Imported dates that share a title count as one. */
-export function seriesKey({ id, title, series, origin, authorGroupId }: Post): string {
+export function seriesKey({ id, title, series, origin, authorGroupId }: EventPost): string {
   return origin ? `${authorGroupId}/${origin.calendarId}/${title}` : (series?.id ?? id);
 }
 
-export type ImportedPost = EventPost & { origin: Origin };
-
-export function isImported(post: Post | undefined): post is ImportedPost {
-  return post?.origin !== undefined;
+/** Help shows one date of a series, which `placeCards` picks. No other date lists itself there. */
+export function isUnderHelp(
+  event: StaffedEvent,
+  before: EventPost | undefined,
+  now: number,
+): boolean {
+  return needsHelp(event, now) && (!before?.series || before.inHelp);
 }

@@ -1,4 +1,4 @@
-import type { Post } from '../posts/post';
+import type { BasePost } from '../postBase/basePost';
 import type { SeriesDetails } from '../series/series';
 import { needsHelp } from '../shifts/shift';
 import { isOver, takesAnswers } from './event';
@@ -6,7 +6,7 @@ import { byStart, isEvent, type EventPost } from './eventPost';
 
 export type SeriesDate = EventPost & { series: SeriesDetails };
 
-export function isSeriesDate(post: Post | undefined): post is SeriesDate {
+export function isSeriesDate(post: BasePost | null | undefined): post is SeriesDate {
   return isEvent(post) && post.series !== undefined;
 }
 

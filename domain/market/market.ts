@@ -1,5 +1,5 @@
 import * as z from 'zod';
-
+import type { BasePost } from '../postBase/basePost';
 import { MAX_PRICE_RAPPEN } from './price';
 
 export const MARKET_CATEGORIES = [
@@ -26,6 +26,14 @@ export interface MarketDetails {
   isFree: boolean;
   category: MarketCategory;
   state: ItemState;
+}
+
+export interface MarketPost extends BasePost<'marketOffer' | 'marketSeek'> {
+  market: MarketDetails;
+}
+
+export function isItem(post: BasePost): post is MarketPost {
+  return post.type === 'marketOffer' || post.type === 'marketSeek';
 }
 
 export const marketInput = z.strictObject({

@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-
+import { definitionOf } from '../posts/definitions';
 import type { Post } from '../posts/post';
 
 export const TARGET_TYPES = ['post', 'comment', 'user'] as const;
@@ -38,10 +38,9 @@ export interface Report extends Target {
   createdAt: number;
 }
 
-export function evidenceOfPost({ title, body, imageUrls, poll, event, alert }: Post): Evidence {
-  const labels = (poll?.options ?? event?.shifts ?? []).map(({ label }) => label);
-  const translation = [alert?.translation?.title, alert?.translation?.body];
-  const texts = [body, ...translation, ...labels, event?.place].filter(Boolean);
+export function evidenceOfPost(post: Post): Evidence {
+  const { title, body, imageUrls } = post;
+  const texts = [body, ...definitionOf(post.type).texts(post)].filter(Boolean);
   return { kind: 'post', title, body: texts.join('\n'), imageUrls };
 }
 

@@ -1,12 +1,10 @@
 import { dequal } from 'dequal';
 import { DAY } from '../durations';
 import type { Language } from '../language';
-import type { Post } from '../posts/post';
+import type { BasePost, Wording } from '../postBase/basePost';
 import { refuseUnless } from '../refusal';
 
 export const LONGEST_ALERT = 30 * DAY;
-
-export type Wording = Pick<Post, 'title' | 'body'>;
 
 export interface AlertInput {
   endsAt: number;
@@ -16,6 +14,18 @@ export interface AlertInput {
 /** What makes an official news post urgent: it is pinned, and sent to every resident. */
 export interface Alert extends Required<AlertInput> {
   allClear: boolean;
+}
+
+export interface NewsPost extends BasePost<'news'> {
+  alert?: Alert;
+}
+
+export type AlertPost = NewsPost & { alert: Alert };
+
+export function isAlert(
+  post: (BasePost & { alert?: Alert }) | null | undefined,
+): post is AlertPost {
+  return post?.type === 'news' && post.alert !== undefined;
 }
 
 export function isInForce(alert: Alert, now: number): boolean {
@@ -31,16 +41,10 @@ export function revisedAlert(input: AlertInput, before: Alert | undefined, now: 
 }
 
 /** Whether two versions of an alert have the same words, in both languages, and the same end. */
-export function saysTheSame(one: Post, other: Post): boolean {
+export function saysTheSame(one: NewsPost, other: NewsPost): boolean {
   return isSameWording(one, other) && dequal(one.alert, other.alert);
 }
 
 export function isSameWording(one: Wording, other: Wording): boolean {
   return one.title === other.title && one.body === other.body;
-}
-
-/** The post's title and text for someone who uses that language. */
-export function wordingIn(language: Language, post: Post): Wording {
-  const translation = post.alert?.translation;
-  return translation?.language === language ? translation : post;
 }

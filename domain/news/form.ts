@@ -1,7 +1,7 @@
 import { HOUR } from '../durations';
 import type { Language } from '../language';
-import type { Post } from '../posts/post';
-import { isSameWording, type Alert, type AlertInput, type Wording } from './alert';
+import type { Wording } from '../postBase/basePost';
+import { isSameWording, type Alert, type AlertInput, type NewsPost } from './alert';
 
 export interface AlertForm {
   isOn: boolean;
@@ -10,6 +10,11 @@ export interface AlertForm {
 }
 
 const NO_TRANSLATION = { language: null, title: '', body: '' };
+
+/** The switch keeps its state while another type is tried, so the type counts too. */
+export function isAlertForm({ type, alert }: { type: string; alert: AlertForm }): boolean {
+  return type === 'news' && alert.isOn;
+}
 
 export function blankAlertForm(now: number): AlertForm {
   return { isOn: false, endsAt: (Math.ceil(now / HOUR) + 6) * HOUR, translation: NO_TRANSLATION };
@@ -25,7 +30,11 @@ export function alertInputOf({ endsAt, translation }: AlertForm): AlertInput {
 }
 
 /** Whether an edit changes one of an alert's two languages and leaves the other behind. */
-export function isHalfCorrected(original: Post, wording: Wording, translation: Wording): boolean {
+export function isHalfCorrected(
+  original: NewsPost,
+  wording: Wording,
+  translation: Wording,
+): boolean {
   const translated = original.alert?.translation;
   if (!translated) return false;
   return isSameWording(original, wording) !== isSameWording(translated, translation);

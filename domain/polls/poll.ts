@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-
+import type { BasePost } from '../postBase/basePost';
 import { refuseUnless } from '../refusal';
 import type { PollInput } from './calls';
 
@@ -12,6 +12,10 @@ export interface PollOption {
 export interface Poll {
   options: PollOption[];
   closesAt: number;
+}
+
+export interface PollPost extends BasePost<'poll'> {
+  poll: Poll;
 }
 
 /** `users/{userId}/votes/{postId}`: only the voter reads it. */

@@ -1,13 +1,10 @@
-import { audience, type Addressing } from '../accounts/audiences';
+import { audience, isForGroups, type Addressing, type Visibility } from '../accounts/audiences';
 import type { Account, User } from '../accounts/user';
 import { mayInGroup } from '../groups/roles';
 import { refuseUnless } from '../refusal';
 import type { PostInput } from './calls';
-import type { Post, Visibility } from './post';
-
-export function isForGroups(visibility: Visibility): boolean {
-  return visibility === 'groups' || visibility === 'groupInternal';
-}
+import { definitionOf } from './definitions';
+import type { Post } from './post';
 
 /** Where the author is at home: the group's municipality, or the person's. */
 export function homeOfAuthor(user: User, authorGroupId: string | null): string {
@@ -40,23 +37,21 @@ export function addressingOf(
     region.municipalityIds.includes(municipalityId) && (!isLocal || municipalityId === home);
   refuseUnless(staysPut || isGroupsHome || mayChoose, 'notYourMunicipality', 'visibility');
 
-  const mayAlert =
-    user.groups[authorGroupId ?? '']?.officialFor === municipalityId && !isForGroups(visibility);
-  refuseUnless(mayAlert || !(input.alert ?? before?.alert), 'notOfficial', 'alert.endsAt');
-
   const groupIds = addressedGroups(input, authorGroupId, user);
   if (before && isAudienceLocked(before)) {
     const staysAmongThem = groupIds.every((id) => before.groupIds.includes(id));
     refuseUnless(isForGroups(visibility) && staysAmongThem, 'audienceLocked', 'visibility');
   }
-  return { visibility, municipalityId, groupIds, regionId: region.id, authorGroupId };
+  const addressing = { visibility, municipalityId, groupIds, regionId: region.id, authorGroupId };
+  definitionOf(input.type).checkAddressing?.(addressing, { input, before, user });
+  return addressing;
 }
 
 /** What members wrote among themselves, and who attends or helps, must not get out by an edit. */
 export function isAudienceLocked(post: Post): boolean {
-  const { visibility, commentCount, hasHiddenComments = false, event } = post;
-  const answerCount = event ? event.acceptedCount + event.helperIds.length : 0;
-  return isForGroups(visibility) && (commentCount + answerCount > 0 || hasHiddenComments);
+  const { visibility, commentCount, hasHiddenComments = false } = post;
+  const hasResponses = definitionOf(post.type).hasResponses?.(post) ?? false;
+  return isForGroups(visibility) && (commentCount > 0 || hasHiddenComments || hasResponses);
 }
 
 /** A group writes only to its own members, and a person to groups that they belong to. */

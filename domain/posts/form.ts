@@ -1,16 +1,11 @@
 import type { User } from '../accounts/user';
-import { blankEventForm, eventFormOf, eventInputOf, type EventForm } from '../events/form';
-import { BLANK_MARKET_FORM, marketFormOf, marketInputOf, type MarketForm } from '../market/form';
-import { alertFormOf, alertInputOf, blankAlertForm, type AlertForm } from '../news/form';
-import type { PollInput } from '../polls/calls';
-import { blankPollForm, pollFormOf } from '../polls/form';
-import { SINGLE_DATE, type SeriesForm } from '../series/form';
 import type { PostInput } from './calls';
-import { SECTION_OF, type Post, type PostType } from './post';
+import { blankTypeForms, definitionOf, POST_TYPES, type TypeForms } from './definitions';
+import type { KnownPost, PostType } from './post';
 
 /** What form, call and stored post have in the same shape. */
 type CommonFields = Pick<
-  Post,
+  KnownPost,
   | 'type'
   | 'title'
   | 'body'
@@ -21,7 +16,7 @@ type CommonFields = Pick<
   | 'onWebsite'
 >;
 
-function commonFields(of: CommonFields): CommonFields {
+export function commonFields(of: CommonFields): CommonFields {
   const { type, title, body, visibility, municipalityId, groupIds, authorGroupId, onWebsite } = of;
   return { type, title, body, visibility, municipalityId, groupIds, authorGroupId, onWebsite };
 }
@@ -30,13 +25,9 @@ function commonFields(of: CommonFields): CommonFields {
  * A post as it stands in the composer and in a draft. It has the fields of every type, so that
  * trying another type loses nothing.
  */
-export interface PostForm extends CommonFields, SeriesForm {
+export interface PostForm extends CommonFields, TypeForms {
   /** The post as it was when the edit began. */
-  original: Post | null;
-  alert: AlertForm;
-  poll: PollInput;
-  event: EventForm;
-  market: MarketForm;
+  original: KnownPost | null;
 }
 
 export function blankPostForm(user: User, type: PostType, now: number): PostForm {
@@ -52,47 +43,33 @@ export function blankPostForm(user: User, type: PostType, now: number): PostForm
     groupIds: [],
     authorGroupId: null,
     onWebsite: false,
-    alert: blankAlertForm(now),
-    poll: blankPollForm(now),
-    event: blankEventForm(now),
-    ...SINGLE_DATE,
-    market: BLANK_MARKET_FORM,
+    ...blankTypeForms(now),
   };
 }
 
 /** A draft lacks the fields that the form has gained since it was written. They start blank. */
 export function completedPostForm(stored: PostForm, user: User, now: number): PostForm {
-  const blank = blankPostForm(user, stored.type, now);
-  return {
-    ...blank,
-    ...stored,
-    alert: { ...blank.alert, ...stored.alert },
-    poll: { ...blank.poll, ...stored.poll },
-    event: { ...blank.event, ...stored.event },
-    market: { ...blank.market, ...stored.market },
-  };
+  const parts = Object.entries(blankTypeForms(now)).flatMap(([name, blank]) => {
+    const typed = stored[name as keyof PostForm];
+    return blank && typeof typed === 'object' ? [[name, Object.assign({}, blank, typed)]] : [];
+  });
+  return { ...blankPostForm(user, stored.type, now), ...stored, ...Object.fromEntries(parts) };
 }
 
-export function postFormOf(post: Post, user: User, now: number): PostForm {
+export function postFormOf(post: KnownPost, user: User, now: number): PostForm {
   return {
     ...blankPostForm(user, post.type, now),
     original: post,
     ...commonFields(post),
-    ...(post.alert && { alert: alertFormOf(post.alert) }),
-    ...(post.poll && { poll: pollFormOf(post.poll) }),
-    ...(post.event && { event: eventFormOf(post.event) }),
-    ...(post.market && { market: marketFormOf(post.market) }),
+    ...definitionOf(post.type).formOf(post),
   };
 }
 
 export function postInputOf(id: string, form: PostForm): PostInput {
-  const { type, repeat, andFollowing } = form;
-  return {
-    id,
-    ...commonFields(form),
-    ...(type === 'news' && form.alert.isOn && { alert: alertInputOf(form.alert) }),
-    ...(type === 'poll' && { poll: form.poll }),
-    ...(type === 'event' && { event: eventInputOf(form.event), repeat, andFollowing }),
-    ...(SECTION_OF[type] === 'market' && { market: marketInputOf(form.market) }),
-  };
+  return { id, ...commonFields(form), ...definitionOf(form.type).inputOf(form) };
+}
+
+export function isBlank(form: PostForm): boolean {
+  const details = POST_TYPES.flatMap((type) => definitionOf(type).formTexts?.(form) ?? []);
+  return [form.title, form.body, ...details].join('').trim() === '';
 }

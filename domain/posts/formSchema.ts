@@ -1,10 +1,9 @@
 import * as z from 'zod';
-
 import type { Account } from '../accounts/user';
 import { Refusal } from '../refusal';
 import { addressingOf } from './addressing';
 import { postInput, type PostInput } from './calls';
-import { detailsOf } from './details';
+import { definitionOf } from './definitions';
 import { postInputOf, type PostForm } from './form';
 import type { Post } from './post';
 
@@ -16,7 +15,7 @@ export function postFormSchema(
 ): z.ZodType<PostInput, PostForm> {
   const before = original ?? undefined;
   const checked = postInput.superRefine((input, context) => {
-    orIssue(context, () => detailsOf(input, before, now()));
+    orIssue(context, () => definitionOf(input.type).revise(input, before, now()));
     orIssue(context, () => addressingOf(input, before, account));
   });
   return z

@@ -1,5 +1,4 @@
-import { isOpen, withVoteMoved, type Poll } from '@/domain/polls/poll';
-import type { Post } from '@/domain/posts/post';
+import { isOpen, withVoteMoved, type Poll, type PollPost } from '@/domain/polls/poll';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useOptimisticValue } from '@/hooks/actions/useOptimisticValue';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
@@ -14,7 +13,8 @@ interface Ballot {
   vote: (optionId: string) => void;
 }
 
-export function useVote(post: Post, poll: Poll): Ballot {
+export function useVote(post: PollPost): Ballot {
+  const { poll } = post;
   const { user } = useAccount();
   const now = useNow(poll.closesAt);
   const ownVote = useLiveDocument(ownVoteSource(user.id, post.id));

@@ -6,6 +6,7 @@ import { overlaps } from '@/domain/time/days';
 import type { PageObserver, Source } from '@/lib/sync/source';
 import { eventsIn, eventsWithIds, type EventScope } from './eventQueries';
 import { listenToAll } from './listeners';
+import { postIn } from './posts';
 import { asStored } from './sources';
 
 /** Narrows a list to the events that these answers name, and all events for some audiences. */
@@ -32,7 +33,7 @@ export function eventSource(list: EventListDescription): Source<EventPost> {
   function listen(after: EventPost | undefined, observer: PageObserver<EventPost>): () => void {
     const report = (snapshots: DocumentSnapshot[]): void => {
       const rows = snapshots
-        .map(asStored<EventPost>)
+        .map(postIn<EventPost>)
         .filter((post) => keeps(post) && (!after || byStart(post, after) > 0))
         .sort(byStart);
       observer.onPage(rows.slice(0, pageSize), rows.length < pageSize);

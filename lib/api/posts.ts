@@ -1,3 +1,4 @@
+import type { DocumentSnapshot } from 'firebase/firestore';
 import { followedAudiences } from '@/domain/accounts/audiences';
 import type { Account } from '@/domain/accounts/user';
 import {
@@ -7,11 +8,17 @@ import {
   type PostInput,
   type PostMark,
 } from '@/domain/posts/calls';
+import { decodePost, typesListedAs } from '@/domain/posts/definitions';
 import type { Post, PostType } from '@/domain/posts/post';
 import { thankPostCall } from '@/domain/posts/thanks';
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';
-import { documentSource, listSource, unlessAll, type Filter } from './sources';
+import { asStored, documentSource, listSource, type Filter } from './sources';
+
+/** Every post enters the app through here. A query on one type's field names that type. */
+export function postIn<P extends Post = Post>(snapshot: DocumentSnapshot): P {
+  return decodePost(asStored(snapshot)) as P;
+}
 
 /** Posts for those audiences, newest first. */
 export function newestPosts(audiences: string[], filters: Filter[]): Source<Post> {
@@ -20,11 +27,13 @@ export function newestPosts(audiences: string[], filters: Filter[]): Source<Post
     audiences,
     filters,
     order: { field: 'createdAt', direction: 'desc', of: (post) => post.createdAt },
+    decode: postIn,
   });
 }
 
-/** An event is under Help only while it lacks helpers. */
-const SEEKS_HELP: Filter = ['type', 'in', ['helpSeek', 'event']];
+function typeFilter(chosen: PostType | 'all'): Filter[] {
+  return chosen === 'all' ? [] : [['type', 'in', typesListedAs(chosen)]];
+}
 
 export function sectionSource(
   account: Account,
@@ -33,12 +42,12 @@ export function sectionSource(
 ): Source<Post> {
   return newestPosts(followedAudiences(account), [
     [section === 'feed' ? 'inFeed' : 'inHelp', '==', true],
-    ...(type === 'helpSeek' ? [SEEKS_HELP] : unlessAll('type', type)),
+    ...typeFilter(type),
   ]);
 }
 
 export function postSource(postId: string): Source<Post> {
-  return documentSource<Post>('posts', postId);
+  return documentSource<Post>('posts', postId, postIn);
 }
 
 export function savePost(input: PostInput): Promise<void> {

@@ -10,6 +10,7 @@ import { dayOf } from '@/domain/time/days';
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';
 import { readableAudiences } from './events';
+import { postIn } from './posts';
 import { listSource } from './sources';
 
 /** From today on, since a series that is prolonged gathers years of past dates. */
@@ -23,6 +24,7 @@ export function datesSource(user: User, seriesId: string, now: number): Source<S
       ['event.startsAt', '>=', today],
     ],
     order: { field: 'event.startsAt', direction: 'asc', of: ({ event }) => event.startsAt },
+    decode: postIn<SeriesDate>,
     pageSize: SERIES_LIMITS.dates,
     cache: { name: `dates ${seriesId}`, keeps: ({ event }) => event.startsAt >= today },
   });

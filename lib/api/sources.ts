@@ -101,7 +101,11 @@ export function listSource<Row extends Identified>(list: ListDescription<Row>): 
 }
 
 /** One document, as a list of at most one row. */
-export function documentSource<Data>(path: string, id: string): Source<Data & Identified> {
+export function documentSource<Data>(
+  path: string,
+  id: string,
+  decode = asStored<Data & Identified>,
+): Source<Data & Identified> {
   return {
     key: `${path}/${id}`,
     cacheName: `${path}/${id}`,
@@ -112,7 +116,7 @@ export function documentSource<Data>(path: string, id: string): Source<Data & Id
     // An id from a link may hold a slash, which Firestore would take for part of the path.
     listen: (_, observer) =>
       listenToDocument(documentAt(path, id.replaceAll('/', '_')), observer, (snapshot) =>
-        observer.onPage(snapshot.exists() ? [asStored(snapshot)] : [], true),
+        observer.onPage(snapshot.exists() ? [decode(snapshot)] : [], true),
       ),
   };
 }

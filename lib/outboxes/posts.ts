@@ -1,4 +1,4 @@
-import { completedPostForm, postInputOf, type PostForm } from '@/domain/posts/form';
+import { completedPostForm, isBlank, postInputOf, type PostForm } from '@/domain/posts/form';
 import { savePost } from '@/lib/api/posts';
 import { showFailure } from '@/lib/failures';
 import { i18n } from '@/lib/i18n';
@@ -26,8 +26,6 @@ export function showDraftKept(draftId: string): void {
 
 /** Keeps what is being written, unless nothing has been written. */
 export function keepPostDraft(writing: Writing<PostForm>): void {
-  const { title, body, poll } = writing.content;
-  const isBlank = [title, body, ...poll.options].join('').trim() === '';
-  if (isBlank && writing.pictures.length === 0) postOutbox.discard(writing.id);
+  if (isBlank(writing.content) && writing.pictures.length === 0) postOutbox.discard(writing.id);
   else postOutbox.keepUnfinished(writing).catch(showFailure);
 }

@@ -1,15 +1,14 @@
 import type { User } from '@/domain/accounts/user';
 import { mayInGroup } from '@/domain/groups/roles';
 import { homeOfAuthor } from '@/domain/posts/addressing';
+import { POST_TYPES } from '@/domain/posts/definitions';
 import { blankPostForm, postFormOf, type PostForm } from '@/domain/posts/form';
-import { POST_TYPES } from '@/domain/posts/post';
 import { postSource } from '@/lib/api/posts';
 import { newId } from '@/lib/ids';
 import type { ComposerParams } from '@/lib/navigation';
 import { currentAccount } from '@/lib/stores/session';
 import type { Writing } from '@/lib/sync/draft';
 import { peekRow } from '@/lib/sync/lists';
-
 import { postOutbox } from './posts';
 
 /** What the composer opens with: a draft, the post on the screen behind it, or a blank form. */
@@ -19,12 +18,12 @@ export function startPost(params: ComposerParams): Writing<PostForm> {
   if (draft) return draft;
 
   const post = params.postId && peekRow(postSource(params.postId));
-  if (post) {
+  if (post && post.type !== 'unknown') {
     const pictures = post.imageUrls.map((url) => ({ path: null, url }));
     return { id: post.id, content: postFormOf(post, user, Date.now()), pictures };
   }
 
-  const type = POST_TYPES.find((known) => known === params.type) ?? 'news';
+  const type = POST_TYPES.find((known) => known === params.type) ?? POST_TYPES[0];
   const content = { ...blankPostForm(user, type, Date.now()), ...groupPreset(params, user) };
   return { id: newId(), content, pictures: [] };
 }

@@ -1,10 +1,9 @@
 import { calendarFile } from '@/dev/demo/calendarFiles';
-import { POST_LIMITS } from '@/domain/posts/calls';
+import { POST_LIMITS } from '@/domain/postBase/input';
 import { digest } from '@/functions/src/core/secrets';
 import { MAX_PREFIXES, searchEntries } from '@/functions/src/search/entries';
 import { search } from '@/functions/src/search/search';
 import { importWasteDays } from '@/functions/src/waste/importWasteDays';
-
 import { foundGroup } from '../support/groups';
 import { readAll, refusalOf } from '../support/server';
 import { anna, restoreSnapshot } from '../support/snapshot';

@@ -8,6 +8,7 @@ import { HiddenPost } from '@/components/moderation/HiddenPost';
 import { PostDrafts } from '@/components/posts/PostDrafts';
 import { PostOptions } from '@/components/posts/PostOptions';
 import { PostPage } from '@/components/posts/PostPage';
+import { viewOf } from '@/components/posts/views';
 import { Screen } from '@/components/ui/Screen';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { postSource } from '@/lib/api/posts';
@@ -19,12 +20,13 @@ export default function PostScreen(): ReactElement {
   const { data: post, ...loading } = useLiveDocument(postSource(postId));
   if (!post) return <PendingScreen title={t('posts.post')} of={loading} />;
 
+  const { heading, name } = viewOf(post.type);
   const isHidden = post.status === 'hidden';
   return (
     <Screen
-      title={t(post.alert ? 'official.alert' : `posts.types.${post.type}`)}
+      title={heading?.(post) ?? name()}
       onBack={goBack}
-      actions={<PostOptions post={post} />}
+      actions={<PostOptions key={post.type} post={post} />}
       footer={!isHidden && <CommentBar postId={post.id} />}
     >
       {isHidden ? (

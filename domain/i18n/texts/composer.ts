@@ -24,46 +24,6 @@ export const composer = {
     fr: 'Par exemple\u00a0: {{title}}',
     it: 'Per esempio: {{title}}',
   },
-  examples: {
-    news: { en: 'Keys found', de: 'Schlüssel gefunden', fr: 'Clés trouvées', it: 'Chiavi trovate' },
-    event: { en: 'Cards evening', de: 'Jassabend', fr: 'Soirée jass', it: 'Serata di jass' },
-    discussion: {
-      en: 'A safe way to school',
-      de: 'Sicherer Schulweg',
-      fr: 'Le chemin de l’école',
-      it: 'Il percorso casa-scuola',
-    },
-    poll: {
-      en: 'Which day suits you?',
-      de: 'Welcher Tag passt?',
-      fr: 'Quel jour vous convient\u00a0?',
-      it: 'Che giorno va bene?',
-    },
-    helpSeek: {
-      en: 'A lift to the doctor',
-      de: 'Fahrt zum Arzt',
-      fr: 'Trajet chez le médecin',
-      it: 'Un passaggio dal medico',
-    },
-    helpOffer: {
-      en: 'I can do your shopping',
-      de: 'Ich gehe für Sie einkaufen',
-      fr: 'Je fais vos courses',
-      it: 'Faccio la spesa per lei',
-    },
-    marketOffer: {
-      en: 'Child’s bicycle',
-      de: 'Kindervelo',
-      fr: 'Vélo d’enfant',
-      it: 'Bici per bambini',
-    },
-    marketSeek: {
-      en: 'A long ladder',
-      de: 'Lange Leiter',
-      fr: 'Grande échelle',
-      it: 'Scala lunga',
-    },
-  },
   visibility: { en: 'Who sees it', de: 'Wer sieht es', fr: 'Visible par', it: 'Chi lo vede' },
   visibleTo: {
     en: 'For: {{readers}}',

@@ -1,5 +1,4 @@
 import type { Texts } from '../../language';
-import { RESTORED } from '../../moderation/restored';
 
 export const decisions = {
   title: { en: 'Moderation', de: 'Moderation', fr: 'Modération', it: 'Moderazione' },
@@ -23,7 +22,26 @@ export const decisions = {
       it: 'Il suo account è sospeso',
     },
   },
-  restored: RESTORED,
+  restored: {
+    post: {
+      en: 'Your post is visible again',
+      de: 'Ihr Beitrag ist wieder sichtbar',
+      fr: 'Votre publication est de nouveau visible',
+      it: 'Il suo post è di nuovo visibile',
+    },
+    comment: {
+      en: 'Your comment is visible again',
+      de: 'Ihr Kommentar ist wieder sichtbar',
+      fr: 'Votre commentaire est de nouveau visible',
+      it: 'Il suo commento è di nuovo visibile',
+    },
+    user: {
+      en: 'Your suspension has been lifted',
+      de: 'Ihre Sperre ist aufgehoben',
+      fr: 'Votre suspension est levée',
+      it: 'La sua sospensione è stata revocata',
+    },
+  },
   effect: {
     content: {
       en: 'Nobody else can see it.',

@@ -1,6 +1,10 @@
 import type { Texts } from '../../language';
 
 export const events = {
+  type: {
+    name: { en: 'Event', de: 'Anlass', fr: 'Événement', it: 'Evento' },
+    exampleTitle: { en: 'Cards evening', de: 'Jassabend', fr: 'Soirée jass', it: 'Serata di jass' },
+  },
   view: { en: 'View', de: 'Ansicht', fr: 'Affichage', it: 'Vista' },
   views: {
     list: { en: 'List', de: 'Liste', fr: 'Liste', it: 'Elenco' },

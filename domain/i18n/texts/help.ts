@@ -1,6 +1,29 @@
 import type { Texts } from '../../language';
 
 export const help = {
+  seek: {
+    name: { en: 'Seeking help', de: 'Suche Hilfe', fr: 'Cherche de l’aide', it: 'Cerco aiuto' },
+    exampleTitle: {
+      en: 'A lift to the doctor',
+      de: 'Fahrt zum Arzt',
+      fr: 'Trajet chez le médecin',
+      it: 'Un passaggio dal medico',
+    },
+  },
+  offer: {
+    name: {
+      en: 'Offering help',
+      de: 'Biete Hilfe',
+      fr: 'Propose de l’aide',
+      it: 'Offro aiuto',
+    },
+    exampleTitle: {
+      en: 'I can do your shopping',
+      de: 'Ich gehe für Sie einkaufen',
+      fr: 'Je fais vos courses',
+      it: 'Faccio la spesa per lei',
+    },
+  },
   empty: {
     en: 'Nobody is seeking or offering help right now',
     de: 'Im Moment sucht oder bietet niemand Hilfe',

@@ -1,6 +1,18 @@
 import type { Texts } from '../../language';
 
 export const lists = {
+  needsUpdate: {
+    en: 'Update Tilia to see all of this.',
+    de: 'Aktualisieren Sie Tilia, um alles zu sehen.',
+    fr: 'Mettez Tilia à jour pour tout voir.',
+    it: 'Aggiorni Tilia per vedere tutto.',
+  },
+  brokenRow: {
+    en: 'This entry cannot be shown.',
+    de: 'Dieser Eintrag lässt sich nicht anzeigen.',
+    fr: 'Cet élément ne peut pas être affiché.',
+    it: 'Questa voce non può essere mostrata.',
+  },
   offline: {
     en: 'You are offline',
     de: 'Sie sind offline',

@@ -1,6 +1,24 @@
 import type { Texts } from '../../language';
 
 export const market = {
+  offer: {
+    name: { en: 'Offer', de: 'Angebot', fr: 'Offre', it: 'Offro' },
+    exampleTitle: {
+      en: 'Child’s bicycle',
+      de: 'Kindervelo',
+      fr: 'Vélo d’enfant',
+      it: 'Bici per bambini',
+    },
+  },
+  seek: {
+    name: { en: 'Wanted', de: 'Gesucht', fr: 'Demande', it: 'Cerco' },
+    exampleTitle: {
+      en: 'A long ladder',
+      de: 'Lange Leiter',
+      fr: 'Grande échelle',
+      it: 'Scala lunga',
+    },
+  },
   empty: {
     en: 'No items here yet',
     de: 'Hier gibt es noch nichts',

@@ -1,6 +1,15 @@
 import type { Texts } from '../../language';
 
 export const polls = {
+  type: {
+    name: { en: 'Poll', de: 'Umfrage', fr: 'Sondage', it: 'Sondaggio' },
+    exampleTitle: {
+      en: 'Which day suits you?',
+      de: 'Welcher Tag passt?',
+      fr: 'Quel jour vous convient\u00a0?',
+      it: 'Che giorno va bene?',
+    },
+  },
   answer: {
     en: 'Answer {{number, number}}',
     de: 'Antwort {{number, number}}',

@@ -61,21 +61,6 @@ export const posts = {
     fr: 'Elle sera retirée pour tout le monde, avec ses commentaires. C’est définitif.',
     it: 'Sarà rimosso per tutti, con i suoi commenti. Non si può annullare.',
   },
-  types: {
-    news: { en: 'News', de: 'Neuigkeit', fr: 'Actualité', it: 'Notizia' },
-    event: { en: 'Event', de: 'Anlass', fr: 'Événement', it: 'Evento' },
-    discussion: { en: 'Discussion', de: 'Diskussion', fr: 'Discussion', it: 'Discussione' },
-    poll: { en: 'Poll', de: 'Umfrage', fr: 'Sondage', it: 'Sondaggio' },
-    helpSeek: { en: 'Seeking help', de: 'Suche Hilfe', fr: 'Cherche de l’aide', it: 'Cerco aiuto' },
-    helpOffer: {
-      en: 'Offering help',
-      de: 'Biete Hilfe',
-      fr: 'Propose de l’aide',
-      it: 'Offro aiuto',
-    },
-    marketOffer: { en: 'Offer', de: 'Angebot', fr: 'Offre', it: 'Offro' },
-    marketSeek: { en: 'Wanted', de: 'Gesucht', fr: 'Demande', it: 'Cerco' },
-  },
   business: { en: 'Business', de: 'Gewerbe', fr: 'Commerce', it: 'Azienda' },
   thanks_zero: { en: 'Thanks', de: 'Danke', fr: 'Merci', it: 'Grazie' },
   thanks_one: {

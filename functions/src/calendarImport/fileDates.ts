@@ -1,7 +1,7 @@
 import { IMPORTED_DAYS } from '@/domain/calendarImport/limits';
 import { EVENT_LIMITS } from '@/domain/events/calls';
 import type { Origin } from '@/domain/events/origin';
-import { POST_LIMITS } from '@/domain/posts/calls';
+import { POST_LIMITS } from '@/domain/postBase/input';
 import { shortened, tidyLine } from '@/domain/text';
 import { dayOf } from '@/domain/time/days';
 import { keyOf } from './reader/identity';

@@ -5,7 +5,7 @@ import type {
   Outcome,
 } from '@/domain/calendarImport/calls';
 import type { ImportedPost } from '@/domain/events/eventPost';
-import { POST_LIMITS } from '@/domain/posts/calls';
+import { POST_LIMITS } from '@/domain/postBase/input';
 import { shortened } from '@/domain/text';
 import type { FileDate } from './fileDates';
 import type { Step } from './plan';

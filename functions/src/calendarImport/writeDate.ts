@@ -14,6 +14,7 @@ import type { ResidentContext } from '../core/callable';
 import { posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { followEventEdit } from '../events/followEdit';
+import { searchIdOf } from '../events/importedSeries';
 import { refreshSeriesCards } from '../events/seriesCards';
 import type { Authorship } from '../postBase/authorship';
 import { buildPost } from '../postBase/buildPost';
@@ -34,7 +35,7 @@ export function writeDate(step: Step, before: Post | undefined, context: ImportC
 
   const saveContext = { ...context, before, input: inputFor(step, before, context) };
   // Unlike an event typed in, a date may have begun already: no start lies before time zero.
-  const built = buildPost({ ...saveContext, now: 0 }) as EventPost;
+  const built = buildPost<EventPost>({ ...saveContext, now: 0 });
   const event = settled(withCancellation(built, step, before), now);
   const post: ImportedPost = {
     ...built,
@@ -51,7 +52,7 @@ export function writeDate(step: Step, before: Post | undefined, context: ImportC
   followEventEdit(post, saveContext);
   // Dates of one name share a search entry, which should lead to the next that takes place.
   if (!tx.isFirst(`imported/${seriesKey(post)}`)) refreshSeriesCards(tx, post);
-  else if (!event.cancelled) indexPost(post, saveContext);
+  else if (!event.cancelled) indexPost(post, saveContext, searchIdOf(post));
 }
 
 function inputFor(

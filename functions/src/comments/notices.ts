@@ -1,14 +1,15 @@
 import { fullName, type User } from '@/domain/accounts/user';
 import { COMMENT_LIMITS } from '@/domain/comments/comment';
-import { everyoneConcerned } from '@/domain/events/event';
 import type { Translated } from '@/domain/language';
 import type { NotificationCategory } from '@/domain/notifications/notification';
-import { mayManage, type Post } from '@/domain/posts/post';
+import { mayManage } from '@/domain/postBase/basePost';
+import type { Post } from '@/domain/posts/post';
 import { comments } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
 import { aboutPost } from '../postBase/notices';
 import { responsibleFor } from '../postBase/responsible';
+import { areaOf } from '../posts/postAreas';
 
 const HEADLINES = {
   ownPost: (name) => ({
@@ -56,8 +57,8 @@ export async function notifyOfComment(
 
   const responsibleId = await responsibleFor(tx, post);
   if (responsibleId) notify('ownPost', 'feed', [responsibleId]);
-  if (post.event && mayManage(writer, post)) {
-    notify('fromOrganiser', 'events', everyoneConcerned(post.event));
+  if (mayManage(writer, post)) {
+    notify('fromOrganiser', 'events', areaOf(post.type).followerIds?.(post) ?? []);
   }
   notify('reply', 'feed', commenterIds);
 }

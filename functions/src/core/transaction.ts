@@ -1,5 +1,4 @@
 import { setTimeout as pause } from 'node:timers/promises';
-
 import {
   FieldValue,
   getFirestore,
@@ -12,9 +11,11 @@ import {
   type QueryDocumentSnapshot,
   type UpdateData,
 } from 'firebase-admin/firestore';
-
 import { backOff, SECOND } from '@/domain/durations';
 import { Refusal } from '@/domain/refusal';
+
+/** Of a union, such as `Post`, the fields of any one member. */
+type Changes<Data> = Data extends unknown ? UpdateData<Data> : never;
 
 /**
  * Reads without locking, and commits on condition that each document it both read and writes is
@@ -52,7 +53,7 @@ export class Transaction {
     else this.batch.update(ref, { ...erasureOf(read), ...data }, unchangedSince(read));
   }
 
-  update<Data>(ref: DocumentReference<Data>, changes: UpdateData<NoInfer<Data>>): void {
+  update<Data>(ref: DocumentReference<Data>, changes: NoInfer<Changes<Data>>): void {
     const read = this.takeForWriting(ref);
     const condition = read?.exists ? unchangedSince(read) : { exists: true };
     this.batch.update(ref, changes as DocumentData, condition);

@@ -1,7 +1,7 @@
 import type { EventDetails } from '@/domain/events/event';
 import { isUnderHelp, type EventPost } from '@/domain/events/eventPost';
 import { posts } from '../core/collections';
-import type { ChangeContext } from '../postBase/lifecycle';
+import type { ChangeContext } from '../postBase/postArea';
 import { updateAttendance } from './attendance';
 import { notifyAttendees } from './notices';
 import { watchOpenShifts } from './openShifts';

@@ -1,18 +1,19 @@
 import { dequal } from 'dequal';
 import { audiencesWhenShown } from '@/domain/accounts/audiences';
-import { isEvent } from '@/domain/events/eventPost';
-import type { Post } from '@/domain/posts/post';
+import type { EventPost } from '@/domain/events/eventPost';
 import { enqueue } from '../core/jobs';
-import type { SaveContext } from '../postBase/lifecycle';
+import type { SaveContext } from '../postBase/postArea';
 import { attendanceRef } from './attendance';
 import { followEventChange } from './changeEvent';
 import { watchOpenShifts } from './openShifts';
 import { releasePlaces } from './releasePlaces';
 import { refreshSeriesCards } from './seriesCards';
 
-export function followEventEdit(post: Post, { tx, before, user, now }: SaveContext): void {
-  if (!isEvent(post)) return;
-  if (!isEvent(before)) return watchOpenShifts(tx, undefined, post, now);
+export function followEventEdit(
+  post: EventPost,
+  { tx, before, user, now }: SaveContext<EventPost>,
+): void {
+  if (!before) return watchOpenShifts(tx, undefined, post, now);
 
   followEventChange(before.event, post, { tx, actorId: user.id, now });
   if (post.title !== before.title) refreshSeriesCards(tx, before);

@@ -1,7 +1,13 @@
-import { isImported, type ImportedPost } from '@/domain/events/eventPost';
+import {
+  isImported,
+  seriesKey,
+  type EventPost,
+  type ImportedPost,
+} from '@/domain/events/eventPost';
 import type { Post } from '@/domain/posts/post';
 import { posts } from '../core/collections';
 import { scheduleOnce, type JobKind } from '../core/jobs';
+import { digest } from '../core/secrets';
 import type { Transaction } from '../core/transaction';
 import { indexPost } from '../search/entries';
 
@@ -32,16 +38,21 @@ export async function readImportedSeries(
   return (await tx.query(query.limit(limit))).map((doc) => doc.data()).filter(isImported);
 }
 
-/** Hands their search entry on from date to date, as a series does with its card. */
+/** Points the search entry of an imported series at its next date, now and after each date. */
 export const indexNextNamesake: JobKind<ImportedSeries> = {
   name: 'indexNextNamesake',
-  async step(namesakes, { tx, now }) {
-    const dates = await readImportedSeries(tx, namesakes, { since: now, limit: DATES_AHEAD });
+  async step(series, { tx, now }) {
+    const dates = await readImportedSeries(tx, series, { since: now, limit: DATES_AHEAD });
     const next = dates.find(({ event }) => !event.cancelled) ?? dates[0];
     if (!next) return null;
-    indexPost(next, { tx });
+    indexPost(next, { tx }, searchIdOf(next));
     if (dates.length > 1)
       scheduleOnce(tx, indexNextNamesake, importedSeriesOf(next), next.event.endsAt);
     return null;
   },
 };
+
+/** A series is found once. The key of an imported one holds its title, which is not safe in an id. */
+export function searchIdOf(post: EventPost): string {
+  return post.origin ? digest(seriesKey(post)) : seriesKey(post);
+}

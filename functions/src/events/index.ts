@@ -1,15 +1,43 @@
-import type { Area } from '../core/area';
+import { cancelledEvent, everyoneConcerned, takesAnswers } from '@/domain/events/event';
+import type { EventPost } from '@/domain/events/eventPost';
+import type { PostArea } from '../postBase/postArea';
 import { answerEvent } from './answerEvent';
+import { attendance } from './attendance';
 import { cancelEvent } from './cancelEvent';
-import { endSeries } from './endSeries';
-import { indexNextNamesake } from './importedSeries';
+import { changeEvent } from './changeEvent';
+import { followEventEdit } from './followEdit';
+import { indexNextNamesake, searchIdOf } from './importedSeries';
+import { notifyOfDeletedEvent, notifyOfRestoredEvent } from './notices';
 import { leaveHelp } from './openShifts';
-import { prolongSeries } from './prolongSeries';
+import { readWholeSeries } from './readDates';
 import { releasePlaces } from './releasePlaces';
-import { placeCards } from './seriesCards';
+import { followSeriesSave, limitNewSeries } from './saveSeries';
+import { placeCards, refreshSeriesCards } from './seriesCards';
 import { takeShift } from './takeShift';
 
-export const eventsArea: Area = {
-  endpoints: [answerEvent, cancelEvent, takeShift, endSeries, prolongSeries],
+export const eventsArea: PostArea<EventPost> = {
+  endpoints: [answerEvent, cancelEvent, takeShift],
   jobs: [releasePlaces, placeCards, indexNextNamesake, leaveHelp],
+  beforeSave: limitNewSeries,
+  async afterSave(post, context) {
+    followEventEdit(post, context);
+    await followSeriesSave(post, context);
+  },
+  afterHiding: (post, { tx }) => refreshSeriesCards(tx, post),
+  afterRestoring(post, { tx, now }) {
+    notifyOfRestoredEvent(tx, post, now);
+    refreshSeriesCards(tx, post);
+  },
+  afterDeletion(post, { tx, now }) {
+    notifyOfDeletedEvent(tx, post, now);
+    refreshSeriesCards(tx, post);
+  },
+  afterAuthorLeft(post, context) {
+    if (takesAnswers(post.event, context.now))
+      changeEvent(post, cancelledEvent(post.event), context);
+  },
+  dependents: () => [attendance()],
+  followerIds: ({ event }) => everyoneConcerned(event),
+  readSiblings: readWholeSeries,
+  searchId: searchIdOf,
 };

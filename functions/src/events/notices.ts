@@ -1,13 +1,12 @@
 import { isOver, isRescheduled, takesAnswers, type EventDetails } from '@/domain/events/event';
-import { isEvent, type EventPost } from '@/domain/events/eventPost';
+import type { EventPost } from '@/domain/events/eventPost';
 import type { Translated } from '@/domain/language';
 import type { Notice } from '@/domain/notifications/notification';
 import { promotedBetween } from '@/domain/participants';
-import type { Post } from '@/domain/posts/post';
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
-import type { ChangeContext } from '../postBase/lifecycle';
 import { aboutPost } from '../postBase/notices';
+import type { ChangeContext } from '../postBase/postArea';
 import { notifyOfChange } from './notifyOnce';
 
 const HEADLINES = {
@@ -72,8 +71,8 @@ function newsOf(before: EventDetails, after: EventDetails, now: number): News | 
 }
 
 /** The post will be gone on delivery, so this notice stands without it. */
-export function notifyOfDeletedEvent(tx: Transaction, post: Post, now: number): void {
-  if (!isEvent(post) || post.status === 'hidden' || !takesAnswers(post.event, now)) return;
+export function notifyOfDeletedEvent(tx: Transaction, post: EventPost, now: number): void {
+  if (post.status === 'hidden' || !takesAnswers(post.event, now)) return;
   // A group's event may be deleted by someone other than who wrote it.
   const actorId = post.authorGroupId ? null : post.authorUserId;
   const notice = { ...eventNotice(post, 'cancelled', actorId), link: '/events' };
@@ -81,7 +80,7 @@ export function notifyOfDeletedEvent(tx: Transaction, post: Post, now: number): 
 }
 
 /** Nobody hears of a hidden event, and hiding it withdrew what they had heard before. */
-export function notifyOfRestoredEvent(tx: Transaction, post: Post, now: number): void {
-  if (!isEvent(post) || !post.event.cancelled || isOver(post.event, now)) return;
+export function notifyOfRestoredEvent(tx: Transaction, post: EventPost, now: number): void {
+  if (!post.event.cancelled || isOver(post.event, now)) return;
   notifyOfChange(tx, post, eventNotice(post, 'cancelled', null));
 }

@@ -1,9 +1,9 @@
 import { HOUR } from '@/domain/durations';
 import { carriedOver, type Edit } from '@/domain/events/carryOver';
 import { isOver } from '@/domain/events/event';
+import type { EventPost } from '@/domain/events/eventPost';
 import { isSeriesDate, listing, type SeriesDate } from '@/domain/events/seriesDates';
 import type { PostInput } from '@/domain/posts/calls';
-import type { Post } from '@/domain/posts/post';
 import { SERIES_LIMITS, type RepeatInput } from '@/domain/series/calls';
 import { daysOfSeries } from '@/domain/series/series';
 import { movedToDay } from '@/domain/time/wallClock';
@@ -12,13 +12,13 @@ import { posts } from '../core/collections';
 import { consumeRateLimit } from '../core/rateLimit';
 import { discardPictures } from '../pictures/pictures';
 import { buildPost } from '../postBase/buildPost';
-import type { SaveContext } from '../postBase/lifecycle';
+import type { SaveContext } from '../postBase/postArea';
 import { followEventEdit } from './followEdit';
 import { readLaterDates } from './readDates';
 import { refreshSeriesCards } from './seriesCards';
 
 /** Writes the other dates that a save concerns. They commit with the post: all or none. */
-export async function followSeriesSave(post: Post, context: SaveContext): Promise<void> {
+export async function followSeriesSave(post: EventPost, context: SaveContext): Promise<void> {
   const { before, input } = context;
   if (!isSeriesDate(post)) return;
   if (!before && input.repeat) addLaterDates(post, input.repeat, context);
@@ -49,7 +49,7 @@ async function editLaterDates(edit: Edit, context: SaveContext): Promise<void> {
   const droppedUrls = new Set<string>();
   for (const before of later.filter(({ event }) => !isOver(event, now))) {
     const dateContext = { ...context, before, input: carriedOver(edit, before) };
-    const date = buildPost(dateContext);
+    const date = buildPost<EventPost>(dateContext);
     tx.set(posts().doc(date.id), date);
     followEventEdit(date, dateContext);
     before.imageUrls

@@ -1,17 +1,16 @@
-import { isImported, seriesKey } from '@/domain/events/eventPost';
+import { isImported, seriesKey, type EventPost } from '@/domain/events/eventPost';
 import { cardOf, helpCardOf, listing } from '@/domain/events/seriesDates';
-import type { Post } from '@/domain/posts/post';
 import { needsHelpUntil } from '@/domain/shifts/shift';
 import { posts } from '../core/collections';
 import { enqueue, scheduleOnce, type JobKind } from '../core/jobs';
 import { Transaction } from '../core/transaction';
 import { indexPost } from '../search/entries';
-import { importedSeriesOf, indexNextNamesake } from './importedSeries';
+import { importedSeriesOf, indexNextNamesake, searchIdOf } from './importedSeries';
 import { readDates } from './readDates';
 
 /**
- * Hands a series' cards, in the feed and under Help, on from date to date. All dates were created
- * at the same moment, so a card keeps its place in its list, and costs its reader one read.
+ * Picks the date that the feed shows of a series, and the one that Help shows, now and after each
+ * date. All dates share one `createdAt`, so the series keeps its position in those lists.
  */
 export const placeCards: JobKind<{ seriesId: string }> = {
   name: 'placeCards',
@@ -25,7 +24,7 @@ export const placeCards: JobKind<{ seriesId: string }> = {
         tx.update(posts().doc(date.id), flags);
       }
     }
-    if (card) indexPost(card, { tx });
+    if (card) indexPost(card, { tx }, searchIdOf(card));
     if (dates[0]) tx.touch(posts().doc(dates[0].id));
 
     for (const dueAt of [card?.event.endsAt, helpCard && needsHelpUntil(helpCard.event, now)]) {
@@ -36,7 +35,7 @@ export const placeCards: JobKind<{ seriesId: string }> = {
 };
 
 /** Lists and search show one date of a series. Call this when a change may make it another. */
-export function refreshSeriesCards(tx: Transaction, post: Post): void {
+export function refreshSeriesCards(tx: Transaction, post: EventPost): void {
   if (!tx.isFirst(`cards/${seriesKey(post)}`)) return;
   if (post.series) enqueue(tx, placeCards, { seriesId: post.series.id });
   if (isImported(post)) enqueue(tx, indexNextNamesake, importedSeriesOf(post));

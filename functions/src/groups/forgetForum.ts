@@ -1,4 +1,4 @@
-import { mayRead } from '@/domain/accounts/audiences';
+import { mayRead } from '@/domain/postBase/basePost';
 import { notifications, posts, users } from '../core/collections';
 import { pagedJob } from '../core/paging';
 

@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 import { audience } from '@/domain/accounts/audiences';
 import { ownGroupOf, type Group } from '@/domain/groups/group';
 import { roleIn } from '@/domain/groups/roles';
-import { authorGroupOf } from '@/domain/posts/post';
+import { authorGroupOf } from '@/domain/postBase/basePost';
 import { groups, posts, users } from '../core/collections';
 import { enqueue } from '../core/jobs';
 import { pagedJob } from '../core/paging';

@@ -1,21 +1,13 @@
 import { dequal } from 'dequal';
 import { FieldValue } from 'firebase-admin/firestore';
-import { audiencesOfPost } from '@/domain/accounts/audiences';
-import { IMPORTED_DAYS } from '@/domain/calendarImport/limits';
-import { CALENDAR_LIMITS } from '@/domain/calendars/calls';
-import { isImported } from '@/domain/events/eventPost';
 import type { Case } from '@/domain/moderation/case';
 import { evidenceOfPost } from '@/domain/moderation/report';
+import { audiencesOfPost } from '@/domain/postBase/basePost';
 import type { Post } from '@/domain/posts/post';
-import { dayOf } from '@/domain/time/days';
 import { notifications, posts } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';
 import { deleteSome } from '../core/paging';
-import { importedSeriesOf, readImportedSeries } from '../events/importedSeries';
-import { notifyOfRestoredEvent } from '../events/notices';
-import { readDates } from '../events/readDates';
-import { refreshSeriesCards } from '../events/seriesCards';
-import { closeIfDue } from '../polls/closing';
+import { areaOf } from '../posts/postAreas';
 import type { Change } from './cases';
 
 /** Hides or restores the post. Returns the status to which a hidden one will return. */
@@ -23,7 +15,7 @@ export async function setPostHidden(
   { targetId: postId, hiddenBy, statusBefore }: Case,
   change: Change,
 ): Promise<Case['statusBefore']> {
-  const { tx, now } = change;
+  const { tx } = change;
   // Also when the reported date has been deleted since.
   if (!hiddenBy) await restoreAlike(postId, change);
   const post = await tx.get(posts().doc(postId));
@@ -36,8 +28,6 @@ export async function setPostHidden(
     return whenShown;
   }
   setStatus(change, post, whenShown);
-  // A poll's time may have run out while it was hidden.
-  closeIfDue(tx, { ...post, status: whenShown }, now);
   return null;
 }
 
@@ -49,15 +39,21 @@ function setStatus(
 ): void {
   const audiences = audiencesOfPost({ ...post, status });
   tx.update(posts().doc(post.id), { status, audiences, hiddenWith });
-  if (status === 'hidden') enqueue(tx, withdrawNotifications, { postId: post.id });
-  else if (post.status === 'hidden') notifyOfRestoredEvent(tx, { ...post, audiences }, now);
-  refreshSeriesCards(tx, post);
+  const area = areaOf(post.type);
+  const changed = { ...post, status, audiences };
+  if (status === 'hidden') {
+    enqueue(tx, withdrawNotifications, { postId: post.id });
+    area.afterHiding?.(changed, { tx, actorId: null, now });
+  } else if (post.status === 'hidden') {
+    area.afterRestoring?.(changed, { tx, actorId: null, now });
+  }
 }
 
 /** Dates that say the same go along, or a moderator would hide a year one week at a time. */
 async function hideAlike(reported: Post, change: Change): Promise<void> {
   const evidence = evidenceOfPost(reported);
-  for (const date of await readKin(reported, change)) {
+  const context = { ...change, actorId: null };
+  for (const date of (await areaOf(reported.type).readSiblings?.(reported, context)) ?? []) {
     const isAlike = date.id !== reported.id && dequal(evidenceOfPost(date), evidence);
     if (isAlike && date.status !== 'hidden') setStatus(change, date, 'hidden', reported.id);
   }
@@ -66,15 +62,6 @@ async function hideAlike(reported: Post, change: Change): Promise<void> {
 async function restoreAlike(reportedId: string, change: Change): Promise<void> {
   const alike = await change.tx.query(posts().where('hiddenWith', '==', reportedId));
   alike.forEach((date) => setStatus(change, date.data(), 'published'));
-}
-
-async function readKin(post: Post, { tx, now }: Change): Promise<Post[]> {
-  if (post.series) return readDates(tx, post.series.id);
-  if (!isImported(post)) return [];
-  // A daily date, for as far as calendars look back and an import looks ahead.
-  const { pastDays } = CALENDAR_LIMITS;
-  const span = { since: dayOf(now, -pastDays), limit: pastDays + IMPORTED_DAYS };
-  return readImportedSeries(tx, importedSeriesOf(post), span);
 }
 
 /** Notifications quote a post's title, so they go when it is hidden. */

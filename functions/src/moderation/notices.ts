@@ -1,8 +1,8 @@
+import { decisions as texts } from '@/domain/i18n/texts/decisions';
 import type { Translated } from '@/domain/language';
 import { caseLink, type Case } from '@/domain/moderation/case';
 import { decisionLink, type Outcome } from '@/domain/moderation/decision';
 import type { Report } from '@/domain/moderation/report';
-import { RESTORED } from '@/domain/moderation/restored';
 import { announce } from '../notifications/announce';
 import type { Change } from './cases';
 import { decisions } from './collections';
@@ -50,7 +50,7 @@ export function notifyAuthor(
     underReview: UNDER_REVIEW,
     hidden: HIDDEN[targetType],
     upheld: UPHELD,
-    restored: RESTORED[targetType],
+    restored: texts.restored[targetType],
   };
   const notice = {
     headline: headlines[outcome],

@@ -4,6 +4,7 @@ import type { Byline } from '@/domain/byline';
 import { pictureOf } from '@/domain/chat/message';
 import type { ReportSubject } from '@/domain/moderation/calls';
 import { evidenceOfPost, type Evidence } from '@/domain/moderation/report';
+import { isAlert } from '@/domain/news/alert';
 import type { Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
 import { readByline } from '../core/bylines';
@@ -30,8 +31,7 @@ export async function findTarget(
   switch (subject.targetType) {
     case 'post': {
       const post = await readPostFor(tx, subject.targetId, context.user);
-      const isAlert = post.alert !== undefined;
-      return { author: post, place: post, evidence: evidenceOfPost(post), isAlert };
+      return { author: post, place: post, evidence: evidenceOfPost(post), isAlert: isAlert(post) };
     }
     case 'comment': {
       const comment = await tx.get(comments().doc(subject.targetId));

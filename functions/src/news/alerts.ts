@@ -1,20 +1,19 @@
 import { audience } from '@/domain/accounts/audiences';
 import type { Translated } from '@/domain/language';
-import { isInForce, saysTheSame } from '@/domain/news/alert';
+import { isAlert, isInForce, saysTheSame, type NewsPost } from '@/domain/news/alert';
 import { giveAllClearCall } from '@/domain/news/calls';
-import type { Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
 import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';
 import { transact, type Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
 import { readManagedPost } from '../postBase/access';
-import type { SaveContext } from '../postBase/lifecycle';
 import { aboutPost } from '../postBase/notices';
+import type { SaveContext } from '../postBase/postArea';
 import { alertHeadline, updateHeadline } from './headline';
 
 /** No preference and no block keeps it from anyone who lives there. */
-function notifyResidents(tx: Transaction, post: Post, headline: Translated): void {
+function notifyResidents(tx: Transaction, post: NewsPost, headline: Translated): void {
   const category = post.alert?.allClear ? 'allClear' : 'alert';
   const detail = post.authorGroup?.name ?? post.municipalityName;
   announce(
@@ -25,7 +24,7 @@ function notifyResidents(tx: Transaction, post: Post, headline: Translated): voi
 }
 
 /** Announces a new alert, and each change to what it says for as long as it is in force. */
-export function raiseAlert(post: Post, { tx, before, now }: SaveContext): void {
+export function raiseAlert(post: NewsPost, { tx, before, now }: SaveContext<NewsPost>): void {
   if (!post.alert || !isInForce(post.alert, now)) return;
   if (!before?.alert) notifyResidents(tx, post, alertHeadline(post));
   else if (!saysTheSame(before, post)) notifyResidents(tx, post, updateHeadline(post));
@@ -34,7 +33,7 @@ export function raiseAlert(post: Post, { tx, before, now }: SaveContext): void {
 export const giveAllClear = residentCall(giveAllClearCall, ({ postId }, { user, now }) =>
   transact(async (tx) => {
     const post = await readManagedPost(tx, postId, user);
-    refuseUnless(post.alert, 'invalidInput');
+    refuseUnless(isAlert(post), 'invalidInput');
     if (post.alert.allClear) return;
     const alert = { ...post.alert, allClear: true, endsAt: now };
     tx.update(posts().doc(postId), { alert });

@@ -1,6 +1,6 @@
 import { inEveryLanguage, type Translated } from '@/domain/language';
-import { wordingIn } from '@/domain/news/alert';
-import type { Post } from '@/domain/posts/post';
+import type { NewsPost } from '@/domain/news/alert';
+import { wordingIn } from '@/domain/posts/definitions';
 
 const ALERT = { en: 'Alert:', de: 'Warnung:', fr: 'Alerte\u00a0:', it: 'Allerta:' };
 const UPDATE = {
@@ -17,14 +17,14 @@ const ALL_CLEAR = {
 };
 
 /** An alert's title, behind the word for where it stands. */
-export function alertHeadline(post: Post): Translated {
+export function alertHeadline(post: NewsPost): Translated {
   return titleBehind(post.alert?.allClear ? ALL_CLEAR : ALERT, post);
 }
 
-export function updateHeadline(post: Post): Translated {
+export function updateHeadline(post: NewsPost): Translated {
   return titleBehind(UPDATE, post);
 }
 
-function titleBehind(lead: Translated, post: Post): Translated {
+function titleBehind(lead: Translated, post: NewsPost): Translated {
   return inEveryLanguage((language) => `${lead[language]} ${wordingIn(language, post).title}`);
 }

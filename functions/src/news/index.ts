@@ -1,4 +1,9 @@
-import type { Area } from '../core/area';
-import { giveAllClear } from './alerts';
+import { isAlert, type NewsPost } from '@/domain/news/alert';
+import type { PostArea } from '../postBase/postArea';
+import { giveAllClear, raiseAlert } from './alerts';
 
-export const newsArea: Area = { endpoints: [giveAllClear], jobs: [] };
+export const newsArea: PostArea<NewsPost> = {
+  endpoints: [giveAllClear],
+  afterSave: raiseAlert,
+  announcesItself: isAlert,
+};

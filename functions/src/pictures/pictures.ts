@@ -1,11 +1,11 @@
 import { SECOND, withDeadline } from '@/domain/durations';
 import { refuseUnless } from '@/domain/refusal';
 import type { ResidentContext } from '../core/callable';
-import { collection, groups, posts } from '../core/collections';
+import { collection } from '../core/collections';
 import { enqueue, type JobKind, type StepContext } from '../core/jobs';
 import { digest } from '../core/secrets';
 import type { Transaction } from '../core/transaction';
-import { openReportsShowing } from '../moderation/collections';
+import { isInUse } from './usages';
 
 const REMOVAL_DEADLINE = 20 * SECOND;
 
@@ -48,19 +48,9 @@ export const removePictures: JobKind<{ urls: string[] }> = {
   async step({ urls }, context) {
     await Promise.all(
       urls.map(async (url) => {
-        if (!(await isShown(url))) await removeFromStore(url, context);
+        if (!(await isInUse(url))) await removeFromStore(url, context);
       }),
     );
     return null;
   },
 };
-
-async function isShown(url: string): Promise<boolean> {
-  const places = [
-    posts().where('imageUrls', 'array-contains', url),
-    groups().where('portraitImageUrl', '==', url),
-    openReportsShowing(url),
-  ];
-  const found = await Promise.all(places.map((query) => query.limit(1).get()));
-  return found.some(({ empty }) => !empty);
-}

@@ -11,8 +11,12 @@ export const castVote = residentCall(castVoteCall, async ({ postId, optionId }, 
   const voteRef = votes.of(user.id).doc(postId);
   const wasOpen = await transact(async (tx) => {
     const [post, earlier] = await Promise.all([readOpenPost(tx, postId, user), tx.get(voteRef)]);
+    refuseUnless(post.type === 'poll', 'invalidInput');
     const { poll } = post;
-    refuseUnless(poll && poll.options.some(({ id }) => id === optionId), 'invalidInput');
+    refuseUnless(
+      poll.options.some(({ id }) => id === optionId),
+      'invalidInput',
+    );
     if (!isOpen(poll, now)) {
       closeIfDue(tx, post, now);
       return false;

@@ -1,6 +1,7 @@
-import { mayRead, sharesAudience } from '@/domain/accounts/audiences';
+import { sharesAudience } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
-import { mayManage, type Post } from '@/domain/posts/post';
+import { mayManage, mayRead } from '@/domain/postBase/basePost';
+import type { Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
 import { posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';

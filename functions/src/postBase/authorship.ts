@@ -1,6 +1,7 @@
 import type { Byline } from '@/domain/byline';
 import { isFrozen, type Group } from '@/domain/groups/group';
-import { authorGroupOf, type Post } from '@/domain/posts/post';
+import { authorGroupOf } from '@/domain/postBase/basePost';
+import type { Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
 import type { Region } from '@/domain/regions';
 import { readByline } from '../core/bylines';

@@ -1,20 +1,27 @@
-import { audiencesOfPost } from '@/domain/accounts/audiences';
-import { isUnderHelp } from '@/domain/events/eventPost';
+import { audiencesOfPost, type BasePost } from '@/domain/postBase/basePost';
 import { addressingOf, suitsWebsite } from '@/domain/posts/addressing';
-import { detailsOf } from '@/domain/posts/details';
-import { SECTION_OF, type Post } from '@/domain/posts/post';
+import { definitionOf, sectionOf } from '@/domain/posts/definitions';
+import type { Post } from '@/domain/posts/post';
 import { municipalityName } from '@/domain/regions';
-import type { SaveContext } from './lifecycle';
+import type { SaveContext } from './postArea';
 
 /** The post as it will be stored. An edit changes only what its author can type. */
-export function buildPost({ input, before, author, region, user, now }: SaveContext): Post {
-  const section = SECTION_OF[input.type];
+export function buildPost<P extends Post>({
+  input,
+  before,
+  author,
+  region,
+  user,
+  now,
+}: SaveContext<P>): P {
+  const section = sectionOf(input.type);
   const lasting = before ?? {
     ...author,
     id: input.id,
     section,
     type: input.type,
     inFeed: section === 'feed',
+    inHelp: section === 'help',
     agendaOnly: false,
     status: 'published' as const,
     commentCount: 0,
@@ -23,12 +30,9 @@ export function buildPost({ input, before, author, region, user, now }: SaveCont
     createdAt: now,
   };
   const addressing = addressingOf(input, before, { user, region });
-  const details = detailsOf(input, before, now);
-  return {
+  const post: BasePost = {
     ...lasting,
     ...addressing,
-    ...details,
-    inHelp: details.event ? isUnderHelp(details.event, before, now) : section === 'help',
     audiences: audiencesOfPost({ ...addressing, status: lasting.status }),
     municipalityName: municipalityName(region, addressing.municipalityId),
     onWebsite: suitsWebsite(addressing) && (input.onWebsite ?? before?.onWebsite ?? false),
@@ -37,4 +41,5 @@ export function buildPost({ input, before, author, region, user, now }: SaveCont
     imageUrls: input.imageUrls ?? before?.imageUrls ?? [],
     updatedAt: now,
   };
+  return { ...post, ...definitionOf(input.type).revise(input, before, now) } as P;
 }

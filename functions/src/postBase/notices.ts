@@ -1,5 +1,6 @@
 import type { Notice } from '@/domain/notifications/notification';
-import { postLink, type Post } from '@/domain/posts/post';
+import { postLink } from '@/domain/postBase/basePost';
+import type { Post } from '@/domain/posts/post';
 
 export function aboutPost(post: Post): Pick<Notice, 'detail' | 'link' | 'postId'> {
   return { detail: post.title, link: postLink(post.id), postId: post.id };

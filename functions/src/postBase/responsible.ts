@@ -1,4 +1,5 @@
-import { mayManage, type Post } from '@/domain/posts/post';
+import { mayManage } from '@/domain/postBase/basePost';
+import type { Post } from '@/domain/posts/post';
 import { groups, users } from '../core/collections';
 import { idsBySeniority } from '../core/memberships';
 import type { Transaction } from '../core/transaction';

@@ -1,13 +1,11 @@
-import { audience, isGroupAudience } from '@/domain/accounts/audiences';
+import { audience, isForGroups, isGroupAudience } from '@/domain/accounts/audiences';
 import { atPlace } from '@/domain/i18n/french';
-import { isForGroups } from '@/domain/posts/addressing';
 import type { Post } from '@/domain/posts/post';
 import { announce } from '../notifications/announce';
-import type { SaveContext } from '../postBase/lifecycle';
 import { aboutPost } from '../postBase/notices';
+import type { SaveContext } from '../postBase/postArea';
 
 export function announcePost(post: Post, context: SaveContext): void {
-  if (post.alert || context.before) return;
   notifyMembers(post, context);
   if (post.inFeed && !isForGroups(post.visibility)) notifyMunicipality(post, context);
 }

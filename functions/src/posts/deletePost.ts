@@ -1,17 +1,15 @@
 import { deletePostCall } from '@/domain/posts/calls';
 import type { Post } from '@/domain/posts/post';
 import { residentCall } from '../core/callable';
-import { comments, notifications, posts, votes } from '../core/collections';
+import { comments, notifications, posts } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';
 import { deleteSome } from '../core/paging';
 import { deleteForGood } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
-import { attendance } from '../events/attendance';
-import { notifyOfDeletedEvent } from '../events/notices';
-import { refreshSeriesCards } from '../events/seriesCards';
 import { discardPictures } from '../pictures/pictures';
 import { readManagedPost } from '../postBase/access';
 import { searchEntries } from '../search/entries';
+import { ALL_POST_AREAS, areaOf } from './postAreas';
 
 export const deletePost = residentCall(
   deletePostCall,
@@ -23,8 +21,7 @@ export const deletePost = residentCall(
 export function removePost(tx: Transaction, post: Post, now: number): void {
   deleteForGood(tx, posts().doc(post.id), now);
   discardPictures(tx, post.imageUrls);
-  notifyOfDeletedEvent(tx, post, now);
-  refreshSeriesCards(tx, post);
+  areaOf(post.type).afterDeletion?.(post, { tx, actorId: null, now });
   enqueue(tx, clearUpAfterPost, { postId: post.id });
 }
 
@@ -34,9 +31,8 @@ export const clearUpAfterPost: JobKind<{ postId: string }> = {
     const dependents = [
       comments(),
       searchEntries(),
-      attendance(),
-      votes.all(),
       notifications.all(),
+      ...ALL_POST_AREAS.flatMap((area) => area.dependents?.() ?? []),
     ];
     const queries = dependents.map((query) => query.where('postId', '==', postId));
     return (await deleteSome(tx, queries)) ? { postId } : null;

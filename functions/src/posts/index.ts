@@ -1,10 +1,17 @@
 import type { Area } from '../core/area';
 import { clearUpAfterPost, deletePost } from './deletePost';
 import { markPost } from './markPost';
+import { ALL_POST_AREAS } from './postAreas';
 import { savePost } from './savePost';
 import { thankPost } from './thankPost';
 
 export const postsArea: Area = {
-  endpoints: [savePost, markPost, deletePost, thankPost],
-  jobs: [clearUpAfterPost],
+  endpoints: [
+    savePost,
+    markPost,
+    deletePost,
+    thankPost,
+    ...ALL_POST_AREAS.flatMap(({ endpoints = [] }) => endpoints),
+  ],
+  jobs: [clearUpAfterPost, ...ALL_POST_AREAS.flatMap(({ jobs = [] }) => jobs)],
 };

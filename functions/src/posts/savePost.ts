@@ -1,21 +1,25 @@
 import { dequal } from 'dequal';
-import { POST_LIMITS, savePostCall } from '@/domain/posts/calls';
-import { mayManage } from '@/domain/posts/post';
+import { mayManage } from '@/domain/postBase/basePost';
+import { POST_LIMITS } from '@/domain/postBase/input';
+import { savePostCall } from '@/domain/posts/calls';
+import type { Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
 import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';
 import { readForSend } from '../core/sends';
 import { transact } from '../core/transaction';
-import { limitNewSeries } from '../events/saveSeries';
 import { swapPictures } from '../pictures/pictures';
 import { readAuthorship } from '../postBase/authorship';
 import { buildPost } from '../postBase/buildPost';
-import { applyConsequences } from './consequences';
+import type { SaveContext } from '../postBase/postArea';
+import { indexPost } from '../search/entries';
+import { announcePost } from './announcePost';
+import { areaOf } from './postAreas';
 
 export const savePost = residentCall(
   savePostCall,
   async (input, context) => {
-    await limitNewSeries(input, context);
+    await areaOf(input.type).beforeSave?.(input, context);
     await transact(async (tx) => {
       const ref = posts().doc(input.id);
       const { before, isRepeat, sendIds } = await readForSend(tx, ref, input.sendId);
@@ -30,8 +34,15 @@ export const savePost = residentCall(
         return tx.update(ref, { sendIds });
       swapPictures(tx, { before: before?.imageUrls ?? [], after: post.imageUrls }, context);
       tx.set(ref, { ...post, sendIds });
-      await applyConsequences(post, saveContext);
+      await afterSave(post, saveContext);
     });
   },
   { hourlyLimit: POST_LIMITS.hourly },
 );
+
+async function afterSave(post: Post, context: SaveContext): Promise<void> {
+  const area = areaOf(post.type);
+  if (!context.before && !area.announcesItself?.(post)) announcePost(post, context);
+  indexPost(post, context, area.searchId?.(post));
+  await area.afterSave?.(post, context);
+}

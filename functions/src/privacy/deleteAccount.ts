@@ -21,8 +21,8 @@ export function closeAccount(
       tx.query(numberOf(userId)),
     ]);
     if (!profile) return;
-    const husk = { id: userId, phoneVerified: false, audiences: [], groups: {}, deletedAt: now };
-    tx.set(users().doc(userId) as DocumentReference, husk);
+    const closed = { id: userId, phoneVerified: false, audiences: [], groups: {}, deletedAt: now };
+    tx.set(users().doc(userId) as DocumentReference, closed);
     tx.delete(profiles().doc(userId));
     for (const number of numbers) {
       tx.delete(number.ref);

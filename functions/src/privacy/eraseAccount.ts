@@ -9,8 +9,7 @@ import { reports } from '../moderation/collections';
 import { restampBylines } from '../people/restampBylines';
 import { eraseCases } from './eraseCases';
 import { erasePictures } from './erasePictures';
-import { eraseVotes } from './eraseVotes';
-import { eraseComments, erasePosts } from './eraseWritings';
+import { eraseComments, erasePosts, eraseResponses } from './eraseWritings';
 import { PERSONAL_DATA } from './personalData';
 import type { Erasure, Stage } from './stage';
 
@@ -75,7 +74,7 @@ const STAGES = [
   withdrawNotices,
   withdrawThanksAndReports,
   deleteIdentity,
-  eraseVotes,
+  eraseResponses,
   erasePictures,
 ];
 

@@ -1,7 +1,10 @@
+import { FORMER_MEMBER } from '@/domain/byline';
+import type { Post } from '@/domain/posts/post';
 import { removeComment } from '../comments/deleteComment';
 import { comments, posts } from '../core/collections';
+import { Transaction } from '../core/transaction';
 import { removePost } from '../posts/deletePost';
-import { leavePost } from './leavePost';
+import { ALL_POST_AREAS, areaOf } from '../posts/postAreas';
 import type { Stage } from './stage';
 
 /** Each takes several writes. */
@@ -14,6 +17,18 @@ export const erasePosts: Stage = async ({ userId, withPostsAndComments }, { tx, 
   const giveUp = withPostsAndComments ? removePost : leavePost;
   found.forEach((post) => giveUp(tx, post.data(), now));
   return found.length > 0;
+};
+
+function leavePost(tx: Transaction, post: Post, now: number): void {
+  tx.update(posts().doc(post.id), FORMER_MEMBER);
+  areaOf(post.type).afterAuthorLeft?.(post, { tx, actorId: null, now });
+}
+
+export const eraseResponses: Stage = async ({ userId }, context) => {
+  const haveMore = await Promise.all(
+    ALL_POST_AREAS.map((area) => area.eraseResponses?.(userId, context)),
+  );
+  return haveMore.includes(true);
 };
 
 export const eraseComments: Stage = async ({ userId, withPostsAndComments }, { tx, now }) => {

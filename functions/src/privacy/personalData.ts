@@ -2,7 +2,7 @@
 import { FieldPath, getFirestore, type DocumentData, type Query } from 'firebase-admin/firestore';
 import { audience } from '@/domain/accounts/audiences';
 import { feedKeysOfUser } from '../calendars/feedKeys';
-import { shiftsIn, shownOfPost } from './shownOfPost';
+import { exportedPost, shiftsIn } from './exportedPost';
 
 interface PersonalData {
   collection: string;
@@ -59,7 +59,7 @@ export const PERSONAL_DATA: Record<string, PersonalData> = {
   }),
   blocks: underUser('blocks'),
   votes: underUser('votes', STAYS),
-  posts: byField('posts', 'authorUserId', { ...STAYS, shown: shownOfPost }),
+  posts: byField('posts', 'authorUserId', { ...STAYS, shown: exportedPost }),
   comments: byField('comments', 'authorUserId', STAYS),
   pictures: byField('pictures', 'ownerId', STAYS),
   thanks: listedIn('posts', 'thankerIds', only('id')),

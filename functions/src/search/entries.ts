@@ -1,13 +1,12 @@
 import { audience, audiencesWhenShown } from '@/domain/accounts/audiences';
-import { seriesKey } from '@/domain/events/eventPost';
+import { definitionOf } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
 import { wordPrefixes } from '@/domain/words';
 import { collection } from '../core/collections';
-import { digest } from '../core/secrets';
 import type { Transaction } from '../core/transaction';
 
 /**
- * `searchEntries/{topic}:{audience}`. Firestore allows one array filter a query, which the words
+ * `searchEntries/{searchId}:{audience}`. Firestore allows one array filter a query, which the words
  * take, so each audience has an entry of its own. They lie outside the post to keep cards small.
  */
 interface SearchEntry {
@@ -25,8 +24,8 @@ export const searchEntries = collection<SearchEntry>('searchEntries');
  */
 export const MAX_PREFIXES = 20_000;
 
-export function searchableText({ title, body, event, alert }: Post): string {
-  return [title, event?.place, alert?.translation?.title, body, alert?.translation?.body].join(' ');
+export function searchableText(post: Post): string {
+  return [post.title, ...definitionOf(post.type).texts(post), post.body].join(' ');
 }
 
 /** Search covers the whole region, whatever is selected under My region. */
@@ -36,15 +35,14 @@ function searchAudiences(post: Post | undefined): string[] {
     : [];
 }
 
-/** A series is found once, as the date indexed last. An imported one's key holds a title, hence the digest. */
-function topicOf(post: Post): string {
-  return post.origin ? digest(seriesKey(post)) : seriesKey(post);
-}
-
-export function indexPost(post: Post, { tx, before }: { tx: Transaction; before?: Post }): void {
-  const topic = topicOf(post);
-  if (!tx.isFirst(`search/${topic}`)) return;
-  const refOf = (key: string) => searchEntries().doc(`${topic}:${key}`);
+/** Of the posts that share a `searchId`, the one indexed last is found. */
+export function indexPost(
+  post: Post,
+  { tx, before }: { tx: Transaction; before?: Post },
+  searchId = post.id,
+): void {
+  if (!tx.isFirst(`search/${searchId}`)) return;
+  const refOf = (key: string) => searchEntries().doc(`${searchId}:${key}`);
   const current = searchAudiences(post);
   const entry = {
     postId: post.id,

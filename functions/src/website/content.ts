@@ -2,6 +2,7 @@ import type { Query } from 'firebase-admin/firestore';
 import { audience } from '@/domain/accounts/audiences';
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
 import type { Group } from '@/domain/groups/group';
+import { definitionOf } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
 import { WEBSITE_LIMITS } from '@/domain/website/calls';
@@ -21,13 +22,9 @@ function markedBy(groupId: string): Query<Post> {
     .where('onWebsite', '==', true);
 }
 
-function isDealtWith({ section, status, market }: Post): boolean {
-  return market?.state === 'sold' || (section === 'help' && status === 'closed');
-}
-
 async function readShown(query: Query<Post>): Promise<Post[]> {
   const { docs } = await query.get();
-  return docs.map((doc) => doc.data()).filter((post) => !isDealtWith(post));
+  return docs.map((doc) => doc.data()).filter((post) => !definitionOf(post.type).isSettled?.(post));
 }
 
 export function readNews(groupId: string): Promise<Post[]> {

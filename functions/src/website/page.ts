@@ -1,8 +1,7 @@
 import Mustache from 'mustache';
-
+import { isEvent } from '@/domain/events/eventPost';
 import type { Language } from '@/domain/language';
 import { WEBSITE_LIMITS } from '@/domain/website/calls';
-
 import type { FeedFile } from '../calendars/secretFeed';
 import { readEvents, readGroup, readNews } from './content';
 import { dateText, eventText, newsText, WORDS } from './words';
@@ -59,7 +58,7 @@ export function pageIn(language: Language): FeedFile {
         {
           heading: WORDS.news[language],
           entries: news
-            .filter((post) => !post.event)
+            .filter((post) => !isEvent(post))
             .map((post) => ({
               ...newsText(post, language),
               facts: dateText(post.createdAt, language),

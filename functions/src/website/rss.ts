@@ -1,8 +1,7 @@
 import Mustache from 'mustache';
-
+import { isEvent } from '@/domain/events/eventPost';
 import type { Language } from '@/domain/language';
 import type { Post } from '@/domain/posts/post';
-
 import type { FeedFile } from '../calendars/secretFeed';
 import { readGroup, readNews } from './content';
 import { eventText, newsText } from './words';
@@ -28,7 +27,7 @@ const RSS = `<?xml version="1.0" encoding="utf-8"?>
 /** Readers take a description for HTML, so it is escaped here as that, and by the template as XML. */
 function htmlOf(post: Post, language: Language): string {
   const { body } = newsText(post, language);
-  const text = post.event ? `${eventText(post.event, language)}\n${body}` : body;
+  const text = isEvent(post) ? `${eventText(post.event, language)}\n${body}` : body;
   return Mustache.escape(text.trim()).replaceAll('\n', '<br>');
 }
 

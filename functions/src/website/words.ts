@@ -2,7 +2,9 @@ import { TIME_ZONE } from '@/domain/deployment';
 import { dotted } from '@/domain/dotted';
 import type { EventDetails } from '@/domain/events/event';
 import type { Language, Translated } from '@/domain/language';
-import { wordingIn, type Wording } from '@/domain/news/alert';
+import { isAlert } from '@/domain/news/alert';
+import type { Wording } from '@/domain/postBase/basePost';
+import { wordingIn } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
 import { lastMomentOf } from '@/domain/time/days';
 import { alertHeadline } from '../news/headline';
@@ -46,5 +48,8 @@ export function eventText(event: EventDetails, language: Language): string {
 /** A website has no pin to take off, so an alert's title says when it has been called off. */
 export function newsText(post: Post, language: Language): Wording {
   const { title, body } = wordingIn(language, post);
-  return { title: post.alert?.allClear ? alertHeadline(post)[language] : title, body };
+  return {
+    title: isAlert(post) && post.alert.allClear ? alertHeadline(post)[language] : title,
+    body,
+  };
 }

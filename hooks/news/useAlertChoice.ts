@@ -1,9 +1,12 @@
 import { useRef } from 'react';
-import { homeOfAuthor, isForGroups } from '@/domain/posts/addressing';
+import { useWatch } from 'react-hook-form';
+import { isForGroups } from '@/domain/accounts/audiences';
+import { mayInGroup } from '@/domain/groups/roles';
+import { isAlertForm } from '@/domain/news/form';
+import { homeOfAuthor } from '@/domain/posts/addressing';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useField } from '@/hooks/forms/useField';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
-import { groupOptions } from './groupOptions';
 
 interface AlertChoice {
   isOffered: boolean;
@@ -14,18 +17,21 @@ interface AlertChoice {
 /** An alert is news by an official group for its municipality. In a hurry, one tap sets all that. */
 export function useAlertChoice({ control }: ComposerPart): AlertChoice {
   const { user } = useAccount();
+  const isOn = useIsAlert({ control });
+  const type = useField(control, 'type');
   const alert = useField(control, 'alert.isOn');
   const author = useField(control, 'authorGroupId');
   const target = useField(control, 'municipalityId');
   const visibility = useField(control, 'visibility');
   const undo = useRef<() => void>(null);
-  const groupIds = groupOptions(user, 'postAsGroup').map(({ value }) => value);
+  const groupIds = Object.keys(user.groups).filter((id) => mayInGroup(user, id, 'postAsGroup'));
   const senderId = [author.value, ...groupIds].find((id) => id && user.groups[id]?.officialFor);
 
-  function setOn(isOn: boolean): void {
-    if (isOn === alert.value) return;
-    alert.onChange(isOn);
-    if (!isOn || !senderId) return undo.current?.();
+  function setOn(isWanted: boolean): void {
+    if (isWanted) type.onChange('news');
+    if (isWanted === alert.value) return;
+    alert.onChange(isWanted);
+    if (!isWanted || !senderId) return undo.current?.();
     undo.current = () => {
       author.onChange(author.value);
       target.onChange(target.value);
@@ -35,5 +41,10 @@ export function useAlertChoice({ control }: ComposerPart): AlertChoice {
     target.onChange(homeOfAuthor(user, senderId));
     if (isForGroups(visibility.value)) visibility.onChange('municipality');
   }
-  return { isOffered: !!senderId, isOn: alert.value, setOn };
+  return { isOffered: !!senderId, isOn, setOn };
+}
+
+export function useIsAlert({ control }: ComposerPart): boolean {
+  const [type, alert] = useWatch({ control, name: ['type', 'alert'] });
+  return isAlertForm({ type, alert });
 }

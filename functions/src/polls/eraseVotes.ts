@@ -1,18 +1,20 @@
 import { isOpen, withVoteMoved } from '@/domain/polls/poll';
 import { posts, votes } from '../core/collections';
+import type { StepContext } from '../core/jobs';
 import { STEP_SIZE } from '../core/paging';
-import type { Stage } from './stage';
 
 /** An open poll loses the vote, or its voter could sign up afresh and vote a second time. */
-export const eraseVotes: Stage = async ({ userId }, { tx, now }) => {
+export async function eraseVotes(userId: string, { tx, now }: StepContext): Promise<boolean> {
   const cast = await tx.query(votes.of(userId).limit(STEP_SIZE));
   const subjects = await tx.getAll(cast.map(({ id }) => posts().doc(id)));
   for (const [index, vote] of cast.entries()) {
-    const poll = subjects[index]?.poll;
-    if (poll && isOpen(poll, now)) {
-      tx.update(posts().doc(vote.id), { poll: withVoteMoved(poll, vote.data().optionId, null) });
+    const post = subjects[index];
+    if (post?.type === 'poll' && isOpen(post.poll, now)) {
+      tx.update(posts().doc(vote.id), {
+        poll: withVoteMoved(post.poll, vote.data().optionId, null),
+      });
     }
     tx.delete(vote.ref);
   }
   return cast.length === STEP_SIZE;
-};
+}

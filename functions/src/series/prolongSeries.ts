@@ -1,17 +1,19 @@
+import type { EventPost } from '@/domain/events/eventPost';
 import { furtherSlots, type Slot } from '@/domain/events/prolong';
 import { isSeriesDate, listing, type SeriesDate } from '@/domain/events/seriesDates';
 import type { PostInput } from '@/domain/posts/calls';
+import { commonFields } from '@/domain/posts/form';
 import { refuseUnless } from '@/domain/refusal';
 import { prolongSeriesCall, SERIES_LIMITS } from '@/domain/series/calls';
 import { shiftInputOf } from '@/domain/shifts/revise';
 import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';
 import { transact } from '../core/transaction';
+import { readDates } from '../events/readDates';
+import { refreshSeriesCards } from '../events/seriesCards';
 import { readManagedPost } from '../postBase/access';
 import { readAuthorship } from '../postBase/authorship';
 import { buildPost } from '../postBase/buildPost';
-import { readDates } from './readDates';
-import { refreshSeriesCards } from './seriesCards';
 
 export const prolongSeries = residentCall(
   prolongSeriesCall,
@@ -29,7 +31,7 @@ export const prolongSeries = residentCall(
       for (const slot of slots) {
         const input = copyOf(model, slot);
         tx.set(posts().doc(input.id), {
-          ...buildPost({ ...context, ...authorship, tx, input, before: undefined }),
+          ...buildPost<EventPost>({ ...context, ...authorship, tx, input, before: undefined }),
           ...listing(false),
           inHelp: false,
           series: { ...model.series, position: slot.position },
@@ -48,20 +50,11 @@ export const prolongSeries = residentCall(
 
 /** What was typed for the model, without the answers, comments and thanks that it has had. */
 function copyOf(model: SeriesDate, { startsAt, endsAt, allDay }: Slot): PostInput {
-  const { type, title, body, imageUrls } = model;
-  const { authorGroupId, visibility, municipalityId, groupIds, onWebsite } = model;
   const { place, maxParticipants, shifts } = model.event;
   return {
     id: posts().doc().id,
-    type,
-    title,
-    body,
-    imageUrls,
-    authorGroupId,
-    visibility,
-    municipalityId,
-    groupIds,
-    onWebsite,
+    ...commonFields(model),
+    imageUrls: model.imageUrls,
     event: { startsAt, endsAt, allDay, place, maxParticipants, shifts: shifts.map(shiftInputOf) },
   };
 }

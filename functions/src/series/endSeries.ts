@@ -4,10 +4,10 @@ import { refuseUnless } from '@/domain/refusal';
 import { endSeriesCall } from '@/domain/series/calls';
 import { residentCall } from '../core/callable';
 import { transact } from '../core/transaction';
+import { changeEvent } from '../events/changeEvent';
+import { readLaterDates } from '../events/readDates';
 import { readManagedPost } from '../postBase/access';
 import { removePost } from '../posts/deletePost';
-import { changeEvent } from './changeEvent';
-import { readLaterDates } from './readDates';
 
 export const endSeries = residentCall(
   endSeriesCall,

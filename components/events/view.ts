@@ -1,0 +1,19 @@
+import type { PostView } from '@/components/postBase/postView';
+import type { EventPost } from '@/domain/events/eventPost';
+import { useEventMenu } from '@/hooks/events/useEventMenu';
+import { i18n } from '@/lib/i18n';
+import { formatMoment } from '@/lib/i18n/dates';
+import { EventFields } from './EventFields';
+import { EventGlance } from './EventGlance';
+import { EventPanel } from './EventPanel';
+
+export const eventView: PostView<EventPost> = {
+  look: { icon: 'calendar-outline', tone: 'warm' },
+  name: () => i18n.t('events.type.name'),
+  exampleTitle: () => i18n.t('events.type.exampleTitle'),
+  Fields: EventFields,
+  Card: EventGlance,
+  Page: EventPanel,
+  summary: ({ event }) => formatMoment(event.startsAt, 'date'),
+  useMenu: useEventMenu,
+};

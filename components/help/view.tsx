@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import type { PostView } from '@/components/postBase/postView';
+import type { HelpPost } from '@/domain/help/definition';
+import { mayManage } from '@/domain/postBase/basePost';
+import { useAccount } from '@/hooks/account/useAccount';
+import { i18n } from '@/lib/i18n';
+import { Settled } from './Settled';
+
+export const helpSeekView: PostView<HelpPost> = {
+  look: { icon: 'help-buoy-outline', tone: 'pink' },
+  name: () => i18n.t('help.seek.name'),
+  exampleTitle: () => i18n.t('help.seek.exampleTitle'),
+  Card: Settled,
+  Page: HelpPage,
+};
+
+export const helpOfferView: PostView<HelpPost> = {
+  ...helpSeekView,
+  look: { icon: 'heart-outline', tone: 'success' },
+  name: () => i18n.t('help.offer.name'),
+  exampleTitle: () => i18n.t('help.offer.exampleTitle'),
+};
+
+function HelpPage({ post }: { post: HelpPost }): ReactElement {
+  return <Settled post={post} changeable={mayManage(useAccount().user, post)} />;
+}

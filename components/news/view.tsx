@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import type { PostView } from '@/components/postBase/postView';
+import type { NewsPost } from '@/domain/news/alert';
+import { mayManage } from '@/domain/postBase/basePost';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useAlertMenu } from '@/hooks/news/useAllClear';
+import { i18n } from '@/lib/i18n';
+import { AlertFields } from './AlertFields';
+import { AlertStatus } from './AlertStatus';
+import { AllClearButton } from './AllClearButton';
+import { OtherWording } from './OtherWording';
+
+export const newsView: PostView<NewsPost> = {
+  look: { icon: 'megaphone-outline', tone: 'info' },
+  name: () => i18n.t('news.type.name'),
+  exampleTitle: () => i18n.t('news.type.exampleTitle'),
+  Fields: AlertFields,
+  Status: ({ post }) => (post.alert ? <AlertStatus alert={post.alert} /> : null),
+  Page: NewsPage,
+  heading: ({ alert }) => alert && i18n.t('official.alert'),
+  useMenu: useAlertMenu,
+};
+
+function NewsPage({ post }: { post: NewsPost }): ReactElement {
+  const { user } = useAccount();
+  return (
+    <>
+      <OtherWording post={post} />
+      {post.alert?.allClear === false && mayManage(user, post) && <AllClearButton post={post} />}
+    </>
+  );
+}

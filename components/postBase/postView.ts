@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import type { Look, MenuAction, PostMenu } from '@/constants/ui';
+import type { BasePost } from '@/domain/postBase/basePost';
+import type { ComposerPart } from '@/hooks/posts/useComposer';
+
+/** How a type of post is written and shown. */
+export interface PostView<P extends BasePost> {
+  look: Look;
+  name(): string;
+  /** What the composer suggests as a title. */
+  exampleTitle(): string;
+  titleLabel?(): string;
+  /** In the composer, between title and body. */
+  LeadFields?(props: ComposerPart): ReactElement | null;
+  /** In the composer, below the body. */
+  Fields?(props: ComposerPart): ReactElement | null;
+  /** Above the title, on the card and on the page. */
+  Status?(props: { post: P }): ReactElement | null;
+  Card?(props: { post: P }): ReactElement | null;
+  Page?(props: { post: P }): ReactElement | null;
+  /** The heading of its page, where that is not the type's name. */
+  heading?(post: P): string | undefined;
+  /** What a search result shows in place of the day it was posted. */
+  summary?(post: P): string;
+  /** The menu for someone who manages the post, where that is more than Edit and Delete. */
+  useMenu?(post: P, base: PostMenu): MenuAction[];
+}

@@ -1,0 +1,44 @@
+import { discussionView } from '@/components/discussions/view';
+import { eventView } from '@/components/events/view';
+import { helpOfferView, helpSeekView } from '@/components/help/view';
+import { UpdateHint } from '@/components/lists/UpdateHint';
+import { marketView } from '@/components/market/view';
+import { newsView } from '@/components/news/view';
+import { pollView } from '@/components/polls/view';
+import type { PostView } from '@/components/postBase/postView';
+import type { Option } from '@/components/ui/choice';
+import type { Section } from '@/domain/postBase/basePost';
+import { typesIn } from '@/domain/posts/definitions';
+import type { Post, PostOf, PostType, UnknownPost } from '@/domain/posts/post';
+import { i18n } from '@/lib/i18n';
+
+const VIEWS: { [Type in PostType]: PostView<PostOf<Type>> } = {
+  news: newsView,
+  event: eventView,
+  discussion: discussionView,
+  poll: pollView,
+  helpSeek: helpSeekView,
+  helpOffer: helpOfferView,
+  marketOffer: marketView('marketOffer'),
+  marketSeek: marketView('marketSeek'),
+};
+
+const unknownView: PostView<UnknownPost> = {
+  look: { icon: 'document-text-outline', tone: 'neutral' },
+  name: () => i18n.t('posts.post'),
+  exampleTitle: () => '',
+  Card: UpdateHint,
+  Page: UpdateHint,
+};
+
+export function viewOf(type: Post['type']): PostView<Post> {
+  return type === 'unknown' ? unknownView : VIEWS[type];
+}
+
+export function typeOptions(section: Section): Option<PostType>[] {
+  return typesIn(section).map((type) => ({
+    value: type,
+    label: VIEWS[type].name(),
+    icon: VIEWS[type].look.icon,
+  }));
+}

@@ -1,0 +1,32 @@
+import { isForGroups } from '../accounts/audiences';
+import type { PostDefinition } from '../postBase/definition';
+import { refuseUnless } from '../refusal';
+import { revisedAlert, type NewsPost } from './alert';
+import { alertInput } from './calls';
+import { alertFormOf, alertInputOf, blankAlertForm, type AlertForm } from './form';
+
+const fields = { alert: alertInput.nullish() };
+
+export const newsDefinition: PostDefinition<NewsPost, typeof fields, { alert: AlertForm }> = {
+  section: 'feed',
+  fields,
+  blankForm: (now) => ({ alert: blankAlertForm(now) }),
+  formOf: ({ alert }) => (alert ? { alert: alertFormOf(alert) } : {}),
+  inputOf: ({ alert }) => (alert.isOn ? { alert: alertInputOf(alert) } : {}),
+  revise: ({ alert }, before, now) =>
+    alert ? { alert: revisedAlert(alert, before?.alert, now) } : {},
+  checkAddressing({ authorGroupId, municipalityId, visibility }, { input, before, user }) {
+    if (!input.alert && !before?.alert) return;
+    const isOfficial = user.groups[authorGroupId ?? '']?.officialFor === municipalityId;
+    refuseUnless(isOfficial && !isForGroups(visibility), 'notOfficial', 'alert.endsAt');
+  },
+  texts: ({ alert }) =>
+    alert?.translation ? [alert.translation.title, alert.translation.body] : [],
+  translation: ({ alert }, language) =>
+    alert?.translation?.language === language ? alert.translation : undefined,
+  exported({ alert }) {
+    if (!alert) return {};
+    const { endsAt, allClear, translation } = alert;
+    return { alert: { endsAt, allClear, translation } };
+  },
+};

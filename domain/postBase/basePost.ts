@@ -1,0 +1,70 @@
+import { audiencesWhenShown, sharesAudience, type Addressing } from '../accounts/audiences';
+import type { User } from '../accounts/user';
+import type { Byline } from '../byline';
+import type { Group } from '../groups/group';
+import { mayInGroup } from '../groups/roles';
+
+export const SECTIONS = ['feed', 'help', 'market'] as const;
+export type Section = (typeof SECTIONS)[number];
+
+export type AuthorGroup = Pick<Group, 'name' | 'kind' | 'portraitImageUrl' | 'officialFor'>;
+
+export function authorGroupOf({ name, kind, portraitImageUrl, officialFor }: Group): AuthorGroup {
+  return { name, kind, portraitImageUrl, officialFor };
+}
+
+export interface Wording {
+  title: string;
+  body: string;
+}
+
+/** What every post has, whatever its type. */
+export interface BasePost<Type extends string = string> extends Byline, Addressing, Wording {
+  id: string;
+  section: Section;
+  type: Type;
+  authorGroup: AuthorGroup | null;
+  municipalityName: string;
+  audiences: string[];
+  inFeed: boolean;
+  inHelp: boolean;
+  /** Keeps the many dates of a series out of a group's posts, its forum and its website's news. */
+  agendaOnly: boolean;
+  onWebsite: boolean;
+  imageUrls: string[];
+  /** Drafts never leave the device. */
+  status: 'published' | 'hidden' | 'closed';
+  /** The reported post that this one was hidden along with. */
+  hiddenWith?: string;
+  commentCount: number;
+  /** Hidden comments are not counted, but may come back. */
+  hasHiddenComments?: boolean;
+  thankerIds: string[];
+  sendIds: string[];
+  createdAt: number;
+  /** When its author last changed it. */
+  updatedAt: number;
+}
+
+export function audiencesOfPost(post: Addressing & Pick<BasePost, 'status'>): string[] {
+  return post.status === 'hidden' ? [] : audiencesWhenShown(post);
+}
+
+/** The same test that `mayReadPost` makes in firestore.rules. */
+export function mayRead(user: User, post: Pick<BasePost, 'audiences' | 'authorUserId'>): boolean {
+  return post.authorUserId === user.id || sharesAudience(user.audiences, post.audiences);
+}
+
+/** Whether the person may edit or delete the post, or change its state. */
+export function mayManage(user: User, post: BasePost): boolean {
+  const { authorGroupId, authorUserId } = post;
+  return authorGroupId ? mayInGroup(user, authorGroupId, 'postAsGroup') : authorUserId === user.id;
+}
+
+export function hasAuthor({ authorGroupId, authorUserId }: BasePost): boolean {
+  return authorGroupId !== null || authorUserId !== null;
+}
+
+export function postLink(postId: string): `/post/${string}` {
+  return `/post/${postId}`;
+}

@@ -1,0 +1,57 @@
+import type { z } from 'zod';
+import type { Addressing } from '../accounts/audiences';
+import type { User } from '../accounts/user';
+import type { Language } from '../language';
+import type { BasePost, Section, Wording } from './basePost';
+import type { BaseInput } from './input';
+
+type InputOf<Fields extends z.ZodRawShape> = z.output<z.ZodObject<Fields>>;
+
+/** The fields that a type adds to a post. A type may also list its post under Help. */
+type Details<P> = Omit<P, keyof BasePost> & Partial<Pick<BasePost, 'inHelp'>>;
+
+/** What app and server must know about a type of post. */
+export interface PostDefinition<P extends BasePost, Fields extends z.ZodRawShape, Form> {
+  section: Section;
+  /** Another type whose filter chip shows this one too. */
+  alsoListedAs?: string;
+  /** What it adds to the input of `savePost`. */
+  fields: Fields;
+  /** What it adds to the composer's form. */
+  blankForm(now: number): Form;
+  formOf(post: P): Partial<Form>;
+  inputOf(form: Form): InputOf<Fields>;
+  /** Texts in the form that make a draft worth keeping even without a title. */
+  formTexts?(form: Form): string[];
+  /** Its fields after a save. Refuses what the type's rules forbid. */
+  revise(input: BaseInput & InputOf<Fields>, before: P | undefined, now: number): Details<P>;
+  /** Refuses an author or readers that this type does not allow. */
+  checkAddressing?(to: Addressing, save: { input: InputOf<Fields>; before?: P; user: User }): void;
+  /** What its author wrote beside title and body, for search and for a report's evidence. */
+  texts(post: P): string[];
+  /** Title and body in another language, if the author gave them. */
+  translation?(post: P, language: Language): Wording | undefined;
+  /** What of its fields the author's data export shows. Anything not named here stays out. */
+  exported(post: P): object;
+  /** Whether readers have put their names to it, as by attending. */
+  hasResponses?(post: P): boolean;
+  /** Whether it is dealt with, like a sold item. */
+  isSettled?(post: P): boolean;
+}
+
+type Nothing = Record<never, never>;
+
+/** The definition of a type that has only a title, a body and pictures. */
+export function plainDefinition(section: Section): PostDefinition<BasePost, Nothing, Nothing> {
+  const nothing = (): Nothing => ({});
+  return {
+    section,
+    fields: {},
+    blankForm: nothing,
+    formOf: nothing,
+    inputOf: nothing,
+    revise: nothing,
+    texts: () => [],
+    exported: nothing,
+  };
+}

@@ -1,0 +1,51 @@
+import { FieldValue, getFirestore, type Query } from 'firebase-admin/firestore';
+import { Transaction } from '../core/transaction';
+
+interface Usage {
+  collection: string;
+  field: string;
+  isList?: boolean;
+  /** Documents with these values keep the picture in the store. Without it, none does. */
+  keepsWhile?: Record<string, string>;
+}
+
+/** Every field in which a picture can appear. */
+const USAGES: Usage[] = [
+  { collection: 'posts', field: 'imageUrls', isList: true, keepsWhile: {} },
+  { collection: 'posts', field: 'authorGroup.portraitImageUrl' },
+  { collection: 'groups', field: 'portraitImageUrl', keepsWhile: {} },
+  { collection: 'messages', field: 'imageUrl' },
+  {
+    collection: 'reports',
+    field: 'evidence.imageUrls',
+    isList: true,
+    keepsWhile: { 'evidence.kind': 'post', state: 'open' },
+  },
+];
+
+function showing(url: string, { collection, field, isList }: Usage): Query {
+  return getFirestore()
+    .collection(collection)
+    .where(field, isList ? 'array-contains' : '==', url);
+}
+
+export async function isInUse(url: string): Promise<boolean> {
+  const queries = USAGES.flatMap((usage) =>
+    usage.keepsWhile
+      ? Object.entries(usage.keepsWhile).reduce(
+          (query, [field, value]) => query.where(field, '==', value),
+          showing(url, usage),
+        )
+      : [],
+  );
+  const found = await Promise.all(queries.map((query) => query.limit(1).get()));
+  return found.some(({ empty }) => !empty);
+}
+
+/** Takes the picture out of every document that shows it. */
+export async function detachPicture(tx: Transaction, url: string): Promise<void> {
+  for (const usage of USAGES) {
+    const without = { [usage.field]: usage.isList ? FieldValue.arrayRemove(url) : null };
+    (await tx.query(showing(url, usage))).forEach(({ ref }) => tx.update(ref, without));
+  }
+}

@@ -1,0 +1,52 @@
+import type { Query } from 'firebase-admin/firestore';
+import type { PostInput, PostMark } from '@/domain/posts/calls';
+import type { Post } from '@/domain/posts/post';
+import type { Area } from '../core/area';
+import type { ResidentContext } from '../core/callable';
+import type { StepContext } from '../core/jobs';
+import { Transaction } from '../core/transaction';
+import type { Authorship } from './authorship';
+
+/** Who changes a post, when, and in which commit. */
+export interface ChangeContext {
+  tx: Transaction;
+  /** Null when the server acts by itself. */
+  actorId: string | null;
+  now: number;
+}
+
+export interface SaveContext<P extends Post = Post> extends ResidentContext, Authorship {
+  tx: Transaction;
+  input: PostInput;
+  /** The stored post, when this is an edit. */
+  before: P | undefined;
+}
+
+/**
+ * The server's side of a type of post: its calls and jobs, and hooks for what happens to any post.
+ * What a hook writes commits with its cause.
+ */
+export interface PostArea<P extends Post> extends Partial<Area> {
+  /** Runs once, ahead of the transaction, which may be repeated. */
+  beforeSave?(input: PostInput, context: ResidentContext): Promise<void>;
+  afterSave?(post: P, context: SaveContext<P>): void | Promise<void>;
+  afterHiding?(post: P, context: ChangeContext): void;
+  afterRestoring?(post: P, context: ChangeContext): void;
+  afterDeletion?(post: P, context: ChangeContext): void;
+  /** Calls off whatever the post needs its author for. */
+  afterAuthorLeft?(post: P, context: ChangeContext): void;
+  /** Erases some of what a deleted account has answered, and tells whether there may be more. */
+  eraseResponses?(userId: string, context: StepContext): Promise<boolean>;
+  /** Documents with a `postId`, which are deleted with their post. */
+  dependents?(): Query<unknown>[];
+  /** Whether `afterSave` notifies people in place of the usual "New post". */
+  announcesItself?(post: P): boolean;
+  /** Who hears of the author's comments without having commented. */
+  followerIds?(post: P): string[];
+  /** Posts that are hidden along with this one if they say the same. */
+  readSiblings?(post: P, context: ChangeContext): Promise<Post[]>;
+  /** Posts that share this id are found as one. */
+  searchId?(post: P): string;
+  /** What `markPost` changes, if the type knows that mark. */
+  marked?(post: P, mark: PostMark): Partial<Omit<P, 'type'>> | undefined;
+}

@@ -1,0 +1,24 @@
+import type { Post, PostOf, PostType } from '@/domain/posts/post';
+import { eventsArea } from '../events';
+import { helpArea } from '../help';
+import { marketArea } from '../market';
+import { newsArea } from '../news';
+import { pollsArea } from '../polls';
+import type { PostArea } from '../postBase/postArea';
+
+const POST_AREAS: { [Type in PostType]: PostArea<PostOf<Type>> } = {
+  news: newsArea,
+  event: eventsArea,
+  discussion: {},
+  poll: pollsArea,
+  helpSeek: helpArea,
+  helpOffer: helpArea,
+  marketOffer: marketArea,
+  marketSeek: marketArea,
+};
+
+export const ALL_POST_AREAS: PostArea<Post>[] = [...new Set(Object.values(POST_AREAS))];
+
+export function areaOf(type: Post['type']): PostArea<Post> {
+  return type === 'unknown' ? {} : POST_AREAS[type];
+}

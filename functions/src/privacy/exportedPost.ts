@@ -1,0 +1,45 @@
+import type { DocumentData } from 'firebase-admin/firestore';
+import type { EventPost } from '@/domain/events/eventPost';
+import { everyoneIn, stateOf } from '@/domain/participants';
+import type { BasePost } from '@/domain/postBase/basePost';
+import { definitionOf } from '@/domain/posts/definitions';
+import type { Post } from '@/domain/posts/post';
+
+/** A field is exported only if it is named here or by its type, so a new one cannot leak. */
+const EXPORTED: (keyof BasePost)[] = [
+  'id',
+  'section',
+  'type',
+  'authorUserId',
+  'authorName',
+  'authorGroupId',
+  'municipalityId',
+  'municipalityName',
+  'visibility',
+  'groupIds',
+  'onWebsite',
+  'title',
+  'body',
+  'imageUrls',
+  'status',
+  'commentCount',
+  'createdAt',
+  'updatedAt',
+];
+
+export function exportedPost(stored: DocumentData): unknown {
+  const post = stored as Post;
+  return {
+    ...Object.fromEntries(EXPORTED.map((field) => [field, post[field]])),
+    ...definitionOf(post.type).exported(post),
+  };
+}
+
+export function shiftsIn(post: DocumentData, userId: string): unknown {
+  const { id: postId, event } = post as EventPost;
+  const own = event.shifts.filter((shift) => everyoneIn(shift).includes(userId));
+  return {
+    postId,
+    shifts: own.map((shift) => ({ label: shift.label, state: stateOf(shift, userId) })),
+  };
+}
