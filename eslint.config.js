@@ -99,6 +99,7 @@ const LOOSE_FILES = [
 const FIREBASE = { regex: '^@?firebase(/|$)', message: 'Only lib/api talks to Firebase.' };
 const SERVER_ONLY = { regex: '^(firebase-(admin|functions)|node:)', message: 'Server only.' };
 const APP_ONLY = { regex: '^@?(react|expo)([-/]|$)', message: 'App only.' };
+const NAVIGATION = { regex: '^@react-navigation/', message: 'Take it from lib/reactNavigation.' };
 const WHOLE_LIBRARY = {
   regex: '^(date-fns(/locale)?|@expo/vector-icons)$',
   allowTypeImports: true,
@@ -176,7 +177,7 @@ module.exports = defineConfig(
   {
     files: within('app', 'components', 'hooks', 'lib', 'constants'),
     rules: {
-      ...forbid(FIREBASE, SERVER_ONLY, WHOLE_LIBRARY),
+      ...forbid(FIREBASE, NAVIGATION, SERVER_ONLY, WHOLE_LIBRARY),
       'no-restricted-properties': [
         'error',
         ...NOT_ON_PHONES,
@@ -184,7 +185,8 @@ module.exports = defineConfig(
       ],
     },
   },
-  { files: within('lib/api'), rules: forbid(SERVER_ONLY, WHOLE_LIBRARY) },
+  { files: within('lib/api'), rules: forbid(NAVIGATION, SERVER_ONLY, WHOLE_LIBRARY) },
+  { files: ['lib/reactNavigation.ts'], rules: forbid(FIREBASE, SERVER_ONLY, WHOLE_LIBRARY) },
   {
     files: within('domain'),
     rules: {

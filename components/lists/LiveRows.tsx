@@ -1,4 +1,3 @@
-import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { useHeldBack } from '@/hooks/lists/useHeldBack';
 import type { Live } from '@/hooks/lists/useLiveList';
 import { usePullToRefresh } from '@/hooks/lists/usePullToRefresh';
 import { useBottomClearance } from '@/hooks/ui/useBottomClearance';
+import { useScrollToTop } from '@/lib/reactNavigation';
 import type { Identified } from '@/lib/sync/source';
 import { ConnectionNote } from './ConnectionNote';
 import { NoRows } from './NoRows';

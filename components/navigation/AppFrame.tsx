@@ -1,9 +1,9 @@
-import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Overlays } from '@/components/ui/Overlays';
 import { useTheme } from '@/hooks/ui/useTheme';
+import { DarkTheme, DefaultTheme, ThemeProvider } from '@/lib/reactNavigation';
 
 export function AppFrame({ children }: PropsWithChildren): ReactElement {
   const { scheme, background } = useTheme();

@@ -1,4 +1,3 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,6 +9,7 @@ import type { IconName } from '@/constants/ui';
 import { useBottomInset } from '@/hooks/ui/useBottomClearance';
 import { useSpring } from '@/hooks/ui/useMotion';
 import { useTheme } from '@/hooks/ui/useTheme';
+import type { BottomTabBarProps } from '@/lib/reactNavigation';
 
 /** An icon that comes both filled and as an outline. */
 type PairedIcon<Name = IconName> = Name extends `${infer Filled}-outline` ? Filled : never;

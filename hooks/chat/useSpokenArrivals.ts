@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import type { Message } from '@/domain/chat/message';
 import { isFoldedAway, type Thread } from '@/domain/chat/thread';

@@ -1,5 +1,6 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from 'expo-router';
 import { useRef } from 'react';
+import { usePreventRemove } from '@/lib/reactNavigation';
 import { mayDiscardChanges } from '@/lib/stores/dialog';
 
 /** Asks before a screen with unsaved changes is left. Call `lift` once they are saved. */

@@ -1,7 +1,7 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '@/constants/theme';
+import { BottomTabBarHeightContext } from '@/lib/reactNavigation';
 
 function useIsInTabs(): boolean {
   return useContext(BottomTabBarHeightContext) !== undefined;

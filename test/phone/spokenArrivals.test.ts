@@ -3,7 +3,7 @@ import { useSpokenArrivals } from '@/hooks/chat/useSpokenArrivals';
 import { speak } from '@/lib/device/speech';
 import { showLanguage, startTranslations } from '@/lib/i18n';
 
-jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 jest.mock('@/hooks/account/useAccount', () => ({ useAccount: () => ({ user: { id: 'Anna' } }) }));
 jest.mock('@/hooks/people/useBlockedIds', () => ({ useBlockedIds: () => ['Sepp'] }));
 jest.mock('@/lib/device/speech');
