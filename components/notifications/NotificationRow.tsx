@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UpdateHint } from '@/components/lists/UpdateHint';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Decoration } from '@/components/ui/Decoration';
@@ -10,13 +11,10 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { Look } from '@/constants/ui';
 import { dotted } from '@/domain/dotted';
-import {
-  detailIn,
-  type Notification,
-  type NotificationCategory,
-} from '@/domain/notifications/notification';
-import { useAccount } from '@/hooks/account/useAccount';
+import { noticeText } from '@/domain/notifications/noticeText';
+import type { Notification, NotificationCategory } from '@/domain/notifications/notification';
 import { useNow } from '@/hooks/ui/useNow';
+import { currentTranslator } from '@/lib/i18n';
 import { formatAge } from '@/lib/i18n/dates';
 import { openLink } from '@/lib/navigation';
 
@@ -32,6 +30,8 @@ const LOOKS: Record<NotificationCategory, Look> = {
   allClear: { icon: 'checkmark-circle', tone: 'success' },
 };
 
+const NEWER_CATEGORY: Look = { icon: 'notifications-outline', tone: 'neutral' };
+
 interface Props {
   notification: Notification;
   isNew: boolean;
@@ -42,30 +42,31 @@ export const NotificationRow = memo(function NotificationRow({
   isNew,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { language } = useAccount().user;
+  const now = useNow();
   const { category, link, createdAt } = notification;
-  const headline = notification.headline[language];
-  const detail = detailIn(language, notification);
-  const age = formatAge(createdAt, useNow());
+  const { headline, body } = noticeText(notification, currentTranslator(), now);
+  const isUnknown = notification.kind === 'unknown';
+  const age = formatAge(createdAt, now);
   return (
     <Tappable
       role="link"
-      label={dotted(headline, detail)}
+      label={dotted(headline, body, isUnknown && t('lists.needsUpdate'))}
       details={dotted(isNew && t('notifications.new'), age)}
       onPress={() => openLink(link)}
     >
       <Card edge={isNew ? 'primary' : undefined}>
         <Row gap="md">
           <Decoration>
-            <IconTile {...LOOKS[category]} />
+            <IconTile {...(LOOKS[category] ?? NEWER_CATEGORY)} />
           </Decoration>
           <Column grow gap="xs">
             <Text variant={isNew ? 'strong' : 'body'}>{headline}</Text>
-            {detail !== '' && (
+            {body !== '' && (
               <Text variant="small" tone="quiet">
-                {detail}
+                {body}
               </Text>
             )}
+            {isUnknown && <UpdateHint />}
             <Row spread wrap>
               <Text variant="caption" tone="quiet">
                 {age}

@@ -1,5 +1,5 @@
-import { dotted } from '../dotted';
-import type { Language, Translated } from '../language';
+import type { NOTICE_KINDS } from './kinds';
+import type { NoticeKind } from './noticeKind';
 
 /** `notificationPrefs/{userId}`. A missing document or field means the default. */
 export interface NotificationPrefs {
@@ -27,17 +27,29 @@ export const DEFAULT_NOTIFICATION_PREFS: NotificationPrefs = {
 export type NotificationCategory =
   keyof NotificationPrefs | 'localPosts' | 'essential' | 'alert' | 'allClear';
 
-export interface Notice {
+type Kinds = typeof NOTICE_KINDS;
+
+/** What happened. It is put into words only when it is shown or pushed. */
+export type NoticeContent = {
+  [Kind in keyof Kinds]: {
+    kind: Kind;
+    params: Kinds[Kind] extends NoticeKind<infer Params> ? Params : never;
+  };
+}[keyof Kinds];
+
+/** What every notice has, so that an app can show one whose kind it does not know. */
+export interface BaseNotice {
   category: NotificationCategory;
-  /** What happened, in every language, so that the list follows a change of language. */
-  headline: Translated;
   /** People's own words, such as the post's title. */
   detail: string;
-  /** The date and time of the event that it is about. */
-  when?: Translated;
+  /** Only on notices of events that 1.1.0 stored. */
+  when?: unknown;
   /** The route that a tap opens. */
   link: string;
-  /** Who caused it. They are not told, and neither is anyone who has blocked them. */
+  /**
+   * The person who speaks. They are not told, and neither is anyone who has blocked them. Null for
+   * what no block may silence: a change to an appointment, a group's word or an alert.
+   */
   actorId: string | null;
   /** The post it is about. Only those who may read it at the time of delivery are told. */
   postId: string | null;
@@ -47,21 +59,21 @@ export interface Notice {
   onceAs?: string;
 }
 
-/** `users/{userId}/notifications/{id}`. */
-export interface Notification extends Notice {
-  id: string;
-  read: boolean;
-  createdAt: number;
+export type Notice = BaseNotice & NoticeContent;
+
+/** What an app makes of a kind that is newer than itself. */
+interface UnknownContent {
+  kind: 'unknown';
 }
+
+/** `users/{userId}/notifications/{id}`. */
+export type Notification = BaseNotice &
+  (NoticeContent | UnknownContent) & { id: string; read: boolean; createdAt: number };
 
 /** `users/{userId}/blocks/{id}`, where the id is the blocked person's. */
 export interface Block {
   id: string;
   createdAt: number;
-}
-
-export function detailIn(language: Language, { detail, when }: Notice): string {
-  return dotted(detail, when?.[language]);
 }
 
 export function hasPreference(category: NotificationCategory): category is keyof NotificationPrefs {

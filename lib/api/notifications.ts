@@ -1,13 +1,14 @@
 import { setDoc, writeBatch } from 'firebase/firestore';
 
 import { registerPushTokenCall, removePushTokenCall } from '@/domain/notifications/calls';
+import { decodeNotification } from '@/domain/notifications/noticeText';
 import type { Notification, NotificationPrefs } from '@/domain/notifications/notification';
 import type { PushDevice } from '@/domain/services';
 import { services } from '@/lib/services';
 import type { Identified, Source } from '@/lib/sync/source';
 
 import { answerTo, call } from './call';
-import { documentAt, documentSource, listSource, type ListDescription } from './sources';
+import { asStored, documentAt, documentSource, listSource, type ListDescription } from './sources';
 
 /** A badge says 99+ from here on. */
 const MAX_COUNTED = 100;
@@ -20,8 +21,11 @@ const NEWEST_FIRST: ListDescription<Notification>['order'] = {
   of: (notification) => notification.createdAt,
 };
 
+const decode: ListDescription<Notification>['decode'] = (snapshot) =>
+  decodeNotification(asStored(snapshot));
+
 export function notificationsSource(userId: string): Source<Notification> {
-  return listSource({ collection: notificationsOf(userId), order: NEWEST_FIRST });
+  return listSource({ collection: notificationsOf(userId), order: NEWEST_FIRST, decode });
 }
 
 export function unreadNotificationsSource(userId: string): Source<Notification> {
@@ -30,6 +34,7 @@ export function unreadNotificationsSource(userId: string): Source<Notification> 
     filters: [['read', '==', false]],
     order: NEWEST_FIRST,
     pageSize: MAX_COUNTED,
+    decode,
   });
 }
 

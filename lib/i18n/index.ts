@@ -4,16 +4,10 @@ import 'intl-pluralrules';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { catalogueOf, type InLanguage } from '@/domain/i18n/catalogue';
-import { atPlace } from '@/domain/i18n/french';
+import { catalogueOf } from '@/domain/i18n/catalogue';
 import * as texts from '@/domain/i18n/texts';
+import { initI18n, type Translator } from '@/domain/i18n/translator';
 import { DEFAULT_LANGUAGE, isLanguage, type Language } from '@/domain/language';
-
-declare module 'i18next' {
-  interface CustomTypeOptions {
-    resources: { translation: InLanguage<typeof texts, 'en'> };
-  }
-}
 
 export const i18n = createInstance().use(initReactI18next);
 
@@ -26,6 +20,10 @@ export function currentLanguage(): Language {
   return isLanguage(i18n.language) ? i18n.language : DEFAULT_LANGUAGE;
 }
 
+export function currentTranslator(): Translator {
+  return { language: currentLanguage(), t: i18n.t };
+}
+
 export function showLanguage(language: Language): void {
   if (i18n.language === language) return;
   i18n.addResourceBundle(language, 'translation', catalogueOf(texts, language));
@@ -33,13 +31,6 @@ export function showLanguage(language: Language): void {
 }
 
 export function startTranslations(): void {
-  // React draws strings as text, so HTML escaping would only garble names such as D'Exemple.
-  void i18n.init({
-    resources: {},
-    fallbackLng: false,
-    showSupportNotice: false,
-    interpolation: { escapeValue: false },
-  });
-  i18n.services.formatter?.add('atPlace', atPlace);
+  initI18n(i18n);
   showLanguage(deviceLanguage());
 }

@@ -22,10 +22,11 @@ beforeEach(async () => {
   beat = await village.resident('Beat', village.matzendorf, { language: 'fr' });
 });
 
-const headline = { en: 'Hello', de: 'Grüezi', fr: 'Bonjour', it: 'Buongiorno' };
+const content = { kind: 'localPost', params: { municipality: 'Le Noirmont' } };
+const IN_FRENCH = 'Nouveau au Noirmont';
 
 function notifyRegion(changes = {}) {
-  const notice = { category: 'events', headline, detail: '', link: '/', postId: null };
+  const notice = { ...content, category: 'events', detail: '', link: '/', postId: null };
   const to = { audiences: [`region:${village.regionId}`] };
   return transact(async (tx) => announce(tx, { ...notice, actorId: anna.id, ...changes }, to));
 }
@@ -33,7 +34,7 @@ function notifyRegion(changes = {}) {
 test('everyone but its cause hears of it once, in their language', async () => {
   await notifyRegion();
   await Promise.all([server.runJobs(), server.runJobs()]);
-  expect(await server.pushesTo(beat)).toEqual(['Bonjour']);
+  expect(await server.pushesTo(beat)).toEqual([IN_FRENCH]);
   expect(await server.pushesTo(anna)).toEqual([]);
 });
 
@@ -76,7 +77,7 @@ test('the list in the app works without a push service', async () => {
   server.services.push = undefined;
   await notifyRegion();
   await server.runJobs();
-  expect(await readAll(notifications.of(beat.id))).toMatchObject([{ headline, read: false }]);
+  expect(await readAll(notifications.of(beat.id))).toMatchObject([{ ...content, read: false }]);
 });
 
 test('a push that fails is tried again later', async () => {
@@ -87,7 +88,7 @@ test('a push that fails is tried again later', async () => {
   server.services.push = working;
   for (const wait of [MINUTE, HOUR]) {
     server.time += wait;
-    expect(await server.pushesTo(beat)).toEqual(['Bonjour']);
+    expect(await server.pushesTo(beat)).toEqual([IN_FRENCH]);
   }
 });
 

@@ -128,7 +128,9 @@ test('a member hears once of an import that moves many entries', async () => {
   await send([concert, outing, meeting]);
   await send([concert, { ...outing, day: march(25) }, { ...meeting, day: march(24) }]);
   expect(await server.pushesTo(member)).toEqual(['An event has a new time']);
-  expect(server.pushes[0].payload.body).toMatch(/^Meeting · .*24 March · 2 dates in all$/);
+  expect(server.pushes[0].payload.body).toMatch(
+    /^Meeting · .*24 March · All day · 2 dates in all$/,
+  );
 });
 
 test('signing up for one moved entry does not keep a member from hearing of another', async () => {

@@ -261,7 +261,7 @@ describe('what someone leaves behind', () => {
 
     expect(await server.pushesTo(beat)).toEqual(['An event was cancelled']);
     expect(await readAll(notifications.of(beat.id))).toMatchObject([
-      { headline: { en: 'An event was cancelled' }, actorId: null },
+      { kind: expect.stringMatching(/^event(Cancelled|Deleted)$/), actorId: null },
     ]);
   });
 

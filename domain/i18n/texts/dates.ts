@@ -17,6 +17,7 @@ export const dates = {
   patterns: {
     time: { en: 'HH:mm', de: 'HH:mm', fr: 'HH:mm', it: 'HH:mm' },
     date: { en: 'd MMM yyyy', de: 'd. MMM yyyy', fr: 'd MMM yyyy', it: 'd MMM yyyy' },
+    longDate: { en: 'd MMMM yyyy', de: 'd. MMMM yyyy', fr: 'd MMMM yyyy', it: 'd MMMM yyyy' },
     day: { en: 'EEE d MMM', de: 'EEEEEE, d. MMM', fr: 'EEE d MMM', it: 'EEE d MMM' },
     longDay: { en: 'EEEE d MMMM', de: 'EEEE, d. MMMM', fr: 'EEEE d MMMM', it: 'EEEE d MMMM' },
     weekday: { en: 'EEEEEE', de: 'EEEEEE', fr: 'EEEEEE', it: 'EEEEEE' },

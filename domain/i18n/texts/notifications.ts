@@ -3,6 +3,12 @@ import type { Texts } from '../../language';
 export const notifications = {
   title: { en: 'Notifications', de: 'Mitteilungen', fr: 'Notifications', it: 'Notifiche' },
   new: { en: 'New', de: 'Neu', fr: 'Nouveau', it: 'Nuovo' },
+  unknown: {
+    en: 'News from Tilia',
+    de: 'Neues aus Tilia',
+    fr: 'Du nouveau dans Tilia',
+    it: 'Novità da Tilia',
+  },
   empty: {
     en: 'No notifications yet',
     de: 'Noch keine Mitteilungen',

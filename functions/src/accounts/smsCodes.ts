@@ -3,7 +3,7 @@ import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import { SMS_CODE } from '@/domain/accounts/signIn';
 import { DAY, HOUR, SECOND, withDeadline } from '@/domain/durations';
-import type { Language, Translated } from '@/domain/language';
+import type { Language } from '@/domain/language';
 import { Refusal, refuseUnless } from '@/domain/refusal';
 import type { Caller } from '../core/callable';
 import { collection } from '../core/collections';
@@ -11,6 +11,7 @@ import { consumeRateLimit } from '../core/rateLimit';
 import { digest, newSecret } from '../core/secrets';
 import type { Context } from '../core/services';
 import { transact, type Transaction } from '../core/transaction';
+import { translatorFor } from '../core/translator';
 import type { Newcomer } from './newResident';
 
 const SMS_DEADLINE = 12 * SECOND;
@@ -29,13 +30,6 @@ const smsCodes = collection<SmsCode>('smsCodes');
 export function smsCodeRef(phone: string): DocumentReference<SmsCode> {
   return smsCodes().doc(digest(phone));
 }
-
-const smsText = (code: string): Translated => ({
-  en: `${code} is your Tilia code. Do not pass it on.`,
-  de: `${code} ist Ihr Tilia-Code. Geben Sie ihn nicht weiter.`,
-  fr: `${code} est votre code Tilia. Ne le transmettez à personne.`,
-  it: `${code} è il suo codice Tilia. Non lo comunichi a nessuno.`,
-});
 
 /** Sends a new code, which replaces the number's earlier one. */
 export async function sendCode(
@@ -62,7 +56,8 @@ export async function sendCode(
   };
   await smsCodeRef(to.phone).set(stored);
 
-  await withDeadline(sms.send(to.phone, smsText(code)[to.language]), SMS_DEADLINE).catch(() => {
+  const message = translatorFor(to.language).t('sms.code', { code });
+  await withDeadline(sms.send(to.phone, message), SMS_DEADLINE).catch(() => {
     // The service's own error may quote the number or the code, so it stays out of the log.
     warn('The SMS service failed');
     throw new Refusal('smsFailed');

@@ -2,7 +2,7 @@ import { dotted } from '@/domain/dotted';
 import { timesOfShift } from '@/domain/events/duties';
 import type { EventDetails } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
-import type { Translated } from '@/domain/language';
+import type { shiftNotices } from '@/domain/notifications/kinds/shifts';
 import type { Notice } from '@/domain/notifications/notification';
 import { everyoneIn, promotedBetween } from '@/domain/participants';
 import { takesHelpers, type Shift } from '@/domain/shifts/shift';
@@ -11,34 +11,6 @@ import { aboutPost } from '../postBase/notices';
 import type { ChangeContext } from '../postBase/postArea';
 import { responsibleFor } from '../postBase/responsible';
 import { notifyOnce } from './notifyOnce';
-import { whenOf } from './when';
-
-const HEADLINES = {
-  promoted: {
-    en: 'A place is free: you are helping',
-    de: 'Ein Platz ist frei: Sie helfen mit',
-    fr: 'Une place s’est libérée\u00a0: on compte sur vous',
-    it: 'Si è liberato un posto: contiamo su di lei',
-  },
-  moved: {
-    en: 'Your shift has a new time',
-    de: 'Ihre Schicht wurde verschoben',
-    fr: 'Votre créneau change d’horaire',
-    it: 'Il suo turno ha un nuovo orario',
-  },
-  removed: {
-    en: 'This help is no longer needed',
-    de: 'Diese Hilfe wird nicht mehr gebraucht',
-    fr: 'Cette aide n’est plus nécessaire',
-    it: 'Questo aiuto non serve più',
-  },
-  withdrawn: {
-    en: 'Someone has withdrawn: a helper is missing',
-    de: 'Jemand hat sich ausgetragen: Es fehlt eine Person',
-    fr: 'Quelqu’un s’est retiré\u00a0: il manque une personne',
-    it: 'Qualcuno si è ritirato: manca una persona',
-  },
-} satisfies Record<string, Translated>;
 
 /** What concerns single shifts. Helpers hear of changes to the whole event with everyone else. */
 export function notifyHelpers(
@@ -52,11 +24,16 @@ export function notifyHelpers(
 
     const promotedIds = shift ? promotedBetween(earlier, shift) : [];
     if (shift && promotedIds.length > 0) {
-      notifyOnce(tx, post, shiftNotice(post, shift, 'promoted', null), promotedIds);
+      notifyOnce(tx, post, shiftNotice(post, shift, 'shiftPlaceFree'), promotedIds);
     }
     if (shift?.sequence !== earlier.sequence) {
-      const notice = shiftNotice(post, shift ?? earlier, shift ? 'moved' : 'removed', actorId);
-      notifyOnce(tx, post, notice, everyoneIn(earlier));
+      const notice = shiftNotice(post, shift ?? earlier, shift ? 'shiftMoved' : 'shiftRemoved');
+      notifyOnce(
+        tx,
+        post,
+        notice,
+        everyoneIn(earlier).filter((id) => id !== actorId),
+      );
     }
   }
 }
@@ -67,22 +44,18 @@ export async function notifyOrganiserOfGap(
   { tx, actorId }: ChangeContext,
 ): Promise<void> {
   const organiserId = await responsibleFor(tx, post);
-  if (!organiserId) return;
-  announce(tx, shiftNotice(post, shift, 'withdrawn', actorId), { userIds: [organiserId] });
+  if (!organiserId || organiserId === actorId) return;
+  announce(tx, shiftNotice(post, shift, 'helperWithdrew'), { userIds: [organiserId] });
 }
 
-function shiftNotice(
-  post: EventPost,
-  shift: Shift,
-  news: keyof typeof HEADLINES,
-  actorId: string | null,
-): Notice {
+function shiftNotice(post: EventPost, shift: Shift, kind: keyof typeof shiftNotices): Notice {
+  const title = dotted(shift.label, post.title);
   return {
     ...aboutPost(post),
     category: 'events',
-    headline: HEADLINES[news],
-    detail: dotted(shift.label, post.title),
-    when: whenOf(timesOfShift(post.event, shift)),
-    actorId,
+    kind,
+    params: { title, times: timesOfShift(post.event, shift) },
+    detail: title,
+    actorId: null,
   };
 }

@@ -1,22 +1,39 @@
-import { decisions as texts } from '@/domain/i18n/texts/decisions';
-import type { Translated } from '@/domain/language';
 import { caseLink, type Case } from '@/domain/moderation/case';
 import { decisionLink, type Outcome } from '@/domain/moderation/decision';
 import type { Report } from '@/domain/moderation/report';
 import { announce } from '../notifications/announce';
 import type { Change } from './cases';
 import { decisions } from './collections';
-import { HIDDEN, REVIEWED, TO_MODERATORS, UNDER_REVIEW, UPHELD } from './headlines';
 
 // A recipient can read a notice's actor, and notices about a post go when it is hidden.
 const ANONYMOUS = { category: 'essential', actorId: null, postId: null } as const;
+
+const TO_MODERATORS = {
+  reported: 'caseOpened',
+  addedTo: 'caseAddedTo',
+  alertReported: 'alertReported',
+  hiddenByReports: 'hiddenByReports',
+  objected: 'decisionObjected',
+} as const;
+
+const TO_AUTHOR = {
+  underReview: 'underReview',
+  hidden: 'hiddenByModerator',
+  upheld: 'decisionUpheld',
+  restored: 'restoredByModerator',
+} as const;
 
 export function notifyModerators(
   { id, audiences, municipalityName, authorUserId }: Case,
   news: keyof typeof TO_MODERATORS,
   { tx }: Change,
 ): void {
-  const notice = { headline: TO_MODERATORS[news], detail: municipalityName, link: caseLink(id) };
+  const notice = {
+    kind: TO_MODERATORS[news],
+    params: {},
+    detail: municipalityName,
+    link: caseLink(id),
+  };
   // The moment of a report could tell a reported moderator who made it.
   const exceptIds = authorUserId ? [authorUserId] : [];
   announce(tx, { ...ANONYMOUS, ...notice }, { audiences, exceptIds });
@@ -25,7 +42,11 @@ export function notifyModerators(
 /** The verdict concerns only the author, so this leads to the rules by which it was reached. */
 export function notifyReporters(reviewed: Report[], { tx }: Change): void {
   const userIds = reviewed.flatMap(({ reporterId }) => reporterId ?? []);
-  announce(tx, { ...ANONYMOUS, headline: REVIEWED, detail: '', link: '/legal' }, { userIds });
+  announce(
+    tx,
+    { ...ANONYMOUS, kind: 'reportReviewed', params: {}, detail: '', link: '/legal' },
+    { userIds },
+  );
 }
 
 interface News {
@@ -46,14 +67,9 @@ export function notifyAuthor(
   const subject = { id, targetType, targetId, userId, excerpt };
   tx.set(decisions().doc(id), { ...subject, outcome, reason, objection, changedAt: now });
 
-  const headlines: Record<News['outcome'], Translated> = {
-    underReview: UNDER_REVIEW,
-    hidden: HIDDEN[targetType],
-    upheld: UPHELD,
-    restored: texts.restored[targetType],
-  };
   const notice = {
-    headline: headlines[outcome],
+    kind: TO_AUTHOR[outcome],
+    params: { targetType },
     detail: reason || excerpt,
     link: decisionLink(id),
   };

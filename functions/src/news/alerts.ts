@@ -1,7 +1,8 @@
 import { audience } from '@/domain/accounts/audiences';
-import type { Translated } from '@/domain/language';
+import { inEveryLanguage } from '@/domain/language';
 import { isAlert, isInForce, saysTheSame, type NewsPost } from '@/domain/news/alert';
 import { giveAllClearCall } from '@/domain/news/calls';
+import { wordingIn } from '@/domain/posts/definitions';
 import { refuseUnless } from '@/domain/refusal';
 import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';
@@ -10,15 +11,19 @@ import { announce } from '../notifications/announce';
 import { readManagedPost } from '../postBase/access';
 import { aboutPost } from '../postBase/notices';
 import type { SaveContext } from '../postBase/postArea';
-import { alertHeadline, updateHeadline } from './headline';
 
 /** No preference and no block keeps it from anyone who lives there. */
-function notifyResidents(tx: Transaction, post: NewsPost, headline: Translated): void {
+function notifyResidents(
+  tx: Transaction,
+  post: NewsPost,
+  kind: 'alertRaised' | 'alertUpdated' | 'allClear',
+): void {
   const category = post.alert?.allClear ? 'allClear' : 'alert';
+  const title = inEveryLanguage((language) => wordingIn(language, post).title);
   const detail = post.authorGroup?.name ?? post.municipalityName;
   announce(
     tx,
-    { ...aboutPost(post), category, headline, detail, actorId: null },
+    { ...aboutPost(post), kind, params: { title }, category, detail, actorId: null },
     { audiences: [audience.home(post.municipalityId)] },
   );
 }
@@ -26,8 +31,8 @@ function notifyResidents(tx: Transaction, post: NewsPost, headline: Translated):
 /** Announces a new alert, and each change to what it says for as long as it is in force. */
 export function raiseAlert(post: NewsPost, { tx, before, now }: SaveContext<NewsPost>): void {
   if (!post.alert || !isInForce(post.alert, now)) return;
-  if (!before?.alert) notifyResidents(tx, post, alertHeadline(post));
-  else if (!saysTheSame(before, post)) notifyResidents(tx, post, updateHeadline(post));
+  if (!before?.alert) notifyResidents(tx, post, 'alertRaised');
+  else if (!saysTheSame(before, post)) notifyResidents(tx, post, 'alertUpdated');
 }
 
 export const giveAllClear = residentCall(giveAllClearCall, ({ postId }, { user, now }) =>
@@ -37,7 +42,6 @@ export const giveAllClear = residentCall(giveAllClearCall, ({ postId }, { user, 
     if (post.alert.allClear) return;
     const alert = { ...post.alert, allClear: true, endsAt: now };
     tx.update(posts().doc(postId), { alert });
-    const cleared = { ...post, alert };
-    notifyResidents(tx, cleared, alertHeadline(cleared));
+    notifyResidents(tx, { ...post, alert }, 'allClear');
   }),
 );

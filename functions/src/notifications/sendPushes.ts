@@ -1,8 +1,10 @@
 import { warn } from 'firebase-functions/logger';
 import { chunksOf } from '@/domain/chunks';
 import { backOff, HOUR, MINUTE, SECOND, withDeadline } from '@/domain/durations';
-import { detailIn, type Notice } from '@/domain/notifications/notification';
+import type { Notice } from '@/domain/notifications/notification';
+import { noticeText } from '@/domain/notifications/noticeText';
 import { enqueue, type JobKind, type StepContext } from '../core/jobs';
+import { translatorFor } from '../core/translator';
 import { pushTokenRef, pushTokens, type PushToken } from './pushTokens';
 import { readPeople, recipientOf, type Recipient } from './recipients';
 import { whoShouldHear } from './whoShouldHear';
@@ -68,17 +70,14 @@ async function push(
   notice: Notice,
   to: Recipient,
   tokens: PushToken[],
-  { tx, services }: StepContext,
+  { tx, now, services }: StepContext,
 ): Promise<void> {
   if (!services.push) return;
   const devices = tokens
     .filter(({ userId }) => userId === to.id)
     .map(({ token, platform }) => ({ token, platform }));
-  const payload = {
-    title: notice.headline[to.language],
-    body: detailIn(to.language, notice),
-    link: notice.link,
-  };
+  const { headline, body } = noticeText(notice, translatorFor(to.language), now);
+  const payload = { title: headline, body, link: notice.link };
   const sent = services.push.send(to.id, payload, devices);
   const { deadTokens } = await withDeadline(sent, PUSH_DEADLINE);
   deadTokens.forEach((token) => tx.delete(pushTokenRef(token)));

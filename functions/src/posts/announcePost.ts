@@ -1,5 +1,5 @@
 import { audience, isForGroups, isGroupAudience } from '@/domain/accounts/audiences';
-import { atPlace } from '@/domain/i18n/french';
+import { fullName } from '@/domain/accounts/user';
 import type { Post } from '@/domain/posts/post';
 import { announce } from '../notifications/announce';
 import { aboutPost } from '../postBase/notices';
@@ -11,33 +11,29 @@ export function announcePost(post: Post, context: SaveContext): void {
 }
 
 function notifyMembers(post: Post, { tx, user }: SaveContext): void {
-  const author = post.authorGroup?.name ?? post.authorName;
-  const headline = {
-    en: `New post by ${author}`,
-    de: `Neuer Beitrag von ${author}`,
-    fr: `${author} vient de publier`,
-    it: `Nuovo post di ${author}`,
-  };
+  const author = post.authorGroup?.name ?? fullName(user);
   announce(
     tx,
-    { ...aboutPost(post), category: 'groups', headline, actorId: user.id, onceAs: onceAs(post) },
+    {
+      ...aboutPost(post),
+      kind: 'groupPost',
+      params: { author },
+      category: 'groups',
+      actorId: user.id,
+      onceAs: onceAs(post),
+    },
     { audiences: post.audiences.filter(isGroupAudience) },
   );
 }
 
 function notifyMunicipality(post: Post, { tx, user }: SaveContext): void {
-  const headline = {
-    en: `New in ${post.municipalityName}`,
-    de: `Neu in ${post.municipalityName}`,
-    fr: `Nouveau ${atPlace(post.municipalityName)}`,
-    it: `Novità a ${post.municipalityName}`,
-  };
   announce(
     tx,
     {
       ...aboutPost(post),
+      kind: 'localPost',
+      params: { municipality: post.municipalityName },
       category: 'localPosts',
-      headline,
       actorId: user.id,
       onceAs: onceAs(post),
     },

@@ -12,13 +12,6 @@ import { wasteZones } from './zones';
 /** Before midnight, so 18:00. Clocks never change between the two. */
 const NOTICE_TIME = 6 * HOUR;
 
-const HEADLINE = {
-  en: 'Collection tomorrow',
-  de: 'Morgen ist Abfuhr',
-  fr: 'Collecte demain',
-  it: 'Domani c’è la raccolta',
-};
-
 interface Reminder {
   zoneId: string;
   day: number;
@@ -76,8 +69,9 @@ async function remindSome(
 
 function noticeOf(day: number, detail: string): Notice {
   return {
+    kind: 'wasteCollection',
+    params: { day },
     category: 'waste',
-    headline: HEADLINE,
     detail,
     link: WASTE_LINK,
     actorId: null,

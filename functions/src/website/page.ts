@@ -1,10 +1,12 @@
 import Mustache from 'mustache';
 import { isEvent } from '@/domain/events/eventPost';
+import { momentText } from '@/domain/i18n/dates';
 import type { Language } from '@/domain/language';
 import { WEBSITE_LIMITS } from '@/domain/website/calls';
 import type { FeedFile } from '../calendars/secretFeed';
+import { translatorFor } from '../core/translator';
 import { readEvents, readGroup, readNews } from './content';
-import { dateText, eventText, newsText, WORDS } from './words';
+import { eventText, newsText } from './words';
 
 const PAGE = `<!doctype html>
 <html lang="{{language}}">
@@ -46,26 +48,28 @@ export function pageIn(language: Language): FeedFile {
         readEvents(groupId, now, WEBSITE_LIMITS.events),
         readNews(groupId),
       ]);
+      const translator = translatorFor(language);
+      const { t } = translator;
       const sections = [
         {
-          heading: WORDS.events[language],
+          heading: t('pages.events'),
           entries: events.map(({ title, body, event }) => ({
             title,
             body,
-            facts: eventText(event, language),
+            facts: eventText(event, translator, now),
           })),
         },
         {
-          heading: WORDS.news[language],
+          heading: t('pages.news'),
           entries: news
             .filter((post) => !isEvent(post))
             .map((post) => ({
-              ...newsText(post, language),
-              facts: dateText(post.createdAt, language),
+              ...newsText(post, translator),
+              facts: momentText(translator, post.createdAt, 'longDate'),
             })),
         },
       ].filter(({ entries }) => entries.length > 0);
-      return Mustache.render(PAGE, { language, name, sections, nothing: WORDS.nothing[language] });
+      return Mustache.render(PAGE, { language, name, sections, nothing: t('pages.nothing') });
     },
   };
 }

@@ -1,8 +1,10 @@
 import Mustache from 'mustache';
 import { isEvent } from '@/domain/events/eventPost';
+import type { Translator } from '@/domain/i18n/translator';
 import type { Language } from '@/domain/language';
 import type { Post } from '@/domain/posts/post';
 import type { FeedFile } from '../calendars/secretFeed';
+import { translatorFor } from '../core/translator';
 import { readGroup, readNews } from './content';
 import { eventText, newsText } from './words';
 
@@ -25,24 +27,25 @@ const RSS = `<?xml version="1.0" encoding="utf-8"?>
 `;
 
 /** Readers take a description for HTML, so it is escaped here as that, and by the template as XML. */
-function htmlOf(post: Post, language: Language): string {
-  const { body } = newsText(post, language);
-  const text = isEvent(post) ? `${eventText(post.event, language)}\n${body}` : body;
+function htmlOf(post: Post, translator: Translator, now: number): string {
+  const { body } = newsText(post, translator);
+  const text = isEvent(post) ? `${eventText(post.event, translator, now)}\n${body}` : body;
   return Mustache.escape(text.trim()).replaceAll('\n', '<br>');
 }
 
 export function rssIn(language: Language): FeedFile {
   return {
     headers: { 'Content-Type': 'application/rss+xml; charset=utf-8' },
-    async write(groupId, { services }) {
+    async write(groupId, { services, now }) {
       const [{ name, websiteUrl }, news] = await Promise.all([
         readGroup(groupId),
         readNews(groupId),
       ]);
+      const translator = translatorFor(language);
       const items = news.map((post) => ({
         id: post.id,
-        title: newsText(post, language).title,
-        html: htmlOf(post, language),
+        title: newsText(post, translator).title,
+        html: htmlOf(post, translator, now),
         date: new Date(post.createdAt).toUTCString(),
       }));
       // The format demands a link, also of a group that has named no website.

@@ -1,0 +1,68 @@
+/** Dates in words, in the region's time, for the app, pushes and pages alike. */
+import type { Locale } from 'date-fns';
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { de } from 'date-fns/locale/de';
+import { enGB } from 'date-fns/locale/en-GB';
+import { frCH } from 'date-fns/locale/fr-CH';
+import { itCH } from 'date-fns/locale/it-CH';
+import { dotted } from '../dotted';
+import { DAY, MINUTE } from '../durations';
+import type { Language } from '../language';
+import { dayOf, lastMomentOf, LOCAL, type Period } from '../time/days';
+import { withOrdinalFirst } from './french';
+import type { dates } from './texts/dates';
+import type { Translator } from './translator';
+
+const LOCALES: Record<Language, Locale> = { de, fr: frCH, it: itCH, en: enGB };
+
+export type DateStyle = keyof typeof dates.patterns;
+type DayStyle = 'day' | 'longDay';
+export type Times = Period & { allDay?: boolean };
+
+export function momentText({ t, language }: Translator, moment: number, style: DateStyle): string {
+  const text = format(moment, t(`dates.patterns.${style}`), {
+    ...LOCAL,
+    locale: LOCALES[language],
+  });
+  return language === 'fr' ? withOrdinalFirst(text) : text;
+}
+
+/** "5 minutes ago", or the date once that says more. */
+export function ageText(translator: Translator, moment: number, now: number): string {
+  if (now - moment < MINUTE) return translator.t('dates.justNow');
+  if (now - moment >= 7 * DAY) return momentText(translator, moment, 'date');
+  const locale = LOCALES[translator.language];
+  return formatDistanceStrict(moment, now, { locale, addSuffix: true, roundingMethod: 'trunc' });
+}
+
+/** "Sat 27 Mar", with the year unless it is this one. */
+export function dayText(
+  translator: Translator,
+  moment: number,
+  now: number,
+  style: DayStyle,
+): string {
+  const day = momentText(translator, moment, style);
+  const year = momentText(translator, moment, 'year');
+  return year === momentText(translator, now, 'year') ? day : `${day} ${year}`;
+}
+
+/** "Sat 27 Mar, 20:00–22:00". Hermes has no `formatRange` to do this. */
+export function timesText(
+  translator: Translator,
+  times: Times,
+  now: number,
+  style: DayStyle,
+): string {
+  const day = (moment: number): string => dayText(translator, moment, now, style);
+  const time = (moment: number): string => momentText(translator, moment, 'time');
+  const { startsAt, endsAt, allDay } = times;
+  const isOneDay = dayOf(startsAt) === dayOf(lastMomentOf(times));
+  if (allDay && isOneDay) return dotted(day(startsAt), translator.t('events.allDay'));
+  if (allDay) return `${day(startsAt)} – ${day(lastMomentOf(times))}`;
+
+  const start = `${day(startsAt)}, ${time(startsAt)}`;
+  if (endsAt === startsAt) return start;
+  return isOneDay ? `${start}–${time(endsAt)}` : `${start} – ${day(endsAt)}, ${time(endsAt)}`;
+}

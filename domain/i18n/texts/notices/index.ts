@@ -1,0 +1,9 @@
+export { alerts } from './alerts';
+export { chat } from './chat';
+export { comments } from './comments';
+export { events } from './events';
+export { groups } from './groups';
+export { moderation } from './moderation';
+export { posts } from './posts';
+export { shifts } from './shifts';
+export { waste } from './waste';

@@ -1,0 +1,7 @@
+import { noticeKind } from '../noticeKind';
+
+export const wasteNotices = {
+  wasteCollection: noticeKind<{ day: number }>({
+    headline: (_, { t }) => t('notices.waste.tomorrow'),
+  }),
+};
