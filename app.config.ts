@@ -4,6 +4,7 @@ import * as tsx from 'tsx/cjs/api';
 import type * as Theme from './constants/theme';
 import type { Translated } from './domain/language';
 import type { Settings } from './lib/settings';
+import { version } from './package.json';
 
 // Expo compiles this file alone, not the TypeScript that it imports.
 const { themes } = tsx.require('./constants/theme.ts', __filename) as typeof Theme;
@@ -41,7 +42,7 @@ const config: ExpoConfig = {
   name: 'Tilia',
   slug: 'tilia',
   scheme: 'tilia',
-  version: '1.1.0',
+  version,
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',

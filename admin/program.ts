@@ -1,11 +1,18 @@
 import { Command } from 'commander';
 
+import { isDataCurrent } from '@/functions/src/migrations/migrate';
 import { addAccountCommands } from './commands/account';
 import { addGroupCommands } from './commands/group';
+import { addMigrateCommand } from './commands/migrate';
 import { addModeratorCommands } from './commands/moderator';
 import { addRegionCommands } from './commands/region';
 import { connect } from './connect';
 import type { Terminal } from './terminal';
+
+async function requireCurrentData(): Promise<void> {
+  if (await isDataCurrent()) return;
+  throw new Error('The data is of an earlier release. First run `npm run admin -- migrate`.');
+}
 
 export function createProgram(print: Terminal['print']): Command {
   const program = new Command('npm run admin --')
@@ -13,10 +20,12 @@ export function createProgram(print: Terminal['print']): Command {
     .option('--project <id>', 'the Firebase project; without it, the emulator of `npm run dev`')
     .configureHelp({ showGlobalOptions: true })
     .showHelpAfterError();
-  const terminal = { print, connect: () => connect(program.opts<{ project?: string }>().project) };
+  const connectAsIs = (): Promise<void> => connect(program.opts<{ project?: string }>().project);
+  const terminal = { print, connectAsIs, connect: () => connectAsIs().then(requireCurrentData) };
   addRegionCommands(program, terminal);
   addModeratorCommands(program, terminal);
   addGroupCommands(program, terminal);
   addAccountCommands(program, terminal);
+  addMigrateCommand(program, terminal);
   return program;
 }

@@ -1,4 +1,5 @@
 import type { ListedMunicipality } from '@/domain/regions';
+import { markCurrentIfEmpty } from '@/functions/src/migrations/migrate';
 import { saveRegion } from '@/functions/src/regions/saveRegion';
 
 /** Numbers and postal codes are from the official directory of localities, ©swisstopo. */
@@ -14,5 +15,6 @@ const THAL: ListedMunicipality[] = [
 ];
 
 export async function seedRegion(id = 'thal', places = THAL): Promise<void> {
+  await markCurrentIfEmpty();
   await saveRegion({ id, name: 'Thal' }, places);
 }

@@ -5,7 +5,7 @@ import { services } from '@/lib/services';
 import { useSession } from '@/lib/stores/session';
 
 import type { Identified, Source } from './source';
-import { accountFolder, readStored, writeStored } from './storedJson';
+import { accountFolder, readIfCurrent, writeStored } from './storedJson';
 
 const MAX_LISTS = 150;
 
@@ -26,13 +26,16 @@ function cacheFolder(): string | null {
 /** Oldest first. */
 function entriesIn(folder: string): Entry[] {
   if (loaded?.folder !== folder) {
-    loaded = { folder, entries: readStored<Entry[]>(`${folder}/index.json`) ?? [] };
+    const entries = readIfCurrent<Entry[]>(`${folder}/index.json`);
+    // Rows that no index names would never be removed.
+    if (!entries) inBackground(services().device.files.remove(folder));
+    loaded = { folder, entries: entries ?? [] };
   }
   return loaded.entries;
 }
 
 function rowsOf<Row>(folder: string, { file }: Entry): Row[] | null {
-  return readStored<Row[]>(`${folder}/${file}`);
+  return readIfCurrent<Row[]>(`${folder}/${file}`);
 }
 
 function store(folder: string, entry: Omit<Entry, 'ids'>, rows: Identified[]): void {

@@ -2,21 +2,18 @@ import { mkdtempSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { createProgram } from '@/admin/program';
 import { signUp } from '@/dev/demo/resident';
 import { posts, regions, users } from '@/functions/src/core/collections';
 
+import { runAdmin } from '../support/admin';
 import { foundGroup } from '../support/groups';
-import { projectId, read, server } from '../support/server';
+import { read, server } from '../support/server';
 import { newPhone, publish } from '../support/village';
 
 async function admin(...args) {
-  const printed = [];
-  await createProgram((line) => printed.push(line)).parseAsync([...args, '--project', projectId], {
-    from: 'user',
-  });
+  const printed = await runAdmin(...args);
   await server.runJobs();
-  return printed.join('\n');
+  return printed;
 }
 
 function fileWith(text) {

@@ -12,16 +12,20 @@ import { neighboursSource } from '@/lib/api/people';
 import { sectionSource } from '@/lib/api/posts';
 import { wasteZonesSource } from '@/lib/api/waste';
 import { entriesIn } from '../support/events';
+import { RELEASE_1_0 } from '../support/fixtures';
 import { rowsOf, takePhoneOf } from '../support/lists';
 import { readAll, server } from '../support/server';
 import { anna, beat, DOCUMENTS, mona, restoreSnapshot, TAKEN_AT } from '../support/snapshot';
 import { endpointNamed, VALID_CALLS } from '../support/validCalls';
 
-const user = DOCUMENTS['users/beat'];
-const account = { user, region: DOCUMENTS['regions/thal'] };
+const { migrated } = RELEASE_1_0;
+let account;
 const anyItem = { type: 'all', category: 'all', onlyFree: false };
 
-beforeEach(restoreSnapshot);
+beforeEach(async () => {
+  await restoreSnapshot();
+  account = { user: migrated['users/beat'], region: migrated['regions/thal'] };
+});
 
 test.each([
   ['feed', beat, () => sectionSource(account, 'feed', 'all'), ['alert', 'fair', 'poll']],
@@ -34,11 +38,11 @@ test.each([
   ['members', beat, () => membersSource({ groupId: 'council' }), ['council:anna', 'council:beat']],
   ['teams', beat, () => teamsSource('council'), ['committee']],
   ['neighbours', beat, () => neighboursSource('2422', 'must'), ['anna', 'beat', 'mona']],
-  ['chats', beat, () => threadsSource(user), ['direct_anna_beat', 'group_council']],
+  ['chats', beat, () => threadsSource(account.user), ['direct_anna_beat', 'group_council']],
   ['messages', beat, () => messagesSource('direct_anna_beat'), ['offer']],
   ['waste zones', beat, () => wasteZonesSource('thal', '2422'), ['old-town']],
-  ['agenda', mona, () => agendaSource(DOCUMENTS['users/mona'], TAKEN_AT), ['fair']],
-  ['cases', mona, () => queueSource(DOCUMENTS['users/mona'], 'hidden'), ['comment_insult']],
+  ['agenda', mona, () => agendaSource(migrated['users/mona'], TAKEN_AT), ['fair']],
+  ['cases', mona, () => queueSource(migrated['users/mona'], 'hidden'), ['comment_insult']],
 ])('the app lists the stored %s', async (_, reader, sourceOf, ids) => {
   takePhoneOf(reader);
   expect((await rowsOf(sourceOf())).map(({ id }) => id).sort()).toEqual(ids);

@@ -1,3 +1,6 @@
+import { getFirestore } from 'firebase-admin/firestore';
+import { acting } from '@/dev/demo/resident';
+import { DAY } from '@/domain/durations';
 import { comments, messages, posts } from '@/functions/src/core/collections';
 import { call } from '@/lib/api/call';
 import { OUTBOXES } from '@/lib/outboxes';
@@ -6,9 +9,9 @@ import { provideServices } from '@/lib/services';
 import { useSession } from '@/lib/stores/session';
 import { readStored } from '@/lib/sync/storedJson';
 import { newDisk } from '../support/disk';
+import { RELEASE_1_0, RELEASE_1_1 } from '../support/fixtures';
 import { clientOf } from '../support/rules';
-import { read } from '../support/server';
-import { anna, PHONE_FILES, restoreSnapshot } from '../support/snapshot';
+import { read, server } from '../support/server';
 import { endpointNamed } from '../support/validCalls';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
@@ -17,20 +20,22 @@ jest.mock('@/lib/i18n', () => ({ i18n: { t: (key) => key } }));
 jest.mock('@/lib/api/call', () => ({ ...jest.requireActual('@/lib/api/call'), call: jest.fn() }));
 
 const POSTS_FILE = 'accounts/anna/drafts/posts.json';
-
-beforeEach(restoreSnapshot);
+const PHONE_FILES = RELEASE_1_0.phoneFiles;
 
 function startAppWith(stored) {
+  const owner = acting(stored['account.json'].data.user, server.services);
   const files = newDisk(Object.entries(stored).map(([path, data]) => [path, JSON.stringify(data)]));
-  call.mockImplementation(({ name }, input) => anna.call(endpointNamed(name), input));
+  call.mockImplementation(({ name }, input) => owner.call(endpointNamed(name), input));
   provideServices({
-    backend: { firestore: clientOf(anna) },
+    backend: { firestore: clientOf(owner) },
     device: { files },
-    media: { upload: async ({ uri }) => files.read(uri) && 'https://media.test/anna/table.jpg' },
+    media: {
+      upload: async ({ uri }) => files.read(uri) && `https://media.test/${owner.id}/table.jpg`,
+    },
     reportFault: console.error,
   });
-  useSession.setState({ userId: anna.id, account: readStored('account.json') });
-  OUTBOXES.forEach((outbox) => outbox.open(anna.id));
+  useSession.setState({ userId: owner.id, account: readStored('account.json') });
+  OUTBOXES.forEach((outbox) => outbox.open(owner.id));
 }
 
 /** The drafts that are left when nothing waits any more. */
@@ -43,7 +48,8 @@ function leftIn({ store }) {
   });
 }
 
-test('stored drafts open as they were left, and each can be sent', async () => {
+test('the drafts of release 1.0 open as they were left, and each can be sent', async () => {
+  await RELEASE_1_0.restore();
   startAppWith(PHONE_FILES);
   expect((await Promise.all(OUTBOXES.map(leftIn))).flat()).toMatchObject([
     { id: 'table', state: 'refused', refusal: 'uploadFailed' },
@@ -66,7 +72,64 @@ test('stored drafts open as they were left, and each can be sent', async () => {
   ]);
 });
 
+test('the drafts of release 1.1, new and edits of every type, open and can be sent', async () => {
+  const { restore, phoneFiles, stored } = RELEASE_1_1;
+  await restore();
+  startAppWith(phoneFiles);
+  const unsent = ['posts', 'comments', 'messages']
+    .flatMap((name) => phoneFiles[`accounts/sandra/drafts/${name}.json`].data)
+    .filter(({ state }) => state !== 'waiting');
+  const standing = ({ id, state, refusal }) => [id, state, refusal];
+  const left = await Promise.all(OUTBOXES.map(leftIn));
+  expect(left.flat().map(standing)).toEqual(unsent.map(standing));
+
+  for (const [index, outbox] of OUTBOXES.entries()) {
+    for (const draft of left[index]) await outbox.submit(draft);
+    expect((await leftIn(outbox)).map(standing)).toEqual([]);
+  }
+  const uploaded = 'https://media.test/sandra/table.jpg';
+  const importedDate = Object.keys(stored).find(
+    (path) => stored[path].title === 'Gemeindeversammlung',
+  );
+  const expected = {
+    'posts/new-news': { onWebsite: true, imageUrls: ['https://media.test/sandra/fountain.jpg'] },
+    'posts/new-alert': { alert: { translation: { title: 'Tempête' } } },
+    'posts/new-discussion': { visibility: 'groupInternal', groupIds: ['gemeinde'] },
+    'posts/new-poll': {
+      poll: { options: [{ label: 'Rot' }, { label: 'Grün' }, { label: 'Blau' }] },
+    },
+    'posts/new-event': {
+      event: { allDay: true, maxParticipants: 30, shifts: [{ label: 'Znüni' }] },
+    },
+    'posts/new-series': { series: { rhythm: 'weekly' } },
+    'posts/new-helpSeek': { type: 'helpSeek' },
+    'posts/new-helpOffer': { type: 'helpOffer' },
+    'posts/new-marketOffer': { market: { priceRappen: 2000 }, imageUrls: [uploaded] },
+    'posts/new-marketSeek': { market: { isFree: true } },
+    'posts/schalter': { imageUrls: [...stored['posts/schalter'].imageUrls, uploaded] },
+    'posts/rohrbruch': { alert: { endsAt: stored['posts/rohrbruch'].alert.endsAt + DAY } },
+    'posts/tempo30': { title: 'Tempo 30 im ganzen Dorf?' },
+    'posts/badi': { body: 'Der Gemeinderat entscheidet im Februar.' },
+    'posts/apero': { event: { maxParticipants: 3, shifts: [{ maxParticipants: 2 }] } },
+    'posts/sprechstunde': { event: { place: 'Bibliothek' } },
+    [importedDate]: { event: { place: 'Turnhalle' } },
+    'posts/leiter': { body: 'Mindestens vier Meter.' },
+    'posts/steuern': { visibility: 'municipality' },
+    'posts/lampe': { market: { priceRappen: 1000 } },
+    'posts/skis': { market: { priceRappen: 8000 } },
+    'comments/new-comment': { postId: 'katze' },
+    'comments/half-comment': { body: 'Herzlichen' },
+    'comments/schulweg-sandra': { body: 'Die Gemeinde stellt Leuchtwesten.' },
+    'messages/new-message': { postId: 'lampe' },
+    'messages/new-photo': { imageUrl: uploaded },
+    'messages/half-message': { text: 'Guten Abend' },
+  };
+  const sent = Object.keys(expected).map((path) => read(getFirestore().doc(path)));
+  expect(await Promise.all(sent)).toMatchObject(Object.values(expected));
+});
+
 test('a draft from before the form had some of its fields is completed and sent', async () => {
+  await RELEASE_1_0.restore();
   const walk = PHONE_FILES[POSTS_FILE].data.find(({ id }) => id === 'walk');
   const { startsAt, endsAt, place } = walk.content.event;
   const early = { title: 'Early', body: '', visibility: 'region' };

@@ -29,7 +29,7 @@ export function closeAccount(
       tx.delete(smsCodeRef(number.data().phone));
     }
 
-    const erasure = { userId, withPostsAndComments, photoUrl: profile.photoUrl, stage: 0 };
+    const erasure = { userId, withPostsAndComments, photoUrl: profile.photoUrl, stage: null };
     enqueue(tx, eraseAccount, { ...erasure, isLastSweep: false });
     // For what was on its way in at this moment, such as an answer or a notification.
     enqueue(tx, eraseAccount, { ...erasure, isLastSweep: true }, now + DAY);

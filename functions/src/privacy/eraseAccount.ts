@@ -61,28 +61,32 @@ const deleteIdentity: Stage = async ({ userId, isLastSweep }, { tx }) => {
 };
 
 /**
- * A stored job holds its place in this list, so no stage may move to an earlier one. The pictures
- * come last, so that a failing media store holds nothing else up.
+ * In order. Waiting jobs store these names, so renaming one takes a migration. The pictures come
+ * last, so that a failing media store holds nothing else up.
  */
-const STAGES = [
-  erasePosts,
-  leaveGroupsAndPlaces,
-  eraseComments,
-  eraseCases,
-  becomeFormerMember,
-  deleteOwnDocuments,
-  withdrawNotices,
-  withdrawThanksAndReports,
-  deleteIdentity,
-  eraseResponses,
-  erasePictures,
-];
+const STAGES: Record<string, Stage> = {
+  posts: erasePosts,
+  groupsAndPlaces: leaveGroupsAndPlaces,
+  comments: eraseComments,
+  cases: eraseCases,
+  bylines: becomeFormerMember,
+  ownDocuments: deleteOwnDocuments,
+  notices: withdrawNotices,
+  thanksAndReports: withdrawThanksAndReports,
+  identity: deleteIdentity,
+  responses: eraseResponses,
+  pictures: erasePictures,
+};
 
 export const eraseAccount: JobKind<Erasure> = {
   name: 'eraseAccount',
   async step(erasure, context) {
-    const stage = STAGES[erasure.stage];
-    if (!stage) return null;
-    return (await stage(erasure, context)) ? erasure : { ...erasure, stage: erasure.stage + 1 };
+    const names = Object.keys(STAGES);
+    const index = erasure.stage === null ? 0 : names.indexOf(erasure.stage);
+    const stage = Object.values(STAGES)[index];
+    if (!stage) throw new Error(`An erasure has no stage ${erasure.stage}`);
+    if (await stage(erasure, context)) return erasure;
+    const next = names[index + 1];
+    return next ? { ...erasure, stage: next } : null;
   },
 };

@@ -99,4 +99,5 @@ export const IMPERSONAL_COLLECTIONS = [
   'rateCounters',
   'smsCodes',
   'jobs',
+  'migrations',
 ];

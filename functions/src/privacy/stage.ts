@@ -6,7 +6,8 @@ export interface Erasure {
   /** As the profile named it, so it may be anyone's. */
   photoUrl: string | null;
   isLastSweep: boolean;
-  stage: number;
+  /** The name of the stage to go on with, or null for the first. */
+  stage: string | null;
 }
 
 /** Does a bounded piece of an erasure, and tells whether it may have more to do. */

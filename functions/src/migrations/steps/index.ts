@@ -1,0 +1,10 @@
+import type { MigrationStep } from '../step';
+import { erasureStagesByName } from './erasureStagesByName';
+
+export const DATA_VERSION = 2;
+
+/** What leads from version 1 to today's shapes, in order. A new step goes last. */
+export const STEPS: MigrationStep[] = [
+  // Version 2
+  erasureStagesByName,
+];

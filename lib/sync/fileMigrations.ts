@@ -1,0 +1,14 @@
+/** One change of what the phone stores. Caches need none: those of an earlier step are dropped. */
+interface FileMigration {
+  /** A file records the last step that it has been through under this name, so it never changes. */
+  name: string;
+  /**
+   * The new content of each file that changes, by its name without the folder: `account.json`, or
+   * the drafts in `posts.json`, `comments.json` and `messages.json`. Each function declares the old
+   * shape that it reads.
+   */
+  files: Record<string, (stored: never) => unknown>;
+}
+
+/** What leads from format 1 to today's shapes, in order. A new step goes last. */
+export const FILE_MIGRATIONS: FileMigration[] = [];

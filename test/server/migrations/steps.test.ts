@@ -1,0 +1,23 @@
+/** Runs the tests in steps/, one file for each step, on fixtures that are migrated once. */
+import { getFirestore } from 'firebase-admin/firestore';
+import { migrate } from '@/functions/src/migrations/migrate';
+import { STEPS } from '@/functions/src/migrations/steps';
+import { readDatabase, RELEASE_1_0, RELEASE_1_1 } from '../../support/fixtures';
+import { server } from '../../support/server';
+
+beforeAll(RELEASE_1_0.restore);
+beforeEach(RELEASE_1_1.restore);
+
+describe.each(STEPS)('$name', ({ name }) => {
+  jest.requireActual(`./steps/${name}`);
+});
+
+test.each([RELEASE_1_1, RELEASE_1_0])(
+  'no step changes the data of $release a second time',
+  async ({ restore, migrated }) => {
+    await restore();
+    await getFirestore().doc('migrations/progress').delete();
+    await migrate({ now: server.services.now, report() {} });
+    expect(await readDatabase()).toEqual(migrated);
+  },
+);
