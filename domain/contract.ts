@@ -1,8 +1,23 @@
 import type { z } from 'zod';
 
+/**
+ * The Cloud Function that serves a call. Calls share one, so that it stays warm. Reading a file
+ * blocks an instance for seconds, and only the two for signing in may hold the SMS secret.
+ */
+export type CallService = 'api' | 'files' | 'requestCode' | 'verifyCode';
+
+const SERVED_APART: Record<string, CallService> = {
+  requestCode: 'requestCode',
+  verifyCode: 'verifyCode',
+  previewCalendar: 'files',
+  importCalendar: 'files',
+  importWasteDays: 'files',
+};
+
 /** What the app and the server agree on about one call. */
 export interface Contract<Schema extends z.ZodType, Result> {
   name: string;
+  service: CallService;
   input: Schema;
   /** Never set: it only carries the type of the answer. */
   result?: Result;
@@ -13,5 +28,10 @@ export function contract<Schema extends z.ZodType>(
   name: string,
   input: Schema,
 ): { returning<Result>(): Contract<Schema, Result> } {
-  return { returning: () => ({ name, input }) };
+  return { returning: () => ({ name, service: SERVED_APART[name] ?? 'api', input }) };
+}
+
+/** A call's address after the project and region, such as `api/castVote` or `requestCode`. */
+export function pathOfCall({ name, service }: { name: string; service: CallService }): string {
+  return name === service ? name : `${service}/${name}`;
 }

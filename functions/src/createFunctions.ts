@@ -1,8 +1,12 @@
 import { setGlobalOptions, type GlobalOptions } from 'firebase-functions/options';
 import { SERVER_LOCATION } from '@/domain/deployment';
 import * as areas from './areas';
+import type { CloudFunction } from './core/area';
+import { callServices } from './core/callServices';
 import { jobEndpoints } from './core/jobRunner';
 import type { ServerServices } from './core/services';
+import { deploy, type Secrets } from './deploy';
+import { MigrationGate } from './migrations/gate';
 
 export const JOB_KINDS = Object.values(areas).flatMap((area) => area.jobs);
 
@@ -10,6 +14,13 @@ export const ENDPOINTS = [
   ...Object.values(areas).flatMap((area) => area.endpoints),
   ...jobEndpoints(JOB_KINDS),
 ];
+
+export const CLOUD_FUNCTIONS: CloudFunction[] = [
+  ...callServices(ENDPOINTS.filter((endpoint) => endpoint.kind === 'call')),
+  ...ENDPOINTS.filter((endpoint) => endpoint.kind !== 'call'),
+];
+
+const SIGN_IN_FUNCTIONS = ['requestCode', 'verifyCode'];
 
 const OPTIONS: GlobalOptions = {
   region: SERVER_LOCATION,
@@ -20,14 +31,25 @@ const OPTIONS: GlobalOptions = {
   memory: '512MiB',
 };
 
-/**
- * Every Cloud Function by name, working with the services that the entry point hands in.
- * `options` is for what those services need of Firebase, such as their `secrets`.
- */
+/** What an operator's services need of Firebase. */
+interface Options extends GlobalOptions {
+  /** Held only by the functions for signing in. Every function holds `secrets`. */
+  smsSecrets?: Secrets;
+}
+
+/** Every Cloud Function by name, working with the services that the entry point hands in. */
 export function createFunctions(
   services: ServerServices,
-  options?: GlobalOptions,
+  { secrets = [], smsSecrets = [], ...options }: Options = {},
 ): Record<string, object> {
   setGlobalOptions({ ...OPTIONS, ...options });
-  return Object.fromEntries(ENDPOINTS.map((one) => [one.name, one.deploy(services)]));
+  const gate = new MigrationGate();
+  const withSms = { gate, services, secrets: [...secrets, ...smsSecrets] };
+  const withoutSms = { gate, services: { ...services, sms: undefined }, secrets };
+  return Object.fromEntries(
+    CLOUD_FUNCTIONS.map((one) => [
+      one.name,
+      deploy(one, SIGN_IN_FUNCTIONS.includes(one.name) ? withSms : withoutSms),
+    ]),
+  );
 }

@@ -2,7 +2,7 @@ import { FirebaseError } from 'firebase/app';
 import { httpsCallable } from 'firebase/functions';
 import type { z } from 'zod';
 
-import type { Contract } from '@/domain/contract';
+import { pathOfCall, type Contract } from '@/domain/contract';
 import { SECOND, withDeadline } from '@/domain/durations';
 import { isRefusalCode, Refusal, type RefusalDetails } from '@/domain/refusal';
 import { services } from '@/lib/services';
@@ -13,10 +13,10 @@ const ANSWER_DEADLINE = 20 * SECOND;
 
 /** Calls a Cloud Function. It fails only with a `Refusal`. */
 export async function call<Schema extends z.ZodType, Result>(
-  { name }: Contract<Schema, Result>,
+  contract: Contract<Schema, Result>,
   input: z.input<Schema>,
 ): Promise<Result> {
-  const send = httpsCallable<z.input<Schema>, Result>(services().backend.functions, name);
+  const send = httpsCallable<z.input<Schema>, Result>(services().backend.functions, pathOfCall(contract));
   return (await answerTo(send(input))).data;
 }
 

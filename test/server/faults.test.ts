@@ -18,7 +18,7 @@ jest.mock('firebase-functions/logger', () => ({ warn() {}, error() {} }));
 const COMMENTED = 'Beat Muster commented on your post';
 const comment = () => beat.call(saveComment, { id: 'new', postId: 'fair', body: 'Lovely' });
 const noticesOfComment = () => readAll(notifications.of(anna.id).where('postId', '==', 'fair'));
-const deliver = (trigger, event) => endpointNamed(trigger).deploy(server.services).run(event);
+const deliver = (trigger, change) => endpointNamed(trigger).handle(server.services, change);
 
 beforeEach(async () => {
   await restoreSnapshot();
@@ -73,7 +73,7 @@ describe('triggers that arrive twice and out of order', () => {
   test('run each job once, also beside the schedule', async () => {
     await comment();
     const { docs } = await jobs().get();
-    const startAll = () => docs.map(({ id }) => deliver('startJob', { params: { jobId: id } }));
+    const startAll = () => docs.map(({ id }) => deliver('startJob', { id }));
     await Promise.all([...startAll(), deliver('runDueJobs', {}), ...startAll()]);
     await Promise.all(startAll());
 
@@ -85,9 +85,9 @@ describe('triggers that arrive twice and out of order', () => {
   test('leave the newest photo on every post, and only it in the store', async () => {
     const urls = [1, 2, 3].map(() => server.uploadPicture(anna));
     await profiles().doc(anna.id).update({ photoUrl: urls[2] });
-    const version = (at) => ({ data: () => ({ id: anna.id, photoUrl: urls[at] }) });
+    const version = (at) => ({ id: anna.id, photoUrl: urls[at] });
     for (const at of [2, 1, 2, 1]) {
-      await deliver('profileChanged', { data: { before: version(at - 1), after: version(at) } });
+      await deliver('profileChanged', { before: version(at - 1), after: version(at) });
       await server.runJobs();
     }
 

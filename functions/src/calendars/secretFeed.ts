@@ -1,6 +1,5 @@
-import { onRequest } from 'firebase-functions/https';
 import { Refusal, refuseUnless } from '@/domain/refusal';
-import type { Endpoint } from '../core/area';
+import type { HttpEndpoint } from '../core/area';
 import { digest } from '../core/secrets';
 import type { Context, ServerServices } from '../core/services';
 import { ownerOfKey, type FeedOwner } from './feedKeys';
@@ -18,7 +17,7 @@ interface FeedAnswer {
   body: string;
 }
 
-export interface SecretFeed<FileName> extends Endpoint {
+export interface SecretFeed<FileName> extends HttpEndpoint {
   urlOf(services: ServerServices, key: string, file: FileName): string;
   /** The whole request without HTTP around it. */
   answer(services: ServerServices, path: string, ifNoneMatch?: string): Promise<FeedAnswer>;
@@ -51,15 +50,15 @@ export function secretFeed<FileName extends string>(
 
   const answer: SecretFeed<FileName>['answer'] = (...request) => serve(...request).catch(refused);
   return {
+    kind: 'http',
     name,
     answer,
     urlOf: (services, key, file) => `${services.functionUrl(name)}/${key}/${file}`,
-    deploy: (services) =>
-      onRequest(async (request, response) => {
+    handlerWith: (services) => async (request, response) => {
         const known = request.get('If-None-Match');
         const { status, headers, body } = await answer(services, request.path, known);
         response.status(status).set(headers).send(body);
-      }),
+      },
   };
 }
 

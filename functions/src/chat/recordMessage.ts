@@ -1,10 +1,9 @@
-import { onDocumentCreated } from 'firebase-functions/firestore';
 import { sharesAudience } from '@/domain/accounts/audiences';
 import { FORMER_MEMBER } from '@/domain/byline';
 import { afterSending } from '@/domain/chat/chatState';
 import { pictureOf, type Message } from '@/domain/chat/message';
 import { excerpt } from '@/domain/text';
-import type { Endpoint } from '../core/area';
+import type { Trigger } from '../core/area';
 import { readByline } from '../core/bylines';
 import { chatStates, messages, posts, threads, users } from '../core/collections';
 import type { ServerServices } from '../core/services';
@@ -15,12 +14,12 @@ import { noticeOfMessage } from './notices';
 
 const PREVIEW_LENGTH = 120;
 
-export const messageCreated: Endpoint = {
+export const messageCreated: Trigger = {
+  kind: 'trigger',
   name: 'messageCreated',
-  deploy: (services) =>
-    onDocumentCreated({ document: 'messages/{messageId}', retry: true }, ({ params }) =>
-      recordMessage(params.messageId, services),
-    ),
+  collection: 'messages',
+  on: 'created',
+  handle: (services, { id }) => recordMessage(id, services),
 };
 
 /**

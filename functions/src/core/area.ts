@@ -1,3 +1,6 @@
+import type { DocumentData } from 'firebase-admin/firestore';
+import type { HttpsFunction } from 'firebase-functions/https';
+import type { Callable } from './callable';
 import type { JobKind } from './jobs';
 import type { ServerServices } from './services';
 
@@ -7,8 +10,37 @@ export interface Area {
   jobs: JobKind<unknown>[];
 }
 
-/** One Cloud Function: a callable, an HTTP function, a trigger or a schedule. */
-export interface Endpoint {
+export type Endpoint = Callable<never, unknown> | CloudFunction;
+
+/** Each is a Cloud Run service of its own. Calls need none, since they share a few. */
+export type CloudFunction = HttpEndpoint | Trigger | Schedule;
+
+export type HttpHandler = (...exchange: Parameters<HttpsFunction>) => void | Promise<void>;
+
+export interface HttpEndpoint {
+  kind: 'http';
   name: string;
-  deploy(services: ServerServices): object;
+  handlerWith(services: ServerServices): HttpHandler;
+}
+
+export interface DocumentChange {
+  id: string;
+  before?: DocumentData;
+  after?: DocumentData;
+}
+
+/** It arrives at least once and in any order, and again after a failure. */
+export interface Trigger {
+  kind: 'trigger';
+  name: string;
+  collection: string;
+  on: 'created' | 'updated';
+  handle(services: ServerServices, change: DocumentChange): Promise<void>;
+}
+
+/** It runs every minute. */
+export interface Schedule {
+  kind: 'schedule';
+  name: string;
+  handle(services: ServerServices): Promise<void>;
 }

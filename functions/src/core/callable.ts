@@ -1,13 +1,10 @@
-import { onCall, type CallableRequest } from 'firebase-functions/https';
 import type { z } from 'zod';
 import type { User } from '@/domain/accounts/user';
-import type { Contract } from '@/domain/contract';
+import type { CallService, Contract } from '@/domain/contract';
 import { HOUR } from '@/domain/durations';
 import { refuseUnless } from '@/domain/refusal';
-import type { Endpoint } from './area';
 import { users } from './collections';
-import { parseOrRefuse, toHttpsError } from './failures';
-import { onlyPlainData } from './onlyPlainData';
+import { parseOrRefuse } from './failures';
 import { consumeRateLimit } from './rateLimit';
 import type { Context, ServerServices } from './services';
 
@@ -16,7 +13,10 @@ export interface Caller {
   address: string;
 }
 
-export interface Callable<Input, Result> extends Endpoint {
+export interface Callable<Input, Result> {
+  kind: 'call';
+  name: string;
+  service: CallService;
   /** The whole call without HTTP around it, checks included. */
   run(services: ServerServices, caller: Caller, input: Input): Promise<Result>;
 }
@@ -30,19 +30,12 @@ export function publicCall<Schema extends z.ZodType, Result>(
   contract: Contract<Schema, Result>,
   handle: (input: z.output<Schema>, context: Context & Caller) => Promise<NoInfer<Result>>,
 ): Callable<z.input<Schema>, Result> {
-  const run = async (services: ServerServices, caller: Caller, input: unknown): Promise<Result> =>
-    handle(parseOrRefuse(contract.input, input), { ...caller, services, now: services.now() });
   return {
+    kind: 'call',
     name: contract.name,
-    run,
-    deploy: (services) =>
-      onlyPlainData(
-        onCall((request: CallableRequest<unknown>) =>
-          run(services, callerOf(request), request.data).catch((error: unknown) => {
-            throw toHttpsError(error);
-          }),
-        ),
-      ),
+    service: contract.service,
+    run: async (services, caller, input) =>
+      handle(parseOrRefuse(contract.input, input), { ...caller, services, now: services.now() }),
   };
 }
 
@@ -72,10 +65,4 @@ export function residentCall<Schema extends z.ZodType, Result>(
     );
     return handle(input, { user, services, now });
   });
-}
-
-function callerOf({ auth, rawRequest }: CallableRequest<unknown>): Caller {
-  // Google's front end appends the address it saw; earlier entries are the client's own claims.
-  const forwardedFor = rawRequest.get('x-forwarded-for') ?? '';
-  return { userId: auth?.uid ?? null, address: forwardedFor.replace(/.*,/, '').trim() };
 }

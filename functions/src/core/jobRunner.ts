@@ -1,6 +1,4 @@
-import { onDocumentCreated } from 'firebase-functions/firestore';
 import { error as logError } from 'firebase-functions/logger';
-import { onSchedule } from 'firebase-functions/scheduler';
 import { backOff, HOUR, MINUTE } from '@/domain/durations';
 import type { Endpoint } from './area';
 import { jobs, type Job, type JobKind } from './jobs';
@@ -68,24 +66,19 @@ export class JobRunner {
   }
 }
 
-/** The most that an event-driven function may take. */
-const timeoutSeconds = 540;
-
 export function jobEndpoints(kinds: JobKind<unknown>[]): Endpoint[] {
   return [
     {
+      kind: 'trigger',
       name: 'startJob',
-      deploy: (services) =>
-        onDocumentCreated({ document: 'jobs/{jobId}', timeoutSeconds }, ({ params }) =>
-          new JobRunner(kinds, services).run(params.jobId),
-        ),
+      collection: 'jobs',
+      on: 'created',
+      handle: (services, { id }) => new JobRunner(kinds, services).run(id),
     },
     {
+      kind: 'schedule',
       name: 'runDueJobs',
-      deploy: (services) =>
-        onSchedule({ schedule: 'every 1 minutes', timeoutSeconds }, () =>
-          new JobRunner(kinds, services).runDue(),
-        ),
+      handle: (services) => new JobRunner(kinds, services).runDue(),
     },
   ];
 }

@@ -1,6 +1,5 @@
-import { onDocumentUpdated } from 'firebase-functions/firestore';
 import type { Profile } from '@/domain/accounts/user';
-import type { Endpoint } from '../core/area';
+import type { Trigger } from '../core/area';
 import { profiles } from '../core/collections';
 import { enqueue } from '../core/jobs';
 import type { ServerServices } from '../core/services';
@@ -26,13 +25,11 @@ export async function followPhotoChange(
   });
 }
 
-export const profileChanged: Endpoint = {
+export const profileChanged: Trigger = {
+  kind: 'trigger',
   name: 'profileChanged',
-  deploy: (services) =>
-    onDocumentUpdated(
-      { document: 'profiles/{userId}', retry: true },
-      ({ data }) =>
-        data &&
-        followPhotoChange(data.before.data() as Profile, data.after.data() as Profile, services),
-    ),
+  collection: 'profiles',
+  on: 'updated',
+  handle: (services, { before, after }) =>
+    followPhotoChange(before as Profile, after as Profile, services),
 };

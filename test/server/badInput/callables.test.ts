@@ -1,19 +1,21 @@
 import { REFUSAL_CODES } from '@/domain/refusal';
+import { toHttpsError } from '@/functions/src/core/failures';
+import { ENDPOINTS } from '@/functions/src/createFunctions';
 
 import { changedPaths, restoreSnapshot } from '../../support/snapshot';
 import { VALID_CALLS } from '../../support/validCalls';
-import { deployedWith } from './deployed';
 import { doubtfulMutations, invalidMutations } from './mutations';
 
-function judge({ details }) {
+function judge(error) {
+  const { details } = toHttpsError(error);
   const written = changedPaths();
   if (written.length > 0) return `refused, but wrote ${written}`;
   const isRefusal = REFUSAL_CODES.includes(details?.code) && details.code !== 'internal';
   return isRefusal ? 'refused' : 'failed';
 }
 
-describe.each(deployedWith('callableTrigger'))('%s', (name, deployed) => {
-  const examples = VALID_CALLS.filter((call) => call.name === name);
+describe.each(ENDPOINTS.filter(({ kind }) => kind === 'call'))('$name', (callable) => {
+  const examples = VALID_CALLS.filter((call) => call.name === callable.name);
 
   async function outcomesOf(mutationsOf) {
     const outcomes = [];
@@ -21,8 +23,7 @@ describe.each(deployedWith('callableTrigger'))('%s', (name, deployed) => {
       await restoreSnapshot();
       for (const { label, input } of mutationsOf(await prepare())) {
         await restoreSnapshot();
-        const request = { data: input, auth: { uid: caller.id }, rawRequest: new Map() };
-        outcomes.push([label, await deployed.run(request).then(() => 'accepted', judge)]);
+        outcomes.push([label, await caller.call(callable, input).then(() => 'accepted', judge)]);
       }
     }
     return outcomes;

@@ -1,9 +1,8 @@
-import { once } from 'node:events';
-
-import express from 'express';
-
+import { pathOfCall } from '@/domain/contract';
+import { createFunctions, ENDPOINTS } from '@/functions/src/createFunctions';
+import { serveFunctions } from '../../support/http';
+import { server } from '../../support/server';
 import { changedPaths, DOCUMENTS, restoreSnapshot } from '../../support/snapshot';
-import { deployedWith } from './deployed';
 
 const VALID_PATHS = {
   calendarFeed: [DOCUMENTS['feedKeys/user_beat'].key, 'agenda.ics'],
@@ -12,33 +11,26 @@ const VALID_PATHS = {
 
 const BAD_PARTS = ['', 'constructor', '__proto__', 'a/b', '..%2F', '%00', '%E0', 'x'.repeat(8000)];
 
-const FUNCTIONS = [...deployedWith('httpsTrigger'), ...deployedWith('callableTrigger')];
+const ofKind = (wanted) => ENDPOINTS.filter(({ kind }) => kind === wanted);
 
-let listener;
+let origin;
 
-beforeAll(() => {
-  const app = express().use(express.json());
-  FUNCTIONS.forEach(([name, deployed]) => app.use(`/${name}`, deployed));
-  listener = app.listen(0, '127.0.0.1');
-  return once(listener, 'listening');
+beforeAll(async () => {
+  origin = await serveFunctions(createFunctions(server.services));
 });
 beforeEach(restoreSnapshot);
-afterAll(() => listener.close().closeAllConnections());
 
 async function answerAt(parts, request) {
-  const response = await fetch(
-    `http://127.0.0.1:${listener.address().port}/${parts.join('/')}`,
-    request,
-  );
+  const response = await fetch([origin, ...parts].join('/'), request);
   return { status: response.status, text: await response.text() };
 }
 
-test.each(deployedWith('callableTrigger'))(
+test.each(ofKind('call').map(pathOfCall))(
   '%s refuses what the SDK could not unpack',
-  async (name) => {
+  async (path) => {
     const headers = { 'Content-Type': 'application/json' };
     for (const data of ['{"id":{"@type":"x"}}', '['.repeat(40_000) + ']'.repeat(40_000)]) {
-      const { text } = await answerAt([name], {
+      const { text } = await answerAt([path], {
         method: 'POST',
         headers,
         body: `{"data":${data}}`,
@@ -48,7 +40,7 @@ test.each(deployedWith('callableTrigger'))(
   },
 );
 
-describe.each(deployedWith('httpsTrigger'))('%s', (name) => {
+describe.each(ofKind('http'))('$name', ({ name }) => {
   const ask = (parts, request?) => answerAt([name, ...parts], request);
 
   test('has an example in VALID_PATHS, and answers each change to it with a plain 404', async () => {

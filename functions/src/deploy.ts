@@ -1,0 +1,64 @@
+/** Turns what the areas declare into Firebase's functions. */
+import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
+import { onRequest } from 'firebase-functions/https';
+import type { GlobalOptions } from 'firebase-functions/options';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { Refusal } from '@/domain/refusal';
+import type { CloudFunction, DocumentChange, HttpEndpoint, Schedule, Trigger } from './core/area';
+import { toHttpsError } from './core/failures';
+import type { ServerServices } from './core/services';
+import type { MigrationGate } from './migrations/gate';
+
+export type Secrets = NonNullable<GlobalOptions['secrets']>;
+
+interface Setup {
+  services: ServerServices;
+  secrets: Secrets;
+  gate: MigrationGate;
+}
+
+/** The most that an event-driven function may take. */
+const timeoutSeconds = 540;
+
+export function deploy(declared: CloudFunction, setup: Setup): object {
+  switch (declared.kind) {
+    case 'http':
+      return deployHttp(declared, setup);
+    case 'trigger':
+      return deployTrigger(declared, setup);
+    case 'schedule':
+      return deploySchedule(declared, setup);
+  }
+}
+
+/**
+ * Calls too are deployed as plain HTTP functions. The CLI makes those public at every deployment,
+ * but a callable only when it creates it, so a repeated first deployment would leave one private.
+ */
+function deployHttp(endpoint: HttpEndpoint, { services, secrets, gate }: Setup): object {
+  const handle = endpoint.handlerWith(services);
+  return onRequest({ invoker: 'public', secrets }, async (request, response) => {
+    if (await gate.isOpen()) return handle(request, response);
+    response.status(503).json({ error: toHttpsError(new Refusal('busy')) });
+  });
+}
+
+function deployTrigger(trigger: Trigger, { services, secrets, gate }: Setup): object {
+  const document = `${trigger.collection}/{id}` as const;
+  const options = { document, retry: true, timeoutSeconds, secrets };
+  async function handle(change: DocumentChange): Promise<void> {
+    await gate.untilOpen();
+    await trigger.handle(services, change);
+  }
+  return trigger.on === 'created'
+    ? onDocumentCreated(options, ({ params: { id }, data }) => handle({ id, after: data?.data() }))
+    : onDocumentUpdated(options, ({ params: { id }, data }) =>
+        handle({ id, before: data?.before.data(), after: data?.after.data() }),
+      );
+}
+
+function deploySchedule(schedule: Schedule, { services, secrets, gate }: Setup): object {
+  return onSchedule({ schedule: 'every 1 minutes', timeoutSeconds, secrets }, async () => {
+    if (await gate.isOpen()) await schedule.handle(services);
+  });
+}
