@@ -16,7 +16,10 @@ export async function call<Schema extends z.ZodType, Result>(
   contract: Contract<Schema, Result>,
   input: z.input<Schema>,
 ): Promise<Result> {
-  const send = httpsCallable<z.input<Schema>, Result>(services().backend.functions, pathOfCall(contract));
+  const send = httpsCallable<z.input<Schema>, Result>(
+    services().backend.functions,
+    pathOfCall(contract),
+  );
   return (await answerTo(send(input))).data;
 }
 

@@ -30,9 +30,16 @@ test('there are at most 12 services, and each deployment makes those for HTTP pu
 
 test('every call is under api/, except signing in and reading files', () => {
   const paths = ENDPOINTS.filter(({ kind }) => kind === 'call').map(pathOfCall);
-  expect(paths.filter((path) => !/^(api|files)\//.test(path))).toEqual(['requestCode', 'verifyCode']);
+  expect(paths.filter((path) => !/^(api|files)\//.test(path))).toEqual([
+    'requestCode',
+    'verifyCode',
+  ]);
   expect(paths).toEqual(
-    expect.arrayContaining(['files/previewCalendar', 'files/importCalendar', 'files/importWasteDays']),
+    expect.arrayContaining([
+      'files/previewCalendar',
+      'files/importCalendar',
+      'files/importWasteDays',
+    ]),
   );
 });
 
@@ -49,7 +56,13 @@ test('a call answers at its own address and at no other', async () => {
   expect(await refusalAt(`${origin}/requestCode`, { phone: '079 000 00 02' })).toBeUndefined();
   expect(server.sms).toHaveLength(1);
   expect(await refusalAt(`${origin}/api/exportData`)).toBe('notSignedIn');
-  for (const path of ['api', 'api/constructor', 'api/requestCode', 'files/exportData', 'requestCode/exportData']) {
+  for (const path of [
+    'api',
+    'api/constructor',
+    'api/requestCode',
+    'files/exportData',
+    'requestCode/exportData',
+  ]) {
     expect(await refusalAt(`${origin}/${path}`)).toBe('notFound');
   }
 });

@@ -55,10 +55,10 @@ export function secretFeed<FileName extends string>(
     answer,
     urlOf: (services, key, file) => `${services.functionUrl(name)}/${key}/${file}`,
     handlerWith: (services) => async (request, response) => {
-        const known = request.get('If-None-Match');
-        const { status, headers, body } = await answer(services, request.path, known);
-        response.status(status).set(headers).send(body);
-      },
+      const known = request.get('If-None-Match');
+      const { status, headers, body } = await answer(services, request.path, known);
+      response.status(status).set(headers).send(body);
+    },
   };
 }
 
