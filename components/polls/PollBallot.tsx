@@ -13,6 +13,8 @@ export function PollBallot({ post }: { post: PollPost }): ReactElement {
   const { poll, ownOptionId, isClosed, vote } = useVote(post);
   const count = totalVotes(poll);
   const moment = formatMoment(poll.closesAt, 'dayAndTime');
+  // Until the server has closed it, votes that were sent in time may still arrive.
+  const isCounting = post.status === 'published';
 
   return (
     <Column gap="sm">
@@ -30,7 +32,7 @@ export function PollBallot({ post }: { post: PollPost }): ReactElement {
       <Row wrap spread>
         <Fact icon="people-outline" text={t('polls.votes', { count })} />
         {isClosed ? (
-          <Fact icon="lock-closed-outline" text={t('polls.final')} />
+          <Fact icon="lock-closed-outline" text={t(isCounting ? 'polls.counting' : 'polls.final')} />
         ) : (
           <Fact icon="time-outline" text={t('polls.openUntil', { moment })} />
         )}

@@ -18,7 +18,7 @@ export const pollDefinition: PostDefinition<PollPost, typeof fields, { poll: Pol
   formTexts: ({ poll }) => poll.options,
   revise(input, before, now) {
     refuseUnless(input.poll, 'invalidInput', 'poll');
-    return { poll: revisedPoll(input.poll, before?.poll, now) };
+    return { poll: revisedPoll(input.poll, before, now) };
   },
   texts: labelsOf,
   exported: ({ poll: { options, closesAt } }) => ({

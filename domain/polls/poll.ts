@@ -35,8 +35,9 @@ export function percentOf(option: PollOption, poll: Poll): number {
   return total === 0 ? 0 : Math.round((option.voteCount * 100) / total);
 }
 
-export function isOpen(poll: Poll, now: number): boolean {
-  return now < poll.closesAt;
+/** The status counts too: a call that began in time may get its turn only after the closing. */
+export function isOpen({ poll, status }: PollPost, now: number): boolean {
+  return status !== 'closed' && now < poll.closesAt;
 }
 
 /** The counts after one person's vote goes from one option to another. Null is no option. */
@@ -49,12 +50,13 @@ export function withVoteMoved(poll: Poll, fromId: string | null, toId: string | 
 }
 
 /** The poll as its author creates or edits it. What people voted on stays as it was. */
-export function revisedPoll(input: PollInput, before: Poll | undefined, now: number): Poll {
+export function revisedPoll(input: PollInput, post: PollPost | undefined, now: number): Poll {
+  const before = post?.poll;
   const labelsBefore = before?.options.map((option) => option.label);
   const keepsOptions = dequal(labelsBefore, input.options);
   if (before && keepsOptions && before.closesAt === input.closesAt) return before;
 
-  refuseUnless(!before || isOpen(before, now), 'pollClosed', 'poll.closesAt');
+  refuseUnless(!post || isOpen(post, now), 'pollClosed', 'poll.closesAt');
   refuseUnless(input.closesAt > now, 'timeNotInFuture', 'poll.closesAt');
   if (before && keepsOptions) return { ...before, closesAt: input.closesAt };
 

@@ -23,7 +23,7 @@ export function useVote(post: PollPost): Ballot {
     { poll, ownOptionId: ownVote.data?.optionId ?? null },
     (actual, expected) => actual.ownOptionId === expected.ownOptionId,
   );
-  const isClosed = post.status === 'closed' || !isOpen(poll, now);
+  const isClosed = !isOpen(post, now);
 
   function vote(optionId: string): void {
     const send = (): Promise<void> => castVote(post.id, optionId);

@@ -1,4 +1,4 @@
-import { DAY } from '@/domain/durations';
+import { DAY, SECOND } from '@/domain/durations';
 import { posts } from '@/functions/src/core/collections';
 import { castVote } from '@/functions/src/polls/castVote';
 import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
@@ -39,6 +39,24 @@ test('the server’s clock closes a poll for good', async () => {
   expect(await refusalOf(vote(anna, '0'))).toBe('pollClosed');
   expect((await stored()).status).toBe('closed');
   expect(await refusalOf(editPoll({ closesAt: server.time + DAY }))).toBe('pollClosed');
+});
+
+test('a vote or an edit that began in time does not change a final result', async () => {
+  const poll = { ...post.poll, closesAt: server.time + 2 * DAY };
+  server.time += DAY;
+  await server.runJobs();
+  expect(await refusalOf(vote(anna.ago(SECOND), '0'))).toBe('pollClosed');
+  expect(await refusalOf(publish(anna.ago(SECOND), { ...post, poll }))).toBe('pollClosed');
+});
+
+test('votes in flight while it closes are in the final result, or refused', async () => {
+  const voters = await Promise.all(['Al', 'Bo', 'Cy', 'Di'].map((name) => village.resident(name)));
+  server.time += DAY;
+  const inFlight = voters.map((voter) => refusalOf(vote(voter.ago(SECOND), '1')));
+  await refusalOf(vote(anna, '0'));
+  const final = await counts();
+  const taken = (await Promise.all(inFlight)).filter((outcome) => outcome !== 'pollClosed');
+  expect([await counts(), final]).toEqual([final, [0, taken.length, 0]]);
 });
 
 test('a poll closes by itself, at its latest closing time', async () => {

@@ -17,7 +17,7 @@ export const castVote = residentCall(castVoteCall, async ({ postId, optionId }, 
       poll.options.some(({ id }) => id === optionId),
       'invalidInput',
     );
-    if (!isOpen(poll, now)) {
+    if (!isOpen(post, now)) {
       closeIfDue(tx, post, now);
       return false;
     }

@@ -13,10 +13,10 @@ export function scheduleClosing(
   }
 }
 
-/** Marks the post as closed, which a phone believes whatever its own clock says. */
-export function closeIfDue(tx: Transaction, { id, poll, status }: PollPost, now: number): void {
-  if (!isOpen(poll, now) && status === 'published') {
-    tx.update(posts().doc(id), { status: 'closed' });
+/** Marks the post as closed, which makes its result final whatever any clock says. */
+export function closeIfDue(tx: Transaction, post: PollPost, now: number): void {
+  if (!isOpen(post, now) && post.status === 'published') {
+    tx.update(posts().doc(post.id), { status: 'closed' });
   }
 }
 

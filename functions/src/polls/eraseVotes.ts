@@ -9,7 +9,7 @@ export async function eraseVotes(userId: string, { tx, now }: StepContext): Prom
   const subjects = await tx.getAll(cast.map(({ id }) => posts().doc(id)));
   for (const [index, vote] of cast.entries()) {
     const post = subjects[index];
-    if (post?.type === 'poll' && isOpen(post.poll, now)) {
+    if (post?.type === 'poll' && isOpen(post, now)) {
       tx.update(posts().doc(vote.id), {
         poll: withVoteMoved(post.poll, vote.data().optionId, null),
       });
