@@ -17,6 +17,7 @@ export const REFUSAL_CODES = [
   'tooLong',
   'tooMany',
   'timeNotInFuture',
+  'editConflict',
   // Signing in
   'nameInvalid',
   'postalCodeNotServed',
@@ -49,6 +50,7 @@ export const REFUSAL_CODES = [
   'requestGone',
   'notAMember',
   'tooManyTeams',
+  'teamNameTaken',
   'teamFull',
   // Events
   'endBeforeStart',
@@ -80,6 +82,8 @@ export const REFUSAL_CODES = [
   // Series and shifts
   'seriesTooShort',
   'seriesTooLong',
+  'seriesEnded',
+  'chooseShiftMove',
   'neededInvalid',
   'shiftTooFar',
   'shiftOver',

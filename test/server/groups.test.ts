@@ -71,9 +71,17 @@ describe('a portrait', () => {
   });
 });
 
+test.each([
+  ['club', 'groupNameTaken', (person, name) => foundGroup(person, { name })],
+  ['team', 'teamNameTaken', (person, name) => formTeam(person, group.id, [], name)],
+])('of two who give a %s one name at once, one is refused', async (_, code, create) => {
+  const outcomes = await Promise.all([create(ruedi, 'Jodel'), create(anna, 'JODEL')].map(refusalOf));
+  expect(outcomes.sort()).toEqual([code, 'not refused'].sort());
+});
+
 describe('a team', () => {
   test('opens to those who are added, and shuts for those who are dropped', async () => {
-    const team = await formTeam(ruedi, group.id, [ruedi]);
+    const team = await formTeam(ruedi, group.id, [ruedi], 'Committee');
     await anna.call(saveTeam, { id: team.id, groupId: group.id, add: [anna.id], drop: [ruedi.id] });
     expect(await readAll(teamsOf(group.id))).toMatchObject([{ ...team, memberIds: [anna.id] }]);
     expect(await heldBy(ruedi)).toEqual([`group:${group.id}`]);

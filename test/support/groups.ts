@@ -26,7 +26,7 @@ export async function formTeam(
   admin: Resident,
   groupId: string,
   members: Resident[],
-  name = 'Committee',
+  name = `Team ${randomUUID().slice(0, 8)}`,
 ) {
   const id = randomUUID();
   await admin.call(saveTeam, { id, groupId, name, add: members.map((member) => member.id) });

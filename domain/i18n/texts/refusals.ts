@@ -92,6 +92,12 @@ export const refusals = {
     fr: 'Choisissez un moment à venir.',
     it: 'Scelga un momento futuro.',
   },
+  editConflict: {
+    en: 'The same details were changed meanwhile. Please choose which version stays.',
+    de: 'Dieselben Angaben wurden inzwischen geändert. Bitte wählen Sie, welche Fassung gilt.',
+    fr: 'Les mêmes informations ont été modifiées entre-temps. Choisissez la version à garder.',
+    it: 'Nel frattempo gli stessi dati sono stati modificati. Scelga quale versione tenere.',
+  },
   nameInvalid: {
     en: 'Please write your real name, in letters.',
     de: 'Bitte schreiben Sie Ihren richtigen Namen, in Buchstaben.',
@@ -260,6 +266,12 @@ export const refusals = {
     fr: 'Un groupe peut avoir jusqu’à 50 équipes.',
     it: 'Un gruppo può avere fino a 50 squadre.',
   },
+  teamNameTaken: {
+    en: 'Another team of this group already has this name.',
+    de: 'Ein anderes Team dieser Gruppe heisst schon so.',
+    fr: 'Une autre équipe de ce groupe porte déjà ce nom.',
+    it: 'Un altro team di questo gruppo ha già questo nome.',
+  },
   teamFull: {
     en: 'A team can have up to 200 members.',
     de: 'Ein Team kann bis zu 200 Mitglieder haben.',
@@ -397,6 +409,18 @@ export const refusals = {
     de: 'Ein Anlass kann sich höchstens ein Jahr lang wiederholen.',
     fr: 'Un événement peut se répéter pendant un an au plus.',
     it: 'Un evento può ripetersi al massimo per un anno.',
+  },
+  seriesEnded: {
+    en: 'The last dates have just been called off or deleted, so none were added.',
+    de: 'Die letzten Termine wurden soeben abgesagt oder gelöscht. Es wurde keiner angehängt.',
+    fr: 'Les dernières dates viennent d’être annulées ou supprimées. Aucune n’a été ajoutée.',
+    it: 'Le ultime date sono appena state annullate o eliminate. Non ne è stata aggiunta nessuna.',
+  },
+  chooseShiftMove: {
+    en: 'Please choose whether the shifts move with the event.',
+    de: 'Bitte wählen Sie, ob die Schichten mit dem Anlass verschoben werden.',
+    fr: 'Indiquez si les créneaux sont déplacés avec l’événement.',
+    it: 'Indichi se i turni si spostano con l’evento.',
   },
   neededInvalid: {
     en: 'Enter a whole number from 1 to 100.',

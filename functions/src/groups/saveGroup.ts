@@ -6,7 +6,7 @@ import { portraitOf, type Portrait } from '@/domain/groups/portrait';
 import { refuseUnless } from '@/domain/refusal';
 import { saveThreadOf } from '../chat/threads';
 import { residentCall, type ResidentContext } from '../core/callable';
-import { groups } from '../core/collections';
+import { groups, municipalities } from '../core/collections';
 import { membershipRef } from '../core/memberships';
 import { wasDeleted } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
@@ -48,7 +48,7 @@ async function foundGroup(
     ownerCount: 0,
     createdAt: now,
   };
-  await refuseTakenName(tx, group.id, group);
+  await refuseTakenName(tx, group);
   swapPictures(tx, { before: [], after: picturesIn(group) }, context);
   tx.set(ref, group);
   const after = { state: 'active', role: 'owner' } as const;
@@ -63,7 +63,9 @@ async function editGroup(
   const groupId = input.id;
   const before = await readGroupFor(tx, groupId, context.user, 'administer');
   const portrait = portraitOf(input, await readRegion(before.regionId), before.municipalityId);
-  await refuseTakenName(tx, groupId, portrait);
+  if (portrait.sortKey !== before.sortKey || portrait.municipalityId !== before.municipalityId) {
+    await refuseTakenName(tx, portrait);
+  }
   if (portrait.contactUserId) {
     const contact = await tx.get(membershipRef(groupId, portrait.contactUserId));
     refuseUnless(activeRole(contact), 'notAMember', 'contactUserId');
@@ -75,13 +77,14 @@ async function editGroup(
 
 async function refuseTakenName(
   tx: Transaction,
-  groupId: string,
   { municipalityId, sortKey }: Portrait,
 ): Promise<void> {
+  // No commit depends on a query's result, so those who name a group here take turns.
+  await tx.get(municipalities().doc(municipalityId));
+  tx.touch(municipalities().doc(municipalityId));
   const local = groups().where('municipalityId', '==', municipalityId);
   const namesakes = await tx.query(local.where('sortKey', '==', sortKey));
-  const isFree = namesakes.length === 0 || namesakes.some(({ id }) => id === groupId);
-  refuseUnless(isFree, 'groupNameTaken', 'name');
+  refuseUnless(namesakes.length === 0, 'groupNameTaken', 'name');
 }
 
 function picturesIn({ portraitImageUrl }: Portrait): string[] {

@@ -21,6 +21,7 @@ export const saveTeam = residentCall(saveTeamCall, (input, { user, now }) =>
     if (!before) await refuseTooManyTeams(group.id);
 
     const team = revisedTeam(input, before);
+    if (team.sortKey !== before?.sortKey) await refuseTakenName(tx, team);
     const idsBefore = before?.memberIds ?? [];
     const added = team.memberIds.filter((id) => !idsBefore.includes(id));
     const dropped = idsBefore.filter((id) => !team.memberIds.includes(id));
@@ -37,6 +38,11 @@ export const saveTeam = residentCall(saveTeamCall, (input, { user, now }) =>
 async function refuseTooManyTeams(groupId: string): Promise<void> {
   const { count } = (await teamsOf(groupId).count().get()).data();
   refuseUnless(count < GROUP_LIMITS.teams, 'tooManyTeams');
+}
+
+async function refuseTakenName(tx: Transaction, { groupId, sortKey }: Team): Promise<void> {
+  const namesakes = await tx.query(teamsOf(groupId).where('sortKey', '==', sortKey));
+  refuseUnless(namesakes.length === 0, 'teamNameTaken', 'name');
 }
 
 export const deleteTeam = residentCall(deleteTeamCall, ({ teamId }, { user, now }) =>
