@@ -32,7 +32,10 @@ export function PollBallot({ post }: { post: PollPost }): ReactElement {
       <Row wrap spread>
         <Fact icon="people-outline" text={t('polls.votes', { count })} />
         {isClosed ? (
-          <Fact icon="lock-closed-outline" text={t(isCounting ? 'polls.counting' : 'polls.final')} />
+          <Fact
+            icon="lock-closed-outline"
+            text={t(isCounting ? 'polls.counting' : 'polls.final')}
+          />
         ) : (
           <Fact icon="time-outline" text={t('polls.openUntil', { moment })} />
         )}

@@ -5,7 +5,7 @@ import { MomentField } from '@/components/forms/MomentField';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { usualRepeat } from '@/domain/series/form';
-import { RHYTHMS } from '@/domain/series/rhythm';
+import { fittedRhythm, RHYTHMS } from '@/domain/series/rhythm';
 import { useField } from '@/hooks/forms/useField';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
 import { problemText } from '@/lib/failures';
@@ -19,6 +19,7 @@ export function RepeatFields({ control }: ComposerPart): ReactElement | null {
   const problem = useFormState({ control }).errors.repeat?.until;
   if (original) return null;
 
+  const rhythms = RHYTHMS.filter((rhythm) => fittedRhythm(rhythm, first) === rhythm);
   return (
     <>
       <SwitchRow
@@ -30,8 +31,8 @@ export function RepeatFields({ control }: ComposerPart): ReactElement | null {
         <>
           <ChoiceChips
             label={t('series.howOften')}
-            options={RHYTHMS.map((value) => ({ value, label: formatRhythm(value, first) }))}
-            value={repeat.rhythm}
+            options={rhythms.map((value) => ({ value, label: formatRhythm(value, first) }))}
+            value={fittedRhythm(repeat.rhythm, first)}
             onChange={(rhythm) => onChange({ ...repeat, rhythm })}
           />
           <MomentField

@@ -3,7 +3,13 @@ import { getDate } from 'date-fns/getDate';
 import { getDay } from 'date-fns/getDay';
 import { dayOf, DAYS_A_WEEK, LOCAL, monthOf } from '../time/days';
 
-export const RHYTHMS = ['weekly', 'fortnightly', 'monthlyByWeekday', 'monthly'] as const;
+export const RHYTHMS = [
+  'weekly',
+  'fortnightly',
+  'monthlyByWeekday',
+  'monthlyByLastWeekday',
+  'monthly',
+] as const;
 export type Rhythm = (typeof RHYTHMS)[number];
 
 const WEEKS_OF_MONTH = ['first', 'second', 'third', 'fourth'] as const;
@@ -17,21 +23,34 @@ export function weekOfMonth(moment: number): (typeof WEEKS_OF_MONTH)[number] | '
   return WEEKS_OF_MONTH[weeksIntoMonth(moment)] ?? 'last';
 }
 
-function sameWeekdayIn(month: number, first: number): number {
+function isLastOfItsWeekday(moment: number): boolean {
+  return monthOf(dayOf(moment, DAYS_A_WEEK)) !== monthOf(moment);
+}
+
+/** A fifth Friday can only repeat as the last, and a Friday that is not the last only by its number. */
+export function fittedRhythm(rhythm: Rhythm, first: number): Rhythm {
+  if (rhythm === 'monthlyByWeekday' && weekOfMonth(first) === 'last') return 'monthlyByLastWeekday';
+  if (rhythm === 'monthlyByLastWeekday' && !isLastOfItsWeekday(first)) return 'monthlyByWeekday';
+  return rhythm;
+}
+
+function sameWeekdayIn(month: number, first: number, weeksIn: number): number {
   const toWeekday = (getDay(first, LOCAL) - getDay(month, LOCAL) + DAYS_A_WEEK) % DAYS_A_WEEK;
-  const day = dayOf(month, toWeekday + weeksIntoMonth(first) * DAYS_A_WEEK);
+  const day = dayOf(month, toWeekday + weeksIn * DAYS_A_WEEK);
   return monthOf(day) === month ? day : dayOf(day, -DAYS_A_WEEK);
 }
 
 /** The day that lies so many repeats after the first. In a short month the 31st is its last day. */
 export function repeatedDay(first: number, rhythm: Rhythm, repeats: number): number {
-  switch (rhythm) {
+  switch (fittedRhythm(rhythm, first)) {
     case 'weekly':
       return dayOf(first, repeats * DAYS_A_WEEK);
     case 'fortnightly':
       return dayOf(first, repeats * 2 * DAYS_A_WEEK);
     case 'monthlyByWeekday':
-      return sameWeekdayIn(monthOf(first, repeats), first);
+      return sameWeekdayIn(monthOf(first, repeats), first, weeksIntoMonth(first));
+    case 'monthlyByLastWeekday':
+      return sameWeekdayIn(monthOf(first, repeats), first, WEEKS_OF_MONTH.length);
     case 'monthly':
       return addMonths(dayOf(first), repeats, LOCAL).getTime();
   }

@@ -1,7 +1,7 @@
 import { refuseUnless } from '../refusal';
 import { dayOf } from '../time/days';
 import { SERIES_LIMITS, type RepeatInput } from './calls';
-import { repeatedDay, type Rhythm } from './rhythm';
+import { fittedRhythm, repeatedDay, type Rhythm } from './rhythm';
 
 /** What makes an event one date of a series. Each date is a post of its own. */
 export interface SeriesDetails {
@@ -35,5 +35,5 @@ export function newSeries(postId: string, first: number, repeat: RepeatInput): S
   const { rhythm, until } = repeat;
   refuseUnless(repeatedDay(first, rhythm, 1) <= until, 'seriesTooShort', 'repeat.until');
   refuseUnless(isWithinAYear(first, until), 'seriesTooLong', 'repeat.until');
-  return { id: postId, rhythm, position: 0 };
+  return { id: postId, rhythm: fittedRhythm(rhythm, first), position: 0 };
 }

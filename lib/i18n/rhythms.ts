@@ -7,13 +7,14 @@ import { formatMoment } from './dates';
 
 /** A rhythm as it works out from that first date: "Second Tuesday of the month". */
 export function formatRhythm(rhythm: Rhythm, first: number): string {
+  const weekday = formatMoment(first, 'longWeekday');
   switch (rhythm) {
     case 'monthly':
       return i18n.t('series.onDay', { day: formatMoment(first, 'dayOfMonth') });
     case 'monthlyByWeekday':
-      return i18n.t(`series.onWeekday.${weekOfMonth(first)}`, {
-        weekday: formatMoment(first, 'longWeekday'),
-      });
+      return i18n.t(`series.onWeekday.${weekOfMonth(first)}`, { weekday });
+    case 'monthlyByLastWeekday':
+      return i18n.t('series.onWeekday.last', { weekday });
     default:
       return i18n.t(`series.rhythms.${rhythm}`);
   }

@@ -16,6 +16,9 @@ test.each([
   ['monthly', '2027-01-31', '2027-04-30', ['01-31', '02-28', '03-31', '04-30']],
   ['monthlyByWeekday', '2027-01-12', '2027-04-30', ['01-12', '02-09', '03-09', '04-13']],
   ['monthlyByWeekday', '2027-01-29', '2027-04-30', ['01-29', '02-26', '03-26', '04-30']],
+  ['monthlyByWeekday', '2027-02-26', '2027-04-30', ['02-26', '03-26', '04-23']],
+  ['monthlyByLastWeekday', '2027-02-26', '2027-04-30', ['02-26', '03-26', '04-30']],
+  ['monthlyByLastWeekday', '2027-02-12', '2027-04-30', ['02-12', '03-12', '04-09']],
 ])('%s from %s until %s', (rhythm, first, until, days) => {
   expect(daysOf(rhythm, first, until).map((day) => local(day, 'MM-dd'))).toEqual(days);
 });

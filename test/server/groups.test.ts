@@ -75,7 +75,9 @@ test.each([
   ['club', 'groupNameTaken', (person, name) => foundGroup(person, { name })],
   ['team', 'teamNameTaken', (person, name) => formTeam(person, group.id, [], name)],
 ])('of two who give a %s one name at once, one is refused', async (_, code, create) => {
-  const outcomes = await Promise.all([create(ruedi, 'Jodel'), create(anna, 'JODEL')].map(refusalOf));
+  const outcomes = await Promise.all(
+    [create(ruedi, 'Jodel'), create(anna, 'JODEL')].map(refusalOf),
+  );
   expect(outcomes.sort()).toEqual([code, 'not refused'].sort());
 });
 

@@ -29,7 +29,12 @@ export const polls = {
     fr: 'Ouvert jusqu’au {{moment}}',
     it: 'Aperto fino a {{moment}}',
   },
-  counting: { en: 'Counting the votes', de: 'Wird ausgezählt', fr: 'Dépouillement en cours', it: 'Spoglio in corso' },
+  counting: {
+    en: 'Counting the votes',
+    de: 'Wird ausgezählt',
+    fr: 'Dépouillement en cours',
+    it: 'Spoglio in corso',
+  },
   final: { en: 'Final result', de: 'Endergebnis', fr: 'Résultat final', it: 'Risultato finale' },
   secret: {
     en: 'Others do not see how you voted.',

@@ -1,5 +1,12 @@
 import type { Texts } from '../../language';
 
+const onceAMonth = {
+  en: 'Once a month',
+  de: 'Einmal im Monat',
+  fr: 'Une fois par mois',
+  it: 'Una volta al mese',
+} as const;
+
 export const series = {
   repeats: { en: 'Repeats', de: 'Wiederholt sich', fr: 'Se répète', it: 'Si ripete' },
   howOften: { en: 'How often', de: 'Wie oft', fr: 'Fréquence', it: 'Frequenza' },
@@ -24,12 +31,8 @@ export const series = {
       it: 'Ogni due settimane',
     },
     monthly: { en: 'Every month', de: 'Jeden Monat', fr: 'Chaque mois', it: 'Ogni mese' },
-    monthlyByWeekday: {
-      en: 'Once a month',
-      de: 'Einmal im Monat',
-      fr: 'Une fois par mois',
-      it: 'Una volta al mese',
-    },
+    monthlyByWeekday: onceAMonth,
+    monthlyByLastWeekday: onceAMonth,
   },
   onDay: {
     en: 'Day {{day}} of the month',
