@@ -63,7 +63,7 @@ export function Bubble({ message, isOwn, hasTail }: Props): ReactElement {
         {text !== '' && <LinkedText text={text} tone={isOwn ? 'onPrimary' : undefined} />}
       </View>
       <Text variant="caption" tone={isOwn ? 'onPrimary' : 'quiet'} style={styles.facts}>
-        {draft?.state === 'waiting' ? <Progress /> : facts}
+        {draft && !draft.refusal ? <Progress /> : facts}
       </Text>
     </Column>
   );

@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { dotted } from '@/domain/dotted';
 import { useAccount } from '@/hooks/account/useAccount';
 import type { ShownMessage } from '@/hooks/chat/useMessages';
-import { showFailure } from '@/lib/failures';
 import { nameOf } from '@/lib/i18n/names';
 import { storePicture } from '@/lib/media';
 import { messageOutbox } from '@/lib/outboxes/messages';
@@ -54,11 +53,11 @@ export const MessageEntry = memo(function MessageEntry(props: Props): ReactEleme
         </Row>
       )}
       <Bubble message={message} isOwn={isOwn} hasTail={hasTail} />
-      {draft?.state === 'refused' && (
+      {draft?.refusal && (
         <DraftStatus
           draft={draft}
           outbox={messageOutbox}
-          onOpen={() => messageOutbox.keepUnfinished(draft).catch(showFailure)}
+          onOpen={() => messageOutbox.reopen(draft.id)}
         />
       )}
     </Column>

@@ -26,7 +26,7 @@ export function MessageOptions({ message, visible, onClose }: Props): ReactEleme
 
   const actions: MenuAction[] = [];
   // VoiceOver takes the library's bubble as a whole, and cannot reach the button inside it.
-  if (message.draft?.state === 'refused') {
+  if (message.draft?.refusal) {
     const onPress = () => messageOutbox.retry(messageId);
     actions.push({ icon: 'refresh', label: t('kit.retry'), onPress });
   }

@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { COMMENT_LIMITS } from '@/domain/comments/comment';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useCommentDraft } from '@/hooks/comments/useCommentDraft';
+import { commentOutbox } from '@/lib/outboxes/comments';
 
 export function CommentBar({ postId }: { postId: string }): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +20,11 @@ export function CommentBar({ postId }: { postId: string }): ReactElement {
           tone="primary"
           icon="create-outline"
           title={t('comments.editing')}
-          action={{ label: t('drafts.discard'), onPress: draft.discard }}
+          action={
+            draft.isReopened
+              ? { label: t('kit.cancel'), onPress: commentOutbox.putBack }
+              : { label: t('drafts.discard'), onPress: draft.discard }
+          }
         />
       )}
       <MessageBar

@@ -4,7 +4,7 @@ import { AuthorLine } from '@/components/people/AuthorLine';
 import { Card } from '@/components/ui/Card';
 import { LinkedText } from '@/components/ui/LinkedText';
 import type { ShownComment } from '@/hooks/comments/useComments';
-import { commentOutbox, reopenComment } from '@/lib/outboxes/comments';
+import { commentOutbox } from '@/lib/outboxes/comments';
 import { CommentOptions } from './CommentOptions';
 
 export const CommentRow = memo(function CommentRow({
@@ -18,7 +18,11 @@ export const CommentRow = memo(function CommentRow({
       <AuthorLine of={comment} trailing={!draft && <CommentOptions comment={comment} />} />
       <LinkedText text={comment.body} />
       {draft && (
-        <DraftStatus draft={draft} outbox={commentOutbox} onOpen={() => reopenComment(comment)} />
+        <DraftStatus
+          draft={draft}
+          outbox={commentOutbox}
+          onOpen={() => commentOutbox.reopen(draft.id)}
+        />
       )}
     </Card>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -6,16 +6,20 @@ import { Text } from '@/components/ui/Text';
 
 import { DraftStatus, type DraftStatusProps } from './DraftStatus';
 
-/** A draft above a list. */
-export function DraftCard<Content>({
-  title,
-  ...status
-}: DraftStatusProps<Content> & { title: string }): ReactElement {
+interface Props<Content> extends DraftStatusProps<Content> {
+  title: string;
+  children?: ReactNode;
+}
+
+/** A draft by itself, with all of its `text`. */
+export function DraftCard<Content>({ title, children, ...status }: Props<Content>): ReactElement {
   return (
     <Card edge="warm" style={styles.card}>
       <Text variant="strong" numberOfLines={2}>
         {title}
       </Text>
+      {children}
+      {!!status.text && <Text>{status.text}</Text>}
       <DraftStatus {...status} />
     </Card>
   );

@@ -7,8 +7,10 @@ import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 import { useDrafts } from '@/hooks/posts/useDrafts';
 import { useSpoken } from '@/hooks/ui/useSpoken';
+import { copyText } from '@/lib/clipboard';
+import { useNetwork } from '@/lib/device/network';
 import { refusalText } from '@/lib/failures';
-import { confirm } from '@/lib/stores/dialog';
+import { mayDiscardDraft } from '@/lib/stores/dialog';
 import type { Draft } from '@/lib/sync/draft';
 import type { Outbox } from '@/lib/sync/outbox';
 
@@ -22,7 +24,9 @@ const TONES = {
 export interface DraftStatusProps<Content> {
   draft: Draft<Content>;
   outbox: Outbox<Content>;
-  onOpen: () => void;
+  /** Left out once the draft's post or chat is gone. Its text can then only be copied. */
+  onOpen?: () => void;
+  text?: string;
 }
 
 /** Where a draft stands, and what its author can do about it. */
@@ -30,20 +34,17 @@ export function DraftStatus<Content>({
   draft,
   outbox,
   onOpen,
+  text,
 }: DraftStatusProps<Content>): ReactElement {
   const { t } = useTranslation();
   const { stalled } = useDrafts(outbox);
-  const state = draft.state === 'waiting' && !stalled ? 'sending' : draft.state;
+  const online = useNetwork((network) => network.online);
+  const state = draft.state === 'waiting' && !stalled && !draft.refusal ? 'sending' : draft.state;
+  const mayRetry = state === 'refused' || (state === 'waiting' && online);
   useSpoken((state === 'sending' || state === 'waiting') && t(`drafts.${state}`));
 
   async function discard(): Promise<void> {
-    const isSure = await confirm({
-      title: t('drafts.discardQuestion'),
-      message: t('drafts.discardWarning'),
-      confirmLabel: t('drafts.discard'),
-      destructive: true,
-    });
-    if (isSure) outbox.discard(draft.id);
+    if (await mayDiscardDraft()) outbox.discard(draft.id);
   }
 
   return (
@@ -58,10 +59,20 @@ export function DraftStatus<Content>({
       </Row>
       {state !== 'sending' && (
         <Row wrap>
-          {state === 'refused' && (
+          {onOpen && mayRetry && (
             <Button compact label={t('kit.retry')} onPress={() => outbox.retry(draft.id)} />
           )}
-          <Button compact variant="secondary" label={t('drafts.open')} onPress={onOpen} />
+          {onOpen && (
+            <Button compact variant="secondary" label={t('drafts.open')} onPress={onOpen} />
+          )}
+          {!onOpen && !!text && (
+            <Button
+              compact
+              variant="secondary"
+              label={t('drafts.copy')}
+              onPress={() => copyText(text)}
+            />
+          )}
           <Button compact variant="quiet" label={t('drafts.discard')} onPress={discard} />
         </Row>
       )}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefusedComments } from '@/components/comments/RefusedComments';
+import { CommentDrafts } from '@/components/comments/CommentDrafts';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { PinnedAlerts } from '@/components/news/PinnedAlerts';
 import { AddButton } from '@/components/ui/AddButton';
@@ -36,7 +36,7 @@ export function SectionTab({ section, empty }: Props): ReactElement {
           <>
             {section === 'feed' && <PinnedAlerts />}
             <PostDrafts section={section} />
-            {section === 'feed' && <RefusedComments />}
+            {section === 'feed' && <CommentDrafts onlyRefused />}
           </>
         }
         empty={

@@ -38,6 +38,7 @@ const ADDRESSES = {
     '/settings/blocked',
     '/settings/calendar',
     '/settings/delete',
+    '/settings/drafts',
     '/settings/move',
     '/settings/notifications',
     '/settings/number',

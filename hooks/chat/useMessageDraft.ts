@@ -1,3 +1,5 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { showFailure } from '@/lib/failures';
 import { newId } from '@/lib/ids';
@@ -14,9 +16,10 @@ interface MessageDraft {
   send: () => void;
 }
 
-/** The message being written in a thread, perhaps about a post. It is on disk from the first letter. */
+/** The message being written in a thread, perhaps about a post. It is a draft from the first letter. */
 export function useMessageDraft(threadId: string, postId?: string): MessageDraft {
   const draft = useStore(messageOutbox.store, () => messageBeingTyped(threadId));
+  useFocusEffect(useCallback(() => messageOutbox.putBack, []));
 
   function current(changes?: Partial<MessageText>): Writing<MessageText> {
     const typed = messageBeingTyped(threadId);

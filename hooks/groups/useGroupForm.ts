@@ -6,8 +6,9 @@ import { useAccount } from '@/hooks/account/useAccount';
 import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
 import { useServerForm, type ServerForm } from '@/hooks/forms/useServerForm';
 import { saveGroup } from '@/lib/api/groups';
+import { uploadPicture } from '@/lib/api/uploads';
 import { newId } from '@/lib/ids';
-import { storePicture, uploadPicture } from '@/lib/media';
+import { storePicture } from '@/lib/media';
 
 interface GroupFormState extends ServerForm<GroupForm> {
   /** In the media store, or still on the device. */

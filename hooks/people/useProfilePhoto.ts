@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@/hooks/actions/useAction';
 import { usePicturePicker } from '@/hooks/pictures/usePicturePicker';
 import { saveProfile } from '@/lib/api/people';
+import { uploadPicture } from '@/lib/api/uploads';
 import { attemptIfSure } from '@/lib/failures';
-import { uploadPicture } from '@/lib/media';
 
 interface ProfilePhoto {
   isAvailable: boolean;

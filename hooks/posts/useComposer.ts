@@ -52,7 +52,13 @@ export function useComposer(
     [subscribe, id, pictures],
   );
 
-  useEffect(() => () => showDraftKept(id), [id]);
+  useEffect(() => {
+    postOutbox.reopen(id);
+    return () => {
+      showDraftKept(id);
+      postOutbox.putBack();
+    };
+  }, [id]);
 
   async function send(): Promise<void> {
     const content = getValues();

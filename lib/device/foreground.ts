@@ -11,3 +11,10 @@ export function onReturn(listener: (absence: number) => void): () => void {
   });
   return () => subscription.remove();
 }
+
+/** Reports each time the app leaves the foreground, after which the system may end it unannounced. */
+export function onLeave(listener: () => void): void {
+  AppState.addEventListener('change', (state) => {
+    if (state !== 'active') listener();
+  });
+}

@@ -17,8 +17,9 @@ export function commentBeingTyped(postId: string): Draft<CommentText> | undefine
   return commentOutbox.beingTyped((comment) => comment.postId === postId);
 }
 
-/** Puts a comment into the field. What was being typed there comes back afterwards. */
+/** Puts a published comment into the field. What was being typed there comes back afterwards. */
 export function reopenComment({ id, postId, body }: CommentText & { id: string }): void {
   const content = { postId, body, isEdit: true };
+  commentOutbox.putBack();
   commentOutbox.keepUnfinished({ id, content, pictures: [] }).catch(showFailure);
 }

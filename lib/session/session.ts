@@ -2,7 +2,8 @@ import type { Account } from '@/domain/accounts/user';
 import { SECOND } from '@/domain/durations';
 import { onBackendUser, signInWithCode, signOutOfBackend } from '@/lib/api/accounts';
 import { reconnectNow } from '@/lib/api/connection';
-import { onReturn } from '@/lib/device/foreground';
+import { reportUploads } from '@/lib/api/uploads';
+import { onLeave, onReturn } from '@/lib/device/foreground';
 import { useNetwork } from '@/lib/device/network';
 import { inBackground } from '@/lib/failures';
 import { showLanguage } from '@/lib/i18n';
@@ -36,11 +37,13 @@ export function resumeSession(): void {
   onReturn((absence) => {
     if (absence > LONG_ABSENCE) catchUp();
   });
+  onLeave(() => OUTBOXES.forEach((outbox) => outbox.saveTyping()));
 }
 
 function catchUp(): void {
   inBackground(reconnectNow());
   OUTBOXES.forEach((outbox) => outbox.send());
+  inBackground(reportUploads());
 }
 
 export async function signIn(phone: string, code: string): Promise<void> {
@@ -61,6 +64,7 @@ export async function signOut(): Promise<void> {
 function enter(account: Account): void {
   show(account);
   OUTBOXES.forEach((outbox) => outbox.open(account.user.id));
+  inBackground(reportUploads());
   stopWatching = watchAccount({
     onChange(changed) {
       show(changed);

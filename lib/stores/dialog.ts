@@ -46,3 +46,12 @@ export function mayDiscardChanges(): Promise<boolean> {
     destructive: true,
   });
 }
+
+export function mayDiscardDraft(): Promise<boolean> {
+  return confirm({
+    title: i18n.t('drafts.discardQuestion'),
+    message: i18n.t('drafts.discardWarning'),
+    confirmLabel: i18n.t('drafts.discard'),
+    destructive: true,
+  });
+}

@@ -1,4 +1,6 @@
 import { Refusal, type RefusalCode } from '@/domain/refusal';
+import { UPLOAD_LIMITS } from '@/domain/uploads';
+import { uploadPicture } from '@/lib/api/uploads';
 import { newId } from '@/lib/ids';
 import { services } from '@/lib/services';
 import { currentAccount } from '@/lib/stores/session';
@@ -6,7 +8,10 @@ import { currentAccount } from '@/lib/stores/session';
 import { accountFolder } from './storedJson';
 
 /** On the device, in the media store, or both. */
-export type DraftPicture = { path: string; url: string | null } | { path: null; url: string };
+export type DraftPicture = ({ path: string; url: string | null } | { path: null; url: string }) & {
+  /** Until when `url` can be relied on, if the server would sweep it as never attached. */
+  reusableUntil?: number;
+};
 
 export interface Writing<Content> {
   /** Becomes the id of the post, comment or message. */
@@ -20,6 +25,7 @@ export interface Draft<Content> extends Writing<Content> {
   state: 'unfinished' | 'waiting' | 'refused';
   /** The same for every try of one submission. */
   sendId: string;
+  /** Why it was refused, or `uploadFailed` while it waits for the media store. */
   refusal: RefusalCode | null;
   savedAt: number;
 }
@@ -46,6 +52,17 @@ export async function keepPicture(draftId: string, temporaryUri: string): Promis
   const path = newPicturePath(draftId);
   await services().device.files.keepPicture(temporaryUri, path).catch(refuseAsStorageFull);
   return { path, url: null };
+}
+
+/** The picture with its URL in the media store. It is uploaded unless an earlier try has done so. */
+export async function uploaded(
+  picture: DraftPicture,
+  ownerId: string,
+): Promise<DraftPicture & { url: string }> {
+  const { url, reusableUntil = Infinity } = picture;
+  if (url && Date.now() < reusableUntil) return { ...picture, url };
+  const newUrl = await uploadPicture(pictureUri(picture), ownerId);
+  return { ...picture, url: newUrl, reusableUntil: Date.now() + UPLOAD_LIMITS.reusedFor };
 }
 
 export function refuseAsStorageFull(): never {

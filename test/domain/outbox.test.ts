@@ -1,7 +1,10 @@
-import { MINUTE } from '@/domain/durations';
+import { DAY, MINUTE, SECOND } from '@/domain/durations';
 import { Refusal } from '@/domain/refusal';
+import { call } from '@/lib/api/call';
+import { reportUploads } from '@/lib/api/uploads';
 import { useNetwork } from '@/lib/device/network';
 import { provideServices } from '@/lib/services';
+import { useSession } from '@/lib/stores/session';
 import { showToast } from '@/lib/stores/toast';
 import { Outbox } from '@/lib/sync/outbox';
 
@@ -11,6 +14,7 @@ jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('@react-native-community/netinfo', () => ({ configure() {}, addEventListener() {} }));
 jest.mock('@/lib/i18n', () => ({ i18n: { t: (key) => key } }));
 jest.mock('@/lib/stores/toast', () => ({ showToast: jest.fn() }));
+jest.mock('@/lib/api/call', () => ({ call: jest.fn() }));
 jest.useFakeTimers();
 
 const PICTURES = ['front', 'back'].map((name) => [`accounts/anna/drafts/sofa/${name}.jpg`, name]);
@@ -24,10 +28,15 @@ const note = { id: 'note', content: 'A note', pictures: [] };
 const never = () => new Promise(() => {});
 const timePasses = () => jest.advanceTimersByTimeAsync(5 * MINUTE);
 
+const offline = () => Promise.reject(new Refusal('offline'));
+const texts = () => [...received.values()].map(([text]) => text);
+
 let disk, received, media, server;
 
 beforeEach(() => {
   jest.clearAllMocks();
+  call.mockResolvedValue();
+  useSession.setState({ userId: 'anna' });
   useNetwork.setState({ online: true });
   disk = newDisk(PICTURES);
   received = new Map();
@@ -129,21 +138,176 @@ describe('on a full disk', () => {
   });
 });
 
-test('an upload that hangs ends in a retry, which uploads only what is missing', async () => {
-  const upload = jest
-    .spyOn(media, 'upload')
-    .mockResolvedValueOnce('front')
-    .mockImplementationOnce(never);
-  const outbox = startApp();
-  await outbox.submit(sofa);
-  await outbox.submit(note);
-  await timePasses();
-  expect(outbox.store.getState().drafts).toMatchObject([{ id: 'sofa', refusal: 'uploadFailed' }]);
+describe('a picture', () => {
+  const reported = () => new Set(call.mock.calls.flatMap(([, { urls }]) => urls));
 
-  outbox.retry('sofa');
-  await timePasses();
-  expect([...received.values()]).toEqual([['A note'], ['A sofa', 'front', 'back']]);
-  expect(upload).toHaveBeenCalledTimes(3);
+  test('whose upload hangs is tried again by itself, and only what is missing', async () => {
+    const upload = jest
+      .spyOn(media, 'upload')
+      .mockResolvedValueOnce('front')
+      .mockImplementationOnce(never);
+    const outbox = startApp();
+    await outbox.submit(sofa);
+    await outbox.submit(note);
+    await timePasses();
+    expect([...received.values()]).toEqual([['A note'], ['A sofa', 'front', 'back']]);
+    expect(upload).toHaveBeenCalledTimes(3);
+  });
+
+  test.each([
+    ['Retry', (outbox) => outbox.retry('sofa')],
+    ['a restart', () => startApp()],
+  ])(
+    'that the store keeps refusing holds up no text, and goes at once after %s',
+    async (_, act) => {
+      const outage = jest.spyOn(media, 'upload').mockRejectedValue(new Error('Store is down'));
+      const outbox = startApp();
+      await outbox.submit(sofa);
+      await outbox.submit(note);
+      await timePasses();
+      expect(outbox.find('sofa')).toMatchObject({ state: 'waiting', refusal: 'uploadFailed' });
+      expect(outage.mock.calls.length).toBeLessThan(10);
+
+      outage.mockRestore();
+      act(outbox);
+      await jest.advanceTimersByTimeAsync(0);
+      expect(texts()).toEqual(['A note', 'A sofa']);
+    },
+  );
+
+  test('on a dead network that looks alive keeps its place, and goes out by itself', async () => {
+    call.mockImplementation(offline);
+    const outage = jest.spyOn(media, 'upload').mockRejectedValue(new Error('Request failed'));
+    const outbox = startApp();
+    await outbox.submit(sofa);
+    await outbox.submit(note);
+    await timePasses();
+    expect(outbox.find('sofa')).toMatchObject({ state: 'waiting', refusal: null });
+
+    outage.mockRestore();
+    await timePasses();
+    expect(texts()).toEqual(['A sofa', 'A note']);
+    expect(showToast).not.toHaveBeenCalled();
+  });
+
+  test('is uploaded anew once the server may have swept it', async () => {
+    const upload = jest.spyOn(media, 'upload');
+    server.save = () => Promise.reject(new Refusal('suspended'));
+    const outbox = startApp();
+    await outbox.submit(sofa);
+    const uploadsAfter = async (wait) => {
+      await jest.advanceTimersByTimeAsync(wait);
+      outbox.retry('sofa');
+      await timePasses();
+      return upload.mock.calls.length;
+    };
+    expect([await uploadsAfter(MINUTE), await uploadsAfter(DAY)]).toEqual([2, 4]);
+  });
+
+  test('is reported to the server, even if it arrived late, offline and for a discarded draft', async () => {
+    call.mockImplementation(offline);
+    media.upload = () => new Promise((resolve) => setTimeout(resolve, 2 * MINUTE, 'late'));
+    const outbox = startApp();
+    await outbox.submit(sofa);
+    outbox.discard('sofa');
+    await timePasses();
+
+    call.mockReset().mockResolvedValue();
+    await reportUploads();
+    expect(reported()).toEqual(new Set(['late']));
+    expect(disk.contents.size).toBe(0);
+  });
+});
+
+describe('a waiting draft that is opened again', () => {
+  async function reopened(writing) {
+    useNetwork.setState({ online: false });
+    const outbox = startApp();
+    await outbox.submit(writing);
+    outbox.reopen(writing.id);
+    useNetwork.setState({ online: true });
+    outbox.send();
+    await timePasses();
+    return outbox;
+  }
+
+  test.each([
+    ['its screen is left', (outbox) => outbox.putBack()],
+    ['the app is ended', () => startApp()],
+  ])('stands in its field, and goes out once %s', async (_, leave) => {
+    const outbox = await reopened(note);
+    expect(outbox.beingTyped(() => true).id).toBe('note');
+    expect(texts()).toEqual([]);
+    leave(outbox);
+    await timePasses();
+    expect(texts()).toEqual(['A note']);
+    expect(showToast).not.toHaveBeenCalled();
+  });
+
+  test('and changed is not sent half written, and its author is told', async () => {
+    const outbox = await reopened(note);
+    await outbox.keepUnfinished({ ...note, content: 'A no' });
+    outbox.putBack();
+    await timePasses();
+    expect(texts()).toEqual([]);
+    expect(showToast.mock.calls).toEqual([['drafts.changedNotSent']]);
+  });
+
+  test('while a try is on its way keeps its pictures, and arrives once', async () => {
+    const { save } = server;
+    const outbox = startApp();
+    jest.spyOn(server, 'save').mockImplementationOnce((...sent) => {
+      outbox.reopen('sofa');
+      return save(...sent);
+    });
+    await outbox.submit(sofa);
+    await timePasses();
+    expect(PICTURES.map(([path]) => disk.read(path))).toEqual(['front', 'back']);
+
+    outbox.putBack();
+    await timePasses();
+    expect([texts(), outbox.store.getState().drafts]).toEqual([['A sofa'], []]);
+  });
+});
+
+describe('typing', () => {
+  const onDisk = () => JSON.parse(disk.read('accounts/anna/drafts/posts.json')).data[0].content;
+
+  async function type(outbox, text) {
+    for (let length = 1; length <= text.length; length += 1) {
+      await outbox.keepUnfinished({ ...note, content: text.slice(0, length) });
+      await jest.advanceTimersByTimeAsync(SECOND / 5);
+    }
+  }
+
+  test('is written at the first letter, every five seconds and after a pause', async () => {
+    const write = jest.spyOn(disk, 'write');
+    const text = 'x'.repeat(60);
+    await type(startApp(), text);
+    expect(write).toHaveBeenCalledTimes(3);
+    await jest.advanceTimersByTimeAsync(SECOND);
+    expect([write.mock.calls.length, onDisk()]).toEqual([4, text]);
+  });
+
+  test.each([
+    ['the app is left', (outbox) => outbox.saveTyping()],
+    ['the session ends', (outbox) => outbox.open(null)],
+  ])('is written at once when %s', async (_, leave) => {
+    const outbox = startApp();
+    await type(outbox, 'Hello');
+    leave(outbox);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(onDisk()).toBe('Hello');
+  });
+
+  test('that finds the disk full stays in its field, and the person is told', async () => {
+    const outbox = startApp();
+    await type(outbox, 'Hello');
+    disk.isFull = true;
+    await timePasses();
+    expect(outbox.find('note').content).toBe('Hello');
+    expect(showToast.mock.calls).toEqual([['refusals.storageFull', 'danger']]);
+  });
 });
 
 test('while the server is gone drafts wait, and then go out in order by themselves', async () => {
@@ -156,7 +320,7 @@ test('while the server is gone drafts wait, and then go out in order by themselv
 
   outage.mockRestore();
   await timePasses();
-  expect([...received.values()].map(([text]) => text)).toEqual(['A sofa', 'A note']);
+  expect(texts()).toEqual(['A sofa', 'A note']);
   expect(outbox.store.getState()).toEqual({ drafts: [], stalled: false });
 });
 

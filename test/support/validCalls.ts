@@ -71,6 +71,7 @@ export const VALID_CALLS = [
   ['registerPushToken', anna, { token: 'phone-of-anna', platform: 'android' }],
   ['removeCalendar', anna, { groupId: 'council', calendarId }],
   ['removePushToken', beat, { token: 'phone-of-beat' }],
+  ['reportUploads', anna, { urls: [picture] }],
   [
     'requestCode',
     anna,

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Conversation } from '@/components/chat/Conversation';
+import { MessageDrafts } from '@/components/chat/MessageDrafts';
 import { ThreadFooter } from '@/components/chat/ThreadFooter';
 import { ThreadOptions } from '@/components/chat/ThreadOptions';
 import { ThreadTopic } from '@/components/chat/ThreadTopic';
@@ -22,7 +23,10 @@ export default function ThreadScreen(): ReactElement {
   const { threadId, about } = useLocalSearchParams<{ threadId: string; about?: string }>();
   const muted = isMuted(threadId, useChatState());
   const { data: thread, ...loading } = useLiveDocument(threadSource(threadId));
-  if (!thread) return <PendingScreen title={t('chat.title')} of={loading} />;
+  if (!thread) {
+    const drafts = <MessageDrafts goneThreadId={threadId} />;
+    return <PendingScreen title={t('chat.title')} of={loading} leftovers={drafts} />;
+  }
 
   const kind = thread.kind !== 'direct' && t(`chat.kinds.${thread.kind}`);
   const postId = about === thread.postId ? about : undefined;

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CommentBar } from '@/components/comments/CommentBar';
+import { CommentDrafts } from '@/components/comments/CommentDrafts';
 import { CommentList } from '@/components/comments/CommentList';
 import { PendingScreen } from '@/components/lists/PendingScreen';
 import { HiddenPost } from '@/components/moderation/HiddenPost';
@@ -18,7 +19,10 @@ export default function PostScreen(): ReactElement {
   const { t } = useTranslation();
   const { postId } = useLocalSearchParams<{ postId: string }>();
   const { data: post, ...loading } = useLiveDocument(postSource(postId));
-  if (!post) return <PendingScreen title={t('posts.post')} of={loading} />;
+  if (!post) {
+    const drafts = <CommentDrafts gonePostId={postId} />;
+    return <PendingScreen title={t('posts.post')} of={loading} leftovers={drafts} />;
+  }
 
   const { heading, name } = viewOf(post.type);
   const isHidden = post.status === 'hidden';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DraftsRow } from '@/components/drafts/DraftsRow';
 import { ConnectionNote } from '@/components/lists/ConnectionNote';
 import { AccountMenu } from '@/components/privacy/AccountMenu';
 import { LanguageRow } from '@/components/settings/LanguageRow';
@@ -48,6 +49,7 @@ export default function SettingsScreen(): ReactElement {
 
         <SectionTitle>{t('account.account')}</SectionTitle>
         <AccountMenu />
+        <DraftsRow />
 
         <Button
           variant="danger"

@@ -13,6 +13,33 @@ export const drafts = {
   refused: { en: 'Not sent', de: 'Nicht gesendet', fr: 'Non envoyé', it: 'Non inviato' },
   untitled: { en: 'Without a title', de: 'Ohne Titel', fr: 'Sans titre', it: 'Senza titolo' },
   open: { en: 'Open', de: 'Öffnen', fr: 'Ouvrir', it: 'Apri' },
+  copy: { en: 'Copy', de: 'Kopieren', fr: 'Copier', it: 'Copia' },
+  title: { en: 'Drafts', de: 'Entwürfe', fr: 'Brouillons', it: 'Bozze' },
+  comment: {
+    en: 'Your comment',
+    de: 'Ihr Kommentar',
+    fr: 'Votre commentaire',
+    it: 'Il suo commento',
+  },
+  message: {
+    en: 'Your message',
+    de: 'Ihre Nachricht',
+    fr: 'Votre message',
+    it: 'Il suo messaggio',
+  },
+  empty: { en: 'No drafts', de: 'Keine Entwürfe', fr: 'Aucun brouillon', it: 'Nessuna bozza' },
+  emptyHint: {
+    en: 'What you have written and not yet sent is kept here.',
+    de: 'Hier bleibt, was Sie geschrieben und noch nicht gesendet haben.',
+    fr: 'Ce que vous avez écrit sans l’envoyer est conservé ici.',
+    it: 'Qui resta ciò che ha scritto e non ha ancora inviato.',
+  },
+  changedNotSent: {
+    en: 'Changed and kept as a draft. It goes out only when you send it again.',
+    de: 'Geändert und als Entwurf behalten. Er geht erst hinaus, wenn Sie ihn erneut senden.',
+    fr: 'Brouillon modifié et conservé. Il ne partira que si vous l’envoyez à nouveau.',
+    it: 'Bozza modificata e conservata. Partirà solo quando la invierà di nuovo.',
+  },
   discard: { en: 'Discard', de: 'Verwerfen', fr: 'Abandonner', it: 'Scarta' },
   discardQuestion: {
     en: 'Discard this draft?',

@@ -1,3 +1,4 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { SECOND, withDeadline } from '@/domain/durations';
 import { refuseUnless } from '@/domain/refusal';
 import type { ResidentContext } from '../core/callable';
@@ -9,11 +10,22 @@ import { isInUse } from './usages';
 
 const REMOVAL_DEADLINE = 20 * SECOND;
 
-/** A media store cannot list a person's files, so the server notes each one that it accepts. */
-export const pictures = collection<{ url: string; ownerId: string }>('pictures');
+interface Picture {
+  url: string;
+  ownerId: string;
+  /** From its upload until a post, message or portrait takes it. */
+  neverAttached?: true;
+}
+
+/** A media store cannot list a person's files, so the server notes each one. */
+export const pictures = collection<Picture>('pictures');
+
+export function pictureRef(url: string): DocumentReference<Picture> {
+  return pictures().doc(digest(url));
+}
 
 export function notePicture(tx: Transaction, url: string, ownerId: string): void {
-  tx.set(pictures().doc(digest(url)), { url, ownerId });
+  tx.set(pictureRef(url), { url, ownerId });
 }
 
 /** Takes the new pictures into use, if the caller uploaded them all, and discards the dropped. */
@@ -35,7 +47,7 @@ export async function removeFromStore(
   { tx, services: { media } }: StepContext,
 ): Promise<void> {
   if (media) await withDeadline(media.remove(url), REMOVAL_DEADLINE);
-  tx.delete(pictures().doc(digest(url)));
+  tx.delete(pictureRef(url));
 }
 
 /** Removes pictures from the store once the transaction has committed, unless they still show. */

@@ -1,0 +1,53 @@
+import { chunksOf } from '@/domain/chunks';
+import { SECOND, withDeadline } from '@/domain/durations';
+import { Refusal, refuseUnless } from '@/domain/refusal';
+import { reportUploadsCall, UPLOAD_LIMITS } from '@/domain/uploads';
+import { asRefusal, inBackground } from '@/lib/failures';
+import { services } from '@/lib/services';
+import { useSession } from '@/lib/stores/session';
+import { accountFolder, readStored, writeStored } from '@/lib/sync/storedJson';
+import { call } from './call';
+
+const UPLOAD_DEADLINE = 90 * SECOND;
+
+/** Puts a picture into the media store, and sees to it that the server hears of it. */
+export async function uploadPicture(uri: string, ownerId: string): Promise<string> {
+  const { media } = services();
+  refuseUnless(media, 'uploadFailed');
+  const upload = media.upload({ uri, ownerId }).then((url) => {
+    // Also after the deadline, when nobody uses the picture any more.
+    inBackground(noteUpload(url, ownerId));
+    return url;
+  });
+  return withDeadline(upload, UPLOAD_DEADLINE).catch(async () => {
+    throw new Refusal((await reachesServer()) ? 'uploadFailed' : 'offline');
+  });
+}
+
+/** A phone on a dead Wi-Fi believes that it is online, and a store's errors may be anything. */
+function reachesServer(): Promise<boolean> {
+  return call(reportUploadsCall, { urls: [] }).then(
+    () => true,
+    (error: unknown) => asRefusal(error).code !== 'offline',
+  );
+}
+
+const fileOf = (userId: string): string => `${accountFolder(userId)}/drafts/uploads.json`;
+const unreportedBy = (userId: string): string[] => readStored<string[]>(fileOf(userId)) ?? [];
+
+/** An upload stays listed on the device until the server has heard of it. */
+async function noteUpload(url: string, ownerId: string): Promise<void> {
+  await writeStored(fileOf(ownerId), [...unreportedBy(ownerId), url]);
+  await reportUploads();
+}
+
+export async function reportUploads(): Promise<void> {
+  const { userId } = useSession.getState();
+  if (!userId) return;
+  for (const urls of chunksOf(unreportedBy(userId), UPLOAD_LIMITS.perReport)) {
+    await call(reportUploadsCall, { urls });
+    const rest = unreportedBy(userId).filter((url) => !urls.includes(url));
+    const file = fileOf(userId);
+    await (rest.length > 0 ? writeStored(file, rest) : services().device.files.remove(file));
+  }
+}
