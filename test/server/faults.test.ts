@@ -1,3 +1,4 @@
+import { getAuth } from 'firebase-admin/auth';
 import { DAY, MINUTE } from '@/domain/durations';
 import { requestCode } from '@/functions/src/accounts/signIn';
 import { saveComment } from '@/functions/src/comments/saveComment';
@@ -67,6 +68,19 @@ describe.each([
     await server.runJobs();
     expect(server.pictures).not.toContain(url);
   });
+});
+
+test('an identity that Firebase Auth failed to delete is deleted at the next try', async () => {
+  await getAuth().createUser({ uid: beat.id });
+  const errors = [{ index: 0, error: new Error('Internal error') }];
+  jest.spyOn(getAuth(), 'deleteUsers').mockResolvedValueOnce({ failureCount: 1, errors });
+  await beat.call(endpointNamed('deleteAccount'), {});
+  await server.runJobs();
+  expect(await getAuth().getUser(beat.id)).toMatchObject({ uid: beat.id });
+
+  server.time += MINUTE;
+  await server.runJobs();
+  await expect(getAuth().getUser(beat.id)).rejects.toMatchObject({ code: 'auth/user-not-found' });
 });
 
 describe('triggers that arrive twice and out of order', () => {

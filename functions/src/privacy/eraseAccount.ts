@@ -54,8 +54,9 @@ const withdrawThanksAndReports: Stage = async ({ userId }, { tx }) => {
 };
 
 const deleteIdentity: Stage = async ({ userId, isLastSweep }, { tx }) => {
-  // Unlike `deleteUser`, this accepts an id that is already gone.
-  await getAuth().deleteUsers([userId]);
+  // Unlike `deleteUser`, this accepts an id that is already gone. It returns its failures.
+  const [failure] = (await getAuth().deleteUsers([userId])).errors;
+  if (failure) throw failure.error;
   if (isLastSweep) tx.delete(users().doc(userId));
   return false;
 };
