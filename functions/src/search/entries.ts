@@ -1,8 +1,10 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { audience, audiencesWhenShown } from '@/domain/accounts/audiences';
 import { definitionOf } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
 import { wordPrefixes } from '@/domain/words';
-import { collection } from '../core/collections';
+import { collection, posts } from '../core/collections';
+import { enqueue, type JobKind } from '../core/jobs';
 import type { Transaction } from '../core/transaction';
 
 /**
@@ -19,8 +21,8 @@ interface SearchEntry {
 export const searchEntries = collection<SearchEntry>('searchEntries');
 
 /**
- * For all entries of a post together. Each is an index entry of some 250 bytes, and those count
- * towards the 10 MiB of a commit. So only a very long post to many groups loses its last words.
+ * How many prefixes one commit may add and remove, and so how many a post may have in all. Each is
+ * an index entry of some 250 bytes, which counts towards a commit's 10 MiB.
  */
 export const MAX_PREFIXES = 20_000;
 
@@ -35,6 +37,33 @@ function searchAudiences(post: Post | undefined): string[] {
     : [];
 }
 
+/** Those of each entry. Only a very long post to many groups loses its last words. */
+function prefixesOf(post: Post): string[] {
+  // At most half for one entry, so that a commit can replace it.
+  const shares = Math.max(searchAudiences(post).length, 2);
+  return wordPrefixes(searchableText(post)).slice(0, MAX_PREFIXES / shares);
+}
+
+function prefixCountOf(post: Post | undefined): number {
+  return post ? prefixesOf(post).length * searchAudiences(post).length : 0;
+}
+
+function entryRef(searchId: string, key: string): DocumentReference<SearchEntry> {
+  return searchEntries().doc(`${searchId}:${key}`);
+}
+
+/** Writes the entries for those audiences, or deletes them where the post no longer has one. */
+function writeEntries(tx: Transaction, post: Post, searchId: string, audiences: string[]): void {
+  const entry = { postId: post.id, prefixes: prefixesOf(post), createdAt: post.createdAt };
+  const current = searchAudiences(post);
+  for (const key of audiences) {
+    if (current.includes(key)) tx.set(entryRef(searchId, key), { ...entry, audience: key });
+    else tx.delete(entryRef(searchId, key));
+  }
+}
+
+const prefixesInCommit = new WeakMap<Transaction, number>();
+
 /** Of the posts that share a `searchId`, the one indexed last is found. */
 export function indexPost(
   post: Post,
@@ -42,15 +71,24 @@ export function indexPost(
   searchId = post.id,
 ): void {
   if (!tx.isFirst(`search/${searchId}`)) return;
-  const refOf = (key: string) => searchEntries().doc(`${searchId}:${key}`);
-  const current = searchAudiences(post);
-  const entry = {
-    postId: post.id,
-    prefixes: wordPrefixes(searchableText(post)).slice(0, MAX_PREFIXES / current.length),
-    createdAt: post.createdAt,
-  };
-  current.forEach((key) => tx.set(refOf(key), { ...entry, audience: key }));
-  searchAudiences(before)
-    .filter((key) => !current.includes(key))
-    .forEach((key) => tx.delete(refOf(key)));
+  const audiences = [...new Set([post, before].flatMap(searchAudiences))];
+  const count = (prefixesInCommit.get(tx) ?? 0) + prefixCountOf(before) + prefixCountOf(post);
+  if (count > MAX_PREFIXES)
+    return enqueue(tx, indexInSteps, { postId: post.id, searchId, audiences });
+  prefixesInCommit.set(tx, count);
+  writeEntries(tx, post, searchId, audiences);
 }
+
+/** Indexes what did not fit into the commit of its post, an audience a step. */
+export const indexInSteps: JobKind<{ postId: string; searchId: string; audiences: string[] }> = {
+  name: 'indexInSteps',
+  async step({ postId, searchId, audiences: [key, ...audiences] }, { tx }) {
+    if (!key) return null;
+    // The entry is read before the post, so that this step cannot overwrite a newer edit's entry.
+    await tx.get(entryRef(searchId, key));
+    const post = await tx.get(posts().doc(postId));
+    if (!post) return null;
+    writeEntries(tx, post, searchId, [key]);
+    return { postId, searchId, audiences };
+  },
+};
