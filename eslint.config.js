@@ -71,6 +71,7 @@ const LAYERS = {
     'moderation',
     'accounts',
     'privacy',
+    'probes',
     'migrations',
   ],
 };

@@ -3,8 +3,13 @@ import { getApps, initializeApp } from 'firebase-admin/app';
 import { SECOND, withDeadline } from '@/domain/durations';
 import { regions } from '@/functions/src/core/collections';
 
+export interface Project {
+  projectId: string;
+  isEmulated: boolean;
+}
+
 /** Opens the named project. As in all of Firebase, an id that starts with `demo-` is emulated. */
-export async function connect(projectId = process.env.TILIA_EMULATED_PROJECT): Promise<void> {
+export async function connect(projectId = process.env.TILIA_EMULATED_PROJECT): Promise<Project> {
   if (!projectId) throw new Error('Name a Firebase project with --project.');
   const isEmulated = projectId.startsWith('demo-');
   if (!isEmulated) delete process.env.FIRESTORE_EMULATOR_HOST;
@@ -17,4 +22,5 @@ export async function connect(projectId = process.env.TILIA_EMULATED_PROJECT): P
     const advice = isEmulated ? 'Is `npm run dev` running?' : error.message;
     throw new Error(`The database of ${projectId} does not answer. ${advice}`);
   });
+  return { projectId, isEmulated };
 }

@@ -2,11 +2,12 @@ import { Command } from 'commander';
 
 import { isDataCurrent } from '@/functions/src/migrations/migrate';
 import { addAccountCommands } from './commands/account';
+import { addDoctorCommand } from './commands/doctor';
 import { addGroupCommands } from './commands/group';
 import { addMigrateCommand } from './commands/migrate';
 import { addModeratorCommands } from './commands/moderator';
 import { addRegionCommands } from './commands/region';
-import { connect } from './connect';
+import { connect, type Project } from './connect';
 import type { Terminal } from './terminal';
 
 async function requireCurrentData(): Promise<void> {
@@ -20,12 +21,13 @@ export function createProgram(print: Terminal['print']): Command {
     .option('--project <id>', 'the Firebase project; without it, the emulator of `npm run dev`')
     .configureHelp({ showGlobalOptions: true })
     .showHelpAfterError();
-  const connectAsIs = (): Promise<void> => connect(program.opts<{ project?: string }>().project);
+  const connectAsIs = (): Promise<Project> => connect(program.opts<{ project?: string }>().project);
   const terminal = { print, connectAsIs, connect: () => connectAsIs().then(requireCurrentData) };
   addRegionCommands(program, terminal);
   addModeratorCommands(program, terminal);
   addGroupCommands(program, terminal);
   addAccountCommands(program, terminal);
   addMigrateCommand(program, terminal);
+  addDoctorCommand(program, terminal);
   return program;
 }

@@ -13,8 +13,8 @@ export function addMigrateCommand(program: Command, { print, connectAsIs }: Term
     .command('migrate')
     .description('bring the stored data up to date; safe to interrupt and to repeat')
     .option('--dry-run', 'only list the steps that are due')
-    .hook('preAction', connectAsIs)
     .action(async ({ dryRun }: { dryRun?: boolean }) => {
+      await connectAsIs();
       await markCurrentIfEmpty();
       const steps = await pendingSteps();
       for (const step of steps) {

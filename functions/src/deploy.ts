@@ -8,6 +8,8 @@ import type { CloudFunction, DocumentChange, HttpEndpoint, Schedule, Trigger } f
 import { toHttpsError } from './core/failures';
 import type { ServerServices } from './core/services';
 import type { MigrationGate } from './migrations/gate';
+import { heartbeats, isProbe, noteTriggered } from './probes/probes';
+import { answerProbe, PROBE_HEADER } from './probes/questions';
 
 export type Secrets = NonNullable<GlobalOptions['secrets']>;
 
@@ -38,8 +40,13 @@ export function deploy(declared: CloudFunction, setup: Setup): object {
 function deployHttp(endpoint: HttpEndpoint, { services, secrets, gate }: Setup): object {
   const handle = endpoint.handlerWith(services);
   return onRequest({ invoker: 'public', secrets }, async (request, response) => {
-    if (await gate.isOpen()) return handle(request, response);
-    response.status(503).json({ error: toHttpsError(new Refusal('busy')) });
+    if (await isProbe(request.get(PROBE_HEADER) ?? '')) {
+      response.json(await answerProbe(services, request));
+    } else if (await gate.isOpen()) {
+      await handle(request, response);
+    } else {
+      response.status(503).json({ error: toHttpsError(new Refusal('busy')) });
+    }
   });
 }
 
@@ -47,6 +54,7 @@ function deployTrigger(trigger: Trigger, { services, secrets, gate }: Setup): ob
   const document = `${trigger.collection}/{id}` as const;
   const options = { document, retry: true, timeoutSeconds, secrets };
   async function handle(change: DocumentChange): Promise<void> {
+    if (await isProbe(change.id)) return noteTriggered(change.id, trigger.name);
     await gate.untilOpen();
     await trigger.handle(services, change);
   }
@@ -59,6 +67,7 @@ function deployTrigger(trigger: Trigger, { services, secrets, gate }: Setup): ob
 
 function deploySchedule(schedule: Schedule, { services, secrets, gate }: Setup): object {
   return onSchedule({ schedule: 'every 1 minutes', timeoutSeconds, secrets }, async () => {
+    await heartbeats().doc(schedule.name).set({ at: services.now() });
     if (await gate.isOpen()) await schedule.handle(services);
   });
 }

@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { projectID } from 'firebase-functions/params';
 
-import { SERVER_LOCATION } from '@/domain/deployment';
+import { functionsOrigin } from '@/domain/deployment';
 
 import { DEFAULT_SMS_POLICY } from './core/services';
 import { createFunctions } from './createFunctions';
@@ -12,6 +12,5 @@ initializeApp();
 module.exports = createFunctions({
   now: Date.now,
   smsPolicy: DEFAULT_SMS_POLICY,
-  functionUrl: (name) =>
-    `https://${SERVER_LOCATION}-${projectID.value()}.cloudfunctions.net/${name}`,
+  functionUrl: (name) => `${functionsOrigin(projectID.value())}/${name}`,
 });

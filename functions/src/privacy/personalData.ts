@@ -100,4 +100,6 @@ export const IMPERSONAL_COLLECTIONS = [
   'smsCodes',
   'jobs',
   'migrations',
+  'probes',
+  'heartbeats',
 ];

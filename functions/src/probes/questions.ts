@@ -1,0 +1,61 @@
+/** What `doctor` can ask any HTTP function, which answers with its own rights and secrets. */
+import { getAuth } from 'firebase-admin/auth';
+import type { Request } from 'firebase-functions/https';
+import { SECOND, withDeadline } from '@/domain/durations';
+import { addressOf } from '../core/callServices';
+import type { ServerServices } from '../core/services';
+import { pushTokens } from '../notifications/pushTokens';
+
+/** Holds the probe's id. */
+export const PROBE_HEADER = 'X-Tilia-Probe';
+
+const DEADLINE = 20 * SECOND;
+
+/** `to` is a phone number or a user's id. */
+type Question = (asked: {
+  services: ServerServices;
+  request: Request;
+  to: string;
+}) => Promise<unknown>;
+
+const QUESTIONS = {
+  address: async ({ request }) => addressOf(request),
+  adapters: async ({ services: { sms, push, media } }) => ({
+    sms: !!sms,
+    push: !!push,
+    media: !!media,
+  }),
+  async signToken() {
+    await getAuth().createCustomToken('probe');
+  },
+  async sendSms({ services: { sms }, to }) {
+    if (!sms) throw new Error('There is no adapter');
+    await sms.send(to, 'Tilia: Test');
+  },
+  async sendPush({ services: { push }, to }) {
+    if (!push) throw new Error('There is no adapter');
+    const { docs } = await pushTokens().where('userId', '==', to).get();
+    const devices = docs
+      .map((doc) => doc.data())
+      .map(({ token, platform }) => ({ token, platform }));
+    const payload = { title: 'Tilia', body: 'Test', link: '/notifications' };
+    const { deadTokens } = await push.send(to, payload, devices);
+    return { deviceCount: devices.length - deadTokens.length };
+  },
+} satisfies Record<string, Question>;
+
+export type QuestionName = keyof typeof QUESTIONS;
+export type AnswerTo<Name extends QuestionName> = Awaited<ReturnType<(typeof QUESTIONS)[Name]>>;
+
+/** A service's own error goes to the operator alone, and not to the log: it may quote a number. */
+export function answerProbe(
+  services: ServerServices,
+  request: Request,
+): Promise<{ answer?: unknown; failure?: string }> {
+  const { question, to } = request.body as { question: QuestionName; to: string };
+  const ask: Question = QUESTIONS[question];
+  return withDeadline(ask({ services, request, to }), DEADLINE).then(
+    (answer) => ({ answer }),
+    (error: unknown) => ({ failure: error instanceof Error ? error.message : String(error) }),
+  );
+}

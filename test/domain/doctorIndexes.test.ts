@@ -1,0 +1,61 @@
+/** The emulator has no admin API, so this stands in for it with the shapes of its reference. */
+import { checkIndexes } from '@/admin/doctor/indexes';
+import { fieldOverrides, indexes } from '@/firestore.indexes.json';
+
+const mockDeployed = {};
+jest.mock('firebase-admin/firestore', () => ({
+  v1: {
+    FirestoreAdminClient: class {
+      listIndexes = async () => [mockDeployed.indexes];
+      listFields = async () => [mockDeployed.fields];
+    },
+  },
+}));
+
+const GROUPS = 'projects/tilia/databases/(default)/collectionGroups';
+const check = () => checkIndexes({ projectId: 'tilia', isEmulated: false });
+const field = (path) => mockDeployed.fields.find(({ name }) => name === `${GROUPS}/${path}`);
+
+beforeEach(() => {
+  mockDeployed.indexes = indexes.map(({ collectionGroup, queryScope, fields }, id) => ({
+    name: `${GROUPS}/${collectionGroup}/indexes/${id}`,
+    queryScope,
+    fields: [...fields, { fieldPath: '__name__', order: 'ASCENDING' }],
+    state: 'READY',
+  }));
+  mockDeployed.fields = fieldOverrides.map(
+    ({ collectionGroup, fieldPath, ttl, indexes: ofField }) => ({
+      name: `${GROUPS}/${collectionGroup}/fields/${fieldPath}`,
+      ttlConfig: ttl ? { state: 'ACTIVE' } : null,
+      indexConfig: {
+        indexes: ofField.map(({ queryScope, ...mode }) => ({
+          queryScope,
+          fields: [{ fieldPath, ...mode }],
+          state: 'READY',
+        })),
+      },
+    }),
+  );
+});
+
+test('all that is declared and ready passes', async () => {
+  expect(await check()).toMatchObject({ verdict: 'ok' });
+});
+
+test('a missing index, one being built and a broken expiry are each named', async () => {
+  mockDeployed.indexes = mockDeployed.indexes.filter(
+    ({ name }) => !name.includes('/searchEntries/'),
+  );
+  field('votes/fields/postId').indexConfig.indexes[1].state = 'CREATING';
+  field('smsCodes/fields/expiresAt').ttlConfig.state = 'NEEDS_REPAIR';
+
+  const { verdict, text } = await check();
+  expect(verdict).toBe('FAULT');
+  for (const name of [
+    'searchEntries by prefixes[] audience',
+    'all votes by postId',
+    'the expiry of smsCodes',
+  ]) {
+    expect(text).toContain(name);
+  }
+});
