@@ -42,8 +42,15 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/posts/$(postId)).data;
     }
 
+    function managesPost(post) {
+      return post.authorGroupId != null
+        ? isResident() && roleIn(post.authorGroupId) in ['editor', 'admin', 'owner']
+        : isOwner(post.authorUserId)
+          && (post.visibility != 'groupInternal' || isMemberOf(post.groupIds[0]));
+    }
+
     function mayReadPost(post) {
-      return holdsAnyOf(post.audiences) || isOwner(post.authorUserId);
+      return holdsAnyOf(post.audiences) || managesPost(post);
     }
 
     function moderates(aCase) {
@@ -183,7 +190,20 @@ service cloud.firestore {
     }
 
     match /attendance/{attendanceId} {
-      allow read: if isOwner(resource.data.userId) || mayReadPost(postWithId(resource.data.postId));
+      // An author who has left all the groups that their event is for learns no more of them.
+      function organises(post) {
+        return managesPost(post)
+          && (post.visibility != 'groups' || me().groups.keys().hasAny(post.groupIds));
+      }
+
+      // Only organisers see who declined. A helper's answer is never `declined`.
+      function mayReadAnswer(answer, post) {
+        return organises(post) || (holdsAnyOf(post.audiences)
+          && (answer.helps == true || answer.state in ['accepted', 'waitlisted']));
+      }
+
+      allow read: if isOwner(resource.data.userId)
+        || mayReadAnswer(resource.data, postWithId(resource.data.postId));
     }
 
     match /comments/{commentId} {

@@ -4,12 +4,13 @@ import { MenuCard } from '@/components/ui/MenuCard';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { Profile } from '@/domain/accounts/user';
 import { useLiveList } from '@/hooks/lists/useLiveList';
-import { groupsSource } from '@/lib/api/groups';
+import { groupsOfPersonSource } from '@/lib/api/groups';
+import { holdListAnew } from '@/lib/sync/lists';
 import { GroupRow } from './GroupRow';
 
 export function ProfileGroups({ profile }: { profile: Profile }): ReactElement | null {
   const { t } = useTranslation();
-  const { rows } = useLiveList(groupsSource(profile.groupIds, profile.regionId));
+  const { rows } = useLiveList(groupsOfPersonSource(profile.id), holdListAnew);
   if (rows.length === 0) return null;
   return (
     <>

@@ -2,25 +2,48 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionsButton } from '@/components/ui/OptionsButton';
 import type { MenuAction, PostMenu } from '@/constants/ui';
-import { mayManage } from '@/domain/postBase/basePost';
+import { activeRole } from '@/domain/groups/membership';
+import { mayInGroup } from '@/domain/groups/roles';
+import { forumOf, mayManage } from '@/domain/postBase/basePost';
 import type { Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/account/useAccount';
+import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { useReportAction } from '@/hooks/moderation/useReportAction';
 import { usePostMenu } from '@/hooks/posts/usePostMenu';
+import { membershipSource } from '@/lib/api/groups';
 import { viewOf } from './views';
 
 export function PostOptions({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const { useMenu = plainMenu } = viewOf(post.type);
-  const managing = useMenu(post, usePostMenu(post));
+  const menu = usePostMenu(post);
+  const managing = useMenu(post, menu);
   const report = useReportAction({ targetType: 'post', targetId: post.id });
+  const forumId = forumOf(post);
 
+  if (mayManage(user, post)) return <OptionsButton label={t('posts.options')} actions={managing} />;
+  if (forumId && mayInGroup(user, forumId, 'administer')) {
+    return <ForumAdminOptions {...{ post, forumId, report }} remove={menu.remove()} />;
+  }
+  return <OptionsButton label={t('posts.options')} actions={[report]} />;
+}
+
+interface ForumAdminProps {
+  post: Post;
+  forumId: string;
+  report: MenuAction;
+  remove: MenuAction;
+}
+
+/** Admins can delete what a former member has left in the forum. */
+function ForumAdminOptions({ post, forumId, report, remove }: ForumAdminProps): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const author = useLiveDocument(membershipSource(forumId, post.authorUserId ?? user.id));
+  const hasLeft = !post.authorUserId || (author.known && !activeRole(author.data));
   return (
-    <OptionsButton
-      label={t('posts.options')}
-      actions={mayManage(user, post) ? managing : [report]}
-    />
+    <OptionsButton label={t('posts.options')} actions={hasLeft ? [remove, report] : [report]} />
   );
 }
 

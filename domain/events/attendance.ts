@@ -6,7 +6,7 @@ export interface Attendance extends Byline {
   id: string;
   postId: string;
   userId: string;
-  /** Null for someone who took a shift and gave no answer to the event itself. */
+  /** Null for a helper who has not accepted the event itself. */
   state: AttendanceState | null;
   /** Whether they have one of its shifts, or wait for one. */
   helps: boolean;
@@ -14,4 +14,12 @@ export interface Attendance extends Byline {
   endsAt: number;
   /** When the person gave this answer. A promotion leaves it as it is. */
   updatedAt: number;
+}
+
+/** Every reader of the event reads a helper's answer, so that never says `declined`. */
+export function storedAnswer(
+  state: AttendanceState | null,
+  helps: boolean,
+): Pick<Attendance, 'state' | 'helps'> {
+  return { state: helps && state === 'declined' ? null : state, helps };
 }

@@ -1,8 +1,7 @@
 import * as z from 'zod';
-
 import { contract } from '../contract';
 import { id, line, paragraphs, pictureUrl } from '../fields';
-import { GROUP_KINDS, JOIN_MODES } from './group';
+import { GROUP_KINDS, JOIN_MODES, type Group } from './group';
 import { ROLES } from './roles';
 import { websiteUrl } from './websiteUrl';
 
@@ -75,3 +74,9 @@ export const deleteTeamCall = contract(
   'deleteTeam',
   z.strictObject({ teamId: id }),
 ).returning<void>();
+
+/** The groups of a person that the caller may know of. */
+export const groupsOfPersonCall = contract(
+  'groupsOfPerson',
+  z.strictObject({ userId: id }),
+).returning<{ groups: Group[] }>();

@@ -51,14 +51,23 @@ export function audiencesOfPost(post: Addressing & Pick<BasePost, 'status'>): st
 }
 
 /** The same test that `mayReadPost` makes in firestore.rules. */
-export function mayRead(user: User, post: Pick<BasePost, 'audiences' | 'authorUserId'>): boolean {
-  return post.authorUserId === user.id || sharesAudience(user.audiences, post.audiences);
+export function mayRead(user: User, post: BasePost): boolean {
+  return sharesAudience(user.audiences, post.audiences) || mayManage(user, post);
 }
 
-/** Whether the person may edit or delete the post, or change its state. */
+/**
+ * Whether the person may edit or delete the post, or change its state. Having written it is not
+ * enough: a group's post needs a role, and a post in a forum a membership.
+ */
 export function mayManage(user: User, post: BasePost): boolean {
-  const { authorGroupId, authorUserId } = post;
-  return authorGroupId ? mayInGroup(user, authorGroupId, 'postAsGroup') : authorUserId === user.id;
+  if (post.authorGroupId) return mayInGroup(user, post.authorGroupId, 'postAsGroup');
+  const forumId = forumOf(post);
+  return post.authorUserId === user.id && (!forumId || mayInGroup(user, forumId, 'takePart'));
+}
+
+/** The group in whose forum the post was written. */
+export function forumOf({ visibility, groupIds }: Addressing): string | undefined {
+  return visibility === 'groupInternal' ? groupIds[0] : undefined;
 }
 
 export function hasAuthor({ authorGroupId, authorUserId }: BasePost): boolean {

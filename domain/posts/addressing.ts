@@ -1,4 +1,10 @@
-import { audience, isForGroups, type Addressing, type Visibility } from '../accounts/audiences';
+import {
+  audience,
+  audiencesWhenShown,
+  isForGroups,
+  type Addressing,
+  type Visibility,
+} from '../accounts/audiences';
 import type { Account, User } from '../accounts/user';
 import { mayInGroup } from '../groups/roles';
 import { refuseUnless } from '../refusal';
@@ -38,20 +44,23 @@ export function addressingOf(
   refuseUnless(staysPut || isGroupsHome || mayChoose, 'notYourMunicipality', 'visibility');
 
   const groupIds = addressedGroups(input, authorGroupId, user);
-  if (before && isAudienceLocked(before)) {
-    const staysAmongThem = groupIds.every((id) => before.groupIds.includes(id));
-    refuseUnless(isForGroups(visibility) && staysAmongThem, 'audienceLocked', 'visibility');
-  }
   const addressing = { visibility, municipalityId, groupIds, regionId: region.id, authorGroupId };
+  const isLocked = before && isAudienceLocked(before) && gainsReaders(before, addressing);
+  refuseUnless(!isLocked, 'audienceLocked', 'visibility');
   definitionOf(input.type).checkAddressing?.(addressing, { input, before, user });
   return addressing;
 }
 
-/** What members wrote among themselves, and who attends or helps, must not get out by an edit. */
+/** Comments and answers were given to the post's readers of the time. An edit may add none. */
 export function isAudienceLocked(post: Post): boolean {
   const { visibility, commentCount, hasHiddenComments = false } = post;
   const hasResponses = definitionOf(post.type).hasResponses?.(post) ?? false;
-  return isForGroups(visibility) && (commentCount > 0 || hasHiddenComments || hasResponses);
+  return visibility !== 'region' && (commentCount > 0 || hasHiddenComments || hasResponses);
+}
+
+function gainsReaders(before: Addressing, after: Addressing): boolean {
+  const earlier = audiencesWhenShown(before);
+  return audiencesWhenShown(after).some((key) => !earlier.includes(key));
 }
 
 /** A group writes only to its own members, and a person to groups that they belong to. */

@@ -5,6 +5,7 @@ import {
   closeGroupCall,
   deleteTeamCall,
   GROUP_LIMITS,
+  groupsOfPersonCall,
   saveGroupCall,
   saveTeamCall,
   type GroupInput,
@@ -17,6 +18,7 @@ import type { Team } from '@/domain/groups/team';
 import type { Post } from '@/domain/posts/post';
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';
+import { callSource } from './callSource';
 import { newestPosts } from './posts';
 import { searchSource } from './searchSource';
 import { documentSource, listSource, unlessAll, type Filter } from './sources';
@@ -38,15 +40,22 @@ export function directorySource(
   return searchSource<Group>({ collection: 'groups', filters, order: BY_NAME }, search);
 }
 
-/** All of one person's groups in one page. Those of someone else can be read only by region. */
-export function groupsSource(groupIds: string[], regionId?: string): Source<Group> {
+/** Groups of which the reader is a member, all in one page. */
+export function groupsSource(groupIds: string[]): Source<Group> {
   return listSource<Group>({
     collection: 'groups',
     audiences: [...groupIds].sort().map(audience.group),
-    filters: regionId ? [['regionId', '==', regionId]] : [],
     order: BY_NAME,
     pageSize: GROUP_LIMITS.groupsOfPerson,
   });
+}
+
+export function groupsOfPersonSource(userId: string): Source<Group> {
+  return callSource(
+    `groups of ${userId}`,
+    async () => (await call(groupsOfPersonCall, { userId })).groups,
+    (one, other) => one.sortKey.localeCompare(other.sortKey),
+  );
 }
 
 export function groupSource(groupId: string): Source<Group> {

@@ -65,6 +65,15 @@ export function holdListLast<Row extends Identified>(list: LiveList<Row>): () =>
   };
 }
 
+/** For a list that a call answers: it is asked anew for each screen, and stops with it. */
+export function holdListAnew<Row extends Identified>(list: LiveList<Row>): () => void {
+  const release = holdList(list);
+  return () => {
+    release();
+    list.stop();
+  };
+}
+
 /** An idle list goes on listening, and writes what it hears to the cache. */
 export function updateOfflineCopy<Row extends Identified>(source: Source<Row>): void {
   const release = holdList(listFor(source));

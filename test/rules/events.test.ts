@@ -1,9 +1,9 @@
 import { calendarLink } from '@/functions/src/calendars/subscription';
 import { posts } from '@/functions/src/core/collections';
-
 import { answer, publishEvent } from '../support/events';
-import { castOfPeople, whoMay } from '../support/rules';
+import { castOfPeople, clientOf, whoMay } from '../support/rules';
 import { server } from '../support/server';
+import { CAKE, publishFestival, take } from '../support/shifts';
 
 let people;
 
@@ -17,14 +17,38 @@ async function acceptedByNeighbour(fields) {
   return post.id;
 }
 
-const whoMayList = (field, value) =>
-  whoMay(people, (db) => db.collection('attendance').where(field, '==', value).get());
+const whoMayList = (field, value, state = 'accepted') =>
+  whoMay(people, (db) =>
+    db.collection('attendance').where(field, '==', value).where('state', '==', state).get(),
+  );
 
 test.each([
   ['municipality', ['owner', 'neighbour']],
   ['region', ['owner', 'neighbour', 'nextDoor']],
 ])('the answers to an event for the %s are read by %j', async (visibility, readers) => {
   expect(await whoMayList('postId', await acceptedByNeighbour({ visibility }))).toEqual(readers);
+});
+
+test('only the organiser learns who declined, even of a helper', async () => {
+  const post = await publishFestival(people.owner, [CAKE]);
+  await answer(people.neighbour, post, false);
+  const path = `attendance/${post.id}_${people.neighbour.id}`;
+  const unfiltered = (db) => db.collection('attendance').where('postId', '==', post.id).get();
+
+  expect(await whoMayList('postId', post.id, 'declined')).toEqual(['owner']);
+  expect(await whoMay(people, unfiltered)).toEqual(['owner']);
+  expect(await whoMay(people, (db) => db.doc(path).get())).toEqual(['owner', 'neighbour']);
+
+  for (const act of [
+    () => take(people.neighbour, post, CAKE),
+    () => answer(people.neighbour, post, false),
+  ]) {
+    await act();
+    expect((await clientOf(people.nextDoor).doc(path).get()).data()).toMatchObject({
+      helps: true,
+      state: null,
+    });
+  }
 });
 
 test('the answers to a hidden event are left to its author', async () => {

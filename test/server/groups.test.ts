@@ -1,10 +1,10 @@
-import { groups, posts, profiles, threads, users } from '@/functions/src/core/collections';
+import { groups, posts, threads, users } from '@/functions/src/core/collections';
 import { membershipRef, membershipsOf, teamsOf } from '@/functions/src/core/memberships';
 import { closeGroup } from '@/functions/src/groups/closeGroup';
 import { saveGroup } from '@/functions/src/groups/saveGroup';
 import { deleteTeam, saveTeam } from '@/functions/src/groups/teams';
 import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
-import { admit, formTeam, foundGroup } from '../support/groups';
+import { admit, formTeam, foundGroup, groupIdsOn } from '../support/groups';
 import { read, readAll, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
 
@@ -130,7 +130,7 @@ test('closing a group removes what was its own, and its id is never used again',
   expect(await readAll(teamsOf(group.id))).toEqual([]);
   expect(await chatNames()).toEqual([]);
   expect(await heldBy(anna)).toEqual([]);
-  expect((await read(profiles().doc(anna.id))).groupIds).toEqual([]);
+  expect(await groupIdsOn(anna)).toEqual([]);
   const left = await readAll(posts().where('regionId', '==', village.regionId));
   expect(left.map(({ id }) => id)).toEqual([addressed.id]);
   expect(await refusalOf(beat.call(saveGroup, group))).toBe('notFound');

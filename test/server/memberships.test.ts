@@ -18,7 +18,7 @@ import { answerEvent } from '@/functions/src/events/answerEvent';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
 import { leaveAllGroups, nameOwner } from '@/functions/src/groups/succession';
 import { restampBylines } from '@/functions/src/people/restampBylines';
-import { admit, formTeam, foundGroup } from '../support/groups';
+import { admit, formTeam, foundGroup, groupIdsOn } from '../support/groups';
 import { read, readAll, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
 
@@ -56,7 +56,7 @@ describe('joining', () => {
     expect(await server.pushesTo(anna)).toEqual(['Your request to join was approved']);
     expect(await server.pushesTo(beat)).toEqual(['Your request to join was declined']);
     expect([await roleOf(anna), await roleOf(beat)]).toEqual(['member', undefined]);
-    expect((await read(profiles().doc(anna.id))).groupIds).toEqual([group.id]);
+    expect(await groupIdsOn(anna)).toEqual([group.id]);
   });
 
   test('a withdrawn request makes nobody a member', async () => {
@@ -149,7 +149,7 @@ describe('leaving', () => {
       `group:${other.id}`,
     ]);
     expect(Object.keys(user.groups)).toEqual([other.id]);
-    expect((await read(profiles().doc(anna.id))).groupIds).toEqual([other.id]);
+    expect(await groupIdsOn(anna)).toEqual([other.id]);
     expect((await read(teams().doc(team.id))).memberIds).toEqual([ruedi.id]);
   });
 

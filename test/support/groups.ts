@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-
 import type { Resident } from '@/dev/demo/resident';
 import type { GroupInput } from '@/domain/groups/calls';
+import { groupsOfPerson } from '@/functions/src/groups/groupsOfPerson';
 import { saveGroup } from '@/functions/src/groups/saveGroup';
 import { saveTeam } from '@/functions/src/groups/teams';
 
@@ -31,4 +31,10 @@ export async function formTeam(
   const id = randomUUID();
   await admin.call(saveTeam, { id, groupId, name, add: members.map((member) => member.id) });
   return { id, groupId, name };
+}
+
+/** The groups that a person's profile shows to a reader. */
+export async function groupIdsOn(person: Resident, reader = person) {
+  const { groups } = await reader.call(groupsOfPerson, { userId: person.id });
+  return groups.map(({ id }) => id).sort();
 }

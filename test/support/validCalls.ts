@@ -1,7 +1,6 @@
 import { calendarFile } from '@/dev/demo/calendarFiles';
 import { DAY, HOUR } from '@/domain/durations';
 import { ENDPOINTS } from '@/functions/src/createFunctions';
-
 import { server } from './server';
 import { anna, beat, DOCUMENTS, mona, TAKEN_AT } from './snapshot';
 
@@ -55,6 +54,7 @@ export const VALID_CALLS = [
   ['endSeries', anna, { postId: 'fair', ending: 'delete' }],
   ['exportCalendar', beat, { postId: 'fair' }],
   ['exportData', beat, {}],
+  ['groupsOfPerson', beat, { userId: 'anna' }],
   ['giveAllClear', anna, { postId: 'alert' }],
   [
     'importCalendar',

@@ -11,5 +11,6 @@ export const groupNotices = {
   madeOwner: fixedNotice('notices.groups.owner'),
   madeContact: fixedNotice('notices.groups.madeContact'),
   groupInherited: fixedNotice('notices.groups.madeOwner'),
+  removedFromGroup: fixedNotice('notices.groups.removed'),
   groupClosed: fixedNotice('notices.groups.closed'),
 };

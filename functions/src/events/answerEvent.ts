@@ -1,3 +1,4 @@
+import { storedAnswer } from '@/domain/events/attendance';
 import { answerEventCall, EVENT_LIMITS } from '@/domain/events/calls';
 import { isOver } from '@/domain/events/event';
 import { isEvent } from '@/domain/events/eventPost';
@@ -28,8 +29,8 @@ export const answerEvent = residentCall(
         changeEvent(post, event, { tx, actorId: user.id, now });
         // The clock is read on each attempt, so that answers sort as they were served.
         const times = { endsAt: event.endsAt, updatedAt: services.now() };
-        const helps = event.helperIds.includes(user.id);
-        tx.set(ref, { ...byline, ...times, id: ref.id, postId, userId: user.id, state, helps });
+        const answer = storedAnswer(state, event.helperIds.includes(user.id));
+        tx.set(ref, { ...byline, ...times, ...answer, id: ref.id, postId, userId: user.id });
       }
       return { state };
     });

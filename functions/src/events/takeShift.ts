@@ -1,3 +1,4 @@
+import { storedAnswer } from '@/domain/events/attendance';
 import { isEvent } from '@/domain/events/eventPost';
 import { answered, everyoneIn, placesLeft, stateOf } from '@/domain/participants';
 import { refuseUnless } from '@/domain/refusal';
@@ -43,7 +44,7 @@ export const takeShift = residentCall(
       refuseUnless(roster.helperIds.length <= SHIFT_LIMITS.helpers, 'waitlistFull');
       tx.set(ref, {
         ...answer,
-        helps: roster.helperIds.includes(user.id),
+        ...storedAnswer(answer.state, roster.helperIds.includes(user.id)),
         endsAt: post.event.endsAt,
       });
       const context = { tx, actorId: user.id, now };

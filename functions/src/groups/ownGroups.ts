@@ -5,7 +5,7 @@ import { GROUP_LIMITS } from '@/domain/groups/calls';
 import type { OwnGroup } from '@/domain/groups/group';
 import type { Team } from '@/domain/groups/team';
 import { refuseUnless } from '@/domain/refusal';
-import { memberships, profiles, users } from '../core/collections';
+import { memberships, users } from '../core/collections';
 import { membershipRef } from '../core/memberships';
 import type { Transaction } from '../core/transaction';
 
@@ -20,12 +20,11 @@ export async function setOwnGroup(
   groupId: string,
   entry: OwnGroup | undefined,
 ): Promise<void> {
-  const [userRef, profileRef] = [users().doc(userId), profiles().doc(userId)];
-  const [user, profile] = await Promise.all([tx.get(userRef), tx.get(profileRef)]);
-  const isMember = entry !== undefined;
-  if (profile) tx.update(profileRef, { groupIds: presence(groupId, isMember) });
+  const userRef = users().doc(userId);
+  const user = await tx.get(userRef);
   if (!user) return;
 
+  const isMember = entry !== undefined;
   const others = Object.entries(user.groups).filter(([id]) => id !== groupId);
   refuseUnless(others.length < GROUP_LIMITS.groupsOfPerson || !isMember, 'tooManyGroups');
   tx.update(userRef, {

@@ -7,14 +7,14 @@ import { deleteSome } from '../core/paging';
 import { deleteForGood } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
 import { discardPictures } from '../pictures/pictures';
-import { readManagedPost } from '../postBase/access';
+import { readDeletablePost } from '../postBase/access';
 import { searchEntries } from '../search/entries';
 import { ALL_POST_AREAS, areaOf } from './postAreas';
 
 export const deletePost = residentCall(
   deletePostCall,
   ({ postId }, { user, now }) =>
-    transact(async (tx) => removePost(tx, await readManagedPost(tx, postId, user), now)),
+    transact(async (tx) => removePost(tx, await readDeletablePost(tx, postId, user), now)),
   { whileSuspended: true },
 );
 

@@ -1,7 +1,8 @@
 import type { DocumentData } from 'firebase-admin/firestore';
+import type { User } from '@/domain/accounts/user';
 import type { EventPost } from '@/domain/events/eventPost';
 import { everyoneIn, stateOf } from '@/domain/participants';
-import type { BasePost } from '@/domain/postBase/basePost';
+import { mayRead, type BasePost } from '@/domain/postBase/basePost';
 import { definitionOf } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
 
@@ -27,15 +28,18 @@ const EXPORTED: (keyof BasePost)[] = [
   'updatedAt',
 ];
 
-export function exportedPost(stored: DocumentData): unknown {
+export function exportedPost(stored: DocumentData, author: User): unknown {
   const post = stored as Post;
+  // Other editors may have changed a group's post since its author lost access.
+  if (post.authorGroupId && !mayRead(author, post))
+    return { id: post.id, authorGroupId: post.authorGroupId, createdAt: post.createdAt };
   return {
     ...Object.fromEntries(EXPORTED.map((field) => [field, post[field]])),
     ...definitionOf(post.type).exported(post),
   };
 }
 
-export function shiftsIn(post: DocumentData, userId: string): unknown {
+export function shiftsIn(post: DocumentData, { id: userId }: User): unknown {
   const { id: postId, event } = post as EventPost;
   const own = event.shifts.filter((shift) => everyoneIn(shift).includes(userId));
   return {

@@ -1,6 +1,7 @@
 /** Where Tilia holds something about a person. Export and erasure both work from this table. */
 import { FieldPath, getFirestore, type DocumentData, type Query } from 'firebase-admin/firestore';
 import { audience } from '@/domain/accounts/audiences';
+import type { User } from '@/domain/accounts/user';
 import { feedKeysOfUser } from '../calendars/feedKeys';
 import { exportedPost, shiftsIn } from './exportedPost';
 
@@ -8,7 +9,7 @@ interface PersonalData {
   collection: string;
   of(userId: string): Query;
   /** What of a document goes into the export. The rest is other people's, or a secret. */
-  shown: ((data: DocumentData, userId: string) => unknown) | null;
+  shown: ((data: DocumentData, user: User) => unknown) | null;
   /** Otherwise a stage of `eraseAccount` takes the person out of it. */
   isDeleted: boolean;
 }

@@ -5,7 +5,7 @@ import { threadIdOf } from '@/domain/chat/thread';
 import { DAY } from '@/domain/durations';
 import { moveHome } from '@/functions/src/accounts/moveHome';
 import { saveComment } from '@/functions/src/comments/saveComment';
-import { users } from '@/functions/src/core/collections';
+import { profiles, users } from '@/functions/src/core/collections';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
 import { savePost } from '@/functions/src/posts/savePost';
 import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
@@ -13,7 +13,7 @@ import { answer } from '../../support/events';
 import { dismiss, hide, report, targetOf } from '../../support/moderation';
 import { refusalOf, server } from '../../support/server';
 import { CAKE, take } from '../../support/shifts';
-import { isMeantFor, isMember, isPublic, maySee } from './whoMaySee';
+import { isForMembersOf, isMeantFor, isMember, isPublic, manages, maySee } from './whoMaySee';
 import { newWord } from './world';
 
 const TYPES = ['news', 'event', 'event', 'helpSeek', 'marketOffer'];
@@ -48,24 +48,28 @@ function save(writer, { id, type, word, visibility, place, groups, asGroup, onWe
   });
 }
 
+const newPost = (world, author, asGroup) => ({
+  ...{ id: randomUUID(), word: newWord(world), type: world.pick(TYPES), author, asGroup },
+  ...{ isHidden: false, comments: [], coming: new Set(), helping: new Set(), declining: new Set() },
+  ...chooseReaders(world, author, { asGroup }),
+});
+
 export async function write(world, { person, group }) {
   const asGroup = group.editors.has(person) ? world.pick([group, group, undefined]) : undefined;
-  const post = {
-    ...{ id: randomUUID(), word: newWord(world), type: world.pick(TYPES), author: person, asGroup },
-    ...{ isHidden: false, comments: [], coming: new Set(), helping: new Set() },
-    ...chooseReaders(world, person, { asGroup }),
-  };
+  const post = newPost(world, person, asGroup);
   await save(person, post);
   world.posts.push(post);
 }
 
 async function changeReaders(world, { post }) {
   const writer = post.asGroup?.owner ?? post.author;
-  if (writer.isGone) return;
+  if (!manages(writer, post)) return;
   const readers = chooseReaders(world, writer, post);
   const hasResponses = post.comments.length + post.coming.size + post.helping.size > 0;
-  const getsOut = isPublic(readers) || readers.groups.some((one) => !post.groups.includes(one));
-  const isLocked = !isPublic(post) && hasResponses && getsOut;
+  const staysInside = isPublic(readers)
+    ? readers.visibility === post.visibility && readers.place === post.place
+    : readers.groups.every((one) => isForMembersOf(one, post));
+  const isLocked = post.visibility !== 'region' && hasResponses && !staysInside;
   const outcome = await refusalOf(save(writer, { ...post, ...readers }));
   expect(outcome).toBe(isLocked ? 'audienceLocked' : 'not refused');
   if (!isLocked) Object.assign(post, readers);
@@ -76,11 +80,16 @@ async function respond(world, { person, post }) {
   const ways = [
     [() => person.call(saveComment, comment), () => post.comments.push({ ...comment, person })],
     [() => answer(person, post), () => post.coming.add(person)],
+    [() => answer(person, post, false), () => post.coming.delete(person)],
     [() => take(person, post, CAKE), () => post.helping.add(person)],
   ];
   const [call, note] = post.type === 'event' ? world.pick(ways) : ways[0];
   expect(await refusalOf(call())).toBe(maySee(person, post) ? 'not refused' : 'notFound');
-  if (maySee(person, post)) note();
+  if (!maySee(person, post)) return;
+  note();
+  if (call === ways[0][0]) return;
+  const takesPart = post.coming.has(person) || post.helping.has(person);
+  post.declining[takesPart ? 'delete' : 'add'](person);
 }
 
 export async function moderate({ people, moderator }, { post }) {
@@ -109,6 +118,35 @@ async function changeStanding({ pick }, { person, group }) {
     await ask('join');
     (group.joinMode === 'open' ? group.members : group.asking).add(person);
   }
+}
+
+/** Chance alone seldom removes an editor who has written, or has someone decline. */
+export async function dismissAuthor(world, { group }) {
+  const author = [...group.members].find((one) => one !== group.owner);
+  if (!author) return;
+  const about = { groupId: group.id, userId: author.id };
+  await group.owner.call(changeMembership, { ...about, action: 'setRole', role: 'editor' });
+  for (const asGroup of [group, undefined]) {
+    const readers = {
+      visibility: 'groupInternal',
+      groups: [group],
+      place: (asGroup ?? author).home,
+    };
+    const post = { ...newPost(world, author, asGroup), ...readers, type: 'event' };
+    await save(author, post);
+    await answer(group.owner, post, false);
+    post.declining.add(group.owner);
+    world.posts.push(post);
+  }
+  await group.owner.call(changeMembership, { ...about, action: 'remove' });
+  group.members.delete(author);
+  group.editors.delete(author);
+  group.removed.add(author);
+}
+
+async function optOut(_, { person }) {
+  await profiles().doc(person.id).update({ directoryOptOut: true });
+  person.isUnlisted = true;
 }
 
 async function chat(world, { group }) {
@@ -151,6 +189,7 @@ export const HAPPENINGS = [
   ...times(3, moderate),
   ...times(2, chat),
   ...times(2, move),
+  optOut,
   quit,
 ];
 
@@ -166,6 +205,7 @@ export async function letHappen(world, happening) {
     for (const outsider of people.filter((one) => !isMeantFor(one, post))) {
       post.coming.delete(outsider);
       post.helping.delete(outsider);
+      post.declining.delete(outsider);
     }
   }
 }

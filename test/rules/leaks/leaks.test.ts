@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { notifications } from '@/functions/src/core/collections';
 import { exportData } from '@/functions/src/privacy/exportData';
+import { groupIdsOn } from '../../support/groups';
 import { takePhoneOf } from '../../support/lists';
 import { readAll, server } from '../../support/server';
-import { HAPPENINGS, letHappen, moderate, write } from './happenings';
+import { dismissAuthor, HAPPENINGS, letHappen, moderate, write } from './happenings';
 import { directViews, listViews, websiteViews } from './views';
-import { isMember, isOnWebsiteOf, mayOpen } from './whoMaySee';
+import { isMember, isOnWebsiteOf, mayOpen, showsOnProfile } from './whoMaySee';
 import { foundWorld, wordsIn } from './world';
 
 const WORLDS = Number(process.env.TILIA_WORLDS ?? 2);
@@ -21,7 +22,9 @@ async function expectExactly({ name: whose }, views) {
 
 function expectNothingForbidden(person, { posts, groups }, answer) {
   const allowed = [
-    ...posts.filter((post) => mayOpen(person, post)).map(({ word }) => word),
+    ...posts
+      .filter((post) => mayOpen(person, post) || (post.author === person && !post.asGroup))
+      .map(({ word }) => word),
     ...posts
       .flatMap(({ comments }) => comments.filter((one) => one.person === person))
       .map(({ body }) => body),
@@ -53,10 +56,20 @@ async function checkWebsite(group, world) {
   await expectExactly(group, websiteViews(group, world));
 }
 
+async function checkProfiles(reader, { people, groups }) {
+  const expected = (person) =>
+    groups
+      .filter((group) => showsOnProfile(reader, person, group))
+      .map(({ id }) => id)
+      .sort();
+  for (const person of people) expect(await groupIdsOn(person, reader)).toEqual(expected(person));
+}
+
 async function expectNoLeaks(draw) {
   const world = await foundWorld(draw);
   const pushes = await liveThrough(world, [
     ...Array(FIRST_POSTS).fill(write),
+    dismissAuthor,
     ...Array.from({ length: LATER_HAPPENINGS }, () => world.pick(HAPPENINGS)),
   ]);
   expect(wordsIn(pushes)).not.toEqual([]);
@@ -67,6 +80,7 @@ async function expectNoLeaks(draw) {
     await expectExactly(person, directViews(person, world));
     if (person.isGone) continue;
     await expectExactly(person, await listViews(person, world));
+    await checkProfiles(person, world);
 
     const pushed = wordsIn(pushes.filter(({ to }) => to === person.id));
     const listed = wordsIn(await readAll(notifications.of(person.id)));

@@ -36,13 +36,18 @@ export function directViews(person, { posts, groups }) {
   const ofEach = (things, sourceOf) =>
     Promise.all(things.map(({ id }) => rowsUnlessDenied(sourceOf(id))));
   const commented = posts.filter(({ comments }) => comments.length > 0);
-  const attended = posts.filter(({ coming }) => coming.size > 0);
-  const whoseGuestsShow = ofEach(attended, (id) => events.attendeesSource(id, 'accepted')).then(
-    (lists) => wordsOf(attended.filter((_, index) => lists[index].length > 0)),
-  );
+  function answersView(state, people, isShown) {
+    const answered = posts.filter((post) => post[people].size > 0);
+    const shown = ofEach(answered, (id) => events.attendeesSource(id, state)).then((lists) =>
+      wordsOf(answered.filter((_, index) => lists[index].length > 0)),
+    );
+    return [`who has ${state}`, shown, wordsOf(answered, isShown)];
+  }
+  const organises = (post) => rule.seesDeclines(person, post);
   return [
     ['posts', ofEach(posts, postSource), wordsOf(posts, opens)],
-    ['guests', whoseGuestsShow, wordsOf(attended, opens)],
+    answersView('accepted', 'coming', (post) => sees(post) || organises(post)),
+    answersView('declined', 'declining', organises),
     ['forums', ofEach(groups, forumSource), wordsOf(posts, sees, isInternal)],
     [
       'comments',

@@ -19,9 +19,27 @@ export const isMeantFor = (person, post) =>
 
 export const maySee = (person, post) => !post.isHidden && isMeantFor(person, post);
 
-/** An author can always open their own post, though no list shows it. */
-export const mayOpen = (person, post) =>
-  maySee(person, post) || (person === post.author && !person.isGone);
+/** A group's post is its present editors'. A forum post is its author's while they are a member. */
+export function manages(person, post) {
+  if (person.isGone) return false;
+  if (post.asGroup) return post.asGroup.editors.has(person);
+  return (
+    person === post.author && (post.visibility !== 'groupInternal' || isAddressed(person, post))
+  );
+}
+
+/** Whoever manages a post can open it, even if no list shows it. */
+export const mayOpen = (person, post) => maySee(person, post) || manages(person, post);
+
+export const seesDeclines = (person, post) =>
+  manages(person, post) && (isPublic(post) || isAddressed(person, post));
+
+export const showsOnProfile = (reader, person, group) =>
+  isMember(person, group) &&
+  (isMember(reader, group) ||
+    (group.joinMode === 'open' &&
+      !person.isUnlisted &&
+      [person, group].every(({ home }) => home.regionId === reader.home.regionId)));
 
 /** My region narrows the lists, except for one's own municipality and groups. */
 export const follows = (person, post) =>

@@ -7,6 +7,12 @@ export const groups = {
     fr: 'Un de vos groupes a été fermé',
     it: 'Uno dei suoi gruppi è stato chiuso',
   },
+  removed: {
+    en: 'You were removed from a group',
+    de: 'Sie wurden aus einer Gruppe entfernt',
+    fr: 'Un groupe a mis fin à votre adhésion',
+    it: 'Un gruppo ha posto fine alla sua adesione',
+  },
   madeOwner: {
     en: 'A group has passed to you',
     de: 'Eine Gruppe wurde Ihnen übertragen',
