@@ -1,4 +1,5 @@
 import { HOUR } from '../durations';
+import { afterUse, type Usage } from '../usage';
 import type { Thread } from './thread';
 
 /** `chatStates/{userId}`: private to its owner, and one read for all their badges. */
@@ -7,11 +8,15 @@ export interface ChatState {
   seen?: Record<string, number>;
   mutedIds?: string[];
   /** Kept by the server for the rules, which refuse messages past the hourly limit. */
-  sent?: { count: number; until: number };
+  sent?: Usage;
+  /** Kept by the server, so that the badge reads no direct chat: each unread one's `messageCount`. */
+  directCounts?: Record<string, number>;
 }
 
+type Counted = Pick<Thread, 'id' | 'messageCount'>;
+
 /** A difference of two counters, so a message costs the same in a chat of 500 as in one of two. */
-export function unreadIn(thread: Thread, state: ChatState | undefined): number {
+export function unreadIn(thread: Counted, state: ChatState | undefined): number {
   // No badge is better than a wrong one while the markers are still loading.
   if (!state) return 0;
   return Math.max(thread.messageCount - (state.seen?.[thread.id] ?? 0), 0);
@@ -21,19 +26,31 @@ export function isMuted(threadId: string, state: ChatState | undefined): boolean
   return state?.mutedIds?.includes(threadId) ?? false;
 }
 
-export function totalUnread(threads: Thread[], state: ChatState | undefined): number {
-  return threads
+function directChatsIn({ directCounts = {} }: ChatState): Counted[] {
+  return Object.entries(directCounts).map(([id, messageCount]) => ({ id, messageCount }));
+}
+
+export function totalUnread(groupChats: Thread[], state: ChatState): number {
+  return [...groupChats, ...directChatsIn(state)]
     .filter(({ id }) => !isMuted(id, state))
     .reduce((sum, thread) => sum + unreadIn(thread, state), 0);
+}
+
+/** Notes how many messages these direct chats have, and forgets those that have been read. */
+export function withCountsOf(state: ChatState, directChats: Counted[]): ChatState {
+  const unread = [...directChatsIn(state), ...directChats].filter(
+    (chat) => unreadIn(chat, state) > 0,
+  );
+  const directCounts = Object.fromEntries(unread.map(({ id, messageCount }) => [id, messageCount]));
+  return { ...state, directCounts };
 }
 
 /** One's own message is never unread, and leaves unread what was. */
 export function afterSending(state: ChatState, threadId: string, now: number): ChatState {
   const { seen = {}, sent } = state;
-  const { count, until } = sent && sent.until > now ? sent : { count: 0, until: now + HOUR };
   return {
     ...state,
     seen: { ...seen, [threadId]: (seen[threadId] ?? 0) + 1 },
-    sent: { count: count + 1, until },
+    sent: afterUse(sent, HOUR, now),
   };
 }

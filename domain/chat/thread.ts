@@ -51,9 +51,12 @@ export function threadLink(threadId: string, postId?: string | null): `/chat/${s
   return postId ? `/chat/${threadId}?about=${postId}` : `/chat/${threadId}`;
 }
 
+export function groupChatAudiences(user: User): string[] {
+  return user.audiences.filter((key) => isGroupAudience(key) || isTeamAudience(key));
+}
+
 export function chatAudiences(user: User): string[] {
-  const shared = user.audiences.filter((key) => isGroupAudience(key) || isTeamAudience(key));
-  return [audience.user(user.id), ...shared];
+  return [audience.user(user.id), ...groupChatAudiences(user)];
 }
 
 /** The other side of a direct chat. */

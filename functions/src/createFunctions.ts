@@ -9,10 +9,11 @@ import { deploy, type Secrets } from './deploy';
 import { MigrationGate } from './migrations/gate';
 
 export const JOB_KINDS = Object.values(areas).flatMap((area) => area.jobs);
+const CATCH_UPS = Object.values(areas).flatMap((area) => area.catchUp ?? []);
 
 export const ENDPOINTS = [
   ...Object.values(areas).flatMap((area) => area.endpoints),
-  ...jobEndpoints(JOB_KINDS),
+  ...jobEndpoints(JOB_KINDS, CATCH_UPS),
 ];
 
 export const CLOUD_FUNCTIONS: CloudFunction[] = [

@@ -2,7 +2,7 @@
 import { totalUnread } from '@/domain/chat/chatState';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveList } from '@/hooks/lists/useLiveList';
-import { chatStateSource, threadsSource } from '@/lib/api/chat';
+import { chatStateSource, groupChatsSource } from '@/lib/api/chat';
 import { unreadNotificationsSource } from '@/lib/api/notifications';
 import { holdListLast } from '@/lib/sync/lists';
 
@@ -14,6 +14,6 @@ export function useNotificationBadge(): number {
 export function useChatBadge(): number {
   const { user } = useAccount();
   const states = useLiveList(chatStateSource(user.id), holdListLast);
-  const threads = useLiveList(threadsSource(user), holdListLast);
-  return states.known ? totalUnread(threads.rows, states.rows[0] ?? {}) : 0;
+  const groupChats = useLiveList(groupChatsSource(user), holdListLast);
+  return states.known ? totalUnread(groupChats.rows, states.rows[0] ?? {}) : 0;
 }

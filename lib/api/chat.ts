@@ -12,23 +12,37 @@ import {
 import { fullName, type User } from '@/domain/accounts/user';
 import type { ChatState } from '@/domain/chat/chatState';
 import { newMessage, type Message, type MessageContent } from '@/domain/chat/message';
-import { chatAudiences, openChatCall, type ChatRequest, type Thread } from '@/domain/chat/thread';
+import {
+  chatAudiences,
+  groupChatAudiences,
+  openChatCall,
+  type ChatRequest,
+  type Thread,
+} from '@/domain/chat/thread';
 import { Refusal } from '@/domain/refusal';
 import type { Identified, Source } from '@/lib/sync/source';
 
 import { answerTo, call } from './call';
-import { asStored, documentAt, documentSource, listSource } from './sources';
+import { asStored, documentAt, documentSource, listSource, type ListDescription } from './sources';
 
 /** The time of a message that Firestore lists before the server has accepted it. */
 export const NOT_YET_ACCEPTED = Number.MAX_SAFE_INTEGER;
 
+const THREADS: ListDescription<Thread> = {
+  collection: 'threads',
+  filters: [['activeAt', '>', 0]],
+  order: { field: 'activeAt', direction: 'desc', of: (thread) => thread.activeAt },
+};
+
 export function threadsSource(user: User): Source<Thread> {
-  return listSource<Thread>({
-    collection: 'threads',
-    audiences: chatAudiences(user),
-    filters: [['activeAt', '>', 0]],
-    order: { field: 'activeAt', direction: 'desc', of: (thread) => thread.activeAt },
-  });
+  return listSource({ ...THREADS, audiences: chatAudiences(user) });
+}
+
+/** The chats of all the person's groups and teams, on one page. */
+export function groupChatsSource(user: User): Source<Thread> {
+  const audiences = groupChatAudiences(user);
+  const cache = { name: 'groupChats', keeps: () => true };
+  return listSource({ ...THREADS, audiences, pageSize: audiences.length + 1, cache });
 }
 
 export function threadSource(threadId: string): Source<Thread> {

@@ -133,13 +133,14 @@ test('past the hourly limit, a person waits for the hour to end', async () => {
   expect(await writers()).toEqual(BOTH);
 });
 
-test('read markers and mutes are their owner’s, and the hourly counter is the server’s', async () => {
+test('read markers and mutes are their owner’s, and the counters are the server’s', async () => {
   const path = `chatStates/${owner.id}`;
   const merging = (changes) => whoMay(people, (db) => db.doc(path).set(changes, { merge: true }));
   const reset = { sent: { count: 0, until: 0 } };
   expect(await merging(reset)).toEqual([]);
   expect(await merging({ seen: { [threadId]: 1 } })).toEqual(['owner']);
   expect(await merging({ mutedIds: [threadId] })).toEqual(['owner']);
+  expect(await merging({ directCounts: { [threadId]: 9 } })).toEqual([]);
   const filler = 'x'.repeat(600_000);
   for (const mutedIds of [7, [filler], [{ filler }]])
     expect(await merging({ mutedIds })).toEqual([]);

@@ -1,6 +1,6 @@
 /** Asks every combination of filters once, so that each is held against the deployed indexes. */
 import { alertsSource } from '@/lib/api/alerts';
-import { threadsSource } from '@/lib/api/chat';
+import { groupChatsSource, threadsSource } from '@/lib/api/chat';
 import * as events from '@/lib/api/events';
 import * as groups from '@/lib/api/groups';
 import { marketSource } from '@/lib/api/market';
@@ -48,7 +48,7 @@ const SOURCES = {
     groups.publicPostsSource(DOCUMENTS['groups/council'], user),
     groups.teamMembersSource(DOCUMENTS['teams/committee']),
   ],
-  inbox: () => [threadsSource(user), unreadNotificationsSource(user.id)],
+  inbox: () => [threadsSource(user), groupChatsSource(user), unreadNotificationsSource(user.id)],
 };
 
 beforeAll(restoreSnapshot);

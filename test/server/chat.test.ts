@@ -1,6 +1,6 @@
 import { chatBetween, say, storeMessage } from '@/dev/demo/messages';
 import { FORMER_MEMBER } from '@/domain/byline';
-import { unreadIn } from '@/domain/chat/chatState';
+import { totalUnread, unreadIn } from '@/domain/chat/chatState';
 import { threadIdOf } from '@/domain/chat/thread';
 import { recordMessage } from '@/functions/src/chat/recordMessage';
 import { removeThread } from '@/functions/src/chat/threads';
@@ -16,8 +16,10 @@ import {
 import { enqueue } from '@/functions/src/core/jobs';
 import { transact } from '@/functions/src/core/transaction';
 import { restampBylines } from '@/functions/src/people/restampBylines';
+import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
 import { admit, foundGroup } from '../support/groups';
 import { read, readAll, refusalOf, server } from '../support/server';
+import { endpointNamed } from '../support/validCalls';
 import { publish } from '../support/village';
 
 let village, anna, beat, threadId;
@@ -95,6 +97,48 @@ describe('a message', () => {
     expect(await server.pushesTo(beat)).toEqual(['Anna Muster', 'Anna Muster']);
     expect(await server.pushesTo(anna)).toEqual([]);
     expect(await readAll(notifications.of(beat.id))).toEqual([]);
+  });
+
+  test('in a direct chat reaches the badge through the reader’s own state', async () => {
+    const ref = chatStates().doc(beat.id);
+    const badge = async () => totalUnread([], await read(ref));
+    const nora = await village.resident('Nora');
+    const withNora = await chatBetween(nora, beat);
+    for (const sender of [anna, anna, beat]) await send(sender, 'Hello');
+    expect(await badge()).toBe(2);
+
+    await ref.update({ seen: { [threadId]: 3 } });
+    expect(await badge()).toBe(0);
+    await send(nora, 'Hello', { threadId: withNora });
+    expect((await read(ref)).directCounts).toEqual({ [withNora]: 1 });
+    await ref.update({ mutedIds: [withNora] });
+    expect(await badge()).toBe(0);
+  });
+
+  describe('whose trigger is lost', () => {
+    const runSchedule = () => endpointNamed('runDueJobs').handle(server.services);
+
+    test('is recorded by the schedule, once', async () => {
+      await storeMessage(anna, { threadId, text: 'Hello', at: 1000 });
+      await runSchedule();
+      await runSchedule();
+      expect(await thread()).toMatchObject({ activeAt: 1000, messageCount: 1 });
+      expect(await server.pushesTo(beat)).toEqual(['Anna Muster']);
+    });
+
+    test.each([
+      ['its sender', () => anna.call(deleteAccount, {})],
+      ['its chat', () => threads().doc(threadId).delete()],
+    ])('leaves no picture behind when %s has gone meanwhile', async (_, remove) => {
+      const imageUrl = server.uploadPicture(anna);
+      await storeMessage(anna, { threadId, text: 'Look', imageUrl });
+      await remove();
+      await server.runJobs();
+      await runSchedule();
+      await server.runJobs();
+      expect(server.pictures).not.toContain(imageUrl);
+      expect(await readAll(messages().where('imageUrl', '==', imageUrl))).toEqual([]);
+    });
   });
 
   test('that leaves the outbox late does not mark what came meanwhile as read', async () => {

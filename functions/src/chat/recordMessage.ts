@@ -1,16 +1,21 @@
+import type { Timestamp } from 'firebase-admin/firestore';
+import { error as logError } from 'firebase-functions/logger';
 import { sharesAudience } from '@/domain/accounts/audiences';
 import { FORMER_MEMBER } from '@/domain/byline';
-import { afterSending } from '@/domain/chat/chatState';
+import { afterSending, withCountsOf } from '@/domain/chat/chatState';
 import { pictureOf, type Message } from '@/domain/chat/message';
+import type { Thread } from '@/domain/chat/thread';
 import { excerpt } from '@/domain/text';
 import type { Trigger } from '../core/area';
 import { readByline } from '../core/bylines';
-import { chatStates, messages, posts, threads, users } from '../core/collections';
+import { chatStates, messages, posts, profiles, threads, users } from '../core/collections';
+import { STEP_SIZE } from '../core/paging';
 import type { ServerServices } from '../core/services';
 import { transact, type Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
-import { notePicture } from '../pictures/pictures';
+import { discardPictures, notePicture } from '../pictures/pictures';
 import { noticeOfMessage } from './notices';
+import { deleteMessage } from './threads';
 
 const PREVIEW_LENGTH = 120;
 
@@ -22,36 +27,79 @@ export const messageCreated: Trigger = {
   handle: (services, { id }) => recordMessage(id, services),
 };
 
+/** Records the messages whose trigger was lost. */
+export async function recordMissedMessages(services: ServerServices): Promise<void> {
+  const missed = await messages().where('recorded', '==', false).limit(STEP_SIZE).get();
+  const sentAt = ({ createdAt }: Message<Timestamp>): number => createdAt.toMillis();
+  const inOrder = missed.docs.sort((one, other) => sentAt(one.data()) - sentAt(other.data()));
+  for (const { id } of inOrder) {
+    await recordMessage(id, services).catch((error: unknown) =>
+      logError('A message could not be recorded and will be tried again', error),
+    );
+  }
+}
+
 /**
  * Counts a message and tells the others, once, however often and in whatever order its trigger
- * arrives. The counts take three writes: the message, its thread and the sender's state.
+ * arrives. In a group the counts take three writes: the message, its thread and the sender's state.
  */
 export function recordMessage(messageId: string, services: ServerServices): Promise<void> {
   return transact(async (tx) => {
     const message = await tx.get(messages().doc(messageId));
     if (!message || message.recorded) return;
     const thread = await tx.get(threads().doc(message.threadId));
-    if (!thread) return;
+    if (!thread) return deleteMessage(tx, message, services);
     const { authorUserId } = message;
     const byline = authorUserId ? await readByline(authorUserId, services) : FORMER_MEMBER;
-    const imageUrl = pictureOf(message, services.media);
+    const imageUrl = await takePicture(tx, { ...message, ...byline }, services);
     const topic = await readTopic(tx, message);
     tx.update(messages().doc(messageId), { ...byline, ...topic, imageUrl, recorded: true });
-    if (imageUrl && authorUserId) notePicture(tx, imageUrl, authorUserId);
 
     const preview = { ...byline, text: excerpt(message.text, PREVIEW_LENGTH) };
     const sentAt = message.createdAt.toMillis();
     const isLatest = !thread.lastMessage || sentAt >= thread.activeAt;
+    const messageCount = thread.messageCount + 1;
     tx.update(threads().doc(thread.id), {
-      messageCount: thread.messageCount + 1,
+      messageCount,
       ...(isLatest && { lastMessage: preview, activeAt: sentAt }),
     });
 
+    await updateChatStates(tx, { ...thread, messageCount }, byline.authorUserId, services.now());
     if (!byline.authorUserId) return;
-    const stateRef = chatStates().doc(byline.authorUserId);
-    tx.set(stateRef, afterSending((await tx.get(stateRef)) ?? {}, thread.id, services.now()));
     announce(tx, noticeOfMessage(thread, preview), { audiences: thread.audiences });
   });
+}
+
+/** The sender's state, and in a direct chat the other side's too. */
+async function updateChatStates(
+  tx: Transaction,
+  thread: Thread,
+  senderId: string | null,
+  now: number,
+): Promise<void> {
+  const sides = thread.people.map(({ authorUserId }) => authorUserId);
+  const refs = [...new Set([senderId, ...sides])].flatMap((id) => (id ? chatStates().doc(id) : []));
+  const states = await tx.getAll(refs);
+  for (const [index, ref] of refs.entries()) {
+    const before = states[index] ?? {};
+    const state = ref.id === senderId ? afterSending(before, thread.id, now) : before;
+    tx.set(ref, thread.kind === 'direct' ? withCountsOf(state, [thread]) : state);
+  }
+}
+
+/** The picture that the message keeps. One whose owner has left meanwhile goes out of the store. */
+async function takePicture(
+  tx: Transaction,
+  message: Message<unknown>,
+  { media }: ServerServices,
+): Promise<string | null> {
+  const { imageUrl } = message;
+  const ownerId = imageUrl && media?.ownerOf(imageUrl);
+  if (!ownerId) return null;
+  const kept = pictureOf(message, media);
+  if (kept) notePicture(tx, kept, ownerId);
+  else if (!(await tx.get(profiles().doc(ownerId)))) discardPictures(tx, [imageUrl]);
+  return kept;
 }
 
 /** A sender can name any post, so only one that they may read gives its title. */

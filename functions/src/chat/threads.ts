@@ -1,9 +1,10 @@
 import { audience } from '@/domain/accounts/audiences';
-import { pictureOf } from '@/domain/chat/message';
+import { pictureOf, type Message } from '@/domain/chat/message';
 import { EMPTY_THREAD, threadIdOf } from '@/domain/chat/thread';
 import { messages, threads } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';
 import { STEP_SIZE } from '../core/paging';
+import type { ServerServices } from '../core/services';
 import type { Transaction } from '../core/transaction';
 import { discardPictures } from '../pictures/pictures';
 
@@ -37,13 +38,21 @@ export function removeThread(tx: Transaction, threadId: string): void {
   enqueue(tx, clearUpAfterThread, { threadId });
 }
 
+export function deleteMessage(
+  tx: Transaction,
+  message: Message<unknown>,
+  { media }: ServerServices,
+): void {
+  tx.delete(messages().doc(message.id));
+  const picture = pictureOf(message, media);
+  if (picture) discardPictures(tx, [picture]);
+}
+
 export const clearUpAfterThread: JobKind<{ threadId: string }> = {
   name: 'clearUpAfterThread',
   async step({ threadId }, { tx, services }) {
     const docs = await tx.query(messages().where('threadId', '==', threadId).limit(STEP_SIZE));
-    docs.forEach(({ ref }) => tx.delete(ref));
-    const pictures = docs.flatMap((doc) => pictureOf(doc.data(), services.media) ?? []);
-    discardPictures(tx, pictures);
+    docs.forEach((doc) => deleteMessage(tx, doc.data(), services));
     return docs.length === STEP_SIZE ? { threadId } : null;
   },
 };

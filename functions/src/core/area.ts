@@ -8,7 +8,11 @@ import type { ServerServices } from './services';
 export interface Area {
   endpoints: Endpoint[];
   jobs: JobKind<unknown>[];
+  catchUp?: CatchUp;
 }
+
+/** Run by the schedule every minute, to do the work of triggers that were lost. */
+export type CatchUp = (services: ServerServices) => Promise<void>;
 
 export type Endpoint = Callable<never, unknown> | CloudFunction;
 

@@ -1,6 +1,6 @@
 import { error as logError } from 'firebase-functions/logger';
 import { backOff, HOUR, MINUTE } from '@/domain/durations';
-import type { Endpoint } from './area';
+import type { CatchUp, Endpoint } from './area';
 import { jobs, type Job, type JobKind } from './jobs';
 import type { ServerServices } from './services';
 import { transact } from './transaction';
@@ -66,7 +66,7 @@ export class JobRunner {
   }
 }
 
-export function jobEndpoints(kinds: JobKind<unknown>[]): Endpoint[] {
+export function jobEndpoints(kinds: JobKind<unknown>[], catchUps: CatchUp[]): Endpoint[] {
   return [
     {
       kind: 'trigger',
@@ -78,7 +78,10 @@ export function jobEndpoints(kinds: JobKind<unknown>[]): Endpoint[] {
     {
       kind: 'schedule',
       name: 'runDueJobs',
-      handle: (services) => new JobRunner(kinds, services).runDue(),
+      async handle(services) {
+        const runner = new JobRunner(kinds, services);
+        await Promise.all([runner.runDue(), ...catchUps.map((catchUp) => catchUp(services))]);
+      },
     },
   ];
 }

@@ -3,7 +3,7 @@ import { SECOND, withDeadline } from '@/domain/durations';
 import { refuseUnless } from '@/domain/refusal';
 import type { ResidentContext } from '../core/callable';
 import { collection } from '../core/collections';
-import { enqueue, type JobKind, type StepContext } from '../core/jobs';
+import { enqueue, type JobKind } from '../core/jobs';
 import { digest } from '../core/secrets';
 import type { Transaction } from '../core/transaction';
 import { isInUse } from './usages';
@@ -42,27 +42,22 @@ export function swapPictures(
   discardPictures(tx, dropped);
 }
 
-export async function removeFromStore(
-  url: string,
-  { tx, services: { media } }: StepContext,
-): Promise<void> {
-  if (media) await withDeadline(media.remove(url), REMOVAL_DEADLINE);
-  tx.delete(pictureRef(url));
-}
-
-/** Removes pictures from the store once the transaction has committed, unless they still show. */
+/**
+ * Removes pictures from the store once the transaction has committed, unless they still show.
+ * Each has a job of its own, so that one which the store refuses holds up no other.
+ */
 export function discardPictures(tx: Transaction, urls: string[]): void {
-  if (urls.length > 0) enqueue(tx, removePictures, { urls });
+  for (const url of urls) {
+    if (tx.isFirst(`${removePicture.name}/${url}`)) enqueue(tx, removePicture, { url });
+  }
 }
 
-export const removePictures: JobKind<{ urls: string[] }> = {
-  name: 'removePictures',
-  async step({ urls }, context) {
-    await Promise.all(
-      urls.map(async (url) => {
-        if (!(await isInUse(url))) await removeFromStore(url, context);
-      }),
-    );
+export const removePicture: JobKind<{ url: string }> = {
+  name: 'removePicture',
+  async step({ url }, { tx, services: { media } }) {
+    if (await isInUse(url)) return null;
+    if (media) await withDeadline(media.remove(url), REMOVAL_DEADLINE);
+    tx.delete(pictureRef(url));
     return null;
   },
 };

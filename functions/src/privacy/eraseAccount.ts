@@ -62,8 +62,8 @@ const deleteIdentity: Stage = async ({ userId, isLastSweep }, { tx }) => {
 };
 
 /**
- * In order. Waiting jobs store these names, so renaming one takes a migration. The pictures come
- * last, so that a failing media store holds nothing else up.
+ * In order. Waiting jobs store these names, so renaming one takes a migration. The identity comes
+ * last, so that an outage of Firebase Auth holds nothing else up.
  */
 const STAGES: Record<string, Stage> = {
   posts: erasePosts,
@@ -74,9 +74,9 @@ const STAGES: Record<string, Stage> = {
   ownDocuments: deleteOwnDocuments,
   notices: withdrawNotices,
   thanksAndReports: withdrawThanksAndReports,
-  identity: deleteIdentity,
   responses: eraseResponses,
   pictures: erasePictures,
+  identity: deleteIdentity,
 };
 
 export const eraseAccount: JobKind<Erasure> = {

@@ -15,7 +15,8 @@ const NAMES = [
   'ownDocuments',
   'notices',
   'thanksAndReports',
-  'identity',
+  // The identity stood here, and is now the last stage.
+  'responses',
   'responses',
   'pictures',
 ];

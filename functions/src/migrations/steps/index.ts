@@ -1,5 +1,7 @@
 import type { MigrationStep } from '../step';
+import { directChatCounts } from './directChatCounts';
 import { erasureStagesByName } from './erasureStagesByName';
+import { oneJobPerPicture } from './oneJobPerPicture';
 
 export const DATA_VERSION = 2;
 
@@ -7,4 +9,6 @@ export const DATA_VERSION = 2;
 export const STEPS: MigrationStep[] = [
   // Version 2
   erasureStagesByName,
+  oneJobPerPicture,
+  directChatCounts,
 ];

@@ -6,7 +6,7 @@ test.each([
   ['erika', 0, null],
   ['fritz', 2, 'comments'],
   ['gina', 5, 'ownDocuments'],
-  ['hans', 8, 'identity'],
+  ['hans', 8, 'responses'],
   ['ida', 10, 'pictures'],
   ['jakob', 11, 'pictures'],
 ])('the erasure of %s, at stage %d, goes on at %s', (userId, index, name) => {
