@@ -181,6 +181,10 @@ service cloud.firestore {
       allow read: if isMemberOf(resource.data.groupId);
     }
 
+    match /alertReach/{postId} {
+      allow get: if managesPost(postWithId(postId));
+    }
+
     match /wasteZones/{zoneId} {
       allow read: if livesInRegion(resource.data.regionId);
     }

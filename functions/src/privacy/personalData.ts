@@ -3,6 +3,7 @@ import { FieldPath, getFirestore, type DocumentData, type Query } from 'firebase
 import { audience } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
 import { feedKeysOfUser } from '../calendars/feedKeys';
+import { exportedNotification } from '../notifications/exportedNotification';
 import { exportedPost, shiftsIn } from './exportedPost';
 
 interface PersonalData {
@@ -55,9 +56,7 @@ export const PERSONAL_DATA: Record<string, PersonalData> = {
   notificationPrefs: byId('notificationPrefs'),
   pushTokens: byField('pushTokens', 'userId'),
   calendarLinks: { ...byId('feedKeys', { shown: only('kind') }), of: feedKeysOfUser },
-  notifications: underUser('notifications', {
-    shown: only('headline', 'detail', 'read', 'createdAt'),
-  }),
+  notifications: underUser('notifications', { shown: exportedNotification }),
   blocks: underUser('blocks'),
   votes: underUser('votes', STAYS),
   posts: byField('posts', 'authorUserId', { ...STAYS, shown: exportedPost }),
@@ -93,6 +92,7 @@ export const IMPERSONAL_COLLECTIONS = [
   'municipalities',
   'teams',
   'wasteZones',
+  'alertReach',
   'searchEntries',
   'tombstones',
   'serverKeys',
