@@ -3,6 +3,7 @@ export const REFUSAL_CODES = [
   // Any call
   'offline',
   'busy',
+  'serverRefused',
   'internal',
   'storageFull',
   'notSignedIn',

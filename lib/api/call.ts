@@ -26,16 +26,37 @@ export async function call<Schema extends z.ZodType, Result>(
 /** Waits a bounded time for any request to Firebase, and turns its failure into a `Refusal`. */
 export function answerTo<Result>(request: Promise<Result>): Promise<Result> {
   return withDeadline(request, ANSWER_DEADLINE).catch((error: unknown) => {
+    if (error instanceof FirebaseError) throw refusalIn(error);
     // A connection that has died in silence looks alive to the listeners, until they try anew.
-    if (!(error instanceof FirebaseError)) void reconnectNow();
-    throw refusalIn(error);
+    void reconnectNow();
+    throw new Refusal('offline');
   });
 }
 
-function refusalIn(error: unknown): Refusal {
-  const { code, details } = error as { code?: string; details?: RefusalDetails };
+/** How Firestore and Auth say that they got no answer. */
+const UNREACHABLE = ['unavailable', 'auth/network-request-failed', 'auth/timeout'];
+
+function refusalIn(error: FirebaseError): Refusal {
+  const { code, details } = error as { code: string; details?: RefusalDetails };
   if (code === 'permission-denied') return new Refusal('forbidden');
-  if (!details?.code) return new Refusal('offline');
   // A newer server may know a reason that this release does not.
-  return new Refusal(isRefusalCode(details.code) ? details.code : 'internal', details);
+  if (details?.code)
+    return new Refusal(isRefusalCode(details.code) ? details.code : 'internal', details);
+
+  // The SDK gives a call's HTTP status only at the end of its message, and 0 for no answer.
+  const status = Number(/\[(\d+)\]$/.exec(error.message)?.[1] ?? 0);
+  const isUnanswered = code.startsWith('functions/') ? status === 0 : UNREACHABLE.includes(code);
+  if (isUnanswered) return new Refusal('offline');
+  reportOnce(status ? `HTTP ${status}` : code);
+  return new Refusal(status === 429 || status >= 500 ? 'busy' : 'serverRefused');
+}
+
+const reported = new Set<string>();
+
+/** Google answered in Tilia's place: a function is private, missing or down, for example. */
+function reportOnce(answer: string): void {
+  if (reported.has(answer)) return;
+  reported.add(answer);
+  // A report holds an error's name, but not its message.
+  services().reportFault(Object.assign(new Error(), { name: `The server refused with ${answer}` }));
 }

@@ -14,6 +14,12 @@ export const refusals = {
     fr: 'Il y a beaucoup de monde. Veuillez réessayer.',
     it: 'C’è molto traffico. Riprovi, per favore.',
   },
+  serverRefused: {
+    en: 'Tilia is out of order at the moment. It is not your phone. Please try again later.',
+    de: 'Tilia hat gerade eine Störung. Es liegt nicht an Ihrem Handy. Bitte versuchen Sie es später nochmals.',
+    fr: 'Tilia est en panne pour le moment. Votre téléphone n’y est pour rien. Réessayez plus tard.',
+    it: 'Al momento Tilia ha un guasto. Non dipende dal suo telefono. Riprovi più tardi.',
+  },
   internal: {
     en: 'That did not work. Please try again.',
     de: 'Das hat nicht geklappt. Bitte versuchen Sie es nochmals.',
