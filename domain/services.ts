@@ -1,5 +1,10 @@
 /** The three services that an operator supplies. Tilia ships no vendor for any of them. */
 
+import { SECOND } from './durations';
+
+/** How long the server waits for each, before it counts as failed. */
+export const SERVICE_DEADLINES = { sms: 12 * SECOND, push: 15 * SECOND, media: 20 * SECOND };
+
 export interface SmsService {
   /** `phone` is in E.164 form, such as +41790000001. */
   send(phone: string, message: string): Promise<void>;
@@ -15,6 +20,12 @@ export interface PushPayload {
   body: string;
   /** The route that a tap opens, such as /post/abc. */
   link: string;
+  /** The same on every try of one push to one person, so that a service can drop a repeat. */
+  id?: string;
+  /** An alert: send it at once, and on Android in the channel `alerts`. */
+  urgent?: boolean;
+  /** When it is no longer worth delivering, in milliseconds since 1970. */
+  expiresAt?: number;
 }
 
 export interface PushService {
