@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { isDataCurrent } from '@/functions/src/migrations/migrate';
 import { addAccountCommands } from './commands/account';
 import { addDoctorCommand } from './commands/doctor';
+import { addAppCommands } from './commands/app';
 import { addGroupCommands } from './commands/group';
 import { addMigrateCommand } from './commands/migrate';
 import { addModeratorCommands } from './commands/moderator';
@@ -27,6 +28,7 @@ export function createProgram(print: Terminal['print']): Command {
   addModeratorCommands(program, terminal);
   addGroupCommands(program, terminal);
   addAccountCommands(program, terminal);
+  addAppCommands(program, terminal);
   addMigrateCommand(program, terminal);
   addDoctorCommand(program, terminal);
   return program;

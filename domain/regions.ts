@@ -18,6 +18,8 @@ export interface Region {
   municipalityIds: string[];
   /** Repeated here, so that one read names them all. */
   municipalityNames: Record<string, string>;
+  /** An older app asks to be updated. It stands here because every app watches its region. */
+  minAppVersion?: string;
 }
 
 export function regionOf(
@@ -30,7 +32,7 @@ export function regionOf(
   const municipalityIds = Object.entries(municipalityNames)
     .sort(([, one], [, other]) => one.localeCompare(other, 'de'))
     .map(([id]) => id);
-  return { ...named, municipalityIds, municipalityNames };
+  return { ...before, ...named, municipalityIds, municipalityNames };
 }
 
 export function municipalityName(region: Region, municipalityId: string): string {

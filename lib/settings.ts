@@ -22,6 +22,10 @@ export function firebaseSettings(): { apiKey: string; projectId: string } {
   );
 }
 
+export function appVersion(): string | undefined {
+  return Constants.expoConfig?.version;
+}
+
 export function sentryAddress(): string | undefined {
   return settings().sentryDsn;
 }

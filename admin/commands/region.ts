@@ -4,6 +4,7 @@ import { Option, type Command } from 'commander';
 import type { ListedMunicipality } from '@/domain/regions';
 import { tidyLine } from '@/domain/text';
 import { sortKey } from '@/domain/words';
+import { readMinAppVersion, setMinAppVersion } from '@/functions/src/regions/minAppVersion';
 import { saveRegion } from '@/functions/src/regions/saveRegion';
 import { readDirectory } from '../directory/readDirectory';
 import { selectByCanton, selectByNumbers } from '../directory/select';
@@ -58,6 +59,8 @@ export function addRegionCommands(program: Command, { print, connect }: Terminal
       if (options.dryRun) return;
       await connect();
       const { municipalityIds } = await saveRegion(named, places);
+      const minAppVersion = await readMinAppVersion();
+      if (minAppVersion) await setMinAppVersion(minAppVersion);
       print(`The region ${named.name} has ${municipalityIds.length} municipalities.`);
     });
 }

@@ -1,4 +1,5 @@
 import type { Account } from '@/domain/accounts/user';
+import { isOlderVersion } from '@/domain/appVersion';
 import { SECOND } from '@/domain/durations';
 import { onBackendUser, signInWithCode, signOutOfBackend } from '@/lib/api/accounts';
 import { reconnectNow } from '@/lib/api/connection';
@@ -9,6 +10,7 @@ import { inBackground } from '@/lib/failures';
 import { showLanguage } from '@/lib/i18n';
 import { OUTBOXES } from '@/lib/outboxes';
 import { services } from '@/lib/services';
+import { appVersion } from '@/lib/settings';
 import { currentAccount, useSession } from '@/lib/stores/session';
 import { closeAllLists } from '@/lib/sync/lists';
 import { dropAllOptimisticUpdates } from '@/lib/sync/optimistic';
@@ -33,6 +35,9 @@ export function resumeSession(): void {
   });
   useNetwork.subscribe(({ online }, before) => {
     if (online && !before.online) catchUp();
+  });
+  useSession.subscribe(({ needsUpdate }, before) => {
+    if (before.needsUpdate && !needsUpdate) catchUp();
   });
   onReturn((absence) => {
     if (absence > LONG_ABSENCE) catchUp();
@@ -76,7 +81,9 @@ function enter(account: Account): void {
 
 function show(account: Account): void {
   showLanguage(account.user.language);
-  useSession.setState({ userId: account.user.id, account });
+  const [version, minimum] = [appVersion(), account.region.minAppVersion];
+  const needsUpdate = !!version && !!minimum && isOlderVersion(version, minimum);
+  useSession.setState({ userId: account.user.id, account, needsUpdate });
 }
 
 /** The drafts stay: a passing fault of Firebase Auth can end a session too. */

@@ -4,6 +4,7 @@ import { useNetwork } from '@/lib/device/network';
 import { asRefusal, inBackground, showNotSent } from '@/lib/failures';
 import { i18n } from '@/lib/i18n';
 import { showToast } from '@/lib/stores/toast';
+import { useSession } from '@/lib/stores/session';
 import { refuseAsStorageFull, uploaded, type Draft, type Writing } from './draft';
 import { DraftStore } from './draftStore';
 
@@ -84,6 +85,7 @@ export class Outbox<Content> extends DraftStore<Content> {
     const { userId } = this;
     const next = this.store.getState().drafts.find((draft) => this.isDue(draft));
     if (!userId || !next || this.isSending || !useNetwork.getState().online) return;
+    if (useSession.getState().needsUpdate) return;
 
     this.isSending = true;
     void this.tryToSend(next, userId).then((outcome) => {

@@ -97,3 +97,20 @@ test('the operator manages a resident by their number', async () => {
   await admin('account', 'delete', anna.phone, '--yes');
   await expect(admin('account', 'export', anna.phone)).rejects.toThrow('No account has the number');
 });
+
+test('the minimum app version holds in every region, also in one imported later', async () => {
+  await server.foundVillage();
+  expect(await admin('app', 'min-version')).toBe('No region has a minimum.');
+  await expect(admin('app', 'min-version', '2.0')).rejects.toThrow('three numbers');
+  await expect(admin('app', 'min-version', '20.0.0')).rejects.toThrow('lock everyone out');
+  expect(await admin('app', 'min-version', '2.0.0')).toBe(
+    'Apps older than 2.0.0 ask to be updated.',
+  );
+
+  const file = fileWith(
+    'Ortschaftsname;PLZ4;Gemeindename;BFS-Nr;Kantonskürzel\nNeudorf;6901;Neuwil;1299;UR',
+  );
+  await admin('region', 'import', file, '--name', 'Later', '--canton', 'UR');
+  const { docs } = await regions().get();
+  expect(new Set(docs.map((doc) => doc.data().minAppVersion))).toEqual(new Set(['2.0.0']));
+});

@@ -39,6 +39,7 @@ export { sms } from './sms';
 export { tabs } from './tabs';
 export { teams } from './teams';
 export { unsaved } from './unsaved';
+export { update } from './update';
 export { village } from './village';
 export { waste } from './waste';
 export { website } from './website';
