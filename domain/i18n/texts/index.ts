@@ -9,6 +9,7 @@ export { dates } from './dates';
 export { decisions } from './decisions';
 export { discussions } from './discussions';
 export { drafts } from './drafts';
+export { edits } from './edits';
 export { events } from './events';
 export { groupAdmin } from './groupAdmin';
 export { groups } from './groups';

@@ -1,0 +1,72 @@
+import type { Texts } from '../../language';
+
+export const edits = {
+  title: {
+    en: 'Which version?',
+    de: 'Welche Fassung?',
+    fr: 'Quelle version\u00a0?',
+    it: 'Quale versione?',
+  },
+  compare: {
+    en: 'Compare versions',
+    de: 'Fassungen vergleichen',
+    fr: 'Comparer les versions',
+    it: 'Confronta le versioni',
+  },
+  hint: {
+    en: 'These details were changed while you were editing. Choose which version stays. All other changes are kept.',
+    de: 'Diese Angaben wurden geändert, während Sie am Bearbeiten waren. Wählen Sie, welche Fassung gilt. Alle anderen Änderungen bleiben erhalten.',
+    fr: 'Ces informations ont changé pendant votre modification. Choisissez la version à garder. Toutes les autres modifications sont conservées.',
+    it: 'Questi dati sono cambiati mentre li modificava. Scelga quale versione tenere. Tutte le altre modifiche restano.',
+  },
+  noConflict: {
+    en: 'There is nothing left to choose. You can save your changes.',
+    de: 'Es gibt nichts mehr zu wählen. Sie können Ihre Änderungen speichern.',
+    fr: 'Il n’y a plus rien à choisir. Vous pouvez enregistrer vos modifications.',
+    it: 'Non c’è più nulla da scegliere. Può salvare le sue modifiche.',
+  },
+  edited: { en: 'Your version', de: 'Ihre Fassung', fr: 'Votre version', it: 'La sua versione' },
+  stored: {
+    en: 'Saved meanwhile',
+    de: 'Inzwischen gespeichert',
+    fr: 'Enregistrée entre-temps',
+    it: 'Salvata nel frattempo',
+  },
+  empty: { en: 'None', de: 'Keine Angabe', fr: 'Rien', it: 'Nulla' },
+  removed: { en: 'Removed', de: 'Entfernt', fr: 'Retiré', it: 'Rimosso' },
+  pictures_one: {
+    en: '{{count}} picture',
+    de: '{{count}} Bild',
+    fr: '{{count}} image',
+    it: '{{count}} immagine',
+  },
+  pictures_other: {
+    en: '{{count}} pictures',
+    de: '{{count}} Bilder',
+    fr: '{{count}} images',
+    it: '{{count}} immagini',
+  },
+  time: { en: 'Date and time', de: 'Datum und Zeit', fr: 'Date et heure', it: 'Data e ora' },
+  needed: {
+    en: '{{needed, number}} needed',
+    de: '{{needed, number}} gesucht',
+    fr: 'il en faut {{needed, number}}',
+    it: 'quantità: {{needed, number}}',
+  },
+  shifts: {
+    question: {
+      en: 'Do the shifts move too?',
+      de: 'Schichten mitverschieben?',
+      fr: 'Déplacer aussi les créneaux\u00a0?',
+      it: 'Spostare anche i turni?',
+    },
+    hint: {
+      en: 'Their times are shown below. Helpers are told if theirs changes.',
+      de: 'Die Zeiten stehen weiter unten. Wer mithilft, erfährt von jeder Änderung.',
+      fr: 'Leurs horaires figurent plus bas. Les personnes inscrites sont prévenues si le leur change.',
+      it: 'Gli orari sono indicati più sotto. Chi aiuta viene avvisato se il suo cambia.',
+    },
+    along: { en: 'Move them too', de: 'Mitverschieben', fr: 'Les déplacer', it: 'Spostali' },
+    stay: { en: 'Leave them', de: 'Stehen lassen', fr: 'Les laisser', it: 'Lasciali' },
+  },
+} as const satisfies Texts;
