@@ -1,15 +1,18 @@
+import path from 'node:path';
 import execa from 'execa';
 import { ROOT } from './sandbox';
 import { onExit, Problem } from './script';
 
-/** Starts a program that gets one Ctrl-C, and time to act on it, when the script ends. */
+const SUPERVISOR = path.join(__dirname, 'supervisor.js');
+
+/** Starts a program that gets one Ctrl-C, and time to act on it, however the script ends. */
 export function start(
   program: string,
   args: string[],
   options: Omit<execa.Options, 'env'> & { env?: Partial<NodeJS.ProcessEnv> } = {},
 ): execa.ExecaChildProcess {
   const env = { ...process.env, ...options.env };
-  const child = execa(program, args, {
+  const child = execa(process.execPath, [SUPERVISOR, String(process.pid), program, ...args], {
     cwd: ROOT,
     preferLocal: true,
     reject: false,
@@ -25,6 +28,6 @@ export function start(
 
 /** Runs a program to its end, and shows its output only if it fails. */
 export async function runQuietly(program: string, args: string[]): Promise<void> {
-  const { failed, all, command } = await start(program, args, { all: true, stdin: 'ignore' });
-  if (failed) throw new Problem(`${all}\n\nThis command failed: ${command}`);
+  const { failed, all } = await start(program, args, { all: true, stdin: 'ignore' });
+  if (failed) throw new Problem(`${all}\n\nThis command failed: ${program} ${args.join(' ')}`);
 }
