@@ -1,13 +1,15 @@
-import { DEFAULT_SMS_POLICY } from '@/functions/src/core/services';
-import { parseMobileNumber, phoneNumberRef } from '@/functions/src/people/phoneNumbers';
+import { internationalNumber, phoneNumberRef } from '@/functions/src/people/phoneNumbers';
 import { demoPhone, type DemoPerson } from './logins';
 
-/** Needs a database that holds the demo. */
-export async function demoUserId(person: DemoPerson): Promise<string> {
-  const phone = parseMobileNumber(demoPhone(person), DEFAULT_SMS_POLICY);
-  const account = (await phoneNumberRef(phone).get()).data();
-  if (!account) throw new Error(`The demo has no account for ${person}.`);
+export async function userIdOf(phone: string): Promise<string> {
+  const account = (await phoneNumberRef(internationalNumber(phone).number).get()).data();
+  if (!account) throw new Error(`There is no account for ${phone}.`);
   return account.userId;
+}
+
+/** Needs a database that holds the demo. */
+export function demoUserId(person: DemoPerson): Promise<string> {
+  return userIdOf(demoPhone(person));
 }
 
 /** Turns `/user/:heidi` into the address of her profile. */

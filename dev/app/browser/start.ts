@@ -4,13 +4,14 @@ import { useSignUp } from '@/lib/stores/signUp';
 
 import { connectEmulators, machineServing } from '../emulators';
 import { localPush } from '../push';
-import { startDevApp } from '../startDevApp';
+import { startDevApp, type DevServices } from '../startDevApp';
 import { onSystemEvent } from './events';
 import { openFiles } from './files';
 import { mediaOn } from './media';
 import { MomentPicker } from './MomentPicker';
 import { followOfflineMode } from './network';
 import { notifications } from './notifications';
+import { storeHandedInSession } from './session';
 import { clearCaches, openSettings, readPickedFile, shareFile, shareText } from './system';
 import { layOutTextAsOnPhones } from './text';
 
@@ -19,8 +20,8 @@ const machine = machineServing(location.origin);
 followOfflineMode();
 layOutTextAsOnPhones();
 onSystemEvent('tilia:answers', useSignUp.setState);
-void openFiles().then((files) =>
-  startDevApp(machine, {
+void openFiles().then(async (files) => {
+  const services: DevServices = {
     // Firebase's browser build takes no store of ours, so the session lies in localStorage.
     backend: connectEmulators(machine, browserLocalPersistence),
     device: {
@@ -35,5 +36,7 @@ void openFiles().then((files) =>
     },
     media: mediaOn(machine),
     push: { ...localPush(files), onReceive: (listener) => onSystemEvent('tilia:push', listener) },
-  }),
-);
+  };
+  await storeHandedInSession(services);
+  startDevApp(machine, services);
+});

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { credentialsOf } from '@/dev/demo/credentials';
 import { latestSmsCode } from '@/dev/functions/outbox';
 import { internationalNumber } from '@/functions/src/people/phoneNumbers';
 
@@ -21,7 +22,13 @@ export async function startSignIn(page: Page, phone: string): Promise<string> {
   return askForCode(page, phone);
 }
 
+/** Starts the app as a registered resident, without the SMS screens. */
 export async function signIn(page: Page, phone: string): Promise<void> {
-  await enterCode(page, await startSignIn(page, phone));
+  const handOver = await page.addInitScript(
+    (tiliaCredentials) => Object.assign(window, { tiliaCredentials }),
+    await credentialsOf(phone),
+  );
+  await page.goto('/');
+  await handOver.dispose();
   await page.getByRole('tablist').waitFor();
 }

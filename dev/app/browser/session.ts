@@ -1,0 +1,21 @@
+import { signInWithCustomToken } from 'firebase/auth';
+import type { Account } from '@/domain/accounts/user';
+import { provideServices } from '@/lib/services';
+import { writeStored } from '@/lib/sync/storedJson';
+import type { DevServices } from '../startDevApp';
+
+declare global {
+  interface Window {
+    /** Set by a test before the app loads. */
+    tiliaCredentials?: { token: string; account: Account };
+  }
+}
+
+/** Leaves on the device what a sign-in would, so that the app starts signed in. */
+export async function storeHandedInSession(services: DevServices): Promise<void> {
+  if (!window.tiliaCredentials) return;
+  const { token, account } = window.tiliaCredentials;
+  provideServices({ ...services, reportFault: console.error });
+  await signInWithCustomToken(services.backend.auth, token);
+  await writeStored('account.json', account);
+}
