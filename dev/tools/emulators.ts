@@ -24,6 +24,8 @@ const TUNING = {
   // By default the CLI lists the functions over a random port from 8000 up, and waits only 10 s.
   FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+  // In a run of minutes, Java's optimising compiler and parallel collector cost more than they save.
+  JAVA_TOOL_OPTIONS: `-XX:TieredStopAtLevel=1 -XX:+UseSerialGC -Xmn256m ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
 };
 
 function writeJson(file: string, content: object): void {

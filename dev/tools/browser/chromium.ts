@@ -9,6 +9,29 @@ const USUAL_NAMES = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
+/** Chromium reads one such list only, so this replaces Playwright's. */
+const DISABLED_FEATURES = [
+  // Each new window would load its address bar's pop-ups, as web pages in processes of their own.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  // These ask Google's servers.
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // Playwright relies on their absence.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'PaintHolding',
+];
+
 /** How Playwright starts the installed Chromium, without its background traffic. */
 export function systemChromium(): LaunchOptions {
   const chosen = process.env.CHROMIUM_PATH;
@@ -23,6 +46,8 @@ export function systemChromium(): LaunchOptions {
       '--disable-sync',
       '--disable-quic',
       '--no-first-run',
+      '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
     ],
   };
