@@ -7,6 +7,7 @@ export const REFUSAL_CODES = [
   'internal',
   'storageFull',
   'notSignedIn',
+  'sessionEnded',
   'notVerified',
   'suspended',
   'forbidden',
@@ -30,6 +31,9 @@ export const REFUSAL_CODES = [
   'codeWrong',
   'codeExpired',
   'notRegistered',
+  'answersNeeded',
+  'answersWrong',
+  'answersUsedUp',
   // Posts
   'notYourMunicipality',
   'chooseGroup',
@@ -99,6 +103,8 @@ export const REFUSAL_CODES = [
   // Account
   'movedRecently',
   'numberTaken',
+  'sameNumber',
+  'numberMovedTooOften',
 ] as const;
 
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
@@ -112,6 +118,10 @@ export class Refusal extends Error {
   ) {
     super(code);
   }
+}
+
+export function isRefusal(error: unknown, ...codes: RefusalCode[]): error is Refusal {
+  return error instanceof Refusal && codes.includes(error.code);
 }
 
 export function isRefusalCode(code: unknown): code is RefusalCode {

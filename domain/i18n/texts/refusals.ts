@@ -38,6 +38,12 @@ export const refusals = {
     fr: 'Veuillez vous reconnecter.',
     it: 'Acceda di nuovo, per favore.',
   },
+  sessionEnded: {
+    en: 'This device has been signed out.',
+    de: 'Dieses Gerät wurde abgemeldet.',
+    fr: 'Cet appareil a été déconnecté.',
+    it: 'Questo dispositivo è stato disconnesso.',
+  },
   notVerified: {
     en: 'Please confirm your mobile number first.',
     de: 'Bitte bestätigen Sie zuerst Ihre Handynummer.',
@@ -163,6 +169,24 @@ export const refusals = {
     de: 'Zu dieser Nummer gibt es noch kein Konto.',
     fr: 'Ce numéro n’a pas encore de compte.',
     it: 'Questo numero non ha ancora un account.',
+  },
+  answersNeeded: {
+    en: 'Please also give your last name and postal code.',
+    de: 'Bitte geben Sie auch Ihren Nachnamen und Ihre Postleitzahl an.',
+    fr: 'Indiquez aussi votre nom et votre code postal.',
+    it: 'Indichi anche il suo cognome e il suo numero postale.',
+  },
+  answersWrong: {
+    en: 'That does not match the account. Retries left: {{retriesLeft}}',
+    de: 'Das passt nicht zum Konto. Verbleibende Versuche: {{retriesLeft}}',
+    fr: 'Cela ne correspond pas au compte. Essais restants : {{retriesLeft}}',
+    it: 'I dati non corrispondono all’account. Tentativi rimasti: {{retriesLeft}}',
+  },
+  answersUsedUp: {
+    en: 'No retries are left. If the account is yours, the operator can let you in: see “Rules and privacy”.',
+    de: 'Sie haben keine Versuche mehr. Gehört das Konto Ihnen, hilft Ihnen die Betreiberin weiter: siehe «Regeln und Datenschutz».',
+    fr: 'Il ne reste aucun essai. Si ce compte est le vôtre, l’exploitant peut vous aider : voir « Règles et confidentialité ».',
+    it: 'Non restano tentativi. Se l’account è suo, il gestore può aiutarla: veda «Regole e privacy».',
   },
   notYourMunicipality: {
     en: 'You cannot post for that municipality.',
@@ -499,6 +523,18 @@ export const refusals = {
     de: 'Sie können Ihren Wohnort nur einmal im Monat ändern.',
     fr: 'Vous ne pouvez changer de domicile qu’une fois par mois.',
     it: 'Può cambiare domicilio solo una volta al mese.',
+  },
+  sameNumber: {
+    en: 'That is already your number.',
+    de: 'Das ist bereits Ihre Nummer.',
+    fr: 'C’est déjà votre numéro.',
+    it: 'Questo è già il suo numero.',
+  },
+  numberMovedTooOften: {
+    en: 'This number has changed accounts too often lately. Please ask the operator.',
+    de: 'Diese Nummer hat in letzter Zeit zu oft das Konto gewechselt. Bitte wenden Sie sich an die Betreiberin.',
+    fr: 'Ce numéro a trop souvent changé de compte ces derniers temps. Adressez-vous à l’exploitant.',
+    it: 'Di recente questo numero ha cambiato account troppo spesso. Si rivolga al gestore.',
   },
   numberTaken: {
     en: 'This number already has an account of its own.',

@@ -17,6 +17,7 @@ export function parseOrRefuse<Schema extends z.ZodType>(
 
 const STATUS_OF: Partial<Record<RefusalCode, FunctionsErrorCode>> = {
   notSignedIn: 'unauthenticated',
+  sessionEnded: 'unauthenticated',
   notVerified: 'permission-denied',
   suspended: 'permission-denied',
   forbidden: 'permission-denied',
