@@ -2,13 +2,14 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { OwnDuties } from '@/components/shifts/OwnDuties';
+import { OwnShifts } from '@/components/shifts/OwnShifts';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import { spacing } from '@/constants/theme';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAction } from '@/hooks/actions/useAction';
-import { useDuties } from '@/hooks/events/useDuties';
+import { useOwnShifts } from '@/hooks/events/useOwnShifts';
+import { useNow } from '@/hooks/ui/useNow';
 import { agendaSource } from '@/lib/api/events';
 import { shareCalendar } from '@/lib/shareCalendar';
 import { UpcomingEvents } from './UpcomingEvents';
@@ -17,7 +18,7 @@ export function Agenda({ onBrowse }: { onBrowse: () => void }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const sharing = useAction(shareCalendar);
-  const duties = useDuties();
+  const shifts = useOwnShifts(useNow());
   return (
     <>
       <Row wrap style={styles.actions}>
@@ -35,10 +36,10 @@ export function Agenda({ onBrowse }: { onBrowse: () => void }): ReactElement {
       </Row>
       <UpcomingEvents
         sourceAt={(now) => agendaSource(user, now)}
-        header={<OwnDuties duties={duties} />}
+        header={<OwnShifts shifts={shifts} />}
         empty={{
           icon: 'bookmark-outline',
-          title: t(duties.length > 0 ? 'shifts.nothingElse' : 'events.empty.agenda'),
+          title: t(shifts.length > 0 ? 'shifts.nothingElse' : 'events.empty.agenda'),
           hint: t('events.agendaHint'),
           action: { label: t('events.browse'), onPress: onBrowse },
         }}

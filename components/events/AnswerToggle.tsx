@@ -2,10 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { placesLeft } from '@/domain/participants';
-import { useAccount } from '@/hooks/account/useAccount';
 import type { Attending } from '@/hooks/events/useAttendance';
-import { useLiveList } from '@/hooks/lists/useLiveList';
-import { ownAnswerSource } from '@/lib/api/events';
 
 const ICONS = {
   accepted: 'checkmark-circle',
@@ -13,14 +10,11 @@ const ICONS = {
   declined: 'close-circle',
 } as const;
 
-export function AnswerToggle({ postId, of }: { postId: string; of: Attending }): ReactElement {
+export function AnswerToggle({ of }: { of: Attending }): ReactElement {
   const { t } = useTranslation();
-  const { user } = useAccount();
-  const { event, state, isSending, accept, decline } = of;
-  // The event itself cannot tell someone who declined from someone who has not answered.
-  const stored = useLiveList(ownAnswerSource(postId, user.id));
-  const hasAnswered =
-    state !== 'declined' || isSending || stored.rows.some((answer) => answer.state);
+
+  const { event, state, hasDeclined, accept, decline } = of;
+  const hasAnswered = state !== 'declined' || hasDeclined;
   const mustWait = state !== 'accepted' && placesLeft(event) === 0;
   const value = hasAnswered ? state !== 'declined' : undefined;
   const offers = [

@@ -37,7 +37,7 @@ export function EventPanel({ post }: { post: EventPost }): ReactElement {
         />
       )}
       <EventStatus of={attending} />
-      {isOpen && <AnswerToggle postId={post.id} of={attending} />}
+      {isOpen && <AnswerToggle of={attending} />}
       {event.shifts.length > 0 && <Roster key={post.id} post={post} />}
       <Column>
         <WhoIsComing post={post} />

@@ -15,6 +15,7 @@ export function EventStatus({ of }: { of: Attending }): ReactElement {
   if (isOver(event, now)) return <StatusPill tone="neutral" label={t('events.over')} />;
   if (state === 'accepted') return <StatusPill tone="success" label={t('events.youAreGoing')} />;
   if (position > 0) return <StatusPill tone="warm" label={t('events.youWait', { position })} />;
+  if (of.hasDeclined) return <StatusPill tone="neutral" label={t('events.youAreNotGoing')} />;
   if (count === 0) return <StatusPill tone="warm" label={t('events.full')} />;
   if (event.startsAt <= now) return <StatusPill tone="teal" label={t('events.running')} />;
   const label = count === Infinity ? t('events.noLimit') : t('events.placesLeft', { count });

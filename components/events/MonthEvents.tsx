@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dayOf, monthOf, overlaps, restOfWeek } from '@/domain/time/days';
-import { useAccount } from '@/hooks/account/useAccount';
-import { useLiveList } from '@/hooks/lists/useLiveList';
+import { OwnShifts } from '@/components/shifts/OwnShifts';
+import { dayOf, monthOf, overlaps, restOfWeek, type Period } from '@/domain/time/days';
+import { useMonth } from '@/hooks/events/useMonth';
 import { useNow } from '@/hooks/ui/useNow';
-import { acceptedSource, eventsSource, span } from '@/lib/api/events';
 import type { EventFilter } from './EventFilters';
 import { EventList } from './EventList';
 import { MonthGrid, type MonthChoice } from './MonthGrid';
@@ -14,29 +13,33 @@ export function MonthEvents({ filter }: { filter: EventFilter }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const [{ month, day }, setChoice] = useState<MonthChoice>({ month: monthOf(now) });
-  const sourceOf = filter === 'accepted' ? acceptedSource : eventsSource;
-  const list = useLiveList(sourceOf(useAccount(), span.month(month)));
+  const { events, shifts } = useMonth(month, filter === 'accepted');
 
   const week = restOfWeek(now);
-  const marked = list.rows.filter(({ event }) => filter !== 'week' || overlaps(event, week));
-  const rows = marked.filter(({ event }) => !day || overlaps(event, day));
+  const isMarked = (times: Period): boolean => filter !== 'week' || overlaps(times, week);
+  const isListed = (times: Period): boolean => isMarked(times) && (!day || overlaps(times, day));
+  const listedShifts = shifts.filter(isListed);
+  const nothing = day ? 'events.empty.day' : 'events.empty.month';
 
   return (
     <EventList
-      list={{ ...list, rows }}
+      list={{ ...events, rows: events.rows.filter(({ event }) => isListed(event)) }}
       firstDay={day?.startsAt ?? month}
       header={
-        <MonthGrid
-          month={month}
-          day={day}
-          events={marked.map(({ event }) => event)}
-          today={dayOf(now)}
-          onChange={setChoice}
-        />
+        <>
+          <MonthGrid
+            month={month}
+            day={day}
+            events={[...events.rows.map(({ event }) => event), ...shifts].filter(isMarked)}
+            today={dayOf(now)}
+            onChange={setChoice}
+          />
+          <OwnShifts shifts={listedShifts} />
+        </>
       }
       empty={{
         icon: 'calendar-outline',
-        title: t(day ? 'events.empty.day' : 'events.empty.month'),
+        title: t(listedShifts.length > 0 ? 'shifts.nothingElse' : nothing),
       }}
     />
   );

@@ -5,10 +5,12 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { fullName } from '@/domain/accounts/user';
+import { agendaOf, clashingShift } from '@/domain/events/agenda';
 import type { EventPost } from '@/domain/events/eventPost';
 import { placesLeft } from '@/domain/participants';
 import { openShifts } from '@/domain/shifts/shift';
 import { useAccount } from '@/hooks/account/useAccount';
+import { useOwnShifts } from '@/hooks/events/useOwnShifts';
 import { useLiveList } from '@/hooks/lists/useLiveList';
 import { useNow } from '@/hooks/ui/useNow';
 import { helpersSource } from '@/lib/api/shifts';
@@ -26,6 +28,10 @@ export function Roster({ post }: { post: EventPost }): ReactElement {
     ...shifts.filter(({ id }) => openIds.includes(id)),
     ...shifts.filter(({ id }) => !openIds.includes(id)),
   ];
+  // This event's shifts come from the page itself, which is ahead of the list.
+  const elsewhere = useOwnShifts(now).filter((entry) => entry.post.id !== post.id);
+  const agenda = [...agendaOf(user, [post]), ...elsewhere];
+
   const helpers = useLiveList(helpersSource(post.id)).rows;
   const names = new Map(helpers.map(({ userId, authorName }) => [userId, authorName])).set(
     user.id,
@@ -47,7 +53,13 @@ export function Roster({ post }: { post: EventPost }): ReactElement {
       </Row>
       <ProgressBar label={progress} value={taken / needed} />
       {openFirst.map((shift) => (
-        <ShiftRow key={shift.id} post={post} shift={shift} names={names} />
+        <ShiftRow
+          key={shift.id}
+          post={post}
+          shift={shift}
+          names={names}
+          clash={clashingShift(agenda, post, shift)}
+        />
       ))}
     </Column>
   );

@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { dotted } from '@/domain/dotted';
+import { titleOfEntry, type AgendaEntry } from '@/domain/events/agenda';
 import type { EventPost } from '@/domain/events/eventPost';
 import { placesLeft } from '@/domain/participants';
 import { periodOfShift, takesHelpers, type Shift } from '@/domain/shifts/shift';
@@ -23,20 +24,29 @@ interface Props {
   post: EventPost;
   shift: Shift;
   names: Map<string, string | null>;
+  /** Another shift of the reader's at the same time. */
+  clash: AgendaEntry | undefined;
 }
 
-export function ShiftRow({ post, shift, names }: Props): ReactElement {
+export function ShiftRow({ post, shift, names, clash }: Props): ReactElement {
   const { t } = useTranslation();
   const { border } = useTheme();
   const period = periodOfShift(post.event, shift);
   const now = useNow(period.endsAt);
-  const place = useRsvp(shift, {
+  const rsvp = useRsvp(shift, {
     key: `shift/${post.id}/${shift.id}`,
     send: (taking) => takeShift(post.id, shift.id, taking),
     ownList: (user) => helpedEventsSource(user, now),
     spoken: { accepted: t('shifts.youHelp'), declined: t('shifts.youWithdrew') },
+    beforeAccept: clash && {
+      title: t('shifts.clash.question'),
+      message: t('shifts.clash.warning', {
+        shift: dotted(titleOfEntry(clash), formatTimes(clash, now)),
+      }),
+      confirmLabel: t('shifts.clash.confirm'),
+    },
   });
-  const { places, state } = place;
+  const { places, state } = rsvp;
   const isOpen = post.status !== 'hidden' && takesHelpers(post.event, shift, now);
   const when = shift.hours ? formatTimes(period, now) : t('shifts.thing.name');
   const button = { compact: true, details: dotted(shift.label, when) };
@@ -48,15 +58,15 @@ export function ShiftRow({ post, shift, names }: Props): ReactElement {
           {...button}
           variant="secondary"
           label={t('shifts.withdraw')}
-          disabled={place.isSending}
-          onPress={place.decline}
+          disabled={rsvp.isSending}
+          onPress={rsvp.decline}
         />
       );
     }
     return placesLeft(places) > 0 ? (
-      <Button {...button} label={t('shifts.signUp')} onPress={place.accept} />
+      <Button {...button} label={t('shifts.signUp')} onPress={rsvp.accept} />
     ) : (
-      <Button {...button} variant="secondary" label={t('shifts.wait')} onPress={place.accept} />
+      <Button {...button} variant="secondary" label={t('shifts.wait')} onPress={rsvp.accept} />
     );
   }
 
@@ -76,7 +86,7 @@ export function ShiftRow({ post, shift, names }: Props): ReactElement {
       )}
       {isOpen && (
         <Row spread wrap>
-          <ShiftStatus of={place} />
+          <ShiftStatus of={rsvp} />
           {action()}
         </Row>
       )}

@@ -6,7 +6,7 @@ import { useAccount } from '@/hooks/account/useAccount';
 import { useOptimisticValue } from '@/hooks/actions/useOptimisticValue';
 import { speak } from '@/lib/device/speech';
 import { askForNotifications } from '@/lib/push';
-import { confirm } from '@/lib/stores/dialog';
+import { confirm, type Question } from '@/lib/stores/dialog';
 import { showToast } from '@/lib/stores/toast';
 import { updateOfflineCopy } from '@/lib/sync/lists';
 import { dropOptimisticUpdate } from '@/lib/sync/optimistic';
@@ -30,10 +30,13 @@ interface RsvpOptions {
   ownList: (user: User) => Source<EventPost>;
   /** What a screen reader says once the server has agreed. */
   spoken: { accepted: string; declined: string };
+  /** What to ask before the answer is sent, if anything. */
+  beforeAccept?: Question;
+  beforeDecline?: Question;
 }
 
-export function useRsvp<Of extends Participants>(actual: Of, asking: RsvpOptions): Rsvp<Of> {
-  const { key, send, ownList, spoken } = asking;
+export function useRsvp<Of extends Participants>(actual: Of, options: RsvpOptions): Rsvp<Of> {
+  const { key, send, ownList, spoken, beforeAccept, beforeDecline } = options;
   const { t } = useTranslation();
   const { user } = useAccount();
   const [places, updateOptimistically] = useOptimisticValue(
@@ -45,6 +48,7 @@ export function useRsvp<Of extends Participants>(actual: Of, asking: RsvpOptions
   const positionIn = ({ waitingIds }: Participants): number => waitingIds.indexOf(user.id) + 1;
 
   async function accept(): Promise<void> {
+    if (beforeAccept && !(await confirm(beforeAccept))) return;
     const expected = answered(places, user.id, true);
     const worked = await updateOptimistically(expected, async () => {
       const given = await send(true);
@@ -66,6 +70,7 @@ export function useRsvp<Of extends Participants>(actual: Of, asking: RsvpOptions
       message: t('events.giveUpWarning'),
       confirmLabel: t('events.giveUp'),
     };
+    if (beforeDecline && !(await confirm(beforeDecline))) return;
     if (losesTurn && !(await confirm(question))) return;
     if (await updateOptimistically(answered(places, user.id, false), () => send(false)))
       speak(spoken.declined);

@@ -6,7 +6,7 @@ import { audienceChunks, MAX_ALTERNATIVES } from './audienceChunks';
 import { filtered, type Filter } from './sources';
 
 const MAX_RUNNING = 200;
-const MAX_OWN_ANSWERS = 500;
+export const MAX_OWN_ANSWERS = 500;
 
 export interface EventScope {
   audiences: string[];

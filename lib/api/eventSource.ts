@@ -9,7 +9,7 @@ import { listenToAll } from './listeners';
 import { postIn } from './posts';
 import { asStored } from './sources';
 
-/** Narrows a list to the events that these answers name, and all events for some audiences. */
+/** Asks for the events that `answers` name and all for some audiences, and keeps those it `includes`. */
 interface Selection {
   answers: Query;
   allFor: string[];
@@ -28,7 +28,7 @@ export function eventSource(list: EventListDescription): Source<EventPost> {
   const keeps = (post: EventPost): boolean =>
     sharesAudience(audiences, post.audiences) &&
     overlaps(post.event, period) &&
-    (!selection || selection.includes(post) || sharesAudience(selection.allFor, post.audiences));
+    (!selection || selection.includes(post));
 
   function listen(after: EventPost | undefined, observer: PageObserver<EventPost>): () => void {
     const report = (snapshots: DocumentSnapshot[]): void => {

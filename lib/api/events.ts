@@ -5,14 +5,15 @@ import {
   publicAudiences,
 } from '@/domain/accounts/audiences';
 import type { Account, User } from '@/domain/accounts/user';
+import { agendaOf } from '@/domain/events/agenda';
 import type { Attendance } from '@/domain/events/attendance';
 import { answerEventCall, cancelEventCall } from '@/domain/events/calls';
 import type { EventPost } from '@/domain/events/eventPost';
 import { stateOf, type AttendanceState } from '@/domain/participants';
-import { fromToday, restOfWeek, wholeMonth, type Period } from '@/domain/time/days';
+import { dayOf, fromToday, restOfWeek, wholeMonth, type Period } from '@/domain/time/days';
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';
-import { ownAnswers } from './eventQueries';
+import { MAX_OWN_ANSWERS, ownAnswers } from './eventQueries';
 import { eventSource } from './eventSource';
 import { listSource, type Filter } from './sources';
 
@@ -37,30 +38,40 @@ export function readableAudiences(user: User): string[] {
   return [...publicAudiences(user), ...user.audiences.filter(isGroupAudience)];
 }
 
-function answeredSource(
-  user: User,
-  within: Span,
-  states: AttendanceState[],
-  allFor: string[] = [],
-): Source<EventPost> {
-  return eventSource({
-    ...within,
-    audiences: readableAudiences(user),
-    selection: {
-      answers: ownAnswers(user.id, ['state', 'in', states], within.period),
-      includes: ({ event }) => states.includes(stateOf(event, user.id)),
-      allFor,
-    },
-  });
-}
-
 export function eventsSource(account: Account, within: Span): Source<EventPost> {
   const name = `events ${within.name}`;
   return eventSource({ ...within, name, audiences: followedAudiences(account) });
 }
 
 export function acceptedSource({ user }: Account, within: Span): Source<EventPost> {
-  return answeredSource(user, { ...within, name: `accepted ${within.name}` }, ['accepted']);
+  return eventSource({
+    ...within,
+    name: `accepted ${within.name}`,
+    audiences: readableAudiences(user),
+    selection: {
+      answers: ownAnswers(user.id, ['state', '==', 'accepted'], within.period),
+      includes: ({ event }) => stateOf(event, user.id) === 'accepted',
+      allFor: [],
+    },
+  });
+}
+
+/** The person's own events, whatever My region says: by their answers, and of the groups named. */
+export function ownEventsSource(
+  user: User,
+  within: Span,
+  allFor: string[] = [],
+): Source<EventPost> {
+  return eventSource({
+    ...within,
+    name: `own ${within.name}`,
+    audiences: readableAudiences(user),
+    selection: {
+      answers: ownAnswers(user.id, ['state', 'in', ['accepted', 'waitlisted']], within.period),
+      includes: (post) => agendaOf(user, [post]).some(({ shift }) => !shift),
+      allFor,
+    },
+  });
 }
 
 /** What the person attends or waits for, and every event of their groups. */
@@ -68,7 +79,7 @@ export function agendaSource(user: User, now: number): Source<EventPost> {
   // Only the first page is cached, and the agenda should be whole offline.
   const within = { name: 'agenda', period: fromToday(now), pageSize: 100 };
   const groups = user.audiences.filter(isGroupAudience);
-  return answeredSource(user, within, ['accepted', 'waitlisted'], groups);
+  return ownEventsSource(user, within, groups);
 }
 
 /** All of a group's events for its members, and its public ones for everyone else. */
@@ -80,21 +91,30 @@ export function groupAgendaSource(user: User, groupId: string, now: number): Sou
   return eventSource({ ...list, audiences: publicAudiences(user), filters });
 }
 
-function answersSource(postId: string, filter: Filter): Source<Attendance> {
+export function attendeesSource(postId: string, state: AttendanceState): Source<Attendance> {
   return listSource<Attendance>({
     collection: 'attendance',
-    filters: [['postId', '==', postId], filter],
+    filters: [
+      ['postId', '==', postId],
+      ['state', '==', state],
+    ],
     order: { field: 'updatedAt', direction: 'asc', of: (answer) => answer.updatedAt },
   });
 }
 
-export function attendeesSource(postId: string, state: AttendanceState): Source<Attendance> {
-  return answersSource(postId, ['state', '==', state]);
-}
-
-/** A list of at most one, since the rules cannot grant a document that is not there yet. */
-export function ownAnswerSource(postId: string, userId: string): Source<Attendance> {
-  return answersSource(postId, ['userId', '==', userId]);
+/** One listener for every card, since an event does not say who declined it. */
+export function ownDeclinesSource(userId: string, now: number): Source<Attendance> {
+  return listSource<Attendance>({
+    collection: 'attendance',
+    filters: [
+      ['userId', '==', userId],
+      ['state', '==', 'declined'],
+      ['endsAt', '>=', dayOf(now)],
+    ],
+    order: { field: 'endsAt', direction: 'asc', of: (answer) => answer.endsAt },
+    pageSize: MAX_OWN_ANSWERS,
+    cache: { name: 'declines', keeps: () => true },
+  });
 }
 
 export async function answerEvent(postId: string, going: boolean): Promise<AttendanceState> {

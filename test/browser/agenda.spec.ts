@@ -1,10 +1,13 @@
 import { readFile } from 'node:fs/promises';
-
+import { dayOf, monthOf } from '@/domain/time/days';
+import { periodOn } from '@/domain/time/wallClock';
 import { posts, users } from '@/functions/src/core/collections';
+import { attendanceRef } from '@/functions/src/events/attendance';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
-
+import { between } from '../domain/calendarReader/fixtures';
 import { answer, entriesIn, publishEvent } from '../support/events';
 import { admit, foundGroup } from '../support/groups';
+import { take } from '../support/shifts';
 import { cutConnection } from './support/connection';
 import { card, expect, shown, tap, test } from './support/test';
 
@@ -30,7 +33,7 @@ test('acceptance 6: Export shares a file with both accepted events', async ({
 
   const anna = await phoneOf(resident);
   await openAgenda(anna);
-  const [file] = await Promise.all([anna.waitForEvent('download'), tap(anna, 'Export')]);
+  const [file] = await Promise.all([anna.waitForEvent('download'), tap(anna, 'Export accepted')]);
   expect(entriesIn(await readFile(await file.path(), 'utf8'))).toMatchObject([
     { uid: concert.id, summary: 'Concert', location: 'Parish hall' },
     { uid: hike.id, summary: 'Hike', location: 'Parish hall' },
@@ -71,6 +74,56 @@ test('the agenda ignores My region, and drops what its owner may no longer read'
   await expect(card(anna, 'Party')).toBeHidden();
   await max.call(changeMembership, { groupId, userId: resident.id, action: 'remove' });
   await expect(anna.getByRole('article')).toHaveText([/Concert/]);
+});
+
+test('Month and My agenda show the same dates, and clashing answers ask first', async ({
+  village,
+  phoneOf,
+}) => {
+  const resident = await village.resident('Anna');
+  const max = await village.resident('Max', village.matzendorf);
+  const { id: groupId } = await foundGroup(max);
+  await admit(max, groupId, resident);
+  const day = dayOf(monthOf(Date.now(), 1), 14);
+  const times = periodOn(day, between(18, 22));
+  await answer(
+    resident,
+    await publishEvent(max, times, { title: 'Rehearsal', authorGroupId: groupId }),
+    false,
+  );
+  const setUp = { id: 'setUp', label: 'Setting up', needed: 2, hours: between(-6, -4) };
+  const tent = { ...setUp, id: 'tent', label: 'Tent', hours: between(-5, -3) };
+  const festival = await publishEvent(
+    max,
+    { ...times, shifts: [setUp, tent] },
+    { title: 'Festival' },
+  );
+  await answer(resident, festival);
+  await take(resident, festival, setUp);
+  await users()
+    .doc(resident.id)
+    .update({ selectedMunicipalityIds: [village.balsthal.id] });
+
+  const anna = await phoneOf(resident);
+  await openAgenda(anna);
+  await expect(card(anna, 'Rehearsal')).toContainText('You are not going');
+  await tap(anna, 'Month', 'tab');
+  await tap(anna, 'Next month');
+  await expect(card(anna, 'Festival')).toContainText('You are going');
+  await anna.getByRole('button', { name: / 14 / }).first().click();
+  await expect(card(anna, 'Festival')).toBeHidden();
+  await anna.getByRole('button', { name: /Setting up · Festival/ }).click();
+
+  const dialog = anna.getByRole('dialog');
+  await anna.getByRole('group', { name: 'Tent' }).getByRole('button').click();
+  await expect(dialog).toContainText('you already have: Setting up');
+  await tap(dialog, 'Cancel');
+  await tap(anna, 'Decline', 'radio');
+  await expect(dialog).toContainText('you also give up: Setting up');
+  await tap(dialog, 'Decline and withdraw');
+  await expect
+    .poll(async () => (await attendanceRef(festival.id, resident.id).get()).data())
+    .toMatchObject({ state: 'declined', helps: false });
 });
 
 test('the link under settings serves the agenda until it is replaced', async ({

@@ -19,7 +19,12 @@ async function acceptedByNeighbour(fields) {
 
 const whoMayList = (field, value, state = 'accepted') =>
   whoMay(people, (db) =>
-    db.collection('attendance').where(field, '==', value).where('state', '==', state).get(),
+    db
+      .collection('attendance')
+      .where(field, '==', value)
+      .where('state', '==', state)
+      .orderBy(field === 'postId' ? 'updatedAt' : 'endsAt')
+      .get(),
   );
 
 test.each([

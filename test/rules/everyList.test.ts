@@ -33,7 +33,10 @@ const SOURCES = {
     events.agendaSource(user, TAKEN_AT),
     events.groupAgendaSource(user, 'other', TAKEN_AT),
   ],
-  'an event': () => [datesSource(user, 'fair', TAKEN_AT), events.ownAnswerSource('fair', user.id)],
+  'an event': () => [
+    datesSource(user, 'fair', TAKEN_AT),
+    events.ownDeclinesSource(user.id, TAKEN_AT),
+  ],
   shifts: () => [helpedEventsSource(user, TAKEN_AT), helpersSource('fair')],
   directories: () =>
     ['', 'c'].flatMap((search) => [
@@ -44,7 +47,6 @@ const SOURCES = {
     ]),
   groups: () => [
     groups.groupsSource(['council']),
-    groups.groupsSource(['council'], 'thal'),
     groups.publicPostsSource(DOCUMENTS['groups/council'], user),
     groups.teamMembersSource(DOCUMENTS['teams/committee']),
   ],

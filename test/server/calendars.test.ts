@@ -1,4 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import { admit } from '@/dev/demo/members';
 import { audience } from '@/domain/accounts/audiences';
 import { DAY } from '@/domain/durations';
 import { exportCalendar } from '@/functions/src/calendars/exportCalendar';
@@ -7,6 +8,7 @@ import { calendarFeed, calendarLink } from '@/functions/src/calendars/subscripti
 import { posts, users } from '@/functions/src/core/collections';
 import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { answer, entriesIn, publishEvent } from '../support/events';
+import { foundGroup } from '../support/groups';
 import { refusalOf, server } from '../support/server';
 
 const at = Date.parse;
@@ -108,6 +110,23 @@ test('a group’s events are in its members’ feeds, and only while they are me
     .doc(anna.id)
     .update({ audiences: FieldValue.arrayRemove(members) });
   expect([await subscribed(), await exported()]).toEqual([[], []]);
+});
+
+test('the feed has a waitlisted event as tentative, and drops a club date that was declined', async () => {
+  const { id: groupId } = await foundGroup(host);
+  await admit(host, groupId, anna);
+  const forClub = { authorGroupId: groupId, visibility: 'groups' };
+  await announced({}, { ...forClub, title: 'Unanswered' });
+  await answer(anna, await announced({}, { ...forClub, title: 'Declined' }), false);
+  const full = await announced({ maxParticipants: 1 }, { title: 'Full' });
+  for (const person of [host, anna]) await answer(person, full);
+  const statuses = async () =>
+    Object.fromEntries((await subscribed()).map(({ summary, status }) => [summary, status]));
+
+  expect(await statuses()).toEqual({ Unanswered: 'CONFIRMED', Full: 'TENTATIVE' });
+  expect(await exported()).toEqual([]);
+  await answer(host, full, false);
+  expect(await statuses()).toEqual({ Unanswered: 'CONFIRMED', Full: 'CONFIRMED' });
 });
 
 test('the link stays the same until it is replaced', async () => {

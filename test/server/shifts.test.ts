@@ -174,7 +174,11 @@ test('the subscription has a shift that one holds, and moves it with its event',
   }
   const entry = [`${post.id}.grill`, 'Grill · Festival'];
   expect(await subscribed(anna)).toEqual([[...entry, '0', evening(7).startsAt - 2 * HOUR]]);
-  expect(await subscribed(beat)).toEqual([]);
+  const waiting = await calendarFeed.answer(
+    server.services,
+    (await beat.call(calendarLink, {})).url,
+  );
+  expect(entriesIn(waiting.body)).toMatchObject([{ status: 'TENTATIVE' }]);
 
   await edit({ ...evening(200), shifts: null });
   expect(await subscribed(anna)).toEqual([[...entry, '1', evening(200).startsAt - 2 * HOUR]]);

@@ -1,7 +1,12 @@
 import type { Texts } from '../../language';
 
 export const calendars = {
-  export: { en: 'Export', de: 'Exportieren', fr: 'Exporter', it: 'Esporta' },
+  export: {
+    en: 'Export accepted',
+    de: 'Zusagen exportieren',
+    fr: 'Exporter mes inscriptions',
+    it: 'Esporta le iscrizioni',
+  },
   nothingToExport: {
     en: 'Accept an event first: the file holds those that you are going to.',
     de: 'Sagen Sie zuerst bei einem Anlass zu: Die Datei enthält Ihre Zusagen.',

@@ -124,6 +124,46 @@ export const shifts = {
     fr: 'Vos coups de main',
     it: 'Dove dà una mano',
   },
+  clash: {
+    question: {
+      en: 'Two shifts at once?',
+      de: 'Zwei Schichten gleichzeitig?',
+      fr: 'Deux créneaux en même temps\u00a0?',
+      it: 'Due turni nello stesso momento?',
+    },
+    warning: {
+      en: 'At that time you already have: {{shift}}',
+      de: 'Zu dieser Zeit haben Sie schon: {{shift}}',
+      fr: 'À ce moment-là, vous avez déjà\u00a0: {{shift}}',
+      it: 'A quell’ora ha già: {{shift}}',
+    },
+    confirm: {
+      en: 'Take both',
+      de: 'Beide übernehmen',
+      fr: 'Prendre les deux',
+      it: 'Prendi entrambi',
+    },
+  },
+  decline: {
+    question: {
+      en: 'You help at this event',
+      de: 'Sie helfen an diesem Anlass mit',
+      fr: 'Vous aidez à cet événement',
+      it: 'Lei aiuta a questo evento',
+    },
+    warning: {
+      en: 'If you decline, you also give up: {{shifts}}',
+      de: 'Wenn Sie absagen, geben Sie auch das ab: {{shifts}}',
+      fr: 'En déclinant, vous renoncez aussi à\u00a0: {{shifts}}',
+      it: 'Se non partecipa, rinuncia anche a: {{shifts}}',
+    },
+    confirm: {
+      en: 'Decline and withdraw',
+      de: 'Absagen und austragen',
+      fr: 'Décliner et me retirer',
+      it: 'Rinuncia a tutto',
+    },
+  },
   nothingElse: {
     en: 'Nothing else is planned',
     de: 'Sonst ist nichts geplant',

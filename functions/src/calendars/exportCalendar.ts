@@ -5,13 +5,13 @@ import { refuseUnless } from '@/domain/refusal';
 import { residentCall } from '../core/callable';
 import { transact } from '../core/transaction';
 import { readOpenPost } from '../postBase/access';
-import { readCommitments } from './agenda';
+import { readAccepted } from './agenda';
 import { writeCalendar } from './writeCalendar';
 
 export const exportCalendar = residentCall(
   exportCalendarCall,
   async ({ postId }, { user, now }) => {
-    const events = postId ? [await readEvent(postId, user)] : await readCommitments(user, now);
+    const events = postId ? [await readEvent(postId, user)] : await readAccepted(user, now);
     return { text: writeCalendar('Tilia', events), eventCount: events.length };
   },
   { hourlyLimit: CALENDAR_LIMITS.hourly, whileSuspended: true },

@@ -9,6 +9,7 @@ export const CALENDAR_TYPE = 'text/calendar; charset=utf-8';
 
 export interface CalendarEntry extends Pick<EventPost, 'id' | 'title' | 'body' | 'updatedAt'> {
   event: Pick<EventDetails, 'startsAt' | 'endsAt' | 'allDay' | 'place' | 'cancelled' | 'sequence'>;
+  isTentative?: boolean;
 }
 
 /** An iCalendar file. The same events give the same text, which is what an ETag rests on. */
@@ -24,7 +25,8 @@ export function writeCalendar(name: string, events: CalendarEntry[]): string {
   return `${calendar.toString()}\r\n`;
 }
 
-function entryOf({ id, title, body, event, updatedAt }: CalendarEntry): ICalEventData {
+function entryOf({ id, title, body, event, updatedAt, isTentative }: CalendarEntry): ICalEventData {
+  const standing = isTentative ? ICalEventStatus.TENTATIVE : ICalEventStatus.CONFIRMED;
   return {
     ...timesOf(event),
     id,
@@ -33,7 +35,7 @@ function entryOf({ id, title, body, event, updatedAt }: CalendarEntry): ICalEven
     summary: title,
     description: body || null,
     location: event.place || null,
-    status: event.cancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+    status: event.cancelled ? ICalEventStatus.CANCELLED : standing,
   };
 }
 

@@ -16,6 +16,7 @@ const KINDS = {
   owner: 'madeOwner',
   approve: 'joinApproved',
   refuse: 'joinRefused',
+  remove: 'removedFromGroup',
 } as const;
 
 /** Admins hear of a request, the applicant of its answer, and a member of their new role. */
@@ -25,7 +26,7 @@ export async function notifyOfMembership(
   group: Group,
   actor: User,
 ): Promise<void> {
-  if (change.action === 'approve' || change.action === 'refuse') {
+  if (change.action === 'approve' || change.action === 'refuse' || change.action === 'remove') {
     notifyOfGroup(tx, group, change.action, [change.userId]);
   } else if (change.action === 'setRole' && change.role !== 'member') {
     if (change.userId !== actor.id) notifyOfGroup(tx, group, change.role, [change.userId]);

@@ -32,7 +32,9 @@ export function directViews(person, { posts, groups }) {
   const ofOwnGroup = (post) => own.some((group) => rule.isForMembersOf(group, post));
   const isInternal = (post) => !rule.isPublic(post);
   const concerns = (post) =>
-    post.coming.has(person) || post.helping.has(person) || ofOwnGroup(post);
+    post.coming.has(person) ||
+    post.helping.has(person) ||
+    (ofOwnGroup(post) && !post.declining.has(person));
   const ofEach = (things, sourceOf) =>
     Promise.all(things.map(({ id }) => rowsUnlessDenied(sourceOf(id))));
   const commented = posts.filter(({ comments }) => comments.length > 0);
@@ -104,7 +106,11 @@ export async function listViews(person, { posts, groups }) {
 
   return [
     ['feed', rowsOf(sectionSource(account, 'feed', 'all')), followed('news', 'event')],
-    ['help', rowsOf(sectionSource(account, 'help', 'all')), followed('helpSeek', 'event')],
+    [
+      'help',
+      rowsOf(sectionSource(account, 'help', 'all')),
+      followed('helpSeek', 'event').filter((word) => !seen(rule.isCalledOff).includes(word)),
+    ],
     ['market', rowsOf(marketSource(account, anyItem)), followed('marketOffer')],
     ['events', rowsOf(events.eventsSource(account, upcoming)), followed('event')],
     ['accepted', rowsOf(events.acceptedSource(account, upcoming)), seen(comes)],

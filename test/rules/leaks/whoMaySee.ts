@@ -53,3 +53,6 @@ export const isForMembersOf = (group, post) =>
 
 export const isOnWebsiteOf = (group, post) =>
   post.asGroup === group && post.onWebsite && isPublic(post) && !post.isHidden;
+
+/** A person's own event is cancelled when their account goes. */
+export const isCalledOff = (post) => post.type === 'event' && !post.asGroup && post.author.isGone;

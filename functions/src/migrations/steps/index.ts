@@ -2,6 +2,7 @@ import type { MigrationStep } from '../step';
 import { directChatCounts } from './directChatCounts';
 import { erasureStagesByName } from './erasureStagesByName';
 import { oneJobPerPicture } from './oneJobPerPicture';
+import { privateDeclinesAndGroups } from './privateDeclinesAndGroups';
 
 export const DATA_VERSION = 2;
 
@@ -11,4 +12,5 @@ export const STEPS: MigrationStep[] = [
   erasureStagesByName,
   oneJobPerPicture,
   directChatCounts,
+  privateDeclinesAndGroups,
 ];
