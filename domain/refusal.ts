@@ -66,7 +66,9 @@ export const REFUSAL_CODES = [
   'waitlistFull',
   // Calendar import
   'notACalendar',
+  'calendarNotUtf8',
   'calendarTooLarge',
+  'calendarTooSlow',
   'calendarTooManyDates',
   'calendarEntryBroken',
   'calendarEmpty',

@@ -350,11 +350,23 @@ export const refusals = {
     fr: 'Ce fichier n’est pas un calendrier. Choisissez un fichier .ics.',
     it: 'Questo file non è un calendario. Scelga un file .ics.',
   },
+  calendarNotUtf8: {
+    en: 'This file is not encoded as UTF-8, but for example as Latin-1 (ANSI) or UTF-16. Open it in a text editor, choose “Save as” with the encoding UTF-8, and try again.',
+    de: 'Diese Datei ist nicht als UTF-8 codiert, sondern etwa als Latin-1 (ANSI) oder UTF-16. Öffnen Sie sie in einem Texteditor, wählen Sie «Speichern unter» mit der Codierung UTF-8, und versuchen Sie es nochmals.',
+    fr: 'Ce fichier n’est pas encodé en UTF-8, mais par exemple en Latin-1 (ANSI) ou en UTF-16. Ouvrez-le dans un éditeur de texte, choisissez « Enregistrer sous » avec l’encodage UTF-8, puis réessayez.',
+    it: 'Questo file non è codificato in UTF-8, ma per esempio in Latin-1 (ANSI) o UTF-16. Lo apra in un editor di testo, scelga «Salva con nome» con la codifica UTF-8 e riprovi.',
+  },
   calendarTooLarge: {
-    en: 'This file is larger than 2 MB.',
-    de: 'Diese Datei ist grösser als 2 MB.',
-    fr: 'Ce fichier dépasse 2 Mo.',
-    it: 'Questo file supera i 2 MB.',
+    en: 'This file has more than 10 MB, 40,000 entries or 500,000 lines. Please export a shorter period.',
+    de: 'Diese Datei hat mehr als 10 MB, 40’000 Einträge oder 500’000 Zeilen. Bitte exportieren Sie einen kürzeren Zeitraum.',
+    fr: 'Ce fichier dépasse 10 Mo, 40 000 entrées ou 500 000 lignes. Exportez une période plus courte.',
+    it: 'Questo file supera 10 MB, 40’000 voci o 500’000 righe. Esporti un periodo più breve.',
+  },
+  calendarTooSlow: {
+    en: 'Reading this file took too long. Please try again, or export only the coming year.',
+    de: 'Das Lesen dieser Datei hat zu lange gedauert. Versuchen Sie es nochmals, oder exportieren Sie nur das kommende Jahr.',
+    fr: 'La lecture de ce fichier a pris trop de temps. Réessayez, ou n’exportez que l’année à venir.',
+    it: 'La lettura di questo file è durata troppo. Riprovi, oppure esporti solo l’anno a venire.',
   },
   calendarTooManyDates: {
     en: 'This calendar has more than 2,000 dates.',
