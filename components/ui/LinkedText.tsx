@@ -1,10 +1,8 @@
-import { tokenize } from 'linkifyjs';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { splitAtLinks } from '@/domain/links';
 import { openWebsite } from '@/lib/navigation';
 import { Text, type StyledTextProps } from './Text';
-
-const WEB_ADDRESS = /^(https?:\/\/|www\.)/i;
 
 interface Props extends Pick<StyledTextProps, 'variant' | 'tone'> {
   text: string;
@@ -12,24 +10,24 @@ interface Props extends Pick<StyledTextProps, 'variant' | 'tone'> {
 
 /** Selectable text in which web addresses, and no other kind of link, can be tapped. */
 export function LinkedText({ text, variant, tone }: Props): ReactElement {
-  const tokens = useMemo(() => tokenize(text), [text]);
+  const parts = useMemo(() => splitAtLinks(text), [text]);
 
   return (
     <Text selectable variant={variant} tone={tone}>
-      {tokens.map((token) =>
-        token.t === 'url' && WEB_ADDRESS.test(token.v) ? (
+      {parts.map(({ text: part, href }, position) =>
+        href ? (
           <Text
-            key={token.startIndex()}
+            key={position}
             role="link"
             variant={variant}
             tone={tone ?? 'primary'}
-            onPress={() => openWebsite(token.toHref('https'))}
+            onPress={() => openWebsite(href)}
             style={styles.link}
           >
-            {token.v}
+            {part}
           </Text>
         ) : (
-          token.v
+          part
         ),
       )}
     </Text>
