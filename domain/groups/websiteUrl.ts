@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { line } from '../fields';
+import { withoutInvisible } from '../text';
 
 const MAX_LENGTH = 500;
 
@@ -20,5 +21,6 @@ function isWebAddress(text: string): boolean {
 
 /** An http or https link, or nothing. People type `example.ch`, and mean `https://example.ch`. */
 export const websiteUrl = line(MAX_LENGTH)
+  .overwrite(withoutInvisible)
   .overwrite(withScheme)
   .refine((text) => text === '' || isWebAddress(text), 'websiteInvalid');

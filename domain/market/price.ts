@@ -1,4 +1,5 @@
 import { refuseUnless } from '../refusal';
+import { withoutInvisible } from '../text';
 
 const RAPPEN_A_FRANC = 100;
 
@@ -16,9 +17,9 @@ const AMOUNT = /^(\d+|\d{1,3}([' .,])\d{3}(?:\2\d{3})*|-?(?=[.,]\d))(?:[.,](\d{1
 
 /** A price as the Swiss type it, in rappen. Null when none was typed. */
 export function parsePrice(typed: string): number | null {
-  if (typed.trim() === '') return null;
-  const amount = typed
-    .trim()
+  const visible = withoutInvisible(typed);
+  if (visible === '') return null;
+  const amount = visible
     .replace(CURRENCY_AT_AN_END, '')
     .trim()
     .replace(/[’‘`´]/g, "'")
