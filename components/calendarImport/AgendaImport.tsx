@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Group } from '@/domain/groups/group';
 import { useFileImport } from '@/hooks/forms/useFileImport';
-import { importCalendar, removeCalendar } from '@/lib/api/calendarImport';
+import { importCalendar } from '@/lib/api/calendarImport';
 import { ImportChoices, type Choices } from './ImportChoices';
+import { ImportedCalendars } from './ImportedCalendars';
 import { ImportScreen } from './ImportScreen';
-import { RemoveButton } from './RemoveButton';
 
 export function AgendaImport({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
@@ -14,7 +14,6 @@ export function AgendaImport({ group }: { group: Group }): ReactElement {
     importCalendar({ ...choices, groupId, ics, dryRun: true });
   const fileImport = useFileImport(previewWith({}));
   const { report, preview } = fileImport;
-  const updated = report?.known.find(({ id }) => id === report.calendarId);
 
   return (
     <ImportScreen
@@ -26,19 +25,10 @@ export function AgendaImport({ group }: { group: Group }): ReactElement {
         title: t('calendarImport.intro'),
         hint: t('calendarImport.introHint'),
       }}
-      onImport={(ics, { calendarId, readers }) =>
+      onImport={({ calendarId, readers }, ics) =>
         importCalendar({ groupId, ics, calendarId, readers })
       }
-      actions={
-        updated && (
-          <RemoveButton
-            title={t('calendarImport.removeQuestion')}
-            message={t('calendarImport.removeWarning', { count: updated.dateCount })}
-            confirmLabel={t('calendarImport.remove')}
-            onRemove={() => removeCalendar(groupId, updated.id)}
-          />
-        )
-      }
+      imported={<ImportedCalendars groupId={groupId} />}
     >
       {report && (
         <ImportChoices

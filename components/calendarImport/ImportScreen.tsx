@@ -21,7 +21,9 @@ interface Props<Report> extends Pick<HeaderProps, 'title' | 'subtitle' | 'action
   of: FileImport<Report>;
   /** Shown until there is a preview. */
   intro: EmptyStateProps;
-  onImport: (ics: string, report: Report) => Promise<unknown>;
+  /** Stands below the intro. */
+  imported?: ReactNode;
+  onImport: (report: Report, ...files: string[]) => Promise<unknown>;
   /** Choices that stand above the preview. */
   children?: ReactNode;
 }
@@ -29,17 +31,18 @@ interface Props<Report> extends Pick<HeaderProps, 'title' | 'subtitle' | 'action
 export function ImportScreen<Report extends ImportReport>({
   of,
   intro,
+  imported,
   onImport,
   children,
   ...header
 }: Props<Report>): ReactElement {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const { fileName = '', report, refusal, busy, pick, commit } = of;
+  const { fileNames, multiple, report, refusal, busy, pick, commit } = of;
 
   const importAs = (previewed: Report): Promise<void> =>
-    commit(async (ics) => {
-      await onImport(ics, previewed);
+    commit(async (...files) => {
+      await onImport(previewed, ...files);
       showToast(t('calendarImport.done'), 'success');
       closeScreen();
     });
@@ -51,6 +54,7 @@ export function ImportScreen<Report extends ImportReport>({
           tone="danger"
           icon="alert-circle-outline"
           title={refusalText(refusal.code, refusal.details)}
+          hint={refusal.details.fileName?.toString()}
         />
       )}
       {report ? (
@@ -64,7 +68,7 @@ export function ImportScreen<Report extends ImportReport>({
       ) : (
         <Button
           icon="folder-open-outline"
-          label={t('calendarImport.chooseFile')}
+          label={t(multiple ? 'calendarImport.chooseFiles' : 'calendarImport.chooseFile')}
           busy={busy}
           onPress={pick}
         />
@@ -80,8 +84,8 @@ export function ImportScreen<Report extends ImportReport>({
             <MenuCard>
               <MenuRow
                 icon="document-text-outline"
-                label={fileName}
-                hint={t('calendarImport.otherFile')}
+                label={fileNames.join(', ')}
+                hint={t(multiple ? 'calendarImport.otherFiles' : 'calendarImport.otherFile')}
                 onPress={pick}
               />
             </MenuCard>
@@ -89,7 +93,10 @@ export function ImportScreen<Report extends ImportReport>({
             <ReportLists report={report} />
           </>
         ) : (
-          <EmptyState {...intro} />
+          <>
+            <EmptyState {...intro} />
+            {imported}
+          </>
         )}
       </ScrollBody>
     </Screen>

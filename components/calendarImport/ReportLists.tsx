@@ -9,9 +9,18 @@ import { OutcomeList } from './OutcomeList';
 
 export function ReportLists({ report }: { report: ImportReport }): ReactElement {
   const { t } = useTranslation();
+  const { unreadable } = report;
   return (
     <>
-      {!changesAnything(report) && (
+      {unreadable.length > 0 && (
+        <Banner
+          tone="warm"
+          icon="warning-outline"
+          title={t('calendarImport.unreadable', { count: unreadable.length })}
+          hint={unreadable.join('\n')}
+        />
+      )}
+      {unreadable.length === 0 && !changesAnything(report) && (
         <Banner
           tone="success"
           icon="checkmark-circle-outline"

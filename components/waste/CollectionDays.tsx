@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LongCard } from '@/components/lists/LongCard';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
-import type { CollectionDay, WasteZone } from '@/domain/waste/zone';
+import { comingPickups, keyOfDays, type CollectionDay, type WasteZone } from '@/domain/waste/zone';
 
 import { CollectionRow } from './CollectionRow';
 
@@ -17,14 +17,14 @@ interface Props {
 
 export function CollectionDays({ zone, days, today }: Props): ReactElement {
   const { t } = useTranslation();
-  const hasComingDates = zone.pickups.some(({ day }) => day >= today);
+  const hasComingDates = comingPickups(zone.pickups, today).length > 0;
   return (
     <>
       <SectionTitle>{t('waste.next')}</SectionTitle>
       {days.length > 0 ? (
         <LongCard
           rows={days}
-          renderRow={(row) => <CollectionRow key={row.day} {...row} today={today} />}
+          renderRow={(row) => <CollectionRow key={keyOfDays(row)} {...row} today={today} />}
         />
       ) : (
         <Text tone="quiet">{t(hasComingDates ? 'waste.noneComing' : 'waste.notEntered')}</Text>

@@ -9,14 +9,16 @@ import { lookOf } from './looks';
 
 export function CollectionRow({
   day,
+  lastDay,
   kinds,
   today,
 }: CollectionDay & { today: number }): ReactElement {
+  const days = lastDay ? [day, lastDay] : [day];
   return (
     <ListRow
       leading={<IconTile {...lookOf(kinds[0])} />}
       title={kinds.join(', ')}
-      subtitle={formatDayHeading(day, today)}
+      subtitle={days.map((one) => formatDayHeading(one, today)).join(' – ')}
     />
   );
 }

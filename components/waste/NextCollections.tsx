@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { WASTE_LINK, zoneKeeperOf } from '@/domain/waste/zone';
+import { keyOfDays, WASTE_LINK, zoneKeeperOf } from '@/domain/waste/zone';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useWasteDays } from '@/hooks/waste/useWasteDays';
 import { CollectionRow } from './CollectionRow';
@@ -26,7 +26,7 @@ export function NextCollections(): ReactElement | null {
         onPress={() => router.navigate(WASTE_LINK)}
       />
       {days.slice(0, SHOWN_DAYS).map((next) => (
-        <CollectionRow key={next.day} {...next} today={today} />
+        <CollectionRow key={keyOfDays(next)} {...next} today={today} />
       ))}
     </MenuCard>
   );

@@ -16,7 +16,9 @@ export function ZoneImport({ groupId, zoneId }: ZoneOfGroup): ReactElement {
   const { t } = useTranslation();
   const target = { groupId, zoneId };
   const { data: zone, ...loading } = useLiveDocument(wasteZoneSource(zoneId));
-  const fileImport = useFileImport((ics) => importWasteDays(target, ics, { dryRun: true }));
+  const fileImport = useFileImport((...files) => importWasteDays(target, files, { dryRun: true }), {
+    multiple: true,
+  });
   const [isRenaming, setRenaming] = useState(false);
   const [isChecking, setChecking] = useState(false);
   if (!zone) return <PendingScreen title={t('waste.title')} of={loading} />;
@@ -33,7 +35,7 @@ export function ZoneImport({ groupId, zoneId }: ZoneOfGroup): ReactElement {
         hint: t('waste.importHint'),
         action: zone.pickups.length > 0 ? check : undefined,
       }}
-      onImport={(ics) => importWasteDays(target, ics, { dryRun: false })}
+      onImport={(_, ...files) => importWasteDays(target, files, { dryRun: false })}
       actions={
         <>
           <IconButton

@@ -17,7 +17,7 @@ export const previewCalendarCall = contract(
   z
     .strictObject({ ics: calendarText, from: moment, to: moment })
     .refine(({ from, to }) => from < to, { error: 'endBeforeStart', path: ['to'] }),
-).returning<{ events: (ListedDate & { cancelled: boolean })[] }>();
+).returning<{ events: (ListedDate & { cancelled: boolean })[]; unreadable: string[] }>();
 
 export const OUTCOMES = ['cancelled', 'changed', 'added', 'tooLong'] as const;
 export type Outcome = (typeof OUTCOMES)[number];
@@ -25,6 +25,8 @@ export type Outcome = (typeof OUTCOMES)[number];
 /** What an import does, or would do, with each date. */
 export interface ImportReport extends Record<Outcome, ListedDate[]> {
   unchangedCount: number;
+  /** The titles of entries that are left out as broken. They cancel nothing. */
+  unreadable: string[];
 }
 
 export function changesAnything({ added, changed, cancelled }: ImportReport): boolean {
@@ -64,6 +66,11 @@ export const importCalendarCall = contract(
   'importCalendar',
   agendaImport,
 ).returning<AgendaReport>();
+
+export const listCalendarsCall = contract(
+  'listCalendars',
+  z.strictObject({ groupId: id }),
+).returning<{ calendars: KnownCalendar[] }>();
 
 /** Deletes the coming dates of one imported calendar. */
 export const removeCalendarCall = contract(

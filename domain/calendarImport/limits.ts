@@ -1,5 +1,9 @@
-/** The largest calendar file that can be imported. */
-export const MAX_CALENDAR_BYTES = 2 * 1024 * 1024;
+/** For the files of one import together. Outlook writes up to 45 kB an entry. */
+export const MAX_CALENDAR_BYTES = 10 * 1024 * 1024;
+
+/** Short lines and entries take far more memory than bytes, so a file's are counted too. */
+export const MAX_CALENDAR_LINES = 500_000;
+export const MAX_CALENDAR_ENTRIES = 40_000;
 
 /** The most dates that one import may hold, with every repeat counted. */
 export const MAX_CALENDAR_DATES = 2000;

@@ -4,7 +4,7 @@ import { calendarText, type ImportReport } from '../calendarImport/calls';
 import { contract } from '../contract';
 import { id, line } from '../fields';
 
-export const WASTE_LIMITS = { zones: 30, zoneName: 60, kinds: 30, kindName: 60 };
+export const WASTE_LIMITS = { zones: 30, zoneName: 60, kinds: 30, kindName: 60, files: 60 };
 
 export const zoneForm = z.strictObject({ name: line(WASTE_LIMITS.zoneName).min(1, 'required') });
 
@@ -21,7 +21,14 @@ export const saveWasteZoneCall = contract(
 
 export const importWasteDaysCall = contract(
   'importWasteDays',
-  zoneOfGroup.extend({ ics: calendarText, dryRun: z.boolean().nullish() }),
+  zoneOfGroup.extend({
+    /** One file or several. */
+    ics: z.preprocess(
+      (ics: string | string[]) => [ics].flat(),
+      z.array(calendarText).min(1).max(WASTE_LIMITS.files, 'tooMany'),
+    ),
+    dryRun: z.boolean().nullish(),
+  }),
 ).returning<ImportReport>();
 
 export const deleteWasteZoneCall = contract('deleteWasteZone', zoneOfGroup).returning<void>();

@@ -1,28 +1,79 @@
-import { getYear } from 'date-fns/getYear';
 import type { ImportReport, ListedDate } from '../calendarImport/calls';
-import { LOCAL, wholeDay } from '../time/days';
-import type { Pickup } from './zone';
+import { DAY } from '../durations';
+import { lastDayOf, periodOf, type Pickup } from './zone';
 
-const yearOf = ({ day }: Pickup): number => getYear(day, LOCAL);
+/** What one file says about a zone, past days included. */
+export interface WasteFile {
+  /** In order of time. */
+  pickups: Pickup[];
+  cancelled: Pickup[];
+  /** The kinds of which an entry could not be read. The file only adds to them. */
+  incompleteKinds: string[];
+}
+
+/** How far a holiday moves a collection, with room for a clock change. */
+const USUAL_SHIFT = 2.5 * DAY;
+
 const nameOf = ({ day, kind }: Pickup): string => `${day} ${kind}`;
 
-/** A file replaces only the years that it has dates in, so next year's can come before Christmas. */
-export function revisedPickups(before: Pickup[], inFile: Pickup[]): Pickup[] {
-  const years = new Set(inFile.map(yearOf));
-  const kept = before.filter((pickup) => !years.has(yearOf(pickup)));
-  const distinct = new Map([...kept, ...inFile].map((pickup) => [nameOf(pickup), pickup]));
+/** The zone's dates that a file replaces: those of its kinds, from its first day to its last. */
+function replacedBy({ pickups, cancelled, incompleteKinds }: WasteFile, zone: Pickup[]): Pickup[] {
+  const all = [...pickups, ...cancelled];
+  const firstDay = Math.min(...all.map(({ day }) => day));
+  const lastDay = Math.max(...all.map(lastDayOf));
+  const kinds = [...new Set(all.map(({ kind }) => kind))];
+  const fresh = onlyIn(pickups, zone);
+
+  // A correction can move the very first or last date of a kind, and the span with it.
+  const ifShifted = (outside: Pickup[]): Pickup[] =>
+    outside.length > 1
+      ? []
+      : outside.filter(({ day, kind }) =>
+          fresh.some((other) => other.kind === kind && Math.abs(other.day - day) < USUAL_SHIFT),
+        );
+
+  return kinds
+    .filter((kind) => !incompleteKinds.includes(kind))
+    .map((kind) => zone.filter((pickup) => pickup.kind === kind))
+    .flatMap((stored) => [
+      ...ifShifted(stored.filter(({ day }) => day < firstDay)),
+      ...stored.filter((pickup) => lastDayOf(pickup) >= firstDay && pickup.day <= lastDay),
+      ...ifShifted(stored.filter(({ day }) => day > lastDay)),
+    ]);
+}
+
+/** The zone's dates after an import. Files that come together take nothing from each other. */
+export function revisedPickups(before: Pickup[], files: WasteFile[]): Pickup[] {
+  const replaced = new Set(files.flatMap((file) => replacedBy(file, before)));
+  const all = [
+    ...before.filter((pickup) => !replaced.has(pickup)),
+    ...files.flatMap(({ pickups }) => pickups),
+  ];
+  const distinct = new Map(all.map((pickup) => [nameOf(pickup), pickup]));
   return [...distinct.values()].sort((one, other) => one.day - other.day);
 }
 
-export function reportOnRevision(before: Pickup[], after: Pickup[]): ImportReport {
-  const added = onlyIn(after, before);
-  const unchangedCount = after.length - added.length;
-  return { added, cancelled: onlyIn(before, after), changed: [], tooLong: [], unchangedCount };
+export function reportOnRevision(
+  before: Pickup[],
+  after: Pickup[],
+): Omit<ImportReport, 'unreadable'> {
+  const lastDays = new Map(before.map((pickup) => [nameOf(pickup), lastDayOf(pickup)]));
+  const known = after.filter((pickup) => lastDays.has(nameOf(pickup)));
+  const changed = known.filter((pickup) => lastDays.get(nameOf(pickup)) !== lastDayOf(pickup));
+  return {
+    added: onlyIn(after, before).map(listed),
+    cancelled: onlyIn(before, after).map(listed),
+    changed: changed.map(listed),
+    tooLong: [],
+    unchangedCount: known.length - changed.length,
+  };
 }
 
-function onlyIn(pickups: Pickup[], others: Pickup[]): ListedDate[] {
+function onlyIn(pickups: Pickup[], others: Pickup[]): Pickup[] {
   const shared = new Set(others.map(nameOf));
-  return pickups
-    .filter((pickup) => !shared.has(nameOf(pickup)))
-    .map(({ day, kind }) => ({ ...wholeDay(day), title: kind, allDay: true }));
+  return pickups.filter((pickup) => !shared.has(nameOf(pickup)));
+}
+
+function listed(pickup: Pickup): ListedDate {
+  return { ...periodOf(pickup), title: pickup.kind, allDay: true };
 }

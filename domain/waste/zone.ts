@@ -1,11 +1,16 @@
 import type { User } from '../accounts/user';
 import { roleMay } from '../groups/roles';
+import { dayOf, type Period } from '../time/days';
 
 /** One kind of waste, collected on one day. The day is named by its first moment. */
 export interface Pickup {
   day: number;
+  /** Only for a collection that takes several days, such as a chipping service's week. */
+  lastDay?: number;
   kind: string;
 }
+
+type Days = Omit<Pickup, 'kind'>;
 
 /** `wasteZones/{id}`: the collection calendar of one part of a municipality. */
 export interface WasteZone {
@@ -18,8 +23,7 @@ export interface WasteZone {
   importedAt: number;
 }
 
-export interface CollectionDay {
-  day: number;
+export interface CollectionDay extends Days {
   kinds: string[];
 }
 
@@ -39,17 +43,37 @@ export function kindsIn(pickups: Pickup[]): string[] {
   );
 }
 
+export function lastDayOf({ day, lastDay = day }: Days): number {
+  return lastDay;
+}
+
+export function periodOf(days: Days): Period {
+  return { startsAt: days.day, endsAt: dayOf(lastDayOf(days), 1) };
+}
+
+/** Those that are not over when `firstDay` begins. */
+export function comingPickups(pickups: Pickup[], firstDay: number): Pickup[] {
+  return pickups.filter((pickup) => lastDayOf(pickup) >= firstDay);
+}
+
 /** The zone's collection days from `firstDay` on, without the muted kinds. */
 export function collectionDays(
   zone: WasteZone,
   firstDay: number,
   mutedKinds: string[] = [],
 ): CollectionDay[] {
-  const wanted = zone.pickups.filter(
-    ({ day, kind }) => day >= firstDay && !mutedKinds.includes(kind),
+  const wanted = comingPickups(zone.pickups, firstDay).filter(
+    ({ kind }) => !mutedKinds.includes(kind),
   );
-  return [...new Set(wanted.map(({ day }) => day))].map((day) => ({
-    day,
-    kinds: kindsIn(wanted.filter((pickup) => pickup.day === day)),
+  const distinct = new Map(wanted.map(({ kind: _, ...days }) => [keyOfDays(days), days]));
+  return [...distinct.values()].map((days) => ({
+    ...days,
+    kinds: kindsIn(
+      wanted.filter(({ day, lastDay }) => day === days.day && lastDay === days.lastDay),
+    ),
   }));
+}
+
+export function keyOfDays(days: Days): string {
+  return `${days.day}-${lastDayOf(days)}`;
 }

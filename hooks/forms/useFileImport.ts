@@ -2,13 +2,14 @@ import { useState } from 'react';
 import type { Refusal } from '@/domain/refusal';
 import { useOneAtATime } from '@/hooks/actions/useOneAtATime';
 import { asRefusal } from '@/lib/failures';
-import { pickCalendar, type PickedCalendar } from '@/lib/pickCalendar';
+import { pickCalendars, type PickedCalendar } from '@/lib/pickCalendars';
 
-/** Sends the file to the server, which reports what importing it does or would do. */
-type Send<Report> = (ics: string) => Promise<Report>;
+/** Sends the files to the server, which reports what importing them does or would do. */
+type Send<Report> = (...files: string[]) => Promise<Report>;
 
 export interface FileImport<Report> {
-  fileName: string | undefined;
+  fileNames: string[];
+  multiple: boolean;
   report: Report | undefined;
   refusal: Refusal | undefined;
   busy: boolean;
@@ -18,35 +19,41 @@ export interface FileImport<Report> {
   commit: (send: Send<unknown>) => Promise<void>;
 }
 
-/** Picking a calendar file, previewing and importing it. A failed step keeps what came before. */
-export function useFileImport<Report>(firstPreview: Send<Report>): FileImport<Report> {
-  const [file, setFile] = useState<PickedCalendar>();
+const textsOf = (files: PickedCalendar[]): string[] => files.map(({ ics }) => ics);
+
+/** Picking calendar files, previewing and importing them. A failed step keeps what came before. */
+export function useFileImport<Report>(
+  firstPreview: Send<Report>,
+  { multiple = false } = {},
+): FileImport<Report> {
+  const [files, setFiles] = useState<PickedCalendar[]>([]);
   const [report, setReport] = useState<Report>();
   const [refusal, setRefusal] = useState<Refusal>();
   const { busy, unlessBusy } = useOneAtATime();
 
-  function run(work: () => Promise<unknown> | undefined): Promise<void> {
+  function run(work: () => Promise<unknown>): Promise<void> {
     return unlessBusy(async () => {
       setRefusal(undefined);
-      await work()?.catch((error: unknown) => setRefusal(asRefusal(error)));
+      await work().catch((error: unknown) => setRefusal(asRefusal(error)));
     });
   }
 
   async function pickAndPreview(): Promise<void> {
-    const picked = await pickCalendar();
-    if (!picked) return;
-    setFile(picked);
+    const picked = await pickCalendars(multiple);
+    if (picked.length === 0) return;
+    setFiles(picked);
     setReport(undefined);
-    setReport(await firstPreview(picked.ics));
+    setReport(await firstPreview(...textsOf(picked)));
   }
 
   return {
-    fileName: file?.name,
+    fileNames: files.map(({ name }) => name),
+    multiple,
     report,
     refusal,
     busy,
     pick: () => run(pickAndPreview),
-    preview: (send) => run(() => file && send(file.ics).then(setReport)),
-    commit: (send) => run(() => file && send(file.ics)),
+    preview: (send) => run(() => send(...textsOf(files)).then(setReport)),
+    commit: (send) => run(() => send(...textsOf(files))),
   };
 }

@@ -1,14 +1,20 @@
 import {
   importCalendarCall,
+  listCalendarsCall,
   removeCalendarCall,
   type AgendaImport,
   type AgendaReport,
+  type KnownCalendar,
 } from '@/domain/calendarImport/calls';
 
 import { call } from './call';
 
 export function importCalendar(input: AgendaImport): Promise<AgendaReport> {
   return call(importCalendarCall, input);
+}
+
+export async function listCalendars(groupId: string): Promise<KnownCalendar[]> {
+  return (await call(listCalendarsCall, { groupId })).calendars;
 }
 
 export function removeCalendar(groupId: string, calendarId: string): Promise<void> {

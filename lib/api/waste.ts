@@ -34,7 +34,7 @@ export function saveWasteZone(zone: ZoneOfGroup, name: string): Promise<void> {
 
 export function importWasteDays(
   zone: ZoneOfGroup,
-  ics: string,
+  ics: string[],
   { dryRun }: { dryRun: boolean },
 ): Promise<ImportReport> {
   return call(importWasteDaysCall, { ...zone, ics, dryRun });

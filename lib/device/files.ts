@@ -61,5 +61,9 @@ export const files: FileStore = {
 /** The picker has copied the file into the app's cache, where it need not stay. */
 export function readPickedFile(uri: string): Promise<string> {
   const copy = new File(uri);
-  return copy.text().finally(() => discard(copy));
+  // On iOS, `text()` guesses the encoding or throws. This marks what is not UTF-8, as Android does.
+  return copy
+    .bytes()
+    .then((bytes) => new TextDecoder().decode(bytes))
+    .finally(() => discard(copy));
 }

@@ -6,16 +6,18 @@ import { card, control, expect, fill, shown, tap, test } from './support/test';
 
 const inDays = (title, days) => ({ title, day: dayOf(Date.now(), days) });
 
-async function chooseFile(page, text) {
+async function chooseFile(page, ...texts) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    tap(page, 'Choose a file'),
+    tap(page, /^Choose (a file|files)$/),
   ]);
-  await chooser.setFiles({
-    name: 'dates.ics',
-    mimeType: 'text/calendar',
-    buffer: Buffer.from(text),
-  });
+  await chooser.setFiles(
+    texts.map((text, index) => ({
+      name: `dates${index + 1}.ics`,
+      mimeType: 'text/calendar',
+      buffer: Buffer.from(text),
+    })),
+  );
 }
 
 async function openAgenda(page, group) {
@@ -23,7 +25,7 @@ async function openAgenda(page, group) {
   await tap(page, 'Agenda', 'tab');
 }
 
-test('an editor previews a calendar, imports it, and imports its next version', async ({
+test('an editor previews a calendar, imports it and its next version, and removes it', async ({
   village,
   phoneOf,
 }) => {
@@ -54,6 +56,13 @@ test('an editor previews a calendar, imports it, and imports its next version', 
 
   await tap(page, 'Posts', 'tab');
   await expect(shown(page, 'No public posts yet')).toBeVisible();
+
+  await tap(page, 'Agenda', 'tab');
+  await tap(page, 'Import a calendar');
+  await tap(page, 'Remove calendar');
+  await tap(page.getByRole('dialog'), 'Remove calendar');
+  await expect(control(page, 'Import a calendar')).toBeVisible();
+  await expect(card(page, 'Frühlingskonzert')).toHaveCount(0);
 });
 
 test('a clerk imports waste days, and a resident sees their own under Village', async ({
@@ -69,7 +78,10 @@ test('a clerk imports waste days, and a resident sees their own under Village', 
   await tap(clerk, 'Add a zone');
   await fill(clerk, 'Name of the zone', 'Old town');
   await tap(clerk, 'Save');
-  await chooseFile(clerk, calendarFile(inDays('Glass', 2), inDays('Paper', 3)));
+  const glass = calendarFile(inDays('Glass', 2));
+  await chooseFile(clerk, glass, Buffer.from(calendarFile(inDays('Grüngut', 3)), 'latin1'));
+  await expect(clerk.getByRole('status').filter({ hasText: 'UTF-8' })).toContainText('dates2.ics');
+  await chooseFile(clerk, glass, calendarFile(inDays('Paper', 3)));
   await tap(clerk, 'Import');
   await expect(control(clerk, 'Old town')).toContainText('Dates until');
 

@@ -5,7 +5,7 @@ import { MAX_CALENDAR_BYTES } from '@/domain/calendarImport/limits';
 import { readOwnEvents } from '@/functions/src/calendarImport/agenda';
 import { importCalendar } from '@/functions/src/calendarImport/importCalendar';
 import { previewCalendar } from '@/functions/src/calendarImport/previewCalendar';
-import { removeCalendar } from '@/functions/src/calendarImport/removeCalendar';
+import { listCalendars, removeCalendar } from '@/functions/src/calendarImport/removeCalendar';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { posts } from '@/functions/src/core/collections';
 import { answerEvent } from '@/functions/src/events/answerEvent';
@@ -287,6 +287,7 @@ test('only editors import or remove a calendar', async () => {
   const { calendarId } = await send([concert]);
   for (const person of [member, await village.resident('Nora')]) {
     expect(await refusalOf(send([outing], { dryRun: true }, person))).toBe('forbidden');
+    expect(await refusalOf(person.call(listCalendars, { groupId }))).toBe('forbidden');
     expect(await refusalOf(person.call(removeCalendar, { groupId, calendarId }))).toBe('forbidden');
   }
 });

@@ -26,8 +26,7 @@ beforeEach(async () => {
 
 const send = (entries, dryRun = false) =>
   clerk.call(importWasteDays, { ...zone, ics: calendarFile(...entries), dryRun });
-const storedKinds = async () =>
-  (await read(wasteZones().doc(zone.zoneId))).pickups.map(({ kind }) => kind);
+const stored = async () => (await read(wasteZones().doc(zone.zoneId))).pickups;
 
 async function remindersBy(time, person = anna) {
   server.time = time;
@@ -86,14 +85,14 @@ test('a renamed zone goes on reminding, and a deleted one stops', async () => {
 test('next year’s file leaves this year’s dates, and a correction replaces them', async () => {
   await send([pickup('Paper', march(24))]);
   await send([pickup('Trees', Date.UTC(2038, 11, 28))]);
-  expect(await send([pickup('Glass', march(25))], true)).toMatchObject({
-    added: [{ title: 'Glass' }],
-    cancelled: [{ title: 'Paper' }],
+  expect(await send([pickup('Paper', march(25))], true)).toMatchObject({
+    added: [{ title: 'Paper', startsAt: march(25, '00:00') }],
+    cancelled: [{ title: 'Paper', startsAt: march(24, '00:00') }],
     unchangedCount: 1,
   });
-  expect(await storedKinds()).toEqual(['Paper', 'Trees']);
-  await send([pickup('Glass', march(25))]);
-  expect(await storedKinds()).toEqual(['Glass', 'Trees']);
+  expect(await stored()).toMatchObject([{ day: march(24, '00:00') }, { kind: 'Trees' }]);
+  await send([pickup('Paper', march(25))]);
+  expect(await stored()).toMatchObject([{ day: march(25, '00:00') }, { kind: 'Trees' }]);
 });
 
 test('the subscription holds the chosen kinds as whole days', async () => {
@@ -101,7 +100,7 @@ test('the subscription holds the chosen kinds as whole days', async () => {
   await chooseZone(anna, zone.zoneId, ['Glass']);
   const { url } = await anna.call(calendarLink, {});
   const { body } = await calendarFeed.answer(server.services, url);
-  expect(readCalendar(body, { from: march(20), to: march(31) })).toMatchObject([
+  expect(readCalendar(body, { from: march(20), to: march(31) }).dates).toMatchObject([
     { title: 'Paper', allDay: true, startsAt: march(24, '00:00'), endsAt: march(25, '00:00') },
   ]);
 });
@@ -132,5 +131,5 @@ test('a taken name, last year’s file and a calendar of other things are refuse
   expect(await refusalOf(clerk.call(saveWasteZone, twin))).toBe('zoneNameTaken');
   expect(await refusalOf(send([pickup('Paper', Date.UTC(2036, 5))]))).toBe('calendarEmpty');
   expect(await refusalOf(send(meetings))).toBe('tooManyWasteKinds');
-  expect(await storedKinds()).toEqual([]);
+  expect(await stored()).toEqual([]);
 });

@@ -31,6 +31,18 @@ export const calendarImport = {
     fr: 'Choisir un autre fichier',
     it: 'Scegli un altro file',
   },
+  chooseFiles: {
+    en: 'Choose files',
+    de: 'Dateien wählen',
+    fr: 'Choisir des fichiers',
+    it: 'Scegli i file',
+  },
+  otherFiles: {
+    en: 'Choose other files',
+    de: 'Andere Dateien wählen',
+    fr: 'Choisir d’autres fichiers',
+    it: 'Scegli altri file',
+  },
   import: { en: 'Import', de: 'Importieren', fr: 'Importer', it: 'Importa' },
   done: {
     en: 'The calendar was imported.',
@@ -91,6 +103,18 @@ export const calendarImport = {
     de: '{{count}} Einträge dauern über ein Jahr und fallen weg',
     fr: '{{count}} entrées durent plus d’un an et seront ignorées',
     it: '{{count}} voci durano più di un anno e vengono escluse',
+  },
+  unreadable_one: {
+    en: 'This entry cannot be read and is left out. It cancels nothing.',
+    de: 'Dieser Eintrag lässt sich nicht lesen und fällt weg. Abgesagt wird deswegen nichts.',
+    fr: 'Cette entrée est illisible et sera ignorée. Elle n’annule rien.',
+    it: 'Questa voce è illeggibile e viene esclusa. Non annulla nulla.',
+  },
+  unreadable_other: {
+    en: 'These entries cannot be read and are left out. They cancel nothing.',
+    de: 'Diese Einträge lassen sich nicht lesen und fallen weg. Abgesagt wird deswegen nichts.',
+    fr: 'Ces entrées sont illisibles et seront ignorées. Elles n’annulent rien.',
+    it: 'Queste voci sono illeggibili e vengono escluse. Non annullano nulla.',
   },
   unchanged_one: {
     en: '{{count}} date is already known and stays as it is.',
@@ -153,6 +177,30 @@ export const calendarImport = {
     fr: 'Les afficher aussi sur notre site',
     it: 'Mostrale anche sul nostro sito',
   },
+  imported: {
+    en: 'Already imported',
+    de: 'Bereits importiert',
+    fr: 'Déjà importés',
+    it: 'Già importati',
+  },
+  calendarWith: {
+    en: 'Calendar with “{{title}}”',
+    de: 'Kalender mit «{{title}}»',
+    fr: 'Calendrier contenant « {{title}} »',
+    it: 'Calendario con «{{title}}»',
+  },
+  comingDates_one: {
+    en: '{{count}} coming date',
+    de: '{{count}} kommender Termin',
+    fr: '{{count}} date à venir',
+    it: '{{count}} data futura',
+  },
+  comingDates_other: {
+    en: '{{count}} coming dates',
+    de: '{{count}} kommende Termine',
+    fr: '{{count}} dates à venir',
+    it: '{{count}} date future',
+  },
   remove: {
     en: 'Remove calendar',
     de: 'Kalender entfernen',
@@ -160,10 +208,10 @@ export const calendarImport = {
     it: 'Rimuovi il calendario',
   },
   removeQuestion: {
-    en: 'Remove this calendar from the agenda?',
-    de: 'Diesen Kalender aus der Agenda entfernen?',
-    fr: 'Retirer ce calendrier de l’agenda ?',
-    it: 'Rimuovere questo calendario dall’agenda?',
+    en: 'Remove the calendar with “{{title}}”?',
+    de: 'Den Kalender mit «{{title}}» entfernen?',
+    fr: 'Retirer le calendrier contenant « {{title}} » ?',
+    it: 'Rimuovere il calendario con «{{title}}»?',
   },
   removeWarning_one: {
     en: '{{count}} coming date will be deleted, with its answers and comments. Members will be told.',

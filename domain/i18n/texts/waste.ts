@@ -107,10 +107,10 @@ export const waste = {
     it: 'Come la conoscono gli abitanti, per esempio «Nucleo».',
   },
   importHint: {
-    en: 'Choose the zone’s collection calendar as an .ics file. It replaces the years in which it has dates, so you can add next year’s early.',
-    de: 'Wählen Sie den Abfallkalender der Zone als .ics-Datei. Er ersetzt die Jahre, in denen er Daten hat. So können Sie das nächste Jahr schon früh ergänzen.',
-    fr: 'Choisissez le calendrier des collectes de la zone au format .ics. Il remplace les années où il a des dates : vous pouvez donc ajouter l’an prochain à l’avance.',
-    it: 'Scelga il calendario delle raccolte della zona come file .ics. Sostituisce gli anni in cui ha delle date, così può aggiungere in anticipo quello del prossimo anno.',
+    en: 'Choose the zone’s collection calendar, as one or several .ics files. A file replaces only its own kinds of waste, from its first date to its last.',
+    de: 'Wählen Sie den Abfallkalender der Zone, als eine oder mehrere .ics-Dateien. Eine Datei ersetzt nur ihre eigenen Abfallarten, von ihrem ersten bis zu ihrem letzten Datum.',
+    fr: 'Choisissez le calendrier des collectes de la zone, en un ou plusieurs fichiers .ics. Un fichier ne remplace que ses propres types de déchets, de sa première à sa dernière date.',
+    it: 'Scelga il calendario delle raccolte della zona, in uno o più file .ics. Un file sostituisce solo i propri tipi di rifiuti, dalla sua prima data all’ultima.',
   },
   rename: {
     en: 'Rename zone',

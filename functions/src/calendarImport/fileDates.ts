@@ -5,17 +5,26 @@ import { POST_LIMITS } from '@/domain/postBase/input';
 import { shortened, tidyLine } from '@/domain/text';
 import { dayOf } from '@/domain/time/days';
 import { keyOf } from './reader/identity';
-import type { CalendarDate } from './reader/readCalendar';
-import { readFileDates } from './readFileDates';
+import type { CalendarDate, CalendarFile } from './reader/readCalendar';
+import { readFile, refusalOfEmpty } from './readFiles';
 
 /** A date of the file, with texts that fit a post. */
 export type FileDate = CalendarDate & Pick<Origin, 'likeness' | 'version'>;
 
-export function readComingYear(ics: string, from: number): Promise<CalendarDate[]> {
-  return readFileDates(ics, { from, to: dayOf(from, IMPORTED_DAYS) });
+export type AgendaFile = CalendarFile<FileDate>;
+
+export async function readComingYear(
+  ics: string,
+  from: number,
+  untitled: string,
+): Promise<AgendaFile> {
+  const file = await readFile(ics, { from, to: dayOf(from, IMPORTED_DAYS) });
+  const unreadable = file.unreadable.map((title) => title || untitled);
+  if (file.dates.length === 0) throw refusalOfEmpty(unreadable);
+  return { ...file, unreadable, dates: file.dates.map((date) => fileDateOf(date, untitled)) };
 }
 
-export function fileDateOf({ key, ...date }: CalendarDate, untitled: string): FileDate {
+function fileDateOf({ key, ...date }: CalendarDate, untitled: string): FileDate {
   const content = {
     ...date,
     title: tidyLine(shortened(date.title, POST_LIMITS.title)),

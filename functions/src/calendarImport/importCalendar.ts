@@ -14,7 +14,7 @@ import { transact } from '../core/transaction';
 import { readAuthorship } from '../postBase/authorship';
 import { readOwnEvents } from './agenda';
 import { inCommits } from './commits';
-import { fileDateOf, readComingYear, type FileDate } from './fileDates';
+import { readComingYear, type AgendaFile } from './fileDates';
 import { calendarsIn, recognise } from './pairing';
 import { planImport, type Step } from './plan';
 import { keyOf } from './reader/identity';
@@ -32,11 +32,8 @@ export const importCalendar = residentCall(
     const { authorGroup } = authorship.author;
     refuseUnless(authorGroup, 'notFound');
 
-    const dates = (await readComingYear(input.ics, now)).map((date) =>
-      fileDateOf(date, authorGroup.name),
-    );
-    refuseUnless(dates.length > 0, 'calendarEmpty');
-    const { steps, report } = await prepare(dates, input, now);
+    const file = await readComingYear(input.ics, now, authorGroup.name);
+    const { steps, report } = await prepare(file, input, now);
     if (!input.dryRun) await carryOut(steps, { ...context, ...authorship, groupId });
     return report;
   },
@@ -44,7 +41,7 @@ export const importCalendar = residentCall(
 );
 
 async function prepare(
-  dates: FileDate[],
+  file: AgendaFile,
   input: AgendaImport,
   now: number,
 ): Promise<{ steps: Step[]; report: AgendaReport }> {
@@ -54,19 +51,19 @@ async function prepare(
   // Not random, so that two imports of one file at the same time write the same posts.
   const idOfFile = keyOf(
     [...calendars.keys()],
-    dates.map(({ key }) => key),
+    file.dates.map(({ key }) => key),
   );
   const [newCalendarId, calendarId] = await Promise.all([
     unretiredId(groupId, idOfFile),
-    unretiredId(groupId, input.calendarId ?? recognise(dates, calendars) ?? idOfFile),
+    unretiredId(groupId, input.calendarId ?? recognise(file, calendars) ?? idOfFile),
   ]);
   const standing = calendars.get(calendarId)?.find(({ origin }) => !origin.cancelled);
   const readers = input.readers ?? standing?.origin.readers ?? MEMBERS_ONLY;
 
   const steps = await withoutDeleted(
-    planImport(dates, agenda, { groupId, calendarId, readers }, now),
+    planImport(file, agenda, { groupId, calendarId, readers }, now),
   );
-  const report = reportOn(steps, dates);
+  const report = reportOn(steps, file);
   refuseUnless(agenda.length + report.added.length <= MAX_AGENDA_DATES, 'agendaFull');
   const known = describeCalendars(calendars);
   return { steps, report: { ...report, calendarId, newCalendarId, known, readers } };

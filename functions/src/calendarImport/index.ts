@@ -1,9 +1,9 @@
 import type { Area } from '../core/area';
 import { importCalendar } from './importCalendar';
 import { previewCalendar } from './previewCalendar';
-import { removeCalendar } from './removeCalendar';
+import { listCalendars, removeCalendar } from './removeCalendar';
 
 export const calendarImportArea: Area = {
-  endpoints: [previewCalendar, importCalendar, removeCalendar],
+  endpoints: [previewCalendar, importCalendar, listCalendars, removeCalendar],
   jobs: [],
 };

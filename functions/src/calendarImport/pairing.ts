@@ -1,6 +1,9 @@
 import { isImported, type EventPost, type ImportedPost } from '@/domain/events/eventPost';
 import type { Origin } from '@/domain/events/origin';
-import type { FileDate } from './fileDates';
+import type { AgendaFile, FileDate } from './fileDates';
+import type { Source } from './reader/sources';
+
+export type Pairs = Map<FileDate, ImportedPost>;
 
 type Mark = (date: Pick<Origin, 'key' | 'likeness'>) => string;
 
@@ -12,8 +15,8 @@ const MARKS: Mark[] = [
 ];
 
 /** Finds for each date of a file the post that an earlier import made of it, if there is one. */
-export function pairUp(dates: FileDate[], stored: ImportedPost[]): Map<FileDate, ImportedPost> {
-  const pairs = new Map<FileDate, ImportedPost>();
+export function pairUp(dates: FileDate[], stored: ImportedPost[]): Pairs {
+  const pairs: Pairs = new Map();
   for (const markOf of MARKS) {
     const free = new Map(unpaired(stored, pairs).map((post) => [markOf(post.origin), post]));
     for (const date of dates) {
@@ -26,12 +29,19 @@ export function pairUp(dates: FileDate[], stored: ImportedPost[]): Map<FileDate,
   return pairs;
 }
 
-export function unpaired(
-  stored: ImportedPost[],
-  pairs: Map<FileDate, ImportedPost>,
-): ImportedPost[] {
+export function unpaired(stored: ImportedPost[], pairs: Pairs): ImportedPost[] {
   const paired = new Set(pairs.values());
   return stored.filter((post) => !paired.has(post));
+}
+
+/** The series or broken entry of the file from which an earlier import made the post. */
+export function sourceOfPost(
+  { origin, title, event }: ImportedPost,
+  file: AgendaFile,
+): Source | undefined {
+  const on = (startsAt: number) => file.sourceOf({ key: origin.key, title, startsAt });
+  // Of a date that was moved by hand, only the end tells on which day the file had it.
+  return on(event.startsAt) ?? on(origin.endsAt - 1);
 }
 
 /** An agenda's imported dates, by the id of their calendar. */
@@ -47,14 +57,18 @@ export function calendarsIn(agenda: EventPost[]): Map<string, ImportedPost[]> {
 
 /**
  * The calendar of which the file is another version: at least half the dates of the shorter are
- * in both. Two calendars that merely share the village fair stay apart.
+ * in both, on whatever day. Two calendars that merely share the village fair stay apart.
  */
 export function recognise(
-  dates: FileDate[],
+  file: AgendaFile,
   calendars: Map<string, ImportedPost[]>,
 ): string | undefined {
+  const { dates } = file;
+  const countShared = (stored: ImportedPost[]): number =>
+    stored.length -
+    unpaired(stored, pairUp(dates, stored)).filter((post) => !sourceOfPost(post, file)).length;
   const candidates = [...calendars]
-    .map(([id, stored]) => ({ id, stored, shared: pairUp(dates, stored).size }))
+    .map(([id, stored]) => ({ id, stored, shared: countShared(stored) }))
     .filter(
       ({ stored, shared }) => shared > 0 && shared * 2 >= Math.min(stored.length, dates.length),
     );

@@ -4,8 +4,9 @@ import { EVENT_LIMITS } from '@/domain/events/calls';
 import type { EventPost, ImportedPost } from '@/domain/events/eventPost';
 import type { Origin, Readers } from '@/domain/events/origin';
 import { dayOf } from '@/domain/time/days';
-import type { FileDate } from './fileDates';
-import { calendarsIn, pairUp, unpaired } from './pairing';
+import type { AgendaFile, FileDate } from './fileDates';
+import { withMoves } from './moves';
+import { calendarsIn, pairUp, sourceOfPost, unpaired } from './pairing';
 import { keyOf } from './reader/identity';
 
 export interface Target {
@@ -24,21 +25,29 @@ export interface Step {
 
 /** The steps that bring one calendar's dates in line with its file. No other event is touched. */
 export function planImport(
-  dates: FileDate[],
+  file: AgendaFile,
   agenda: EventPost[],
   target: Target,
   now: number,
 ): Step[] {
   const stored = calendarsIn(agenda).get(target.calendarId) ?? [];
-  const pairs = pairUp(dates, stored);
-  const fresh = dates.filter((date) => !pairs.has(date) && !date.cancelled);
+  const same = pairUp(file.dates, stored);
   // A date that was postponed by hand is not missing just because the file has it in the past.
-  const missing = unpaired(stored, pairs).filter(({ origin }) => origin.endsAt > now);
+  const lost = unpaired(stored, same).filter(
+    (post) => post.origin.endsAt > now && !mayBeUnreadable(post, file),
+  );
+  const pairs = withMoves(same, file, lost);
+  const fresh = file.dates.filter((date) => !pairs.has(date) && !date.cancelled);
+  const missing = unpaired(lost, pairs);
   return [
     ...additions(fresh, agenda, target),
     ...[...pairs].flatMap(([date, post]) => revision(post, date, target)),
     ...missing.flatMap((post) => revision(post, calledOff(post), target)),
   ].map((step) => (lastsTooLong(step.date) ? { ...step, outcome: 'tooLong' } : step));
+}
+
+function mayBeUnreadable(post: ImportedPost, file: AgendaFile): boolean {
+  return file.unreadable.includes(post.title) || sourceOfPost(post, file)?.isBroken === true;
 }
 
 /** Leaves out what the agenda already has from another calendar, or by hand. */

@@ -1,4 +1,4 @@
-import { removeCalendarCall } from '@/domain/calendarImport/calls';
+import { listCalendarsCall, removeCalendarCall } from '@/domain/calendarImport/calls';
 import { HOURLY_IMPORTS } from '@/domain/calendarImport/limits';
 import { chunksOf } from '@/domain/chunks';
 import { isImported } from '@/domain/events/eventPost';
@@ -11,7 +11,17 @@ import { removePost } from '../posts/deletePost';
 import { readOwnEvents } from './agenda';
 import { POSTS_A_COMMIT } from './commits';
 import { calendarsIn } from './pairing';
+import { describeCalendars } from './report';
 import { retire } from './retiredIds';
+
+export const listCalendars = residentCall(
+  listCalendarsCall,
+  async ({ groupId }, { user, now }) => {
+    refuseUnless(mayInGroup(user, groupId, 'postAsGroup'), 'forbidden');
+    return { calendars: describeCalendars(calendarsIn(await readOwnEvents(groupId, now))) };
+  },
+  { hourlyLimit: HOURLY_IMPORTS },
+);
 
 export const removeCalendar = residentCall(
   removeCalendarCall,

@@ -7,14 +7,14 @@ import type {
 import type { ImportedPost } from '@/domain/events/eventPost';
 import { POST_LIMITS } from '@/domain/postBase/input';
 import { shortened } from '@/domain/text';
-import type { FileDate } from './fileDates';
+import type { AgendaFile } from './fileDates';
 import type { Step } from './plan';
 
 export function listed({ title, startsAt, endsAt, allDay }: ListedDate): ListedDate {
   return { title: shortened(title, POST_LIMITS.title), startsAt, endsAt, allDay };
 }
 
-export function reportOn(steps: Step[], dates: FileDate[]): ImportReport {
+export function reportOn(steps: Step[], { dates, unreadable }: AgendaFile): ImportReport {
   const those = (outcome: Outcome): ListedDate[] =>
     steps.filter((step) => step.outcome === outcome).map(({ date }) => listed(date));
   const affected = new Set(steps.map(({ date }) => date));
@@ -24,6 +24,7 @@ export function reportOn(steps: Step[], dates: FileDate[]): ImportReport {
     cancelled: those('cancelled'),
     tooLong: those('tooLong'),
     unchangedCount: dates.filter((date) => !date.cancelled && !affected.has(date)).length,
+    unreadable,
   };
 }
 

@@ -1,6 +1,5 @@
 import type { User } from '@/domain/accounts/user';
-import { wholeDay } from '@/domain/time/days';
-import { collectionDays } from '@/domain/waste/zone';
+import { collectionDays, periodOf } from '@/domain/waste/zone';
 import { digest } from '../core/secrets';
 import { wasteZones } from '../waste/zones';
 import type { CalendarEntry } from './writeCalendar';
@@ -13,13 +12,13 @@ export async function readWasteEntries(
   if (!waste) return [];
   const zone = (await wasteZones().doc(waste.zoneId).get()).data();
   if (zone?.municipalityId !== homeMunicipalityId) return [];
-  return collectionDays(zone, since, waste.mutedKinds).flatMap(({ day, kinds }) =>
+  return collectionDays(zone, since, waste.mutedKinds).flatMap(({ kinds, ...days }) =>
     kinds.map((kind) => ({
-      id: digest(`${zone.id}/${day}/${kind}`),
+      id: digest(`${zone.id}/${days.day}/${kind}`),
       title: kind,
       body: zone.name,
       updatedAt: zone.importedAt,
-      event: { ...wholeDay(day), allDay: true, place: '', cancelled: false, sequence: 0 },
+      event: { ...periodOf(days), allDay: true, place: '', cancelled: false, sequence: 0 },
     })),
   );
 }

@@ -1,4 +1,5 @@
 import { readCalendar } from '@/functions/src/calendarImport/reader/readCalendar';
+import { savedCalendar } from '../../support/savedCalendars';
 
 export const between = (from, to) => ({ from: Date.parse(from), to: Date.parse(to) });
 export const YEAR = between('2027-01-01T00:00+01:00', '2028-01-01T00:00+01:00');
@@ -7,8 +8,12 @@ export const block = (name, ...lines) => [`BEGIN:${name}`, ...lines, `END:${name
 export const event = (...lines) => block('VEVENT', ...lines);
 export const calendar = (...blocks) => block('VCALENDAR', 'VERSION:2.0', ...blocks);
 
+export const readFile = (...blocks) => readCalendar(calendar(...blocks), YEAR);
+
 /** The dates that these blocks give in 2027. */
-export const read = (...blocks) => readCalendar(calendar(...blocks), YEAR);
+export const read = (...blocks) => readFile(...blocks).dates;
+
+export const readSaved = (name) => readCalendar(savedCalendar(name), YEAR);
 
 /** Month, day and time in UTC. */
 const utc = (time) => new Date(time).toISOString().slice(5, 16).replace('T', ' ');

@@ -6,6 +6,7 @@ import {
   changedRehearsal,
   event,
   read,
+  readSaved,
   rehearsals,
   spans,
   starts,
@@ -75,8 +76,21 @@ describe('a changed date', () => {
       changedRehearsal('20270322T200000', '20270601T200000'),
       changedRehearsal('20270405T200000', '20270302T200000'),
     );
-    const march = readCalendar(ics, between('2027-03-01', '2027-04-01'));
+    const { dates: march } = readCalendar(ics, between('2027-03-01', '2027-04-01'));
     expect(starts(march)).toEqual(['03-02 19:00', '03-29 18:00']);
+  });
+
+  test('is gone when the date was deleted afterwards', () => {
+    expect(starts(readSaved('deleted-moved-date').dates)).toEqual(['03-12 18:30', '03-26 18:30']);
+    const change = changedRehearsal('20270405T200000', '20270406T200000');
+    expect(read(rehearsals('EXDATE:20270405T180000Z'), change)).toHaveLength(2);
+    expect(read(rehearsals('SEQUENCE:1').replace('COUNT=3', 'COUNT=2'), change)).toHaveLength(2);
+    expect(starts(read(rehearsals('SEQUENCE:1'), change))).toContain('04-06 18:00');
+  });
+
+  test('stays when its date was excluded in order to move it', () => {
+    const change = changedRehearsal('20270405T200000', '20270406T200000', 'SEQUENCE:1');
+    expect(starts(read(rehearsals('EXDATE:20270405T180000Z'), change))).toContain('04-06 18:00');
   });
 
   test('can be cancelled alone', () => {

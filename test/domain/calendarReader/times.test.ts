@@ -1,6 +1,16 @@
 import { readCalendar } from '@/functions/src/calendarImport/reader/readCalendar';
 
-import { block, calendar, event, read, rehearsals, spans, starts, YEAR } from './fixtures';
+import {
+  block,
+  calendar,
+  event,
+  read,
+  readSaved,
+  rehearsals,
+  spans,
+  starts,
+  YEAR,
+} from './fixtures';
 
 const observance = (name, month, from, to) =>
   block(
@@ -50,6 +60,10 @@ test.each([
   [';TZID=Asia/Kolkata', '06:30', '06:30'],
   [';TZID=UTC', '12:00', '12:00'],
   [';TZID=Dorfzeit', '11:00', '10:00'],
+  [';TZID="(GMT +01:00)"', '11:00', '10:00'],
+  [';TZID="(GMT+01.00) Amsterdam / Berlin / Bern / Rom"', '11:00', '10:00'],
+  [';TZID="(UTC+00:00) Dublin, Edinburgh, Lisbon, London"', '12:00', '11:00'],
+  [';TZID=Mitteleuropäische Zeit', '11:00', '10:00'],
 ])('noon in DTSTART%s is %s UTC in winter and %s in summer', (zone, winter, summer) => {
   const noon = event(`DTSTART${zone}:20270115T120000`, 'RRULE:FREQ=MONTHLY;INTERVAL=6');
   expect(starts(read(OWN_ZONE, noon))).toEqual([`01-15 ${winter}`, `07-15 ${summer}`]);
@@ -95,7 +109,29 @@ test.each([
   ['a byte-order mark', (ics) => `\uFEFF${ics}`],
   ['other line ends', (ics) => ics.replaceAll('\r\n', '\r')],
   ['trailing spaces and empty lines', (ics) => ics.replaceAll('\r\n', ' \n\n')],
+  [
+    'a warning before it, and a note after it',
+    (ics) => `<b>Notice</b>: line 3\n${ics}\n<!-- 0.2 s -->`,
+  ],
+  ['a malformed line that is not needed', (ics) => ics.replace('UID', 'ATTENDEE;CN="Anna\r\nUID')],
+  ['names in small letters', (ics) => ics.replace('DTEND', 'Transp:OPAQUE\r\ndtend')],
   ['a second calendar', (ics) => `${calendar()}\n${ics}`],
 ])('reads the same dates from a file with %s', (_, resave) => {
-  expect(readCalendar(resave(calendar(rehearsals())), YEAR)).toEqual(read(rehearsals()));
+  expect(readCalendar(resave(calendar(rehearsals())), YEAR).dates).toEqual(read(rehearsals()));
+});
+
+test.each([
+  ['icloud-address', '03-12 18:30'],
+  ['old-entry-ends-early', '03-12 18:30'],
+  ['trailing-line', '03-12 18:30'],
+  ['zone-display-name', '02-09 17:00'],
+  ['floating-other-zone', '02-09 18:00'],
+])('%s.ics has one date, at %s UTC', (name, start) => {
+  const { dates, unreadable } = readSaved(name);
+  expect([starts(dates), unreadable]).toEqual([[start], []]);
+});
+
+test('the calendar’s own zone moves neither whole days nor times that name theirs', () => {
+  const entries = [event('DTSTART;VALUE=DATE:20270515'), rehearsals()];
+  expect(read('X-WR-TIMEZONE:Asia/Tokyo', ...entries)).toEqual(read(...entries));
 });

@@ -6,7 +6,7 @@ import { keyOf } from './identity';
 import { clockInSeries, instantOf, type Moment } from './moment';
 import type { Length } from './schedule';
 import type { Series } from './series';
-import { startsOf } from './starts';
+import { hasStart, isExcluded, startsOf } from './starts';
 
 export interface CalendarDate {
   /** The same in every import, also after the date was moved or renamed. Safe in a document id. */
@@ -52,15 +52,29 @@ function reachOf({ days, elapsed }: Length, range: Range, zone: Zone): Range {
   };
 }
 
+const isLeftOut = ({ isPrivate, isBroken }: Entry): boolean => isPrivate || isBroken;
+
+/**
+ * Programs keep the change to a date that was deleted later. Others exclude a date in order to
+ * move it, and then the change is the newer of the two.
+ */
+function isStale(change: Entry, original: Clock, { entry }: Series): boolean {
+  if (change.revision > entry.revision) return false;
+  if (change.revision === entry.revision) return isExcluded(entry, original);
+  return !hasStart(entry, original);
+}
+
 /** The dates of a series around a range, one by one so that the caller can stop at its limit. */
 export function* datesAround(series: Series, range: Range): Generator<CalendarDate> {
-  if (series.entry.isPrivate) return;
+  if (isLeftOut(series.entry)) return;
   const first = series.entry.start;
   const changes = new Map(
     series.changes.map((change) => [clockInSeries(change.replaces, first), change]),
   );
   for (const [original, change] of changes) {
-    if (!change.isPrivate) yield dateOf(series, original, change);
+    const date = dateOf(series, original, change);
+    const isPast = date.endsAt < range.from;
+    if (!isPast && !isLeftOut(change) && !isStale(change, original, series)) yield date;
   }
 
   // Each change to "this and all following" begins a stretch that is moved as far as it is.
@@ -72,7 +86,7 @@ export function* datesAround(series: Series, range: Range): Generator<CalendarDa
       .sort((a, b) => a.from - b.from),
   ];
   for (const [index, { from, shift, entry }] of stretches.entries()) {
-    if (entry.isPrivate) continue;
+    if (isLeftOut(entry)) continue;
     const reach = reachOf(entry.length, range, first.zone);
     const to = stretches[index + 1]?.from ?? Infinity;
     const originals = startsOf(series.entry, { from: reach.from - shift, to: reach.to - shift });

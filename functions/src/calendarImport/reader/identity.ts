@@ -1,22 +1,12 @@
 import { createHash } from 'node:crypto';
 
+import { groupBy } from '@/domain/groupBy';
 import { dayOf } from './clock';
 import type { Entry } from './entry';
 
 /** A short digest that is safe in a document id, whatever characters the parts hold. */
 export function keyOf(...parts: unknown[]): string {
   return createHash('sha256').update(JSON.stringify(parts)).digest('hex').slice(0, 32);
-}
-
-export function groupBy<T>(items: T[], trait: (item: T) => unknown): T[][] {
-  const groups = new Map<string, T[]>();
-  for (const item of items) {
-    const name = JSON.stringify(trait(item));
-    const group = groups.get(name) ?? [];
-    group.push(item);
-    groups.set(name, group);
-  }
-  return [...groups.values()];
 }
 
 type Trait = (entry: Entry) => unknown;

@@ -25,14 +25,14 @@ export interface Schedule {
   excludingRules: Rule[];
 }
 
-/** A property's day or time. Days, and times with no zone, are the region's. */
+/** A property's day or time. Days are the region's. */
 export function readMoment(
   property: ICAL.Property | null,
   zones: Zones,
   value: unknown = valuesOf(property)[0],
 ): Moment {
   const name = property?.getFirstParameter('tzid')?.trim();
-  return parseMoment(value, (isDay) => (name && !isDay ? zones(name) : REGION_ZONE));
+  return parseMoment(value, (isDay) => (isDay ? REGION_ZONE : zones(name)));
 }
 
 function lengthUntil(end: Moment, start: Moment): Length {

@@ -1,7 +1,8 @@
+import { groupBy } from '@/domain/groupBy';
 import { isChange, type Change, type Entry } from './entry';
-import { groupBy, identify, keyOf } from './identity';
+import { identify, keyOf } from './identity';
 import { clockInSeries, instantOf } from './moment';
-import { startsOf } from './starts';
+import { hasStart } from './starts';
 
 /** An entry with the changes to its dates. A single date is a series of one. */
 export interface Series {
@@ -13,10 +14,9 @@ export interface Series {
 /** Where several series share a UID, a change belongs to one that has the date it replaces. */
 function ownerOf(change: Change, candidates: Series[]): Series | undefined {
   if (change.uid && candidates.length === 1) return candidates[0];
-  const matching = candidates.filter(({ entry }) => {
-    const clock = clockInSeries(change.replaces, entry.start);
-    return startsOf(entry, { from: clock, to: clock + 1 }).includes(clock);
-  });
+  const matching = candidates.filter(({ entry }) =>
+    hasStart(entry, clockInSeries(change.replaces, entry.start)),
+  );
   return matching.find(({ entry }) => entry.title === change.title) ?? matching[0];
 }
 

@@ -17,3 +17,11 @@ export function startsOf(schedule: Schedule, range: Range): Clock[] {
     (clock) => !skipped.has(clock) && !skippedDays.has(dayOf(clock)),
   );
 }
+
+export function hasStart(schedule: Schedule, clock: Clock): boolean {
+  return startsOf(schedule, { from: clock, to: clock + 1 }).includes(clock);
+}
+
+export function isExcluded({ excluded, start }: Schedule, clock: Clock): boolean {
+  return excluded.some((moment) => clockInSeries(moment, start) === clock);
+}

@@ -4,15 +4,17 @@ import { addYears } from 'date-fns/addYears';
 import ICAL from 'ical.js';
 
 import { TIME_ZONE } from '@/domain/deployment';
-import { MINUTE, SECOND } from '@/domain/durations';
+import { DAY, MINUTE, SECOND } from '@/domain/durations';
 
+import { memoized } from '@/domain/memoized';
 import { UTC, type Range, type Zone } from './clock';
 import { parseMoment } from './moment';
+import { ifReadable, REJECTED_LINE } from './parse';
 import { textOf, valuesOf } from './properties';
 import { readRules } from './rule';
 
-/** The zone that a TZID names. Throws for one that is neither known nor defined in the file. */
-export type Zones = (name: string) => Zone;
+/** The zone that a TZID names, or without one the calendar's own. Throws for an unknown one. */
+export type Zones = (name: string | undefined) => Zone;
 
 /** CLDR's code for the world, under which each Windows zone has its main IANA zone. */
 const WORLD = '001';
@@ -26,20 +28,40 @@ const IANA_BY_WINDOWS_NAME = new Map(
 /** As in "/mozilla.org/20050126_1/Europe/Zurich". */
 const VENDOR_PREFIX = /^\/(?:[^/]+\.[^/]+\/(?:\d[^/]*\/|Tzfile\/)?)?/;
 
+/** What people are shown for the region's zone. The offset is the winter's, also in summer. */
+const CENTRAL_EUROPE =
+  /^\(?(?:GMT|UTC) ?\+0?1(?:[:.]?00)?\)?$|^(?:CEST|MES?Z)$|mitteleurop|central europe|europ[ae] centrale/i;
+
+/** No place changes its clocks twice within it. */
+const STRETCH = 14 * DAY;
+
+/** Intl is slow, and a long history asks very often: so it is asked once for each stretch. */
 function ianaZone(name: string): Zone {
-  return (instant) => Math.round(tzOffset(name, new Date(instant)) * MINUTE);
+  const exactly: Zone = (instant) => Math.round(tzOffset(name, new Date(instant)) * MINUTE);
+  const atStart = memoized((stretch: number) => exactly(stretch * STRETCH));
+  return (instant) => {
+    const stretch = Math.floor(instant / STRETCH);
+    return atStart(stretch) === atStart(stretch + 1) ? atStart(stretch) : exactly(instant);
+  };
 }
 
 export const REGION_ZONE = ianaZone(TIME_ZONE);
 
 function knownZone(name: string): Zone | undefined {
   const timeZone = IANA_BY_WINDOWS_NAME.get(name.toLowerCase()) ?? name.replace(VENDOR_PREFIX, '');
-  try {
-    const canonical = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
-    return canonical === 'UTC' ? UTC : ianaZone(canonical);
-  } catch {
-    return undefined;
-  }
+  const format = ifReadable(() => new Intl.DateTimeFormat('en', { timeZone }));
+  const canonical = format?.resolvedOptions().timeZone;
+  if (!canonical) return undefined;
+  return canonical === 'UTC' ? UTC : ianaZone(canonical);
+}
+
+/** As in "(GMT +01:00)" and "(UTC+00:00) Dublin, Edinburgh, Lisbon, London". */
+function displayedZone(name: string): Zone | undefined {
+  if (CENTRAL_EUROPE.test(name)) return REGION_ZONE;
+  const cities = name.split(/[(),/]/).map((city) => `/${city.trim().replaceAll(' ', '_')}`);
+  const ofCity = (zone: string): boolean => cities.some((city) => zone.endsWith(city));
+  const found = Intl.supportedValuesOf('timeZone').find(ofCity);
+  return found ? ianaZone(found) : undefined;
 }
 
 function offsetOf(observance: ICAL.Component, name: string): number {
@@ -50,6 +72,7 @@ function offsetOf(observance: ICAL.Component, name: string): number {
 
 /** The clock changes of one STANDARD or DAYLIGHT block, up to an instant. */
 function clockChanges(observance: ICAL.Component, to: number) {
+  if (observance.hasProperty(REJECTED_LINE)) throw new RangeError('A zone has a broken line');
   const before = offsetOf(observance, 'tzoffsetfrom');
   const after = offsetOf(observance, 'tzoffsetto');
   const zoneBefore: Zone = () => before;
@@ -65,7 +88,7 @@ function clockChanges(observance: ICAL.Component, to: number) {
 }
 
 /** Not ICAL.Timezone, which would follow the file's rules with no limit on its steps. */
-function definedZone(calendar: ICAL.Component, name: string, range: Range): Zone {
+function definedZone(calendar: ICAL.Component, name: string, range: Range): Zone | undefined {
   const changes = calendar
     .getAllSubcomponents('vtimezone')
     .filter((definition) => textOf(definition, 'tzid') === name)
@@ -73,16 +96,22 @@ function definedZone(calendar: ICAL.Component, name: string, range: Range): Zone
     .flatMap((observance) => clockChanges(observance, addYears(range.to, 1).getTime()))
     .sort((a, b) => a.at - b.at);
   const [earliest] = changes;
-  if (!earliest) throw new RangeError(`Unknown time zone: ${name}`);
+  if (!earliest) return undefined;
   return (instant) => changes.findLast(({ at }) => at <= instant)?.after ?? earliest.before;
 }
 
 /** A known name wins over the file's own definition, which is often cut short or out of date. */
 export function zonesOf(calendar: ICAL.Component, range: Range): Zones {
-  const found = new Map<string, Zone>();
+  const own = knownZone(textOf(calendar, 'x-wr-timezone')) ?? REGION_ZONE;
+  const named = memoized(
+    (name: string) =>
+      knownZone(name) ??
+      ifReadable(() => definedZone(calendar, name, range)) ??
+      displayedZone(name),
+  );
   return (name) => {
-    const zone = found.get(name) ?? knownZone(name) ?? definedZone(calendar, name, range);
-    found.set(name, zone);
+    const zone = name ? named(name) : own;
+    if (!zone) throw new RangeError(`Unknown time zone: ${name}`);
     return zone;
   };
 }

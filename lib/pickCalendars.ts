@@ -1,0 +1,27 @@
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
+import { contentLines } from '@/domain/calendarImport/contentLines';
+import { MAX_CALENDAR_BYTES } from '@/domain/calendarImport/limits';
+import { Refusal, refuseUnless } from '@/domain/refusal';
+import { asRefusal } from '@/lib/failures';
+import { services } from '@/lib/services';
+
+export interface PickedCalendar {
+  name: string;
+  ics: string;
+}
+
+/** A refusal names the file, which may be one of many. */
+async function readPicked({ name, size = 0, uri }: DocumentPickerAsset): Promise<PickedCalendar> {
+  try {
+    refuseUnless(size <= MAX_CALENDAR_BYTES, 'calendarTooLarge');
+    return { name, ics: contentLines(await services().device.readPickedFile(uri)).join('\n') };
+  } catch (error) {
+    throw new Refusal(asRefusal(error).code, { fileName: name });
+  }
+}
+
+/** Empty when the person cancels. Any file can be picked, since phones often mislabel an .ics. */
+export async function pickCalendars(multiple: boolean): Promise<PickedCalendar[]> {
+  const { assets } = await getDocumentAsync({ base64: false, multiple });
+  return Promise.all((assets ?? []).map(readPicked));
+}
