@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PermissionHint } from '@/components/device/PermissionHint';
 import { MessageBar } from '@/components/forms/MessageBar';
 import { ChosenPicture } from '@/components/pictures/ChosenPicture';
 import { IconButton } from '@/components/ui/IconButton';
@@ -20,7 +19,6 @@ export function MessageField({ threadId, postId }: Props): ReactElement {
 
   return (
     <>
-      {picker.wasRefused && <PermissionHint about="pictures" />}
       {draft.picture && (
         <ChosenPicture picture={draft.picture} number={1} onRemove={draft.detach} />
       )}

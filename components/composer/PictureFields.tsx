@@ -27,7 +27,6 @@ export function PictureFields({ pictures, library, camera, remove }: Gallery): R
           ))}
         </Row>
       )}
-      {library.wasRefused && <PermissionHint about="pictures" />}
       {camera.wasRefused && <PermissionHint about="camera" />}
       {room > 0 && (
         <>

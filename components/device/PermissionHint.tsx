@@ -5,7 +5,6 @@ import { Banner } from '@/components/ui/Banner';
 import { services } from '@/lib/services';
 
 const ICONS = {
-  pictures: 'images-outline',
   camera: 'camera-outline',
   notifications: 'notifications-off-outline',
 } as const;

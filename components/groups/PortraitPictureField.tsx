@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PermissionHint } from '@/components/device/PermissionHint';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { PictureGrid } from '@/components/ui/PictureGrid';
@@ -18,7 +17,6 @@ export function PortraitPictureField({ uri, onChange }: Props): ReactElement | n
   return (
     <Field label={t('groupAdmin.form.picture')}>
       {uri && <PictureGrid uris={[uri]} label={t('groupAdmin.form.picture')} />}
-      {picker.wasRefused && <PermissionHint about="pictures" />}
       <Button
         variant="secondary"
         icon="image-outline"

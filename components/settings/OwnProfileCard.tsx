@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PermissionHint } from '@/components/device/PermissionHint';
 import { ProfileCard } from '@/components/people/ProfileCard';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Banner } from '@/components/ui/Banner';
@@ -34,7 +33,6 @@ export function OwnProfileCard({ profile }: { profile: Profile }): ReactElement 
   );
   return (
     <ProfileCard profile={profile} photoBadge={camera}>
-      {photo.wasRefused && <PermissionHint about="pictures" />}
       {photo.busy && (
         <Banner tone="info" icon="cloud-upload-outline" title={t('settings.photo.saving')} />
       )}

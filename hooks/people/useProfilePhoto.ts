@@ -8,7 +8,6 @@ import { attemptIfSure } from '@/lib/failures';
 
 interface ProfilePhoto {
   isAvailable: boolean;
-  wasRefused: boolean;
   busy: boolean;
   choose: () => Promise<void>;
   remove: () => void;
@@ -35,7 +34,7 @@ export function useProfilePhoto(userId: string): ProfilePhoto {
   };
 
   const remove = () => attemptIfSure(question, () => saveProfile(userId, { photoUrl: null }));
-  const { isAvailable, wasRefused, pick } = usePicturePicker(save);
+  const { isAvailable, pick } = usePicturePicker(save);
   const retry = failedUri && !busy ? () => save([failedUri]) : null;
-  return { isAvailable, wasRefused, busy, choose: () => pick(1), remove, retry };
+  return { isAvailable, busy, choose: () => pick(1), remove, retry };
 }

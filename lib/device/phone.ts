@@ -1,3 +1,4 @@
+import { Directory, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { openSettings } from 'expo-linking';
 import { discard, files, readPickedFile } from './files';
@@ -14,7 +15,11 @@ export const phone = {
   openSettings,
 } satisfies Partial<Device>;
 
+/** Where these libraries leave their copies. The picker's are originals, with their position. */
+const LIBRARY_CACHES = ['ImagePicker', 'ImageManipulator', 'DocumentPicker'];
+
 async function clearCaches(): Promise<void> {
   discard(sharedFolder());
+  for (const name of LIBRARY_CACHES) discard(new Directory(Paths.cache, name));
   await Image.clearDiskCache();
 }

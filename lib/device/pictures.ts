@@ -3,15 +3,18 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
-  requestMediaLibraryPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode as Representation,
 } from 'expo-image-picker';
 
-const SOURCES = {
-  library: { askPermission: requestMediaLibraryPermissionsAsync, open: launchImageLibraryAsync },
-  camera: { askPermission: requestCameraPermissionsAsync, open: launchCameraAsync },
-};
+const PICKERS = { library: launchImageLibraryAsync, camera: launchCameraAsync };
 
-export type PictureSource = keyof typeof SOURCES;
+export type PictureSource = keyof typeof PICKERS;
+
+interface Picked {
+  /** Temporary JPEGs. */
+  uris: string[];
+  unreadableCount: number;
+}
 
 const LONGEST_SIDE = 1600;
 const JPEG_QUALITY = 0.8;
@@ -29,23 +32,30 @@ async function redraw(uri: string): Promise<string> {
   return saved.uri;
 }
 
-/** Lets the person choose up to `limit` pictures, as temporary JPEGs. Cancelling gives none. */
+/** Lets the person choose up to `limit` pictures. Cancelling gives none. */
 export async function pickPictures(
   limit: number,
   source: PictureSource,
-): Promise<{ refused: true } | { uris: string[] }> {
-  const { askPermission, open } = SOURCES[source];
-  const { granted } = await askPermission();
-  if (!granted) return { refused: true };
+): Promise<Picked | 'refused'> {
+  // The system's photo picker needs no permission: it hands over only what was chosen.
+  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'refused';
 
-  const { assets } = await open({
+  const { assets } = await PICKERS[source]({
     mediaTypes: 'images',
     allowsMultipleSelection: limit > 1,
     selectionLimit: limit,
     orderedSelection: true,
+    // Otherwise iOS hands over a HEIC as it is, and the manipulator cannot draw one of 10 bits.
+    preferredAssetRepresentationMode: Representation.Compatible,
   });
-  const uris: string[] = [];
+  const picked: Picked = { uris: [], unreadableCount: 0 };
   // One at a time: six decoded photos at once would exhaust a small phone's memory.
-  for (const { uri } of assets?.slice(0, limit) ?? []) uris.push(await redraw(uri));
-  return { uris };
+  for (const { uri } of assets?.slice(0, limit) ?? []) {
+    try {
+      picked.uris.push(await redraw(uri));
+    } catch {
+      picked.unreadableCount += 1;
+    }
+  }
+  return picked;
 }

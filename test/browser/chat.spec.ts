@@ -2,7 +2,7 @@ import { chatBetween, say, storeMessage } from '@/dev/demo/messages';
 import { devServices } from '@/dev/functions/services';
 import { threadIdOf, threadLink } from '@/domain/chat/thread';
 import { HOUR } from '@/domain/durations';
-import { blocks, chatStates, messages } from '@/functions/src/core/collections';
+import { blocks, chatStates, messages, threads } from '@/functions/src/core/collections';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
 import { admit, foundGroup } from '../support/groups';
 import { publish } from '../support/village';
@@ -95,6 +95,19 @@ test('the badge goes from 2 to 0 and stays there, and one’s own message never 
   await expect(control(page, 'Chats')).toBeVisible();
 });
 
+test('after a start, the badge counts chats that lie behind 20 newer ones', async () => {
+  const club = await foundGroup(beat);
+  await admit(beat, club.id, anna);
+  await chatBetween(beat, anna);
+  await beatSays('To you');
+  await say(devServices, beat, { threadId: threadIdOf.group(club.id), text: 'To all' });
+  const newer = { messageCount: 0, activeAt: Date.now() + HOUR };
+  const thread = { ...(await threads().doc(threadId).get()).data(), ...newer };
+  for (let index = 0; index < 20; index += 1) await threads().add(thread);
+  await page.reload();
+  await expect(control(page, 'Chats, 2 new')).toBeVisible();
+});
+
 test('a message that arrives in the background shows once on return, and is read only then', async () => {
   await page.goto(threadLink(await chatBetween(anna, beat)));
   await expect(shown(page, 'No messages yet')).toBeVisible();
@@ -123,7 +136,7 @@ test('offline after a restart, a chat is readable and nothing typed is lost', as
   await bubble(page, 'See you at eight').waitFor();
   await cutConnection(page);
   await send(page, 'I will be there');
-  await fill(page, 'Your message', 'Half a thought');
+  await control(page, 'Your message', 'textbox').pressSequentially('Half a thought');
   await page.reload();
   await expect(bubble(page, 'See you at eight')).toBeVisible();
   await expect(bubble(page, 'I will be there')).toContainText('Waiting to send');

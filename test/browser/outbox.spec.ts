@@ -5,7 +5,7 @@ import { posts } from '@/functions/src/core/collections';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { publish } from '../support/village';
 import { cutConnection, restoreConnection } from './support/connection';
-import { pickPhoto } from './support/photos';
+import { cameraPhoto, pickPhoto } from './support/photos';
 import { card, control, expect, fill, shown, tap, test } from './support/test';
 
 let anna, page;
@@ -123,6 +123,13 @@ test('a waiting comment stays queued when opened, and can be copied once its pos
   await tap(page, 'Discard');
   await tap(page.getByRole('dialog'), 'Discard');
   await expect(shown(page, 'No drafts')).toBeVisible();
+});
+
+test('of three photos, only the unreadable one is left out', async () => {
+  await tap(page, 'New post');
+  await pickPhoto(page, 'Add photos', [cameraPhoto(), Buffer.from('No JPEG'), cameraPhoto()]);
+  await expect(shown(page, '1 photo could not be read and was left out.')).toBeVisible();
+  await expect(control(page, /^Remove photo/)).toHaveCount(2);
 });
 
 test('an unfinished draft is never sent, and can be reopened or discarded', async () => {

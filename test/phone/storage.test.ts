@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
-import { clearCaches } from '@/dev/app/browser/system';
 import { media } from '@/dev/app/phone/media';
 import { files } from '@/lib/device/files';
+import { phone } from '@/lib/device/phone';
 import { secrets } from '@/lib/device/secrets';
 import { shareFile } from '@/lib/device/sharing';
-import { disk, File } from './support/fileSystem';
+import { disk, File, Paths } from './support/fileSystem';
 import { keychain, native } from './support/keychain';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -64,11 +64,16 @@ describe('files', () => {
     expect(disk.get(uri)).toBe('BEGIN:VCALENDAR');
   });
 
-  test('clearing the caches removes what was shared, and the pictures', async () => {
+  test('clearing the caches removes what was shared, picked and shown', async () => {
     const clearPictures = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
     await shareFile({ name: 'tilia.json', mimeType: 'application/json', text: 'all my data' });
-    await clearCaches();
-    expect([...disk.values()]).not.toContain('all my data');
+    for (const folder of ['ImagePicker', 'ImageManipulator', 'DocumentPicker']) {
+      const copy = new File(Paths.cache, folder, 'copy');
+      copy.parentDirectory.create();
+      copy.write('private');
+    }
+    await phone.clearCaches();
+    expect([...disk.keys()]).toEqual([]);
     expect(clearPictures).toHaveBeenCalled();
   });
 });

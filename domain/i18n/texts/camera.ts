@@ -1,5 +1,4 @@
 import type { Texts } from '../../language';
-import { pictures } from './pictures';
 
 export const camera = {
   take: {
@@ -14,5 +13,10 @@ export const camera = {
     fr: 'Tilia n’a pas accès à l’appareil photo',
     it: 'Tilia non può usare la fotocamera',
   },
-  refusedHint: pictures.refusedHint,
+  refusedHint: {
+    en: 'You can allow it in your phone’s settings.',
+    de: 'Sie können es in den Einstellungen Ihres Telefons erlauben.',
+    fr: 'Vous pouvez l’autoriser dans les réglages du téléphone.',
+    it: 'Può consentirlo nelle impostazioni del telefono.',
+  },
 } as const satisfies Texts;

@@ -21,17 +21,17 @@ export const pictures = {
     fr: 'Jusqu’à {{limit, number}}. Le lieu de prise de vue n’est pas transmis.',
     it: 'Fino a {{limit, number}}. Il luogo dello scatto non viene trasmesso.',
   },
-  refused: {
-    en: 'Tilia may not open your photos',
-    de: 'Tilia darf Ihre Fotos nicht öffnen',
-    fr: 'Tilia n’a pas accès à vos photos',
-    it: 'Tilia non può aprire le sue foto',
+  unreadable_one: {
+    en: '{{count}} photo could not be read and was left out.',
+    de: '{{count}} Foto war nicht lesbar und wurde weggelassen.',
+    fr: '{{count}} photo était illisible et n’a pas été ajoutée.',
+    it: '{{count}} foto era illeggibile e non è stata aggiunta.',
   },
-  refusedHint: {
-    en: 'You can allow it in your phone’s settings.',
-    de: 'Sie können es in den Einstellungen Ihres Telefons erlauben.',
-    fr: 'Vous pouvez l’autoriser dans les réglages du téléphone.',
-    it: 'Può consentirlo nelle impostazioni del telefono.',
+  unreadable_other: {
+    en: '{{count}} photos could not be read and were left out.',
+    de: '{{count}} Fotos waren nicht lesbar und wurden weggelassen.',
+    fr: '{{count}} photos étaient illisibles et n’ont pas été ajoutées.',
+    it: '{{count}} foto erano illeggibili e non sono state aggiunte.',
   },
   openSettings: {
     en: 'Open settings',

@@ -10,12 +10,9 @@ export const cameraPhoto = () =>
     .jpeg()
     .toBuffer();
 
-/** Taps a button that opens the photo picker, and picks a photo. */
-export async function pickPhoto(page, button = 'Add photos') {
+/** Taps a button that opens the photo picker, and picks a photo or files with these contents. */
+export async function pickPhoto(page, button = 'Add photos', contents = [cameraPhoto()]) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, button)]);
-  await chooser.setFiles({
-    name: 'photo.jpg',
-    mimeType: 'image/jpeg',
-    buffer: await cameraPhoto(),
-  });
+  const buffers = await Promise.all(contents);
+  await chooser.setFiles(buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })));
 }
