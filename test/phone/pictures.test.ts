@@ -12,7 +12,12 @@ jest.mock('expo-image-manipulator', () => {
     release() {},
     async renderAsync() {
       if (uri === 'damaged') throw new Error('Could not load the image');
-      return { width: 800, height: 600, release() {}, saveAsync: async () => ({ uri: `${uri}.jpg` }) };
+      return {
+        width: 800,
+        height: 600,
+        release() {},
+        saveAsync: async () => ({ uri: `${uri}.jpg` }),
+      };
     },
   });
   return { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg' } };
@@ -43,5 +48,8 @@ test('the camera stays shut if refused, and gives nothing if cancelled', async (
 test('an unreadable picture costs only itself', async () => {
   const assets = ['first', 'damaged', 'third'].map((uri) => ({ uri, width: 0, height: 0 }));
   NativePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
-  expect(await pickPictures(6, 'library')).toEqual({ uris: ['first.jpg', 'third.jpg'], unreadableCount: 1 });
+  expect(await pickPictures(6, 'library')).toEqual({
+    uris: ['first.jpg', 'third.jpg'],
+    unreadableCount: 1,
+  });
 });

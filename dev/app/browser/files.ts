@@ -1,4 +1,4 @@
-import { createStore, delMany, entries, set } from 'idb-keyval';
+import { createStore, delMany, entries, promisifyRequest } from 'idb-keyval';
 
 import type { FileStore } from '@/lib/device/types';
 
@@ -15,7 +15,12 @@ export async function openFiles(): Promise<FileStore> {
 
   function write(path: string, content: string | Blob): Promise<void> {
     mirror.set(path, readable(content));
-    return set(path, content, disk);
+    return disk('readwrite', (store) => {
+      store.put(content, path);
+      // Left to commit by itself, a write is lost if the page is being closed or reloaded.
+      store.transaction.commit();
+      return promisifyRequest(store.transaction);
+    });
   }
 
   async function keepPicture(uri: string, path: string): Promise<void> {

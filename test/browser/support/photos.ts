@@ -14,5 +14,7 @@ export const cameraPhoto = () =>
 export async function pickPhoto(page, button = 'Add photos', contents = [cameraPhoto()]) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, button)]);
   const buffers = await Promise.all(contents);
-  await chooser.setFiles(buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })));
+  await chooser.setFiles(
+    buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
+  );
 }
