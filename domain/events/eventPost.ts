@@ -8,6 +8,8 @@ import type { Origin } from './origin';
 
 export interface EventPost extends BasePost<'event'> {
   event: EventDetails;
+  /** While it is hidden: the event as its attendees last knew it. */
+  eventWhenHidden?: EventDetails;
   series?: SeriesDetails;
   /** Only on a date that came from a calendar file. */
   origin?: Origin;

@@ -62,7 +62,11 @@ export function timesText(
   if (allDay && isOneDay) return dotted(day(startsAt), translator.t('events.allDay'));
   if (allDay) return `${day(startsAt)} – ${day(lastMomentOf(times))}`;
 
-  const start = `${day(startsAt)}, ${time(startsAt)}`;
-  if (endsAt === startsAt) return start;
-  return isOneDay ? `${start}–${time(endsAt)}` : `${start} – ${day(endsAt)}, ${time(endsAt)}`;
+  if (isOneDay) return `${day(startsAt)}, ${hoursText(translator, times)}`;
+  return `${day(startsAt)}, ${time(startsAt)} – ${day(endsAt)}, ${time(endsAt)}`;
+}
+
+/** "20:00–22:00", or "20:00" for what has no end. */
+export function hoursText(translator: Translator, { startsAt, endsAt }: Period): string {
+  return [...new Set([startsAt, endsAt])].map((at) => momentText(translator, at, 'time')).join('–');
 }

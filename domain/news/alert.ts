@@ -32,6 +32,11 @@ export function isInForce(alert: Alert, now: number): boolean {
   return !alert.allClear && now < alert.endsAt;
 }
 
+/** When its editors are reminded: with a quarter of its time left, and at most a day. */
+export function reminderTime({ endsAt }: Alert, now: number): number {
+  return endsAt - Math.min(DAY, Math.round((endsAt - now) / 4));
+}
+
 export function revisedAlert(input: AlertInput, before: Alert | undefined, now: number): Alert {
   const { endsAt, translation = null } = input;
   if (before?.allClear) return { ...before, translation };

@@ -1,11 +1,15 @@
 import type { Translator } from '../i18n/translator';
 import { NOTICE_KINDS } from './kinds';
 import type { NoticeKind } from './noticeKind';
-import type { Notice, Notification } from './notification';
+import type { Notice, NoticeContent, Notification } from './notification';
 
 /** A notification from a server that may be newer than this app. */
 export function decodeNotification(stored: Notification): Notification {
   return stored.kind in NOTICE_KINDS ? stored : { ...stored, kind: 'unknown' };
+}
+
+export function kindOf({ kind }: NoticeContent): NoticeKind<object> {
+  return NOTICE_KINDS[kind];
 }
 
 export function noticeText(
@@ -16,9 +20,9 @@ export function noticeText(
   if (notice.kind === 'unknown') {
     return { headline: translator.t('notifications.unknown'), body: notice.detail };
   }
-  const kind: NoticeKind<object> = NOTICE_KINDS[notice.kind];
+  const kind = kindOf(notice);
   return {
     headline: kind.headline(notice.params, translator),
-    body: kind.body?.(notice.params, translator, now) ?? notice.detail,
+    body: kind.body?.(notice.params, translator, now) || notice.detail,
   };
 }

@@ -37,13 +37,17 @@ export type NoticeContent = {
   };
 }[keyof Kinds];
 
+/** The document that a notice reports on. The notice is true while that exists and has this state. */
+export interface Subject {
+  path: string;
+  state: object;
+}
+
 /** What every notice has, so that an app can show one whose kind it does not know. */
 export interface BaseNotice {
   category: NotificationCategory;
   /** People's own words, such as the post's title. */
   detail: string;
-  /** Only on notices of events that 1.1.0 stored. */
-  when?: unknown;
   /** The route that a tap opens. */
   link: string;
   /**
@@ -57,9 +61,17 @@ export interface BaseNotice {
   threadId?: string;
   /** Of the notices that share this id, a person gets only the first. */
   onceAs?: string;
+  subject?: Subject;
 }
 
-export type Notice = BaseNotice & NoticeContent;
+interface PushOptions {
+  /** A failed push is tried again until then, and never later. Without it, for half an hour. */
+  pushUntil?: number;
+  /** The broadcast of an alert, in which it counts whom it has reached. */
+  broadcastId?: string;
+}
+
+export type Notice = BaseNotice & NoticeContent & PushOptions;
 
 /** What an app makes of a kind that is newer than itself. */
 interface UnknownContent {

@@ -118,8 +118,12 @@ describe('changes', () => {
     await edit({ startsAt: Date.UTC(2037, 4, 1, 17), endsAt: Date.UTC(2037, 4, 1, 19) });
     await server.runJobs();
     const bodyFor = ({ id }) => server.pushes.find(({ to }) => to === id).payload.body;
-    expect(bodyFor(anna)).toMatch(/^Card evening · Friday,? 1 May.+19:00.+21:00$/);
-    expect(bodyFor(beat)).toMatch(/^Card evening · vendredi 1er mai.+19:00.+21:00$/);
+    expect(bodyFor(anna)).toMatch(
+      /^Card evening · Friday,? 1 May 2037, 19:00–21:00 \(before: .+\) · Parish hall$/,
+    );
+    expect(bodyFor(beat)).toMatch(
+      /^Card evening · vendredi 1er mai 2037, 19:00–21:00 \(auparavant.+\) · Parish hall$/,
+    );
   });
 
   test('only the author cancels, and a cancelled event stays so and promotes nobody', async () => {

@@ -104,11 +104,18 @@ test.each([
 test.each([
   ['Your shift has a new time', () => edit({ shifts: [{ ...GRILL, hours: between(17, 19) }] })],
   ['This help is no longer needed', () => edit({ shifts: [CAKE] })],
-  ['An event has a new time', () => edit(evening(8))],
   ['An event was cancelled', () => host.call(deletePost, { postId: post.id })],
 ])('a helper hears "%s"', async (headline, change) => {
   await change();
   expect(await server.pushesTo(anna)).toEqual([headline]);
+});
+
+test('a helper hears of the event and of her shift when the two move together', async () => {
+  await edit(evening(8));
+  expect((await server.pushesTo(anna)).sort()).toEqual([
+    'An event has a new time',
+    'Your shift has a new time',
+  ]);
 });
 
 describe('under Help', () => {

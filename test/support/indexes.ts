@@ -6,6 +6,7 @@ import { readFileSync } from 'node:fs';
  * emulator reports them just like those that sort by their last field, so they are named here.
  */
 const ONLY_EQUALITY = [
+  'comments: authorUserId postId',
   'feedKeys: kind ownerId',
   'groups: municipalityId sortKey',
   'memberships: groupId role state',

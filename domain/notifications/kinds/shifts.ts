@@ -1,18 +1,40 @@
-import { dotted } from '../../dotted';
-import type { EventTimes } from '../../events/event';
-import { timesText } from '../../i18n/dates';
+import { timesOfShift } from '../../events/duties';
+import { isRescheduled } from '../../events/event';
+import { placesLeft, stateOf } from '../../participants';
+import type { Shift } from '../../shifts/shift';
+import { recheckDates, type Dates, type StillTrue } from '../dateNews';
+import { datesText } from '../datesText';
 import { noticeKind } from '../noticeKind';
 
-const shiftNotice = (text: 'promoted' | 'moved' | 'removed' | 'withdrawn') =>
-  noticeKind<{ title: string; times: EventTimes }>({
+const shiftNotice = (text: 'promoted' | 'moved' | 'removed' | 'withdrawn', stillTrue: StillTrue) =>
+  noticeKind<Dates>({
     headline: (_, { t }) => t(`notices.shifts.${text}`),
-    body: ({ title, times }, translator, now) =>
-      dotted(title, timesText(translator, times, now, 'longDay')),
+    body: datesText,
+    recheck: recheckDates(stillTrue),
   });
 
+/** The shift at its present times, if it takes place. A move that another has overtaken is dropped. */
+function whileShift(holds: (shift: Shift, readerId: string) => boolean): StillTrue {
+  return (date, post, readerId) => {
+    const shift = post?.event.shifts.find(({ id }) => id === date.shiftId);
+    if (!post || post.event.cancelled || !shift || !holds(shift, readerId)) return false;
+    const times = timesOfShift(post.event, shift);
+    return !(date.oldTimes && isRescheduled(date.times, times)) && { ...date, times };
+  };
+}
+
 export const shiftNotices = {
-  shiftPlaceFree: shiftNotice('promoted'),
-  shiftMoved: shiftNotice('moved'),
-  shiftRemoved: shiftNotice('removed'),
-  helperWithdrew: shiftNotice('withdrawn'),
+  shiftPlaceFree: shiftNotice(
+    'promoted',
+    whileShift((shift, readerId) => stateOf(shift, readerId) === 'accepted'),
+  ),
+  shiftMoved: shiftNotice(
+    'moved',
+    whileShift((shift, readerId) => stateOf(shift, readerId) !== 'declined'),
+  ),
+  shiftRemoved: shiftNotice('removed', (date) => date),
+  helperWithdrew: shiftNotice(
+    'withdrawn',
+    whileShift((shift) => placesLeft(shift) > 0),
+  ),
 };

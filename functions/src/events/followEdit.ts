@@ -5,6 +5,7 @@ import { enqueue } from '../core/jobs';
 import type { SaveContext } from '../postBase/postArea';
 import { attendanceRef } from './attendance';
 import { followEventChange } from './changeEvent';
+import { notifyOfAddedDates } from './notices';
 import { watchOpenShifts } from './openShifts';
 import { releasePlaces } from './releasePlaces';
 import { refreshSeriesCards } from './seriesCards';
@@ -13,9 +14,14 @@ export function followEventEdit(
   post: EventPost,
   { tx, before, user, now }: SaveContext<EventPost>,
 ): void {
-  if (!before) return watchOpenShifts(tx, undefined, post, now);
+  const context = { tx, actorId: user.id, now };
+  if (!before) {
+    // An event that is typed in is announced as a new post.
+    if (post.origin) notifyOfAddedDates([post], [], context);
+    return watchOpenShifts(tx, undefined, post, now);
+  }
 
-  followEventChange(before.event, post, { tx, actorId: user.id, now });
+  followEventChange(before.event, post, context);
   if (post.title !== before.title) refreshSeriesCards(tx, before);
   const dismissed = before.event.helperIds.filter((id) => !post.event.helperIds.includes(id));
   dismissed.forEach((id) => tx.update(attendanceRef(post.id, id), { helps: false }));

@@ -1,48 +1,61 @@
-import { isOver, isRescheduled, takesAnswers, type EventDetails } from '@/domain/events/event';
+import { everyoneConcerned, isOver, takesAnswers, type EventDetails } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
+import { isChange, timesOf, withOldValues, type DateNews } from '@/domain/notifications/dateNews';
 import { promotedBetween } from '@/domain/participants';
 import type { Transaction } from '../core/transaction';
-import { announce } from '../notifications/announce';
-import { aboutPost } from '../postBase/notices';
 import type { ChangeContext } from '../postBase/postArea';
-import { notifyOfChange, type News } from './notifyOnce';
+import { announceToAgendas, announceToPeople, type DateKind } from './announceDates';
 
+export function dateOf({ id, title }: EventPost, event: EventDetails): DateNews {
+  return { postId: id, title, times: timesOf(event), place: event.place };
+}
+
+/** Tells everyone in whose agenda the event stands what has changed, and who has got a place. */
 export function notifyAttendees(
   before: EventDetails,
   post: EventPost,
   context: ChangeContext,
+  { isRestored = false } = {},
 ): void {
-  const { tx, actorId, now } = context;
-  const userIds = promotedBetween(before, post.event);
-  // It has no actor: a person must hear of their place even if they have blocked who freed it.
-  announce(
-    tx,
-    { ...aboutPost(post), kind: 'eventPlaceFree', params: {}, category: 'events', actorId: null },
-    { userIds },
-  );
-  const news = newsOf(before, post.event, now);
-  if (news && post.status !== 'hidden') notifyOfChange(tx, post, news, actorId);
+  const { event } = post;
+  if (isOver(event, context.now) || post.status === 'hidden') return;
+  const notify = (kind: DateKind, date: DateNews): void =>
+    announceToAgendas(kind, { post, date, userIds: everyoneConcerned(event) }, context);
+  const [known, current] = [dateOf(post, before), dateOf(post, event)];
+  const changed = withOldValues(current, known);
+
+  if (event.cancelled) {
+    // Hiding withdrew what people had heard, so a restored event's cancellation is told again.
+    if (!before.cancelled || isRestored) notify('eventCancelled', known);
+  } else if (before.cancelled) notify('eventReinstated', changed);
+  else if (isRestored) notify('eventRestored', changed);
+  else if (isChange(changed)) notify('eventChanged', changed);
+
+  const userIds = promotedBetween(before, event);
+  announceToPeople('eventPlaceFree', { post, date: current, userIds }, context);
 }
 
-/** What those attending or waiting must hear of a change, if anything. */
-function newsOf(before: EventDetails, after: EventDetails, now: number): News | null {
-  if (isOver(after, now)) return null;
-  if (after.cancelled) return before.cancelled ? null : 'eventCancelled';
-  if (before.cancelled) return 'eventReinstated';
-  if (isRescheduled(before, after)) return 'eventRescheduled';
-  return before.place === after.place ? null : 'eventRelocated';
+/** Tells a group's members, and whoever comes to the `otherDates` of the same series. */
+export function notifyOfAddedDates(
+  added: EventPost[],
+  otherDates: EventPost[],
+  context: ChangeContext,
+): void {
+  const userIds = [...new Set(otherDates.flatMap(({ event }) => everyoneConcerned(event)))];
+  for (const post of added.filter(({ event }) => takesAnswers(event, context.now))) {
+    announceToAgendas('eventAdded', { post, date: dateOf(post, post.event), userIds }, context);
+  }
 }
 
-/** The post will be gone on delivery, so this notice stands without it. */
 export function notifyOfDeletedEvent(tx: Transaction, post: EventPost, now: number): void {
   if (post.status === 'hidden' || !takesAnswers(post.event, now)) return;
   // A group's event may be deleted by someone other than who wrote it.
   const actorId = post.authorGroupId ? null : post.authorUserId;
-  notifyOfChange(tx, post, 'eventDeleted', actorId);
+  const change = { post, date: dateOf(post, post.event), userIds: everyoneConcerned(post.event) };
+  announceToAgendas('eventCancelled', change, { tx, actorId, now });
 }
 
-/** Nobody hears of a hidden event, and hiding it withdrew what they had heard before. */
 export function notifyOfRestoredEvent(tx: Transaction, post: EventPost, now: number): void {
-  if (!post.event.cancelled || isOver(post.event, now)) return;
-  notifyOfChange(tx, post, 'eventCancelled', null);
+  if (post.event.cancelled)
+    notifyAttendees(post.event, post, { tx, actorId: null, now }, { isRestored: true });
 }

@@ -9,6 +9,7 @@ import type { StepContext } from '../core/jobs';
 import { pagedJob } from '../core/paging';
 import { attendance, attendanceRef } from './attendance';
 import { changeEvent } from './changeEvent';
+import { forgetInHiddenEvent } from './hiddenEvents';
 
 type Answers = Pick<Attendance, 'userId'> | Pick<Attendance, 'postId'>;
 
@@ -44,6 +45,7 @@ async function releaseIn(postId: string, userIds: string[], context: StepContext
   lostIds.forEach((id) => tx.delete(attendanceRef(postId, id)));
   if (isEvent(post) && lostIds.length > 0) {
     changeEvent(post, withoutPeople(post.event, lostIds, now), { tx, actorId: null, now });
+    forgetInHiddenEvent(tx, post, lostIds);
   }
 }
 

@@ -2,38 +2,33 @@ import { dotted } from '@/domain/dotted';
 import { timesOfShift } from '@/domain/events/duties';
 import type { EventDetails } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
-import type { shiftNotices } from '@/domain/notifications/kinds/shifts';
-import type { Notice } from '@/domain/notifications/notification';
+import { isChange, withOldValues, type DateNews } from '@/domain/notifications/dateNews';
 import { everyoneIn, promotedBetween } from '@/domain/participants';
 import { takesHelpers, type Shift } from '@/domain/shifts/shift';
-import { announce } from '../notifications/announce';
-import { aboutPost } from '../postBase/notices';
 import type { ChangeContext } from '../postBase/postArea';
 import { responsibleFor } from '../postBase/responsible';
-import { notifyOnce } from './notifyOnce';
+import { announceToPeople } from './announceDates';
 
 /** What concerns single shifts. Helpers hear of changes to the whole event with everyone else. */
-export function notifyHelpers(
-  before: EventDetails,
-  post: EventPost,
-  { tx, actorId, now }: ChangeContext,
-): void {
+export function notifyHelpers(before: EventDetails, post: EventPost, context: ChangeContext): void {
+  if (post.status === 'hidden') return;
   for (const earlier of before.shifts) {
     const shift = post.event.shifts.find(({ id }) => id === earlier.id);
-    if (!takesHelpers(post.event, shift ?? earlier, now)) continue;
+    if (!takesHelpers(post.event, shift ?? earlier, context.now)) continue;
 
-    const promotedIds = shift ? promotedBetween(earlier, shift) : [];
-    if (shift && promotedIds.length > 0) {
-      notifyOnce(tx, post, shiftNotice(post, shift, 'shiftPlaceFree'), promotedIds);
+    const known = dateOfShift(post, before, earlier);
+    const userIds = everyoneIn(earlier).filter((id) => id !== context.actorId);
+    if (!shift) {
+      announceToPeople('shiftRemoved', { post, date: known, userIds }, context);
+      continue;
     }
-    if (shift?.sequence !== earlier.sequence) {
-      const notice = shiftNotice(post, shift ?? earlier, shift ? 'shiftMoved' : 'shiftRemoved');
-      notifyOnce(
-        tx,
-        post,
-        notice,
-        everyoneIn(earlier).filter((id) => id !== actorId),
-      );
+    const date = dateOfShift(post, post.event, shift);
+    const promotedIds = promotedBetween(earlier, shift);
+    announceToPeople('shiftPlaceFree', { post, date, userIds: promotedIds }, context);
+    const moved = withOldValues(date, known);
+    // A thing to bring has no hours of its own, so the event's notice says it all.
+    if (isChange(moved) && (shift.hours || earlier.hours)) {
+      announceToPeople('shiftMoved', { post, date: moved, userIds }, context);
     }
   }
 }
@@ -41,21 +36,20 @@ export function notifyHelpers(
 export async function notifyOrganiserOfGap(
   post: EventPost,
   shift: Shift,
-  { tx, actorId }: ChangeContext,
+  context: ChangeContext,
 ): Promise<void> {
-  const organiserId = await responsibleFor(tx, post);
-  if (!organiserId || organiserId === actorId) return;
-  announce(tx, shiftNotice(post, shift, 'helperWithdrew'), { userIds: [organiserId] });
+  const organiserId = await responsibleFor(context.tx, post);
+  if (!organiserId || organiserId === context.actorId) return;
+  const date = dateOfShift(post, post.event, shift);
+  announceToPeople('helperWithdrew', { post, date, userIds: [organiserId] }, context);
 }
 
-function shiftNotice(post: EventPost, shift: Shift, kind: keyof typeof shiftNotices): Notice {
-  const title = dotted(shift.label, post.title);
+function dateOfShift(post: EventPost, event: EventDetails, shift: Shift): DateNews {
   return {
-    ...aboutPost(post),
-    category: 'events',
-    kind,
-    params: { title, times: timesOfShift(post.event, shift) },
-    detail: title,
-    actorId: null,
+    postId: post.id,
+    shiftId: shift.id,
+    title: dotted(shift.label, post.title),
+    times: timesOfShift(event, shift),
+    place: '',
   };
 }

@@ -9,6 +9,7 @@ import { enqueue, type JobKind, type StepContext } from '../core/jobs';
 import { membershipsOf, membersInRoles, teamsOf } from '../core/memberships';
 import { deleteForGood } from '../core/sends';
 import { transact } from '../core/transaction';
+import { withdrawOutdated } from '../notifications/subjects';
 import { discardPictures } from '../pictures/pictures';
 import { removePost } from '../posts/deletePost';
 import { readGroupFor } from './access';
@@ -28,6 +29,7 @@ export const closeGroup = residentCall(closeGroupCall, ({ groupId }, { user, now
     notifyOfGroup(tx, group, 'closed', otherIds);
 
     deleteForGood(tx, groups().doc(groupId), now);
+    withdrawOutdated(tx, groups().doc(groupId));
     removeThread(tx, threadIdOf.group(groupId));
     tx.delete(feedKeyRef({ kind: 'group', ownerId: groupId }));
     if (group.portraitImageUrl) discardPictures(tx, [group.portraitImageUrl]);
@@ -49,7 +51,10 @@ export const clearUpAfterGroup: JobKind<{ groupId: string }> = {
 async function endMemberships(groupId: string, { tx }: StepContext): Promise<number> {
   const found = await tx.query(membershipsOf(groupId).limit(AT_A_TIME));
   await Promise.all(found.map((one) => shutOut(tx, groupId, one.data().userId)));
-  found.forEach(({ ref }) => tx.delete(ref));
+  for (const { ref } of found) {
+    tx.delete(ref);
+    withdrawOutdated(tx, ref);
+  }
   return found.length;
 }
 

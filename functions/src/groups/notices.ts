@@ -2,10 +2,12 @@ import { fullName, type User } from '@/domain/accounts/user';
 import type { MembershipChange } from '@/domain/groups/calls';
 import { groupLink, requestsLink, type Group } from '@/domain/groups/group';
 import { rolesThatMay } from '@/domain/groups/roles';
-import type { Notice } from '@/domain/notifications/notification';
-import { membersInRoles } from '../core/memberships';
+import type { Notice, Subject } from '@/domain/notifications/notification';
+import { groups } from '../core/collections';
+import { membershipRef, membersInRoles } from '../core/memberships';
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
+import { subjectOf } from '../notifications/subjects';
 
 const KINDS = {
   closed: 'groupClosed',
@@ -42,9 +44,37 @@ export function notifyOfGroup(
   news: keyof typeof KINDS,
   userIds: string[],
 ): void {
-  const link = news === 'closed' ? '/groups' : groupLink(id);
-  const notice = { kind: KINDS[news], params: {}, detail: name, link, actorId: null, postId: null };
-  announce(tx, { ...notice, category: 'groups' }, { userIds });
+  const notice: Notice = {
+    kind: KINDS[news],
+    params: {},
+    category: 'groups',
+    detail: name,
+    link: groupLink(id),
+    actorId: null,
+    postId: null,
+  };
+  if (news === 'closed') return announce(tx, { ...notice, link: '/groups' }, { userIds });
+  for (const userId of userIds) {
+    announce(tx, { ...notice, subject: subjectOfNews(news, id, userId) }, { userIds: [userId] });
+  }
+}
+
+function subjectOfNews(news: keyof typeof KINDS, groupId: string, userId: string): Subject {
+  const membership = membershipRef(groupId, userId);
+  switch (news) {
+    case 'approve':
+      return subjectOf(membership, { state: 'active' });
+    case 'editor':
+    case 'admin':
+    case 'owner':
+      return subjectOf(membership, { role: news });
+    case 'madeOwner':
+      return subjectOf(membership, { role: 'owner' });
+    case 'madeContact':
+      return subjectOf(groups().doc(groupId), { contactUserId: userId });
+    default:
+      return subjectOf(groups().doc(groupId));
+  }
 }
 
 async function notifyOfRequest(tx: Transaction, group: Group, applicant: User): Promise<void> {
@@ -56,6 +86,7 @@ async function notifyOfRequest(tx: Transaction, group: Group, applicant: User): 
     link: requestsLink(group.id),
     actorId: applicant.id,
     postId: null,
+    subject: subjectOf(membershipRef(group.id, applicant.id), { state: 'requested' }),
   };
   const admins = await tx.query(membersInRoles(group.id, rolesThatMay('administer')));
   announce(tx, notice, { userIds: admins.map((admin) => admin.data().userId) });

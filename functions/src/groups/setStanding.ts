@@ -13,6 +13,7 @@ import { membershipRef } from '../core/memberships';
 import type { ServerServices } from '../core/services';
 import type { Transaction } from '../core/transaction';
 import { releasePlaces } from '../events/releasePlaces';
+import { withdrawOutdated } from '../notifications/subjects';
 import { forgetForum } from './forgetForum';
 import { setOwnGroup } from './ownGroups';
 import { leaveTeams } from './teams';
@@ -70,6 +71,7 @@ async function writeMembership(
   { services, now }: MoveContext,
 ): Promise<void> {
   const ref = membershipRef(group.id, userId);
+  if (before) withdrawOutdated(tx, ref);
   if (!after) return tx.delete(ref);
   const lasting = before?.state === after.state ? before : { since: now, teamIds: [] };
   tx.set(ref, {

@@ -1,38 +1,82 @@
 import { audience } from '@/domain/accounts/audiences';
-import { inEveryLanguage } from '@/domain/language';
-import { isAlert, isInForce, saysTheSame, type NewsPost } from '@/domain/news/alert';
+import { DAY } from '@/domain/durations';
+import { rolesThatMay } from '@/domain/groups/roles';
+import { inEveryLanguage, type Translated } from '@/domain/language';
+import {
+  isAlert,
+  isInForce,
+  reminderTime,
+  saysTheSame,
+  type AlertPost,
+  type NewsPost,
+} from '@/domain/news/alert';
 import { giveAllClearCall } from '@/domain/news/calls';
+import type { Broadcast } from '@/domain/news/reach';
 import { wordingIn } from '@/domain/posts/definitions';
 import { refuseUnless } from '@/domain/refusal';
 import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';
+import { scheduleOnce, type JobKind } from '../core/jobs';
+import { membersInRoles } from '../core/memberships';
 import { transact, type Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
+import { alertReach } from '../notifications/reach';
+import { subjectOf, withdrawOutdated } from '../notifications/subjects';
 import { readManagedPost } from '../postBase/access';
 import { aboutPost } from '../postBase/notices';
 import type { SaveContext } from '../postBase/postArea';
 
-/** No preference and no block keeps it from anyone who lives there. */
-function notifyResidents(
+const ALL_CLEAR_PUSHED_FOR = DAY;
+
+const titleOf = (post: NewsPost): Translated =>
+  inEveryLanguage((language) => wordingIn(language, post).title);
+
+/** No preference and no block keeps it from anyone who lives there. It replaces the one before it. */
+async function broadcast(
   tx: Transaction,
-  post: NewsPost,
-  kind: 'alertRaised' | 'alertUpdated' | 'allClear',
-): void {
-  const category = post.alert?.allClear ? 'allClear' : 'alert';
-  const title = inEveryLanguage((language) => wordingIn(language, post).title);
-  const detail = post.authorGroup?.name ?? post.municipalityName;
+  post: AlertPost,
+  kind: Broadcast['kind'],
+  now: number,
+): Promise<void> {
+  const ref = alertReach().doc(post.id);
+  const currentId = alertReach().doc().id;
+  const counts = { kind, sentAt: now, residents: 0, phones: 0 };
+  if (await hasReach(post)) tx.update(ref, { currentId });
+  else tx.set(ref, { postId: post.id, currentId, broadcasts: {} });
+  tx.update(ref, { [`broadcasts.${currentId}`]: counts });
   announce(
     tx,
-    { ...aboutPost(post), kind, params: { title }, category, detail, actorId: null },
+    {
+      ...aboutPost(post),
+      kind,
+      params: { title: titleOf(post) },
+      category: kind === 'allClear' ? 'allClear' : 'alert',
+      detail: post.authorGroup?.name ?? post.municipalityName,
+      actorId: null,
+      subject: subjectOf(ref, { currentId }),
+      pushUntil: kind === 'allClear' ? now + ALL_CLEAR_PUSHED_FOR : post.alert.endsAt,
+      broadcastId: currentId,
+    },
     { audiences: [audience.home(post.municipalityId)] },
   );
 }
 
+/** Read outside the transaction, so that the counting of one broadcast never holds up the next. */
+async function hasReach(post: NewsPost): Promise<boolean> {
+  return (await alertReach().doc(post.id).get()).exists;
+}
+
 /** Announces a new alert, and each change to what it says for as long as it is in force. */
-export function raiseAlert(post: NewsPost, { tx, before, now }: SaveContext<NewsPost>): void {
-  if (!post.alert || !isInForce(post.alert, now)) return;
-  if (!before?.alert) notifyResidents(tx, post, 'alertRaised');
-  else if (!saysTheSame(before, post)) notifyResidents(tx, post, 'alertUpdated');
+export async function raiseAlert(
+  post: NewsPost,
+  { tx, before, now }: SaveContext<NewsPost>,
+): Promise<void> {
+  if (before?.alert) withdrawOutdated(tx, posts().doc(post.id));
+  if (!isAlert(post) || !isInForce(post.alert, now)) return;
+
+  if (!before?.alert) await broadcast(tx, post, 'alertRaised', now);
+  else if (!saysTheSame(before, post)) await broadcast(tx, post, 'alertUpdated', now);
+  if (post.alert.endsAt !== before?.alert?.endsAt) scheduleExpiryReminder(tx, post, now);
 }
 
 export const giveAllClear = residentCall(giveAllClearCall, ({ postId }, { user, now }) =>
@@ -42,6 +86,52 @@ export const giveAllClear = residentCall(giveAllClearCall, ({ postId }, { user, 
     if (post.alert.allClear) return;
     const alert = { ...post.alert, allClear: true, endsAt: now };
     tx.update(posts().doc(postId), { alert });
-    notifyResidents(tx, { ...post, alert }, 'allClear');
+    withdrawOutdated(tx, posts().doc(postId));
+    await broadcast(tx, { ...post, alert }, 'allClear', now);
   }),
 );
+
+/** Unpins the alerts of a group that no longer speaks for their municipality. It is no all-clear. */
+export async function endAlertsOf(tx: Transaction, groupId: string, now: number): Promise<void> {
+  for (const found of await tx.query(posts().where('alert.endsAt', '>', now))) {
+    const post = found.data();
+    if (!isAlert(post) || post.authorGroupId !== groupId) continue;
+    tx.update(found.ref, { alert: { ...post.alert, endsAt: now } });
+    withdrawOutdated(tx, found.ref);
+    if (await hasReach(post)) tx.update(alertReach().doc(post.id), { currentId: null });
+  }
+}
+
+export function scheduleExpiryReminder(
+  tx: Transaction,
+  { id, alert }: AlertPost,
+  now: number,
+): void {
+  scheduleOnce(tx, remindOfExpiry, { postId: id, endsAt: alert.endsAt }, reminderTime(alert, now));
+}
+
+/** Asks the group's editors to extend the alert or give the all-clear, before it runs out unseen. */
+export const remindOfExpiry: JobKind<{ postId: string; endsAt: number }> = {
+  name: 'remindOfAlertExpiry',
+  async step({ postId, endsAt }, { tx, now }) {
+    const post = await tx.get(posts().doc(postId));
+    if (!isAlert(post) || !post.authorGroupId) return null;
+    if (post.alert.endsAt !== endsAt || !isInForce(post.alert, now)) return null;
+    const editors = await tx.query(membersInRoles(post.authorGroupId, rolesThatMay('postAsGroup')));
+    announce(
+      tx,
+      {
+        ...aboutPost(post),
+        kind: 'alertExpiring',
+        params: { title: titleOf(post), endsAt },
+        category: 'essential',
+        actorId: null,
+        subject: subjectOf(posts().doc(postId), { alert: post.alert }),
+        pushUntil: endsAt,
+        onceAs: `expiry-${postId}-${endsAt}`,
+      },
+      { userIds: editors.map((editor) => editor.data().userId) },
+    );
+    return null;
+  },
+};

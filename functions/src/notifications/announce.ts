@@ -1,4 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
+import { sharesAudience } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
 import { DAY } from '@/domain/durations';
 import type { Notice, Notification } from '@/domain/notifications/notification';
@@ -6,8 +7,10 @@ import { notifications, users } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';
 import { pageAfter, STEP_SIZE } from '../core/paging';
 import type { Transaction } from '../core/transaction';
+import { countReach } from './reach';
 import { readPeople, recipientOf } from './recipients';
 import { sendPushes } from './sendPushes';
+import { recheck, stillHolds } from './subjects';
 import { whoShouldHear } from './whoShouldHear';
 
 const KEPT_FOR = 90 * DAY;
@@ -22,8 +25,14 @@ interface Holders {
   afterId?: string;
 }
 
+interface Named {
+  userIds: string[];
+  /** Holders of these are told in another way. */
+  exceptAudiences?: string[];
+}
+
 /** Named people, or everyone who holds one of some audiences. */
-export type Recipients = { userIds: string[] } | Holders;
+export type Recipients = Named | Holders;
 
 /** The one way to tell people something. It commits with its cause, and can never fail it. */
 export function announce(tx: Transaction, notice: Notice, to: Recipients): void {
@@ -33,23 +42,32 @@ export function announce(tx: Transaction, notice: Notice, to: Recipients): void 
 
 export const fanOut: JobKind<{ notice: Notice; to: Recipients }> = {
   name: 'fanOut',
-  async step({ notice, to }, { tx, jobId, now, services }) {
-    const { people, rest } = await nextPeople(tx, to);
-    const told = await whoShouldHear(tx, people, notice);
+  async step({ notice, to }, context) {
+    const { tx, jobId, now, services } = context;
+    const [holds, { people, rest }] = await Promise.all([
+      stillHolds(notice.subject),
+      nextPeople(tx, to),
+    ]);
+    if (!holds) return null;
+    const told = await recheck(notice, await whoShouldHear(tx, people, notice), context);
     if (!notice.threadId) {
-      const entry = listEntryOf(notice, notice.onceAs ?? jobId, now);
-      told.forEach(({ id }) => tx.set(notifications.of(id).doc(entry.id), entry));
+      const id = notice.onceAs ?? jobId;
+      told.forEach((one) =>
+        tx.set(notifications.of(one.to.id).doc(id), listEntryOf(one.notice, id, now)),
+      );
     }
     if (services.push && told.length > 0) {
-      enqueue(tx, sendPushes, { notice, recipients: told.map(recipientOf), failures: 0 });
+      const recipients = told.map((one) => recipientOf(one.to));
+      enqueue(tx, sendPushes, { noticeId: jobId, notice, recipients, failures: 0 });
     }
+    countReach(tx, notice, 'residents', told.length);
     return rest && { notice, to: rest };
   },
 };
 
 /** Firestore's expiry removes it. */
 function listEntryOf(
-  notice: Notice,
+  { pushUntil, broadcastId, ...notice }: Notice,
   id: string,
   now: number,
 ): Notification & { expiresAt: Timestamp } {
@@ -64,7 +82,12 @@ async function nextPeople(
   if ('userIds' in to) {
     const userIds = [...new Set(to.userIds)];
     const people = await readPeople(tx, userIds.splice(0, STEP_SIZE));
-    return { people, rest: userIds.length > 0 ? { userIds } : null };
+    return {
+      people: people.filter(
+        ({ audiences }) => !sharesAudience(audiences, to.exceptAudiences ?? []),
+      ),
+      rest: userIds.length > 0 ? { ...to, userIds } : null,
+    };
   }
   const holders = users().where('audiences', 'array-contains-any', to.audiences);
   const willing = to.who ? holders.where(to.who, '==', true) : holders;

@@ -6,7 +6,7 @@ import type { Transaction } from '../core/transaction';
 /** All that a job keeps of a person. */
 export type Recipient = Pick<User, 'id' | 'language'>;
 
-export function recipientOf({ id, language }: User): Recipient {
+export function recipientOf({ id, language }: Recipient): Recipient {
   return { id, language };
 }
 

@@ -1,84 +1,126 @@
 import { warn } from 'firebase-functions/logger';
 import { chunksOf } from '@/domain/chunks';
-import { backOff, HOUR, MINUTE, SECOND, withDeadline } from '@/domain/durations';
+import { backOff, HOUR, MINUTE, withDeadline } from '@/domain/durations';
+import { kindOf, noticeText } from '@/domain/notifications/noticeText';
 import type { Notice } from '@/domain/notifications/notification';
-import { noticeText } from '@/domain/notifications/noticeText';
+import { SERVICE_DEADLINES, type PushPayload } from '@/domain/services';
+import { shortened } from '@/domain/text';
 import { enqueue, type JobKind, type StepContext } from '../core/jobs';
 import { translatorFor } from '../core/translator';
 import { pushTokenRef, pushTokens, type PushToken } from './pushTokens';
+import { countReach } from './reach';
 import { readPeople, recipientOf, type Recipient } from './recipients';
+import { recheck, stillHolds } from './subjects';
 import { whoShouldHear } from './whoShouldHear';
 
-const PUSH_DEADLINE = 15 * SECOND;
+/** For a notice without `pushUntil`. */
 const MAX_RETRIES = 5;
+const LONGEST_WAIT = { urgent: 5 * MINUTE, other: HOUR };
 const PEOPLE_A_QUERY = 30;
+/** Apple and Google refuse a push of more than 4 kB. */
+const MAX_BODY_LENGTH = 800;
 
 interface Delivery {
+  /** The same on every try. */
+  noticeId: string;
   notice: Notice;
   recipients: Recipient[];
   failures: number;
+}
+
+interface Push {
+  to: Recipient;
+  notice: Notice;
 }
 
 /** Pushes to each recipient, and tries again later for those it could not reach. */
 export const sendPushes: JobKind<Delivery> = {
   name: 'sendPushes',
   async step(delivery, context) {
-    const { notice, failures } = delivery;
-    const recipients =
-      failures === 0 ? delivery.recipients : await stillToBeTold(delivery, context);
-    const tokens = await readTokens(recipients);
+    const pushes = await stillToPush(delivery, context);
+    const tokens = await readTokens(pushes.map(({ to }) => to.id));
     const results = await Promise.allSettled(
-      recipients.map((to) => push(notice, to, tokens, context)),
+      pushes.map(async (push) =>
+        send(push.to.id, payloadOf(push, delivery.noticeId, context.now), tokens, context),
+      ),
     );
-    const missed = recipients.filter((_, index) => results[index]?.status === 'rejected');
-    if (missed.length === 0) return null;
-
-    warn(`The push service failed for ${missed.length} people`, { failures });
-    if (failures < MAX_RETRIES) {
-      const retry = { notice, recipients: missed, failures: failures + 1 };
-      enqueue(context.tx, sendPushes, retry, context.now + backOff(failures, MINUTE, HOUR));
+    const phones = results.reduce(
+      (sum, one) => sum + (one.status === 'fulfilled' ? one.value : 0),
+      0,
+    );
+    countReach(context.tx, delivery.notice, 'phones', phones);
+    const missed = pushes.filter((_, index) => results[index]?.status === 'rejected');
+    if (missed.length > 0) {
+      retryLater({ ...delivery, recipients: missed.map(({ to }) => recipientOf(to)) }, context);
     }
     return null;
   },
 };
 
-/** By the time of a retry, the post may be hidden or the person out of its group. */
-async function stillToBeTold(
-  { notice, recipients }: Delivery,
-  { tx }: StepContext,
-): Promise<Recipient[]> {
-  const userIds = recipients.map(({ id }) => id);
-  const people = await readPeople(tx, userIds);
+function retryLater(delivery: Delivery, { tx, now }: StepContext): void {
+  const { notice, recipients, failures } = delivery;
+  warn(`The push service failed for ${recipients.length} people`, { failures });
+  const dueAt =
+    now + backOff(failures, MINUTE, LONGEST_WAIT[isUrgent(notice) ? 'urgent' : 'other']);
+  if (notice.pushUntil ? dueAt < notice.pushUntil : failures < MAX_RETRIES) {
+    enqueue(tx, sendPushes, { ...delivery, failures: failures + 1 }, dueAt);
+  }
+}
+
+/** Time has passed: the notice may be outdated, its post hidden, or a person out of its group. */
+async function stillToPush(
+  { notice, recipients, failures }: Delivery,
+  context: StepContext,
+): Promise<Push[]> {
+  const isExpired = context.now >= (notice.pushUntil ?? Infinity);
+  if (isExpired || !(await stillHolds(notice.subject))) return [];
+  // The first try follows the fan-out at once, which has just read these people.
+  if (failures === 0 && !kindOf(notice).recheck) return recipients.map((to) => ({ to, notice }));
+
+  const people = await readPeople(
+    context.tx,
+    recipients.map(({ id }) => id),
+  );
   // Their lists hold this very notice by now, which makes it no repeat.
-  const told = await whoShouldHear(tx, people, { ...notice, onceAs: undefined });
-  return told.map(recipientOf);
+  const told = await whoShouldHear(context.tx, people, { ...notice, onceAs: undefined });
+  return recheck(notice, told, context);
 }
 
 /** Outside the transaction: a conflict would repeat the step, and with it every push. */
-async function readTokens(recipients: Recipient[]): Promise<PushToken[]> {
-  const chunks = chunksOf(
-    recipients.map(({ id }) => id),
-    PEOPLE_A_QUERY,
-  );
+async function readTokens(userIds: string[]): Promise<PushToken[]> {
   const answers = await Promise.all(
-    chunks.map((ids) => pushTokens().where('userId', 'in', ids).get()),
+    chunksOf(userIds, PEOPLE_A_QUERY).map((ids) => pushTokens().where('userId', 'in', ids).get()),
   );
   return answers.flatMap(({ docs }) => docs.map((doc) => doc.data()));
 }
 
-async function push(
-  notice: Notice,
-  to: Recipient,
-  tokens: PushToken[],
-  { tx, now, services }: StepContext,
-): Promise<void> {
-  if (!services.push) return;
-  const devices = tokens
-    .filter(({ userId }) => userId === to.id)
-    .map(({ token, platform }) => ({ token, platform }));
+const isUrgent = ({ category }: Notice): boolean => category === 'alert';
+
+function payloadOf({ to, notice }: Push, noticeId: string, now: number): PushPayload {
   const { headline, body } = noticeText(notice, translatorFor(to.language), now);
-  const payload = { title: headline, body, link: notice.link };
-  const sent = services.push.send(to.id, payload, devices);
-  const { deadTokens } = await withDeadline(sent, PUSH_DEADLINE);
+  return {
+    id: `${noticeId}-${to.id}`,
+    title: headline,
+    body: shortened(body, MAX_BODY_LENGTH),
+    link: notice.link,
+    ...(isUrgent(notice) && { urgent: true }),
+    ...(notice.pushUntil && { expiresAt: notice.pushUntil }),
+  };
+}
+
+/** Returns for how many of the person's phones the service took the push. */
+async function send(
+  userId: string,
+  payload: PushPayload,
+  tokens: PushToken[],
+  { tx, services }: StepContext,
+): Promise<number> {
+  if (!services.push) return 0;
+  const devices = tokens
+    .filter((token) => token.userId === userId)
+    .map(({ token, platform }) => ({ token, platform }));
+  const sent = services.push.send(userId, payload, devices);
+  const { deadTokens } = await withDeadline(sent, SERVICE_DEADLINES.push);
   deadTokens.forEach((token) => tx.delete(pushTokenRef(token)));
+  return devices.filter(({ token }) => !deadTokens.includes(token)).length;
 }

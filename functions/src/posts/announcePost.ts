@@ -5,40 +5,25 @@ import { announce } from '../notifications/announce';
 import { aboutPost } from '../postBase/notices';
 import type { SaveContext } from '../postBase/postArea';
 
-export function announcePost(post: Post, context: SaveContext): void {
-  notifyMembers(post, context);
-  if (post.inFeed && !isForGroups(post.visibility)) notifyMunicipality(post, context);
-}
+/** Tells the members of its groups, and the residents who have asked for it, each once. */
+export function announcePost(post: Post, { tx, user }: SaveContext): void {
+  // A block silences a person, and not the group for which they write.
+  const actorId = post.authorGroupId ? null : user.id;
+  const about = { ...aboutPost(post), actorId, onceAs: `new-${post.id}` };
+  const exceptIds = [user.id];
 
-function notifyMembers(post: Post, { tx, user }: SaveContext): void {
   const author = post.authorGroup?.name ?? fullName(user);
   announce(
     tx,
-    {
-      ...aboutPost(post),
-      kind: 'groupPost',
-      params: { author },
-      category: 'groups',
-      actorId: user.id,
-      onceAs: onceAs(post),
-    },
-    { audiences: post.audiences.filter(isGroupAudience) },
+    { ...about, kind: 'groupPost', params: { author }, category: 'groups' },
+    { audiences: post.audiences.filter(isGroupAudience), exceptIds },
   );
-}
 
-function notifyMunicipality(post: Post, { tx, user }: SaveContext): void {
+  if (!post.inFeed || isForGroups(post.visibility)) return;
+  const municipality = post.municipalityName;
   announce(
     tx,
-    {
-      ...aboutPost(post),
-      kind: 'localPost',
-      params: { municipality: post.municipalityName },
-      category: 'localPosts',
-      actorId: user.id,
-      onceAs: onceAs(post),
-    },
-    { audiences: [audience.home(post.municipalityId)], who: 'wantsLocalPosts' },
+    { ...about, kind: 'localPost', params: { municipality }, category: 'localPosts' },
+    { audiences: [audience.home(post.municipalityId)], who: 'wantsLocalPosts', exceptIds },
   );
 }
-
-const onceAs = (post: Post): string => `new-${post.id}`;

@@ -31,17 +31,8 @@ const deleteOwnDocuments: Stage = ({ userId }, { tx }) =>
     blocks.all().where('id', '==', userId),
   ]);
 
-/** Dated news of an event names nobody, and people still need to know that it has moved or is off. */
-const withdrawNotices: Stage = async ({ userId }, { tx }) => {
-  const caused = await tx.query(
-    notifications.all().where('actorId', '==', userId).limit(STEP_SIZE),
-  );
-  for (const notice of caused) {
-    if (notice.data().when) tx.update(notice.ref, { actorId: null });
-    else tx.delete(notice.ref);
-  }
-  return caused.length === STEP_SIZE;
-};
+const withdrawNotices: Stage = ({ userId }, { tx }) =>
+  deleteSome(tx, [notifications.all().where('actorId', '==', userId)]);
 
 const withdrawThanksAndReports: Stage = async ({ userId }, { tx }) => {
   const [thanked, made] = await Promise.all([

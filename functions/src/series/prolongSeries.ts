@@ -9,6 +9,7 @@ import { shiftInputOf } from '@/domain/shifts/revise';
 import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';
 import { transact } from '../core/transaction';
+import { notifyOfAddedDates } from '../events/notices';
 import { readDates } from '../events/readDates';
 import { refreshSeriesCards } from '../events/seriesCards';
 import { readManagedPost } from '../postBase/access';
@@ -28,9 +29,9 @@ export const prolongSeries = residentCall(
       ]);
 
       const slots = furtherSlots(dates, until, context.now);
-      for (const slot of slots) {
+      const added = slots.map((slot) => {
         const input = copyOf(model, slot);
-        tx.set(posts().doc(input.id), {
+        return {
           ...buildPost<EventPost>({ ...context, ...authorship, tx, input, before: undefined }),
           ...listing(false),
           inHelp: false,
@@ -38,8 +39,10 @@ export const prolongSeries = residentCall(
           // As old as the other dates, so that the card keeps its place in the feed.
           createdAt: model.createdAt,
           updatedAt: model.updatedAt,
-        });
-      }
+        };
+      });
+      added.forEach((date) => tx.set(posts().doc(date.id), date));
+      notifyOfAddedDates(added, dates, { tx, actorId: context.user.id, now: context.now });
       // Two calls at once take turns, whichever dates they name.
       tx.touch(posts().doc((dates[0] ?? model).id));
       refreshSeriesCards(tx, model);

@@ -76,6 +76,8 @@ function noticeOf(day: number, detail: string): Notice {
     link: WASTE_LINK,
     actorId: null,
     postId: null,
+    // From then on, "tomorrow" would be wrong.
+    pushUntil: day,
     onceAs: `waste_${day}`,
   };
 }

@@ -1,0 +1,63 @@
+/** A notice is told only while it is true, and goes when its subject does. */
+import { dequal } from 'dequal';
+import { getFirestore, type DocumentReference } from 'firebase-admin/firestore';
+import type { User } from '@/domain/accounts/user';
+import { chunksOf } from '@/domain/chunks';
+import { groupBy } from '@/domain/groupBy';
+import { kindOf } from '@/domain/notifications/noticeText';
+import type { Notice, Subject } from '@/domain/notifications/notification';
+import { notifications, posts } from '../core/collections';
+import { enqueue, type JobKind, type StepContext } from '../core/jobs';
+import type { Transaction } from '../core/transaction';
+
+const PATHS_A_QUERY = 30;
+
+/** For a notice that is true while the document exists and has these values. */
+export function subjectOf<Data>(
+  { path }: DocumentReference<Data>,
+  state: NoInfer<Partial<Data>> = {},
+): Subject {
+  return { path, state };
+}
+
+export async function stillHolds(subject: Subject | undefined): Promise<boolean> {
+  if (!subject) return true;
+  const stored = (await getFirestore().doc(subject.path).get()).data();
+  return stored !== undefined && dequal({ ...stored, ...subject.state }, stored);
+}
+
+/** Call it on deleting or changing a subject. It takes what is no longer true off people's lists. */
+export function withdrawOutdated(tx: Transaction, subject: { path: string }): void {
+  tx.gather('withdrawOutdated', subject.path, (all) =>
+    chunksOf(all, PATHS_A_QUERY).forEach((paths) => enqueue(tx, deleteOutdated, { paths })),
+  );
+}
+
+export const deleteOutdated: JobKind<{ paths: string[] }> = {
+  name: 'deleteOutdatedNotifications',
+  async step({ paths }, { tx }) {
+    const entries = await tx.query(notifications.all().where('subject.path', 'in', paths));
+    for (const alike of groupBy(entries, (entry) => entry.data().subject)) {
+      if (!(await stillHolds(alike[0]?.data().subject))) alike.forEach(({ ref }) => tx.delete(ref));
+    }
+    return null;
+  },
+};
+
+/** What is left of the notice for each of these people. Those with nothing left are left out. */
+export async function recheck(
+  notice: Notice,
+  people: User[],
+  { tx, now }: StepContext,
+): Promise<{ to: User; notice: Notice }[]> {
+  const check = kindOf(notice).recheck;
+  const postIds = [...new Set(check?.postIds(notice.params))];
+  if (people.length === 0) return [];
+  if (!check || postIds.length === 0) return people.map((to) => ({ to, notice }));
+  const stored = await tx.getAll(postIds.map((id) => posts().doc(id)));
+  const byId = new Map(stored.flatMap((post) => (post ? [[post.id, post]] : [])));
+  return people.flatMap((to) => {
+    const remainder = check.remainder(notice.params, { reader: to, posts: byId, now });
+    return remainder ? [{ to, notice: { ...notice, ...remainder } as Notice }] : [];
+  });
+}
