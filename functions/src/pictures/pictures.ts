@@ -1,5 +1,6 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { SECOND, withDeadline } from '@/domain/durations';
+import { withDeadline } from '@/domain/durations';
+import { SERVICE_DEADLINES } from '@/domain/services';
 import { refuseUnless } from '@/domain/refusal';
 import type { ResidentContext } from '../core/callable';
 import { collection } from '../core/collections';
@@ -7,8 +8,6 @@ import { enqueue, type JobKind } from '../core/jobs';
 import { digest } from '../core/secrets';
 import type { Transaction } from '../core/transaction';
 import { isInUse } from './usages';
-
-const REMOVAL_DEADLINE = 20 * SECOND;
 
 interface Picture {
   url: string;
@@ -56,7 +55,7 @@ export const removePicture: JobKind<{ url: string }> = {
   name: 'removePicture',
   async step({ url }, { tx, services: { media } }) {
     if (await isInUse(url)) return null;
-    if (media) await withDeadline(media.remove(url), REMOVAL_DEADLINE);
+    if (media) await withDeadline(media.remove(url), SERVICE_DEADLINES.media);
     tx.delete(pictureRef(url));
     return null;
   },
