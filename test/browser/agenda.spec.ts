@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
+import { between } from '@/dev/demo/weekdays';
 import { dayOf, monthOf } from '@/domain/time/days';
 import { periodOn } from '@/domain/time/wallClock';
 import { posts, users } from '@/functions/src/core/collections';
 import { attendanceRef } from '@/functions/src/events/attendance';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
-import { between } from '../domain/calendarReader/fixtures';
 import { answer, entriesIn, publishEvent } from '../support/events';
 import { admit, foundGroup } from '../support/groups';
 import { take } from '../support/shifts';
