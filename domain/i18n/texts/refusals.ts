@@ -201,10 +201,10 @@ export const refusals = {
     it: 'Scelga un gruppo.',
   },
   audienceLocked: {
-    en: 'Members have responded, so this post stays among them.',
-    de: 'Mitglieder haben geantwortet, darum bleibt der Beitrag unter ihnen.',
-    fr: 'Des membres ont répondu : cette publication reste entre eux.',
-    it: 'Alcuni membri hanno risposto, quindi il post resta tra loro.',
+    en: 'People have responded, so this post cannot go to further readers.',
+    de: 'Es gibt schon Antworten, darum kann der Beitrag nicht an weitere Personen gehen.',
+    fr: 'Des personnes ont répondu\u00a0: cette publication ne peut pas être ouverte à d’autres.',
+    it: 'Ci sono già delle risposte, quindi il post non può andare ad altri lettori.',
   },
   foreignPicture: {
     en: 'You can only use pictures that you added yourself.',
