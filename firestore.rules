@@ -9,9 +9,15 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
     }
 
-    // An ID token outlives a deleted account by an hour, so the user document decides.
+    // Tokens from before 2.0 name no session, and until the migration no user lists any.
+    function admits(user) {
+      return user.phoneVerified == true
+        && request.auth.token.get('sessionId', 'first') in user.get('sessions', ['first']);
+    }
+
+    // An ID token outlives its session and its account, so the user document decides.
     function isResident() {
-      return request.auth != null && me().phoneVerified == true;
+      return request.auth != null && admits(me());
     }
 
     function isOwner(userId) {

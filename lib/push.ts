@@ -6,7 +6,8 @@ import { registerPushToken, removePushToken } from '@/lib/api/notifications';
 import type { PermissionState } from '@/lib/device/types';
 import { inBackground } from '@/lib/failures';
 import { services } from '@/lib/services';
-import { useSession } from '@/lib/stores/session';
+import { currentAccount, useSession } from '@/lib/stores/session';
+import { createQueue } from '@/lib/sync/queue';
 import { accountFolder, readStored, writeStored } from '@/lib/sync/storedJson';
 
 const TOKEN_DEADLINE = 10 * SECOND;
@@ -15,28 +16,24 @@ const ASKED_FILE = 'askedForNotifications.json';
 /** Null until the system has said, and for good where there is no push service. */
 export const usePushPermission = create<{ state: PermissionState | null }>(() => ({ state: null }));
 
-let registeredUserId: string | null = null;
-let lastChange: Promise<void> = Promise.resolve();
-
-/** One change at a time, so that a slow registration cannot outlast signing out. */
-function inTurn(change: () => Promise<void>): Promise<void> {
-  lastChange = lastChange.then(change, change);
-  return lastChange;
-}
+/** The user and session that the server knows this phone's token for. */
+let registeredFor: string | null = null;
+const inTurn = createQueue();
 
 const tokenFile = (userId: string): string => `${accountFolder(userId)}/pushToken.json`;
 
 async function register(userId: string): Promise<void> {
   const { push } = services();
-  if (!push || userId === registeredUserId || userId !== useSession.getState().userId) return;
-  registeredUserId = null;
+  const session = `${userId}/${currentAccount().sessionId}`;
+  if (!push || session === registeredFor || userId !== useSession.getState().userId) return;
+  registeredFor = null;
   const device = await withDeadline(push.register(), TOKEN_DEADLINE);
   const earlier = readStored<string>(tokenFile(userId));
   if (earlier && earlier !== device.token) await removePushToken(earlier);
   // Noted first: the server may store the token although its answer is lost.
   await writeStored(tokenFile(userId), device.token);
   await registerPushToken(device);
-  registeredUserId = userId;
+  registeredFor = session;
 }
 
 /** Android would let the app ask a second time, but one no is enough. */
@@ -67,13 +64,4 @@ export function askForNotifications(): void {
 /** Registers this phone if that is allowed and still to do. It never asks. */
 export function resumePush(): void {
   inBackground(applyPermission({ mayAsk: false }));
-}
-
-/** Takes this phone off the person's devices. They must still be signed in. */
-export function stopPush(userId: string): Promise<void> {
-  return inTurn(async () => {
-    registeredUserId = null;
-    const token = readStored<string>(tokenFile(userId));
-    if (token) await removePushToken(token);
-  });
 }

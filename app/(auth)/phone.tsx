@@ -4,11 +4,11 @@ import { PhoneField } from '@/components/onboarding/PhoneField';
 import { Step } from '@/components/onboarding/Step';
 import { phoneOnly } from '@/domain/accounts/signIn';
 import { useSignUpStep } from '@/hooks/account/useSignUpStep';
-import { sendCode } from '@/lib/session/onboarding';
+import { sendCodeIfNeeded } from '@/lib/session/onboarding';
 
 export default function PhoneScreen(): ReactElement {
   const { t } = useTranslation();
-  const form = useSignUpStep(phoneOnly, '/code', sendCode);
+  const form = useSignUpStep(phoneOnly, '/code', sendCodeIfNeeded);
   return (
     <Step
       name="phone"

@@ -7,12 +7,19 @@ import { CommunityRules } from '@/components/onboarding/CommunityRules';
 import { Step } from '@/components/onboarding/Step';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useAction } from '@/hooks/actions/useAction';
+import { replyWithProvenCode } from '@/lib/session/onboarding';
 import { useSignUp } from '@/lib/stores/signUp';
 
 export default function RulesScreen(): ReactElement {
   const { t } = useTranslation();
-  const { directoryOptOut } = useSignUp();
-  const accept = { label: t('onboarding.rules.accept'), onPress: () => router.navigate('/phone') };
+  const { directoryOptOut, provenCode } = useSignUp();
+  const signUp = useAction(() => replyWithProvenCode());
+  const accept = {
+    label: t('onboarding.rules.accept'),
+    onPress: provenCode ? signUp.run : () => router.navigate('/phone'),
+    busy: signUp.busy,
+  };
   return (
     <Step name="rules" action={accept}>
       <CommunityRules />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LanguageChoice } from '@/components/forms/LanguageChoice';
@@ -11,15 +11,17 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { showLanguage } from '@/lib/i18n';
+import { openInterruptedStep } from '@/lib/session/savedSignUp';
 import { useSignUp } from '@/lib/stores/signUp';
 
 function begin(isNew: boolean): void {
-  useSignUp.setState({ isNew });
+  useSignUp.setState({ isNew, provenCode: null });
   router.navigate(isNew ? '/name' : '/phone');
 }
 
 export default function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
+  useEffect(openInterruptedStep, []);
   const buttons = (
     <>
       <Button label={t('onboarding.join')} onPress={() => begin(true)} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChatsButton } from '@/components/chat/ChatsButton';
 import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
+import { LostNumberNotice } from '@/components/settings/LostNumberNotice';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { dotted } from '@/domain/dotted';
@@ -28,6 +29,7 @@ export function TabScreen({ title, children }: PropsWithChildren<{ title: string
       }
     >
       <SuspensionNotice />
+      <LostNumberNotice />
       {children}
     </Screen>
   );

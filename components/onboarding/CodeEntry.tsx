@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { CodeField } from '@/components/ui/CodeField';
 import { Text } from '@/components/ui/Text';
@@ -13,9 +14,11 @@ const SECONDS_BEFORE_RESEND = 30;
 interface Props {
   entry: SmsCodeEntry;
   resend: () => Promise<void>;
+  /** Only a number with an account got the SMS. */
+  isRationed: boolean;
 }
 
-export function CodeEntry({ entry, resend }: Props): ReactElement {
+export function CodeEntry({ entry, resend, isRationed }: Props): ReactElement {
   const { t } = useTranslation();
   const { code, refusal, type, check } = entry;
   const [seconds, setSeconds] = useState(SECONDS_BEFORE_RESEND);
@@ -32,6 +35,14 @@ export function CodeEntry({ entry, resend }: Props): ReactElement {
 
   return (
     <>
+      {isRationed && (
+        <Banner
+          tone="warm"
+          icon="hourglass-outline"
+          title={t('onboarding.code.rationed')}
+          hint={t('onboarding.code.rationedHint')}
+        />
+      )}
       <CodeField
         label={t('onboarding.code.label')}
         error={refusal && refusalText(refusal.code, refusal.details)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LegalRow } from '@/components/legal/LegalRow';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
+import { formatNumber } from '@/domain/accounts/phoneNumber';
 import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/account/useAccount';
 import { ExportRow } from './ExportRow';
@@ -23,7 +24,15 @@ export function AccountMenu(): ReactElement {
       <MenuRow
         icon="call-outline"
         label={t('account.number.title')}
+        hint={user.phone === null ? t('account.number.none') : formatNumber(user.phone)}
         onPress={() => router.navigate('/settings/number')}
+      />
+      <MenuRow
+        icon="phone-portrait-outline"
+        tone="info"
+        label={t('account.devices.title')}
+        value={String(Object.keys(user.sessions).length)}
+        onPress={() => router.navigate('/settings/devices')}
       />
       <ExportRow />
       <LegalRow />

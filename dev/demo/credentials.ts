@@ -1,13 +1,14 @@
-import { getAuth } from 'firebase-admin/auth';
-import type { Account } from '@/domain/accounts/user';
+import type { Credentials } from '@/domain/accounts/sessions';
+import { credentialsFor, newSession, openSession } from '@/functions/src/accounts/sessions';
 import { users } from '@/functions/src/core/collections';
-import { readRegion } from '@/functions/src/regions/lookUp';
+import { transact } from '@/functions/src/core/transaction';
 import { userIdOf } from './userIds';
 
-/** What `verifyCode` answered when the resident with that number signed up. */
-export async function credentialsOf(phone: string): Promise<{ token: string; account: Account }> {
-  const userId = await userIdOf(phone);
-  const user = (await users().doc(userId).get()).data()!;
-  const region = await readRegion(user.regionId);
-  return { token: await getAuth().createCustomToken(userId), account: { user, region } };
+/** Signs in one more device of the resident with that number, with no code and no notice. */
+export async function credentialsOf(phone: string): Promise<Credentials> {
+  const ref = users().doc(await userIdOf(phone));
+  const session = newSession('Browser', Date.now());
+  return credentialsFor(
+    await transact(async (tx) => openSession(tx, (await tx.get(ref))!, session)),
+  );
 }

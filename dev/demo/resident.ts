@@ -10,6 +10,7 @@ export interface Resident {
   id: string;
   name: string;
   phone: string;
+  sessionId?: string;
   call<Input, Result>(callable: Callable<Input, Result>, input: NoInfer<Input>): Promise<Result>;
   /** The same person, acting that many milliseconds in the past. */
   ago(duration: number): Resident;
@@ -22,12 +23,13 @@ export function clockSetBack(services: ServerServices, duration: number): Server
 }
 
 export function acting(
-  who: Pick<Resident, 'id' | 'name' | 'phone'>,
+  who: Pick<Resident, 'id' | 'name' | 'phone' | 'sessionId'>,
   services: ServerServices,
 ): Resident {
   return {
     ...who,
-    call: (callable, input) => callable.run(services, { userId: who.id, address: ADDRESS }, input),
+    call: (callable, input) =>
+      callable.run(services, { userId: who.id, sessionId: who.sessionId, address: ADDRESS }, input),
     ago: (duration) => acting(who, clockSetBack(services, duration)),
   };
 }
@@ -42,6 +44,8 @@ export async function signUp(services: ServerServices, request: CodeRequest): Pr
     },
   };
   await requestCode.run({ ...services, sms }, caller, request);
-  const { user } = (await verifyCode.run(services, caller, { phone, code })).account;
-  return acting({ id: user.id, name: fullName(user), phone }, services);
+  const { user, sessionId } = (
+    await verifyCode.run(services, caller, { phone, code, device: 'iPhone' })
+  ).account;
+  return acting({ id: user.id, name: fullName(user), phone, sessionId }, services);
 }

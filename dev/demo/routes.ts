@@ -8,7 +8,17 @@ export type Viewer = DemoPerson | 'visitor';
  * stands for that person's; `withUserIds` puts them in.
  */
 const ADDRESSES = {
-  visitor: ['/welcome', '/name', '/home', '/rules', '/phone', '/code', '/legal'],
+  visitor: [
+    '/welcome',
+    '/name',
+    '/home',
+    '/rules',
+    '/phone',
+    '/code',
+    '/taken',
+    '/owner',
+    '/legal',
+  ],
   anna: [
     '/',
     '/events',
@@ -38,6 +48,7 @@ const ADDRESSES = {
     '/settings/blocked',
     '/settings/calendar',
     '/settings/delete',
+    '/settings/devices',
     '/settings/drafts',
     '/settings/move',
     '/settings/notifications',

@@ -22,7 +22,12 @@ export async function storePicture(ownerId: string, jpeg: Buffer): Promise<strin
 
 export const devServices: ServerServices = {
   now: () => Date.now(),
-  smsPolicy: { ...DEFAULT_SMS_POLICY, perAddressHourly: Infinity, totalDaily: Infinity },
+  smsPolicy: {
+    ...DEFAULT_SMS_POLICY,
+    perAddressHourly: Infinity,
+    perAddressDaily: Infinity,
+    totalDaily: Infinity,
+  },
   functionUrl,
   sms: {
     async send(to, message) {

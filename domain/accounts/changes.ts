@@ -1,6 +1,6 @@
 import { contract } from '../contract';
 import { DAY } from '../durations';
-import { homeInput, verifyCodeCall } from './signIn';
+import { homeInput, numberProof } from './signIn';
 import type { User } from './user';
 
 const TIME_BETWEEN_MOVES = 30 * DAY;
@@ -13,4 +13,4 @@ export function nextMoveAt({ movedAt = 0 }: User): number {
 export const moveHomeCall = contract('moveHome', homeInput.strict()).returning<void>();
 
 /** The code is the one that `requestCode` sent to the new number. */
-export const changeNumberCall = contract('changeNumber', verifyCodeCall.input).returning<void>();
+export const changeNumberCall = contract('changeNumber', numberProof).returning<void>();

@@ -1,12 +1,18 @@
 import * as z from 'zod';
 
 import { contract } from '../contract';
-import { MINUTE } from '../durations';
+import { DAY, MINUTE } from '../durations';
 import { id, line } from '../fields';
 import { LANGUAGES } from '../language';
-import type { Account } from './user';
+import { deviceName, type Credentials } from './sessions';
 
 export const SMS_CODE = { digits: 6, tries: 5, lifetime: 10 * MINUTE, hourly: 6, daily: 10 };
+
+/** Signing in to an account that nobody has used for this long takes `ownerAnswers` too. */
+export const IDLE_AFTER = 90 * DAY;
+
+/** After this many wrong answers only the operator lets anyone in. */
+export const OWNER_TRIES = 5;
 
 const MAX_NAME_LENGTH = 60;
 
@@ -31,11 +37,21 @@ export const signUpDetails = z.object({
   postalCode,
   municipalityId: id.nullish(),
   directoryOptOut: z.boolean().nullish(),
+  language: z.enum(LANGUAGES).nullish(),
 });
+
+export type SignUpDetails = z.output<typeof signUpDetails>;
+
+export const ownerAnswers = signUpDetails.pick({ lastName: true, postalCode: true });
+
+export type OwnerAnswers = z.output<typeof ownerAnswers>;
 
 export const homeInput = signUpDetails.pick({ postalCode: true, municipalityId: true });
 
 export type HomeInput = z.output<typeof homeInput>;
+
+/** Nothing, unless the day's SMS are so few that only a number with an account got one. */
+export type CodeAnswer = { isRationed: true } | undefined;
 
 export const requestCodeCall = contract(
   'requestCode',
@@ -46,13 +62,27 @@ export const requestCodeCall = contract(
     lastName: personName.nullish(),
     postalCode: postalCode.nullish(),
     phone,
-    language: z.enum(LANGUAGES).nullish(),
   }),
-).returning<void>();
+).returning<CodeAnswer>();
 
 export type CodeRequest = z.input<typeof requestCodeCall.input>;
 
+export const numberProof = z.strictObject({
+  phone,
+  code: line(20).overwrite((typed) => typed.replaceAll(' ', '')),
+  /** The reply to `numberTaken`: the account that has the number loses it. */
+  takeOver: z.boolean().nullish(),
+});
+
 export const verifyCodeCall = contract(
   'verifyCode',
-  z.strictObject({ phone, code: line(20).overwrite((typed) => typed.replaceAll(' ', '')) }),
-).returning<{ token: string; account: Account }>();
+  numberProof.extend({
+    device: deviceName.nullish(),
+    /** The reply to `notRegistered`. It counts before the details that `requestCode` was given. */
+    signUp: signUpDetails.strict().nullish(),
+    /** The reply to `answersNeeded`. */
+    answers: ownerAnswers.strict().nullish(),
+  }),
+).returning<Credentials>();
+
+export type SignInRequest = z.input<typeof verifyCodeCall.input>;

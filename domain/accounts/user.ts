@@ -1,6 +1,7 @@
 import type { OwnGroup } from '../groups/group';
 import type { Language } from '../language';
 import type { Region } from '../regions';
+import type { Usage } from '../usage';
 
 /** `users/{id}`: private to its owner. */
 export interface User {
@@ -9,6 +10,12 @@ export interface User {
   lastName: string;
   /** Rules and callables read this rather than the ID token, which outlives a deleted account. */
   phoneVerified: boolean;
+  /** In E.164 form. Null once the number has passed to another account. */
+  phone: string | null;
+  /** By id. Rules and callables let an ID token in only while its `sessionId` is listed here. */
+  sessions: Record<string, DeviceSession>;
+  /** When any device last used the account, to the day. */
+  activeAt: number;
   suspended: boolean;
   role: 'resident' | 'moderator';
   postalCode: string;
@@ -23,9 +30,19 @@ export interface User {
   waste?: WasteChoice | null;
   /** Here rather than with the preferences, so that a query finds the few who want them. */
   wantsLocalPosts?: boolean;
+  /** Kept by the server for the rules, which refuse a new photo past the daily limit. */
+  photoChanges?: Usage;
   createdAt: number;
   movedAt?: number;
   deletedAt: number | null;
+}
+
+/** One signed-in device. */
+export interface DeviceSession {
+  /** Its name, if it gave one. */
+  device: string | null;
+  signedInAt: number;
+  activeAt: number;
 }
 
 /** `user.waste`. It names the unwanted kinds, so that nobody misses a new or renamed one. */
@@ -59,6 +76,8 @@ export interface Profile {
 export interface Account {
   user: User;
   region: Region;
+  /** This device's. One that signed in before 2.0 has none until it reaches the server. */
+  sessionId?: string;
 }
 
 export function fullName(person: Pick<User, 'firstName' | 'lastName'>): string {

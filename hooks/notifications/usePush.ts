@@ -6,16 +6,18 @@ import { useNetwork } from '@/lib/device/network';
 import { openLink } from '@/lib/navigation';
 import { resumePush } from '@/lib/push';
 import { services } from '@/lib/services';
+import { useSession } from '@/lib/stores/session';
 import { showToast } from '@/lib/stores/toast';
 
 /** While someone is signed in: keeps their phone registered, and answers pushes and taps on them. */
 export function usePush(): void {
   const online = useNetwork((network) => network.online);
+  const sessionId = useSession(({ account }) => account?.sessionId);
   useEffect(() => {
     resumePush();
     // The permission may have changed in the phone's settings.
     return onReturn(resumePush);
-  }, [online]);
+  }, [online, sessionId]);
 
   const pathname = usePathname();
   useEffect(() => {

@@ -2,10 +2,17 @@ import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/aut
 import { getDocsFromServer, updateDoc } from 'firebase/firestore';
 
 import {
+  endOtherSessionsCall,
+  endSessionCall,
+  isAccountDeletedCall,
+  renewSessionCall,
+} from '@/domain/accounts/sessions';
+import {
   requestCodeCall,
   verifyCodeCall,
   type CodeRequest,
   type HomeInput,
+  type SignInRequest,
 } from '@/domain/accounts/signIn';
 import type { Account, User, UserSettings } from '@/domain/accounts/user';
 import { chooseHome, type Municipality, type Region } from '@/domain/regions';
@@ -25,14 +32,44 @@ export async function findHome({ postalCode, municipalityId }: HomeInput): Promi
   return chooseHome(await municipalitiesWith(postalCode), municipalityId);
 }
 
-export function requestCode(request: CodeRequest): Promise<void> {
-  return call(requestCodeCall, request);
+/** Tells whether only a number with an account got the SMS. */
+export async function requestCode(request: CodeRequest): Promise<{ isRationed: boolean }> {
+  return (await call(requestCodeCall, request)) ?? { isRationed: false };
 }
 
-export async function signInWithCode(phone: string, code: string): Promise<Account> {
-  const { token, account } = await call(verifyCodeCall, { phone, code });
-  await answerTo(signInWithCustomToken(services().backend.auth, token));
+function signInWithToken(token: string): Promise<unknown> {
+  return answerTo(signInWithCustomToken(services().backend.auth, token));
+}
+
+export async function signInWithCode(request: SignInRequest): Promise<Account> {
+  const { token, account } = await call(verifyCodeCall, request);
+  await signInWithToken(token);
   return account;
+}
+
+/** Returns the id of this device's session. */
+export async function renewSession(device: string): Promise<string> {
+  const { sessionId, token } = await call(renewSessionCall, { device });
+  if (token) await signInWithToken(token);
+  return sessionId;
+}
+
+export function endSession(): Promise<void> {
+  return call(endSessionCall, {});
+}
+
+export function endOtherSessions(): Promise<void> {
+  return call(endOtherSessionsCall, {});
+}
+
+export async function isAccountDeleted(userId: string): Promise<boolean> {
+  return (await call(isAccountDeletedCall, { userId })).isDeleted;
+}
+
+export async function backendUserId(): Promise<string | undefined> {
+  const { auth } = services().backend;
+  await auth.authStateReady();
+  return auth.currentUser?.uid;
 }
 
 export function signOutOfBackend(): Promise<void> {

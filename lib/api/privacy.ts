@@ -15,6 +15,6 @@ export function moveHome(home: HomeInput): Promise<void> {
   return call(moveHomeCall, home);
 }
 
-export function changeNumber(phone: string, code: string): Promise<void> {
-  return call(changeNumberCall, { phone, code });
+export function changeNumber(phone: string, code: string, takeOver = false): Promise<void> {
+  return call(changeNumberCall, { phone, code, takeOver });
 }

@@ -1,20 +1,39 @@
+import Constants from 'expo-constants';
+import { isRenewalDue, MAX_DEVICE_NAME_LENGTH } from '@/domain/accounts/sessions';
+import type { SignInRequest } from '@/domain/accounts/signIn';
 import type { Account } from '@/domain/accounts/user';
 import { isOlderVersion } from '@/domain/appVersion';
 import { SECOND } from '@/domain/durations';
-import { onBackendUser, signInWithCode, signOutOfBackend } from '@/lib/api/accounts';
+import { shortened } from '@/domain/text';
+import {
+  backendUserId,
+  endOtherSessions,
+  onBackendUser,
+  renewSession,
+  signInWithCode,
+} from '@/lib/api/accounts';
 import { reconnectNow } from '@/lib/api/connection';
 import { reportUploads } from '@/lib/api/uploads';
 import { onLeave, onReturn } from '@/lib/device/foreground';
 import { useNetwork } from '@/lib/device/network';
-import { inBackground } from '@/lib/failures';
+import { asRefusal, inBackground } from '@/lib/failures';
 import { showLanguage } from '@/lib/i18n';
 import { OUTBOXES } from '@/lib/outboxes';
 import { services } from '@/lib/services';
 import { appVersion } from '@/lib/settings';
 import { currentAccount, useSession } from '@/lib/stores/session';
 import { closeAllLists } from '@/lib/sync/lists';
+import { createQueue } from '@/lib/sync/queue';
 import { dropAllOptimisticUpdates } from '@/lib/sync/optimistic';
-import { accountFolder, readStored, writeStored } from '@/lib/sync/storedJson';
+import { readStored, writeStored } from '@/lib/sync/storedJson';
+import {
+  finishSignOut,
+  keepDraftsOf,
+  removeDeletedAccounts,
+  removeFilesOf,
+  stopWaitingFor,
+} from './leftAccounts';
+import { restoreSignUp } from './savedSignUp';
 import { watchAccount } from './watchAccount';
 
 const ACCOUNT_FILE = 'account.json';
@@ -22,16 +41,26 @@ const ACCOUNT_FILE = 'account.json';
 /** After this long in the background, the system may have cut connections without a word. */
 const LONG_ABSENCE = 30 * SECOND;
 
+const RETRY_AFTER = 30 * SECOND;
+
 let stopWatching: (() => void) | undefined;
+let retry: ReturnType<typeof setTimeout> | undefined;
+
+/** Whatever changes Firebase Auth's user takes turns, so that a late sign-out ends no new session. */
+const inTurn = createQueue();
+
+const deviceName = (): string => shortened(Constants.deviceName ?? '', MAX_DEVICE_NAME_LENGTH);
 
 /** Opens the account kept on the device. Firebase Auth is not waited for: offline, it takes long. */
 export function resumeSession(): void {
+  restoreSignUp();
   const account = readStored<Account>(ACCOUNT_FILE);
   if (account) enter(account);
+  void updateServer();
 
-  onBackendUser((backendUserId) => {
+  onBackendUser((backendId) => {
     const { userId } = useSession.getState();
-    if (userId && userId !== backendUserId) leave();
+    if (userId && userId !== backendId) loseAccess();
   });
   useNetwork.subscribe(({ online }, before) => {
     if (online && !before.online) catchUp();
@@ -47,23 +76,61 @@ export function resumeSession(): void {
 
 function catchUp(): void {
   inBackground(reconnectNow());
+  void updateServer();
   OUTBOXES.forEach((outbox) => outbox.send());
   inBackground(reportUploads());
 }
 
-export async function signIn(phone: string, code: string): Promise<void> {
-  const account = await signInWithCode(phone, code);
-  closeAllLists();
-  inBackground(writeStored(ACCOUNT_FILE, account));
-  enter(account);
+/** Tells the server that this device is still in use, or that it has signed out. */
+async function updateServer(): Promise<void> {
+  if (!useNetwork.getState().online) return;
+  await inTurn(async () => {
+    clearTimeout(retry);
+    const userId = await backendUserId();
+    if (userId) await (useSession.getState().userId ? renewIfDue() : finishSignOut(userId));
+    await removeDeletedAccounts();
+  }).catch((error: unknown) => {
+    asRefusal(error);
+    retry = setTimeout(updateServer, RETRY_AFTER);
+  });
 }
 
-/** Signs out for good: nothing of the account stays on the device. */
+async function renewIfDue(): Promise<void> {
+  if (!isRenewalDue(currentAccount(), Date.now())) return;
+  const sessionId = await renewSession(deviceName());
+  if (useSession.getState().userId) keep({ ...currentAccount(), sessionId });
+}
+
+export function signIn(
+  phone: string,
+  code: string,
+  replies?: Partial<SignInRequest>,
+): Promise<void> {
+  // An earlier sign-out can be finished only until Firebase Auth has a new user.
+  void updateServer();
+  return inTurn(async () => {
+    const account = await signInWithCode({ ...replies, phone, code, device: deviceName() });
+    closeAllLists();
+    inBackground(writeStored(ACCOUNT_FILE, account));
+    inBackground(stopWaitingFor(account.user.id));
+    enter(account);
+  });
+}
+
+/** Removes the account's files at once. The server is told now, or when it can be reached. */
 export async function signOut(): Promise<void> {
-  const folder = accountFolder(currentAccount().user.id);
+  const { id } = currentAccount().user;
   leave();
-  const { device } = services();
-  await Promise.all([signOutOfBackend(), device.files.remove(folder), device.clearCaches()]);
+  await Promise.all([removeFilesOf(id), updateServer()]);
+}
+
+/** A device that signed in before 2.0 must have a session of its own before it ends the others. */
+export function ensureOwnSession(): Promise<void> {
+  return inTurn(renewIfDue);
+}
+
+export function signOthersOut(): Promise<void> {
+  return ensureOwnSession().then(endOtherSessions);
 }
 
 function enter(account: Account): void {
@@ -71,12 +138,14 @@ function enter(account: Account): void {
   OUTBOXES.forEach((outbox) => outbox.open(account.user.id));
   inBackground(reportUploads());
   stopWatching = watchAccount({
-    onChange(changed) {
-      show(changed);
-      inBackground(writeStored(ACCOUNT_FILE, changed));
-    },
-    onClosed: leave,
+    onChange: keep,
+    onClosed: loseAccess,
   });
+}
+
+function keep(account: Account): void {
+  show(account);
+  inBackground(writeStored(ACCOUNT_FILE, account));
 }
 
 function show(account: Account): void {
@@ -86,7 +155,13 @@ function show(account: Account): void {
   useSession.setState({ userId: account.user.id, account, needsUpdate });
 }
 
-/** The drafts stay: a passing fault of Firebase Auth can end a session too. */
+/** The drafts stay until the server has said why: it may be a passing fault of Firebase Auth. */
+function loseAccess(): void {
+  const { id } = currentAccount().user;
+  leave();
+  inBackground(keepDraftsOf(id).finally(updateServer));
+}
+
 function leave(): void {
   stopWatching?.();
   stopWatching = undefined;

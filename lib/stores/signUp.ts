@@ -11,8 +11,15 @@ export interface SignUpAnswers {
   phone: string;
 }
 
+export interface SignUpState extends SignUpAnswers {
+  /** The code that was last asked for. */
+  sent: { phone: string; at: number; isForSignUp: boolean; isRationed: boolean } | null;
+  /** A code that was right, but led to further questions. */
+  provenCode: string | null;
+}
+
 /** What has been answered so far, so that going back a step loses nothing. */
-export const useSignUp = create<SignUpAnswers>(() => ({
+export const useSignUp = create<SignUpState>(() => ({
   isNew: true,
   firstName: '',
   lastName: '',
@@ -20,17 +27,20 @@ export const useSignUp = create<SignUpAnswers>(() => ({
   municipalityId: null,
   directoryOptOut: false,
   phone: '',
+  sent: null,
+  provenCode: null,
 }));
 
 export type SignUpStep = 'name' | 'home' | 'rules' | 'phone' | 'code';
 
-export function stepsFor({ isNew }: SignUpAnswers): SignUpStep[] {
-  return isNew ? ['name', 'home', 'rules', 'phone', 'code'] : ['phone', 'code'];
+export function stepsFor({ isNew, provenCode }: SignUpState): SignUpStep[] {
+  if (!isNew) return ['phone', 'code'];
+  return provenCode ? ['name', 'home', 'rules'] : ['name', 'home', 'rules', 'phone', 'code'];
 }
 
 /** A link can name a step whose earlier questions were never asked. */
-export function hasReached(step: SignUpStep, answers: SignUpAnswers): boolean {
-  const { lastName: name, postalCode: home, phone } = answers;
+export function hasReached(step: SignUpStep, state: SignUpState): boolean {
+  const { lastName: name, postalCode: home, phone } = state;
   const typedAt: Partial<Record<SignUpStep, string>> = { name, home, phone };
-  return stepsFor(answers).find((one) => one === step || typedAt[one] === '') === step;
+  return stepsFor(state).find((one) => one === step || typedAt[one] === '') === step;
 }

@@ -11,4 +11,15 @@ interface FileMigration {
 }
 
 /** What leads from format 1 to today's shapes, in order. A new step goes last. */
-export const FILE_MIGRATIONS: FileMigration[] = [];
+export const FILE_MIGRATIONS: FileMigration[] = [
+  {
+    name: 'sessions',
+    files: {
+      // The server's first answer fills these in.
+      'account.json': (account: { user: object }) => ({
+        ...account,
+        user: { phone: '', sessions: {}, activeAt: 0, ...account.user },
+      }),
+    },
+  },
+];

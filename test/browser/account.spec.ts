@@ -31,7 +31,8 @@ test('a resident moves, changes their number, and finds both in their export', a
   village,
   phoneOf,
 }) => {
-  const page = await phoneOf(await village.resident('Anna'));
+  const anna = await village.resident('Anna');
+  const page = await phoneOf(anna);
   const phone = newPhone();
   await page.goto('/settings');
 
@@ -44,7 +45,10 @@ test('a resident moves, changes their number, and finds both in their export', a
   await expect(shown(page, /^You can move to another municipality from/)).toBeVisible();
   await tap(page, 'Back');
 
-  await tap(page, 'Change my number');
+  await tap(page, /^Change my number/);
+  await fill(page, 'Mobile number', anna.phone.replace('+41', '0'));
+  await tap(page, 'Send code');
+  await expect(shown(page, 'That is already your number.')).toBeVisible();
   await enterCode(page, await askForCode(page, phone));
   await expect(shown(page, 'Your number is changed.')).toBeVisible();
 

@@ -1,17 +1,29 @@
-import { askForCode, enterCode } from '@/dev/tools/browser/signIn';
+import { askForCode, enterCode, startSignIn } from '@/dev/tools/browser/signIn';
 import { users } from '@/functions/src/core/collections';
 
 import { newPhone } from '../support/village';
+import { storedText } from './support/files';
 import { control, expect, fill, shown, tap, test } from './support/test';
 
 async function giveNameAndPostalCode(page, lastName, postalCode) {
   await page.goto('/');
   await tap(page, 'Join your village');
+  await fillNameAndPostalCode(page, lastName, postalCode);
+}
+
+async function fillNameAndPostalCode(page, lastName, postalCode) {
   await fill(page, 'First name', 'Anna');
   await fill(page, 'Last name', lastName);
   await tap(page, 'Continue');
   await fill(page, 'Postal code', postalCode);
 }
+
+async function acceptRules(page) {
+  await tap(page, 'Continue');
+  await tap(page, 'I accept the rules');
+}
+
+const EMPTY_FEED = 'Nothing here yet — be the first to post';
 
 test('acceptance 1: a new number signs up and lands on the empty feed', async ({
   page,
@@ -27,18 +39,66 @@ test('acceptance 1: a new number signs up and lands on the empty feed', async ({
   await expect(shown(page, 'Wrong code. Retries left: 4')).toBeVisible();
   await enterCode(page, code);
 
-  await expect(shown(page, 'Nothing here yet — be the first to post')).toBeVisible();
+  await expect(shown(page, EMPTY_FEED)).toBeVisible();
   await expect(shown(page, 'Matzendorf · Thal')).toBeVisible();
 });
 
-test('signing up with a known number says whose account it opened', async ({ page, village }) => {
-  const { phone } = await village.resident('Beat');
-  await giveNameAndPostalCode(page, 'Anders', village.shared);
-  await tap(page, 'Matzendorf', 'radio');
+test('a sign-up outlasts the app, and says so if it opens the person’s own account', async ({
+  page,
+  village,
+}) => {
+  const { phone } = await village.resident('Anna');
+  await giveNameAndPostalCode(page, 'MUSTER', village.balsthal.postalCodes[0]);
+  await acceptRules(page);
+  const code = await askForCode(page, phone);
+  await expect.poll(() => storedText(page)).toContain('MUSTER');
+
+  await page.goto('/');
+  await enterCode(page, code);
+  await expect(page.getByText('You are signed in as Anna Muster.')).toBeVisible();
+  await expect.poll(() => storedText(page)).not.toContain('MUSTER');
+});
+
+test('a reassigned number gets a fresh account, and the former owner is asked for a number', async ({
+  village,
+  phoneOf,
+  newPhone: newDevice,
+}) => {
+  const beat = await village.resident('Beat');
+  const [former, page] = [await phoneOf(beat), await newDevice()];
+  await giveNameAndPostalCode(page, 'Anders', village.matzendorf.postalCodes[0]);
+  await acceptRules(page);
+  await enterCode(page, await askForCode(page, beat.phone));
+  await tap(page, /^I am new to Tilia/);
+  await tap(page, 'Create account');
+  await expect(shown(page, 'Matzendorf · Thal')).toBeVisible();
+
+  await tap(former, /^Give my number/);
+  await enterCode(former, await askForCode(former, newPhone()));
+  await expect(shown(former, 'Your number is changed.')).toBeVisible();
+  await expect(control(former, /^Give my number/)).toBeHidden();
+});
+
+test('an idle account asks for last name and postal code', async ({ page, village }) => {
+  const { id, phone } = await village.resident('Anna');
+  await users().doc(id).update({ activeAt: 0 });
+  await enterCode(page, await startSignIn(page, phone));
+  await fill(page, 'Last name', 'Meier');
+  await fill(page, 'Postal code', village.balsthal.postalCodes[0]);
   await tap(page, 'Continue');
-  await tap(page, 'I accept the rules');
-  await enterCode(page, await askForCode(page, phone));
-  await expect(page.getByText('You are signed in as Beat Muster.')).toBeVisible();
+  await expect(shown(page, /Retries left: 4$/)).toBeVisible();
+  await fill(page, 'Last name', 'muster');
+  await tap(page, 'Continue');
+  await expect(shown(page, EMPTY_FEED)).toBeVisible();
+});
+
+test('“I already have an account” by mistake costs no second SMS', async ({ page, village }) => {
+  await enterCode(page, await startSignIn(page, newPhone()));
+  await expect(shown(page, 'This number has no account yet.')).toBeVisible();
+  await tap(page, 'Join your village');
+  await fillNameAndPostalCode(page, 'Muster', village.balsthal.postalCodes[0]);
+  await acceptRules(page);
+  await expect(shown(page, EMPTY_FEED)).toBeVisible();
 });
 
 test('the first resident of a village can invite others', async ({ village, phoneOf }) => {

@@ -48,7 +48,7 @@ test('a proved new number takes over the account, unless it has one', async () =
     await anna.call(changeNumber, { phone, code: server.sms.at(-1).message.slice(0, 6) });
   }
   const idOfNumber = async (phone) =>
-    (await village.resident('Eva', village.balsthal, { phone })).id;
+    (await village.resident(anna.name, village.balsthal, { phone })).id;
   const phone = newPhone();
 
   expect(await refusalOf(anna.call(changeNumber, { phone, code: '123456' }))).toBe('codeExpired');

@@ -19,13 +19,14 @@ afterAll(() => environment.cleanup());
 
 /** Firestore as that person's phone sees it, or signed out. */
 export function clientOf(person) {
-  if (!clients.has(person?.id)) {
+  const key = `${person?.id}/${person?.sessionId}`;
+  if (!clients.has(key)) {
     const context = person
-      ? environment.authenticatedContext(person.id)
+      ? environment.authenticatedContext(person.id, { sessionId: person.sessionId })
       : environment.unauthenticatedContext();
-    clients.set(person?.id, context.firestore());
+    clients.set(key, context.firestore());
   }
-  return clients.get(person?.id);
+  return clients.get(key);
 }
 
 /** Everyone a rule must have an answer for. `nextDoor` lives in the region's other municipality. */

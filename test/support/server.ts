@@ -35,7 +35,12 @@ export const server = {
 const workingServices = () => ({
   now: () => server.time,
   functionUrl: (name) => `https://functions.test/${name}`,
-  smsPolicy: { ...DEFAULT_SMS_POLICY, perAddressHourly: Infinity, totalDaily: Infinity },
+  smsPolicy: {
+    ...DEFAULT_SMS_POLICY,
+    perAddressHourly: Infinity,
+    perAddressDaily: Infinity,
+    totalDaily: Infinity,
+  },
   sms: { send: async (to, message) => void server.sms.push({ to, message }) },
   push: {
     async send(to, payload, devices) {

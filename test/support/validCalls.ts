@@ -24,10 +24,11 @@ const event = {
   shifts: [shift],
 };
 
+const nora = { firstName: 'Nora', lastName: 'Neu', postalCode: '4710' };
+
 async function provenNumber() {
   const phone = '079 000 00 09';
-  const details = { firstName: 'Nora', lastName: 'Neu', postalCode: '4710' };
-  await anna.call(endpointNamed('requestCode'), { ...details, phone });
+  await anna.call(endpointNamed('requestCode'), { ...nora, phone });
   return { phone, code: server.sms.at(-1).message.slice(0, 6) };
 }
 
@@ -51,7 +52,9 @@ export const VALID_CALLS = [
   ['deletePost', anna, { postId: 'sledge' }],
   ['deleteTeam', anna, { teamId: 'committee' }],
   ['deleteWasteZone', anna, zone],
+  ['endOtherSessions', beat, {}],
   ['endSeries', anna, { postId: 'fair', ending: 'delete' }],
+  ['endSession', beat, {}],
   ['exportCalendar', beat, { postId: 'fair' }],
   ['exportData', beat, {}],
   ['groupsOfPerson', beat, { userId: 'anna' }],
@@ -62,6 +65,7 @@ export const VALID_CALLS = [
     { groupId: 'council', ics, calendarId, readers: { visibility: 'region', onWebsite: true } },
   ],
   ['importWasteDays', anna, { ...zone, ics, dryRun: false }],
+  ['isAccountDeleted', anna, { userId: 'beat' }],
   ['markPost', anna, { postId: 'sledge', mark: 'sold' }],
   ['moveHome', beat, { postalCode: '4713', municipalityId: '2427' }],
   ['objectToDecision', beat, { ...insult, objection: 'It was a joke.' }],
@@ -72,6 +76,7 @@ export const VALID_CALLS = [
   ['removeCalendar', anna, { groupId: 'council', calendarId }],
   ['removePushToken', beat, { token: 'phone-of-beat' }],
   ['reportUploads', anna, { urls: [picture] }],
+  ['renewSession', beat, { device: 'iPhone' }],
   [
     'requestCode',
     anna,
@@ -153,7 +158,17 @@ export const VALID_CALLS = [
   ],
   ['takeShift', mona, { postId: 'fair', shiftId: 'grill', taking: true }],
   ['thankPost', mona, { postId: 'alert', thanks: true }],
-  ['verifyCode', anna, provenNumber],
+  [
+    'verifyCode',
+    anna,
+    async () => ({
+      ...(await provenNumber()),
+      device: 'iPhone',
+      takeOver: true,
+      signUp: nora,
+      answers: { lastName: 'Neu', postalCode: '4710' },
+    }),
+  ],
   ['websiteLinks', anna, { groupId: 'council', rotate: true }],
 ].map(([name, caller, input]) => ({
   name,

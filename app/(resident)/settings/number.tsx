@@ -11,7 +11,7 @@ import { goBack } from '@/lib/navigation';
 
 export default function NumberScreen(): ReactElement {
   const { t } = useTranslation();
-  const { form, sentTo, entry, resend, startOver } = useNumberChange();
+  const { form, sentTo, isRationed, entry, resend, startOver } = useNumberChange();
   const action = sentTo
     ? { label: t('onboarding.code.confirm'), ...entry.confirm }
     : { label: t('onboarding.phone.send'), onPress: form.submit, busy: form.busy };
@@ -26,7 +26,11 @@ export default function NumberScreen(): ReactElement {
         <Text tone="quiet">
           {sentTo ? t('onboarding.code.hint', { phone: sentTo }) : t('account.number.hint')}
         </Text>
-        {sentTo ? <CodeEntry entry={entry} resend={resend} /> : <PhoneField form={form} />}
+        {sentTo ? (
+          <CodeEntry entry={entry} resend={resend} isRationed={isRationed} />
+        ) : (
+          <PhoneField form={form} />
+        )}
       </ScrollBody>
     </Screen>
   );

@@ -207,5 +207,87 @@ export const onboarding = {
       fr: 'Nouveau code dans {{seconds, number}}\u00a0s',
       it: 'Nuovo codice tra {{seconds, number}}\u00a0s',
     },
+    rationed: {
+      en: 'For now, only numbers with an account get a code',
+      de: 'Zurzeit erhalten nur Nummern mit einem Konto einen Code',
+      fr: 'Pour l’instant, seuls les numéros ayant un compte reçoivent un code',
+      it: 'Per ora solo i numeri con un account ricevono un codice',
+    },
+    rationedHint: {
+      en: 'Very many codes were asked for today. If none arrives, please try again tomorrow.',
+      de: 'Heute wurden sehr viele Codes angefordert. Wenn keiner ankommt, versuchen Sie es bitte morgen wieder.',
+      fr: 'De très nombreux codes ont été demandés aujourd’hui. Si aucun n’arrive, réessayez demain.',
+      it: 'Oggi sono stati richiesti moltissimi codici. Se non ne arriva nessuno, riprovi domani.',
+    },
+  },
+  almostThere: {
+    en: 'Almost there',
+    de: 'Fast geschafft',
+    fr: 'Presque terminé',
+    it: 'Ci siamo quasi',
+  },
+  newHere: {
+    en: 'I am new to Tilia',
+    de: 'Ich bin neu bei Tilia',
+    fr: 'Je découvre Tilia',
+    it: 'È la mia prima volta su Tilia',
+  },
+  taken: {
+    question: {
+      en: 'Have you used Tilia before?',
+      de: 'Haben Sie Tilia schon einmal benutzt?',
+      fr: 'Avez-vous déjà utilisé Tilia ?',
+      it: 'Ha già usato Tilia?',
+    },
+    hint: {
+      en: 'There is already an account with {{phone}}. It may belong to someone who had this number before you.',
+      de: 'Zu {{phone}} gibt es schon ein Konto. Es gehört vielleicht jemandem, der diese Nummer vor Ihnen hatte.',
+      fr: 'Il existe déjà un compte avec le {{phone}}. Il appartient peut-être à une personne qui avait ce numéro avant vous.',
+      it: 'Esiste già un account con il numero {{phone}}. Forse appartiene a chi aveva questo numero prima di lei.',
+    },
+    newHint: {
+      en: 'You get a new account with this number.',
+      de: 'Sie erhalten ein neues Konto mit dieser Nummer.',
+      fr: 'Vous recevez un nouveau compte avec ce numéro.',
+      it: 'Riceve un nuovo account con questo numero.',
+    },
+    mine: {
+      en: 'That account is mine',
+      de: 'Das Konto gehört mir',
+      fr: 'Ce compte est le mien',
+      it: 'Quell’account è mio',
+    },
+    mineHint: {
+      en: 'Answer two questions to sign in.',
+      de: 'Beantworten Sie zwei Fragen, um sich anzumelden.',
+      fr: 'Répondez à deux questions pour vous connecter.',
+      it: 'Risponda a due domande per accedere.',
+    },
+    sure: {
+      en: 'Create a new account for {{name}}?',
+      de: 'Neues Konto für {{name}} erstellen?',
+      fr: 'Créer un nouveau compte pour {{name}} ?',
+      it: 'Creare un nuovo account per {{name}}?',
+    },
+    create: {
+      en: 'Create account',
+      de: 'Konto erstellen',
+      fr: 'Créer le compte',
+      it: 'Crea account',
+    },
+  },
+  owner: {
+    question: {
+      en: 'Is this your account?',
+      de: 'Ist das Ihr Konto?',
+      fr: 'Est-ce bien votre compte ?',
+      it: 'È il suo account?',
+    },
+    hint: {
+      en: 'Mobile numbers can change hands. So please give the last name and postal code that you last used in Tilia.',
+      de: 'Handynummern werden manchmal neu vergeben. Nennen Sie deshalb bitte den Nachnamen und die Postleitzahl, die Sie bei Tilia zuletzt verwendet haben.',
+      fr: 'Un numéro de portable peut être réattribué. Indiquez donc le nom et le code postal que vous avez utilisés en dernier dans Tilia.',
+      it: 'Un numero di cellulare può essere riassegnato. Indichi quindi il cognome e il numero postale che ha usato per ultimi su Tilia.',
+    },
   },
 } as const satisfies Texts;

@@ -157,17 +157,11 @@ export const settings = {
       fr: '{{count}} brouillons n’ont pas été envoyés et seront supprimés.',
       it: '{{count}} bozze non sono state inviate e saranno eliminate.',
     },
-    anyway: {
-      en: 'Sign out anyway?',
-      de: 'Trotzdem abmelden?',
-      fr: 'Se déconnecter quand même ?',
-      it: 'Uscire comunque?',
-    },
-    pushStays: {
-      en: 'The server cannot be reached, so your notifications may keep arriving on this phone until someone signs in on it.',
-      de: 'Der Server ist nicht erreichbar. Ihre Mitteilungen können deshalb weiter auf diesem Telefon ankommen, bis sich jemand darauf anmeldet.',
-      fr: 'Le serveur est injoignable : vos notifications pourraient arriver sur ce téléphone jusqu’à ce que quelqu’un s’y connecte.',
-      it: 'Il server non è raggiungibile: le sue notifiche potrebbero arrivare su questo telefono finché qualcuno non vi accede.',
+    noWayBack: {
+      en: 'Your account has no number, so you could not sign in again. Give a new number first.',
+      de: 'Ihr Konto hat keine Nummer. Sie könnten sich deshalb nicht wieder anmelden. Geben Sie zuerst eine neue Nummer an.',
+      fr: 'Votre compte n’a pas de numéro : vous ne pourriez pas vous reconnecter. Indiquez d’abord un nouveau numéro.',
+      it: 'Il suo account non ha un numero: non potrebbe più accedere. Indichi prima un nuovo numero.',
     },
   },
 } as const satisfies Texts;

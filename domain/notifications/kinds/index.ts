@@ -1,3 +1,4 @@
+import { accountNotices } from './accounts';
 import { alertNotices } from './alerts';
 import { chatNotices } from './chat';
 import { commentNotices } from './comments';
@@ -10,6 +11,7 @@ import { wasteNotices } from './waste';
 
 /** The names are stored, so renaming a kind takes a migration. */
 export const NOTICE_KINDS = {
+  ...accountNotices,
   ...alertNotices,
   ...chatNotices,
   ...commentNotices,

@@ -1,21 +1,24 @@
 import { changeNumberCall } from '@/domain/accounts/changes';
 import { refuseUnless } from '@/domain/refusal';
 import { residentCall } from '../core/callable';
-import { numberOf, parseMobileNumber, phoneNumberRef } from '../people/phoneNumbers';
+import { parseMobileNumber } from '../people/phoneNumbers';
+import { giveNumberTo, readHolder, takeNumberFrom } from './numbers';
+import { endSessionsExcept, readCaller } from './sessions';
 import { redeemCode } from './smsCodes';
 
-export const changeNumber = residentCall(
-  changeNumberCall,
-  async (input, { user, services, now }) => {
-    const phone = parseMobileNumber(input.phone, services.smsPolicy);
-    await redeemCode({ phone, code: input.code }, now, async (tx) => {
-      const holder = await tx.get(phoneNumberRef(phone));
-      if (holder?.userId === user.id) return;
-      refuseUnless(!holder, 'numberTaken');
-      const [old] = await tx.query(numberOf(user.id));
-      refuseUnless(old, 'notVerified');
-      tx.delete(old.ref);
-      tx.set(phoneNumberRef(phone), { phone, userId: user.id });
-    });
-  },
-);
+/** A new number often means a lost phone, so the other devices are signed out. */
+export const changeNumber = residentCall(changeNumberCall, async (input, context) => {
+  const { services, sessionId, now } = context;
+  const phone = parseMobileNumber(input.phone, services.smsPolicy);
+  refuseUnless(phone !== context.user.phone, 'sameNumber', 'phone');
+
+  await redeemCode({ phone, code: input.code }, now, async (tx) => {
+    const [user, holder] = await Promise.all([readCaller(tx, context), readHolder(tx, phone)]);
+    if (holder) {
+      refuseUnless(input.takeOver, 'numberTaken');
+      await takeNumberFrom(tx, holder, now);
+    }
+    giveNumberTo(tx, user, phone);
+    await endSessionsExcept(tx, user, sessionId);
+  });
+});

@@ -2,9 +2,19 @@ import type { Area } from '../core/area';
 import { restampBylines } from '../people/restampBylines';
 import { changeNumber } from './changeNumber';
 import { moveHome } from './moveHome';
+import { endOtherSessions, endSession, isAccountDeleted, renewSession } from './sessions';
 import { requestCode, verifyCode } from './signIn';
 
 export const accountsArea: Area = {
-  endpoints: [requestCode, verifyCode, moveHome, changeNumber],
+  endpoints: [
+    requestCode,
+    verifyCode,
+    renewSession,
+    endSession,
+    endOtherSessions,
+    isAccountDeleted,
+    moveHome,
+    changeNumber,
+  ],
   jobs: [restampBylines],
 };

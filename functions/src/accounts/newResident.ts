@@ -1,7 +1,9 @@
 import { audiencesOfUser } from '@/domain/accounts/audiences';
 import { profileName } from '@/domain/accounts/profile';
-import type { Profile, User } from '@/domain/accounts/user';
+import { FIRST_SESSION } from '@/domain/accounts/sessions';
+import type { DeviceSession, Profile, User } from '@/domain/accounts/user';
 import { profiles, users } from '../core/collections';
+import type { Context } from '../core/services';
 import type { Transaction } from '../core/transaction';
 import { inheritSuspension } from '../moderation/suspensions';
 import { phoneNumberRef } from '../people/phoneNumbers';
@@ -15,10 +17,10 @@ export type Newcomer = Pick<
 
 export async function createResident(
   tx: Transaction,
-  phone: string,
-  { directoryOptOut, ...details }: Newcomer,
-  now: number,
+  { phone, newcomer, session }: { phone: string; newcomer: Newcomer; session: DeviceSession },
+  { now }: Context,
 ): Promise<User> {
+  const { directoryOptOut, ...details } = newcomer;
   const { homeMunicipalityId, regionId } = details;
   const region = await readRegion(regionId);
   const { id } = users().doc();
@@ -26,6 +28,9 @@ export async function createResident(
     ...details,
     id,
     phoneVerified: true,
+    phone,
+    sessions: { [FIRST_SESSION]: session },
+    activeAt: now,
     suspended: await inheritSuspension({ ...details, id }, phone, { tx, now }),
     role: 'resident',
     audiences: audiencesOfUser({ id, homeMunicipalityId, audiences: [] }, region),

@@ -1,53 +1,67 @@
-import { getAuth } from 'firebase-admin/auth';
+import { FIRST_SESSION } from '@/domain/accounts/sessions';
 import {
   requestCodeCall,
   signUpDetails,
   verifyCodeCall,
-  type CodeRequest,
+  type SignUpDetails,
 } from '@/domain/accounts/signIn';
-import { DEFAULT_LANGUAGE, type Language } from '@/domain/language';
-import { refuseUnless } from '@/domain/refusal';
+import type { DeviceSession, User } from '@/domain/accounts/user';
+import { DEFAULT_LANGUAGE } from '@/domain/language';
+import { Refusal } from '@/domain/refusal';
 import { publicCall } from '../core/callable';
-import { users } from '../core/collections';
 import { parseOrRefuse } from '../core/failures';
-import { parseMobileNumber, phoneNumberRef } from '../people/phoneNumbers';
-import { findHome, readRegion } from '../regions/lookUp';
+import type { Transaction } from '../core/transaction';
+import { parseMobileNumber } from '../people/phoneNumbers';
+import { findHome } from '../regions/lookUp';
 import { createResident, type Newcomer } from './newResident';
+import { announceSignIn } from './notices';
+import { readHolder, takeNumberFrom } from './numbers';
+import { checkOwner } from './ownerCheck';
+import { credentialsFor, newSession, openSession, type SignedIn } from './sessions';
 import { redeemCode, sendCode } from './smsCodes';
 
-/** Never looks at the accounts, so its answer cannot tell whether the number has one. */
+/** Its answer never tells whether the number has an account. */
 export const requestCode = publicCall(requestCodeCall, async (request, context) => {
-  const language = request.language ?? DEFAULT_LANGUAGE;
-  const newcomer = await newcomerIn(request, language);
+  const isSignUp = request.firstName || request.lastName || request.postalCode;
+  const newcomer = isSignUp ? await newcomerWith(parseOrRefuse(signUpDetails, request)) : null;
   const phone = parseMobileNumber(request.phone, context.services.smsPolicy);
-  await sendCode({ phone, language, newcomer }, context);
+  return sendCode({ phone, language: request.language ?? DEFAULT_LANGUAGE, newcomer }, context);
 });
 
-async function newcomerIn(request: CodeRequest, language: Language): Promise<Newcomer | null> {
-  if (!request.firstName && !request.lastName && !request.postalCode) return null;
-  const { municipalityId, directoryOptOut, ...details } = parseOrRefuse(signUpDetails, request);
+async function newcomerWith({ municipalityId, ...details }: SignUpDetails): Promise<Newcomer> {
   const home = await findHome(details.postalCode, municipalityId);
   return {
     ...details,
-    language,
+    language: details.language ?? DEFAULT_LANGUAGE,
+    directoryOptOut: details.directoryOptOut ?? false,
     homeMunicipalityId: home.id,
     regionId: home.regionId,
-    directoryOptOut: directoryOptOut ?? false,
   };
 }
 
-export const verifyCode = publicCall(verifyCodeCall, async (input, { services, now }) => {
+export const verifyCode = publicCall(verifyCodeCall, async (input, context) => {
+  const { code, answers, takeOver } = input;
+  const { services, now } = context;
   const phone = parseMobileNumber(input.phone, services.smsPolicy);
-  const user = await redeemCode({ phone, code: input.code }, now, async (tx, newcomer) => {
-    const known = await tx.get(phoneNumberRef(phone));
-    const resident = known && (await tx.get(users().doc(known.userId)));
-    if (resident) return resident;
-    refuseUnless(newcomer, 'notRegistered');
-    return createResident(tx, phone, newcomer, now);
+  const signUp = input.signUp && (await newcomerWith(input.signUp));
+  const session = newSession(input.device, now);
+
+  const signedIn = await redeemCode<SignedIn>({ phone, code }, now, async (tx, requested) => {
+    const newcomer = signUp ?? requested;
+    const holder = await readHolder(tx, phone);
+    if (holder && !takeOver) {
+      const refusal = checkOwner(tx, holder, { answers, newcomer }, now);
+      return refusal ?? signInAgain(tx, holder.user, session);
+    }
+    if (!newcomer) return new Refusal('notRegistered');
+    if (holder) await takeNumberFrom(tx, holder, now);
+    const user = await createResident(tx, { phone, newcomer, session }, context);
+    return { user, sessionId: FIRST_SESSION };
   });
-  const [token, region] = await Promise.all([
-    getAuth().createCustomToken(user.id),
-    readRegion(user.regionId),
-  ]);
-  return { token, account: { user, region } };
+  return credentialsFor(signedIn);
 });
+
+function signInAgain(tx: Transaction, user: User, session: DeviceSession): Promise<SignedIn> {
+  if (Object.keys(user.sessions).length > 0) announceSignIn(tx, user.id, session.device);
+  return openSession(tx, user, session);
+}

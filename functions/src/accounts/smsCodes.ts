@@ -1,20 +1,26 @@
 import { randomInt } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
 import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
-import { SMS_CODE } from '@/domain/accounts/signIn';
-import { DAY, HOUR, SECOND, withDeadline } from '@/domain/durations';
+import { SMS_CODE, type CodeAnswer } from '@/domain/accounts/signIn';
+import { HOUR, SECOND, withDeadline } from '@/domain/durations';
 import type { Language } from '@/domain/language';
 import { Refusal, refuseUnless } from '@/domain/refusal';
+import type { SmsService } from '@/domain/services';
 import type { Caller } from '../core/callable';
 import { collection } from '../core/collections';
-import { consumeRateLimit } from '../core/rateLimit';
 import { digest, newSecret } from '../core/secrets';
 import type { Context } from '../core/services';
 import { transact, type Transaction } from '../core/transaction';
 import { translatorFor } from '../core/translator';
 import type { Newcomer } from './newResident';
+import { spendSmsBudget } from './smsBudget';
 
 const SMS_DEADLINE = 12 * SECOND;
+const RATIONED_ANSWER_TIME = 3 * SECOND;
+
+/** A right code that leads to further questions lasts through them, so they cost no second SMS. */
+const ONCE_PROVEN = { tries: 10, lifetime: HOUR };
 
 interface SmsCode {
   salt: string;
@@ -23,6 +29,7 @@ interface SmsCode {
   expiresAt: Timestamp;
   /** Who to create if the number turns out to have no account. */
   newcomer: Newcomer | null;
+  isProven?: boolean;
 }
 
 const smsCodes = collection<SmsCode>('smsCodes');
@@ -35,15 +42,10 @@ export function smsCodeRef(phone: string): DocumentReference<SmsCode> {
 export async function sendCode(
   to: { phone: string; language: Language; newcomer: Newcomer | null },
   { services: { sms, smsPolicy }, address, now }: Context & Pick<Caller, 'address'>,
-): Promise<void> {
+): Promise<CodeAnswer> {
   refuseUnless(sms, 'smsNotSetUp');
-  const limits = [
-    { key: `sms/${to.phone}`, limit: SMS_CODE.hourly, period: HOUR },
-    { key: `sms/${to.phone}`, limit: SMS_CODE.daily, period: DAY },
-    { key: `sms/from/${address}`, limit: smsPolicy.perAddressHourly, period: HOUR },
-    { key: 'sms', limit: smsPolicy.totalDaily, period: DAY },
-  ];
-  await consumeRateLimit(limits, now);
+  const startedAt = performance.now();
+  const budget = await spendSmsBudget({ phone: to.phone, address }, smsPolicy, now);
 
   const code = String(randomInt(10 ** SMS_CODE.digits)).padStart(SMS_CODE.digits, '0');
   const salt = newSecret();
@@ -57,11 +59,27 @@ export async function sendCode(
   await smsCodeRef(to.phone).set(stored);
 
   const message = translatorFor(to.language).t('sms.code', { code });
-  await withDeadline(sms.send(to.phone, message), SMS_DEADLINE).catch(() => {
+  if (budget === 'open') {
+    refuseUnless(await wasSent(sms, to.phone, message), 'smsFailed');
+    return undefined;
+  }
+
+  warn('The SMS budget is down to its reserve, so nobody can sign up');
+  // Neither the answer, its timing nor the stored code may tell whether an SMS went out.
+  if (budget === 'reserve') void wasSent(sms, to.phone, message);
+  await pause(Math.max(startedAt + RATIONED_ANSWER_TIME - performance.now(), 0));
+  return { isRationed: true };
+}
+
+async function wasSent(sms: SmsService, phone: string, message: string): Promise<boolean> {
+  try {
+    await withDeadline(sms.send(phone, message), SMS_DEADLINE);
+    return true;
+  } catch {
     // The service's own error may quote the number or the code, so it stays out of the log.
     warn('The SMS service failed');
-    throw new Refusal('smsFailed');
-  });
+    return false;
+  }
 }
 
 /** Committed before the code is compared, so that tries which arrive at once all count. */
@@ -77,19 +95,30 @@ function consumeTry(phone: string, now: number): Promise<SmsCode> {
 
 const expired = (): Refusal => new Refusal('codeExpired', { retriesLeft: 0 });
 
-/** Uses a right code up, and runs `onProof` in the same transaction. */
+/**
+ * Uses a right code up, and runs `onProof` in the same transaction. If that returns a refusal, its
+ * writes are committed and the code stays valid for the person's next answer.
+ */
 export async function redeemCode<Result>(
   { phone, code }: { phone: string; code: string },
   now: number,
-  onProof: (tx: Transaction, newcomer: Newcomer | null) => Promise<Result>,
+  onProof: (tx: Transaction, newcomer: Newcomer | null) => Promise<Result | Refusal>,
 ): Promise<Result> {
   const { salt, codeDigest, triesLeft, newcomer } = await consumeTry(phone, now);
   if (digest(salt + code) !== codeDigest)
     throw new Refusal('codeWrong', { retriesLeft: triesLeft });
-  return transact(async (tx) => {
-    const current = await tx.get(smsCodeRef(phone));
+  const outcome = await transact(async (tx) => {
+    const ref = smsCodeRef(phone);
+    const current = await tx.get(ref);
     if (current?.codeDigest !== codeDigest) throw expired();
-    tx.delete(smsCodeRef(phone));
-    return onProof(tx, newcomer);
+    const result = await onProof(tx, newcomer);
+    if (!(result instanceof Refusal)) tx.delete(ref);
+    else if (!current.isProven) {
+      const expiresAt = Timestamp.fromMillis(now + ONCE_PROVEN.lifetime);
+      tx.update(ref, { isProven: true, triesLeft: ONCE_PROVEN.tries, expiresAt });
+    }
+    return result;
   });
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
 }

@@ -3,7 +3,7 @@ import { onCall, type CallableRequest, type Request } from 'firebase-functions/h
 import type { CallService } from '@/domain/contract';
 import { refuseUnless } from '@/domain/refusal';
 import type { HttpEndpoint, HttpHandler } from './area';
-import type { Callable } from './callable';
+import type { Callable, Caller } from './callable';
 import { toHttpsError } from './failures';
 import type { ServerServices } from './services';
 
@@ -23,7 +23,11 @@ function dispatcher(service: CallService, calls: Call[], services: ServerService
       const name = rawRequest.path.split('/').at(-1) || service;
       const call = calls.find((one) => one.service === service && one.name === name);
       refuseUnless(call, 'notFound');
-      const caller = { userId: auth?.uid ?? null, address: addressOf(rawRequest) };
+      const caller: Caller = {
+        userId: auth?.uid ?? null,
+        sessionId: auth?.token.sessionId,
+        address: addressOf(rawRequest),
+      };
       return await call.run(services, caller, data);
     } catch (error) {
       throw toHttpsError(error);

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { FIRST_SESSION } from '@/domain/accounts/sessions';
 import type { User } from '@/domain/accounts/user';
 import type { CallService, Contract } from '@/domain/contract';
 import { HOUR } from '@/domain/durations';
@@ -10,6 +11,8 @@ import type { Context, ServerServices } from './services';
 
 export interface Caller {
   userId: string | null;
+  /** The claim in the caller's ID token, if it has one. */
+  sessionId?: string;
   address: string;
 }
 
@@ -21,8 +24,15 @@ export interface Callable<Input, Result> {
   run(services: ServerServices, caller: Caller, input: Input): Promise<Result>;
 }
 
-export interface ResidentContext extends Context {
+export interface ResidentContext extends Context, Pick<Caller, 'sessionId'> {
   user: User;
+}
+
+/** An ID token outlives its session and its account, so the user document decides. */
+export function signedInUser(user: User | undefined, sessionId = FIRST_SESSION): User {
+  refuseUnless(user?.phoneVerified, 'notVerified');
+  refuseUnless(user.sessions[sessionId], 'sessionEnded');
+  return user;
 }
 
 /** A call that needs no account. Its handler sets its own limits. */
@@ -53,16 +63,15 @@ export function residentCall<Schema extends z.ZodType, Result>(
   handle: (input: z.output<Schema>, context: ResidentContext) => Promise<NoInfer<Result>>,
   { hourlyLimit = DEFAULT_HOURLY_LIMIT, whileSuspended = false }: Access<z.output<Schema>> = {},
 ): Callable<z.input<Schema>, Result> {
-  return publicCall(contract, async (input, { userId, services, now }) => {
+  return publicCall(contract, async (input, { userId, sessionId, services, now }) => {
     refuseUnless(userId, 'notSignedIn');
-    const user = (await users().doc(userId).get()).data();
-    refuseUnless(user?.phoneVerified, 'notVerified');
+    const user = signedInUser((await users().doc(userId).get()).data(), sessionId);
     const isExempt = typeof whileSuspended === 'function' ? whileSuspended(input) : whileSuspended;
     refuseUnless(isExempt || !user.suspended, 'suspended');
     await consumeRateLimit(
       [{ key: `${contract.name}/${userId}`, limit: hourlyLimit, period: HOUR }],
       now,
     );
-    return handle(input, { user, services, now });
+    return handle(input, { user, sessionId, services, now });
   });
 }

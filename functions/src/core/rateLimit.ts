@@ -1,8 +1,9 @@
 import { Timestamp } from 'firebase-admin/firestore';
+import ipaddr from 'ipaddr.js';
 import { refuseUnless } from '@/domain/refusal';
 import { collection } from './collections';
 import { digest } from './secrets';
-import { transact } from './transaction';
+import { transact, type Transaction } from './transaction';
 
 interface RateCounter {
   count: number;
@@ -19,20 +20,33 @@ export interface RateLimit {
   period: number;
 }
 
-/** Counts one use against every limit. If any is used up, it counts none and refuses. */
-export async function consumeRateLimit(limits: RateLimit[], now: number): Promise<void> {
-  await transact((tx) =>
-    Promise.all(
-      limits.map(async ({ key, limit, period }) => {
-        const ref = rateCounters().doc(digest(`${key}/${period}`));
-        const stored = await tx.get(ref);
-        const { count, expiresAt } =
-          stored && stored.expiresAt.toMillis() > now
-            ? stored
-            : { count: 0, expiresAt: Timestamp.fromMillis(now + period) };
-        refuseUnless(count < limit, 'tooOften');
-        tx.set(ref, { count: count + 1, expiresAt });
-      }),
-    ),
+/** Counts one use against every limit. If any is used up, it counts none and returns false. */
+export async function countUse(
+  tx: Transaction,
+  limits: RateLimit[],
+  now: number,
+): Promise<boolean> {
+  const counters = await Promise.all(
+    limits.map(async ({ key, limit, period }) => {
+      const ref = rateCounters().doc(digest(`${key}/${period}`));
+      const stored = await tx.get(ref);
+      const isCurrent = stored && stored.expiresAt.toMillis() > now;
+      const fresh = { count: 0, expiresAt: Timestamp.fromMillis(now + period) };
+      return { ref, limit, ...(isCurrent ? stored : fresh) };
+    }),
   );
+  if (counters.some(({ count, limit }) => count >= limit)) return false;
+  counters.forEach(({ ref, count, expiresAt }) => tx.set(ref, { count: count + 1, expiresAt }));
+  return true;
+}
+
+/** The same in a commit of its own, and with a refusal. */
+export async function consumeRateLimit(limits: RateLimit[], now: number): Promise<void> {
+  refuseUnless(await transact((tx) => countUse(tx, limits, now)), 'tooOften');
+}
+
+/** What to count an address by. With IPv6, one connection has a whole /64 to choose from. */
+export function networkOf(address: string): string {
+  if (!ipaddr.isValid(address)) return address;
+  return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
 }

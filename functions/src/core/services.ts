@@ -4,13 +4,16 @@ export interface SmsPolicy {
   /** ISO codes of the countries whose mobile numbers get a code. */
   countries: string[];
   perAddressHourly: number;
+  perAddressDaily?: number;
+  /** A quarter of it is kept for numbers that have an account. */
   totalDaily: number;
 }
 
-export const DEFAULT_SMS_POLICY: SmsPolicy = {
+export const DEFAULT_SMS_POLICY: Required<SmsPolicy> = {
   countries: ['CH', 'LI'],
   // A village hall's Wi-Fi on launch evening is one address.
-  perAddressHourly: 100,
+  perAddressHourly: 300,
+  perAddressDaily: 400,
   totalDaily: 2000,
 };
 

@@ -36,7 +36,9 @@ export const restampOwnGroups = pagedJob({
     if (!group) return;
     for (const member of docs) {
       const role = roleIn(member.data(), groupId);
-      if (role) tx.update(member.ref, { [`groups.${groupId}`]: ownGroupOf(group, role) });
+      if (!role) continue;
+      const restamped = { ...member.data().groups, [groupId]: ownGroupOf(group, role) };
+      tx.update(member.ref, { groups: restamped });
     }
   },
 });

@@ -1,15 +1,29 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 
+import { FIRST_SESSION } from '@/domain/accounts/sessions';
+import { DAY } from '@/domain/durations';
 import { registerPushTokenCall, removePushTokenCall } from '@/domain/notifications/calls';
 import type { PushDevice } from '@/domain/services';
 
-import { residentCall } from '../core/callable';
-import { collection } from '../core/collections';
+import { residentCall, signedInUser } from '../core/callable';
+import { collection, users } from '../core/collections';
 import { digest } from '../core/secrets';
 import { transact } from '../core/transaction';
 
+/** Long, because someone who hardly ever opens the app must still get alerts. */
+export const PUSH_TOKEN_LIFETIME = 180 * DAY;
+
 export interface PushToken extends PushDevice {
   userId: string;
+  /** The token goes when this session ends. */
+  sessionId: string;
+  /** Each start of the app moves it ahead. */
+  expiresAt: Timestamp;
+}
+
+/** Firestore's expiry may take a day to remove a token. */
+export function isLive({ expiresAt }: PushToken, now: number): boolean {
+  return expiresAt.toMillis() > now;
 }
 
 export const pushTokens = collection<PushToken>('pushTokens');
@@ -21,9 +35,17 @@ export function pushTokenRef(token: string): DocumentReference<PushToken> {
 
 export const registerPushToken = residentCall(
   registerPushTokenCall,
-  async (device, { user }) => {
-    await pushTokenRef(device.token).set({ ...device, userId: user.id });
-  },
+  (device, { user: { id: userId }, sessionId = FIRST_SESSION, now }) =>
+    transact(async (tx) => {
+      const stored = await tx.get(pushTokenRef(device.token));
+      if (stored?.userId !== userId || stored.sessionId !== sessionId) {
+        // A session that ends at this very moment must not leave a new token behind.
+        signedInUser(await tx.get(users().doc(userId)), sessionId);
+        tx.touch(users().doc(userId));
+      }
+      const expiresAt = Timestamp.fromMillis(now + PUSH_TOKEN_LIFETIME);
+      tx.set(pushTokenRef(device.token), { ...device, userId, sessionId, expiresAt });
+    }),
   { hourlyLimit: 60, whileSuspended: true },
 );
 

@@ -7,7 +7,7 @@ import { SERVICE_DEADLINES, type PushPayload } from '@/domain/services';
 import { shortened } from '@/domain/text';
 import { enqueue, type JobKind, type StepContext } from '../core/jobs';
 import { translatorFor } from '../core/translator';
-import { pushTokenRef, pushTokens, type PushToken } from './pushTokens';
+import { isLive, pushTokenRef, pushTokens, type PushToken } from './pushTokens';
 import { countReach } from './reach';
 import { readPeople, recipientOf, type Recipient } from './recipients';
 import { recheck, stillHolds } from './subjects';
@@ -38,7 +38,10 @@ export const sendPushes: JobKind<Delivery> = {
   name: 'sendPushes',
   async step(delivery, context) {
     const pushes = await stillToPush(delivery, context);
-    const tokens = await readTokens(pushes.map(({ to }) => to.id));
+    const tokens = await readTokens(
+      pushes.map(({ to }) => to.id),
+      context.now,
+    );
     const results = await Promise.allSettled(
       pushes.map(async (push) =>
         send(push.to.id, payloadOf(push, delivery.noticeId, context.now), tokens, context),
@@ -87,11 +90,13 @@ async function stillToPush(
 }
 
 /** Outside the transaction: a conflict would repeat the step, and with it every push. */
-async function readTokens(userIds: string[]): Promise<PushToken[]> {
+async function readTokens(userIds: string[], now: number): Promise<PushToken[]> {
   const answers = await Promise.all(
     chunksOf(userIds, PEOPLE_A_QUERY).map((ids) => pushTokens().where('userId', 'in', ids).get()),
   );
-  return answers.flatMap(({ docs }) => docs.map((doc) => doc.data()));
+  return answers
+    .flatMap(({ docs }) => docs.map((doc) => doc.data()))
+    .filter((token) => isLive(token, now));
 }
 
 const isUrgent = ({ category }: Notice): boolean => category === 'alert';

@@ -5,10 +5,12 @@ import { collection } from '../core/collections';
 import { digest } from '../core/secrets';
 import type { SmsPolicy } from '../core/services';
 
-/** The only place where a number is kept. No client reads it, and Firebase Auth never sees it. */
+/** Which account a number opens. No client reads it, and Firebase Auth never sees a number. */
 export interface PhoneNumber {
   phone: string;
   userId: string;
+  /** How often someone with a right code has given another name or postal code than the account's. */
+  wrongTries?: number;
 }
 
 const phoneNumbers = collection<PhoneNumber>('phoneNumbers');
@@ -23,7 +25,9 @@ export function numberOf(userId: string): Query<PhoneNumber> {
 
 /** A mobile number in E.164 form, however it was typed. */
 export function internationalNumber(typed: string): { number: string; country: string } {
-  const parsed = parsePhoneNumberFromString(typed, 'CH');
+  // A number copied from a contact or a chat can carry invisible marks.
+  const visible = typed.replace(/\p{Default_Ignorable_Code_Point}/gu, '');
+  const parsed = parsePhoneNumberFromString(visible, 'CH');
   refuseUnless(parsed?.country && parsed.isValid(), 'phoneInvalid', 'phone');
   return { number: parsed.number, country: parsed.country };
 }

@@ -1,3 +1,4 @@
+export { accounts } from './accounts';
 export { alerts } from './alerts';
 export { chat } from './chat';
 export { comments } from './comments';

@@ -3,6 +3,7 @@ import { directChatCounts } from './directChatCounts';
 import { erasureStagesByName } from './erasureStagesByName';
 import { oneJobPerPicture } from './oneJobPerPicture';
 import { privateDeclinesAndGroups } from './privateDeclinesAndGroups';
+import { sessions } from './sessions';
 
 export const DATA_VERSION = 2;
 
@@ -13,4 +14,5 @@ export const STEPS: MigrationStep[] = [
   oneJobPerPicture,
   directChatCounts,
   privateDeclinesAndGroups,
+  sessions,
 ];

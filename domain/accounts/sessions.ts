@@ -1,0 +1,53 @@
+import * as z from 'zod';
+import { contract } from '../contract';
+import { DAY } from '../durations';
+import { id, line } from '../fields';
+import type { Account, DeviceSession, User } from './user';
+
+/** An ID token that names no session, as none did before 2.0, belongs to the account's first. */
+export const FIRST_SESSION = 'first';
+
+/** A further sign-in ends the session that has gone unused longest. */
+export const MAX_SESSIONS = 20;
+
+export const MAX_DEVICE_NAME_LENGTH = 60;
+
+export const deviceName = line(MAX_DEVICE_NAME_LENGTH);
+
+export type SessionEntry = [id: string, session: DeviceSession];
+
+/** The sessions with their ids, the one used last first. */
+export function sessionsOf({ sessions }: User): SessionEntry[] {
+  return Object.entries(sessions).sort(([, one], [, other]) => other.activeAt - one.activeAt);
+}
+
+/** Reading makes no call, so the app tells the server once a day that it is still in use. */
+export function isRenewalDue({ user, sessionId }: Account, now: number): boolean {
+  const session = sessionId && user.sessions[sessionId];
+  return !session || now - session.activeAt >= DAY;
+}
+
+/** What a device signs in with. */
+export interface Credentials {
+  /** For `signInWithCustomToken`. */
+  token: string;
+  account: Account;
+}
+
+/** A caller whose ID token names no session gets a session of its own, and a `token` for it. */
+export const renewSessionCall = contract(
+  'renewSession',
+  z.strictObject({ device: deviceName.nullish() }),
+).returning<{ sessionId: string; token?: string }>();
+
+export const endSessionCall = contract('endSession', z.strictObject({})).returning<void>();
+
+export const endOtherSessionsCall = contract(
+  'endOtherSessions',
+  z.strictObject({}),
+).returning<void>();
+
+export const isAccountDeletedCall = contract(
+  'isAccountDeleted',
+  z.strictObject({ userId: id }),
+).returning<{ isDeleted: boolean }>();

@@ -1,0 +1,146 @@
+import { getAuth } from 'firebase-admin/auth';
+import {
+  endOtherSessionsCall,
+  endSessionCall,
+  FIRST_SESSION,
+  isAccountDeletedCall,
+  MAX_SESSIONS,
+  renewSessionCall,
+  sessionsOf,
+  type Credentials,
+  type SessionEntry,
+} from '@/domain/accounts/sessions';
+import type { DeviceSession, User } from '@/domain/accounts/user';
+import { HOUR } from '@/domain/durations';
+import { publicCall, residentCall, signedInUser, type ResidentContext } from '../core/callable';
+import { users } from '../core/collections';
+import { consumeRateLimit, networkOf } from '../core/rateLimit';
+import { transact, type Transaction } from '../core/transaction';
+import { pushTokens } from '../notifications/pushTokens';
+import { readRegion } from '../regions/lookUp';
+
+export interface SignedIn {
+  user: User;
+  sessionId: string;
+}
+
+export function newSession(device: string | null | undefined, now: number): DeviceSession {
+  return { device: device || null, signedInAt: now, activeAt: now };
+}
+
+/** Firebase copies the claim into each ID token that follows from this sign-in. */
+function tokenFor({ user, sessionId }: SignedIn): Promise<string> {
+  return getAuth().createCustomToken(user.id, { sessionId });
+}
+
+export async function credentialsFor(signedIn: SignedIn): Promise<Credentials> {
+  const [token, region] = await Promise.all([
+    tokenFor(signedIn),
+    readRegion(signedIn.user.regionId),
+  ]);
+  return { token, account: { ...signedIn, region } };
+}
+
+/** Ends all sessions but these. Their push tokens go in the same commit. */
+async function keepSessions(tx: Transaction, user: User, kept: SessionEntry[]): Promise<User> {
+  const sessions = Object.fromEntries(kept);
+  const activeAt = Math.max(user.activeAt, ...kept.map(([, session]) => session.activeAt));
+  tx.update(users().doc(user.id), { sessions, activeAt });
+
+  if (Object.keys(user.sessions).some((id) => !sessions[id])) {
+    const tokens = await tx.query(pushTokens().where('userId', '==', user.id));
+    tokens.filter((doc) => !sessions[doc.data().sessionId]).forEach(({ ref }) => tx.delete(ref));
+  }
+  return { ...user, sessions, activeAt };
+}
+
+export async function openSession(
+  tx: Transaction,
+  user: User,
+  session: DeviceSession,
+): Promise<SignedIn> {
+  const sessionId = users().doc().id;
+  const others = sessionsOf(user).slice(0, MAX_SESSIONS - 1);
+  return { sessionId, user: await keepSessions(tx, user, [[sessionId, session], ...others]) };
+}
+
+/** Without an id none stays: devices whose tokens name no session cannot be told apart. */
+export async function endSessionsExcept(
+  tx: Transaction,
+  user: User,
+  sessionId: string | undefined,
+): Promise<void> {
+  const own = sessionsOf(user).filter(([id]) => id === sessionId);
+  await keepSessions(tx, user, own);
+}
+
+/** For the operator's command. */
+export function endAllSessions(userId: string): Promise<void> {
+  return transact(async (tx) => {
+    const user = await tx.get(users().doc(userId));
+    if (user?.phoneVerified) await keepSessions(tx, user, []);
+  });
+}
+
+/** Checks the caller again, so that of two devices that sign each other out only one succeeds. */
+export async function readCaller(
+  tx: Transaction,
+  { user, sessionId }: ResidentContext,
+): Promise<User> {
+  return signedInUser(await tx.get(users().doc(user.id)), sessionId);
+}
+
+export const renewSession = residentCall(
+  renewSessionCall,
+  async ({ device }, context) => {
+    const { sessionId, now } = context;
+    if (!sessionId) {
+      const opened = await transact(async (tx) =>
+        openSession(tx, await readCaller(tx, context), newSession(device, now)),
+      );
+      return { sessionId: opened.sessionId, token: await tokenFor(opened) };
+    }
+    await transact(async (tx) => {
+      const user = await readCaller(tx, context);
+      const renewed = sessionsOf(user).map(([id, session]): SessionEntry => [
+        id,
+        id === sessionId ? { ...session, activeAt: now } : session,
+      ]);
+      await keepSessions(tx, user, renewed);
+    });
+    return { sessionId };
+  },
+  { hourlyLimit: 60, whileSuspended: true },
+);
+
+export const endSession = residentCall(
+  endSessionCall,
+  (_, context) =>
+    transact(async (tx) => {
+      const { sessionId = FIRST_SESSION } = context;
+      const user = await readCaller(tx, context);
+      const others = sessionsOf(user).filter(([id]) => id !== sessionId);
+      await keepSessions(tx, user, others);
+    }),
+  { whileSuspended: true },
+);
+
+export const endOtherSessions = residentCall(
+  endOtherSessionsCall,
+  (_, context) =>
+    transact(async (tx) => endSessionsExcept(tx, await readCaller(tx, context), context.sessionId)),
+  { whileSuspended: true },
+);
+
+/**
+ * For a phone that holds drafts of an account and can no longer sign in to ask. It tells no more
+ * than "Former member" on a post does.
+ */
+export const isAccountDeleted = publicCall(
+  isAccountDeletedCall,
+  async ({ userId }, { address, now }) => {
+    const key = `${isAccountDeletedCall.name}/${networkOf(address)}`;
+    await consumeRateLimit([{ key, limit: 600, period: HOUR }], now);
+    return { isDeleted: !(await users().doc(userId).get()).data()?.phoneVerified };
+  },
+);

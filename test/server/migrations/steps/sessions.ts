@@ -1,0 +1,30 @@
+import { acting } from '@/dev/demo/resident';
+import { endOtherSessions, renewSession } from '@/functions/src/accounts/sessions';
+import { isLive, pushTokens } from '@/functions/src/notifications/pushTokens';
+import { RELEASE_1_0, RELEASE_1_1 } from '../../../support/fixtures';
+import { readAll, refusalOf, server } from '../../../support/server';
+
+const { stored, migrated } = RELEASE_1_1;
+const storedIn = (name) =>
+  Object.entries(stored).filter(([path]) => path.split('/').at(-2) === name);
+
+test('each account gets its number, and a deleted one nothing', () => {
+  for (const [, { userId, phone }] of storedIn('phoneNumbers')) {
+    expect(migrated[`users/${userId}`].phone).toBe(phone);
+  }
+  const [path] = storedIn('users').find(([, user]) => user.deletedAt);
+  expect(migrated[path]).not.toHaveProperty('sessions');
+});
+
+test('a phone stays signed in and gets pushes, until another signs it out', async () => {
+  await RELEASE_1_0.restore();
+  const device = (sessionId) => acting({ id: 'beat', sessionId }, server.services);
+  const liveTokens = async () =>
+    (await readAll(pushTokens())).filter((token) => isLive(token, server.time));
+  const { sessionId } = await device(undefined).call(renewSession, {});
+  expect(await liveTokens()).toMatchObject([{ token: 'phone-of-beat' }]);
+
+  await device(sessionId).call(endOtherSessions, {});
+  expect(await refusalOf(device(undefined).call(renewSession, {}))).toBe('sessionEnded');
+  expect(await liveTokens()).toEqual([]);
+});
