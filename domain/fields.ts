@@ -17,7 +17,7 @@ const START_OF_2100 = 4_102_444_800_000;
 /** Milliseconds since 1970. */
 export const moment = z.number().int().min(0).max(START_OF_2100);
 
-/** Stored as it comes. Firestore takes no half of an emoji. */
+/** A string that is stored unchanged. Firestore refuses a lone surrogate. */
 export function verbatim(maxLength: number): z.ZodString {
   return z
     .string()
@@ -28,7 +28,7 @@ export function verbatim(maxLength: number): z.ZodString {
 /** Pictures are looked up by URL, and Firestore indexes the first 1,500 bytes of a value. */
 export const pictureUrl = verbatim(1500);
 
-/** Room for what tidying takes away. Longer text is refused untouched: tidying it takes minutes. */
+/** Untidied text may be this many times its limit. More is refused, as tidying it is slow. */
 const UNTIDY_ALLOWANCE = 4;
 
 function tidied(clean: (text: string) => string, maxLength: number): z.ZodString {

@@ -40,7 +40,7 @@ export function joined<Of extends Participants>(places: Of, userId: string): Of 
   return filled({ ...places, waitingIds: [...places.waitingIds, userId] });
 }
 
-/** Takes people out and leaves their places empty; `filled` hands those on. */
+/** Takes people out without promoting anyone; `filled` does that. */
 export function without<Of extends Participants>(places: Of, userIds: string[]): Of {
   const stays = (id: string): boolean => !userIds.includes(id);
   const acceptedIds = places.acceptedIds.filter(stays);

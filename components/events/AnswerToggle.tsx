@@ -21,7 +21,7 @@ export function AnswerToggle({ of }: { of: Attending }): ReactElement {
     { value: true, label: t('events.accept'), icon: 'checkmark' },
     { value: false, label: t('events.decline'), icon: 'close' },
   ] as const;
-  // The chosen side says what came of it, or it would read as still to be pressed.
+  // The chosen chip shows the outcome, or it would look as if it still had to be pressed.
   const outcome = { label: t(`events.answers.${state}`), icon: ICONS[state] };
   return (
     <ChoiceChips

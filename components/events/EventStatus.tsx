@@ -5,7 +5,7 @@ import { isOver } from '@/domain/events/event';
 import { placesLeft } from '@/domain/participants';
 import type { Attending } from '@/hooks/events/useAttendance';
 
-/** The one thing about an event that its reader most needs to know. */
+/** An event's status pill: cancelled, the reader's answer, or the places left. */
 export function EventStatus({ of }: { of: Attending }): ReactElement {
   const { t } = useTranslation();
   const { event, state, waitingPosition: position, now } = of;

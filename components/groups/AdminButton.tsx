@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useLiveList } from '@/hooks/lists/useLiveList';
 import { membersSource } from '@/lib/api/groups';
 
-/** Wears the number of requests that wait. */
+/** Its badge counts the requests to join. */
 export function AdminButton({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation();
   const requests = useLiveList(membersSource({ groupId, state: 'requested' }));

@@ -9,7 +9,7 @@ import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { groupSource } from '@/lib/api/groups';
 
 interface Props {
-  /** Whoever lacks it, or loses it meanwhile, is led to the group's page. */
+  /** Whoever lacks this permission, or loses it, is led to the group's page. */
   needs?: Permission;
   children: (group: Group) => ReactElement;
 }

@@ -24,7 +24,7 @@ export interface LiveRowsProps<Row> {
   list: Live<Row>;
   /** `previous` is there for headings between rows. Return a memoised component. */
   renderRow: (row: Row, previous: Row | undefined) => ReactElement;
-  /** Where rows differ in build: one that scrolls away passes its views to the next of its kind. */
+  /** Lets the list recycle a row's views only for rows of the same kind. */
   kindOf?: (row: Row) => string;
   empty: EmptyStateProps;
   skeleton?: SkeletonShape;

@@ -10,7 +10,7 @@ import { Gone } from './Gone';
 interface Props {
   of: Loading;
   skeleton?: SkeletonShape;
-  /** Left out where nothing at all means that the thing is gone. */
+  /** Left out for a document, whose absence means that it is gone. */
   empty?: EmptyStateProps;
 }
 
@@ -20,7 +20,7 @@ export function NoRows({ of, skeleton = 'card', empty }: Props): ReactElement {
   const online = useNetwork((network) => network.online);
   if (of.status === 'denied') return <Gone />;
   if (empty && of.known) return <EmptyState {...empty} />;
-  // Not from the cache: that also loses a document which has merely left one list.
+  // Only the server can say "gone": the cache also drops a document that left one list.
   if (!empty && of.status === 'live') return <Gone />;
   if (online && of.status !== 'reconnecting') return <Skeleton shape={skeleton} />;
   return (

@@ -2,7 +2,7 @@ import type { MarketDetails, MarketPost } from '@/domain/market/market';
 import { hasAuthor } from '@/domain/postBase/basePost';
 import { i18n } from '@/lib/i18n';
 
-/** `sold` stands for gone, which has other words for what was orphaned, wanted or free. */
+/** The state `sold` is worded differently for an item that was withdrawn, wanted or free. */
 export function stateName(post: MarketPost, { state, isFree }: MarketDetails): string {
   if (state === 'sold' && !hasAuthor(post)) return i18n.t('market.withdrawn');
   if (state === 'sold' && post.type === 'marketSeek') return i18n.t('market.found');

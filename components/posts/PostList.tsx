@@ -13,7 +13,7 @@ export function PostList({ source, ...rows }: Props): ReactElement {
   return (
     <LiveRows
       {...rows}
-      // Another question starts at the top.
+      // A new query remounts the list, which scrolls it to the top.
       key={source.key}
       list={useLiveList(source)}
       renderRow={(post) => <PostCard post={post} />}

@@ -9,7 +9,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { groupLink } from '@/domain/groups/group';
 import { useAccount } from '@/hooks/account/useAccount';
 
-/** With more, the directory is the shorter way. */
+/** The most groups to list here. Beyond that, the directory is quicker. */
 const MOST_SHORTCUTS = 8;
 
 export function OwnGroups(): ReactElement | null {

@@ -30,7 +30,7 @@ export function isForGroups(visibility: Visibility): boolean {
   return visibility === 'groups' || visibility === 'groupInternal';
 }
 
-/** For what must outlast a hiding, such as places and search entries: the post may come back. */
+/** The audiences as if the post were not hidden. Answers and search entries outlast a hiding. */
 export function audiencesWhenShown(post: Addressing): string[] {
   const members = post.authorGroupId ? [audience.group(post.authorGroupId)] : [];
   return [...new Set([...addressees(post), ...members])];
@@ -53,7 +53,7 @@ export const isTeamAudience = (key: string): boolean => key.startsWith(audience.
 export const isModeratorsAudience = (key: string): boolean =>
   key.startsWith(audience.moderators(''));
 
-/** What a resident of this home and region holds. Their groups, teams and offices carry over. */
+/** A resident's audiences. Those of their groups, teams and moderator roles carry over. */
 export function audiencesOfUser(
   user: Pick<User, 'id' | 'homeMunicipalityId' | 'audiences'>,
   region: Region,

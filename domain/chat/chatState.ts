@@ -45,7 +45,7 @@ export function withCountsOf(state: ChatState, directChats: Counted[]): ChatStat
   return { ...state, directCounts };
 }
 
-/** One's own message is never unread, and leaves unread what was. */
+/** The sender's state after a message: it counts as read, and earlier unread ones stay so. */
 export function afterSending(state: ChatState, threadId: string, now: number): ChatState {
   const { seen = {}, sent } = state;
   return {

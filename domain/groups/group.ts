@@ -22,7 +22,7 @@ export interface Group {
   portraitImageUrl: string | null;
   /** Always a member. Their name and photo are read from their profile, and go with it. */
   contactUserId: string | null;
-  /** With no successor. The portrait says "Former member" until the admins name someone else. */
+  /** The contact left with no successor. The portrait says "Former member" until the admins name someone else. */
   contactHasLeft?: boolean;
   websiteUrl: string | null;
   joinMode: JoinMode;

@@ -29,7 +29,7 @@ export function activeRole(standing: Standing | undefined): Role | undefined {
   return standing?.state === 'active' ? standing.role : undefined;
 }
 
-/** All that a membership repeats of its person. */
+/** The name, photo and search keys that a membership copies from its person. */
 export function memberStamp(
   byline: Byline,
 ): Byline & Pick<Membership, 'sortKey' | 'searchPrefixes'> {

@@ -8,7 +8,7 @@ const MAX_LENGTH = 500;
 /** A colon before a port number ends a host, not a scheme. */
 const SCHEME = /^[a-z][a-z\d+.-]*:(?!\d)/i;
 
-/** Without the name before an @, behind which a link could pose as another site. */
+/** Refuses a user name before an @, with which a link could pose as another site. */
 const PLAIN_WEB_ADDRESS = /^https?:\/\/[^\s/?#@\\]+\.[^\s/?#@\\]+([/?#]\S*)?$/i;
 
 function withScheme(text: string): string {

@@ -12,7 +12,7 @@ import { updateOfflineCopy } from '@/lib/sync/lists';
 import { dropOptimisticUpdate } from '@/lib/sync/optimistic';
 import type { Source } from '@/lib/sync/source';
 
-/** An event or a shift as its reader stands to it, with their latest answer already counted. */
+/** The reader's answer to an event or a shift, with their latest tap already counted. */
 export interface Rsvp<Of extends Participants> {
   places: Of;
   state: AttendanceState;
@@ -26,7 +26,7 @@ export interface Rsvp<Of extends Participants> {
 interface RsvpOptions {
   key: string;
   send: (wanted: boolean) => Promise<AttendanceState>;
-  /** The list in which the person finds the place again. */
+  /** The list to cache after an accept, so that the date is there offline. */
   ownList: (user: User) => Source<EventPost>;
   /** What a screen reader says once the server has agreed. */
   spoken: { accepted: string; declined: string };

@@ -1,4 +1,4 @@
-/** Shares one live list among all who ask the same question. */
+/** Shares one live list among all components with the same query. */
 import { clearCache, dropFromCaches } from './cache';
 import { LiveList } from './liveList';
 import type { Identified, Source } from './source';
@@ -28,7 +28,7 @@ export function listFor<Row extends Identified>(source: Source<Row>): LiveList<R
     holders: 0,
   };
   shared.set(source.key, entry);
-  // The key stands for the question, and so for the type of its rows.
+  // Equal keys mean the same query, and so the same type of row.
   return entry.list as unknown as LiveList<Row>;
 }
 
@@ -49,7 +49,7 @@ export function holdList<Row extends Identified>(held: LiveList<Row>): () => voi
   };
 }
 
-/** The same, but after the lists now loading, which would wait for it on the shared connection. */
+/** Like `holdList`, but starts after the lists now loading, so as not to delay them. */
 export function holdListLast<Row extends Identified>(list: LiveList<Row>): () => void {
   let isWanted = true;
   let release: (() => void) | undefined;
@@ -74,7 +74,7 @@ export function holdListAnew<Row extends Identified>(list: LiveList<Row>): () =>
   };
 }
 
-/** An idle list goes on listening, and writes what it hears to the cache. */
+/** Starts a list that no screen shows, so that its cache is up to date offline. */
 export function updateOfflineCopy<Row extends Identified>(source: Source<Row>): void {
   const release = holdList(listFor(source));
   release();
@@ -96,7 +96,7 @@ export function peekRow<Row extends Identified>(source: Source<Row>): Row | unde
     .find((row) => source.keeps(row));
 }
 
-/** After the person gained access to something. */
+/** Call when the person has gained access to something. */
 export function retryDeniedLists(): void {
   allLists()
     .filter((list) => list.store.getState().status === 'denied')

@@ -11,7 +11,7 @@ import { DraftStore } from './draftStore';
 /** Hands a draft to the server. Repeating it must change nothing. */
 export type Deliver<Content> = (draft: Draft<Content>, pictureUrls: string[]) => Promise<unknown>;
 
-/** What passes by itself. An expired token that could not be renewed looks like `notSignedIn`. */
+/** Transient refusals, which are retried. An expired token that could not be renewed looks like `notSignedIn`. */
 const PASSING: RefusalCode[] = ['offline', 'busy', 'notSignedIn'];
 
 /** Stores what a person wrote before anything is sent, and sends it in order, exactly once. */

@@ -13,7 +13,7 @@ export interface PageObserver<Row> {
 
 /** Where a live list gets its rows. `lib/api/sources.ts` makes these from Firestore queries. */
 export interface Source<Row extends Identified> {
-  /** Equal for sources that ask the same question. */
+  /** Equal for sources with the same query. */
   key: string;
   /** Sources of one name share a cache, such as the feed before and after a toggle in My region. */
   cacheName: string;

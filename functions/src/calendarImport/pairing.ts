@@ -7,7 +7,7 @@ export type Pairs = Map<FileDate, ImportedPost>;
 
 type Mark = (date: Pick<Origin, 'key' | 'likeness'>) => string;
 
-/** The surest first. The key alone comes last, since some programs just number their entries. */
+/** Ways to match a date, the surest first. Keys come last: some programs just number entries. */
 const MARKS: Mark[] = [
   ({ key, likeness }) => key + likeness,
   ({ likeness }) => likeness,

@@ -35,7 +35,7 @@ export function subcollection<Data>(parent: string, name: string): Subcollection
   };
 }
 
-// Those that several areas use. The others are declared in their own area.
+// Collections that several areas use. The others are declared in their own area.
 export const regions = collection<Region>('regions');
 export const municipalities = collection<Municipality>('municipalities');
 export const users = collection<User>('users');

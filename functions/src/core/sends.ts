@@ -1,4 +1,4 @@
-/** The outbox sends again when a reply is lost. These make the second send change nothing. */
+/** Makes sends idempotent, since the outbox sends again when a reply is lost. */
 import type { DocumentReference } from 'firebase-admin/firestore';
 
 import { isRepeatedOrOutdated } from '@/domain/sendIds';

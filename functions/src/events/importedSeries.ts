@@ -23,7 +23,7 @@ export function importedSeriesOf({ authorGroupId, title, origin }: ImportedPost)
   return { authorGroupId, title, calendarId: origin.calendarId };
 }
 
-/** Those that are not hidden and end after `since`, the earliest first. */
+/** The series' dates that are not hidden and end after `since`, the earliest first. */
 export async function readImportedSeries(
   tx: Transaction,
   { authorGroupId, calendarId, title }: ImportedSeries,

@@ -6,7 +6,7 @@ import { scheduleOnce, type JobKind } from '../core/jobs';
 import type { Transaction } from '../core/transaction';
 import { refreshSeriesCards } from './seriesCards';
 
-/** Sees to it that an event leaves Help when its last open shift has passed. */
+/** Schedules an event's removal from Help for when its last open shift ends. */
 export function watchOpenShifts(
   tx: Transaction,
   before: EventDetails | undefined,

@@ -23,7 +23,7 @@ const AT_A_TIME = 50;
 export const closeGroup = residentCall(closeGroupCall, ({ groupId }, { user, now }) =>
   transact(async (tx) => {
     const group = await readGroupFor(tx, groupId, user, 'close');
-    // By name, because their audience may be gone before the notice is delivered.
+    // Members are notified by id, because the group's audience is gone by the time of delivery.
     const members = await tx.query(membersInRoles(groupId, rolesThatMay('takePart')));
     const otherIds = members.map((one) => one.data().userId).filter((id) => id !== user.id);
     notifyOfGroup(tx, group, 'closed', otherIds);

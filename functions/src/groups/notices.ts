@@ -37,7 +37,7 @@ export async function notifyOfMembership(
   }
 }
 
-/** The group itself speaks, so it arrives even if the person has blocked whoever acted. */
+/** These notices have no actor, so that blocking an admin does not silence them. */
 export function notifyOfGroup(
   tx: Transaction,
   { id, name }: Pick<Group, 'id' | 'name'>,

@@ -1,4 +1,4 @@
-/** Keeps what a person's own documents say of their groups and teams in step with the facts. */
+/** Copies memberships and teams into the user document, where rules and calls read them. */
 import { FieldValue } from 'firebase-admin/firestore';
 import { audience } from '@/domain/accounts/audiences';
 import { GROUP_LIMITS } from '@/domain/groups/calls';
@@ -13,7 +13,7 @@ function presence(value: string, isPresent: boolean): FieldValue {
   return isPresent ? FieldValue.arrayUnion(value) : FieldValue.arrayRemove(value);
 }
 
-/** Opens the group to the person, or without an `entry` shuts it. Their account may be gone. */
+/** Adds the group to the person's user document, or without an `entry` removes it. */
 export async function setOwnGroup(
   tx: Transaction,
   userId: string,

@@ -58,7 +58,7 @@ export async function setStanding(
   return { ...group, ...changes };
 }
 
-/** Takes the group from a former member, and with it their places at its internal events. */
+/** Ends a former member's access, and withdraws their answers to the group's internal events. */
 export async function shutOut(tx: Transaction, groupId: string, userId: string): Promise<void> {
   await setOwnGroup(tx, userId, groupId, undefined);
   enqueue(tx, releasePlaces, { userId });

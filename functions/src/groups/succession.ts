@@ -36,7 +36,7 @@ async function passToAdmin(tx: Transaction, group: Group, context: MoveContext):
   if (heirId) await makeOwner(tx, group, heirId, context);
 }
 
-/** So that people can still write to a group whose contact person has left it. */
+/** Makes an owner the contact person, so that people can still write to the group. */
 export async function passContactOn(tx: Transaction, group: Group): Promise<void> {
   const ownerIds = await idsBySeniority(tx, group.id, 'owner');
   const heirId = ownerIds.find((id) => id !== group.contactUserId);

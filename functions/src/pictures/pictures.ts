@@ -27,7 +27,7 @@ export function notePicture(tx: Transaction, url: string, ownerId: string): void
   tx.set(pictureRef(url), { url, ownerId });
 }
 
-/** Takes the new pictures into use, if the caller uploaded them all, and discards the dropped. */
+/** Records added pictures, refusing any that the caller did not upload, and discards removed ones. */
 export function swapPictures(
   tx: Transaction,
   { before, after }: { before: string[]; after: string[] },

@@ -13,7 +13,7 @@ import { eraseComments, erasePosts, eraseResponses } from './eraseWritings';
 import { PERSONAL_DATA } from './personalData';
 import type { Erasure, Stage } from './stage';
 
-/** Only once their own events are off, or someone would be promised the host's place. */
+/** Runs after their own events are cancelled, or someone would be promoted into one of those. */
 const leaveGroupsAndPlaces: Stage = async ({ userId }, { tx }) => {
   enqueue(tx, leaveAllGroups, { userId });
   enqueue(tx, releasePlaces, { userId });

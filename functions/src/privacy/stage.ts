@@ -3,7 +3,7 @@ import type { StepContext } from '../core/jobs';
 export interface Erasure {
   userId: string;
   withPostsAndComments: boolean;
-  /** As the profile named it, so it may be anyone's. */
+  /** The profile's photo URL. Its owner wrote that field, so the file may be someone else's. */
   photoUrl: string | null;
   isLastSweep: boolean;
   /** The name of the stage to go on with, or null for the first. */

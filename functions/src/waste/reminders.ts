@@ -9,13 +9,13 @@ import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
 import { wasteZones } from './zones';
 
-/** Before midnight, so 18:00. Clocks never change between the two. */
+/** Reminders go out this long before the day, at 18:00. Clocks never change in between. */
 const NOTICE_TIME = 6 * HOUR;
 
 interface Reminder {
   zoneId: string;
   day: number;
-  /** Each import starts a chain of reminders, and by this the chain before it knows to stop. */
+  /** Each import starts a new chain of reminders. A reminder from an older import stops. */
   importedAt: number;
   afterId?: string;
 }
