@@ -6,6 +6,7 @@ import { SMS_CODE, type CodeAnswer } from '@/domain/accounts/signIn';
 import { HOUR, SECOND, withDeadline } from '@/domain/durations';
 import type { Language } from '@/domain/language';
 import { Refusal, refuseUnless } from '@/domain/refusal';
+import { SERVICE_DEADLINES } from '@/domain/services';
 import type { SmsService } from '@/domain/services';
 import type { Caller } from '../core/callable';
 import { collection } from '../core/collections';
@@ -16,7 +17,6 @@ import { translatorFor } from '../core/translator';
 import type { Newcomer } from './newResident';
 import { spendSmsBudget } from './smsBudget';
 
-const SMS_DEADLINE = 12 * SECOND;
 const RATIONED_ANSWER_TIME = 3 * SECOND;
 
 /** A right code that leads to further questions lasts through them, so they cost no second SMS. */
@@ -73,7 +73,7 @@ export async function sendCode(
 
 async function wasSent(sms: SmsService, phone: string, message: string): Promise<boolean> {
   try {
-    await withDeadline(sms.send(phone, message), SMS_DEADLINE);
+    await withDeadline(sms.send(phone, message), SERVICE_DEADLINES.sms);
     return true;
   } catch {
     // The service's own error may quote the number or the code, so it stays out of the log.
