@@ -3,11 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AudienceFields } from '@/components/composer/AudienceFields';
 import { AuthorField } from '@/components/composer/AuthorField';
+import { ComparePosts } from '@/components/composer/ComparePosts';
 import { ContentFields } from '@/components/composer/ContentFields';
+import { describePostField } from '@/components/composer/describeField';
 import { PictureFields } from '@/components/composer/PictureFields';
 import { ReadersLine } from '@/components/composer/ReadersLine';
 import { TypeFields } from '@/components/composer/TypeFields';
 import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
+import { viewOf } from '@/components/posts/views';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -23,11 +26,14 @@ export default function ComposerScreen(): ReactElement {
   const params = useLocalSearchParams<ComposerParams>();
   const [start] = useState(() => startPost(params));
   const isEdit = start.content.original !== null;
-  const { control, gallery, submit, busy } = useComposer(start, ({ type }) => {
+  const { control, gallery, step, submit, busy } = useComposer(start, ({ type }) => {
     if (sectionOf(type) === sectionOf(start.content.type)) closeScreen();
     else openSection(sectionOf(type));
   });
 
+  const { Review } = viewOf(start.content.type);
+  if (step?.name === 'compare') return <ComparePosts {...step} />;
+  if (step && Review) return <Review {...step} describeField={describePostField} />;
   return (
     <Screen
       title={t(isEdit ? 'composer.editPost' : 'composer.newPost')}

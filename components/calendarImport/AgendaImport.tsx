@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Group } from '@/domain/groups/group';
 import { useFileImport } from '@/hooks/forms/useFileImport';
 import { importCalendar } from '@/lib/api/calendarImport';
+import { EditedDates } from './EditedDates';
 import { ImportChoices, type Choices } from './ImportChoices';
 import { ImportedCalendars } from './ImportedCalendars';
 import { ImportScreen } from './ImportScreen';
@@ -14,6 +15,7 @@ export function AgendaImport({ group }: { group: Group }): ReactElement {
     importCalendar({ ...choices, groupId, ics, dryRun: true });
   const fileImport = useFileImport(previewWith({}));
   const { report, preview } = fileImport;
+  const [overruledIds, setOverruledIds] = useState<string[]>([]);
 
   return (
     <ImportScreen
@@ -26,7 +28,7 @@ export function AgendaImport({ group }: { group: Group }): ReactElement {
         hint: t('calendarImport.introHint'),
       }}
       onImport={({ calendarId, readers }, ics) =>
-        importCalendar({ groupId, ics, calendarId, readers })
+        importCalendar({ groupId, ics, calendarId, readers, overruledIds })
       }
       imported={<ImportedCalendars groupId={groupId} />}
     >
@@ -37,6 +39,11 @@ export function AgendaImport({ group }: { group: Group }): ReactElement {
           onChange={(choices) => preview(previewWith(choices))}
         />
       )}
+      <EditedDates
+        conflicts={report?.conflicts ?? []}
+        overruledIds={overruledIds}
+        onChange={setOverruledIds}
+      />
     </ImportScreen>
   );
 }

@@ -40,7 +40,9 @@ export function DraftStatus<Content>({
   const { stalled } = useDrafts(outbox);
   const online = useNetwork((network) => network.online);
   const state = draft.state === 'waiting' && !stalled && !draft.refusal ? 'sending' : draft.state;
-  const mayRetry = state === 'refused' || (state === 'waiting' && online);
+  // Sending it again cannot help: opening it leads to the choice between the versions.
+  const needsChoice = draft.refusal === 'editConflict';
+  const mayRetry = (state === 'refused' && !needsChoice) || (state === 'waiting' && online);
   useSpoken((state === 'sending' || state === 'waiting') && t(`drafts.${state}`));
 
   async function discard(): Promise<void> {
@@ -63,7 +65,12 @@ export function DraftStatus<Content>({
             <Button compact label={t('kit.retry')} onPress={() => outbox.retry(draft.id)} />
           )}
           {onOpen && (
-            <Button compact variant="secondary" label={t('drafts.open')} onPress={onOpen} />
+            <Button
+              compact
+              variant={needsChoice ? 'primary' : 'secondary'}
+              label={t(needsChoice ? 'edits.compare' : 'drafts.open')}
+              onPress={onOpen}
+            />
           )}
           {!onOpen && !!text && (
             <Button

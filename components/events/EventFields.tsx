@@ -4,6 +4,7 @@ import { FormText } from '@/components/forms/FormText';
 import { MomentField } from '@/components/forms/MomentField';
 import { RepeatFields } from '@/components/series/RepeatFields';
 import { RosterFields } from '@/components/shifts/RosterFields';
+import { ShiftMoveField } from '@/components/shifts/ShiftMoveField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { EVENT_LIMITS } from '@/domain/events/calls';
 import { useField } from '@/hooks/forms/useField';
@@ -32,6 +33,7 @@ export function EventFields({ control }: ComposerPart): ReactElement {
         onChange={moveTo}
       />
       <MomentField label={t('events.ends')} dateOnly={allDay.value} {...end} />
+      <ShiftMoveField control={control} />
       <RepeatFields control={control} />
       <FormText
         control={control}

@@ -1,8 +1,10 @@
 import type { PostView } from '@/components/postBase/postView';
+import { LaterDatesReview } from '@/components/series/LaterDatesReview';
 import type { EventPost } from '@/domain/events/eventPost';
 import { useEventMenu } from '@/hooks/events/useEventMenu';
 import { i18n } from '@/lib/i18n';
 import { formatMoment } from '@/lib/i18n/dates';
+import { describeEventField } from './describeField';
 import { EventFields } from './EventFields';
 import { EventGlance } from './EventGlance';
 import { EventPanel } from './EventPanel';
@@ -12,6 +14,8 @@ export const eventView: PostView<EventPost> = {
   name: () => i18n.t('events.type.name'),
   exampleTitle: () => i18n.t('events.type.exampleTitle'),
   Fields: EventFields,
+  Review: LaterDatesReview,
+  describeField: describeEventField,
   Card: EventGlance,
   Page: EventPanel,
   summary: ({ event }) => formatMoment(event.startsAt, 'date'),

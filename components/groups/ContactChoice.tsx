@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RadioCard } from '@/components/ui/RadioCard';
 import { Text } from '@/components/ui/Text';
 import { groupInputOf } from '@/domain/groups/form';
 import type { Group } from '@/domain/groups/group';
 import { useOptimisticValue } from '@/hooks/actions/useOptimisticValue';
 import { saveGroup } from '@/lib/api/groups';
 import { nameOf } from '@/lib/i18n/names';
-import { ContactOption } from './ContactOption';
 import { MemberList } from './MemberList';
 
 export function ContactChoice({ group }: { group: Group }): ReactElement {
@@ -16,12 +16,11 @@ export function ContactChoice({ group }: { group: Group }): ReactElement {
     group.contactUserId,
     Object.is,
   );
+  const base = groupInputOf(group);
   const optionFor = (contactUserId: string | null) => ({
     selected: contactUserId === contactId,
     onPress: () =>
-      updateOptimistically(contactUserId, () =>
-        saveGroup({ ...groupInputOf(group), contactUserId }),
-      ),
+      updateOptimistically(contactUserId, () => saveGroup({ ...base, contactUserId, base })),
   });
 
   return (
@@ -30,11 +29,11 @@ export function ContactChoice({ group }: { group: Group }): ReactElement {
       header={
         <>
           <Text tone="quiet">{t('groups.contact.hint')}</Text>
-          <ContactOption label={t('groups.contact.none')} {...optionFor(null)} />
+          <RadioCard label={t('groups.contact.none')} {...optionFor(null)} />
         </>
       }
       renderMember={(member) => (
-        <ContactOption
+        <RadioCard
           label={nameOf(member)}
           hint={t(`groups.roles.${member.role}`)}
           {...optionFor(member.userId)}

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { VersionChoice } from '@/components/forms/VersionChoice';
 import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import type { Group } from '@/domain/groups/group';
+import { mergedPortrait } from '@/domain/groups/portrait';
 import { useGroupForm } from '@/hooks/groups/useGroupForm';
 import { goBack } from '@/lib/navigation';
+import { describePortraitField } from './describeField';
 import { GroupFields } from './GroupFields';
 import { PortraitPictureField } from './PortraitPictureField';
 
@@ -19,7 +22,17 @@ interface Props {
 
 export function GroupEditor({ group, onSaved }: Props): ReactElement {
   const { t } = useTranslation();
-  const { control, picture, setPicture, submit, busy } = useGroupForm(group, onSaved);
+  const { control, picture, setPicture, conflict, submit, busy } = useGroupForm(group, onSaved);
+  if (conflict) {
+    return (
+      <VersionChoice
+        {...conflict}
+        mergeVersions={mergedPortrait}
+        describeField={describePortraitField}
+      />
+    );
+  }
+
   const label = t(group ? 'groups.save' : 'groupAdmin.form.create');
   return (
     <Screen

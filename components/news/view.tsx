@@ -5,6 +5,7 @@ import { mayManage } from '@/domain/postBase/basePost';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAlertMenu } from '@/hooks/news/useAllClear';
 import { i18n } from '@/lib/i18n';
+import { formatMoment } from '@/lib/i18n/dates';
 import { AlertFields } from './AlertFields';
 import { AlertStatus } from './AlertStatus';
 import { AllClearButton } from './AllClearButton';
@@ -15,6 +16,16 @@ export const newsView: PostView<NewsPost> = {
   name: () => i18n.t('news.type.name'),
   exampleTitle: () => i18n.t('news.type.exampleTitle'),
   Fields: AlertFields,
+  describeField(name, { alert }) {
+    const translation =
+      alert?.translation && `${alert.translation.title}\n${alert.translation.body}`;
+    return name === 'translation'
+      ? { label: i18n.t('official.secondLanguage'), text: translation }
+      : {
+          label: i18n.t('official.endsAt'),
+          text: alert && formatMoment(alert.endsAt, 'dayAndTime'),
+        };
+  },
   Status: ({ post }) => (post.alert ? <AlertStatus alert={post.alert} /> : null),
   Page: NewsPage,
   heading: ({ alert }) => alert && i18n.t('official.alert'),

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
+import type { FieldDescription } from '@/components/forms/FieldValue';
 import type { Look, MenuAction, PostMenu } from '@/constants/ui';
 import type { BasePost } from '@/domain/postBase/basePost';
+import type { PostInput } from '@/domain/posts/calls';
+import type { Post } from '@/domain/posts/post';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
+import type { SubmissionStep } from '@/hooks/posts/useSubmission';
+
+export interface ReviewProps extends SubmissionStep {
+  describeField: (name: string, input: PostInput, post: Post) => FieldDescription;
+}
 
 /** How a type of post is written and shown. */
 export interface PostView<P extends BasePost> {
@@ -14,6 +22,10 @@ export interface PostView<P extends BasePost> {
   LeadFields?(props: ComposerPart): ReactElement | null;
   /** In the composer, below the body. */
   Fields?(props: ComposerPart): ReactElement | null;
+  /** After the composer, where the definition's `needsReview` asks for it. */
+  Review?(props: ReviewProps): ReactElement | null;
+  /** A field that the definition's `mergedInput` names, as that input would leave it. */
+  describeField?(name: string, input: PostInput, post: P): FieldDescription;
   /** Above the title, on the card and on the page. */
   Status?(props: { post: P }): ReactElement | null;
   Card?(props: { post: P }): ReactElement | null;

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { isEvent } from '@/domain/events/eventPost';
+import { shownShiftOffset } from '@/domain/events/form';
 import { everyoneIn } from '@/domain/participants';
 import { SHIFT_LIMITS } from '@/domain/shifts/calls';
 import { nextHours } from '@/domain/shifts/form';
@@ -22,10 +23,9 @@ export function RosterFields({ control }: ComposerPart): ReactElement {
     name: 'event.shifts',
     keyName: 'key',
   });
-  const [original, startsAt, shifts] = useWatch({
-    control,
-    name: ['original', 'event.startsAt', 'event.shifts'],
-  });
+  const [original, event] = useWatch({ control, name: ['original', 'event'] });
+  const { startsAt, shifts } = event;
+  const offset = shownShiftOffset(event, isEvent(original) ? original.event : undefined);
   const [isOpen, setOpen] = useState(fields.length > 0);
   if (!isOpen) {
     return (
@@ -68,6 +68,7 @@ export function RosterFields({ control }: ComposerPart): ReactElement {
           control={control}
           index={index}
           day={startsAt}
+          offset={offset}
           onRemove={() => drop(id, index)}
         />
       ))}
@@ -77,7 +78,7 @@ export function RosterFields({ control }: ComposerPart): ReactElement {
             variant="secondary"
             icon="add"
             label={t('shifts.shift.add')}
-            onPress={() => add(nextHours(startsAt, shifts))}
+            onPress={() => add(nextHours(startsAt, shifts, offset))}
           />
           <Button
             variant="secondary"

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { SHIFT_LIMITS } from '@/domain/shifts/calls';
+import { movedHours } from '@/domain/shifts/move';
 import { hoursOf, periodOn } from '@/domain/time/wallClock';
 import { useField } from '@/hooks/forms/useField';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
@@ -15,16 +16,18 @@ interface Props extends ComposerPart {
   index: number;
   /** The event's first day. */
   day: number;
+  /** What the edit adds to the hours in the form. */
+  offset: number;
   onRemove: () => void;
 }
 
-export function ShiftFields({ control, index, day, onRemove }: Props): ReactElement {
+export function ShiftFields({ control, index, day, offset, onRemove }: Props): ReactElement {
   const { t } = useTranslation();
   const hours = useField(control, `event.shifts.${index}.hours`);
-  const period = hours.value && periodOn(day, hours.value);
+  const period = hours.value && periodOn(day, movedHours(hours.value, offset));
   const kind = period ? 'shift' : 'thing';
   const setPeriod = (startsAt: number, endsAt: number): void =>
-    hours.onChange(hoursOf({ startsAt, endsAt }, day));
+    hours.onChange(movedHours(hoursOf({ startsAt, endsAt }, day), -offset));
 
   return (
     <Card role="group" aria-label={t(`shifts.${kind}.name`)}>

@@ -1,9 +1,10 @@
 import * as z from 'zod';
+import type { Visibility } from '../accounts/audiences';
 import { contract } from '../contract';
 import { IMPORT_VISIBILITIES, type Readers } from '../events/origin';
 import { id, moment } from '../fields';
 import type { Period } from '../time/days';
-import { MAX_CALENDAR_BYTES } from './limits';
+import { MAX_AGENDA_DATES, MAX_CALENDAR_BYTES } from './limits';
 
 export const calendarText = z.string().max(MAX_CALENDAR_BYTES, 'calendarTooLarge');
 
@@ -22,15 +23,36 @@ export const previewCalendarCall = contract(
 export const OUTCOMES = ['cancelled', 'changed', 'added', 'tooLong'] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
+export interface DateVersion extends ListedDate {
+  description: string;
+  place: string;
+  visibility: Visibility;
+  onWebsite: boolean;
+}
+
+/** A date in which the file and an editor have changed the same fields. */
+export interface DateConflict {
+  postId: string;
+  fields: string[];
+  own: DateVersion;
+  file: DateVersion;
+}
+
 /** What an import does, or would do, with each date. */
 export interface ImportReport extends Record<Outcome, ListedDate[]> {
   unchangedCount: number;
   /** The titles of entries that are left out as broken. They cancel nothing. */
   unreadable: string[];
+  conflicts?: DateConflict[];
 }
 
-export function changesAnything({ added, changed, cancelled }: ImportReport): boolean {
-  return added.length + changed.length + cancelled.length > 0;
+export function changesAnything({
+  added,
+  changed,
+  cancelled,
+  conflicts = [],
+}: ImportReport): boolean {
+  return added.length + changed.length + cancelled.length + conflicts.length > 0;
 }
 
 /** A calendar from which the group has coming dates. It goes by the first of them. */
@@ -57,6 +79,8 @@ const agendaImport = z.strictObject({
   readers: z
     .strictObject({ visibility: z.enum(IMPORT_VISIBILITIES), onWebsite: z.boolean() })
     .nullish(),
+  /** Of the `conflicts`, those in which the file wins. In the others, the edit by hand stays. */
+  overruledIds: z.array(id).max(MAX_AGENDA_DATES, 'tooMany').nullish(),
   dryRun: z.boolean().nullish(),
 });
 

@@ -1,13 +1,15 @@
 import * as z from 'zod';
+import { mapVersions } from '../merge';
 import type { Participants } from '../participants';
 import type { PostDefinition } from '../postBase/definition';
 import { refuseUnless } from '../refusal';
-import { repeatInput } from '../series/calls';
+import { followingInput, repeatInput } from '../series/calls';
 import { SINGLE_DATE, type SeriesForm } from '../series/form';
 import { newSeries } from '../series/series';
-import { eventInput } from './calls';
-import { revisedEvent } from './event';
-import { isUnderHelp, type EventPost } from './eventPost';
+import { eventInput, type EventInput } from './calls';
+import { mergedEvent } from './edit';
+import { revisedEvent, savedEventInput } from './event';
+import { isImported, isUnderHelp, type EventPost } from './eventPost';
 import { blankEventForm, eventFormOf, eventInputOf, type EventForm } from './form';
 
 const fields = {
@@ -16,6 +18,7 @@ const fields = {
   repeat: repeatInput.nullish(),
   /** Makes the same edit to the later dates of its series. */
   andFollowing: z.boolean().nullish(),
+  following: followingInput.nullish(),
 };
 
 type Form = SeriesForm & { event: EventForm };
@@ -25,20 +28,31 @@ export const eventDefinition: PostDefinition<EventPost, typeof fields, Form> = {
   // An event is under Help while it lacks helpers.
   alsoListedAs: 'helpSeek',
   fields,
+  savedInput: ({ event }) => ({ event: savedEventInput(event) }),
+  mergedInput: (versions, merge) => ({ event: mergedEvent(mapVersions(versions, eventIn), merge) }),
+  checkInput(input, before) {
+    // A calendar file need not name a place, so its dates may do without.
+    refuseUnless(eventIn(input).place || isImported(before), 'required', 'event.place');
+  },
   blankForm: (now) => ({ event: blankEventForm(now), ...SINGLE_DATE }),
-  formOf: ({ event }) => ({ event: eventFormOf(event) }),
-  inputOf: ({ event, repeat, andFollowing }) => ({
-    event: eventInputOf(event),
+  formOf: (input) => ({
+    event: eventFormOf(eventIn(input)),
+    andFollowing: input.andFollowing ?? false,
+  }),
+  inputOf: ({ event, repeat, andFollowing, following }, original) => ({
+    event: eventInputOf(event, original?.event),
     repeat,
     andFollowing,
+    following,
   }),
-  revise({ id, event: input, repeat }, before, now) {
-    refuseUnless(input, 'invalidInput', 'event');
-    const event = revisedEvent(input, before?.event, now);
+  needsReview: ({ andFollowing }) => andFollowing,
+  revise(input, before, now) {
+    const { id, repeat } = input;
+    const event = revisedEvent(eventIn(input), before?.event, now);
     return {
       event,
       inHelp: isUnderHelp(event, before, now),
-      ...(repeat && !before && { series: newSeries(id, input.startsAt, repeat) }),
+      ...(repeat && !before && { series: newSeries(id, event.startsAt, repeat) }),
     };
   },
   texts: ({ event }) => [...event.shifts.map(({ label }) => label), event.place],
@@ -56,6 +70,11 @@ export const eventDefinition: PostDefinition<EventPost, typeof fields, Form> = {
   },
   hasResponses: ({ event }) => event.acceptedCount + event.helperIds.length > 0,
 };
+
+export function eventIn({ event }: { event?: EventInput | null }): EventInput {
+  refuseUnless(event, 'invalidInput', 'event');
+  return event;
+}
 
 function countsOf({ maxParticipants, acceptedCount }: Participants): Partial<Participants> {
   return { maxParticipants, acceptedCount };

@@ -1,9 +1,11 @@
 import { everyoneIn, filled, NOBODY_YET, without, type Participants } from '../participants';
 import { refuseUnless } from '../refusal';
-import { revisedShifts } from '../shifts/revise';
+import { movedShift, shiftOffset } from '../shifts/move';
+import { checkShifts, revisedShifts, shiftInputOf } from '../shifts/revise';
 import { filledRoster, rosterOf, type Roster } from '../shifts/shift';
-import { dayOf, inWholeDays, type Period } from '../time/days';
+import { dayOf, type Period } from '../time/days';
 import { EVENT_LIMITS, type EventInput } from './calls';
+import { eventEditOf } from './edit';
 
 export interface EventDetails extends Period, Participants, Roster {
   /** It then runs from 00:00 on its first day to 00:00 after its last. */
@@ -49,30 +51,34 @@ export function cancelledEvent(event: EventDetails): EventDetails {
   return event.cancelled ? event : { ...event, cancelled: true, sequence: event.sequence + 1 };
 }
 
+/** The input that would save the event as it is. */
+export function savedEventInput(event: EventDetails): EventInput {
+  const { startsAt, endsAt, allDay, place, maxParticipants, shifts } = event;
+  return { startsAt, endsAt, allDay, place, maxParticipants, shifts: shifts.map(shiftInputOf) };
+}
+
 /** The event as its author creates or edits it. Answers and a cancellation carry over. */
 export function revisedEvent(
   input: EventInput,
   before: EventDetails | undefined,
   now: number,
 ): EventDetails {
-  const { startsAt, endsAt, place } = input;
-  const allDay = input.allDay ?? false;
-  const period = allDay ? inWholeDays(input) : { startsAt, endsAt };
+  const { startsAt, endsAt } = input;
+  const edit = eventEditOf(input, before ? savedEventInput(before) : input);
+  const { allDay, place, maxParticipants } = edit;
+  const period = { startsAt: edit.startsAt, endsAt: edit.endsAt };
   const keepsStart = period.startsAt === before?.startsAt;
   const isAhead = allDay ? period.startsAt >= dayOf(now) : startsAt > now;
   refuseUnless(keepsStart || isAhead, 'timeNotInFuture', 'event.startsAt');
   refuseUnless(allDay ? endsAt > startsAt : endsAt >= startsAt, 'endBeforeStart', 'event.endsAt');
   refuseUnless(endsAt <= dayOf(startsAt, EVENT_LIMITS.days), 'eventTooLong', 'event.endsAt');
 
-  const known = before?.shifts ?? [];
-  const roster = rosterOf(input.shifts ? revisedShifts(input.shifts, known, period) : known);
-  const typed = {
-    ...period,
-    ...roster,
-    allDay,
-    place,
-    maxParticipants: input.maxParticipants ?? null,
-  };
+  const offset = shiftOffset(before ?? edit, edit, edit.shiftMove);
+  const shifts = revisedShifts(edit.shifts, before?.shifts ?? []).map((shift) =>
+    movedShift(shift, offset),
+  );
+  if (input.shifts || input.shiftMove) checkShifts(shifts, period);
+  const typed = { ...period, ...rosterOf(shifts), allDay, place, maxParticipants };
   if (!before) return { ...typed, ...NOBODY_YET, cancelled: false, sequence: 0 };
 
   const isMoved = isRescheduled(before, typed) || before.place !== typed.place;

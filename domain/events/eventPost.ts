@@ -1,10 +1,8 @@
 import type { BasePost } from '../postBase/basePost';
-import type { BaseInput } from '../postBase/input';
 import type { SeriesDetails } from '../series/series';
 import { needsHelp, type StaffedEvent } from '../shifts/shift';
-import type { EventInput } from './calls';
 import type { EventDetails } from './event';
-import type { Origin } from './origin';
+import type { FileDigests, Origin } from './origin';
 
 export interface EventPost extends BasePost<'event'> {
   event: EventDetails;
@@ -13,13 +11,10 @@ export interface EventPost extends BasePost<'event'> {
   series?: SeriesDetails;
   /** Only on a date that came from a calendar file. */
   origin?: Origin;
-  /** Digests of its description and place in that file. Any other text was typed by an editor. */
-  fileTexts?: string[];
+  fileDigests?: FileDigests;
 }
 
-export type ImportedPost = EventPost & { origin: Origin };
-
-export type EventPostInput = BaseInput & { type: 'event'; event: EventInput };
+export type ImportedPost = EventPost & { origin: Origin; fileDigests: FileDigests };
 
 export function isEvent(post: BasePost | null | undefined): post is EventPost {
   return post?.type === 'event';

@@ -1,8 +1,11 @@
 import { HOUR } from '../durations';
+import { refuseUnless } from '../refusal';
+import type { ShiftMove } from '../shifts/calls';
 import { shiftFormOf, type ShiftForm } from '../shifts/form';
+import { movesAsAWhole, shiftOffset } from '../shifts/move';
 import { dayOf, lastMomentOf } from '../time/days';
 import type { EventInput } from './calls';
-import type { EventDetails } from './event';
+import type { EventTimes } from './event';
 
 const USUAL_START = 19 * HOUR;
 const USUAL_END = 21 * HOUR;
@@ -14,7 +17,10 @@ export interface EventForm {
   allDay: boolean;
   place: string;
   maxParticipants: string;
+  /** In an edit, as they lie before the event moves. */
   shifts: ShiftForm[];
+  /** Null until the organiser has been asked. */
+  shiftMove: ShiftMove | null;
 }
 
 export function blankEventForm(now: number): EventForm {
@@ -25,28 +31,51 @@ export function blankEventForm(now: number): EventForm {
     place: '',
     maxParticipants: '',
     shifts: [],
+    shiftMove: null,
   };
 }
 
-export function eventFormOf(event: EventDetails): EventForm {
+export function eventFormOf(event: EventInput): EventForm {
   const { startsAt, endsAt, allDay, place, maxParticipants } = event;
   return {
     ...(allDay ? usualHours(startsAt, dayOf(lastMomentOf(event))) : { startsAt, endsAt }),
-    allDay,
+    allDay: allDay ?? false,
     place,
     maxParticipants: String(maxParticipants ?? ''),
-    shifts: event.shifts.map(shiftFormOf),
+    shifts: (event.shifts ?? []).map(shiftFormOf),
+    shiftMove: event.shiftMove ?? null,
   };
 }
 
-export function eventInputOf(form: EventForm): EventInput {
+export function eventInputOf(form: EventForm, before?: EventTimes): EventInput {
+  refuseUnless(
+    form.shiftMove || !asksAboutShifts(form, before),
+    'chooseShiftMove',
+    'event.shiftMove',
+  );
   const maximum = form.maxParticipants.trim();
   return {
     ...form,
-    ...(form.allDay && { startsAt: dayOf(form.startsAt), endsAt: dayOf(form.endsAt, 1) }),
+    ...timesIn(form),
+    shiftMove: form.shiftMove ?? 'byDays',
     maxParticipants: maximum === '' ? null : wholeNumberIn(maximum),
     shifts: form.shifts.map((shift) => ({ ...shift, needed: wholeNumberIn(shift.needed.trim()) })),
   };
+}
+
+export function asksAboutShifts(form: EventForm, before: EventTimes | undefined): boolean {
+  return !!before && movesAsAWhole(before, timesIn(form)) && form.shifts.some(({ hours }) => hours);
+}
+
+/** What to add to the form's hours of a shift, to show them as they will be. */
+export function shownShiftOffset(form: EventForm, before: EventTimes | undefined): number {
+  return before ? shiftOffset(before, timesIn(form), form.shiftMove ?? 'stay') : 0;
+}
+
+function timesIn({ startsAt, endsAt, allDay }: EventForm): EventTimes {
+  return allDay
+    ? { startsAt: dayOf(startsAt), endsAt: dayOf(endsAt, 1), allDay }
+    : { startsAt, endsAt, allDay };
 }
 
 function usualHours(firstDay: number, lastDay: number): Pick<EventForm, 'startsAt' | 'endsAt'> {

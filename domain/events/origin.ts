@@ -10,7 +10,7 @@ export const MEMBERS_ONLY: Readers = { visibility: 'groups', onWebsite: false };
 
 /**
  * What the last import knew of a date. The next one compares its file with this, not with the
- * post, so that an edit by hand lasts until the file itself changes that date.
+ * post, which may have been edited by hand.
  */
 export interface Origin {
   calendarId: string;
@@ -24,3 +24,9 @@ export interface Origin {
   cancelled: boolean;
   readers: Readers;
 }
+
+/**
+ * What the file said of each field, as digests: an editor may have taken a text out so that readers
+ * do not see it. Null where that is not known.
+ */
+export type FileDigests = Record<'title' | 'description' | 'place' | 'time', string | null>;

@@ -1,53 +1,56 @@
 import { refuseUnless } from '../refusal';
 import { SERIES_LIMITS } from '../series/calls';
-import { repeatedDay } from '../series/rhythm';
 import { isWithinAYear } from '../series/series';
 import { dayOf } from '../time/days';
-import { movedToDay } from '../time/wallClock';
-import { isRescheduled, type EventTimes } from './event';
+import { isRescheduled } from './event';
 import type { SeriesDate } from './seriesDates';
+import { areInStep, modelFor, timesAt, usualInput, type DateInput, type Dates } from './usual';
 
-/** A position in a series, with the times that the rhythm gives it. */
-export interface Slot extends EventTimes {
+export interface FurtherDate {
   position: number;
+  input: DateInput;
 }
 
-/** What carries these dates, given in order, on to `until`. Past and taken days are left out. */
-export function furtherSlots(dates: SeriesDate[], until: number, now: number): Slot[] {
-  refuseUnless(isWithinAYear(now, until), 'seriesTooLong', 'until');
-  const [anchor, last] = [anchorOf(dates), dates.at(-1)];
-  if (!anchor || !last) return [];
+/** What carries the series on to `until` as it ended. Past and taken days are left out. */
+export function furtherDates(dates: SeriesDate[], until: number, now: number): FurtherDate[] {
+  // What a moderator has hidden must not come back in a copy.
+  const [last, ...earlier] = dates
+    .filter(({ status }) => status !== 'hidden')
+    .sort((one, other) => other.series.position - one.series.position);
+  if (!last) return [];
 
+  const usual = usualInput([last, ...earlier]);
+  const anchor = anchorOf([last, ...earlier]);
   const takenDays = new Set(dates.map(({ event }) => dayOf(event.startsAt)));
-  const slots: Slot[] = [];
-  let slot = slotAfter(anchor, last.series.position + 1);
-  while (dayOf(slot.startsAt) <= until) {
-    if (slot.startsAt > now && !takenDays.has(dayOf(slot.startsAt))) slots.push(slot);
-    slot = slotAfter(anchor, slot.position + 1);
+  const further: FurtherDate[] = [];
+  for (
+    let position = 1 + Math.max(...dates.map(({ series }) => series.position));
+    ;
+    position += 1
+  ) {
+    const event = { ...usual.event, ...timesAt(position, anchor) };
+    if (dayOf(event.startsAt) > until) break;
+    const isFree = event.startsAt > now && !takenDays.has(dayOf(event.startsAt));
+    if (isFree) further.push({ position, input: { ...usual, event } });
   }
+  return further;
+}
+
+/** The same, unless the series would then reach beyond a year. */
+export function datesToAdd(dates: SeriesDate[], until: number, now: number): FurtherDate[] {
+  refuseUnless(isWithinAYear(now, until), 'seriesTooLong', 'until');
+  const further = furtherDates(dates, until, now);
   const coming = dates.filter(({ event }) => event.startsAt > now);
-  refuseUnless(coming.length + slots.length <= SERIES_LIMITS.dates, 'seriesTooLong', 'until');
-  return slots;
+  refuseUnless(coming.length + further.length <= SERIES_LIMITS.dates, 'seriesTooLong', 'until');
+  return further;
 }
 
-/**
- * The date from which the present rhythm counts. A date that was moved alone is in step with no
- * other, whereas dates that were moved together are in step with the first of them.
- */
-function anchorOf(dates: SeriesDate[]): SeriesDate | undefined {
-  for (const date of [...dates].reverse()) {
-    const anchor = dates.find((other) => other !== date && isInStep(date, other));
-    if (anchor) return anchor;
-  }
-  // No two are in step, so the one that was changed least decides.
-  return [...dates].sort((one, other) => one.event.sequence - other.event.sequence)[0];
-}
-
-function isInStep({ event, series }: SeriesDate, anchor: SeriesDate): boolean {
-  return !isRescheduled(event, slotAfter(anchor, series.position));
-}
-
-function slotAfter({ event, series }: SeriesDate, position: number): Slot {
-  const day = repeatedDay(event.startsAt, series.rhythm, position - series.position);
-  return { ...movedToDay(event, day), allDay: event.allDay, position };
+/** The date from which the rhythm counts. For a series that ends on 28 February, that may be 31 January. */
+function anchorOf(lastFirst: Dates): SeriesDate {
+  const model = modelFor('time', lastFirst);
+  const saysMore = (date: SeriesDate): boolean =>
+    !date.series.ownFields.includes('time') &&
+    areInStep(date, model) &&
+    isRescheduled(date.event, timesAt(date.series.position, model));
+  return lastFirst.find(saysMore) ?? model;
 }

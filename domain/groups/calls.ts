@@ -31,8 +31,15 @@ export const groupInput = z.strictObject({
 
 export type GroupInput = z.output<typeof groupInput>;
 
-/** Founds the group, or replaces its portrait when the id exists. */
-export const saveGroupCall = contract('saveGroup', groupInput).returning<void>();
+const groupSave = groupInput.extend({
+  /** The portrait as its editor saw it. Only what differs from it is changed. */
+  base: groupInput.nullish(),
+});
+
+export type GroupSave = z.output<typeof groupSave>;
+
+/** Founds the group, or edits its portrait when the id exists. */
+export const saveGroupCall = contract('saveGroup', groupSave).returning<void>();
 
 export const closeGroupCall = contract(
   'closeGroup',

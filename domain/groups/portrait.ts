@@ -1,3 +1,4 @@
+import type { Merge, Versions } from '../merge';
 import { refuseUnless } from '../refusal';
 import { municipalityName, type Region } from '../regions';
 import { nameKeys } from '../words';
@@ -27,5 +28,22 @@ export function portraitOf(input: GroupInput, region: Region, usualPlaceId: stri
     portraitImageUrl: input.portraitImageUrl ?? null,
     contactUserId: input.contactUserId ?? null,
     ...(input.contactUserId && { contactHasLeft: false }),
+  };
+}
+
+/** The edit as it would have been made on the stored portrait. */
+export function mergedPortrait(versions: Versions<GroupInput>, merge: Merge): GroupInput {
+  const field = merge.fieldsOf(versions);
+  const { id, municipalityId: place } = versions.stored;
+  return {
+    id,
+    name: field('name', ({ name }) => name),
+    kind: field('kind', ({ kind }) => kind),
+    municipalityId: field('municipality', ({ municipalityId }) => municipalityId ?? place),
+    description: field('description', ({ description }) => description),
+    joinMode: field('joinMode', ({ joinMode }) => joinMode),
+    websiteUrl: field('website', ({ websiteUrl }) => websiteUrl || null),
+    portraitImageUrl: field('picture', ({ portraitImageUrl }) => portraitImageUrl ?? null),
+    contactUserId: field('contact', ({ contactUserId }) => contactUserId ?? null),
   };
 }

@@ -1,6 +1,13 @@
+import { mapVersions } from '../merge';
 import type { PostDefinition } from '../postBase/definition';
 import { refuseUnless } from '../refusal';
-import { marketInput, revisedItem, type MarketCategory, type MarketPost } from './market';
+import {
+  marketInput,
+  revisedItem,
+  type MarketCategory,
+  type MarketInput,
+  type MarketPost,
+} from './market';
 import { formatAmount, parsePrice } from './price';
 
 const fields = { market: marketInput.nullish() };
@@ -13,20 +20,36 @@ interface MarketForm {
 export const marketDefinition: PostDefinition<MarketPost, typeof fields, MarketForm> = {
   section: 'market',
   fields,
-  blankForm: () => ({ market: { price: '', isFree: false, category: 'other' } }),
-  formOf: ({ market: { priceRappen, isFree, category } }) => ({
-    market: { price: priceRappen === null ? '' : formatAmount(priceRappen), isFree, category },
+  savedInput: ({ market: { priceRappen, isFree, category } }) => ({
+    market: { priceRappen, isFree, category },
   }),
+  mergedInput(versions, merge) {
+    const field = merge.fieldsOf(mapVersions(versions, itemIn));
+    return {
+      market: {
+        ...field('price', ({ priceRappen = null, isFree }) => ({ priceRappen, isFree })),
+        category: field('category', ({ category }) => category),
+      },
+    };
+  },
+  blankForm: () => ({ market: { price: '', isFree: false, category: 'other' } }),
+  formOf(input) {
+    const { priceRappen = null, isFree, category } = itemIn(input);
+    const price = priceRappen === null ? '' : formatAmount(priceRappen);
+    return { market: { price, isFree, category } };
+  },
   inputOf: ({ market: { price, isFree, category } }) => ({
     market: { priceRappen: isFree ? null : parsePrice(price), isFree, category },
   }),
-  revise(input, before) {
-    refuseUnless(input.market, 'invalidInput', 'market');
-    return { market: revisedItem(input.market, before?.market) };
-  },
+  revise: (input, before) => ({ market: revisedItem(itemIn(input), before?.market) }),
   texts: () => [],
   exported: ({ market: { priceRappen, isFree, category, state } }) => ({
     market: { priceRappen, isFree, category, state },
   }),
   isSettled: ({ market }) => market.state === 'sold',
 };
+
+export function itemIn({ market }: { market?: MarketInput | null }): MarketInput {
+  refuseUnless(market, 'invalidInput', 'market');
+  return market;
+}

@@ -10,6 +10,14 @@ const fields = { alert: alertInput.nullish() };
 export const newsDefinition: PostDefinition<NewsPost, typeof fields, { alert: AlertForm }> = {
   section: 'feed',
   fields,
+  savedInput: ({ alert }) =>
+    alert ? { alert: { endsAt: alert.endsAt, translation: alert.translation } } : {},
+  mergedInput(versions, merge) {
+    const field = merge.fieldsOf(versions);
+    const endsAt = field('alertEnd', ({ alert }) => alert?.endsAt ?? null);
+    const translation = field('translation', ({ alert }) => alert?.translation ?? null);
+    return { alert: endsAt === null ? null : { endsAt, translation } };
+  },
   blankForm: (now) => ({ alert: blankAlertForm(now) }),
   formOf: ({ alert }) => (alert ? { alert: alertFormOf(alert) } : {}),
   inputOf: ({ alert }) => (alert.isOn ? { alert: alertInputOf(alert) } : {}),

@@ -1,7 +1,7 @@
 import { HOUR } from '../durations';
 import type { Language } from '../language';
 import type { Wording } from '../postBase/basePost';
-import { isSameWording, type Alert, type AlertInput, type NewsPost } from './alert';
+import { isSameWording, type AlertInput, type NewsPost } from './alert';
 
 export interface AlertForm {
   isOn: boolean;
@@ -20,7 +20,7 @@ export function blankAlertForm(now: number): AlertForm {
   return { isOn: false, endsAt: (Math.ceil(now / HOUR) + 6) * HOUR, translation: NO_TRANSLATION };
 }
 
-export function alertFormOf({ endsAt, translation }: Alert): AlertForm {
+export function alertFormOf({ endsAt, translation }: AlertInput): AlertForm {
   return { isOn: true, endsAt, translation: translation ?? NO_TRANSLATION };
 }
 

@@ -1,4 +1,5 @@
 import { DAY, HOUR } from '../durations';
+import { mapVersions } from '../merge';
 import type { PostDefinition } from '../postBase/definition';
 import { refuseUnless } from '../refusal';
 import { pollInput, type PollInput } from './calls';
@@ -9,17 +10,24 @@ const fields = { poll: pollInput.nullish() };
 export const pollDefinition: PostDefinition<PollPost, typeof fields, { poll: PollInput }> = {
   section: 'feed',
   fields,
+  savedInput: (post) => ({ poll: { options: labelsOf(post), closesAt: post.poll.closesAt } }),
+  mergedInput(versions, merge) {
+    const field = merge.fieldsOf(mapVersions(versions, pollIn));
+    return {
+      poll: {
+        options: field('options', ({ options }) => options),
+        closesAt: field('closesAt', ({ closesAt }) => closesAt),
+      },
+    };
+  },
   blankForm(now) {
     const nextFullHour = Math.ceil(now / HOUR) * HOUR;
     return { poll: { options: ['', ''], closesAt: nextFullHour + 7 * DAY } };
   },
-  formOf: (post) => ({ poll: { options: labelsOf(post), closesAt: post.poll.closesAt } }),
+  formOf: (input) => ({ poll: pollIn(input) }),
   inputOf: ({ poll }) => ({ poll }),
   formTexts: ({ poll }) => poll.options,
-  revise(input, before, now) {
-    refuseUnless(input.poll, 'invalidInput', 'poll');
-    return { poll: revisedPoll(input.poll, before, now) };
-  },
+  revise: (input, before, now) => ({ poll: revisedPoll(pollIn(input), before, now) }),
   texts: labelsOf,
   exported: ({ poll: { options, closesAt } }) => ({
     poll: {
@@ -28,6 +36,11 @@ export const pollDefinition: PostDefinition<PollPost, typeof fields, { poll: Pol
     },
   }),
 };
+
+export function pollIn({ poll }: { poll?: PollInput | null }): PollInput {
+  refuseUnless(poll, 'invalidInput', 'poll');
+  return poll;
+}
 
 function labelsOf({ poll }: PollPost): string[] {
   return poll.options.map(({ label }) => label);

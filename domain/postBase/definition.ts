@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import type { Addressing } from '../accounts/audiences';
 import type { User } from '../accounts/user';
 import type { Language } from '../language';
+import type { Merge, Versions } from '../merge';
 import type { BasePost, Section, Wording } from './basePost';
 import type { BaseInput } from './input';
 
@@ -17,10 +18,18 @@ export interface PostDefinition<P extends BasePost, Fields extends z.ZodRawShape
   alsoListedAs?: string;
   /** What it adds to the input of `savePost`. */
   fields: Fields;
+  /** The input that would save the post as it is. */
+  savedInput(post: P): InputOf<Fields>;
+  /** Joins an edit with what was stored meanwhile, and names the fields as it goes. */
+  mergedInput(versions: Versions<InputOf<Fields>>, merge: Merge): InputOf<Fields>;
+  /** Refuses what a person may not send, although the server itself may write it. */
+  checkInput?(input: InputOf<Fields>, before: P | undefined): void;
   /** What it adds to the composer's form. */
   blankForm(now: number): Form;
-  formOf(post: P): Partial<Form>;
-  inputOf(form: Form): InputOf<Fields>;
+  formOf(input: InputOf<Fields>): Partial<Form>;
+  inputOf(form: Form, original: P | undefined): InputOf<Fields>;
+  /** Whether the save reaches beyond this post, so that its author must first see how far. */
+  needsReview?(form: Form): boolean;
   /** Texts in the form that make a draft worth keeping even without a title. */
   formTexts?(form: Form): string[];
   /** Its fields after a save. Refuses what the type's rules forbid. */
@@ -47,6 +56,8 @@ export function plainDefinition(section: Section): PostDefinition<BasePost, Noth
   return {
     section,
     fields: {},
+    savedInput: nothing,
+    mergedInput: nothing,
     blankForm: nothing,
     formOf: nothing,
     inputOf: nothing,

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { VISIBILITIES } from '../accounts/audiences';
 import { id, line, paragraphs, pictureUrl } from '../fields';
+import type { PickField } from '../merge';
+import type { BasePost } from './basePost';
 
 export const POST_LIMITS = { title: 120, body: 5000, images: 6, groups: 20, hourly: 120 };
 
@@ -23,3 +25,23 @@ export const baseInput = z.strictObject({
 });
 
 export type BaseInput = z.output<typeof baseInput>;
+
+/** The input that would save the post as it is. */
+export function baseInputOf(post: BasePost): BaseInput {
+  return { id: post.id, ...pickBaseFields((_, valueIn) => valueIn(post)) };
+}
+
+/** The fields that an edit can change in every type. */
+export function pickBaseFields(field: PickField<BaseInput>): Omit<BaseInput, 'id'> {
+  return {
+    title: field('title', ({ title }) => title),
+    body: field('body', ({ body }) => body),
+    imageUrls: field('pictures', ({ imageUrls }) => imageUrls),
+    ...field('readers', ({ visibility, municipalityId, groupIds, onWebsite }) => ({
+      visibility,
+      municipalityId,
+      groupIds: groupIds ?? [],
+      onWebsite,
+    })),
+  };
+}

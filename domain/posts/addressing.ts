@@ -32,16 +32,13 @@ export function addressingOf(
     'authorGroupId',
   );
 
-  const home = homeOfAuthor(user, authorGroupId);
-  const municipalityId = input.municipalityId ?? before?.municipalityId ?? home;
-  const isLocal = visibility === 'municipality';
-  // Someone who has moved away can still correct their posts, and write as their groups.
-  const staysPut =
-    municipalityId === before?.municipalityId && (!isLocal || before.visibility === visibility);
-  const isGroupsHome = authorGroupId !== null && municipalityId === home;
-  const mayChoose =
-    region.municipalityIds.includes(municipalityId) && (!isLocal || municipalityId === home);
-  refuseUnless(staysPut || isGroupsHome || mayChoose, 'notYourMunicipality', 'visibility');
+  const municipalityId =
+    input.municipalityId ?? before?.municipalityId ?? homeOfAuthor(user, authorGroupId);
+  refuseUnless(
+    mayAddressMunicipality({ visibility, municipalityId, authorGroupId }, before, { user, region }),
+    'notYourMunicipality',
+    'visibility',
+  );
 
   const groupIds = addressedGroups(input, authorGroupId, user);
   const addressing = { visibility, municipalityId, groupIds, regionId: region.id, authorGroupId };
@@ -49,6 +46,23 @@ export function addressingOf(
   refuseUnless(!isLocked, 'audienceLocked', 'visibility');
   definitionOf(input.type).checkAddressing?.(addressing, { input, before, user });
   return addressing;
+}
+
+export function mayAddressMunicipality(
+  to: Pick<Addressing, 'visibility' | 'municipalityId' | 'authorGroupId'>,
+  before: Post | undefined,
+  { user, region }: Account,
+): boolean {
+  const { visibility, municipalityId, authorGroupId } = to;
+  const home = homeOfAuthor(user, authorGroupId);
+  const isLocal = visibility === 'municipality';
+  // Someone who has moved away can still correct their posts, and write as their groups.
+  const staysPut =
+    municipalityId === before?.municipalityId && (!isLocal || before.visibility === visibility);
+  const isGroupsHome = authorGroupId !== null && municipalityId === home;
+  const mayChoose =
+    region.municipalityIds.includes(municipalityId) && (!isLocal || municipalityId === home);
+  return staysPut || isGroupsHome || mayChoose;
 }
 
 /** Comments and answers were given to the post's readers of the time. An edit may add none. */

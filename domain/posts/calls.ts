@@ -5,9 +5,11 @@ import { ITEM_STATES } from '../market/market';
 import { baseInput } from '../postBase/input';
 import { POST_TYPES, TYPE_FIELDS } from './definitions';
 
-export const postInput = baseInput.extend({
-  type: z.enum(POST_TYPES),
-  ...TYPE_FIELDS,
+const postVersion = baseInput.extend({ type: z.enum(POST_TYPES), ...TYPE_FIELDS });
+
+export const postInput = postVersion.extend({
+  /** The post as its editor saw it. Only what differs from it is changed. */
+  base: postVersion.nullish(),
 });
 
 export type PostInput = z.output<typeof postInput>;

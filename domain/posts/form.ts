@@ -1,6 +1,8 @@
-import type { User } from '../accounts/user';
+import type { Account, User } from '../accounts/user';
+import { homeOfAuthor, mayAddressMunicipality } from './addressing';
 import type { PostInput } from './calls';
 import { blankTypeForms, definitionOf, POST_TYPES, type TypeForms } from './definitions';
+import { savedInputOf } from './edit';
 import type { KnownPost, PostType } from './post';
 
 /** What form, call and stored post have in the same shape. */
@@ -16,7 +18,7 @@ type CommonFields = Pick<
   | 'onWebsite'
 >;
 
-export function commonFields(of: CommonFields): CommonFields {
+function commonFields(of: CommonFields): CommonFields {
   const { type, title, body, visibility, municipalityId, groupIds, authorGroupId, onWebsite } = of;
   return { type, title, body, visibility, municipalityId, groupIds, authorGroupId, onWebsite };
 }
@@ -56,17 +58,36 @@ export function completedPostForm(stored: PostForm, user: User, now: number): Po
   return { ...blankPostForm(user, stored.type, now), ...stored, ...Object.fromEntries(parts) };
 }
 
-export function postFormOf(post: KnownPost, user: User, now: number): PostForm {
+/** The form for editing the post, as it is or with an edit already in it. */
+export function postFormOf(
+  post: KnownPost,
+  user: User,
+  now: number,
+  input: PostInput = savedInputOf(post),
+): PostForm {
   return {
     ...blankPostForm(user, post.type, now),
     original: post,
-    ...commonFields(post),
-    ...definitionOf(post.type).formOf(post),
+    ...commonFields({
+      ...input,
+      authorGroupId: post.authorGroupId,
+      municipalityId: input.municipalityId ?? post.municipalityId,
+      groupIds: input.groupIds ?? post.groupIds,
+      onWebsite: input.onWebsite ?? post.onWebsite,
+    }),
+    ...definitionOf(post.type).formOf(input),
   };
 }
 
+/** A draft that was written before a move goes to its author's new municipality. */
+export function atPresentHome(form: PostForm, account: Account): PostForm {
+  if (mayAddressMunicipality(form, form.original ?? undefined, account)) return form;
+  return { ...form, municipalityId: homeOfAuthor(account.user, form.authorGroupId) };
+}
+
 export function postInputOf(id: string, form: PostForm): PostInput {
-  return { id, ...commonFields(form), ...definitionOf(form.type).inputOf(form) };
+  const details = definitionOf(form.type).inputOf(form, form.original ?? undefined);
+  return { id, ...commonFields(form), ...details };
 }
 
 export function isBlank(form: PostForm): boolean {

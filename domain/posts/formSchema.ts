@@ -15,6 +15,7 @@ export function postFormSchema(
 ): z.ZodType<PostInput, PostForm> {
   const before = original ?? undefined;
   const checked = postInput.superRefine((input, context) => {
+    orIssue(context, () => definitionOf(input.type).checkInput?.(input, before));
     orIssue(context, () => definitionOf(input.type).revise(input, before, now()));
     orIssue(context, () => addressingOf(input, before, account));
   });

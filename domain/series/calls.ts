@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { contract } from '../contract';
-import { id, moment } from '../fields';
+import { id, moment, verbatim } from '../fields';
 import { RHYTHMS } from './rhythm';
 
 /** `dates` is what a weekly series reaches within `months`. */
@@ -11,6 +11,19 @@ export const SERIES_LIMITS = { months: 12, dates: 53, hourly: 30 };
 export const repeatInput = z.strictObject({ rhythm: z.enum(RHYTHMS), until: moment });
 
 export type RepeatInput = z.output<typeof repeatInput>;
+
+/** More than a date has, at three for each shift. */
+const MAX_FIELDS = 200;
+
+/** What the editor chose when they saw what "all later dates" would do. */
+export const followingInput = z.strictObject({
+  /** Fields in which the edited date differed before, and which the later dates are to take too. */
+  fields: z.array(verbatim(200)).max(MAX_FIELDS, 'tooMany').nullish(),
+  /** Dates that give up a value of their own. */
+  overruledIds: z.array(id).max(SERIES_LIMITS.dates, 'tooMany').nullish(),
+});
+
+export type FollowingInput = z.output<typeof followingInput>;
 
 const ending = z.enum(['cancel', 'delete']);
 
@@ -24,7 +37,7 @@ export const endSeriesCall = contract(
 
 export const prolongForm = repeatInput.pick({ until: true });
 
-/** Adds copies of one date to the end of its series, up to a new last day. */
+/** Carries the series of that date on as it ended, up to a new last day. */
 export const prolongSeriesCall = contract(
   'prolongSeries',
   prolongForm.extend({ postId: id }),

@@ -1,4 +1,4 @@
-import type { RepeatInput } from './calls';
+import type { FollowingInput, RepeatInput } from './calls';
 import { repeatedDay } from './rhythm';
 import { furthestDay } from './series';
 
@@ -8,9 +8,10 @@ const USUAL_MONTHS = 3;
 export interface SeriesForm {
   repeat: RepeatInput | null;
   andFollowing: boolean;
+  following: FollowingInput | null;
 }
 
-export const SINGLE_DATE: SeriesForm = { repeat: null, andFollowing: false };
+export const SINGLE_DATE: SeriesForm = { repeat: null, andFollowing: false, following: null };
 
 export function usualRepeat(first: number): RepeatInput {
   return { rhythm: 'weekly', until: repeatedDay(first, 'monthly', USUAL_MONTHS) };

@@ -10,6 +10,8 @@ export interface SeriesDetails {
   rhythm: Rhythm;
   /** From 0. It stays when the date is moved. */
   position: number;
+  /** The fields that were changed for this date alone. */
+  ownFields: string[];
 }
 
 export function furthestDay(from: number): number {
@@ -35,5 +37,5 @@ export function newSeries(postId: string, first: number, repeat: RepeatInput): S
   const { rhythm, until } = repeat;
   refuseUnless(repeatedDay(first, rhythm, 1) <= until, 'seriesTooShort', 'repeat.until');
   refuseUnless(isWithinAYear(first, until), 'seriesTooLong', 'repeat.until');
-  return { id: postId, rhythm: fittedRhythm(rhythm, first), position: 0 };
+  return { id: postId, rhythm: fittedRhythm(rhythm, first), position: 0, ownFields: [] };
 }

@@ -35,6 +35,11 @@ export const shiftsInput = z
   .max(SHIFT_LIMITS.shifts, 'tooMany')
   .refine((shifts) => new Set(shifts.map((shift) => shift.id)).size === shifts.length);
 
+/** What shifts do when their whole event moves. `byDays` keeps their hours of the day. */
+export const shiftMove = z.enum(['along', 'byDays', 'stay']);
+
+export type ShiftMove = z.output<typeof shiftMove>;
+
 export const takeShiftCall = contract(
   'takeShift',
   z.strictObject({ postId: id, shiftId: id, taking: z.boolean() }),

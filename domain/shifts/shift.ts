@@ -7,9 +7,9 @@ export interface Shift extends Participants {
   id: string;
   label: string;
   maxParticipants: number;
-  /** From the event's first day, so that it moves with the event. Null for a thing to bring. */
+  /** Counted from the event's first day. Null for a thing to bring. */
   hours: Hours | null;
-  /** Rises when its hours change. */
+  /** Rises when it is given other hours. Moving with its event raises the event's. */
   sequence: number;
 }
 

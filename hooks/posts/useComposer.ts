@@ -8,18 +8,17 @@ import { postFormSchema } from '@/domain/posts/formSchema';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useOneAtATime } from '@/hooks/actions/useOneAtATime';
 import { useGallery, type Gallery } from '@/hooks/pictures/useGallery';
-import { showFailure } from '@/lib/failures';
 import { keepPostDraft, postOutbox, showDraftKept } from '@/lib/outboxes/posts';
-import { askForNotifications } from '@/lib/push';
 import { showToast } from '@/lib/stores/toast';
 import type { Writing } from '@/lib/sync/draft';
+import { useSubmission, type Submission } from './useSubmission';
 
 /** The props of each group of fields in the composer. */
 export interface ComposerPart {
   control: Control<PostForm, unknown, FieldValues>;
 }
 
-interface Composer extends ComposerPart {
+interface Composer extends ComposerPart, Pick<Submission, 'step'> {
   gallery: Gallery;
   submit: () => Promise<void>;
   busy: boolean;
@@ -38,6 +37,7 @@ export function useComposer(
     resolver: zodResolver(schema),
   });
   const { busy, unlessBusy } = useOneAtATime();
+  const submission = useSubmission(start, onSubmitted);
   const gallery = useGallery(start, (changed) =>
     keepPostDraft({ id, content: getValues(), pictures: changed }),
   );
@@ -60,14 +60,7 @@ export function useComposer(
     };
   }, [id]);
 
-  async function send(): Promise<void> {
-    const content = getValues();
-    await postOutbox
-      .submit({ id, content, pictures })
-      .then(() => onSubmitted(content), showFailure);
-    askForNotifications();
-  }
-
+  const send = (): Promise<void> => submission.start({ id, content: getValues(), pictures });
   const submit = handleSubmit(send, (problems) => {
     // The title takes the focus, and a toast would cover its error.
     if (!problems.title) showToast(t('composer.checkFields'), 'danger');
@@ -75,6 +68,7 @@ export function useComposer(
   return {
     control,
     gallery,
+    step: submission.step,
     submit: () => unlessBusy(submit),
     // Pictures that are still being shrunk would miss the post.
     busy: busy || gallery.library.busy || gallery.camera.busy,

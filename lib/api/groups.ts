@@ -8,7 +8,7 @@ import {
   groupsOfPersonCall,
   saveGroupCall,
   saveTeamCall,
-  type GroupInput,
+  type GroupSave,
   type MembershipChange,
   type TeamInput,
 } from '@/domain/groups/calls';
@@ -114,7 +114,7 @@ export function teamSource(teamId: string): Source<Team> {
   return documentSource<Team>('teams', teamId);
 }
 
-export function saveGroup(input: GroupInput): Promise<void> {
+export function saveGroup(input: GroupSave): Promise<void> {
   return call(saveGroupCall, input);
 }
 

@@ -30,6 +30,18 @@ export function datesSource(user: User, seriesId: string, now: number): Source<S
   });
 }
 
+/** The last dates first, past ones too. They hold all that are still to come. */
+export function lastDatesSource(user: User, seriesId: string): Source<SeriesDate> {
+  return listSource<SeriesDate>({
+    collection: 'posts',
+    audiences: readableAudiences(user),
+    filters: [['series.id', '==', seriesId]],
+    order: { field: 'event.startsAt', direction: 'desc', of: ({ event }) => event.startsAt },
+    decode: postIn<SeriesDate>,
+    pageSize: SERIES_LIMITS.dates,
+  });
+}
+
 export function endSeries(postId: string, ending: Ending): Promise<void> {
   return call(endSeriesCall, { postId, ending });
 }

@@ -1,4 +1,11 @@
-import { completedPostForm, isBlank, postInputOf, type PostForm } from '@/domain/posts/form';
+import { savedInputOf } from '@/domain/posts/edit';
+import {
+  atPresentHome,
+  completedPostForm,
+  isBlank,
+  postInputOf,
+  type PostForm,
+} from '@/domain/posts/form';
 import { savePost } from '@/lib/api/posts';
 import { showFailure } from '@/lib/failures';
 import { i18n } from '@/lib/i18n';
@@ -11,7 +18,9 @@ async function publish(
   { id, sendId, content }: Draft<PostForm>,
   imageUrls: string[],
 ): Promise<void> {
-  await savePost({ ...postInputOf(id, content), sendId, imageUrls });
+  const input = postInputOf(id, atPresentHome(content, currentAccount()));
+  const base = content.original && savedInputOf(content.original);
+  await savePost({ ...input, sendId, imageUrls, base });
   // The list on screen may not be the one that shows it.
   showToast(i18n.t(content.original ? 'composer.saved' : 'composer.published'), 'success');
 }

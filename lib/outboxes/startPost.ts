@@ -2,7 +2,7 @@ import type { User } from '@/domain/accounts/user';
 import { mayInGroup } from '@/domain/groups/roles';
 import { homeOfAuthor } from '@/domain/posts/addressing';
 import { POST_TYPES } from '@/domain/posts/definitions';
-import { blankPostForm, postFormOf, type PostForm } from '@/domain/posts/form';
+import { atPresentHome, blankPostForm, postFormOf, type PostForm } from '@/domain/posts/form';
 import { postSource } from '@/lib/api/posts';
 import { newId } from '@/lib/ids';
 import type { ComposerParams } from '@/lib/navigation';
@@ -15,7 +15,7 @@ import { postOutbox } from './posts';
 export function startPost(params: ComposerParams): Writing<PostForm> {
   const { user } = currentAccount();
   const draft = postOutbox.find(params.draftId ?? params.postId ?? '');
-  if (draft) return draft;
+  if (draft) return { ...draft, content: atPresentHome(draft.content, currentAccount()) };
 
   const post = params.postId && peekRow(postSource(params.postId));
   if (post && post.type !== 'unknown') {

@@ -1,3 +1,7 @@
+import type { PostForm } from '@/domain/posts/form';
+import type { Draft } from './draft';
+import { migrateEventEdit } from './eventEditsMigration';
+
 /** One change of what the phone stores. Caches need none: those of an earlier step are dropped. */
 interface FileMigration {
   /** A file records the last step that it has been through under this name, so it never changes. */
@@ -21,5 +25,9 @@ export const FILE_MIGRATIONS: FileMigration[] = [
         user: { phone: '', sessions: {}, activeAt: 0, ...account.user },
       }),
     },
+  },
+  {
+    name: 'eventEdits',
+    files: { 'posts.json': (drafts: Draft<PostForm>[]) => drafts.map(migrateEventEdit) },
   },
 ];

@@ -4,6 +4,7 @@ import { format } from 'date-fns/format';
 import { TIME_ZONE } from '@/domain/deployment';
 import { DAY } from '@/domain/durations';
 
+import { edit } from '../support/edits';
 import { foundGroup } from '../support/groups';
 import { datesOf, evening, publishSeries } from '../support/series';
 import { card, control, expect, fill, shown, tap, test } from './support/test';
@@ -47,6 +48,7 @@ test('an organiser changes all later dates and calls one off, and the card moves
 }) => {
   const host = await village.resident('Ruedi');
   const series = await publishSeries(host);
+  await edit(host, (await datesOf(series))[2], { event: { place: 'School' } });
   const ruedi = await phoneOf(host);
 
   await tap(ruedi, 'Rehearsal', 'link');
@@ -55,6 +57,10 @@ test('an organiser changes all later dates and calls one off, and the card moves
   await tap(ruedi, 'This and all later dates', 'radio');
   await fill(ruedi, 'Place', 'Church');
   await tap(ruedi, 'Save');
+  await expect(shown(ruedi, '2 later dates change')).toBeVisible();
+  await expect(shown(ruedi, 'Keeps: School Instead of: Church')).toBeVisible();
+  await tap(ruedi, 'Save');
+  await expect(shown(ruedi, 'Changes saved')).toBeVisible();
   await expect(shown(ruedi, 'Church')).toBeVisible();
 
   await tap(ruedi, 'Post options');
@@ -91,6 +97,7 @@ test('a season of a year is prolonged, and its past dates do not crowd out the n
   await tap(ruedi, 'Add the dates');
   await expect(shown(ruedi, 'An event can repeat for up to a year.')).toBeVisible();
   await until.fill(day(21, 'yyyy-MM-dd'));
+  await expect(shown(ruedi, `2 new dates, the last on ${day(21, 'd MMM yyyy')}`)).toBeVisible();
   await tap(ruedi, 'Add the dates');
   await expect(shown(ruedi, '2 dates added')).toBeVisible();
 

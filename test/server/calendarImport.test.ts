@@ -1,5 +1,3 @@
-import { FieldValue } from 'firebase-admin/firestore';
-
 import { calendarFile } from '@/dev/demo/calendarFiles';
 import { MAX_CALENDAR_BYTES } from '@/domain/calendarImport/limits';
 import { readOwnEvents } from '@/functions/src/calendarImport/agenda';
@@ -218,7 +216,11 @@ test('what an editor changed, cancelled or deleted by hand outlasts the next imp
 
 test.each([
   ['knows what the file said', {}, undefined],
-  ['does not, and gets new readers', { fileTexts: FieldValue.delete() }, PUBLIC],
+  [
+    'does not, and gets new readers',
+    { 'fileDigests.description': null, 'fileDigests.place': null },
+    PUBLIC,
+  ],
 ])('a text taken out of the file goes from a date that %s', async (_, stored, readers) => {
   await send([{ ...concert, lines: ['DESCRIPTION:Door code 4711', 'LOCATION:Cellar'] }]);
   const [{ id }] = await agenda();
@@ -251,7 +253,7 @@ test('what an editor added stays when the file changes the date and says nothing
       event: { startsAt: Date.UTC(2037, 2, 19, 19), place: 'Church', shifts: [{ label: 'Cake' }] },
     },
   ]);
-  await send([{ ...concert, lines: ['LOCATION:School'] }]);
+  await send([{ ...concert, lines: ['LOCATION:School'] }], { overruledIds: [id] });
   expect(await agenda()).toMatchObject([{ ...added, event: { place: 'School' } }]);
 });
 

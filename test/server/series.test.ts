@@ -83,9 +83,7 @@ describe('an edit', () => {
       'Long rehearsal, Church',
       'Long rehearsal, Parish hall',
     ]);
-    expect(await each(({ event }) => event.startsAt)).toEqual(
-      startsOn(7, [14, 19], [22, 19], [28, 19]),
-    );
+    expect(await each(({ event }) => event.startsAt)).toEqual(startsOn(7, [14, 19], 22, [28, 19]));
   });
 
   test('to another weekday keeps the answers, and tells each person once', async () => {

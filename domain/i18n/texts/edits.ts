@@ -53,6 +53,44 @@ export const edits = {
     fr: 'il en faut {{needed, number}}',
     it: 'quantità: {{needed, number}}',
   },
+  own: {
+    title_one: {
+      en: '{{count}} date has its own details',
+      de: '{{count}} Termin mit eigenen Angaben',
+      fr: '{{count}} date a ses propres détails',
+      it: '{{count}} data con dettagli propri',
+    },
+    title_other: {
+      en: '{{count}} dates have their own details',
+      de: '{{count}} Termine mit eigenen Angaben',
+      fr: '{{count}} dates ont leurs propres détails',
+      it: '{{count}} date con dettagli propri',
+    },
+    hint: {
+      en: 'Switch a date on to change it all the same.',
+      de: 'Schalten Sie einen Termin ein, um ihn trotzdem zu ändern.',
+      fr: 'Activez une date pour la modifier quand même.',
+      it: 'Attivi una data per modificarla comunque.',
+    },
+    all: {
+      en: 'Change them all',
+      de: 'Alle ändern',
+      fr: 'Les modifier toutes',
+      it: 'Modificale tutte',
+    },
+    keeps: {
+      en: 'Keeps: {{own}}\nInstead of: {{offered}}',
+      de: 'Bleibt: {{own}}\nStatt: {{offered}}',
+      fr: 'Garde\u00a0: {{own}}\nAu lieu de\u00a0: {{offered}}',
+      it: 'Resta: {{own}}\nInvece di: {{offered}}',
+    },
+    becomes: {
+      en: 'Becomes: {{offered}}\nInstead of: {{own}}',
+      de: 'Neu: {{offered}}\nStatt: {{own}}',
+      fr: 'Devient\u00a0: {{offered}}\nAu lieu de\u00a0: {{own}}',
+      it: 'Diventa: {{offered}}\nInvece di: {{own}}',
+    },
+  },
   shifts: {
     question: {
       en: 'Do the shifts move too?',

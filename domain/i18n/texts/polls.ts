@@ -16,6 +16,7 @@ export const polls = {
     fr: 'Réponse {{number, number}}',
     it: 'Risposta {{number, number}}',
   },
+  answers: { en: 'Answers', de: 'Antworten', fr: 'Réponses', it: 'Risposte' },
   addAnswer: {
     en: 'Add an answer',
     de: 'Antwort hinzufügen',

@@ -91,6 +91,50 @@ export const series = {
     fr: 'Les dates suivantes reprennent ce que vous modifiez ici. Le reste ne change pas.',
     it: 'Le date successive riprendono ciò che modifica qui. Il resto non cambia.',
   },
+  review: {
+    title: {
+      en: 'Later dates',
+      de: 'Spätere Termine',
+      fr: 'Dates suivantes',
+      it: 'Date successive',
+    },
+    change_one: {
+      en: '{{count}} later date changes',
+      de: '{{count}} späterer Termin wird geändert',
+      fr: '{{count}} date suivante change',
+      it: 'Cambia {{count}} data successiva',
+    },
+    change_other: {
+      en: '{{count}} later dates change',
+      de: '{{count}} spätere Termine werden geändert',
+      fr: '{{count}} dates suivantes changent',
+      it: 'Cambiano {{count}} date successive',
+    },
+    noneChange: {
+      en: 'No later date changes',
+      de: 'Kein späterer Termin wird geändert',
+      fr: 'Aucune date suivante ne change',
+      it: 'Nessuna data successiva cambia',
+    },
+    changed: {
+      en: 'From this date on',
+      de: 'Ab diesem Termin',
+      fr: 'À partir de cette date',
+      it: 'Da questa data in poi',
+    },
+    unusual: {
+      en: 'So far only on this date',
+      de: 'Bisher nur an diesem Termin',
+      fr: 'Jusqu’ici, à cette date seulement',
+      it: 'Finora solo in questa data',
+    },
+    unusualHint: {
+      en: 'What is switched on goes to the later dates too.',
+      de: 'Was eingeschaltet ist, gilt auch für die späteren Termine.',
+      fr: 'Ce qui est activé vaut aussi pour les dates suivantes.',
+      it: 'Ciò che è attivato vale anche per le date successive.',
+    },
+  },
   dates: { en: 'Coming dates', de: 'Nächste Termine', fr: 'Prochaines dates', it: 'Prossime date' },
   noMore: {
     en: 'No more dates are planned',
@@ -106,10 +150,28 @@ export const series = {
       it: 'Aggiungi altre date',
     },
     hint: {
-      en: 'The new dates keep the usual day and time, up to a year ahead. They get the text and place of this date.',
-      de: 'Die neuen Termine folgen am gewohnten Tag zur gewohnten Zeit, höchstens ein Jahr im Voraus. Sie übernehmen Text und Ort dieses Termins.',
-      fr: 'Les nouvelles dates gardent le jour et l’heure habituels, jusqu’à un an à l’avance. Elles reprennent le texte et le lieu de cette date.',
-      it: 'Le nuove date mantengono il giorno e l’ora abituali, fino a un anno in anticipo. Riprendono il testo e il luogo di questa data.',
+      en: 'The series goes on as it ended, up to a year ahead.',
+      de: 'Die Reihe geht weiter, wie sie geendet hat, höchstens ein Jahr im Voraus.',
+      fr: 'La série continue comme elle s’est terminée, jusqu’à un an à l’avance.',
+      it: 'La serie prosegue com’era alla fine, fino a un anno in anticipo.',
+    },
+    from: {
+      en: 'From {{times}}',
+      de: 'Weiter ab {{times}}',
+      fr: 'Reprise le {{times}}',
+      it: 'Riprende {{times}}',
+    },
+    further_one: {
+      en: '{{count}} new date, on {{last}}',
+      de: '{{count}} neuer Termin, am {{last}}',
+      fr: '{{count}} nouvelle date, le {{last}}',
+      it: '{{count}} nuova data: {{last}}',
+    },
+    further_other: {
+      en: '{{count}} new dates, the last on {{last}}',
+      de: '{{count}} neue Termine, der letzte am {{last}}',
+      fr: '{{count}} nouvelles dates, la dernière le {{last}}',
+      it: '{{count}} nuove date, l’ultima: {{last}}',
     },
     soFar: {
       en: 'Last date so far: {{last}}',

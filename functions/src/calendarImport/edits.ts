@@ -1,26 +1,70 @@
 import { dequal } from 'dequal';
+import type { DateVersion } from '@/domain/calendarImport/calls';
 import type { ImportedPost } from '@/domain/events/eventPost';
+import type { FileDigests, Readers } from '@/domain/events/origin';
+import type { Merge } from '@/domain/merge';
+import { isAudienceLocked } from '@/domain/posts/addressing';
 import type { Step } from './plan';
 import { keyOf } from './reader/identity';
 
-export function fileTextsOf({ date }: Step): string[] {
-  return [keyOf(date.description), keyOf(date.place)];
+type Content = Step['date'];
+type DateReaders = Pick<ImportedPost, keyof Readers>;
+
+export function digestsOf({
+  title,
+  description,
+  place,
+  startsAt,
+  endsAt,
+  allDay,
+}: Content): FileDigests {
+  return {
+    title: keyOf(title),
+    description: keyOf(description),
+    place: keyOf(place),
+    time: keyOf(startsAt, endsAt, allDay),
+  };
 }
 
-/** What editors typed stays while the file leaves the date alone, and wherever it says nothing. */
-export function withEdits({ date, origin }: Step, before: ImportedPost): Step['date'] {
-  const stored = { ...before.event, title: before.title, description: before.body };
-  if (before.origin.version === origin.version) return stored;
+export function contentOf({ title, body, event }: ImportedPost): Content {
+  return { ...event, title, description: body };
+}
 
-  // A text of unknown source stays, unless it may have been taken out for the sake of new readers.
-  const isFromFile = (text: string): boolean =>
-    before.fileTexts?.includes(keyOf(text)) ?? !dequal(before.origin.readers, origin.readers);
-  const ifTyped = (text: string): string => (isFromFile(text) ? '' : text);
+/** What has changed in the file since the last import, joined with what editors changed by hand. */
+export function mergedDate(step: Step, before: ImportedPost, merge: Merge): DateVersion {
+  return { ...mergedContent(step, before, merge), ...mergedReaders(step, before, merge) };
+}
+
+function mergedContent({ date, origin }: Step, before: ImportedPost, merge: Merge): Content {
+  const own = contentOf(before);
+  if (before.origin.version === origin.version) return own;
+
+  const stored = digestsOf(own);
+  const base = { ...before.fileDigests };
+  if (!dequal(before.origin.readers, origin.readers)) {
+    // A text of unknown source may have been taken out of the file for the new readers' sake.
+    base.description ??= stored.description;
+    base.place ??= stored.place;
+  }
+  const field = merge.fieldsOf({ base, edited: digestsOf(date), stored });
+  const sourceOf = (name: keyof FileDigests): Content =>
+    field(name, (digests) => digests[name]) === stored[name] ? own : date;
   return {
-    ...date,
-    // The group's name stands in for a missing title.
-    title: date.title === before.authorGroup?.name ? stored.title : date.title,
-    description: date.description || ifTyped(stored.description),
-    place: date.place || ifTyped(stored.place),
+    ...sourceOf('time'),
+    title: sourceOf('title').title,
+    description: sourceOf('description').description,
+    place: sourceOf('place').place,
   };
+}
+
+/** A date to which people have responded stays among them, whoever sees the other dates. */
+function mergedReaders({ origin }: Step, before: ImportedPost, merge: Merge): DateReaders {
+  const base = before.origin.readers;
+  const isLocked = isAudienceLocked(before) && origin.readers.visibility !== 'groups';
+  const edited = isLocked ? base : origin.readers;
+  const field = merge.fieldsOf<DateReaders>({ base, edited, stored: before });
+  return field('readers', ({ visibility, onWebsite }) => ({
+    visibility,
+    onWebsite: onWebsite && visibility !== 'groups',
+  }));
 }

@@ -12,6 +12,7 @@ import { posts } from '../core/collections';
 import { tombstoneOf } from '../core/sends';
 import { transact } from '../core/transaction';
 import { readAuthorship } from '../postBase/authorship';
+import { requireOpenGroup } from '../postBase/openGroup';
 import { readOwnEvents } from './agenda';
 import { inCommits } from './commits';
 import { readComingYear, type AgendaFile } from './fileDates';
@@ -34,7 +35,8 @@ export const importCalendar = residentCall(
 
     const file = await readComingYear(input.ics, now, authorGroup.name);
     const { steps, report } = await prepare(file, input, now);
-    if (!input.dryRun) await carryOut(steps, { ...context, ...authorship, groupId });
+    const overruledIds = input.overruledIds ?? [];
+    if (!input.dryRun) await carryOut(steps, { ...context, ...authorship, groupId, overruledIds });
     return report;
   },
   { hourlyLimit: HOURLY_IMPORTS },
@@ -63,7 +65,7 @@ async function prepare(
   const steps = await withoutDeleted(
     planImport(file, agenda, { groupId, calendarId, readers }, now),
   );
-  const report = reportOn(steps, file);
+  const report = reportOn(steps, file, agenda);
   refuseUnless(agenda.length + report.added.length <= MAX_AGENDA_DATES, 'agendaFull');
   const known = describeCalendars(calendars);
   return { steps, report: { ...report, calendarId, newCalendarId, known, readers } };
@@ -81,6 +83,7 @@ async function carryOut(steps: Step[], context: Omit<ImportContext, 'tx'>): Prom
   const possible = steps.filter(({ outcome }) => outcome !== 'tooLong');
   for (const some of inCommits(possible)) {
     await transact(async (tx) => {
+      await requireOpenGroup(tx, context.groupId);
       const stored = await tx.getAll(some.map(({ postId }) => posts().doc(postId)));
       some.forEach((step, index) => writeDate(step, stored[index], { ...context, tx }));
     });

@@ -6,7 +6,8 @@ import {
   type EventPost,
   type ImportedPost,
 } from '@/domain/events/eventPost';
-import { homeOfAuthor, isAudienceLocked } from '@/domain/posts/addressing';
+import { Merge } from '@/domain/merge';
+import { homeOfAuthor } from '@/domain/posts/addressing';
 import type { PostInput } from '@/domain/posts/calls';
 import type { Post } from '@/domain/posts/post';
 import { needsHelp } from '@/domain/shifts/shift';
@@ -19,12 +20,13 @@ import { refreshSeriesCards } from '../events/seriesCards';
 import type { Authorship } from '../postBase/authorship';
 import { buildPost } from '../postBase/buildPost';
 import { indexPost } from '../search/entries';
-import { fileTextsOf, withEdits } from './edits';
+import { digestsOf, mergedDate } from './edits';
 import type { Step } from './plan';
 
 export interface ImportContext extends ResidentContext, Authorship {
   tx: Transaction;
   groupId: string;
+  overruledIds: string[];
 }
 
 /** Creates or revises the post of one date. Answers, comments, pictures and shifts carry over. */
@@ -40,7 +42,8 @@ export function writeDate(step: Step, before: Post | undefined, context: ImportC
   const post: ImportedPost = {
     ...built,
     origin,
-    ...(before?.origin.version !== origin.version && { fileTexts: fileTextsOf(step) }),
+    fileDigests:
+      before?.origin.version === origin.version ? before.fileDigests : digestsOf(step.date),
     event,
     inFeed: false,
     inHelp: needsHelp(event, now),
@@ -58,12 +61,12 @@ export function writeDate(step: Step, before: Post | undefined, context: ImportC
 function inputFor(
   step: Step,
   before: ImportedPost | undefined,
-  { groupId, user }: ImportContext,
+  { groupId, user, overruledIds }: ImportContext,
 ): PostInput {
-  const date = before ? withEdits(step, before) : step.date;
-  const { title, description, startsAt, endsAt, allDay, place } = date;
-  const { visibility, onWebsite } =
-    before && keepsReaders(before, step) ? before : step.origin.readers;
+  const date = before
+    ? mergedDate(step, before, new Merge(() => overruledIds.includes(before.id)))
+    : { ...step.date, ...step.origin.readers };
+  const { title, description, startsAt, endsAt, allDay, place, visibility, onWebsite } = date;
   return {
     id: step.postId,
     type: 'event',
@@ -75,11 +78,6 @@ function inputFor(
     onWebsite,
     municipalityId: visibility === 'municipality' ? homeOfAuthor(user, groupId) : null,
   };
-}
-
-/** A date to which members have responded stays among them, whoever sees the other dates. */
-function keepsReaders(before: ImportedPost, { origin }: Step): boolean {
-  return isAudienceLocked(before) || dequal(before.origin.readers, origin.readers);
 }
 
 /** A file can take back its own cancellation, but not an editor's. */

@@ -11,7 +11,7 @@ import { notifyOfDeletedEvent, notifyOfRestoredEvent } from './notices';
 import { leaveHelp } from './openShifts';
 import { readWholeSeries } from './readDates';
 import { releasePlaces } from './releasePlaces';
-import { followSeriesSave, limitNewSeries } from './saveSeries';
+import { limitNewSeries, saveSeries } from './saveSeries';
 import { placeCards, refreshSeriesCards } from './seriesCards';
 import { takeShift } from './takeShift';
 
@@ -19,10 +19,8 @@ export const eventsArea: PostArea<EventPost> = {
   endpoints: [answerEvent, cancelEvent, takeShift],
   jobs: [releasePlaces, placeCards, indexNextNamesake, leaveHelp],
   beforeSave: limitNewSeries,
-  async afterSave(post, context) {
-    followEventEdit(post, context);
-    await followSeriesSave(post, context);
-  },
+  afterSave: followEventEdit,
+  saveSiblings: saveSeries,
   afterHiding: (post, { tx }) => refreshSeriesCards(tx, post),
   afterRestoring(post, { tx, now }) {
     notifyOfRestoredEvent(tx, post, now);

@@ -14,11 +14,11 @@ export async function readDates(tx: Transaction, seriesId: string): Promise<Seri
   return dates.sort((one, other) => one.series.position - other.series.position);
 }
 
-export async function readLaterDates(
-  tx: Transaction,
-  { series }: SeriesDate,
-): Promise<SeriesDate[]> {
-  return (await readDates(tx, series.id)).filter((date) => date.series.position > series.position);
+/** Changes to a whole series take turns, so that none misses a date which another is adding. */
+export async function readDatesToChange(tx: Transaction, seriesId: string): Promise<SeriesDate[]> {
+  const dates = await readDates(tx, seriesId);
+  if (dates[0]) tx.touch(posts().doc(dates[0].id));
+  return dates;
 }
 
 /** The dates of the post's series, typed in or imported. */

@@ -1,8 +1,10 @@
+import { dequal } from 'dequal';
 import { HOUR } from '@/domain/durations';
-import { carriedOver, type Edit } from '@/domain/events/carryOver';
-import { isOver } from '@/domain/events/event';
+import { carryOver, type LaterDate } from '@/domain/events/carryOver';
 import type { EventPost } from '@/domain/events/eventPost';
 import { isSeriesDate, listing, type SeriesDate } from '@/domain/events/seriesDates';
+import { dateInputOf, fieldsThatDiffer, includesField } from '@/domain/events/usual';
+import { baseInputOf } from '@/domain/postBase/input';
 import type { PostInput } from '@/domain/posts/calls';
 import { SERIES_LIMITS, type RepeatInput } from '@/domain/series/calls';
 import { daysOfSeries } from '@/domain/series/series';
@@ -10,22 +12,42 @@ import { movedToDay } from '@/domain/time/wallClock';
 import type { ResidentContext } from '../core/callable';
 import { posts } from '../core/collections';
 import { consumeRateLimit } from '../core/rateLimit';
+import type { Transaction } from '../core/transaction';
 import { discardPictures } from '../pictures/pictures';
 import { buildPost } from '../postBase/buildPost';
 import type { SaveContext } from '../postBase/postArea';
 import { followEventEdit } from './followEdit';
-import { readLaterDates } from './readDates';
+import { readDatesToChange } from './readDates';
 import { refreshSeriesCards } from './seriesCards';
 
 /** Writes the other dates that a save concerns. They commit with the post: all or none. */
-export async function followSeriesSave(post: EventPost, context: SaveContext): Promise<void> {
-  const { before, input } = context;
+export async function saveSeries(post: EventPost, context: SaveContext): Promise<void> {
+  const { tx, before, input, now } = context;
   if (!isSeriesDate(post)) return;
-  if (!before && input.repeat) addLaterDates(post, input.repeat, context);
-  if (isSeriesDate(before) && input.andFollowing) {
-    await editLaterDates({ before, after: post }, context);
+  refreshSeriesCards(tx, post);
+  if (!isSeriesDate(before)) {
+    if (input.repeat) addLaterDates(post, input.repeat, context);
+    return;
   }
-  refreshSeriesCards(context.tx, post);
+
+  const edited = dateInputOf(before, { ...baseInputOf(post), event: input.event });
+  const changed = fieldsThatDiffer(dateInputOf(before), edited);
+  const ownFields = [...new Set([...before.series.ownFields, ...changed])];
+  if (!input.andFollowing) return setOwnFields(tx, before, ownFields);
+
+  const edit = { date: before, input: edited, following: input.following };
+  const { fields, laterDates } = carryOver(edit, await readDatesToChange(tx, post.series.id), now);
+  setOwnFields(
+    tx,
+    before,
+    ownFields.filter((name) => !includesField(fields, name)),
+  );
+  editLaterDates(laterDates, context);
+}
+
+function setOwnFields(tx: Transaction, { id, series }: SeriesDate, ownFields: string[]): void {
+  if (dequal(series.ownFields, ownFields)) return;
+  tx.update(posts().doc(id), { series: { ...series, ownFields } });
 }
 
 function addLaterDates(first: SeriesDate, repeat: RepeatInput, { tx }: SaveContext): void {
@@ -43,13 +65,16 @@ function addLaterDates(first: SeriesDate, repeat: RepeatInput, { tx }: SaveConte
   }
 }
 
-async function editLaterDates(edit: Edit, context: SaveContext): Promise<void> {
-  const { tx, now } = context;
-  const later = await readLaterDates(tx, edit.after);
+function editLaterDates(laterDates: LaterDate[], context: SaveContext): void {
+  const { tx } = context;
   const droppedUrls = new Set<string>();
-  for (const before of later.filter(({ event }) => !isOver(event, now))) {
-    const dateContext = { ...context, before, input: carriedOver(edit, before) };
-    const date = buildPost<EventPost>(dateContext);
+  for (const { date: before, input, changes, ownFields } of laterDates) {
+    if (!changes) {
+      setOwnFields(tx, before, ownFields);
+      continue;
+    }
+    const dateContext = { ...context, before, input: { ...input, type: before.type } };
+    const date = { ...buildPost<EventPost>(dateContext), series: { ...before.series, ownFields } };
     tx.set(posts().doc(date.id), date);
     followEventEdit(date, dateContext);
     before.imageUrls

@@ -1,8 +1,15 @@
 import { audience } from '@/domain/accounts/audiences';
-import { GROUP_LIMITS, saveGroupCall, type GroupInput } from '@/domain/groups/calls';
+import {
+  GROUP_LIMITS,
+  saveGroupCall,
+  type GroupInput,
+  type GroupSave,
+} from '@/domain/groups/calls';
+import { groupInputOf } from '@/domain/groups/form';
 import type { Group } from '@/domain/groups/group';
 import { activeRole } from '@/domain/groups/membership';
-import { portraitOf, type Portrait } from '@/domain/groups/portrait';
+import { mergedPortrait, portraitOf, type Portrait } from '@/domain/groups/portrait';
+import { mergeOrRefuse } from '@/domain/merge';
 import { refuseUnless } from '@/domain/refusal';
 import { saveThreadOf } from '../chat/threads';
 import { residentCall, type ResidentContext } from '../core/callable';
@@ -21,8 +28,7 @@ export const saveGroup = residentCall(
   (input, context) =>
     transact(async (tx) => {
       const exists = (await tx.get(groups().doc(input.id))) !== undefined;
-      await (exists ? editGroup : foundGroup)(tx, input, context);
-      const { id, name } = input;
+      const { id, name } = await (exists ? editGroup : foundGroup)(tx, input, context);
       await saveThreadOf(tx, { kind: 'group', id, groupId: id, name }, context.now);
     }),
   { hourlyLimit: GROUP_LIMITS.savesHourly },
@@ -32,7 +38,7 @@ async function foundGroup(
   tx: Transaction,
   input: GroupInput,
   context: ResidentContext,
-): Promise<void> {
+): Promise<Group> {
   const { user, now } = context;
   const ref = groups().doc(input.id);
   // Whoever took a closed group's id would hold its audience, and read what was written to it.
@@ -53,15 +59,18 @@ async function foundGroup(
   tx.set(ref, group);
   const after = { state: 'active', role: 'owner' } as const;
   await setStanding(tx, { group, userId: user.id, before: undefined, after }, context);
+  return group;
 }
 
 async function editGroup(
   tx: Transaction,
-  input: GroupInput,
+  { base, ...edited }: GroupSave,
   context: ResidentContext,
-): Promise<void> {
-  const groupId = input.id;
+): Promise<Group> {
+  const groupId = edited.id;
   const before = await readGroupFor(tx, groupId, context.user, 'administer');
+  const stored = groupInputOf(before);
+  const input = mergeOrRefuse(mergedPortrait, { base: base ?? stored, edited, stored });
   const portrait = portraitOf(input, await readRegion(before.regionId), before.municipalityId);
   if (portrait.sortKey !== before.sortKey || portrait.municipalityId !== before.municipalityId) {
     await refuseTakenName(tx, portrait);
@@ -72,7 +81,9 @@ async function editGroup(
   }
   swapPictures(tx, { before: picturesIn(before), after: picturesIn(portrait) }, context);
   tx.update(groups().doc(groupId), portrait);
-  restampCopies(tx, before, { ...before, ...portrait });
+  const group = { ...before, ...portrait };
+  restampCopies(tx, before, group);
+  return group;
 }
 
 async function refuseTakenName(

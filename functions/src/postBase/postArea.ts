@@ -30,6 +30,8 @@ export interface PostArea<P extends Post> extends Partial<Area> {
   /** Runs once, ahead of the transaction, which may be repeated. */
   beforeSave?(input: PostInput, context: ResidentContext): Promise<void>;
   afterSave?(post: P, context: SaveContext<P>): void | Promise<void>;
+  /** Writes the other posts that a save is meant for, even if it leaves this one as it was. */
+  saveSiblings?(post: P, context: SaveContext<P>): Promise<void>;
   afterHiding?(post: P, context: ChangeContext): void;
   afterRestoring?(post: P, context: ChangeContext): void;
   afterDeletion?(post: P, context: ChangeContext): void;

@@ -1,7 +1,10 @@
 import { dequal } from 'dequal';
+import { mergeOrRefuse } from '@/domain/merge';
 import { mayManage } from '@/domain/postBase/basePost';
 import { POST_LIMITS } from '@/domain/postBase/input';
-import { savePostCall } from '@/domain/posts/calls';
+import { savePostCall, type PostInput } from '@/domain/posts/calls';
+import { definitionOf } from '@/domain/posts/definitions';
+import { mergedPost, savedInputOf } from '@/domain/posts/edit';
 import type { Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
 import { residentCall } from '../core/callable';
@@ -11,6 +14,7 @@ import { transact } from '../core/transaction';
 import { swapPictures } from '../pictures/pictures';
 import { readAuthorship } from '../postBase/authorship';
 import { buildPost } from '../postBase/buildPost';
+import { owningGroupId, requireOpenGroup } from '../postBase/openGroup';
 import type { SaveContext } from '../postBase/postArea';
 import { indexPost } from '../search/entries';
 import { announcePost } from './announcePost';
@@ -25,20 +29,31 @@ export const savePost = residentCall(
       const { before, isRepeat, sendIds } = await readForSend(tx, ref, input.sendId);
       if (isRepeat) return;
       refuseUnless(!before || mayManage(context.user, before), 'forbidden');
-      refuseUnless(!before || before.type === input.type, 'invalidInput');
+      const merged = before ? mergedWith(before, input) : input;
+      definitionOf(input.type).checkInput?.(merged, before);
 
       const authorship = await readAuthorship(before ?? input, context);
-      const saveContext = { ...context, ...authorship, tx, input, before };
+      const saveContext = { ...context, ...authorship, tx, input: merged, before };
       const post = buildPost(saveContext);
-      if (dequal(post, { ...before, updatedAt: post.updatedAt }))
-        return tx.update(ref, { sendIds });
-      swapPictures(tx, { before: before?.imageUrls ?? [], after: post.imageUrls }, context);
-      tx.set(ref, { ...post, sendIds });
-      await afterSave(post, saveContext);
+      if (!before) await requireOpenGroup(tx, owningGroupId(post));
+      if (dequal(post, { ...before, updatedAt: post.updatedAt })) {
+        tx.update(ref, { sendIds });
+      } else {
+        swapPictures(tx, { before: before?.imageUrls ?? [], after: post.imageUrls }, context);
+        tx.set(ref, { ...post, sendIds });
+        await afterSave(post, saveContext);
+      }
+      await areaOf(post.type).saveSiblings?.(post, saveContext);
     });
   },
   { hourlyLimit: POST_LIMITS.hourly },
 );
+
+/** An edit that does not say what it started from is taken to start from the stored post. */
+function mergedWith(before: Post, { base, ...edited }: PostInput): PostInput {
+  refuseUnless(before.type === edited.type, 'invalidInput');
+  return base ? mergeOrRefuse(mergedPost, { base, edited, stored: savedInputOf(before) }) : edited;
+}
 
 async function afterSave(post: Post, context: SaveContext): Promise<void> {
   const area = areaOf(post.type);

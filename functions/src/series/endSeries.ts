@@ -5,7 +5,7 @@ import { endSeriesCall } from '@/domain/series/calls';
 import { residentCall } from '../core/callable';
 import { transact } from '../core/transaction';
 import { changeEvent } from '../events/changeEvent';
-import { readLaterDates } from '../events/readDates';
+import { readDatesToChange } from '../events/readDates';
 import { readManagedPost } from '../postBase/access';
 import { removePost } from '../posts/deletePost';
 
@@ -15,7 +15,8 @@ export const endSeries = residentCall(
     transact(async (tx) => {
       const post = await readManagedPost(tx, postId, user);
       refuseUnless(isSeriesDate(post), 'invalidInput');
-      for (const date of [post, ...(await readLaterDates(tx, post))]) {
+      const dates = await readDatesToChange(tx, post.series.id);
+      for (const date of dates.filter(({ series }) => series.position >= post.series.position)) {
         if (ending === 'delete') {
           removePost(tx, date, now);
         } else if (takesAnswers(date.event, now)) {

@@ -1,63 +1,55 @@
 import type { EventPost } from '@/domain/events/eventPost';
-import { furtherSlots, type Slot } from '@/domain/events/prolong';
-import { isSeriesDate, listing, type SeriesDate } from '@/domain/events/seriesDates';
-import type { PostInput } from '@/domain/posts/calls';
-import { commonFields } from '@/domain/posts/form';
+import { datesToAdd } from '@/domain/events/prolong';
+import { isSeriesDate, listing } from '@/domain/events/seriesDates';
 import { refuseUnless } from '@/domain/refusal';
 import { prolongSeriesCall, SERIES_LIMITS } from '@/domain/series/calls';
-import { shiftInputOf } from '@/domain/shifts/revise';
 import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';
 import { transact } from '../core/transaction';
 import { notifyOfAddedDates } from '../events/notices';
-import { readDates } from '../events/readDates';
+import { readDatesToChange } from '../events/readDates';
 import { refreshSeriesCards } from '../events/seriesCards';
 import { readManagedPost } from '../postBase/access';
 import { readAuthorship } from '../postBase/authorship';
 import { buildPost } from '../postBase/buildPost';
+import { owningGroupId, requireOpenGroup } from '../postBase/openGroup';
 
 export const prolongSeries = residentCall(
   prolongSeriesCall,
-  ({ postId, until }, context) =>
-    transact(async (tx) => {
-      const model = await readManagedPost(tx, postId, context.user);
-      refuseUnless(isSeriesDate(model), 'invalidInput');
-      refuseUnless(model.status !== 'hidden', 'forbidden');
+  ({ postId, until }, context) => {
+    // Kept across attempts: a series that is ended while this call runs stays ended.
+    let lastId: string | undefined;
+    return transact(async (tx) => {
+      const named = await readManagedPost(tx, postId, context.user);
+      refuseUnless(isSeriesDate(named), 'invalidInput');
+      refuseUnless(named.status !== 'hidden', 'forbidden');
+      const { type, authorGroupId, series } = named;
       const [dates, authorship] = await Promise.all([
-        readDates(tx, model.series.id),
-        readAuthorship(model, context),
+        readDatesToChange(tx, series.id),
+        readAuthorship(named, context),
+        requireOpenGroup(tx, owningGroupId(named)),
       ]);
+      const standingIds = dates.filter(({ event }) => !event.cancelled).map(({ id }) => id);
+      refuseUnless(!lastId || standingIds.includes(lastId), 'seriesEnded');
+      lastId = standingIds.at(-1);
 
-      const slots = furtherSlots(dates, until, context.now);
-      const added = slots.map((slot) => {
-        const input = copyOf(model, slot);
+      const added = datesToAdd(dates, until, context.now).map((date): EventPost => {
+        const input = { ...date.input, id: posts().doc().id, type, authorGroupId };
         return {
           ...buildPost<EventPost>({ ...context, ...authorship, tx, input, before: undefined }),
           ...listing(false),
           inHelp: false,
-          series: { ...model.series, position: slot.position },
+          series: { ...series, position: date.position, ownFields: [] },
           // As old as the other dates, so that the card keeps its place in the feed.
-          createdAt: model.createdAt,
-          updatedAt: model.updatedAt,
+          createdAt: named.createdAt,
+          updatedAt: named.updatedAt,
         };
       });
       added.forEach((date) => tx.set(posts().doc(date.id), date));
       notifyOfAddedDates(added, dates, { tx, actorId: context.user.id, now: context.now });
-      // Two calls at once take turns, whichever dates they name.
-      tx.touch(posts().doc((dates[0] ?? model).id));
-      refreshSeriesCards(tx, model);
-      return { addedCount: slots.length };
-    }),
+      refreshSeriesCards(tx, named);
+      return { addedCount: added.length };
+    });
+  },
   { hourlyLimit: SERIES_LIMITS.hourly },
 );
-
-/** What was typed for the model, without the answers, comments and thanks that it has had. */
-function copyOf(model: SeriesDate, { startsAt, endsAt, allDay }: Slot): PostInput {
-  const { place, maxParticipants, shifts } = model.event;
-  return {
-    id: posts().doc().id,
-    ...commonFields(model),
-    imageUrls: model.imageUrls,
-    event: { startsAt, endsAt, allDay, place, maxParticipants, shifts: shifts.map(shiftInputOf) },
-  };
-}

@@ -1,7 +1,9 @@
 import type { MigrationStep } from '../step';
 import { directChatCounts } from './directChatCounts';
 import { erasureStagesByName } from './erasureStagesByName';
+import { fileDigests } from './fileDigests';
 import { oneJobPerPicture } from './oneJobPerPicture';
+import { ownFieldsOfDates } from './ownFieldsOfDates';
 import { privateDeclinesAndGroups } from './privateDeclinesAndGroups';
 import { sessions } from './sessions';
 
@@ -15,4 +17,6 @@ export const STEPS: MigrationStep[] = [
   directChatCounts,
   privateDeclinesAndGroups,
   sessions,
+  ownFieldsOfDates,
+  fileDigests,
 ];

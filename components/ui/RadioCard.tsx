@@ -1,20 +1,21 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-
-import { Icon } from '@/components/ui/Icon';
-import { MenuCard } from '@/components/ui/MenuCard';
-import { RowTexts } from '@/components/ui/RowTexts';
-import { Tappable } from '@/components/ui/Tappable';
 import { spacing } from '@/constants/theme';
+import { Icon } from './Icon';
+import { MenuCard } from './MenuCard';
+import { RowTexts } from './RowTexts';
+import { Tappable } from './Tappable';
 
 interface Props {
   label: string;
   hint?: string;
   selected: boolean;
   onPress: () => void;
+  /** Shown in place of label and hint, which a screen reader still reads. */
+  children?: ReactNode;
 }
 
-export function ContactOption({ label, hint, selected, onPress }: Props): ReactElement {
+export function RadioCard({ label, hint, selected, onPress, children }: Props): ReactElement {
   return (
     <MenuCard>
       <Tappable
@@ -25,7 +26,7 @@ export function ContactOption({ label, hint, selected, onPress }: Props): ReactE
         onPress={onPress}
         style={styles.row}
       >
-        <RowTexts title={label} hint={hint} />
+        {children ?? <RowTexts title={label} hint={hint} />}
         <Icon
           name={selected ? 'radio-button-on' : 'radio-button-off'}
           size={26}
