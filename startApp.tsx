@@ -4,6 +4,7 @@ import { ExpoRoot } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 
 import { startTranslations } from '@/lib/i18n';
+import { startNotificationChannels } from '@/lib/notificationChannels';
 import { provideServices, type AppServices } from '@/lib/services';
 import { resumeSession } from '@/lib/session/session';
 
@@ -15,6 +16,7 @@ export function App(): ReactElement {
 export function startApp(services: AppServices, Root: ComponentType = App): void {
   provideServices(services);
   startTranslations();
+  startNotificationChannels();
   resumeSession();
   registerRootComponent(Root);
 }

@@ -12,9 +12,15 @@ import { accountFolder, readStored, writeStored } from '@/lib/sync/storedJson';
 
 const TOKEN_DEADLINE = 10 * SECOND;
 const ASKED_FILE = 'askedForNotifications.json';
+const POSTPONED_FILE = 'postponedNotifications.json';
+
+/** `postponed` is a "Not now" to the app's own question, after which the system can still ask. */
+type PushPermission = PermissionState | 'postponed';
+
+type Asking = 'never' | 'unlessPostponed' | 'now';
 
 /** Null until the system has said, and for good where there is no push service. */
-export const usePushPermission = create<{ state: PermissionState | null }>(() => ({ state: null }));
+export const usePushPermission = create<{ state: PushPermission | null }>(() => ({ state: null }));
 
 /** The user and session that the server knows this phone's token for. */
 let registeredFor: string | null = null;
@@ -37,31 +43,43 @@ async function register(userId: string): Promise<void> {
 }
 
 /** Android would let the app ask a second time, but one no is enough. */
-async function permissionState(mayAsk: boolean): Promise<PermissionState> {
+async function permissionState(ask: Asking): Promise<PushPermission> {
   const { notifications } = services().device;
   const state = await notifications.permission();
   if (state !== 'unasked') return state;
   if (readStored<boolean>(ASKED_FILE)) return 'refused';
-  if (!mayAsk) return state;
+  if (ask !== 'now' && readStored<boolean>(POSTPONED_FILE)) return 'postponed';
+  if (ask === 'never') return state;
   const answer = await notifications.askPermission();
   inBackground(writeStored(ASKED_FILE, true));
   return answer;
 }
 
-async function applyPermission({ mayAsk }: { mayAsk: boolean }): Promise<void> {
+async function applyPermission({ ask }: { ask: Asking }): Promise<void> {
   const { userId } = useSession.getState();
   if (!services().push || !userId) return;
-  const state = await permissionState(mayAsk);
+  const state = await permissionState(ask);
   usePushPermission.setState({ state });
   if (state === 'granted') await inTurn(() => register(userId));
 }
 
 /** Call it when someone does what others may answer. The system asks only the first time. */
 export function askForNotifications(): void {
-  inBackground(applyPermission({ mayAsk: true }));
+  inBackground(applyPermission({ ask: 'unlessPostponed' }));
+}
+
+/** After a no to the system's question, only the phone's settings can turn them on. */
+export function turnOnNotifications(): void {
+  if (usePushPermission.getState().state === 'refused') services().device.openSettings();
+  else inBackground(applyPermission({ ask: 'now' }));
+}
+
+export function postponeNotifications(): void {
+  usePushPermission.setState({ state: 'postponed' });
+  inBackground(writeStored(POSTPONED_FILE, true));
 }
 
 /** Registers this phone if that is allowed and still to do. It never asks. */
 export function resumePush(): void {
-  inBackground(applyPermission({ mayAsk: false }));
+  inBackground(applyPermission({ ask: 'never' }));
 }

@@ -61,11 +61,14 @@ export const NotificationRow = memo(function NotificationRow({
           </Decoration>
           <Column grow gap="xs">
             <Text variant={isNew ? 'strong' : 'body'}>{headline}</Text>
-            {body !== '' && (
-              <Text variant="small" tone="quiet">
-                {body}
-              </Text>
-            )}
+            {body
+              .split('\n')
+              .filter(Boolean)
+              .map((line, index) => (
+                <Text key={index} variant="small" tone="quiet">
+                  {line}
+                </Text>
+              ))}
             {isUnknown && <UpdateHint />}
             <Row spread wrap>
               <Text variant="caption" tone="quiet">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CommentDrafts } from '@/components/comments/CommentDrafts';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { PinnedAlerts } from '@/components/news/PinnedAlerts';
+import { AlertPermission } from '@/components/notifications/AlertPermission';
 import { AddButton } from '@/components/ui/AddButton';
 import type { EmptyStateProps } from '@/constants/ui';
 import { typesIn } from '@/domain/posts/definitions';
@@ -35,6 +36,7 @@ export function SectionTab({ section, empty }: Props): ReactElement {
         header={
           <>
             {section === 'feed' && <PinnedAlerts />}
+            {section === 'feed' && <AlertPermission />}
             <PostDrafts section={section} />
             {section === 'feed' && <CommentDrafts onlyRefused />}
           </>

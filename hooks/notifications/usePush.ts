@@ -26,7 +26,7 @@ export function usePush(): void {
       if (link !== pathname) openLink(link);
     });
     const stopPushes = push?.onReceive(({ title, body, link }) => {
-      if (link !== pathname) showToast(dotted(title, body));
+      if (link !== pathname) showToast(dotted(title, body.split('\n')[0]));
     });
     return () => {
       stopTaps();

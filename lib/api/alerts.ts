@@ -2,11 +2,12 @@ import { audience } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
 import type { AlertPost } from '@/domain/news/alert';
 import { giveAllClearCall } from '@/domain/news/calls';
+import type { AlertReach } from '@/domain/news/reach';
 import { dayOf } from '@/domain/time/days';
-import type { Source } from '@/lib/sync/source';
+import type { Identified, Source } from '@/lib/sync/source';
 import { call } from './call';
 import { postIn } from './posts';
-import { listSource } from './sources';
+import { documentSource, listSource } from './sources';
 
 /** The alerts of one's own municipality that have not ended before today. */
 export function alertsSource({ homeMunicipalityId }: User, now: number): Source<AlertPost> {
@@ -18,6 +19,10 @@ export function alertsSource({ homeMunicipalityId }: User, now: number): Source<
     decode: postIn<AlertPost>,
     cache: { name: 'alerts', keeps: () => true },
   });
+}
+
+export function alertReachSource(postId: string): Source<AlertReach & Identified> {
+  return documentSource<AlertReach>('alertReach', postId);
 }
 
 export function giveAllClear(postId: string): Promise<void> {

@@ -9,14 +9,24 @@ function stateOf(answer: Notifications.NotificationPermissionsStatus): Permissio
 }
 
 export const notifications: DeviceNotifications = {
+  async setChannels(names) {
+    const { AndroidImportance, setNotificationChannelAsync } = Notifications;
+    await Promise.all([
+      setNotificationChannelAsync('alerts', {
+        name: names.alerts,
+        importance: AndroidImportance.HIGH,
+        enableVibrate: true,
+      }),
+      setNotificationChannelAsync('default', {
+        name: names.default,
+        importance: AndroidImportance.DEFAULT,
+      }),
+    ]);
+  },
+
   permission: async () => stateOf(await Notifications.getPermissionsAsync()),
 
   async askPermission() {
-    // Android shows its question only once the app has a channel. On iOS this does nothing.
-    await Notifications.setNotificationChannelAsync('default', {
-      name: 'Tilia',
-      importance: Notifications.AndroidImportance.DEFAULT,
-    });
     const { granted } = await Notifications.requestPermissionsAsync();
     return granted ? 'granted' : 'refused';
   },

@@ -30,6 +30,8 @@ export interface SharedFile {
 export type PermissionState = 'granted' | 'refused' | 'unasked';
 
 export interface DeviceNotifications {
+  /** Creates or renames Android's channels. A push names one by its key. */
+  setChannels(names: { alerts: string; default: string }): Promise<void>;
   permission(): Promise<PermissionState>;
   askPermission(): Promise<PermissionState>;
   /** Reports the link of each tapped notification, the one that started the app included. */

@@ -3,7 +3,11 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import { screen } from '@testing-library/react-native';
 import { dequal } from 'dequal';
-import { getLastNotificationResponse } from 'expo-notifications';
+import {
+  AndroidImportance,
+  getLastNotificationResponse,
+  setNotificationChannelAsync,
+} from 'expo-notifications';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
 
@@ -69,6 +73,16 @@ test('a newcomer follows a link, signs up and arrives, with the session in the k
   expect(await shown(post.title)).toBeOnTheScreen();
   expect([...keychain.values()].join('')).toContain('refreshToken');
   expect(JSON.stringify([...disk])).not.toContain('refreshToken');
+});
+
+test('the channels exist from the start, without any question, and follow the language', () => {
+  const channels = () => Object.fromEntries(setNotificationChannelAsync.mock.calls);
+  expect(channels()).toMatchObject({
+    alerts: { name: 'Your municipality’s alerts', importance: AndroidImportance.HIGH },
+    default: { importance: AndroidImportance.DEFAULT },
+  });
+  showLanguage('de');
+  expect(channels().alerts.name).toBe('Warnungen Ihrer Gemeinde');
 });
 
 test('a visitor whom a link has led nowhere goes back to the welcome screen', async () => {

@@ -1,7 +1,7 @@
 import type { DeviceNotifications, PermissionState } from '@/lib/device/types';
 import { onSystemEvent } from './events';
 
-/** RsvpOptions grants the permission, unless this entry of localStorage already says `refused`. */
+/** Asking grants the permission, unless this entry of localStorage already says `refused`. */
 const PERMISSION_KEY = 'tilia:notifications';
 
 /** A link in this entry of sessionStorage is the tap that starts the app on the next reload. */
@@ -12,6 +12,7 @@ function permission(): Promise<PermissionState> {
 }
 
 export const notifications: DeviceNotifications = {
+  setChannels: () => Promise.resolve(),
   permission,
   async askPermission() {
     if ((await permission()) === 'unasked') localStorage.setItem(PERMISSION_KEY, 'granted');

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import type { DeviceNotifications } from '@/lib/device/types';
 
 const silent: DeviceNotifications = {
+  setChannels: () => Promise.resolve(),
   permission: () => Promise.resolve('granted'),
   askPermission: () => Promise.resolve('granted'),
   onTap: () => () => {},

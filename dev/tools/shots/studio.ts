@@ -30,7 +30,10 @@ export async function openStudio(
       .doc(await demoUserId(viewer))
       .update({ language });
     const page = signedIn.get(viewer) ?? (await openPhone(browser, options));
-    if (!signedIn.has(viewer)) await signIn(page, demoPhone(viewer));
+    if (!signedIn.has(viewer)) {
+      await page.addInitScript("localStorage.setItem('tilia:notifications', 'granted')");
+      await signIn(page, demoPhone(viewer));
+    }
     signedIn.set(viewer, page);
     return page;
   };

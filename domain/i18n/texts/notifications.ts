@@ -33,6 +33,46 @@ export const notifications = {
     fr: 'Choisissez ce dont Tilia vous informe. Les décisions de la modération vous parviennent toujours.',
     it: 'Scelga di che cosa Tilia la informa. Le decisioni della moderazione le arrivano sempre.',
   },
+  question: {
+    en: 'Get your municipality’s alerts?',
+    de: 'Warnungen Ihrer Gemeinde erhalten?',
+    fr: 'Recevoir les alertes de votre commune ?',
+    it: 'Vuole ricevere le allerte del suo comune?',
+  },
+  questionHint: {
+    en: 'If the water must be boiled or a road is closed, your phone tells you at once. You also hear of messages and of changes to your dates.',
+    de: 'Muss das Wasser abgekocht werden oder ist eine Strasse gesperrt, meldet es Ihr Telefon sofort. Sie erfahren auch von Nachrichten und geänderten Terminen.',
+    fr: 'S’il faut bouillir l’eau ou qu’une route est fermée, votre téléphone vous avertit aussitôt. Il vous signale aussi les messages et les changements dans votre agenda.',
+    it: 'Se bisogna far bollire l’acqua o una strada è chiusa, il telefono la avvisa subito. Le segnala anche i messaggi e i cambiamenti nella sua agenda.',
+  },
+  allow: {
+    en: 'Allow notifications',
+    de: 'Mitteilungen erlauben',
+    fr: 'Autoriser les notifications',
+    it: 'Consenti le notifiche',
+  },
+  notNow: { en: 'Not now', de: 'Jetzt nicht', fr: 'Pas maintenant', it: 'Non ora' },
+  alertsOff: {
+    en: 'This phone does not tell you of alerts',
+    de: 'Dieses Telefon meldet keine Warnungen',
+    fr: 'Ce téléphone ne signale pas les alertes',
+    it: 'Questo telefono non segnala le allerte',
+  },
+  turnOn: { en: 'Turn on', de: 'Einschalten', fr: 'Activer', it: 'Attiva' },
+  channels: {
+    alerts: {
+      en: 'Your municipality’s alerts',
+      de: 'Warnungen Ihrer Gemeinde',
+      fr: 'Alertes de votre commune',
+      it: 'Allerte del suo comune',
+    },
+    default: {
+      en: 'All other notifications',
+      de: 'Alle anderen Mitteilungen',
+      fr: 'Toutes les autres notifications',
+      it: 'Tutte le altre notifiche',
+    },
+  },
   refused: {
     en: 'This phone shows no notifications',
     de: 'Dieses Telefon zeigt keine Mitteilungen',

@@ -95,4 +95,45 @@ export const official = {
   },
   noSecondLanguage: { en: 'None', de: 'Keine', fr: 'Aucune', it: 'Nessuna' },
   alert: { en: 'Alert', de: 'Warnung', fr: 'Alerte', it: 'Allerta' },
+  reach: {
+    title: { en: 'Reached', de: 'Erreicht', fr: 'Diffusion', it: 'Diffusione' },
+    alertRaised: { en: 'Alert', de: 'Warnung', fr: 'Alerte', it: 'Allerta' },
+    alertUpdated: {
+      en: 'Last update',
+      de: 'Letzte Änderung',
+      fr: 'Dernière mise à jour',
+      it: 'Ultimo aggiornamento',
+    },
+    allClear: { en: 'All-clear', de: 'Entwarnung', fr: 'Fin d’alerte', it: 'Fine allerta' },
+    residents_one: {
+      en: '{{count, number}} resident',
+      de: '{{count, number}} Person',
+      fr: '{{count, number}} personne',
+      it: '{{count, number}} persona',
+    },
+    residents_other: {
+      en: '{{count, number}} residents',
+      de: '{{count, number}} Personen',
+      fr: '{{count, number}} personnes',
+      it: '{{count, number}} persone',
+    },
+    phones_one: {
+      en: '{{count, number}} phone',
+      de: '{{count, number}} Telefon',
+      fr: '{{count, number}} téléphone',
+      it: '{{count, number}} telefono',
+    },
+    phones_other: {
+      en: '{{count, number}} phones',
+      de: '{{count, number}} Telefone',
+      fr: '{{count, number}} téléphones',
+      it: '{{count, number}} telefoni',
+    },
+    hint: {
+      en: 'These residents see it when they open Tilia. Only these phones were sent a notification.',
+      de: 'Diese Personen sehen die Meldung, sobald sie Tilia öffnen. Nur an diese Telefone ging eine Mitteilung.',
+      fr: 'Ces personnes la voient en ouvrant Tilia. Une notification n’a été envoyée qu’à ces téléphones.',
+      it: 'Queste persone la vedono quando aprono Tilia. Una notifica è stata inviata solo a questi telefoni.',
+    },
+  },
 } as const satisfies Texts;

@@ -8,6 +8,8 @@ jest.mock('expo-file-system', () => jest.requireActual('./fileSystem'));
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => jest.requireActual('./keychain').native);
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+  setNotificationChannelAsync: jest.fn(async () => null),
   getPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),
