@@ -2,6 +2,7 @@ import type { MigrationStep } from '../step';
 import { directChatCounts } from './directChatCounts';
 import { erasureStagesByName } from './erasureStagesByName';
 import { fileDigests } from './fileDigests';
+import { noticesAsData } from './noticesAsData';
 import { oneJobPerPicture } from './oneJobPerPicture';
 import { ownFieldsOfDates } from './ownFieldsOfDates';
 import { privateDeclinesAndGroups } from './privateDeclinesAndGroups';
@@ -19,4 +20,5 @@ export const STEPS: MigrationStep[] = [
   sessions,
   ownFieldsOfDates,
   fileDigests,
+  noticesAsData,
 ];
