@@ -7,6 +7,7 @@ import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { prolongSeries } from '@/functions/src/series/prolongSeries';
 import { answer, publishEvent } from '../support/events';
 import { admit, foundGroup } from '../support/groups';
+import { dismiss, hide, moderatorOf, reportAll, targetOf, threeNeighbours } from '../support/moderation';
 import { duringOutage, newPushesTo } from '../support/pushes';
 import { readAll, server } from '../support/server';
 import { take } from '../support/shifts';
@@ -164,4 +165,20 @@ describe('a push that is tried again', () => {
     server.time += 3 * DAY;
     expect(await newPushesTo(anna)).toEqual([]);
   });
+});
+
+test('attendees hear once that an event is hidden, and on its return what changed meanwhile', async () => {
+  const [moderator, target] = [await moderatorOf(village, 'Mona'), targetOf('post', post)];
+  await take(anna, post, BAR);
+  await reportAll(await threeNeighbours(village), target);
+  await hide(moderator, target);
+  const hidden = `An event in your agenda was hidden and may not take place\n${TUESDAY}`;
+  await edit({ ...on(7, 14), maxParticipants: 2, shifts: [] });
+  expect(await newPushesTo(anna)).toEqual([hidden]);
+  expect(await newPushesTo(guest)).toEqual([hidden]);
+
+  await dismiss(moderator, target);
+  const restored = `An event in your agenda is visible again, and has changed\nRehearsal · ${SATURDAY} (before: ${TUESDAY}) · Hall`;
+  expect((await newPushesTo(anna)).sort()).toEqual([restored, expect.stringMatching(/^This help is no longer/)]);
+  expect((await newPushesTo(guest)).sort()).toEqual([expect.stringMatching(/^A place is free/), restored]);
 });

@@ -6,8 +6,9 @@ import { attendance } from './attendance';
 import { cancelEvent } from './cancelEvent';
 import { changeEvent } from './changeEvent';
 import { followEventEdit } from './followEdit';
+import { notifyOfHiddenEvent, notifyOfRestoredEvent } from './hiddenEvents';
 import { indexNextNamesake, searchIdOf } from './importedSeries';
-import { notifyOfDeletedEvent, notifyOfRestoredEvent } from './notices';
+import { notifyOfDeletedEvent } from './notices';
 import { leaveHelp } from './openShifts';
 import { readWholeSeries } from './readDates';
 import { releasePlaces } from './releasePlaces';
@@ -21,10 +22,13 @@ export const eventsArea: PostArea<EventPost> = {
   beforeSave: limitNewSeries,
   afterSave: followEventEdit,
   saveSiblings: saveSeries,
-  afterHiding: (post, { tx }) => refreshSeriesCards(tx, post),
-  afterRestoring(post, { tx, now }) {
-    notifyOfRestoredEvent(tx, post, now);
-    refreshSeriesCards(tx, post);
+  afterHiding(post, context) {
+    notifyOfHiddenEvent(post, context);
+    refreshSeriesCards(context.tx, post);
+  },
+  afterRestoring(post, context) {
+    notifyOfRestoredEvent(post, context);
+    refreshSeriesCards(context.tx, post);
   },
   afterDeletion(post, { tx, now }) {
     notifyOfDeletedEvent(tx, post, now);

@@ -54,8 +54,3 @@ export function notifyOfDeletedEvent(tx: Transaction, post: EventPost, now: numb
   const change = { post, date: dateOf(post, post.event), userIds: everyoneConcerned(post.event) };
   announceToAgendas('eventCancelled', change, { tx, actorId, now });
 }
-
-export function notifyOfRestoredEvent(tx: Transaction, post: EventPost, now: number): void {
-  if (post.event.cancelled)
-    notifyAttendees(post.event, post, { tx, actorId: null, now }, { isRestored: true });
-}
