@@ -7,6 +7,7 @@ import { useAlertMenu } from '@/hooks/news/useAllClear';
 import { i18n } from '@/lib/i18n';
 import { formatMoment } from '@/lib/i18n/dates';
 import { AlertFields } from './AlertFields';
+import { AlertReach } from './AlertReach';
 import { AlertStatus } from './AlertStatus';
 import { AllClearButton } from './AllClearButton';
 import { OtherWording } from './OtherWording';
@@ -37,6 +38,7 @@ function NewsPage({ post }: { post: NewsPost }): ReactElement {
   return (
     <>
       <OtherWording post={post} />
+      {post.alert && mayManage(user, post) && <AlertReach postId={post.id} />}
       {post.alert?.allClear === false && mayManage(user, post) && <AllClearButton post={post} />}
     </>
   );

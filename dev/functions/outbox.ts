@@ -1,5 +1,5 @@
 import { getFirestore, type CollectionReference } from 'firebase-admin/firestore';
-import type { PushPayload } from '@/domain/services';
+import type { PushDevice, PushPayload } from '@/domain/services';
 
 interface SentSms {
   kind: 'sms';
@@ -14,6 +14,8 @@ interface SentPush {
   /** A user id. */
   to: string;
   payload: PushPayload;
+  /** Without any, a real service would have delivered nothing. */
+  devices: PushDevice[];
   at: number;
 }
 

@@ -36,8 +36,8 @@ export const devServices: ServerServices = {
     },
   },
   push: {
-    async send(to, payload) {
-      await record({ kind: 'push', to, payload, at: Date.now() });
+    async send(to, payload, devices) {
+      await record({ kind: 'push', to, payload, devices, at: Date.now() });
       return { deadTokens: [] };
     },
   },

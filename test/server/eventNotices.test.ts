@@ -7,7 +7,14 @@ import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { prolongSeries } from '@/functions/src/series/prolongSeries';
 import { answer, publishEvent } from '../support/events';
 import { admit, foundGroup } from '../support/groups';
-import { dismiss, hide, moderatorOf, reportAll, targetOf, threeNeighbours } from '../support/moderation';
+import {
+  dismiss,
+  hide,
+  moderatorOf,
+  reportAll,
+  targetOf,
+  threeNeighbours,
+} from '../support/moderation';
 import { duringOutage, newPushesTo } from '../support/pushes';
 import { readAll, server } from '../support/server';
 import { take } from '../support/shifts';
@@ -179,6 +186,12 @@ test('attendees hear once that an event is hidden, and on its return what change
 
   await dismiss(moderator, target);
   const restored = `An event in your agenda is visible again, and has changed\nRehearsal · ${SATURDAY} (before: ${TUESDAY}) · Hall`;
-  expect((await newPushesTo(anna)).sort()).toEqual([restored, expect.stringMatching(/^This help is no longer/)]);
-  expect((await newPushesTo(guest)).sort()).toEqual([expect.stringMatching(/^A place is free/), restored]);
+  expect((await newPushesTo(anna)).sort()).toEqual([
+    restored,
+    expect.stringMatching(/^This help is no longer/),
+  ]);
+  expect((await newPushesTo(guest)).sort()).toEqual([
+    expect.stringMatching(/^A place is free/),
+    restored,
+  ]);
 });

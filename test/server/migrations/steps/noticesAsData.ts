@@ -21,7 +21,9 @@ test.each([RELEASE_1_0, RELEASE_1_1])(
       expect(notification).toMatchObject({ detail, read, createdAt });
       expect(notification.expiresAt.toMillis()).toBe(createdAt + 90 * DAY);
       expect(notification).not.toHaveProperty('headline');
-      expect(inEveryLanguage((language) => textOf(notification, language).headline)).toEqual(headline);
+      expect(inEveryLanguage((language) => textOf(notification, language).headline)).toEqual(
+        headline,
+      );
       expect(textOf(notification).body).toContain(detail);
     }
   },
@@ -40,7 +42,11 @@ test.each([
   ['Saturday, 23 January at 20:00', '2027-01-23T19:00Z', '2027-01-23T19:00Z'],
   ['Tuesday 6 July, 20:00–22:00', '2027-07-06T18:00Z', '2027-07-06T20:00Z'],
   ['Thursday, 6 July, 20:00–22:00', '2028-07-06T18:00Z', '2028-07-06T20:00Z'],
-  ['Friday, 31 December 2027 at 20:00 – Saturday, 1 January 2028 at 02:00', '2027-12-31T19:00Z', '2028-01-01T01:00Z'],
+  [
+    'Friday, 31 December 2027 at 20:00 – Saturday, 1 January 2028 at 02:00',
+    '2027-12-31T19:00Z',
+    '2028-01-01T01:00Z',
+  ],
 ])('"%s" is read', (when, start, end) => {
   expect(readWhen(when, RELEASE_1_1.takenAt).times).toEqual({
     startsAt: Date.parse(start),
@@ -51,7 +57,10 @@ test.each([
 
 test('a notification of a comment or a request learns its subject', () => {
   const subjectOf = (path) => RELEASE_1_1.migrated[`users/heidi/notifications/${path}`].subject;
-  expect(RELEASE_1_1.migrated[subjectOf('demo-23').path]).toMatchObject({ postId: 'notenmappe', authorUserId: 'urs' });
+  expect(RELEASE_1_1.migrated[subjectOf('demo-23').path]).toMatchObject({
+    postId: 'notenmappe',
+    authorUserId: 'urs',
+  });
   expect(subjectOf('owner-1').path).toBe('memberships/jassclub:vreni');
 });
 
@@ -59,7 +68,10 @@ test('waiting notices go out, to all but who caused them', async () => {
   server.time += HOUR;
   await server.runJobs();
   const whoHeardOf = (postId) =>
-    server.pushes.filter(({ payload }) => payload.link === `/post/${postId}`).map(({ to }) => to).sort();
+    server.pushes
+      .filter(({ payload }) => payload.link === `/post/${postId}`)
+      .map(({ to }) => to)
+      .sort();
   expect(whoHeardOf('probetag')).toEqual(['anna', 'heidi', 'luc', 'nina', 'urs']);
   expect(whoHeardOf('jassabend')).toEqual(['anna', 'marco', 'ruedi', 'urs', 'vreni']);
   expect(whoHeardOf('schalter')).toEqual(['sandra']);

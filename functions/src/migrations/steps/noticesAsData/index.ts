@@ -61,7 +61,11 @@ function withoutActor({ notice, to }: OldJob['state']): OldJob['state']['to'] {
   return { ...to, exceptIds: [...new Set([...(to?.exceptIds ?? []), notice.actorId])] };
 }
 
-async function converted(old: OldNotice, writtenAt: number, isWaiting: boolean): Promise<Converted> {
+async function converted(
+  old: OldNotice,
+  writtenAt: number,
+  isWaiting: boolean,
+): Promise<Converted> {
   const { headline, when, ...kept } = old;
   const content = readHeadline(headline.en);
   const notice = { ...kept, ...content };
@@ -85,7 +89,10 @@ async function converted(old: OldNotice, writtenAt: number, isWaiting: boolean):
   }
   if (kind === 'joinRequested' && old.actorId) {
     const [, , groupId = ''] = old.link.split('/');
-    return { ...notice, subject: subjectOf(membershipRef(groupId, old.actorId), { state: 'requested' }) };
+    return {
+      ...notice,
+      subject: subjectOf(membershipRef(groupId, old.actorId), { state: 'requested' }),
+    };
   }
   return kind.startsWith('comment') ? { ...notice, ...(await commentOf(old, writtenAt)) } : notice;
 }

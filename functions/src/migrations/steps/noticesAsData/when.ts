@@ -15,7 +15,10 @@ const TIME = /(\d+):(\d+)/g;
  * Reads what version 1 had `Intl` write: "Tuesday, 2 March, 19:30–22:00 · 5 dates in all", or
  * "Saturday, 23 – Sunday, 24 January". The weekday tells the year.
  */
-export function readWhen(english: string, writtenAt: number): { times: EventTimes; count?: number } {
+export function readWhen(
+  english: string,
+  writtenAt: number,
+): { times: EventTimes; count?: number } {
   const days = [...english.matchAll(DAY)];
   const clock = [...english.matchAll(TIME)];
 
@@ -23,12 +26,25 @@ export function readWhen(english: string, writtenAt: number): { times: EventTime
     const [, weekday, day, month = days.at(-1)?.[3] ?? ''] = days.at(end) ?? [];
     const [, hour = 0, minute = 0] = clock.at(end)?.map(Number) ?? [];
     const inYear = (ahead: number): TZDate =>
-      new TZDate(new Date(writtenAt).getUTCFullYear() + ahead, MONTHS.indexOf(month), Number(day), hour, minute, TIME_ZONE);
-    return inYear(YEARS_AHEAD.find((ahead) => WEEKDAYS[inYear(ahead).getDay()] === weekday) ?? 0).getTime();
+      new TZDate(
+        new Date(writtenAt).getUTCFullYear() + ahead,
+        MONTHS.indexOf(month),
+        Number(day),
+        hour,
+        minute,
+        TIME_ZONE,
+      );
+    return inYear(
+      YEARS_AHEAD.find((ahead) => WEEKDAYS[inYear(ahead).getDay()] === weekday) ?? 0,
+    ).getTime();
   }
 
   const allDay = clock.length === 0;
-  const times = { startsAt: momentAt(0), endsAt: allDay ? dayOf(momentAt(-1), 1) : momentAt(-1), allDay };
+  const times = {
+    startsAt: momentAt(0),
+    endsAt: allDay ? dayOf(momentAt(-1), 1) : momentAt(-1),
+    allDay,
+  };
   const count = /(\d+) dates in all/.exec(english)?.[1];
   return count ? { times, count: Number(count) } : { times };
 }
