@@ -56,6 +56,7 @@ const LAYERS = {
     'pictures',
     'notifications',
     'search',
+    'cases',
     'postBase',
     POST_TYPES,
     'posts',

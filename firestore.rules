@@ -48,9 +48,13 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/posts/$(postId)).data;
     }
 
+    function writesAs(groupId) {
+      return isResident() && roleIn(groupId) in ['editor', 'admin', 'owner'];
+    }
+
     function managesPost(post) {
       return post.authorGroupId != null
-        ? isResident() && roleIn(post.authorGroupId) in ['editor', 'admin', 'owner']
+        ? writesAs(post.authorGroupId)
         : isOwner(post.authorUserId)
           && (post.visibility != 'groupInternal' || isMemberOf(post.groupIds[0]));
     }
@@ -226,6 +230,7 @@ service cloud.firestore {
     }
 
     match /reports/{reportId} {
+      allow get: if isOwner(resource.data.reporterId);
       allow read: if mayReview(resource.data.caseId);
     }
 
@@ -234,7 +239,8 @@ service cloud.firestore {
     }
 
     match /decisions/{caseId} {
-      allow get: if isOwner(resource.data.userId);
+      allow get: if isOwner(resource.data.userId)
+        || (resource.data.groupId != null && writesAs(resource.data.groupId));
     }
 
     match /threads/{threadId} {

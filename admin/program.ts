@@ -8,6 +8,7 @@ import { addGroupCommands } from './commands/group';
 import { addMigrateCommand } from './commands/migrate';
 import { addModeratorCommands } from './commands/moderator';
 import { addRegionCommands } from './commands/region';
+import { addWordCommands } from './commands/words';
 import { connect, type Project } from './connect';
 import type { Terminal } from './terminal';
 
@@ -26,6 +27,7 @@ export function createProgram(print: Terminal['print']): Command {
   const terminal = { print, connectAsIs, connect: () => connectAsIs().then(requireCurrentData) };
   addRegionCommands(program, terminal);
   addModeratorCommands(program, terminal);
+  addWordCommands(program, terminal);
   addGroupCommands(program, terminal);
   addAccountCommands(program, terminal);
   addAppCommands(program, terminal);

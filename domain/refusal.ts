@@ -82,6 +82,7 @@ export const REFUSAL_CODES = [
   'ownCase',
   'cannotObject',
   'reportFull',
+  'editedSinceReview',
   // Chat
   'notInRegion',
   'takesNoMessages',

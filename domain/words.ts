@@ -67,6 +67,28 @@ export function matchesSearch(text: string, typed: string): boolean {
   return wordsIn(typed).every((word) => spellingsOf(word).some(beginsAWord));
 }
 
+// Such as a soft hyphen, which would split a word without showing.
+const INVISIBLE = /\p{Cf}/gu;
+
+/** Those of the words or phrases that the text has whole, whatever the letter case and accents. */
+export function findWholeWords(text: string, wanted: string[]): string[] {
+  if (wanted.length === 0) return [];
+  const spelled = (words: string): string[][] =>
+    wordsIn(words.replace(INVISIBLE, '')).map(spellingsOf);
+  const positions = new Map<string, Set<number>>();
+  spelled(text).forEach((spellings, position) =>
+    spellings.forEach((one) => positions.set(one, (positions.get(one) ?? new Set()).add(position))),
+  );
+  const standsAt = (spellings: string[], position: number): boolean =>
+    spellings.some((one) => positions.get(one)?.has(position));
+  return wanted.filter((phrase) => {
+    const [first = [], ...rest] = spelled(phrase);
+    return first
+      .flatMap((one) => [...(positions.get(one) ?? [])])
+      .some((start) => rest.every((word, index) => standsAt(word, start + 1 + index)));
+  });
+}
+
 /** Orders as a phone book does when compared letter by letter, by the first text, then the next. */
 export function sortKey(...texts: string[]): string {
   // Two spaces come before one space and a letter: every Meier is ahead of Meier-Huber.

@@ -1,6 +1,10 @@
 import type { Command } from 'commander';
 
-import { appointModerator, dismissModerator } from '@/functions/src/moderation/moderators';
+import {
+  appointModerator,
+  dismissModerator,
+  whoModerates,
+} from '@/functions/src/moderation/moderators';
 
 import { nameOfMunicipality, userIdWith } from '../lookUp';
 import type { Terminal } from '../terminal';
@@ -9,6 +13,11 @@ const ACTIONS = [
   { name: 'appoint', change: appointModerator, outcome: 'now moderates' },
   { name: 'dismiss', change: dismissModerator, outcome: 'no longer moderates' },
 ];
+
+const FALLBACKS = {
+  region: "Its cases go to the region's other moderators.",
+  nobody: 'Nor has its region, so its cases wait until you appoint one.',
+};
 
 export function addModeratorCommands(program: Command, { print, connect }: Terminal): void {
   const moderator = program
@@ -25,6 +34,9 @@ export function addModeratorCommands(program: Command, { print, connect }: Termi
         const place = await nameOfMunicipality(municipality);
         await change(await userIdWith(phone), municipality);
         print(`${phone} ${outcome} ${place}.`);
+        const moderatedBy = await whoModerates(municipality);
+        if (moderatedBy !== 'municipality')
+          print(`${place} has no moderator now. ${FALLBACKS[moderatedBy]}`);
       });
   }
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '@/components/ui/Column';
+import { Fact } from '@/components/ui/Fact';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { PictureGrid } from '@/components/ui/PictureGrid';
 import { Text } from '@/components/ui/Text';
@@ -59,6 +60,13 @@ export function Bubble({ message, isOwn, hasTail }: Props): ReactElement {
           <View style={styles.picture}>
             <PictureGrid uris={[picture]} label={t('chat.photo')} />
           </View>
+        )}
+        {message.hidden && (
+          <Fact
+            icon="eye-off-outline"
+            text={t('chat.hidden')}
+            tone={isOwn ? 'onPrimary' : 'quiet'}
+          />
         )}
         {text !== '' && <LinkedText text={text} tone={isOwn ? 'onPrimary' : undefined} />}
       </View>

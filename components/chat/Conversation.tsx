@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ViewToken } from 'react-native';
 import { ConnectionNote } from '@/components/lists/ConnectionNote';
 import { NoRows } from '@/components/lists/NoRows';
+import { Folded } from '@/components/people/Folded';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { isFoldedAway, type Thread } from '@/domain/chat/thread';
 import { dotted } from '@/domain/dotted';
@@ -37,6 +38,14 @@ export function Conversation({ thread }: { thread: Thread }): ReactElement {
     messages.setVisibleIds(change.viewableItems.map(({ key }) => key));
   });
 
+  function renderEntry(item: MessageType.Any, hasTail: boolean): ReactElement {
+    const { message, startsTurn } = entryOf(item);
+    const showsSender = thread.kind !== 'direct' && startsTurn;
+    const entry = <MessageEntry message={message} showsSender={showsSender} hasTail={hasTail} />;
+    if (!isFoldedAway(thread, message, blockedIds)) return entry;
+    return <Folded summary={t('chat.folded')}>{entry}</Folded>;
+  }
+
   if (items.length === 0) {
     const hint = t(`chat.readers.${thread.kind}`);
     return (
@@ -58,14 +67,9 @@ export function Conversation({ thread }: { thread: Thread }): ReactElement {
         messages={items}
         user={{ id: user.id }}
         theme={chatTheme(theme)}
-        renderBubble={({ message: item, nextMessageInGroup }) => (
-          <MessageEntry
-            message={entryOf(item).message}
-            showsSender={thread.kind !== 'direct' && entryOf(item).startsTurn}
-            hasTail={!nextMessageInGroup}
-            folded={isFoldedAway(thread, entryOf(item).message, blockedIds)}
-          />
-        )}
+        renderBubble={({ message, nextMessageInGroup }) =>
+          renderEntry(message, !nextMessageInGroup)
+        }
         // The library also separates after a pause, and uses this text as a key: it needs the time.
         customDateHeaderText={(moment) =>
           dotted(dayName(moment, now), formatMoment(moment, 'time'))

@@ -1,13 +1,10 @@
-import { memo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { DraftStatus } from '@/components/drafts/DraftStatus';
 import { Avatar } from '@/components/ui/Avatar';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
-import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { dotted } from '@/domain/dotted';
 import { useAccount } from '@/hooks/account/useAccount';
 import type { ShownMessage } from '@/hooks/chat/useMessages';
 import { nameOf } from '@/lib/i18n/names';
@@ -19,27 +16,13 @@ interface Props {
   message: ShownMessage;
   showsSender: boolean;
   hasTail: boolean;
-  folded: boolean;
 }
 
 /** A message's bubble, with who wrote it above and what went wrong below. */
 export const MessageEntry = memo(function MessageEntry(props: Props): ReactElement {
-  const { message, showsSender, hasTail, folded } = props;
+  const { message, showsSender, hasTail } = props;
   const { draft } = message;
-  const { t } = useTranslation();
   const isOwn = message.authorUserId === useAccount().user.id;
-  const [isUnfolded, setUnfolded] = useState(false);
-
-  if (folded && !isUnfolded) {
-    const label = dotted(t('chat.folded'), t('chat.unfold'));
-    return (
-      <Tappable label={label} onPress={() => setUnfolded(true)} style={styles.folded}>
-        <Text variant="small" tone="quiet">
-          {label}
-        </Text>
-      </Tappable>
-    );
-  }
 
   return (
     <Column role="article" gap="xs" style={isOwn ? styles.own : styles.others}>
@@ -67,5 +50,4 @@ export const MessageEntry = memo(function MessageEntry(props: Props): ReactEleme
 const styles = StyleSheet.create({
   own: { alignItems: 'flex-end' },
   others: { alignItems: 'flex-start' },
-  folded: { justifyContent: 'center' },
 });

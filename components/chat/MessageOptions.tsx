@@ -4,7 +4,7 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import type { MenuAction } from '@/constants/ui';
 import { useAccount } from '@/hooks/account/useAccount';
 import type { ShownMessage } from '@/hooks/chat/useMessages';
-import { useReportAction } from '@/hooks/moderation/useReportAction';
+import { useReportActions } from '@/hooks/moderation/useReportActions';
 import { copyText } from '@/lib/clipboard';
 import { nameOf } from '@/lib/i18n/names';
 import { openPost, openProfile } from '@/lib/navigation';
@@ -21,7 +21,12 @@ export function MessageOptions({ message, visible, onClose }: Props): ReactEleme
   const { user } = useAccount();
   const { id: messageId, threadId, text, postId } = message;
   const senderId = message.authorUserId ?? '';
-  const report = useReportAction({ targetType: 'user', targetId: senderId, threadId, messageId });
+  const reporting = useReportActions({
+    targetType: 'user',
+    targetId: senderId,
+    threadId,
+    messageId,
+  });
   const copy = () => copyText(text);
 
   const actions: MenuAction[] = [];
@@ -37,7 +42,8 @@ export function MessageOptions({ message, visible, onClose }: Props): ReactEleme
   }
   if (senderId && senderId !== user.id) {
     const onPress = () => openProfile(senderId);
-    actions.push({ icon: 'person-outline', label: t('chat.showProfile'), onPress }, report);
+    actions.push({ icon: 'person-outline', label: t('chat.showProfile'), onPress });
+    if (!message.hidden) actions.push(...reporting);
   }
   if (actions.length === 0) return null;
   return (

@@ -6,7 +6,7 @@ import type { MenuAction } from '@/constants/ui';
 import { partnerIn, type Thread } from '@/domain/chat/thread';
 import { groupLink } from '@/domain/groups/group';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useReportAction } from '@/hooks/moderation/useReportAction';
+import { useReportActions } from '@/hooks/moderation/useReportActions';
 import { useBlock } from '@/hooks/people/useBlock';
 import { setMuted } from '@/lib/api/chat';
 import { attempt } from '@/lib/failures';
@@ -19,7 +19,11 @@ export function ThreadOptions({ thread, muted }: { thread: Thread; muted: boolea
   const { groupId } = thread;
   const partnerId = partnerIn(thread, user.id)?.authorUserId;
   const block = useBlock(partnerId ?? '', titleOf(thread, user));
-  const report = useReportAction({ targetType: 'user', targetId: partnerId ?? '' });
+  const reporting = useReportActions({
+    targetType: 'user',
+    targetId: partnerId ?? '',
+    threadId: thread.id,
+  });
 
   const actions: MenuAction[] = [
     {
@@ -40,7 +44,7 @@ export function ThreadOptions({ thread, muted }: { thread: Thread; muted: boolea
         label: t('chat.showProfile'),
         onPress: () => openProfile(partnerId),
       },
-      { ...report, hint: t('chat.reportHint') },
+      ...reporting,
       { icon: 'ban-outline', tone: 'danger', label: block.label, onPress: block.toggle },
     );
   }

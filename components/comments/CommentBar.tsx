@@ -4,14 +4,16 @@ import { MessageBar } from '@/components/forms/MessageBar';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { Banner } from '@/components/ui/Banner';
 import { COMMENT_LIMITS } from '@/domain/comments/comment';
+import type { Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useCommentDraft } from '@/hooks/comments/useCommentDraft';
 import { commentOutbox } from '@/lib/outboxes/comments';
+import { CommentAuthorChoice } from './CommentAuthorChoice';
 
-export function CommentBar({ postId }: { postId: string }): ReactElement {
+export function CommentBar({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const draft = useCommentDraft(postId);
+  const draft = useCommentDraft(post.id);
   if (user.suspended) return <HiddenNotice targetType="user" targetId={user.id} />;
   return (
     <>
@@ -26,6 +28,9 @@ export function CommentBar({ postId }: { postId: string }): ReactElement {
               : { label: t('drafts.discard'), onPress: draft.discard }
           }
         />
+      )}
+      {draft.body !== '' && !draft.isEdit && (
+        <CommentAuthorChoice post={post} value={draft.authorGroupId} onChange={draft.writeAs} />
       )}
       <MessageBar
         label={t('comments.write')}

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LiveRows } from '@/components/lists/LiveRows';
-import { useComments } from '@/hooks/comments/useComments';
+import { Folded } from '@/components/people/Folded';
+import { useComments, type ShownComment } from '@/hooks/comments/useComments';
+import { useBlockedIds } from '@/hooks/people/useBlockedIds';
 import { CommentRow } from './CommentRow';
 
 export function CommentList({
@@ -13,11 +15,26 @@ export function CommentList({
 }): ReactElement {
   const { t } = useTranslation();
   const comments = useComments(postId);
+  const blockedIds = useBlockedIds();
+
+  function renderComment(comment: ShownComment): ReactElement {
+    const row = <CommentRow comment={comment} />;
+    // A group's word is the group's, whoever typed it.
+    const isBlocked = !comment.authorGroupId && blockedIds.includes(comment.authorUserId ?? '');
+    return isBlocked ? (
+      <Folded key={comment.id} summary={t('comments.folded')}>
+        {row}
+      </Folded>
+    ) : (
+      row
+    );
+  }
+
   return (
     <LiveRows
       list={comments}
       header={header}
-      renderRow={(comment) => <CommentRow comment={comment} />}
+      renderRow={renderComment}
       revealedId={comments.rows.findLast(({ draft }) => draft?.state === 'waiting')?.id}
       skeleton="row"
       empty={{

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { DraftStatus } from '@/components/drafts/DraftStatus';
+import { Seal } from '@/components/groups/Seal';
 import { AuthorLine } from '@/components/people/AuthorLine';
 import { Card } from '@/components/ui/Card';
 import { LinkedText } from '@/components/ui/LinkedText';
@@ -12,10 +13,11 @@ export const CommentRow = memo(function CommentRow({
 }: {
   comment: ShownComment;
 }): ReactElement {
-  const { draft } = comment;
+  const { draft, authorGroup } = comment;
   return (
     <Card>
       <AuthorLine of={comment} trailing={!draft && <CommentOptions comment={comment} />} />
+      {!!authorGroup?.officialFor && <Seal />}
       <LinkedText text={comment.body} />
       {draft && (
         <DraftStatus

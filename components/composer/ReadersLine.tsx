@@ -19,15 +19,17 @@ export function ReadersLine({ control }: ComposerPart): ReactElement {
     name: ['original', 'visibility', 'authorGroupId', 'municipalityId', 'alert.endsAt'],
   });
   const isCleared = isAlert(original) && original.alert.allClear;
-  const alertsEveryone = useIsAlert({ control }) && !isCleared;
+  const isHidden = original?.status === 'hidden';
+  const alertsEveryone = useIsAlert({ control }) && !isCleared && !isHidden;
   const alert = {
     municipality: municipalityName(region, municipalityId),
     moment: formatMoment(endsAt, 'dayAndTime'),
   };
   const readers = t(`composer.visibilities.${meaningOf(visibility, authorGroupId)}`);
+  const reach = isHidden ? t('decisions.nobodyIsTold') : t('composer.visibleTo', { readers });
   return (
     <Text variant="caption" tone={alertsEveryone ? 'danger' : 'quiet'} bold centered>
-      {alertsEveryone ? t('composer.alertsEveryone', alert) : t('composer.visibleTo', { readers })}
+      {alertsEveryone ? t('composer.alertsEveryone', alert) : reach}
     </Text>
   );
 }

@@ -1,50 +1,52 @@
 import { dequal } from 'dequal';
-import { memo, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LiveRows } from '@/components/lists/LiveRows';
-import { Column } from '@/components/ui/Column';
-import { dotted } from '@/domain/dotted';
-import type { Report } from '@/domain/moderation/report';
+import { Button } from '@/components/ui/Button';
+import { caseLink, hidingLink, type Case } from '@/domain/moderation/case';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveList } from '@/hooks/lists/useLiveList';
-import { reportsSource } from '@/lib/api/moderation';
-import { readReason } from '@/lib/i18n/reportReason';
-import { CaseEntry } from './CaseEntry';
-import { EvidenceCard } from './EvidenceCard';
-
-interface RowProps {
-  report: Report;
-  previous: Report | undefined;
-}
-
-const FiledReport = memo(function FiledReport({ report, previous }: RowProps): ReactElement {
-  const { t } = useTranslation();
-  const { evidence, state, reason, isAddition, createdAt } = report;
-  const { topic, details } = readReason(reason, useAccount().user.language);
-  const title = dotted(topic, isAddition && t('moderation.addition'));
-  const tone = state === 'open' ? 'warm' : 'neutral';
-  return (
-    <Column gap="md">
-      {!dequal(evidence, previous?.evidence) && <EvidenceCard evidence={evidence} />}
-      <CaseEntry icon="flag-outline" tone={tone} title={title} text={details} at={createdAt} />
-    </Column>
-  );
-});
+import { caseOfMessageSource, reportsSource } from '@/lib/api/moderation';
+import { FiledReport } from './FiledReport';
 
 interface Props {
-  caseId: string;
+  of: Case;
   header: ReactElement;
 }
 
 /** The reports, each under the content as it was when that report was made. */
-export function CaseReports({ caseId, header }: Props): ReactElement {
+export function CaseReports({ of, header }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <LiveRows
-      list={useLiveList(reportsSource(caseId))}
+      list={useLiveList(reportsSource(of.id))}
       header={header}
-      renderRow={(report, previous) => <FiledReport report={report} previous={previous} />}
+      renderRow={(report, previous) => (
+        <FiledReport report={report} showsEvidence={!dequal(report.evidence, previous?.evidence)}>
+          {report.evidence.messageId && <HideMessageButton messageId={report.evidence.messageId} />}
+        </FiledReport>
+      )}
       empty={{ icon: 'flag-outline', title: t('moderation.noReports') }}
     />
+  );
+}
+
+/** A hidden message has a case of its own, where it can be restored. */
+function HideMessageButton({ messageId }: { messageId: string }): ReactElement {
+  const { t } = useTranslation();
+  const [itsCase] = useLiveList(caseOfMessageSource(useAccount().user, messageId)).rows;
+  const hide = (): void =>
+    router.navigate(hidingLink({ targetType: 'message', targetId: messageId }));
+  return itsCase?.hiddenBy ? (
+    <Button
+      compact
+      variant="secondary"
+      icon="eye-off-outline"
+      label={t('moderation.standing.hidden')}
+      onPress={() => router.navigate(caseLink(itsCase.id))}
+    />
+  ) : (
+    <Button compact variant="danger" label={t('moderation.hideMessage')} onPress={hide} />
   );
 }

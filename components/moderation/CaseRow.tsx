@@ -26,9 +26,9 @@ const LOOKS: Record<Case['kind'], Look> = {
 export const CaseRow = memo(function CaseRow({ of }: { of: Case }): ReactElement {
   const { t } = useTranslation();
   const age = formatAge(of.changedAt, useNow());
-  const name = nameOf(of);
+  const name = of.group?.name ?? nameOf(of);
   const facts = dotted(t(`moderation.kinds.${of.kind}`), of.municipalityName, age);
-  const standing = dotted(useStanding(of), t('moderation.count', { count: of.reportCount }));
+  const standing = dotted(...Object.values(useStanding(of)));
   return (
     <Tappable
       role="link"
@@ -36,7 +36,7 @@ export const CaseRow = memo(function CaseRow({ of }: { of: Case }): ReactElement
       details={dotted(facts, standing)}
       onPress={() => router.navigate(caseLink(of.id))}
     >
-      <Card>
+      <Card edge={of.isAlert && of.state === 'open' ? 'danger' : undefined}>
         <Row gap="md">
           <Decoration>
             <IconTile {...LOOKS[of.kind]} />

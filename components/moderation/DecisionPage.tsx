@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { mayObject, type Decision } from '@/domain/moderation/decision';
+import { isInFavour, mayObject, type Decision } from '@/domain/moderation/decision';
 import { objectToDecision } from '@/lib/api/moderation';
 import { openPost } from '@/lib/navigation';
 
@@ -29,17 +29,24 @@ export function DecisionPage({ decision }: { decision: Decision }): ReactElement
   const { t } = useTranslation();
   const { targetType, targetId, outcome, excerpt, reason, objection } = decision;
   // A moderator must give a reason, so a suspension without one came with the number.
-  const wasCarriedOver = targetType === 'user' && outcome !== 'restored' && reason === '';
+  const wasCarriedOver = targetType === 'user' && !isInFavour(outcome) && reason === '';
   return (
     <ScrollBody>
-      {outcome === 'restored' ? (
+      {isInFavour(outcome) ? (
         <Banner
           tone="success"
           icon="shield-checkmark-outline"
-          title={t(`decisions.restored.${targetType}`)}
+          title={t(
+            outcome === 'restored' ? `decisions.restored.${targetType}` : `decisions.${outcome}`,
+          )}
         />
       ) : (
-        <HiddenNotice targetType={targetType} targetId={targetId} explained />
+        <HiddenNotice
+          targetType={targetType}
+          targetId={targetId}
+          isHeld={outcome === 'held'}
+          explained
+        />
       )}
       <Quote label={t('decisions.yours')} text={excerpt} />
       <Quote
@@ -47,7 +54,7 @@ export function DecisionPage({ decision }: { decision: Decision }): ReactElement
         text={wasCarriedOver ? t('moderation.steps.carriedOver') : reason}
       />
       <Quote label={t('decisions.objection')} text={objection} />
-      <Text>{t(`decisions.outcomes.${outcome}`)}</Text>
+      <Text>{t(`decisions.outcomes.${isInFavour(outcome) ? 'restored' : outcome}`)}</Text>
       {mayObject(decision) && (
         <StatementButton
           label={t('decisions.object')}
@@ -56,7 +63,7 @@ export function DecisionPage({ decision }: { decision: Decision }): ReactElement
           onSend={(text) => objectToDecision(decision, text)}
         />
       )}
-      {targetType === 'post' && (
+      {targetType === 'post' && outcome !== 'cleared' && (
         <Button
           variant="secondary"
           label={t('decisions.openPost')}

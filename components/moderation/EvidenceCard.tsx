@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
@@ -8,18 +8,25 @@ import { dotted } from '@/domain/dotted';
 import type { Evidence } from '@/domain/moderation/report';
 import { storePicture } from '@/lib/media';
 
+interface Props extends PropsWithChildren {
+  evidence: Evidence;
+  /** Whose it is, or of which moment. */
+  note: string | null;
+}
+
 /** Links stay plain text here, since they may be what was reported. */
-export function EvidenceCard({ evidence }: { evidence: Evidence }): ReactElement {
+export function EvidenceCard({ evidence, note, children }: Props): ReactElement {
   const { t } = useTranslation();
   const kind = t(`moderation.kinds.${evidence.kind}`);
   return (
     <Card role="article">
       <Text variant="label" tone="quiet">
-        {dotted(kind, t('moderation.asReported'))}
+        {dotted(kind, note)}
       </Text>
       {evidence.title !== '' && <Text variant="heading">{evidence.title}</Text>}
       {evidence.body !== '' && <Text>{evidence.body}</Text>}
       <PictureGrid uris={evidence.imageUrls.filter(storePicture)} label={kind} />
+      {children}
     </Card>
   );
 }

@@ -11,10 +11,12 @@ import { wordingFor } from './wording';
 interface Props extends Target {
   /** Set on the page that gives the reason. */
   explained?: boolean;
+  /** Set while a post or comment only waits for a moderator. */
+  isHeld?: boolean;
 }
 
 /** Tells a person that their post is hidden or their account suspended, and leads to the reason. */
-export function HiddenNotice({ explained, ...target }: Props): ReactElement {
+export function HiddenNotice({ explained, isHeld, ...target }: Props): ReactElement {
   const { t } = useTranslation();
   const explain = (): void => router.navigate(decisionLink(caseIdOf(target)));
   // A suspension stays above every tab, where it must leave room for the list.
@@ -23,7 +25,7 @@ export function HiddenNotice({ explained, ...target }: Props): ReactElement {
     <Banner
       tone="warm"
       icon="shield-outline"
-      title={t(`decisions.hidden.${target.targetType}`)}
+      title={t(isHeld ? 'decisions.held' : `decisions.hidden.${target.targetType}`)}
       hint={isBrief ? undefined : t(`decisions.effect.${wordingFor(target)}`)}
       action={explained ? undefined : { label: t('decisions.why'), onPress: explain }}
     />

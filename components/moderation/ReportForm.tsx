@@ -7,16 +7,20 @@ import { Fact } from '@/components/ui/Fact';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import type { ReportSubject } from '@/domain/moderation/calls';
-import { DETAILS_LIMIT, REPORT_TOPICS } from '@/domain/moderation/forms';
+import { MODERATION_LIMITS, shownTargetOf, type ReportSubject } from '@/domain/moderation/calls';
+import { REPORT_TOPICS } from '@/domain/moderation/report';
 import { useField } from '@/hooks/forms/useField';
 import { useReportForm } from '@/hooks/moderation/useReportForm';
 import { goBack } from '@/lib/navigation';
+import { MessagePicker } from './MessagePicker';
+import { TargetCopy } from './TargetCopy';
 
 export function ReportForm({ subject }: { subject: ReportSubject }): ReactElement {
   const { t } = useTranslation();
   const { control, submit, busy } = useReportForm(subject);
   const topic = useField(control, 'topic');
+  const picked = useField(control, 'messageIds');
+  const { targetId, threadId, messageId } = subject;
 
   return (
     <Screen
@@ -31,12 +35,16 @@ export function ReportForm({ subject }: { subject: ReportSubject }): ReactElemen
           options={REPORT_TOPICS.map((value) => ({ value, label: t(`reports.topics.${value}`) }))}
           {...topic}
         />
+        {!!threadId && !messageId && (
+          <MessagePicker threadId={threadId} senderId={targetId} {...picked} />
+        )}
+        {picked.value.length === 0 && <TargetCopy target={shownTargetOf(subject)} />}
         <FormText
           control={control}
-          name="details"
+          name="reason"
           label={t('reports.details')}
           hint={t('reports.detailsHint')}
-          limit={DETAILS_LIMIT}
+          limit={MODERATION_LIMITS.text}
           multiline
         />
         <Fact icon="call-outline" text={t('reports.emergency')} />

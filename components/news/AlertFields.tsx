@@ -29,12 +29,13 @@ export function AlertFields({ control }: ComposerPart): ReactElement | null {
   }
 
   const wasSent = isAlert(original);
+  const effect = wasSent ? 'official.updateHint' : 'official.asAlertHint';
   return (
     <>
       <MenuCard>
         <SwitchRow
           label={t('official.asAlert')}
-          hint={t(wasSent ? 'official.updateHint' : 'official.asAlertHint')}
+          hint={t(original?.status === 'hidden' ? 'decisions.nobodyIsTold' : effect)}
           {...isOn}
           disabled={wasSent}
         />

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import type { Byline } from '@/domain/byline';
 import { dotted } from '@/domain/dotted';
 import { groupLink } from '@/domain/groups/group';
-import type { AuthorGroup } from '@/domain/postBase/basePost';
+import type { BasePost } from '@/domain/postBase/basePost';
 import { useNow } from '@/hooks/ui/useNow';
 import { formatAge } from '@/lib/i18n/dates';
 import { nameOf } from '@/lib/i18n/names';
@@ -19,21 +19,22 @@ import { storePicture } from '@/lib/media';
 import { profileLink } from '@/lib/navigation';
 
 interface Props {
-  of: Byline & { createdAt: number; updatedAt: number };
-  /** The group that it was written as. */
-  group?: AuthorGroup & { id: string };
+  of: Byline &
+    Pick<BasePost, 'createdAt' | 'updatedAt'> &
+    Partial<Pick<BasePost, 'authorGroupId' | 'authorGroup'>>;
   place?: string;
   trailing?: ReactNode;
 }
 
 /** Who wrote something, where and when. */
-export function AuthorLine({ of, group, place, trailing }: Props): ReactElement {
+export function AuthorLine({ of, place, trailing }: Props): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
+  const { authorGroup: group, authorGroupId: groupId } = of;
   const name = group?.name ?? nameOf(of);
   const wasEdited = of.updatedAt > of.createdAt;
   const facts = dotted(place, formatAge(of.createdAt, now), wasEdited && t('posts.edited'));
-  const link = group ? groupLink(group.id) : of.authorUserId && profileLink(of.authorUserId);
+  const link = groupId ? groupLink(groupId) : of.authorUserId && profileLink(of.authorUserId);
   const author = (
     <Row>
       <Decoration>

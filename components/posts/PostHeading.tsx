@@ -12,7 +12,7 @@ import { viewOf } from './views';
 export function PostHeading({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const { authorGroup, authorGroupId: id, municipalityName: municipality } = post;
+  const { authorGroup, municipalityName: municipality } = post;
 
   function place(): string {
     if (isForGroups(post.visibility)) {
@@ -25,7 +25,6 @@ export function PostHeading({ post }: { post: Post }): ReactElement {
   return (
     <AuthorLine
       of={post}
-      group={authorGroup && id ? { ...authorGroup, id } : undefined}
       place={place()}
       trailing={authorGroup?.officialFor ? <Seal /> : <TypePill type={post.type} />}
     />

@@ -8,7 +8,7 @@ import { forumOf, mayManage } from '@/domain/postBase/basePost';
 import type { Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
-import { useReportAction } from '@/hooks/moderation/useReportAction';
+import { useReportActions } from '@/hooks/moderation/useReportActions';
 import { usePostMenu } from '@/hooks/posts/usePostMenu';
 import { membershipSource } from '@/lib/api/groups';
 import { viewOf } from './views';
@@ -19,31 +19,34 @@ export function PostOptions({ post }: { post: Post }): ReactElement {
   const { useMenu = plainMenu } = viewOf(post.type);
   const menu = usePostMenu(post);
   const managing = useMenu(post, menu);
-  const report = useReportAction({ targetType: 'post', targetId: post.id });
+  const reporting = useReportActions({ targetType: 'post', targetId: post.id });
   const forumId = forumOf(post);
 
   if (mayManage(user, post)) return <OptionsButton label={t('posts.options')} actions={managing} />;
   if (forumId && mayInGroup(user, forumId, 'administer')) {
-    return <ForumAdminOptions {...{ post, forumId, report }} remove={menu.remove()} />;
+    return <ForumAdminOptions {...{ post, forumId, reporting }} remove={menu.remove()} />;
   }
-  return <OptionsButton label={t('posts.options')} actions={[report]} />;
+  return <OptionsButton label={t('posts.options')} actions={reporting} />;
 }
 
 interface ForumAdminProps {
   post: Post;
   forumId: string;
-  report: MenuAction;
+  reporting: MenuAction[];
   remove: MenuAction;
 }
 
 /** Admins can delete what a former member has left in the forum. */
-function ForumAdminOptions({ post, forumId, report, remove }: ForumAdminProps): ReactElement {
+function ForumAdminOptions({ post, forumId, reporting, remove }: ForumAdminProps): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const author = useLiveDocument(membershipSource(forumId, post.authorUserId ?? user.id));
   const hasLeft = !post.authorUserId || (author.known && !activeRole(author.data));
   return (
-    <OptionsButton label={t('posts.options')} actions={hasLeft ? [remove, report] : [report]} />
+    <OptionsButton
+      label={t('posts.options')}
+      actions={hasLeft ? [remove, ...reporting] : reporting}
+    />
   );
 }
 

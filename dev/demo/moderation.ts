@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@/domain/durations';
-import type { Target } from '@/domain/moderation/report';
 import { saveComment } from '@/functions/src/comments/saveComment';
+import { reports } from '@/functions/src/moderation/collections';
 import { decideCase } from '@/functions/src/moderation/decideCase';
 import { appointModerator } from '@/functions/src/moderation/moderators';
 import { objectToDecision } from '@/functions/src/moderation/objectToDecision';
@@ -10,7 +10,7 @@ import { readRegion } from '@/functions/src/regions/lookUp';
 import type { Demo } from './demo';
 
 async function seedHiddenPost({ people: { peter, heidi, luc, arta } }: Demo): Promise<void> {
-  const target: Target = { targetType: 'post', targetId: 'rendite' };
+  const target = { targetType: 'post', targetId: 'rendite' } as const;
   await peter.ago(5 * HOUR).call(savePost, {
     id: target.targetId,
     type: 'news',
@@ -19,23 +19,30 @@ async function seedHiddenPost({ people: { peter, heidi, luc, arta } }: Demo): Pr
     body: 'Ein Bekannter legt Geld in Krypto an, ganz ohne Risiko. Ab 500 Franken seid ihr dabei. Nur noch bis Sonntag!',
   });
   const complaints = [
-    [heidi, 'Spam oder Betrug\nGenau davor hat die Polizei letzte Woche gewarnt.'],
-    [luc, 'Spam oder Betrug'],
-    [arta, 'Etwas anderes\nDas klingt nicht nach Peter. Hat jemand sein Handy?'],
+    [heidi, 'spam', 'Genau davor hat die Polizei letzte Woche gewarnt.'],
+    [luc, 'spam', ''],
+    [arta, 'other', 'Das klingt nicht nach Peter. Hat jemand sein Handy?'],
   ] as const;
-  for (const [index, [person, reason]] of complaints.entries()) {
-    await person.ago((4 - index) * HOUR).call(sendReport, { ...target, reason });
+  for (const [index, [person, topic, reason]] of complaints.entries()) {
+    await person.ago((4 - index) * HOUR).call(sendReport, { ...target, topic, reason });
+  }
+  // The screen of a report needs one with a known id.
+  for (const report of (await reports().where('reporterId', '==', heidi.id).get()).docs) {
+    await reports()
+      .doc('rendite')
+      .set({ ...report.data(), id: 'rendite' });
+    await report.ref.delete();
   }
 }
 
 async function seedObjection({ people: { urs, nina, marco } }: Demo): Promise<void> {
-  const target: Target = { targetType: 'comment', targetId: 'schulweg-kombi' };
+  const target = { targetType: 'comment', targetId: 'schulweg-kombi' } as const;
   await urs.ago(DAY + 6 * HOUR).call(saveComment, {
     id: target.targetId,
     postId: 'schulweg',
     body: 'Am schlimmsten ist der graue Kombi vom Rainweg 4. Die sind einfach zu faul zum Laufen.',
   });
-  await nina.ago(DAY + 4 * HOUR).call(sendReport, { ...target, reason: 'Private Angaben' });
+  await nina.ago(DAY + 4 * HOUR).call(sendReport, { ...target, topic: 'privacy', reason: '' });
   await marco.ago(DAY).call(decideCase, {
     ...target,
     verdict: 'hidden',

@@ -69,7 +69,12 @@ const ADDRESSES = {
     '/group/musikverein/website',
   ],
   sandra: ['/post/rohrbruch', '/group/gemeinde/waste', '/group/gemeinde/waste/dorf'],
-  marco: ['/moderation', '/case/post_rendite'],
+  marco: [
+    '/moderation',
+    '/case/post_rendite',
+    '/hide?targetType=post&targetId=katze',
+    '/reported/rendite',
+  ],
   peter: ['/post/rendite', '/decision/post_rendite'],
 } satisfies Partial<Record<Viewer, string[]>>;
 

@@ -29,6 +29,7 @@ export const devServices: ServerServices = {
     totalDaily: Infinity,
   },
   functionUrl,
+  digestKey: () => 'only for development',
   sms: {
     async send(to, message) {
       await record({ kind: 'sms', to, message, at: Date.now() });

@@ -13,6 +13,8 @@ export interface Message<Time = number> extends Byline {
   postTitle?: string;
   /** Whether the server has counted it, checked its picture and told the others. */
   recorded: boolean;
+  /** Set by a moderator. Its text and picture are then kept elsewhere. */
+  hidden?: boolean;
   /** The server's time, so it is stored as a Firestore timestamp. */
   createdAt: Time;
 }

@@ -4,11 +4,17 @@ import type { User } from '../accounts/user';
 import type { Byline } from '../byline';
 import { contract } from '../contract';
 import { id } from '../fields';
+import { excerpt } from '../text';
 
 /** What the list of chats shows of a message. One with only a picture has no text. */
 export interface Preview extends Byline {
   text: string;
+  hidden?: boolean;
 }
+
+const PREVIEW_LENGTH = 120;
+
+export const previewText = (text: string): string => excerpt(text, PREVIEW_LENGTH);
 
 /** `threads/{id}`: everything that its row in the list of chats shows. */
 export interface Thread {

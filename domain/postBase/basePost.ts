@@ -34,7 +34,7 @@ export interface BasePost<Type extends string = string> extends Byline, Addressi
   imageUrls: string[];
   /** Drafts never leave the device. */
   status: 'published' | 'hidden' | 'closed';
-  /** The reported post that this one was hidden along with. */
+  /** The post whose case hid this one, as for the dates of a series. */
   hiddenWith?: string;
   commentCount: number;
   /** Hidden comments are not counted, but may come back. */
@@ -72,6 +72,13 @@ export function forumOf({ visibility, groupIds }: Addressing): string | undefine
 
 export function hasAuthor({ authorGroupId, authorUserId }: BasePost): boolean {
   return authorGroupId !== null || authorUserId !== null;
+}
+
+/** What saving a post or comment answers: nothing, unless others cannot see it. */
+export type SaveResult = { hidden: true } | undefined;
+
+export function saveResult(hidden: boolean): SaveResult {
+  return hidden ? { hidden } : undefined;
 }
 
 export function postLink(postId: string): `/post/${string}` {

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { contract } from '../contract';
 import { id } from '../fields';
 import { ITEM_STATES } from '../market/market';
+import type { SaveResult } from '../postBase/basePost';
 import { baseInput } from '../postBase/input';
 import { POST_TYPES, TYPE_FIELDS } from './definitions';
 
@@ -15,7 +16,7 @@ export const postInput = postVersion.extend({
 export type PostInput = z.output<typeof postInput>;
 
 /** Creates the post, or edits it when the id exists. */
-export const savePostCall = contract('savePost', postInput).returning<void>();
+export const savePostCall = contract('savePost', postInput).returning<SaveResult>();
 
 export const deletePostCall = contract(
   'deletePost',

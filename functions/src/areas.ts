@@ -5,6 +5,7 @@ export { calendarsArea } from './calendars';
 export { chatArea } from './chat';
 export { commentsArea } from './comments';
 export { groupsArea } from './groups';
+export { migrationsArea } from './migrations';
 export { moderationArea } from './moderation';
 export { notificationsArea } from './notifications';
 export { peopleArea } from './people';

@@ -1,5 +1,5 @@
 import { initializeApp } from 'firebase-admin/app';
-import { projectID } from 'firebase-functions/params';
+import { defineSecret, projectID } from 'firebase-functions/params';
 
 import { functionsOrigin } from '@/domain/deployment';
 
@@ -8,9 +8,15 @@ import { createFunctions } from './createFunctions';
 
 initializeApp();
 
+const digestKey = defineSecret('DIGEST_KEY');
+
 // An operator adds their own `sms`, `push` and `media` here: see docs/deploy.md.
-module.exports = createFunctions({
-  now: Date.now,
-  smsPolicy: DEFAULT_SMS_POLICY,
-  functionUrl: (name) => `${functionsOrigin(projectID.value())}/${name}`,
-});
+module.exports = createFunctions(
+  {
+    now: Date.now,
+    smsPolicy: DEFAULT_SMS_POLICY,
+    functionUrl: (name) => `${functionsOrigin(projectID.value())}/${name}`,
+    digestKey: () => digestKey.value(),
+  },
+  { secrets: [digestKey] },
+);

@@ -26,8 +26,21 @@ export function useComments(postId: string): Live<ShownComment> {
     for (const draft of drafts) {
       const { id, content, sendId, savedAt } = draft;
       if (content.postId !== postId || arrived.has(sendId)) continue;
-      const base = byId.get(id) ?? { ...byline, id, createdAt: savedAt, updatedAt: savedAt };
-      byId.set(id, { ...base, ...content, draft });
+      const { body, authorGroupId = null } = content;
+      const group = user.groups[authorGroupId ?? ''];
+      const author = {
+        ...byline,
+        authorGroupId,
+        authorGroup: group ? { portraitImageUrl: null, ...group } : null,
+      };
+      const base = byId.get(id) ?? {
+        ...author,
+        id,
+        postId,
+        createdAt: savedAt,
+        updatedAt: savedAt,
+      };
+      byId.set(id, { ...base, body, draft });
     }
     return [...byId.values()];
   }, [list.rows, drafts, postId, user]);

@@ -12,11 +12,11 @@ import { showToast } from '@/lib/stores/toast';
 export function useReportForm(subject: ReportSubject): ServerForm<z.input<typeof reportForm>> {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const form = useServerForm(reportForm, { details: '' }, send);
-  const guard = useLeaveGuard(useWatch({ control: form.control, name: 'details' }) !== '');
+  const form = useServerForm(reportForm, { reason: '', messageIds: [] }, send);
+  const guard = useLeaveGuard(useWatch({ control: form.control, name: 'reason' }) !== '');
 
-  async function send({ topic, details }: z.output<typeof reportForm>): Promise<void> {
-    const { isRepeat } = await sendReport(subject, `${t(`reports.topics.${topic}`)}\n${details}`);
+  async function send(answers: z.output<typeof reportForm>): Promise<void> {
+    const { isRepeat } = await sendReport({ ...subject, ...answers });
     showToast(t(isRepeat ? 'reports.repeated' : 'reports.sent'), 'success');
     guard.lift();
     closeScreen();

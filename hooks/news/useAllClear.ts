@@ -9,7 +9,10 @@ export function useAllClear(post: NewsPost): ServerAction<[]> {
   const { t } = useTranslation();
   return useAction(() => giveAllClear(post.id), {
     title: t('official.giveAllClear'),
-    message: t('official.allClearWarning', { municipality: post.municipalityName }),
+    message:
+      post.status === 'hidden'
+        ? t('decisions.nobodyIsTold')
+        : t('official.allClearWarning', { municipality: post.municipalityName }),
     confirmLabel: t('drafts.send'),
   });
 }

@@ -23,7 +23,14 @@ import { Refusal } from '@/domain/refusal';
 import type { Identified, Source } from '@/lib/sync/source';
 
 import { answerTo, call } from './call';
-import { asStored, documentAt, documentSource, listSource, type ListDescription } from './sources';
+import {
+  asStored,
+  documentAt,
+  documentSource,
+  listSource,
+  unlessAll,
+  type ListDescription,
+} from './sources';
 
 /** The time of a message that Firestore lists before the server has accepted it. */
 export const NOT_YET_ACCEPTED = Number.MAX_SAFE_INTEGER;
@@ -54,18 +61,18 @@ function decodeMessage(snapshot: DocumentSnapshot): Message {
   return { ...stored, createdAt: stored.createdAt?.toMillis() ?? NOT_YET_ACCEPTED };
 }
 
-/** Newest first. */
-export function messagesSource(threadId: string): Source<Message> {
+/** Newest first: all of them, or a few of one sender at a time. */
+export function messagesSource(threadId: string, senderId?: string): Source<Message> {
   return listSource<Message>({
     collection: 'messages',
-    filters: [['threadId', '==', threadId]],
+    filters: [['threadId', '==', threadId], ...unlessAll('authorUserId', senderId ?? 'all')],
     order: {
       field: 'createdAt',
       direction: 'desc',
       of: (message) => message.createdAt,
       cursorOf: (message) => Timestamp.fromMillis(message.createdAt),
     },
-    pageSize: 30,
+    pageSize: senderId ? 5 : 30,
     decode: decodeMessage,
   });
 }

@@ -1,5 +1,6 @@
 import { deleteCommentCall, saveCommentCall } from '@/domain/comments/comment';
 import type { Comment, CommentInput } from '@/domain/comments/comment';
+import type { SaveResult } from '@/domain/postBase/basePost';
 import type { Source } from '@/lib/sync/source';
 
 import { call } from './call';
@@ -17,7 +18,7 @@ export function commentsSource(postId: string): Source<Comment> {
   });
 }
 
-export function saveComment(input: CommentInput): Promise<void> {
+export function saveComment(input: CommentInput): Promise<SaveResult> {
   return call(saveCommentCall, input);
 }
 

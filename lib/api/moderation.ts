@@ -1,21 +1,42 @@
+import { isGroupAudience, publicAudiences } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
-import { decideCaseCall, objectToDecisionCall, sendReportCall } from '@/domain/moderation/calls';
-import type { ReportSubject } from '@/domain/moderation/calls';
-import { moderatedAudiences, type Case, type LogEntry } from '@/domain/moderation/case';
+import {
+  decideCaseCall,
+  objectToDecisionCall,
+  previewTargetCall,
+  sendReportCall,
+} from '@/domain/moderation/calls';
+import type { ReportInput, TargetPreview } from '@/domain/moderation/calls';
+import { caseIdOf, moderatedAudiences, type Case, type LogEntry } from '@/domain/moderation/case';
 import type { Decision } from '@/domain/moderation/decision';
 import type { Report, ReviewState, Target } from '@/domain/moderation/report';
+import type { Post } from '@/domain/posts/post';
 import type { Source } from '@/lib/sync/source';
 
 import { call } from './call';
-import { documentSource, listSource } from './sources';
+import { newestPosts } from './posts';
+import { documentSource, listSource, type Filter } from './sources';
 
-export function queueSource(moderator: User, state: ReviewState): Source<Case> {
+function casesWhere(moderator: User, filter: Filter): Source<Case> {
   return listSource<Case>({
     collection: 'cases',
     audiences: moderatedAudiences(moderator),
-    filters: [['state', '==', state]],
-    order: { field: 'changedAt', direction: 'desc', of: (row) => row.changedAt },
+    filters: [filter],
+    order: { field: 'rank', direction: 'desc', of: (row) => row.rank },
   });
+}
+
+export function queueSource(moderator: User, state: ReviewState): Source<Case> {
+  return casesWhere(moderator, ['state', '==', state]);
+}
+
+export function casesOfAuthorSource(moderator: User, { authorUserId }: Case): Source<Case> {
+  return casesWhere(moderator, ['authorUserId', '==', authorUserId]);
+}
+
+/** A list, since the rules refuse to watch a case that does not exist yet. */
+export function caseOfMessageSource(moderator: User, targetId: string): Source<Case> {
+  return casesWhere(moderator, ['id', '==', caseIdOf({ targetType: 'message', targetId })]);
 }
 
 export function caseSource(caseId: string): Source<Case> {
@@ -37,6 +58,10 @@ export function reportsSource(caseId: string): Source<Report> {
   return newestInCase('reports', caseId);
 }
 
+export function reportSource(reportId: string): Source<Report> {
+  return documentSource<Report>('reports', reportId);
+}
+
 export function caseLogSource(caseId: string): Source<LogEntry> {
   return newestInCase('caseLog', caseId);
 }
@@ -45,16 +70,26 @@ export function decisionSource(caseId: string): Source<Decision> {
   return documentSource<Decision>('decisions', caseId);
 }
 
-export function sendReport(subject: ReportSubject, reason: string): Promise<{ isRepeat: boolean }> {
-  return call(sendReportCall, { ...subject, reason });
+/** Empty while the post is hidden. */
+export function postIfVisibleSource(user: User, postId: string): Source<Post> {
+  const audiences = [...publicAudiences(user), ...user.audiences.filter(isGroupAudience)];
+  return newestPosts(audiences, [['id', '==', postId]]);
+}
+
+export function previewTarget({ targetType, targetId }: Target): Promise<TargetPreview> {
+  return call(previewTargetCall, { targetType, targetId });
+}
+
+export function sendReport(report: ReportInput): Promise<{ isRepeat: boolean }> {
+  return call(sendReportCall, report);
 }
 
 export function hideTarget({ targetType, targetId }: Target, reason: string): Promise<void> {
   return call(decideCaseCall, { targetType, targetId, verdict: 'hidden', reason });
 }
 
-export function dismissCase({ targetType, targetId }: Target): Promise<void> {
-  return call(decideCaseCall, { targetType, targetId, verdict: 'dismissed' });
+export function dismissCase({ targetType, targetId }: Target, seen?: string | null): Promise<void> {
+  return call(decideCaseCall, { targetType, targetId, verdict: 'dismissed', seen });
 }
 
 export function objectToDecision(

@@ -1,6 +1,7 @@
 import type { DocumentSnapshot } from 'firebase/firestore';
 import { followedAudiences } from '@/domain/accounts/audiences';
 import type { Account } from '@/domain/accounts/user';
+import type { SaveResult } from '@/domain/postBase/basePost';
 import {
   deletePostCall,
   markPostCall,
@@ -50,7 +51,7 @@ export function postSource(postId: string): Source<Post> {
   return documentSource<Post>('posts', postId, postIn);
 }
 
-export function savePost(input: PostInput): Promise<void> {
+export function savePost(input: PostInput): Promise<SaveResult> {
   return call(savePostCall, input);
 }
 

@@ -17,6 +17,7 @@ export function titleOf(thread: Thread, reader: User): string {
 export function previewOf(thread: Thread, readerId: string, blockedIds: string[]): string {
   const { lastMessage } = thread;
   if (!lastMessage) return i18n.t('chat.noMessages');
+  if (lastMessage.hidden) return i18n.t('chat.hidden');
   if (isFoldedAway(thread, lastMessage, blockedIds)) return i18n.t('chat.folded');
   const text = lastMessage.text || i18n.t('chat.photo');
   if (lastMessage.authorUserId === readerId) return i18n.t('chat.youSaid', { text });
@@ -30,7 +31,8 @@ export function topicOf({ postTitle }: Message): string | undefined {
 
 /** For someone who cannot see on which side a bubble stands. */
 export function readingOf(message: Message, isOwn: boolean): string {
-  const text = dotted(message.imageUrl && i18n.t('chat.photo'), message.text, topicOf(message));
+  const words = message.hidden ? i18n.t('chat.hidden') : message.text;
+  const text = dotted(message.imageUrl && i18n.t('chat.photo'), words, topicOf(message));
   if (isOwn) return i18n.t('chat.youSaid', { text });
   return i18n.t('chat.someoneSaid', { name: nameOf(message), text });
 }

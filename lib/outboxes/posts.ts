@@ -20,7 +20,8 @@ async function publish(
 ): Promise<void> {
   const input = postInputOf(id, atPresentHome(content, currentAccount()));
   const base = content.original && savedInputOf(content.original);
-  await savePost({ ...input, sendId, imageUrls, base });
+  const saved = await savePost({ ...input, sendId, imageUrls, base });
+  if (saved?.hidden) return showToast(i18n.t('decisions.savedHidden'));
   // The list on screen may not be the one that shows it.
   showToast(i18n.t(content.original ? 'composer.saved' : 'composer.published'), 'success');
 }

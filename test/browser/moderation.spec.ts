@@ -1,7 +1,11 @@
+import { newMessage } from '@/domain/chat/message';
+import { openChat } from '@/functions/src/chat/openChat';
 import { saveComment } from '@/functions/src/comments/saveComment';
-import { profiles } from '@/functions/src/core/collections';
+import { blocks, messages, profiles } from '@/functions/src/core/collections';
+import { setOfficial } from '@/functions/src/groups/setOfficial';
 import { objectToDecision } from '@/functions/src/moderation/objectToDecision';
 
+import { foundGroup } from '../support/groups';
 import {
   dismiss,
   hide,
@@ -57,6 +61,7 @@ test('three reports hide a post, a moderator decides, and the author reads why a
   await expect(shown(moderator, '3 reports')).toBeVisible();
   await expect(shown(moderator, /the post is visible again at once/)).toBeVisible();
   await expect(shown(moderator, 'As first written')).toBeVisible();
+  await expect(shown(moderator, 'Tidied up afterwards')).toBeVisible();
   await expect(shown(moderator, /It is about my son/)).toBeVisible();
   await decide(moderator, 'Hide', 'It insults children');
   await expect(shown(moderator, 'Nothing to review')).toBeVisible();
@@ -147,4 +152,55 @@ test('a moderator upholds a suspension without typing its reason again', async (
   await tap(page.getByRole('dialog'), 'Keep suspended');
   await tap(page, 'Action taken', 'tab');
   await expect(shown(page, 'Suspended')).toBeVisible();
+});
+
+test('a reporter picks chat messages, and a moderator hides one', async ({ village, phoneOf }) => {
+  const [anna, rita] = await Promise.all(['Anna', 'Rita'].map((name) => village.resident(name)));
+  const marco = await moderatorOf(village, 'Marco');
+  const { threadId } = await anna.call(openChat, { userId: rita.id });
+  for (const text of ['Something private', 'Watch out']) {
+    const ref = messages().doc();
+    await ref.set(newMessage({ id: ref.id, threadId, text, imageUrl: null }, anna, new Date()));
+  }
+  const [reporter, moderator] = await Promise.all([phoneOf(rita), phoneOf(marco)]);
+  await reporter.goto(`/chat/${threadId}`);
+  await tap(reporter, 'Chat options');
+  await tap(reporter, 'Report');
+  await tap(reporter, 'Insult or threat', 'radio');
+  await tap(reporter, 'Watch out', 'checkbox');
+  await tap(reporter, 'Send report');
+
+  await openCase(moderator, /Watch out/);
+  await tap(moderator, 'Hide this message');
+  await fill(moderator, 'Reason', 'A threat');
+  await tap(moderator, 'Hide');
+  await expect(shown(reporter, 'Hidden by a moderator')).toBeVisible();
+  await expect(shown(reporter, 'Watch out')).toBeHidden();
+  await expect(shown(moderator, 'Something private')).toBeHidden();
+});
+
+test('a clerk comments with the seal, on a page that came back and folds a blocked person', async ({
+  village,
+  phoneOf,
+}) => {
+  const [anna, clerk] = await Promise.all(['Anna', 'Sandra'].map((name) => village.resident(name)));
+  const marco = await moderatorOf(village, 'Marco');
+  const council = await foundGroup(clerk, { kind: 'institution' });
+  await setOfficial(council.id, village.balsthal.id);
+  const post = await publish(anna);
+  await anna.call(saveComment, { id: post.id, postId: post.id, body: 'Nonsense' });
+  await blocks.of(clerk.id).doc(anna.id).set({ id: anna.id, createdAt: 1 });
+  const page = await phoneOf(clerk);
+  await tap(page, post.title, 'link');
+  await hide(marco, targetOf('post', post));
+  await expect(shown(page, /no longer available/)).toBeVisible();
+  await dismiss(marco, targetOf('post', post));
+
+  await fill(page, 'Write a comment', 'We will mend it');
+  await tap(page, council.name, 'radio');
+  await tap(page, 'Send');
+  await expect(shown(page, 'Official')).toBeVisible();
+  await expect(shown(page, 'Nonsense')).toBeHidden();
+  await tap(page, /^Comment from someone you blocked/);
+  await expect(shown(page, 'Nonsense')).toBeVisible();
 });

@@ -38,7 +38,16 @@ async function whoMayAny(candidates, actions) {
 beforeAll(restoreSnapshot);
 
 test('the secrets are among the collections that no rule opens', () => {
-  const secrets = ['phoneNumbers', 'smsCodes', 'feedKeys', 'serverKeys', 'searchEntries', 'jobs'];
+  const secrets = [
+    'phoneNumbers',
+    'smsCodes',
+    'feedKeys',
+    'formerNumbers',
+    'hiddenMessages',
+    'wordLists',
+    'searchEntries',
+    'jobs',
+  ];
   expect(CLOSED).toEqual(expect.arrayContaining(secrets));
 });
 

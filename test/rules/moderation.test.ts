@@ -1,10 +1,12 @@
 import { caseIdOf } from '@/domain/moderation/case';
 import { users } from '@/functions/src/core/collections';
+import { reportsIn } from '@/functions/src/moderation/collections';
 import { appointModerator } from '@/functions/src/moderation/moderators';
 
+import { admit, foundGroup } from '../support/groups';
 import { hide, moderatorOf, report, targetOf } from '../support/moderation';
 import { castOfPeople, whoMay } from '../support/rules';
-import { server } from '../support/server';
+import { readAll, server } from '../support/server';
 import { publish } from '../support/village';
 
 let village, people, target, caseId;
@@ -49,7 +51,33 @@ test('the decision and the hidden post are read by the author alone', async () =
   }
 });
 
-test.each(['cases', 'reports', 'caseLog', 'decisions', 'suspendedNumbers'])(
+test('a reporter reads their own report, and lists none', async () => {
+  const [{ id }] = await readAll(reportsIn(caseId));
+  expect(await whoMay(people, (db) => db.doc(`reports/${id}`).get())).toEqual([
+    'neighbour',
+    'moderator',
+  ]);
+  const own = (db) => db.collection('reports').where('reporterId', '==', people.neighbour.id).get();
+  expect(await whoMay(people, own)).toEqual([]);
+});
+
+test('the decision on a group’s post is read by those who may write as the group now', async () => {
+  const [head, writer, member] = await Promise.all(
+    ['Hedi', 'Walter', 'Max'].map((name) => village.resident(name)),
+  );
+  const club = await foundGroup(head);
+  await admit(head, club.id, writer, 'editor');
+  await admit(head, club.id, member);
+  const post = await publish(writer, { authorGroupId: club.id });
+  await hide(people.moderator, targetOf('post', post));
+  const readers = () =>
+    whoMay({ head, writer, member }, (db) => db.doc(`decisions/post_${post.id}`).get());
+  expect(await readers()).toEqual(['head', 'writer']);
+  await users().doc(writer.id).update({ groups: {} });
+  expect(await readers()).toEqual(['head']);
+});
+
+test.each(['cases', 'reports', 'caseLog', 'decisions', 'formerNumbers'])(
   'nobody writes %s',
   async (name) => {
     const path = `${name}/${caseId}`;

@@ -5,12 +5,14 @@ import { deleteComment } from '@/functions/src/comments/deleteComment';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { posts, users } from '@/functions/src/core/collections';
 import { answerEvent } from '@/functions/src/events/answerEvent';
-import { caseLog, cases, decisions } from '@/functions/src/moderation/collections';
+import { caseLog, cases, decisions } from '@/functions/src/cases/collections';
 import { appointModerator, dismissModerator } from '@/functions/src/moderation/moderators';
 import { objectToDecision } from '@/functions/src/moderation/objectToDecision';
 import { castVote } from '@/functions/src/polls/castVote';
 import { markPost } from '@/functions/src/posts/markPost';
+import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
 
+import { runAdmin } from '../support/admin';
 import { dismiss, hide, moderatorOf, report, targetOf } from '../support/moderation';
 import { read, readAll, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
@@ -115,7 +117,7 @@ test('the author reads the reason and objects once, and every step is logged', a
     ['hidden', marco.name, 'Names a child'],
     ['objected', anna.name, 'It is true'],
     ['hidden', mia.name, 'Still does'],
-    ['dismissed', marco.name, ''],
+    ['restored', marco.name, ''],
   ]);
 });
 
@@ -143,4 +145,44 @@ test('only a moderator in office for that municipality decides, and never on the
   await dismissModerator(max.id, village.matzendorf.id);
   expect(await role()).toBe('resident');
   expect(await refusalOf(appointModerator(max.id, 'nowhere'))).toBe('notFound');
+});
+
+describe('a municipality without a moderator', () => {
+  let region, last, nextDoor, target;
+  const audiences = async () => {
+    await server.runJobs();
+    return (await read(cases().doc(caseIdOf(target)))).audiences;
+  };
+
+  beforeEach(async () => {
+    region = await server.foundVillage();
+    last = await moderatorOf(region, 'Lars');
+    nextDoor = await moderatorOf(region, 'Max', region.matzendorf);
+    target = targetOf('post', await publish(await region.resident('Anna')));
+    await report(nextDoor, target);
+  });
+
+  test('hands its cases to the region until it has one again, and the command says so', async () => {
+    const dismissal = ({ phone }, { id }) =>
+      runAdmin('moderator', 'dismiss', phone, '--municipality', id);
+    expect(await dismissal(last, region.balsthal)).toContain("go to the region's other moderators");
+    await server.runJobs();
+    await hide(nextDoor, target);
+    expect(await dismissal(nextDoor, region.matzendorf)).toContain('wait until you appoint one');
+    await appointModerator(last.id, region.balsthal.id);
+    expect(await audiences()).toEqual([`moderators:${region.balsthal.id}`]);
+  });
+
+  test('does so too when the last one deletes their account', async () => {
+    expect(await audiences()).toHaveLength(1);
+    await last.call(deleteAccount, {});
+    expect(await audiences()).toHaveLength(2);
+  });
+
+  test('a case about the only one goes to the region at once', async () => {
+    target = targetOf('post', await publish(last));
+    await report(await region.resident('Rita'), target);
+    expect(await server.pushesTo(nextDoor)).toEqual(['A new report is waiting']);
+    expect(await refusalOf(hide(nextDoor, target))).toBe('not refused');
+  });
 });

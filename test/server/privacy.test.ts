@@ -90,6 +90,10 @@ async function liveAFullLife() {
   await blocks.of(zora.id).doc('someone').set({ id: 'someone' });
   await blocks.of('someone').doc(zora.id).set({ id: zora.id });
 
+  const pest = await village.resident('Paul');
+  await blocks.of(zora.id).doc(pest.id).set({ id: pest.id });
+  await pest.call(deleteAccount, {});
+
   const moderator = await village.resident('Marco');
   await appointModerator(moderator.id, village.balsthal.id);
   await zora.call(sendReport, { targetType: 'post', targetId: poll.id, reason: 'Dull' });
@@ -100,6 +104,15 @@ async function liveAFullLife() {
     await beat.call(sendReport, { targetType, targetId, reason: 'Something private' });
   }
   await server.runJobs();
+  const rude = { targetType: 'message', targetId: await write(zora, threadId, 'Rude') };
+  await beat.call(sendReport, {
+    targetType: 'user',
+    targetId: zora.id,
+    threadId,
+    messageId: rude.targetId,
+    reason: 'Rude',
+  });
+  await moderator.call(decideCase, { ...rude, verdict: 'hidden', reason: 'Rude' });
   const herself = { targetType: 'user', targetId: zora.id };
   await moderator.call(decideCase, { ...herself, verdict: 'hidden', reason: 'Rude' });
   await zora.call(objectToDecision, { ...herself, objection: 'I was not' });
@@ -176,6 +189,9 @@ describe('someone with every kind of data', () => {
     server.services.media.remove = remove;
     server.time += DAY + MINUTE;
     await server.runJobs();
+    // The open case of her comment waits for a moderator.
+    server.time += 28 * DAY;
+    await server.runJobs();
     // A direct chat's id is made of both people's random ids, which then stand for nobody.
     const trace = new RegExp(
       `Quastenflosser|Beekeeper|${zora.phone.slice(3)}|(?<!direct_\\w*)${zora.id}`,
@@ -192,6 +208,8 @@ describe('someone with every kind of data', () => {
     await server.runJobs();
     expect(await read(posts().doc(her.post.id))).toBeUndefined();
     expect((await read(posts().doc(her.poll.id))).commentCount).toBe(0);
+    server.time += 28 * DAY;
+    await server.runJobs();
     expect((await wholeDatabase()).filter((line) => line.includes('Good question'))).toEqual([]);
 
     const afresh = await village.resident('Zora Neu', village.balsthal, { phone: zora.phone });

@@ -1,13 +1,24 @@
 import { newMessage } from '@/domain/chat/message';
+import { DAY } from '@/domain/durations';
 import { MODERATION_LIMITS } from '@/domain/moderation/calls';
 import { caseIdOf } from '@/domain/moderation/case';
 import { openChat } from '@/functions/src/chat/openChat';
 import { saveComment } from '@/functions/src/comments/saveComment';
-import { comments, messages, notifications, posts, users } from '@/functions/src/core/collections';
+import {
+  comments,
+  messages,
+  notifications,
+  posts,
+  threads,
+  users,
+} from '@/functions/src/core/collections';
 import { JobRunner } from '@/functions/src/core/jobRunner';
 import { jobs } from '@/functions/src/core/jobs';
-import { cases, decisions, reportsIn } from '@/functions/src/moderation/collections';
+import { cases, decisions } from '@/functions/src/cases/collections';
+import { recordMessage } from '@/functions/src/chat/recordMessage';
+import { reportsIn } from '@/functions/src/moderation/collections';
 import { appointModerator } from '@/functions/src/moderation/moderators';
+import { sendReport } from '@/functions/src/moderation/sendReport';
 import { restampBylines } from '@/functions/src/people/restampBylines';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
@@ -21,6 +32,7 @@ import {
   targetOf,
   threeNeighbours,
 } from '../support/moderation';
+import { whoMay } from '../support/rules';
 import { read, readAll, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
 
@@ -48,6 +60,12 @@ async function messageTo(person, text) {
   const ref = messages().doc();
   await ref.set(newMessage({ id: ref.id, threadId, text, imageUrl: null }, anna, new Date()));
   return { ...targetOf('user', anna), threadId, messageId: ref.id };
+}
+
+async function passFourWeeks() {
+  await server.runJobs();
+  server.time += 28 * DAY;
+  await server.runJobs();
 }
 
 async function commentBy(person) {
@@ -206,7 +224,7 @@ test('the queue quotes a message, unless its sender can read the queue', async (
   expect((await itsCase()).excerpt).toBe('');
 });
 
-test('a reporter hears once of the review, and not of its outcome', async () => {
+test('a reporter hears once of the review, in a notice that names the report and leads to it', async () => {
   const remo = await village.resident('Remo');
   await report(remo, target);
   await publish(anna, { ...post, body: 'Worse words' });
@@ -214,13 +232,15 @@ test('a reporter hears once of the review, and not of its outcome', async () => 
   await hide(marco, target);
   await dismiss(marco, target);
   expect(await server.pushesTo(remo)).toEqual(['A moderator has reviewed your report. Thank you.']);
-  expect(await readAll(notifications.of(remo.id))).toMatchObject([{ detail: '', actorId: null }]);
+  expect(server.pushes.find(({ to }) => to === remo.id).payload.body).toBe('Post · Anna Muster');
+  const link = `/reported/${(await filed()).find(({ isAddition }) => !isAddition).id}`;
+  expect(await readAll(notifications.of(remo.id))).toMatchObject([{ link, actorId: null }]);
 });
 
 test('a reported post that outlasts its author’s account can still be decided', async () => {
   await report(reporters[0], target, 'Anna is lying');
   await anna.call(deleteAccount, {});
-  await server.runJobs();
+  await passFourWeeks();
   expect(await filed()).toMatchObject([{ state: 'open', reason: '' }]);
   await hide(marco, target);
   expect(await status()).toBe('hidden');
@@ -242,6 +262,59 @@ test('reports on a deleted person go, even if a restamp gets there before the er
   await anna.call(deleteAccount, {});
   const restamp = { kind: restampBylines.name, state: { userId: anna.id }, dueAt: 0, failures: 0 };
   await new JobRunner([restampBylines], server.services).run((await jobs().add(restamp)).id);
-  await server.runJobs();
+  await passFourWeeks();
   expect(await filed()).toEqual([]);
+});
+
+test('a topic is stored as a code, and needs words only if it is "other"', async () => {
+  const send = (topic) => reporters[1].call(sendReport, { ...target, topic, reason: '' });
+  expect(await refusalOf(send('other'))).toBe('required');
+  await send('spam');
+  expect(await filed()).toMatchObject([{ topic: 'spam', reason: '' }]);
+});
+
+test('a late report on a hidden post gets no copy of what its author has written since', async () => {
+  await hide(marco, target);
+  await publish(anna, { ...post, body: 'Written while hidden' });
+  await report(reporters[1], target);
+  expect(await filed()).toMatchObject([{ state: 'hidden', evidence: { title: '', body: '' } }]);
+});
+
+test('picked messages make one report, and further threats of a suspended sender a new one', async () => {
+  const remo = await village.resident('Remo');
+  const sent = [];
+  for (const text of ['Watch out', 'Tonight', 'Tonight']) sent.push(await messageTo(remo, text));
+  target = targetOf('user', anna);
+  const messageIds = sent.slice(0, 2).map(({ messageId }) => messageId);
+  await report(remo, { ...target, threadId: sent[0].threadId, messageIds });
+  expect([(await filed()).length, (await itsCase()).reportCount]).toEqual([2, 1]);
+
+  await hide(marco, target);
+  expect(await report(remo, sent[1])).toEqual({ isRepeat: true });
+  expect(await report(remo, sent[2])).toEqual({ isRepeat: false });
+  expect(await itsCase()).toMatchObject({ state: 'open', hiddenBy: 'moderator' });
+  await hide(marco, target);
+  expect(await server.pushesTo(anna)).toEqual(['A moderator has suspended your account']);
+});
+
+test('a reported message is hidden from its chat and the list of chats, and can come back', async () => {
+  const remo = await village.resident('Remo');
+  const sent = await messageTo(remo, 'Watch out');
+  await recordMessage(sent.messageId, server.services);
+  const message = targetOf('message', { id: sent.messageId });
+  const readable = async () =>
+    JSON.stringify([
+      await read(messages().doc(sent.messageId)),
+      await read(threads().doc(sent.threadId)),
+    ]);
+  expect(await refusalOf(hide(marco, message))).toBe('forbidden');
+
+  await report(remo, sent);
+  await hide(marco, message);
+  expect(await readable()).not.toContain('Watch out');
+  const readOriginal = (db) => db.doc(`hiddenMessages/${sent.messageId}`).get();
+  expect(await whoMay({ anna, remo, marco }, readOriginal)).toEqual([]);
+  expect(await server.pushesTo(anna)).toEqual(['A moderator has hidden your message']);
+  await dismiss(marco, message);
+  expect((await readable()).match(/Watch out/g)).toHaveLength(2);
 });

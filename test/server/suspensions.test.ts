@@ -1,10 +1,12 @@
 import { signUp } from '@/dev/demo/resident';
 import { DAY } from '@/domain/durations';
-import { users } from '@/functions/src/core/collections';
+import { cases } from '@/functions/src/cases/collections';
+import { openChat } from '@/functions/src/chat/openChat';
+import { blocks } from '@/functions/src/core/collections';
 import { digest } from '@/functions/src/core/secrets';
-import { reports, suspendedNumbers } from '@/functions/src/moderation/collections';
+import { formerNumbers, reports } from '@/functions/src/moderation/collections';
 import { objectToDecision } from '@/functions/src/moderation/objectToDecision';
-import { phoneNumberRef } from '@/functions/src/people/phoneNumbers';
+import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
 import { endSeries } from '@/functions/src/series/endSeries';
 import { dismiss, hide, moderatorOf, report, targetOf } from '../support/moderation';
 import { datesOf, publishSeries } from '../support/series';
@@ -20,13 +22,20 @@ beforeEach(async () => {
 });
 
 async function suspend(person) {
-  await report(marco, targetOf('user', person));
   await hide(marco, targetOf('user', person));
 }
 
-async function startAfresh({ id, phone }) {
-  await Promise.all([users().doc(id).delete(), phoneNumberRef(phone).delete()]);
-  server.time += DAY;
+async function leave(person) {
+  await person.call(deleteAccount, {});
+  await server.runJobs();
+}
+
+const startAfresh = (person) => leave(person).then(() => signUpWithNumberOf(person));
+const block = ({ id }) => blocks.of(marco.id).doc(id).set({ id, createdAt: server.time });
+const writingToMarco = (person) => refusalOf(person.call(openChat, { userId: marco.id }));
+
+async function signUpWithNumberOf({ phone }, after = DAY) {
+  server.time += after;
   const postalCode = village.balsthal.postalCodes[0];
   return signUp(server.services, { firstName: 'Hanna', lastName: 'Neu', postalCode, phone });
 }
@@ -59,7 +68,8 @@ test('a new account cannot report the same thing again', async () => {
 test('what outlasts an account holds neither its number nor the digest of it', async () => {
   await report(anna, targetOf('user', marco));
   await suspend(anna);
-  for (const lasting of [suspendedNumbers(), reports()]) {
+  await leave(anna);
+  for (const lasting of [formerNumbers(), reports()]) {
     const { docs } = await lasting.get();
     const stored = JSON.stringify(docs.map((doc) => [doc.id, doc.data()]));
     expect(docs).not.toHaveLength(0);
@@ -76,4 +86,47 @@ test('a suspended person can give up a shift and call off a series, but take not
   expect(await refusalOf(take(anna, festival, GRILL))).toBe('suspended');
   await anna.call(endSeries, { postId: series.id, ending: 'cancel' });
   expect((await datesOf(series)).filter(({ event }) => event.cancelled)).toHaveLength(4);
+});
+
+test('a copy of the database alone tests no number', async () => {
+  await suspend(anna);
+  await leave(anna);
+  server.services.digestKey = () => 'a guess';
+  expect(await refusalOf(publish(await signUpWithNumberOf(anna)))).toBe('not refused');
+});
+
+test.each([
+  ['after deleting the account', leave],
+  ['before the deletion’s jobs have run', (person) => person.call(deleteAccount, {})],
+])('a block follows the number to someone who signs up %s', async (_, deletion) => {
+  await block(anna);
+  await deletion(anna);
+  const hanna = await signUpWithNumberOf(anna);
+  await server.runJobs();
+  expect(await writingToMarco(hanna)).toBe('takesNoMessages');
+});
+
+test('a year after the deletion, a number is free of suspension and blocks', async () => {
+  await Promise.all([block(anna), suspend(anna)]);
+  await leave(anna);
+  expect(await writingToMarco(await signUpWithNumberOf(anna, 365 * DAY))).toBe('not refused');
+});
+
+test('an open case outlasts the account, and its suspension meets the number’s next account', async () => {
+  await report(marco, targetOf('user', anna));
+  await leave(anna);
+  server.time += 27 * DAY;
+  await server.runJobs();
+  await suspend(anna);
+  expect(await refusalOf(publish(await signUpWithNumberOf(anna)))).toBe('suspended');
+  await server.runJobs();
+  expect((await cases().doc(`user_${anna.id}`).get()).exists).toBe(false);
+});
+
+test('so it does if that account is there already, and if only a post was reported', async () => {
+  await report(marco, targetOf('post', await publish(anna)));
+  const hanna = await startAfresh(anna);
+  expect(await refusalOf(publish(hanna))).toBe('not refused');
+  await suspend(anna);
+  expect(await refusalOf(publish(hanna))).toBe('suspended');
 });

@@ -35,6 +35,7 @@ export const server = {
 const workingServices = () => ({
   now: () => server.time,
   functionUrl: (name) => `https://functions.test/${name}`,
+  digestKey: () => 'only for tests',
   smsPolicy: {
     ...DEFAULT_SMS_POLICY,
     perAddressHourly: Infinity,

@@ -6,6 +6,7 @@ import { CommentDrafts } from '@/components/comments/CommentDrafts';
 import { CommentList } from '@/components/comments/CommentList';
 import { PendingScreen } from '@/components/lists/PendingScreen';
 import { HiddenPost } from '@/components/moderation/HiddenPost';
+import { RestoreWatch } from '@/components/moderation/RestoreWatch';
 import { PostDrafts } from '@/components/posts/PostDrafts';
 import { PostOptions } from '@/components/posts/PostOptions';
 import { PostPage } from '@/components/posts/PostPage';
@@ -20,8 +21,13 @@ export default function PostScreen(): ReactElement {
   const { postId } = useLocalSearchParams<{ postId: string }>();
   const { data: post, ...loading } = useLiveDocument(postSource(postId));
   if (!post) {
-    const drafts = <CommentDrafts gonePostId={postId} />;
-    return <PendingScreen title={t('posts.post')} of={loading} leftovers={drafts} />;
+    const leftovers = (
+      <>
+        <CommentDrafts gonePostId={postId} />
+        <RestoreWatch postId={postId} onRestored={loading.refresh} />
+      </>
+    );
+    return <PendingScreen title={t('posts.post')} of={loading} leftovers={leftovers} />;
   }
 
   const { heading, name } = viewOf(post.type);
@@ -31,7 +37,7 @@ export default function PostScreen(): ReactElement {
       title={heading?.(post) ?? name()}
       onBack={goBack}
       actions={<PostOptions key={post.type} post={post} />}
-      footer={!isHidden && <CommentBar postId={post.id} />}
+      footer={!isHidden && <CommentBar post={post} />}
     >
       {isHidden ? (
         <HiddenPost post={post} />

@@ -91,12 +91,6 @@ export const chat = {
     it: 'Opzioni della chat',
   },
   mute: { en: 'Mute', de: 'Stummschalten', fr: 'Mettre en sourdine', it: 'Silenzia' },
-  reportHint: {
-    en: 'To report one message, tap that message.',
-    de: 'Um eine einzelne Nachricht zu melden, tippen Sie darauf.',
-    fr: 'Pour signaler un message précis, touchez-le.',
-    it: 'Per segnalare un singolo messaggio, lo tocchi.',
-  },
   muteHint: {
     en: 'No notifications from this chat',
     de: 'Keine Mitteilungen aus diesem Chat',
@@ -129,6 +123,12 @@ export const chat = {
     it: 'Mostra il gruppo',
   },
   copy: { en: 'Copy text', de: 'Text kopieren', fr: 'Copier le texte', it: 'Copia il testo' },
+  hidden: {
+    en: 'Hidden by a moderator',
+    de: 'Von der Moderation ausgeblendet',
+    fr: 'Masqué par la modération',
+    it: 'Nascosto dalla moderazione',
+  },
   folded: {
     en: 'Message from someone you blocked',
     de: 'Nachricht einer blockierten Person',

@@ -32,6 +32,18 @@ export const comments = {
     fr: 'Écrire un commentaire',
     it: 'Scrivi un commento',
   },
+  writeAs: {
+    en: 'Comment as',
+    de: 'Kommentieren als',
+    fr: 'Commenter en tant que',
+    it: 'Commenta come',
+  },
+  folded: {
+    en: 'Comment from someone you blocked',
+    de: 'Kommentar einer blockierten Person',
+    fr: 'Commentaire d’une personne bloquée',
+    it: 'Commento di una persona bloccata',
+  },
   editing: {
     en: 'You are editing your comment',
     de: 'Sie bearbeiten Ihren Kommentar',

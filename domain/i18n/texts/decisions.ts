@@ -15,6 +15,12 @@ export const decisions = {
       fr: 'Votre commentaire est masqué',
       it: 'Il suo commento è nascosto',
     },
+    message: {
+      en: 'Your message is hidden',
+      de: 'Ihre Nachricht ist ausgeblendet',
+      fr: 'Votre message est masqué',
+      it: 'Il suo messaggio è nascosto',
+    },
     user: {
       en: 'Your account is suspended',
       de: 'Ihr Konto ist gesperrt',
@@ -35,6 +41,12 @@ export const decisions = {
       fr: 'Votre commentaire est de nouveau visible',
       it: 'Il suo commento è di nuovo visibile',
     },
+    message: {
+      en: 'Your message is visible again',
+      de: 'Ihre Nachricht ist wieder sichtbar',
+      fr: 'Votre message est de nouveau visible',
+      it: 'Il suo messaggio è di nuovo visibile',
+    },
     user: {
       en: 'Your suspension has been lifted',
       de: 'Ihre Sperre ist aufgehoben',
@@ -42,10 +54,40 @@ export const decisions = {
       it: 'La sua sospensione è stata revocata',
     },
   },
+  held: {
+    en: 'What you wrote is waiting for a moderator',
+    de: 'Ihr Text wartet auf die Moderation',
+    fr: 'Votre texte attend la modération',
+    it: 'Il suo testo attende la moderazione',
+  },
+  released: {
+    en: 'What you wrote is now published',
+    de: 'Ihr Text ist jetzt veröffentlicht',
+    fr: 'Votre texte est maintenant publié',
+    it: 'Il suo testo è ora pubblicato',
+  },
+  cleared: {
+    en: 'What you deleted broke no rule',
+    de: 'Ihr gelöschter Text war kein Verstoss',
+    fr: 'Votre texte supprimé n’enfreignait aucune règle',
+    it: 'Il testo che ha eliminato non violava alcuna regola',
+  },
+  savedHidden: {
+    en: 'Saved. Others see it only once a moderator has approved it.',
+    de: 'Gespeichert. Andere sehen es erst, wenn die Moderation es freigibt.',
+    fr: 'Enregistré. Les autres ne le verront qu’après validation par la modération.',
+    it: 'Salvato. Gli altri lo vedranno solo dopo l’approvazione della moderazione.',
+  },
+  nobodyIsTold: {
+    en: 'This post is hidden, so nobody is told.',
+    de: 'Dieser Beitrag ist ausgeblendet, deshalb wird niemand benachrichtigt.',
+    fr: 'Cette publication est masquée : personne ne sera averti.',
+    it: 'Questo post è nascosto, quindi nessuno viene avvisato.',
+  },
   effect: {
     content: {
       en: 'Nobody else can see it.',
-      de: 'Niemand sonst kann ihn sehen.',
+      de: 'Niemand sonst kann das sehen.',
       fr: 'Personne d’autre ne voit ce contenu.',
       it: 'Nessun altro può vederlo.',
     },
@@ -62,6 +104,18 @@ export const decisions = {
       de: 'Mehrere Personen haben ihn gemeldet. Die Moderation prüft ihn und benachrichtigt Sie.',
       fr: 'Plusieurs personnes l’ont signalée. La modération l’examinera et vous avertira.',
       it: 'Più persone lo hanno segnalato. La moderazione lo esaminerà e la avviserà.',
+    },
+    held: {
+      en: 'It contains a word that a moderator has to look at first. You will be notified.',
+      de: 'Er enthält ein Wort, das die Moderation zuerst ansehen muss. Sie werden benachrichtigt.',
+      fr: 'Il contient un mot que la modération doit d’abord examiner. Elle vous avertira.',
+      it: 'Contiene una parola che la moderazione deve prima esaminare. La avviserà.',
+    },
+    editedWhileHidden: {
+      en: 'This date says something else than the one that was reviewed. A moderator will look at it, and you will be notified.',
+      de: 'Dieser Termin hat einen anderen Text als der geprüfte. Die Moderation prüft ihn und benachrichtigt Sie.',
+      fr: 'Le texte de cette date diffère de celui qui a été examiné. La modération l’examinera et vous avertira.',
+      it: 'Il testo di questa data è diverso da quello esaminato. La moderazione lo esaminerà e la avviserà.',
     },
     hidden: {
       en: 'If you think this is a mistake, you can object once.',

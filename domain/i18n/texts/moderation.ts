@@ -46,6 +46,18 @@ export const moderation = {
     message: { en: 'Chat message', de: 'Chat-Nachricht', fr: 'Message', it: 'Messaggio' },
   },
   standing: {
+    held: {
+      en: 'Waiting to be published',
+      de: 'Wartet auf Freigabe',
+      fr: 'En attente de validation',
+      it: 'In attesa di approvazione',
+    },
+    reportedAgain: {
+      en: 'Reported again',
+      de: 'Erneut gemeldet',
+      fr: 'Signalé de nouveau',
+      it: 'Segnalato di nuovo',
+    },
     underReview: {
       en: 'Hidden until review',
       de: 'Bis zur Prüfung ausgeblendet',
@@ -72,12 +84,66 @@ export const moderation = {
   views: {
     reports: { en: 'Reports', de: 'Meldungen', fr: 'Signalements', it: 'Segnalazioni' },
     history: { en: 'History', de: 'Verlauf', fr: 'Historique', it: 'Cronologia' },
+    others: {
+      en: 'Other cases',
+      de: 'Andere Fälle',
+      fr: 'Autres cas',
+      it: 'Altri casi',
+    },
   },
   asReported: {
     en: 'As it was reported',
     de: 'Stand bei der Meldung',
     fr: 'Au moment du signalement',
     it: 'Al momento della segnalazione',
+  },
+  asNow: {
+    en: 'As it is now',
+    de: 'Jetziger Stand',
+    fr: 'État actuel',
+    it: 'Stato attuale',
+  },
+  asThen: {
+    en: 'As it was then',
+    de: 'Damaliger Stand',
+    fr: 'État à ce moment-là',
+    it: 'Stato di allora',
+  },
+  edited: {
+    en: 'Edited since it was reported',
+    de: 'Seit der Meldung bearbeitet',
+    fr: 'Modifié depuis le signalement',
+    it: 'Modificato dopo la segnalazione',
+  },
+  unchanged: {
+    en: 'Not edited since the last report',
+    de: 'Seit der letzten Meldung unverändert',
+    fr: 'Inchangé depuis le dernier signalement',
+    it: 'Invariato dall’ultima segnalazione',
+  },
+  deleted: {
+    en: 'Deleted in the meantime',
+    de: 'Inzwischen gelöscht',
+    fr: 'Supprimé entre-temps',
+    it: 'Eliminato nel frattempo',
+  },
+  noPreview: {
+    en: 'The current text could not be loaded',
+    de: 'Der aktuelle Text konnte nicht geladen werden',
+    fr: 'Le texte actuel n’a pas pu être chargé',
+    it: 'Impossibile caricare il testo attuale',
+  },
+  accountDeleted: {
+    en: 'The account is deleted, and this case goes after four weeks. A suspension applies to its mobile number.',
+    de: 'Das Konto ist gelöscht, dieser Fall verfällt nach vier Wochen. Eine Sperre gilt für die Mobilnummer.',
+    fr: 'Le compte est supprimé et ce cas expire après quatre semaines. Une suspension s’applique à son numéro de mobile.',
+    it: 'L’account è eliminato e questo caso scade dopo quattro settimane. Una sospensione vale per il suo numero di cellulare.',
+  },
+  noOthers: {
+    en: 'This person has no other case in your queue',
+    de: 'Sie haben keinen weiteren Fall zu dieser Person',
+    fr: 'Vous n’avez pas d’autre cas pour cette personne',
+    it: 'Non ha altri casi su questa persona',
   },
   addition: {
     en: 'Added to an earlier report',
@@ -116,6 +182,36 @@ export const moderation = {
       fr: 'Signalement rejeté par {{name}}',
       it: 'Segnalazione respinta da {{name}}',
     },
+    restored: {
+      en: 'Restored by {{name}}',
+      de: 'Wieder eingeblendet von {{name}}',
+      fr: 'Rétabli par {{name}}',
+      it: 'Ripristinato da {{name}}',
+    },
+    lifted: {
+      en: 'Suspension lifted by {{name}}',
+      de: 'Sperre aufgehoben von {{name}}',
+      fr: 'Suspension levée par {{name}}',
+      it: 'Sospensione revocata da {{name}}',
+    },
+    released: {
+      en: 'Published by {{name}}',
+      de: 'Freigegeben von {{name}}',
+      fr: 'Validé par {{name}}',
+      it: 'Approvato da {{name}}',
+    },
+    held: {
+      en: 'Held back by the word list',
+      de: 'Von der Wortliste zurückgehalten',
+      fr: 'Retenu par la liste de mots',
+      it: 'Trattenuto dall’elenco di parole',
+    },
+    editedWhileHidden: {
+      en: 'Differs from the date that was restored',
+      de: 'Weicht vom wieder eingeblendeten Termin ab',
+      fr: 'Diffère de la date rétablie',
+      it: 'Diverso dalla data ripristinata',
+    },
     objected: {
       en: 'Objection from {{name}}',
       de: 'Einspruch von {{name}}',
@@ -146,6 +242,54 @@ export const moderation = {
     de: 'Weisen Sie die Meldungen ab, ist der Beitrag sofort wieder sichtbar.',
     fr: 'Si vous rejetez les signalements, la publication redevient aussitôt visible.',
     it: 'Se respinge le segnalazioni, il post torna subito visibile.',
+  },
+  release: {
+    en: 'Publish',
+    de: 'Freigeben',
+    fr: 'Valider',
+    it: 'Approva',
+  },
+  hideMessage: {
+    en: 'Hide this message',
+    de: 'Nachricht ausblenden',
+    fr: 'Masquer ce message',
+    it: 'Nascondi questo messaggio',
+  },
+  options: {
+    en: 'Case options',
+    de: 'Optionen zum Fall',
+    fr: 'Options du cas',
+    it: 'Opzioni del caso',
+  },
+  suspendAuthor: {
+    en: 'Suspend this person',
+    de: 'Diese Person sperren',
+    fr: 'Suspendre cette personne',
+    it: 'Sospendi questa persona',
+  },
+  asModerator: {
+    en: 'As a moderator',
+    de: 'Als Moderation',
+    fr: 'Au nom de la modération',
+    it: 'A nome della moderazione',
+  },
+  notYours: {
+    en: 'Another municipality’s moderators decide on this. You can report it to them.',
+    de: 'Darüber entscheidet die Moderation einer anderen Gemeinde. Sie können es ihr melden.',
+    fr: 'La modération d’une autre commune en décide. Vous pouvez le lui signaler.',
+    it: 'Decide la moderazione di un altro comune. Può inviarle una segnalazione.',
+  },
+  liftQuestion: {
+    en: 'Lift this suspension?',
+    de: 'Diese Sperre aufheben?',
+    fr: 'Lever cette suspension ?',
+    it: 'Revocare questa sospensione?',
+  },
+  liftMeaning: {
+    en: '{{name}} can post, vote and chat again at once.',
+    de: '{{name}} kann sofort wieder schreiben, abstimmen und chatten.',
+    fr: '{{name}} pourra aussitôt de nouveau publier, voter et discuter.',
+    it: '{{name}} potrà subito di nuovo pubblicare, votare e chattare.',
   },
   content: {
     hide: { en: 'Hide', de: 'Ausblenden', fr: 'Masquer', it: 'Nascondi' },

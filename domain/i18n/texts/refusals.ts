@@ -410,6 +410,12 @@ export const refusals = {
     fr: 'Vous avez déjà contesté, ou la décision a changé.',
     it: 'Ha già contestato, oppure la decisione è cambiata.',
   },
+  editedSinceReview: {
+    en: 'The author has just changed the text. Read it again before you decide.',
+    de: 'Der Text wurde soeben geändert. Lesen Sie ihn nochmals, bevor Sie entscheiden.',
+    fr: 'Le texte vient d’être modifié. Relisez-le avant de décider.',
+    it: 'Il testo è appena stato modificato. Lo rilegga prima di decidere.',
+  },
   reportFull: {
     en: 'Your report cannot take any more. You can report again once the moderators have reviewed it.',
     de: 'Mehr passt nicht in Ihre Meldung. Sobald die Moderation sie geprüft hat, können Sie wieder melden.',

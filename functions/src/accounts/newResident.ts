@@ -5,7 +5,7 @@ import type { DeviceSession, Profile, User } from '@/domain/accounts/user';
 import { profiles, users } from '../core/collections';
 import type { Context } from '../core/services';
 import type { Transaction } from '../core/transaction';
-import { inheritSuspension } from '../moderation/suspensions';
+import { inheritFromNumber } from '../moderation/formerNumbers';
 import { phoneNumberRef } from '../people/phoneNumbers';
 import { readRegion } from '../regions/lookUp';
 
@@ -18,7 +18,7 @@ export type Newcomer = Pick<
 export async function createResident(
   tx: Transaction,
   { phone, newcomer, session }: { phone: string; newcomer: Newcomer; session: DeviceSession },
-  { now }: Context,
+  { services, now }: Context,
 ): Promise<User> {
   const { directoryOptOut, ...details } = newcomer;
   const { homeMunicipalityId, regionId } = details;
@@ -31,7 +31,7 @@ export async function createResident(
     phone,
     sessions: { [FIRST_SESSION]: session },
     activeAt: now,
-    suspended: await inheritSuspension({ ...details, id }, phone, { tx, now }),
+    suspended: await inheritFromNumber({ ...details, id }, phone, { tx, services, now }),
     role: 'resident',
     audiences: audiencesOfUser({ id, homeMunicipalityId, audiences: [] }, region),
     groups: {},

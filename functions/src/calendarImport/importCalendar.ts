@@ -79,13 +79,17 @@ async function withoutDeleted(steps: Step[]): Promise<Step[]> {
 }
 
 /** If this is cut short, importing the file again does what is left. */
-async function carryOut(steps: Step[], context: Omit<ImportContext, 'tx'>): Promise<void> {
+async function carryOut(
+  steps: Step[],
+  context: Omit<ImportContext, 'tx' | 'heldByTitle'>,
+): Promise<void> {
   const possible = steps.filter(({ outcome }) => outcome !== 'tooLong');
   for (const some of inCommits(possible)) {
     await transact(async (tx) => {
       await requireOpenGroup(tx, context.groupId);
       const stored = await tx.getAll(some.map(({ postId }) => posts().doc(postId)));
-      some.forEach((step, index) => writeDate(step, stored[index], { ...context, tx }));
+      const commit = { ...context, tx, heldByTitle: new Map<string, string>() };
+      for (const [index, step] of some.entries()) await writeDate(step, stored[index], commit);
     });
   }
 }

@@ -19,6 +19,7 @@ import { searchIdOf } from '../events/importedSeries';
 import { refreshSeriesCards } from '../events/seriesCards';
 import type { Authorship } from '../postBase/authorship';
 import { buildPost } from '../postBase/buildPost';
+import { holdIfListed } from '../posts/hiddenPosts';
 import { indexPost } from '../search/entries';
 import { digestsOf, mergedDate } from './edits';
 import type { Step } from './plan';
@@ -26,18 +27,30 @@ import type { Step } from './plan';
 export interface ImportContext extends ResidentContext, Authorship {
   tx: Transaction;
   groupId: string;
+  /** The dates of this commit that wait for a moderator. */
+  heldByTitle: Map<string, string>;
   overruledIds: string[];
 }
 
 /** Creates or revises the post of one date. Answers, comments, pictures and shifts carry over. */
-export function writeDate(step: Step, before: Post | undefined, context: ImportContext): void {
+export async function writeDate(
+  step: Step,
+  before: Post | undefined,
+  context: ImportContext,
+): Promise<void> {
   const { tx, now } = context;
   const { origin } = step;
   if (before && (!isImported(before) || dequal(before.origin, origin))) return;
 
   const saveContext = { ...context, before, input: inputFor(step, before, context) };
   // Unlike an event typed in, a date may have begun already: no start lies before time zero.
-  const built = buildPost<EventPost>({ ...saveContext, now: 0 });
+  const asRead = { ...saveContext, now: 0 };
+  const heldWith = await holdIfListed(
+    { ...buildPost(asRead), agendaOnly: true },
+    saveContext,
+    context.heldByTitle,
+  );
+  const built = buildPost<EventPost>({ ...asRead, heldWith });
   const event = settled(withCancellation(built, step, before), now);
   const post: ImportedPost = {
     ...built,

@@ -4,8 +4,7 @@ import { sharesAudience } from '@/domain/accounts/audiences';
 import { FORMER_MEMBER } from '@/domain/byline';
 import { afterSending, withCountsOf } from '@/domain/chat/chatState';
 import { pictureOf, type Message } from '@/domain/chat/message';
-import type { Thread } from '@/domain/chat/thread';
-import { excerpt } from '@/domain/text';
+import { previewText, type Thread } from '@/domain/chat/thread';
 import type { Trigger } from '../core/area';
 import { readByline } from '../core/bylines';
 import { chatStates, messages, posts, profiles, threads, users } from '../core/collections';
@@ -16,8 +15,6 @@ import { announce } from '../notifications/announce';
 import { discardPictures, notePicture } from '../pictures/pictures';
 import { noticeOfMessage } from './notices';
 import { deleteMessage } from './threads';
-
-const PREVIEW_LENGTH = 120;
 
 export const messageCreated: Trigger = {
   kind: 'trigger',
@@ -55,7 +52,7 @@ export function recordMessage(messageId: string, services: ServerServices): Prom
     const topic = await readTopic(tx, message);
     tx.update(messages().doc(messageId), { ...byline, ...topic, imageUrl, recorded: true });
 
-    const preview = { ...byline, text: excerpt(message.text, PREVIEW_LENGTH) };
+    const preview = { ...byline, text: previewText(message.text) };
     const sentAt = message.createdAt.toMillis();
     const isLatest = !thread.lastMessage || sentAt >= thread.activeAt;
     const messageCount = thread.messageCount + 1;

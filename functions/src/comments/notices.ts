@@ -1,5 +1,5 @@
-import { fullName, type User } from '@/domain/accounts/user';
-import { COMMENT_LIMITS } from '@/domain/comments/comment';
+import type { User } from '@/domain/accounts/user';
+import { COMMENT_LIMITS, type Comment } from '@/domain/comments/comment';
 import type { commentNotices } from '@/domain/notifications/kinds/comments';
 import type { NotificationCategory } from '@/domain/notifications/notification';
 import { mayManage } from '@/domain/postBase/basePost';
@@ -7,6 +7,7 @@ import type { Post } from '@/domain/posts/post';
 import { comments } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
+import { subjectOf } from '../notifications/subjects';
 import { aboutPost } from '../postBase/notices';
 import { responsibleFor } from '../postBase/responsible';
 import { areaOf } from '../posts/postAreas';
@@ -20,18 +21,21 @@ export async function readRecentCommenters(postId: string): Promise<string[]> {
 /** Each person hears once, for the first of the reasons that holds for them. */
 export async function notifyOfComment(
   tx: Transaction,
-  post: Post,
-  writer: User,
+  { post, comment, writer }: { post: Post; comment: Comment; writer: User },
   commenterIds: string[],
 ): Promise<void> {
+  // No block silences a group's word, and the notice does not say who wrote it.
+  const actorId = comment.authorGroupId ? null : writer.id;
+  const subject = subjectOf(comments().doc(comment.id), { hidden: false });
+
   function notify(
     kind: keyof typeof commentNotices,
     category: NotificationCategory,
     ids: string[],
   ): void {
-    const params = { name: fullName(writer) };
-    const userIds = ids.filter((id) => tx.isFirst(`comment/${id}`));
-    announce(tx, { ...aboutPost(post), kind, params, category, actorId: writer.id }, { userIds });
+    const params = { name: comment.authorGroup?.name ?? comment.authorName ?? '' };
+    const userIds = ids.filter((id) => id !== writer.id && tx.isFirst(`comment/${id}`));
+    announce(tx, { ...aboutPost(post), kind, params, category, actorId, subject }, { userIds });
   }
 
   const responsibleId = await responsibleFor(tx, post);

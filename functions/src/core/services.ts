@@ -23,6 +23,8 @@ export interface ServerServices {
   smsPolicy: SmsPolicy;
   /** The public address of an HTTP function, for calendar and website links. */
   functionUrl(name: string): string;
+  /** The secret behind the digests of phone numbers. It must stay out of the database. */
+  digestKey(): string;
   sms?: SmsService;
   push?: Pick<PushService, 'send'>;
   media?: Pick<MediaStore, 'remove' | 'ownerOf'>;

@@ -5,6 +5,7 @@ import { enqueue } from '../core/jobs';
 import type { SaveContext } from '../postBase/postArea';
 import { attendanceRef } from './attendance';
 import { followEventChange } from './changeEvent';
+import { notifyOfHiddenEvent } from './hiddenEvents';
 import { notifyOfAddedDates } from './notices';
 import { watchOpenShifts } from './openShifts';
 import { releasePlaces } from './releasePlaces';
@@ -21,6 +22,9 @@ export function followEventEdit(
     return watchOpenShifts(tx, undefined, post, now);
   }
 
+  if (post.status === 'hidden' && before.status !== 'hidden') {
+    notifyOfHiddenEvent({ ...post, event: before.event }, context);
+  }
   followEventChange(before.event, post, context);
   if (post.title !== before.title) refreshSeriesCards(tx, before);
   const dismissed = before.event.helperIds.filter((id) => !post.event.helperIds.includes(id));

@@ -3,8 +3,9 @@ import { closeGroupCall } from '@/domain/groups/calls';
 import { rolesThatMay } from '@/domain/groups/roles';
 import { feedKeyRef } from '../calendars/feedKeys';
 import { removeThread } from '../chat/threads';
+import { removeComment } from '../comments/deleteComment';
 import { residentCall } from '../core/callable';
-import { groups, posts } from '../core/collections';
+import { comments, groups, posts } from '../core/collections';
 import { enqueue, type JobKind, type StepContext } from '../core/jobs';
 import { membershipsOf, membersInRoles, teamsOf } from '../core/memberships';
 import { deleteForGood } from '../core/sends';
@@ -41,7 +42,7 @@ export const clearUpAfterGroup: JobKind<{ groupId: string }> = {
   name: 'clearUpAfterGroup',
   async step({ groupId }, context) {
     // Members first, so that nobody is left to add to the rest.
-    for (const clearSome of [endMemberships, disbandNextTeam, removePosts]) {
+    for (const clearSome of [endMemberships, disbandNextTeam, removePosts, removeComments]) {
       if ((await clearSome(groupId, context)) > 0) return { groupId };
     }
     return null;
@@ -72,5 +73,11 @@ async function removePosts(groupId: string, { tx, now }: StepContext): Promise<n
   const own = await tx.query(posts().where('authorGroupId', '==', groupId).limit(AT_A_TIME));
   const found = own.length > 0 ? own : await tx.query(forum.limit(AT_A_TIME));
   found.forEach((post) => removePost(tx, post.data(), now));
+  return found.length;
+}
+
+async function removeComments(groupId: string, { tx, now }: StepContext): Promise<number> {
+  const found = await tx.query(comments().where('authorGroupId', '==', groupId).limit(AT_A_TIME));
+  for (const comment of found) await removeComment(tx, comment.data(), now);
   return found.length;
 }

@@ -1,9 +1,11 @@
 import { dequal } from 'dequal';
+import type { Query } from 'firebase-admin/firestore';
 import { audience } from '@/domain/accounts/audiences';
 import { ownGroupOf, type Group } from '@/domain/groups/group';
 import { roleIn } from '@/domain/groups/roles';
 import { authorGroupOf } from '@/domain/postBase/basePost';
-import { groups, posts, users } from '../core/collections';
+import type { Post } from '@/domain/posts/post';
+import { comments, groups, posts, users } from '../core/collections';
 import { enqueue } from '../core/jobs';
 import { pagedJob } from '../core/paging';
 import type { Transaction } from '../core/transaction';
@@ -12,6 +14,7 @@ import type { Transaction } from '../core/transaction';
 export function restampCopies(tx: Transaction, before: Group, group: Group): void {
   if (!dequal(authorGroupOf(group), authorGroupOf(before))) {
     enqueue(tx, restampAuthorGroup, { groupId: group.id });
+    enqueue(tx, restampAuthorGroup, { groupId: group.id, inComments: true });
   }
   if (!dequal(ownGroupOf(group, 'member'), ownGroupOf(before, 'member'))) {
     enqueue(tx, restampOwnGroups, { groupId: group.id });
@@ -20,7 +23,14 @@ export function restampCopies(tx: Transaction, before: Group, group: Group): voi
 
 export const restampAuthorGroup = pagedJob({
   name: 'restampAuthorGroup',
-  over: ({ groupId }: { groupId: string }) => posts().where('authorGroupId', '==', groupId),
+  over: ({
+    groupId,
+    inComments,
+  }: {
+    groupId: string;
+    inComments?: true;
+  }): Query<Pick<Post, 'authorGroup'>> =>
+    (inComments ? comments() : posts()).where('authorGroupId', '==', groupId),
   async visit(docs, { groupId }, { tx }) {
     const group = await tx.get(groups().doc(groupId));
     if (group) docs.forEach(({ ref }) => tx.update(ref, { authorGroup: authorGroupOf(group) }));

@@ -1,30 +1,30 @@
-import type { Query } from 'firebase-admin/firestore';
-
-import type { Case, LogEntry } from '@/domain/moderation/case';
-import type { Decision } from '@/domain/moderation/decision';
+import type { Query, Timestamp } from 'firebase-admin/firestore';
 import type { Report } from '@/domain/moderation/report';
-
 import { collection } from '../core/collections';
 
-export const cases = collection<Case>('cases');
 export const reports = collection<Report>('reports');
-export const caseLog = collection<LogEntry>('caseLog');
-export const decisions = collection<Decision>('decisions');
-
-/** Filed under the number's pseudonym, so that a suspension outlasts the account. */
-export const suspendedNumbers = collection<{ since: number }>('suspendedNumbers');
 
 export function reportsIn(caseId: string): Query<Report> {
   return reports().where('caseId', '==', caseId);
 }
 
-export function logOf(caseId: string): Query<LogEntry> {
-  return caseLog().where('caseId', '==', caseId);
+export function openReportsIn(caseId: string): Query<Report> {
+  return reportsIn(caseId).where('state', '==', 'open');
 }
 
-export function openReportsShowing(postPictureUrl: string): Query<Report> {
-  return reports()
-    .where('evidence.imageUrls', 'array-contains', postPictureUrl)
-    .where('evidence.kind', '==', 'post')
-    .where('state', '==', 'open');
+/** What a phone number's next account takes over from its earlier ones. */
+export interface NumberHistory {
+  isSuspended: boolean;
+  blockerIds: string[];
+  /** The earlier accounts that left with reports still open. */
+  reportedIds: string[];
 }
+
+/** `formerNumbers/{the number's keyed digest}`. Firestore's expiry removes it. */
+export interface FormerNumber extends NumberHistory {
+  /** The account that has the number now. */
+  holderId: string | null;
+  expiresAt: Timestamp;
+}
+
+export const formerNumbers = collection<FormerNumber>('formerNumbers');

@@ -1,46 +1,46 @@
-import { fullName, type User } from '@/domain/accounts/user';
+import type { User } from '@/domain/accounts/user';
+import type { Change } from '../cases/cases';
 import { users } from '../core/collections';
-import { logStep, readOrOpenCase, storeCase, type Change } from './cases';
-import { suspendedNumbers } from './collections';
-import { notifyAuthor } from './notices';
-import { pseudonymOfNumber, pseudonymOfUser } from './pseudonyms';
-import type { Finding } from './targets';
+import { formerNumbers } from './collections';
+import { digestOfUsersNumber } from './digests';
+import { carryOverSuspension, DIGEST_PURPOSE, storeHistory } from './formerNumbers';
+import { reassignCasesOf } from './moderators';
 
-const PURPOSE = 'suspension';
-
+/** Suspends a person or lifts that, also after they have deleted the account or left its number. */
 export async function setSuspended(
   userId: string,
   suspended: boolean,
-  { tx, now }: Change,
+  change: Change,
 ): Promise<void> {
-  const user = await tx.get(users().doc(userId));
-  const pseudonym = await pseudonymOfUser(userId, PURPOSE);
-  if (!user || !pseudonym) return;
-  tx.update(users().doc(userId), { suspended });
-  if (suspended) tx.set(suspendedNumbers().doc(pseudonym), { since: now });
-  else tx.delete(suspendedNumbers().doc(pseudonym));
+  const { tx } = change;
+  const [user, numbersLeft] = await Promise.all([
+    tx.get(users().doc(userId)),
+    tx.query(formerNumbers().where('reportedIds', 'array-contains', userId)),
+  ]);
+  if (user?.phoneVerified) setAccountSuspended(user, suspended, change);
+  if (!suspended) await clearOwnNumber(userId, change);
+
+  for (const doc of numbersLeft) {
+    const { holderId, ...history } = doc.data();
+    const heir = holderId ? await tx.get(users().doc(holderId)) : undefined;
+    if (!heir?.phoneVerified) {
+      storeHistory(doc.ref, { ...history, isSuspended: suspended }, null, change);
+    } else if (suspended && !heir.suspended) {
+      setAccountSuspended(heir, true, change);
+      await carryOverSuspension(heir, change);
+    }
+  }
 }
 
-/**
- * Tells whether a new account's number is suspended. If so, the account gets a case of its own, so
- * that its owner can object and a moderator can lift the suspension.
- */
-export async function inheritSuspension(
-  user: Pick<User, 'id' | 'firstName' | 'lastName' | 'regionId' | 'homeMunicipalityId'>,
-  phone: string,
-  change: Change,
-): Promise<boolean> {
-  const pseudonym = await pseudonymOfNumber(phone, PURPOSE);
-  if (!(await change.tx.get(suspendedNumbers().doc(pseudonym)))) return false;
+function setAccountSuspended(user: User, suspended: boolean, { tx }: Change): void {
+  tx.update(users().doc(user.id), { suspended });
+  reassignCasesOf(tx, user);
+}
 
-  const finding: Finding = {
-    author: { authorUserId: user.id, authorName: fullName(user), authorPhotoUrl: null },
-    place: { regionId: user.regionId, municipalityId: user.homeMunicipalityId },
-    evidence: { kind: 'profile', title: '', body: '', imageUrls: [] },
-  };
-  const opened = await readOrOpenCase({ targetType: 'user', targetId: user.id }, finding, change);
-  storeCase({ ...opened, state: 'hidden', hiddenBy: 'moderator' }, change);
-  logStep(opened.id, { step: 'carriedOver' }, change);
-  notifyAuthor(opened, { outcome: 'hidden' }, change);
-  return true;
+async function clearOwnNumber(userId: string, change: Change): Promise<void> {
+  const digest = await digestOfUsersNumber(userId, DIGEST_PURPOSE, change.services);
+  if (!digest) return;
+  const ref = formerNumbers().doc(digest);
+  const former = await change.tx.get(ref);
+  if (former?.isSuspended) storeHistory(ref, { ...former, isSuspended: false }, userId, change);
 }

@@ -1,90 +1,118 @@
-import { audiencesWhenShown, sharesAudience } from '@/domain/accounts/audiences';
+import { audience, audiencesWhenShown, sharesAudience } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
-import type { Byline } from '@/domain/byline';
-import { pictureOf } from '@/domain/chat/message';
-import type { ReportSubject } from '@/domain/moderation/calls';
-import { evidenceOfPost, type Evidence } from '@/domain/moderation/report';
-import { isAlert } from '@/domain/news/alert';
+import { FORMER_MEMBER } from '@/domain/byline';
+import {
+  evidenceOfComment,
+  evidenceOfMessage,
+  evidenceOfPost,
+  plainEvidence,
+} from '@/domain/moderation/report';
+import type { Target, TargetType } from '@/domain/moderation/report';
+import { isAlert, isInForce } from '@/domain/news/alert';
 import type { Post } from '@/domain/posts/post';
-import { refuseUnless } from '@/domain/refusal';
+import type { Change, CaseTarget } from '../cases/cases';
+import { cases, casesAbout } from '../cases/collections';
+import { readWholeMessage } from '../chat/hiddenMessages';
 import { readByline } from '../core/bylines';
-import type { ResidentContext } from '../core/callable';
-import { comments, messages, posts, profiles, threads, users } from '../core/collections';
-import type { Transaction } from '../core/transaction';
+import { comments, posts, profiles, threads, users } from '../core/collections';
+import { reports } from './collections';
 
-/** What was reported, whose it is, and where it belongs. */
-export interface Finding {
-  author: Byline;
-  place: Pick<Post, 'regionId' | 'municipalityId'>;
-  evidence: Evidence;
-  isAlert?: boolean;
-  /** A moderator reads the case about themselves, where a message would give its reporter away. */
-  mustNotBeQuoted?: boolean;
+export interface FoundTarget extends CaseTarget {
+  /** Who sees it while it is not hidden. */
+  audiences: string[];
+  isHidden?: boolean;
+  /** The post that it is or belongs to. */
+  post?: Post;
 }
 
-/** Copies only what the reporter may read. Anything else looks missing. */
-export async function findTarget(
-  tx: Transaction,
-  subject: ReportSubject,
-  context: ResidentContext,
-): Promise<Finding> {
-  switch (subject.targetType) {
-    case 'post': {
-      const post = await readPostFor(tx, subject.targetId, context.user);
-      return { author: post, place: post, evidence: evidenceOfPost(post), isAlert: isAlert(post) };
-    }
-    case 'comment': {
-      const comment = await tx.get(comments().doc(subject.targetId));
-      refuseUnless(comment, 'notFound');
-      return {
-        author: comment,
-        place: await readPostFor(tx, comment.postId, context.user),
-        evidence: { kind: 'comment', title: '', body: comment.body, imageUrls: [] },
-      };
-    }
-    case 'user':
-      return findPerson(tx, subject, context);
-  }
+type Reader = (id: string, change: Change) => Promise<Omit<FoundTarget, keyof Target> | undefined>;
+
+/** The target as it is now, whoever asks. Undefined if it has been deleted. */
+export async function readTarget(
+  { targetType, targetId }: Target,
+  change: Change,
+): Promise<FoundTarget | undefined> {
+  const found = await READERS[targetType](targetId, change);
+  return found && { ...found, targetType, targetId };
 }
 
-/** A post that was hidden while the reporter was still typing can be reported all the same. */
-async function readPostFor(tx: Transaction, postId: string, reporter: User): Promise<Post> {
-  const post = await tx.get(posts().doc(postId));
-  refuseUnless(post && sharesAudience(reporter.audiences, audiencesWhenShown(post)), 'notFound');
-  return post;
+export function isVisibleTo(user: User, { audiences, isHidden }: FoundTarget): boolean {
+  return !isHidden && sharesAudience(user.audiences, audiences);
 }
 
-async function findPerson(
-  tx: Transaction,
-  subject: ReportSubject,
-  context: ResidentContext,
-): Promise<Finding> {
-  const { user, services } = context;
-  const profile = await tx.get(profiles().doc(subject.targetId));
-  refuseUnless(profile && (subject.messageId || profile.regionId === user.regionId), 'notFound');
-  const author = await readByline(profile.id, services);
-  const evidence = subject.messageId
-    ? await readMessage(tx, subject, context)
-    : textAndPicture('profile', profile.bio, author.authorPhotoUrl);
-  const account = await tx.get(users().doc(profile.id));
-  return { author, place: profile, evidence, mustNotBeQuoted: account?.role === 'moderator' };
+function inPost(post: Post): Pick<FoundTarget, 'post' | 'place' | 'audiences'> {
+  return { post, place: post, audiences: audiencesWhenShown(post) };
 }
 
-async function readMessage(
-  tx: Transaction,
-  { targetId, threadId, messageId }: ReportSubject,
-  { user, services }: ResidentContext,
-): Promise<Evidence> {
-  refuseUnless(threadId && messageId, 'invalidInput');
-  const [thread, message] = await Promise.all([
-    tx.get(threads().doc(threadId)),
-    tx.get(messages().doc(messageId)),
+const readPost: Reader = async (id, { tx, now }) => {
+  const post = await tx.get(posts().doc(id));
+  if (!post) return undefined;
+  return {
+    ...inPost(post),
+    author: post,
+    evidence: evidenceOfPost(post),
+    isHidden: post.status === 'hidden',
+    isAlert: isAlert(post) && isInForce(post.alert, now),
+  };
+};
+
+const readComment: Reader = async (id, { tx }) => {
+  const comment = await tx.get(comments().doc(id));
+  const post = comment && (await tx.get(posts().doc(comment.postId)));
+  if (!post) return undefined;
+  const isHidden = comment.hidden || post.status === 'hidden';
+  return { ...inPost(post), author: comment, evidence: evidenceOfComment(comment), isHidden };
+};
+
+const readPerson: Reader = async (id, change) => {
+  const { tx, services } = change;
+  const [profile, account, author] = await Promise.all([
+    tx.get(profiles().doc(id)),
+    tx.get(users().doc(id)),
+    readByline(id, services),
   ]);
-  refuseUnless(thread && sharesAudience(user.audiences, thread.audiences), 'notFound');
-  refuseUnless(message?.threadId === threadId && message.authorUserId === targetId, 'notFound');
-  return textAndPicture('message', message.text, pictureOf(message, services.media));
-}
+  if (!profile) return readFormerMember(id, change);
+  return {
+    author,
+    place: profile,
+    audiences: [audience.region(profile.regionId), audience.moderators(profile.municipalityId)],
+    evidence: plainEvidence('profile', profile.bio, author.authorPhotoUrl),
+    mustNotBeQuoted: account?.role === 'moderator',
+  };
+};
 
-function textAndPicture(kind: Evidence['kind'], body: string, url: string | null): Evidence {
-  return { kind, title: '', body, imageUrls: url ? [url] : [] };
-}
+/** The moderators of a case that has outlasted its author's account can still suspend the number. */
+const readFormerMember: Reader = async (id, { tx }) => {
+  const [place] = (await tx.query(casesAbout(id).limit(1))).map((doc) => doc.data());
+  if (!place) return undefined;
+  const author = { ...FORMER_MEMBER, authorUserId: id };
+  return { author, place, audiences: place.audiences, evidence: plainEvidence('profile') };
+};
+
+/** A reported message is seen by that report's moderators too. */
+const readMessage: Reader = async (id, { tx, services }) => {
+  const message = await readWholeMessage(tx, id);
+  if (!message) return undefined;
+  const [thread, [report]] = await Promise.all([
+    tx.get(threads().doc(message.threadId)),
+    tx.query(reports().where('evidence.messageId', '==', id).limit(1)),
+  ]);
+  const sendersCase = report && (await tx.get(cases().doc(report.data().caseId)));
+  const { authorUserId, hidden } = message;
+  const place = sendersCase ?? (authorUserId && (await tx.get(profiles().doc(authorUserId))));
+  if (!thread || !place) return undefined;
+  return {
+    author: sendersCase ?? message,
+    place,
+    audiences: [...thread.audiences, ...(sendersCase?.audiences ?? [])],
+    evidence: evidenceOfMessage(message, services.media),
+    isHidden: hidden,
+  };
+};
+
+const READERS: Record<TargetType, Reader> = {
+  post: readPost,
+  comment: readComment,
+  user: readPerson,
+  message: readMessage,
+};

@@ -13,8 +13,11 @@ interface Usage {
 const USAGES: Usage[] = [
   { collection: 'posts', field: 'imageUrls', isList: true, keepsWhile: {} },
   { collection: 'posts', field: 'authorGroup.portraitImageUrl' },
+  { collection: 'comments', field: 'authorGroup.portraitImageUrl' },
   { collection: 'groups', field: 'portraitImageUrl', keepsWhile: {} },
   { collection: 'messages', field: 'imageUrl' },
+  { collection: 'hiddenMessages', field: 'imageUrl' },
+  { collection: 'caseLog', field: 'evidence.imageUrls', isList: true },
   {
     collection: 'reports',
     field: 'evidence.imageUrls',

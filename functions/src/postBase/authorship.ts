@@ -28,7 +28,7 @@ export async function readAuthorship(
 }
 
 /** Nobody speaks for a group that has no owner. */
-async function readGroupToWriteAs(groupId: string): Promise<Group> {
+export async function readGroupToWriteAs(groupId: string): Promise<Group> {
   const group = (await groups().doc(groupId).get()).data();
   refuseUnless(group, 'forbidden', 'authorGroupId');
   refuseUnless(!isFrozen(group), 'groupFrozen', 'authorGroupId');

@@ -13,6 +13,7 @@ export function buildPost<P extends Post>({
   region,
   user,
   now,
+  heldWith,
 }: SaveContext<P>): P {
   const section = sectionOf(input.type);
   const lasting = before ?? {
@@ -30,10 +31,12 @@ export function buildPost<P extends Post>({
     createdAt: now,
   };
   const addressing = addressingOf(input, before, { user, region });
+  const hold = heldWith &&
+    lasting.status !== 'hidden' && { status: 'hidden' as const, hiddenWith: heldWith };
+  const placed = { ...lasting, ...addressing, ...hold };
   const post: BasePost = {
-    ...lasting,
-    ...addressing,
-    audiences: audiencesOfPost({ ...addressing, status: lasting.status }),
+    ...placed,
+    audiences: audiencesOfPost(placed),
     municipalityName: municipalityName(region, addressing.municipalityId),
     onWebsite: suitsWebsite(addressing) && (input.onWebsite ?? before?.onWebsite ?? false),
     title: input.title,

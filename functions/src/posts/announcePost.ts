@@ -1,18 +1,17 @@
 import { audience, isForGroups, isGroupAudience } from '@/domain/accounts/audiences';
-import { fullName } from '@/domain/accounts/user';
 import type { Post } from '@/domain/posts/post';
+import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
 import { aboutPost } from '../postBase/notices';
-import type { SaveContext } from '../postBase/postArea';
 
 /** Tells the members of its groups, and the residents who have asked for it, each once. */
-export function announcePost(post: Post, { tx, user }: SaveContext): void {
+export function announcePost(post: Post, { tx }: { tx: Transaction }): void {
   // A block silences a person, and not the group for which they write.
-  const actorId = post.authorGroupId ? null : user.id;
+  const actorId = post.authorGroupId ? null : post.authorUserId;
   const about = { ...aboutPost(post), actorId, onceAs: `new-${post.id}` };
-  const exceptIds = [user.id];
+  const exceptIds = post.authorUserId ? [post.authorUserId] : [];
 
-  const author = post.authorGroup?.name ?? fullName(user);
+  const author = post.authorGroup?.name ?? post.authorName ?? '';
   announce(
     tx,
     { ...about, kind: 'groupPost', params: { author }, category: 'groups' },

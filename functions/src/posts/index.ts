@@ -1,5 +1,6 @@
 import type { Area } from '../core/area';
 import { clearUpAfterPost, deletePost } from './deletePost';
+import { withdrawNotifications } from './hiddenPosts';
 import { markPost } from './markPost';
 import { ALL_POST_AREAS } from './postAreas';
 import { savePost } from './savePost';
@@ -13,5 +14,9 @@ export const postsArea: Area = {
     thankPost,
     ...ALL_POST_AREAS.flatMap(({ endpoints = [] }) => endpoints),
   ],
-  jobs: [clearUpAfterPost, ...ALL_POST_AREAS.flatMap(({ jobs = [] }) => jobs)],
+  jobs: [
+    clearUpAfterPost,
+    withdrawNotifications,
+    ...ALL_POST_AREAS.flatMap(({ jobs = [] }) => jobs),
+  ],
 };

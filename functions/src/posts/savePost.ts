@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import { mergeOrRefuse } from '@/domain/merge';
-import { mayManage } from '@/domain/postBase/basePost';
+import { mayManage, saveResult } from '@/domain/postBase/basePost';
 import { POST_LIMITS } from '@/domain/postBase/input';
 import { savePostCall, type PostInput } from '@/domain/posts/calls';
 import { definitionOf } from '@/domain/posts/definitions';
@@ -18,22 +18,24 @@ import { owningGroupId, requireOpenGroup } from '../postBase/openGroup';
 import type { SaveContext } from '../postBase/postArea';
 import { indexPost } from '../search/entries';
 import { announcePost } from './announcePost';
+import { holdIfListed } from './hiddenPosts';
 import { areaOf } from './postAreas';
 
 export const savePost = residentCall(
   savePostCall,
   async (input, context) => {
     await areaOf(input.type).beforeSave?.(input, context);
-    await transact(async (tx) => {
+    const saved = await transact(async (tx) => {
       const ref = posts().doc(input.id);
       const { before, isRepeat, sendIds } = await readForSend(tx, ref, input.sendId);
-      if (isRepeat) return;
+      if (isRepeat) return before;
       refuseUnless(!before || mayManage(context.user, before), 'forbidden');
       const merged = before ? mergedWith(before, input) : input;
       definitionOf(input.type).checkInput?.(merged, before);
 
       const authorship = await readAuthorship(before ?? input, context);
-      const saveContext = { ...context, ...authorship, tx, input: merged, before };
+      const asTyped = { ...context, ...authorship, tx, input: merged, before };
+      const saveContext = { ...asTyped, heldWith: await holdIfListed(buildPost(asTyped), asTyped) };
       const post = buildPost(saveContext);
       if (!before) await requireOpenGroup(tx, owningGroupId(post));
       if (dequal(post, { ...before, updatedAt: post.updatedAt })) {
@@ -44,7 +46,9 @@ export const savePost = residentCall(
         await afterSave(post, saveContext);
       }
       await areaOf(post.type).saveSiblings?.(post, saveContext);
+      return post;
     });
+    return saveResult(saved?.status === 'hidden');
   },
   { hourlyLimit: POST_LIMITS.hourly },
 );
@@ -57,7 +61,8 @@ function mergedWith(before: Post, { base, ...edited }: PostInput): PostInput {
 
 async function afterSave(post: Post, context: SaveContext): Promise<void> {
   const area = areaOf(post.type);
-  if (!context.before && !area.announcesItself?.(post)) announcePost(post, context);
+  const isPublished = !context.before && !context.heldWith;
+  if (isPublished && !area.announcesItself?.(post)) announcePost(post, context);
   indexPost(post, context, area.searchId?.(post));
   await area.afterSave?.(post, context);
 }

@@ -6,6 +6,8 @@ import { residentCall } from '../core/callable';
 import { profiles, users } from '../core/collections';
 import { enqueue } from '../core/jobs';
 import { transact } from '../core/transaction';
+import { releaseNumber } from '../moderation/formerNumbers';
+import { reassignCasesOf } from '../moderation/moderators';
 import { numberOf } from '../people/phoneNumbers';
 import { eraseAccount } from './eraseAccount';
 
@@ -16,15 +18,18 @@ export function closeAccount(
   now: number,
 ): Promise<void> {
   return transact(async (tx) => {
-    const [profile, numbers] = await Promise.all([
+    const [user, profile, numbers] = await Promise.all([
+      tx.get(users().doc(userId)),
       tx.get(profiles().doc(userId)),
       tx.query(numberOf(userId)),
     ]);
-    if (!profile) return;
+    if (!user || !profile) return;
     const closed = { id: userId, phoneVerified: false, audiences: [], groups: {}, deletedAt: now };
     tx.set(users().doc(userId) as DocumentReference, closed);
     tx.delete(profiles().doc(userId));
+    reassignCasesOf(tx, user);
     for (const number of numbers) {
+      await releaseNumber(tx, userId, number.data().phone);
       tx.delete(number.ref);
       tx.delete(smsCodeRef(number.data().phone));
     }

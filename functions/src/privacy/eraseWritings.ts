@@ -33,7 +33,8 @@ export const eraseResponses: Stage = async ({ userId }, context) => {
 
 export const eraseComments: Stage = async ({ userId, withPostsAndComments }, { tx, now }) => {
   if (!withPostsAndComments) return false;
-  const found = await tx.query(comments().where('authorUserId', '==', userId).limit(AT_A_TIME));
+  const own = comments().where('authorUserId', '==', userId).where('authorGroupId', '==', null);
+  const found = await tx.query(own.limit(AT_A_TIME));
   for (const comment of found) await removeComment(tx, comment.data(), now);
   return found.length > 0;
 };

@@ -73,9 +73,13 @@ export const PERSONAL_DATA: Record<string, PersonalData> = {
     ...STAYS,
     shown: (message) => ({ ...message, createdAt: message.createdAt.toMillis() }),
   }),
+  hiddenMessages: byField('hiddenMessages', 'authorUserId'),
+  blockedNumbers: listedIn('formerNumbers', 'blockerIds', ({ expiresAt }) => ({
+    until: expiresAt.toMillis(),
+  })),
   reportsMade: byField('reports', 'reporterId', {
     ...STAYS,
-    shown: only('targetType', 'targetId', 'reason', 'state', 'createdAt'),
+    shown: only('targetType', 'targetId', 'topic', 'reason', 'state', 'createdAt'),
   }),
   // An open report could give its reporter away. What was decided is in the decisions.
   reportedContent: byField('cases', 'authorUserId', { ...STAYS, shown: null }),
@@ -95,8 +99,8 @@ export const IMPERSONAL_COLLECTIONS = [
   'alertReach',
   'searchEntries',
   'tombstones',
-  'serverKeys',
-  'suspendedNumbers',
+  'salts',
+  'wordLists',
   'rateCounters',
   'smsCodes',
   'jobs',

@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingScreen } from '@/components/lists/PendingScreen';
-import { CaseActions } from '@/components/moderation/CaseActions';
 import { CaseFile } from '@/components/moderation/CaseFile';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -18,15 +17,10 @@ export default function CaseScreen(): ReactElement {
   const { data, ...loading } = useLiveDocument(caseSource(caseId));
   const title = t('moderation.review');
   if (!data) return <PendingScreen title={title} of={loading} />;
-
-  const isOwn = data.authorUserId === user.id;
+  if (data.authorUserId !== user.id) return <CaseFile of={data} />;
   return (
-    <Screen title={title} onBack={goBack} footer={!isOwn && <CaseActions of={data} />}>
-      {isOwn ? (
-        <EmptyState icon="shield-outline" title={t('refusals.ownCase')} />
-      ) : (
-        <CaseFile of={data} />
-      )}
+    <Screen title={title} onBack={goBack}>
+      <EmptyState icon="shield-outline" title={t('refusals.ownCase')} />
     </Screen>
   );
 }

@@ -25,6 +25,12 @@ export const moderation = {
     fr: 'Une publication signalée est masquée jusqu’à votre examen',
     it: 'Un post segnalato è nascosto fino alla sua verifica',
   },
+  textHeld: {
+    en: 'A text is held back until you review it',
+    de: 'Ein Text wartet auf Ihre Freigabe',
+    fr: 'Un texte attend votre validation',
+    it: 'Un testo attende la sua approvazione',
+  },
   objected: {
     en: 'Someone objects to a decision',
     de: 'Jemand erhebt Einspruch gegen einen Entscheid',
@@ -61,6 +67,12 @@ export const moderation = {
       de: 'Die Moderation hat Ihren Kommentar ausgeblendet',
       fr: 'La modération a masqué votre commentaire',
       it: 'La moderazione ha nascosto il suo commento',
+    },
+    message: {
+      en: 'A moderator has hidden your message',
+      de: 'Die Moderation hat Ihre Nachricht ausgeblendet',
+      fr: 'La modération a masqué votre message',
+      it: 'La moderazione ha nascosto il suo messaggio',
     },
     user: {
       en: 'A moderator has suspended your account',

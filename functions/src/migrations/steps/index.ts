@@ -7,6 +7,9 @@ import { oneJobPerPicture } from './oneJobPerPicture';
 import { ownFieldsOfDates } from './ownFieldsOfDates';
 import { privateDeclinesAndGroups } from './privateDeclinesAndGroups';
 import { sessions } from './sessions';
+import { caseDetails } from './caseDetails';
+import { keyedDigests } from './keyedDigests';
+import { reportTopics } from './reportTopics';
 
 export const DATA_VERSION = 2;
 
@@ -21,4 +24,7 @@ export const STEPS: MigrationStep[] = [
   ownFieldsOfDates,
   fileDigests,
   noticesAsData,
+  keyedDigests,
+  reportTopics,
+  caseDetails,
 ];

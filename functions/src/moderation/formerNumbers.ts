@@ -1,0 +1,152 @@
+/** Suspensions, blocks and open cases follow a phone number, so that a new account sheds none. */
+import { Filter, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
+import { fullName, type User } from '@/domain/accounts/user';
+import { DAY } from '@/domain/durations';
+import { plainEvidence } from '@/domain/moderation/report';
+import { logStep, readOrOpenCase, storeCase, type Change, type CaseTarget } from '../cases/cases';
+import { casesAbout } from '../cases/collections';
+import { notifyAuthor } from '../cases/notices';
+import { blocks, profiles, users } from '../core/collections';
+import { enqueue, type JobKind } from '../core/jobs';
+import type { Transaction } from '../core/transaction';
+import { phoneNumberRef } from '../people/phoneNumbers';
+import { formerNumbers, type FormerNumber, type NumberHistory } from './collections';
+import { digestOfNumber } from './digests';
+
+export const DIGEST_PURPOSE = 'suspension';
+
+/** Numbers are given to other people in the end. */
+const KEPT_FOR = 365 * DAY;
+
+export const NO_HISTORY: NumberHistory = { isSuspended: false, blockerIds: [], reportedIds: [] };
+
+type Heir = Pick<User, 'id' | 'firstName' | 'lastName' | 'regionId' | 'homeMunicipalityId'>;
+
+/** Call it as an account is deleted. A job makes the digest, since only the server has the key. */
+export async function releaseNumber(tx: Transaction, userId: string, phone: string): Promise<void> {
+  const history = await historyOfAccount(tx, userId);
+  if (!isEmpty(history)) enqueue(tx, rememberNumber, { phone, history });
+}
+
+export const rememberNumber: JobKind<{ phone: string; history: NumberHistory }> = {
+  name: 'rememberNumber',
+  async step({ phone, history: latest }, change) {
+    const { tx } = change;
+    const { ref, stored, holderId } = await readNumber(phone, change);
+    const history = merged(stored, latest);
+    // The next account may have been quicker than this job.
+    const heir = holderId && (await tx.get(users().doc(holderId)));
+    if (!heir) storeHistory(ref, history, null, change);
+    else if (await handOver(ref, history, heir, change)) {
+      tx.update(users().doc(heir.id), { suspended: true });
+    }
+    return null;
+  },
+};
+
+/**
+ * Gives a new account what its number comes with, from deleted accounts and from the one that is
+ * about to lose it. Tells whether the new account is suspended.
+ */
+export async function inheritFromNumber(
+  heir: Heir,
+  phone: string,
+  change: Change,
+): Promise<boolean> {
+  const { ref, stored, holderId } = await readNumber(phone, change);
+  const history = holderId ? merged(stored, await historyOfAccount(change.tx, holderId)) : stored;
+  return !isEmpty(history) && handOver(ref, history, heir, change);
+}
+
+async function handOver(
+  ref: DocumentReference<FormerNumber>,
+  { isSuspended, blockerIds, reportedIds }: NumberHistory,
+  heir: Heir,
+  change: Change,
+): Promise<boolean> {
+  const { tx, now } = change;
+  for (const blocker of await tx.getAll(blockerIds.map((id) => profiles().doc(id)))) {
+    if (blocker) tx.set(blocks.of(blocker.id).doc(heir.id), { id: heir.id, createdAt: now });
+  }
+  if (isSuspended) await carryOverSuspension(heir, change);
+  storeHistory(ref, { ...NO_HISTORY, reportedIds }, heir.id, change);
+  return isSuspended;
+}
+
+/** Opens a case that shows nothing of the earlier account, so that the heir can object. */
+export async function carryOverSuspension(heir: Heir, change: Change): Promise<void> {
+  const target: CaseTarget = {
+    targetType: 'user',
+    targetId: heir.id,
+    author: { authorUserId: heir.id, authorName: fullName(heir), authorPhotoUrl: null },
+    place: { regionId: heir.regionId, municipalityId: heir.homeMunicipalityId },
+    evidence: plainEvidence('profile'),
+  };
+  const opened = await readOrOpenCase(target, change);
+  const state = opened.openReportCount > 0 ? 'open' : 'hidden';
+  storeCase({ ...opened, state, hiddenBy: 'moderator' }, change);
+  logStep(opened.id, { step: 'carriedOver' }, change);
+  await notifyAuthor(opened, { outcome: 'hidden' }, change);
+}
+
+export function storeHistory(
+  ref: DocumentReference<FormerNumber>,
+  history: NumberHistory,
+  holderId: string | null,
+  { tx, now }: Change,
+): void {
+  if (isEmpty(history)) tx.delete(ref);
+  else tx.set(ref, { ...history, holderId, expiresAt: Timestamp.fromMillis(now + KEPT_FOR) });
+}
+
+/** Takes a deleted account's id out of every number's history. */
+export async function eraseFromFormerNumbers(tx: Transaction, userId: string): Promise<void> {
+  const naming = Filter.or(
+    Filter.where('blockerIds', 'array-contains', userId),
+    Filter.where('reportedIds', 'array-contains', userId),
+    Filter.where('holderId', '==', userId),
+  );
+  const others = (ids: string[]): string[] => ids.filter((id) => id !== userId);
+  for (const doc of await tx.query(formerNumbers().where(naming))) {
+    const { isSuspended, blockerIds, reportedIds, holderId } = doc.data();
+    const rest = { isSuspended, blockerIds: others(blockerIds), reportedIds: others(reportedIds) };
+    if (isEmpty(rest)) tx.delete(doc.ref);
+    else tx.update(doc.ref, { ...rest, holderId: holderId === userId ? null : holderId });
+  }
+}
+
+async function readNumber(
+  phone: string,
+  { tx, now, services }: Change,
+): Promise<{ ref: DocumentReference<FormerNumber>; stored: NumberHistory; holderId?: string }> {
+  const ref = formerNumbers().doc(await digestOfNumber(phone, DIGEST_PURPOSE, services));
+  const [former, holder] = await Promise.all([tx.get(ref), tx.get(phoneNumberRef(phone))]);
+  // Firestore's expiry may take a day or more.
+  const stored = former && former.expiresAt.toMillis() > now ? former : NO_HISTORY;
+  return { ref, stored, holderId: holder?.userId };
+}
+
+async function historyOfAccount(tx: Transaction, userId: string): Promise<NumberHistory> {
+  const [user, blocking, itsCases] = await Promise.all([
+    tx.get(users().doc(userId)),
+    tx.query(blocks.all().where('id', '==', userId)),
+    tx.query(casesAbout(userId)),
+  ]);
+  return {
+    isSuspended: user?.suspended ?? false,
+    blockerIds: blocking.flatMap(({ ref }) => ref.parent.parent?.id ?? []),
+    reportedIds: itsCases.some((one) => one.data().openReportCount > 0) ? [userId] : [],
+  };
+}
+
+function merged(one: NumberHistory, other: NumberHistory): NumberHistory {
+  return {
+    isSuspended: one.isSuspended || other.isSuspended,
+    blockerIds: [...new Set([...one.blockerIds, ...other.blockerIds])],
+    reportedIds: [...new Set([...one.reportedIds, ...other.reportedIds])],
+  };
+}
+
+function isEmpty({ isSuspended, blockerIds, reportedIds }: NumberHistory): boolean {
+  return !isSuspended && blockerIds.length + reportedIds.length === 0;
+}

@@ -1,0 +1,32 @@
+import { useEffect, useMemo, useState } from 'react';
+import { Refusal } from '@/domain/refusal';
+import { useNetwork } from '@/lib/device/network';
+import type { LiveDocument } from './useLiveDocument';
+
+type Answer<Data> = Pick<LiveDocument<Data>, 'data' | 'status'>;
+
+/** One answer of the server, in the shape of a document. It is never cached, and a new `ask` asks again. */
+export function useAnswer<Data>(ask: () => Promise<Data>): LiveDocument<Data> {
+  const [tries, setTries] = useState(0);
+  const online = useNetwork((network) => network.online);
+  const question = useMemo(() => ({ ask, tries, online }), [ask, tries, online]);
+  const [answer, setAnswer] = useState<Answer<Data> & { question: object }>();
+
+  useEffect(() => {
+    let isCurrent = true;
+    const settle = (status: Answer<Data>['status'], data?: Data): void => {
+      if (isCurrent) setAnswer({ question, status, data });
+    };
+    question.ask().then(
+      (data) => settle('live', data),
+      (error) =>
+        settle(error instanceof Refusal && error.code === 'notFound' ? 'denied' : 'reconnecting'),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [question]);
+
+  const { data, status = 'loading' } = answer?.question === question ? answer : {};
+  return { data, status, known: data !== undefined, refresh: () => setTries((count) => count + 1) };
+}

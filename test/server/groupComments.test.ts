@@ -1,0 +1,55 @@
+import { deleteComment } from '@/functions/src/comments/deleteComment';
+import { saveComment } from '@/functions/src/comments/saveComment';
+import { comments } from '@/functions/src/core/collections';
+import { closeGroup } from '@/functions/src/groups/closeGroup';
+import { setOfficial } from '@/functions/src/groups/setOfficial';
+import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
+import { admit, foundGroup } from '../support/groups';
+import { read, refusalOf, server } from '../support/server';
+import { publish } from '../support/village';
+
+let anna, clerk, colleague, council, comment;
+
+beforeEach(async () => {
+  const village = await server.foundVillage();
+  [anna, clerk, colleague] = await Promise.all(
+    ['Anna', 'Sandra', 'Urs'].map((name) => village.resident(name)),
+  );
+  council = await foundGroup(colleague, { kind: 'institution' });
+  await admit(colleague, council.id, clerk, 'editor');
+  await admit(colleague, council.id, anna);
+  await setOfficial(council.id, village.balsthal.id);
+  await server.runJobs();
+  const { id } = await publish(anna);
+  comment = { id, postId: id, body: 'We will mend it.', authorGroupId: council.id };
+  await clerk.call(saveComment, comment);
+});
+
+const stored = () => read(comments().doc(comment.id));
+
+test('an editor comments as the official group, whose seal goes when it is withdrawn', async () => {
+  expect((await stored()).authorGroup.officialFor).toEqual(expect.any(String));
+  expect(await server.pushesTo(anna)).toContain(`${council.name} commented on your post`);
+  expect(await refusalOf(anna.call(saveComment, { ...comment, id: 'forged' }))).toBe('forbidden');
+
+  await setOfficial(council.id, null);
+  await server.runJobs();
+  expect((await stored()).authorGroup.officialFor).toBeNull();
+  expect(await refusalOf(clerk.call(saveComment, { ...comment, id: 'later' }))).toBe('forbidden');
+});
+
+test('it outlasts its writer’s account, and another editor can delete it', async () => {
+  await clerk.call(deleteAccount, { withPostsAndComments: true });
+  await server.runJobs();
+  expect(await stored()).toMatchObject({ authorName: null, authorGroupId: council.id });
+  expect(await refusalOf(anna.call(deleteComment, { commentId: comment.id }))).toBe('forbidden');
+  await colleague.call(deleteComment, { commentId: comment.id });
+  expect(await stored()).toBeUndefined();
+});
+
+test('it goes with its group', async () => {
+  await setOfficial(council.id, null);
+  await colleague.call(closeGroup, { groupId: council.id });
+  await server.runJobs();
+  expect(await stored()).toBeUndefined();
+});
