@@ -5,11 +5,11 @@ import { mayManage } from '@/domain/postBase/basePost';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAlertMenu } from '@/hooks/news/useAllClear';
 import { i18n } from '@/lib/i18n';
-import { formatMoment } from '@/lib/i18n/dates';
 import { AlertFields } from './AlertFields';
 import { AlertReach } from './AlertReach';
 import { AlertStatus } from './AlertStatus';
 import { AllClearButton } from './AllClearButton';
+import { describeAlertField } from './describeField';
 import { OtherWording } from './OtherWording';
 
 export const newsView: PostView<NewsPost> = {
@@ -17,16 +17,7 @@ export const newsView: PostView<NewsPost> = {
   name: () => i18n.t('news.type.name'),
   exampleTitle: () => i18n.t('news.type.exampleTitle'),
   Fields: AlertFields,
-  describeField(name, { alert }) {
-    const translation =
-      alert?.translation && `${alert.translation.title}\n${alert.translation.body}`;
-    return name === 'translation'
-      ? { label: i18n.t('official.secondLanguage'), text: translation }
-      : {
-          label: i18n.t('official.endsAt'),
-          text: alert && formatMoment(alert.endsAt, 'dayAndTime'),
-        };
-  },
+  describeField: describeAlertField,
   Status: ({ post }) => (post.alert ? <AlertStatus alert={post.alert} /> : null),
   Page: NewsPage,
   heading: ({ alert }) => alert && i18n.t('official.alert'),

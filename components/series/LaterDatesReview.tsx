@@ -17,6 +17,7 @@ import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveList } from '@/hooks/lists/useLiveList';
 import { useNow } from '@/hooks/ui/useNow';
 import { lastDatesSource } from '@/lib/api/series';
+import { useNetwork } from '@/lib/device/network';
 import { formatMoment } from '@/lib/i18n/dates';
 import { versionsOf } from '@/lib/outboxes/postEdits';
 import { CarriedFields } from './CarriedFields';
@@ -31,6 +32,9 @@ function Review(props: ReviewProps & { original: SeriesDate }): ReactElement {
   const { writing, original, describeField, onDone, onBack, busy } = props;
   const { t } = useTranslation();
   const list = useLiveList(lastDatesSource(useAccount().user, original.series.id));
+  const online = useNetwork((network) => network.online);
+  // Offline it can be saved unseen: dates then keep all that they have of their own.
+  const isLoading = online && list.status === 'loading';
   const [chosenFields, setChosenFields] = useState<string[] | null>(null);
   const [overruledIds, setOverruledIds] = useState<string[]>([]);
 
@@ -57,7 +61,7 @@ function Review(props: ReviewProps & { original: SeriesDate }): ReactElement {
     <Screen
       title={t('series.review.title')}
       onBack={onBack}
-      footer={<Button label={t('composer.save')} busy={busy} onPress={save} />}
+      footer={<Button label={t('composer.save')} busy={busy || isLoading} onPress={save} />}
     >
       <ScrollBody>
         {list.known && (

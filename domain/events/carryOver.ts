@@ -62,7 +62,7 @@ export function carryOver(edit: SeriesEdit, dates: SeriesDate[], now: number): C
   const unusualFields = fieldsThatDiffer(usual, dateInputOf(date)).filter(
     (name) => includesField(ownFields, name) && !includesField(changed, name),
   );
-  const chosen = following?.fields ?? (changed.length > 0 ? [] : unusualFields);
+  const chosen = following?.fields ?? (changed.length > 0 ? [] : ownFields);
   const fields = [...new Set([...changed, ...chosen])];
   const edited = withEvent(input, asEditOfUsual(edit, usual.event, fields.includes('time')));
 

@@ -12,6 +12,7 @@ export function movesAsAWhole(before: Period, after: Period): boolean {
 
 /** What to add to a shift's hours, which count from its event's first day, when that event changes. */
 export function shiftOffset(before: Times, after: Times, move: ShiftMove): number {
+  if (after.startsAt === before.startsAt) return 0;
   const startIn = (times: Times, { startsAt }: Times): number => hoursOf(times, startsAt).from;
   if (move === 'stay' || !movesAsAWhole(before, after)) {
     return startIn(before, after) - startIn(before, before);

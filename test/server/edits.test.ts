@@ -12,6 +12,7 @@ import { groups, users } from '@/functions/src/core/collections';
 import { closeGroup } from '@/functions/src/groups/closeGroup';
 import { saveGroup } from '@/functions/src/groups/saveGroup';
 import { setOfficial } from '@/functions/src/groups/setOfficial';
+import { deletePost } from '@/functions/src/posts/deletePost';
 import { savePost } from '@/functions/src/posts/savePost';
 import { readRegion } from '@/functions/src/regions/lookUp';
 import { prolongSeries } from '@/functions/src/series/prolongSeries';
@@ -54,6 +55,13 @@ describe('an old draft', () => {
     expect((await storedPost(post)).title).toBe('Card evening');
     await save({ title: 'Jass', event: { place: 'Church' } });
     expect((await storedPost(post)).title).toBe('Jass');
+  });
+
+  test('of a post that was deleted meanwhile is refused, not called saved', async () => {
+    const post = await publish(anna, asClub);
+    const save = await startEdit(anna, post);
+    await beat.call(deletePost, { postId: post.id });
+    expect(await refusalOf(save({ body: 'Too late' }))).toBe('notFound');
   });
 
   const later = Date.now() + 2 * DAY;

@@ -70,6 +70,13 @@ describe.each([
     expect(await places()).toEqual([HALL, HALL, 'Church', 'Church']);
   });
 
+  test('on the last date, after a change to it alone, holds for the dates that are added', async () => {
+    await alone(3, { place: 'Church' });
+    await onwards(3, {});
+    await prolong();
+    expect((await places()).slice(2)).toEqual([HALL, 'Church', 'Church']);
+  });
+
   test('is how the series goes on, and what the last date has alone is not', async () => {
     await onwards(2, { place: 'Church' });
     await alone(3, { ...SATURDAY, place: 'Forest hut' });

@@ -15,14 +15,8 @@ const insult = { targetType: 'comment', targetId: 'insult' };
 const wording = { title: 'Title', body: 'Text' };
 const post = (type, fields) => ({ id: 'new', type, ...wording, visibility: 'region', ...fields });
 const shift = { id: 'tea', label: 'Tea', needed: 2, hours: { from: 10 * HOUR, until: 11 * HOUR } };
-const event = {
-  startsAt: soon,
-  endsAt: soon + HOUR,
-  allDay: false,
-  place: 'Hall',
-  maxParticipants: 9,
-  shifts: [shift],
-};
+const plainEvent = { startsAt: soon, endsAt: soon + HOUR, place: 'Hall' };
+const event = { ...plainEvent, allDay: false, maxParticipants: 9, shifts: [shift] };
 
 const nora = { firstName: 'Nora', lastName: 'Neu', postalCode: '4710' };
 
@@ -127,6 +121,17 @@ export const VALID_CALLS = [
       visibility: 'groups',
       groupIds: ['council'],
       poll: { options: ['Yes', 'No'], closesAt: soon },
+    }),
+  ],
+  [
+    'savePost',
+    anna,
+    post('event', {
+      id: 'fair',
+      event: { ...plainEvent, shiftMove: 'stay' },
+      andFollowing: true,
+      following: { fields: ['place'], overruledIds: ['fair'] },
+      base: post('event', { event: plainEvent }),
     }),
   ],
   ['savePost', anna, post('event', { event, repeat: { rhythm: 'weekly', until: soon + 7 * DAY } })],

@@ -105,10 +105,10 @@ export const refusals = {
     it: 'Scelga un momento futuro.',
   },
   editConflict: {
-    en: 'The same details were changed meanwhile. Please choose which version stays.',
-    de: 'Dieselben Angaben wurden inzwischen geändert. Bitte wählen Sie, welche Fassung gilt.',
-    fr: 'Les mêmes informations ont été modifiées entre-temps. Choisissez la version à garder.',
-    it: 'Nel frattempo gli stessi dati sono stati modificati. Scelga quale versione tenere.',
+    en: 'The same details were changed meanwhile.',
+    de: 'Dieselben Angaben wurden inzwischen geändert.',
+    fr: 'Les mêmes informations ont été modifiées entre-temps.',
+    it: 'Nel frattempo gli stessi dati sono stati modificati.',
   },
   nameInvalid: {
     en: 'Please write your real name, in letters.',
@@ -300,7 +300,7 @@ export const refusals = {
     en: 'Another team of this group already has this name.',
     de: 'Ein anderes Team dieser Gruppe heisst schon so.',
     fr: 'Une autre équipe de ce groupe porte déjà ce nom.',
-    it: 'Un altro team di questo gruppo ha già questo nome.',
+    it: 'Un’altra squadra di questo gruppo ha già questo nome.',
   },
   teamFull: {
     en: 'A team can have up to 200 members.',

@@ -28,6 +28,7 @@ export const savePost = residentCall(
     const saved = await transact(async (tx) => {
       const ref = posts().doc(input.id);
       const { before, isRepeat, sendIds } = await readForSend(tx, ref, input.sendId);
+      refuseUnless(before || !input.base, 'notFound');
       if (isRepeat) return before;
       refuseUnless(!before || mayManage(context.user, before), 'forbidden');
       const merged = before ? mergedWith(before, input) : input;
