@@ -42,6 +42,10 @@ export class File extends Entry {
     return disk.get(this.uri);
   }
 
+  async bytes() {
+    return Uint8Array.from(Buffer.from(this.textSync()));
+  }
+
   write(text) {
     if (!this.parentDirectory.exists) throw new Error(`${this.uri} has no folder.`);
     disk.set(this.uri, text);
