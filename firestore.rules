@@ -77,6 +77,11 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
 
+    // The server keeps these counts: see domain/usage.ts.
+    function isBelow(limit, usage) {
+      return usage == null || usage.count < limit || usage.until <= request.time.toMillis();
+    }
+
     function isId(value) {
       return value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
     }
@@ -149,9 +154,12 @@ service cloud.firestore {
           && profile.directoryOptOut is bool;
       }
 
+      function addsNoPhoto(profile) {
+        return profile.photoUrl in [null, resource.data.photoUrl];
+      }
+
       function addsNothing(profile) {
-        return profile.bio in ['', resource.data.bio]
-          && profile.photoUrl in [null, resource.data.photoUrl];
+        return profile.bio in ['', resource.data.bio] && addsNoPhoto(profile);
       }
 
       allow get: if livesInRegion(resource.data.regionId);
@@ -161,6 +169,7 @@ service cloud.firestore {
       allow update: if isOwner(userId)
         && changesOnly(['bio', 'photoUrl', 'directoryOptOut'])
         && (!me().suspended || addsNothing(request.resource.data))
+        && (addsNoPhoto(request.resource.data) || isBelow(20, me().get('photoChanges', null)))
         && isValid(request.resource.data);
     }
 
@@ -287,7 +296,7 @@ service cloud.firestore {
       function isWithinHourlyLimit() {
         let state = /databases/$(database)/documents/chatStates/$(request.auth.uid);
         let sent = exists(state) ? get(state).data.get('sent', null) : null;
-        return sent == null || sent.count < 600 || sent.until <= request.time.toMillis();
+        return isBelow(600, sent);
       }
 
       allow read: if holdsAnyOf(threadOf(resource.data).audiences);

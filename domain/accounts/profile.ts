@@ -5,6 +5,9 @@ import { fullName, type Profile } from './user';
 
 export const MAX_BIO_LENGTH = 300;
 
+/** firestore.rules enforces the same number. Removing the photo is never refused. */
+export const DAILY_PHOTO_CHANGES = 20;
+
 export const bioForm = z.object({ bio: paragraphs(MAX_BIO_LENGTH) });
 
 /** The fields that people write themselves. */

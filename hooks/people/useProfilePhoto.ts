@@ -1,5 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DAILY_PHOTO_CHANGES } from '@/domain/accounts/profile';
+import { refuseUnless } from '@/domain/refusal';
+import { countIn } from '@/domain/usage';
+import { useAccount } from '@/hooks/account/useAccount';
 import { useAction } from '@/hooks/actions/useAction';
 import { usePicturePicker } from '@/hooks/pictures/usePicturePicker';
 import { saveProfile } from '@/lib/api/people';
@@ -18,9 +22,11 @@ interface ProfilePhoto {
 export function useProfilePhoto(userId: string): ProfilePhoto {
   const { t } = useTranslation();
   const [failedUri, setFailedUri] = useState<string>();
-  const { run: upload, busy } = useAction(async (uri: string) =>
-    saveProfile(userId, { photoUrl: await uploadPicture(uri, userId) }),
-  );
+  const { photoChanges } = useAccount().user;
+  const { run: upload, busy } = useAction(async (uri: string) => {
+    refuseUnless(countIn(photoChanges, Date.now()) < DAILY_PHOTO_CHANGES, 'tooOften');
+    await saveProfile(userId, { photoUrl: await uploadPicture(uri, userId) });
+  });
 
   async function save([uri]: string[]): Promise<void> {
     if (uri) setFailedUri((await upload(uri)) ? undefined : uri);

@@ -7,7 +7,10 @@ import { messagesSource } from '@/lib/api/chat';
 import { startTranslations } from '@/lib/i18n';
 import { provideServices } from '@/lib/services';
 
-jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
 jest.mock('@/hooks/account/useAccount', () => ({ useAccount: () => ({ user: { id: 'anna' } }) }));
 jest.mock('@/hooks/chat/useMarkAsRead', () => ({ useMarkAsRead() {} }));
 jest.mock('@/hooks/chat/useSpokenArrivals', () => ({ useSpokenArrivals() {} }));

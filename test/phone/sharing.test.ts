@@ -44,7 +44,11 @@ describe('the share sheet', () => {
 
   test('gets the data export as JSON', async () => {
     await phone.shareFile({ name: 'tilia.json', mimeType: 'application/json', text: '{}' });
-    expect(handedOver()).toMatchObject({ mimeType: 'application/json', UTI: 'public.json', text: '{}' });
+    expect(handedOver()).toMatchObject({
+      mimeType: 'application/json',
+      UTI: 'public.json',
+      text: '{}',
+    });
   });
 
   test('gets an invitation’s link inside the message, since Android drops a `url`', () => {

@@ -1,4 +1,5 @@
-import { bioForm, MAX_BIO_LENGTH } from '@/domain/accounts/profile';
+import { bioForm, DAILY_PHOTO_CHANGES, MAX_BIO_LENGTH } from '@/domain/accounts/profile';
+import { HOUR } from '@/domain/durations';
 import { profiles, users } from '@/functions/src/core/collections';
 import { castOfPeople, whoMay } from '../support/rules';
 import { server } from '../support/server';
@@ -38,5 +39,22 @@ test('a suspended person can take things off their profile, but put nothing on i
   }
   for (const changes of [{ directoryOptOut: true }, { bio: '' }, { photoUrl: null }]) {
     expect(await whoMaySave(changes)).toEqual(['suspended']);
+  }
+});
+
+test('past the day’s photos one can still remove the last, but not reset the count', async () => {
+  const fickle = await village.resident('Fiona');
+  const whoMayUpdate = (collection, changes) =>
+    whoMay({ fickle }, (db) => db.doc(`${collection}/${fickle.id}`).update(changes));
+  async function whoMaySetPhoto(count, until) {
+    await users().doc(fickle.id).update({ photoChanges: { count, until } });
+    return whoMayUpdate('profiles', { photoUrl: server.uploadPicture(fickle) });
+  }
+  expect(await whoMaySetPhoto(DAILY_PHOTO_CHANGES - 1, Date.now() + HOUR)).toEqual(['fickle']);
+  expect(await whoMaySetPhoto(DAILY_PHOTO_CHANGES, Date.now() - HOUR)).toEqual(['fickle']);
+  expect(await whoMaySetPhoto(DAILY_PHOTO_CHANGES, Date.now() + HOUR)).toEqual([]);
+  expect(await whoMayUpdate('users', { photoChanges: null })).toEqual([]);
+  for (const changes of [{ bio: 'Undecided' }, { photoUrl: null }]) {
+    expect(await whoMayUpdate('profiles', changes)).toEqual(['fickle']);
   }
 });

@@ -1,8 +1,10 @@
+import { MINUTE } from '@/domain/durations';
 import { saveComment } from '@/functions/src/comments/saveComment';
-import { comments, posts, profiles } from '@/functions/src/core/collections';
+import { comments, posts, profiles, users } from '@/functions/src/core/collections';
+import { jobs } from '@/functions/src/core/jobs';
 import { followPhotoChange } from '@/functions/src/people/profileChanged';
 
-import { read, server } from '../support/server';
+import { read, readAll, server } from '../support/server';
 import { publish } from '../support/village';
 
 let village, anna;
@@ -35,6 +37,24 @@ test('a new photo reaches earlier posts and comments, and the old one leaves the
   expect((await read(posts().doc(id))).authorPhotoUrl).toBe(second);
   expect((await read(comments().doc(id))).authorPhotoUrl).toBe(second);
   expect([first, second].filter((url) => server.pictures.has(url))).toEqual([second]);
+});
+
+test('ten photos in a row are all counted, and rewrite the posts twice', async () => {
+  const { id } = await publish(anna);
+  const urls = Array.from({ length: 10 }, () => server.uploadPicture(anna));
+  const stamped = new Set();
+  const look = async () => stamped.add((await read(posts().doc(id))).authorPhotoUrl);
+  for (const url of urls) {
+    const trigger = await setPhoto(url);
+    await trigger().then(look);
+  }
+  const waiting = await readAll(jobs().where('kind', '==', 'restampBylines'));
+  expect(waiting.filter(({ state }) => state.userId === anna.id)).toHaveLength(1);
+
+  server.time += 5 * MINUTE;
+  await server.runJobs().then(look);
+  expect([...stamped]).toEqual([urls[0], urls[9]]);
+  expect((await read(users().doc(anna.id))).photoChanges.count).toBe(10);
 });
 
 test('late triggers spare the photo that the person went back to', async () => {
