@@ -1,13 +1,15 @@
 import type { Browser, BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
 import { originOf } from '@/dev/addresses';
 import { TIME_ZONE } from '@/domain/deployment';
+import { ListenChannels } from './listenChannels';
 import { Network } from './network';
 
 const networks = new WeakMap<BrowserContext, Network>();
 
 /** A browser the size of a phone, with storage and a network of its own. */
 export async function openPhone(browser: Browser, options?: BrowserContextOptions): Promise<Page> {
-  const network = new Network();
+  const channels = new ListenChannels();
+  const network = new Network().on('exchange', (exchange) => channels.record(exchange));
   const context = await browser.newContext({
     baseURL: originOf('app'),
     proxy: { server: await network.open(), bypass: '<-loopback>' },
@@ -18,7 +20,10 @@ export async function openPhone(browser: Browser, options?: BrowserContextOption
     ...options,
   });
   networks.set(context, network);
-  context.on('close', () => network.close());
+  context.on('close', () => {
+    network.close();
+    void channels.removeListeners();
+  });
   return context.newPage();
 }
 
