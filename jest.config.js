@@ -1,6 +1,5 @@
-const { existsSync } = require('node:fs');
-
-const PHONE_PROJECTS = `${__dirname}/test/phone/jest.projects.js`;
+const { availableParallelism } = require('node:os');
+const phoneProjects = require('./test/phone/jest.projects');
 
 const inNode = (displayName, folders) => ({
   displayName,
@@ -14,12 +13,13 @@ const inNode = (displayName, folders) => ({
 /** Run through `npm test`, which starts the emulators that a project needs. */
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: Math.min(availableParallelism(), 8),
   projects: [
     inNode('domain', ['domain']),
     {
       ...inNode('server', ['server', 'rules']),
       setupFiles: ['<rootDir>/test/support/quietLog.ts'],
     },
-    ...(existsSync(PHONE_PROJECTS) ? require(PHONE_PROJECTS) : []),
+    ...phoneProjects,
   ],
 };

@@ -1,5 +1,8 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { systemChromium } from './dev/tools/browser/chromium';
+
+const LONGEST = 'screens.spec.ts';
 
 /** Run through `npm test -- browser`, which builds the app and starts its backend. */
 export default defineConfig({
@@ -7,7 +10,10 @@ export default defineConfig({
   outputDir: 'sandboxes/test-results',
   tsconfig: 'tsconfig.json',
   fullyParallel: true,
-  workers: 2,
+  // More would only queue for the one process that serves the functions.
+  workers: Math.min(availableParallelism(), 6),
+  // The longest file starts first, so that no worker is left alone with it at the end.
+  projects: [{ testMatch: LONGEST }, { testIgnore: LONGEST }],
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -7,8 +7,6 @@ import { start } from '@/dev/tools/processes';
 import { openSandbox, type Sandbox } from '@/dev/tools/sandbox';
 import { Problem, runScript } from '@/dev/tools/script';
 import { serveWebBuild } from '@/dev/tools/webBuild';
-import { preparePhoneData } from './phone/support/data';
-
 import { complaintAboutIndexes } from './support/indexes';
 
 const jestSuite = (...selection: string[]) => ({
@@ -20,67 +18,101 @@ const jestSuite = (...selection: string[]) => ({
   }),
 });
 
+// On demand, because it loads the whole server.
+const preparePhoneData = async () => (await import('./phone/support/data')).preparePhoneData();
+
+/** `prepare` starts what a suite needs when it runs alone. */
 const SUITES = {
   domain: jestSuite('--selectProjects', 'domain'),
-  server: jestSuite('--selectProjects', 'server'),
+  server: { ...jestSuite('--selectProjects', 'server'), prepare: startEmulators },
   phone: {
     // One platform after the other: both sign in as the demo's people, and a number has one code.
     // Something of the app can outlive the last test and hold Jest open.
     ...jestSuite('--runInBand', '--forceExit', '--ignoreProjects', 'domain', 'server'),
-    prepare: preparePhoneData,
+    prepare: (sandbox: Sandbox) => startBackend(sandbox).then(preparePhoneData),
   },
   browser: {
     program: 'playwright',
     args: () => ['test', '--reporter=list,json'],
     count: ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected + stats.flaky }),
+    prepare: (sandbox: Sandbox) => Promise.all([startBackend(sandbox), serveWebBuild(sandbox)]),
   },
 };
 
-const usesApp = (suite: string) => suite === 'phone' || suite === 'browser';
-
-async function startWhatIsNeeded(sandbox: Sandbox, suites: string[]) {
-  if (suites.includes('browser'))
-    await Promise.all([startBackend(sandbox), serveWebBuild(sandbox)]);
-  else if (suites.includes('phone')) await startBackend(sandbox);
-  else if (suites.includes('server')) await startEmulators(sandbox);
-}
-
-async function runSuite(sandbox: Sandbox, name: string, runnerArgs: string[]) {
-  const { program, args, count, prepare } = SUITES[name];
-  await prepare?.();
+/** A suite `inBackground` returns its output instead of printing it. */
+async function runSuite(sandbox: Sandbox, name: string, { args = [], inBackground = false } = {}) {
+  const suite = SUITES[name];
   const report = path.join(sandbox.folder, `${name}.json`);
   rmSync(report, { force: true });
-  const run = await start(program, [...args(report), ...runnerArgs], {
-    stdio: 'inherit',
+  const startedAt = process.uptime();
+  const run = await start(suite.program, [...suite.args(report), ...args], {
+    stdio: inBackground ? 'pipe' : 'inherit',
+    all: true,
     env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
   });
-  if (!existsSync(report)) return { passed: 0, failed: 1 };
-  const { passed, failed } = count(JSON.parse(readFileSync(report, 'utf8')));
-  // A runner can also fail outside any test, as when a file does not compile.
-  return { passed, failed: Math.max(failed, Number(run.failed)) };
+  const { passed, failed } = existsSync(report)
+    ? suite.count(JSON.parse(readFileSync(report, 'utf8')))
+    : { passed: 0, failed: 1 };
+  return {
+    name,
+    passed,
+    // A runner can also fail outside any test, as when a file does not compile.
+    failed: Math.max(failed, Number(run.failed)),
+    seconds: process.uptime() - startedAt,
+    output: run.all,
+  };
 }
 
-runScript(async ([chosen, ...runnerArgs]) => {
-  const all = Object.keys(SUITES);
-  if (chosen && !all.includes(chosen)) {
-    throw new Problem(`There is no suite "${chosen}": choose one of ${all.join(', ')}.`);
+async function runAlone(sandbox: Sandbox, name: string, args: string[]) {
+  if (!Object.hasOwn(SUITES, name)) {
+    const names = Object.keys(SUITES).join(', ');
+    throw new Problem(`There is no suite "${name}": choose one of ${names}.`);
   }
-  const suites = chosen ? [chosen] : all;
+  await SUITES[name].prepare?.(sandbox);
+  return [await runSuite(sandbox, name, { args })];
+}
+
+/** Each suite waits only for what it uses. The phone's takes one core, so it runs beside the rest. */
+function runAll(sandbox: Sandbox) {
+  const backend = startBackend(sandbox);
+  const demo = backend.then(preparePhoneData);
+  const webBuild = serveWebBuild(sandbox);
+  const after = (steps, name: string, options?) =>
+    Promise.all(steps).then(() => runSuite(sandbox, name, options));
+
+  const domain = runSuite(sandbox, 'domain');
+  const server = after([domain, backend], 'server');
+  const phone = after([demo], 'phone', { inBackground: true });
+  const browser = after([server, demo, webBuild], 'browser');
+  return Promise.all([domain, server, phone, browser]);
+}
+
+const timeLine = (name: string, seconds: number) =>
+  `${name.padEnd(8)}${seconds.toFixed().padStart(4)} s`;
+
+runScript(async ([chosen, ...args]) => {
   const sandbox = openSandbox('test');
-  await startWhatIsNeeded(sandbox, suites);
+  const results = await (chosen ? runAlone(sandbox, chosen, args) : runAll(sandbox));
 
   const sum = { passed: 0, failed: 0 };
-  for (const suite of suites) {
-    const { passed, failed } = await runSuite(sandbox, suite, runnerArgs);
+  for (const { passed, failed, output } of results) {
+    if (output) console.log(`\n${output}`);
     sum.passed += passed;
     sum.failed += failed;
   }
   // The server suite's files each check their own project. The app's tests share this one.
-  const complaint = suites.some(usesApp) && (await complaintAboutIndexes(DEV_PROJECT));
+  const usedApp = results.some(({ name }) => name === 'phone' || name === 'browser');
+  const complaint = usedApp && (await complaintAboutIndexes(DEV_PROJECT));
   if (complaint) {
     console.error(`\n${complaint}`);
     sum.failed += 1;
   }
-  console.log(`\n${sum.passed} passed, ${sum.failed} failed`);
+
+  console.log();
+  for (const { name, seconds, failed } of results) {
+    console.log(timeLine(name, seconds), failed > 0 ? ' FAILED' : ' ok');
+  }
+  console.log(`${timeLine('in all', process.uptime())}\n`);
+  console.log(`${sum.passed} passed, ${sum.failed} failed`);
   if (sum.failed > 0) process.exitCode = 1;
 });
