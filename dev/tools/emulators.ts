@@ -1,3 +1,4 @@
+import type { ChildProcess } from 'node:child_process';
 import { createWriteStream, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -7,7 +8,7 @@ import { DEV_PROJECT, type Ports } from '@/dev/ports';
 import { requireFreePorts, requireProgram } from './prerequisites';
 import { start } from './processes';
 import { LOOPBACK, ROOT, type Sandbox } from './sandbox';
-import { onExit, Problem } from './script';
+import { fail, onExit, Problem } from './script';
 
 export interface EmulatorOptions {
   /** Also serves the bundle that `bundleDevServer` has left in the sandbox. */
@@ -64,6 +65,33 @@ function isolateCli(): Record<string, string> {
   return { TMPDIR: home, XDG_CONFIG_HOME: home };
 }
 
+const hubOf = ({ ports }: Sandbox): string => `http://${LOOPBACK}:${ports.hub}`;
+
+/** Saves what `keepDataIn` loads. It is the request that `firebase emulators:export` makes. */
+export async function exportData(sandbox: Sandbox, folder: string): Promise<void> {
+  const response = await fetch(`${hubOf(sandbox)}/_admin/export`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ path: folder }),
+  });
+  if (!response.ok) throw new Problem(`The data was not saved: ${await response.text()}`);
+}
+
+/** A CLI that crashes leaves the functions' process behind in its own group, and Java in another. */
+async function killLeftoversOf(sandbox: Sandbox, cli: ChildProcess): Promise<void> {
+  const running = await fetch(`${hubOf(sandbox)}/emulators`);
+  const { firestore } = (await running.json()) as { firestore: { pid: number } };
+  cli.once('exit', () => {
+    for (const group of [cli.pid!, firestore.pid]) {
+      try {
+        process.kill(-group, 'SIGKILL');
+      } catch {
+        // It has ended already, as it should.
+      }
+    }
+  });
+}
+
 /** Resolves once the emulators answer, and points firebase-admin at them from then on. */
 export async function startEmulators(
   sandbox: Sandbox,
@@ -84,7 +112,7 @@ export async function startEmulators(
   if (functions) args.push('--inspect-functions', String(ports.debugger));
   if (keepDataIn) args.push('--import', keepDataIn, '--export-on-exit');
 
-  // Detached, because a second Ctrl-C makes the CLI quit without saving or stopping Java.
+  // Detached, so that the terminal's Ctrl-C does not reach the CLI on top of the supervisor's.
   const emulators = start(cli, args, {
     cwd: folder,
     env: { ...TUNING, ...isolateCli() },
@@ -105,6 +133,8 @@ export async function startEmulators(
     });
     void emulators.then(giveUp);
   });
+  await killLeftoversOf(sandbox, emulators);
+  void emulators.then(() => fail(new Problem(`The emulators have stopped: see ${logFile}.`)));
 
   Object.assign(process.env, {
     GCLOUD_PROJECT: DEV_PROJECT,

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import findProcess from 'find-process';
 import which from 'which';
 import type { Ports } from '@/dev/ports';
 import type { Sandbox } from './sandbox';
@@ -12,15 +13,26 @@ export function requireProgram(candidates: string[], advice: string): string {
   return found;
 }
 
+async function isFree(port: number, host: string): Promise<boolean> {
+  const probe = createServer().listen(port, host);
+  return once(probe, 'listening').then(
+    () => once(probe.close(), 'close').then(() => true),
+    () => false,
+  );
+}
+
+async function holderOf(port: number): Promise<string> {
+  const [holder] = await findProcess('port', port, { logLevel: 'error' });
+  return holder ? `process ${holder.pid}: ${holder.cmd.slice(0, 100)}` : 'another program';
+}
+
 export async function requireFreePorts(sandbox: Sandbox, services: (keyof Ports)[]): Promise<void> {
-  for (const service of services) {
-    const port = sandbox.ports[service];
-    const probe = createServer().listen(port, sandbox.listenOn);
-    await once(probe, 'listening').catch(() => {
-      throw new Problem(
-        `Port ${port} is taken: stop what uses it, or set TILIA_PORT_OFFSET to another multiple of 100.`,
-      );
-    });
-    await once(probe.close(), 'close');
+  const taken: string[] = [];
+  for (const port of services.map((service) => sandbox.ports[service])) {
+    if (await isFree(port, sandbox.listenOn)) continue;
+    taken.push(`Port ${port} is taken by ${await holderOf(port)}`);
   }
+  if (taken.length === 0) return;
+  const advice = 'Stop that, or set TILIA_PORT_OFFSET to another multiple of 100.';
+  throw new Problem([...taken, advice].join('\n'));
 }

@@ -1,4 +1,7 @@
 import { constants } from 'node:os';
+import { setTimeout } from 'node:timers/promises';
+import findProcess from 'find-process';
+import { SECOND } from '@/domain/durations';
 
 /** Something that the person at the terminal can put right. It is printed without a stack. */
 export class Problem extends Error {}
@@ -31,9 +34,22 @@ async function exit(code: number): Promise<void> {
   process.stdout.write('', () => process.exit(code));
 }
 
-function fail(error: unknown): Promise<void> {
+export function fail(error: unknown): Promise<void> {
   if (!exiting) console.error(error instanceof Problem ? error.message : error);
   return exit(1);
+}
+
+/** The id of npm, or of whoever has adopted its orphan. Between it and the script may be a shell. */
+async function starterId(): Promise<number | undefined> {
+  const [parent] = await findProcess('pid', process.ppid);
+  return parent?.name === 'sh' ? parent.ppid : process.ppid;
+}
+
+/** A signal to npm alone does not get through its shell. */
+async function endWithNpm(): Promise<void> {
+  const npm = await starterId();
+  while ((await starterId()) === npm) await setTimeout(2 * SECOND);
+  await exit(1);
 }
 
 /** Runs a command-line script, and leaves nothing running however it ends. */
@@ -43,5 +59,6 @@ export function runScript(main: (args: string[]) => Promise<void>): void {
     process.on(signal, () => exit(128 + constants.signals[signal]));
   }
   process.on('uncaughtException', fail);
+  if (process.env.npm_lifecycle_event) void endWithNpm();
   main(process.argv.slice(2)).then(() => exit(Number(process.exitCode ?? 0)), fail);
 }
