@@ -2,6 +2,7 @@ import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Question } from '@/components/onboarding/Question';
+import { Button } from '@/components/ui/Button';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
@@ -23,7 +24,13 @@ export default function TakenScreen(): ReactElement {
   if (!answers.phone) return <Redirect href="/welcome" />;
 
   return (
-    <Screen title={t('onboarding.almostThere')} onBack={() => router.replace('/name')}>
+    <Screen
+      title={t('onboarding.almostThere')}
+      onBack={() => router.replace('/name')}
+      footer={
+        takeOver.busy && <Button busy label={t('onboarding.taken.create')} onPress={takeOver.run} />
+      }
+    >
       <ScrollBody>
         <Question name="taken" />
         <MenuCard>

@@ -17,7 +17,6 @@ export function LostNumberNotice(): ReactElement | null {
         tone="warm"
         icon="call-outline"
         title={t('account.number.lost')}
-        hint={t('account.number.lostHint')}
         action={{
           label: t('account.number.give'),
           onPress: () => router.navigate('/settings/number'),

@@ -1,4 +1,5 @@
 import { getAuth } from 'firebase-admin/auth';
+import { credentialsOf } from '@/dev/demo/credentials';
 import { enterCode, startSignIn } from '@/dev/tools/browser/signIn';
 import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
 import { storedText } from './support/files';
@@ -10,6 +11,12 @@ async function leaveADraft(page) {
   await fill(page, 'Title', 'Half a thought');
   await tap(page, 'Back');
   await expect.poll(() => storedText(page)).toContain('Half a thought');
+}
+
+async function signOthersOut(page) {
+  await tap(page, 'Sign the others out');
+  await answer(page, 'Sign them out');
+  await expect(shown(page, 'You are not signed in anywhere else.')).toBeVisible();
 }
 
 async function expectWiped(page, reason) {
@@ -32,10 +39,19 @@ test('a lost phone is signed out from the new one, and keeps nothing', async ({
 
   await openSettings(page);
   await tap(page, /^Signed-in devices/);
-  await tap(page, 'Sign the others out');
-  await answer(page, 'Sign them out');
-  await expectWiped(lost, 'This device has been signed out.');
-  await expect(shown(page, 'You are not signed in anywhere else.')).toBeVisible();
+  await Promise.all([signOthersOut(page), expectWiped(lost, 'This device has been signed out.')]);
+});
+
+test('a phone that signed in before 2.0 stays signed in when it signs the others out', async ({
+  page,
+  village,
+}) => {
+  const anna = await village.resident('Anna');
+  const { user, region } = (await credentialsOf(anna.phone)).account;
+  const old = { token: await getAuth().createCustomToken(anna.id), account: { user, region } };
+  await page.addInitScript((tiliaCredentials) => Object.assign(window, { tiliaCredentials }), old);
+  await page.goto('/settings/devices');
+  await signOthersOut(page);
 });
 
 test('an account deleted elsewhere leaves no drafts here', async ({ village, phoneOf }) => {

@@ -4,7 +4,7 @@ import type { Request } from 'firebase-functions/https';
 import { SECOND, withDeadline } from '@/domain/durations';
 import { addressOf } from '../core/callServices';
 import type { ServerServices } from '../core/services';
-import { pushTokens } from '../notifications/pushTokens';
+import { isLive, pushTokens } from '../notifications/pushTokens';
 
 /** Holds the probe's id. */
 export const PROBE_HEADER = 'X-Tilia-Probe';
@@ -32,11 +32,12 @@ const QUESTIONS = {
     if (!sms) throw new Error('There is no adapter');
     await sms.send(to, 'Tilia: Test');
   },
-  async sendPush({ services: { push }, to }) {
+  async sendPush({ services: { push, now }, to }) {
     if (!push) throw new Error('There is no adapter');
     const { docs } = await pushTokens().where('userId', '==', to).get();
     const devices = docs
       .map((doc) => doc.data())
+      .filter((token) => isLive(token, now()))
       .map(({ token, platform }) => ({ token, platform }));
     const payload = { title: 'Tilia', body: 'Test', link: '/notifications' };
     const { deadTokens } = await push.send(to, payload, devices);

@@ -5,6 +5,7 @@ import { groupIdsOn } from '../../support/groups';
 import { takePhoneOf } from '../../support/lists';
 import { readAll, server } from '../../support/server';
 import { dismissAuthor, HAPPENINGS, letHappen, moderate, write } from './happenings';
+import { losePhone, whatLostPhoneGets } from './lostPhones';
 import { directViews, listViews, websiteViews } from './views';
 import { isMember, isOnWebsiteOf, mayOpen, showsOnProfile } from './whoMaySee';
 import { foundWorld, wordsIn } from './world';
@@ -70,9 +71,12 @@ async function expectNoLeaks(draw) {
   const pushes = await liveThrough(world, [
     ...Array(FIRST_POSTS).fill(write),
     dismissAuthor,
+    losePhone,
     ...Array.from({ length: LATER_HAPPENINGS }, () => world.pick(HAPPENINGS)),
   ]);
   expect(wordsIn(pushes)).not.toEqual([]);
+
+  expect(await whatLostPhoneGets(world, pushes)).toEqual([]);
 
   for (const group of world.groups) await checkWebsite(group, world);
   for (const person of world.people) {

@@ -1,6 +1,9 @@
 import { acting } from '@/dev/demo/resident';
+import { isRenewalDue } from '@/domain/accounts/sessions';
 import { endOtherSessions, renewSession } from '@/functions/src/accounts/sessions';
 import { isLive, pushTokens } from '@/functions/src/notifications/pushTokens';
+import { provideServices } from '@/lib/services';
+import { readStored } from '@/lib/sync/storedJson';
 import { RELEASE_1_0, RELEASE_1_1 } from '../../../support/fixtures';
 import { readAll, refusalOf, server } from '../../../support/server';
 
@@ -27,4 +30,13 @@ test('a phone stays signed in and gets pushes, until another signs it out', asyn
   await device(sessionId).call(endOtherSessions, {});
   expect(await refusalOf(device(undefined).call(renewSession, {}))).toBe('sessionEnded');
   expect(await liveTokens()).toEqual([]);
+});
+
+test('the account on a phone opens whole, has lost no number, and asks for a session', () => {
+  const file = RELEASE_1_1.phoneFiles['account.json'];
+  provideServices({ device: { files: { read: () => JSON.stringify(file) } } });
+  const account = readStored('account.json');
+  expect(account).toMatchObject(file.data);
+  expect(account.user).toMatchObject({ phone: '', sessions: {} });
+  expect(isRenewalDue(account, server.time)).toBe(true);
 });
