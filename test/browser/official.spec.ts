@@ -1,9 +1,10 @@
 import { DAY } from '@/domain/durations';
 import { setOfficial } from '@/functions/src/groups/setOfficial';
 import { giveAllClear } from '@/functions/src/news/alerts';
+import { pushTokens } from '@/functions/src/notifications/pushTokens';
 import { foundGroup } from '../support/groups';
 import { publish } from '../support/village';
-import { pushesTo } from './support/outbox';
+import { pushesTo, pushesToPhonesOf } from './support/outbox';
 import { card, control, expect, fill, shown, tap, test } from './support/test';
 
 test('a clerk alerts the municipality in two languages, and gives the all-clear', async ({
@@ -46,6 +47,31 @@ async function alertIn(village) {
   const post = await publish(clerk, { title: 'No water', authorGroupId: council.id, alert });
   return { clerk, post };
 }
+
+test('a newcomer who only reads is asked once, and the clerk sees whom her alert reached', async ({
+  village,
+  phoneOf,
+}) => {
+  const [vreni, otto] = [await village.resident('Vreni'), await village.resident('Otto')];
+  const [willing, wary] = await Promise.all([phoneOf(vreni), phoneOf(otto)]);
+  const phonesOf = async ({ id }) => (await pushTokens().where('userId', '==', id).get()).size;
+  await tap(willing, 'Allow notifications');
+  await expect.poll(() => phonesOf(vreni)).toBe(1);
+  await tap(wary, 'Not now');
+
+  const sandra = await phoneOf((await alertIn(village)).clerk);
+  await tap(sandra, 'Read');
+  await expect(shown(sandra, '3 residents · 1 phone')).toBeVisible();
+  expect(await pushesToPhonesOf(vreni.id)).toEqual(['Alert: No water']);
+  expect(await pushesToPhonesOf(otto.id)).toEqual([]);
+
+  await wary.reload();
+  await expect(shown(wary, 'This phone does not tell you of alerts')).toBeVisible();
+  await expect(control(wary, 'Not now')).toBeHidden();
+  await tap(wary, 'Turn on');
+  await expect.poll(() => phonesOf(otto)).toBe(1);
+  await expect(control(wary, 'Turn on')).toBeHidden();
+});
 
 test('a clerk who corrects one language is reminded of the other', async ({ village, phoneOf }) => {
   const page = await phoneOf((await alertIn(village)).clerk);
