@@ -59,11 +59,13 @@ export function carryOver(edit: SeriesEdit, dates: SeriesDate[], now: number): C
   const timeModel = modelFor('time', [date, ...later]);
   const usual = withEvent(usualInput([date, ...later]), timesAt(position, timeModel));
   const changed = fieldsThatDiffer(dateInputOf(date), input);
+  // What a moderator has hidden must not come back in the later dates.
+  const isHidden = date.status === 'hidden';
   const unusualFields = fieldsThatDiffer(usual, dateInputOf(date)).filter(
-    (name) => includesField(ownFields, name) && !includesField(changed, name),
+    (name) => !isHidden && includesField(ownFields, name) && !includesField(changed, name),
   );
   const chosen = following?.fields ?? (changed.length > 0 ? [] : ownFields);
-  const fields = [...new Set([...changed, ...chosen])];
+  const fields = [...new Set([...changed, ...(isHidden ? [] : chosen)])];
   const edited = withEvent(input, asEditOfUsual(edit, usual.event, fields.includes('time')));
 
   function carryTo(other: SeriesDate): LaterDate {

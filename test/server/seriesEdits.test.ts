@@ -2,6 +2,7 @@ import { between } from '@/dev/demo/weekdays';
 import { periodOfShift } from '@/domain/shifts/shift';
 import { dayOf } from '@/domain/time/days';
 import { periodOn } from '@/domain/time/wallClock';
+import { posts } from '@/functions/src/core/collections';
 import { endSeries } from '@/functions/src/series/endSeries';
 import { prolongSeries } from '@/functions/src/series/prolongSeries';
 import { edit, overwrite } from '../support/edits';
@@ -101,6 +102,15 @@ test.each([
     }
   },
 );
+
+test('a hidden date passes its text on neither to later dates nor to new ones', async () => {
+  await start();
+  await edit(host, dates[2], { title: 'Get rich' });
+  await posts().doc(dates[2].id).update({ status: 'hidden', audiences: [] });
+  await edit(host, dates[2], { andFollowing: true, following: { fields: ['title'] } });
+  await prolong();
+  expect((await datesOf(dates[0])).slice(3)).toMatchObject(Array(2).fill({ title: 'Rehearsal' }));
+});
 
 test('a series on the 31st stays there through an edit in February, and a prolonging from April', async () => {
   const at = (day, until = 22) => periodOn(Date.parse(`2037-${day}T12:00Z`), between(20, until));
