@@ -1,38 +1,19 @@
-import { existsSync, rmSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { originOf } from '@/dev/addresses';
 import { DEMO_LOGINS } from '@/dev/demo/logins';
+import type { Ports } from '@/dev/ports';
 import { MINUTE } from '@/domain/durations';
-import { runDueJobs, startBackend } from './backend';
-import { fillWithDemo } from './demoData';
+import { runDueJobs } from './backend';
 import { requireFreePorts } from './prerequisites';
 import { start } from './processes';
 import { LOOPBACK, openSandbox, type Sandbox } from './sandbox';
+import { startBackendWithData } from './savedData';
 import { Problem, runScript } from './script';
 
-/** Of the emulators' chatter: what the functions print, such as each SMS, and what goes wrong. */
-const WORTH_SHOWING = /^> {2}(?!Debugger |For help, |.*"severity":"DEBUG")|\bError\b/;
-
-async function startBackendWithData(sandbox: Sandbox): Promise<void> {
-  const keepDataIn = path.join(sandbox.folder, 'data');
-  const demoMarker = path.join(sandbox.folder, 'demo-complete');
-  // A first start that was interrupted leaves half a demo, and one that was killed leaves none.
-  const hasData = existsSync(demoMarker) && existsSync(keepDataIn);
-  if (!hasData) {
-    for (const stale of [keepDataIn, demoMarker]) rmSync(stale, { recursive: true, force: true });
-  }
-
-  console.log('Starting the emulators…');
-  await startBackend(sandbox, {
-    watch: true,
-    keepDataIn,
-    onOutput: (line) => WORTH_SHOWING.test(line) && console.log(line),
-  });
-  if (hasData) return;
-  console.log('Filling the empty database with the demo region…');
-  await fillWithDemo();
-  writeFileSync(demoMarker, '');
+async function startSchedule(): Promise<void> {
+  const run = () => runDueJobs().catch(console.error);
+  await run();
+  setInterval(run, MINUTE);
 }
 
 function startExpo({ ports, host }: Sandbox) {
@@ -65,11 +46,14 @@ function printWelcome(): void {
 
 runScript(async () => {
   const sandbox = openSandbox('dev', process.env.TILIA_HOST || LOOPBACK);
-  await requireFreePorts(sandbox, ['app']);
-  await startBackendWithData(sandbox);
-  setInterval(() => runDueJobs().catch(console.error), MINUTE);
+  await requireFreePorts(sandbox, Object.keys(sandbox.ports) as (keyof Ports)[]);
 
   const expo = startExpo(sandbox);
-  void untilAnswering(`http://${LOOPBACK}:${sandbox.ports.app}/status`).then(printWelcome);
+  const ready = Promise.all([
+    startBackendWithData(sandbox).then(startSchedule),
+    untilAnswering(`http://${LOOPBACK}:${sandbox.ports.app}/status`),
+  ]);
+  // In a terminal it is Expo that reads a Ctrl-C, also while the backend is starting.
+  await Promise.race([expo, ready.then(printWelcome)]);
   if ((await expo).failed) throw new Problem('Expo has stopped unexpectedly.');
 });

@@ -27,12 +27,15 @@ async function holderOf(port: number): Promise<string> {
 }
 
 export async function requireFreePorts(sandbox: Sandbox, services: (keyof Ports)[]): Promise<void> {
-  const taken: string[] = [];
+  const portsByHolder = new Map<string, number[]>();
   for (const port of services.map((service) => sandbox.ports[service])) {
     if (await isFree(port, sandbox.listenOn)) continue;
-    taken.push(`Port ${port} is taken by ${await holderOf(port)}`);
+    const holder = await holderOf(port);
+    portsByHolder.set(holder, [...(portsByHolder.get(holder) ?? []), port]);
   }
-  if (taken.length === 0) return;
-  const advice = 'Stop that, or set TILIA_PORT_OFFSET to another multiple of 100.';
-  throw new Problem([...taken, advice].join('\n'));
+  if (portsByHolder.size === 0) return;
+  const lines = [...portsByHolder].map(([holder, ports]) => `  ${ports.join(', ')} by ${holder}\n`);
+  throw new Problem(
+    `These ports are taken:\n${lines.join('')}Free them, or set TILIA_PORT_OFFSET to another multiple of 100.`,
+  );
 }
