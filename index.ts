@@ -1,3 +1,4 @@
+import { KeyboardMeter } from '@/components/device/KeyboardMeter';
 import { MomentPicker } from '@/components/device/MomentPicker';
 import { connectBackend, sessionIn } from '@/lib/api/backend';
 import { startDiagnostics } from '@/lib/device/diagnostics';
@@ -12,5 +13,5 @@ import { startApp } from '@/startApp';
 startApp({
   reportFault: startDiagnostics(sentryAddress()),
   backend: connectBackend(firebaseSettings(), sessionIn(secrets)),
-  device: { ...phone, notifications, MomentPicker },
+  device: { ...phone, notifications, MomentPicker, KeyboardMeter },
 });

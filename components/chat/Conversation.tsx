@@ -33,7 +33,8 @@ export function Conversation({ thread }: { thread: Thread }): ReactElement {
   const items = useMemo(() => asChatItems(messages.rows), [messages.rows]);
   const [menu, setMenu] = useState<{ message: ShownMessage; visible: boolean }>();
   const openMenu = (item: MessageType.Any) => setMenu({ ...entryOf(item), visible: true });
-  // A FlatList accepts only one such listener in its life.
+  // A FlatList accepts only one such listener in its life. Seeing the oldest message loads more,
+  // which a fast fling relies on: the library drops an `onEndReached` at the very end.
   const [onViewableItemsChanged] = useState(() => (change: { viewableItems: ViewToken[] }) => {
     messages.setVisibleIds(change.viewableItems.map(({ key }) => key));
   });

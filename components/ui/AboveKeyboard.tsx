@@ -1,5 +1,7 @@
-import { useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { Keyboard, KeyboardAvoidingView, Platform, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { services } from '@/lib/services';
 
 interface Props extends Pick<ViewProps, 'style' | 'children'> {
   /** How much of the content's lower edge the keyboard may cover. */
@@ -15,14 +17,23 @@ function onKeyboardChange(listener: () => void): () => void {
 // Drawn edge to edge, KeyboardAvoidingView leaves a gap as high as the system bars once the
 // keyboard has closed, and misses a keyboard that the screen before left open.
 function OnAndroid({ spare = 0, style, children }: Props): ReactElement {
+  const { KeyboardMeter } = services().device;
+  const navigationBar = useSafeAreaInsets().bottom;
   const keyboardTop = useSyncExternalStore(onKeyboardChange, () => Keyboard.metrics()?.screenY);
   const [height, setHeight] = useState(0);
-  const paddingBottom = Math.max(height - (keyboardTop ?? height) - spare, 0);
+  // From Android 11 on, React Native reports only that the keyboard opens or closes, and only for
+  // the main window. The meter also sees it grow, and in a sheet. The newer report holds.
+  const [metered, setMetered] = useState<number>();
+  useEffect(() => onKeyboardChange(() => setMetered(undefined)), []);
+
+  const covered = metered ?? height - (keyboardTop ?? height);
+  const paddingBottom = Math.max(covered - spare, 0);
   return (
     <View
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={[style, { paddingBottom }]}
     >
+      {KeyboardMeter && <KeyboardMeter onHeight={(above) => setMetered(above > 0 ? above + navigationBar : 0)} />}
       {children}
     </View>
   );

@@ -49,6 +49,11 @@ export interface MomentPickerProps {
   onChange: (value: number) => void;
 }
 
+export interface KeyboardMeterProps {
+  /** How far the keyboard reaches above the navigation bar, or 0 when it is closed. */
+  onHeight: (height: number) => void;
+}
+
 /** What the app needs of the device it runs on. */
 export interface Device {
   files: FileStore;
@@ -61,4 +66,6 @@ export interface Device {
   readPickedFile(uri: string): Promise<string>;
   openSettings(): Promise<void>;
   MomentPicker: ComponentType<MomentPickerProps>;
+  /** An empty view that follows Android's keyboard in its own window. Expo Go has none. */
+  KeyboardMeter?: ComponentType<KeyboardMeterProps>;
 }
