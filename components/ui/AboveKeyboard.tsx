@@ -33,7 +33,9 @@ function OnAndroid({ spare = 0, style, children }: Props): ReactElement {
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={[style, { paddingBottom }]}
     >
-      {KeyboardMeter && <KeyboardMeter onHeight={(above) => setMetered(above > 0 ? above + navigationBar : 0)} />}
+      {KeyboardMeter && (
+        <KeyboardMeter onHeight={(above) => setMetered(above > 0 ? above + navigationBar : 0)} />
+      )}
       {children}
     </View>
   );
