@@ -8,7 +8,14 @@ import { Deployment, NoAnswer } from '../doctor/deployment';
 import { fault, skipped, type Finding } from '../doctor/finding';
 import { checkFunction } from '../doctor/functions';
 import { checkIndexes } from '../doctor/indexes';
-import { checkAddress, checkMedia, checkPush, checkSms, checkTokens } from '../doctor/services';
+import {
+  checkAddress,
+  checkDigestKey,
+  checkMedia,
+  checkPush,
+  checkSms,
+  checkTokens,
+} from '../doctor/services';
 import type { Terminal } from '../terminal';
 
 /** By their subject. They run side by side, since several may wait. */
@@ -16,6 +23,7 @@ function startChecks(deployment: Deployment, phone?: string): Record<string, Pro
   return {
     ...Object.fromEntries(CLOUD_FUNCTIONS.map((one) => [one.name, checkFunction(one, deployment)])),
     'Sign-in tokens': checkTokens(deployment),
+    DIGEST_KEY: checkDigestKey(deployment),
     'Indexes and expiry': checkIndexes(deployment.project),
     'Stored data': checkVersion(),
     Jobs: checkJobs(),

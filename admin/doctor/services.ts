@@ -23,6 +23,15 @@ export function checkTokens(deployment: Deployment): Promise<Finding> {
     );
 }
 
+export async function checkDigestKey(deployment: Deployment): Promise<Finding> {
+  return (await deployment.ask('api', 'hasDigestKey'))
+    ? ok('is set.')
+    : fault(
+        'is missing, so signing up and reporting fail.',
+        'Set the secret, and keep it among the `secrets` in functions/src/index.ts.',
+      );
+}
+
 export async function checkAddress(deployment: Deployment): Promise<Finding> {
   const address = await deployment.ask('requestCode', 'address');
   if (address)

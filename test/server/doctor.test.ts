@@ -70,7 +70,14 @@ test('a sound deployment passes, is left as it was, and hears what the emulator 
 
   const subjects = (verdict) => linesWith(verdict, printed).map((line) => line.split(':')[0]);
   const names = CLOUD_FUNCTIONS.map(({ name }) => name);
-  expect(subjects('ok')).toEqual([...names, 'Stored data', 'Jobs', 'Moderators', 'Your address']);
+  expect(subjects('ok')).toEqual([
+    ...names,
+    'DIGEST_KEY',
+    'Stored data',
+    'Jobs',
+    'Moderators',
+    'Your address',
+  ]);
   expect(subjects('skipped')).toEqual([
     'Sign-in tokens',
     'Indexes and expiry',
@@ -115,6 +122,7 @@ test.each([
     /^Sign-in tokens: failed.*TokenCreator/,
     () => jest.spyOn(getAuth(), 'createCustomToken').mockImplementation(down),
   ],
+  [/^DIGEST_KEY: is missing/, () => deployWith({ digestKey: () => '' })],
   [/^Stored data: .*migrate/, () => getFirestore().doc('migrations/progress').delete()],
   [/^Jobs: these fail: eraseAccount/, () => addJob({ dueAt: Date.now() + HOUR, failures: 3 })],
   [

@@ -25,6 +25,7 @@ const QUESTIONS = {
     push: !!push,
     media: !!media,
   }),
+  hasDigestKey: async ({ services }) => !!services.digestKey(),
   async signToken() {
     await getAuth().createCustomToken('probe');
   },
