@@ -1,6 +1,7 @@
 /** Turns what the areas declare into Firebase's functions. */
 import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
+import { warn } from 'firebase-functions/logger';
 import type { GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { Refusal } from '@/domain/refusal';
@@ -69,5 +70,6 @@ function deploySchedule(schedule: Schedule, { services, secrets, gate }: Setup):
   return onSchedule({ schedule: 'every 1 minutes', timeoutSeconds, secrets }, async () => {
     await heartbeats().doc(schedule.name).set({ at: services.now() });
     if (await gate.isOpen()) await schedule.handle(services);
+    else warn('The server waits for `npm run admin -- migrate`');
   });
 }

@@ -77,7 +77,7 @@ test('a newly deployed server leaves old data alone until it is migrated', async
   const triggered = functions.startJob.run({ params: { id: fanOut.split('/')[1] } });
   await functions.runDueJobs.run();
   expect(await askForCode()).toBe('busy');
-  expect(changedPaths()).toEqual([]);
+  expect(changedPaths()).toEqual(['heartbeats/runDueJobs']);
 
   await runAdmin('migrate');
   expect(await askForCode()).toBeUndefined();

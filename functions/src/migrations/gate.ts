@@ -1,5 +1,4 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { warn } from 'firebase-functions/logger';
 import { SECOND } from '@/domain/durations';
 import { isDataCurrent } from './migrate';
 
@@ -10,7 +9,6 @@ export class MigrationGate {
   /** Costs one read in the life of an instance, since data never gets older. */
   async isOpen(): Promise<boolean> {
     if (!this.hasOpened && (await isDataCurrent())) this.hasOpened = true;
-    if (!this.hasOpened) warn('The server waits for `npm run admin -- migrate`');
     return this.hasOpened;
   }
 
