@@ -10,13 +10,9 @@ export function tidyLine(text: string): string {
   return tidy(text).replace(/\s+/g, ' ');
 }
 
-/** Soft hyphens, marks of direction, spaces without width and variation selectors. */
-const INVISIBLE =
-  /[\u00AD\u061C\u180E\u200B-\u200F\u202A-\u202E\u2060-\u206F\uFEFF]|[\uFE00-\uFE0F]/g;
-
-/** For a number or an address, which picks such marks up when it is copied. Prose needs them. */
+/** For a number or an address, which picks up invisible marks when it is copied. Prose needs them. */
 export function withoutInvisible(text: string): string {
-  return text.replace(INVISIBLE, '').trim();
+  return text.replace(/\p{Default_Ignorable_Code_Point}/gu, '').trim();
 }
 
 /** The length that limits and counters go by. Text past a limit is refused, never cut. */

@@ -4,6 +4,7 @@ import { contract } from '../contract';
 import { DAY, MINUTE } from '../durations';
 import { id, line } from '../fields';
 import { LANGUAGES } from '../language';
+import { withoutInvisible } from '../text';
 import { deviceName, type Credentials } from './sessions';
 
 export const SMS_CODE = { digits: 6, tries: 5, lifetime: 10 * MINUTE, hourly: 6, daily: 10 };
@@ -22,7 +23,7 @@ export const personName = line(MAX_NAME_LENGTH)
 
 export const postalCode = line(20)
   .min(1, 'required')
-  .overwrite((typed) => typed.replace(/^CH|[\s-]/gi, ''));
+  .overwrite((typed) => withoutInvisible(typed).replace(/^CH|[\s-]/gi, ''));
 
 /** Only the server knows the numbering plans; this catches what cannot be a number at all. */
 export const phone = line(40)
@@ -69,7 +70,7 @@ export type CodeRequest = z.input<typeof requestCodeCall.input>;
 
 export const numberProof = z.strictObject({
   phone,
-  code: line(20).overwrite((typed) => typed.replaceAll(' ', '')),
+  code: line(20).overwrite((typed) => withoutInvisible(typed).replaceAll(' ', '')),
   /** The reply to `numberTaken`: the account that has the number loses it. */
   takeOver: z.boolean().nullish(),
 });

@@ -1,6 +1,7 @@
 import type { DocumentReference, Query } from 'firebase-admin/firestore';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { refuseUnless } from '@/domain/refusal';
+import { withoutInvisible } from '@/domain/text';
 import { collection } from '../core/collections';
 import { digest } from '../core/secrets';
 import type { SmsPolicy } from '../core/services';
@@ -25,9 +26,7 @@ export function numberOf(userId: string): Query<PhoneNumber> {
 
 /** A mobile number in E.164 form, however it was typed. */
 export function internationalNumber(typed: string): { number: string; country: string } {
-  // A number copied from a contact or a chat can carry invisible marks.
-  const visible = typed.replace(/\p{Default_Ignorable_Code_Point}/gu, '');
-  const parsed = parsePhoneNumberFromString(visible, 'CH');
+  const parsed = parsePhoneNumberFromString(withoutInvisible(typed), 'CH');
   refuseUnless(parsed?.country && parsed.isValid(), 'phoneInvalid', 'phone');
   return { number: parsed.number, country: parsed.country };
 }
