@@ -29,7 +29,10 @@ export function reportOn(
   const stored = new Map(agenda.filter(isImported).map((post) => [post.id, post]));
   const results = steps.map((step) => resultOf(step, stored.get(step.postId)));
   const those = (outcome: Outcome): ListedDate[] =>
-    results.filter((result) => result.outcome === outcome).map(({ date }) => listed(date));
+    results
+      .filter((result) => result.outcome === outcome)
+      .map(({ date }) => listed(date))
+      .sort((one, other) => one.startsAt - other.startsAt);
   const affected = new Set(steps.map(({ date }) => date));
   return {
     added: those('added'),
