@@ -5,7 +5,7 @@ import { startDiagnostics } from '@/lib/device/diagnostics';
 import { notifications } from '@/lib/device/notifications';
 import { phone } from '@/lib/device/phone';
 import { secrets } from '@/lib/device/secrets';
-import { firebaseSettings, sentryAddress } from '@/lib/settings';
+import { firebaseSettings, operatorSettings, sentryAddress } from '@/lib/settings';
 import { startApp } from '@/startApp';
 
 // Tilia ships no vendor for pictures or push. Hand yours in here, as `media` and `push`;
@@ -13,5 +13,6 @@ import { startApp } from '@/startApp';
 startApp({
   reportFault: startDiagnostics(sentryAddress()),
   backend: connectBackend(firebaseSettings(), sessionIn(secrets)),
+  operator: operatorSettings(),
   device: { ...phone, notifications, MomentPicker, KeyboardMeter },
 });

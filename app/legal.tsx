@@ -6,27 +6,26 @@ import { CommunityRules } from '@/components/onboarding/CommunityRules';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { operatorClause, privacyClauses, ruleClauses } from '@/domain/i18n/legal';
 import { goBack } from '@/lib/navigation';
-import { operator } from '@/lib/settings';
-
-const CLAUSES = ['held', 'seen', 'purpose', 'where', 'rights', 'after'] as const;
+import { services } from '@/lib/services';
 
 /** Open before signing up too, so it lies outside both route groups. */
 export default function LegalScreen(): ReactElement {
   const { t } = useTranslation();
-  const who = operator();
+  const { operator } = services();
   return (
     <Screen title={t('legal.title')} onBack={goBack}>
       <ScrollBody tabIndex={0}>
-        <Clause
-          title={t('legal.operator')}
-          text={who ? `${who.name}\n${who.contact}` : t('legal.noOperator')}
-        />
+        <Clause {...operatorClause(t, operator)} />
         <SectionTitle>{t('legal.rules')}</SectionTitle>
         <CommunityRules />
+        {ruleClauses(t, operator).map((clause) => (
+          <Clause key={clause.title} {...clause} />
+        ))}
         <SectionTitle>{t('legal.privacy')}</SectionTitle>
-        {CLAUSES.map((name) => (
-          <Clause key={name} title={t(`legal.${name}.title`)} text={t(`legal.${name}.text`)} />
+        {privacyClauses(t, operator).map((clause) => (
+          <Clause key={clause.title} {...clause} />
         ))}
       </ScrollBody>
     </Screen>

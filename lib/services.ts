@@ -1,3 +1,4 @@
+import type { Operator } from '@/domain/deployment';
 import type { MediaStore, PushService } from '@/domain/services';
 import type { Backend } from '@/lib/api/backend';
 import type { Device } from '@/lib/device/types';
@@ -6,6 +7,7 @@ import type { Device } from '@/lib/device/types';
 export interface AppServices {
   backend: Backend;
   device: Device;
+  operator: Operator;
   /** For faults that nobody expected; refusals and a missing network are not reported. */
   reportFault(error: unknown): void;
   media?: Pick<MediaStore, 'upload' | 'ownerOf'>;

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { requireOperator, type Operator } from '@/domain/deployment';
 
 /** What app.config.ts takes from the environment of a build. */
 export interface Settings {
@@ -34,8 +35,6 @@ export function downloadAddress(): string | undefined {
   return settings().downloadUrl;
 }
 
-/** Who runs this installation and answers for its data. */
-export function operator(): { name: string; contact: string } | null {
-  const { operatorName: name, operatorContact: contact } = settings();
-  return name && contact ? { name, contact } : null;
+export function operatorSettings(): Operator {
+  return requireOperator(settings().operatorName, settings().operatorContact);
 }

@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { isFrozen, type Group } from '@/domain/groups/group';
 import { mayInGroup } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/account/useAccount';
-import { operator } from '@/lib/settings';
+import { services } from '@/lib/services';
 
 /** Tells those who can do something about it that the owner or the contact person is gone. */
 export function Vacancy({ group }: { group: Group }): ReactElement | null {
@@ -13,8 +13,7 @@ export function Vacancy({ group }: { group: Group }): ReactElement | null {
   const { user } = useAccount();
 
   if (isFrozen(group) && mayInGroup(user, group.id, 'takePart')) {
-    const support = operator();
-    const whomToAsk = support ? t('settings.name.ask', support) : t('settings.name.askOperator');
+    const whomToAsk = t('settings.name.ask', { ...services().operator });
     const hint = `${t('groups.frozen.hint')} ${whomToAsk}`;
     return <Banner tone="warm" icon="key-outline" title={t('groups.frozen.title')} hint={hint} />;
   }

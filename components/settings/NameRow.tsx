@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { operator } from '@/lib/settings';
+import { services } from '@/lib/services';
 
 export function NameRow(): ReactElement {
   const { t } = useTranslation();
-  const support = operator();
-  const whomToAsk = support ? t('settings.name.ask', support) : t('settings.name.askOperator');
+  const whomToAsk = t('settings.name.ask', { ...services().operator });
   return (
     <ListRow
       leading={<IconTile icon="lock-closed-outline" tone="neutral" />}

@@ -1,5 +1,6 @@
 import { functionUrl, originOf } from '@/dev/addresses';
 import { ownerOf } from '@/dev/media';
+import { DEV_OPERATOR } from '@/dev/operator';
 import { DEFAULT_SMS_POLICY, type ServerServices } from '@/functions/src/core/services';
 import { record } from './outbox';
 
@@ -29,6 +30,7 @@ export const devServices: ServerServices = {
     totalDaily: Infinity,
   },
   functionUrl,
+  operator: () => DEV_OPERATOR,
   digestKey: () => 'only for development',
   sms: {
     async send(to, message) {

@@ -1,12 +1,19 @@
 import { initializeApp } from 'firebase-admin/app';
-import { defineSecret, projectID } from 'firebase-functions/params';
+import { onInit } from 'firebase-functions/core';
+import { defineSecret, defineString, projectID } from 'firebase-functions/params';
 
-import { functionsOrigin } from '@/domain/deployment';
+import { functionsOrigin, requireOperator, type Operator } from '@/domain/deployment';
 
 import { DEFAULT_SMS_POLICY } from './core/services';
 import { createFunctions } from './createFunctions';
 
+const operatorName = defineString('TILIA_OPERATOR_NAME', { description: 'Who runs Tilia' });
+const operatorContact = defineString('TILIA_OPERATOR_CONTACT', { description: 'Their e-mail' });
+const operator = (): Operator => requireOperator(operatorName.value(), operatorContact.value());
+
 initializeApp();
+// Parameters have no values yet when the CLI loads this file to find the functions.
+onInit(operator);
 
 const digestKey = defineSecret('DIGEST_KEY');
 
@@ -14,6 +21,7 @@ const digestKey = defineSecret('DIGEST_KEY');
 module.exports = createFunctions(
   {
     now: Date.now,
+    operator,
     smsPolicy: DEFAULT_SMS_POLICY,
     functionUrl: (name) => `${functionsOrigin(projectID.value())}/${name}`,
     digestKey: () => digestKey.value(),

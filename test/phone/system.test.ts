@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 
 import { useNetwork } from '@/lib/device/network';
 import { notifications } from '@/lib/device/notifications';
-import { firebaseSettings } from '@/lib/settings';
+import { firebaseSettings, operatorSettings } from '@/lib/settings';
 
 test('only a network known to be down counts as offline, and nobody is pinged', () => {
   const [report] = NetInfo.addEventListener.mock.lastCall;
@@ -38,4 +38,5 @@ test('tapped notifications report their links, the one that started the app firs
 
 test('a build without settings says which ones it lacks', () => {
   expect(firebaseSettings).toThrow('TILIA_FIREBASE_API_KEY and TILIA_FIREBASE_PROJECT_ID');
+  expect(operatorSettings).toThrow('TILIA_OPERATOR_NAME and TILIA_OPERATOR_CONTACT');
 });

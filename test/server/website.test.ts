@@ -110,3 +110,27 @@ test('news shows an all-clear, and drops what is sold or settled', async () => {
     expect(body).not.toMatch(/Honey|Driver/);
   }
 });
+
+test.each([
+  [
+    'sold items',
+    { type: 'marketOffer', market: { isFree: true, category: 'food' } },
+    { market: { state: 'sold' } },
+    2,
+  ],
+  ['events', {}, {}, 1],
+])('many newer %s leave the news its places', async (_, fields, changes, fileCount) => {
+  await announce('Honey', { type: 'news' });
+  const template = await read(posts().doc((await announce('Newer', fields)).id));
+  const newer = { ...template, ...changes, createdAt: server.time + 1 };
+  await Promise.all(Array.from({ length: 3 * WEBSITE_LIMITS.news }, () => posts().add(newer)));
+  for (const { body } of (await fetchAll(links)).slice(0, fileCount))
+    expect(body).toContain('Honey');
+});
+
+test('an empty agenda has the one component that a calendar needs, and no event', async () => {
+  const [, , { body }] = await fetchAll(links);
+  const components = ICAL.Component.fromString(body).getAllSubcomponents();
+  expect(components.map(({ name }) => name)).toEqual(['vtimezone']);
+  expect(body).toMatch(/END:VTIMEZONE\r\nEND:VCALENDAR\r\n$/);
+});

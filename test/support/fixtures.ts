@@ -23,7 +23,8 @@ WriteBatch.prototype.commit = async function () {
 };
 
 /** What was written since a fixture was restored. Even a refused call counts towards its rate. */
-export const changedPaths = () => [...changed].filter((path) => !path.startsWith('rateCounters/'));
+export const changedPaths = () =>
+  [...changed].filter((path) => !/^(rateCounters|pageCache)\//.test(path));
 
 /** Makes these documents the whole database, and writes only what differs from them. */
 export async function resetDatabaseTo(documents) {

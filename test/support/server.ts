@@ -34,6 +34,7 @@ export const server = {
 
 const workingServices = () => ({
   now: () => server.time,
+  operator: () => ({ name: 'Operator', contact: 'operator@example.org' }),
   functionUrl: (name) => `https://functions.test/${name}`,
   digestKey: () => 'only for tests',
   smsPolicy: {

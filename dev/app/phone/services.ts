@@ -9,7 +9,7 @@ import { localPush } from '../push';
 import { media } from './media';
 import { loadNotifications } from './notifications';
 
-export function phoneServices(machine: DevMachine): Omit<AppServices, 'reportFault'> {
+export function phoneServices(machine: DevMachine): Omit<AppServices, 'reportFault' | 'operator'> {
   return {
     backend: connectEmulators(machine, sessionIn(secrets)),
     device: { ...phone, notifications: loadNotifications(), MomentPicker },

@@ -13,17 +13,73 @@ export const legal = {
     fr: 'Qui exploite Tilia ici',
     it: 'Chi gestisce Tilia qui',
   },
-  noOperator: {
-    en: 'This app names no operator. Please ask your municipality.',
-    de: 'Diese App nennt keine Betreiberin. Bitte fragen Sie Ihre Gemeinde.',
-    fr: 'Cette application n’indique pas d’exploitant. Renseignez-vous auprès de votre commune.',
-    it: 'Questa app non indica un gestore. Si rivolga al suo comune.',
-  },
   rules: {
     en: 'Community rules',
     de: 'Unsere Regeln',
     fr: 'Règles de la communauté',
     it: 'Regole della comunità',
+  },
+  noTolerance: {
+    en: 'Abuse and offensive content are not tolerated. We hide such content, and suspend accounts.',
+    de: 'Missbrauch und anstössige Inhalte dulden wir nicht. Wir blenden solche Inhalte aus und sperren Konten.',
+    fr: 'Les abus et les contenus choquants ne sont pas tolérés. Nous masquons ces contenus et suspendons des comptes.',
+    it: 'Abusi e contenuti offensivi non sono tollerati. Nascondiamo questi contenuti e sospendiamo gli account.',
+  },
+  forbidden: {
+    title: {
+      en: 'What we do not tolerate',
+      de: 'Was wir nicht dulden',
+      fr: 'Ce que nous ne tolérons pas',
+      it: 'Che cosa non tolleriamo',
+    },
+    text: {
+      en: 'Insults, threats and harassment; hatred of people for their origin, religion, sex, sexual orientation or disability; sexual or violent content; fraud, spam and false names; other people’s private details; and anything that is against the law. This holds everywhere in Tilia, also in groups, chats and profiles.',
+      de: 'Beleidigungen, Drohungen und Belästigung; Hetze gegen Menschen wegen Herkunft, Religion, Geschlecht, sexueller Orientierung oder Behinderung; sexuelle Inhalte und Gewaltdarstellungen; Betrug, Spam und falsche Namen; private Angaben anderer; und alles, was das Gesetz verbietet. Das gilt überall in Tilia, auch in Gruppen, Chats und Profilen.',
+      fr: 'Les insultes, les menaces et le harcèlement ; la haine fondée sur l’origine, la religion, le sexe, l’orientation sexuelle ou le handicap ; les contenus sexuels ou violents ; la fraude, le spam et les faux noms ; les données privées d’autrui ; et tout ce que la loi interdit. Cela vaut partout dans Tilia, y compris dans les groupes, les conversations et les profils.',
+      it: 'Insulti, minacce e molestie; odio per origine, religione, sesso, orientamento sessuale o disabilità; contenuti sessuali o violenti; truffe, spam e nomi falsi; dati privati di altre persone; e tutto ciò che la legge vieta. Vale ovunque in Tilia, anche nei gruppi, nelle chat e nei profili.',
+    },
+  },
+  consequences: {
+    title: {
+      en: 'What follows',
+      de: 'Was darauf folgt',
+      fr: 'Les conséquences',
+      it: 'Le conseguenze',
+    },
+    text: {
+      en: 'Moderators hide what breaks these rules. After a serious or repeated breach they suspend the account, also without warning. Whoever is affected is told the reason, and can object once. Crimes may be reported to the police.',
+      de: 'Die Moderation blendet aus, was gegen diese Regeln verstösst. Bei einem schweren oder wiederholten Verstoss sperrt sie das Konto, auch ohne Vorwarnung. Wer betroffen ist, erfährt den Grund und kann einmal widersprechen. Straftaten können angezeigt werden.',
+      fr: 'La modération masque ce qui enfreint ces règles. En cas d’infraction grave ou répétée, elle suspend le compte, même sans avertissement. La personne concernée en apprend la raison et peut contester une fois. Les délits peuvent être dénoncés à la police.',
+      it: 'La moderazione nasconde ciò che viola queste regole. In caso di violazione grave o ripetuta sospende l’account, anche senza preavviso. La persona interessata ne conosce il motivo e può opporsi una volta. I reati possono essere denunciati alla polizia.',
+    },
+  },
+  children: {
+    title: {
+      en: 'Child safety standards',
+      de: 'Schutz von Kindern',
+      fr: 'Protection des enfants',
+      it: 'Protezione dei minori',
+    },
+    text: {
+      en: 'Tilia forbids all sexual abuse and exploitation of children. That includes pictures or texts that sexualise minors, approaching a child with sexual intent, and blackmail. As soon as we learn of it, we take the content down, suspend the account and report the case to the police.',
+      de: 'Tilia verbietet jeden sexuellen Missbrauch und jede Ausbeutung von Kindern. Dazu gehören Bilder oder Texte, die Minderjährige sexualisieren, die Annäherung an ein Kind in sexueller Absicht und Erpressung. Sobald wir davon erfahren, entfernen wir den Inhalt, sperren das Konto und melden den Fall der Polizei.',
+      fr: 'Tilia interdit tout abus sexuel et toute exploitation d’enfants. Cela comprend les images ou les textes qui sexualisent des mineurs, le fait d’approcher un enfant à des fins sexuelles et le chantage. Dès que nous en avons connaissance, nous retirons le contenu, suspendons le compte et signalons le cas à la police.',
+      it: 'Tilia vieta ogni abuso sessuale e ogni sfruttamento di minori. Ne fanno parte immagini o testi che sessualizzano minorenni, l’adescamento e il ricatto. Appena ne veniamo a conoscenza, rimuoviamo il contenuto, sospendiamo l’account e segnaliamo il caso alla polizia.',
+    },
+  },
+  reporting: {
+    title: {
+      en: 'How to report something',
+      de: 'So melden Sie etwas',
+      fr: 'Comment signaler',
+      it: 'Come segnalare',
+    },
+    text: {
+      en: 'In the app, choose “Report” in the menu of a post, comment, message or person. You can also block a person. For any concern, above all about a child’s safety, you can write to {{contact}}, also without an account. If someone is in danger, call the police on 117.',
+      de: 'Wählen Sie in der App «Melden» im Menü eines Beitrags, eines Kommentars, einer Nachricht oder einer Person. Sie können eine Person auch blockieren. Mit jedem Anliegen, vor allem zur Sicherheit eines Kindes, können Sie sich an {{contact}} wenden, auch ohne Konto. Ist jemand in Gefahr, rufen Sie die Polizei unter 117 an.',
+      fr: 'Dans l’application, choisissez « Signaler » dans le menu d’une publication, d’un commentaire, d’un message ou d’une personne. Vous pouvez aussi bloquer une personne. Pour toute inquiétude, surtout pour la sécurité d’un enfant, écrivez à {{contact}}, même sans compte. Si quelqu’un est en danger, appelez la police au 117.',
+      it: 'Nell’app scelga «Segnala» nel menu di un post, di un commento, di un messaggio o di una persona. Può anche bloccare una persona. Per ogni preoccupazione, soprattutto per la sicurezza di un minore, può scrivere a {{contact}}, anche senza account. Se qualcuno è in pericolo, chiami la polizia al 117.',
+    },
   },
   privacy: {
     en: 'Privacy notice',
@@ -99,5 +155,31 @@ export const legal = {
       fr: 'Vos données sont effacées dans les 30 jours. Les textes que vous laissez restent sans votre nom. En cas de suspension ou de signalement de votre part, une empreinte de votre numéro est conservée, pour qu’une réinscription n’annule ni l’un ni l’autre.',
       it: 'I suoi dati vengono cancellati entro 30 giorni. I testi che lascia restano senza il suo nome. In caso di sospensione o di una sua segnalazione resta un’impronta del suo numero, affinché una nuova iscrizione non annulli né l’una né l’altra.',
     },
+  },
+  withoutApp: {
+    title: {
+      en: 'Without the app',
+      de: 'Ohne die App',
+      fr: 'Sans l’application',
+      it: 'Senza l’app',
+    },
+    text: {
+      en: 'Write to {{contact}} that you want your Tilia account deleted. Give your name and the account’s mobile number, and say whether your posts and comments should go too. We first ask at that number whether the request is yours. It costs nothing.',
+      de: 'Schreiben Sie an {{contact}}, dass Ihr Tilia-Konto gelöscht werden soll. Nennen Sie Ihren Namen und die Handynummer des Kontos, und sagen Sie, ob auch Ihre Beiträge und Kommentare gelöscht werden sollen. Wir fragen zuerst unter dieser Nummer nach, ob die Bitte von Ihnen stammt. Es kostet nichts.',
+      fr: 'Écrivez à {{contact}} que vous souhaitez supprimer votre compte Tilia. Indiquez votre nom et le numéro de portable du compte, et précisez si vos publications et commentaires doivent aussi disparaître. Nous vérifions d’abord à ce numéro que la demande vient de vous. C’est gratuit.',
+      it: 'Scriva a {{contact}} che desidera eliminare il suo account Tilia. Indichi il suo nome e il numero di cellulare dell’account, e precisi se vanno eliminati anche i suoi post e commenti. Verifichiamo prima a quel numero che la richiesta sia sua. È gratuito.',
+    },
+  },
+  inApp: {
+    en: 'In the app',
+    de: 'In der App',
+    fr: 'Dans l’application',
+    it: 'Nell’app',
+  },
+  effects: {
+    en: 'What happens',
+    de: 'Was dann geschieht',
+    fr: 'Ce qui se passe',
+    it: 'Che cosa succede',
   },
 } as const satisfies Texts;

@@ -88,12 +88,6 @@ export const settings = {
       fr: 'Adressez-vous à {{name}} : {{contact}}',
       it: 'Si rivolga a {{name}}: {{contact}}',
     },
-    askOperator: {
-      en: 'Ask the people who run Tilia in your region.',
-      de: 'Fragen Sie die Stelle, die Tilia in Ihrer Region betreibt.',
-      fr: 'Adressez-vous à l’équipe qui gère Tilia dans votre région.',
-      it: 'Si rivolga a chi gestisce Tilia nella sua regione.',
-    },
     label: { en: 'Your name', de: 'Ihr Name', fr: 'Votre nom', it: 'Il suo nome' },
     locked: {
       en: 'You cannot change it yourself.',

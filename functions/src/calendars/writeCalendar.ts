@@ -12,6 +12,18 @@ export interface CalendarEntry extends Pick<EventPost, 'id' | 'title' | 'body' |
   isTentative?: boolean;
 }
 
+/** A calendar needs a component (RFC 5545, 3.6). An empty one gets this, which shows nowhere. */
+const UNUSED_ZONE = [
+  'BEGIN:VTIMEZONE',
+  'TZID:UTC',
+  'BEGIN:STANDARD',
+  'DTSTART:19700101T000000',
+  'TZOFFSETFROM:+0000',
+  'TZOFFSETTO:+0000',
+  'END:STANDARD',
+  'END:VTIMEZONE',
+];
+
 /** An iCalendar file. The same events give the same text, which is what an ETag rests on. */
 export function writeCalendar(name: string, events: CalendarEntry[]): string {
   const calendar = ical({
@@ -21,8 +33,10 @@ export function writeCalendar(name: string, events: CalendarEntry[]): string {
     ttl: HOUR / SECOND,
     events: events.map(entryOf),
   });
+  const lines = calendar.toString().split('\r\n');
+  if (events.length === 0) lines.splice(-1, 0, ...UNUSED_ZONE);
   // The format ends every line with a break; the library leaves out the last.
-  return `${calendar.toString()}\r\n`;
+  return `${lines.join('\r\n')}\r\n`;
 }
 
 function entryOf({ id, title, body, event, updatedAt, isTentative }: CalendarEntry): ICalEventData {

@@ -21,6 +21,22 @@ export async function pageAfter<Data>(
   return { docs, lastId: docs[STEP_SIZE - 1]?.id ?? null };
 }
 
+/** The first `count` results that are wanted, however many others lie between them. */
+export async function firstMatching<Data>(
+  query: Query<Data>,
+  count: number,
+  isWanted: (data: Data) => boolean,
+): Promise<Data[]> {
+  const found: Data[] = [];
+  let next: Query<Data> | undefined = query;
+  for (let size = count; next && found.length < count; size *= 2) {
+    const { docs }: { docs: QueryDocumentSnapshot<Data>[] } = await next.limit(size).get();
+    found.push(...docs.map((doc) => doc.data()).filter(isWanted));
+    next = docs.length === size ? query.startAfter(docs.at(-1)) : undefined;
+  }
+  return found.slice(0, count);
+}
+
 /** Deletes one step's worth of each query, and tells whether any has more. */
 export async function deleteSome(tx: Transaction, queries: Query<unknown>[]): Promise<boolean> {
   const pages = await Promise.all(queries.map((query) => tx.query(query.limit(STEP_SIZE))));

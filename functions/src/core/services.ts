@@ -1,3 +1,4 @@
+import type { Operator } from '@/domain/deployment';
 import type { MediaStore, PushService, SmsService } from '@/domain/services';
 
 export interface SmsPolicy {
@@ -20,6 +21,7 @@ export const DEFAULT_SMS_POLICY: Required<SmsPolicy> = {
 /** What an entry point hands to `createFunctions`. */
 export interface ServerServices {
   now(): number;
+  operator(): Operator;
   smsPolicy: SmsPolicy;
   /** The public address of an HTTP function, for calendar and website links. */
   functionUrl(name: string): string;

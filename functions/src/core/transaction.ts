@@ -13,6 +13,7 @@ import {
 } from 'firebase-admin/firestore';
 import { backOff, SECOND } from '@/domain/durations';
 import { Refusal } from '@/domain/refusal';
+import { emptyOutdatedCaches, type Write } from './pageCache';
 
 /** Of a union, such as `Post`, the fields of any one member. */
 type Changes<Data> = Data extends unknown ? UpdateData<Data> : never;
@@ -23,11 +24,11 @@ type Changes<Data> = Data extends unknown ? UpdateData<Data> : never;
  */
 export class Transaction {
   private readonly batch = getFirestore().batch();
-  /** By path: the document as it was first read, until it has been written. */
-  private readonly unwritten = new Map<string, DocumentSnapshot<unknown> | undefined>();
+  /** By path: the document as it was first read. */
+  private readonly reads = new Map<string, DocumentSnapshot<unknown>>();
+  private readonly writes: Write[] = [];
   private readonly seen = new Set<string>();
   private readonly gathered = new Map<string, { items: unknown[]; finish: () => void }>();
-  private hasWrites = false;
 
   async get<Data>(ref: DocumentReference<Data>): Promise<Data | undefined> {
     return this.remember(await ref.get()).data();
@@ -46,7 +47,7 @@ export class Transaction {
   }
 
   set<Data extends DocumentData>(ref: DocumentReference<Data>, data: NoInfer<Data>): void {
-    const read = this.takeForWriting(ref);
+    const read = this.takeForWriting(ref, data);
     if (!read) this.batch.set(ref, data);
     else if (!read.exists) this.batch.create(ref, data);
     // Only an update takes a condition, so this one replaces every field.
@@ -54,7 +55,7 @@ export class Transaction {
   }
 
   update<Data>(ref: DocumentReference<Data>, changes: NoInfer<Changes<Data>>): void {
-    const read = this.takeForWriting(ref);
+    const read = this.takeForWriting(ref, changes as DocumentData);
     const condition = read?.exists ? unchangedSince(read) : { exists: true };
     this.batch.update(ref, changes as DocumentData, condition);
   }
@@ -85,8 +86,9 @@ export class Transaction {
   /** False when someone else was quicker. */
   async commit(): Promise<boolean> {
     this.gathered.forEach(({ finish }) => finish());
+    await emptyOutdatedCaches(this.writes, this.batch);
     try {
-      if (this.hasWrites) await this.batch.commit();
+      if (this.writes.length > 0) await this.batch.commit();
       return true;
     } catch (error) {
       if (CONFLICTS.includes((error as { code: GrpcStatus }).code)) return false;
@@ -95,16 +97,18 @@ export class Transaction {
   }
 
   private remember<Data>(snapshot: DocumentSnapshot<Data>): DocumentSnapshot<Data> {
-    if (!this.unwritten.has(snapshot.ref.path)) this.unwritten.set(snapshot.ref.path, snapshot);
+    if (!this.reads.has(snapshot.ref.path)) this.reads.set(snapshot.ref.path, snapshot);
     return snapshot;
   }
 
   /** Only the first write to a document carries the condition; a second would fail it. */
-  private takeForWriting({ path }: { path: string }): DocumentSnapshot<unknown> | undefined {
-    const read = this.unwritten.get(path);
-    this.unwritten.set(path, undefined);
-    this.hasWrites = true;
-    return read;
+  private takeForWriting(
+    ref: DocumentReference<unknown>,
+    fields?: DocumentData,
+  ): DocumentSnapshot<unknown> | undefined {
+    const before = this.reads.get(ref.path);
+    this.writes.push({ ref, before, fields });
+    return this.isFirst(`write/${ref.path}`) ? before : undefined;
   }
 }
 

@@ -98,6 +98,7 @@ export const IMPERSONAL_COLLECTIONS = [
   'wasteZones',
   'alertReach',
   'searchEntries',
+  'pageCache',
   'tombstones',
   'salts',
   'wordLists',

@@ -1,4 +1,5 @@
 import type { Area } from '../core/area';
+import { publicPages } from './publicPages';
 import { websiteFeed, websiteLinks } from './websiteFeed';
 
-export const websiteArea: Area = { endpoints: [websiteLinks, websiteFeed], jobs: [] };
+export const websiteArea: Area = { endpoints: [websiteLinks, websiteFeed, publicPages], jobs: [] };

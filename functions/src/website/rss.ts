@@ -3,9 +3,8 @@ import { isEvent } from '@/domain/events/eventPost';
 import type { Translator } from '@/domain/i18n/translator';
 import type { Language } from '@/domain/language';
 import type { Post } from '@/domain/posts/post';
-import type { FeedFile } from '../calendars/secretFeed';
 import { translatorFor } from '../core/translator';
-import { readGroup, readNews } from './content';
+import { readGroup, readNews, type WebsiteFile } from './content';
 import { eventText, newsText } from './words';
 
 const RSS = `<?xml version="1.0" encoding="utf-8"?>
@@ -33,13 +32,13 @@ function htmlOf(post: Post, translator: Translator, now: number): string {
   return Mustache.escape(text.trim()).replaceAll('\n', '<br>');
 }
 
-export function rssIn(language: Language): FeedFile {
+export function rssIn(language: Language): WebsiteFile {
   return {
     headers: { 'Content-Type': 'application/rss+xml; charset=utf-8' },
-    async write(groupId, { services, now }) {
+    async render(groupId, { services, now }) {
       const [{ name, websiteUrl }, news] = await Promise.all([
         readGroup(groupId),
-        readNews(groupId),
+        readNews(groupId, { withEvents: true }),
       ]);
       const translator = translatorFor(language);
       const items = news.map((post) => ({
@@ -49,7 +48,8 @@ export function rssIn(language: Language): FeedFile {
         date: new Date(post.createdAt).toUTCString(),
       }));
       // The format demands a link, also of a group that has named no website.
-      return Mustache.render(RSS, { name, items, link: websiteUrl ?? services.functionUrl('') });
+      const link = websiteUrl ?? services.functionUrl('');
+      return { body: Mustache.render(RSS, { name, items, link }) };
     },
   };
 }

@@ -8,26 +8,40 @@ import { feedKeyOf } from '../calendars/feedKeys';
 import { secretFeed, type FeedFile } from '../calendars/secretFeed';
 import { CALENDAR_TYPE, writeCalendar } from '../calendars/writeCalendar';
 import { residentCall } from '../core/callable';
-import { readEvents, readGroup } from './content';
+import { groupScope } from '../core/pageCache';
+import { cachedPage } from './cachedPage';
+import { readEvents, readGroup, type WebsiteFile } from './content';
 import { iframeFor, pageIn } from './page';
 import { rssIn } from './rss';
 
-const calendar: FeedFile = {
+const calendar: WebsiteFile = {
   headers: { 'Content-Type': CALENDAR_TYPE },
-  async write(groupId, { now }) {
+  async render(groupId, { now }) {
     const [{ name }, events] = await Promise.all([
       readGroup(groupId),
       readEvents(groupId, dayOf(now, -CALENDAR_LIMITS.pastDays), CALENDAR_LIMITS.events),
     ]);
-    return writeCalendar(name, events);
+    return { body: writeCalendar(name, events) };
   },
 };
 
-export const websiteFeed = secretFeed<string>('websiteFeed', 'group', {
-  'events.ics': calendar,
-  ...Object.fromEntries(LANGUAGES.map((language) => [`${language}.html`, pageIn(language)])),
-  ...Object.fromEntries(LANGUAGES.map((language) => [`${language}.rss`, rssIn(language)])),
-});
+function cached(name: string, { headers, render }: WebsiteFile): [string, FeedFile] {
+  const write: FeedFile['write'] = (groupId, context) =>
+    cachedPage({ scope: groupScope(groupId), name, now: context.now }, () =>
+      render(groupId, context),
+    );
+  return [name, { headers, write }];
+}
+
+export const websiteFeed = secretFeed(
+  'websiteFeed',
+  'group',
+  Object.fromEntries([
+    cached('events.ics', calendar),
+    ...LANGUAGES.map((language) => cached(`${language}.html`, pageIn(language))),
+    ...LANGUAGES.map((language) => cached(`${language}.rss`, rssIn(language))),
+  ]),
+);
 
 export const websiteLinks = residentCall(
   websiteLinksCall,

@@ -9,6 +9,7 @@ import { deleteApp } from 'firebase/app';
 import { setLogLevel } from 'firebase/firestore';
 
 import { functionUrl, originOf } from '@/dev/addresses';
+import { DEV_OPERATOR } from '@/dev/operator';
 import { machineServing } from '@/dev/app/emulators';
 import { phoneServices } from '@/dev/app/phone/services';
 import { MINUTE } from '@/domain/durations';
@@ -38,7 +39,11 @@ export function installApp() {
     jest.spyOn(Response.prototype, 'json').mockImplementation(async function parseHere() {
       return JSON.parse(await this.text());
     });
-    startApp({ ...phoneServices(machineServing(originOf('app'))), reportFault });
+    startApp({
+      ...phoneServices(machineServing(originOf('app'))),
+      operator: DEV_OPERATOR,
+      reportFault,
+    });
   });
   afterEach(async () => {
     if (useSession.getState().userId) await signOut();

@@ -7,6 +7,7 @@ import { changedPaths, DOCUMENTS, restoreSnapshot } from '../../support/snapshot
 const VALID_PATHS = {
   calendarFeed: [DOCUMENTS['feedKeys/user_beat'].key, 'agenda.ics'],
   websiteFeed: [DOCUMENTS['feedKeys/group_council'].key, 'en.html'],
+  pages: ['privacy', 'de'],
 };
 
 const BAD_PARTS = ['', 'constructor', '__proto__', 'a/b', '..%2F', '%00', '%E0', 'x'.repeat(8000)];

@@ -1,0 +1,53 @@
+import type {
+  DocumentData,
+  DocumentReference,
+  DocumentSnapshot,
+  WriteBatch,
+} from 'firebase-admin/firestore';
+import { collection } from './collections';
+import { newSecret } from './secrets';
+
+/** `pageCache/{scope}`: the public pages that show one group, as they were last served. */
+export interface PageCache {
+  /** By file name, gzipped. */
+  pages?: Record<string, { body: Buffer; validUntil: number }>;
+  /** New with each emptying. */
+  revision?: string;
+}
+
+export const pageCache = collection<PageCache>('pageCache');
+
+export const groupScope = (groupId: string): string => `group_${groupId}`;
+
+/** For each collection that public pages show: the scopes in which a document appears. */
+const SHOWN_IN: Record<string, (data: DocumentData) => string[]> = {
+  groups: ({ id }) => [groupScope(id)],
+  posts: ({ onWebsite, authorGroupId }) => (onWebsite ? [groupScope(authorGroupId)] : []),
+};
+
+/** These change often, and no page shows them. A change to any other field counts. */
+const UNSHOWN_FIELDS = ['touches', 'memberCount', 'ownerCount', 'commentCount', 'thankerIds'];
+
+export interface Write {
+  ref: DocumentReference<unknown>;
+  /** Absent where the transaction wrote without reading. */
+  before?: DocumentSnapshot<unknown>;
+  /** Absent for a deletion. */
+  fields?: DocumentData;
+}
+
+async function scopesOutdatedBy({ ref, before, fields }: Write): Promise<string[]> {
+  const shownIn = SHOWN_IN[ref.parent.path];
+  const isUnshown = fields && Object.keys(fields).every((name) => UNSHOWN_FIELDS.includes(name));
+  if (!shownIn || isUnshown) return [];
+  const stored = (before ?? (await ref.get())).data() as DocumentData | undefined;
+  return [stored ?? [], fields ? { ...stored, ...fields } : []].flat().flatMap(shownIn);
+}
+
+/** Every transaction ends with this, so that no writer can leave an outdated page behind. */
+export async function emptyOutdatedCaches(writes: Write[], batch: WriteBatch): Promise<void> {
+  const scopes = await Promise.all(writes.map(scopesOutdatedBy));
+  for (const scope of new Set(scopes.flat())) {
+    batch.set(pageCache().doc(scope), { revision: newSecret() });
+  }
+}
