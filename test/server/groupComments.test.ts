@@ -1,3 +1,4 @@
+import { Query } from 'firebase-admin/firestore';
 import { deleteComment } from '@/functions/src/comments/deleteComment';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { comments } from '@/functions/src/core/collections';
@@ -52,4 +53,15 @@ test('it goes with its group', async () => {
   await colleague.call(closeGroup, { groupId: council.id });
   await server.runJobs();
   expect(await stored()).toBeUndefined();
+});
+
+test('an edit and a repeated send read no other comments', async () => {
+  const queries = jest.spyOn(Query.prototype, 'get');
+  const edit = { ...comment, sendId: 'edit', body: 'It is mended.' };
+  await clerk.call(saveComment, edit);
+  await clerk.call(saveComment, edit);
+  expect(queries).not.toHaveBeenCalled();
+  await clerk.call(saveComment, { ...edit, id: `next-${comment.id}` });
+  expect(queries).toHaveBeenCalledTimes(1);
+  queries.mockRestore();
 });

@@ -1,5 +1,6 @@
-import { signUp } from '@/dev/demo/resident';
+import { acting, signUp } from '@/dev/demo/resident';
 import { DAY } from '@/domain/durations';
+import { verifyCode } from '@/functions/src/accounts/signIn';
 import { cases } from '@/functions/src/cases/collections';
 import { openChat } from '@/functions/src/chat/openChat';
 import { blocks } from '@/functions/src/core/collections';
@@ -8,9 +9,10 @@ import { formerNumbers, reports } from '@/functions/src/moderation/collections';
 import { objectToDecision } from '@/functions/src/moderation/objectToDecision';
 import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
 import { endSeries } from '@/functions/src/series/endSeries';
-import { dismiss, hide, moderatorOf, report, targetOf } from '../support/moderation';
+import { proofOf, visitor } from '../support/accounts';
+import { dismiss, hide, moderatorOf, report, reportAll, targetOf } from '../support/moderation';
 import { datesOf, publishSeries } from '../support/series';
-import { refusalOf, server } from '../support/server';
+import { read, refusalOf, server } from '../support/server';
 import { GRILL, publishFestival, take } from '../support/shifts';
 import { publish } from '../support/village';
 
@@ -129,4 +131,35 @@ test('so it does if that account is there already, and if only a post was report
   expect(await refusalOf(publish(hanna))).toBe('not refused');
   await suspend(anna);
   expect(await refusalOf(publish(hanna))).toBe('suspended');
+});
+
+describe('a number that passes to another name while its account lives on', () => {
+  async function takeOver({ phone }) {
+    server.time += DAY;
+    const details = { firstName: 'Hanna', lastName: 'Neu', postalCode: village.balsthal.postalCodes[0] };
+    const { account } = await visitor.call(verifyCode, { ...(await proofOf(phone, details)), takeOver: true });
+    return acting({ id: account.user.id, sessionId: account.sessionId }, server.services);
+  }
+
+  test('takes its suspension and its blocks along', async () => {
+    await Promise.all([block(anna), suspend(anna)]);
+    const hanna = await takeOver(anna);
+    expect(await writingToMarco(hanna)).toBe('suspended');
+    await dismiss(marco, targetOf('user', hanna));
+    expect(await writingToMarco(hanna)).toBe('takesNoMessages');
+  });
+
+  test('is not hit by what the old account does later', async () => {
+    const hanna = await takeOver(anna);
+    await suspend(anna);
+    expect(await refusalOf(publish(anna))).toBe('suspended');
+    expect(await refusalOf(publish(hanna))).toBe('not refused');
+  });
+
+  test('counts once towards the three reports that hide a post', async () => {
+    const hanna = await takeOver(anna);
+    const post = await publish(await village.resident('Paul'));
+    await reportAll([anna, hanna, marco], targetOf('post', post));
+    expect(await read(cases().doc(`post_${post.id}`))).toMatchObject({ reportCount: 3, hiddenBy: null });
+  });
 });

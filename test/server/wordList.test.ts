@@ -1,3 +1,6 @@
+import { calendarFile } from '@/dev/demo/calendarFiles';
+import { DAY } from '@/domain/durations';
+import { importCalendar } from '@/functions/src/calendarImport/importCalendar';
 import { cases, logOf } from '@/functions/src/cases/collections';
 import { changeWordList } from '@/functions/src/cases/wordList';
 import { saveComment } from '@/functions/src/comments/saveComment';
@@ -6,7 +9,7 @@ import { setOfficial } from '@/functions/src/groups/setOfficial';
 import { savePost } from '@/functions/src/posts/savePost';
 import { search } from '@/functions/src/search/search';
 import { runAdmin } from '../support/admin';
-import { foundGroup } from '../support/groups';
+import { admit, foundGroup } from '../support/groups';
 import { hide, moderatorOf, release, targetOf } from '../support/moderation';
 import { whoMay } from '../support/rules';
 import { datesOf, publishSeries } from '../support/series';
@@ -67,6 +70,22 @@ test('all dates of a series wait in one case, when it is new and when it is edit
   await release(marco, targetOf('post', series));
   expect(await statuses()).toEqual(['published']);
   expect(await readAll(cases().where('authorUserId', '==', anna.id))).toHaveLength(1);
+});
+
+test('imported dates of one name wait in one case, and members hear of them only afterwards', async () => {
+  const { id: groupId } = await foundGroup(anna);
+  await admit(anna, groupId, rita);
+  const heard = (await server.pushesTo(rita)).length;
+  const dates = [7, 14].map((days) => ({ uid: `u${days}`, title: 'Löli', day: server.time + days * DAY }));
+  await anna.call(importCalendar, { groupId, ics: calendarFile(...dates) });
+  const statuses = async () => (await readAll(posts().where('authorGroupId', '==', groupId))).map(({ status }) => status);
+  expect(await statuses()).toEqual(['hidden', 'hidden']);
+  expect(await server.pushesTo(rita)).toHaveLength(heard);
+
+  const [held, ...others] = await readAll(cases().where('authorUserId', '==', anna.id));
+  await release(marco, targetOf('post', { id: held.targetId }));
+  expect([await statuses(), others]).toEqual([['published', 'published'], []]);
+  expect((await server.pushesTo(rita)).slice(heard)).toEqual([expect.stringMatching(/new|added/i)]);
 });
 
 test('a comment waits uncounted, and so does its edit', async () => {

@@ -46,7 +46,7 @@ export async function writeDate(
   // Unlike an event typed in, a date may have begun already: no start lies before time zero.
   const asRead = { ...saveContext, now: 0 };
   const heldWith = await holdIfListed(
-    { ...buildPost(asRead), agendaOnly: true },
+    buildPost(asRead),
     saveContext,
     context.heldByTitle,
   );

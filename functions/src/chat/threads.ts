@@ -7,6 +7,7 @@ import { STEP_SIZE } from '../core/paging';
 import type { ServerServices } from '../core/services';
 import type { Transaction } from '../core/transaction';
 import { discardPictures } from '../pictures/pictures';
+import { hiddenMessages, readWholeMessage } from './hiddenMessages';
 
 export interface ThreadOwner {
   kind: 'group' | 'team';
@@ -44,6 +45,7 @@ export function deleteMessage(
   { media }: ServerServices,
 ): void {
   tx.delete(messages().doc(message.id));
+  if (message.hidden) tx.delete(hiddenMessages().doc(message.id));
   const picture = pictureOf(message, media);
   if (picture) discardPictures(tx, [picture]);
 }
@@ -52,7 +54,10 @@ export const clearUpAfterThread: JobKind<{ threadId: string }> = {
   name: 'clearUpAfterThread',
   async step({ threadId }, { tx, services }) {
     const docs = await tx.query(messages().where('threadId', '==', threadId).limit(STEP_SIZE));
-    docs.forEach((doc) => deleteMessage(tx, doc.data(), services));
+    for (const message of docs.map((doc) => doc.data())) {
+      const whole = message.hidden ? await readWholeMessage(tx, message.id) : message;
+      deleteMessage(tx, whole ?? message, services);
+    }
     return docs.length === STEP_SIZE ? { threadId } : null;
   },
 };

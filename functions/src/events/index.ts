@@ -1,5 +1,5 @@
 import { cancelledEvent, everyoneConcerned, takesAnswers } from '@/domain/events/event';
-import type { EventPost } from '@/domain/events/eventPost';
+import { isImported, type EventPost } from '@/domain/events/eventPost';
 import type { PostArea } from '../postBase/postArea';
 import { answerEvent } from './answerEvent';
 import { attendance } from './attendance';
@@ -8,7 +8,7 @@ import { changeEvent } from './changeEvent';
 import { followEventEdit } from './followEdit';
 import { notifyOfHiddenEvent, notifyOfRestoredEvent } from './hiddenEvents';
 import { indexNextNamesake, searchIdOf } from './importedSeries';
-import { notifyOfDeletedEvent } from './notices';
+import { notifyOfAddedDates, notifyOfDeletedEvent } from './notices';
 import { leaveHelp } from './openShifts';
 import { readWholeSeries } from './readDates';
 import { releasePlaces } from './releasePlaces';
@@ -26,8 +26,9 @@ export const eventsArea: PostArea<EventPost> = {
     notifyOfHiddenEvent(post, context);
     refreshSeriesCards(context.tx, post);
   },
-  afterRestoring(post, context) {
-    notifyOfRestoredEvent(post, context);
+  afterRestoring(post, context, isFirstShowing) {
+    if (!isFirstShowing || post.eventWhenHidden) notifyOfRestoredEvent(post, context);
+    else if (isImported(post)) notifyOfAddedDates([post], [], context);
     refreshSeriesCards(context.tx, post);
   },
   afterDeletion(post, { tx, now }) {
@@ -39,6 +40,7 @@ export const eventsArea: PostArea<EventPost> = {
       changeEvent(post, cancelledEvent(post.event), context);
   },
   dependents: () => [attendance()],
+  announcesItself: isImported,
   followerIds: ({ event }) => everyoneConcerned(event),
   readSiblings: readWholeSeries,
   searchId: searchIdOf,

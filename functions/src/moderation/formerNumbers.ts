@@ -16,7 +16,8 @@ import { digestOfNumber } from './digests';
 export const DIGEST_PURPOSE = 'suspension';
 
 /** Numbers are given to other people in the end. */
-const KEPT_FOR = 365 * DAY;
+const SANCTIONS_KEPT_FOR = 365 * DAY;
+const REPORTS_KEPT_FOR = 30 * DAY;
 
 export const NO_HISTORY: NumberHistory = { isSuspended: false, blockerIds: [], reportedIds: [] };
 
@@ -95,8 +96,10 @@ export function storeHistory(
   holderId: string | null,
   { tx, now }: Change,
 ): void {
+  const isSanctioned = history.isSuspended || history.blockerIds.length > 0;
+  const keptFor = isSanctioned ? SANCTIONS_KEPT_FOR : REPORTS_KEPT_FOR;
   if (isEmpty(history)) tx.delete(ref);
-  else tx.set(ref, { ...history, holderId, expiresAt: Timestamp.fromMillis(now + KEPT_FOR) });
+  else tx.set(ref, { ...history, holderId, expiresAt: Timestamp.fromMillis(now + keptFor) });
 }
 
 /** Takes a deleted account's id out of every number's history. */
@@ -115,14 +118,18 @@ export async function eraseFromFormerNumbers(tx: Transaction, userId: string): P
   }
 }
 
+/** Firestore's expiry may take a day or more. */
+export function isExpired({ expiresAt }: FormerNumber, now: number): boolean {
+  return expiresAt.toMillis() <= now;
+}
+
 async function readNumber(
   phone: string,
   { tx, now, services }: Change,
 ): Promise<{ ref: DocumentReference<FormerNumber>; stored: NumberHistory; holderId?: string }> {
   const ref = formerNumbers().doc(await digestOfNumber(phone, DIGEST_PURPOSE, services));
   const [former, holder] = await Promise.all([tx.get(ref), tx.get(phoneNumberRef(phone))]);
-  // Firestore's expiry may take a day or more.
-  const stored = former && former.expiresAt.toMillis() > now ? former : NO_HISTORY;
+  const stored = former && !isExpired(former, now) ? former : NO_HISTORY;
   return { ref, stored, holderId: holder?.userId };
 }
 

@@ -13,67 +13,51 @@ import { areaOf } from '../posts/postAreas';
 import { versionOf } from './versions';
 
 /** Returns the status to which the post will return. */
-export async function hidePost(
-  { targetId, statusBefore }: Case,
-  change: Change,
-): Promise<Case['statusBefore']> {
+export async function hidePost({ targetId, statusBefore }: Case, change: Change): Promise<Case['statusBefore']> {
+  const context = { ...change, actorId: null };
   const post = await change.tx.get(posts().doc(targetId));
   if (!post) return null;
-  setStatus(change, post, 'hidden');
-  await hideAlike(post, change);
+
+  // Dates that say the same go along, or a moderator would hide a year one week at a time.
+  const siblings = (await areaOf(post.type).readSiblings?.(post, context)) ?? [];
+  const alike = siblings.filter((date) => date.id !== post.id && dequal(evidenceOfPost(date), evidenceOfPost(post)));
+  for (const one of [post, ...alike].filter(({ status }) => status !== 'hidden')) {
+    followHiding(setStatus(change, one, 'hidden', one === post ? undefined : post.id), context);
+  }
   return post.status === 'hidden' ? statusBefore : post.status;
 }
 
 export async function restorePost(
-  { targetId, statusBefore, isUnannounced }: Case,
+  { targetId, statusBefore, isUnannounced = false }: Case,
   reviewed: string[],
   change: Change,
 ): Promise<void> {
   const { tx } = change;
-  // Also when the reported date has been deleted since.
-  await restoreAlike(targetId, reviewed, change);
+  function show(hidden: Post, status: Post['status']): Post {
+    const shown = setStatus(change, hidden, status);
+    areaOf(shown.type).afterRestoring?.(shown, { ...change, actorId: null }, isUnannounced);
+    return shown;
+  }
+
+  const along = await tx.query(posts().where('hiddenWith', '==', targetId));
+  const dates = along.map((doc) => doc.data()).filter(({ id }) => id !== targetId);
+  const isReviewed = (date: Post): boolean => reviewed.includes(versionOf(evidenceOfPost(date)));
+  dates.filter(isReviewed).forEach((date) => show(date, 'published'));
+  await keepForReview(dates.filter((date) => !isReviewed(date)), change);
+
   const post = await tx.get(posts().doc(targetId));
   if (!post) return;
-  const restored = setStatus(change, post, statusBefore ?? 'published');
-  // No date of a hidden series is in the feed, until a job picks one again.
-  if (isUnannounced) announcePost({ ...restored, inFeed: post.section === 'feed' }, change);
-}
-
-function setStatus(
-  { tx, now }: Change,
-  post: Post,
-  status: Post['status'],
-  hiddenWith: string | FieldValue = FieldValue.delete(),
-): Post {
-  const audiences = audiencesOfPost({ ...post, status });
-  tx.update(posts().doc(post.id), { status, audiences, hiddenWith });
-  const changed = { ...post, status, audiences };
-  const context = { tx, actorId: null, now };
-  const [wasHidden, isHidden] = [post.status === 'hidden', status === 'hidden'];
-  if (isHidden && !wasHidden) followHiding(changed, context);
-  if (wasHidden && !isHidden) areaOf(post.type).afterRestoring?.(changed, context);
-  return changed;
-}
-
-/** Dates that say the same go along, or a moderator would hide a year one week at a time. */
-async function hideAlike(reported: Post, change: Change): Promise<void> {
-  const evidence = evidenceOfPost(reported);
-  const context = { ...change, actorId: null };
-  for (const date of (await areaOf(reported.type).readSiblings?.(reported, context)) ?? []) {
-    const isAlike = date.id !== reported.id && dequal(evidenceOfPost(date), evidence);
-    if (isAlike && date.status !== 'hidden') setStatus(change, date, 'hidden', reported.id);
+  const restored = show(post, statusBefore ?? 'published');
+  if (isUnannounced && !areaOf(post.type).announcesItself?.(post)) {
+    // No date of a hidden series is in the feed, until a job picks one again.
+    announcePost({ ...restored, inFeed: post.section === 'feed' }, change);
   }
 }
 
-async function restoreAlike(reportedId: string, reviewed: string[], change: Change): Promise<void> {
-  const along = await change.tx.query(posts().where('hiddenWith', '==', reportedId));
-  const dates = along.map((doc) => doc.data()).filter(({ id }) => id !== reportedId);
-  const isReviewed = (date: Post): boolean => reviewed.includes(versionOf(evidenceOfPost(date)));
-  dates.filter(isReviewed).forEach((date) => setStatus(change, date, 'published'));
-  await keepForReview(
-    dates.filter((date) => !isReviewed(date)),
-    change,
-  );
+function setStatus({ tx }: Change, post: Post, status: Post['status'], hiddenWith: string | FieldValue = FieldValue.delete()): Post {
+  const audiences = audiencesOfPost({ ...post, status });
+  tx.update(posts().doc(post.id), { status, audiences, hiddenWith });
+  return { ...post, status, audiences };
 }
 
 /** Dates that say something else by now stay hidden, along with the first of them. */

@@ -3,7 +3,7 @@ import type { Change } from '../cases/cases';
 import { users } from '../core/collections';
 import { formerNumbers } from './collections';
 import { digestOfUsersNumber } from './digests';
-import { carryOverSuspension, DIGEST_PURPOSE, storeHistory } from './formerNumbers';
+import { carryOverSuspension, DIGEST_PURPOSE, isExpired, storeHistory } from './formerNumbers';
 import { reassignCasesOf } from './moderators';
 
 /** Suspends a person or lifts that, also after they have deleted the account or left its number. */
@@ -12,7 +12,7 @@ export async function setSuspended(
   suspended: boolean,
   change: Change,
 ): Promise<void> {
-  const { tx } = change;
+  const { tx, now } = change;
   const [user, numbersLeft] = await Promise.all([
     tx.get(users().doc(userId)),
     tx.query(formerNumbers().where('reportedIds', 'array-contains', userId)),
@@ -20,7 +20,7 @@ export async function setSuspended(
   if (user?.phoneVerified) setAccountSuspended(user, suspended, change);
   if (!suspended) await clearOwnNumber(userId, change);
 
-  for (const doc of numbersLeft) {
+  for (const doc of numbersLeft.filter((one) => !isExpired(one.data(), now))) {
     const { holderId, ...history } = doc.data();
     const heir = holderId ? await tx.get(users().doc(holderId)) : undefined;
     if (!heir?.phoneVerified) {

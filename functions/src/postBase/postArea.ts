@@ -35,7 +35,8 @@ export interface PostArea<P extends Post> extends Partial<Area> {
   /** Writes the other posts that a save is meant for, even if it leaves this one as it was. */
   saveSiblings?(post: P, context: SaveContext<P>): Promise<void>;
   afterHiding?(post: P, context: ChangeContext): void;
-  afterRestoring?(post: P, context: ChangeContext): void;
+  /** It is the first showing if the post has waited for a moderator from the start. */
+  afterRestoring?(post: P, context: ChangeContext, isFirstShowing: boolean): void;
   afterDeletion?(post: P, context: ChangeContext): void;
   /** Calls off whatever the post needs its author for. */
   afterAuthorLeft?(post: P, context: ChangeContext): void;

@@ -30,8 +30,7 @@ export async function holdIfListed(
   if (before) enqueue(tx, withdrawNotifications, { postId: post.id });
   if (!heldByTitle.has(post.title)) {
     heldByTitle.set(post.title, post.id);
-    const isUnannounced = !before && !post.agendaOnly;
-    await holdForReview(target, { words, statusBefore: status, isUnannounced }, context);
+    await holdForReview(target, { words, statusBefore: status, isUnannounced: !before }, context);
   }
   return heldByTitle.get(post.title);
 }
