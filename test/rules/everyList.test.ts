@@ -4,7 +4,7 @@ import { groupChatsSource, threadsSource } from '@/lib/api/chat';
 import * as events from '@/lib/api/events';
 import * as groups from '@/lib/api/groups';
 import { marketSource } from '@/lib/api/market';
-import { caseLogSource, reportsSource } from '@/lib/api/moderation';
+import * as moderation from '@/lib/api/moderation';
 import { unreadNotificationsSource } from '@/lib/api/notifications';
 import { neighboursSource } from '@/lib/api/people';
 import { sectionSource } from '@/lib/api/posts';
@@ -66,4 +66,9 @@ test.each(Object.keys(SOURCES))('a resident is granted every list of %s', (name)
 );
 
 test('a moderator is granted every list of a case', () =>
-  expectRows(mona, [reportsSource('comment_insult'), caseLogSource('comment_insult')]));
+  expectRows(mona, [
+    moderation.reportsSource('comment_insult'),
+    moderation.caseLogSource('comment_insult'),
+    moderation.casesOfAuthorSource(DOCUMENTS['users/mona'], { authorUserId: 'beat' }),
+    moderation.caseOfMessageSource(DOCUMENTS['users/mona'], 'none'),
+  ]));

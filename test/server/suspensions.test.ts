@@ -136,8 +136,15 @@ test('so it does if that account is there already, and if only a post was report
 describe('a number that passes to another name while its account lives on', () => {
   async function takeOver({ phone }) {
     server.time += DAY;
-    const details = { firstName: 'Hanna', lastName: 'Neu', postalCode: village.balsthal.postalCodes[0] };
-    const { account } = await visitor.call(verifyCode, { ...(await proofOf(phone, details)), takeOver: true });
+    const details = {
+      firstName: 'Hanna',
+      lastName: 'Neu',
+      postalCode: village.balsthal.postalCodes[0],
+    };
+    const { account } = await visitor.call(verifyCode, {
+      ...(await proofOf(phone, details)),
+      takeOver: true,
+    });
     return acting({ id: account.user.id, sessionId: account.sessionId }, server.services);
   }
 
@@ -160,6 +167,9 @@ describe('a number that passes to another name while its account lives on', () =
     const hanna = await takeOver(anna);
     const post = await publish(await village.resident('Paul'));
     await reportAll([anna, hanna, marco], targetOf('post', post));
-    expect(await read(cases().doc(`post_${post.id}`))).toMatchObject({ reportCount: 3, hiddenBy: null });
+    expect(await read(cases().doc(`post_${post.id}`))).toMatchObject({
+      reportCount: 3,
+      hiddenBy: null,
+    });
   });
 });

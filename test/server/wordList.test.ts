@@ -76,9 +76,14 @@ test('imported dates of one name wait in one case, and members hear of them only
   const { id: groupId } = await foundGroup(anna);
   await admit(anna, groupId, rita);
   const heard = (await server.pushesTo(rita)).length;
-  const dates = [7, 14].map((days) => ({ uid: `u${days}`, title: 'Löli', day: server.time + days * DAY }));
+  const dates = [7, 14].map((days) => ({
+    uid: `u${days}`,
+    title: 'Löli',
+    day: server.time + days * DAY,
+  }));
   await anna.call(importCalendar, { groupId, ics: calendarFile(...dates) });
-  const statuses = async () => (await readAll(posts().where('authorGroupId', '==', groupId))).map(({ status }) => status);
+  const statuses = async () =>
+    (await readAll(posts().where('authorGroupId', '==', groupId))).map(({ status }) => status);
   expect(await statuses()).toEqual(['hidden', 'hidden']);
   expect(await server.pushesTo(rita)).toHaveLength(heard);
 

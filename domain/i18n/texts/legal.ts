@@ -104,10 +104,10 @@ export const legal = {
   seen: {
     title: { en: 'Who sees it', de: 'Wer es sieht', fr: 'Qui y a accès', it: 'Chi lo vede' },
     text: {
-      en: 'Your region sees your name, municipality, photo, bio and groups. A post, with its comments, thanks and who is coming, is seen by those it is for. No resident sees your number or how you voted. Moderators see what is reported, and who reported it. Chats are not end-to-end encrypted: the operator has access to the database.',
-      de: 'Ihre Region sieht Name, Gemeinde, Foto, «Über mich» und Gruppen. Einen Beitrag samt Kommentaren, Dank und Zusagen sehen jene, für die er bestimmt ist. Niemand im Dorf sieht Ihre Nummer oder Ihre Stimme. Die Moderation sieht, was gemeldet wurde und von wem. Chats sind nicht Ende-zu-Ende-verschlüsselt: Die Betreiberin hat Zugang zur Datenbank.',
-      fr: 'Votre région voit votre nom, votre commune, votre photo, votre présentation et vos groupes. Une publication, avec ses commentaires, remerciements et inscriptions, est vue par ses destinataires. Aucun habitant ne voit votre numéro ni votre vote. La modération voit ce qui est signalé, et par qui. Les conversations ne sont pas chiffrées de bout en bout : l’exploitant a accès à la base de données.',
-      it: 'La sua regione vede nome, comune, foto, presentazione e gruppi. Un post, con commenti, ringraziamenti e iscrizioni, è visto dai suoi destinatari. Nessun abitante vede il suo numero o il suo voto. La moderazione vede ciò che viene segnalato e da chi. Le chat non sono cifrate end-to-end: il gestore ha accesso alla banca dati.',
+      en: 'Your region sees your name, municipality, photo, bio and groups. A post, with its comments, thanks and who is coming, is seen by those it is for. No resident sees your number or how you voted. Moderators see what is reported and by whom, and posts and comments with a word from the operator’s list. Chats are not end-to-end encrypted: the operator has access to the database.',
+      de: 'Ihre Region sieht Name, Gemeinde, Foto, «Über mich» und Gruppen. Einen Beitrag samt Kommentaren, Dank und Zusagen sehen jene, für die er bestimmt ist. Niemand im Dorf sieht Ihre Nummer oder Ihre Stimme. Die Moderation sieht, was gemeldet wurde und von wem, sowie Beiträge und Kommentare mit einem Wort aus der Liste der Betreiberin. Chats sind nicht Ende-zu-Ende-verschlüsselt: Die Betreiberin hat Zugang zur Datenbank.',
+      fr: 'Votre région voit votre nom, votre commune, votre photo, votre présentation et vos groupes. Une publication, avec ses commentaires, remerciements et inscriptions, est vue par ses destinataires. Aucun habitant ne voit votre numéro ni votre vote. La modération voit ce qui est signalé et par qui, ainsi que les publications et commentaires contenant un mot de la liste de l’exploitant. Les conversations ne sont pas chiffrées de bout en bout : l’exploitant a accès à la base de données.',
+      it: 'La sua regione vede nome, comune, foto, presentazione e gruppi. Un post, con commenti, ringraziamenti e iscrizioni, è visto dai suoi destinatari. Nessun abitante vede il suo numero o il suo voto. La moderazione vede ciò che viene segnalato e da chi, come pure i post e i commenti con una parola dell’elenco del gestore. Le chat non sono cifrate end-to-end: il gestore ha accesso alla banca dati.',
     },
   },
   purpose: {
@@ -150,10 +150,10 @@ export const legal = {
       it: 'Dopo l’eliminazione',
     },
     text: {
-      en: 'Your data is erased within 30 days. Texts that you leave stay without your name. If you were suspended or reported something, a one-way code of your number stays, so that signing up again undoes neither.',
-      de: 'Ihre Daten werden innert 30 Tagen gelöscht. Texte, die Sie stehen lassen, bleiben ohne Ihren Namen. Wenn Sie gesperrt waren oder etwas gemeldet haben, bleibt ein Einweg-Code Ihrer Nummer, damit eine neue Anmeldung beides nicht aufhebt.',
-      fr: 'Vos données sont effacées dans les 30 jours. Les textes que vous laissez restent sans votre nom. En cas de suspension ou de signalement de votre part, une empreinte de votre numéro est conservée, pour qu’une réinscription n’annule ni l’un ni l’autre.',
-      it: 'I suoi dati vengono cancellati entro 30 giorni. I testi che lascia restano senza il suo nome. In caso di sospensione o di una sua segnalazione resta un’impronta del suo numero, affinché una nuova iscrizione non annulli né l’una né l’altra.',
+      en: 'Your data is erased within 30 days. Texts that you leave stay without your name. Open reports about you can still be decided in that time. A suspension or a block holds for your number for a year. For that, and with your own reports, a one-way code of the number stays.',
+      de: 'Ihre Daten werden innert 30 Tagen gelöscht. Texte, die Sie stehen lassen, bleiben ohne Ihren Namen. Offene Meldungen über Sie können in dieser Zeit noch geprüft werden. Eine Sperre oder Blockierung gilt ein Jahr lang für Ihre Nummer. Dafür und bei Ihren eigenen Meldungen bleibt ein Einweg-Code der Nummer.',
+      fr: 'Vos données sont effacées dans les 30 jours. Les textes que vous laissez restent sans votre nom. Les signalements ouverts à votre sujet peuvent encore être examinés dans ce délai. Une suspension ou un blocage s’applique à votre numéro pendant un an. À cette fin, et avec vos propres signalements, une empreinte du numéro est conservée.',
+      it: 'I suoi dati vengono cancellati entro 30 giorni. I testi che lascia restano senza il suo nome. Le segnalazioni aperte su di lei possono ancora essere esaminate entro questo termine. Una sospensione o un blocco vale per il suo numero per un anno. A tale scopo, e con le sue segnalazioni, resta un’impronta del numero.',
     },
   },
   withoutApp: {

@@ -45,11 +45,7 @@ export async function writeDate(
   const saveContext = { ...context, before, input: inputFor(step, before, context) };
   // Unlike an event typed in, a date may have begun already: no start lies before time zero.
   const asRead = { ...saveContext, now: 0 };
-  const heldWith = await holdIfListed(
-    buildPost(asRead),
-    saveContext,
-    context.heldByTitle,
-  );
+  const heldWith = await holdIfListed(buildPost(asRead), saveContext, context.heldByTitle);
   const built = buildPost<EventPost>({ ...asRead, heldWith });
   const event = settled(withCancellation(built, step, before), now);
   const post: ImportedPost = {

@@ -13,14 +13,19 @@ import { areaOf } from '../posts/postAreas';
 import { versionOf } from './versions';
 
 /** Returns the status to which the post will return. */
-export async function hidePost({ targetId, statusBefore }: Case, change: Change): Promise<Case['statusBefore']> {
+export async function hidePost(
+  { targetId, statusBefore }: Case,
+  change: Change,
+): Promise<Case['statusBefore']> {
   const context = { ...change, actorId: null };
   const post = await change.tx.get(posts().doc(targetId));
   if (!post) return null;
 
   // Dates that say the same go along, or a moderator would hide a year one week at a time.
   const siblings = (await areaOf(post.type).readSiblings?.(post, context)) ?? [];
-  const alike = siblings.filter((date) => date.id !== post.id && dequal(evidenceOfPost(date), evidenceOfPost(post)));
+  const alike = siblings.filter(
+    (date) => date.id !== post.id && dequal(evidenceOfPost(date), evidenceOfPost(post)),
+  );
   for (const one of [post, ...alike].filter(({ status }) => status !== 'hidden')) {
     followHiding(setStatus(change, one, 'hidden', one === post ? undefined : post.id), context);
   }
@@ -43,7 +48,10 @@ export async function restorePost(
   const dates = along.map((doc) => doc.data()).filter(({ id }) => id !== targetId);
   const isReviewed = (date: Post): boolean => reviewed.includes(versionOf(evidenceOfPost(date)));
   dates.filter(isReviewed).forEach((date) => show(date, 'published'));
-  await keepForReview(dates.filter((date) => !isReviewed(date)), change);
+  await keepForReview(
+    dates.filter((date) => !isReviewed(date)),
+    change,
+  );
 
   const post = await tx.get(posts().doc(targetId));
   if (!post) return;
@@ -54,7 +62,12 @@ export async function restorePost(
   }
 }
 
-function setStatus({ tx }: Change, post: Post, status: Post['status'], hiddenWith: string | FieldValue = FieldValue.delete()): Post {
+function setStatus(
+  { tx }: Change,
+  post: Post,
+  status: Post['status'],
+  hiddenWith: string | FieldValue = FieldValue.delete(),
+): Post {
   const audiences = audiencesOfPost({ ...post, status });
   tx.update(posts().doc(post.id), { status, audiences, hiddenWith });
   return { ...post, status, audiences };
