@@ -9,7 +9,8 @@ import { itCH } from 'date-fns/locale/it-CH';
 import { dotted } from '../dotted';
 import { DAY, MINUTE } from '../durations';
 import type { Language } from '../language';
-import { dayOf, lastMomentOf, LOCAL, type Period } from '../time/days';
+import { dayOf, lastMomentOf, type Period } from '../time/days';
+import { readingAt } from '../time/zone';
 import { withOrdinalFirst } from './french';
 import type { dates } from './texts/dates';
 import type { Translator } from './translator';
@@ -21,8 +22,7 @@ type DayStyle = 'day' | 'longDay';
 export type Times = Period & { allDay?: boolean };
 
 export function momentText({ t, language }: Translator, moment: number, style: DateStyle): string {
-  const text = format(moment, t(`dates.patterns.${style}`), {
-    ...LOCAL,
+  const text = format(readingAt(moment), t(`dates.patterns.${style}`), {
     locale: LOCALES[language],
   });
   return language === 'fr' ? withOrdinalFirst(text) : text;

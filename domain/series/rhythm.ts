@@ -1,7 +1,8 @@
 import { addMonths } from 'date-fns/addMonths';
 import { getDate } from 'date-fns/getDate';
 import { getDay } from 'date-fns/getDay';
-import { dayOf, DAYS_A_WEEK, LOCAL, monthOf } from '../time/days';
+import { dayOf, DAYS_A_WEEK, monthOf } from '../time/days';
+import { momentOf, readingAt } from '../time/zone';
 
 export const RHYTHMS = [
   'weekly',
@@ -15,7 +16,7 @@ export type Rhythm = (typeof RHYTHMS)[number];
 const WEEKS_OF_MONTH = ['first', 'second', 'third', 'fourth'] as const;
 
 function weeksIntoMonth(moment: number): number {
-  return Math.floor((getDate(moment, LOCAL) - 1) / DAYS_A_WEEK);
+  return Math.floor((getDate(readingAt(moment)) - 1) / DAYS_A_WEEK);
 }
 
 /** Most months have no fifth Tuesday, so that one stands for the last. */
@@ -35,7 +36,7 @@ export function fittedRhythm(rhythm: Rhythm, first: number): Rhythm {
 }
 
 function sameWeekdayIn(month: number, first: number, weeksIn: number): number {
-  const toWeekday = (getDay(first, LOCAL) - getDay(month, LOCAL) + DAYS_A_WEEK) % DAYS_A_WEEK;
+  const toWeekday = (getDay(readingAt(first)) - getDay(readingAt(month)) + DAYS_A_WEEK) % DAYS_A_WEEK;
   const day = dayOf(month, toWeekday + weeksIn * DAYS_A_WEEK);
   return monthOf(day) === month ? day : dayOf(day, -DAYS_A_WEEK);
 }
@@ -52,6 +53,6 @@ export function repeatedDay(first: number, rhythm: Rhythm, repeats: number): num
     case 'monthlyByLastWeekday':
       return sameWeekdayIn(monthOf(first, repeats), first, WEEKS_OF_MONTH.length);
     case 'monthly':
-      return addMonths(dayOf(first), repeats, LOCAL).getTime();
+      return momentOf(addMonths(readingAt(dayOf(first)), repeats));
   }
 }

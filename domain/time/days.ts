@@ -1,11 +1,10 @@
 /** Days, weeks and months as the region counts them. Each is named by its first moment. */
-import { tz } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { TIME_ZONE } from '../deployment';
+import { momentOf, readingAt } from './zone';
 
 /** The end is the first moment that is no longer part of it. */
 export interface Period {
@@ -13,19 +12,18 @@ export interface Period {
   endsAt: number;
 }
 
-export const LOCAL = { in: tz(TIME_ZONE) };
 export const DAYS_A_WEEK = 7;
 
 export function dayOf(moment: number, daysLater = 0): number {
-  return addDays(startOfDay(moment, LOCAL), daysLater, LOCAL).getTime();
+  return momentOf(addDays(startOfDay(readingAt(moment)), daysLater));
 }
 
 export function monthOf(moment: number, monthsLater = 0): number {
-  return addMonths(startOfMonth(moment, LOCAL), monthsLater, LOCAL).getTime();
+  return momentOf(addMonths(startOfMonth(readingAt(moment)), monthsLater));
 }
 
 function mondayOf(moment: number): number {
-  return startOfISOWeek(moment, LOCAL).getTime();
+  return momentOf(startOfISOWeek(readingAt(moment)));
 }
 
 export function wholeDay(moment: number): Period {

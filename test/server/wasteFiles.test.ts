@@ -1,6 +1,6 @@
 import { formatISO } from 'date-fns/formatISO';
 import { calendarFile } from '@/dev/demo/calendarFiles';
-import { LOCAL } from '@/domain/time/days';
+import { readingAt } from '@/domain/time/zone';
 import { collectionDays } from '@/domain/waste/zone';
 import { calendarFeed, calendarLink } from '@/functions/src/calendars/subscription';
 import { importWasteDays } from '@/functions/src/waste/importWasteDays';
@@ -21,7 +21,7 @@ beforeEach(async () => {
 const send = (ics) => clerk.call(importWasteDays, { ...zone, ics });
 const saved = (name) => savedCalendar(`waste-${name}`);
 const readZone = () => read(wasteZones().doc(zone.zoneId));
-const dayText = (day) => formatISO(day, { representation: 'date', ...LOCAL });
+const dayText = (day) => formatISO(readingAt(day), { representation: 'date' });
 const stored = async () =>
   (await readZone()).pickups.map(({ day, kind }) => `${dayText(day)} ${kind}`);
 

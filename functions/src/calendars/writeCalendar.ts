@@ -3,7 +3,7 @@ import ical, { escape, ICalEventStatus, type ICalEventData } from 'ical-generato
 import { HOUR, SECOND } from '@/domain/durations';
 import type { EventDetails } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
-import { LOCAL } from '@/domain/time/days';
+import { readingAt } from '@/domain/time/zone';
 
 export const CALENDAR_TYPE = 'text/calendar; charset=utf-8';
 
@@ -61,5 +61,5 @@ function timesOf(event: CalendarEntry['event']): Pick<ICalEventData, 'start' | '
 }
 
 function localDate(moment: number): string {
-  return formatISO(moment, { representation: 'date', ...LOCAL });
+  return formatISO(readingAt(moment), { representation: 'date' });
 }
