@@ -1,9 +1,17 @@
-// Control characters, halves of an emoji, and marks that reverse the text around them.
-const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069\uFFFE\uFFFF]/gu;
+// Not `\p{Cs}`: for phones, Babel rewrites that to match the character before a half as well.
+const SURROGATES = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
+
+function withoutHalvesOfEmoji(text: string): string {
+  return text.replace(SURROGATES, '$1');
+}
+
+// Control characters, and marks that reverse the text around them.
+const UNPRINTABLE = /(?![\n\t])[\p{Cc}\u202A-\u202E\u2066-\u2069\uFFFE\uFFFF]/gu;
 
 /** Text as it is stored: composed, trimmed, and with one kind of line break. */
 export function tidy(text: string): string {
-  return text.replace(/\r\n?/g, '\n').replace(UNPRINTABLE, '').normalize('NFC').trim();
+  const lines = text.replace(/\r\n?/g, '\n');
+  return withoutHalvesOfEmoji(lines).replace(UNPRINTABLE, '').normalize('NFC').trim();
 }
 
 export function tidyLine(text: string): string {

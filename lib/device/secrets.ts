@@ -3,7 +3,7 @@ import * as SecureStore from 'expo-secure-store';
 import type { SecretStore } from './types';
 
 /** Some iOS releases refuse values above 2048 bytes, and a character takes up to four. */
-const PIECE = /[^]{1,500}/gu;
+const PIECE = /(?:[\uD800-\uDBFF][\uDC00-\uDFFF]|[^]){1,500}/g;
 
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
