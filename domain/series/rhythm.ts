@@ -36,7 +36,8 @@ export function fittedRhythm(rhythm: Rhythm, first: number): Rhythm {
 }
 
 function sameWeekdayIn(month: number, first: number, weeksIn: number): number {
-  const toWeekday = (getDay(readingAt(first)) - getDay(readingAt(month)) + DAYS_A_WEEK) % DAYS_A_WEEK;
+  const toWeekday =
+    (getDay(readingAt(first)) - getDay(readingAt(month)) + DAYS_A_WEEK) % DAYS_A_WEEK;
   const day = dayOf(month, toWeekday + weeksIn * DAYS_A_WEEK);
   return monthOf(day) === month ? day : dayOf(day, -DAYS_A_WEEK);
 }

@@ -25,7 +25,12 @@ export function runInNode(script: string) {
 export function runInHermes(script: string) {
   const caller = { name: 'metro', bundler: 'metro', platform: 'android', engine: 'hermes' };
   const presets = [['babel-preset-expo', { enableBabelRuntime: false }]];
-  const { code } = transformSync(script, { filename: 'probes.js', presets, caller, compact: false });
+  const { code } = transformSync(script, {
+    filename: 'probes.js',
+    presets,
+    caller,
+    compact: false,
+  });
   const hermes = require.resolve(`hermes-engine-cli/${hermesBinary}`);
   return answersFrom(hermes, ['-w', '-O0', '-'], STAND_INS + code);
 }
