@@ -8,6 +8,7 @@ import type { ZoneOfGroup } from '@/domain/waste/calls';
 import { useFileImport } from '@/hooks/forms/useFileImport';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { deleteWasteZone, importWasteDays, saveWasteZone, wasteZoneSource } from '@/lib/api/waste';
+import { ImportedKinds } from './ImportedKinds';
 import { reachOf } from './reach';
 import { ZoneDatesSheet } from './ZoneDatesSheet';
 import { ZoneNameSheet } from './ZoneNameSheet';
@@ -35,6 +36,7 @@ export function ZoneImport({ groupId, zoneId }: ZoneOfGroup): ReactElement {
         hint: t('waste.importHint'),
         action: zone.pickups.length > 0 ? check : undefined,
       }}
+      imported={<ImportedKinds groupId={groupId} zone={zone} />}
       onImport={(_, ...files) => importWasteDays(target, files, { dryRun: false })}
       actions={
         <>

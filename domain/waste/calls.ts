@@ -31,4 +31,9 @@ export const importWasteDaysCall = contract(
   }),
 ).returning<ImportReport>();
 
+export const removeWasteKindCall = contract(
+  'removeWasteKind',
+  zoneOfGroup.extend({ kind: line(WASTE_LIMITS.kindName).min(1, 'required') }),
+).returning<void>();
+
 export const deleteWasteZoneCall = contract('deleteWasteZone', zoneOfGroup).returning<void>();

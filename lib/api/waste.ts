@@ -2,6 +2,7 @@ import type { ImportReport } from '@/domain/calendarImport/calls';
 import {
   deleteWasteZoneCall,
   importWasteDaysCall,
+  removeWasteKindCall,
   saveWasteZoneCall,
   WASTE_LIMITS,
   type ZoneOfGroup,
@@ -38,6 +39,10 @@ export function importWasteDays(
   { dryRun }: { dryRun: boolean },
 ): Promise<ImportReport> {
   return call(importWasteDaysCall, { ...zone, ics, dryRun });
+}
+
+export function removeWasteKind(zone: ZoneOfGroup, kind: string): Promise<void> {
+  return call(removeWasteKindCall, { ...zone, kind });
 }
 
 export function deleteWasteZone(zone: ZoneOfGroup): Promise<void> {

@@ -4,7 +4,7 @@ import { calendarFeed, calendarLink } from '@/functions/src/calendars/subscripti
 import { notificationPrefs, users } from '@/functions/src/core/collections';
 import { setOfficial } from '@/functions/src/groups/setOfficial';
 import { importWasteDays } from '@/functions/src/waste/importWasteDays';
-import { deleteWasteZone, saveWasteZone } from '@/functions/src/waste/manageZones';
+import { deleteWasteZone, removeWasteKind, saveWasteZone } from '@/functions/src/waste/manageZones';
 import { wasteZones } from '@/functions/src/waste/zones';
 import { admit } from '../support/groups';
 import { read, refusalOf, server } from '../support/server';
@@ -82,6 +82,13 @@ test('a renamed zone goes on reminding, and a deleted one stops', async () => {
   expect(await remindersBy(march(23, '18:00'))).toEqual(['Paper']);
 });
 
+test('a removed kind is not reminded of, and the others still are', async () => {
+  await send([pickup('Paper', march(22)), pickup('Glass', march(24))]);
+  await clerk.call(removeWasteKind, { ...zone, kind: 'Paper' });
+  expect(await remindersBy(march(21, '18:00'))).toEqual([]);
+  expect(await remindersBy(march(23, '18:00'))).toEqual(['Glass']);
+});
+
 test('next year’s file leaves this year’s dates, and a correction replaces them', async () => {
   await send([pickup('Paper', march(24))]);
   await send([pickup('Trees', Date.UTC(2038, 11, 28))]);
@@ -112,10 +119,11 @@ test('only editors of a group that is official there manage a zone', async () =>
       [
         person.call(saveWasteZone, { ...target, name: 'Mine' }),
         person.call(importWasteDays, { ...target, ics }),
+        person.call(removeWasteKind, { ...target, kind: 'Paper' }),
         person.call(deleteWasteZone, target),
       ].map(refusalOf),
     );
-  const forbidden = ['forbidden', 'forbidden', 'forbidden'];
+  const forbidden = Array(4).fill('forbidden');
 
   await admit(clerk, zone.groupId, anna);
   expect(await refusals(anna, zone)).toEqual(forbidden);

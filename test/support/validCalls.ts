@@ -71,6 +71,7 @@ export const VALID_CALLS = [
   ['registerPushToken', anna, { token: 'phone-of-anna', platform: 'android' }],
   ['removeCalendar', anna, { groupId: 'council', calendarId }],
   ['removePushToken', beat, { token: 'phone-of-beat' }],
+  ['removeWasteKind', anna, { ...zone, kind: 'Glass' }],
   ['reportUploads', anna, { urls: [picture] }],
   ['renewSession', beat, { device: 'iPhone' }],
   [

@@ -112,6 +112,24 @@ export const waste = {
     fr: 'Choisissez le calendrier des collectes de la zone, en un ou plusieurs fichiers .ics. Un fichier ne remplace que ses propres types de déchets, de sa première à sa dernière date.',
     it: 'Scelga il calendario delle raccolte della zona, in uno o più file .ics. Un file sostituisce solo i propri tipi di rifiuti, dalla sua prima data all’ultima.',
   },
+  removeKind: {
+    en: 'Remove “{{kind}}”',
+    de: '«{{kind}}» entfernen',
+    fr: 'Retirer « {{kind}} »',
+    it: 'Rimuovi «{{kind}}»',
+  },
+  removeKindQuestion: {
+    en: 'Remove all dates for “{{kind}}”?',
+    de: 'Alle Daten für «{{kind}}» entfernen?',
+    fr: 'Retirer toutes les dates de « {{kind}} » ?',
+    it: 'Rimuovere tutte le date di «{{kind}}»?',
+  },
+  removeKindWarning: {
+    en: 'Nobody in this zone will be reminded of them.',
+    de: 'In dieser Zone wird niemand mehr daran erinnert.',
+    fr: 'Personne dans cette zone ne recevra plus de rappel à leur sujet.',
+    it: 'In questa zona nessuno riceverà più i relativi promemoria.',
+  },
   rename: {
     en: 'Rename zone',
     de: 'Zone umbenennen',

@@ -1,9 +1,9 @@
 import type { Area } from '../core/area';
 import { importWasteDays } from './importWasteDays';
-import { deleteWasteZone, saveWasteZone } from './manageZones';
+import { deleteWasteZone, removeWasteKind, saveWasteZone } from './manageZones';
 import { remindOfCollection } from './reminders';
 
 export const wasteArea: Area = {
-  endpoints: [saveWasteZone, importWasteDays, deleteWasteZone],
+  endpoints: [saveWasteZone, importWasteDays, removeWasteKind, deleteWasteZone],
   jobs: [remindOfCollection],
 };

@@ -1,5 +1,10 @@
 import { refuseUnless } from '@/domain/refusal';
-import { deleteWasteZoneCall, saveWasteZoneCall, WASTE_LIMITS } from '@/domain/waste/calls';
+import {
+  deleteWasteZoneCall,
+  removeWasteKindCall,
+  saveWasteZoneCall,
+  WASTE_LIMITS,
+} from '@/domain/waste/calls';
 
 import { residentCall } from '../core/callable';
 import { transact } from '../core/transaction';
@@ -18,6 +23,15 @@ export const saveWasteZone = residentCall(saveWasteZoneCall, (input, { user }) =
       'name',
     );
     tx.set(wasteZones().doc(id), { ...place, id, pickups: [], importedAt: 0, ...zone, name });
+  }),
+);
+
+export const removeWasteKind = residentCall(removeWasteKindCall, (input, { user }) =>
+  transact(async (tx) => {
+    const { zone } = await readZoneAs(tx, input, user);
+    refuseUnless(zone, 'notFound');
+    const pickups = zone.pickups.filter(({ kind }) => kind !== input.kind);
+    tx.update(wasteZones().doc(zone.id), { pickups });
   }),
 );
 
