@@ -95,10 +95,10 @@ export const legal = {
       it: 'Che cosa conserviamo',
     },
     text: {
-      en: 'Your name, mobile number, postal code and settings; what you write and the pictures you add; your votes, answers, thanks, groups, blocks and reports; and, if you allow notifications, an address of your phone. We read neither your location nor your contacts.',
-      de: 'Ihren Namen, Ihre Handynummer, Postleitzahl und Einstellungen; was Sie schreiben und welche Bilder Sie hinzufügen; Ihre Stimmen, Zusagen, Dankeschöns, Gruppen, Blockierungen und Meldungen; und, wenn Sie Mitteilungen erlauben, eine Adresse Ihres Telefons. Wir lesen weder Ihren Standort noch Ihre Kontakte.',
-      fr: 'Votre nom, votre numéro de portable, votre code postal et vos réglages ; vos textes et vos images ; vos votes, réponses, remerciements, groupes, blocages et signalements ; et, si vous autorisez les notifications, une adresse de votre téléphone. Nous ne lisons ni votre position ni vos contacts.',
-      it: 'Nome, numero di cellulare, numero postale e impostazioni; ciò che scrive e le immagini che aggiunge; voti, risposte, ringraziamenti, gruppi, blocchi e segnalazioni; e, se consente le notifiche, un indirizzo del suo telefono. Non leggiamo né la sua posizione né i suoi contatti.',
+      en: 'Your name, mobile number, postal code and settings; your signed-in devices and when they were last used; what you write and the pictures you add; your votes, answers, thanks, groups, blocks and reports; and, if you allow notifications, an address of your phone. We read neither your location nor your contacts.',
+      de: 'Ihren Namen, Ihre Handynummer, Postleitzahl und Einstellungen; Ihre angemeldeten Geräte und wann sie zuletzt benutzt wurden; was Sie schreiben und welche Bilder Sie hinzufügen; Ihre Stimmen, Zusagen, Dankeschöns, Gruppen, Blockierungen und Meldungen; und, wenn Sie Mitteilungen erlauben, eine Adresse Ihres Telefons. Wir lesen weder Ihren Standort noch Ihre Kontakte.',
+      fr: 'Votre nom, votre numéro de portable, votre code postal et vos réglages ; vos appareils connectés et leur dernière utilisation ; vos textes et vos images ; vos votes, réponses, remerciements, groupes, blocages et signalements ; et, si vous autorisez les notifications, une adresse de votre téléphone. Nous ne lisons ni votre position ni vos contacts.',
+      it: 'Nome, numero di cellulare, numero postale e impostazioni; i dispositivi connessi e il loro ultimo utilizzo; ciò che scrive e le immagini che aggiunge; voti, risposte, ringraziamenti, gruppi, blocchi e segnalazioni; e, se consente le notifiche, un indirizzo del suo telefono. Non leggiamo né la sua posizione né i suoi contatti.',
     },
   },
   seen: {
