@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { PostView } from '@/components/postBase/postView';
-import type { NewsPost } from '@/domain/news/alert';
+import { isOfficialAuthor, type NewsPost } from '@/domain/news/alert';
 import { mayManage } from '@/domain/postBase/basePost';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAlertMenu } from '@/hooks/news/useAllClear';
@@ -29,8 +29,10 @@ function NewsPage({ post }: { post: NewsPost }): ReactElement {
   return (
     <>
       <OtherWording post={post} />
+      {post.alert?.allClear === false && mayManage(user, post) && isOfficialAuthor(user, post) && (
+        <AllClearButton post={post} />
+      )}
       {post.alert && mayManage(user, post) && <AlertReach postId={post.id} />}
-      {post.alert?.allClear === false && mayManage(user, post) && <AllClearButton post={post} />}
     </>
   );
 }

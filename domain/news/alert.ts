@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import type { User } from '../accounts/user';
 import { DAY } from '../durations';
 import type { Language } from '../language';
 import type { BasePost, Wording } from '../postBase/basePost';
@@ -26,6 +27,14 @@ export function isAlert(
   post: (BasePost & { alert?: Alert }) | null | undefined,
 ): post is AlertPost {
   return post?.type === 'news' && post.alert !== undefined;
+}
+
+/** Whether the post's group, which the person is in, is official for the post's municipality. */
+export function isOfficialAuthor(
+  user: User,
+  { authorGroupId, municipalityId }: Pick<BasePost, 'authorGroupId' | 'municipalityId'>,
+): boolean {
+  return user.groups[authorGroupId ?? '']?.officialFor === municipalityId;
 }
 
 export function isInForce(alert: Alert, now: number): boolean {

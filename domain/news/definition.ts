@@ -1,7 +1,7 @@
 import { isForGroups } from '../accounts/audiences';
 import type { PostDefinition } from '../postBase/definition';
 import { refuseUnless } from '../refusal';
-import { revisedAlert, type NewsPost } from './alert';
+import { revisedAlert, isOfficialAuthor, type NewsPost } from './alert';
 import { alertInput } from './calls';
 import { alertFormOf, alertInputOf, blankAlertForm, type AlertForm } from './form';
 
@@ -25,7 +25,7 @@ export const newsDefinition: PostDefinition<NewsPost, typeof fields, { alert: Al
     alert ? { alert: revisedAlert(alert, before?.alert, now) } : {},
   checkAddressing({ authorGroupId, municipalityId, visibility }, { input, before, user }) {
     if (!input.alert && !before?.alert) return;
-    const isOfficial = user.groups[authorGroupId ?? '']?.officialFor === municipalityId;
+    const isOfficial = isOfficialAuthor(user, { authorGroupId, municipalityId });
     refuseUnless(isOfficial && !isForGroups(visibility), 'notOfficial', 'alert.endsAt');
   },
   texts: ({ alert }) =>

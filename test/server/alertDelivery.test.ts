@@ -8,9 +8,10 @@ import { registerPushToken } from '@/functions/src/notifications/pushTokens';
 import { alertReach } from '@/functions/src/notifications/reach';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { admit, foundGroup } from '../support/groups';
+import { dismiss, hide, moderatorOf, targetOf } from '../support/moderation';
 import { duringOutage } from '../support/pushes';
 import { whoMay } from '../support/rules';
-import { read, readAll, server } from '../support/server';
+import { read, readAll, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
 
 let village, clerk, anna, council, post;
@@ -61,6 +62,18 @@ test('an alert is unpinned when its group stops being official', async () => {
   expect(await isPinned()).toBe(true);
   await setOfficial(council.id, null, server.time);
   expect(await isPinned()).toBe(false);
+  expect(await refusalOf(allClear())).toBe('notOfficial');
+});
+
+test('a correction of a hidden alert goes out once that is restored', async () => {
+  const moderator = await moderatorOf(village, 'Mona');
+  await alert();
+  await server.runJobs();
+  await hide(moderator, targetOf('post', post));
+  await alert({ alert: { endsAt: server.time + 2 * DAY } });
+  expect(await server.pushesTo(anna)).toEqual(['Alert: Gas leak']);
+  await dismiss(moderator, targetOf('post', post));
+  expect(await server.pushesTo(anna)).toEqual(['Alert: Gas leak', 'Alert updated: Gas leak']);
 });
 
 test('its reach counts residents, and phones once the service has taken the push', async () => {

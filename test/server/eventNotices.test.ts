@@ -2,15 +2,16 @@ import { calendarFile } from '@/dev/demo/calendarFiles';
 import { DAY, HOUR } from '@/domain/durations';
 import { MAX_NAMED_DATES } from '@/domain/notifications/dateNews';
 import { importCalendar } from '@/functions/src/calendarImport/importCalendar';
+import { changeWordList } from '@/functions/src/cases/wordList';
 import { blocks, notifications } from '@/functions/src/core/collections';
 import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { prolongSeries } from '@/functions/src/series/prolongSeries';
 import { answer, publishEvent } from '../support/events';
 import { admit, foundGroup } from '../support/groups';
 import {
-  dismiss,
   hide,
   moderatorOf,
+  release,
   reportAll,
   targetOf,
   threeNeighbours,
@@ -184,7 +185,7 @@ test('attendees hear once that an event is hidden, and on its return what change
   expect(await newPushesTo(anna)).toEqual([hidden]);
   expect(await newPushesTo(guest)).toEqual([hidden]);
 
-  await dismiss(moderator, target);
+  await release(moderator, target);
   const restored = `An event in your agenda is visible again, and has changed\nRehearsal · ${SATURDAY} (before: ${TUESDAY}) · Hall`;
   expect((await newPushesTo(anna)).sort()).toEqual([
     restored,
@@ -194,4 +195,12 @@ test('attendees hear once that an event is hidden, and on its return what change
     expect.stringMatching(/^A place is free/),
     restored,
   ]);
+});
+
+test('an event that was held back from the start is new, and not visible again', async () => {
+  const moderator = await moderatorOf(village, 'Mona');
+  await changeWordList(() => ['Löli']);
+  const held = await publishEvent(editor, on(9), { title: 'Löli', authorGroupId: groupId });
+  await release(moderator, targetOf('post', held));
+  expect(await newPushesTo(anna)).toEqual([expect.stringMatching(/^New post by/)]);
 });

@@ -1,10 +1,13 @@
 import { HOUR } from '@/domain/durations';
+import { deleteComment } from '@/functions/src/comments/deleteComment';
+import { saveComment } from '@/functions/src/comments/saveComment';
 import { notifications } from '@/functions/src/core/collections';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
 import { closeGroup } from '@/functions/src/groups/closeGroup';
 import { admit, foundGroup } from '../support/groups';
 import { duringOutage } from '../support/pushes';
 import { readAll, server } from '../support/server';
+import { publish } from '../support/village';
 
 let village, anna, beat;
 
@@ -34,6 +37,15 @@ test.each([
   await end(groupId);
   expect(await kindsListedFor(anna)).toEqual([]);
   expect(await server.pushesTo(anna)).toEqual([]);
+});
+
+test('the notice of a comment goes with it, and that of another stays', async () => {
+  const { id: postId } = await publish(anna);
+  const comment = (id) => beat.call(saveComment, { id: postId + id, postId, body: 'Hello' });
+  await duringOutage(() => Promise.all(['a', 'b'].map(comment)));
+  await beat.call(deleteComment, { commentId: `${postId}a` });
+  expect(await kindsListedFor(anna)).toEqual(['commentOnOwnPost']);
+  expect(await server.pushesTo(anna)).toHaveLength(1);
 });
 
 test('of two roles given one after the other, only the last is told', async () => {

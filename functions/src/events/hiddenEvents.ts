@@ -8,12 +8,10 @@ import { posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import type { ChangeContext } from '../postBase/postArea';
 import { announceToAgendas } from './announceDates';
-import { dateOf, notifyAttendees } from './notices';
+import { dateOf, notifyAttendees, notifyOfAddedDates } from './notices';
 import { notifyHelpers } from './shiftNotices';
 
 export function notifyOfHiddenEvent(post: EventPost, context: ChangeContext): void {
-  // A moderator may hide what reports have hidden already.
-  if (post.eventWhenHidden) return;
   context.tx.update(posts().doc(post.id), { eventWhenHidden: post.event });
   if (!takesAnswers(post.event, context.now)) return;
   // Its words may be what it was hidden for, so only its time says which event it is.
@@ -24,9 +22,11 @@ export function notifyOfHiddenEvent(post: EventPost, context: ChangeContext): vo
 }
 
 export function notifyOfRestoredEvent(post: EventPost, context: ChangeContext): void {
-  const before = post.eventWhenHidden ?? post.event;
-  context.tx.update(posts().doc(post.id), { eventWhenHidden: FieldValue.delete() });
+  const before = post.eventWhenHidden;
   const byAuthor = { ...context, actorId: post.authorUserId };
+  // It was held back from the start. Unless it is imported, it is now announced as a new post.
+  if (!before) return notifyOfAddedDates(post.origin ? [post] : [], [], byAuthor);
+  context.tx.update(posts().doc(post.id), { eventWhenHidden: FieldValue.delete() });
   notifyAttendees(before, post, byAuthor, { isRestored: true });
   notifyHelpers(before, post, byAuthor);
 }

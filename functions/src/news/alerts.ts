@@ -7,6 +7,7 @@ import {
   isInForce,
   reminderTime,
   saysTheSame,
+  isOfficialAuthor,
   type AlertPost,
   type NewsPost,
 } from '@/domain/news/alert';
@@ -84,12 +85,29 @@ export const giveAllClear = residentCall(giveAllClearCall, ({ postId }, { user, 
     const post = await readManagedPost(tx, postId, user);
     refuseUnless(isAlert(post), 'invalidInput');
     if (post.alert.allClear) return;
+    refuseUnless(isOfficialAuthor(user, post), 'notOfficial');
     const alert = { ...post.alert, allClear: true, endsAt: now };
     tx.update(posts().doc(postId), { alert });
     withdrawOutdated(tx, posts().doc(postId));
     await broadcast(tx, { ...post, alert }, 'allClear', now);
   }),
 );
+
+/** A correction or an all-clear reaches nobody while the alert is hidden, so it goes out afterwards. */
+export const resumeBroadcast: JobKind<{ postId: string }> = {
+  name: 'resumeAlertBroadcast',
+  async step({ postId }, { tx, now }) {
+    const [post, reach] = await Promise.all([
+      tx.get(posts().doc(postId)),
+      tx.get(alertReach().doc(postId)),
+    ]);
+    const last = reach?.broadcasts[reach.currentId ?? ''];
+    if (!isAlert(post) || last?.residents !== 0) return null;
+    if (post.alert.allClear || isInForce(post.alert, now))
+      await broadcast(tx, post, last.kind, now);
+    return null;
+  },
+};
 
 /** Unpins the alerts of a group that no longer speaks for their municipality. It is no all-clear. */
 export async function endAlertsOf(tx: Transaction, groupId: string, now: number): Promise<void> {

@@ -10,6 +10,12 @@ import { server } from '../../../support/server';
 const textOf = (notice, language = 'en') =>
   noticeText(notice, translatorFor(language), server.time);
 
+/** Release 1.1 reworded two French headlines. */
+const reworded = (french) =>
+  french
+    .replace(/^Alerte :/, 'Alerte\u00a0:')
+    .replace(/^Nouvelle publication de (.*)/, '$1 vient de publier');
+
 test.each([RELEASE_1_0, RELEASE_1_1])(
   'each notification of $release says what it said, in every language',
   ({ stored, migrated }) => {
@@ -21,9 +27,10 @@ test.each([RELEASE_1_0, RELEASE_1_1])(
       expect(notification).toMatchObject({ detail, read, createdAt });
       expect(notification.expiresAt.toMillis()).toBe(createdAt + 90 * DAY);
       expect(notification).not.toHaveProperty('headline');
-      expect(inEveryLanguage((language) => textOf(notification, language).headline)).toEqual(
-        headline,
-      );
+      expect(inEveryLanguage((language) => textOf(notification, language).headline)).toEqual({
+        ...headline,
+        fr: reworded(headline.fr),
+      });
       expect(textOf(notification).body).toContain(detail);
     }
   },

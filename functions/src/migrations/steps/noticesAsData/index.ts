@@ -48,7 +48,10 @@ export const noticesAsData: MigrationStep = {
       tx.update(ref, { state: { ...state, ...rest, notice } });
     },
 
-    posts(post: Post, { tx, now }) {
+    posts(post: Post, { tx, ref, now }) {
+      if (isEvent(post) && post.status === 'hidden' && !post.eventWhenHidden) {
+        tx.update(ref, { eventWhenHidden: post.event });
+      }
       if (isAlert(post) && isInForce(post.alert, now)) scheduleExpiryReminder(tx, post, now);
     },
   },
