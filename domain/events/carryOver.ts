@@ -20,7 +20,7 @@ import {
   type DateInput,
 } from './usual';
 
-export interface SeriesEdit {
+interface SeriesEdit {
   /** As it was before the edit. */
   date: SeriesDate;
   input: DateInput;

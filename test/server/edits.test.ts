@@ -4,8 +4,6 @@ import { DAY, HOUR } from '@/domain/durations';
 import { groupInputOf } from '@/domain/groups/form';
 import { atPresentHome, blankPostForm, postInputOf } from '@/domain/posts/form';
 import { periodOfShift } from '@/domain/shifts/shift';
-import { dayOf } from '@/domain/time/days';
-import { periodOn } from '@/domain/time/wallClock';
 import { readOwnEvents } from '@/functions/src/calendarImport/agenda';
 import { importCalendar } from '@/functions/src/calendarImport/importCalendar';
 import { groups, users } from '@/functions/src/core/collections';
@@ -20,7 +18,7 @@ import { edit, overwrite, startEdit, storedPost } from '../support/edits';
 import { publishEvent } from '../support/events';
 import { admit, foundGroup } from '../support/groups';
 import { overtaken } from '../support/races';
-import { evening, publishSeries } from '../support/series';
+import { evening, on, publishSeries } from '../support/series';
 import { read, refusalOf, server } from '../support/server';
 import { CAKE, GRILL, publishFestival } from '../support/shifts';
 import { publish } from '../support/village';
@@ -130,7 +128,6 @@ describe('an old draft', () => {
 });
 
 describe('the shifts of a festival from day 7 to day 8', () => {
-  const on = (day, from, until) => periodOn(dayOf(Date.now(), day), between(from, until));
   const festival = () => publishEvent(anna, { ...on(7, 10, 42), shifts: [GRILL] }, asClub);
   async function shiftsOf(post) {
     const { event } = await storedPost(post);

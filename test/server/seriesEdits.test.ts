@@ -7,12 +7,11 @@ import { endSeries } from '@/functions/src/series/endSeries';
 import { prolongSeries } from '@/functions/src/series/prolongSeries';
 import { edit, overwrite } from '../support/edits';
 import { overtaken } from '../support/races';
-import { datesOf, evening, publishSeries } from '../support/series';
+import { datesOf, evening, on, publishSeries } from '../support/series';
 import { refusalOf, server } from '../support/server';
 import { GRILL } from '../support/shifts';
 
 const HALL = 'Parish hall';
-const on = (day, from, until) => periodOn(dayOf(Date.now(), day), between(from, until));
 const SATURDAY = on(25, 14, 16);
 
 let host, dates;

@@ -6,9 +6,12 @@ import { transact } from '@/functions/src/core/transaction';
 import { readDates } from '@/functions/src/events/readDates';
 import { publishEvent } from './events';
 
-/** From 20:00 to 22:00, or from another hour, so many days from today. */
-export const evening = (daysAhead: number, hour = 20) =>
-  periodOn(dayOf(Date.now(), daysAhead), { from: hour * HOUR, until: 22 * HOUR });
+/** From one hour to another, so many days from today. */
+export const on = (daysAhead: number, from: number, until: number) =>
+  periodOn(dayOf(Date.now(), daysAhead), { from: from * HOUR, until: until * HOUR });
+
+/** From 20:00 to 22:00, or from another hour. */
+export const evening = (daysAhead: number, hour = 20) => on(daysAhead, hour, 22);
 
 /** Four weekly evenings, the first a week from now. */
 export function publishSeries(author: Resident, event = {}, fields = {}) {

@@ -46,7 +46,7 @@ export function reportOn(
 }
 
 interface Result {
-  /** None if the date keeps its own value in all that the file changes. */
+  /** None for a conflict, whose outcome the editor has yet to choose. */
   outcome?: Outcome;
   date: ListedDate;
   conflict?: DateConflict;
@@ -62,7 +62,7 @@ function resultOf(step: Step, before: ImportedPost | undefined): Result {
 
   const file = shown(mergedDate(step, before, new Merge(() => true)));
   const conflict = { postId, fields: merge.conflicts, own: shown(date), file };
-  return { date, conflict, ...(merge.changed.length > 0 && { outcome }) };
+  return { date, conflict };
 }
 
 function shown({ description, place, visibility, onWebsite, ...date }: DateVersion): DateVersion {
