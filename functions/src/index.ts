@@ -17,7 +17,7 @@ onInit(operator);
 
 const digestKey = defineSecret('DIGEST_KEY');
 
-// An operator adds their own `sms`, `push` and `media` here: see docs/deploy.md.
+// An operator adds their own `sms`, `push` and `media` here: see docs/adapters.md.
 module.exports = createFunctions(
   {
     now: Date.now,
