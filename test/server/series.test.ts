@@ -10,7 +10,7 @@ import { endSeries } from '@/functions/src/series/endSeries';
 import { prolongSeries } from '@/functions/src/series/prolongSeries';
 import { answer } from '../support/events';
 import { admit, foundGroup } from '../support/groups';
-import { dismiss, hide, moderatorOf, report, targetOf } from '../support/moderation';
+import { hide, moderatorOf, release, report, targetOf } from '../support/moderation';
 import { datesOf, evening, publishSeries } from '../support/series';
 import { read, readAll, refusalOf, server } from '../support/server';
 import { CAKE, take } from '../support/shifts';
@@ -256,6 +256,6 @@ test('hiding a date hides those that say the same, and a different one takes the
   await edit(dates[0], { place: 'Church' }, { andFollowing: true });
   expect(await shown()).toEqual([false, false, true, false]);
 
-  await dismiss(moderator, target);
+  await release(moderator, target);
   expect([await shown(), await cards()]).toEqual([[true, true, true, true], [0]]);
 });
