@@ -5,8 +5,12 @@ rules_version = '2';
 service cloud.firestore {
   match /databases/{database}/documents {
 
+    function userWithId(userId) {
+      return get(/databases/$(database)/documents/users/$(userId)).data;
+    }
+
     function me() {
-      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+      return userWithId(request.auth.uid);
     }
 
     // Tokens from before 2.0 name no session, and until the migration no user lists any.
@@ -16,6 +20,7 @@ service cloud.firestore {
     }
 
     // An ID token outlives its session and its account, so the user document decides.
+    // Guests pass too: what they lack is a home, and its audiences.
     function isResident() {
       return request.auth != null && admits(me());
     }
@@ -29,7 +34,7 @@ service cloud.firestore {
     }
 
     function livesInRegion(regionId) {
-      return isResident() && me().regionId == regionId;
+      return isResident() && me().homeMunicipalityId != null && me().regionId == regionId;
     }
 
     function roleIn(groupId) {
@@ -38,6 +43,10 @@ service cloud.firestore {
 
     function isMemberOf(groupId) {
       return isResident() && roleIn(groupId) != null;
+    }
+
+    function sharesGroupWith(user) {
+      return isResident() && user.groups.keys().hasAny(me().groups.keys());
     }
 
     function administers(groupId) {
@@ -52,11 +61,15 @@ service cloud.firestore {
       return isResident() && roleIn(groupId) in ['editor', 'admin', 'owner'];
     }
 
-    function managesPost(post) {
+    function answersFor(post) {
       return post.authorGroupId != null
         ? writesAs(post.authorGroupId)
         : isOwner(post.authorUserId)
           && (post.visibility != 'groupInternal' || isMemberOf(post.groupIds[0]));
+    }
+
+    function managesPost(post) {
+      return answersFor(post) && (post.visibility != 'team' || holdsAnyOf(['team:' + post.teamId]));
     }
 
     function mayReadPost(post) {
@@ -114,7 +127,8 @@ service cloud.firestore {
           && user.selectedMunicipalityIds is list
           && user.selectedMunicipalityIds.size() <= region.municipalityIds.size()
           && user.selectedMunicipalityIds.hasOnly(region.municipalityIds)
-          && user.homeMunicipalityId in user.selectedMunicipalityIds
+          && (user.homeMunicipalityId == null
+            || user.homeMunicipalityId in user.selectedMunicipalityIds)
           && (user.get('waste', null) == null || isWasteChoice(user.waste))
           && user.get('wantsLocalPosts', false) is bool;
       }
@@ -162,8 +176,11 @@ service cloud.firestore {
         return profile.bio in ['', resource.data.bio] && addsNoPhoto(profile);
       }
 
-      allow get: if livesInRegion(resource.data.regionId);
+      allow get: if livesInRegion(resource.data.regionId)
+        || isOwner(userId)
+        || sharesGroupWith(userWithId(userId));
       allow list: if isResident()
+        && me().homeMunicipalityId != null
         && resource.data.municipalityId == me().homeMunicipalityId
         && resource.data.directoryOptOut == false;
       allow update: if isOwner(userId)
@@ -187,12 +204,17 @@ service cloud.firestore {
 
     match /groups/{groupId} {
       allow read: if livesInRegion(resource.data.regionId) || holdsAnyOf(resource.data.audiences);
+      // Someone who was invited from elsewhere, and waits to be admitted.
+      allow get: if isResident()
+        && get(/databases/$(database)/documents/memberships/$(groupId + ':' + request.auth.uid))
+          .data.state == 'requested';
     }
 
     match /memberships/{membershipId} {
       // By its id, so that a person can watch their own before it exists.
       allow get: if isOwner(membershipId.split(':')[1]);
-      allow read: if administers(resource.data.groupId)
+      allow read: if isOwner(resource.data.userId)
+        || administers(resource.data.groupId)
         || (isMemberOf(resource.data.groupId) && resource.data.state == 'active');
     }
 
@@ -205,7 +227,8 @@ service cloud.firestore {
     }
 
     match /wasteZones/{zoneId} {
-      allow read: if livesInRegion(resource.data.regionId);
+      allow read: if livesInRegion(resource.data.regionId)
+        || (isResident() && resource.data.municipalityId in me().get('speaksFor', []));
     }
 
     match /posts/{postId} {
@@ -276,9 +299,15 @@ service cloud.firestore {
           && message.createdAt == request.time;
       }
 
+      function mayReach(other, thread) {
+        return (livesInRegion(other.regionId) && other.homeMunicipalityId != null)
+          || sharesGroupWith(other)
+          || thread.get('contactOf', '') in me().groups.keys().concat(other.groups.keys());
+      }
+
       function mayWriteTo(userId, thread) {
         let profile = get(/databases/$(database)/documents/profiles/$(userId)).data;
-        return livesInRegion(profile.regionId)
+        return mayReach(userWithId(userId), thread)
           && (!profile.directoryOptOut || thread.messageCount > 0 || thread.postId != null)
           && !exists(/databases/$(database)/documents/users/$(userId)/blocks/$(request.auth.uid));
       }

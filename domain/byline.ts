@@ -3,6 +3,7 @@ export interface Byline {
   authorUserId: string | null;
   authorName: string | null;
   authorPhotoUrl: string | null;
+  authorIsGuest?: true;
 }
 
 export const FORMER_MEMBER: Byline = { authorUserId: null, authorName: null, authorPhotoUrl: null };

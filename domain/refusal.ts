@@ -11,6 +11,7 @@ export const REFUSAL_CODES = [
   'notVerified',
   'suspended',
   'forbidden',
+  'residentsOnly',
   'notFound',
   'tooOften',
   // Any field
@@ -23,6 +24,7 @@ export const REFUSAL_CODES = [
   // Signing in
   'nameInvalid',
   'postalCodeNotServed',
+  'postalCodeInvalid',
   'chooseMunicipality',
   'phoneInvalid',
   'countryNotServed',
@@ -37,6 +39,7 @@ export const REFUSAL_CODES = [
   // Posts
   'notYourMunicipality',
   'chooseGroup',
+  'chooseTeam',
   'audienceLocked',
   'foreignPicture',
   'uploadFailed',
@@ -57,6 +60,8 @@ export const REFUSAL_CODES = [
   'tooManyTeams',
   'teamNameTaken',
   'teamFull',
+  'invitationUnknown',
+  'invitationExpired',
   // Events
   'endBeforeStart',
   'eventTooLong',

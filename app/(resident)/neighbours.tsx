@@ -7,7 +7,7 @@ import { NeighbourRow } from '@/components/people/NeighbourRow';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/constants/theme';
-import { fullName, type Profile } from '@/domain/accounts/user';
+import { fullName, municipalityOf, type Profile } from '@/domain/accounts/user';
 import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useSearchResults } from '@/hooks/search/useSearchResults';
@@ -17,7 +17,7 @@ import { goBack } from '@/lib/navigation';
 export default function NeighboursScreen(): ReactElement {
   const { t } = useTranslation();
   const { user, region } = useAccount();
-  const homeId = user.homeMunicipalityId;
+  const homeId = municipalityOf(user);
   const [typed, setTyped] = useState('');
   const neighbours = useSearchResults<Profile>(
     typed,

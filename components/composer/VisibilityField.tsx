@@ -3,19 +3,22 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import type { IconName } from '@/constants/ui';
-import type { Visibility } from '@/domain/accounts/audiences';
-import { homeOfAuthor, meaningOf } from '@/domain/posts/addressing';
+import { isForGroups, type Visibility } from '@/domain/accounts/audiences';
+import { ownTeams } from '@/domain/groups/team';
+import { homeOfAuthor, mayWriteInPublic, meaningOf } from '@/domain/posts/addressing';
 import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useField } from '@/hooks/forms/useField';
 import { useIsAlert } from '@/hooks/news/useAlertChoice';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
+import { teamOptions } from './groupOptions';
 
 const ICONS: Record<Visibility, IconName> = {
   municipality: 'home-outline',
   region: 'map-outline',
   groups: 'people-outline',
   groupInternal: 'lock-closed-outline',
+  team: 'people-circle-outline',
 };
 
 /** The choice of readers, and in plain words who they are. */
@@ -29,11 +32,16 @@ export function VisibilityField({ control }: ComposerPart): ReactElement {
     name: ['authorGroupId', 'groupIds'],
   });
   const isAlert = useIsAlert({ control });
-  const [beganInForum] = useState(visibility.value === 'groupInternal');
+  const [beganInForum] = useState(['groupInternal', 'team'].includes(visibility.value));
+  const team = useField(control, 'teamId');
+  const teams = ownTeams(user, authorGroupId ?? (beganInForum ? groupIds[0] : undefined));
 
-  const offered: Visibility[] = ['municipality', 'region'];
+  const offered: Visibility[] = mayWriteInPublic(user, authorGroupId)
+    ? ['municipality', 'region']
+    : [];
   const mayAddressGroups = Object.keys(user.groups).length > 0 && !isAlert;
   if (mayAddressGroups) offered.push(beganInForum ? 'groupInternal' : 'groups');
+  if (mayAddressGroups && teams.length > 0) offered.push('team');
   const meaning = meaningOf(visibility.value, authorGroupId);
   const names = {
     region: region.name,
@@ -41,24 +49,30 @@ export function VisibilityField({ control }: ComposerPart): ReactElement {
     group: user.groups[authorGroupId ?? groupIds[0] ?? '']?.name ?? '',
   };
   const readers = t(`composer.readers.${meaning}`, names);
-  const reachesMembersToo = authorGroupId && meaning !== 'groupInternal';
+  const reachesMembersToo = authorGroupId && !isForGroups(meaning);
 
   function choose(chosen: Visibility): void {
     if (chosen !== 'region') target.onChange(homeOfAuthor(user, authorGroupId));
+    if (chosen === 'team' && teams.length === 1) team.onChange(teams[0]?.id);
     visibility.onChange(chosen);
   }
 
   return (
-    <ChoiceChips
-      label={t('composer.visibility')}
-      hint={reachesMembersToo ? `${readers} ${t('composer.readers.membersToo', names)}` : readers}
-      options={offered.map((value) => ({
-        value,
-        icon: ICONS[meaningOf(value, authorGroupId)],
-        label: t(`composer.visibilities.${meaningOf(value, authorGroupId)}`),
-      }))}
-      {...visibility}
-      onChange={choose}
-    />
+    <>
+      <ChoiceChips
+        label={t('composer.visibility')}
+        hint={reachesMembersToo ? `${readers} ${t('composer.readers.membersToo', names)}` : readers}
+        options={offered.map((value) => ({
+          value,
+          icon: ICONS[meaningOf(value, authorGroupId)],
+          label: t(`composer.visibilities.${meaningOf(value, authorGroupId)}`),
+        }))}
+        {...visibility}
+        onChange={choose}
+      />
+      {visibility.value === 'team' && (
+        <ChoiceChips label={t('teams.team')} options={teamOptions(user, teams)} {...team} />
+      )}
+    </>
   );
 }

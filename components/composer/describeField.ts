@@ -7,6 +7,7 @@ import type { PostInput } from '@/domain/posts/calls';
 import type { Post } from '@/domain/posts/post';
 import { municipalityName } from '@/domain/regions';
 import { i18n } from '@/lib/i18n';
+import { teamLabel } from '@/lib/i18n/readers';
 import { currentAccount } from '@/lib/stores/session';
 
 /** One field of the post, as that input would leave it. */
@@ -29,7 +30,9 @@ export function describePostField(name: string, input: PostInput, post: Post): F
 function readersText(input: PostInput, { authorGroupId }: Post): string {
   const { visibility, municipalityId, groupIds, onWebsite } = input;
   const { user, region } = currentAccount();
-  const readers = i18n.t(`composer.visibilities.${meaningOf(visibility, authorGroupId)}`);
+  const readers =
+    teamLabel(user, input) ??
+    i18n.t(`composer.visibilities.${meaningOf(visibility, authorGroupId)}`);
   return isForGroups(visibility)
     ? dotted(readers, ...(groupIds ?? []).map((id) => user.groups[id]?.name))
     : dotted(

@@ -10,18 +10,21 @@ import { Text } from '@/components/ui/Text';
 import { isForGroups } from '@/domain/accounts/audiences';
 import { dotted } from '@/domain/dotted';
 import type { EventPost } from '@/domain/events/eventPost';
+import { useAccount } from '@/hooks/account/useAccount';
 import { useAttendance } from '@/hooks/events/useAttendance';
 import { nameOf } from '@/lib/i18n/names';
+import { teamLabel } from '@/lib/i18n/readers';
 import { openPost } from '@/lib/navigation';
 import { EventGlance } from './EventGlance';
 import { eventView } from './view';
 
 export const EventCard = memo(function EventCard({ post }: { post: EventPost }): ReactElement {
   const { t } = useTranslation();
+  const { user } = useAccount();
   const { event, state } = useAttendance(post);
   const attends = state === 'accepted' && !event.cancelled;
   const reach = isForGroups(post.visibility)
-    ? t('composer.visibilities.groupInternal')
+    ? (teamLabel(user, post) ?? t('composer.visibilities.groupInternal'))
     : post.municipalityName;
   const host = dotted(post.authorGroup?.name ?? nameOf(post), reach);
   return (

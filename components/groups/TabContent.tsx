@@ -39,7 +39,7 @@ export function TabContent({ group, tab }: TabProps): ReactElement {
     case 'forum':
       return (
         <PostList
-          source={forumSource(group.id)}
+          source={forumSource(group.id, user)}
           header={drafts}
           empty={{ icon: 'chatbubbles-outline', ...texts('emptyForum') }}
         />

@@ -8,13 +8,13 @@ import { LostNumberNotice } from '@/components/settings/LostNumberNotice';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { dotted } from '@/domain/dotted';
-import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/account/useAccount';
+import { homeLabel } from '@/lib/i18n/names';
 
 /** The frame that every tab shares. */
 export function TabScreen({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
   const { user, region } = useAccount();
-  const subtitle = dotted(municipalityName(region, user.homeMunicipalityId), region.name);
+  const subtitle = dotted(homeLabel(region, user.homeMunicipalityId), region.name);
   return (
     <Screen
       large

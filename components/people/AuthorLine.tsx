@@ -14,7 +14,7 @@ import { groupLink } from '@/domain/groups/group';
 import type { BasePost } from '@/domain/postBase/basePost';
 import { useNow } from '@/hooks/ui/useNow';
 import { formatAge } from '@/lib/i18n/dates';
-import { nameOf } from '@/lib/i18n/names';
+import { guestLabel, nameOf } from '@/lib/i18n/names';
 import { storePicture } from '@/lib/media';
 import { profileLink } from '@/lib/navigation';
 
@@ -33,7 +33,12 @@ export function AuthorLine({ of, place, trailing }: Props): ReactElement {
   const { authorGroup: group, authorGroupId: groupId } = of;
   const name = group?.name ?? nameOf(of);
   const wasEdited = of.updatedAt > of.createdAt;
-  const facts = dotted(place, formatAge(of.createdAt, now), wasEdited && t('posts.edited'));
+  const facts = dotted(
+    !group && guestLabel(of),
+    place,
+    formatAge(of.createdAt, now),
+    wasEdited && t('posts.edited'),
+  );
   const link = groupId ? groupLink(groupId) : of.authorUserId && profileLink(of.authorUserId);
   const author = (
     <Row>

@@ -7,9 +7,9 @@ import { Fact } from '@/components/ui/Fact';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/theme';
 import { fullName, type Profile } from '@/domain/accounts/user';
-import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useTheme } from '@/hooks/ui/useTheme';
+import { homeLabel } from '@/lib/i18n/names';
 import { photoOf } from '@/lib/media';
 
 interface Props extends PropsWithChildren {
@@ -34,7 +34,7 @@ export function ProfileCard({ profile, photoBadge, children }: Props): ReactElem
         <Text role="heading" aria-level={2} variant="title" centered>
           {name}
         </Text>
-        <Fact icon="home-outline" text={municipalityName(region, profile.municipalityId)} />
+        <Fact icon="home-outline" text={homeLabel(region, profile.municipalityId)} />
       </Column>
       {profile.bio !== '' && (
         <Text selectable centered>

@@ -7,6 +7,7 @@ import { isForGroups } from '@/domain/accounts/audiences';
 import { dotted } from '@/domain/dotted';
 import type { Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/account/useAccount';
+import { teamLabel } from '@/lib/i18n/readers';
 import { viewOf } from './views';
 
 export function PostHeading({ post }: { post: Post }): ReactElement {
@@ -17,7 +18,8 @@ export function PostHeading({ post }: { post: Post }): ReactElement {
   function place(): string {
     if (isForGroups(post.visibility)) {
       const names = post.groupIds.flatMap((groupId) => user.groups[groupId]?.name ?? []);
-      return dotted(t('composer.visibilities.groupInternal'), !authorGroup && names.join(', '));
+      const readers = teamLabel(user, post) ?? t('composer.visibilities.groupInternal');
+      return dotted(readers, !authorGroup && names.join(', '));
     }
     return post.visibility === 'region' ? municipality : t('posts.onlyIn', { municipality });
   }

@@ -5,8 +5,8 @@ import { LegalRow } from '@/components/legal/LegalRow';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { formatNumber } from '@/domain/accounts/phoneNumber';
-import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/account/useAccount';
+import { homeLabel } from '@/lib/i18n/names';
 import { ExportRow } from './ExportRow';
 
 export function AccountMenu(): ReactElement {
@@ -18,7 +18,7 @@ export function AccountMenu(): ReactElement {
         icon="home-outline"
         tone="teal"
         label={t('account.move.title')}
-        hint={`${user.postalCode} ${municipalityName(region, user.homeMunicipalityId)}`}
+        hint={`${user.postalCode} ${homeLabel(region, user.homeMunicipalityId)}`}
         onPress={() => router.navigate('/settings/move')}
       />
       <MenuRow

@@ -5,6 +5,7 @@ import { MenuCard } from '@/components/ui/MenuCard';
 import { Row } from '@/components/ui/Row';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { isSelected } from '@/domain/accounts/audiences';
+import { municipalityOf } from '@/domain/accounts/user';
 import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/account/useAccount';
 import { saveSettings } from '@/lib/api/accounts';
@@ -15,7 +16,7 @@ export function RegionSwitches(): ReactElement {
   const { t } = useTranslation();
   const { user, region } = useAccount();
 
-  const homeId = user.homeMunicipalityId;
+  const homeId = municipalityOf(user);
   const homeFirst = [...new Set([homeId, ...region.municipalityIds])];
 
   function select(isWanted: (id: string) => boolean): void {

@@ -2,8 +2,9 @@
  * Who may read what. The server stamps each post with the audiences it is for, and each user with
  * the audiences they hold; a person may read a post when the two share one.
  */
+import { ownTeams } from '../groups/team';
 import type { Region } from '../regions';
-import type { Account, User } from './user';
+import { isGuest, municipalityOf, type Account, type User } from './user';
 
 export const audience = {
   home: (municipalityId: string): string => `home:${municipalityId}`,
@@ -15,7 +16,7 @@ export const audience = {
   user: (userId: string): string => `user:${userId}`,
 };
 
-export const VISIBILITIES = ['municipality', 'region', 'groups', 'groupInternal'] as const;
+export const VISIBILITIES = ['municipality', 'region', 'groups', 'groupInternal', 'team'] as const;
 export type Visibility = (typeof VISIBILITIES)[number];
 
 export interface Addressing {
@@ -23,16 +24,19 @@ export interface Addressing {
   regionId: string;
   municipalityId: string;
   groupIds: string[];
+  /** With the visibility `team`. Its group is the one in `groupIds`. */
+  teamId?: string | null;
   authorGroupId: string | null;
 }
 
 export function isForGroups(visibility: Visibility): boolean {
-  return visibility === 'groups' || visibility === 'groupInternal';
+  return visibility === 'groups' || visibility === 'groupInternal' || visibility === 'team';
 }
 
 /** The audiences as if the post were not hidden. Answers and search entries outlast a hiding. */
 export function audiencesWhenShown(post: Addressing): string[] {
-  const members = post.authorGroupId ? [audience.group(post.authorGroupId)] : [];
+  const { authorGroupId, visibility } = post;
+  const members = authorGroupId && visibility !== 'team' ? [audience.group(authorGroupId)] : [];
   return [...new Set([...addressees(post), ...members])];
 }
 
@@ -45,25 +49,37 @@ function addressees(post: Addressing): string[] {
     case 'groups':
     case 'groupInternal':
       return post.groupIds.map(audience.group);
+    case 'team':
+      return post.teamId ? [audience.team(post.teamId)] : [];
   }
 }
 
 export const isGroupAudience = (key: string): boolean => key.startsWith(audience.group(''));
-export const isTeamAudience = (key: string): boolean => key.startsWith(audience.team(''));
+export const isMemberAudience = (key: string): boolean =>
+  isGroupAudience(key) || key.startsWith(audience.team(''));
 export const isModeratorsAudience = (key: string): boolean =>
   key.startsWith(audience.moderators(''));
 
-/** A resident's audiences. Those of their groups, teams and moderator roles carry over. */
+/** Those of the person's groups and teams. */
+export function memberAudiences(user: Pick<User, 'audiences'>): string[] {
+  return user.audiences.filter(isMemberAudience);
+}
+
+/** What a member reads within one group: its own audience, and those of their teams there. */
+export function audiencesInGroup(user: User, groupId: string): string[] {
+  return [audience.group(groupId), ...ownTeams(user, groupId).map(({ id }) => audience.team(id))];
+}
+
+/** A person's audiences. Those of their groups, teams and moderator roles carry over. */
 export function audiencesOfUser(
   user: Pick<User, 'id' | 'homeMunicipalityId' | 'audiences'>,
   region: Region,
 ): string[] {
   return [
     audience.user(user.id),
-    audience.home(user.homeMunicipalityId),
-    audience.region(region.id),
-    ...region.municipalityIds.map(audience.from),
-    ...user.audiences.filter((key) => isGroupAudience(key) || isTeamAudience(key)),
+    ...publicAudiences({ ...user, regionId: region.id }),
+    ...(isGuest(user) ? [] : region.municipalityIds.map(audience.from)),
+    ...memberAudiences(user),
     ...user.audiences.filter(isModeratorsAudience),
   ];
 }
@@ -73,15 +89,21 @@ export function followedAudiences({ user, region }: Account): string[] {
   const selected = region.municipalityIds.filter((id) => isSelected(user, id));
   const followsWholeRegion = selected.length === region.municipalityIds.length;
   return [
-    audience.home(user.homeMunicipalityId),
+    audience.home(municipalityOf(user)),
     ...(followsWholeRegion ? [audience.region(region.id)] : selected.map(audience.from)),
-    ...user.audiences.filter(isGroupAudience),
+    ...memberAudiences(user),
   ].filter((key) => user.audiences.includes(key));
 }
 
-/** With their groups, these reach every post that the person may read, whatever My region says. */
-export function publicAudiences(user: User): string[] {
-  return [audience.home(user.homeMunicipalityId), audience.region(user.regionId)];
+/** What a person reads because of where they live. A guest has none. */
+export function publicAudiences(user: Pick<User, 'homeMunicipalityId' | 'regionId'>): string[] {
+  const { homeMunicipalityId: homeId, regionId } = user;
+  return homeId ? [audience.home(homeId), audience.region(regionId)] : [];
+}
+
+/** These reach every post that the person may read, whatever My region says. */
+export function readableAudiences(user: User): string[] {
+  return [...publicAudiences(user), ...memberAudiences(user)];
 }
 
 export function isSelected(user: User, municipalityId: string): boolean {

@@ -1,4 +1,5 @@
 import type { OwnGroup } from '../groups/group';
+import type { OwnTeam } from '../groups/team';
 import type { Language } from '../language';
 import type { Region } from '../regions';
 import type { Usage } from '../usage';
@@ -19,11 +20,19 @@ export interface User {
   suspended: boolean;
   role: 'resident' | 'moderator';
   postalCode: string;
-  homeMunicipalityId: string;
+  /** Null for a guest, who lives in no region and came by invitation. */
+  homeMunicipalityId: string | null;
+  /** A guest's only: where the group that invited them is. Its moderators answer for them. */
+  hostMunicipalityId?: string;
+  /** A guest has their host's, but none of its rights: see `livesIn`. */
   regionId: string;
   audiences: string[];
   /** By group id. The server keeps it in step with the memberships and the audiences. */
   groups: Record<string, OwnGroup>;
+  /** By team id, kept in the same way. */
+  teams?: Record<string, OwnTeam>;
+  /** The municipalities for whose official groups they write. Rules cannot search `groups`. */
+  speaksFor?: string[];
   selectedMunicipalityIds: string[];
   defaultVisibility: 'municipality' | 'region' | 'groups';
   language: Language;
@@ -56,7 +65,7 @@ export type UserSettings = Pick<
   'selectedMunicipalityIds' | 'defaultVisibility' | 'language' | 'waste' | 'wantsLocalPosts'
 >;
 
-/** `profiles/{id}`: what the region sees of a person. */
+/** `profiles/{id}`: what the region and fellow members see of a person. */
 export interface Profile {
   id: string;
   firstName: string;
@@ -68,7 +77,9 @@ export interface Profile {
   bio: string;
   directoryOptOut: boolean;
   groupIds: string[];
-  municipalityId: string;
+  /** Null for a guest, so that no directory lists them. */
+  municipalityId: string | null;
+  hostMunicipalityId?: string;
   regionId: string;
 }
 
@@ -82,4 +93,19 @@ export interface Account {
 
 export function fullName(person: Pick<User, 'firstName' | 'lastName'>): string {
   return `${person.firstName} ${person.lastName}`;
+}
+
+export function isGuest(user: Pick<User, 'homeMunicipalityId'>): boolean {
+  return user.homeMunicipalityId === null;
+}
+
+export function livesIn(user: User, regionId: string): boolean {
+  return !isGuest(user) && user.regionId === regionId;
+}
+
+/** A resident's home, or where a guest was invited. */
+export function municipalityOf(
+  user: Pick<User, 'homeMunicipalityId' | 'hostMunicipalityId'>,
+): string {
+  return user.homeMunicipalityId ?? user.hostMunicipalityId ?? '';
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { audience, isGroupAudience, isTeamAudience } from '../accounts/audiences';
-import type { User } from '../accounts/user';
+import { audience, memberAudiences } from '../accounts/audiences';
+import { livesIn, type User } from '../accounts/user';
 import type { Byline } from '../byline';
 import { contract } from '../contract';
 import { id } from '../fields';
@@ -26,6 +26,8 @@ export interface Thread {
   people: Byline[];
   /** The help or market post over which one of them last got in touch. */
   postId: string | null;
+  /** The group for which one side answers while living elsewhere. It lets the two write. */
+  contactOf?: string;
   /** The name of the group or team. */
   name: string | null;
   groupId: string | null;
@@ -57,12 +59,14 @@ export function threadLink(threadId: string, postId?: string | null): `/chat/${s
   return postId ? `/chat/${threadId}?about=${postId}` : `/chat/${threadId}`;
 }
 
-export function groupChatAudiences(user: User): string[] {
-  return user.audiences.filter((key) => isGroupAudience(key) || isTeamAudience(key));
+/** Residents of one region may write to each other, and so may the members of a group. */
+export function mayChat(one: User, other: User): boolean {
+  const areNeighbours = livesIn(one, other.regionId) && livesIn(other, one.regionId);
+  return areNeighbours || Object.keys(one.groups).some((groupId) => groupId in other.groups);
 }
 
 export function chatAudiences(user: User): string[] {
-  return [audience.user(user.id), ...groupChatAudiences(user)];
+  return [audience.user(user.id), ...memberAudiences(user)];
 }
 
 /** The other side of a direct chat. */

@@ -1,4 +1,4 @@
-import { isGroupAudience, sharesAudience } from '../accounts/audiences';
+import { memberAudiences, sharesAudience } from '../accounts/audiences';
 import type { User } from '../accounts/user';
 import { dotted } from '../dotted';
 import { stateOf, type AttendanceState } from '../participants';
@@ -42,7 +42,7 @@ function entriesOfEvent(user: User, post: EventPost, declinedIds: string[]): Age
   const entry = { id, post, startsAt: event.startsAt, endsAt: event.endsAt, allDay: event.allDay };
   const answer = stateOf(event, user.id);
   if (answer !== 'declined') return [{ ...entry, answer }];
-  if (!sharesAudience(user.audiences.filter(isGroupAudience), post.audiences)) return [];
+  if (!sharesAudience(memberAudiences(user), post.audiences)) return [];
   return [{ ...entry, answer: declinedIds.includes(id) ? 'declined' : 'unanswered' }];
 }
 

@@ -1,4 +1,4 @@
-import type { Role } from './roles';
+import { roleMay, type Role } from './roles';
 
 export const GROUP_KINDS = ['club', 'institution', 'business', 'interest'] as const;
 export type GroupKind = (typeof GROUP_KINDS)[number];
@@ -43,6 +43,13 @@ export function ownGroupOf(
   role: Role,
 ): OwnGroup {
   return { name, kind, municipalityId, officialFor, role };
+}
+
+/** The municipalities for which someone in these groups writes officially. */
+export function municipalitiesSpokenFor(groups: Record<string, OwnGroup>): string[] {
+  return Object.values(groups)
+    .filter(({ role }) => roleMay(role, 'postAsGroup'))
+    .flatMap(({ officialFor }) => officialFor ?? []);
 }
 
 /** Its last owner's account is gone. Nobody can join until the operator names a new owner. */

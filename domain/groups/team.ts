@@ -2,13 +2,23 @@ import { refuseUnless } from '../refusal';
 import { sortKey } from '../words';
 import { GROUP_LIMITS, type TeamInput } from './calls';
 
-/** `teams/{id}`: some of a group's members, with a chat of their own. The whole group reads it. */
+/** `teams/{id}`: some of a group's members, with a chat and posts of their own. The whole group reads it. */
 export interface Team {
   id: string;
   groupId: string;
   name: string;
   sortKey: string;
   memberIds: string[];
+}
+
+/** An entry of `user.teams`. */
+export type OwnTeam = Pick<Team, 'id' | 'groupId' | 'name'>;
+
+/** The person's teams by name: all of them, or those in one group. */
+export function ownTeams(user: { teams?: Record<string, OwnTeam> }, groupId?: string): OwnTeam[] {
+  return Object.values(user.teams ?? {})
+    .filter((team) => !groupId || team.groupId === groupId)
+    .sort((one, other) => one.name.localeCompare(other.name));
 }
 
 /** The team as this save leaves it. */

@@ -1,4 +1,6 @@
 import { dequal } from 'dequal';
+import { isForGroups } from '../accounts/audiences';
+import { isGuest, type User } from '../accounts/user';
 import type { BasePost } from '../postBase/basePost';
 import { refuseUnless } from '../refusal';
 import type { PollInput } from './calls';
@@ -63,4 +65,9 @@ export function revisedPoll(input: PollInput, post: PollPost | undefined, now: n
   refuseUnless(!before || totalVotes(before) === 0, 'pollHasVotes', 'poll.options');
   const options = input.options.map((label, index) => ({ id: `${index}`, label, voteCount: 0 }));
   return { options, closesAt: input.closesAt };
+}
+
+/** A guest sees what their group asks the village, but the answer is the village's. */
+export function mayVote(user: User, post: PollPost): boolean {
+  return !isGuest(user) || isForGroups(post.visibility);
 }

@@ -1,4 +1,9 @@
-import { audiencesWhenShown, sharesAudience, type Addressing } from '../accounts/audiences';
+import {
+  audience,
+  audiencesWhenShown,
+  sharesAudience,
+  type Addressing,
+} from '../accounts/audiences';
 import type { User } from '../accounts/user';
 import type { Byline } from '../byline';
 import type { Group } from '../groups/group';
@@ -57,9 +62,10 @@ export function mayRead(user: User, post: BasePost): boolean {
 
 /**
  * Whether the person may edit or delete the post, or change its state. Having written it is not
- * enough: a group's post needs a role, and a post in a forum a membership.
+ * enough: a group's post needs a role, and a post in a forum or to a team a membership.
  */
 export function mayManage(user: User, post: BasePost): boolean {
+  if (post.teamId && !user.audiences.includes(audience.team(post.teamId))) return false;
   if (post.authorGroupId) return mayInGroup(user, post.authorGroupId, 'postAsGroup');
   const forumId = forumOf(post);
   return post.authorUserId === user.id && (!forumId || mayInGroup(user, forumId, 'takePart'));
@@ -67,7 +73,7 @@ export function mayManage(user: User, post: BasePost): boolean {
 
 /** The group in whose forum the post was written. */
 export function forumOf({ visibility, groupIds }: Addressing): string | undefined {
-  return visibility === 'groupInternal' ? groupIds[0] : undefined;
+  return visibility === 'groupInternal' || visibility === 'team' ? groupIds[0] : undefined;
 }
 
 export function hasAuthor({ authorGroupId, authorUserId }: BasePost): boolean {

@@ -22,6 +22,7 @@ export const baseInput = z.strictObject({
   onWebsite: z.boolean().nullish(),
   municipalityId: id.nullish(),
   groupIds: z.array(id).max(POST_LIMITS.groups, 'tooMany').nullish(),
+  teamId: id.nullish(),
 });
 
 export type BaseInput = z.output<typeof baseInput>;
@@ -37,10 +38,11 @@ export function pickBaseFields(field: PickField<BaseInput>): Omit<BaseInput, 'id
     title: field('title', ({ title }) => title),
     body: field('body', ({ body }) => body),
     imageUrls: field('pictures', ({ imageUrls }) => imageUrls),
-    ...field('readers', ({ visibility, municipalityId, groupIds, onWebsite }) => ({
+    ...field('readers', ({ visibility, municipalityId, groupIds, teamId, onWebsite }) => ({
       visibility,
       municipalityId,
       groupIds: groupIds ?? [],
+      ...(visibility === 'team' && { teamId }),
       onWebsite,
     })),
   };

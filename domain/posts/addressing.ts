@@ -2,11 +2,13 @@ import {
   audience,
   audiencesWhenShown,
   isForGroups,
+  sharesAudience,
   type Addressing,
   type Visibility,
 } from '../accounts/audiences';
-import type { Account, User } from '../accounts/user';
+import { isGuest, municipalityOf, type Account, type User } from '../accounts/user';
 import { mayInGroup } from '../groups/roles';
+import { ownTeams } from '../groups/team';
 import { refuseUnless } from '../refusal';
 import type { PostInput } from './calls';
 import { definitionOf } from './definitions';
@@ -15,7 +17,7 @@ import type { Post } from './post';
 /** Where the author is at home: the group's municipality, or the person's. */
 export function homeOfAuthor(user: User, authorGroupId: string | null): string {
   const group = user.groups[authorGroupId ?? ''];
-  return group?.officialFor ?? group?.municipalityId ?? user.homeMunicipalityId;
+  return group?.officialFor ?? group?.municipalityId ?? municipalityOf(user);
 }
 
 /** Whom the post goes to, if its author may address them. An edit never changes the author. */
@@ -31,6 +33,11 @@ export function addressingOf(
     'forbidden',
     'authorGroupId',
   );
+  refuseUnless(
+    isForGroups(visibility) || mayWriteInPublic(user, authorGroupId),
+    'residentsOnly',
+    'visibility',
+  );
 
   const municipalityId =
     input.municipalityId ?? before?.municipalityId ?? homeOfAuthor(user, authorGroupId);
@@ -40,12 +47,23 @@ export function addressingOf(
     'visibility',
   );
 
-  const groupIds = addressedGroups(input, authorGroupId, user);
-  const addressing = { visibility, municipalityId, groupIds, regionId: region.id, authorGroupId };
+  const members =
+    visibility === 'team'
+      ? addressedTeam(input.teamId ?? before?.teamId, authorGroupId, user)
+      : {
+          groupIds: addressedGroups(input, authorGroupId, user),
+          ...(before?.teamId && { teamId: null }),
+        };
+  const addressing = { ...members, visibility, municipalityId, regionId: region.id, authorGroupId };
   const isLocked = before && isAudienceLocked(before) && gainsReaders(before, addressing);
   refuseUnless(!isLocked, 'audienceLocked', 'visibility');
   definitionOf(input.type).checkAddressing?.(addressing, { input, before, user });
   return addressing;
+}
+
+/** A guest reaches the village only by speaking for a group. */
+export function mayWriteInPublic(user: User, authorGroupId: string | null): boolean {
+  return authorGroupId !== null || !isGuest(user);
 }
 
 export function mayAddressMunicipality(
@@ -74,6 +92,8 @@ export function isAudienceLocked(post: Post): boolean {
 
 function gainsReaders(before: Addressing, after: Addressing): boolean {
   const earlier = audiencesWhenShown(before);
+  // A team is a part of its group.
+  if (after.teamId && sharesAudience(earlier, after.groupIds.map(audience.group))) return false;
   return audiencesWhenShown(after).some((key) => !earlier.includes(key));
 }
 
@@ -87,6 +107,17 @@ function addressedGroups(input: PostInput, authorGroupId: string | null, user: U
   const isMemberOfAll = groupIds.every((id) => user.audiences.includes(audience.group(id)));
   refuseUnless(isMemberOfAll, 'forbidden', 'groupIds');
   return groupIds;
+}
+
+/** Only someone in a team writes to it, as themselves or as the team's group. */
+function addressedTeam(
+  teamId: Addressing['teamId'],
+  authorGroupId: string | null,
+  user: User,
+): Pick<Addressing, 'groupIds' | 'teamId'> {
+  const team = ownTeams(user, authorGroupId ?? undefined).find(({ id }) => id === teamId);
+  refuseUnless(team, 'chooseTeam', 'teamId');
+  return { groupIds: [team.groupId], teamId: team.id };
 }
 
 /** What a group addresses to "groups" goes to its own members. */

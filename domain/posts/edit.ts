@@ -19,7 +19,12 @@ export function mergedPost(versions: Versions<PostInput>, merge: Merge): PostInp
   const edited = completed(tidied.edited, base);
   // What was written for members must not get out unasked, so its readers count as a change.
   const hasGonePublic = isForGroups(edited.visibility) && !isForGroups(stored.visibility);
-  const seen = hasGonePublic ? { ...base, groupIds: [], municipalityId: null } : base;
+  const hasLeftTeam =
+    edited.visibility === 'team' &&
+    edited.teamId !== stored.teamId &&
+    base.teamId === edited.teamId;
+  const seen =
+    hasGonePublic || hasLeftTeam ? { ...base, groupIds: [], municipalityId: null } : base;
   const { imageUrls, ...common } = pickBaseFields(merge.fieldsOf({ base: seen, edited, stored }));
   // A picture that was taken out meanwhile has left the media store.
   const isGone = (url: string): boolean =>
@@ -40,5 +45,6 @@ function completed(input: PostInput, before: PostInput): PostInput {
     onWebsite: input.onWebsite ?? before.onWebsite,
     municipalityId: input.municipalityId ?? before.municipalityId,
     groupIds: input.groupIds ?? before.groupIds,
+    teamId: input.teamId ?? before.teamId,
   };
 }

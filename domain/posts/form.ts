@@ -1,4 +1,4 @@
-import type { Account, User } from '../accounts/user';
+import { isGuest, municipalityOf, type Account, type User } from '../accounts/user';
 import { homeOfAuthor, mayAddressMunicipality } from './addressing';
 import type { PostInput } from './calls';
 import { blankTypeForms, definitionOf, POST_TYPES, type TypeForms } from './definitions';
@@ -14,13 +14,15 @@ type CommonFields = Pick<
   | 'visibility'
   | 'municipalityId'
   | 'groupIds'
+  | 'teamId'
   | 'authorGroupId'
   | 'onWebsite'
 >;
 
 function commonFields(of: CommonFields): CommonFields {
   const { type, title, body, visibility, municipalityId, groupIds, authorGroupId, onWebsite } = of;
-  return { type, title, body, visibility, municipalityId, groupIds, authorGroupId, onWebsite };
+  const readers = { visibility, municipalityId, groupIds, teamId: of.teamId ?? null, onWebsite };
+  return { type, title, body, authorGroupId, ...readers };
 }
 
 /**
@@ -32,17 +34,23 @@ export interface PostForm extends CommonFields, TypeForms {
   original: KnownPost | null;
 }
 
+/** Whom a person's own post goes to unless they choose otherwise. */
+function usualReaders(user: User): Pick<PostForm, 'visibility' | 'groupIds'> {
+  const ownIds = Object.keys(user.groups);
+  if (isGuest(user)) return { visibility: 'groups', groupIds: ownIds.length === 1 ? ownIds : [] };
+  const hasNobodyToAddress = user.defaultVisibility === 'groups' && ownIds.length === 0;
+  return { visibility: hasNobodyToAddress ? 'municipality' : user.defaultVisibility, groupIds: [] };
+}
+
 export function blankPostForm(user: User, type: PostType, now: number): PostForm {
-  const hasNobodyToAddress =
-    user.defaultVisibility === 'groups' && Object.keys(user.groups).length === 0;
   return {
     original: null,
     type,
     title: '',
     body: '',
-    visibility: hasNobodyToAddress ? 'municipality' : user.defaultVisibility,
-    municipalityId: user.homeMunicipalityId,
-    groupIds: [],
+    ...usualReaders(user),
+    municipalityId: municipalityOf(user),
+    teamId: null,
     authorGroupId: null,
     onWebsite: false,
     ...blankTypeForms(now),
@@ -73,6 +81,7 @@ export function postFormOf(
       authorGroupId: post.authorGroupId,
       municipalityId: input.municipalityId ?? post.municipalityId,
       groupIds: input.groupIds ?? post.groupIds,
+      teamId: input.teamId ?? post.teamId,
       onWebsite: input.onWebsite ?? post.onWebsite,
     }),
     ...definitionOf(post.type).formOf(input),

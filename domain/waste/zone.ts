@@ -29,11 +29,13 @@ export interface CollectionDay extends Days {
 
 export const WASTE_LINK = '/waste';
 
-/** The official group, if any, as which the person may manage the zones of their home. */
+/** The official group, if any, as which the person may manage the zones of their home, or a guest any. */
 export function zoneKeeperOf({ groups, homeMunicipalityId }: User): string | undefined {
   return Object.entries(groups).find(
     ([, { officialFor, role }]) =>
-      officialFor === homeMunicipalityId && roleMay(role, 'postAsGroup'),
+      officialFor &&
+      [officialFor, null].includes(homeMunicipalityId) &&
+      roleMay(role, 'postAsGroup'),
   )?.[0];
 }
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
+import { municipalityOf } from '@/domain/accounts/user';
 import type { GroupInput } from '@/domain/groups/calls';
 import {
   blankGroupForm,
@@ -67,7 +68,7 @@ export function useGroupForm(
     onSaved(id);
   }
 
-  const start = group ? groupFormOf(group) : blankGroupForm(user.homeMunicipalityId);
+  const start = group ? groupFormOf(group) : blankGroupForm(municipalityOf(user));
   const form = useServerForm(groupForm, start, save);
   const { isDirty } = useFormState({ control: form.control });
   const guard = useLeaveGuard(isDirty || picture !== firstPicture);

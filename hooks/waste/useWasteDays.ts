@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { municipalityOf } from '@/domain/accounts/user';
 import { dayOf } from '@/domain/time/days';
 import { collectionDays, type CollectionDay, type WasteZone } from '@/domain/waste/zone';
 import { useAccount } from '@/hooks/account/useAccount';
@@ -16,9 +17,10 @@ interface WasteDays {
 
 /** The zones of the person's home, and the coming collections that they have chosen. */
 export function useWasteDays(): WasteDays {
-  const { regionId, homeMunicipalityId, waste } = useAccount().user;
+  const { user } = useAccount();
+  const { regionId, waste } = user;
   const today = dayOf(useNow());
-  const zones = useLiveList(wasteZonesSource(regionId, homeMunicipalityId));
+  const zones = useLiveList(wasteZonesSource(regionId, municipalityOf(user)));
   const zone = zones.rows.find(({ id }) => id === waste?.zoneId);
   const days = useMemo(
     () => (zone ? collectionDays(zone, today, waste?.mutedKinds) : []),

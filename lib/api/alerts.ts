@@ -1,4 +1,4 @@
-import { audience } from '@/domain/accounts/audiences';
+import { audience, isGroupAudience } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
 import type { AlertPost } from '@/domain/news/alert';
 import { giveAllClearCall } from '@/domain/news/calls';
@@ -9,11 +9,14 @@ import { call } from './call';
 import { postIn } from './posts';
 import { documentSource, listSource } from './sources';
 
-/** The alerts of one's own municipality that have not ended before today. */
-export function alertsSource({ homeMunicipalityId }: User, now: number): Source<AlertPost> {
+/** The alerts that have not ended before today: of one's municipality, or of a guest's groups. */
+export function alertsSource(user: User, now: number): Source<AlertPost> {
+  const homeId = user.homeMunicipalityId;
   return listSource<AlertPost>({
     collection: 'posts',
-    audiences: [audience.home(homeMunicipalityId), audience.from(homeMunicipalityId)],
+    audiences: homeId
+      ? [audience.home(homeId), audience.from(homeId)]
+      : user.audiences.filter(isGroupAudience),
     filters: [['alert.endsAt', '>', dayOf(now)]],
     order: { field: 'alert.endsAt', direction: 'asc', of: (post) => post.alert.endsAt },
     decode: postIn<AlertPost>,

@@ -9,16 +9,11 @@ import {
   type DocumentSnapshot,
 } from 'firebase/firestore';
 
+import { memberAudiences } from '@/domain/accounts/audiences';
 import { fullName, type User } from '@/domain/accounts/user';
 import type { ChatState } from '@/domain/chat/chatState';
 import { newMessage, type Message, type MessageContent } from '@/domain/chat/message';
-import {
-  chatAudiences,
-  groupChatAudiences,
-  openChatCall,
-  type ChatRequest,
-  type Thread,
-} from '@/domain/chat/thread';
+import { chatAudiences, openChatCall, type ChatRequest, type Thread } from '@/domain/chat/thread';
 import { Refusal } from '@/domain/refusal';
 import type { Identified, Source } from '@/lib/sync/source';
 
@@ -47,7 +42,7 @@ export function threadsSource(user: User): Source<Thread> {
 
 /** The chats of all the person's groups and teams, on one page. */
 export function groupChatsSource(user: User): Source<Thread> {
-  const audiences = groupChatAudiences(user);
+  const audiences = memberAudiences(user);
   const cache = { name: 'groupChats', keeps: () => true };
   return listSource({ ...THREADS, audiences, pageSize: audiences.length + 1, cache });
 }

@@ -1,8 +1,9 @@
 import {
-  audience,
+  audiencesInGroup,
   followedAudiences,
-  isGroupAudience,
+  memberAudiences,
   publicAudiences,
+  readableAudiences,
 } from '@/domain/accounts/audiences';
 import type { Account, User } from '@/domain/accounts/user';
 import { agendaOf } from '@/domain/events/agenda';
@@ -33,10 +34,6 @@ export const span = {
     return { name: `month ${period.startsAt}`, period, pageSize: 1000 };
   },
 };
-
-export function readableAudiences(user: User): string[] {
-  return [...publicAudiences(user), ...user.audiences.filter(isGroupAudience)];
-}
 
 export function eventsSource(account: Account, within: Span): Source<EventPost> {
   const name = `events ${within.name}`;
@@ -78,15 +75,14 @@ export function ownEventsSource(
 export function agendaSource(user: User, now: number): Source<EventPost> {
   // Only the first page is cached, and the agenda should be whole offline.
   const within = { name: 'agenda', period: fromToday(now), pageSize: 100 };
-  const groups = user.audiences.filter(isGroupAudience);
-  return ownEventsSource(user, within, groups);
+  return ownEventsSource(user, within, memberAudiences(user));
 }
 
 /** All of a group's events for its members, and its public ones for everyone else. */
 export function groupAgendaSource(user: User, groupId: string, now: number): Source<EventPost> {
   const list = { ...span.upcoming(now), name: `agenda ${groupId}` };
-  const members = audience.group(groupId);
-  if (user.audiences.includes(members)) return eventSource({ ...list, audiences: [members] });
+  if (groupId in user.groups)
+    return eventSource({ ...list, audiences: audiencesInGroup(user, groupId) });
   const filters: Filter[] = [['authorGroupId', '==', groupId]];
   return eventSource({ ...list, audiences: publicAudiences(user), filters });
 }

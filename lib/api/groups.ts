@@ -1,4 +1,4 @@
-import { audience, publicAudiences } from '@/domain/accounts/audiences';
+import { audience, audiencesInGroup, publicAudiences } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
 import {
   changeMembershipCall,
@@ -73,10 +73,10 @@ export function publicPostsSource(group: Group, user: User): Source<Post> {
   ]);
 }
 
-export function forumSource(groupId: string): Source<Post> {
-  const forMembers: Filter = ['visibility', 'in', ['groups', 'groupInternal']];
+export function forumSource(groupId: string, user: User): Source<Post> {
+  const forMembers: Filter = ['visibility', 'in', ['groups', 'groupInternal', 'team']];
   return {
-    ...newestPosts([audience.group(groupId)], [WITHOUT_MERE_DATES, forMembers]),
+    ...newestPosts(audiencesInGroup(user, groupId), [WITHOUT_MERE_DATES, forMembers]),
     cacheName: `forum/${groupId}`,
   };
 }

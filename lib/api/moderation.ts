@@ -1,4 +1,4 @@
-import { isGroupAudience, publicAudiences } from '@/domain/accounts/audiences';
+import { readableAudiences } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
 import {
   decideCaseCall,
@@ -72,8 +72,7 @@ export function decisionSource(caseId: string): Source<Decision> {
 
 /** Empty while the post is hidden. */
 export function postIfVisibleSource(user: User, postId: string): Source<Post> {
-  const audiences = [...publicAudiences(user), ...user.audiences.filter(isGroupAudience)];
-  return newestPosts(audiences, [['id', '==', postId]]);
+  return newestPosts(readableAudiences(user), [['id', '==', postId]]);
 }
 
 export function previewTarget({ targetType, targetId }: Target): Promise<TargetPreview> {

@@ -1,3 +1,4 @@
+import { readableAudiences } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
 import type { SeriesDate } from '@/domain/events/seriesDates';
 import {
@@ -9,7 +10,6 @@ import {
 import { dayOf } from '@/domain/time/days';
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';
-import { readableAudiences } from './events';
 import { postIn } from './posts';
 import { listSource } from './sources';
 

@@ -1,3 +1,4 @@
+import { readableAudiences } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
 import type { Attendance } from '@/domain/events/attendance';
 import { earliestEventEnd } from '@/domain/events/duties';
@@ -8,7 +9,6 @@ import { fromToday } from '@/domain/time/days';
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';
 import { ownAnswers } from './eventQueries';
-import { readableAudiences } from './events';
 import { eventSource } from './eventSource';
 import { listSource, type Filter } from './sources';
 

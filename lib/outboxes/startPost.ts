@@ -31,5 +31,6 @@ export function startPost(params: ComposerParams): Writing<PostForm> {
 function groupPreset({ authorGroupId, forumOf }: ComposerParams, user: User): Partial<PostForm> {
   if (forumOf) return { visibility: 'groupInternal', groupIds: [forumOf] };
   if (!authorGroupId || !mayInGroup(user, authorGroupId, 'postAsGroup')) return {};
-  return { authorGroupId, municipalityId: homeOfAuthor(user, authorGroupId) };
+  const municipalityId = homeOfAuthor(user, authorGroupId);
+  return { authorGroupId, municipalityId, visibility: user.defaultVisibility };
 }

@@ -9,6 +9,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { OwnGroups } from '@/components/village/OwnGroups';
 import { WelcomeCard } from '@/components/village/WelcomeCard';
 import { NextCollections } from '@/components/waste/NextCollections';
+import { municipalityOf } from '@/domain/accounts/user';
 import { moderates } from '@/domain/moderation/case';
 import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/account/useAccount';
@@ -16,7 +17,7 @@ import { useAccount } from '@/hooks/account/useAccount';
 export default function VillageScreen(): ReactElement {
   const { t } = useTranslation();
   const { user, region } = useAccount();
-  const municipality = municipalityName(region, user.homeMunicipalityId);
+  const municipality = municipalityName(region, municipalityOf(user));
   return (
     <TabScreen title={t('tabs.village')}>
       <ScrollBody>

@@ -57,8 +57,15 @@ export const composer = {
       fr: 'Toute la région',
       it: 'Tutta la regione',
     },
+    team: { en: 'One team', de: 'Ein Team', fr: 'Une équipe', it: 'Una squadra' },
   },
   readers: {
+    team: {
+      en: 'Only those who are in the team.',
+      de: 'Nur wer dem Team angehört.',
+      fr: 'Seulement les personnes de l’équipe.',
+      it: 'Solo chi fa parte della squadra.',
+    },
     groups: {
       en: 'Only the members of the groups that you choose.',
       de: 'Nur die Mitglieder der Gruppen, die Sie wählen.',

@@ -13,6 +13,7 @@ export { edits } from './edits';
 export { events } from './events';
 export { groupAdmin } from './groupAdmin';
 export { groups } from './groups';
+export { guests } from './guests';
 export { help } from './help';
 export { kit } from './kit';
 export { legal } from './legal';

@@ -62,6 +62,12 @@ export const refusals = {
     fr: 'Vous n’y êtes pas autorisé.',
     it: 'Non ha il permesso di farlo.',
   },
+  residentsOnly: {
+    en: 'This is for people who live in the region. As a guest, you take part within your groups.',
+    de: 'Das ist für Personen, die in der Region wohnen. Als Gast machen Sie in Ihren Gruppen mit.',
+    fr: 'C’est réservé aux personnes qui habitent la région. Votre invitation vaut pour vos groupes.',
+    it: 'È riservato a chi abita nella regione. Come ospite partecipa all’interno dei suoi gruppi.',
+  },
   notFound: {
     en: 'This is no longer available.',
     de: 'Das ist nicht mehr verfügbar.',
@@ -121,6 +127,12 @@ export const refusals = {
     de: 'Für diese Postleitzahl gibt es Tilia noch nicht',
     fr: 'Ce code postal n’est pas desservi',
     it: 'Questo numero postale non è servito',
+  },
+  postalCodeInvalid: {
+    en: 'Please enter only your postal code, without the place.',
+    de: 'Bitte geben Sie nur Ihre Postleitzahl ein, ohne den Ort.',
+    fr: 'Saisissez seulement votre code postal, sans la localité.',
+    it: 'Inserisca solo il numero postale, senza la località.',
   },
   chooseMunicipality: {
     en: 'Please choose your municipality.',
@@ -199,6 +211,12 @@ export const refusals = {
     de: 'Bitte wählen Sie eine Gruppe.',
     fr: 'Choisissez un groupe.',
     it: 'Scelga un gruppo.',
+  },
+  chooseTeam: {
+    en: 'Please choose a team that you are in.',
+    de: 'Bitte wählen Sie ein Team, dem Sie angehören.',
+    fr: 'Choisissez une équipe dont vous faites partie.',
+    it: 'Scelga una squadra di cui fa parte.',
   },
   audienceLocked: {
     en: 'People have responded, so this post cannot go to further readers.',
@@ -307,6 +325,18 @@ export const refusals = {
     de: 'Ein Team kann bis zu 200 Mitglieder haben.',
     fr: 'Une équipe peut compter jusqu’à 200 membres.',
     it: 'Una squadra può avere fino a 200 membri.',
+  },
+  invitationUnknown: {
+    en: 'No invitation has this code. Check it, or ask the group for a new one.',
+    de: 'Zu diesem Code gibt es keine Einladung. Prüfen Sie ihn, oder bitten Sie die Gruppe um eine neue.',
+    fr: 'Aucune invitation ne porte ce code. Vérifiez-le, ou demandez-en une nouvelle au groupe.',
+    it: 'Nessun invito ha questo codice. Lo controlli, o ne chieda uno nuovo al gruppo.',
+  },
+  invitationExpired: {
+    en: 'This invitation has expired. Ask the group for a new one.',
+    de: 'Diese Einladung ist abgelaufen. Bitten Sie die Gruppe um eine neue.',
+    fr: 'Cette invitation a expiré. Demandez-en une nouvelle au groupe.',
+    it: 'Questo invito è scaduto. Ne chieda uno nuovo al gruppo.',
   },
   endBeforeStart: {
     en: 'The end cannot be before the start.',
@@ -429,10 +459,10 @@ export const refusals = {
     it: 'Scelga un motivo.',
   },
   notInRegion: {
-    en: 'You can only write to people who are in Tilia in your region.',
-    de: 'Sie können nur Personen schreiben, die in Ihrer Region bei Tilia sind.',
-    fr: 'Vous ne pouvez écrire qu’aux membres de Tilia de votre région.',
-    it: 'Può scrivere solo ai membri di Tilia della sua regione.',
+    en: 'You can only write to people who are in Tilia in your region or your groups.',
+    de: 'Sie können nur Personen schreiben, die in Ihrer Region oder Ihren Gruppen bei Tilia sind.',
+    fr: 'Vous ne pouvez écrire qu’aux membres de Tilia de votre région ou de vos groupes.',
+    it: 'Può scrivere solo ai membri di Tilia della sua regione o dei suoi gruppi.',
   },
   takesNoMessages: {
     en: 'This person is not taking messages at the moment.',

@@ -5,10 +5,10 @@ export const teams = {
   team: { en: 'Team', de: 'Team', fr: 'Équipe', it: 'Squadra' },
   create: { en: 'New team', de: 'Neues Team', fr: 'Nouvelle équipe', it: 'Nuova squadra' },
   createHint: {
-    en: 'Some of the members, with a chat of their own',
-    de: 'Ein Teil der Mitglieder, mit eigenem Chat',
-    fr: 'Une partie des membres, avec sa propre conversation',
-    it: 'Una parte dei membri, con una chat propria',
+    en: 'Some of the members, with their own chat and posts',
+    de: 'Ein Teil der Mitglieder, mit eigenem Chat und eigenen Beiträgen',
+    fr: 'Une partie des membres, avec sa conversation et ses publications',
+    it: 'Una parte dei membri, con chat e post propri',
   },
   name: {
     en: 'Name of the team',
@@ -22,6 +22,7 @@ export const teams = {
     fr: 'Vous en faites partie',
     it: 'Ne fa parte',
   },
+  only: { en: 'Only {{name}}', de: 'Nur {{name}}', fr: 'Seulement {{name}}', it: 'Solo {{name}}' },
   chat: { en: 'Team chat', de: 'Teamchat', fr: 'Conversation d’équipe', it: 'Chat di squadra' },
   options: {
     en: 'Team options',
@@ -55,10 +56,10 @@ export const teams = {
     it: 'Eliminare {{name}}?',
   },
   deleteWarning: {
-    en: 'Its chat is deleted too. Its members stay in the group.',
-    de: 'Auch der Chat wird gelöscht. Die Mitglieder bleiben in der Gruppe.',
-    fr: 'Sa conversation sera aussi supprimée. Ses membres restent dans le groupe.',
-    it: 'Sarà eliminata anche la chat. I membri restano nel gruppo.',
+    en: 'Its chat, posts and events are deleted too. Its members stay in the group.',
+    de: 'Auch sein Chat, seine Beiträge und Anlässe werden gelöscht. Die Mitglieder bleiben in der Gruppe.',
+    fr: 'Sa conversation, ses publications et ses événements seront aussi supprimés. Ses membres restent dans le groupe.',
+    it: 'Saranno eliminati anche la chat, i post e gli eventi. I membri restano nel gruppo.',
   },
   empty: {
     en: 'Nobody is in this team yet',

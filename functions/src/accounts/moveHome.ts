@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { audiencesOfUser, isSelected } from '@/domain/accounts/audiences';
 import { moveHomeCall, nextMoveAt } from '@/domain/accounts/changes';
 import { refuseUnless } from '@/domain/refusal';
@@ -6,8 +7,10 @@ import { profiles, users } from '../core/collections';
 import { enqueue } from '../core/jobs';
 import { transact } from '../core/transaction';
 import { releasePlaces } from '../events/releasePlaces';
+import { restampBylines } from '../people/restampBylines';
 import { findHome, readRegion } from '../regions/lookUp';
 
+/** It also makes a guest a resident. */
 export const moveHome = residentCall(
   moveHomeCall,
   async ({ postalCode, municipalityId }, { user: { id }, now }) => {
@@ -20,8 +23,9 @@ export const moveHome = residentCall(
         return tx.update(users().doc(id), { postalCode });
       refuseUnless(now >= nextMoveAt(before), 'movedRecently', 'postalCode');
 
+      const { hostMunicipalityId, ...lasting } = before;
       const user = {
-        ...before,
+        ...lasting,
         postalCode,
         homeMunicipalityId,
         regionId,
@@ -34,7 +38,12 @@ export const moveHome = residentCall(
         audiences: audiencesOfUser(user, region),
         selectedMunicipalityIds: region.municipalityIds.filter(isOn),
       });
-      tx.update(profiles().doc(id), { municipalityId: homeMunicipalityId, regionId });
+      tx.update(profiles().doc(id), {
+        municipalityId: homeMunicipalityId,
+        hostMunicipalityId: FieldValue.delete(),
+        regionId,
+      });
+      if (hostMunicipalityId) enqueue(tx, restampBylines, { userId: id });
       enqueue(tx, releasePlaces, { userId: id });
     });
   },

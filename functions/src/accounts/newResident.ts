@@ -11,7 +11,13 @@ import { readRegion } from '../regions/lookUp';
 
 export type Newcomer = Pick<
   User,
-  'firstName' | 'lastName' | 'postalCode' | 'homeMunicipalityId' | 'regionId' | 'language'
+  | 'firstName'
+  | 'lastName'
+  | 'postalCode'
+  | 'homeMunicipalityId'
+  | 'hostMunicipalityId'
+  | 'regionId'
+  | 'language'
 > &
   Pick<Profile, 'directoryOptOut'>;
 
@@ -21,7 +27,7 @@ export async function createResident(
   { services, now }: Context,
 ): Promise<User> {
   const { directoryOptOut, ...details } = newcomer;
-  const { homeMunicipalityId, regionId } = details;
+  const { homeMunicipalityId, hostMunicipalityId, regionId } = details;
   const region = await readRegion(regionId);
   const { id } = users().doc();
   const user: User = {
@@ -49,6 +55,7 @@ export async function createResident(
     groupIds: [],
     directoryOptOut,
     municipalityId: homeMunicipalityId,
+    ...(hostMunicipalityId && { hostMunicipalityId }),
     regionId,
   });
   tx.set(phoneNumberRef(phone), { phone, userId: id });

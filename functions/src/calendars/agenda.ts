@@ -1,4 +1,4 @@
-import { isGroupAudience } from '@/domain/accounts/audiences';
+import { memberAudiences } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
 import { CALENDAR_LIMITS } from '@/domain/calendars/calls';
 import { agendaOf, titleOfEntry, type AgendaEntry } from '@/domain/events/agenda';
@@ -41,7 +41,7 @@ export async function readAgenda(user: User, since: number): Promise<CalendarEnt
   const [{ waitedFor, declinedIds }, ...lists] = await Promise.all([
     readOtherAnswers(user, since),
     readAnswered(user, since),
-    ...user.audiences.filter(isGroupAudience).map((group) => readEvents('audiences', group, since)),
+    ...memberAudiences(user).map((key) => readEvents('audiences', key, since)),
   ]);
   return agendaOf(user, [...waitedFor, ...lists.flat()], declinedIds)
     .filter(({ answer, endsAt }) => answer !== 'declined' && endsAt > since)

@@ -21,7 +21,7 @@ export interface Change extends Context {
 
 /** What a case is about, whose it is, and where it belongs. */
 export interface CaseTarget extends Target {
-  author: Byline & Partial<Pick<Post, 'authorGroupId' | 'authorGroup'>>;
+  author: Byline & Partial<Pick<Post, 'authorGroupId' | 'authorGroup' | 'teamId'>>;
   place: Place;
   evidence: Evidence;
   isAlert?: boolean;
@@ -29,8 +29,13 @@ export interface CaseTarget extends Target {
   mustNotBeQuoted?: boolean;
 }
 
-export function groupOf({ authorGroupId: id, authorGroup }: CaseTarget['author']): Case['group'] {
-  return id && authorGroup ? { id, name: authorGroup.name } : null;
+/** A team's post is its writer's matter, since the group's other editors may not know of it. */
+export function groupOf({
+  authorGroupId: id,
+  authorGroup,
+  teamId,
+}: CaseTarget['author']): Case['group'] {
+  return id && authorGroup && !teamId ? { id, name: authorGroup.name } : null;
 }
 
 export function caseTargetOfPost(post: Post): CaseTarget {

@@ -1,10 +1,17 @@
 import { audience } from '@/domain/accounts/audiences';
-import type { User } from '@/domain/accounts/user';
-import { EMPTY_THREAD, openChatCall, threadIdOf, type ChatRequest } from '@/domain/chat/thread';
+import { livesIn, type User } from '@/domain/accounts/user';
+import {
+  EMPTY_THREAD,
+  mayChat,
+  openChatCall,
+  threadIdOf,
+  type ChatRequest,
+  type Thread,
+} from '@/domain/chat/thread';
 import { refuseUnless } from '@/domain/refusal';
 import { readByline } from '../core/bylines';
 import { residentCall } from '../core/callable';
-import { blocks, profiles, threads } from '../core/collections';
+import { blocks, groups, profiles, threads, users } from '../core/collections';
 import { transact, type Transaction } from '../core/transaction';
 import { readOpenPost } from '../postBase/access';
 import { responsibleFor } from '../postBase/responsible';
@@ -15,15 +22,19 @@ export const openChat = residentCall(
   (request, { user, services }) =>
     transact(async (tx) => {
       const { postId = null } = request;
-      const { userId, isAuthor } = await whomToWrite(tx, request, user);
+      const { userId, isAuthor, groupId } = await whomToWrite(tx, request, user);
       refuseUnless(userId !== user.id, 'invalidInput', 'userId');
       const ref = threads().doc(threadIdOf.direct(user.id, userId));
-      const [before, other, block] = await Promise.all([
+      const [before, person, other, block] = await Promise.all([
         tx.get(ref),
+        tx.get(users().doc(userId)),
         tx.get(profiles().doc(userId)),
         tx.get(blocks.of(userId).doc(user.id)),
       ]);
-      refuseUnless(other?.regionId === user.regionId, 'notInRegion');
+      refuseUnless(person && other, 'notInRegion');
+      const asContact = !mayChat(user, person) && {
+        contactOf: groupId ?? (await groupBetween(tx, user, person, before)),
+      };
       const isExpected = !other.directoryOptOut || isAuthor || before?.messageCount;
       // One answer for both, so that nobody learns that they were blocked.
       refuseUnless(isExpected && !block, 'takesNoMessages');
@@ -36,6 +47,7 @@ export const openChat = residentCall(
       } else if (postId || before.messageCount === 0) {
         tx.update(ref, { postId });
       }
+      if (asContact) tx.update(ref, asContact);
       return { threadId: ref.id };
     }),
   { hourlyLimit: 120 },
@@ -45,7 +57,7 @@ async function whomToWrite(
   tx: Transaction,
   { userId, postId }: ChatRequest,
   reader: User,
-): Promise<{ userId: string; isAuthor: boolean }> {
+): Promise<{ userId: string; isAuthor: boolean; groupId?: string | null }> {
   if (!postId) {
     refuseUnless(userId, 'invalidInput', 'userId');
     return { userId, isAuthor: false };
@@ -54,5 +66,24 @@ async function whomToWrite(
   refuseUnless(post.section !== 'feed' && (!userId || userId === post.authorUserId), 'forbidden');
   const responsibleId = await responsibleFor(tx, post);
   refuseUnless(responsibleId, 'takesNoMessages');
-  return { userId: responsibleId, isAuthor: responsibleId === post.authorUserId };
+  return {
+    userId: responsibleId,
+    isAuthor: responsibleId === post.authorUserId,
+    groupId: post.authorGroupId,
+  };
+}
+
+/** Residents reach the contact person of a group in their region, wherever that person lives. */
+async function groupBetween(
+  tx: Transaction,
+  user: User,
+  other: User,
+  thread: Thread | undefined,
+): Promise<string> {
+  const earlierId = thread?.contactOf;
+  if (earlierId && (earlierId in user.groups || earlierId in other.groups)) return earlierId;
+  const represented = await tx.query(groups().where('contactUserId', '==', other.id));
+  const group = represented.find((doc) => livesIn(user, doc.data().regionId));
+  refuseUnless(group, 'notInRegion');
+  return group.id;
 }

@@ -22,8 +22,10 @@ export const threadStamps: Stamps<Thread> = {
     );
     if (remaining.length === 0) return removeThread(tx, doc.id);
 
-    const restamped = <Stamped extends Byline>(stamped: Stamped): Stamped =>
-      stamped.authorUserId === userId ? { ...stamped, ...byline } : stamped;
+    function restamped<Stamped extends Byline>(stamped: Stamped): Omit<Stamped, 'authorIsGuest'> {
+      const { authorIsGuest, ...lasting } = stamped;
+      return stamped.authorUserId === userId ? { ...lasting, ...byline } : stamped;
+    }
     tx.update(doc.ref, {
       audiences: remaining,
       people: people.map(restamped),

@@ -1,4 +1,4 @@
-import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { FieldValue, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { fullName } from '@/domain/accounts/user';
 import { FORMER_MEMBER, type Byline } from '@/domain/byline';
 import { collection, profiles } from './collections';
@@ -17,7 +17,8 @@ export function bylinesIn(
 ): Stamps<Byline> {
   return {
     naming: (userId) => collection<Byline>(collectionName)().where('authorUserId', '==', userId),
-    restamp: (tx, { ref }, _, byline) => tx.update(ref, stampOf(byline)),
+    restamp: (tx, { ref }, _, byline) =>
+      tx.update(ref, { authorIsGuest: FieldValue.delete(), ...stampOf(byline) }),
   };
 }
 
@@ -34,5 +35,6 @@ export async function readByline(
     authorUserId: userId,
     authorName: fullName(profile),
     authorPhotoUrl: isOwnPhoto ? profile.photoUrl : null,
+    ...(profile.municipalityId === null && { authorIsGuest: true }),
   };
 }

@@ -1,5 +1,5 @@
 /** One commit may change a year of dates. Each person hears of it once. */
-import { audiencesWhenShown, isGroupAudience } from '@/domain/accounts/audiences';
+import { audiencesWhenShown, isMemberAudience } from '@/domain/accounts/audiences';
 import { DAY } from '@/domain/durations';
 import { seriesKey, type EventPost } from '@/domain/events/eventPost';
 import { groupBy } from '@/domain/groupBy';
@@ -23,7 +23,7 @@ interface Change {
 /** Tells a group's members of all its dates, and the other people named of their own series. */
 export function announceToAgendas(kind: DateKind, change: Change, context: ChangeContext): void {
   const { tx, actorId, now } = context;
-  const audiences = audiencesWhenShown(change.post).filter(isGroupAudience);
+  const audiences = audiencesWhenShown(change.post).filter(isMemberAudience);
   tx.gather(`${kind}/${audiences}`, change, (changes) => {
     announce(tx, noticeOf(kind, changes, now), { audiences, exceptIds: actorId ? [actorId] : [] });
     for (const series of groupBy(changes, ({ post }) => [seriesKey(post), post.audiences])) {

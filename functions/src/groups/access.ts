@@ -1,4 +1,4 @@
-import type { User } from '@/domain/accounts/user';
+import { livesIn, type User } from '@/domain/accounts/user';
 import type { Group } from '@/domain/groups/group';
 import { activeRole, type Membership } from '@/domain/groups/membership';
 import { roleMay, type Permission } from '@/domain/groups/roles';
@@ -19,7 +19,7 @@ export async function readGroupAs(
   // The group first: whatever changes after this read fails the commit.
   const group = await tx.get(groups().doc(groupId));
   const own = await tx.get(membershipRef(groupId, user.id));
-  refuseUnless(group && (own || group.regionId === user.regionId), 'notFound');
+  refuseUnless(group && (own || livesIn(user, group.regionId)), 'notFound');
   tx.touch(groups().doc(groupId));
   return { group, own };
 }

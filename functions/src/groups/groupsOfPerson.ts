@@ -1,3 +1,4 @@
+import { livesIn } from '@/domain/accounts/user';
 import { groupsOfPersonCall } from '@/domain/groups/calls';
 import type { Group } from '@/domain/groups/group';
 import { mayInGroup } from '@/domain/groups/roles';
@@ -17,11 +18,11 @@ export const groupsOfPerson = residentCall(
       if (!person || !profile) return { groups: [] };
 
       const isShared = (groupId: string): boolean => mayInGroup(reader, groupId, 'takePart');
-      const showsOpenGroups = !profile.directoryOptOut && profile.regionId === reader.regionId;
+      const showsOpenGroups = !profile.directoryOptOut && livesIn(reader, profile.regionId);
       const ids = Object.keys(person.groups).filter((id) => showsOpenGroups || isShared(id));
       const found = await tx.getAll(ids.map((id) => groups().doc(id)));
       const isOpen = ({ joinMode, regionId }: Group): boolean =>
-        joinMode === 'open' && regionId === reader.regionId;
+        joinMode === 'open' && livesIn(reader, regionId);
       return {
         groups: found
           .filter((group) => group !== undefined)

@@ -6,9 +6,16 @@ import { groupsOfPerson } from './groupsOfPerson';
 import { restampAuthorGroup, restampOwnGroups } from './restampCopies';
 import { saveGroup } from './saveGroup';
 import { leaveAllGroups } from './succession';
-import { deleteTeam, saveTeam } from './teams';
+import { clearUpAfterTeam, deleteTeam, saveTeam } from './teams';
 
 export const groupsArea: Area = {
   endpoints: [saveGroup, closeGroup, changeMembership, saveTeam, deleteTeam, groupsOfPerson],
-  jobs: [restampAuthorGroup, restampOwnGroups, clearUpAfterGroup, leaveAllGroups, forgetForum],
+  jobs: [
+    restampAuthorGroup,
+    restampOwnGroups,
+    clearUpAfterGroup,
+    clearUpAfterTeam,
+    leaveAllGroups,
+    forgetForum,
+  ],
 };

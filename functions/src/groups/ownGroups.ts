@@ -2,7 +2,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { audience } from '@/domain/accounts/audiences';
 import { GROUP_LIMITS } from '@/domain/groups/calls';
-import type { OwnGroup } from '@/domain/groups/group';
+import { municipalitiesSpokenFor, type OwnGroup } from '@/domain/groups/group';
 import type { Team } from '@/domain/groups/team';
 import { refuseUnless } from '@/domain/refusal';
 import { memberships, users } from '../core/collections';
@@ -27,8 +27,11 @@ export async function setOwnGroup(
   const isMember = entry !== undefined;
   const others = Object.entries(user.groups).filter(([id]) => id !== groupId);
   refuseUnless(others.length < GROUP_LIMITS.groupsOfPerson || !isMember, 'tooManyGroups');
+  const groups = { ...Object.fromEntries(others), ...(entry && { [groupId]: entry }) };
+  const speaksFor = municipalitiesSpokenFor(groups);
   tx.update(userRef, {
-    groups: { ...Object.fromEntries(others), ...(entry && { [groupId]: entry }) },
+    groups,
+    speaksFor: speaksFor.length > 0 ? speaksFor : FieldValue.delete(),
     audiences: presence(audience.group(groupId), isMember),
   });
 }
@@ -43,8 +46,12 @@ export async function setInTeam(
     tx.getAll(userIds.map((id) => users().doc(id))),
     tx.getAll(userIds.map((id) => membershipRef(team.groupId, id))),
   ]);
-  const audiences = presence(audience.team(team.id), isIn);
-  const teamIds = presence(team.id, isIn);
-  people.forEach((user) => user && tx.update(users().doc(user.id), { audiences }));
+  const { id, groupId, name } = team;
+  const access = {
+    audiences: presence(audience.team(id), isIn),
+    [`teams.${id}`]: isIn ? { id, groupId, name } : FieldValue.delete(),
+  };
+  const teamIds = presence(id, isIn);
+  people.forEach((user) => user && tx.update(users().doc(user.id), access));
   members.forEach((member) => member && tx.update(memberships().doc(member.id), { teamIds }));
 }

@@ -40,6 +40,7 @@ async function foundGroup(
   context: ResidentContext,
 ): Promise<Group> {
   const { user, now } = context;
+  refuseUnless(user.homeMunicipalityId, 'residentsOnly');
   const ref = groups().doc(input.id);
   // Whoever took a closed group's id would hold its audience, and read what was written to it.
   refuseUnless(!(await wasDeleted(tx, ref)), 'notFound');

@@ -5,11 +5,15 @@ import { revisedTeam, type Team } from '@/domain/groups/team';
 import { refuseUnless } from '@/domain/refusal';
 import { removeThread, saveThreadOf } from '../chat/threads';
 import { residentCall } from '../core/callable';
-import { teams } from '../core/collections';
+import { posts, teams } from '../core/collections';
+import { enqueue, type JobKind } from '../core/jobs';
 import { membershipRef, teamsOf } from '../core/memberships';
 import { deleteForGood, wasDeleted } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
+import { releasePlaces } from '../events/releasePlaces';
+import { removePost } from '../posts/deletePost';
 import { readGroupFor } from './access';
+import { forgetForum } from './forgetForum';
 import { setInTeam } from './ownGroups';
 
 export const saveTeam = residentCall(saveTeamCall, (input, { user, now }) =>
@@ -28,8 +32,12 @@ export const saveTeam = residentCall(saveTeamCall, (input, { user, now }) =>
     const newcomers = await tx.getAll(added.map((id) => membershipRef(group.id, id)));
     refuseUnless(newcomers.every(activeRole), 'notAMember');
 
-    await setInTeam(tx, team, added, true);
+    await setInTeam(tx, team, team.name === before?.name ? added : team.memberIds, true);
     await setInTeam(tx, team, dropped, false);
+    for (const userId of dropped) {
+      enqueue(tx, releasePlaces, { userId });
+      enqueue(tx, forgetForum, { userId, groupId: group.id });
+    }
     await saveThreadOf(tx, { ...team, kind: 'team' }, now);
     tx.set(ref, team);
   }),
@@ -58,7 +66,21 @@ export async function disbandTeam(tx: Transaction, team: Team, now: number): Pro
   await setInTeam(tx, team, team.memberIds, false);
   removeThread(tx, threadIdOf.team(team.id));
   deleteForGood(tx, teams().doc(team.id), now);
+  enqueue(tx, clearUpAfterTeam, { teamId: team.id });
 }
+
+/** Removing a post takes several writes. */
+const POSTS_AT_A_TIME = 50;
+
+/** Nobody is left to read a deleted team's posts, or to delete them. */
+export const clearUpAfterTeam: JobKind<{ teamId: string }> = {
+  name: 'clearUpAfterTeam',
+  async step({ teamId }, { tx, now }) {
+    const found = await tx.query(posts().where('teamId', '==', teamId).limit(POSTS_AT_A_TIME));
+    found.forEach((post) => removePost(tx, post.data(), now));
+    return found.length > 0 ? { teamId } : null;
+  },
+};
 
 export async function leaveTeams(tx: Transaction, groupId: string, userId: string): Promise<void> {
   const joined = await tx.query(teamsOf(groupId).where('memberIds', 'array-contains', userId));

@@ -1,6 +1,6 @@
 /** Suspensions, blocks and open cases follow a phone number, so that a new account sheds none. */
 import { Filter, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
-import { fullName, type User } from '@/domain/accounts/user';
+import { fullName, municipalityOf, type User } from '@/domain/accounts/user';
 import { DAY } from '@/domain/durations';
 import { plainEvidence } from '@/domain/moderation/report';
 import { logStep, readOrOpenCase, storeCase, type Change, type CaseTarget } from '../cases/cases';
@@ -21,7 +21,10 @@ const REPORTS_KEPT_FOR = 30 * DAY;
 
 export const NO_HISTORY: NumberHistory = { isSuspended: false, blockerIds: [], reportedIds: [] };
 
-type Heir = Pick<User, 'id' | 'firstName' | 'lastName' | 'regionId' | 'homeMunicipalityId'>;
+type Heir = Pick<
+  User,
+  'id' | 'firstName' | 'lastName' | 'regionId' | 'homeMunicipalityId' | 'hostMunicipalityId'
+>;
 
 /** Call it as an account is deleted. A job makes the digest, since only the server has the key. */
 export async function releaseNumber(tx: Transaction, userId: string, phone: string): Promise<void> {
@@ -80,7 +83,7 @@ export async function carryOverSuspension(heir: Heir, change: Change): Promise<v
     targetType: 'user',
     targetId: heir.id,
     author: { authorUserId: heir.id, authorName: fullName(heir), authorPhotoUrl: null },
-    place: { regionId: heir.regionId, municipalityId: heir.homeMunicipalityId },
+    place: { regionId: heir.regionId, municipalityId: municipalityOf(heir) },
     evidence: plainEvidence('profile'),
   };
   const opened = await readOrOpenCase(target, change);

@@ -1,6 +1,12 @@
-import { audience, audiencesWhenShown, sharesAudience } from '@/domain/accounts/audiences';
-import type { User } from '@/domain/accounts/user';
+import {
+  audience,
+  audiencesWhenShown,
+  isGroupAudience,
+  sharesAudience,
+} from '@/domain/accounts/audiences';
+import { municipalityOf, type Profile, type User } from '@/domain/accounts/user';
 import { FORMER_MEMBER } from '@/domain/byline';
+import type { Place } from '@/domain/moderation/case';
 import {
   evidenceOfComment,
   evidenceOfMessage,
@@ -64,6 +70,13 @@ const readComment: Reader = async (id, { tx }) => {
   return { ...inPost(post), author: comment, evidence: evidenceOfComment(comment), isHidden };
 };
 
+function placeOf({ regionId, municipalityId, hostMunicipalityId }: Profile): Place {
+  return {
+    regionId,
+    municipalityId: municipalityOf({ homeMunicipalityId: municipalityId, hostMunicipalityId }),
+  };
+}
+
 const readPerson: Reader = async (id, change) => {
   const { tx, services } = change;
   const [profile, account, author] = await Promise.all([
@@ -72,10 +85,16 @@ const readPerson: Reader = async (id, change) => {
     readByline(id, services),
   ]);
   if (!profile) return readFormerMember(id, change);
+  const place = placeOf(profile);
+  const fellowMembers = account?.audiences.filter(isGroupAudience) ?? [];
   return {
     author,
-    place: profile,
-    audiences: [audience.region(profile.regionId), audience.moderators(profile.municipalityId)],
+    place,
+    audiences: [
+      audience.region(place.regionId),
+      audience.moderators(place.municipalityId),
+      ...fellowMembers,
+    ],
     evidence: plainEvidence('profile', profile.bio, author.authorPhotoUrl),
     mustNotBeQuoted: account?.role === 'moderator',
   };
@@ -99,7 +118,8 @@ const readMessage: Reader = async (id, { tx, services }) => {
   ]);
   const sendersCase = report && (await tx.get(cases().doc(report.data().caseId)));
   const { authorUserId, hidden } = message;
-  const place = sendersCase ?? (authorUserId && (await tx.get(profiles().doc(authorUserId))));
+  const sender = !sendersCase && authorUserId && (await tx.get(profiles().doc(authorUserId)));
+  const place = sendersCase ?? (sender && placeOf(sender));
   if (!thread || !place) return undefined;
   return {
     author: sendersCase ?? message,

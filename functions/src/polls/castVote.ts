@@ -1,5 +1,5 @@
 import { castVoteCall } from '@/domain/polls/calls';
-import { isOpen, withVoteMoved } from '@/domain/polls/poll';
+import { isOpen, mayVote, withVoteMoved } from '@/domain/polls/poll';
 import { refuseUnless } from '@/domain/refusal';
 import { residentCall } from '../core/callable';
 import { posts, votes } from '../core/collections';
@@ -12,6 +12,7 @@ export const castVote = residentCall(castVoteCall, async ({ postId, optionId }, 
   const wasOpen = await transact(async (tx) => {
     const [post, earlier] = await Promise.all([readOpenPost(tx, postId, user), tx.get(voteRef)]);
     refuseUnless(post.type === 'poll', 'invalidInput');
+    refuseUnless(mayVote(user, post), 'residentsOnly');
     const { poll } = post;
     refuseUnless(
       poll.options.some(({ id }) => id === optionId),

@@ -1,10 +1,10 @@
-import { audience, isForGroups, isGroupAudience } from '@/domain/accounts/audiences';
+import { audience, isForGroups, isMemberAudience } from '@/domain/accounts/audiences';
 import type { Post } from '@/domain/posts/post';
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
 import { aboutPost } from '../postBase/notices';
 
-/** Tells the members of its groups, and the residents who have asked for it, each once. */
+/** Tells the members of its groups or its team, and the residents who have asked for it, each once. */
 export function announcePost(post: Post, { tx }: { tx: Transaction }): void {
   // A block silences a person, and not the group for which they write.
   const actorId = post.authorGroupId ? null : post.authorUserId;
@@ -15,7 +15,7 @@ export function announcePost(post: Post, { tx }: { tx: Transaction }): void {
   announce(
     tx,
     { ...about, kind: 'groupPost', params: { author }, category: 'groups' },
-    { audiences: post.audiences.filter(isGroupAudience), exceptIds },
+    { audiences: post.audiences.filter(isMemberAudience), exceptIds },
   );
 
   if (!post.inFeed || isForGroups(post.visibility)) return;

@@ -18,6 +18,7 @@ const EXPORTED: (keyof BasePost)[] = [
   'municipalityName',
   'visibility',
   'groupIds',
+  'teamId',
   'onWebsite',
   'title',
   'body',

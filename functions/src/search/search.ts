@@ -1,5 +1,5 @@
-import { isGroupAudience, publicAudiences, sharesAudience } from '@/domain/accounts/audiences';
-import type { User } from '@/domain/accounts/user';
+import { readableAudiences, sharesAudience } from '@/domain/accounts/audiences';
+import { isGuest, type User } from '@/domain/accounts/user';
 import { chunksOf } from '@/domain/chunks';
 import type { Group } from '@/domain/groups/group';
 import type { Post } from '@/domain/posts/post';
@@ -25,7 +25,18 @@ export const search = residentCall(
   { whileSuspended: true },
 );
 
-async function findGroups(query: string, { regionId }: User): Promise<Group[]> {
+/** Those of the person's region, and their own groups wherever they are. */
+async function findGroups(query: string, user: User): Promise<Group[]> {
+  const local = isGuest(user) ? [] : await findGroupsIn(user.regionId, query);
+  const otherIds = Object.entries(user.groups)
+    .filter(([id, { name }]) => matchesSearch(name, query) && !local.some((one) => one.id === id))
+    .map(([id]) => id)
+    .slice(0, SEARCH_LIMITS.groups - local.length);
+  const others = await transact((tx) => tx.getAll(otherIds.map((id) => groups().doc(id))));
+  return [...others.filter((group) => group !== undefined), ...local];
+}
+
+async function findGroupsIn(regionId: string, query: string): Promise<Group[]> {
   const { docs } = await groups()
     .where('regionId', '==', regionId)
     .where('searchPrefixes', 'array-contains-any', prefixesToFind(query))
@@ -46,7 +57,7 @@ async function findPosts(query: string, user: User): Promise<Post[]> {
 }
 
 async function candidateIds(query: string, user: User): Promise<string[]> {
-  const held = [...publicAudiences(user), ...user.audiences.filter(isGroupAudience)];
+  const held = readableAudiences(user);
   const withWord = searchEntries()
     .where('prefixes', 'array-contains-any', prefixesToFind(query))
     .orderBy('createdAt', 'desc')

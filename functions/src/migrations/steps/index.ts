@@ -5,6 +5,7 @@ import { fileDigests } from './fileDigests';
 import { noticesAsData } from './noticesAsData';
 import { oneJobPerPicture } from './oneJobPerPicture';
 import { ownFieldsOfDates } from './ownFieldsOfDates';
+import { ownTeams } from './ownTeams';
 import { privateDeclinesAndGroups } from './privateDeclinesAndGroups';
 import { sessions } from './sessions';
 import { caseDetails } from './caseDetails';
@@ -27,4 +28,5 @@ export const STEPS: MigrationStep[] = [
   keyedDigests,
   reportTopics,
   caseDetails,
+  ownTeams,
 ];
