@@ -46,6 +46,7 @@ test('the secrets are among the collections that no rule opens', () => {
     'hiddenMessages',
     'wordLists',
     'searchEntries',
+    'pageCache',
     'jobs',
   ];
   expect(CLOSED).toEqual(expect.arrayContaining(secrets));
