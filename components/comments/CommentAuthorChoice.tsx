@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RadioChips } from '@/components/ui/RadioChips';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { fullName } from '@/domain/accounts/user';
 import { groupsToCommentAs } from '@/domain/comments/comment';
 import type { Post } from '@/domain/posts/post';
@@ -22,5 +22,5 @@ export function CommentAuthorChoice({ post, ...choice }: Props): ReactElement | 
   }));
   if (groups.length === 0) return null;
   const options = [{ value: null, label: fullName(user) }, ...groups];
-  return <RadioChips wrap label={t('comments.writeAs')} options={options} {...choice} />;
+  return <ChoiceChips label={t('comments.writeAs')} options={options} {...choice} />;
 }

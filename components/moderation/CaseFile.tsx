@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LiveRows } from '@/components/lists/LiveRows';
@@ -12,6 +12,7 @@ import { Segments } from '@/components/ui/Segments';
 import { spacing } from '@/constants/theme';
 import { dotted } from '@/domain/dotted';
 import type { Case } from '@/domain/moderation/case';
+import type { Evidence } from '@/domain/moderation/report';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveList } from '@/hooks/lists/useLiveList';
 import { useTargetPreview } from '@/hooks/moderation/useTargetPreview';
@@ -41,7 +42,7 @@ export function CaseFile({ of }: { of: Case }): ReactElement {
     value,
     label: t(`moderation.views.${value}`),
   }));
-  const List = LISTS[view];
+  const List: ComponentType<ListProps> = LISTS[view];
 
   const header = (
     <Column gap="md" style={styles.header}>
@@ -81,7 +82,7 @@ export function CaseFile({ of }: { of: Case }): ReactElement {
       actions={<CaseOptions of={of} />}
       footer={<CaseActions of={of} preview={preview} />}
     >
-      <List of={of} header={header} />
+      <List of={of} header={header} current={preview.data?.evidence} />
     </Screen>
   );
 }
@@ -89,16 +90,17 @@ export function CaseFile({ of }: { of: Case }): ReactElement {
 interface ListProps {
   of: Case;
   header: ReactElement;
+  current?: Evidence | null;
 }
 
-function CaseHistory({ of, header }: ListProps): ReactElement {
+function CaseHistory({ of, header, current }: ListProps): ReactElement {
   const { t } = useTranslation();
   return (
     <LiveRows
       list={useLiveList(caseLogSource(of.id))}
       header={header}
       skeleton="row"
-      renderRow={(entry) => <LogRow entry={entry} targetType={of.targetType} />}
+      renderRow={(entry) => <LogRow entry={entry} targetType={of.targetType} current={current} />}
       empty={{ icon: 'time-outline', title: t('moderation.noHistory') }}
     />
   );

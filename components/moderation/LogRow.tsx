@@ -1,9 +1,10 @@
+import { dequal } from 'dequal';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/ui/Column';
 import type { Look } from '@/constants/ui';
 import type { LogEntry } from '@/domain/moderation/case';
-import type { TargetType } from '@/domain/moderation/report';
+import type { Evidence, TargetType } from '@/domain/moderation/report';
 import { nameOf } from '@/lib/i18n/names';
 import { CaseEntry } from './CaseEntry';
 import { EvidenceCard } from './EvidenceCard';
@@ -23,6 +24,8 @@ const LOOKS: Record<LogEntry['step'], Look> = {
 interface Props {
   entry: LogEntry;
   targetType: TargetType;
+  /** What the screen shows already. */
+  current?: Evidence | null;
 }
 
 function stepName({ step }: LogEntry, targetType: TargetType) {
@@ -31,7 +34,7 @@ function stepName({ step }: LogEntry, targetType: TargetType) {
   return step === 'restored' ? 'lifted' : step;
 }
 
-export const LogRow = memo(function LogRow({ entry, targetType }: Props): ReactElement {
+export const LogRow = memo(function LogRow({ entry, targetType, current }: Props): ReactElement {
   const { t } = useTranslation();
   const step = stepName(entry, targetType);
   const { text, evidence } = entry;
@@ -40,7 +43,9 @@ export const LogRow = memo(function LogRow({ entry, targetType }: Props): ReactE
   return (
     <Column gap="md">
       <CaseEntry {...LOOKS[entry.step]} title={title} text={text} at={entry.createdAt} />
-      {evidence && <EvidenceCard evidence={evidence} note={t('moderation.asThen')} />}
+      {evidence && !dequal(evidence, current) && (
+        <EvidenceCard evidence={evidence} note={t('moderation.asThen')} />
+      )}
     </Column>
   );
 });

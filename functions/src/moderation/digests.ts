@@ -2,7 +2,6 @@ import { createHmac } from 'node:crypto';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { collection } from '../core/collections';
 import type { ServerServices } from '../core/services';
-import { numberOf } from '../people/phoneNumbers';
 
 const salts = collection<{ salt: string }>('salts');
 
@@ -30,14 +29,4 @@ export async function digestOfNumber(
 ): Promise<string> {
   const { salt = '' } = (await saltRef().get()).data() ?? {};
   return withKey(hmac(salt, `${purpose}/${phone}`), services);
-}
-
-/** Null for an account that is deleted or has lost its number. */
-export async function digestOfUsersNumber(
-  userId: string,
-  purpose: string,
-  services: ServerServices,
-): Promise<string | null> {
-  const [number] = (await numberOf(userId).limit(1).get()).docs;
-  return number ? digestOfNumber(number.data().phone, purpose, services) : null;
 }

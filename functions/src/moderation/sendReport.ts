@@ -12,7 +12,7 @@ import { residentCall } from '../core/callable';
 import { messages, threads } from '../core/collections';
 import { transact, type Transaction } from '../core/transaction';
 import { openReportsIn, reports, reportsIn } from './collections';
-import { digestOfUsersNumber } from './digests';
+import { digestOfNumber } from './digests';
 import { hideTarget } from './hiding';
 import { readTarget, type FoundTarget } from './targets';
 
@@ -21,7 +21,7 @@ export const sendReport = residentCall(
   async (input, { user, services, now }) => {
     const { targetType, targetId, topic = null, reason } = input;
     const caseId = caseIdOf(input);
-    const reporterKey = await digestOfUsersNumber(user.id, caseId, services);
+    const reporterKey = user.phone && (await digestOfNumber(user.phone, caseId, services));
     const from = { caseId, reporterId: user.id, reporterKey };
     const common = { ...from, targetType, targetId, topic, reason, createdAt: now };
     return transact(async (tx) => {

@@ -2,7 +2,7 @@ import type { User } from '@/domain/accounts/user';
 import type { Change } from '../cases/cases';
 import { users } from '../core/collections';
 import { formerNumbers } from './collections';
-import { digestOfUsersNumber } from './digests';
+import { digestOfNumber } from './digests';
 import { carryOverSuspension, DIGEST_PURPOSE, isExpired, storeHistory } from './formerNumbers';
 import { reassignCasesOf } from './moderators';
 
@@ -18,7 +18,7 @@ export async function setSuspended(
     tx.query(formerNumbers().where('reportedIds', 'array-contains', userId)),
   ]);
   if (user?.phoneVerified) setAccountSuspended(user, suspended, change);
-  if (!suspended) await clearOwnNumber(userId, change);
+  if (!suspended && user?.phone) await clearOwnNumber(userId, user.phone, change);
 
   for (const doc of numbersLeft.filter((one) => !isExpired(one.data(), now))) {
     const { holderId, ...history } = doc.data();
@@ -37,9 +37,8 @@ function setAccountSuspended(user: User, suspended: boolean, { tx }: Change): vo
   reassignCasesOf(tx, user);
 }
 
-async function clearOwnNumber(userId: string, change: Change): Promise<void> {
-  const digest = await digestOfUsersNumber(userId, DIGEST_PURPOSE, change.services);
-  if (!digest) return;
+async function clearOwnNumber(userId: string, phone: string, change: Change): Promise<void> {
+  const digest = await digestOfNumber(phone, DIGEST_PURPOSE, change.services);
   const ref = formerNumbers().doc(digest);
   const former = await change.tx.get(ref);
   if (former?.isSuspended) storeHistory(ref, { ...former, isSuspended: false }, userId, change);

@@ -1,7 +1,7 @@
 import { signUp } from '@/dev/demo/resident';
 import { users } from '@/functions/src/core/collections';
 import { reports } from '@/functions/src/moderation/collections';
-import { digestOfUsersNumber } from '@/functions/src/moderation/digests';
+import { digestOfNumber } from '@/functions/src/moderation/digests';
 import { phoneNumberRef } from '@/functions/src/people/phoneNumbers';
 import { RELEASE_1_1 } from '../../../support/fixtures';
 import { read, server } from '../../../support/server';
@@ -23,5 +23,7 @@ test('a suspended number stays suspended, and a reporter is still known by their
   expect((await read(users().doc(afresh.id))).suspended).toBe(true);
 
   const { reporterKey } = await read(reports().doc('demo-2'));
-  expect(reporterKey).toBe(await digestOfUsersNumber('luc', 'post_rendite', server.services));
+  expect(reporterKey).toBe(
+    await digestOfNumber(RELEASE_1_1.migrated['users/luc'].phone, 'post_rendite', server.services),
+  );
 });
