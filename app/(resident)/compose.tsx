@@ -1,11 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { AudienceFields } from '@/components/composer/AudienceFields';
 import { AuthorField } from '@/components/composer/AuthorField';
 import { ComparePosts } from '@/components/composer/ComparePosts';
 import { ContentFields } from '@/components/composer/ContentFields';
 import { describePostField } from '@/components/composer/describeField';
+import { MoreOptions } from '@/components/composer/MoreOptions';
 import { PictureFields } from '@/components/composer/PictureFields';
 import { ReadersLine } from '@/components/composer/ReadersLine';
 import { TypeFields } from '@/components/composer/TypeFields';
@@ -25,6 +27,7 @@ export default function ComposerScreen(): ReactElement {
   const closeScreen = useCloseScreen();
   const params = useLocalSearchParams<ComposerParams>();
   const [start] = useState(() => startPost(params));
+  const body = useRef<ScrollView>(null);
   const isEdit = start.content.original !== null;
   const { control, gallery, step, submit, busy } = useComposer(start, ({ type }) => {
     if (sectionOf(type) === sectionOf(start.content.type)) closeScreen();
@@ -50,12 +53,16 @@ export default function ComposerScreen(): ReactElement {
       }
     >
       <SuspensionNotice />
-      <ScrollBody>
+      <ScrollBody ref={body}>
         {!isEdit && <TypeFields control={control} />}
-        {!isEdit && <AuthorField control={control} />}
         <ContentFields control={control} />
         <PictureFields {...gallery} />
+        {!isEdit && <AuthorField control={control} />}
         <AudienceFields control={control} />
+        <MoreOptions
+          control={control}
+          onOpened={(y) => body.current?.scrollTo({ y, animated: false })}
+        />
       </ScrollBody>
     </Screen>
   );

@@ -22,26 +22,29 @@ const ICONS: Record<Visibility, IconName> = {
 };
 
 /** The choice of readers, and in plain words who they are. */
-export function VisibilityField({ control }: ComposerPart): ReactElement {
+export function VisibilityField({ control }: ComposerPart): ReactElement | null {
   const { t } = useTranslation();
   const { user, region } = useAccount();
   const visibility = useField(control, 'visibility');
   const target = useField(control, 'municipalityId');
-  const [authorGroupId, groupIds] = useWatch({
+  const [authorGroupId, groupIds, forumId] = useWatch({
     control,
-    name: ['authorGroupId', 'groupIds'],
+    name: ['authorGroupId', 'groupIds', 'forumId'],
   });
   const isAlert = useIsAlert({ control });
-  const [beganInForum] = useState(['groupInternal', 'team'].includes(visibility.value));
+  const [beganInForum] = useState(
+    groupIds.length > 0 && ['groupInternal', 'team'].includes(visibility.value),
+  );
   const team = useField(control, 'teamId');
   const teams = ownTeams(user, authorGroupId ?? (beganInForum ? groupIds[0] : undefined));
 
-  const offered: Visibility[] = mayWriteInPublic(user, authorGroupId)
-    ? ['municipality', 'region']
-    : [];
+  const offered: Visibility[] =
+    !forumId && mayWriteInPublic(user, authorGroupId) ? ['municipality', 'region'] : [];
   const mayAddressGroups = Object.keys(user.groups).length > 0 && !isAlert;
   if (mayAddressGroups) offered.push(beganInForum ? 'groupInternal' : 'groups');
   if (mayAddressGroups && teams.length > 0) offered.push('team');
+  if (forumId && offered.length === 1 && !visibility.error && !team.error) return null;
+
   const meaning = meaningOf(visibility.value, authorGroupId);
   const names = {
     region: region.name,

@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/forms/FormText';
 import { MomentField } from '@/components/forms/MomentField';
-import { RepeatFields } from '@/components/series/RepeatFields';
-import { RosterFields } from '@/components/shifts/RosterFields';
 import { ShiftMoveField } from '@/components/shifts/ShiftMoveField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { EVENT_LIMITS } from '@/domain/events/calls';
 import { useField } from '@/hooks/forms/useField';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
 
+/** When and where. */
 export function EventFields({ control }: ComposerPart): ReactElement {
   const { t } = useTranslation();
+  const hasDate = useField(control, 'event.hasDate');
   const allDay = useField(control, 'event.allDay');
   const start = useField(control, 'event.startsAt');
   const end = useField(control, 'event.endsAt');
@@ -19,36 +19,29 @@ export function EventFields({ control }: ComposerPart): ReactElement {
   /** The end moves along, as it does in a calendar app. */
   function moveTo(startsAt: number): void {
     const duration = Math.max(end.value - start.value, 0);
+    hasDate.onChange(true);
     start.onChange(startsAt);
     end.onChange(startsAt + duration);
   }
 
   return (
     <>
-      <SwitchRow label={t('events.allDay')} {...allDay} />
       <MomentField
         label={t('events.starts')}
         dateOnly={allDay.value}
+        isEmpty={!hasDate.value}
         {...start}
         onChange={moveTo}
       />
-      <MomentField label={t('events.ends')} dateOnly={allDay.value} {...end} />
+      {hasDate.value && <MomentField label={t('events.ends')} dateOnly={allDay.value} {...end} />}
+      <SwitchRow label={t('events.allDay')} {...allDay} />
       <ShiftMoveField control={control} />
-      <RepeatFields control={control} />
       <FormText
         control={control}
         name="event.place"
         label={t('events.place')}
         limit={EVENT_LIMITS.place}
       />
-      <FormText
-        control={control}
-        name="event.maxParticipants"
-        label={t('events.maximum')}
-        hint={t('events.maximumHint')}
-        inputMode="numeric"
-      />
-      <RosterFields control={control} />
     </>
   );
 }

@@ -7,13 +7,15 @@ import { formatMoment } from '@/lib/i18n/dates';
 import { describeEventField } from './describeField';
 import { EventFields } from './EventFields';
 import { EventGlance } from './EventGlance';
+import { EVENT_OPTIONS } from './eventOptions';
 import { EventPanel } from './EventPanel';
 
 export const eventView: PostView<EventPost> = {
   look: { icon: 'calendar-outline', tone: 'warm' },
   name: () => i18n.t('events.type.name'),
   exampleTitle: () => i18n.t('events.type.exampleTitle'),
-  Fields: EventFields,
+  LeadFields: EventFields,
+  options: EVENT_OPTIONS,
   Review: LaterDatesReview,
   describeField: describeEventField,
   Card: EventGlance,

@@ -11,12 +11,14 @@ interface Props extends FieldTexts {
   value: number;
   onChange: (value: number) => void;
   dateOnly?: boolean;
+  /** Asks for a date, and uses `value` only as the place where its calendar opens. */
+  isEmpty?: boolean;
 }
 
-export function MomentField({ value, onChange, dateOnly, ...texts }: Props): ReactElement {
+export function MomentField({ value, onChange, dateOnly, isEmpty, ...texts }: Props): ReactElement {
   const { t } = useTranslation();
   const { MomentPicker } = services().device;
-  const modes = dateOnly ? (['date'] as const) : (['date', 'time'] as const);
+  const modes = dateOnly || isEmpty ? (['date'] as const) : (['date', 'time'] as const);
   return (
     <Field {...texts}>
       <Row wrap>
@@ -26,7 +28,8 @@ export function MomentField({ value, onChange, dateOnly, ...texts }: Props): Rea
             mode={mode}
             label={t(`dates.${mode}Of`, { label: texts.label })}
             value={value}
-            valueText={formatMoment(value, mode)}
+            isEmpty={isEmpty}
+            valueText={isEmpty ? t('dates.choose') : formatMoment(value, mode)}
             timeZone={TIME_ZONE}
             onChange={onChange}
           />

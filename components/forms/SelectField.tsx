@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { ChoiceProps } from '@/components/ui/choice';
+import type { ChoiceProps, Option } from '@/components/ui/choice';
 import { Column } from '@/components/ui/Column';
 import { Field, type FieldTexts } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
@@ -18,22 +18,38 @@ export function SelectField<Value>({
   ...choice
 }: ChoiceProps<Value> & Pick<FieldTexts, 'error'>): ReactElement {
   const [isOpen, setOpen] = useState(false);
-  const colors = inputColors(useTheme(), { isFocused: isOpen });
   const chosen = choice.options.find((option) => option.value === choice.value);
   return (
     <Field label={choice.label} error={error}>
-      <Tappable
-        label={dotted(choice.label, chosen?.label)}
+      <SelectButton
+        label={choice.label}
+        chosen={chosen}
+        isOpen={isOpen}
         onPress={() => setOpen(true)}
-        style={[styles.field, colors]}
-      >
-        <Column grow>
-          <Text>{chosen?.label}</Text>
-        </Column>
-        <Icon name="chevron-down" tone="quiet" />
-      </Tappable>
+      />
       <ChoiceSheet {...choice} visible={isOpen} onClose={() => setOpen(false)} />
     </Field>
+  );
+}
+
+interface ButtonProps {
+  label: string;
+  chosen: Option<unknown> | undefined;
+  isOpen: boolean;
+  onPress: () => void;
+}
+
+/** Shows what is chosen, and opens the sheet in which to change it. */
+export function SelectButton({ label, chosen, isOpen, onPress }: ButtonProps): ReactElement {
+  const colors = inputColors(useTheme(), { isFocused: isOpen });
+  return (
+    <Tappable label={dotted(label, chosen?.label)} onPress={onPress} style={[styles.field, colors]}>
+      {chosen?.icon && <Icon name={chosen.icon} tone="primary" />}
+      <Column grow>
+        <Text>{chosen?.label}</Text>
+      </Column>
+      <Icon name="chevron-down" tone="quiet" />
+    </Tappable>
   );
 }
 
@@ -41,6 +57,7 @@ const styles = StyleSheet.create({
   field: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.sm,
     minHeight: sizes.control,
     paddingHorizontal: spacing.md,
     borderRadius: radius.md,

@@ -1,14 +1,29 @@
 import type { ReactElement } from 'react';
+import type { FieldPath } from 'react-hook-form';
 import type { FieldDescription } from '@/components/forms/FieldValue';
 import type { Look, MenuAction, PostMenu } from '@/constants/ui';
+import type { Account } from '@/domain/accounts/user';
 import type { BasePost } from '@/domain/postBase/basePost';
 import type { PostInput } from '@/domain/posts/calls';
+import type { PostForm } from '@/domain/posts/form';
 import type { Post } from '@/domain/posts/post';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
 import type { SubmissionStep } from '@/hooks/posts/useSubmission';
 
 export interface ReviewProps extends SubmissionStep {
   describeField: (name: string, input: PostInput, post: Post) => FieldDescription;
+}
+
+/** Something that a post can do without. It waits behind the composer's "More options". */
+export interface ComposerOption {
+  name(): string;
+  /** An error at one of these opens "More options". */
+  paths: FieldPath<PostForm>[];
+  /** Whether this author can use it for this post. Left out, everyone can. */
+  isOffered?(form: PostForm, account: Account): boolean;
+  /** What is set, in a few words. Nothing while the option is untouched. */
+  summary(form: PostForm, account: Account): string | false | null | undefined;
+  Fields(props: ComposerPart): ReactElement | null;
 }
 
 /** How a type of post is written and shown. */
@@ -22,6 +37,7 @@ export interface PostView<P extends BasePost> {
   LeadFields?(props: ComposerPart): ReactElement | null;
   /** In the composer, below the body. */
   Fields?(props: ComposerPart): ReactElement | null;
+  options?: ComposerOption[];
   /** After the composer, where the definition's `needsReview` asks for it. */
   Review?(props: ReviewProps): ReactElement | null;
   /** A field that the definition's `mergedInput` names, as that input would leave it. */

@@ -12,12 +12,11 @@ import { problemText } from '@/lib/failures';
 import { formatRhythm, summariseSeries } from '@/lib/i18n/rhythms';
 
 /** One switch, until the author wants the event to repeat. */
-export function RepeatFields({ control }: ComposerPart): ReactElement | null {
+export function RepeatFields({ control }: ComposerPart): ReactElement {
   const { t } = useTranslation();
-  const [original, first] = useWatch({ control, name: ['original', 'event.startsAt'] });
+  const first = useWatch({ control, name: 'event.startsAt' });
   const { value: repeat, onChange } = useField(control, 'repeat');
   const problem = useFormState({ control }).errors.repeat?.until;
-  if (original) return null;
 
   const rhythms = RHYTHMS.filter((rhythm) => fittedRhythm(rhythm, first) === rhythm);
   return (

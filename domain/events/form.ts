@@ -12,6 +12,8 @@ const USUAL_END = 21 * HOUR;
 
 /** While `allDay` is on, the two moments stand for the first and the last day. */
 export interface EventForm {
+  /** False until the author has chosen one. The moments are then only where the picker opens. */
+  hasDate: boolean;
   startsAt: number;
   endsAt: number;
   allDay: boolean;
@@ -26,6 +28,7 @@ export interface EventForm {
 export function blankEventForm(now: number): EventForm {
   const tomorrow = dayOf(now, 1);
   return {
+    hasDate: false,
     ...usualHours(tomorrow, tomorrow),
     allDay: false,
     place: '',
@@ -38,6 +41,7 @@ export function blankEventForm(now: number): EventForm {
 export function eventFormOf(event: EventInput): EventForm {
   const { startsAt, endsAt, allDay, place, maxParticipants } = event;
   return {
+    hasDate: true,
     ...(allDay ? usualHours(startsAt, dayOf(lastMomentOf(event))) : { startsAt, endsAt }),
     allDay: allDay ?? false,
     place,
@@ -48,6 +52,8 @@ export function eventFormOf(event: EventInput): EventForm {
 }
 
 export function eventInputOf(form: EventForm, before?: EventTimes): EventInput {
+  const { hasDate, ...fields } = form;
+  refuseUnless(hasDate, 'required', 'event.startsAt');
   refuseUnless(
     form.shiftMove || !asksAboutShifts(form, before),
     'chooseShiftMove',
@@ -55,7 +61,7 @@ export function eventInputOf(form: EventForm, before?: EventTimes): EventInput {
   );
   const maximum = form.maxParticipants.trim();
   return {
-    ...form,
+    ...fields,
     ...timesIn(form),
     shiftMove: form.shiftMove ?? 'byDays',
     maxParticipants: maximum === '' ? null : wholeNumberIn(maximum),

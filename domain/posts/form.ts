@@ -32,10 +32,12 @@ function commonFields(of: CommonFields): CommonFields {
 export interface PostForm extends CommonFields, TypeForms {
   /** The post as it was when the edit began. */
   original: KnownPost | null;
+  /** The group from whose forum a new post was begun. It stays there. */
+  forumId: string | null;
 }
 
 /** Whom a person's own post goes to unless they choose otherwise. */
-function usualReaders(user: User): Pick<PostForm, 'visibility' | 'groupIds'> {
+export function usualReaders(user: User): Pick<PostForm, 'visibility' | 'groupIds'> {
   const ownIds = Object.keys(user.groups);
   if (isGuest(user)) return { visibility: 'groups', groupIds: ownIds.length === 1 ? ownIds : [] };
   const hasNobodyToAddress = user.defaultVisibility === 'groups' && ownIds.length === 0;
@@ -45,6 +47,7 @@ function usualReaders(user: User): Pick<PostForm, 'visibility' | 'groupIds'> {
 export function blankPostForm(user: User, type: PostType, now: number): PostForm {
   return {
     original: null,
+    forumId: null,
     type,
     title: '',
     body: '',

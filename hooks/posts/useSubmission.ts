@@ -3,9 +3,11 @@ import { definitionOf } from '@/domain/posts/definitions';
 import type { PostForm } from '@/domain/posts/form';
 import { useOneAtATime } from '@/hooks/actions/useOneAtATime';
 import { showFailure } from '@/lib/failures';
+import { rememberChoices } from '@/lib/outboxes/lastChoices';
 import { hasKnownConflict } from '@/lib/outboxes/postEdits';
 import { postOutbox } from '@/lib/outboxes/posts';
 import { askForNotifications } from '@/lib/push';
+import { currentAccount } from '@/lib/stores/session';
 import type { Writing } from '@/lib/sync/draft';
 
 /** The props of a screen that stands between the form and the outbox. */
@@ -49,6 +51,7 @@ export function useSubmission(
   }
 
   async function send(writing: Writing<PostForm>): Promise<void> {
+    rememberChoices(currentAccount().user, writing.content);
     await postOutbox.submit(writing).then(() => onSubmitted(writing.content), showFailure);
     askForNotifications();
   }

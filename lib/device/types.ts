@@ -43,6 +43,8 @@ export interface MomentPickerProps {
   label: string;
   /** Milliseconds since 1970, shown and picked in `timeZone`. */
   value: number;
+  /** Nothing is chosen yet, and `value` is only where the picker opens. */
+  isEmpty?: boolean;
   /** The value in the reader's words, for pickers that open from a button. */
   valueText: string;
   timeZone: string;

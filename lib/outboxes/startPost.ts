@@ -1,14 +1,16 @@
 import type { User } from '@/domain/accounts/user';
 import { mayInGroup } from '@/domain/groups/roles';
 import { homeOfAuthor } from '@/domain/posts/addressing';
-import { POST_TYPES } from '@/domain/posts/definitions';
+import { POST_TYPES, sectionOf } from '@/domain/posts/definitions';
 import { atPresentHome, blankPostForm, postFormOf, type PostForm } from '@/domain/posts/form';
+import type { PostType } from '@/domain/posts/post';
 import { postSource } from '@/lib/api/posts';
 import { newId } from '@/lib/ids';
 import type { ComposerParams } from '@/lib/navigation';
 import { currentAccount } from '@/lib/stores/session';
 import type { Writing } from '@/lib/sync/draft';
 import { peekRow } from '@/lib/sync/lists';
+import { lastAuthorIn, usualReadersOf } from './lastChoices';
 import { postOutbox } from './posts';
 
 /** What the composer opens with: a draft, the post on the screen behind it, or a blank form. */
@@ -24,13 +26,18 @@ export function startPost(params: ComposerParams): Writing<PostForm> {
   }
 
   const type = POST_TYPES.find((known) => known === params.type) ?? POST_TYPES[0];
-  const content = { ...blankPostForm(user, type, Date.now()), ...groupPreset(params, user) };
+  const content = {
+    ...blankPostForm(user, type, Date.now()),
+    ...authorAndReaders(params, type, user),
+  };
   return { id: newId(), content, pictures: [] };
 }
 
-function groupPreset({ authorGroupId, forumOf }: ComposerParams, user: User): Partial<PostForm> {
-  if (forumOf) return { visibility: 'groupInternal', groupIds: [forumOf] };
+function authorAndReaders(params: ComposerParams, type: PostType, user: User): Partial<PostForm> {
+  const { forumOf: forumId } = params;
+  if (forumId) return { forumId, visibility: 'groupInternal', groupIds: [forumId] };
+  const authorGroupId = params.authorGroupId ?? lastAuthorIn(sectionOf(type), user);
   if (!authorGroupId || !mayInGroup(user, authorGroupId, 'postAsGroup')) return {};
   const municipalityId = homeOfAuthor(user, authorGroupId);
-  return { authorGroupId, municipalityId, visibility: user.defaultVisibility };
+  return { authorGroupId, municipalityId, ...usualReadersOf(user, authorGroupId) };
 }

@@ -30,4 +30,15 @@ export const FILE_MIGRATIONS: FileMigration[] = [
     name: 'eventEdits',
     files: { 'posts.json': (drafts: Draft<PostForm>[]) => drafts.map(migrateEventEdit) },
   },
+  {
+    name: 'chosenDates',
+    files: {
+      // The composer used to show a date from the start, so an event's draft keeps the one it has.
+      'posts.json': (drafts: Draft<PostForm>[]) =>
+        drafts.map(({ content, ...draft }) => ({
+          ...draft,
+          content: { ...content, event: { ...content.event, hasDate: content.type === 'event' } },
+        })),
+    },
+  },
 ];

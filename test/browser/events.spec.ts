@@ -4,6 +4,7 @@ import { TIME_ZONE } from '@/domain/deployment';
 import { DAY, HOUR } from '@/domain/durations';
 import { monthOf } from '@/domain/time/days';
 import { answer, publishEvent } from '../support/events';
+import { openMoreOptions } from './support/composer';
 import { pushesTo } from './support/outbox';
 import { card, control, expect, fill, shown, tap, test } from './support/test';
 
@@ -88,6 +89,7 @@ test('an all-day event written abroad marks its three days, and can be called of
   await tap(anna, 'Publish');
   await expect(shown(anna, 'The end cannot be before the start.')).toBeVisible();
   await anna.getByLabel('Ends: date').fill(`${month}-17`);
+  await openMoreOptions(anna);
   await fill(anna, 'Max participants', '0');
   await expect(shown(anna, 'Enter a number from 1 to 5000, or leave this empty.')).toBeVisible();
   await fill(anna, 'Max participants', '40');

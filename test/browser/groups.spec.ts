@@ -5,6 +5,7 @@ import { changeMembership } from '@/functions/src/groups/changeMembership';
 import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
 import { admit, foundGroup } from '../support/groups';
 import { publish } from '../support/village';
+import { chooseDate, openMoreOptions } from './support/composer';
 import { storedText } from './support/files';
 import { pickPhoto } from './support/photos';
 import { answer } from './support/settings';
@@ -90,6 +91,8 @@ test('the life of a club, from its founding to its closing', async ({ village, p
     await tap(anna, 'Add an event');
     await fill(anna, 'Title', 'Spring concert');
     await fill(anna, 'Place', 'Church');
+    await chooseDate(anna);
+    await openMoreOptions(anna);
     await control(anna, 'Also on our website', 'switch').check();
     await tap(anna, 'Publish');
     await expect(shown(anna, 'Spring concert')).toBeVisible();

@@ -7,6 +7,7 @@ import { DAY, HOUR } from '@/domain/durations';
 import { castVote } from '@/functions/src/polls/castVote';
 
 import { publish } from '../support/village';
+import { chooseType } from './support/composer';
 import { pickPhoto } from './support/photos';
 import { card, control, expect, fill, shown, tap, test } from './support/test';
 
@@ -18,7 +19,7 @@ test('acceptance 3: a poll with a photo reaches a second person, who votes', asy
   const beat = await phoneOf(await village.resident('Beat'));
 
   await tap(anna, 'New post');
-  await tap(anna, 'Poll', 'radio');
+  await chooseType(anna, 'Poll');
   await fill(anna, 'Question', 'What does the square need?');
   await fill(anna, 'Answer 1', 'A bench');
   await tap(anna, 'Publish');

@@ -7,6 +7,7 @@ import { DAY } from '@/domain/durations';
 import { edit } from '../support/edits';
 import { foundGroup } from '../support/groups';
 import { datesOf, evening, publishSeries } from '../support/series';
+import { chooseDate, chooseType, openMoreOptions } from './support/composer';
 import { card, control, expect, fill, shown, tap, test } from './support/test';
 
 const day = (daysAhead, pattern) =>
@@ -18,9 +19,11 @@ test('a weekly event is one card, and each of its dates takes its own answers', 
 }) => {
   const anna = await phoneOf(await village.resident('Anna'));
   await tap(anna, 'New post');
-  await tap(anna, 'Event', 'radio');
+  await chooseType(anna, 'Event');
+  await chooseDate(anna);
   await fill(anna, 'Title', 'Rehearsal');
   await fill(anna, 'Place', 'School');
+  await openMoreOptions(anna);
   await expect(shown(anna, 'Every week')).toBeHidden();
   await tap(anna, 'Repeats', 'switch');
 

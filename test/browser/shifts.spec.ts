@@ -1,4 +1,5 @@
 import { CAKE, GRILL, publishFestival, take } from '../support/shifts';
+import { chooseDate, chooseType, openMoreOptions } from './support/composer';
 import { card, control, expect, fill, shown, tap, test } from './support/test';
 
 test('an organiser asks for helpers, and a neighbour finds the shift under Help', async ({
@@ -9,9 +10,11 @@ test('an organiser asks for helpers, and a neighbour finds the shift under Help'
   const [ruedi, anna] = await Promise.all(people.map((person) => phoneOf(person)));
 
   await tap(ruedi, 'New post');
-  await tap(ruedi, 'Event', 'radio');
+  await chooseType(ruedi, 'Event');
+  await chooseDate(ruedi);
   await fill(ruedi, 'Title', 'Festival');
   await fill(ruedi, 'Place', 'The square');
+  await openMoreOptions(ruedi);
   await expect(control(ruedi, 'Add a shift')).toBeHidden();
   await tap(ruedi, 'Ask for helpers');
   await tap(ruedi, 'Add a shift');
@@ -55,6 +58,7 @@ test('removing a shift that someone took asks first, and the others keep their h
   await tap(control(ruedi, 'Cake', 'group'), 'Join the waitlist');
   await tap(ruedi, 'Post options');
   await tap(ruedi, 'Edit');
+  await openMoreOptions(ruedi);
   await tap(control(ruedi, 'Shift', 'group'), 'Remove');
   await tap(ruedi, 'Remove it');
   await expect(control(ruedi, 'What to bring', 'textbox')).toHaveValue('Cake');

@@ -7,7 +7,8 @@ import { overlaps, restOfWeek, weeksOf, wholeMonth } from '@/domain/time/days';
 const at = Date.parse;
 const NOW = at('2027-01-07T12:00Z');
 
-const inputOf = (fields) => eventInputOf({ ...blankEventForm(NOW), place: 'Hall', ...fields });
+const inputOf = (fields) =>
+  eventInputOf({ ...blankEventForm(NOW), hasDate: true, place: 'Hall', ...fields });
 const created = (fields) => revisedEvent(inputOf(fields), undefined, NOW);
 const reopened = (event) => revisedEvent(eventInputOf(eventFormOf(event)), event, NOW);
 const daysMarkedFor = (event) =>

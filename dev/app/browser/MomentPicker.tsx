@@ -12,7 +12,7 @@ const TIME = 'HH:mm';
 
 /** The browser's input lies unseen over the app's words, since it writes dates its own way. */
 export function MomentPicker(props: MomentPickerProps): ReactElement {
-  const { mode, label, value, valueText, timeZone, onChange } = props;
+  const { mode, label, value, isEmpty, valueText, timeZone, onChange } = props;
   const { scheme } = useTheme();
   const [isFocused, setFocused] = useState(false);
   // An input that is half typed reads as empty, and must not be reset under the typist's hands.
@@ -33,7 +33,7 @@ export function MomentPicker(props: MomentPickerProps): ReactElement {
       <input
         type={mode}
         aria-label={label}
-        value={isFocused && halfTyped ? '' : shown[mode]}
+        value={isEmpty || (isFocused && halfTyped) ? '' : shown[mode]}
         onChange={(event) => pick(event.target.value)}
         onClick={(event) => event.currentTarget.showPicker()}
         onFocus={() => {

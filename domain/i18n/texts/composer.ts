@@ -31,6 +31,30 @@ export const composer = {
     fr: 'Pour\u00a0: {{readers}}',
     it: 'Per: {{readers}}',
   },
+  from: {
+    en: 'From: {{author}}',
+    de: 'Von: {{author}}',
+    fr: 'De\u00a0: {{author}}',
+    it: 'Da: {{author}}',
+  },
+  membersOf: {
+    en: 'Members of {{group}}',
+    de: 'Mitglieder von {{group}}',
+    fr: 'Membres de {{group}}',
+    it: 'Membri di {{group}}',
+  },
+  moreOptions: {
+    en: 'More options',
+    de: 'Weitere Optionen',
+    fr: 'Plus d’options',
+    it: 'Altre opzioni',
+  },
+  setTo: {
+    en: '{{option}}: {{value}}',
+    de: '{{option}}: {{value}}',
+    fr: '{{option}}\u00a0: {{value}}',
+    it: '{{option}}: {{value}}',
+  },
   alertsEveryone: {
     en: 'Alerts everyone in {{municipality}}, until {{moment}}',
     de: 'Warnt alle in {{municipality}}, bis {{moment}}',

@@ -2,6 +2,12 @@ import type { Texts } from '../../language';
 
 export const dates = {
   justNow: { en: 'just now', de: 'gerade eben', fr: 'à l’instant', it: 'proprio ora' },
+  choose: {
+    en: 'Choose a date',
+    de: 'Datum wählen',
+    fr: 'Choisir une date',
+    it: 'Scegli una data',
+  },
   dateOf: {
     en: '{{label}}: date',
     de: '{{label}}: Datum',

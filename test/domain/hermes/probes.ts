@@ -88,9 +88,10 @@ function parsed(schema, input) {
 }
 
 const posts = POST_TYPES.flatMap((type) =>
-  TEXTS.slice(3, 6).map((title) =>
-    postInputOf('id', { ...blankPostForm(USER, type, MOMENTS[0]), title }),
-  ),
+  TEXTS.slice(3, 6).map((title) => {
+    const blank = blankPostForm(USER, type, MOMENTS[0]);
+    return postInputOf('id', { ...blank, title, event: { ...blank.event, hasDate: true } });
+  }),
 );
 
 function parsingsOf({ name, value }) {

@@ -1,0 +1,87 @@
+import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { get, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { viewOf } from '@/components/posts/views';
+import { Icon } from '@/components/ui/Icon';
+import { MenuCard } from '@/components/ui/MenuCard';
+import { RowTexts } from '@/components/ui/RowTexts';
+import { Tappable } from '@/components/ui/Tappable';
+import { spacing } from '@/constants/theme';
+import { dotted } from '@/domain/dotted';
+import type { PostForm } from '@/domain/posts/form';
+import { useAccount } from '@/hooks/account/useAccount';
+import type { ComposerPart } from '@/hooks/posts/useComposer';
+import { COMMON_OPTIONS } from './commonOptions';
+
+const EXAMPLES = 3;
+
+/** The room that keeps the row itself in view above its fields. */
+const ROW_HEIGHT = 80;
+
+interface Props extends ComposerPart {
+  /** The row is the form's last, so its fields would open out of sight. Gets where to scroll to. */
+  onOpened: (y: number) => void;
+}
+
+/** One row for all that a post can do without. Closed, it names what is set. */
+export function MoreOptions({ control, onOpened }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const form = useWatch({ control }) as PostForm;
+  const { errors } = useFormState({ control });
+  const [isOpen, setOpen] = useState(false);
+  const options = [...(viewOf(form.type).options ?? []), ...COMMON_OPTIONS].filter(
+    (option) => option.isOffered?.(form, account) ?? true,
+  );
+  const hasError = options.some(({ paths }) => paths.some((path) => get(errors, path)));
+  if (hasError && !isOpen) setOpen(true);
+  if (options.length === 0) return null;
+
+  const examples = options.slice(0, EXAMPLES).map((option) => option.name());
+  const hint =
+    dotted(...options.map((option) => option.summary(form, account))) ||
+    t('composer.example', { title: examples.join(', ') });
+  return (
+    <>
+      <MenuCard>
+        <Tappable
+          label={t('composer.moreOptions')}
+          details={hint}
+          aria-expanded={isOpen}
+          onPress={() => setOpen(!isOpen)}
+          style={styles.row}
+        >
+          <Icon name="options-outline" tone="primary" />
+          <RowTexts title={t('composer.moreOptions')} hint={isOpen ? undefined : hint} />
+          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="quiet" />
+        </Tappable>
+      </MenuCard>
+      {isOpen && (
+        <Opened onOpened={onOpened}>
+          {options.map(({ paths, Fields }) => (
+            <Fields key={paths[0]} control={control} />
+          ))}
+        </Opened>
+      )}
+    </>
+  );
+}
+
+function Opened({ onOpened, children }: PropsWithChildren<Pick<Props, 'onOpened'>>): ReactElement {
+  const isLaidOut = useRef(false);
+  function onLayout({ nativeEvent }: LayoutChangeEvent): void {
+    if (!isLaidOut.current) onOpened(nativeEvent.layout.y - ROW_HEIGHT);
+    isLaidOut.current = true;
+  }
+  return (
+    <View style={styles.fields} onLayout={onLayout}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
+});

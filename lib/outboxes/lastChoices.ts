@@ -1,0 +1,48 @@
+/** What the composer remembers on this device, in place of settings. */
+import type { User } from '@/domain/accounts/user';
+import { ownTeams } from '@/domain/groups/team';
+import { isAlertForm } from '@/domain/news/form';
+import type { Section } from '@/domain/postBase/basePost';
+import { sectionOf } from '@/domain/posts/definitions';
+import { usualReaders, type PostForm } from '@/domain/posts/form';
+import { inBackground } from '@/lib/failures';
+import { accountFolder, readStored, writeStored } from '@/lib/sync/storedJson';
+
+type Readers = Pick<PostForm, 'visibility' | 'teamId'>;
+
+interface LastChoices {
+  /** By section, since a clerk who writes the council's news still sells her own bicycle. */
+  authors: Partial<Record<Section, string | null>>;
+  readersByGroup: Record<string, Readers>;
+}
+
+const fileOf = (user: User): string => `${accountFolder(user.id)}/composer.json`;
+
+function lastChoices(user: User): LastChoices {
+  return readStored<LastChoices>(fileOf(user)) ?? { authors: {}, readersByGroup: {} };
+}
+
+/** An edit, a forum and an alert each dictate author and readers, so they set no habit. */
+export function rememberChoices(user: User, form: PostForm): void {
+  if (form.original || form.forumId || isAlertForm(form)) return;
+  const { authorGroupId, teamId } = form;
+  const visibility = form.visibility === 'groupInternal' ? 'groups' : form.visibility;
+  const choices = lastChoices(user);
+  choices.authors[sectionOf(form.type)] = authorGroupId;
+  if (authorGroupId) choices.readersByGroup[authorGroupId] = { visibility, teamId };
+  inBackground(writeStored(fileOf(user), choices));
+}
+
+export function lastAuthorIn(section: Section, user: User): string | null {
+  return lastChoices(user).authors[section] ?? null;
+}
+
+/** The readers with which a post by that group, or by the person, starts. */
+export function usualReadersOf(user: User, authorGroupId: string | null): Readers {
+  if (!authorGroupId) return { visibility: usualReaders(user).visibility, teamId: null };
+  const last = lastChoices(user).readersByGroup[authorGroupId];
+  if (last?.visibility !== 'team')
+    return { visibility: last?.visibility ?? user.defaultVisibility, teamId: null };
+  const isStillInTeam = ownTeams(user, authorGroupId).some(({ id }) => id === last.teamId);
+  return isStillInTeam ? last : { visibility: 'groups', teamId: null };
+}
