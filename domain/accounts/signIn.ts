@@ -3,7 +3,9 @@ import * as z from 'zod';
 import { contract } from '../contract';
 import { DAY, MINUTE } from '../durations';
 import { id, line } from '../fields';
+import { invitationCode } from '../groups/invitation';
 import { LANGUAGES } from '../language';
+import { refuseUnless } from '../refusal';
 import { withoutInvisible } from '../text';
 import { deviceName, type Credentials } from './sessions';
 
@@ -25,6 +27,15 @@ export const postalCode = line(20)
   .min(1, 'required')
   .overwrite((typed) => withoutInvisible(typed).replace(/^CH|[\s-]/gi, ''));
 
+/** A guest's is in no directory. It is asked for again when their number is in doubt. */
+export function checkGuestPostalCode(code: string): void {
+  refuseUnless(
+    /^[A-Z]{0,2}\d[A-Z\d]{2,7}$/i.test(code) && !/\p{L}{3}/u.test(code),
+    'postalCodeInvalid',
+    'postalCode',
+  );
+}
+
 /** Only the server knows the numbering plans; this catches what cannot be a number at all. */
 export const phone = line(40)
   .min(1, 'required')
@@ -37,6 +48,8 @@ export const signUpDetails = z.object({
   lastName: personName,
   postalCode,
   municipalityId: id.nullish(),
+  /** Its code. With one, someone whose postal code is not served becomes a guest. */
+  invitation: invitationCode.nullish(),
   directoryOptOut: z.boolean().nullish(),
   language: z.enum(LANGUAGES).nullish(),
 });

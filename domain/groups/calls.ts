@@ -12,6 +12,7 @@ export const GROUP_LIMITS = {
   savesHourly: 60,
   /** By one person, at one group. Each request notifies its admins. */
   joinsDaily: 10,
+  approvalsAtOnce: 100,
   teams: 50,
   teamName: 60,
   teamMembers: 200,
@@ -61,6 +62,15 @@ export const changeMembershipCall = contract(
 ).returning<void>();
 
 export type MembershipChange = z.output<typeof changeMembershipCall.input>;
+
+/** Whoever of these no longer waits is passed over. */
+export const approveRequestsCall = contract(
+  'approveRequests',
+  z.strictObject({
+    groupId: id,
+    userIds: z.array(id).max(GROUP_LIMITS.approvalsAtOnce, 'tooMany'),
+  }),
+).returning<{ admittedCount: number }>();
 
 export const teamName = line(GROUP_LIMITS.teamName).min(1, 'required');
 

@@ -14,7 +14,7 @@ interface Situation {
   before: Standing | undefined;
 }
 
-/** Where the person stands after the change, if it is allowed. RsvpOptions twice changes nothing. */
+/** Where the person stands after the change, if it is allowed. Asking twice changes nothing. */
 export function standingAfter(
   change: MembershipChange,
   situation: Situation,

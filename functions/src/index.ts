@@ -24,6 +24,7 @@ module.exports = createFunctions(
     operator,
     smsPolicy: DEFAULT_SMS_POLICY,
     functionUrl: (name) => `${functionsOrigin(projectID.value())}/${name}`,
+    downloadUrl: () => process.env.TILIA_DOWNLOAD_URL,
     digestKey: () => digestKey.value(),
   },
   { secrets: [digestKey] },

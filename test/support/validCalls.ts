@@ -26,9 +26,16 @@ async function provenNumber() {
   return { phone, code: server.sms.at(-1).message.slice(0, 6) };
 }
 
+async function invited() {
+  const { code } = await anna.call(endpointNamed('invitation'), { groupId: 'council' });
+  return { code };
+}
+
 /** For each callable: who calls it, and an input that the snapshot accepts or a way to get one. */
 export const VALID_CALLS = [
+  ['acceptInvitation', mona, invited],
   ['answerEvent', anna, { postId: 'fair', going: true }],
+  ['approveRequests', anna, { groupId: 'council', userIds: ['mona'] }],
   ['calendarLink', beat, { rotate: true }],
   ['cancelEvent', anna, { postId: 'fair' }],
   ['castVote', beat, { postId: 'poll', optionId: '1' }],
@@ -59,6 +66,7 @@ export const VALID_CALLS = [
     { groupId: 'council', ics, calendarId, readers: { visibility: 'region', onWebsite: true } },
   ],
   ['importWasteDays', anna, { ...zone, ics, dryRun: false }],
+  ['invitation', anna, { groupId: 'council', rotate: true, joinMode: 'open' }],
   ['isAccountDeleted', anna, { userId: 'beat' }],
   ['listCalendars', anna, { groupId: 'council' }],
   ['markPost', anna, { postId: 'sledge', mark: 'sold' }],
@@ -66,6 +74,7 @@ export const VALID_CALLS = [
   ['objectToDecision', beat, { ...insult, objection: 'It was a joke.' }],
   ['openChat', mona, { userId: 'anna', postId: 'sledge' }],
   ['previewCalendar', beat, { ics, from: TAKEN_AT, to: soon + DAY }],
+  ['previewInvitation', mona, invited],
   ['previewTarget', mona, insult],
   ['prolongSeries', anna, { postId: 'fair', until: soon + 28 * DAY }],
   ['registerPushToken', anna, { token: 'phone-of-anna', platform: 'android' }],

@@ -15,6 +15,7 @@ export { groupAdmin } from './groupAdmin';
 export { groups } from './groups';
 export { guests } from './guests';
 export { help } from './help';
+export { invitations } from './invitations';
 export { kit } from './kit';
 export { legal } from './legal';
 export { lists } from './lists';

@@ -1,13 +1,17 @@
 import { audiencesOfUser } from '@/domain/accounts/audiences';
 import { profileName } from '@/domain/accounts/profile';
 import { FIRST_SESSION } from '@/domain/accounts/sessions';
+import { checkGuestPostalCode, type SignUpDetails } from '@/domain/accounts/signIn';
 import type { DeviceSession, Profile, User } from '@/domain/accounts/user';
+import type { Group } from '@/domain/groups/group';
+import { DEFAULT_LANGUAGE } from '@/domain/language';
+import { chooseHome } from '@/domain/regions';
 import { profiles, users } from '../core/collections';
 import type { Context } from '../core/services';
 import type { Transaction } from '../core/transaction';
 import { inheritFromNumber } from '../moderation/formerNumbers';
 import { phoneNumberRef } from '../people/phoneNumbers';
-import { readRegion } from '../regions/lookUp';
+import { municipalitiesWith, readRegion } from '../regions/lookUp';
 
 export type Newcomer = Pick<
   User,
@@ -20,6 +24,25 @@ export type Newcomer = Pick<
   | 'language'
 > &
   Pick<Profile, 'directoryOptOut'>;
+
+/** A resident, or a guest of `host` if no region has their postal code. */
+export async function newcomerWith(
+  details: SignUpDetails,
+  host: Group | undefined,
+): Promise<Newcomer> {
+  const { firstName, lastName, postalCode } = details;
+  const language = details.language ?? DEFAULT_LANGUAGE;
+  const directoryOptOut = details.directoryOptOut ?? false;
+  const person = { firstName, lastName, postalCode, language, directoryOptOut };
+  const candidates = await municipalitiesWith(postalCode);
+  if (host && candidates.length === 0) {
+    checkGuestPostalCode(postalCode);
+    const { regionId, municipalityId: hostMunicipalityId } = host;
+    return { ...person, homeMunicipalityId: null, hostMunicipalityId, regionId };
+  }
+  const home = chooseHome(candidates, details.municipalityId);
+  return { ...person, homeMunicipalityId: home.id, regionId: home.regionId };
+}
 
 export async function createResident(
   tx: Transaction,

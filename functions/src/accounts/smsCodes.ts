@@ -22,13 +22,19 @@ const RATIONED_ANSWER_TIME = 3 * SECOND;
 /** A right code that leads to further questions lasts through them, so they cost no second SMS. */
 const ONCE_PROVEN = { tries: 10, lifetime: HOUR };
 
-interface SmsCode {
+/** What was asked for together with the code. */
+interface Intent {
+  /** Who to create if the number turns out to have no account. */
+  newcomer: Newcomer | null;
+  /** The code of the invitation to accept. */
+  invitation?: string | null;
+}
+
+interface SmsCode extends Intent {
   salt: string;
   codeDigest: string;
   triesLeft: number;
   expiresAt: Timestamp;
-  /** Who to create if the number turns out to have no account. */
-  newcomer: Newcomer | null;
   isProven?: boolean;
 }
 
@@ -40,7 +46,7 @@ export function smsCodeRef(phone: string): DocumentReference<SmsCode> {
 
 /** Sends a new code, which replaces the number's earlier one. */
 export async function sendCode(
-  to: { phone: string; language: Language; newcomer: Newcomer | null },
+  to: Intent & { phone: string; language: Language },
   { services: { sms, smsPolicy }, address, now }: Context & Pick<Caller, 'address'>,
 ): Promise<CodeAnswer> {
   refuseUnless(sms, 'smsNotSetUp');
@@ -55,6 +61,7 @@ export async function sendCode(
     triesLeft: SMS_CODE.tries,
     expiresAt: Timestamp.fromMillis(now + SMS_CODE.lifetime),
     newcomer: to.newcomer,
+    invitation: to.invitation ?? null,
   };
   await smsCodeRef(to.phone).set(stored);
 
@@ -102,16 +109,16 @@ const expired = (): Refusal => new Refusal('codeExpired', { retriesLeft: 0 });
 export async function redeemCode<Result>(
   { phone, code }: { phone: string; code: string },
   now: number,
-  onProof: (tx: Transaction, newcomer: Newcomer | null) => Promise<Result | Refusal>,
+  onProof: (tx: Transaction, intent: Intent) => Promise<Result | Refusal>,
 ): Promise<Result> {
-  const { salt, codeDigest, triesLeft, newcomer } = await consumeTry(phone, now);
+  const { salt, codeDigest, triesLeft, newcomer, invitation } = await consumeTry(phone, now);
   if (digest(salt + code) !== codeDigest)
     throw new Refusal('codeWrong', { retriesLeft: triesLeft });
   const outcome = await transact(async (tx) => {
     const ref = smsCodeRef(phone);
     const current = await tx.get(ref);
     if (current?.codeDigest !== codeDigest) throw expired();
-    const result = await onProof(tx, newcomer);
+    const result = await onProof(tx, { newcomer, invitation });
     if (!(result instanceof Refusal)) tx.delete(ref);
     else if (!current.isProven) {
       const expiresAt = Timestamp.fromMillis(now + ONCE_PROVEN.lifetime);

@@ -3,7 +3,7 @@ import ipaddr from 'ipaddr.js';
 import { refuseUnless } from '@/domain/refusal';
 import { collection } from './collections';
 import { digest } from './secrets';
-import { transact, type Transaction } from './transaction';
+import { transact, Transaction } from './transaction';
 
 interface RateCounter {
   count: number;
@@ -43,6 +43,11 @@ export async function countUse(
 /** The same in a commit of its own, and with a refusal. */
 export async function consumeRateLimit(limits: RateLimit[], now: number): Promise<void> {
   refuseUnless(await transact((tx) => countUse(tx, limits, now)), 'tooOften');
+}
+
+/** Refuses if a limit is used up, and counts nothing: its transaction is never committed. */
+export async function checkRateLimit(limits: RateLimit[], now: number): Promise<void> {
+  refuseUnless(await countUse(new Transaction(), limits, now), 'tooOften');
 }
 
 /** What to count an address by. With IPv6, one connection has a whole /64 to choose from. */

@@ -25,6 +25,8 @@ export interface ServerServices {
   smsPolicy: SmsPolicy;
   /** The public address of an HTTP function, for calendar and website links. */
   functionUrl(name: string): string;
+  /** A page that leads to the app in both stores. */
+  downloadUrl?(): string | undefined;
   /** The secret behind the digests of phone numbers. It must stay out of the database. */
   digestKey(): string;
   sms?: SmsService;

@@ -14,6 +14,7 @@ import { withdrawOutdated } from '../notifications/subjects';
 import { discardPictures } from '../pictures/pictures';
 import { removePost } from '../posts/deletePost';
 import { readGroupFor } from './access';
+import { invitations } from './invitations';
 import { notifyOfGroup } from './notices';
 import { shutOut } from './setStanding';
 import { disbandTeam } from './teams';
@@ -33,6 +34,7 @@ export const closeGroup = residentCall(closeGroupCall, ({ groupId }, { user, now
     withdrawOutdated(tx, groups().doc(groupId));
     removeThread(tx, threadIdOf.group(groupId));
     tx.delete(feedKeyRef({ kind: 'group', ownerId: groupId }));
+    tx.delete(invitations().doc(groupId));
     if (group.portraitImageUrl) discardPictures(tx, [group.portraitImageUrl]);
     enqueue(tx, clearUpAfterGroup, { groupId });
   }),

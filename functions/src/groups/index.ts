@@ -3,14 +3,28 @@ import { changeMembership } from './changeMembership';
 import { clearUpAfterGroup, closeGroup } from './closeGroup';
 import { forgetForum } from './forgetForum';
 import { groupsOfPerson } from './groupsOfPerson';
+import { acceptInvitation, invitation, previewInvitation } from './invitations';
+import { admitWaiting, approveRequests } from './requests';
 import { restampAuthorGroup, restampOwnGroups } from './restampCopies';
 import { saveGroup } from './saveGroup';
 import { leaveAllGroups } from './succession';
 import { clearUpAfterTeam, deleteTeam, saveTeam } from './teams';
 
 export const groupsArea: Area = {
-  endpoints: [saveGroup, closeGroup, changeMembership, saveTeam, deleteTeam, groupsOfPerson],
+  endpoints: [
+    saveGroup,
+    closeGroup,
+    changeMembership,
+    approveRequests,
+    invitation,
+    previewInvitation,
+    acceptInvitation,
+    saveTeam,
+    deleteTeam,
+    groupsOfPerson,
+  ],
   jobs: [
+    admitWaiting,
     restampAuthorGroup,
     restampOwnGroups,
     clearUpAfterGroup,

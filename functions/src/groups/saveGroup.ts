@@ -14,12 +14,14 @@ import { refuseUnless } from '@/domain/refusal';
 import { saveThreadOf } from '../chat/threads';
 import { residentCall, type ResidentContext } from '../core/callable';
 import { groups, municipalities } from '../core/collections';
+import { enqueue } from '../core/jobs';
 import { membershipRef } from '../core/memberships';
 import { wasDeleted } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
 import { swapPictures } from '../pictures/pictures';
 import { readRegion } from '../regions/lookUp';
 import { readGroupFor } from './access';
+import { admitWaiting } from './requests';
 import { restampCopies } from './restampCopies';
 import { setStanding } from './setStanding';
 
@@ -84,6 +86,8 @@ async function editGroup(
   tx.update(groups().doc(groupId), portrait);
   const group = { ...before, ...portrait };
   restampCopies(tx, before, group);
+  if (group.joinMode === 'open' && before.joinMode !== 'open')
+    enqueue(tx, admitWaiting, { groupId });
   return group;
 }
 

@@ -7,13 +7,14 @@ export async function readRegion(regionId: string): Promise<Region> {
   return region;
 }
 
+export async function municipalitiesWith(postalCode: string): Promise<Municipality[]> {
+  const { docs } = await municipalities().where('postalCodes', 'array-contains', postalCode).get();
+  return docs.map((doc) => doc.data());
+}
+
 export async function findHome(
   postalCode: string,
   chosenId: string | null | undefined,
 ): Promise<Municipality> {
-  const { docs } = await municipalities().where('postalCodes', 'array-contains', postalCode).get();
-  return chooseHome(
-    docs.map((doc) => doc.data()),
-    chosenId,
-  );
+  return chooseHome(await municipalitiesWith(postalCode), chosenId);
 }

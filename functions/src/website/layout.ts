@@ -1,5 +1,5 @@
 import Mustache from 'mustache';
-import type { Language } from '@/domain/language';
+import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/domain/language';
 
 interface View extends Record<string, unknown> {
   language: Language;
@@ -45,6 +45,22 @@ const LAYOUT = `<!doctype html>
 {{> content}}
 </html>
 `;
+
+/** For a page whose address ends in its language. Its view needs `languages`. */
+export const LANGUAGE_HEADER = `<header>
+<strong>Tilia</strong>
+{{#languages}}
+<a href="{{code}}" lang="{{code}}"{{#isCurrent}} aria-current="true"{{/isCurrent}}>{{label}}</a>
+{{/languages}}
+</header>`;
+
+export function languageLinks(current: Language): object[] {
+  return LANGUAGES.map((code) => ({
+    code,
+    label: LANGUAGE_NAMES[code],
+    isCurrent: code === current,
+  }));
+}
 
 /** A page around `content`, which is a Mustache template for the same view. */
 export function renderPage(content: string, view: View): string {

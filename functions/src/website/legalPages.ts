@@ -7,9 +7,9 @@ import {
   ruleClauses,
   type Clause,
 } from '@/domain/i18n/legal';
-import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/domain/language';
+import type { Language } from '@/domain/language';
 import { translatorFor } from '../core/translator';
-import { renderPage } from './layout';
+import { LANGUAGE_HEADER, languageLinks, renderPage } from './layout';
 
 const EVERYDAY_RULES = ['honest', 'kind', 'private', 'local'] as const;
 const EFFECTS_OF_DELETION = ['gone', 'ends', 'closes', 'stays'] as const;
@@ -41,12 +41,7 @@ export const LEGAL_PAGES = [
   { name: 'delete-account', title: 'account.deletion.title', articlesOf: deletionArticles },
 ] as const;
 
-const CONTENT = `<header>
-<strong>Tilia</strong>
-{{#languages}}
-<a href="{{code}}" lang="{{code}}"{{#isCurrent}} aria-current="true"{{/isCurrent}}>{{label}}</a>
-{{/languages}}
-</header>
+const CONTENT = `${LANGUAGE_HEADER}
 <main>
 <h1>{{heading}}</h1>
 {{#articles}}
@@ -77,11 +72,7 @@ export function renderLegalPage(
     standsAlone: true,
     heading: t(page.title),
     articles: [...page.articlesOf(t, operator), operatorClause(t, operator)],
-    languages: LANGUAGES.map((code) => ({
-      code,
-      label: LANGUAGE_NAMES[code],
-      isCurrent: code === language,
-    })),
+    languages: languageLinks(language),
     otherPages: otherPages.map(({ name, title }) => ({ name, label: t(title) })),
   });
 }

@@ -1,13 +1,19 @@
 import { isLanguage } from '@/domain/language';
 import { refuseUnless } from '@/domain/refusal';
 import { fileEndpoint } from '../core/fileEndpoint';
+import { invitationPage } from './invitationPage';
 import { PAGE_HEADERS } from './layout';
 import { LEGAL_PAGES, renderLegalPage } from './legalPages';
 
-/** Serves `/<page>/<language>`. Every page that needs no key shares this one function. */
-export const publicPages = fileEndpoint('pages', async (path, { services }) => {
-  const [name, language] = path.split('/').slice(-2);
+/** Serves `/<page>/<language>` and `/invitation/<code>/<language>`. */
+export const publicPages = fileEndpoint('pages', async (path, context) => {
+  const [language, name = '', parent] = path.split('/').reverse();
+  refuseUnless(isLanguage(language), 'notFound');
+  if (parent === 'invitation') return invitationPage(name, language, context);
   const page = LEGAL_PAGES.find((one) => one.name === name);
-  refuseUnless(page && isLanguage(language), 'notFound');
-  return { headers: PAGE_HEADERS, body: renderLegalPage(page, language, services.operator()) };
+  refuseUnless(page, 'notFound');
+  return {
+    headers: PAGE_HEADERS,
+    body: renderLegalPage(page, language, context.services.operator()),
+  };
 });

@@ -1,0 +1,168 @@
+import type { Texts } from '../../language';
+
+export const invitations = {
+  title: { en: 'Invitation', de: 'Einladung', fr: 'Invitation', it: 'Invito' },
+  have: {
+    en: 'I have an invitation',
+    de: 'Ich habe eine Einladung',
+    fr: 'J’ai une invitation',
+    it: 'Ho un invito',
+  },
+  code: {
+    en: 'Invitation code',
+    de: 'Einladungscode',
+    fr: 'Code d’invitation',
+    it: 'Codice d’invito',
+  },
+  codeHint: {
+    en: 'Type the ten letters and digits that the group gave you, or paste its link.',
+    de: 'Tippen Sie die zehn Buchstaben und Ziffern ein, die Sie von der Gruppe erhalten haben, oder fügen Sie den Link ein.',
+    fr: 'Tapez les dix lettres et chiffres reçus du groupe, ou collez son lien.',
+    it: 'Digiti le dieci lettere e cifre ricevute dal gruppo, o incolli il link.',
+  },
+  from: {
+    en: '{{name}} invites you',
+    de: '{{name}} lädt Sie ein',
+    fr: '{{name}} vous invite',
+    it: '{{name}} la invita',
+  },
+  anywhere: {
+    en: 'You can take part wherever you live.',
+    de: 'Sie können mitmachen, wo immer Sie wohnen.',
+    fr: 'Vous pouvez participer où que vous habitiez.',
+    it: 'Può partecipare ovunque abiti.',
+  },
+  accept: {
+    en: 'Accept invitation',
+    de: 'Einladung annehmen',
+    fr: 'Accepter l’invitation',
+    it: 'Accetta l’invito',
+  },
+  dead: {
+    en: 'This invitation does not work',
+    de: 'Diese Einladung ist nicht gültig',
+    fr: 'Cette invitation n’est pas valable',
+    it: 'Questo invito non è valido',
+  },
+  enterAnother: {
+    en: 'Enter another code',
+    de: 'Anderen Code eingeben',
+    fr: 'Saisir un autre code',
+    it: 'Inserisci un altro codice',
+  },
+  intro: {
+    en: 'For all who should join. Those who live outside the region come in as guests.',
+    de: 'Für alle, die beitreten sollen. Wer ausserhalb der Region wohnt, kommt als Gast dazu.',
+    fr: 'Pour toutes les personnes à accueillir, même si elles habitent hors de la région.',
+    it: 'Per tutti quelli che devono aderire. Chi abita fuori regione entra come ospite.',
+  },
+  qrCode: {
+    en: 'QR code of the invitation',
+    de: 'QR-Code der Einladung',
+    fr: 'Code QR de l’invitation',
+    it: 'Codice QR dell’invito',
+  },
+  validUntil: {
+    en: 'Valid until {{moment}}',
+    de: 'Gültig bis {{moment}}',
+    fr: 'Valable jusqu’au {{moment}}',
+    it: 'Valido fino a {{moment}}',
+  },
+  share: {
+    en: 'Share invitation',
+    de: 'Einladung teilen',
+    fr: 'Partager l’invitation',
+    it: 'Condividi l’invito',
+  },
+  copy: { en: 'Copy link', de: 'Link kopieren', fr: 'Copier le lien', it: 'Copia il link' },
+  message: {
+    en: 'Join “{{name}}” on Tilia. Your invitation code is {{code}}.\n{{url}}',
+    de: 'Machen Sie mit bei «{{name}}» auf Tilia. Ihr Einladungscode ist {{code}}.\n{{url}}',
+    fr: 'Rejoignez «\u00a0{{name}}\u00a0» sur Tilia. Votre code d’invitation est {{code}}.\n{{url}}',
+    it: 'Si unisca a «{{name}}» su Tilia. Il suo codice d’invito è {{code}}.\n{{url}}',
+  },
+  mode: {
+    en: 'Whoever accepts it',
+    de: 'Wer sie annimmt',
+    fr: 'Qui l’accepte',
+    it: 'Chi lo accetta',
+  },
+  modes: {
+    open: { en: 'Is in at once', de: 'Ist sofort dabei', fr: 'Entre aussitôt', it: 'Entra subito' },
+    request: {
+      en: 'Waits for approval',
+      de: 'Wartet auf Aufnahme',
+      fr: 'Attend votre accord',
+      it: 'Attende l’approvazione',
+    },
+  },
+  replace: {
+    en: 'Replace invitation',
+    de: 'Einladung ersetzen',
+    fr: 'Remplacer l’invitation',
+    it: 'Sostituisci l’invito',
+  },
+  replaceQuestion: {
+    en: 'Replace the invitation?',
+    de: 'Einladung ersetzen?',
+    fr: 'Remplacer l’invitation\u00a0?',
+    it: 'Sostituire l’invito?',
+  },
+  replaceWarning: {
+    en: 'The old link and codes stop working at once. Whoever has joined stays.',
+    de: 'Der alte Link und die alten Codes gelten ab sofort nicht mehr. Wer beigetreten ist, bleibt.',
+    fr: 'L’ancien lien et les anciens codes cessent aussitôt de fonctionner. Les membres restent.',
+    it: 'Il vecchio link e i vecchi codici smettono subito di valere. Chi ha aderito resta.',
+  },
+  approveAll: {
+    en: 'Approve all {{people, number}}',
+    de: 'Alle {{people, number}} aufnehmen',
+    fr: 'Accepter les {{people, number}}',
+    it: 'Accetta tutti e {{people, number}}',
+  },
+  approveAllQuestion: {
+    en: 'Let these people in?',
+    de: 'Diese Personen aufnehmen?',
+    fr: 'Accepter ces personnes\u00a0?',
+    it: 'Accettare queste persone?',
+  },
+  approveAllWarning: {
+    en: 'They can then read the forum, the chat and the list of members.',
+    de: 'Sie können dann das Forum, den Chat und die Mitgliederliste lesen.',
+    fr: 'Elles pourront lire le forum, la conversation et la liste des membres.',
+    it: 'Potranno leggere il forum, la chat e l’elenco dei membri.',
+  },
+  page: {
+    get: {
+      en: '1. Get the app',
+      de: '1. App laden',
+      fr: '1. Installez l’application',
+      it: '1. Scarichi l’app',
+    },
+    getHint: {
+      en: 'Tilia is free and has no ads. You will find it in the App Store and on Google Play.',
+      de: 'Tilia ist gratis und ohne Werbung. Sie finden es im App Store und bei Google Play.',
+      fr: 'Tilia est gratuit et sans publicité. Vous le trouverez dans l’App Store et sur Google Play.',
+      it: 'Tilia è gratis e senza pubblicità. La trova nell’App Store e su Google Play.',
+    },
+    download: { en: 'Get Tilia', de: 'Tilia laden', fr: 'Installer Tilia', it: 'Scarica Tilia' },
+    join: {
+      en: '2. Accept the invitation',
+      de: '2. Einladung annehmen',
+      fr: '2. Acceptez l’invitation',
+      it: '2. Accetti l’invito',
+    },
+    joinHint: {
+      en: 'Use the button below. Or tap “{{button}}” in the app, and type this code:',
+      de: 'Nutzen Sie den Knopf unten. Oder tippen Sie in der App auf «{{button}}» und geben Sie diesen Code ein:',
+      fr: 'Utilisez le bouton ci-dessous. Ou touchez «\u00a0{{button}}\u00a0» dans l’application et tapez ce code\u00a0:',
+      it: 'Usi il pulsante qui sotto. Oppure tocchi «{{button}}» nell’app e digiti questo codice:',
+    },
+    open: {
+      en: 'Open in Tilia',
+      de: 'In Tilia öffnen',
+      fr: 'Ouvrir dans Tilia',
+      it: 'Apri in Tilia',
+    },
+  },
+} as const satisfies Texts;
