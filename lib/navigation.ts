@@ -1,9 +1,10 @@
 import { openURL } from 'expo-linking';
 import { router, type Href } from 'expo-router';
+import { isGuest } from '@/domain/accounts/user';
 import type { ReportSubject } from '@/domain/moderation/calls';
 import { postLink, type Section } from '@/domain/postBase/basePost';
 import type { PostType } from '@/domain/posts/post';
-import { useSession } from '@/lib/stores/session';
+import { currentAccount, useSession } from '@/lib/stores/session';
 import { i18n } from './i18n';
 import { showToast } from './stores/toast';
 
@@ -33,7 +34,8 @@ export function openPost(postId: string): void {
 }
 
 export function openSection(section: Section): void {
-  router.dismissTo(section === 'feed' ? '/' : `/${section}`);
+  const hasTab = section !== 'feed' && !isGuest(currentAccount().user);
+  router.dismissTo(hasTab ? `/${section}` : '/');
 }
 
 export function profileLink(userId: string): string {

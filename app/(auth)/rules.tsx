@@ -13,7 +13,7 @@ import { useSignUp } from '@/lib/stores/signUp';
 
 export default function RulesScreen(): ReactElement {
   const { t } = useTranslation();
-  const { directoryOptOut, provenCode } = useSignUp();
+  const { directoryOptOut, invitation, provenCode } = useSignUp();
   const signUp = useAction(() => replyWithProvenCode());
   const accept = {
     label: t('onboarding.rules.accept'),
@@ -24,12 +24,14 @@ export default function RulesScreen(): ReactElement {
     <Step name="rules" action={accept}>
       <CommunityRules />
       <MenuCard>
-        <SwitchRow
-          label={t('onboarding.rules.directory')}
-          hint={t('onboarding.rules.directoryHint')}
-          value={!directoryOptOut}
-          onChange={(isListed) => useSignUp.setState({ directoryOptOut: !isListed })}
-        />
+        {!invitation?.asGuest && (
+          <SwitchRow
+            label={t('onboarding.rules.directory')}
+            hint={t('onboarding.rules.directoryHint')}
+            value={!directoryOptOut}
+            onChange={(isListed) => useSignUp.setState({ directoryOptOut: !isListed })}
+          />
+        )}
         <LegalRow />
       </MenuCard>
     </Step>

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LanguageChoice } from '@/components/forms/LanguageChoice';
+import { EnterCodeButton } from '@/components/invitations/EnterCodeButton';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Logo } from '@/components/ui/Logo';
@@ -26,6 +27,7 @@ export default function WelcomeScreen(): ReactElement {
     <>
       <Button label={t('onboarding.join')} onPress={() => begin(true)} />
       <Button variant="quiet" label={t('onboarding.signInAgain')} onPress={() => begin(false)} />
+      <EnterCodeButton />
     </>
   );
   return (

@@ -1,11 +1,16 @@
+import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { PlainStack } from '@/components/navigation/PlainStack';
 import { UpdateScreen } from '@/components/navigation/UpdateScreen';
+import { isGuest } from '@/domain/accounts/user';
+import { useAccount } from '@/hooks/account/useAccount';
 import { usePush } from '@/hooks/notifications/usePush';
 import { openWaitingLink } from '@/lib/session/waitingLink';
 import { useSession } from '@/lib/stores/session';
 
 export const unstable_settings = { anchor: '(tabs)' };
+
+const NOT_FOR_GUESTS = ['groups', 'group/new', 'neighbours', 'region', 'waste'];
 
 export default function ResidentLayout(): ReactElement {
   const needsUpdate = useSession((session) => session.needsUpdate);
@@ -15,5 +20,15 @@ export default function ResidentLayout(): ReactElement {
 function ResidentScreens(): ReactElement {
   usePush();
   useEffect(openWaitingLink, []);
-  return <PlainStack />;
+  const { user } = useAccount();
+  return (
+    <PlainStack>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Protected guard={!isGuest(user)}>
+        {NOT_FOR_GUESTS.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
+    </PlainStack>
+  );
 }

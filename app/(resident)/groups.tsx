@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GroupDirectory } from '@/components/groups/GroupDirectory';
 import { kindOptions } from '@/components/groups/looks';
+import { EnterCodeButton } from '@/components/invitations/EnterCodeButton';
 import { Button } from '@/components/ui/Button';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { Screen } from '@/components/ui/Screen';
@@ -25,12 +26,15 @@ export default function GroupsScreen(): ReactElement {
       subtitle={region.name}
       onBack={goBack}
       footer={
-        <Button
-          variant="secondary"
-          icon="add"
-          label={t('groupAdmin.form.found')}
-          onPress={() => router.navigate('/group/new')}
-        />
+        <>
+          <Button
+            variant="secondary"
+            icon="add"
+            label={t('groupAdmin.form.found')}
+            onPress={() => router.navigate('/group/new')}
+          />
+          <EnterCodeButton />
+        </>
       }
     >
       <View style={styles.search}>

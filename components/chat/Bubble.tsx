@@ -14,6 +14,7 @@ import { useDrafts } from '@/hooks/posts/useDrafts';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { readingOf, topicOf } from '@/lib/i18n/chat';
 import { formatMoment } from '@/lib/i18n/dates';
+import { guestLabel } from '@/lib/i18n/names';
 import { messageOutbox } from '@/lib/outboxes/messages';
 import { services } from '@/lib/services';
 import { pictureUri } from '@/lib/sync/draft';
@@ -36,7 +37,11 @@ export function Bubble({ message, isOwn, hasTail }: Props): ReactElement {
   const unsentPicture = draft?.pictures[0];
   const picture = unsentPicture ? pictureUri(unsentPicture) : pictureOf(message, services().media);
   const topic = topicOf(message);
-  const facts = dotted(formatMoment(createdAt, 'time'), isOwn && !draft && t('chat.sent'));
+  const facts = dotted(
+    !isOwn && guestLabel(message),
+    formatMoment(createdAt, 'time'),
+    isOwn && !draft && t('chat.sent'),
+  );
   const colors = isOwn
     ? { backgroundColor: theme.primary, borderColor: theme.primary }
     : { backgroundColor: theme.card, borderColor: theme.border };

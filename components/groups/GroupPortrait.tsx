@@ -8,6 +8,7 @@ import { PictureGrid } from '@/components/ui/PictureGrid';
 import { Row } from '@/components/ui/Row';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { StatusPill } from '@/components/ui/StatusPill';
+import { livesIn } from '@/domain/accounts/user';
 import { isFrozen, type Group } from '@/domain/groups/group';
 import { mayInGroup } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/account/useAccount';
@@ -22,6 +23,8 @@ import { WebsiteLink } from './WebsiteLink';
 export function GroupPortrait({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
+  const isMember = mayInGroup(user, group.id, 'takePart');
+  const seesContact = isMember || livesIn(user, group.regionId);
   const picture = storePicture(group.portraitImageUrl);
   return (
     <ScrollBody>
@@ -45,10 +48,10 @@ export function GroupPortrait({ group }: { group: Group }): ReactElement {
         </Column>
       </Card>
       {group.websiteUrl && <WebsiteLink url={group.websiteUrl} />}
-      {(group.contactUserId || group.contactHasLeft) && (
+      {seesContact && (group.contactUserId || group.contactHasLeft) && (
         <ContactPerson userId={group.contactUserId} />
       )}
-      {mayInGroup(user, group.id, 'takePart') && <LeaveButton group={group} />}
+      {isMember && <LeaveButton group={group} />}
     </ScrollBody>
   );
 }

@@ -9,13 +9,13 @@ import { RequestsRow } from './RequestsRow';
 
 /** The ways by which a group grows: any member invites, and admins answer requests. */
 export function Newcomers({ group }: { group: Group }): ReactElement | null {
-  const { user } = useAccount();
+  const isAdmin = mayInGroup(useAccount().user, group.id, 'administer');
   const invitation = useInviteAction(group);
   if (isFrozen(group)) return null;
   return (
     <MenuCard>
-      {mayInGroup(user, group.id, 'administer') && <RequestsRow groupId={group.id} />}
-      <MenuRow {...invitation} chevron={false} />
+      {isAdmin && <RequestsRow groupId={group.id} />}
+      <MenuRow {...invitation} chevron={isAdmin} />
     </MenuCard>
   );
 }

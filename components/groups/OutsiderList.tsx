@@ -11,6 +11,7 @@ import { useNow } from '@/hooks/ui/useNow';
 import { changeMembership, membersSource } from '@/lib/api/groups';
 import { formatAge } from '@/lib/i18n/dates';
 import { nameOf } from '@/lib/i18n/names';
+import { ApproveAllButton } from './ApproveAllButton';
 import { MemberRow } from './MemberRow';
 
 const DECISIONS = { requested: ['approve', 'refuse'], removed: ['pardon'] } as const;
@@ -47,9 +48,15 @@ export function OutsiderList({
 }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
+  const list = useLiveList(membersSource({ groupId, state }));
   return (
     <LiveRows
-      list={useLiveList(membersSource({ groupId, state }))}
+      list={list}
+      header={
+        state === 'requested' ? (
+          <ApproveAllButton groupId={groupId} requests={list.rows} />
+        ) : undefined
+      }
       skeleton="row"
       empty={{
         icon: 'checkmark-done-outline',

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 /** Each screen draws its own header. */
-export function PlainStack(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
+export function PlainStack({ children }: PropsWithChildren): ReactElement {
+  return <Stack screenOptions={{ headerShown: false }}>{children}</Stack>;
 }

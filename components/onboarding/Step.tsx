@@ -28,7 +28,12 @@ export function Step({ name, action, children }: Props): ReactElement {
   const title = t('onboarding.step', { step, steps: steps.length });
 
   return (
-    <Screen title={title} onBack={goBack} footer={<Button {...action} />}>
+    <Screen
+      title={title}
+      subtitle={answers.invitation?.groupName}
+      onBack={goBack}
+      footer={<Button {...action} />}
+    >
       <ScrollBody>
         <ProgressBar label={title} value={step / steps.length} />
         <Question name={name} />

@@ -6,6 +6,7 @@ import { PinnedAlerts } from '@/components/news/PinnedAlerts';
 import { AlertPermission } from '@/components/notifications/AlertPermission';
 import { AddButton } from '@/components/ui/AddButton';
 import type { EmptyStateProps } from '@/constants/ui';
+import { isGuest } from '@/domain/accounts/user';
 import { typesIn } from '@/domain/posts/definitions';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useNoneMatch } from '@/hooks/lists/useNoneMatch';
@@ -36,7 +37,7 @@ export function SectionTab({ section, empty }: Props): ReactElement {
         header={
           <>
             {section === 'feed' && <PinnedAlerts />}
-            {section === 'feed' && <AlertPermission />}
+            {section === 'feed' && !isGuest(account.user) && <AlertPermission />}
             <PostDrafts section={section} />
             {section === 'feed' && <CommentDrafts onlyRefused />}
           </>

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { isGuest } from '@/domain/accounts/user';
+import { useAccount } from '@/hooks/account/useAccount';
 import { useOwnProfile } from '@/hooks/people/useOwnProfile';
 import { saveProfile } from '@/lib/api/people';
 import { attempt } from '@/lib/failures';
@@ -12,9 +14,10 @@ import { VisibilityRow } from './VisibilityRow';
 export function PrivacySettings(): ReactElement {
   const { t } = useTranslation();
   const { data: profile } = useOwnProfile();
+  const hasHome = !isGuest(useAccount().user);
   return (
     <MenuCard>
-      {profile && (
+      {hasHome && profile && (
         <SwitchRow
           label={t('onboarding.rules.directory')}
           hint={t('onboarding.rules.directoryHint')}
@@ -24,7 +27,7 @@ export function PrivacySettings(): ReactElement {
           }
         />
       )}
-      <VisibilityRow />
+      {hasHome && <VisibilityRow />}
       <MenuRow
         icon="ban-outline"
         tone="neutral"

@@ -6,9 +6,10 @@ import type { Demo } from './demo';
 import { seedEvents } from './events';
 import { seedFeed } from './feed';
 import { seedGroups } from './groups';
+import { seedGuests } from './guests';
 import { seedHelp } from './help';
 import { seedImports } from './imports';
-import { DEMO_PEOPLE, demoPhone, type DemoPerson } from './logins';
+import { DEMO_PEOPLE, demoPhone } from './logins';
 import { seedMarket } from './market';
 import { seedModeration } from './moderation';
 import { seedNotices } from './notices';
@@ -18,9 +19,9 @@ import { signUp } from './resident';
 import { seedSeries } from './series';
 import { seedShifts } from './shifts';
 
-async function signUpEveryone(services: ServerServices): Promise<Demo['people']> {
+async function signUpResidents(services: ServerServices): Promise<Demo['people']> {
   const people = {} as Demo['people'];
-  for (const person of Object.keys(DEMO_PEOPLE) as DemoPerson[]) {
+  for (const person of Object.keys(DEMO_PEOPLE) as (keyof typeof DEMO_PEOPLE)[]) {
     const [firstName, lastName, postalCode] = DEMO_PEOPLE[person];
     const phone = demoPhone(person);
     people[person] = await signUp(services, { firstName, lastName, postalCode, phone });
@@ -36,12 +37,13 @@ export async function seedDemo(
   await seedRegion();
   const demo: Demo = {
     services,
-    people: await signUpEveryone(services),
+    people: await signUpResidents(services),
     pictures: (owner, ...scenes) =>
       Promise.all(scenes.map(async (scene) => storePicture(owner.id, await drawScene(scene)))),
   };
   await seedPeople(demo);
   await seedGroups(demo);
+  await seedGuests(demo);
   await seedFeed(demo);
   await seedNotices(demo);
   await seedHelp(demo);

@@ -14,15 +14,28 @@ export const DEMO_PEOPLE = {
   vreni: ['Vreni', 'Eggenschwiler', '4714'],
 } as const;
 
-export type DemoPerson = keyof typeof DEMO_PEOPLE;
+/** These live outside the region, and sign up with an invitation. */
+export const DEMO_GUESTS = {
+  reto: ['Reto', 'Studer', '4600'],
+  mirjam: ['Mirjam', 'Wyss', '4702'],
+  jonas: ['Jonas', 'Kunz', '4900'],
+  karin: ['Karin', 'Lüthi', '4500'],
+} as const;
+
+export const DEMO_ACCOUNTS = { ...DEMO_PEOPLE, ...DEMO_GUESTS };
+
+export type DemoPerson = keyof typeof DEMO_ACCOUNTS;
+
+/** The code of the band's invitation. */
+export const DEMO_INVITATION = 'MARSCH2345';
 
 export function demoPhone(person: DemoPerson): string {
-  const position = Object.keys(DEMO_PEOPLE).indexOf(person) + 1;
+  const position = Object.keys(DEMO_ACCOUNTS).indexOf(person) + 1;
   return `079 000 10 ${String(position).padStart(2, '0')}`;
 }
 
 function login(person: DemoPerson, note: string): { name: string; phone: string; note: string } {
-  const [firstName, lastName] = DEMO_PEOPLE[person];
+  const [firstName, lastName] = DEMO_ACCOUNTS[person];
   return { name: `${firstName} ${lastName}`, phone: demoPhone(person), note };
 }
 
@@ -32,4 +45,6 @@ export const DEMO_LOGINS = [
   login('claudia', 'farm shop'),
   login('marco', 'moderator'),
   login('sandra', 'municipal clerk'),
+  login('reto', 'guest in the band'),
+  login('karin', 'clerk and guest'),
 ];

@@ -1,4 +1,4 @@
-import type { DemoPerson } from './logins';
+import { DEMO_INVITATION, type DemoPerson } from './logins';
 
 /** Who opens a route. A visitor is not signed in. */
 export type Viewer = DemoPerson | 'visitor';
@@ -18,6 +18,8 @@ const ADDRESSES = {
     '/taken',
     '/owner',
     '/legal',
+    '/invitation',
+    `/invitation/${DEMO_INVITATION}`,
   ],
   anna: [
     '/',
@@ -62,6 +64,7 @@ const ADDRESSES = {
     '/group/musikverein/contact',
     '/group/musikverein/edit',
     '/group/musikverein/import',
+    '/group/musikverein/invite',
     '/group/musikverein/members',
     '/group/musikverein/removed',
     '/group/musikverein/requests',
@@ -75,6 +78,7 @@ const ADDRESSES = {
     '/hide?targetType=post&targetId=katze',
     '/reported/rendite',
   ],
+  karin: ['/village'],
   peter: ['/post/rendite', '/decision/post_rendite'],
 } satisfies Partial<Record<Viewer, string[]>>;
 

@@ -99,6 +99,10 @@ export function isGuest(user: Pick<User, 'homeMunicipalityId'>): boolean {
   return user.homeMunicipalityId === null;
 }
 
+export function isGuestWithoutGroups(user: User): boolean {
+  return isGuest(user) && Object.keys(user.groups).length === 0;
+}
+
 export function livesIn(user: User, regionId: string): boolean {
   return !isGuest(user) && user.regionId === regionId;
 }

@@ -1,6 +1,7 @@
 import { audience, audiencesInGroup, publicAudiences } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
 import {
+  approveRequestsCall,
   changeMembershipCall,
   closeGroupCall,
   deleteTeamCall,
@@ -94,7 +95,22 @@ interface MemberQuestion {
 export function membersSource(question: MemberQuestion, more: Filter[] = []): Source<Membership> {
   const { groupId, state = 'active', search = '' } = question;
   const filters: Filter[] = [['groupId', '==', groupId], ['state', '==', state], ...more];
-  return searchSource<Membership>({ collection: 'memberships', filters, order: BY_NAME }, search);
+  const pageSize = state === 'requested' ? GROUP_LIMITS.approvalsAtOnce : undefined;
+  return searchSource<Membership>(
+    { collection: 'memberships', filters, order: BY_NAME, pageSize },
+    search,
+  );
+}
+
+export function ownRequestsSource(userId: string): Source<Membership> {
+  return listSource<Membership>({
+    collection: 'memberships',
+    filters: [
+      ['userId', '==', userId],
+      ['state', '==', 'requested'],
+    ],
+    order: { field: 'since', direction: 'asc', of: (request) => request.since },
+  });
 }
 
 export function teamMembersSource({ id, groupId }: Team): Source<Membership> {
@@ -124,6 +140,10 @@ export function closeGroup(groupId: string): Promise<void> {
 
 export function changeMembership(change: MembershipChange): Promise<void> {
   return call(changeMembershipCall, change);
+}
+
+export async function approveRequests(groupId: string, userIds: string[]): Promise<void> {
+  await call(approveRequestsCall, { groupId, userIds });
 }
 
 export function saveTeam(input: TeamInput): Promise<void> {

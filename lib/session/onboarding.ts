@@ -1,15 +1,25 @@
 import { router, type Href } from 'expo-router';
-import { SMS_CODE, type SignInRequest, type SignUpDetails } from '@/domain/accounts/signIn';
+import {
+  checkGuestPostalCode,
+  SMS_CODE,
+  type HomeInput,
+  type SignInRequest,
+  type SignUpDetails,
+} from '@/domain/accounts/signIn';
 import { FIRST_SESSION } from '@/domain/accounts/sessions';
 import { fullName } from '@/domain/accounts/user';
 import { MINUTE } from '@/domain/durations';
+import { invitationLink, isDeadInvitation } from '@/domain/groups/invitation';
 import { isRefusal, Refusal, type RefusalCode } from '@/domain/refusal';
-import { requestCode } from '@/lib/api/accounts';
+import { chooseHome } from '@/domain/regions';
+import { municipalitiesWith, requestCode } from '@/lib/api/accounts';
 import { currentLanguage, i18n } from '@/lib/i18n';
+import { confirm } from '@/lib/stores/dialog';
 import { currentAccount } from '@/lib/stores/session';
-import { useSignUp } from '@/lib/stores/signUp';
+import { useSignUp, type SignUpState } from '@/lib/stores/signUp';
 import { showToast } from '@/lib/stores/toast';
 import { signIn } from './session';
+import { noteLink } from './waitingLink';
 
 const TIME_TO_TYPE_A_CODE = 2 * MINUTE;
 
@@ -22,8 +32,8 @@ const FURTHER_QUESTIONS: Partial<Record<RefusalCode, Href>> = {
 type Replies = Pick<SignInRequest, 'answers' | 'takeOver'>;
 
 function signUpDetails(): SignUpDetails | null {
-  const { isNew, phone, sent, provenCode, ...details } = useSignUp.getState();
-  return isNew ? { ...details, language: currentLanguage() } : null;
+  const { isNew, phone, invitation, sent, provenCode, ...details } = useSignUp.getState();
+  return isNew ? { ...details, invitation: invitation?.code, language: currentLanguage() } : null;
 }
 
 function startOverAt(screen: Href): void {
@@ -31,13 +41,46 @@ function startOverAt(screen: Href): void {
   router.navigate(screen);
 }
 
+export function beginWithInvitation(invitation: SignUpState['invitation'], isNew: boolean): void {
+  useSignUp.setState({ invitation, isNew, provenCode: null });
+  startOverAt(isNew ? '/name' : '/phone');
+}
+
+/** With an invitation, any postal code will do. The question catches a resident's typing error. */
+export async function checkHome(home: HomeInput): Promise<void> {
+  const { invitation } = useSignUp.getState();
+  const candidates = await municipalitiesWith(home.postalCode);
+  const asGuest = invitation !== null && candidates.length === 0;
+  useSignUp.setState({ invitation: invitation && { ...invitation, asGuest } });
+  if (asGuest) {
+    checkGuestPostalCode(home.postalCode);
+    const agrees = await confirm({
+      title: i18n.t('guests.joinQuestion'),
+      message: i18n.t('guests.joinHint', {
+        postalCode: home.postalCode,
+        name: invitation.groupName,
+      }),
+      confirmLabel: i18n.t('guests.join'),
+    });
+    if (agrees) return;
+  }
+  chooseHome(candidates, home.municipalityId);
+}
+
+/** The person is told, and their next try goes on without the invitation. */
+function dropDeadInvitation(error: unknown): never {
+  if (isDeadInvitation(error)) useSignUp.setState({ invitation: null });
+  throw error;
+}
+
 export async function sendCode(): Promise<void> {
-  const { phone, isNew } = useSignUp.getState();
+  const { phone, isNew, invitation } = useSignUp.getState();
   const { isRationed } = await requestCode({
     ...signUpDetails(),
     phone,
+    invitation: invitation?.code,
     language: currentLanguage(),
-  });
+  }).catch(dropDeadInvitation);
   useSignUp.setState({ sent: { phone, at: Date.now(), isForSignUp: isNew, isRationed } });
 }
 
@@ -53,8 +96,10 @@ export async function sendCodeIfNeeded(): Promise<void> {
 /** Signs in or up, or opens the question that the server has. */
 export async function proveCode(code: string, replies: Replies = {}): Promise<void> {
   const signUp = signUpDetails();
+  const { phone, invitation } = useSignUp.getState();
+  if (invitation) noteLink(invitationLink(invitation.code));
   try {
-    await signIn(useSignUp.getState().phone, code, { signUp, ...replies });
+    await signIn(phone, code, { signUp, ...replies }).catch(dropDeadInvitation);
   } catch (error) {
     const question = error instanceof Refusal && FURTHER_QUESTIONS[error.code];
     if (!question) throw error;

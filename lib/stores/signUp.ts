@@ -12,6 +12,8 @@ export interface SignUpAnswers {
 }
 
 export interface SignUpState extends SignUpAnswers {
+  /** It is accepted as the person signs in. `asGuest` once their postal code proves not served. */
+  invitation: { code: string; groupName: string; asGuest?: boolean } | null;
   /** The code that was last asked for. */
   sent: { phone: string; at: number; isForSignUp: boolean; isRationed: boolean } | null;
   /** A code that was right, but led to further questions. */
@@ -27,6 +29,7 @@ export const useSignUp = create<SignUpState>(() => ({
   municipalityId: null,
   directoryOptOut: false,
   phone: '',
+  invitation: null,
   sent: null,
   provenCode: null,
 }));

@@ -34,7 +34,7 @@ test.each([
   ['comments', beat, () => commentsSource('sledge'), ['question']],
   ['waitlist', beat, () => attendeesSource('fair', 'waitlisted'), ['fair_mona']],
   ['groups', beat, () => directorySource('thal', 'all', 'coun'), ['council']],
-  ['forum', beat, () => forumSource('council'), ['ladder']],
+  ['forum', beat, () => forumSource('council', account.user), ['ladder']],
   ['members', beat, () => membersSource({ groupId: 'council' }), ['council:anna', 'council:beat']],
   ['teams', beat, () => teamsSource('council'), ['committee']],
   ['neighbours', beat, () => neighboursSource('2422', 'must'), ['anna', 'beat', 'mona']],

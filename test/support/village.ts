@@ -2,9 +2,13 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import { seedRegion } from '@/dev/demo/region';
 import { signUp, type Resident } from '@/dev/demo/resident';
+import type { JoinMode } from '@/domain/groups/group';
 import type { PostInput } from '@/domain/posts/calls';
 import type { ServerServices } from '@/functions/src/core/services';
+import { invitation } from '@/functions/src/groups/invitations';
 import { savePost } from '@/functions/src/posts/savePost';
+
+export const NOT_SERVED = '8001';
 
 export const newPhone = () => `+4179${randomInt(1_000_000, 10_000_000)}`;
 
@@ -36,7 +40,18 @@ export async function foundVillage(services: ServerServices) {
     });
   }
 
-  return { regionId, balsthal, matzendorf, shared, resident };
+  /** Someone from outside every region, who signs up with the group's invitation. */
+  async function guest(
+    name: string,
+    admin: Resident,
+    groupId: string,
+    joinMode: JoinMode = 'open',
+  ) {
+    const { code } = await admin.call(invitation, { groupId, joinMode });
+    return resident(name, balsthal, { postalCode: NOT_SERVED, invitation: code });
+  }
+
+  return { regionId, balsthal, matzendorf, shared, resident, guest };
 }
 
 export type Village = Awaited<ReturnType<typeof foundVillage>>;

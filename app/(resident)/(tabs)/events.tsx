@@ -6,16 +6,20 @@ import { Agenda } from '@/components/events/Agenda';
 import { EventFilters, type EventFilter } from '@/components/events/EventFilters';
 import { MonthEvents } from '@/components/events/MonthEvents';
 import { RegionEvents } from '@/components/events/RegionEvents';
+import { NoGroupsTab } from '@/components/guests/NoGroupsTab';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { AddButton } from '@/components/ui/AddButton';
 import { Segments } from '@/components/ui/Segments';
 import { spacing } from '@/constants/theme';
+import { isGuestWithoutGroups } from '@/domain/accounts/user';
+import { useAccount } from '@/hooks/account/useAccount';
 import { openComposer } from '@/lib/navigation';
 
 const VIEWS = ['list', 'month', 'agenda'] as const;
 
 export default function EventsScreen(): ReactElement {
   const { t } = useTranslation();
+  const { user } = useAccount();
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
   const [filter, setFilter] = useState<EventFilter>('all');
   const views = VIEWS.map((value) => ({ value, label: t(`events.views.${value}`) }));
@@ -25,6 +29,7 @@ export default function EventsScreen(): ReactElement {
     setFilter('all');
   }
 
+  if (isGuestWithoutGroups(user)) return <NoGroupsTab title={t('tabs.events')} />;
   return (
     <TabScreen title={t('tabs.events')}>
       <View style={styles.views}>

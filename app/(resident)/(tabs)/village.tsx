@@ -1,15 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GroupsTab } from '@/components/guests/GroupsTab';
 import { QueueEntry } from '@/components/moderation/QueueEntry';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { OwnGroups } from '@/components/village/OwnGroups';
+import { PersonalMenu } from '@/components/village/PersonalMenu';
 import { WelcomeCard } from '@/components/village/WelcomeCard';
 import { NextCollections } from '@/components/waste/NextCollections';
-import { municipalityOf } from '@/domain/accounts/user';
+import { isGuest, municipalityOf } from '@/domain/accounts/user';
 import { moderates } from '@/domain/moderation/case';
 import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/account/useAccount';
@@ -17,6 +19,8 @@ import { useAccount } from '@/hooks/account/useAccount';
 export default function VillageScreen(): ReactElement {
   const { t } = useTranslation();
   const { user, region } = useAccount();
+  if (isGuest(user)) return <GroupsTab />;
+
   const municipality = municipalityName(region, municipalityOf(user));
   return (
     <TabScreen title={t('tabs.village')}>
@@ -50,14 +54,7 @@ export default function VillageScreen(): ReactElement {
         </MenuCard>
         <OwnGroups />
         <NextCollections />
-        <MenuCard>
-          <MenuRow
-            icon="settings-outline"
-            label={t('settings.title')}
-            hint={t('settings.hint')}
-            onPress={() => router.navigate('/settings')}
-          />
-        </MenuCard>
+        <PersonalMenu />
       </ScrollBody>
     </TabScreen>
   );

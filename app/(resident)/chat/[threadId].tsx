@@ -9,12 +9,14 @@ import { ThreadTopic } from '@/components/chat/ThreadTopic';
 import { PendingScreen } from '@/components/lists/PendingScreen';
 import { Screen } from '@/components/ui/Screen';
 import { isMuted } from '@/domain/chat/chatState';
+import { partnerIn } from '@/domain/chat/thread';
 import { dotted } from '@/domain/dotted';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useChatState } from '@/hooks/chat/useChats';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { threadSource } from '@/lib/api/chat';
 import { titleOf } from '@/lib/i18n/chat';
+import { guestLabel } from '@/lib/i18n/names';
 import { goBack } from '@/lib/navigation';
 
 export default function ThreadScreen(): ReactElement {
@@ -33,7 +35,7 @@ export default function ThreadScreen(): ReactElement {
   return (
     <Screen
       title={titleOf(thread, user)}
-      subtitle={dotted(kind, muted && t('chat.muted'))}
+      subtitle={dotted(kind, guestLabel(partnerIn(thread, user.id)), muted && t('chat.muted'))}
       onBack={goBack}
       actions={<ThreadOptions thread={thread} muted={muted} />}
       footer={<ThreadFooter thread={thread} postId={postId} />}

@@ -5,14 +5,18 @@ import { ThreadRow } from '@/components/chat/ThreadRow';
 import { LiveRows } from '@/components/lists/LiveRows';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { isGuest } from '@/domain/accounts/user';
 import { isMuted, unreadIn } from '@/domain/chat/chatState';
+import { useAccount } from '@/hooks/account/useAccount';
 import { useChats } from '@/hooks/chat/useChats';
 import { goBack } from '@/lib/navigation';
 
 export default function ThreadsScreen(): ReactElement {
   const { t } = useTranslation();
   const { state, threads } = useChats();
-  const start = { label: t('chat.start'), onPress: () => router.navigate('/neighbours') };
+  // A guest finds people among the members of their groups.
+  const people = isGuest(useAccount().user) ? '/village' : '/neighbours';
+  const start = { label: t('chat.start'), onPress: () => router.navigate(people) };
 
   return (
     <Screen

@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
+import { isGuest } from '@/domain/accounts/user';
 import { wants } from '@/domain/notifications/notification';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
@@ -24,6 +25,7 @@ export default function NotificationSettingsScreen(): ReactElement {
   const { data: prefs, ...loading } = useLiveDocument(notificationPrefsSource(user.id));
   if (!loading.known) return <PendingScreen title={t('notifications.settings')} of={loading} />;
 
+  const hasHome = !isGuest(user);
   return (
     <Screen title={t('notifications.settings')} onBack={goBack}>
       <ConnectionNote of={loading} />
@@ -31,7 +33,7 @@ export default function NotificationSettingsScreen(): ReactElement {
         <PushHint />
         <Text tone="quiet">{t('notifications.settingsHint')}</Text>
         <MenuCard>
-          {CATEGORIES.map((category) => (
+          {CATEGORIES.filter((category) => hasHome || category !== 'waste').map((category) => (
             <SwitchRow
               key={category}
               label={t(`notifications.categories.${category}.label`)}
@@ -42,14 +44,16 @@ export default function NotificationSettingsScreen(): ReactElement {
               }
             />
           ))}
-          <SwitchRow
-            label={t('notifications.categories.localPosts.label')}
-            hint={t('notifications.categories.localPosts.hint')}
-            value={user.wantsLocalPosts ?? false}
-            onChange={(wantsLocalPosts) =>
-              attempt(() => saveSettings(user.id, { wantsLocalPosts }))
-            }
-          />
+          {hasHome && (
+            <SwitchRow
+              label={t('notifications.categories.localPosts.label')}
+              hint={t('notifications.categories.localPosts.hint')}
+              value={user.wantsLocalPosts ?? false}
+              onChange={(wantsLocalPosts) =>
+                attempt(() => saveSettings(user.id, { wantsLocalPosts }))
+              }
+            />
+          )}
         </MenuCard>
       </ScrollBody>
     </Screen>

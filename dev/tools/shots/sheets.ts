@@ -2,7 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { Option, program } from 'commander';
-import { DEMO_PEOPLE } from '@/dev/demo/logins';
+import { DEMO_ACCOUNTS } from '@/dev/demo/logins';
 import { DEMO_ROUTES, type Viewer } from '@/dev/demo/routes';
 import { LANGUAGES, type Language } from '@/domain/language';
 import { openSandbox } from '../sandbox';
@@ -17,7 +17,7 @@ interface Options extends Framing {
 }
 
 function readOptions(): Options {
-  const viewers = ['visitor', ...Object.keys(DEMO_PEOPLE)];
+  const viewers = ['visitor', ...Object.keys(DEMO_ACCOUNTS)];
   return program
     .name('npm run shots --')
     .argument('[routes...]', 'such as /village or "/village > My region"; all, if left out')

@@ -38,7 +38,13 @@ export async function newcomerWith(
   if (host && candidates.length === 0) {
     checkGuestPostalCode(postalCode);
     const { regionId, municipalityId: hostMunicipalityId } = host;
-    return { ...person, homeMunicipalityId: null, hostMunicipalityId, regionId };
+    return {
+      ...person,
+      directoryOptOut: false,
+      homeMunicipalityId: null,
+      hostMunicipalityId,
+      regionId,
+    };
   }
   const home = chooseHome(candidates, details.municipalityId);
   return { ...person, homeMunicipalityId: home.id, regionId: home.regionId };
