@@ -1,0 +1,35 @@
+import { copyText } from '@/lib/clipboard';
+import type { Device, DeviceNotifications, SharedFile } from '@/lib/device/types';
+import { MomentPicker } from './MomentPicker';
+
+/** A browser gets no pushes. The tab's title shows what is unread. */
+const notifications: DeviceNotifications = {
+  setChannels: async () => {},
+  permission: async () => 'refused',
+  askPermission: async () => 'refused',
+  onTap: () => () => {},
+};
+
+/** Entry points add the files, which take a moment to open. */
+export const browser = {
+  notifications,
+  shareFile,
+  shareText: async (message) => copyText(message),
+  // A page can reach neither the browser's caches nor its settings.
+  clearCaches: async () => {},
+  openSettings: async () => {},
+  readPickedFile,
+  MomentPicker,
+} satisfies Partial<Device>;
+
+/** A download takes the place of the share sheet. */
+async function shareFile({ name, mimeType, text }: SharedFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = name;
+  link.click();
+}
+
+async function readPickedFile(uri: string): Promise<string> {
+  return (await fetch(uri)).text();
+}
