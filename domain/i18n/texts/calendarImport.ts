@@ -14,10 +14,10 @@ export const calendarImport = {
     it: 'Un anno intero in una volta',
   },
   introHint: {
-    en: 'Save your calendar as an .ics file, for example from Outlook, Google or Apple. You will see a preview first. The dates of the next twelve months go into the agenda, and nobody is notified of new ones.',
+    en: 'Save your calendar as an .ics file, for example from Outlook, Google or Apple. You will see a preview first. The dates of the next twelve months go into the agenda, without a notification for each new one.',
     de: 'Speichern Sie Ihren Kalender als .ics-Datei, etwa aus Outlook, Google oder Apple. Sie sehen zuerst eine Vorschau. Die Termine der nächsten zwölf Monate kommen in die Agenda, ohne Mitteilung für jeden neuen Termin.',
-    fr: 'Enregistrez votre calendrier au format .ics, par exemple depuis Outlook, Google ou Apple. Vous verrez d’abord un aperçu. Les dates des douze prochains mois vont dans l’agenda, sans notification pour les nouvelles dates.',
-    it: 'Salvi il suo calendario come file .ics, per esempio da Outlook, Google o Apple. Vedrà prima un’anteprima. Le date dei prossimi dodici mesi vanno nell’agenda, senza notifiche per le nuove date.',
+    fr: 'Enregistrez votre calendrier au format .ics, par exemple depuis Outlook, Google ou Apple. Vous verrez d’abord un aperçu. Les dates des douze prochains mois vont dans l’agenda, sans notification pour chaque nouvelle date.',
+    it: 'Salvi il suo calendario come file .ics, per esempio da Outlook, Google o Apple. Vedrà prima un’anteprima. Le date dei prossimi dodici mesi vanno nell’agenda, senza una notifica per ogni nuova data.',
   },
   chooseFile: {
     en: 'Choose a file',
