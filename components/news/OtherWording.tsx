@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { LinkedText } from '@/components/ui/LinkedText';
+import { RichText } from '@/components/ui/RichText';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { LANGUAGE_NAMES } from '@/domain/language';
@@ -31,7 +31,7 @@ export function OtherWording({ post }: { post: NewsPost }): ReactElement | null 
       />
       <Sheet visible={isOpen} title={label} onClose={() => setOpen(false)}>
         <Text variant="strong">{title}</Text>
-        {body !== '' && <LinkedText text={body} />}
+        {body !== '' && <RichText text={body} />}
       </Sheet>
     </>
   );

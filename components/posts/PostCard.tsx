@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { wordingIn } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
+import { plainText } from '@/domain/richText';
 import { shortened } from '@/domain/text';
 import { currentLanguage } from '@/lib/i18n';
 import { openPost } from '@/lib/navigation';
@@ -25,15 +26,16 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
   const { t } = useTranslation();
   const open = (): void => openPost(post.id);
   const { title, body } = wordingIn(currentLanguage(), post);
+  const text = plainText(body);
   const { Status, Card: Details } = viewOf(post.type);
   return (
     <Card role="article">
       <PostHeading post={post} />
       {Status && <Status post={post} />}
-      <Tappable role="link" label={title} details={shortened(body, READ_ALOUD)} onPress={open}>
+      <Tappable role="link" label={title} details={shortened(text, READ_ALOUD)} onPress={open}>
         <Column gap="xs">
           <Text variant="heading">{title}</Text>
-          {body !== '' && <Text numberOfLines={4}>{body}</Text>}
+          {text !== '' && <Text numberOfLines={4}>{text}</Text>}
         </Column>
       </Tappable>
       <PostPictures post={post} />

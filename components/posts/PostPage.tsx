@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ContactButton } from '@/components/chat/ContactButton';
 import { Card } from '@/components/ui/Card';
-import { LinkedText } from '@/components/ui/LinkedText';
+import { RichText } from '@/components/ui/RichText';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { wordingIn } from '@/domain/posts/definitions';
@@ -24,7 +24,7 @@ export function PostPage({ post }: { post: Post }): ReactElement {
       <Text role="heading" variant="title">
         {title}
       </Text>
-      {body !== '' && <LinkedText text={body} />}
+      {body !== '' && <RichText text={body} />}
       <PostPictures post={post} />
       {Details && <Details post={post} />}
       <ContactButton post={post} />
