@@ -20,6 +20,7 @@ import { useSignUp } from '@/lib/stores/signUp';
 import { HOUR, SECOND } from '@/domain/durations';
 import { saveGroupCall } from '@/domain/groups/calls';
 import { call } from '@/lib/api/call';
+import { showLanguage } from '@/lib/i18n';
 import * as connection from '@/lib/api/connection';
 
 import {
