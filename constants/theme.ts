@@ -17,6 +17,11 @@ export const sizes = {
   cramped: 240,
   /** The centred column of a tablet or a browser. */
   column: 640,
+  /** From this width on, a side bar takes the place of the tab bar. */
+  wide: 900,
+  sideBar: 224,
+  /** The column of a screen with a grid, in a wide window. */
+  wideColumn: 1120,
 } as const;
 
 export const typography = {

@@ -38,3 +38,6 @@ export interface PostMenu {
   /** Leaves the post's screen, after a type has deleted it in a way of its own. */
   onDeleted(): void;
 }
+
+/** An icon that comes both filled and as an outline. */
+export type PairedIcon<Name = IconName> = Name extends `${infer Filled}-outline` ? Filled : never;

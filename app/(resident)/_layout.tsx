@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { PlainStack } from '@/components/navigation/PlainStack';
 import { UpdateScreen } from '@/components/navigation/UpdateScreen';
+import { WideFrame } from '@/components/navigation/WideFrame';
 import { isGuest } from '@/domain/accounts/user';
 import { useAccount } from '@/hooks/account/useAccount';
 import { usePush } from '@/hooks/notifications/usePush';
@@ -22,13 +23,15 @@ function ResidentScreens(): ReactElement {
   useEffect(openWaitingLink, []);
   const { user } = useAccount();
   return (
-    <PlainStack>
-      <Stack.Screen name="(tabs)" />
-      <Stack.Protected guard={!isGuest(user)}>
-        {NOT_FOR_GUESTS.map((name) => (
-          <Stack.Screen key={name} name={name} />
-        ))}
-      </Stack.Protected>
-    </PlainStack>
+    <WideFrame>
+      <PlainStack>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Protected guard={!isGuest(user)}>
+          {NOT_FOR_GUESTS.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+      </PlainStack>
+    </WideFrame>
   );
 }

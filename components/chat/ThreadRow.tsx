@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,12 +10,14 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { partnerIn, threadLink, type Thread } from '@/domain/chat/thread';
 import { dotted } from '@/domain/dotted';
 import { useAccount } from '@/hooks/account/useAccount';
+import { useDetailLink } from '@/hooks/navigation/useDetailLink';
 import { useBlockedIds } from '@/hooks/people/useBlockedIds';
 import { useNow } from '@/hooks/ui/useNow';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { previewOf, timeOrDay, titleOf } from '@/lib/i18n/chat';
 import { storePicture } from '@/lib/media';
 
@@ -39,14 +40,16 @@ export const ThreadRow = memo(function ThreadRow({ thread, unread, muted }: Prop
   const preview = previewOf(thread, user.id, useBlockedIds());
   const time = timeOrDay(thread.activeAt, useNow());
   const photo = storePicture(partnerIn(thread, user.id)?.authorPhotoUrl);
+  const { isOpen, open } = useDetailLink(threadLink(thread.id));
+  const { card } = useTheme();
 
   return (
     <Tappable
       role="link"
       label={unread > 0 ? t('kit.withBadge', { label: title, badge: unread }) : title}
       details={dotted(preview, time, muted && t('chat.muted'))}
-      onPress={() => router.navigate(threadLink(thread.id))}
-      style={styles.row}
+      onPress={open}
+      style={[styles.row, isOpen && [styles.open, { backgroundColor: card }]]}
     >
       <Decoration>
         {thread.kind === 'direct' ? (
@@ -83,6 +86,7 @@ export const ThreadRow = memo(function ThreadRow({ thread, unread, muted }: Prop
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: spacing.xs },
+  open: { marginHorizontal: -6, paddingHorizontal: 6, borderRadius: radius.lg },
   time: { flexShrink: 0 },
   wide: { flex: 1 },
 });

@@ -7,22 +7,16 @@ import { radius } from '@/constants/theme';
 import { dotted } from '@/domain/dotted';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { formatMoment } from '@/lib/i18n/dates';
+import type { DayProps } from './DayBox';
 
 const MAX_DOTS = 3;
 /** Any larger, and the numbers of a week would run into each other. */
 const MAX_TEXT_SCALE = 1.6;
 
-interface Props {
-  day: number;
-  eventCount: number;
-  isToday: boolean;
-  isChosen: boolean;
-  onPress: () => void;
-}
-
-export function DayCell({ day, eventCount, isToday, isChosen, onPress }: Props): ReactElement {
+export function DayCell({ day, entries, isToday, isChosen, onPress }: DayProps): ReactElement {
   const { t } = useTranslation();
   const { primary, onPrimary, tones } = useTheme();
+  const eventCount = entries.length;
   const dot = [styles.dot, { backgroundColor: isChosen ? onPrimary : tones.warm.text }];
   return (
     <Tappable
@@ -53,7 +47,7 @@ export function DayCell({ day, eventCount, isToday, isChosen, onPress }: Props):
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.md },
+  cell: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.md },
   dots: { flexDirection: 'row', gap: 2, height: 6 },
   dot: { width: 6, borderRadius: radius.full },
 });

@@ -19,6 +19,7 @@ export function MonthEvents({ filter }: { filter: EventFilter }): ReactElement {
   const isMarked = (times: Period): boolean => filter !== 'week' || overlaps(times, week);
   const isListed = (times: Period): boolean => isMarked(times) && (!day || overlaps(times, day));
   const listedShifts = shifts.filter(isListed);
+  const dates = events.rows.map((post) => ({ ...post.event, id: post.id, post }));
   const nothing = day ? 'events.empty.day' : 'events.empty.month';
 
   return (
@@ -30,7 +31,7 @@ export function MonthEvents({ filter }: { filter: EventFilter }): ReactElement {
           <MonthGrid
             month={month}
             day={day}
-            events={[...events.rows.map(({ event }) => event), ...shifts].filter(isMarked)}
+            entries={[...dates, ...shifts].filter(isMarked)}
             today={dayOf(now)}
             onChange={setChoice}
           />

@@ -6,7 +6,9 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { monthOf, overlaps, weeksOf, wholeMonth, type Period } from '@/domain/time/days';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { formatMoment } from '@/lib/i18n/dates';
+import { DayBox, type DayEntry } from './DayBox';
 import { DayCell } from './DayCell';
 
 /** A month, and the one day of it that is chosen, if any. */
@@ -16,25 +18,27 @@ export interface MonthChoice {
 }
 
 interface Props extends MonthChoice {
-  events: Period[];
+  entries: DayEntry[];
   today: number;
   onChange: (choice: MonthChoice) => void;
 }
 
-export function MonthGrid({ month, day: chosen, events, today, onChange }: Props): ReactElement {
+export function MonthGrid({ month, day: chosen, entries, today, onChange }: Props): ReactElement {
   const { t } = useTranslation();
+  const isWide = useIsWide();
+  const Day = isWide ? DayBox : DayCell;
+  const week = isWide ? styles.wideWeek : styles.week;
   const period = useMemo(() => wholeMonth(month), [month]);
   const weeks = useMemo(() => weeksOf(period), [period]);
   const turn = (step: number) => () => onChange({ month: monthOf(month, step) });
 
-  function cellOf(day: Period): ReactElement {
-    if (!overlaps(day, period)) return <View key={day.startsAt} style={styles.column} />;
+  function cellOf(day: Period): ReactElement | null {
+    if (!overlaps(day, period)) return null;
     const isChosen = day.startsAt === chosen?.startsAt;
     return (
-      <DayCell
-        key={day.startsAt}
+      <Day
         day={day.startsAt}
-        eventCount={events.filter((event) => overlaps(event, day)).length}
+        entries={entries.filter((entry) => overlaps(entry, day))}
         isToday={day.startsAt === today}
         isChosen={isChosen}
         onPress={() => onChange(isChosen ? { month } : { month, day })}
@@ -51,7 +55,7 @@ export function MonthGrid({ month, day: chosen, events, today, onChange }: Props
         </Text>
         <IconButton icon="chevron-forward" label={t('events.nextMonth')} onPress={turn(1)} />
       </Row>
-      <View aria-hidden style={styles.week}>
+      <View aria-hidden style={week}>
         {weeks[0]?.map(({ startsAt }) => (
           <Text key={startsAt} variant="label" tone="quiet" centered style={styles.column}>
             {formatMoment(startsAt, 'weekday')}
@@ -59,8 +63,12 @@ export function MonthGrid({ month, day: chosen, events, today, onChange }: Props
         ))}
       </View>
       {weeks.map((days, index) => (
-        <View key={index} style={styles.week}>
-          {days.map(cellOf)}
+        <View key={index} style={week}>
+          {days.map((day) => (
+            <View key={day.startsAt} style={styles.column}>
+              {cellOf(day)}
+            </View>
+          ))}
         </View>
       ))}
     </>
@@ -71,5 +79,6 @@ const styles = StyleSheet.create({
   title: { paddingBottom: spacing.sm },
   // It reaches into the margins, so that seven thumbs fit on the narrowest phone.
   week: { flexDirection: 'row', marginHorizontal: -10 },
+  wideWeek: { flexDirection: 'row', gap: spacing.xs, paddingBottom: spacing.xs },
   column: { flex: 1 },
 });

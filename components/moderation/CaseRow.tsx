@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
@@ -11,7 +10,9 @@ import { Text } from '@/components/ui/Text';
 import type { Look } from '@/constants/ui';
 import { dotted } from '@/domain/dotted';
 import { caseLink, type Case } from '@/domain/moderation/case';
+import { useDetailLink } from '@/hooks/navigation/useDetailLink';
 import { useNow } from '@/hooks/ui/useNow';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { formatAge } from '@/lib/i18n/dates';
 import { nameOf } from '@/lib/i18n/names';
 import { CaseStanding, useStanding } from './CaseStanding';
@@ -29,14 +30,19 @@ export const CaseRow = memo(function CaseRow({ of }: { of: Case }): ReactElement
   const name = of.group?.name ?? nameOf(of);
   const facts = dotted(t(`moderation.kinds.${of.kind}`), of.municipalityName, age);
   const standing = dotted(...Object.values(useStanding(of)));
+  const { isOpen, open } = useDetailLink(caseLink(of.id));
+  const borderColor = useTheme().tones.primary.text;
   return (
     <Tappable
       role="link"
       label={dotted(name, of.excerpt)}
       details={dotted(facts, standing)}
-      onPress={() => router.navigate(caseLink(of.id))}
+      onPress={open}
     >
-      <Card edge={of.isAlert && of.state === 'open' ? 'danger' : undefined}>
+      <Card
+        edge={of.isAlert && of.state === 'open' ? 'danger' : undefined}
+        style={isOpen && { borderColor }}
+      >
         <Row gap="md">
           <Decoration>
             <IconTile {...LOOKS[of.kind]} />

@@ -5,14 +5,12 @@ import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { radius, sizes, spacing } from '@/constants/theme';
-import type { IconName } from '@/constants/ui';
+import type { PairedIcon } from '@/constants/ui';
+import type { Tab } from '@/hooks/navigation/useTabs';
 import { useBottomInset } from '@/hooks/ui/useBottomClearance';
 import { useSpring } from '@/hooks/ui/useMotion';
 import { useTheme } from '@/hooks/ui/useTheme';
 import type { BottomTabBarProps } from '@/lib/reactNavigation';
-
-/** An icon that comes both filled and as an outline. */
-type PairedIcon<Name = IconName> = Name extends `${infer Filled}-outline` ? Filled : never;
 
 interface TabProps {
   label: string;
@@ -21,7 +19,7 @@ interface TabProps {
   onPress: () => void;
 }
 
-function Tab({ label, icon = 'ellipse', selected, onPress }: TabProps) {
+function TabButton({ label, icon = 'ellipse', selected, onPress }: TabProps) {
   const { tint } = useTheme().tones.primary;
   const presence = useSpring(selected ? 1 : 0);
   const tone = selected ? 'primary' : 'quiet';
@@ -52,11 +50,10 @@ function Tab({ label, icon = 'ellipse', selected, onPress }: TabProps) {
 }
 
 interface Props extends BottomTabBarProps {
-  /** By route name. */
-  icons: Record<string, PairedIcon>;
+  tabs: Tab[];
 }
 
-export function TabBar({ state, descriptors, navigation, icons }: Props): ReactElement {
+export function TabBar({ state, navigation, tabs }: Props): ReactElement {
   const theme = useTheme();
   const bottom = useBottomInset();
   const paddingHorizontal = useWindowDimensions().width < sizes.narrow ? spacing.sm : spacing.md;
@@ -75,6 +72,7 @@ export function TabBar({ state, descriptors, navigation, icons }: Props): ReactE
         ]}
       >
         {state.routes.map(({ key, name, params }, index) => {
+          const tab = tabs.find(({ route }) => route === name);
           const selected = index === state.index;
           function open() {
             const event = navigation.emit({
@@ -87,10 +85,10 @@ export function TabBar({ state, descriptors, navigation, icons }: Props): ReactE
             navigation.navigate(name, params);
           }
           return (
-            <Tab
+            <TabButton
               key={key}
-              label={descriptors[key]?.options.title ?? name}
-              icon={icons[name]}
+              label={tab?.label ?? name}
+              icon={tab?.icon}
               selected={selected}
               onPress={open}
             />

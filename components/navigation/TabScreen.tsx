@@ -9,23 +9,30 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { dotted } from '@/domain/dotted';
 import { useAccount } from '@/hooks/account/useAccount';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { homeLabel } from '@/lib/i18n/names';
 
-/** The frame that every tab shares. */
-export function TabScreen({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+type Props = PropsWithChildren<{ title: string; wide?: boolean }>;
+
+/** The frame that every tab shares. In a wide window the side bar has its buttons. */
+export function TabScreen({ title, wide, children }: Props): ReactElement {
   const { user, region } = useAccount();
+  const hasSideBar = useIsWide();
   const subtitle = dotted(homeLabel(region, user.homeMunicipalityId), region.name);
   return (
     <Screen
       large
+      wide={wide}
       title={title}
       subtitle={subtitle}
       actions={
-        <>
-          <SearchButton />
-          <NotificationBell />
-          <ChatsButton />
-        </>
+        !hasSideBar && (
+          <>
+            <SearchButton />
+            <NotificationBell />
+            <ChatsButton />
+          </>
+        )
       }
     >
       <SuspensionNotice />

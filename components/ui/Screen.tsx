@@ -1,8 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '@/constants/theme';
+import { ListPaneContext } from '@/hooks/navigation/useDetailLink';
 import { useBottomBars } from '@/hooks/ui/useBottomClearance';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Column } from './Column';
@@ -14,12 +16,16 @@ interface Props extends HeaderProps {
   children: ReactNode;
   /** Stays in view under the content and above the keyboard. */
   footer?: ReactNode;
+  /** Takes more of a wide window than a column of text would. */
+  wide?: boolean;
 }
 
-export function Screen({ children, footer, ...header }: Props): ReactElement {
+export function Screen({ children, footer, wide, ...header }: Props): ReactElement {
   const theme = useTheme();
   const { top, left, right } = useSafeAreaInsets();
   const bottom = useBottomBars();
+  const maxWidth = useIsWide() && wide ? sizes.wideColumn : sizes.column;
+  const role = useContext(ListPaneContext) ? 'complementary' : 'main';
 
   return (
     <AboveKeyboard
@@ -35,7 +41,7 @@ export function Screen({ children, footer, ...header }: Props): ReactElement {
         },
       ]}
     >
-      <View role="main" style={styles.column}>
+      <View role={role} style={[styles.column, { maxWidth }]}>
         <Header {...header} />
         <Column grow>{children}</Column>
         {!!footer && (
@@ -53,6 +59,6 @@ export function Screen({ children, footer, ...header }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.column },
+  column: { flex: 1, alignSelf: 'center', width: '100%' },
   footer: { paddingHorizontal: spacing.md, paddingTop: FOOTER_PADDING, borderTopWidth: 1 },
 });

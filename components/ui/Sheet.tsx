@@ -5,6 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, sizes, spacing } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/ui/useBottomClearance';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { useSheetMotion } from '@/hooks/ui/useSheetMotion';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { AboveKeyboard } from './AboveKeyboard';
@@ -27,16 +28,18 @@ function Panel({ visible, title, onClose, children }: SheetProps) {
   const theme = useTheme();
   const marginTop = useSafeAreaInsets().top + spacing.lg;
   const paddingBottom = useBottomInset();
+  const isWide = useIsWide();
   const { translateY, backdropOpacity, drag, close } = useSheetMotion(visible, onClose);
 
   return (
     <>
       <Backdrop opacity={backdropOpacity} onPress={close} />
-      <AboveKeyboard style={styles.frame}>
+      <AboveKeyboard style={[styles.frame, isWide && styles.centered]}>
         <Animated.View
           onAccessibilityEscape={onClose}
           style={[
             styles.panel,
+            isWide && styles.floating,
             { marginTop, backgroundColor: theme.surface, transform: [{ translateY }] },
           ]}
         >
@@ -82,6 +85,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
   },
+  centered: { justifyContent: 'center' },
+  floating: { maxWidth: 520, marginBottom: spacing.lg, borderRadius: radius.xl },
   handle: {
     alignSelf: 'center',
     width: 40,

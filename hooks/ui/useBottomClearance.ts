@@ -2,6 +2,7 @@ import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '@/constants/theme';
 import { BottomTabBarHeightContext } from '@/lib/reactNavigation';
+import { useIsWide } from './useIsWide';
 
 function useIsInTabs(): boolean {
   return useContext(BottomTabBarHeightContext) !== undefined;
@@ -15,7 +16,8 @@ export function useBottomInset(): number {
 /** How much of the window's lower edge the home bar and the floating tab bar cover. */
 export function useBottomBars(): number {
   const inset = useBottomInset();
-  return useIsInTabs() ? inset + sizes.tabBar : inset;
+  const hasSideBar = useIsWide();
+  return useIsInTabs() && !hasSideBar ? inset + sizes.tabBar : inset;
 }
 
 /** The padding with which a list's last row clears the bars and, in tabs, the add button. */

@@ -31,7 +31,7 @@ export default function EventsScreen(): ReactElement {
 
   if (isGuestWithoutGroups(user)) return <NoGroupsTab title={t('tabs.events')} />;
   return (
-    <TabScreen title={t('tabs.events')}>
+    <TabScreen wide title={t('tabs.events')}>
       <View style={styles.views}>
         <Segments label={t('events.view')} options={views} value={view} onChange={setView} />
       </View>

@@ -28,7 +28,7 @@ export default function MarketScreen(): ReactElement {
   } as const;
 
   return (
-    <TabScreen title={t('tabs.market')}>
+    <TabScreen wide title={t('tabs.market')}>
       <MarketFilters value={filter} onChange={setFilter} />
       <ItemGrid
         source={source}

@@ -7,6 +7,7 @@ export { comments } from './comments';
 export { composer } from './composer';
 export { dates } from './dates';
 export { decisions } from './decisions';
+export { desk } from './desk';
 export { discussions } from './discussions';
 export { drafts } from './drafts';
 export { edits } from './edits';
