@@ -24,6 +24,7 @@ const LOOKS: Record<NotificationCategory, Look> = {
   events: { icon: 'calendar-outline', tone: 'success' },
   feed: { icon: 'chatbubble-outline', tone: 'info' },
   localPosts: { icon: 'newspaper-outline', tone: 'teal' },
+  official: { icon: 'ribbon-outline', tone: 'primary' },
   waste: { icon: 'trash-bin-outline', tone: 'neutral' },
   essential: { icon: 'shield-checkmark-outline', tone: 'warm' },
   alert: { icon: 'warning', tone: 'danger' },

@@ -39,6 +39,8 @@ export interface User {
   waste?: WasteChoice | null;
   /** Here rather than with the preferences, so that a query finds the few who want them. */
   wantsLocalPosts?: boolean;
+  /** On unless false. Here, so that telling a whole village takes one read a resident. */
+  wantsOfficialPosts?: boolean;
   /** Kept by the server for the rules, which refuse a new photo past the daily limit. */
   photoChanges?: Usage;
   createdAt: number;
@@ -62,7 +64,12 @@ export interface WasteChoice {
 
 export type UserSettings = Pick<
   User,
-  'selectedMunicipalityIds' | 'defaultVisibility' | 'language' | 'waste' | 'wantsLocalPosts'
+  | 'selectedMunicipalityIds'
+  | 'defaultVisibility'
+  | 'language'
+  | 'waste'
+  | 'wantsLocalPosts'
+  | 'wantsOfficialPosts'
 >;
 
 /** `profiles/{id}`: what the region and fellow members see of a person. */
@@ -105,6 +112,10 @@ export function isGuestWithoutGroups(user: User): boolean {
 
 export function livesIn(user: User, regionId: string): boolean {
   return !isGuest(user) && user.regionId === regionId;
+}
+
+export function hearsOfficialPostsOf(user: User, municipalityId: string): boolean {
+  return user.homeMunicipalityId === municipalityId && (user.wantsOfficialPosts ?? true);
 }
 
 /** A resident's home, or where a guest was invited. */

@@ -21,11 +21,12 @@ export const DEFAULT_NOTIFICATION_PREFS: NotificationPrefs = {
 };
 
 /**
- * `localPosts`, the new posts of a municipality, go only to users who ask for them. `essential`
- * cannot be turned off: a moderator's decision, for example. Nor can an alert or its all-clear.
+ * `localPosts`, the new posts of a municipality, and `official`, those of its official groups, have
+ * their switches in the user document. `essential` cannot be turned off: a moderator's decision, for
+ * example. Nor can an alert or its all-clear.
  */
 export type NotificationCategory =
-  keyof NotificationPrefs | 'localPosts' | 'essential' | 'alert' | 'allClear';
+  keyof NotificationPrefs | 'localPosts' | 'official' | 'essential' | 'alert' | 'allClear';
 
 type Kinds = typeof NOTICE_KINDS;
 
@@ -67,6 +68,8 @@ export interface BaseNotice {
 interface PushOptions {
   /** A failed push is tried again until then, and never later. Without it, for half an hour. */
   pushUntil?: number;
+  /** It is listed at once, but between 21:00 and 07:00 its push waits for the morning. */
+  quietAtNight?: boolean;
   /** The broadcast of an alert, in which it counts whom it has reached. */
   broadcastId?: string;
 }

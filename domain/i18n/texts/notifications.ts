@@ -136,6 +136,20 @@ export const notifications = {
         it: 'Qualcuno commenta un suo post o scrive dopo un suo commento',
       },
     },
+    official: {
+      label: {
+        en: 'Official notices',
+        de: 'Amtliche Mitteilungen',
+        fr: 'Avis officiels',
+        it: 'Avvisi ufficiali',
+      },
+      hint: {
+        en: 'From your municipality, never at night',
+        de: 'Von Ihrer Gemeinde, nie in der Nacht',
+        fr: 'De votre commune, jamais la nuit',
+        it: 'Dal suo comune, mai di notte',
+      },
+    },
     localPosts: {
       label: {
         en: 'New posts',

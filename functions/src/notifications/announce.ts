@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { sharesAudience } from '@/domain/accounts/audiences';
-import type { User } from '@/domain/accounts/user';
+import { hearsOfficialPostsOf, type User } from '@/domain/accounts/user';
 import { DAY } from '@/domain/durations';
 import type { Notice, Notification } from '@/domain/notifications/notification';
 import { notifications, users } from '../core/collections';
@@ -22,6 +22,8 @@ interface Holders {
   who?: 'wantsLocalPosts';
   /** Those who are told in another way. */
   exceptIds?: string[];
+  /** Only those who hear, or only those who do not hear, this municipality's official posts. */
+  official?: { municipalityId: string; hears: boolean };
   afterId?: string;
 }
 
@@ -67,7 +69,7 @@ export const fanOut: JobKind<{ notice: Notice; to: Recipients }> = {
 
 /** Firestore's expiry removes it. */
 function listEntryOf(
-  { pushUntil, broadcastId, ...notice }: Notice,
+  { pushUntil, quietAtNight, broadcastId, ...notice }: Notice,
   id: string,
   now: number,
 ): Notification & { expiresAt: Timestamp } {
@@ -93,7 +95,12 @@ async function nextPeople(
   const willing = to.who ? holders.where(to.who, '==', true) : holders;
   const { docs, lastId } = await pageAfter(tx, willing, to.afterId);
   return {
-    people: docs.filter(({ id }) => !to.exceptIds?.includes(id)).map((doc) => doc.data()),
+    people: docs.map((doc) => doc.data()).filter((user) => isAddressed(user, to)),
     rest: lastId ? { ...to, afterId: lastId } : null,
   };
+}
+
+function isAddressed(user: User, { exceptIds, official }: Holders): boolean {
+  if (exceptIds?.includes(user.id)) return false;
+  return !official || hearsOfficialPostsOf(user, official.municipalityId) === official.hears;
 }

@@ -1,6 +1,7 @@
 import { warn } from 'firebase-functions/logger';
 import { chunksOf } from '@/domain/chunks';
 import { backOff, HOUR, MINUTE, withDeadline } from '@/domain/durations';
+import { nextDaytime } from '@/domain/notifications/night';
 import { kindOf, noticeText } from '@/domain/notifications/noticeText';
 import type { Notice } from '@/domain/notifications/notification';
 import { SERVICE_DEADLINES, type PushPayload } from '@/domain/services';
@@ -26,6 +27,7 @@ interface Delivery {
   notice: Notice;
   recipients: Recipient[];
   failures: number;
+  hasWaitedForMorning?: boolean;
 }
 
 interface Push {
@@ -37,6 +39,11 @@ interface Push {
 export const sendPushes: JobKind<Delivery> = {
   name: 'sendPushes',
   async step(delivery, context) {
+    const dueAt = delivery.notice.quietAtNight ? nextDaytime(context.now) : context.now;
+    if (dueAt > context.now) {
+      enqueue(context.tx, sendPushes, { ...delivery, hasWaitedForMorning: true }, dueAt);
+      return null;
+    }
     const pushes = await stillToPush(delivery, context);
     const tokens = await readTokens(
       pushes.map(({ to }) => to.id),
@@ -72,13 +79,14 @@ function retryLater(delivery: Delivery, { tx, now }: StepContext): void {
 
 /** Time has passed: the notice may be outdated, its post hidden, or a person out of its group. */
 async function stillToPush(
-  { notice, recipients, failures }: Delivery,
+  { notice, recipients, failures, hasWaitedForMorning }: Delivery,
   context: StepContext,
 ): Promise<Push[]> {
   const isExpired = context.now >= (notice.pushUntil ?? Infinity);
   if (isExpired || !(await stillHolds(notice.subject))) return [];
   // The first try follows the fan-out at once, which has just read these people.
-  if (failures === 0 && !kindOf(notice).recheck) return recipients.map((to) => ({ to, notice }));
+  const isFresh = failures === 0 && !hasWaitedForMorning;
+  if (isFresh && !kindOf(notice).recheck) return recipients.map((to) => ({ to, notice }));
 
   const people = await readPeople(
     context.tx,

@@ -4,18 +4,37 @@ import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
 import { aboutPost } from '../postBase/notices';
 
-/** Tells the members of its groups or its team, and the residents who have asked for it, each once. */
+/** Tells the members of its groups or its team, and the residents who want to hear of it, each once. */
 export function announcePost(post: Post, { tx }: { tx: Transaction }): void {
   // A block silences a person, and not the group for which they write.
   const actorId = post.authorGroupId ? null : post.authorUserId;
-  const about = { ...aboutPost(post), actorId, onceAs: `new-${post.id}` };
   const exceptIds = post.authorUserId ? [post.authorUserId] : [];
-
   const author = post.authorGroup?.name ?? post.authorName ?? '';
+
+  const officialIn = isForGroups(post.visibility) ? null : post.authorGroup?.officialFor;
+  const notice = { ...aboutPost(post), actorId, ...(officialIn && { quietAtNight: true }) };
+  if (officialIn) {
+    // Without `onceAs`, which would cost a second read for each resident.
+    announce(
+      tx,
+      { ...notice, kind: 'officialPost', params: { author }, category: 'official' },
+      {
+        audiences: [audience.home(officialIn)],
+        exceptIds,
+        official: { municipalityId: officialIn, hears: true },
+      },
+    );
+  }
+
+  const about = { ...notice, onceAs: `new-${post.id}` };
+  const others = {
+    exceptIds,
+    ...(officialIn && { official: { municipalityId: officialIn, hears: false } }),
+  };
   announce(
     tx,
     { ...about, kind: 'groupPost', params: { author }, category: 'groups' },
-    { audiences: post.audiences.filter(isMemberAudience), exceptIds },
+    { audiences: post.audiences.filter(isMemberAudience), ...others },
   );
 
   if (!post.inFeed || isForGroups(post.visibility)) return;
@@ -23,6 +42,6 @@ export function announcePost(post: Post, { tx }: { tx: Transaction }): void {
   announce(
     tx,
     { ...about, kind: 'localPost', params: { municipality }, category: 'localPosts' },
-    { audiences: [audience.home(post.municipalityId)], who: 'wantsLocalPosts', exceptIds },
+    { audiences: [audience.home(post.municipalityId)], who: 'wantsLocalPosts', ...others },
   );
 }

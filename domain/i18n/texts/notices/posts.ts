@@ -7,6 +7,12 @@ export const posts = {
     fr: '{{author}} vient de publier',
     it: 'Nuovo post di {{author}}',
   },
+  official: {
+    en: 'Official: {{author}}',
+    de: 'Amtlich: {{author}}',
+    fr: 'Avis officiel: {{author}}',
+    it: 'Avviso ufficiale: {{author}}',
+  },
   local: {
     en: 'New in {{municipality}}',
     de: 'Neu in {{municipality}}',
