@@ -3,13 +3,13 @@ import { Filter, Timestamp, type DocumentReference } from 'firebase-admin/firest
 import { fullName, municipalityOf, type User } from '@/domain/accounts/user';
 import { DAY } from '@/domain/durations';
 import { plainEvidence } from '@/domain/moderation/report';
-import { logStep, readOrOpenCase, storeCase, type Change, type CaseTarget } from '../cases/cases';
+import { logStep, readOrOpenCase, storeCase, type CaseTarget, type Change } from '../cases/cases';
 import { casesAbout } from '../cases/collections';
 import { notifyAuthor } from '../cases/notices';
 import { blocks, profiles, users } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';
 import type { Transaction } from '../core/transaction';
-import { phoneNumberRef } from '../people/phoneNumbers';
+import { phoneNumberRef, type PhoneNumber } from '../people/phoneNumbers';
 import { formerNumbers, type FormerNumber, type NumberHistory } from './collections';
 import { digestOfNumber } from './digests';
 
@@ -26,10 +26,17 @@ type Heir = Pick<
   'id' | 'firstName' | 'lastName' | 'regionId' | 'homeMunicipalityId' | 'hostMunicipalityId'
 >;
 
-/** Call it as an account is deleted. A job makes the digest, since only the server has the key. */
-export async function releaseNumber(tx: Transaction, userId: string, phone: string): Promise<void> {
+/** Call it as an account is deleted. The operator's command has no key, and leaves it to a job. */
+export async function releaseNumber(
+  { userId, phone }: PhoneNumber,
+  { tx, now, services }: Omit<Change, 'services'> & Partial<Change>,
+): Promise<void> {
   const history = await historyOfAccount(tx, userId);
-  if (!isEmpty(history)) enqueue(tx, rememberNumber, { phone, history });
+  if (isEmpty(history)) return;
+  if (!services) return enqueue(tx, rememberNumber, { phone, history });
+  const change = { tx, now, services };
+  const { ref, stored } = await readNumber(phone, change);
+  storeHistory(ref, merged(stored, history), null, change);
 }
 
 export const rememberNumber: JobKind<{ phone: string; history: NumberHistory }> = {

@@ -5,6 +5,7 @@ import { smsCodeRef } from '../accounts/smsCodes';
 import { residentCall } from '../core/callable';
 import { profiles, users } from '../core/collections';
 import { enqueue } from '../core/jobs';
+import type { ServerServices } from '../core/services';
 import { transact } from '../core/transaction';
 import { releaseNumber } from '../moderation/formerNumbers';
 import { reassignCasesOf } from '../moderation/moderators';
@@ -16,6 +17,7 @@ export function closeAccount(
   userId: string,
   withPostsAndComments: boolean,
   now: number,
+  services?: ServerServices,
 ): Promise<void> {
   return transact(async (tx) => {
     const [user, profile, numbers] = await Promise.all([
@@ -29,7 +31,7 @@ export function closeAccount(
     tx.delete(profiles().doc(userId));
     reassignCasesOf(tx, user);
     for (const number of numbers) {
-      await releaseNumber(tx, userId, number.data().phone);
+      await releaseNumber(number.data(), { tx, now, services });
       tx.delete(number.ref);
       tx.delete(smsCodeRef(number.data().phone));
     }
@@ -43,7 +45,7 @@ export function closeAccount(
 
 export const deleteAccount = residentCall(
   deleteAccountCall,
-  ({ withPostsAndComments }, { user, now }) =>
-    closeAccount(user.id, withPostsAndComments ?? false, now),
+  ({ withPostsAndComments }, { user, now, services }) =>
+    closeAccount(user.id, withPostsAndComments ?? false, now, services),
   { whileSuspended: true },
 );
