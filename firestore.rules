@@ -235,6 +235,10 @@ service cloud.firestore {
       allow read: if mayReadPost(resource.data);
     }
 
+    match /ownAnswers/{userId} {
+      allow get: if isOwner(userId);
+    }
+
     match /attendance/{attendanceId} {
       // An author who has left all the groups that their event is for learns no more of them.
       function organises(post) {

@@ -33,22 +33,21 @@ export function Attendees({ post, state, onLeave }: Props): ReactElement | null 
   return (
     <Column role="group" aria-label={title}>
       {isSection && <SectionTitle>{title}</SectionTitle>}
-      {list.rows.map(({ id, userId, ...byline }) => {
-        const position = post.event.waitingIds.indexOf(userId) + 1;
-        return (
-          <PersonRow
-            key={id}
-            userId={userId}
-            name={nameOf(byline)}
-            photoUrl={byline.authorPhotoUrl}
-            subtitle={position > 0 ? t('events.position', { position }) : undefined}
-            onPress={() => {
-              onLeave();
-              openProfile(userId);
-            }}
-          />
-        );
-      })}
+      {list.rows.map(({ id, userId, ...byline }, index) => (
+        <PersonRow
+          key={id}
+          userId={userId}
+          name={nameOf(byline)}
+          photoUrl={byline.authorPhotoUrl}
+          subtitle={
+            state === 'waitlisted' ? t('events.position', { position: index + 1 }) : undefined
+          }
+          onPress={() => {
+            onLeave();
+            openProfile(userId);
+          }}
+        />
+      ))}
       {list.hasMore && <Button variant="quiet" label={t('events.more')} onPress={list.loadMore} />}
     </Column>
   );

@@ -15,10 +15,10 @@ interface Props {
 /** When, where and how many. */
 export function EventFacts({ of: { event, now }, series }: Props): ReactElement {
   const { t } = useTranslation();
-  const { acceptedCount: count, maxParticipants: max, waitingIds } = event;
+  const { acceptedCount: count, maxParticipants: max, waitingCount } = event;
   const going =
     max === null ? t('events.going', { count }) : t('events.goingOf', { going: count, max });
-  const waiting = waitingIds.length > 0 && t('events.waiting', { waiting: waitingIds.length });
+  const waiting = waitingCount > 0 && t('events.waiting', { waiting: waitingCount });
   return (
     <Column gap="xs">
       <Fact icon="time-outline" text={formatTimes(event, now)} />

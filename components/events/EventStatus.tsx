@@ -4,17 +4,19 @@ import { StatusPill } from '@/components/ui/StatusPill';
 import { isOver } from '@/domain/events/event';
 import { placesLeft } from '@/domain/participants';
 import type { Attending } from '@/hooks/events/useAttendance';
+import { waitingText } from '@/lib/i18n/answers';
 
 /** An event's status pill: cancelled, the reader's answer, or the places left. */
 export function EventStatus({ of }: { of: Attending }): ReactElement {
   const { t } = useTranslation();
-  const { event, state, waitingPosition: position, now } = of;
+  const { event, state, waitingPosition, now } = of;
   const count = placesLeft(event);
 
   if (event.cancelled) return <StatusPill tone="danger" label={t('events.cancelled')} />;
   if (isOver(event, now)) return <StatusPill tone="neutral" label={t('events.over')} />;
   if (state === 'accepted') return <StatusPill tone="success" label={t('events.youAreGoing')} />;
-  if (position > 0) return <StatusPill tone="warm" label={t('events.youWait', { position })} />;
+  if (state === 'waitlisted')
+    return <StatusPill tone="warm" label={waitingText(waitingPosition)} />;
   if (of.hasDeclined) return <StatusPill tone="neutral" label={t('events.youAreNotGoing')} />;
   if (count === 0) return <StatusPill tone="warm" label={t('events.full')} />;
   if (event.startsAt <= now) return <StatusPill tone="teal" label={t('events.running')} />;

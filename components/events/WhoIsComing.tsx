@@ -14,7 +14,7 @@ export function WhoIsComing({ post }: { post: EventPost }): ReactElement {
       {(close) => (
         <>
           <Attendees post={post} state="accepted" onLeave={close} />
-          {post.event.waitingIds.length > 0 && (
+          {post.event.waitingCount > 0 && (
             <Attendees post={post} state="waitlisted" onLeave={close} />
           )}
           {mayManage(user, post) && <Attendees post={post} state="declined" onLeave={close} />}

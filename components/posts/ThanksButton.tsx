@@ -1,32 +1,31 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Post } from '@/domain/posts/post';
-import { withThanks } from '@/domain/posts/thanks';
-import { useAccount } from '@/hooks/account/useAccount';
 import { useOptimisticValue } from '@/hooks/actions/useOptimisticValue';
+import { useOwnAnswers } from '@/hooks/posts/useOwnAnswers';
 import { thankPost } from '@/lib/api/posts';
 import { CardAction } from './CardAction';
 
 export function ThanksButton({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
-  const { id: userId } = useAccount().user;
-  const [thankerIds, updateOptimistically] = useOptimisticValue(
-    `thanks/${post.id}`,
-    post.thankerIds,
-    (actual, expected) => actual.includes(userId) === expected.includes(userId),
+  const { id, thanksCount } = post;
+  const isThanked = useOwnAnswers(
+    ({ thankedIds = [] }) => thankedIds.includes(id),
+    thanksCount > 0,
   );
-  const hasThanked = thankerIds.includes(userId);
+  const [{ hasThanked, count }, updateOptimistically] = useOptimisticValue(
+    `thanks/${id}`,
+    { hasThanked: isThanked && thanksCount > 0, count: thanksCount },
+    (actual, expected) => actual.hasThanked === expected.hasThanked,
+  );
+  const toggled = { hasThanked: !hasThanked, count: count + (hasThanked ? -1 : 1) };
   return (
     <CardAction
       icon={hasThanked ? 'heart' : 'heart-outline'}
-      label={t('posts.thanks', { count: thankerIds.length })}
+      label={t('posts.thanks', { count })}
       details={post.title}
       checked={hasThanked}
-      onPress={() =>
-        updateOptimistically(withThanks(thankerIds, userId, !hasThanked), () =>
-          thankPost(post.id, !hasThanked),
-        )
-      }
+      onPress={() => updateOptimistically(toggled, () => thankPost(id, !hasThanked))}
     />
   );
 }

@@ -4,10 +4,12 @@ import { NoRows } from '@/components/lists/NoRows';
 import { Column } from '@/components/ui/Column';
 import { MenuRow } from '@/components/ui/MenuRow';
 import type { MenuAction } from '@/constants/ui';
-import { isOver, type EventDetails } from '@/domain/events/event';
-import { stateOf } from '@/domain/participants';
+import { stateOf } from '@/domain/events/agenda';
+import { isOver } from '@/domain/events/event';
+import type { EventPost } from '@/domain/events/eventPost';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveList } from '@/hooks/lists/useLiveList';
+import { useOwnAnswers } from '@/hooks/posts/useOwnAnswers';
 import { useNow } from '@/hooks/ui/useNow';
 import { datesSource } from '@/lib/api/series';
 import { formatTimes } from '@/lib/i18n/eventTimes';
@@ -22,6 +24,7 @@ export function ComingDates({ seriesId, onChoose }: Props): ReactElement {
   const { user } = useAccount();
   const now = useNow();
   const list = useLiveList(datesSource(user, seriesId, now));
+  const answers = useOwnAnswers(({ events = {} }) => events);
   const coming = list.rows.filter(({ event }) => !isOver(event, now));
   if (coming.length === 0) {
     return (
@@ -33,21 +36,25 @@ export function ComingDates({ seriesId, onChoose }: Props): ReactElement {
     );
   }
 
-  function lookOf(event: EventDetails): Pick<MenuAction, 'icon' | 'tone' | 'hint'> {
+  function lookOf(date: EventPost): Pick<MenuAction, 'icon' | 'tone' | 'hint'> {
+    const { event } = date;
+    const state = stateOf(user, date, answers[date.id]);
     if (event.cancelled) return { icon: 'close', tone: 'danger', hint: t('events.cancelled') };
-    return stateOf(event, user.id) === 'accepted'
+    if (state === 'declined')
+      return { icon: 'remove', tone: 'neutral', hint: t('events.youAreNotGoing') };
+    return state === 'accepted'
       ? { icon: 'checkmark', tone: 'success', hint: t('events.youAreGoing') }
       : { icon: 'calendar-outline', tone: 'warm', hint: event.place };
   }
 
   return (
     <Column>
-      {coming.map(({ id, event }) => (
+      {coming.map((date) => (
         <MenuRow
-          key={id}
-          {...lookOf(event)}
-          label={formatTimes(event, now)}
-          onPress={() => onChoose(id)}
+          key={date.id}
+          {...lookOf(date)}
+          label={formatTimes(date.event, now)}
+          onPress={() => onChoose(date.id)}
         />
       ))}
     </Column>

@@ -5,21 +5,20 @@ import { StyleSheet, View } from 'react-native';
 import { Fact } from '@/components/ui/Fact';
 import { Tappable } from '@/components/ui/Tappable';
 import { spacing } from '@/constants/theme';
+import type { Attendance } from '@/domain/events/attendance';
 import { openProfile } from '@/lib/navigation';
 
+export type Helper = Pick<Attendance, 'userId' | 'authorName'>;
+
 interface Props {
-  userIds: string[];
-  names: Map<string, string | null>;
+  helpers: Helper[];
   waiting?: boolean;
 }
 
 /** Each name opens its profile, from where the organiser can write to the person. */
-export function HelperNames({ userIds, names, waiting }: Props): ReactElement | null {
+export function HelperNames({ helpers, waiting }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const people = userIds.flatMap((id) => {
-    const name = names.get(id);
-    return name ? { id, name } : [];
-  });
+  const people = helpers.flatMap(({ userId: id, authorName: name }) => (name ? { id, name } : []));
   if (people.length === 0) return null;
   return (
     <View style={styles.names}>

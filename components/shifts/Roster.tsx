@@ -4,7 +4,6 @@ import { Column } from '@/components/ui/Column';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { fullName } from '@/domain/accounts/user';
 import { agendaOf, clashingShift } from '@/domain/events/agenda';
 import type { EventPost } from '@/domain/events/eventPost';
 import { placesLeft } from '@/domain/participants';
@@ -12,6 +11,7 @@ import { openShifts } from '@/domain/shifts/shift';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useOwnShifts } from '@/hooks/events/useOwnShifts';
 import { useLiveList } from '@/hooks/lists/useLiveList';
+import { useOwnAnswers } from '@/hooks/posts/useOwnAnswers';
 import { useNow } from '@/hooks/ui/useNow';
 import { helpersSource } from '@/lib/api/shifts';
 import { ShiftRow } from './ShiftRow';
@@ -30,13 +30,10 @@ export function Roster({ post }: { post: EventPost }): ReactElement {
   ];
   // This event's shifts come from the page itself, which is ahead of the list.
   const elsewhere = useOwnShifts(now).filter((entry) => entry.post.id !== post.id);
-  const agenda = [...agendaOf(user, [post]), ...elsewhere];
+  const answers = useOwnAnswers(({ events = {} }) => events);
+  const agenda = [...agendaOf(user, [post], answers), ...elsewhere];
 
   const helpers = useLiveList(helpersSource(post.id)).rows;
-  const names = new Map(helpers.map(({ userId, authorName }) => [userId, authorName])).set(
-    user.id,
-    fullName(user),
-  );
   const needed = shifts.reduce((sum, shift) => sum + shift.maxParticipants, 0);
   const taken = shifts.reduce((rest, shift) => rest - placesLeft(shift), needed);
   const progress = t('shifts.progress', { taken, needed });
@@ -57,7 +54,8 @@ export function Roster({ post }: { post: EventPost }): ReactElement {
           key={shift.id}
           post={post}
           shift={shift}
-          names={names}
+          spot={answers[post.id]?.shifts[shift.id]}
+          helpers={helpers}
           clash={clashingShift(agenda, post, shift)}
         />
       ))}

@@ -6,7 +6,6 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { isEvent } from '@/domain/events/eventPost';
 import { shownShiftOffset } from '@/domain/events/form';
-import { everyoneIn } from '@/domain/participants';
 import { SHIFT_LIMITS } from '@/domain/shifts/calls';
 import { nextHours } from '@/domain/shifts/form';
 import type { Hours } from '@/domain/time/wallClock';
@@ -49,7 +48,7 @@ export function RosterFields({ control }: ComposerPart): ReactElement {
   async function drop(id: string, index: number): Promise<void> {
     const isTaken =
       isEvent(original) &&
-      original.event.shifts.some((one) => one.id === id && everyoneIn(one).length > 0);
+      original.event.shifts.some((one) => one.id === id && one.acceptedCount > 0);
     const question = {
       title: t('shifts.removeQuestion'),
       message: t('shifts.removeWarning'),

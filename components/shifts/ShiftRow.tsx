@@ -7,36 +7,46 @@ import { Fact } from '@/components/ui/Fact';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { fullName } from '@/domain/accounts/user';
 import { dotted } from '@/domain/dotted';
 import { titleOfEntry, type AgendaEntry } from '@/domain/events/agenda';
+import { ALONE } from '@/domain/events/answer';
+import { helpersIn, type Attendance } from '@/domain/events/attendance';
 import type { EventPost } from '@/domain/events/eventPost';
-import { placesLeft } from '@/domain/participants';
+import { placesLeft, type AttendanceState, type Spot } from '@/domain/participants';
 import { periodOfShift, takesHelpers, type Shift } from '@/domain/shifts/shift';
+import { useAccount } from '@/hooks/account/useAccount';
 import { useRsvp } from '@/hooks/events/useRsvp';
 import { useNow } from '@/hooks/ui/useNow';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { helpedEventsSource, takeShift } from '@/lib/api/shifts';
 import { formatTimes } from '@/lib/i18n/eventTimes';
-import { HelperNames } from './HelperNames';
+import { HelperNames, type Helper } from './HelperNames';
 import { ShiftStatus } from './ShiftStatus';
 
 interface Props {
   post: EventPost;
   shift: Shift;
-  names: Map<string, string | null>;
+  /** The reader's, if they have the shift or wait for it. */
+  spot: Spot | undefined;
+  /** Of the whole event. */
+  helpers: Attendance[];
   /** Another shift of the reader's at the same time. */
   clash: AgendaEntry | undefined;
 }
 
-export function ShiftRow({ post, shift, names, clash }: Props): ReactElement {
+const NOT_HELPING: Spot = { state: 'declined', position: 0 };
+
+export function ShiftRow({ post, shift, spot = NOT_HELPING, helpers, clash }: Props): ReactElement {
   const { t } = useTranslation();
+  const { user } = useAccount();
   const { border } = useTheme();
   const period = periodOfShift(post.event, shift);
   const now = useNow(period.endsAt);
-  const rsvp = useRsvp(shift, {
+  const rsvp = useRsvp(shift, spot, {
     key: `shift/${post.id}/${shift.id}`,
-    send: (taking) => takeShift(post.id, shift.id, taking),
-    ownList: (user) => helpedEventsSource(user, now),
+    send: (party) => takeShift(post.id, shift.id, party !== null),
+    ownList: () => helpedEventsSource(user, now),
     spoken: { accepted: t('shifts.youHelp'), declined: t('shifts.youWithdrew') },
     beforeAccept: clash && {
       title: t('shifts.clash.question'),
@@ -47,9 +57,18 @@ export function ShiftRow({ post, shift, names, clash }: Props): ReactElement {
     },
   });
   const { places, state } = rsvp;
+  const signUp = (): Promise<void> => rsvp.accept(ALONE);
   const isOpen = post.status !== 'hidden' && takesHelpers(post.event, shift, now);
   const when = shift.hours ? formatTimes(period, now) : t('shifts.thing.name');
   const button = { compact: true, details: dotted(shift.label, when) };
+
+  /** The reader's own name follows their tap, ahead of the list. */
+  function those(wanted: AttendanceState): Helper[] {
+    const listed = helpersIn(helpers, shift.id, wanted);
+    if (state !== wanted) return listed.filter(({ userId }) => userId !== user.id);
+    const isListed = listed.some(({ userId }) => userId === user.id);
+    return isListed ? listed : [...listed, { userId: user.id, authorName: fullName(user) }];
+  }
 
   function action(): ReactElement {
     if (state !== 'declined') {
@@ -64,9 +83,9 @@ export function ShiftRow({ post, shift, names, clash }: Props): ReactElement {
       );
     }
     return placesLeft(places) > 0 ? (
-      <Button {...button} label={t('shifts.signUp')} onPress={rsvp.accept} />
+      <Button {...button} label={t('shifts.signUp')} onPress={signUp} />
     ) : (
-      <Button {...button} variant="secondary" label={t('shifts.wait')} onPress={rsvp.accept} />
+      <Button {...button} variant="secondary" label={t('shifts.wait')} onPress={signUp} />
     );
   }
 
@@ -79,8 +98,8 @@ export function ShiftRow({ post, shift, names, clash }: Props): ReactElement {
     >
       <Text variant="strong">{shift.label}</Text>
       <Fact icon={shift.hours ? 'time-outline' : 'basket-outline'} text={when} />
-      <HelperNames userIds={places.acceptedIds} names={names} />
-      <HelperNames waiting userIds={places.waitingIds} names={names} />
+      <HelperNames helpers={those('accepted')} />
+      <HelperNames waiting helpers={those('waitlisted')} />
       {state === 'accepted' && (
         <Fact icon="checkmark-circle" tone="success" text={t('shifts.youHelp')} />
       )}

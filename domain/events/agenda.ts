@@ -1,11 +1,12 @@
 import { memberAudiences, sharesAudience } from '../accounts/audiences';
 import type { User } from '../accounts/user';
 import { dotted } from '../dotted';
-import { stateOf, type AttendanceState } from '../participants';
+import { isGoing, type AttendanceState } from '../participants';
 import type { Shift } from '../shifts/shift';
 import { overlaps } from '../time/days';
+import { NO_ANSWER, type Answer } from './answer';
 import { timesOfShift } from './duties';
-import type { EventTimes } from './event';
+import { expectsEveryone, type EventTimes } from './event';
 import { byStart, type EventPost } from './eventPost';
 
 /** One of a person's dates: an event, or a shift at one. */
@@ -18,16 +19,19 @@ export interface AgendaEntry extends EventTimes {
 
 /**
  * Which of these events and their shifts are the person's, the earliest first. My agenda, Month, the
- * subscription and the export all ask here. An event does not say who declined it, hence the ids.
+ * subscription and the export all ask here. `answers` are the person's own, by post id.
  */
 export function agendaOf(
   user: User,
   events: EventPost[],
-  declinedIds: string[] = [],
+  answers: Record<string, Answer>,
 ): AgendaEntry[] {
   return distinctEvents(events)
     .filter((post) => sharesAudience(user.audiences, post.audiences))
-    .flatMap((post) => [...entriesOfEvent(user, post, declinedIds), ...entriesOfShifts(user, post)])
+    .flatMap((post) => {
+      const answer = answers[post.id] ?? NO_ANSWER;
+      return [...entriesOfEvent(user, post, answer), ...entriesOfShifts(post, answer)];
+    })
     .sort((one, other) => one.startsAt - other.startsAt);
 }
 
@@ -36,26 +40,31 @@ export function distinctEvents(events: EventPost[]): EventPost[] {
   return [...new Map(events.map((post) => [post.id, post])).values()].sort(byStart);
 }
 
-/** A group's event is its members' date, whatever they answer. */
-function entriesOfEvent(user: User, post: EventPost, declinedIds: string[]): AgendaEntry[] {
-  const { id, event } = post;
-  const entry = { id, post, startsAt: event.startsAt, endsAt: event.endsAt, allDay: event.allDay };
-  const answer = stateOf(event, user.id);
-  if (answer !== 'declined') return [{ ...entry, answer }];
-  if (!sharesAudience(memberAudiences(user), post.audiences)) return [];
-  return [{ ...entry, answer: declinedIds.includes(id) ? 'declined' : 'unanswered' }];
+/** Whether the event is of one of the person's groups or teams. */
+export function isAskedTo(user: User, post: EventPost): boolean {
+  return sharesAudience(memberAudiences(user), post.audiences);
 }
 
-function entriesOfShifts(user: User, post: EventPost): AgendaEntry[] {
-  return post.event.shifts
-    .map((shift) => ({
-      ...timesOfShift(post.event, shift),
-      id: `${post.id}.${shift.id}`,
-      post,
-      shift,
-      answer: stateOf(shift, user.id),
-    }))
-    .filter(({ answer }) => answer !== 'declined');
+/** Where everyone comes unless they decline, a member's silence is a yes. */
+export function stateOf(user: User, post: EventPost, answer = NO_ANSWER): AttendanceState | null {
+  return answer.state ?? (expectsEveryone(post.event) && isAskedTo(user, post) ? 'accepted' : null);
+}
+
+/** An event is the date of its author and of its group's members, whatever they answer. */
+function entriesOfEvent(user: User, post: EventPost, answer: Answer): AgendaEntry[] {
+  const { startsAt, endsAt, allDay } = post.event;
+  const state = stateOf(user, post, answer);
+  const isOwn = post.authorUserId === user.id && !post.authorGroupId;
+  if (!isGoing(state) && !isOwn && !isAskedTo(user, post)) return [];
+  return [{ id: post.id, post, startsAt, endsAt, allDay, answer: state ?? 'unanswered' }];
+}
+
+function entriesOfShifts(post: EventPost, { shifts }: Answer): AgendaEntry[] {
+  return post.event.shifts.flatMap((shift) => {
+    const answer = shifts[shift.id]?.state;
+    const id = `${post.id}.${shift.id}`;
+    return answer ? { ...timesOfShift(post.event, shift), id, post, shift, answer } : [];
+  });
 }
 
 export function titleOfEntry({ post, shift }: AgendaEntry): string {

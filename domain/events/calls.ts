@@ -1,11 +1,13 @@
 import * as z from 'zod';
 import { contract } from '../contract';
-import { id, moment, paragraphs } from '../fields';
+import { id, line, moment, paragraphs } from '../fields';
 import type { AttendanceState } from '../participants';
 import { shiftMove, shiftsInput } from '../shifts/calls';
 
 /** `people` counts those attending and those waiting together. */
-export const EVENT_LIMITS = { place: 200, people: 5000, days: 366 };
+export const EVENT_LIMITS = { place: 200, people: 5000, days: 366, extraGuests: 10, reason: 200 };
+
+const extraGuests = z.int().min(0).max(EVENT_LIMITS.extraGuests, 'tooManyGuests');
 
 export const eventInput = z.strictObject({
   startsAt: moment,
@@ -17,7 +19,14 @@ export const eventInput = z.strictObject({
     .min(1, 'maximumInvalid')
     .max(EVENT_LIMITS.people, 'maximumInvalid')
     .nullish(),
-  /** An edit without them leaves them as they are. */
+  // An edit that leaves out one of the next four leaves it as it is.
+  maxExtraGuests: extraGuests.nullish(),
+  answerDaysBefore: z
+    .int()
+    .min(0, 'answerByTooLate')
+    .max(EVENT_LIMITS.days, 'answerByTooEarly')
+    .nullish(),
+  everyoneComes: z.boolean().nullish(),
   shifts: shiftsInput.nullish(),
   /** With it, the shifts' hours count from the first day that the event had before this edit. */
   shiftMove: shiftMove.nullish(),
@@ -25,10 +34,19 @@ export const eventInput = z.strictObject({
 
 export type EventInput = z.output<typeof eventInput>;
 
-export const answerEventCall = contract(
-  'answerEvent',
-  z.strictObject({ postId: id, going: z.boolean() }),
-).returning<{ state: AttendanceState }>();
+const answerInput = z.strictObject({
+  postId: id,
+  going: z.boolean(),
+  extraGuests: extraGuests.nullish(),
+  /** Why they decline. Only the organisers read it. */
+  reason: line(EVENT_LIMITS.reason).nullish(),
+});
+
+export type AnswerInput = z.output<typeof answerInput>;
+
+export const answerEventCall = contract('answerEvent', answerInput).returning<{
+  state: AttendanceState;
+}>();
 
 export const cancelEventCall = contract(
   'cancelEvent',

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { mapVersions } from '../merge';
-import type { Participants } from '../participants';
+import type { Places } from '../participants';
 import type { PostDefinition } from '../postBase/definition';
 import { refuseUnless } from '../refusal';
 import { followingInput, repeatInput } from '../series/calls';
@@ -31,8 +31,10 @@ export const eventDefinition: PostDefinition<EventPost, typeof fields, Form> = {
   savedInput: ({ event }) => ({ event: savedEventInput(event) }),
   mergedInput: (versions, merge) => ({ event: mergedEvent(mapVersions(versions, eventIn), merge) }),
   checkInput(input, before) {
+    const { place, everyoneComes, maxParticipants } = eventIn(input);
     // A calendar file need not name a place, so its dates may do without.
-    refuseUnless(eventIn(input).place || isImported(before), 'required', 'event.place');
+    refuseUnless(place || isImported(before), 'required', 'event.place');
+    refuseUnless(!everyoneComes || !maxParticipants, 'limitForEveryone', 'event.maxParticipants');
   },
   blankForm: (now) => ({ event: blankEventForm(now), ...SINGLE_DATE }),
   formOf: (input) => ({
@@ -68,7 +70,10 @@ export const eventDefinition: PostDefinition<EventPost, typeof fields, Form> = {
       ...(series && { series: { id: series.id, rhythm: series.rhythm } }),
     };
   },
-  hasResponses: ({ event }) => event.acceptedCount + event.helperIds.length > 0,
+  hasResponses: ({ event }) =>
+    [event, ...event.shifts].some(
+      ({ acceptedCount, waitingCount }) => acceptedCount + waitingCount > 0,
+    ),
 };
 
 export function eventIn({ event }: { event?: EventInput | null }): EventInput {
@@ -76,6 +81,6 @@ export function eventIn({ event }: { event?: EventInput | null }): EventInput {
   return event;
 }
 
-function countsOf({ maxParticipants, acceptedCount }: Participants): Partial<Participants> {
+function countsOf({ maxParticipants, acceptedCount }: Places): Partial<Places> {
   return { maxParticipants, acceptedCount };
 }

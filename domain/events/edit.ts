@@ -6,8 +6,31 @@ import { movedShift, shiftOffset } from '../shifts/move';
 import { inWholeDays } from '../time/days';
 import type { EventInput } from './calls';
 
+/** What an organiser says about answering. */
+export interface AnswerOptions {
+  /** How many further guests one answer may bring. */
+  maxExtraGuests: number;
+  /** "Answer by", counted back from the first day, so that it moves with the event. */
+  answerDaysBefore: number | null;
+  /** The group's members come unless they decline. */
+  everyoneComes: boolean;
+}
+
+export function answerOptionsOf(
+  input: Pick<EventInput, keyof AnswerOptions>,
+  before: Pick<EventInput, keyof AnswerOptions> = {},
+): AnswerOptions {
+  // Null takes "Answer by" away.
+  const { answerDaysBefore = before.answerDaysBefore } = input;
+  return {
+    maxExtraGuests: input.maxExtraGuests ?? before.maxExtraGuests ?? 0,
+    answerDaysBefore: answerDaysBefore ?? null,
+    everyoneComes: input.everyoneComes ?? before.everyoneComes ?? false,
+  };
+}
+
 /** An input that leaves nothing out. Its shifts are as they lie before the event moves. */
-export interface EventEdit extends EventInput {
+export interface EventEdit extends Omit<EventInput, keyof AnswerOptions>, AnswerOptions {
   allDay: boolean;
   maxParticipants: number | null;
   shifts: ShiftInput[];
@@ -23,6 +46,7 @@ export function eventEditOf(input: EventInput, before: EventInput): EventEdit {
   return {
     ...input,
     ...(input.allDay && inWholeDays(input)),
+    ...answerOptionsOf(input, before),
     allDay: input.allDay ?? false,
     maxParticipants: input.maxParticipants ?? null,
     shifts: input.shifts?.map((one) => movedShift(one, keepsHours(one) ? 0 : -offset)) ?? known,
@@ -44,6 +68,9 @@ export function pickEventFields(
     ...field('time', ({ startsAt, endsAt, allDay }) => ({ startsAt, endsAt, allDay })),
     place: field('place', ({ place }) => place),
     maxParticipants: field('maximum', ({ maxParticipants }) => maxParticipants),
+    maxExtraGuests: field('extraGuests', ({ maxExtraGuests }) => maxExtraGuests),
+    answerDaysBefore: field('answerBy', ({ answerDaysBefore }) => answerDaysBefore),
+    everyoneComes: field('everyoneComes', ({ everyoneComes }) => everyoneComes),
     shifts: [...shiftIds].flatMap((id) => pickShift(id, field, versions) ?? []),
   };
 }

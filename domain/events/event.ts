@@ -1,16 +1,17 @@
-import { everyoneIn, filled, NOBODY_YET, without, type Participants } from '../participants';
+import { NOBODY_YET, type Places } from '../participants';
 import { refuseUnless } from '../refusal';
 import { movedShift, shiftOffset } from '../shifts/move';
 import { checkShifts, revisedShifts, shiftInputOf } from '../shifts/revise';
-import { filledRoster, rosterOf, type Roster } from '../shifts/shift';
+import type { Shift } from '../shifts/shift';
 import { dayOf, type Period } from '../time/days';
 import { EVENT_LIMITS, type EventInput } from './calls';
-import { eventEditOf } from './edit';
+import { answerOptionsOf, eventEditOf, type AnswerOptions } from './edit';
 
-export interface EventDetails extends Period, Participants, Roster {
+export interface EventDetails extends Period, Places, AnswerOptions {
   /** It then runs from 00:00 on its first day to 00:00 after its last. */
   allDay: boolean;
   place: string;
+  shifts: Shift[];
   cancelled: boolean;
   /** Rises when it is moved or cancelled, which tells a calendar to replace its entry. */
   sequence: number;
@@ -31,20 +32,23 @@ export function isRescheduled(before: EventTimes, after: EventTimes): boolean {
   return (['startsAt', 'endsAt', 'allDay'] as const).some((key) => before[key] !== after[key]);
 }
 
-/** Hands free places on, unless there is nothing left to attend. */
-export function settled(event: EventDetails, now: number): EventDetails {
-  return { ...(takesAnswers(event, now) ? filled(event) : event), ...filledRoster(event, now) };
+/** The last day on which people can accept, if the organiser has set one. */
+export function lastDayToAnswer({
+  startsAt,
+  answerDaysBefore,
+}: Pick<EventDetails, 'startsAt' | 'answerDaysBefore'>): number | null {
+  return answerDaysBefore === null ? null : dayOf(startsAt, -answerDaysBefore);
 }
 
-/** Takes people out of the event and its shifts, and hands their places on. */
-export function withoutPeople(event: EventDetails, userIds: string[], now: number): EventDetails {
-  const shifts = event.shifts.map((shift) => without(shift, userIds));
-  return settled({ ...without(event, userIds), shifts }, now);
+/** After "Answer by", people can still decline, and an organiser can still answer for them. */
+export function isPastAnswerBy(event: EventDetails, now: number): boolean {
+  const lastDay = lastDayToAnswer(event);
+  return lastDay !== null && dayOf(now) > lastDay;
 }
 
-/** Those who attend, wait or help. */
-export function everyoneConcerned(event: EventDetails): string[] {
-  return [...new Set([...everyoneIn(event), ...event.helperIds])];
+/** A limit that a date has of its own wins over its series: silence takes no place. */
+export function expectsEveryone({ everyoneComes, maxParticipants }: EventDetails): boolean {
+  return everyoneComes && maxParticipants === null;
 }
 
 export function cancelledEvent(event: EventDetails): EventDetails {
@@ -54,10 +58,18 @@ export function cancelledEvent(event: EventDetails): EventDetails {
 /** The input that would save the event as it is. */
 export function savedEventInput(event: EventDetails): EventInput {
   const { startsAt, endsAt, allDay, place, maxParticipants, shifts } = event;
-  return { startsAt, endsAt, allDay, place, maxParticipants, shifts: shifts.map(shiftInputOf) };
+  return {
+    startsAt,
+    endsAt,
+    allDay,
+    place,
+    maxParticipants,
+    ...answerOptionsOf(event),
+    shifts: shifts.map(shiftInputOf),
+  };
 }
 
-/** The event as its author creates or edits it. Answers and a cancellation carry over. */
+/** The event as its author creates or edits it. Its counts and a cancellation carry over. */
 export function revisedEvent(
   input: EventInput,
   before: EventDetails | undefined,
@@ -78,9 +90,9 @@ export function revisedEvent(
     movedShift(shift, offset),
   );
   if (input.shifts || input.shiftMove) checkShifts(shifts, period);
-  const typed = { ...period, ...rosterOf(shifts), allDay, place, maxParticipants };
+  const typed = { ...period, ...answerOptionsOf(edit), shifts, allDay, place, maxParticipants };
   if (!before) return { ...typed, ...NOBODY_YET, cancelled: false, sequence: 0 };
 
   const isMoved = isRescheduled(before, typed) || before.place !== typed.place;
-  return settled({ ...before, ...typed, sequence: before.sequence + Number(isMoved) }, now);
+  return { ...before, ...typed, sequence: before.sequence + Number(isMoved) };
 }

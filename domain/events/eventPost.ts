@@ -24,8 +24,10 @@ export function isImported(post: BasePost | undefined): post is ImportedPost {
   return isEvent(post) && post.origin !== undefined;
 }
 
+type Dated = { id: string; event: Pick<EventDetails, 'startsAt'> };
+
 /** Ties go by id, as they do in Firestore. */
-export function byStart(one: EventPost, other: EventPost): number {
+export function byStart(one: Dated, other: Dated): number {
   const byId = Number(one.id > other.id) - Number(one.id < other.id);
   return one.event.startsAt - other.event.startsAt || byId;
 }

@@ -1,8 +1,10 @@
 /** What notices of events and shifts have in common: each is about one or more dates. */
 import { sharesAudience } from '../accounts/audiences';
-import { everyoneConcerned, isOver, isRescheduled, type EventTimes } from '../events/event';
+import { helps, type Answer } from '../events/answer';
+import { isOver, isRescheduled, type EventTimes } from '../events/event';
 import { isEvent, type EventPost } from '../events/eventPost';
 import { groupBy } from '../groupBy';
+import { isGoing } from '../participants';
 import { postLink } from '../postBase/basePost';
 import { hoursOf } from '../time/wallClock';
 import type { Recheck } from './noticeKind';
@@ -54,27 +56,25 @@ export function isChange({ oldTimes, oldPlace }: DateNews): boolean {
 export type StillTrue = (
   date: DateNews,
   post: EventPost | undefined,
-  readerId: string,
+  readersAnswer: Answer,
 ) => DateNews | false | undefined;
 
 /** Keeps the dates that are still true, puts the reader's own first, and makes the list short. */
 export function recheckDates(stillTrue: StillTrue): Recheck<Dates> {
   return {
     postIds: ({ dates }) => dates.map(({ postId }) => postId),
-    remainder({ dates }, { reader, posts, now }) {
+    remainder({ dates }, { reader, posts, answerTo, now }) {
       const eventOf = ({ postId }: DateNews): EventPost | undefined =>
         [posts.get(postId)].find(isEvent);
       const mayOpen = (date: DateNews): boolean =>
         sharesAudience(reader.audiences, eventOf(date)?.audiences ?? []);
-      const isOwn = (date: DateNews): boolean => {
-        const post = eventOf(date);
-        return post !== undefined && everyoneConcerned(post.event).includes(reader.id);
-      };
+      const isOwn = ({ postId }: DateNews): boolean =>
+        isGoing(answerTo(postId).state) || helps(answerTo(postId));
 
       const left = dates
         // The title of a post that still exists is only for those who may open it.
         .filter((date) => mayOpen(date) || !eventOf(date) || !date.title)
-        .flatMap((date) => stillTrue(date, eventOf(date), reader.id) || [])
+        .flatMap((date) => stillTrue(date, eventOf(date), answerTo(date.postId)) || [])
         .filter(({ times }) => !isOver(times, now));
       const lines = folded([...left.filter(isOwn), ...left.filter((date) => !isOwn(date))]);
       const named = lines.slice(0, MAX_NAMED_DATES);

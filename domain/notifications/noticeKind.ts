@@ -1,5 +1,6 @@
 import type { ParseKeys } from 'i18next';
 import type { User } from '../accounts/user';
+import type { Answer } from '../events/answer';
 import type { Translator } from '../i18n/translator';
 import type { Post } from '../posts/post';
 
@@ -21,6 +22,8 @@ export interface Recheck<Params> {
 export interface Facts {
   reader: User;
   posts: Map<string, Post>;
+  /** The reader's. */
+  answerTo(postId: string): Answer;
   now: number;
 }
 

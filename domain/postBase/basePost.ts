@@ -44,7 +44,7 @@ export interface BasePost<Type extends string = string> extends Byline, Addressi
   commentCount: number;
   /** Hidden comments are not counted, but may come back. */
   hasHiddenComments?: boolean;
-  thankerIds: string[];
+  thanksCount: number;
   sendIds: string[];
   createdAt: number;
   /** When its author last changed it. */

@@ -1,9 +1,9 @@
-import { everyoneIn, filled, placesLeft, stateOf, type Participants } from '../participants';
+import { placesLeft, type Places } from '../participants';
 import type { Period } from '../time/days';
 import { periodOn, type Hours } from '../time/wallClock';
 
 /** A job at an event, or a thing to bring to it. */
-export interface Shift extends Participants {
+export interface Shift extends Places {
   id: string;
   label: string;
   maxParticipants: number;
@@ -13,17 +13,7 @@ export interface Shift extends Participants {
   sequence: number;
 }
 
-export interface Roster {
-  shifts: Shift[];
-  /** Everyone who has a shift or waits for one, in a list that a query can search. */
-  helperIds: string[];
-}
-
-export type StaffedEvent = Period & Roster & { cancelled: boolean };
-
-export function rosterOf(shifts: Shift[]): Roster {
-  return { shifts, helperIds: [...new Set(shifts.flatMap(everyoneIn))] };
-}
+export type StaffedEvent = Period & { shifts: Shift[]; cancelled: boolean };
 
 export function periodOfShift(
   { startsAt, endsAt }: Period,
@@ -35,17 +25,6 @@ export function periodOfShift(
 /** Whether people can still take the shift or give it up. */
 export function takesHelpers(event: StaffedEvent, shift: Shift, now: number): boolean {
   return !event.cancelled && periodOfShift(event, shift).endsAt > now;
-}
-
-/** Hands free places on, in the shifts that are still to be done. */
-export function filledRoster(event: StaffedEvent, now: number): Roster {
-  return rosterOf(
-    event.shifts.map((shift) => (takesHelpers(event, shift, now) ? filled(shift) : shift)),
-  );
-}
-
-export function shiftsHeldBy({ shifts }: Roster, userId: string): Shift[] {
-  return shifts.filter((shift) => stateOf(shift, userId) === 'accepted');
 }
 
 export function openShifts(event: StaffedEvent, now: number): Shift[] {

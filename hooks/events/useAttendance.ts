@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
+import { stateOf } from '@/domain/events/agenda';
+import { NO_ANSWER, type Party } from '@/domain/events/answer';
 import type { EventDetails } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
-import { stateOf, type AttendanceState } from '@/domain/participants';
+import type { AttendanceState } from '@/domain/participants';
 import { takesHelpers } from '@/domain/shifts/shift';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useLiveList } from '@/hooks/lists/useLiveList';
+import { useOwnAnswers } from '@/hooks/posts/useOwnAnswers';
 import { useNow } from '@/hooks/ui/useNow';
-import { agendaSource, answerEvent, ownDeclinesSource } from '@/lib/api/events';
+import { agendaSource, answerEvent } from '@/lib/api/events';
 import { takeShift } from '@/lib/api/shifts';
-import { holdListLast } from '@/lib/sync/lists';
 import { useRsvp, type Rsvp } from './useRsvp';
 
-export interface Attending extends Omit<Rsvp<EventDetails>, 'places'> {
+export interface Attending extends Omit<Rsvp<EventDetails>, 'places' | 'accept'> {
   event: EventDetails;
-  /** Tells someone who declined from someone who has not answered. */
-  hasDeclined: boolean;
+  accept: () => void;
   now: number;
 }
 
@@ -22,17 +22,18 @@ export function useAttendance(post: EventPost): Attending {
   const { t } = useTranslation();
   const { user } = useAccount();
   const now = useNow(post.event.endsAt);
-  const declines = useLiveList(ownDeclinesSource(user.id, now), holdListLast).rows;
+  const answer = useOwnAnswers(({ events }) => events?.[post.id] ?? NO_ANSWER);
   const ownShifts = post.event.shifts.filter(
-    (shift) => stateOf(shift, user.id) !== 'declined' && takesHelpers(post.event, shift, now),
+    (shift) => answer.shifts[shift.id] && takesHelpers(post.event, shift, now),
   );
 
-  async function send(going: boolean): Promise<AttendanceState> {
-    if (!going) for (const { id } of ownShifts) await takeShift(post.id, id, false);
-    return answerEvent(post.id, going);
+  async function send(party: Party | null): Promise<AttendanceState> {
+    if (!party) for (const { id } of ownShifts) await takeShift(post.id, id, false);
+    return answerEvent({ postId: post.id, going: party !== null });
   }
 
-  const { places: event, ...rsvp } = useRsvp(post.event, {
+  const spot = { ...answer, state: stateOf(user, post, answer) };
+  const { places: event, ...rsvp } = useRsvp(post.event, spot, {
     key: `answer/${post.id}`,
     send,
     ownList: () => agendaSource(user, now),
@@ -47,6 +48,5 @@ export function useAttendance(post: EventPost): Attending {
       },
     }),
   });
-  const hasAnswered = rsvp.isSending || declines.some(({ postId }) => postId === post.id);
-  return { ...rsvp, event, hasDeclined: rsvp.state === 'declined' && hasAnswered, now };
+  return { ...rsvp, event, now, accept: () => rsvp.accept(rsvp.party) };
 }

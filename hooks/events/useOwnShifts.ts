@@ -1,6 +1,7 @@
 import { agendaOf, type AgendaEntry } from '@/domain/events/agenda';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveList } from '@/hooks/lists/useLiveList';
+import { useOwnAnswers } from '@/hooks/posts/useOwnAnswers';
 import { helpedEventsSource } from '@/lib/api/shifts';
 import { holdListLast } from '@/lib/sync/lists';
 
@@ -8,5 +9,6 @@ import { holdListLast } from '@/lib/sync/lists';
 export function useOwnShifts(since: number): AgendaEntry[] {
   const { user } = useAccount();
   const { rows } = useLiveList(helpedEventsSource(user, since), holdListLast);
-  return agendaOf(user, rows).filter(({ shift, endsAt }) => shift && endsAt > since);
+  const answers = useOwnAnswers(({ events = {} }) => events);
+  return agendaOf(user, rows, answers).filter(({ shift, endsAt }) => shift && endsAt > since);
 }

@@ -1,4 +1,14 @@
-import { documentId, limit, orderBy, query, startAfter, type Query } from 'firebase/firestore';
+import {
+  and,
+  documentId,
+  limit,
+  or,
+  orderBy,
+  query,
+  startAfter,
+  where,
+  type Query,
+} from 'firebase/firestore';
 import { chunksOf } from '@/domain/chunks';
 import type { EventPost } from '@/domain/events/eventPost';
 import type { Period } from '@/domain/time/days';
@@ -6,7 +16,6 @@ import { audienceChunks, MAX_ALTERNATIVES } from './audienceChunks';
 import { filtered, type Filter } from './sources';
 
 const MAX_RUNNING = 200;
-export const MAX_OWN_ANSWERS = 500;
 
 export interface EventScope {
   audiences: string[];
@@ -49,23 +58,12 @@ export function eventsIn(scope: EventScope, after: EventPost | undefined): Query
   ];
 }
 
-/** Asks through the audiences, so that an event that is hidden or closed off just drops out. */
-export function eventsWithIds(ids: string[], audiences: string[]): Query[] {
-  return chunksOf(audiences, MAX_ALTERNATIVES).flatMap((chunk) =>
-    chunksOf(ids, Math.floor(MAX_ALTERNATIVES / chunk.length)).map((someIds) =>
-      filtered('posts', [
-        ['audiences', 'array-contains-any', chunk],
-        ['id', 'in', someIds],
-      ]),
-    ),
+/** Asks for each through an audience, so that an event that is hidden or closed off just drops out. */
+export function eventsWithIds(events: { id: string; audience: string }[]): Query[] {
+  const alternatives = events.map(({ id, audience }) =>
+    and(where('audiences', 'array-contains', audience), where('id', '==', id)),
   );
-}
-
-export function ownAnswers(userId: string, which: Filter, period: Period): Query {
-  const answers = filtered('attendance', [
-    ['userId', '==', userId],
-    which,
-    ['endsAt', '>=', period.startsAt],
-  ]);
-  return query(answers, orderBy('endsAt'), limit(MAX_OWN_ANSWERS));
+  return chunksOf(alternatives, MAX_ALTERNATIVES).map((some) =>
+    query(filtered('posts', []), or(...some)),
+  );
 }

@@ -3,18 +3,18 @@ import {
   followedAudiences,
   memberAudiences,
   publicAudiences,
+  sharesAudience,
   readableAudiences,
 } from '@/domain/accounts/audiences';
 import type { Account, User } from '@/domain/accounts/user';
-import { agendaOf } from '@/domain/events/agenda';
+import { agendaOf, stateOf } from '@/domain/events/agenda';
 import type { Attendance } from '@/domain/events/attendance';
-import { answerEventCall, cancelEventCall } from '@/domain/events/calls';
+import { answerEventCall, cancelEventCall, type AnswerInput } from '@/domain/events/calls';
 import type { EventPost } from '@/domain/events/eventPost';
-import { stateOf, type AttendanceState } from '@/domain/participants';
-import { dayOf, fromToday, restOfWeek, wholeMonth, type Period } from '@/domain/time/days';
+import { isGoing, type AttendanceState } from '@/domain/participants';
+import { fromToday, restOfWeek, wholeMonth, type Period } from '@/domain/time/days';
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';
-import { MAX_OWN_ANSWERS, ownAnswers } from './eventQueries';
 import { eventSource } from './eventSource';
 import { listSource, type Filter } from './sources';
 
@@ -46,14 +46,25 @@ export function acceptedSource({ user }: Account, within: Span): Source<EventPos
     name: `accepted ${within.name}`,
     audiences: readableAudiences(user),
     selection: {
-      answers: ownAnswers(user.id, ['state', '==', 'accepted'], within.period),
-      includes: ({ event }) => stateOf(event, user.id) === 'accepted',
-      allFor: [],
+      userId: user.id,
+      asksFor: ({ state }) => state === 'accepted',
+      scopes: [
+        { audiences: memberAudiences(user), filters: [['event.everyoneComes', '==', true]] },
+      ],
+      includes: (post, answers) => stateOf(user, post, answers[post.id]) === 'accepted',
     },
   });
 }
 
-/** The person's own events, whatever My region says: by their answers, and of the groups named. */
+/** Not by `authorGroupId`: the emulator fails on the rule that tests it when a query sets it to null. */
+function writtenBy({ id }: User): Filter[] {
+  return [
+    ['authorGroup', '==', null],
+    ['authorUserId', '==', id],
+  ];
+}
+
+/** What the person goes to or organises, whatever My region says, and all of the groups named. */
 export function ownEventsSource(
   user: User,
   within: Span,
@@ -64,14 +75,18 @@ export function ownEventsSource(
     name: `own ${within.name}`,
     audiences: readableAudiences(user),
     selection: {
-      answers: ownAnswers(user.id, ['state', 'in', ['accepted', 'waitlisted']], within.period),
-      includes: (post) => agendaOf(user, [post]).some(({ shift }) => !shift),
-      allFor,
+      userId: user.id,
+      asksFor: ({ state, audiences }) => isGoing(state) && !sharesAudience(allFor, audiences),
+      scopes: [
+        { audiences: allFor },
+        { audiences: publicAudiences(user), filters: writtenBy(user) },
+      ],
+      includes: (post, answers) => agendaOf(user, [post], answers).some(({ shift }) => !shift),
     },
   });
 }
 
-/** What the person attends or waits for, and every event of their groups. */
+/** What the person attends, waits for or organises, and every event of their groups. */
 export function agendaSource(user: User, now: number): Source<EventPost> {
   // Only the first page is cached, and the agenda should be whole offline.
   const within = { name: 'agenda', period: fromToday(now), pageSize: 100 };
@@ -98,23 +113,8 @@ export function attendeesSource(postId: string, state: AttendanceState): Source<
   });
 }
 
-/** One listener for every card, since an event does not say who declined it. */
-export function ownDeclinesSource(userId: string, now: number): Source<Attendance> {
-  return listSource<Attendance>({
-    collection: 'attendance',
-    filters: [
-      ['userId', '==', userId],
-      ['state', '==', 'declined'],
-      ['endsAt', '>=', dayOf(now)],
-    ],
-    order: { field: 'endsAt', direction: 'asc', of: (answer) => answer.endsAt },
-    pageSize: MAX_OWN_ANSWERS,
-    cache: { name: 'declines', keeps: () => true },
-  });
-}
-
-export async function answerEvent(postId: string, going: boolean): Promise<AttendanceState> {
-  return (await call(answerEventCall, { postId, going })).state;
+export async function answerEvent(answer: AnswerInput): Promise<AttendanceState> {
+  return (await call(answerEventCall, answer)).state;
 }
 
 export function cancelEvent(postId: string): Promise<void> {

@@ -10,9 +10,10 @@ import {
   type PostMark,
 } from '@/domain/posts/calls';
 import { decodePost, typesListedAs } from '@/domain/posts/definitions';
+import type { OwnAnswers } from '@/domain/posts/ownAnswers';
 import type { Post, PostType } from '@/domain/posts/post';
 import { thankPostCall } from '@/domain/posts/thanks';
-import type { Source } from '@/lib/sync/source';
+import type { Identified, Source } from '@/lib/sync/source';
 import { call } from './call';
 import { asStored, documentSource, listSource, type Filter } from './sources';
 
@@ -49,6 +50,10 @@ export function sectionSource(
 
 export function postSource(postId: string): Source<Post> {
   return documentSource<Post>('posts', postId, postIn);
+}
+
+export function ownAnswersSource(userId: string): Source<OwnAnswers & Identified> {
+  return documentSource<OwnAnswers>('ownAnswers', userId);
 }
 
 export function savePost(input: PostInput): Promise<SaveResult> {

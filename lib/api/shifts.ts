@@ -1,5 +1,6 @@
 import { readableAudiences } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
+import { helps } from '@/domain/events/answer';
 import type { Attendance } from '@/domain/events/attendance';
 import { earliestEventEnd } from '@/domain/events/duties';
 import type { EventPost } from '@/domain/events/eventPost';
@@ -8,11 +9,8 @@ import { SHIFT_LIMITS, takeShiftCall } from '@/domain/shifts/calls';
 import { fromToday } from '@/domain/time/days';
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';
-import { ownAnswers } from './eventQueries';
 import { eventSource } from './eventSource';
-import { listSource, type Filter } from './sources';
-
-const HELPS: Filter = ['helps', '==', true];
+import { listSource } from './sources';
 
 /** The events in which the person has a shift or waits for one. */
 export function helpedEventsSource(user: User, now: number): Source<EventPost> {
@@ -22,11 +20,7 @@ export function helpedEventsSource(user: User, now: number): Source<EventPost> {
     period,
     pageSize: 100,
     audiences: readableAudiences(user),
-    selection: {
-      answers: ownAnswers(user.id, HELPS, period),
-      includes: ({ event }) => event.helperIds.includes(user.id),
-      allFor: [],
-    },
+    selection: { userId: user.id, asksFor: helps, scopes: [], includes: () => true },
   });
 }
 
@@ -34,7 +28,10 @@ export function helpedEventsSource(user: User, now: number): Source<EventPost> {
 export function helpersSource(postId: string): Source<Attendance> {
   return listSource<Attendance>({
     collection: 'attendance',
-    filters: [['postId', '==', postId], HELPS],
+    filters: [
+      ['postId', '==', postId],
+      ['helps', '==', true],
+    ],
     order: { field: 'updatedAt', direction: 'asc', of: (helper) => helper.updatedAt },
     pageSize: SHIFT_LIMITS.helpers,
   });

@@ -17,13 +17,13 @@ async function acceptedByNeighbour(fields) {
   return post.id;
 }
 
-const whoMayList = (field, value, state = 'accepted') =>
+const whoMayList = (postId, state = 'accepted') =>
   whoMay(people, (db) =>
     db
       .collection('attendance')
-      .where(field, '==', value)
+      .where('postId', '==', postId)
       .where('state', '==', state)
-      .orderBy(field === 'postId' ? 'updatedAt' : 'endsAt')
+      .orderBy('updatedAt')
       .get(),
   );
 
@@ -31,7 +31,7 @@ test.each([
   ['municipality', ['owner', 'neighbour']],
   ['region', ['owner', 'neighbour', 'nextDoor']],
 ])('the answers to an event for the %s are read by %j', async (visibility, readers) => {
-  expect(await whoMayList('postId', await acceptedByNeighbour({ visibility }))).toEqual(readers);
+  expect(await whoMayList(await acceptedByNeighbour({ visibility }))).toEqual(readers);
 });
 
 test('only the organiser learns who declined, even of a helper', async () => {
@@ -40,7 +40,7 @@ test('only the organiser learns who declined, even of a helper', async () => {
   const path = `attendance/${post.id}_${people.neighbour.id}`;
   const unfiltered = (db) => db.collection('attendance').where('postId', '==', post.id).get();
 
-  expect(await whoMayList('postId', post.id, 'declined')).toEqual(['owner']);
+  expect(await whoMayList(post.id, 'declined')).toEqual(['owner']);
   expect(await whoMay(people, unfiltered)).toEqual(['owner']);
   expect(await whoMay(people, (db) => db.doc(path).get())).toEqual(['owner', 'neighbour']);
 
@@ -59,12 +59,15 @@ test('only the organiser learns who declined, even of a helper', async () => {
 test('the answers to a hidden event are left to its author', async () => {
   const postId = await acceptedByNeighbour();
   await posts().doc(postId).update({ status: 'hidden', audiences: [] });
-  expect(await whoMayList('postId', postId)).toEqual(['owner']);
+  expect(await whoMayList(postId)).toEqual(['owner']);
 });
 
 test('only the person themselves can list where they are going', async () => {
   await acceptedByNeighbour();
-  expect(await whoMayList('userId', people.neighbour.id)).toEqual(['neighbour']);
+  const { id } = people.neighbour;
+  const listed = (db) => db.collection('attendance').where('userId', '==', id).get();
+  expect(await whoMay(people, listed)).toEqual(['neighbour']);
+  expect(await whoMay(people, (db) => db.doc(`ownAnswers/${id}`).get())).toEqual(['neighbour']);
 });
 
 test('no client writes an answer or a count', async () => {
@@ -74,6 +77,7 @@ test('no client writes an answer or a count', async () => {
     (db, person) => db.collection('attendance').add({ postId, userId: person?.id ?? '' }),
     (db) => db.doc(path).update({ state: 'declined' }),
     (db) => db.doc(path).delete(),
+    (db) => db.doc(`ownAnswers/${people.neighbour.id}`).update({ events: {} }),
     (db) => db.doc(`posts/${postId}`).update({ 'event.acceptedCount': 0 }),
   ]) {
     expect(await whoMay(people, write)).toEqual([]);

@@ -7,7 +7,7 @@ import { marketSource } from '@/lib/api/market';
 import * as moderation from '@/lib/api/moderation';
 import { unreadNotificationsSource } from '@/lib/api/notifications';
 import { neighboursSource } from '@/lib/api/people';
-import { sectionSource } from '@/lib/api/posts';
+import { ownAnswersSource, sectionSource } from '@/lib/api/posts';
 import { datesSource } from '@/lib/api/series';
 import { helpedEventsSource, helpersSource } from '@/lib/api/shifts';
 import { rowsOf, takePhoneOf } from '../support/lists';
@@ -33,10 +33,7 @@ const SOURCES = {
     events.agendaSource(user, TAKEN_AT),
     events.groupAgendaSource(user, 'other', TAKEN_AT),
   ],
-  'an event': () => [
-    datesSource(user, 'fair', TAKEN_AT),
-    events.ownDeclinesSource(user.id, TAKEN_AT),
-  ],
+  'an event': () => [datesSource(user, 'fair', TAKEN_AT), ownAnswersSource(user.id)],
   shifts: () => [helpedEventsSource(user, TAKEN_AT), helpersSource('fair')],
   directories: () =>
     ['', 'c'].flatMap((search) => [

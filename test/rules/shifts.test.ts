@@ -26,7 +26,7 @@ test('only a person themselves lists everywhere they help', async () => {
   ).toEqual(['neighbour']);
 });
 
-test.each([{ 'event.shifts': [] }, { 'event.helperIds': [] }, { inHelp: true }])(
+test.each([{ 'event.shifts': [] }, { 'event.waitingCount': 0 }, { inHelp: true }])(
   'nobody writes %j',
   async (change) => {
     expect(await whoMay(people, (db) => db.doc(`posts/${post.id}`).update(change))).toEqual([]);

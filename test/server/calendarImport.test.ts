@@ -112,7 +112,7 @@ test('a date keeps its attendance when it is moved, dropped and brought back', a
   expect((await agenda())[0]).toMatchObject({
     id,
     title: 'Spring concert',
-    event: { acceptedIds: [member.id], cancelled: false, sequence: 3 },
+    event: { acceptedCount: 1, cancelled: false, sequence: 3 },
   });
   expect(await server.pushesTo(member)).toEqual([
     'An event has a new time',

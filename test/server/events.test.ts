@@ -8,7 +8,7 @@ import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { releasePlaces } from '@/functions/src/events/releasePlaces';
 import { restampBylines } from '@/functions/src/people/restampBylines';
 import { deletePost } from '@/functions/src/posts/deletePost';
-import { answer, publishEvent } from '../support/events';
+import { answer, publishEvent, signUpsOf } from '../support/events';
 import { admit, foundGroup } from '../support/groups';
 import { dismiss, moderatorOf, reportAll, targetOf, threeNeighbours } from '../support/moderation';
 import { read, readAll, refusalOf, server } from '../support/server';
@@ -26,7 +26,10 @@ beforeEach(async () => {
   for (const person of [anna, beat, cleo]) await answer(person, post);
 });
 
-const stored = async () => (await read(posts().doc(post.id))).event;
+const stored = async () => ({
+  ...(await signUpsOf(post)),
+  ...(await read(posts().doc(post.id))).event,
+});
 const edit = (event, fields) =>
   publishEvent(host, { ...post.event, ...event }, { ...post, ...fields });
 

@@ -6,7 +6,6 @@ import {
   groups,
   memberships,
   notifications,
-  posts,
   profiles,
   teams,
   users,
@@ -18,6 +17,7 @@ import { answerEvent } from '@/functions/src/events/answerEvent';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
 import { leaveAllGroups, nameOwner } from '@/functions/src/groups/succession';
 import { restampBylines } from '@/functions/src/people/restampBylines';
+import { signUpsOf } from '../support/events';
 import { admit, formTeam, foundGroup, groupIdsOn } from '../support/groups';
 import { read, readAll, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
@@ -180,7 +180,7 @@ describe('leaving', () => {
     await change(anna, 'leave');
     expect(await calendar()).not.toContain(postId);
     await server.runJobs();
-    expect((await read(posts().doc(postId))).event.acceptedIds).toEqual([ruedi.id]);
+    expect((await signUpsOf({ id: postId })).acceptedIds).toEqual([ruedi.id]);
   });
 });
 

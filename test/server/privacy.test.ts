@@ -31,7 +31,7 @@ import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
 import { exportData } from '@/functions/src/privacy/exportData';
 import { IMPERSONAL_COLLECTIONS, PERSONAL_DATA } from '@/functions/src/privacy/personalData';
 import { collectionNames } from '../support/collectionNames';
-import { answer, publishEvent } from '../support/events';
+import { answer, publishEvent, signUpsOf } from '../support/events';
 import { admit, formTeam, foundGroup } from '../support/groups';
 import { read, readAll, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
@@ -179,7 +179,7 @@ describe('someone with every kind of data', () => {
         authorPhotoUrl: null,
       });
     }
-    expect((await read(posts().doc(her.event.id))).event.acceptedIds).toEqual([beat.id]);
+    expect((await signUpsOf(her.event)).acceptedIds).toEqual([beat.id]);
     expect(await read(groups().doc(her.club.id))).toMatchObject({
       memberCount: 1,
       ownerCount: 1,
@@ -235,7 +235,7 @@ test('a place and a membership that arrive just after a deletion go with the las
 
   server.time += DAY;
   await server.runJobs();
-  expect((await read(posts().doc(event.id))).event.acceptedIds).toEqual([]);
+  expect((await signUpsOf(event)).acceptedIds).toEqual([]);
   expect((await read(groups().doc(club.id))).memberCount).toBe(1);
 });
 

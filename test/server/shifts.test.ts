@@ -8,7 +8,7 @@ import { attendanceRef } from '@/functions/src/events/attendance';
 import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { releasePlaces } from '@/functions/src/events/releasePlaces';
 import { deletePost } from '@/functions/src/posts/deletePost';
-import { answer, entriesIn, publishEvent } from '../support/events';
+import { answer, entriesIn, publishEvent, signUpsOf } from '../support/events';
 import { admit, foundGroup } from '../support/groups';
 import { datesOf, evening, publishSeries } from '../support/series';
 import { read, refusalOf, server } from '../support/server';
@@ -33,7 +33,8 @@ const edit = (event, fields) =>
   publishEvent(host, { ...post.event, ...event }, { ...post, ...fields });
 const answerOf = (person) => read(attendanceRef(post.id, person.id));
 const stored = () => server.runJobs().then(() => read(posts().doc(post.id)));
-const atGrill = async () => (await stored()).event.shifts[0].acceptedIds;
+const atGrill = () =>
+  server.runJobs().then(async () => (await signUpsOf(post)).shifts.grill.acceptedIds);
 const inHelp = async () => (await stored()).inHelp;
 
 describe('places', () => {
@@ -77,7 +78,7 @@ describe('places', () => {
   test('are freed when the account is gone, which leaves no trace of it', async () => {
     await users().doc(anna.id).delete();
     await transact(async (tx) => enqueue(tx, releasePlaces, { userId: anna.id }));
-    expect(JSON.stringify(await stored())).not.toContain(anna.id);
+    expect(JSON.stringify([await stored(), await signUpsOf(post)])).not.toContain(anna.id);
     expect(await server.pushesTo(beat)).toEqual([PROMOTED]);
   });
 

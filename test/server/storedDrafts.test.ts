@@ -66,7 +66,7 @@ test('the drafts of release 1.0 open as they were left, and each can be sent', a
     { poll: { options: [{ label: 'Red' }, { label: 'Green' }] } },
     { event: { maxParticipants: 12, shifts: [{ label: 'Tea' }] }, series: { rhythm: 'weekly' } },
     { authorGroupId: 'council', alert: { allClear: false } },
-    { title: 'Winter fair', event: { acceptedIds: ['beat'] } },
+    { title: 'Winter fair', event: { acceptedCount: 1 } },
     { body: 'It is.' },
     { text: 'It is yours.' },
   ]);

@@ -1,4 +1,4 @@
-import { posts } from '@/functions/src/core/collections';
+import { ownAnswers, posts } from '@/functions/src/core/collections';
 import { thankPost } from '@/functions/src/posts/thankPost';
 import { read, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
@@ -12,7 +12,8 @@ test('a reader thanks once and can take it back, which changes nothing else', as
   const before = await read(posts().doc(postId));
 
   await Promise.all([thank(nora, true), thank(nora, true)]);
-  expect(await read(posts().doc(postId))).toEqual({ ...before, thankerIds: [nora.id] });
+  expect(await read(posts().doc(postId))).toEqual({ ...before, thanksCount: 1 });
+  expect(await read(ownAnswers().doc(nora.id))).toEqual({ thankedIds: [postId] });
   await thank(nora, false);
   expect(await read(posts().doc(postId))).toEqual(before);
   expect(await refusalOf(thank(max, true))).toBe('notFound');

@@ -4,7 +4,9 @@ import type { Resident } from '@/dev/demo/resident';
 import { DAY, HOUR } from '@/domain/durations';
 import type { EventInput } from '@/domain/events/calls';
 import type { PostInput } from '@/domain/posts/calls';
+import { transact } from '@/functions/src/core/transaction';
 import { answerEvent } from '@/functions/src/events/answerEvent';
+import { readSignUps } from '@/functions/src/events/attendance';
 
 import { publish } from './village';
 
@@ -26,6 +28,8 @@ export function publishEvent(
 export async function answer(person: Resident, post: { id: string }, going = true) {
   return (await person.call(answerEvent, { postId: post.id, going })).state;
 }
+
+export const signUpsOf = (post: { id: string }) => transact((tx) => readSignUps(tx, post.id));
 
 /** An iCalendar text as read by a library that shares nothing with the one that wrote it. */
 export function entriesIn(text: string) {

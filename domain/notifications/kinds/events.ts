@@ -1,7 +1,6 @@
 import { dequal } from 'dequal';
 import { isRescheduled } from '../../events/event';
 import type { EventPost } from '../../events/eventPost';
-import { stateOf } from '../../participants';
 import {
   isChange,
   recheckDates,
@@ -47,8 +46,8 @@ export const eventNotices = {
   ),
   eventChanged: eventNotice(
     ({ dates }, { t }) => t(`notices.events.${whatChanged(dates)}`),
-    (date, post, readerId) => {
-      const current = takesPlace(date, post, readerId);
+    (date, post, answer) => {
+      const current = takesPlace(date, post, answer);
       return current && (dequal(current, date) || isChange(current)) && current;
     },
   ),
@@ -71,7 +70,6 @@ export const eventNotices = {
   ),
   eventPlaceFree: eventNotice(
     (_, { t }) => t('notices.events.promoted'),
-    (date, post, readerId) =>
-      post && stateOf(post.event, readerId) === 'accepted' && takesPlace(date, post, readerId),
+    (date, post, answer) => answer.state === 'accepted' && takesPlace(date, post, answer),
   ),
 };

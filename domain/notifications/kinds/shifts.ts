@@ -1,6 +1,6 @@
 import { timesOfShift } from '../../events/duties';
 import { isRescheduled } from '../../events/event';
-import { placesLeft, stateOf } from '../../participants';
+import { placesLeft, type Spot } from '../../participants';
 import type { Shift } from '../../shifts/shift';
 import { recheckDates, type Dates, type StillTrue } from '../dateNews';
 import { datesText } from '../datesText';
@@ -14,10 +14,11 @@ const shiftNotice = (text: 'promoted' | 'moved' | 'removed' | 'withdrawn', still
   });
 
 /** The shift at its present times, if it takes place. A move that another has overtaken is dropped. */
-function whileShift(holds: (shift: Shift, readerId: string) => boolean): StillTrue {
-  return (date, post, readerId) => {
+function whileShift(holds: (shift: Shift, readersSpot?: Spot) => boolean): StillTrue {
+  return (date, post, answer) => {
     const shift = post?.event.shifts.find(({ id }) => id === date.shiftId);
-    if (!post || post.event.cancelled || !shift || !holds(shift, readerId)) return false;
+    if (!post || post.event.cancelled || !shift || !holds(shift, answer.shifts[shift.id]))
+      return false;
     const times = timesOfShift(post.event, shift);
     return !(date.oldTimes && isRescheduled(date.times, times)) && { ...date, times };
   };
@@ -26,11 +27,11 @@ function whileShift(holds: (shift: Shift, readerId: string) => boolean): StillTr
 export const shiftNotices = {
   shiftPlaceFree: shiftNotice(
     'promoted',
-    whileShift((shift, readerId) => stateOf(shift, readerId) === 'accepted'),
+    whileShift((_, spot) => spot?.state === 'accepted'),
   ),
   shiftMoved: shiftNotice(
     'moved',
-    whileShift((shift, readerId) => stateOf(shift, readerId) !== 'declined'),
+    whileShift((_, spot) => spot !== undefined),
   ),
   shiftRemoved: shiftNotice('removed', (date) => date),
   helperWithdrew: shiftNotice(

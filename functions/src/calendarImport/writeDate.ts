@@ -1,5 +1,4 @@
 import { dequal } from 'dequal';
-import { settled } from '@/domain/events/event';
 import {
   isImported,
   seriesKey,
@@ -47,7 +46,7 @@ export async function writeDate(
   const asRead = { ...saveContext, now: 0 };
   const heldWith = await holdIfListed(buildPost(asRead), saveContext, context.heldByTitle);
   const built = buildPost<EventPost>({ ...asRead, heldWith });
-  const event = settled(withCancellation(built, step, before), now);
+  const event = withCancellation(built, step, before);
   const post: ImportedPost = {
     ...built,
     origin,

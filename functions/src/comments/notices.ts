@@ -41,7 +41,8 @@ export async function notifyOfComment(
   const responsibleId = await responsibleFor(tx, post);
   if (responsibleId) notify('commentOnOwnPost', 'feed', [responsibleId]);
   if (mayManage(writer, post)) {
-    notify('commentByOrganiser', 'events', areaOf(post.type).followerIds?.(post) ?? []);
+    const followerIds = await areaOf(post.type).readFollowerIds?.(post, tx);
+    notify('commentByOrganiser', 'events', followerIds ?? []);
   }
   notify('commentAfterOwn', 'feed', commenterIds);
 }

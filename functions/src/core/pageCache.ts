@@ -26,7 +26,7 @@ const SHOWN_IN: Record<string, (data: DocumentData) => string[]> = {
 };
 
 /** These change often, and no page shows them. A change to any other field counts. */
-const UNSHOWN_FIELDS = ['touches', 'memberCount', 'ownerCount', 'commentCount', 'thankerIds'];
+const UNSHOWN_FIELDS = ['touches', 'memberCount', 'ownerCount', 'commentCount', 'thanksCount'];
 
 export interface Write {
   ref: DocumentReference<unknown>;

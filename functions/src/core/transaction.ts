@@ -6,6 +6,7 @@ import {
   type DocumentData,
   type DocumentReference,
   type DocumentSnapshot,
+  type PartialWithFieldValue,
   type Precondition,
   type Query,
   type QueryDocumentSnapshot,
@@ -28,7 +29,7 @@ export class Transaction {
   private readonly reads = new Map<string, DocumentSnapshot<unknown>>();
   private readonly writes: Write[] = [];
   private readonly seen = new Set<string>();
-  private readonly gathered = new Map<string, { items: unknown[]; finish: () => void }>();
+  private readonly gathered = new Map<string, { items: unknown[]; finish: () => unknown }>();
 
   async get<Data>(ref: DocumentReference<Data>): Promise<Data | undefined> {
     return this.remember(await ref.get()).data();
@@ -60,6 +61,16 @@ export class Transaction {
     this.batch.update(ref, changes as DocumentData, condition);
   }
 
+  /** Replaces the fields at these paths, and creates the document if there is none. Never conflicts. */
+  upsert<Data extends DocumentData>(
+    ref: DocumentReference<Data>,
+    data: NoInfer<PartialWithFieldValue<Data>>,
+    paths = Object.keys(data as DocumentData),
+  ): void {
+    this.takeForWriting(ref, data as DocumentData);
+    this.batch.set(ref, data, { mergeFields: paths });
+  }
+
   delete<Data>(ref: DocumentReference<Data>): void {
     const read = this.takeForWriting(ref);
     this.batch.delete(ref, read?.exists ? unchangedSince(read) : undefined);
@@ -78,14 +89,18 @@ export class Transaction {
   }
 
   /** For what one commit should cause once, and can say only when it knows all items of a key. */
-  gather<Item>(key: string, item: Item, beforeCommit: (items: Item[]) => void): void {
+  gather<Item>(key: string, item: Item, beforeCommit: (items: Item[]) => unknown): void {
     const items = [...((this.gathered.get(key)?.items ?? []) as Item[]), item];
     this.gathered.set(key, { items, finish: () => beforeCommit(items) });
   }
 
   /** False when someone else was quicker. */
   async commit(): Promise<boolean> {
-    this.gathered.forEach(({ finish }) => finish());
+    // One that finishes may gather more, which the loop then reaches too.
+    for (const [key, { finish }] of this.gathered) {
+      this.gathered.delete(key);
+      await finish();
+    }
     await emptyOutdatedCaches(this.writes, this.batch);
     try {
       if (this.writes.length > 0) await this.batch.commit();

@@ -1,39 +1,89 @@
-import { storedAnswer } from '@/domain/events/attendance';
-import { answerEventCall, EVENT_LIMITS } from '@/domain/events/calls';
-import { isOver } from '@/domain/events/event';
-import { isEvent } from '@/domain/events/eventPost';
-import { answered, everyoneIn, stateOf } from '@/domain/participants';
+import type { User } from '@/domain/accounts/user';
+import type { Byline } from '@/domain/byline';
+import { partyIn } from '@/domain/events/answer';
+import { answerEventCall, type AnswerInput } from '@/domain/events/calls';
+import { isOver, isPastAnswerBy } from '@/domain/events/event';
+import { isEvent, type EventPost } from '@/domain/events/eventPost';
+import { asksForMore, withAnswer, type SignUps } from '@/domain/events/signUps';
+import { everyoneIn, stateIn, type AttendanceState } from '@/domain/participants';
+import { mayManage } from '@/domain/postBase/basePost';
+import { outdatedEventIds, OWN_ANSWER_LIMITS } from '@/domain/posts/ownAnswers';
 import { refuseUnless } from '@/domain/refusal';
 import { readByline } from '../core/bylines';
-import { residentCall } from '../core/callable';
-import { transact } from '../core/transaction';
+import { residentCall, type ResidentContext } from '../core/callable';
+import { ownAnswers } from '../core/collections';
+import type { Context } from '../core/services';
+import { transact, type Transaction } from '../core/transaction';
 import { readOpenPost } from '../postBase/access';
-import { attendanceRef } from './attendance';
-import { changeEvent } from './changeEvent';
+import { readSignUps, setOwnAnswer } from './attendance';
+import { changeSignUps } from './changeEvent';
+
+/** The person whose answer it is. */
+export interface Respondent {
+  person: User;
+  byline: Byline;
+}
 
 export const answerEvent = residentCall(
   answerEventCall,
-  async ({ postId, going }, { user, services, now }) => {
-    const byline = await readByline(user.id, services);
-    const ref = attendanceRef(postId, user.id);
-    return transact(async (tx) => {
-      const post = await readOpenPost(tx, postId, user);
-      refuseUnless(isEvent(post), 'invalidInput');
-      refuseUnless(!post.event.cancelled, 'eventCancelled');
-      refuseUnless(!isOver(post.event, now), 'eventOver');
-
-      const event = answered(post.event, user.id, going);
-      refuseUnless(everyoneIn(event).length <= EVENT_LIMITS.people, 'waitlistFull');
-      const state = stateOf(event, user.id);
-      if (event !== post.event) {
-        changeEvent(post, event, { tx, actorId: user.id, now });
-        // The clock is read on each attempt, so that answers sort as they were served.
-        const times = { endsAt: event.endsAt, updatedAt: services.now() };
-        const answer = storedAnswer(state, event.helperIds.includes(user.id));
-        tx.set(ref, { ...byline, ...times, ...answer, id: ref.id, postId, userId: user.id });
-      }
-      return { state };
-    });
+  async (input, context) => {
+    const respondent = await prepareToAnswer(context.user, [input.postId], context);
+    return { state: await giveAnswer(input, respondent, context) };
   },
   { whileSuspended: ({ going }) => !going },
 );
+
+/** Also makes room among the person's own answers, which must fit into one document. */
+export async function prepareToAnswer(
+  person: User,
+  postIds: string[],
+  { services, now }: Context,
+): Promise<Respondent> {
+  const makingRoom = transact(async (tx) => {
+    const own = (await tx.get(ownAnswers().doc(person.id))) ?? {};
+    const outdatedIds = outdatedEventIds(own, now);
+    const { size } = new Set([...Object.keys(own.events ?? {}), ...postIds]);
+    refuseUnless(size - outdatedIds.length <= OWN_ANSWER_LIMITS.events, 'tooMany');
+    outdatedIds.forEach((id) => setOwnAnswer(tx, id, person.id, null));
+  });
+  const [byline] = await Promise.all([readByline(person.id, services), makingRoom]);
+  return { person, byline };
+}
+
+/** An event that takes place and is open to the person, with its sign-ups. */
+export async function readOpenEvent(
+  tx: Transaction,
+  postId: string,
+  person: User,
+): Promise<{ post: EventPost; signUps: SignUps }> {
+  const [post, signUps] = await Promise.all([
+    readOpenPost(tx, postId, person),
+    readSignUps(tx, postId),
+  ]);
+  refuseUnless(isEvent(post), 'invalidInput');
+  refuseUnless(!post.event.cancelled, 'eventCancelled');
+  return { post, signUps };
+}
+
+export function giveAnswer(
+  input: AnswerInput,
+  { person, byline }: Respondent,
+  { user, services, now }: ResidentContext,
+): Promise<AttendanceState> {
+  return transact(async (tx) => {
+    const { post, signUps: before } = await readOpenEvent(tx, input.postId, person);
+    const { event } = post;
+    refuseUnless(!isOver(event, now), 'eventOver');
+    const party = input.going ? partyIn(input, event, before.parties[person.id]) : null;
+    const isClosed = isPastAnswerBy(event, now) && !mayManage(user, post);
+    refuseUnless(!isClosed || !asksForMore(before, person.id, party), 'answersClosed');
+
+    const keepsTurn = party && everyoneIn(before).includes(person.id);
+    // The clock is read on each attempt, so that answers sort as they were served.
+    const turn = !keepsTurn && { updatedAt: services.now() };
+    const signature = { ...byline, ...turn, userId: person.id, reason: input.reason ?? '' };
+    const change = { before, after: withAnswer(before, event, person.id, party), signature };
+    const { queues } = changeSignUps(post, change, { tx, actorId: user.id, now });
+    return stateIn(queues, person.id);
+  });
+}

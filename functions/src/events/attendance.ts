@@ -1,23 +1,86 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
-import type { Attendance } from '@/domain/events/attendance';
-import { everyoneConcerned, type EventDetails } from '@/domain/events/event';
+/** An event's sign-ups decide. Each answer is repeated for the event's readers, and for its person. */
+import { dequal } from 'dequal';
+import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
+import type { Answer, OwnAnswer } from '@/domain/events/answer';
+import { eventStamp, shownAnswer, type Attendance } from '@/domain/events/attendance';
 import type { EventPost } from '@/domain/events/eventPost';
-import { promotedBetween } from '@/domain/participants';
-import { collection } from '../core/collections';
+import { answersIn, NO_SIGN_UPS, type SignUps } from '@/domain/events/signUps';
+import { collection, ownAnswers, signUps } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 
 export const attendance = collection<Attendance>('attendance');
+
+/** Whose answer is given, with what the sign-ups do not hold. A first answer needs all of that. */
+export type Signature = Pick<Attendance, 'userId'> & Partial<Attendance>;
+
+export interface SignUpsChange {
+  before: SignUps;
+  after: SignUps;
+  signature?: Signature;
+}
 
 export function attendanceRef(postId: string, userId: string): DocumentReference<Attendance> {
   return attendance().doc(`${postId}_${userId}`);
 }
 
-/** The event's own lists decide who has a place. The answers repeat that, and the event's end. */
-export function updateAttendance(tx: Transaction, before: EventDetails, post: EventPost): void {
-  const { event } = post;
-  const refOf = (userId: string): DocumentReference<Attendance> => attendanceRef(post.id, userId);
-  promotedBetween(before, event).forEach((id) => tx.update(refOf(id), { state: 'accepted' }));
-  if (event.endsAt !== before.endsAt) {
-    everyoneConcerned(event).forEach((id) => tx.update(refOf(id), { endsAt: event.endsAt }));
+export async function readSignUps(tx: Transaction, postId: string): Promise<SignUps> {
+  return (await tx.get(signUps().doc(postId))) ?? NO_SIGN_UPS;
+}
+
+/** Runs `work` just before the commit, so that the sign-ups of all its dates come in one request. */
+export function withSignUps(
+  tx: Transaction,
+  postId: string,
+  work: (stored: SignUps) => void,
+): void {
+  tx.gather('signUps', { postId, work }, async (all) => {
+    const stored = await tx.getAll(all.map((one) => signUps().doc(one.postId)));
+    all.forEach((one, index) => one.work(stored[index] ?? NO_SIGN_UPS));
+  });
+}
+
+/** Writes the sign-ups, and the copies of each answer that has changed. */
+export function storeSignUps(tx: Transaction, post: EventPost, change: SignUpsChange): void {
+  const { before, after, signature } = change;
+  if (!signature && dequal(before, after)) return;
+  tx.set(signUps().doc(post.id), after);
+
+  const [known, current] = [answersIn(before), answersIn(after)];
+  for (const [userId, answer] of current) {
+    const signed = userId === signature?.userId ? signature : undefined;
+    if (signed || !dequal(answer, known.get(userId)))
+      copyAnswer(tx, post, answer, signed ?? { userId });
   }
+  for (const userId of known.keys()) if (!current.has(userId)) deleteAnswer(tx, post.id, userId);
+}
+
+export function copyAnswer(
+  tx: Transaction,
+  post: EventPost,
+  answer: Answer,
+  signature: Signature,
+): void {
+  const ref = attendanceRef(post.id, signature.userId);
+  const [stamp, shown] = [eventStamp(post), shownAnswer(answer)];
+  const noReason = shown.state !== 'declined' && { reason: '' };
+  const groupIds = [...new Set([post.authorGroupId ?? [], post.groupIds].flat())];
+  const ids = { id: ref.id, postId: post.id, groupIds };
+  tx.upsert(ref, { ...signature, ...stamp, ...shown, ...noReason, ...ids });
+  setOwnAnswer(tx, post.id, signature.userId, { ...answer, ...stamp });
+}
+
+export function deleteAnswer(tx: Transaction, postId: string, userId: string): void {
+  tx.delete(attendanceRef(postId, userId));
+  setOwnAnswer(tx, postId, userId, null);
+}
+
+/** It touches only this event's entry, so a person's answers to two events never conflict. */
+export function setOwnAnswer(
+  tx: Transaction,
+  postId: string,
+  userId: string,
+  answer: OwnAnswer | null,
+): void {
+  const events = { [postId]: answer ?? FieldValue.delete() };
+  tx.upsert(ownAnswers().doc(userId), { events }, [`events.${postId}`]);
 }

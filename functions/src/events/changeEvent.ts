@@ -1,16 +1,18 @@
+import { dequal } from 'dequal';
 import type { EventDetails } from '@/domain/events/event';
 import { isUnderHelp, type EventPost } from '@/domain/events/eventPost';
+import { settled } from '@/domain/events/signUps';
 import { posts } from '../core/collections';
 import type { ChangeContext } from '../postBase/postArea';
-import { updateAttendance } from './attendance';
-import { notifyAttendees } from './notices';
+import { storeSignUps, withSignUps, type SignUpsChange } from './attendance';
+import { notifyAttendees, type EventState } from './notices';
 import { watchOpenShifts } from './openShifts';
 import { refreshSeriesCards } from './seriesCards';
 import { notifyHelpers } from './shiftNotices';
 
 /** Stores new details for an event that `tx` has read, with all that follows from them. */
 export function changeEvent(post: EventPost, event: EventDetails, context: ChangeContext): void {
-  context.tx.update(posts().doc(post.id), { event, inHelp: isUnderHelp(event, post, context.now) });
+  storeEvent(post, event, context);
   followEventChange(post.event, { ...post, event }, context);
 }
 
@@ -20,10 +22,42 @@ export function followEventChange(
   post: EventPost,
   context: ChangeContext,
 ): void {
+  if (post.event.sequence !== before.sequence) refreshSeriesCards(context.tx, post);
+  withSignUps(context.tx, post.id, (signUps) => {
+    const { event } = settle(before, post, { before: signUps, after: signUps }, context);
+    if (!dequal(event, post.event)) storeEvent(post, event, context);
+  });
+}
+
+/** Stores new sign-ups for an event that `tx` has read, with all that follows from them. */
+export function changeSignUps(
+  post: EventPost,
+  change: SignUpsChange,
+  context: ChangeContext,
+): EventState {
+  const state = settle(post.event, post, change, context);
+  // Even if no count has changed: it keeps an answer to an outdated event from committing.
+  storeEvent(post, state.event, context);
+  return state;
+}
+
+function storeEvent(post: EventPost, event: EventDetails, { tx, now }: ChangeContext): void {
+  tx.update(posts().doc(post.id), { event, inHelp: isUnderHelp(event, post, now) });
+}
+
+function settle(
+  eventBefore: EventDetails,
+  unsettled: EventPost,
+  change: SignUpsChange,
+  context: ChangeContext,
+): EventState {
   const { tx, now } = context;
-  updateAttendance(tx, before, post);
-  notifyAttendees(before, post, context);
-  notifyHelpers(before, post, context);
-  watchOpenShifts(tx, before, post, now);
-  if (post.event.sequence !== before.sequence) refreshSeriesCards(tx, post);
+  const { event, signUps } = settled(unsettled.event, change.after, now);
+  const post = { ...unsettled, event };
+  const news = { post, queues: signUps, before: { event: eventBefore, queues: change.before } };
+  storeSignUps(tx, post, { ...change, after: signUps });
+  notifyAttendees(news, context);
+  notifyHelpers(news, context);
+  watchOpenShifts(tx, eventBefore, post, now);
+  return { event, queues: signUps };
 }

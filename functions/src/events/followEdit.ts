@@ -1,14 +1,12 @@
 import { dequal } from 'dequal';
-import { audiencesWhenShown } from '@/domain/accounts/audiences';
+import { eventStamp } from '@/domain/events/attendance';
 import type { EventPost } from '@/domain/events/eventPost';
-import { enqueue } from '../core/jobs';
 import type { SaveContext } from '../postBase/postArea';
-import { attendanceRef } from './attendance';
 import { followEventChange } from './changeEvent';
 import { notifyOfHiddenEvent } from './hiddenEvents';
 import { notifyOfAddedDates } from './notices';
 import { watchOpenShifts } from './openShifts';
-import { releasePlaces } from './releasePlaces';
+import { reviewAnswers } from './releasePlaces';
 import { refreshSeriesCards } from './seriesCards';
 
 export function followEventEdit(
@@ -22,14 +20,10 @@ export function followEventEdit(
     return watchOpenShifts(tx, undefined, post, now);
   }
 
+  followEventChange(before.event, post, context);
   if (post.status === 'hidden' && before.status !== 'hidden') {
     notifyOfHiddenEvent({ ...post, event: before.event }, context);
   }
-  followEventChange(before.event, post, context);
   if (post.title !== before.title) refreshSeriesCards(tx, before);
-  const dismissed = before.event.helperIds.filter((id) => !post.event.helperIds.includes(id));
-  dismissed.forEach((id) => tx.update(attendanceRef(post.id, id), { helps: false }));
-  if (!dequal(audiencesWhenShown(before), audiencesWhenShown(post))) {
-    enqueue(tx, releasePlaces, { postId: post.id });
-  }
+  if (!dequal(eventStamp(before), eventStamp(post))) reviewAnswers(tx, post.id);
 }

@@ -1,8 +1,10 @@
-import { cancelledEvent, everyoneConcerned, takesAnswers } from '@/domain/events/event';
+import { cancelledEvent, takesAnswers } from '@/domain/events/event';
 import { isImported, type EventPost } from '@/domain/events/eventPost';
+import { everyoneConcerned } from '@/domain/events/signUps';
+import { signUps } from '../core/collections';
 import type { PostArea } from '../postBase/postArea';
 import { answerEvent } from './answerEvent';
-import { attendance } from './attendance';
+import { readSignUps, withSignUps } from './attendance';
 import { cancelEvent } from './cancelEvent';
 import { changeEvent } from './changeEvent';
 import { followEventEdit } from './followEdit';
@@ -11,7 +13,7 @@ import { indexNextNamesake, searchIdOf } from './importedSeries';
 import { notifyOfAddedDates, notifyOfDeletedEvent } from './notices';
 import { leaveHelp } from './openShifts';
 import { readWholeSeries } from './readDates';
-import { releasePlaces } from './releasePlaces';
+import { releasePlaces, reviewAnswers } from './releasePlaces';
 import { limitNewSeries, saveSeries } from './saveSeries';
 import { placeCards, refreshSeriesCards } from './seriesCards';
 import { takeShift } from './takeShift';
@@ -32,16 +34,19 @@ export const eventsArea: PostArea<EventPost> = {
     refreshSeriesCards(context.tx, post);
   },
   afterDeletion(post, { tx, now }) {
-    notifyOfDeletedEvent(tx, post, now);
+    reviewAnswers(tx, post.id);
+    withSignUps(tx, post.id, (stored) => {
+      notifyOfDeletedEvent(tx, post, stored, now);
+      tx.delete(signUps().doc(post.id));
+    });
     refreshSeriesCards(tx, post);
   },
   afterAuthorLeft(post, context) {
     if (takesAnswers(post.event, context.now))
       changeEvent(post, cancelledEvent(post.event), context);
   },
-  dependents: () => [attendance()],
   announcesItself: isImported,
-  followerIds: ({ event }) => everyoneConcerned(event),
+  readFollowerIds: async ({ id }, tx) => everyoneConcerned(await readSignUps(tx, id)),
   readSiblings: readWholeSeries,
   searchId: searchIdOf,
 };

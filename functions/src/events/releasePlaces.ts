@@ -1,55 +1,81 @@
+import { dequal } from 'dequal';
+import type { Query } from 'firebase-admin/firestore';
 import { audiencesWhenShown, sharesAudience } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
-import type { Attendance } from '@/domain/events/attendance';
-import { withoutPeople } from '@/domain/events/event';
-import { isEvent } from '@/domain/events/eventPost';
-import type { Post } from '@/domain/posts/post';
-import { posts, users } from '../core/collections';
-import type { StepContext } from '../core/jobs';
+import { eventStamp, type Attendance } from '@/domain/events/attendance';
+import { isEvent, type EventPost } from '@/domain/events/eventPost';
+import { answersIn, NO_SIGN_UPS, withoutPeople, type SignUps } from '@/domain/events/signUps';
+import { groupBy } from '@/domain/groupBy';
+import { ownAnswers, posts, signUps, users } from '../core/collections';
+import { enqueue, type StepContext } from '../core/jobs';
 import { pagedJob } from '../core/paging';
-import { attendance, attendanceRef } from './attendance';
-import { changeEvent } from './changeEvent';
-import { forgetInHiddenEvent } from './hiddenEvents';
+import type { Transaction } from '../core/transaction';
+import { attendance, copyAnswer, deleteAnswer, readSignUps, withSignUps } from './attendance';
+import { changeSignUps } from './changeEvent';
 
-type Answers = Pick<Attendance, 'userId'> | Pick<Attendance, 'postId'>;
+/** With the group that the person has left, their answers elsewhere are not even read. */
+type Answers = { userId: string; groupId?: string } | { postId: string };
 
 /**
  * Goes through the answers of one person, or to one event, and withdraws each whose person is gone
- * or is no longer among those the event is for. Their places and shifts go to whoever waits.
+ * or is no longer among those the event is for. Their places and shifts go to whoever waits. The
+ * other answers take the event's present times and readers.
  */
 export const releasePlaces = pagedJob({
   name: 'releasePlaces',
-  over: (whose: Answers) =>
-    'userId' in whose
-      ? attendance().where('userId', '==', whose.userId)
-      : attendance().where('postId', '==', whose.postId),
+  over(whose: Answers): Query<Attendance> {
+    if ('postId' in whose) return attendance().where('postId', '==', whose.postId);
+    const all = attendance().where('userId', '==', whose.userId);
+    return whose.groupId ? all.where('groupIds', 'array-contains', whose.groupId) : all;
+  },
   async visit(docs, _, context) {
+    const { tx } = context;
     const answers = docs.map((doc) => doc.data());
-    const postIds = [...new Set(answers.map(({ postId }) => postId))];
-    await Promise.all(
-      postIds.map((postId) => {
-        const userIds = answers.filter((one) => one.postId === postId).map((one) => one.userId);
-        return releaseIn(postId, userIds, context);
-      }),
-    );
+    const userIds = [...new Set(answers.map(({ userId }) => userId))];
+    const found = await tx.getAll(userIds.map((id) => users().doc(id)));
+    const people = new Map(found.flatMap((user) => (user?.phoneVerified ? [[user.id, user]] : [])));
+    const byEvent = groupBy(answers, ({ postId }) => postId);
+    await Promise.all(byEvent.map((toOneEvent) => releaseIn(toOneEvent, people, context)));
+    // Withdrawing an answer writes to this document, which may have been erased already.
+    userIds.filter((id) => !people.has(id)).forEach((id) => tx.delete(ownAnswers().doc(id)));
   },
 });
 
-async function releaseIn(postId: string, userIds: string[], context: StepContext): Promise<void> {
-  const { tx, now } = context;
-  const [post, people] = await Promise.all([
-    tx.get(posts().doc(postId)),
-    tx.getAll(userIds.map((id) => users().doc(id))),
-  ]);
-  const lostIds = userIds.filter((_, index) => !isInvited(people[index], post));
-  lostIds.forEach((id) => tx.delete(attendanceRef(postId, id)));
-  if (isEvent(post) && lostIds.length > 0) {
-    changeEvent(post, withoutPeople(post.event, lostIds, now), { tx, actorId: null, now });
-    forgetInHiddenEvent(tx, post, lostIds);
-  }
+/** Call it when an event is deleted, or its times or readers change. */
+export function reviewAnswers(tx: Transaction, postId: string): void {
+  withSignUps(tx, postId, (stored) => {
+    // Creating the sign-ups makes this commit and a first answer take turns.
+    if (stored === NO_SIGN_UPS) tx.set(signUps().doc(postId), stored);
+    else enqueue(tx, releasePlaces, { postId });
+  });
 }
 
-function isInvited(user: User | undefined, post: Post | undefined): boolean {
-  if (!user?.phoneVerified || !post) return false;
-  return sharesAudience(user.audiences, audiencesWhenShown(post));
+async function releaseIn(
+  answers: Attendance[],
+  people: Map<string, User>,
+  { tx, now }: StepContext,
+): Promise<void> {
+  const { postId } = answers[0] as Attendance;
+  const [post, before] = await Promise.all([tx.get(posts().doc(postId)), readSignUps(tx, postId)]);
+  const userIds = answers.map(({ userId }) => userId);
+  if (!isEvent(post)) return userIds.forEach((id) => deleteAnswer(tx, postId, id));
+
+  const readers = audiencesWhenShown(post);
+  const lostIds = userIds.filter((id) => !sharesAudience(people.get(id)?.audiences ?? [], readers));
+  const after = withoutPeople(before, lostIds);
+  const stale = answers.filter((answer) => !dequal(answer, { ...answer, ...eventStamp(post) }));
+  if (stale.length === 0 && dequal(before, after)) return;
+
+  restamp(tx, post, before, stale);
+  changeSignUps(post, { before, after }, { tx, actorId: null, now });
+}
+
+function restamp(tx: Transaction, post: EventPost, stored: SignUps, stale: Attendance[]): void {
+  // The copies rest on the sign-ups, so these must be unchanged at the commit.
+  tx.set(signUps().doc(post.id), stored);
+  const current = answersIn(stored);
+  for (const { userId } of stale) {
+    const answer = current.get(userId);
+    if (answer) copyAnswer(tx, post, answer, { userId });
+  }
 }

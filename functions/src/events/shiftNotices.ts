@@ -2,28 +2,31 @@ import { dotted } from '@/domain/dotted';
 import { timesOfShift } from '@/domain/events/duties';
 import type { EventDetails } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
+import { queueOfShift } from '@/domain/events/signUps';
 import { isChange, withOldValues, type DateNews } from '@/domain/notifications/dateNews';
 import { everyoneIn, promotedBetween } from '@/domain/participants';
 import { takesHelpers, type Shift } from '@/domain/shifts/shift';
 import type { ChangeContext } from '../postBase/postArea';
 import { responsibleFor } from '../postBase/responsible';
 import { announceToPeople } from './announceDates';
+import type { EventNews } from './notices';
 
 /** What concerns single shifts. Helpers hear of changes to the whole event with everyone else. */
-export function notifyHelpers(before: EventDetails, post: EventPost, context: ChangeContext): void {
+export function notifyHelpers({ post, queues, before }: EventNews, context: ChangeContext): void {
   if (post.status === 'hidden') return;
-  for (const earlier of before.shifts) {
+  for (const earlier of before.event.shifts) {
     const shift = post.event.shifts.find(({ id }) => id === earlier.id);
     if (!takesHelpers(post.event, shift ?? earlier, context.now)) continue;
 
-    const known = dateOfShift(post, before, earlier);
-    const userIds = everyoneIn(earlier).filter((id) => id !== context.actorId);
+    const known = dateOfShift(post, before.event, earlier);
+    const queue = queueOfShift(before.queues, earlier.id);
+    const userIds = everyoneIn(queue).filter((id) => id !== context.actorId);
     if (!shift) {
       announceToPeople('shiftRemoved', { post, date: known, userIds }, context);
       continue;
     }
     const date = dateOfShift(post, post.event, shift);
-    const promotedIds = promotedBetween(earlier, shift);
+    const promotedIds = promotedBetween(queue, queueOfShift(queues, shift.id));
     announceToPeople('shiftPlaceFree', { post, date, userIds: promotedIds }, context);
     const moved = withOldValues(date, known);
     // A thing to bring has no hours of its own, so the event's notice says it all.

@@ -1,57 +1,43 @@
-import { storedAnswer } from '@/domain/events/attendance';
-import { isEvent } from '@/domain/events/eventPost';
-import { answered, everyoneIn, placesLeft, stateOf } from '@/domain/participants';
+import { answersIn, queueOfShift, withHelper } from '@/domain/events/signUps';
+import { isGoing, placesLeft, stateIn, type AttendanceState } from '@/domain/participants';
 import { refuseUnless } from '@/domain/refusal';
-import { SHIFT_LIMITS, takeShiftCall } from '@/domain/shifts/calls';
-import { rosterOf, takesHelpers } from '@/domain/shifts/shift';
-import { readByline } from '../core/bylines';
+import { takeShiftCall } from '@/domain/shifts/calls';
+import { takesHelpers } from '@/domain/shifts/shift';
 import { residentCall } from '../core/callable';
 import { transact } from '../core/transaction';
-import { readOpenPost } from '../postBase/access';
-import { attendanceRef } from './attendance';
-import { changeEvent } from './changeEvent';
+import { prepareToAnswer, readOpenEvent, type Respondent } from './answerEvent';
+import { changeSignUps } from './changeEvent';
 import { notifyOrganiserOfGap } from './shiftNotices';
 
 export const takeShift = residentCall(
   takeShiftCall,
-  async ({ postId, shiftId, taking }, { user, services, now }) => {
-    const byline = await readByline(user.id, services);
-    const ref = attendanceRef(postId, user.id);
-    const unanswered = {
-      ...byline,
-      id: ref.id,
-      postId,
-      userId: user.id,
-      state: null,
-      updatedAt: now,
-    };
-    return transact(async (tx) => {
-      // The post is read last, which keeps short the time in which others can get in between.
-      const answer = (await tx.get(ref)) ?? unanswered;
-      const post = await readOpenPost(tx, postId, user);
-      refuseUnless(isEvent(post), 'invalidInput');
-      const before = post.event.shifts.find(({ id }) => id === shiftId);
-      refuseUnless(before, 'shiftGone');
-      refuseUnless(!post.event.cancelled, 'eventCancelled');
-      refuseUnless(takesHelpers(post.event, before, now), 'shiftOver');
-
-      const shift = answered(before, user.id, taking);
-      const state = stateOf(shift, user.id);
-      if (state === stateOf(before, user.id)) return { state };
-
-      const roster = rosterOf(post.event.shifts.map((one) => (one === before ? shift : one)));
-      refuseUnless(everyoneIn(shift).length <= SHIFT_LIMITS.people, 'waitlistFull');
-      refuseUnless(roster.helperIds.length <= SHIFT_LIMITS.helpers, 'waitlistFull');
-      tx.set(ref, {
-        ...answer,
-        ...storedAnswer(answer.state, roster.helperIds.includes(user.id)),
-        endsAt: post.event.endsAt,
-      });
-      const context = { tx, actorId: user.id, now };
-      changeEvent(post, { ...post.event, ...roster }, context);
-      if (placesLeft(shift) > placesLeft(before)) await notifyOrganiserOfGap(post, shift, context);
-      return { state };
-    });
+  async (input, context) => {
+    const respondent = await prepareToAnswer(context.user, [input.postId], context);
+    return { state: await answerShift(input, respondent, context.now) };
   },
   { whileSuspended: ({ taking }) => !taking },
 );
+
+export function answerShift(
+  { postId, shiftId, taking }: { postId: string; shiftId: string; taking: boolean },
+  { person, byline }: Respondent,
+  now: number,
+): Promise<AttendanceState> {
+  return transact(async (tx) => {
+    const { post, signUps: before } = await readOpenEvent(tx, postId, person);
+    const earlier = post.event.shifts.find(({ id }) => id === shiftId);
+    refuseUnless(earlier, 'shiftGone');
+    refuseUnless(takesHelpers(post.event, earlier, now), 'shiftOver');
+    const known = stateIn(queueOfShift(before, shiftId), person.id);
+    if (isGoing(known) === taking) return known;
+
+    const turn = !answersIn(before).has(person.id) && { updatedAt: now };
+    const signature = { ...byline, ...turn, userId: person.id };
+    const after = withHelper(before, shiftId, person.id, taking);
+    const context = { tx, actorId: person.id, now };
+    const { event, queues } = changeSignUps(post, { before, after, signature }, context);
+    const shift = event.shifts.find(({ id }) => id === shiftId) ?? earlier;
+    if (placesLeft(shift) > placesLeft(earlier)) await notifyOrganiserOfGap(post, shift, context);
+    return stateIn(queueOfShift(queues, shiftId), person.id);
+  });
+}

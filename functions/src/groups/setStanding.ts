@@ -61,7 +61,7 @@ export async function setStanding(
 /** Ends a former member's access, and withdraws their answers to the group's internal events. */
 export async function shutOut(tx: Transaction, groupId: string, userId: string): Promise<void> {
   await setOwnGroup(tx, userId, groupId, undefined);
-  enqueue(tx, releasePlaces, { userId });
+  enqueue(tx, releasePlaces, { userId, groupId });
   enqueue(tx, forgetForum, { userId, groupId });
 }
 

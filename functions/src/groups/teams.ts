@@ -35,7 +35,7 @@ export const saveTeam = residentCall(saveTeamCall, (input, { user, now }) =>
     await setInTeam(tx, team, team.name === before?.name ? added : team.memberIds, true);
     await setInTeam(tx, team, dropped, false);
     for (const userId of dropped) {
-      enqueue(tx, releasePlaces, { userId });
+      enqueue(tx, releasePlaces, { userId, groupId: group.id });
       enqueue(tx, forgetForum, { userId, groupId: group.id });
     }
     await saveThreadOf(tx, { ...team, kind: 'team' }, now);

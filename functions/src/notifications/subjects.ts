@@ -3,10 +3,12 @@ import { dequal } from 'dequal';
 import { getFirestore, type DocumentReference } from 'firebase-admin/firestore';
 import type { User } from '@/domain/accounts/user';
 import { chunksOf } from '@/domain/chunks';
+import { NO_ANSWER, type Answer } from '@/domain/events/answer';
+import { answersIn, NO_SIGN_UPS } from '@/domain/events/signUps';
 import { groupBy } from '@/domain/groupBy';
 import { kindOf } from '@/domain/notifications/noticeText';
 import type { Notice, Subject } from '@/domain/notifications/notification';
-import { notifications, posts } from '../core/collections';
+import { notifications, posts, signUps } from '../core/collections';
 import { enqueue, type JobKind, type StepContext } from '../core/jobs';
 import type { Transaction } from '../core/transaction';
 
@@ -54,10 +56,15 @@ export async function recheck(
   const postIds = [...new Set(check?.postIds(notice.params))];
   if (people.length === 0) return [];
   if (!check || postIds.length === 0) return people.map((to) => ({ to, notice }));
-  const stored = await tx.getAll(postIds.map((id) => posts().doc(id)));
+  const [stored, lists] = await Promise.all([
+    tx.getAll(postIds.map((id) => posts().doc(id))),
+    tx.getAll(postIds.map((id) => signUps().doc(id))),
+  ]);
+  const answers = new Map(postIds.map((id, at) => [id, answersIn(lists[at] ?? NO_SIGN_UPS)]));
   const byId = new Map(stored.flatMap((post) => (post ? [[post.id, post]] : [])));
   return people.flatMap((to) => {
-    const remainder = check.remainder(notice.params, { reader: to, posts: byId, now });
+    const answerTo = (postId: string): Answer => answers.get(postId)?.get(to.id) ?? NO_ANSWER;
+    const remainder = check.remainder(notice.params, { reader: to, posts: byId, answerTo, now });
     return remainder ? [{ to, notice: { ...notice, ...remainder } as Notice }] : [];
   });
 }

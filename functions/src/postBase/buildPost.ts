@@ -26,7 +26,7 @@ export function buildPost<P extends Post>({
     agendaOnly: false,
     status: 'published' as const,
     commentCount: 0,
-    thankerIds: [],
+    thanksCount: 0,
     sendIds: [],
     createdAt: now,
   };

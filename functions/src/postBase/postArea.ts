@@ -47,7 +47,7 @@ export interface PostArea<P extends Post> extends Partial<Area> {
   /** Whether `afterSave` notifies people in place of the usual "New post". */
   announcesItself?(post: P): boolean;
   /** Who hears of the author's comments without having commented. */
-  followerIds?(post: P): string[];
+  readFollowerIds?(post: P, tx: Transaction): Promise<string[]>;
   /** Posts that are hidden along with this one if they say the same. */
   readSiblings?(post: P, context: ChangeContext): Promise<Post[]>;
   /** Posts that share this id are found as one. */

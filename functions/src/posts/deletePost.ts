@@ -10,6 +10,7 @@ import { discardPictures } from '../pictures/pictures';
 import { readDeletablePost } from '../postBase/access';
 import { searchEntries } from '../search/entries';
 import { ALL_POST_AREAS, areaOf } from './postAreas';
+import { allThanks } from './thankPost';
 
 export const deletePost = residentCall(
   deletePostCall,
@@ -30,6 +31,7 @@ export const clearUpAfterPost: JobKind<{ postId: string }> = {
   async step({ postId }, { tx }) {
     const dependents = [
       comments(),
+      allThanks(),
       searchEntries(),
       notifications.all(),
       ...ALL_POST_AREAS.flatMap((area) => area.dependents?.() ?? []),

@@ -1,12 +1,12 @@
 import { getAuth } from 'firebase-admin/auth';
-import { FieldValue } from 'firebase-admin/firestore';
-import { blocks, notifications, posts, users } from '../core/collections';
+import { blocks, notifications, users } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';
 import { deleteSome, STEP_SIZE } from '../core/paging';
 import { releasePlaces } from '../events/releasePlaces';
 import { leaveAllGroups } from '../groups/succession';
 import { reports } from '../moderation/collections';
 import { restampBylines } from '../people/restampBylines';
+import { withdrawThanks } from '../posts/thankPost';
 import { eraseCases } from './eraseCases';
 import { erasePictures } from './erasePictures';
 import { eraseComments, erasePosts, eraseResponses } from './eraseWritings';
@@ -35,13 +35,12 @@ const withdrawNotices: Stage = ({ userId }, { tx }) =>
   deleteSome(tx, [notifications.all().where('actorId', '==', userId)]);
 
 const withdrawThanksAndReports: Stage = async ({ userId }, { tx }) => {
-  const [thanked, made] = await Promise.all([
-    tx.query(posts().where('thankerIds', 'array-contains', userId).limit(STEP_SIZE)),
+  const [hadThanks, made] = await Promise.all([
+    withdrawThanks(tx, userId),
     tx.query(reports().where('reporterId', '==', userId).limit(STEP_SIZE)),
   ]);
-  thanked.forEach(({ ref }) => tx.update(ref, { thankerIds: FieldValue.arrayRemove(userId) }));
   made.forEach(({ ref }) => tx.update(ref, { reporterId: null, reason: '' }));
-  return thanked.length + made.length > 0;
+  return hadThanks || made.length > 0;
 };
 
 const deleteIdentity: Stage = async ({ userId, isLastSweep }, { tx }) => {

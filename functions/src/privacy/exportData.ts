@@ -7,15 +7,12 @@ import { PERSONAL_DATA } from './personalData';
 export async function gatherExport(userId: string): Promise<DataExport> {
   const user = (await users().doc(userId).get()).data();
   refuseUnless(user, 'notFound');
-  const parts = Object.entries(PERSONAL_DATA).flatMap(([kind, { of, shown }]) =>
-    shown
-      ? [
-          of(userId)
-            .get()
-            .then(({ docs }) => [kind, docs.map((doc) => shown(doc.data(), user))]),
-        ]
-      : [],
-  );
+  const shownKinds = Object.entries(PERSONAL_DATA).filter(([, { shown }]) => shown);
+  const parts = shownKinds.map(async ([kind, { of, shown }]) => {
+    const { docs } = await of(userId).get();
+    const entries = await Promise.all(docs.map((doc) => shown?.(doc.data(), user)));
+    return [kind, entries.filter((entry) => entry !== undefined)];
+  });
   return Object.fromEntries(await Promise.all(parts));
 }
 

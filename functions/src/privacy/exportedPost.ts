@@ -1,7 +1,5 @@
 import type { DocumentData } from 'firebase-admin/firestore';
 import type { User } from '@/domain/accounts/user';
-import type { EventPost } from '@/domain/events/eventPost';
-import { everyoneIn, stateOf } from '@/domain/participants';
 import { mayRead, type BasePost } from '@/domain/postBase/basePost';
 import { definitionOf } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
@@ -37,14 +35,5 @@ export function exportedPost(stored: DocumentData, author: User): unknown {
   return {
     ...Object.fromEntries(EXPORTED.map((field) => [field, post[field]])),
     ...definitionOf(post.type).exported(post),
-  };
-}
-
-export function shiftsIn(post: DocumentData, { id: userId }: User): unknown {
-  const { id: postId, event } = post as EventPost;
-  const own = event.shifts.filter((shift) => everyoneIn(shift).includes(userId));
-  return {
-    postId,
-    shifts: own.map((shift) => ({ label: shift.label, state: stateOf(shift, userId) })),
   };
 }

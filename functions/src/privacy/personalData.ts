@@ -4,12 +4,13 @@ import { audience } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
 import { feedKeysOfUser } from '../calendars/feedKeys';
 import { exportedNotification } from '../notifications/exportedNotification';
-import { exportedPost, shiftsIn } from './exportedPost';
+import { answerIn, shiftsIn } from './exportedAnswers';
+import { exportedPost } from './exportedPost';
 
 interface PersonalData {
   collection: string;
   of(userId: string): Query;
-  /** What of a document goes into the export. The rest is other people's, or a secret. */
+  /** What of a document goes into the export, if anything. The rest is other people's, or a secret. */
   shown: ((data: DocumentData, user: User) => unknown) | null;
   /** Otherwise a stage of `eraseAccount` takes the person out of it. */
   isDeleted: boolean;
@@ -62,8 +63,14 @@ export const PERSONAL_DATA: Record<string, PersonalData> = {
   posts: byField('posts', 'authorUserId', { ...STAYS, shown: exportedPost }),
   comments: byField('comments', 'authorUserId', STAYS),
   pictures: byField('pictures', 'ownerId', STAYS),
-  thanks: listedIn('posts', 'thankerIds', only('id')),
-  shifts: listedIn('posts', 'event.helperIds', shiftsIn),
+  thanks: byField('thanks', 'userId', { ...STAYS, shown: ({ postId }) => ({ id: postId }) }),
+  shifts: byField('attendance', 'userId', { ...STAYS, shown: shiftsIn }),
+  // Each person whom an event's sign-ups name has an `attendance` that leads there.
+  answers: {
+    ...byField('attendance', 'userId', { ...STAYS, shown: answerIn }),
+    collection: 'signUps',
+  },
+  recentAnswers: byId('ownAnswers', { shown: null }),
   attendance: byField('attendance', 'userId', STAYS),
   memberships: byField('memberships', 'userId', STAYS),
   contactPersonOf: byField('groups', 'contactUserId', { ...STAYS, shown: only('id', 'name') }),

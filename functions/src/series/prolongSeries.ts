@@ -1,10 +1,11 @@
 import type { EventPost } from '@/domain/events/eventPost';
 import { datesToAdd } from '@/domain/events/prolong';
 import { isSeriesDate, listing } from '@/domain/events/seriesDates';
+import { everyoneConcerned } from '@/domain/events/signUps';
 import { refuseUnless } from '@/domain/refusal';
 import { prolongSeriesCall, SERIES_LIMITS } from '@/domain/series/calls';
 import { residentCall } from '../core/callable';
-import { posts } from '../core/collections';
+import { posts, signUps } from '../core/collections';
 import { transact } from '../core/transaction';
 import { notifyOfAddedDates } from '../events/notices';
 import { readDatesToChange } from '../events/readDates';
@@ -46,7 +47,9 @@ export const prolongSeries = residentCall(
         };
       });
       added.forEach((date) => tx.set(posts().doc(date.id), date));
-      notifyOfAddedDates(added, dates, { tx, actorId: context.user.id, now: context.now });
+      const earlier = await tx.getAll(dates.map(({ id }) => signUps().doc(id)));
+      const regulars = new Set(earlier.flatMap((one) => (one ? everyoneConcerned(one) : [])));
+      notifyOfAddedDates(added, [...regulars], { tx, actorId: context.user.id, now: context.now });
       refreshSeriesCards(tx, named);
       return { addedCount: added.length };
     });

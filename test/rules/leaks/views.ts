@@ -34,7 +34,7 @@ export function directViews(person, { posts, groups }) {
   const concerns = (post) =>
     post.coming.has(person) ||
     post.helping.has(person) ||
-    (ofOwnGroup(post) && !post.declining.has(person));
+    ((ofOwnGroup(post) || rule.isOwn(person, post)) && !post.declining.has(person));
   const ofEach = (things, sourceOf) =>
     Promise.all(things.map(({ id }) => rowsUnlessDenied(sourceOf(id))));
   const commented = posts.filter(({ comments }) => comments.length > 0);
@@ -81,7 +81,10 @@ export async function listViews(person, { posts, groups }) {
   const comes = (post) => post.coming.has(person);
   const helps = (post) => post.helping.has(person);
   const own = groups.filter((group) => rule.isMember(person, group));
-  const inAgenda = (post) => comes(post) || own.some((group) => rule.isForMembersOf(group, post));
+  const inAgenda = (post) =>
+    comes(post) ||
+    rule.isOwn(person, post) ||
+    own.some((group) => rule.isForMembersOf(group, post));
 
   function pagesOf(group) {
     const isItsPublic = (post) => post.asGroup === group && rule.isPublic(post);

@@ -28,6 +28,8 @@ export function manages(person, post) {
   );
 }
 
+export const isOwn = (person, post) => person === post.author && !post.asGroup;
+
 /** Whoever manages a post can open it, even if no list shows it. */
 export const mayOpen = (person, post) => maySee(person, post) || manages(person, post);
 

@@ -1,4 +1,5 @@
 import type { MigrationStep } from '../step';
+import { answersBesidePosts } from './answersBesidePosts';
 import { directChatCounts } from './directChatCounts';
 import { erasureStagesByName } from './erasureStagesByName';
 import { fileDigests } from './fileDigests';
@@ -29,4 +30,5 @@ export const STEPS: MigrationStep[] = [
   reportTopics,
   caseDetails,
   ownTeams,
+  answersBesidePosts,
 ];

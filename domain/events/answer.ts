@@ -1,0 +1,46 @@
+import { NO_SPOT, type Spot } from '../participants';
+import { refuseUnless } from '../refusal';
+import type { Period } from '../time/days';
+import type { AnswerInput } from './calls';
+import type { AnswerOptions } from './edit';
+
+/** Who comes on one answer. They take their places together or not at all. */
+export interface Party {
+  /** False where a parent only sends a child. */
+  withSelf: boolean;
+  dependantIds: string[];
+  extraGuests: number;
+}
+
+export const ALONE: Party = { withSelf: true, dependantIds: [], extraGuests: 0 };
+
+export function sizeOf({ withSelf, dependantIds, extraGuests }: Party = ALONE): number {
+  return Number(withSelf) + dependantIds.length + extraGuests;
+}
+
+/** What one person has said to an event and its shifts. */
+export interface Answer extends Spot {
+  /** Left out for someone who comes alone. */
+  party?: Party;
+  /** By id: the shifts that they have or wait for. */
+  shifts: Record<string, Spot>;
+}
+
+export const NO_ANSWER: Answer = { ...NO_SPOT, shifts: {} };
+
+/** With enough of its event for a list to know whether, and how, to ask for it. */
+export interface OwnAnswer extends Answer, Period {
+  audiences: string[];
+}
+
+export function helps({ shifts }: Answer): boolean {
+  return Object.keys(shifts).length > 0;
+}
+
+/** The party that an answer asks for. What it does not mention stays as it was. */
+export function partyIn(input: AnswerInput, event: AnswerOptions, before = ALONE): Party {
+  const extraGuests = input.extraGuests ?? before.extraGuests;
+  const allowed = Math.max(event.maxExtraGuests, before.extraGuests);
+  refuseUnless(extraGuests <= allowed, 'tooManyGuests', 'extraGuests');
+  return { ...before, extraGuests };
+}
