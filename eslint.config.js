@@ -61,6 +61,7 @@ const LAYERS = {
     POST_TYPES,
     'posts',
     'series',
+    'datePolls',
     'comments',
     'chat',
     'people',

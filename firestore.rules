@@ -256,6 +256,10 @@ service cloud.firestore {
         || mayReadAnswer(resource.data, postWithId(resource.data.postId));
     }
 
+    match /namedVotes/{voteId} {
+      allow read: if holdsAnyOf(postWithId(resource.data.postId).audiences);
+    }
+
     match /comments/{commentId} {
       allow read: if (resource.data.hidden == false && holdsAnyOf(postWithId(resource.data.postId).audiences))
         || isOwner(resource.data.authorUserId);

@@ -48,6 +48,12 @@ export const REFUSAL_CODES = [
   'repeatedOption',
   'pollHasVotes',
   'pollClosed',
+  'pollTermsFixed',
+  'pollShowsNames',
+  'tooFewDates',
+  'repeatedDate',
+  'datesHaveVotes',
+  'tooManyPins',
   // Groups
   'groupNameTaken',
   'websiteInvalid',

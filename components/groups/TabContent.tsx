@@ -14,6 +14,7 @@ import { forumSource } from '@/lib/api/groups';
 import { GroupPortrait } from './GroupPortrait';
 import { MemberList } from './MemberList';
 import { Newcomers } from './Newcomers';
+import { PinnedPosts } from './PinnedPosts';
 import { PublicPosts } from './PublicPosts';
 import { TeamList } from './TeamList';
 
@@ -40,7 +41,12 @@ export function TabContent({ group, tab }: TabProps): ReactElement {
       return (
         <PostList
           source={forumSource(group.id, user)}
-          header={drafts}
+          header={
+            <>
+              <PinnedPosts groupId={group.id} />
+              {drafts}
+            </>
+          }
           empty={{ icon: 'chatbubbles-outline', ...texts('emptyForum') }}
         />
       );

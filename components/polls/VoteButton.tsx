@@ -10,26 +10,30 @@ import { dotted } from '@/domain/dotted';
 import { useIsCramped } from '@/hooks/ui/useIsCramped';
 import { useTheme } from '@/hooks/ui/useTheme';
 
+const MARKS = {
+  radio: { on: 'checkmark-circle', off: 'ellipse-outline' },
+  checkbox: { on: 'checkbox', off: 'square-outline' },
+} as const;
+
 interface Props {
   label: string;
   percent: number | undefined;
   isChosen: boolean;
+  role: keyof typeof MARKS;
   onPress: () => void;
 }
 
-export function VoteButton({ label, percent, isChosen, onPress }: Props): ReactElement {
+export function VoteButton({ label, percent, isChosen, role, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const { tones, border } = useTheme();
   const isCramped = useIsCramped();
   const share = percent !== undefined && t('polls.percent', { percent });
   const tone = isChosen ? 'primary' : 'quiet';
   const { text: ink, tint } = tones.primary;
-  const mark = (
-    <Icon name={isChosen ? 'checkmark-circle' : 'ellipse-outline'} size={22} tone={tone} />
-  );
+  const mark = <Icon name={MARKS[role][isChosen ? 'on' : 'off']} size={22} tone={tone} />;
   return (
     <Tappable
-      role="radio"
+      role={role}
       label={dotted(label, share)}
       aria-checked={isChosen}
       onPress={onPress}

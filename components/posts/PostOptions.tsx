@@ -9,6 +9,7 @@ import type { Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { useReportActions } from '@/hooks/moderation/useReportActions';
+import { usePinActions } from '@/hooks/posts/usePinActions';
 import { usePostMenu } from '@/hooks/posts/usePostMenu';
 import { membershipSource } from '@/lib/api/groups';
 import { viewOf } from './views';
@@ -18,13 +19,14 @@ export function PostOptions({ post }: { post: Post }): ReactElement {
   const { user } = useAccount();
   const { useMenu = plainMenu } = viewOf(post.type);
   const menu = usePostMenu(post);
-  const managing = useMenu(post, menu);
+  const pinning = usePinActions(post);
+  const managing = [...pinning, ...useMenu(post, menu)];
   const reporting = useReportActions({ targetType: 'post', targetId: post.id });
   const forumId = forumOf(post);
 
   if (mayManage(user, post)) return <OptionsButton label={t('posts.options')} actions={managing} />;
   if (forumId && mayInGroup(user, forumId, 'administer')) {
-    return <ForumAdminOptions {...{ post, forumId, reporting }} remove={menu.remove()} />;
+    return <ForumAdminOptions {...{ post, forumId, pinning, reporting }} remove={menu.remove()} />;
   }
   return <OptionsButton label={t('posts.options')} actions={reporting} />;
 }
@@ -32,12 +34,19 @@ export function PostOptions({ post }: { post: Post }): ReactElement {
 interface ForumAdminProps {
   post: Post;
   forumId: string;
+  pinning: MenuAction[];
   reporting: MenuAction[];
   remove: MenuAction;
 }
 
 /** Admins can delete what a former member has left in the forum. */
-function ForumAdminOptions({ post, forumId, reporting, remove }: ForumAdminProps): ReactElement {
+function ForumAdminOptions({
+  post,
+  forumId,
+  pinning,
+  reporting,
+  remove,
+}: ForumAdminProps): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const author = useLiveDocument(membershipSource(forumId, post.authorUserId ?? user.id));
@@ -45,7 +54,7 @@ function ForumAdminOptions({ post, forumId, reporting, remove }: ForumAdminProps
   return (
     <OptionsButton
       label={t('posts.options')}
-      actions={hasLeft ? [remove, ...reporting] : reporting}
+      actions={[...pinning, ...(hasLeft ? [remove] : []), ...reporting]}
     />
   );
 }

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips } from '@/components/ui/FilterChips';
 import type { Section } from '@/domain/postBase/basePost';
+import { hasOwnFilter } from '@/domain/posts/definitions';
 import type { PostType } from '@/domain/posts/post';
 import { typeOptions } from './views';
 
@@ -15,7 +16,7 @@ interface Props extends PropsWithChildren {
 
 export function TypeFilter({ section, ...chips }: Props): ReactElement {
   const { t } = useTranslation();
-  const types = typeOptions(section);
+  const types = typeOptions(section).filter(({ value }) => hasOwnFilter(value));
   return (
     <FilterChips<TypeChoice>
       {...chips}

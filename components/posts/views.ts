@@ -4,6 +4,7 @@ import { helpOfferView, helpSeekView } from '@/components/help/view';
 import { UpdateHint } from '@/components/lists/UpdateHint';
 import { marketView } from '@/components/market/view';
 import { newsView } from '@/components/news/view';
+import { datePollView } from '@/components/polls/dateView';
 import { pollView } from '@/components/polls/view';
 import type { PostView } from '@/components/postBase/postView';
 import type { Option } from '@/components/ui/choice';
@@ -17,6 +18,7 @@ const VIEWS: { [Type in PostType]: PostView<PostOf<Type>> } = {
   event: eventView,
   discussion: discussionView,
   poll: pollView,
+  datePoll: datePollView,
   helpSeek: helpSeekView,
   helpOffer: helpOfferView,
   marketOffer: marketView('marketOffer'),

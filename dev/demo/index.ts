@@ -2,6 +2,7 @@ import type { ServerServices } from '@/functions/src/core/services';
 
 import { drawScene } from '../artwork/scenes';
 import { seedChat } from './chat';
+import { seedDeciding } from './deciding';
 import type { Demo } from './demo';
 import { seedEvents } from './events';
 import { seedFeed } from './feed';
@@ -51,6 +52,7 @@ export async function seedDemo(
   await seedEvents(demo);
   await seedSeries(demo);
   await seedShifts(demo);
+  await seedDeciding(demo);
   await seedImports(demo);
   await seedModeration(demo);
   await seedChat(demo);

@@ -41,6 +41,8 @@ export interface BasePost<Type extends string = string> extends Byline, Addressi
   status: 'published' | 'hidden' | 'closed';
   /** The post whose case hid this one, as for the dates of a series. */
   hiddenWith?: string;
+  /** The group at the top of whose forum it stands. */
+  pinnedIn?: string;
   commentCount: number;
   /** Hidden comments are not counted, but may come back. */
   hasHiddenComments?: boolean;

@@ -5,6 +5,7 @@ import { helpDefinition } from '../help/definition';
 import type { Language } from '../language';
 import { marketDefinition } from '../market/definition';
 import { newsDefinition } from '../news/definition';
+import { datePollDefinition } from '../polls/dateDefinition';
 import { pollDefinition } from '../polls/definition';
 import type { BasePost, Section, Wording } from '../postBase/basePost';
 import { plainDefinition, type PostDefinition } from '../postBase/definition';
@@ -16,6 +17,7 @@ const DEFINITIONS = {
   event: eventDefinition,
   discussion: discussionDefinition,
   poll: pollDefinition,
+  datePoll: datePollDefinition,
   helpSeek: helpDefinition,
   helpOffer: helpDefinition,
   marketOffer: marketDefinition,
@@ -55,6 +57,11 @@ export function sectionOf(type: PostType): Section {
 
 export function typesIn(section: Section): PostType[] {
   return POST_TYPES.filter((type) => sectionOf(type) === section);
+}
+
+/** A type that another of its section already shows needs no filter chip. */
+export function hasOwnFilter(type: PostType): boolean {
+  return !typesIn(sectionOf(type)).some((other) => other === DEFINITIONS[type].alsoListedAs);
 }
 
 /** The types that one type's filter chip shows. */

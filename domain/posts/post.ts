@@ -3,11 +3,13 @@ import type { EventPost } from '../events/eventPost';
 import type { HelpPost } from '../help/definition';
 import type { MarketPost } from '../market/market';
 import type { NewsPost } from '../news/alert';
+import type { DatePollPost } from '../polls/datePoll';
 import type { PollPost } from '../polls/poll';
 import type { BasePost } from '../postBase/basePost';
 
 /** The list of types. The compiler asks for each in `DEFINITIONS`, `POST_AREAS` and `VIEWS`. */
-export type KnownPost = NewsPost | EventPost | DiscussionPost | PollPost | HelpPost | MarketPost;
+export type KnownPost =
+  NewsPost | EventPost | DiscussionPost | PollPost | DatePollPost | HelpPost | MarketPost;
 
 export type PostType = KnownPost['type'];
 

@@ -4,6 +4,7 @@ export { calendarImportArea } from './calendarImport';
 export { calendarsArea } from './calendars';
 export { chatArea } from './chat';
 export { commentsArea } from './comments';
+export { datePollsArea } from './datePolls';
 export { groupsArea } from './groups';
 export { migrationsArea } from './migrations';
 export { moderationArea } from './moderation';

@@ -1,4 +1,7 @@
-import { isOpen, withVoteMoved, type Poll, type PollPost } from '@/domain/polls/poll';
+import { dequal } from 'dequal';
+import type { VoteAnswer } from '@/domain/polls/calls';
+import { isOpen, type PollOption, type VotingPost } from '@/domain/polls/poll';
+import { answersIn, withAnswer, withVoteChanged, type Answers } from '@/domain/polls/vote';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useOptimisticValue } from '@/hooks/actions/useOptimisticValue';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
@@ -6,32 +9,32 @@ import { useNow } from '@/hooks/ui/useNow';
 import { castVote, ownVoteSource } from '@/lib/api/polls';
 import { attempt } from '@/lib/failures';
 
-interface Ballot {
-  poll: Poll;
-  ownOptionId: string | null;
+interface Ballot<P extends VotingPost> {
+  poll: P['poll'];
+  ownAnswers: Answers;
   isClosed: boolean;
-  vote: (optionId: string) => void;
+  vote: (option: PollOption, answer: VoteAnswer) => void;
 }
 
-export function useVote(post: PollPost): Ballot {
+export function useVote<P extends VotingPost>(post: P): Ballot<P> {
   const { poll } = post;
   const { user } = useAccount();
   const now = useNow(poll.closesAt);
   const ownVote = useLiveDocument(ownVoteSource(user.id, post.id));
   const [shown, updateOptimistically] = useOptimisticValue(
     `vote/${post.id}`,
-    { poll, ownOptionId: ownVote.data?.optionId ?? null },
-    (actual, expected) => actual.ownOptionId === expected.ownOptionId,
+    { poll, ownAnswers: answersIn(ownVote.data) },
+    (actual, expected) => dequal(actual.ownAnswers, expected.ownAnswers),
   );
   const isClosed = !isOpen(post, now);
 
-  function vote(optionId: string): void {
-    const send = (): Promise<void> => castVote(post.id, optionId);
-    const counted = withVoteMoved(shown.poll, shown.ownOptionId, optionId);
+  function vote(option: PollOption, answer: VoteAnswer): void {
+    const send = (): Promise<void> =>
+      castVote({ postId: post.id, optionId: option.id, answer, named: shown.poll.named });
+    const ownAnswers = withAnswer(shown.poll, shown.ownAnswers, option, answer);
+    const counted = withVoteChanged(shown.poll, shown.ownAnswers, ownAnswers);
     // A poll that only this phone's clock has closed still takes the vote, so the server is asked.
-    void (isClosed
-      ? attempt(send)
-      : updateOptimistically({ poll: counted, ownOptionId: optionId }, send));
+    void (isClosed ? attempt(send) : updateOptimistically({ poll: counted, ownAnswers }, send));
   }
   return { ...shown, isClosed, vote };
 }

@@ -1,14 +1,26 @@
-import { castVoteCall } from '@/domain/polls/calls';
-import type { Vote } from '@/domain/polls/poll';
+import { castVoteCall, chooseDateCall, type VoteInput } from '@/domain/polls/calls';
+import type { NamedVote, Vote } from '@/domain/polls/vote';
 import type { Identified, Source } from '@/lib/sync/source';
 
 import { call } from './call';
-import { documentSource } from './sources';
+import { documentSource, listSource } from './sources';
 
 export function ownVoteSource(userId: string, postId: string): Source<Vote & Identified> {
   return documentSource<Vote>(`users/${userId}/votes`, postId);
 }
 
-export function castVote(postId: string, optionId: string): Promise<void> {
-  return call(castVoteCall, { postId, optionId });
+export function namedVotesSource(postId: string): Source<NamedVote> {
+  return listSource<NamedVote>({
+    collection: 'namedVotes',
+    filters: [['postId', '==', postId]],
+    order: { field: 'sortKey', direction: 'asc', of: (vote) => vote.sortKey },
+  });
+}
+
+export function castVote(vote: VoteInput): Promise<void> {
+  return call(castVoteCall, vote);
+}
+
+export function chooseDate(postId: string, optionId: string): Promise<{ eventId: string }> {
+  return call(chooseDateCall, { postId, optionId });
 }

@@ -1,6 +1,6 @@
 import { DAY, SECOND } from '@/domain/durations';
 import { posts } from '@/functions/src/core/collections';
-import { castVote } from '@/functions/src/polls/castVote';
+import { castVote, namedVotes } from '@/functions/src/polls/castVote';
 import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
 import { read, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
@@ -17,6 +17,11 @@ beforeEach(async () => {
 const stored = () => read(posts().doc(post.id));
 const counts = async () => (await stored()).poll.options.map((option) => option.voteCount);
 const vote = (voter, optionId) => voter.call(castVote, { postId: post.id, optionId });
+const names = async () =>
+  (await namedVotes().where('postId', '==', post.id).get()).docs.map((one) => [
+    one.get('authorName'),
+    one.get('answers'),
+  ]);
 const editPoll = (changes) => publish(anna, { ...post, poll: { ...post.poll, ...changes } });
 
 test('a person has one vote, and can move it', async () => {
@@ -73,6 +78,37 @@ test('options are fixed by the first vote, and other edits keep the counts', asy
   expect(await refusalOf(editPoll({ options: ['Bench', 'Pool', 'Tree'] }))).toBe('pollHasVotes');
   await editPoll({ closesAt: server.time + 2 * DAY });
   expect(await counts()).toEqual([0, 1, 0]);
+});
+
+test('several answers count for each option and once for their voter, and can be taken back', async () => {
+  const untick = (optionId) => anna.call(castVote, { postId: post.id, optionId, answer: 'no' });
+  const tally = async () => [await counts(), (await stored()).poll.voterCount];
+  expect(await refusalOf(untick('0'))).toBe('invalidInput');
+  await editPoll({ multiple: true });
+  await Promise.all(['0', '2', '0', '2'].map((optionId) => vote(anna, optionId)));
+  await editPoll({ closesAt: server.time + 2 * DAY });
+  expect(await tally()).toEqual([[1, 0, 1], 1]);
+  expect(await names()).toEqual([]);
+  for (const optionId of ['0', '2']) await untick(optionId);
+  expect(await tally()).toEqual([[0, 0, 0], 0]);
+});
+
+test('a vote that was meant to be secret never gets a name', async () => {
+  await editPoll({ named: true });
+  expect(await refusalOf(vote(anna, '0'))).toBe('pollShowsNames');
+  await editPoll({ named: false });
+  await vote(anna, '0');
+  for (const term of [{ named: true }, { multiple: true }])
+    expect(await refusalOf(editPoll(term))).toBe('pollTermsFixed');
+  expect(await names()).toEqual([]);
+});
+
+test('a poll with names shows each voter’s latest answer', async () => {
+  await editPoll({ named: true });
+  for (const optionId of ['0', '1'])
+    await anna.call(castVote, { postId: post.id, optionId, named: true });
+  expect(await names()).toEqual([['Anna Muster', { 1: 'yes' }]]);
+  expect(await refusalOf(editPoll({ named: false }))).toBe('pollTermsFixed');
 });
 
 test.each([

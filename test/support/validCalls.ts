@@ -31,6 +31,15 @@ async function invited() {
   return { code };
 }
 
+const datePoll = post('datePoll', {
+  datePoll: { dates: [soon, soon + DAY], place: 'Hall', duration: HOUR },
+});
+
+async function offeredDate() {
+  await anna.call(endpointNamed('savePost'), datePoll);
+  return { postId: datePoll.id, optionId: `${soon}` };
+}
+
 /** For each callable: who calls it, and an input that the snapshot accepts or a way to get one. */
 export const VALID_CALLS = [
   ['acceptInvitation', mona, invited],
@@ -39,6 +48,10 @@ export const VALID_CALLS = [
   ['calendarLink', beat, { rotate: true }],
   ['cancelEvent', anna, { postId: 'fair' }],
   ['castVote', beat, { postId: 'poll', optionId: '1' }],
+  ['castVote', beat, async () => ({ ...(await offeredDate()), answer: 'maybe', named: true })],
+  ['chooseDate', anna, offeredDate],
+  ['pinPost', anna, { postId: 'ladder', pinned: true }],
+  ['savePost', anna, datePoll],
   ['changeMembership', beat, { groupId: 'council', action: 'leave' }],
   [
     'changeMembership',
@@ -130,7 +143,7 @@ export const VALID_CALLS = [
     post('poll', {
       visibility: 'groups',
       groupIds: ['council'],
-      poll: { options: ['Yes', 'No'], closesAt: soon },
+      poll: { options: ['Yes', 'No'], closesAt: soon, multiple: true, named: true },
     }),
   ],
   [

@@ -28,6 +28,7 @@ export const dates = {
     longDay: { en: 'EEEE d MMMM', de: 'EEEE, d. MMMM', fr: 'EEEE d MMMM', it: 'EEEE d MMMM' },
     weekday: { en: 'EEEEEE', de: 'EEEEEE', fr: 'EEEEEE', it: 'EEEEEE' },
     longWeekday: { en: 'EEEE', de: 'EEEE', fr: 'EEEE', it: 'EEEE' },
+    dayAndMonth: { en: 'd MMM', de: 'd. MMM', fr: 'd MMM', it: 'd MMM' },
     dayOfMonth: { en: 'd', de: 'd', fr: 'd', it: 'd' },
     month: { en: 'LLLL yyyy', de: 'LLLL yyyy', fr: 'LLLL yyyy', it: 'LLLL yyyy' },
     year: { en: 'yyyy', de: 'yyyy', fr: 'yyyy', it: 'yyyy' },

@@ -4,10 +4,10 @@ export const polls = {
   type: {
     name: { en: 'Poll', de: 'Umfrage', fr: 'Sondage', it: 'Sondaggio' },
     exampleTitle: {
-      en: 'Which day suits you?',
-      de: 'Welcher Tag passt?',
-      fr: 'Quel jour vous convient\u00a0?',
-      it: 'Che giorno va bene?',
+      en: 'Where shall we go?',
+      de: 'Wohin soll der Ausflug gehen?',
+      fr: 'Où irons-nous\u00a0?',
+      it: 'Dove andiamo in gita?',
     },
   },
   answer: {
@@ -42,6 +42,54 @@ export const polls = {
     de: 'Andere sehen nicht, wie Sie gestimmt haben.',
     fr: 'Les autres ne voient pas votre vote.',
     it: 'Gli altri non vedono come ha votato.',
+  },
+  multiple: {
+    name: {
+      en: 'Several answers',
+      de: 'Mehrere Antworten',
+      fr: 'Plusieurs réponses',
+      it: 'Più risposte',
+    },
+    hint: {
+      en: 'Each person may tick more than one. The first vote fixes this.',
+      de: 'Jede Person darf mehrere wählen. Nach der ersten Stimme bleibt das so.',
+      fr: 'Chacun peut en cocher plusieurs. Ne change plus après le premier vote.',
+      it: 'Ognuno può sceglierne più di una. Dopo il primo voto non cambia più.',
+    },
+    fact: {
+      en: 'You may choose several answers.',
+      de: 'Sie dürfen mehrere Antworten wählen.',
+      fr: 'Vous pouvez choisir plusieurs réponses.',
+      it: 'Può scegliere più risposte.',
+    },
+  },
+  named: {
+    name: { en: 'Show names', de: 'Namen zeigen', fr: 'Afficher les noms', it: 'Mostra i nomi' },
+    hint: {
+      en: 'Readers see who voted for what. The first vote fixes this.',
+      de: 'Wer den Beitrag sieht, sieht auch, wer wie gestimmt hat. Nach der ersten Stimme bleibt das so.',
+      fr: 'Les destinataires voient qui a voté quoi. Ne change plus après le premier vote.',
+      it: 'I destinatari vedono chi ha votato cosa. Dopo il primo voto non cambia più.',
+    },
+    fact: {
+      en: 'Others see your name with your vote.',
+      de: 'Andere sehen Ihre Stimme mit Ihrem Namen.',
+      fr: 'Les autres voient votre vote avec votre nom.',
+      it: 'Gli altri vedono il suo voto con il suo nome.',
+    },
+  },
+  voters: { en: 'Who voted', de: 'Wer wie stimmt', fr: 'Qui a voté', it: 'Chi ha votato' },
+  noVoters: {
+    en: 'No names to show',
+    de: 'Keine Namen',
+    fr: 'Aucun nom à afficher',
+    it: 'Nessun nome da mostrare',
+  },
+  noVotersHint: {
+    en: 'Whoever answers a poll with names appears here.',
+    de: 'Wer bei einer Umfrage mit Namen antwortet, erscheint hier.',
+    fr: 'Les personnes qui répondent à un sondage nominatif apparaissent ici.',
+    it: 'Chi risponde a un sondaggio con i nomi appare qui.',
   },
   percent: {
     en: '{{percent, number}}%',

@@ -254,6 +254,42 @@ export const refusals = {
     fr: 'Des personnes ont voté : les réponses ne changent plus.',
     it: 'Qualcuno ha già votato, quindi le risposte non cambiano più.',
   },
+  pollTermsFixed: {
+    en: 'People have voted, so this stays as it was.',
+    de: 'Es wurde schon abgestimmt, darum bleibt das, wie es war.',
+    fr: 'Des personnes ont voté\u00a0: ce réglage ne change plus.',
+    it: 'Qualcuno ha già votato, quindi questa scelta non cambia più.',
+  },
+  pollShowsNames: {
+    en: 'This poll shows names, so your vote was not counted. Vote again if you agree, in the latest version of the app.',
+    de: 'Diese Umfrage zeigt Namen, darum wurde Ihre Stimme nicht gezählt. Stimmen Sie mit der neusten App nochmals ab, wenn Sie einverstanden sind.',
+    fr: 'Ce sondage affiche les noms, votre vote n’a donc pas été compté. Si cela vous convient, votez à nouveau avec la dernière version de l’app.',
+    it: 'Questo sondaggio mostra i nomi, quindi il suo voto non è stato contato. Se è d’accordo, voti di nuovo con l’ultima versione dell’app.',
+  },
+  tooFewDates: {
+    en: 'Please offer at least two dates.',
+    de: 'Bitte schlagen Sie mindestens zwei Termine vor.',
+    fr: 'Proposez au moins deux dates.',
+    it: 'Proponga almeno due date.',
+  },
+  repeatedDate: {
+    en: 'Two dates are the same.',
+    de: 'Zwei Termine sind gleich.',
+    fr: 'Deux dates sont identiques.',
+    it: 'Due date sono uguali.',
+  },
+  datesHaveVotes: {
+    en: 'People have answered, so you can add dates but not change or remove any.',
+    de: 'Es gibt schon Antworten. Sie können Termine hinzufügen, aber keine ändern oder entfernen.',
+    fr: 'Des personnes ont répondu\u00a0: vous pouvez ajouter des dates, mais pas en modifier ni en retirer.',
+    it: 'Qualcuno ha già risposto: può aggiungere date, ma non modificarle né toglierle.',
+  },
+  tooManyPins: {
+    en: 'Three posts are pinned already. Unpin one first.',
+    de: 'Es sind schon drei Beiträge angeheftet. Lösen Sie zuerst einen.',
+    fr: 'Trois publications sont déjà épinglées. Désépinglez-en une d’abord.',
+    it: 'Ci sono già tre post fissati. Ne tolga prima uno.',
+  },
   pollClosed: {
     en: 'This poll has closed.',
     de: 'Diese Umfrage ist beendet.',

@@ -1,3 +1,4 @@
+import { momentText } from '../../i18n/dates';
 import { noticeKind } from '../noticeKind';
 
 export const postNotices = {
@@ -6,6 +7,10 @@ export const postNotices = {
   }),
   officialPost: noticeKind<{ author: string }>({
     headline: ({ author }, { t }) => t('notices.posts.official', { author }),
+  }),
+  dateChosen: noticeKind<{ startsAt: number }>({
+    headline: ({ startsAt }, translator) =>
+      translator.t('datePolls.chosen', { date: momentText(translator, startsAt, 'dayAndTime') }),
   }),
   localPost: noticeKind<{ municipality: string }>({
     headline: ({ municipality }, { t }) => t('notices.posts.local', { municipality }),

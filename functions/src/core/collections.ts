@@ -14,7 +14,7 @@ import type { Group } from '@/domain/groups/group';
 import type { Membership } from '@/domain/groups/membership';
 import type { Team } from '@/domain/groups/team';
 import type { Block, Notification, NotificationPrefs } from '@/domain/notifications/notification';
-import type { Vote } from '@/domain/polls/poll';
+import type { Vote } from '@/domain/polls/vote';
 import type { OwnAnswers } from '@/domain/posts/ownAnswers';
 import type { Post } from '@/domain/posts/post';
 import type { Municipality, Region } from '@/domain/regions';

@@ -1,4 +1,5 @@
 import { memberStamp } from '@/domain/groups/membership';
+import { voterStamp } from '@/domain/polls/vote';
 import { threadStamps } from '../chat/stamps';
 import { bylinesIn, readByline, type Stamps } from '../core/bylines';
 import type { JobKind } from '../core/jobs';
@@ -13,6 +14,7 @@ const STAMPS: Record<string, Stamps<unknown>> = {
   caseLog: bylinesIn('caseLog'),
   memberships: bylinesIn('memberships', memberStamp),
   messages: bylinesIn('messages'),
+  namedVotes: bylinesIn('namedVotes', voterStamp),
   threads: threadStamps,
 };
 

@@ -1,12 +1,13 @@
-import { isOpen, type PollPost } from '@/domain/polls/poll';
+import { takesVotes, type AnyPollPost } from '@/domain/polls/datePoll';
+import { isOpen } from '@/domain/polls/poll';
 import { posts } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';
 import type { Transaction } from '../core/transaction';
 import type { SaveContext } from '../postBase/postArea';
 
 export function scheduleClosing(
-  { id, poll }: PollPost,
-  { tx, before }: SaveContext<PollPost>,
+  { id, poll }: AnyPollPost,
+  { tx, before }: SaveContext<AnyPollPost>,
 ): void {
   if (poll.closesAt !== before?.poll?.closesAt) {
     enqueue(tx, closePoll, { postId: id }, poll.closesAt);
@@ -14,7 +15,7 @@ export function scheduleClosing(
 }
 
 /** Marks the post as closed, which makes its result final whatever any clock says. */
-export function closeIfDue(tx: Transaction, post: PollPost, now: number): void {
+export function closeIfDue(tx: Transaction, post: AnyPollPost, now: number): void {
   if (!isOpen(post, now) && post.status === 'published') {
     tx.update(posts().doc(post.id), { status: 'closed' });
   }
@@ -24,7 +25,7 @@ export const closePoll: JobKind<{ postId: string }> = {
   name: 'closePoll',
   async step({ postId }, { tx, now }) {
     const post = await tx.get(posts().doc(postId));
-    if (post?.type === 'poll') closeIfDue(tx, post, now);
+    if (takesVotes(post)) closeIfDue(tx, post, now);
     return null;
   },
 };

@@ -1,4 +1,6 @@
-import { isOpen, withVoteMoved } from '@/domain/polls/poll';
+import { takesVotes } from '@/domain/polls/datePoll';
+import { isOpen } from '@/domain/polls/poll';
+import { answersIn, withVoteChanged } from '@/domain/polls/vote';
 import { posts, votes } from '../core/collections';
 import type { StepContext } from '../core/jobs';
 import { STEP_SIZE } from '../core/paging';
@@ -9,9 +11,9 @@ export async function eraseVotes(userId: string, { tx, now }: StepContext): Prom
   const subjects = await tx.getAll(cast.map(({ id }) => posts().doc(id)));
   for (const [index, vote] of cast.entries()) {
     const post = subjects[index];
-    if (post?.type === 'poll' && isOpen(post, now)) {
+    if (takesVotes(post) && isOpen(post, now)) {
       tx.update(posts().doc(vote.id), {
-        poll: withVoteMoved(post.poll, vote.data().optionId, null),
+        poll: withVoteChanged(post.poll, answersIn(vote.data()), {}),
       });
     }
     tx.delete(vote.ref);

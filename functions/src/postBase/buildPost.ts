@@ -1,6 +1,7 @@
 import { audiencesOfPost, type BasePost } from '@/domain/postBase/basePost';
 import { addressingOf, suitsWebsite } from '@/domain/posts/addressing';
 import { definitionOf, sectionOf } from '@/domain/posts/definitions';
+import { forumToPinIn } from '@/domain/posts/pins';
 import type { Post } from '@/domain/posts/post';
 import { municipalityName } from '@/domain/regions';
 import type { SaveContext } from './postArea';
@@ -44,5 +45,6 @@ export function buildPost<P extends Post>({
     imageUrls: input.imageUrls ?? before?.imageUrls ?? [],
     updatedAt: now,
   };
+  if (post.pinnedIn !== forumToPinIn(post)) delete post.pinnedIn;
   return { ...post, ...definitionOf(input.type).revise(input, before, now) } as P;
 }

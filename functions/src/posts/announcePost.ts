@@ -5,10 +5,14 @@ import { announce } from '../notifications/announce';
 import { aboutPost } from '../postBase/notices';
 
 /** Tells the members of its groups or its team, and the residents who want to hear of it, each once. */
-export function announcePost(post: Post, { tx }: { tx: Transaction }): void {
+export function announcePost(
+  post: Post,
+  { tx }: { tx: Transaction },
+  toldOtherwiseIds: string[] = [],
+): void {
   // A block silences a person, and not the group for which they write.
   const actorId = post.authorGroupId ? null : post.authorUserId;
-  const exceptIds = post.authorUserId ? [post.authorUserId] : [];
+  const exceptIds = toldOtherwiseIds.concat(post.authorUserId ?? []);
   const author = post.authorGroup?.name ?? post.authorName ?? '';
 
   const officialIn = isForGroups(post.visibility) ? null : post.authorGroup?.officialFor;

@@ -2,6 +2,7 @@ import type { Area } from '../core/area';
 import { clearUpAfterPost, deletePost } from './deletePost';
 import { withdrawNotifications } from './hiddenPosts';
 import { markPost } from './markPost';
+import { pinPost } from './pinPost';
 import { ALL_POST_AREAS } from './postAreas';
 import { savePost } from './savePost';
 import { thankPost } from './thankPost';
@@ -10,6 +11,7 @@ export const postsArea: Area = {
   endpoints: [
     savePost,
     markPost,
+    pinPost,
     deletePost,
     thankPost,
     ...ALL_POST_AREAS.flatMap(({ endpoints = [] }) => endpoints),

@@ -11,6 +11,7 @@ const POST_AREAS: { [Type in PostType]: PostArea<PostOf<Type>> } = {
   event: eventsArea,
   discussion: {},
   poll: pollsArea,
+  datePoll: pollsArea,
   helpSeek: helpArea,
   helpOffer: helpArea,
   marketOffer: marketArea,

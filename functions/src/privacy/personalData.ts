@@ -60,6 +60,7 @@ export const PERSONAL_DATA: Record<string, PersonalData> = {
   notifications: underUser('notifications', { shown: exportedNotification }),
   blocks: underUser('blocks'),
   votes: underUser('votes', STAYS),
+  namedVotes: byField('namedVotes', 'userId'),
   posts: byField('posts', 'authorUserId', { ...STAYS, shown: exportedPost }),
   comments: byField('comments', 'authorUserId', STAYS),
   pictures: byField('pictures', 'ownerId', STAYS),

@@ -1,0 +1,33 @@
+import type { PostView } from '@/components/postBase/postView';
+import { datePollIn } from '@/domain/polls/dateDefinition';
+import type { DatePollPost } from '@/domain/polls/datePoll';
+import { i18n } from '@/lib/i18n';
+import { formatMoment } from '@/lib/i18n/dates';
+import { DateBallot } from './DateBallot';
+import { DatePollFields, DurationField, formatDuration } from './DatePollFields';
+import { DatePollGlance } from './DatePollGlance';
+
+export const datePollView: PostView<DatePollPost> = {
+  look: { icon: 'calendar-number-outline', tone: 'primary' },
+  name: () => i18n.t('datePolls.name'),
+  exampleTitle: () => i18n.t('datePolls.exampleTitle'),
+  LeadFields: DatePollFields,
+  options: [
+    {
+      name: () => i18n.t('datePolls.duration'),
+      paths: ['datePoll.duration'],
+      summary: ({ datePoll: { duration } }) => !!duration && formatDuration(duration),
+      Fields: DurationField,
+    },
+  ],
+  describeField(name, input) {
+    const { dates, place, duration } = datePollIn(input);
+    if (name === 'place') return { label: i18n.t('events.place'), text: place };
+    if (name === 'duration')
+      return { label: i18n.t('datePolls.duration'), text: formatDuration(duration ?? 0) };
+    const text = dates.map((date) => formatMoment(date, 'dayAndTime')).join('\n');
+    return { label: i18n.t('datePolls.dates'), text };
+  },
+  Card: DatePollGlance,
+  Page: DateBallot,
+};

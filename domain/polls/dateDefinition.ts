@@ -1,0 +1,44 @@
+import { mapVersions } from '../merge';
+import type { PostDefinition } from '../postBase/definition';
+import { refuseUnless } from '../refusal';
+import { datePollInput, type DatePollInput } from './calls';
+import { revisedDatePoll, type DatePollPost } from './datePoll';
+import { hasNamedVotes } from './poll';
+
+const fields = { datePoll: datePollInput.nullish() };
+
+type Form = { datePoll: DatePollInput };
+
+export const datePollDefinition: PostDefinition<DatePollPost, typeof fields, Form> = {
+  section: 'feed',
+  alsoListedAs: 'poll',
+  fields,
+  savedInput: ({ poll: { options, place, duration } }) => ({
+    datePoll: { dates: options.map(({ startsAt }) => startsAt), place, duration },
+  }),
+  mergedInput(versions, merge) {
+    const field = merge.fieldsOf(mapVersions(versions, datePollIn));
+    return {
+      datePoll: {
+        dates: field('dates', ({ dates }) => dates),
+        place: field('place', ({ place }) => place),
+        duration: field('duration', ({ duration }) => duration ?? 0),
+      },
+    };
+  },
+  blankForm: () => ({ datePoll: { dates: [], place: '', duration: 0 } }),
+  formOf: (input) => ({ datePoll: datePollIn(input) }),
+  inputOf: ({ datePoll }) => ({ datePoll }),
+  formTexts: ({ datePoll }) => [datePoll.place, ...datePoll.dates.map(String)],
+  revise: (input, before, now) => ({ poll: revisedDatePoll(datePollIn(input), before, now) }),
+  texts: ({ poll }) => [poll.place],
+  exported: ({ poll: { options, place, duration, chosen } }) => ({
+    poll: { options, place, duration, chosen },
+  }),
+  hasResponses: hasNamedVotes,
+};
+
+export function datePollIn({ datePoll }: { datePoll?: DatePollInput | null }): DatePollInput {
+  refuseUnless(datePoll, 'invalidInput', 'datePoll');
+  return datePoll;
+}
