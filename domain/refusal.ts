@@ -57,7 +57,10 @@ export const REFUSAL_CODES = [
   // Groups
   'groupNameTaken',
   'websiteInvalid',
+  'contactPhoneInvalid',
+  'emailInvalid',
   'tooManyGroups',
+  'tooManyFollowed',
   'lastOwner',
   'removedFromGroup',
   'groupFrozen',
@@ -111,6 +114,7 @@ export const REFUSAL_CODES = [
   'notInRegion',
   'takesNoMessages',
   'cannotWriteHere',
+  'inboxUnattended',
   // Series and shifts
   'seriesTooShort',
   'seriesTooLong',

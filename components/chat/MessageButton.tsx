@@ -9,19 +9,21 @@ import { openChat } from '@/lib/api/chat';
 
 interface Props extends ChatRequest {
   label?: string;
+  variant?: 'primary' | 'secondary';
 }
 
-/** Opens the direct chat with someone else, or says why it cannot. */
-export function MessageButton({ userId, label, postId }: Props): ReactElement | null {
+/** Opens the chat with someone else or with a group, or says why it cannot. */
+export function MessageButton({ label, variant, ...request }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { user } = useAccount();
   const open = useAction(async () => {
-    const threadId = await openChat({ userId, postId });
-    router.navigate(threadLink(threadId, postId));
+    const threadId = await openChat(request);
+    router.navigate(threadLink(threadId, request.postId));
   });
-  if (userId === user.id) return null;
+  if (request.userId === user.id) return null;
   return (
     <Button
+      variant={variant}
       icon="chatbubble-outline"
       label={label ?? t('chat.message')}
       busy={open.busy}

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionsButton } from '@/components/ui/OptionsButton';
 import type { MenuAction } from '@/constants/ui';
+import { inboxLink, isEnquiry } from '@/domain/chat/enquiry';
 import { partnerIn, type Thread } from '@/domain/chat/thread';
 import { groupLink } from '@/domain/groups/group';
+import { mayInGroup } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useReportActions } from '@/hooks/moderation/useReportActions';
 import { useBlock } from '@/hooks/people/useBlock';
@@ -33,6 +35,10 @@ export function ThreadOptions({ thread, muted }: { thread: Thread; muted: boolea
       onPress: () => attempt(() => setMuted(user.id, thread.id, !muted)),
     },
   ];
+  if (isEnquiry(thread) && mayInGroup(user, thread.groupId, 'postAsGroup')) {
+    const onPress = () => router.navigate(inboxLink(thread.groupId));
+    actions.push({ icon: 'file-tray-outline', label: t('inbox.show'), onPress });
+  }
   if (groupId) {
     const onPress = () => router.navigate(groupLink(groupId));
     actions.push({ icon: 'people-outline', label: t('chat.showGroup'), onPress });

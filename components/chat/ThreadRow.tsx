@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { STATE_LOOKS, TOPIC_LOOKS } from '@/components/inbox/looks';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Column } from '@/components/ui/Column';
@@ -8,9 +9,12 @@ import { Decoration } from '@/components/ui/Decoration';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
+import { StatusPill } from '@/components/ui/StatusPill';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/theme';
+import type { Look } from '@/constants/ui';
+import { isEnquiry } from '@/domain/chat/enquiry';
 import { partnerIn, threadLink, type Thread } from '@/domain/chat/thread';
 import { dotted } from '@/domain/dotted';
 import { useAccount } from '@/hooks/account/useAccount';
@@ -19,13 +23,16 @@ import { useBlockedIds } from '@/hooks/people/useBlockedIds';
 import { useNow } from '@/hooks/ui/useNow';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { previewOf, timeOrDay, titleOf } from '@/lib/i18n/chat';
+import { standingOf, subjectOf } from '@/lib/i18n/inbox';
 import { storePicture } from '@/lib/media';
 
 const PICTURE_SIZE = 52;
-const TILES = {
-  group: { icon: 'people-outline', tone: 'primary' },
-  team: { icon: 'flag-outline', tone: 'teal' },
-} as const;
+
+function lookOf(thread: Thread): Look {
+  if (isEnquiry(thread)) return TOPIC_LOOKS[thread.topic];
+  if (thread.kind === 'team') return { icon: 'flag-outline', tone: 'teal' };
+  return { icon: 'people-outline', tone: 'primary' };
+}
 
 interface Props {
   thread: Thread;
@@ -37,7 +44,9 @@ export const ThreadRow = memo(function ThreadRow({ thread, unread, muted }: Prop
   const { t } = useTranslation();
   const { user } = useAccount();
   const title = titleOf(thread, user);
-  const preview = previewOf(thread, user.id, useBlockedIds());
+  const blockedIds = useBlockedIds();
+  const enquiry = isEnquiry(thread) ? thread : undefined;
+  const preview = enquiry ? subjectOf(enquiry, blockedIds) : previewOf(thread, user.id, blockedIds);
   const time = timeOrDay(thread.activeAt, useNow());
   const photo = storePicture(partnerIn(thread, user.id)?.authorPhotoUrl);
   const { isOpen, open } = useDetailLink(threadLink(thread.id));
@@ -47,7 +56,7 @@ export const ThreadRow = memo(function ThreadRow({ thread, unread, muted }: Prop
     <Tappable
       role="link"
       label={unread > 0 ? t('kit.withBadge', { label: title, badge: unread }) : title}
-      details={dotted(preview, time, muted && t('chat.muted'))}
+      details={dotted(preview, enquiry && standingOf(enquiry), time, muted && t('chat.muted'))}
       onPress={open}
       style={[styles.row, isOpen && [styles.open, { backgroundColor: card }]]}
     >
@@ -55,7 +64,7 @@ export const ThreadRow = memo(function ThreadRow({ thread, unread, muted }: Prop
         {thread.kind === 'direct' ? (
           <Avatar name={title} uri={photo} size={PICTURE_SIZE} />
         ) : (
-          <IconTile round {...TILES[thread.kind]} size={PICTURE_SIZE} />
+          <IconTile round {...lookOf(thread)} size={PICTURE_SIZE} />
         )}
       </Decoration>
       <Column grow>
@@ -79,6 +88,11 @@ export const ThreadRow = memo(function ThreadRow({ thread, unread, muted }: Prop
           {muted && <Icon name="notifications-off-outline" size={16} tone="quiet" />}
           {unread > 0 && <Badge count={unread} />}
         </Row>
+        {enquiry && (
+          <View style={styles.standing}>
+            <StatusPill {...STATE_LOOKS[enquiry.state]} label={standingOf(enquiry)} />
+          </View>
+        )}
       </Column>
     </Tappable>
   );
@@ -87,6 +101,7 @@ export const ThreadRow = memo(function ThreadRow({ thread, unread, muted }: Prop
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: spacing.xs },
   open: { marginHorizontal: -6, paddingHorizontal: 6, borderRadius: radius.lg },
+  standing: { paddingTop: spacing.xs },
   time: { flexShrink: 0 },
   wide: { flex: 1 },
 });

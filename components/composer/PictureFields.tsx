@@ -8,13 +8,19 @@ import { Row } from '@/components/ui/Row';
 import { POST_LIMITS } from '@/domain/postBase/input';
 import type { Gallery } from '@/hooks/pictures/useGallery';
 
-export function PictureFields({ pictures, library, camera, remove }: Gallery): ReactElement | null {
+interface Props extends Gallery {
+  limit?: number;
+  hint?: string;
+}
+
+export function PictureFields(props: Props): ReactElement | null {
+  const { pictures, library, camera, remove, limit = POST_LIMITS.images, hint } = props;
   const { t } = useTranslation();
-  const room = POST_LIMITS.images - pictures.length;
+  const room = limit - pictures.length;
   if (!library.isAvailable) return null;
 
   return (
-    <Field label={t('pictures.label')} hint={t('pictures.hint', { limit: POST_LIMITS.images })}>
+    <Field label={t('pictures.label')} hint={hint ?? t('pictures.hint', { limit })}>
       {pictures.length > 0 && (
         <Row wrap>
           {pictures.map((picture, index) => (

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MessageButton } from '@/components/chat/MessageButton';
 import { NamelessRow } from '@/components/people/NamelessRow';
 import { ProfileRow } from '@/components/people/ProfileRow';
 import { Card } from '@/components/ui/Card';
@@ -20,7 +19,6 @@ export function ContactPerson({ userId }: { userId: string | null }): ReactEleme
   return (
     <Card>
       <ProfileRow userId={userId} subtitle={subtitle} />
-      <MessageButton userId={userId} />
     </Card>
   );
 }

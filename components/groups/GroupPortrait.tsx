@@ -9,10 +9,12 @@ import { Row } from '@/components/ui/Row';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { livesIn } from '@/domain/accounts/user';
+import { CONTACT_FIELDS } from '@/domain/groups/contactDetails';
 import { isFrozen, type Group } from '@/domain/groups/group';
 import { mayInGroup } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/account/useAccount';
 import { storePicture } from '@/lib/media';
+import { ContactDetails } from './ContactDetails';
 import { ContactPerson } from './ContactPerson';
 import { LeaveButton } from './LeaveButton';
 import { GROUP_LOOKS } from './looks';
@@ -29,6 +31,11 @@ export function GroupPortrait({ group }: { group: Group }): ReactElement {
   return (
     <ScrollBody>
       <Vacancy group={group} />
+      {CONTACT_FIELDS.some((field) => group[field]) && (
+        <Card>
+          <ContactDetails {...group} />
+        </Card>
+      )}
       <Card>
         {picture && <PictureGrid uris={[picture]} label={group.name} />}
         <Row wrap>

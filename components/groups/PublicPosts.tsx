@@ -9,6 +9,7 @@ import { mayInGroup } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useInviteAction } from '@/hooks/groups/useInviteAction';
 import { publicPostsSource } from '@/lib/api/groups';
+import { EditorMenu } from './EditorMenu';
 import { Vacancy } from './Vacancy';
 
 export function PublicPosts({ group }: { group: Group }): ReactElement {
@@ -23,6 +24,7 @@ export function PublicPosts({ group }: { group: Group }): ReactElement {
       header={
         <>
           <Vacancy group={group} />
+          {isEditor && <EditorMenu group={group} />}
           {isEditor && (
             <Button
               compact

@@ -1,5 +1,6 @@
 import type { FieldDescription } from '@/components/forms/FieldValue';
 import type { GroupInput } from '@/domain/groups/calls';
+import { mapContactFields } from '@/domain/groups/contactDetails';
 import { municipalityName } from '@/domain/regions';
 import { i18n } from '@/lib/i18n';
 import { currentAccount } from '@/lib/stores/session';
@@ -16,6 +17,7 @@ export function describePortraitField(name: string, portrait: GroupInput): Field
     description: { text: portrait.description },
     joinMode: { text: i18n.t(`groupAdmin.form.joinModes.${joinMode}`) },
     website: { text: portrait.websiteUrl },
+    ...mapContactFields((detail) => ({ text: portrait[detail] })),
     picture: { pictures: portraitImageUrl ? [portraitImageUrl] : [] },
   };
   const field = name as keyof typeof values;

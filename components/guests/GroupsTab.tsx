@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueueEntry } from '@/components/moderation/QueueEntry';
+import { ClerkMenu } from '@/components/municipality/ClerkMenu';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { PersonalMenu } from '@/components/village/PersonalMenu';
-import { WelcomeCard } from '@/components/village/WelcomeCard';
 import { ManageZonesRow } from '@/components/waste/ManageZonesRow';
 import { moderates } from '@/domain/moderation/case';
 import { useAccount } from '@/hooks/account/useAccount';
@@ -18,7 +18,7 @@ export function GroupsTab(): ReactElement {
   return (
     <TabScreen title={t('groups.title')}>
       <ScrollBody>
-        <WelcomeCard />
+        <ClerkMenu />
         {moderates(user) && (
           <MenuCard>
             <QueueEntry />

@@ -14,6 +14,8 @@ export interface HeaderProps {
   actions?: ReactNode;
   onBack?: () => void;
   large?: boolean;
+  /** For a name that must not be cut. It gets the full width below the buttons. */
+  wholeTitle?: boolean;
 }
 
 export function Header({
@@ -22,6 +24,7 @@ export function Header({
   actions,
   onBack,
   large = !onBack,
+  wholeTitle,
 }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useWindowDimensions().width < sizes.narrow;
@@ -38,7 +41,7 @@ export function Header({
     <Text
       role="heading"
       variant={large ? largeVariant : compactVariant}
-      numberOfLines={2}
+      numberOfLines={wholeTitle ? undefined : 2}
       maxFontSizeMultiplier={MOST_FIXED_SCALE}
     >
       {title}
@@ -49,6 +52,19 @@ export function Header({
       {subtitle}
     </Text>
   );
+
+  if (wholeTitle) {
+    return (
+      <Column gap="xs" style={styles.header}>
+        <Row>
+          {back}
+          {buttons}
+        </Row>
+        {heading}
+        {quietLine}
+      </Column>
+    );
+  }
 
   if (!large) {
     return (

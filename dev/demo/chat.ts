@@ -9,7 +9,7 @@ import { chatBetween, say } from './messages';
 type Line = [speaker: DemoPerson, text: string, ...picture: SceneName[]];
 
 /** Everyone has read as far as their own last line. */
-async function talk(
+export async function talk(
   demo: Demo,
   threadId: string,
   ago: number,

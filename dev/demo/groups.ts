@@ -43,8 +43,11 @@ async function seedOpenGroups({ people, pictures }: Demo): Promise<void> {
     name: 'Hofladen Meister',
     kind: 'business',
     joinMode: 'open',
-    description:
-      'Gemüse, Eier, Honig und Most von unserem Hof. Offen am Mittwoch und Freitag von 14 bis 18 Uhr, am Samstag von 8 bis 12 Uhr.',
+    description: 'Gemüse, Eier, Honig und Most von unserem Hof.',
+    openingHours: 'Mi und Fr 14–18 Uhr\nSa 8–12 Uhr',
+    address: 'Lindenhof 3, 4713 Matzendorf',
+    phone: '062 000 20 30',
+    email: 'laden@example.ch',
     websiteUrl: 'https://hofladen-meister.example',
     portraitImageUrl: (await pictures(claudia, 'vegetables'))[0],
   });
@@ -53,8 +56,11 @@ async function seedOpenGroups({ people, pictures }: Demo): Promise<void> {
     name: 'Gemeinde Balsthal',
     kind: 'institution',
     joinMode: 'open',
-    description:
-      'Mitteilungen aus Gemeinderat, Verwaltung und Werkhof. Wer beitritt, erfährt von Baustellen, Abfuhrdaten und Versammlungen sofort.',
+    description: 'Mitteilungen aus Gemeinderat, Verwaltung und Werkhof.',
+    openingHours: 'Mo–Fr 8–11.30 Uhr, Do auch 14–18 Uhr',
+    address: 'Dorfplatz 1, 4710 Balsthal',
+    phone: '062 000 20 10',
+    email: 'gemeinde@example.ch',
     portraitImageUrl: (await pictures(sandra, 'square'))[0],
   });
   await vreni.ago(LONG_AGO).call(saveGroup, {

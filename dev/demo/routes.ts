@@ -45,6 +45,7 @@ const ADDRESSES = {
     '/groups',
     '/group/new',
     '/group/hofladen',
+    '/group/gemeinde/damage',
     '/neighbours',
     '/user/:heidi',
     '/region',
@@ -75,7 +76,13 @@ const ADDRESSES = {
     '/group/musikverein/team/vorstand',
     '/group/musikverein/website',
   ],
-  sandra: ['/post/rohrbruch', '/group/gemeinde/waste', '/group/gemeinde/waste/dorf'],
+  sandra: [
+    '/post/rohrbruch',
+    '/group/gemeinde/inbox',
+    '/group/gemeinde/figures',
+    '/group/gemeinde/waste',
+    '/group/gemeinde/waste/dorf',
+  ],
   marco: [
     '/moderation',
     '/case/post_rendite',

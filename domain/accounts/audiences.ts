@@ -2,6 +2,7 @@
  * Who may read what. The server stamps each post with the audiences it is for, and each user with
  * the audiences they hold; a person may read a post when the two share one.
  */
+import { mayInGroup } from '../groups/roles';
 import { ownTeams } from '../groups/team';
 import type { Region } from '../regions';
 import { isGuest, municipalityOf, type Account, type User } from './user';
@@ -12,6 +13,8 @@ export const audience = {
   from: (municipalityId: string): string => `from:${municipalityId}`,
   group: (groupId: string): string => `group:${groupId}`,
   team: (teamId: string): string => `team:${teamId}`,
+  editors: (groupId: string): string => `editors:${groupId}`,
+  followers: (groupId: string): string => `followers:${groupId}`,
   moderators: (municipalityId: string): string => `moderators:${municipalityId}`,
   user: (userId: string): string => `user:${userId}`,
 };
@@ -59,6 +62,20 @@ export const isMemberAudience = (key: string): boolean =>
   isGroupAudience(key) || key.startsWith(audience.team(''));
 export const isModeratorsAudience = (key: string): boolean =>
   key.startsWith(audience.moderators(''));
+export const isFollowersAudience = (key: string): boolean => key.startsWith(audience.followers(''));
+const isEditorsAudience = (key: string): boolean => key.startsWith(audience.editors(''));
+
+/** Those by which the person reads the inboxes of their groups. */
+export function editorAudiences(user: Pick<User, 'groups'>): string[] {
+  return Object.keys(user.groups)
+    .filter((groupId) => mayInGroup(user, groupId, 'postAsGroup'))
+    .map(audience.editors)
+    .sort();
+}
+
+export function isFollowing(user: User, groupId: string): boolean {
+  return user.audiences.includes(audience.followers(groupId));
+}
 
 /** Those of the person's groups and teams. */
 export function memberAudiences(user: Pick<User, 'audiences'>): string[] {
@@ -70,17 +87,22 @@ export function audiencesInGroup(user: User, groupId: string): string[] {
   return [audience.group(groupId), ...ownTeams(user, groupId).map(({ id }) => audience.team(id))];
 }
 
-/** A person's audiences. Those of their groups, teams and moderator roles carry over. */
+/**
+ * A person's audiences. Those of their groups, teams and roles carry over, and they keep following
+ * groups for as long as they stay in the region.
+ */
 export function audiencesOfUser(
   user: Pick<User, 'id' | 'homeMunicipalityId' | 'audiences'>,
   region: Region,
 ): string[] {
+  const staysInRegion = user.audiences.includes(audience.region(region.id));
   return [
     audience.user(user.id),
     ...publicAudiences({ ...user, regionId: region.id }),
     ...(isGuest(user) ? [] : region.municipalityIds.map(audience.from)),
     ...memberAudiences(user),
-    ...user.audiences.filter(isModeratorsAudience),
+    ...user.audiences.filter((key) => isEditorsAudience(key) || isModeratorsAudience(key)),
+    ...(staysInRegion ? user.audiences.filter(isFollowersAudience) : []),
   ];
 }
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { audience, memberAudiences } from '../accounts/audiences';
+import { audience, editorAudiences, memberAudiences } from '../accounts/audiences';
 import { livesIn, type User } from '../accounts/user';
 import type { Byline } from '../byline';
 import { contract } from '../contract';
@@ -19,10 +19,13 @@ export const previewText = (text: string): string => excerpt(text, PREVIEW_LENGT
 /** `threads/{id}`: everything that its row in the list of chats shows. */
 export interface Thread {
   id: string;
-  kind: 'direct' | 'group' | 'team';
-  /** Two people, a group or a team. Access follows the user document, and so ends at once. */
+  kind: 'direct' | 'group' | 'team' | 'inbox';
+  /**
+   * Two people, a group, a team, or a person and a group's editors. Access follows the user
+   * document, and so ends at once.
+   */
   audiences: string[];
-  /** The two sides of a direct chat. */
+  /** The two sides of a direct chat, or whoever wrote to an inbox. */
   people: Byline[];
   /** The help or market post over which one of them last got in touch. */
   postId: string | null;
@@ -33,7 +36,7 @@ export interface Thread {
   groupId: string | null;
   messageCount: number;
   lastMessage: Preview | null;
-  /** 0 keeps a direct chat out of both lists until someone has written. */
+  /** 0 keeps a direct chat or an enquiry out of all lists until someone has written. */
   activeAt: number;
 }
 
@@ -52,6 +55,7 @@ export const threadIdOf = {
     ['direct', ...[userId, otherId].sort()].join('_'),
   group: (groupId: string): string => `group_${groupId}`,
   team: (teamId: string): string => `team_${teamId}`,
+  inbox: (key: string): string => `inbox_${key}`,
 };
 
 /** With a post, what the person then writes is marked as being about it. */
@@ -66,23 +70,29 @@ export function mayChat(one: User, other: User): boolean {
 }
 
 export function chatAudiences(user: User): string[] {
-  return [audience.user(user.id), ...memberAudiences(user)];
+  return [audience.user(user.id), ...memberAudiences(user), ...editorAudiences(user)];
 }
 
-/** The other side of a direct chat. */
+/** The other side of a direct chat, or for an editor the sender of an enquiry. */
 export function partnerIn(thread: Thread, userId: string): Byline | undefined {
   return thread.people.find(({ authorUserId }) => authorUserId !== userId);
 }
 
-/** A block cannot keep someone from writing in a group, so their words are folded away there. */
+/**
+ * A block cannot keep someone from writing in or to a group, so their words are folded away there.
+ * An editor's answer is the group's word, which no block silences.
+ */
 export function isFoldedAway(thread: Thread, sender: Byline, blockedIds: string[]): boolean {
-  return thread.kind !== 'direct' && blockedIds.some((userId) => userId === sender.authorUserId);
+  const isAnswer =
+    thread.kind === 'inbox' && sender.authorUserId !== thread.people[0]?.authorUserId;
+  if (thread.kind === 'direct' || isAnswer) return false;
+  return blockedIds.some((userId) => userId === sender.authorUserId);
 }
 
-/** Finds or starts the direct chat with a person, or with whoever answers for a post. */
+/** Finds or starts the chat with a person, a group or a post's author. A group's is an enquiry. */
 export const openChatCall = contract(
   'openChat',
-  z.strictObject({ userId: id.nullish(), postId: id.nullish() }),
+  z.strictObject({ userId: id.nullish(), groupId: id.nullish(), postId: id.nullish() }),
 ).returning<{ threadId: string }>();
 
 export type ChatRequest = z.output<typeof openChatCall.input>;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { contract } from '../contract';
 import { id, line, paragraphs, pictureUrl } from '../fields';
+import { contactFields, mapContactFields } from './contactDetails';
 import { GROUP_KINDS, JOIN_MODES, type Group } from './group';
 import { ROLES } from './roles';
 import { websiteUrl } from './websiteUrl';
@@ -9,6 +10,7 @@ export const GROUP_LIMITS = {
   name: 80,
   description: 3000,
   groupsOfPerson: 100,
+  followed: 100,
   savesHourly: 60,
   /** By one person, at one group. Each request notifies its admins. */
   joinsDaily: 10,
@@ -28,6 +30,7 @@ export const groupInput = z.strictObject({
   websiteUrl: websiteUrl.nullish(),
   portraitImageUrl: pictureUrl.nullish(),
   contactUserId: id.nullish(),
+  ...mapContactFields((field) => contactFields[field].nullish()),
 });
 
 export type GroupInput = z.output<typeof groupInput>;
@@ -62,6 +65,12 @@ export const changeMembershipCall = contract(
 ).returning<void>();
 
 export type MembershipChange = z.output<typeof changeMembershipCall.input>;
+
+/** To hear of a group's public posts without joining it. */
+export const followGroupCall = contract(
+  'followGroup',
+  z.strictObject({ groupId: id, following: z.boolean() }),
+).returning<void>();
 
 /** Whoever of these no longer waits is passed over. */
 export const approveRequestsCall = contract(

@@ -1,13 +1,19 @@
+import type { ContactDetails } from './contactDetails';
 import { roleMay, type Role } from './roles';
 
 export const GROUP_KINDS = ['club', 'institution', 'business', 'interest'] as const;
 export type GroupKind = (typeof GROUP_KINDS)[number];
 
+/** A shop or an office, whose page is for its customers more than for its members. */
+export function servesThePublic(kind: GroupKind): kind is 'business' | 'institution' {
+  return kind === 'business' || kind === 'institution';
+}
+
 export const JOIN_MODES = ['open', 'request'] as const;
 export type JoinMode = (typeof JOIN_MODES)[number];
 
 /** `groups/{id}`: read by the region, so it counts its members and names none but the contact. */
-export interface Group {
+export interface Group extends ContactDetails {
   id: string;
   name: string;
   sortKey: string;
@@ -50,6 +56,11 @@ export function municipalitiesSpokenFor(groups: Record<string, OwnGroup>): strin
   return Object.values(groups)
     .filter(({ role }) => roleMay(role, 'postAsGroup'))
     .flatMap(({ officialFor }) => officialFor ?? []);
+}
+
+/** Of a municipality's official groups, oldest first, the one with a counter, or else the first. */
+export function officeAmong(officialGroups: Group[]): Group | undefined {
+  return officialGroups.find(({ openingHours }) => openingHours) ?? officialGroups[0];
 }
 
 /** Its last owner's account is gone. Nobody can join until the operator names a new owner. */

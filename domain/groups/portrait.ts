@@ -3,6 +3,7 @@ import { refuseUnless } from '../refusal';
 import { municipalityName, type Region } from '../regions';
 import { nameKeys } from '../words';
 import type { GroupInput } from './calls';
+import { mapContactFields } from './contactDetails';
 import type { Group } from './group';
 
 /** What a group's admins decide about it. */
@@ -25,6 +26,7 @@ export function portraitOf(input: GroupInput, region: Region, usualPlaceId: stri
     municipalityId,
     municipalityName: municipalityName(region, municipalityId),
     websiteUrl: input.websiteUrl || null,
+    ...mapContactFields((field) => input[field] || null),
     portraitImageUrl: input.portraitImageUrl ?? null,
     contactUserId: input.contactUserId ?? null,
     ...(input.contactUserId && { contactHasLeft: false }),
@@ -43,6 +45,7 @@ export function mergedPortrait(versions: Versions<GroupInput>, merge: Merge): Gr
     description: field('description', ({ description }) => description),
     joinMode: field('joinMode', ({ joinMode }) => joinMode),
     websiteUrl: field('website', ({ websiteUrl }) => websiteUrl || null),
+    ...mapContactFields((name) => field(name, (portrait) => portrait[name] || null)),
     portraitImageUrl: field('picture', ({ portraitImageUrl }) => portraitImageUrl ?? null),
     contactUserId: field('contact', ({ contactUserId }) => contactUserId ?? null),
   };

@@ -1,9 +1,7 @@
 import type { ChatState } from '@/domain/chat/chatState';
-import type { Thread } from '@/domain/chat/thread';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
-import { useLiveList, type Live } from '@/hooks/lists/useLiveList';
-import { chatStateSource, threadsSource } from '@/lib/api/chat';
+import { chatStateSource } from '@/lib/api/chat';
 
 const NOTHING_READ: ChatState = {};
 
@@ -11,9 +9,4 @@ const NOTHING_READ: ChatState = {};
 export function useChatState(): ChatState | undefined {
   const { data, known } = useLiveDocument(chatStateSource(useAccount().user.id));
   return known ? (data ?? NOTHING_READ) : undefined;
-}
-
-export function useChats(): { state: ChatState | undefined; threads: Live<Thread> } {
-  const { user } = useAccount();
-  return { state: useChatState(), threads: useLiveList(threadsSource(user)) };
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { unreadIn } from '@/domain/chat/chatState';
+import { unreadFor } from '@/domain/chat/chatState';
 import type { Thread } from '@/domain/chat/thread';
 import { useAccount } from '@/hooks/account/useAccount';
 import type { Loading } from '@/hooks/lists/useLiveList';
@@ -17,7 +17,7 @@ function onAppStateChange(listener: () => void): () => void {
 /** Keeps the read marker at the end of a thread for as long as someone has it before their eyes. */
 export function useMarkAsRead(thread: Thread, messages: Loading): void {
   const { user } = useAccount();
-  const hasUnread = unreadIn(thread, useChatState()) > 0;
+  const hasUnread = unreadFor(user.id, thread, useChatState()) > 0;
   const isFocused = useIsFocused();
   const appState = useSyncExternalStore(onAppStateChange, () => AppState.currentState);
   const isDue = hasUnread && isFocused && appState === 'active' && messages.status === 'live';

@@ -1,5 +1,5 @@
 /** The counts in every tab's header. They load last, so that the tab's own list never waits. */
-import { totalUnread } from '@/domain/chat/chatState';
+import { enquiriesWaitingFor, totalUnread } from '@/domain/chat/chatState';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveList } from '@/hooks/lists/useLiveList';
 import { chatStateSource, groupChatsSource } from '@/lib/api/chat';
@@ -15,5 +15,7 @@ export function useChatBadge(): number {
   const { user } = useAccount();
   const states = useLiveList(chatStateSource(user.id), holdListLast);
   const groupChats = useLiveList(groupChatsSource(user), holdListLast);
-  return states.known ? totalUnread(groupChats.rows, states.rows[0] ?? {}) : 0;
+  const [state = {}] = states.rows;
+  const chats = [...groupChats.rows, ...enquiriesWaitingFor(user, state)];
+  return states.known ? totalUnread(chats, state) : 0;
 }

@@ -5,6 +5,7 @@ import {
   changeMembershipCall,
   closeGroupCall,
   deleteTeamCall,
+  followGroupCall,
   GROUP_LIMITS,
   groupsOfPersonCall,
   saveGroupCall,
@@ -13,6 +14,7 @@ import {
   type MembershipChange,
   type TeamInput,
 } from '@/domain/groups/calls';
+import { councilFiguresCall, type CouncilFigures } from '@/domain/groups/figures';
 import type { Group, GroupKind } from '@/domain/groups/group';
 import { membershipId, type Membership } from '@/domain/groups/membership';
 import type { Team } from '@/domain/groups/team';
@@ -48,6 +50,17 @@ export function groupsSource(groupIds: string[]): Source<Group> {
     audiences: [...groupIds].sort().map(audience.group),
     order: BY_NAME,
     pageSize: GROUP_LIMITS.groupsOfPerson,
+  });
+}
+
+export function officialGroupsSource(regionId: string, municipalityId: string): Source<Group> {
+  return listSource<Group>({
+    collection: 'groups',
+    filters: [
+      ['regionId', '==', regionId],
+      ['officialFor', '==', municipalityId],
+    ],
+    order: { field: 'createdAt', direction: 'asc', of: (group) => group.createdAt },
   });
 }
 
@@ -140,6 +153,14 @@ export function closeGroup(groupId: string): Promise<void> {
 
 export function changeMembership(change: MembershipChange): Promise<void> {
   return call(changeMembershipCall, change);
+}
+
+export function followGroup(groupId: string, following: boolean): Promise<void> {
+  return call(followGroupCall, { groupId, following });
+}
+
+export function councilFigures(groupId: string): Promise<CouncilFigures> {
+  return call(councilFiguresCall, { groupId });
 }
 
 export async function approveRequests(groupId: string, userIds: string[]): Promise<void> {

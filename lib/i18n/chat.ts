@@ -1,4 +1,5 @@
 import type { User } from '@/domain/accounts/user';
+import { isEnquiry } from '@/domain/chat/enquiry';
 import type { Message } from '@/domain/chat/message';
 import { isFoldedAway, partnerIn, type Thread } from '@/domain/chat/thread';
 import { dotted } from '@/domain/dotted';
@@ -9,9 +10,22 @@ import { nameOf } from './names';
 
 export function titleOf(thread: Thread, reader: User): string {
   const { kind, name, groupId } = thread;
-  if (!groupId) return nameOf(partnerIn(thread, reader.id));
+  const partner = partnerIn(thread, reader.id);
+  if (partner || !groupId) return nameOf(partner);
   // Every club has its committee, so a team's name alone does not say which.
   return dotted(name, kind === 'team' && reader.groups[groupId]?.name);
+}
+
+/** What kind of chat it is. An editor also learns in whose name they answer. */
+export function kindOf(thread: Thread, reader: User): string | undefined {
+  if (isEnquiry(thread)) {
+    return dotted(
+      i18n.t(`inbox.topics.${thread.topic}`),
+      partnerIn(thread, reader.id) && thread.name,
+    );
+  }
+  const { kind } = thread;
+  return kind === 'group' || kind === 'team' ? i18n.t(`chat.kinds.${kind}`) : undefined;
 }
 
 export function previewOf(thread: Thread, readerId: string, blockedIds: string[]): string {

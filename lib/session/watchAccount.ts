@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
 
+import { isFollowersAudience } from '@/domain/accounts/audiences';
 import type { Account, User } from '@/domain/accounts/user';
 import { regionSource, userSource } from '@/lib/api/accounts';
 import { currentAccount } from '@/lib/stores/session';
@@ -42,7 +43,9 @@ export function watchAccount({ onChange, onClosed }: AccountObserver): () => voi
 }
 
 function applyAccess(before: User, now: User): void {
-  if (before.audiences.some((key) => !now.audiences.includes(key))) reloadAllLists();
+  const isLost = (key: string): boolean =>
+    !isFollowersAudience(key) && !now.audiences.includes(key);
+  if (before.audiences.some(isLost)) reloadAllLists();
   else if (!dequal(before, now)) retryDeniedLists();
 }
 

@@ -3,6 +3,7 @@ import { alertsSource } from '@/lib/api/alerts';
 import { groupChatsSource, threadsSource } from '@/lib/api/chat';
 import * as events from '@/lib/api/events';
 import * as groups from '@/lib/api/groups';
+import { inboxSource } from '@/lib/api/inbox';
 import { marketSource } from '@/lib/api/market';
 import * as moderation from '@/lib/api/moderation';
 import { unreadNotificationsSource } from '@/lib/api/notifications';
@@ -45,9 +46,15 @@ const SOURCES = {
   groups: () => [
     groups.groupsSource(['council']),
     groups.publicPostsSource(DOCUMENTS['groups/council'], user),
+    groups.officialGroupsSource(user.regionId, user.homeMunicipalityId),
     groups.teamMembersSource(DOCUMENTS['teams/committee']),
   ],
-  inbox: () => [threadsSource(user), groupChatsSource(user), unreadNotificationsSource(user.id)],
+  inbox: () => [
+    threadsSource(user),
+    groupChatsSource(user),
+    inboxSource('council', 'open'),
+    unreadNotificationsSource(user.id),
+  ],
 };
 
 beforeAll(restoreSnapshot);

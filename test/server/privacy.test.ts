@@ -84,6 +84,10 @@ async function liveAFullLife() {
   const clubPost = await publish(beat, { authorGroupId: club.id, imageUrls: [beatsPicture] });
   await publish(zora, { ...clubPost, imageUrls: [beatsPicture, picture()] });
 
+  const enquiry = await beat.call(openChat, { groupId: club.id });
+  await write(beat, enquiry.threadId, 'Something private');
+  await write(zora, enquiry.threadId, 'We will see to it');
+
   const { threadId } = await zora.call(openChat, { userId: beat.id });
   await write(beat, threadId, 'Something private');
   const messageId = await write(zora, threadId, 'Hello', picture());

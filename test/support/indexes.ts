@@ -17,6 +17,11 @@ const ONLY_EQUALITY = [
   'reports: caseId reporterKey',
   'reports: caseId state',
   'teams: groupId memberIds[]',
+  'threads: audiences[] groupId kind postId state topic',
+  'threads: audiences[] groupId kind postId topic',
+  'threads: audiences[] state topic',
+  'threads: audiences[] topic',
+  'threads: groupId kind',
   'users: homeMunicipalityId waste.zoneId',
   // Only tests ask these.
   '_devOutbox: kind to',

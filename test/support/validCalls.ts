@@ -1,4 +1,5 @@
 import { calendarFile } from '@/dev/demo/calendarFiles';
+import { say } from '@/dev/demo/messages';
 import { DAY, HOUR } from '@/domain/durations';
 import { ENDPOINTS } from '@/functions/src/createFunctions';
 import { server } from './server';
@@ -40,6 +41,12 @@ async function offeredDate() {
   return { postId: datePoll.id, optionId: `${soon}` };
 }
 
+async function doneEnquiry() {
+  const { threadId } = await mona.call(endpointNamed('openChat'), { groupId: 'council' });
+  await say(server.services, { ...mona, name: 'Mona' }, { threadId, text: 'When are you open?' });
+  return { threadId, state: 'done' };
+}
+
 /** For each callable: who calls it, and an input that the snapshot accepts or a way to get one. */
 export const VALID_CALLS = [
   ['acceptInvitation', mona, invited],
@@ -60,6 +67,7 @@ export const VALID_CALLS = [
   ],
   ['changeNumber', beat, provenNumber],
   ['closeGroup', anna, { groupId: 'council' }],
+  ['councilFigures', anna, { groupId: 'council' }],
   ['decideCase', mona, { ...insult, verdict: 'dismissed' }],
   ['deleteAccount', beat, { withPostsAndComments: true }],
   ['deleteComment', beat, { commentId: 'question' }],
@@ -71,6 +79,7 @@ export const VALID_CALLS = [
   ['endSession', beat, {}],
   ['exportCalendar', beat, { postId: 'fair' }],
   ['exportData', beat, {}],
+  ['followGroup', mona, { groupId: 'council', following: true }],
   ['groupsOfPerson', beat, { userId: 'anna' }],
   ['giveAllClear', anna, { postId: 'alert' }],
   [
@@ -85,6 +94,8 @@ export const VALID_CALLS = [
   ['markPost', anna, { postId: 'sledge', mark: 'sold' }],
   ['moveHome', beat, { postalCode: '4713', municipalityId: '2427' }],
   ['objectToDecision', beat, { ...insult, objection: 'It was a joke.' }],
+  ['openDamageReport', mona, { id: 'lamp', groupId: 'council' }],
+  ['openChat', mona, { groupId: 'council' }],
   ['openChat', mona, { userId: 'anna', postId: 'sledge' }],
   ['previewCalendar', beat, { ics, from: TAKEN_AT, to: soon + DAY }],
   ['previewInvitation', mona, invited],
@@ -186,6 +197,7 @@ export const VALID_CALLS = [
       reason: 'Rude',
     },
   ],
+  ['setEnquiryState', anna, doneEnquiry],
   ['takeShift', mona, { postId: 'fair', shiftId: 'grill', taking: true }],
   ['thankPost', mona, { postId: 'alert', thanks: true }],
   [

@@ -2,14 +2,17 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupsTab } from '@/components/guests/GroupsTab';
+import { DamageDrafts } from '@/components/inbox/DamageDrafts';
 import { QueueEntry } from '@/components/moderation/QueueEntry';
+import { ClerkMenu } from '@/components/municipality/ClerkMenu';
+import { EmergencyNumbers } from '@/components/municipality/EmergencyNumbers';
+import { MunicipalityCard } from '@/components/municipality/MunicipalityCard';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { OwnGroups } from '@/components/village/OwnGroups';
 import { PersonalMenu } from '@/components/village/PersonalMenu';
-import { WelcomeCard } from '@/components/village/WelcomeCard';
 import { NextCollections } from '@/components/waste/NextCollections';
 import { isGuest, municipalityOf } from '@/domain/accounts/user';
 import { moderates } from '@/domain/moderation/case';
@@ -25,7 +28,10 @@ export default function VillageScreen(): ReactElement {
   return (
     <TabScreen title={t('tabs.village')}>
       <ScrollBody>
-        <WelcomeCard />
+        <MunicipalityCard />
+        <DamageDrafts />
+        <ClerkMenu />
+        <EmergencyNumbers />
         <MenuCard>
           {moderates(user) && <QueueEntry />}
           <MenuRow

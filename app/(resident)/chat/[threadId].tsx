@@ -6,16 +6,18 @@ import { MessageDrafts } from '@/components/chat/MessageDrafts';
 import { ThreadFooter } from '@/components/chat/ThreadFooter';
 import { ThreadOptions } from '@/components/chat/ThreadOptions';
 import { ThreadTopic } from '@/components/chat/ThreadTopic';
+import { EnquiryStatus } from '@/components/inbox/EnquiryStatus';
 import { PendingScreen } from '@/components/lists/PendingScreen';
 import { Screen } from '@/components/ui/Screen';
 import { isMuted } from '@/domain/chat/chatState';
+import { isEnquiry } from '@/domain/chat/enquiry';
 import { partnerIn } from '@/domain/chat/thread';
 import { dotted } from '@/domain/dotted';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useChatState } from '@/hooks/chat/useChats';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { threadSource } from '@/lib/api/chat';
-import { titleOf } from '@/lib/i18n/chat';
+import { kindOf, titleOf } from '@/lib/i18n/chat';
 import { guestLabel } from '@/lib/i18n/names';
 import { goBack } from '@/lib/navigation';
 
@@ -30,8 +32,8 @@ export default function ThreadScreen(): ReactElement {
     return <PendingScreen title={t('chat.title')} of={loading} leftovers={drafts} />;
   }
 
-  const kind = thread.kind !== 'direct' && t(`chat.kinds.${thread.kind}`);
-  const postId = about === thread.postId ? about : undefined;
+  const kind = kindOf(thread, user);
+  const postId = thread.kind === 'direct' && about === thread.postId ? about : undefined;
   return (
     <Screen
       title={titleOf(thread, user)}
@@ -40,6 +42,7 @@ export default function ThreadScreen(): ReactElement {
       actions={<ThreadOptions thread={thread} muted={muted} />}
       footer={<ThreadFooter thread={thread} postId={postId} />}
     >
+      {isEnquiry(thread) && <EnquiryStatus enquiry={thread} />}
       {thread.postId !== null && <ThreadTopic postId={thread.postId} />}
       <Conversation key={thread.id} thread={thread} />
     </Screen>

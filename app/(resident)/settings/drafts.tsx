@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageDrafts } from '@/components/chat/MessageDrafts';
 import { CommentDrafts } from '@/components/comments/CommentDrafts';
+import { DamageDrafts } from '@/components/inbox/DamageDrafts';
 import { PostDrafts } from '@/components/posts/PostDrafts';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -18,6 +19,7 @@ export default function DraftsScreen(): ReactElement {
         <PostDrafts />
         <CommentDrafts />
         <MessageDrafts />
+        <DamageDrafts />
         {count === 0 && (
           <EmptyState
             icon="document-text-outline"

@@ -37,6 +37,12 @@ export const chat = {
     it: 'Ancora nessun messaggio',
   },
   readers: {
+    inbox: {
+      en: 'Only you and those who write for this group see this chat.',
+      de: 'Nur Sie und wer für diese Gruppe schreibt, sehen diesen Chat.',
+      fr: 'Cette conversation n’est visible que par vous et par les personnes qui écrivent pour ce groupe.',
+      it: 'Solo lei e chi scrive per questo gruppo vedete questa chat.',
+    },
     direct: {
       en: 'Only the two of you see this chat.',
       de: 'Nur Sie beide sehen diesen Chat.',

@@ -36,6 +36,15 @@ export const groupAdmin = {
     kind: { en: 'Kind of group', de: 'Art der Gruppe', fr: 'Type de groupe', it: 'Tipo di gruppo' },
     municipality: { en: 'Municipality', de: 'Gemeinde', fr: 'Commune', it: 'Comune' },
     description: { en: 'Description', de: 'Beschreibung', fr: 'Description', it: 'Descrizione' },
+    openingHours: {
+      en: 'Opening hours',
+      de: 'Öffnungszeiten',
+      fr: 'Heures d’ouverture',
+      it: 'Orari di apertura',
+    },
+    address: { en: 'Address', de: 'Adresse', fr: 'Adresse', it: 'Indirizzo' },
+    phone: { en: 'Phone', de: 'Telefon', fr: 'Téléphone', it: 'Telefono' },
+    email: { en: 'E-mail', de: 'E-Mail', fr: 'E-mail', it: 'E-mail' },
     website: {
       en: 'Website (optional)',
       de: 'Website (freiwillig)',

@@ -101,6 +101,10 @@ export const groups = {
     members: { en: 'Members', de: 'Mitglieder', fr: 'Membres', it: 'Membri' },
     portrait: { en: 'Portrait', de: 'Porträt', fr: 'À propos', it: 'Ritratto' },
   },
+  postsTab: {
+    business: { en: 'Offers', de: 'Angebote', fr: 'Offres', it: 'Offerte' },
+    institution: { en: 'Notices', de: 'Aktuell', fr: 'Avis', it: 'Avvisi' },
+  },
   page: {
     chat: {
       en: 'Group chat',
@@ -181,6 +185,21 @@ export const groups = {
       it: 'Crea un evento',
     },
     website: { en: 'Website', de: 'Website', fr: 'Site web', it: 'Sito web' },
+  },
+  following: {
+    start: { en: 'Follow', de: 'Folgen', fr: 'Suivre', it: 'Segui' },
+    stop: {
+      en: 'Unfollow',
+      de: 'Nicht mehr folgen',
+      fr: 'Ne plus suivre',
+      it: 'Non seguire più',
+    },
+    started: {
+      en: 'You will hear of its public posts. Nobody sees that you follow.',
+      de: 'Sie erfahren nun von öffentlichen Beiträgen. Niemand sieht, dass Sie folgen.',
+      fr: 'Vous recevrez ses publications publiques. Personne ne voit que vous suivez ce groupe.',
+      it: 'Riceverà i suoi post pubblici. Nessuno vede che segue questo gruppo.',
+    },
   },
   joining: {
     open: { en: 'Join', de: 'Beitreten', fr: 'Adhérer', it: 'Aderisci' },
@@ -263,10 +282,10 @@ export const groups = {
       it: 'Persona di contatto',
     },
     hint: {
-      en: 'The whole region sees this member, and can write to them.',
-      de: 'Die ganze Region sieht dieses Mitglied und kann ihm schreiben.',
-      fr: 'Toute la région voit ce membre et peut lui écrire.',
-      it: 'Tutta la regione vede questo membro e può scrivergli.',
+      en: 'The whole region sees this member. Messages to the group go to all its editors.',
+      de: 'Die ganze Region sieht dieses Mitglied. Nachrichten an die Gruppe gehen an die ganze Redaktion.',
+      fr: 'Toute la région voit ce membre. Les messages au groupe vont à toute la rédaction.',
+      it: 'Tutta la regione vede questo membro. I messaggi al gruppo vanno a tutta la redazione.',
     },
     needed: {
       en: 'This group needs a new contact person',

@@ -308,6 +308,24 @@ export const refusals = {
     fr: 'Saisissez une adresse web telle que www.example.ch.',
     it: 'Inserisca un indirizzo web come www.example.ch.',
   },
+  contactPhoneInvalid: {
+    en: 'Please enter one number with its area code, such as 062 123 45 67.',
+    de: 'Bitte geben Sie eine Nummer mit Vorwahl ein, etwa 062 123 45 67.',
+    fr: 'Veuillez saisir un seul numéro avec son indicatif, par exemple 032 123 45 67.',
+    it: 'Inserisca un solo numero con il prefisso, per esempio 091 123 45 67.',
+  },
+  emailInvalid: {
+    en: 'Please enter one e-mail address, such as info@example.ch.',
+    de: 'Bitte geben Sie eine E-Mail-Adresse wie info@example.ch ein.',
+    fr: 'Veuillez saisir une seule adresse e-mail, par exemple info@example.ch.',
+    it: 'Inserisca un solo indirizzo e-mail, per esempio info@example.ch.',
+  },
+  tooManyFollowed: {
+    en: 'You follow too many groups. Stop following one first.',
+    de: 'Sie folgen zu vielen Gruppen. Hören Sie zuerst auf, einer zu folgen.',
+    fr: 'Vous suivez trop de groupes. Cessez d’abord d’en suivre un.',
+    it: 'Segue troppi gruppi. Smetta prima di seguirne uno.',
+  },
   tooManyGroups: {
     en: 'Nobody can be in more than 100 groups.',
     de: 'Niemand kann in mehr als 100 Gruppen sein.',
@@ -583,6 +601,12 @@ export const refusals = {
     de: 'Diese Person nimmt zurzeit keine Nachrichten an.',
     fr: 'Cette personne n’accepte pas de messages pour le moment.',
     it: 'Al momento questa persona non accetta messaggi.',
+  },
+  inboxUnattended: {
+    en: 'Nobody reads this group’s messages at the moment.',
+    de: 'Zurzeit liest niemand die Nachrichten an diese Gruppe.',
+    fr: 'Personne ne lit les messages de ce groupe pour le moment.',
+    it: 'Al momento nessuno legge i messaggi di questo gruppo.',
   },
   cannotWriteHere: {
     en: 'You cannot write in this chat at the moment.',

@@ -5,4 +5,7 @@ export const chatNotices = {
   chatPhoto: noticeKind<{ sender: string }>({
     headline: ({ sender }, { t }) => t('notices.chat.photo', { sender }),
   }),
+  enquiryDone: noticeKind<{ group: string }>({
+    headline: ({ group }, { t }) => t('notices.chat.done', { group }),
+  }),
 };

@@ -7,6 +7,7 @@ import { profiles, users } from '../core/collections';
 import { enqueue } from '../core/jobs';
 import { transact } from '../core/transaction';
 import { releasePlaces } from '../events/releasePlaces';
+import { pushTokens } from '../notifications/pushTokens';
 import { restampBylines } from '../people/restampBylines';
 import { findHome, readRegion } from '../regions/lookUp';
 
@@ -43,6 +44,9 @@ export const moveHome = residentCall(
         hostMunicipalityId: FieldValue.delete(),
         regionId,
       });
+      for (const { ref } of await tx.query(pushTokens().where('userId', '==', id))) {
+        tx.update(ref, { municipalityId: homeMunicipalityId });
+      }
       if (hostMunicipalityId) enqueue(tx, restampBylines, { userId: id });
       enqueue(tx, releasePlaces, { userId: id });
     });

@@ -1,8 +1,8 @@
 import type { Timestamp } from 'firebase-admin/firestore';
 import type { Message } from '@/domain/chat/message';
-import { previewText } from '@/domain/chat/thread';
-import { collection, messages, threads } from '../core/collections';
+import { collection, messages } from '../core/collections';
 import type { Transaction } from '../core/transaction';
+import { restampPreviews } from './previews';
 
 type HiddenMessage = Pick<Message, 'threadId' | 'authorUserId' | 'text' | 'imageUrl'>;
 
@@ -33,10 +33,5 @@ export async function setMessageHidden(
   else tx.delete(hiddenMessages().doc(id));
   const shown = hidden ? { text: '', imageUrl: null } : { text, imageUrl };
   tx.update(messages().doc(id), { ...shown, hidden });
-
-  const thread = await tx.get(threads().doc(threadId));
-  if (thread?.lastMessage && thread.activeAt === message.createdAt.toMillis()) {
-    const lastMessage = { ...thread.lastMessage, text: previewText(shown.text), hidden };
-    tx.update(threads().doc(threadId), { lastMessage });
-  }
+  await restampPreviews(tx, { ...message, ...shown, hidden });
 }

@@ -10,67 +10,72 @@ import {
 } from '@/domain/chat/thread';
 import { refuseUnless } from '@/domain/refusal';
 import { readByline } from '../core/bylines';
-import { residentCall } from '../core/callable';
+import { residentCall, type ResidentContext } from '../core/callable';
 import { blocks, groups, profiles, threads, users } from '../core/collections';
 import { transact, type Transaction } from '../core/transaction';
 import { readOpenPost } from '../postBase/access';
-import { responsibleFor } from '../postBase/responsible';
+import { openEnquiry } from './enquiries';
 
-/** Refuses early, and with a reason, what `mayWriteTo` in firestore.rules would refuse later. */
 export const openChat = residentCall(
   openChatCall,
-  (request, { user, services }) =>
-    transact(async (tx) => {
-      const { postId = null } = request;
-      const { userId, isAuthor, groupId } = await whomToWrite(tx, request, user);
-      refuseUnless(userId !== user.id, 'invalidInput', 'userId');
-      const ref = threads().doc(threadIdOf.direct(user.id, userId));
-      const [before, person, other, block] = await Promise.all([
-        tx.get(ref),
-        tx.get(users().doc(userId)),
-        tx.get(profiles().doc(userId)),
-        tx.get(blocks.of(userId).doc(user.id)),
-      ]);
-      refuseUnless(person && other, 'notInRegion');
-      const asContact = !mayChat(user, person) && {
-        contactOf: groupId ?? (await groupBetween(tx, user, person, before)),
-      };
-      const isExpected = !other.directoryOptOut || isAuthor || before?.messageCount;
-      // One answer for both, so that nobody learns that they were blocked.
-      refuseUnless(isExpected && !block, 'takesNoMessages');
-
-      if (!before) {
-        const userIds = [user.id, userId];
-        const people = await Promise.all(userIds.map((id) => readByline(id, services)));
-        const audiences = userIds.map(audience.user);
-        tx.set(ref, { ...EMPTY_THREAD, id: ref.id, kind: 'direct', audiences, people, postId });
-      } else if (postId || before.messageCount === 0) {
-        tx.update(ref, { postId });
-      }
-      if (asContact) tx.update(ref, asContact);
-      return { threadId: ref.id };
-    }),
+  (request, context) =>
+    transact(async (tx) => ({ threadId: await findOrStart(tx, request, context) })),
   { hourlyLimit: 120 },
 );
 
-async function whomToWrite(
+async function findOrStart(
   tx: Transaction,
-  { userId, postId }: ChatRequest,
-  reader: User,
-): Promise<{ userId: string; isAuthor: boolean; groupId?: string | null }> {
+  { userId, groupId, postId }: ChatRequest,
+  context: ResidentContext,
+): Promise<string> {
+  if (groupId) {
+    refuseUnless(!userId && !postId, 'invalidInput', 'groupId');
+    return openEnquiry(tx, groupId, undefined, context);
+  }
   if (!postId) {
     refuseUnless(userId, 'invalidInput', 'userId');
-    return { userId, isAuthor: false };
+    return openDirectChat(tx, userId, null, context);
   }
-  const post = await readOpenPost(tx, postId, reader);
+  const post = await readOpenPost(tx, postId, context.user);
   refuseUnless(post.section !== 'feed' && (!userId || userId === post.authorUserId), 'forbidden');
-  const responsibleId = await responsibleFor(tx, post);
-  refuseUnless(responsibleId, 'takesNoMessages');
-  return {
-    userId: responsibleId,
-    isAuthor: responsibleId === post.authorUserId,
-    groupId: post.authorGroupId,
+  if (post.authorGroupId) return openEnquiry(tx, post.authorGroupId, post, context);
+  refuseUnless(post.authorUserId, 'takesNoMessages');
+  return openDirectChat(tx, post.authorUserId, postId, context);
+}
+
+/** Refuses early, and with a reason, what `mayWriteTo` in firestore.rules would refuse later. */
+async function openDirectChat(
+  tx: Transaction,
+  userId: string,
+  postId: string | null,
+  { user, services }: ResidentContext,
+): Promise<string> {
+  refuseUnless(userId !== user.id, 'invalidInput', 'userId');
+  const ref = threads().doc(threadIdOf.direct(user.id, userId));
+  const [before, person, other, block] = await Promise.all([
+    tx.get(ref),
+    tx.get(users().doc(userId)),
+    tx.get(profiles().doc(userId)),
+    tx.get(blocks.of(userId).doc(user.id)),
+  ]);
+  refuseUnless(person && other, 'notInRegion');
+  const asContact = !mayChat(user, person) && {
+    contactOf: await groupBetween(tx, user, person, before),
   };
+  const isExpected = !other.directoryOptOut || postId || before?.messageCount;
+  // One answer for both, so that nobody learns that they were blocked.
+  refuseUnless(isExpected && !block, 'takesNoMessages');
+
+  if (!before) {
+    const userIds = [user.id, userId];
+    const people = await Promise.all(userIds.map((id) => readByline(id, services)));
+    const audiences = userIds.map(audience.user);
+    tx.set(ref, { ...EMPTY_THREAD, id: ref.id, kind: 'direct', audiences, people, postId });
+  } else if (postId || before.messageCount === 0) {
+    tx.update(ref, { postId });
+  }
+  if (asContact) tx.update(ref, asContact);
+  return ref.id;
 }
 
 /** Residents reach the contact person of a group in their region, wherever that person lives. */

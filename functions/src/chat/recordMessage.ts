@@ -2,18 +2,19 @@ import type { Timestamp } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import { sharesAudience } from '@/domain/accounts/audiences';
 import { FORMER_MEMBER } from '@/domain/byline';
-import { afterSending, withCountsOf } from '@/domain/chat/chatState';
+import { afterMessage, isEnquiry } from '@/domain/chat/enquiry';
 import { pictureOf, type Message } from '@/domain/chat/message';
-import { previewText, type Thread } from '@/domain/chat/thread';
+import { previewText } from '@/domain/chat/thread';
 import type { Trigger } from '../core/area';
 import { readByline } from '../core/bylines';
-import { chatStates, messages, posts, profiles, threads, users } from '../core/collections';
+import { messages, posts, profiles, threads, users } from '../core/collections';
 import { STEP_SIZE } from '../core/paging';
 import type { ServerServices } from '../core/services';
 import { transact, type Transaction } from '../core/transaction';
-import { announce } from '../notifications/announce';
+import { withdrawOutdated } from '../notifications/subjects';
 import { discardPictures, notePicture } from '../pictures/pictures';
-import { noticeOfMessage } from './notices';
+import { updateChatStates } from './chatStates';
+import { announceMessage } from './notices';
 import { deleteMessage } from './threads';
 
 export const messageCreated: Trigger = {
@@ -55,33 +56,19 @@ export function recordMessage(messageId: string, services: ServerServices): Prom
     const preview = { ...byline, text: previewText(message.text) };
     const sentAt = message.createdAt.toMillis();
     const isLatest = !thread.lastMessage || sentAt >= thread.activeAt;
-    const messageCount = thread.messageCount + 1;
-    tx.update(threads().doc(thread.id), {
-      messageCount,
+    const counted = {
+      ...thread,
+      messageCount: thread.messageCount + 1,
       ...(isLatest && { lastMessage: preview, activeAt: sentAt }),
-    });
+    };
+    const after = isEnquiry(counted) ? afterMessage(counted, message, byline) : counted;
+    tx.set(threads().doc(thread.id), after);
+    if (isEnquiry(thread) && thread.state === 'done')
+      withdrawOutdated(tx, threads().doc(thread.id));
 
-    await updateChatStates(tx, { ...thread, messageCount }, byline.authorUserId, services.now());
-    if (!byline.authorUserId) return;
-    announce(tx, noticeOfMessage(thread, preview), { audiences: thread.audiences });
+    await updateChatStates(tx, after, { by: byline.authorUserId, at: services.now() });
+    if (byline.authorUserId) announceMessage(tx, after, preview);
   });
-}
-
-/** The sender's state, and in a direct chat the other side's too. */
-async function updateChatStates(
-  tx: Transaction,
-  thread: Thread,
-  senderId: string | null,
-  now: number,
-): Promise<void> {
-  const sides = thread.people.map(({ authorUserId }) => authorUserId);
-  const refs = [...new Set([senderId, ...sides])].flatMap((id) => (id ? chatStates().doc(id) : []));
-  const states = await tx.getAll(refs);
-  for (const [index, ref] of refs.entries()) {
-    const before = states[index] ?? {};
-    const state = ref.id === senderId ? afterSending(before, thread.id, now) : before;
-    tx.set(ref, thread.kind === 'direct' ? withCountsOf(state, [thread]) : state);
-  }
 }
 
 /** The picture that the message keeps. One whose owner has left meanwhile goes out of the store. */

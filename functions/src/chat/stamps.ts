@@ -1,6 +1,7 @@
 import { Filter } from 'firebase-admin/firestore';
 import { audience } from '@/domain/accounts/audiences';
 import type { Byline } from '@/domain/byline';
+import { isEnquiry } from '@/domain/chat/enquiry';
 import type { Thread } from '@/domain/chat/thread';
 import type { Stamps } from '../core/bylines';
 import { threads } from '../core/collections';
@@ -13,10 +14,12 @@ export const threadStamps: Stamps<Thread> = {
       Filter.or(
         Filter.where('audiences', 'array-contains', audience.user(userId)),
         Filter.where('lastMessage.authorUserId', '==', userId),
+        Filter.where('handler.authorUserId', '==', userId),
       ),
     ),
   restamp(tx, doc, userId, byline) {
-    const { audiences, people, lastMessage } = doc.data();
+    const thread = doc.data();
+    const { audiences, people, lastMessage } = thread;
     const remaining = audiences.filter(
       (key) => byline.authorUserId || key !== audience.user(userId),
     );
@@ -30,6 +33,7 @@ export const threadStamps: Stamps<Thread> = {
       audiences: remaining,
       people: people.map(restamped),
       lastMessage: lastMessage && restamped(lastMessage),
+      ...(isEnquiry(thread) && { handler: thread.handler && restamped(thread.handler) }),
     });
   },
 };

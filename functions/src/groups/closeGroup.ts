@@ -2,6 +2,7 @@ import { threadIdOf } from '@/domain/chat/thread';
 import { closeGroupCall } from '@/domain/groups/calls';
 import { rolesThatMay } from '@/domain/groups/roles';
 import { feedKeyRef } from '../calendars/feedKeys';
+import { enquiriesTo, removeEnquiry } from '../chat/enquiries';
 import { removeThread } from '../chat/threads';
 import { removeComment } from '../comments/deleteComment';
 import { residentCall } from '../core/callable';
@@ -14,6 +15,7 @@ import { withdrawOutdated } from '../notifications/subjects';
 import { discardPictures } from '../pictures/pictures';
 import { removePost } from '../posts/deletePost';
 import { readGroupFor } from './access';
+import { dropFollowers } from './followers';
 import { invitations } from './invitations';
 import { notifyOfGroup } from './notices';
 import { shutOut } from './setStanding';
@@ -44,7 +46,15 @@ export const clearUpAfterGroup: JobKind<{ groupId: string }> = {
   name: 'clearUpAfterGroup',
   async step({ groupId }, context) {
     // Members first, so that nobody is left to add to the rest.
-    for (const clearSome of [endMemberships, disbandNextTeam, removePosts, removeComments]) {
+    const parts = [
+      endMemberships,
+      removeEnquiries,
+      disbandNextTeam,
+      removePosts,
+      removeComments,
+      dropFollowers,
+    ];
+    for (const clearSome of parts) {
       if ((await clearSome(groupId, context)) > 0) return { groupId };
     }
     return null;
@@ -58,6 +68,12 @@ async function endMemberships(groupId: string, { tx }: StepContext): Promise<num
     tx.delete(ref);
     withdrawOutdated(tx, ref);
   }
+  return found.length;
+}
+
+async function removeEnquiries(groupId: string, { tx }: StepContext): Promise<number> {
+  const found = await tx.query(enquiriesTo(groupId).limit(AT_A_TIME));
+  for (const enquiry of found) await removeEnquiry(tx, enquiry.data());
   return found.length;
 }
 

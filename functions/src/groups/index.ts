@@ -1,6 +1,8 @@
 import type { Area } from '../core/area';
 import { changeMembership } from './changeMembership';
 import { clearUpAfterGroup, closeGroup } from './closeGroup';
+import { councilFigures } from './councilFigures';
+import { followGroup } from './followers';
 import { forgetForum } from './forgetForum';
 import { groupsOfPerson } from './groupsOfPerson';
 import { acceptInvitation, invitation, previewInvitation } from './invitations';
@@ -15,6 +17,7 @@ export const groupsArea: Area = {
     saveGroup,
     closeGroup,
     changeMembership,
+    followGroup,
     approveRequests,
     invitation,
     previewInvitation,
@@ -22,6 +25,7 @@ export const groupsArea: Area = {
     saveTeam,
     deleteTeam,
     groupsOfPerson,
+    councilFigures,
   ],
   jobs: [
     admitWaiting,

@@ -3,6 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { audience } from '@/domain/accounts/audiences';
 import { GROUP_LIMITS } from '@/domain/groups/calls';
 import { municipalitiesSpokenFor, type OwnGroup } from '@/domain/groups/group';
+import { roleMay } from '@/domain/groups/roles';
 import type { Team } from '@/domain/groups/team';
 import { refuseUnless } from '@/domain/refusal';
 import { memberships, users } from '../core/collections';
@@ -34,6 +35,10 @@ export async function setOwnGroup(
     speaksFor: speaksFor.length > 0 ? speaksFor : FieldValue.delete(),
     audiences: presence(audience.group(groupId), isMember),
   });
+  const isEditor = roleMay(entry?.role, 'postAsGroup');
+  if (isEditor !== user.audiences.includes(audience.editors(groupId))) {
+    tx.update(userRef, { audiences: presence(audience.editors(groupId), isEditor) });
+  }
 }
 
 export async function setInTeam(

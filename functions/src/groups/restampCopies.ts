@@ -5,6 +5,7 @@ import { ownGroupOf, type Group } from '@/domain/groups/group';
 import { roleIn } from '@/domain/groups/roles';
 import { authorGroupOf } from '@/domain/postBase/basePost';
 import type { Post } from '@/domain/posts/post';
+import { restampEnquiries } from '../chat/enquiries';
 import { comments, groups, posts, users } from '../core/collections';
 import { enqueue } from '../core/jobs';
 import { pagedJob } from '../core/paging';
@@ -19,6 +20,7 @@ export function restampCopies(tx: Transaction, before: Group, group: Group): voi
   if (!dequal(ownGroupOf(group, 'member'), ownGroupOf(before, 'member'))) {
     enqueue(tx, restampOwnGroups, { groupId: group.id });
   }
+  if (group.name !== before.name) enqueue(tx, restampEnquiries, { groupId: group.id });
 }
 
 export const restampAuthorGroup = pagedJob({

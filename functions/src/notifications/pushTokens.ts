@@ -1,4 +1,4 @@
-import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentReference, type Query } from 'firebase-admin/firestore';
 
 import { FIRST_SESSION } from '@/domain/accounts/sessions';
 import { DAY } from '@/domain/durations';
@@ -15,6 +15,8 @@ export const PUSH_TOKEN_LIFETIME = 180 * DAY;
 
 export interface PushToken extends PushDevice {
   userId: string;
+  /** Its owner's home, so that the phones of a municipality can be counted. */
+  municipalityId: string | null;
   /** The token goes when this session ends. */
   sessionId: string;
   /** Each start of the app moves it ahead. */
@@ -28,6 +30,12 @@ export function isLive({ expiresAt }: PushToken, now: number): boolean {
 
 export const pushTokens = collection<PushToken>('pushTokens');
 
+export function liveTokensIn(municipalityId: string, now: number): Query<PushToken> {
+  return pushTokens()
+    .where('municipalityId', '==', municipalityId)
+    .where('expiresAt', '>', Timestamp.fromMillis(now));
+}
+
 /** Filed under the token itself, so that a phone belongs to one account at a time. */
 export function pushTokenRef(token: string): DocumentReference<PushToken> {
   return pushTokens().doc(digest(token));
@@ -35,7 +43,10 @@ export function pushTokenRef(token: string): DocumentReference<PushToken> {
 
 export const registerPushToken = residentCall(
   registerPushTokenCall,
-  (device, { user: { id: userId }, sessionId = FIRST_SESSION, now }) =>
+  (
+    device,
+    { user: { id: userId, homeMunicipalityId: municipalityId }, sessionId = FIRST_SESSION, now },
+  ) =>
     transact(async (tx) => {
       const stored = await tx.get(pushTokenRef(device.token));
       if (stored?.userId !== userId || stored.sessionId !== sessionId) {
@@ -44,7 +55,13 @@ export const registerPushToken = residentCall(
         tx.touch(users().doc(userId));
       }
       const expiresAt = Timestamp.fromMillis(now + PUSH_TOKEN_LIFETIME);
-      tx.set(pushTokenRef(device.token), { ...device, userId, sessionId, expiresAt });
+      tx.set(pushTokenRef(device.token), {
+        ...device,
+        userId,
+        municipalityId,
+        sessionId,
+        expiresAt,
+      });
     }),
   { hourlyLimit: 60, whileSuspended: true },
 );

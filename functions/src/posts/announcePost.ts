@@ -4,7 +4,7 @@ import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
 import { aboutPost } from '../postBase/notices';
 
-/** Tells the members of its groups or its team, and the residents who want to hear of it, each once. */
+/** Tells its groups or its team, its group's followers and the residents who want it, each once. */
 export function announcePost(
   post: Post,
   { tx }: { tx: Transaction },
@@ -35,10 +35,14 @@ export function announcePost(
     exceptIds,
     ...(officialIn && { official: { municipalityId: officialIn, hears: false } }),
   };
+  const followers =
+    post.authorGroupId && !isForGroups(post.visibility)
+      ? [audience.followers(post.authorGroupId)]
+      : [];
   announce(
     tx,
     { ...about, kind: 'groupPost', params: { author }, category: 'groups' },
-    { audiences: post.audiences.filter(isMemberAudience), ...others },
+    { audiences: [...post.audiences.filter(isMemberAudience), ...followers], ...others },
   );
 
   if (!post.inFeed || isForGroups(post.visibility)) return;

@@ -76,6 +76,10 @@ export const PERSONAL_DATA: Record<string, PersonalData> = {
   memberships: byField('memberships', 'userId', STAYS),
   contactPersonOf: byField('groups', 'contactUserId', { ...STAYS, shown: only('id', 'name') }),
   chats: listedIn('threads', 'audiences', only('id', 'messageCount'), audience.user),
+  enquiriesHandled: byField('threads', 'handler.authorUserId', {
+    ...STAYS,
+    shown: only('id', 'groupId', 'state'),
+  }),
   chatState: byId('chatStates'),
   messages: byField('messages', 'authorUserId', {
     ...STAYS,

@@ -4,9 +4,11 @@ import { say } from '@/dev/demo/messages';
 import { threadIdOf } from '@/domain/chat/thread';
 import { DAY } from '@/domain/durations';
 import { moveHome } from '@/functions/src/accounts/moveHome';
+import { openChat } from '@/functions/src/chat/openChat';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { profiles, users } from '@/functions/src/core/collections';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
+import { followGroup } from '@/functions/src/groups/followers';
 import { savePost } from '@/functions/src/posts/savePost';
 import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
 import { answer } from '../../support/events';
@@ -166,6 +168,37 @@ async function chat(world, { group }) {
   group.messages.push(text);
 }
 
+/** Someone writes to the group's inbox, and an editor answers. */
+export async function enquire(world, { person, group }) {
+  const isWelcome = person.home.regionId === group.home.regionId || isMember(person, group);
+  const opening = person.call(openChat, { groupId: group.id });
+  expect(await refusalOf(opening)).toBe(isWelcome ? 'not refused' : 'notFound');
+  if (!isWelcome) return;
+  const { threadId } = await opening;
+  if (!world.enquiries.some(({ id }) => id === threadId)) {
+    world.enquiries.push({ id: threadId, sender: person, group, messages: [] });
+  }
+  for (const writer of [person, group.owner]) {
+    const text = newWord(world);
+    await say(server.services, writer, { threadId, text });
+    world.enquiries.find(({ id }) => id === threadId).messages.push(text);
+  }
+}
+
+async function changeRole(_, { person, group }) {
+  if (person === group.owner || !isMember(person, group)) return;
+  const role = group.editors.delete(person) ? 'member' : 'editor';
+  if (role === 'editor') group.editors.add(person);
+  const change = { groupId: group.id, action: 'setRole', userId: person.id, role };
+  await group.owner.call(changeMembership, change);
+}
+
+/** No fact changes, since following must show a person nothing more. */
+async function followIt(_, { person, group }) {
+  const outcome = await refusalOf(person.call(followGroup, { groupId: group.id, following: true }));
+  expect(outcome).toBe(person.home.regionId === group.home.regionId ? 'not refused' : 'notFound');
+}
+
 async function turnOff({ places }, { person, place }) {
   if (place === person.home || place.regionId !== person.home.regionId) return;
   person.turnedOff.add(place);
@@ -199,6 +232,9 @@ export const HAPPENINGS = [
   ...times(2, write),
   ...times(3, moderate),
   ...times(2, chat),
+  ...times(2, enquire),
+  ...times(2, changeRole),
+  ...times(2, followIt),
   ...times(2, move),
   optOut,
   quit,

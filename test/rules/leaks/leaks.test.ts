@@ -4,14 +4,15 @@ import { exportData } from '@/functions/src/privacy/exportData';
 import { groupIdsOn } from '../../support/groups';
 import { takePhoneOf } from '../../support/lists';
 import { readAll, server } from '../../support/server';
-import { dismissAuthor, HAPPENINGS, letHappen, moderate, write } from './happenings';
+import { dismissAuthor, enquire, HAPPENINGS, letHappen, moderate, write } from './happenings';
 import { losePhone, whatLostPhoneGets } from './lostPhones';
 import { directViews, listViews, websiteViews } from './views';
-import { isMember, isOnWebsiteOf, mayOpen, showsOnProfile } from './whoMaySee';
+import { isMember, isOnWebsiteOf, mayOpen, readsEnquiry, showsOnProfile } from './whoMaySee';
 import { foundWorld, wordsIn } from './world';
 
 const WORLDS = Number(process.env.TILIA_WORLDS ?? 2);
 const FIRST_POSTS = 10;
+const FIRST_ENQUIRIES = 4;
 const LATER_HAPPENINGS = 60;
 
 async function expectExactly({ name: whose }, views) {
@@ -21,7 +22,7 @@ async function expectExactly({ name: whose }, views) {
   expect(byName((at) => wordsIn(answers[at]))).toEqual(byName((at) => wordsIn(views[at][2])));
 }
 
-function expectNothingForbidden(person, { posts, groups }, answer) {
+function expectNothingForbidden(person, { posts, groups, enquiries }, answer) {
   const allowed = [
     ...posts
       .filter((post) => mayOpen(person, post) || (post.author === person && !post.asGroup))
@@ -30,6 +31,7 @@ function expectNothingForbidden(person, { posts, groups }, answer) {
       .flatMap(({ comments }) => comments.filter((one) => one.person === person))
       .map(({ body }) => body),
     ...groups.filter((group) => isMember(person, group)).flatMap(({ messages }) => messages),
+    ...enquiries.filter((one) => readsEnquiry(person, one)).flatMap(({ messages }) => messages),
   ];
   const forbidden = wordsIn(answer).filter((word) => !allowed.includes(word));
   expect({ [person.name]: forbidden }).toEqual({ [person.name]: [] });
@@ -70,6 +72,7 @@ async function expectNoLeaks(draw) {
   const world = await foundWorld(draw);
   const pushes = await liveThrough(world, [
     ...Array(FIRST_POSTS).fill(write),
+    ...Array(FIRST_ENQUIRIES).fill(enquire),
     dismissAuthor,
     losePhone,
     ...Array.from({ length: LATER_HAPPENINGS }, () => world.pick(HAPPENINGS)),

@@ -1,14 +1,16 @@
 /** Every way in which texts reach a person, as [name, what it gives, what it should give]. */
+import { ENQUIRY_STATES } from '@/domain/chat/enquiry';
 import { threadIdOf } from '@/domain/chat/thread';
 import { exportCalendar } from '@/functions/src/calendars/exportCalendar';
 import { calendarFeed } from '@/functions/src/calendars/subscription';
 import { groups as storedGroups, regions, users } from '@/functions/src/core/collections';
 import { search } from '@/functions/src/search/search';
 import { websiteFeed } from '@/functions/src/website/websiteFeed';
-import { messagesSource, threadsSource } from '@/lib/api/chat';
+import { messagesSource, threadSource, threadsSource } from '@/lib/api/chat';
 import { commentsSource } from '@/lib/api/comments';
 import * as events from '@/lib/api/events';
 import { forumSource, publicPostsSource } from '@/lib/api/groups';
+import { inboxSource } from '@/lib/api/inbox';
 import { marketSource } from '@/lib/api/market';
 import { postSource, sectionSource } from '@/lib/api/posts';
 import { helpedEventsSource } from '@/lib/api/shifts';
@@ -19,13 +21,14 @@ import * as rule from './whoMaySee';
 const fetchFeed = (feed, url) => feed.answer(server.services, new URL(url).pathname);
 const wordsOf = (posts, ...tests) =>
   posts.filter((post) => tests.every((test) => test(post))).map(({ word }) => word);
+const inItsRow = ({ messages }) => [messages[0], messages.at(-1)];
 const ofType =
   (...types) =>
   (post) =>
     types.includes(post.type);
 
 /** What anyone can ask for who knows an id or a link, even after their account is gone. */
-export function directViews(person, { posts, groups }) {
+export function directViews(person, { posts, groups, enquiries }) {
   const sees = (post) => rule.maySee(person, post);
   const opens = (post) => rule.mayOpen(person, post);
   const own = groups.filter((group) => rule.isMember(person, group));
@@ -62,6 +65,18 @@ export function directViews(person, { posts, groups }) {
       own.flatMap(({ messages }) => messages),
     ],
     [
+      'enquiries',
+      Promise.all([ofEach(enquiries, threadSource), ofEach(enquiries, (id) => messagesSource(id))]),
+      enquiries.filter((one) => rule.readsEnquiry(person, one)).flatMap(({ messages }) => messages),
+    ],
+    [
+      'inboxes',
+      Promise.all(ENQUIRY_STATES.map((state) => ofEach(groups, (id) => inboxSource(id, state)))),
+      enquiries
+        .filter(({ group }) => !person.isGone && group.editors.has(person))
+        .flatMap(inItsRow),
+    ],
+    [
       'calendar subscription',
       fetchFeed(calendarFeed, person.calendarUrl),
       wordsOf(posts, sees, ofType('event'), concerns),
@@ -70,7 +85,7 @@ export function directViews(person, { posts, groups }) {
 }
 
 /** The app's lists, by its own queries. The rules must grant each of them. */
-export async function listViews(person, { posts, groups }) {
+export async function listViews(person, { posts, groups, enquiries }) {
   const user = await read(users().doc(person.id));
   const account = { user, region: await read(regions().doc(user.regionId)) };
   const now = server.time;
@@ -119,7 +134,14 @@ export async function listViews(person, { posts, groups }) {
     ['accepted', rowsOf(events.acceptedSource(account, upcoming)), seen(comes)],
     ['shifts', rowsOf(helpedEventsSource(user, now)), seen(helps)],
     ['agenda', rowsOf(events.agendaSource(user, now)), seen(ofType('event'), inAgenda)],
-    ['chats', rowsOf(threadsSource(user)), own.flatMap(({ messages }) => messages.slice(-1))],
+    [
+      'chats',
+      rowsOf(threadsSource(user)),
+      [
+        own.map(({ messages }) => messages.slice(-1)),
+        enquiries.filter((one) => rule.readsEnquiry(person, one)).map(inItsRow),
+      ],
+    ],
     ['search', person.call(search, { query: 'linden' }), seen()],
     ['calendar export', person.call(exportCalendar, {}), [...seen(comes), ...seen(helps)]],
     ...groups.flatMap(pagesOf),

@@ -36,6 +36,10 @@ export const mayOpen = (person, post) => maySee(person, post) || manages(person,
 export const seesDeclines = (person, post) =>
   manages(person, post) && (isPublic(post) || isAddressed(person, post));
 
+/** An enquiry is its sender's, and its group's present editors'. */
+export const readsEnquiry = (person, { sender, group }) =>
+  !person.isGone && (person === sender || group.editors.has(person));
+
 export const showsOnProfile = (reader, person, group) =>
   isMember(person, group) &&
   (isMember(reader, group) ||

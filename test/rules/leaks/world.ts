@@ -54,7 +54,7 @@ export async function foundWorld(draw) {
   const pick = (choices) => choices[draw(fc.nat, { max: 9999 }) % choices.length];
   const places = [...(await foundRegion(pick([3, 4]))), ...(await foundRegion(pick([1, 2])))];
   const people = await Promise.all(NAMES.map((name) => settle(name, pick(places))));
-  const world = { pick, places, people, groups: [], posts: [], wordCount: 0 };
+  const world = { pick, places, people, groups: [], posts: [], enquiries: [], wordCount: 0 };
   for (const name of GROUP_NAMES) world.groups.push(await foundClub(name, world));
 
   const moderator = await settle('Mona', places[0]);

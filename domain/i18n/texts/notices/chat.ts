@@ -7,4 +7,10 @@ export const chat = {
     fr: '{{sender}} a envoyé une photo',
     it: '{{sender}} ha inviato una foto',
   },
+  done: {
+    en: '{{group}}: it is done',
+    de: '{{group}} meldet: erledigt',
+    fr: '{{group}} : c’est réglé',
+    it: '{{group}}: è risolto',
+  },
 } as const satisfies Texts;

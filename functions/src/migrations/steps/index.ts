@@ -3,6 +3,7 @@ import { answersBesidePosts } from './answersBesidePosts';
 import { directChatCounts } from './directChatCounts';
 import { erasureStagesByName } from './erasureStagesByName';
 import { fileDigests } from './fileDigests';
+import { inboxReaders } from './inboxReaders';
 import { noticesAsData } from './noticesAsData';
 import { oneJobPerPicture } from './oneJobPerPicture';
 import { ownFieldsOfDates } from './ownFieldsOfDates';
@@ -12,6 +13,7 @@ import { sessions } from './sessions';
 import { caseDetails } from './caseDetails';
 import { keyedDigests } from './keyedDigests';
 import { reportTopics } from './reportTopics';
+import { tokenHomes } from './tokenHomes';
 
 export const DATA_VERSION = 2;
 
@@ -31,4 +33,6 @@ export const STEPS: MigrationStep[] = [
   caseDetails,
   ownTeams,
   answersBesidePosts,
+  inboxReaders,
+  tokenHomes,
 ];

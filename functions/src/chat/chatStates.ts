@@ -1,0 +1,34 @@
+import { afterSending, withCountsOf, withWaitingEnquiry } from '@/domain/chat/chatState';
+import { isEnquiry } from '@/domain/chat/enquiry';
+import type { Thread } from '@/domain/chat/thread';
+import { rolesThatMay } from '@/domain/groups/roles';
+import { chatStates } from '../core/collections';
+import { membersInRoles } from '../core/memberships';
+import type { Transaction } from '../core/transaction';
+
+/**
+ * Counts a message for its sender, and notes the thread's counts for the badges of those who do not
+ * watch it: the people that it names, and an enquiry's editors.
+ */
+export async function updateChatStates(
+  tx: Transaction,
+  thread: Thread,
+  sent?: { by: string | null; at: number },
+): Promise<void> {
+  const namedIds = thread.people.map(({ authorUserId }) => authorUserId);
+  const ids = new Set([sent?.by, ...namedIds, ...(await editorIdsOf(tx, thread))]);
+  const refs = [...ids].flatMap((id) => (id ? chatStates().doc(id) : []));
+  const states = await tx.getAll(refs);
+  for (const [index, ref] of refs.entries()) {
+    const before = states[index] ?? {};
+    const state = ref.id === sent?.by ? afterSending(before, thread.id, sent.at) : before;
+    if (namedIds.includes(ref.id)) tx.set(ref, withCountsOf(state, [thread]));
+    else tx.set(ref, isEnquiry(thread) ? withWaitingEnquiry(state, thread) : state);
+  }
+}
+
+async function editorIdsOf(tx: Transaction, thread: Thread): Promise<string[]> {
+  if (!isEnquiry(thread)) return [];
+  const editors = await tx.query(membersInRoles(thread.groupId, rolesThatMay('postAsGroup')));
+  return editors.map((editor) => editor.data().userId);
+}

@@ -1,0 +1,67 @@
+/** Firestore counts these in its indexes, so no person's document is even read. */
+import type { Query } from 'firebase-admin/firestore';
+import { audience } from '@/domain/accounts/audiences';
+import { councilFiguresCall, FIGURES_LIMITS, type MonthFigures } from '@/domain/groups/figures';
+import { mayInGroup } from '@/domain/groups/roles';
+import { refuseUnless } from '@/domain/refusal';
+import { monthOf, wholeMonth, type Period } from '@/domain/time/days';
+import { residentCall } from '../core/callable';
+import { posts, threads, users } from '../core/collections';
+import { liveTokensIn } from '../notifications/pushTokens';
+import { wasteZones } from '../waste/zones';
+
+export const councilFigures = residentCall(
+  councilFiguresCall,
+  async ({ groupId }, { user, now }) => {
+    const municipalityId = user.groups[groupId]?.officialFor;
+    refuseUnless(municipalityId && mayInGroup(user, groupId, 'postAsGroup'), 'notFound');
+    const damage = threads()
+      .where('audiences', 'array-contains', audience.editors(groupId))
+      .where('topic', '==', 'damage');
+    const periods = Array.from({ length: FIGURES_LIMITS.months }, (_, monthsAgo) =>
+      wholeMonth(monthOf(now, -monthsAgo)),
+    );
+    const [residents, phones, wasteSubscribers, reports, reportsDone, months] = await Promise.all([
+      count(residentsOf(municipalityId)),
+      count(liveTokensIn(municipalityId, now)),
+      countWasteSubscribers(municipalityId),
+      count(damage),
+      count(damage.where('state', '==', 'done')),
+      Promise.all(periods.map((month) => countMonth(municipalityId, month))),
+    ]);
+    const totals = { residents, phones, wasteSubscribers, reports, reportsDone };
+    return { countedAt: now, totals, months };
+  },
+  { hourlyLimit: FIGURES_LIMITS.hourly },
+);
+
+async function count(query: Query<unknown>): Promise<number> {
+  return (await query.count().get()).data().count;
+}
+
+function residentsOf(municipalityId: string): Query<unknown> {
+  return users().where('homeMunicipalityId', '==', municipalityId);
+}
+
+/** Zone by zone, since a resident's choice outlasts a deleted zone. */
+async function countWasteSubscribers(municipalityId: string): Promise<number> {
+  const zones = await wasteZones().where('municipalityId', '==', municipalityId).select().get();
+  const counts = await Promise.all(
+    zones.docs.map(({ id }) => count(residentsOf(municipalityId).where('waste.zoneId', '==', id))),
+  );
+  return counts.reduce((sum, subscribers) => sum + subscribers, 0);
+}
+
+async function countMonth(municipalityId: string, month: Period): Promise<MonthFigures> {
+  const publicPosts = posts()
+    .where('municipalityId', '==', municipalityId)
+    .where('visibility', 'in', ['municipality', 'region'])
+    .where('status', 'in', ['published', 'closed']);
+  const within = (field: string): Query<unknown> =>
+    publicPosts.where(field, '>=', month.startsAt).where(field, '<', month.endsAt);
+  const [written, events] = await Promise.all([
+    count(within('createdAt').where('agendaOnly', '==', false)),
+    count(within('event.startsAt')),
+  ]);
+  return { startsAt: month.startsAt, posts: written, events };
+}

@@ -1,0 +1,48 @@
+import { dequal } from 'dequal';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { damageForm, type DamageForm } from '@/domain/chat/enquiry';
+import { useServerForm, type ServerForm } from '@/hooks/forms/useServerForm';
+import { useGallery, type Gallery } from '@/hooks/pictures/useGallery';
+import { showFailure } from '@/lib/failures';
+import { newId } from '@/lib/ids';
+import { damageOutbox, type DamageReport } from '@/lib/outboxes/damageReports';
+import { askForNotifications } from '@/lib/push';
+import type { Writing } from '@/lib/sync/draft';
+
+function startReport(groupId: string): Writing<DamageReport> {
+  const blank = { id: newId(), content: { groupId, what: '', where: '' }, pictures: [] };
+  return damageOutbox.beingTyped((report) => report.groupId === groupId) ?? blank;
+}
+
+function keep(writing: Writing<DamageReport>): void {
+  const { id, content, pictures } = writing;
+  if (!content.what && !content.where && pictures.length === 0) return damageOutbox.discard(id);
+  const stored = damageOutbox.find(id);
+  const isChanged = !dequal(stored, { ...stored, ...writing });
+  if (isChanged) damageOutbox.keepUnfinished(writing).catch(showFailure);
+}
+
+/** A damage report is a draft from its first letter, and waits in the outbox where there is no signal. */
+export function useDamageForm(
+  groupId: string,
+  onSubmitted: (draftId: string) => void,
+): ServerForm<DamageForm> & { gallery: Gallery } {
+  const [start] = useState(() => startReport(groupId));
+  const { id } = start;
+  const [pictures, setPictures] = useState(start.pictures);
+  const gallery = useGallery(start, setPictures);
+  const form = useServerForm(damageForm, start.content, async (fields) => {
+    await damageOutbox.submit({ id, content: { ...fields, groupId }, pictures });
+    askForNotifications();
+    onSubmitted(id);
+  });
+
+  const [what, where] = useWatch({ control: form.control, name: ['what', 'where'] });
+  useEffect(
+    () => keep({ id, content: { groupId, what, where }, pictures }),
+    [id, groupId, what, where, pictures],
+  );
+  useEffect(() => damageOutbox.putBack, []);
+  return { ...form, gallery };
+}

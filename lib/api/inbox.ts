@@ -1,0 +1,27 @@
+import { audience } from '@/domain/accounts/audiences';
+import {
+  openDamageReportCall,
+  setEnquiryStateCall,
+  type Enquiry,
+  type EnquiryState,
+} from '@/domain/chat/enquiry';
+import type { Source } from '@/lib/sync/source';
+import { call } from './call';
+import { listSource } from './sources';
+
+export function inboxSource(groupId: string, state: EnquiryState): Source<Enquiry> {
+  return listSource<Enquiry>({
+    collection: 'threads',
+    audiences: [audience.editors(groupId)],
+    filters: [['state', '==', state]],
+    order: { field: 'activeAt', direction: 'desc', of: (enquiry) => enquiry.activeAt },
+  });
+}
+
+export function setEnquiryState(threadId: string, state: EnquiryState): Promise<void> {
+  return call(setEnquiryStateCall, { threadId, state });
+}
+
+export async function openDamageReport(id: string, groupId: string): Promise<string> {
+  return (await call(openDamageReportCall, { id, groupId })).threadId;
+}
