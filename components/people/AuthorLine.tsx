@@ -80,6 +80,6 @@ export function AuthorLine({ of, place, trailing }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // With less room than this, what trails moves to a line of its own.
+  // In less room than this, the trailing element wraps to a line of its own.
   author: { flexGrow: 1, flexShrink: 1, flexBasis: 190, justifyContent: 'center' },
 });

@@ -55,7 +55,7 @@ export function changesAnything({
   return added.length + changed.length + cancelled.length + conflicts.length > 0;
 }
 
-/** A calendar from which the group has coming dates. It goes by the first of them. */
+/** An imported calendar with coming dates. It is named after the first of them. */
 export interface KnownCalendar {
   id: string;
   firstTitle: string;

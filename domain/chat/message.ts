@@ -7,7 +7,7 @@ export interface Message<Time = number> extends Byline {
   threadId: string;
   text: string;
   imageUrl: string | null;
-  /** The post over which its sender got in touch. */
+  /** The post that the message is about. */
   postId?: string;
   /** That post's title at the time, added by the server so that showing it costs no read. */
   postTitle?: string;

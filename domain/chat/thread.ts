@@ -27,7 +27,7 @@ export interface Thread {
   audiences: string[];
   /** The two sides of a direct chat, or whoever wrote to an inbox. */
   people: Byline[];
-  /** The help or market post over which one of them last got in touch. */
+  /** The help or market post that the chat was last opened about. */
   postId: string | null;
   /** The group for which one side answers while living elsewhere. It lets the two write. */
   contactOf?: string;

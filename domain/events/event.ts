@@ -8,7 +8,7 @@ import { EVENT_LIMITS, type EventInput } from './calls';
 import { answerOptionsOf, eventEditOf, type AnswerOptions } from './edit';
 
 export interface EventDetails extends Period, Places, AnswerOptions {
-  /** It then runs from 00:00 on its first day to 00:00 after its last. */
+  /** An all-day event runs from 00:00 on its first day to 00:00 after its last. */
   allDay: boolean;
   place: string;
   shifts: Shift[];

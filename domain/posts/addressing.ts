@@ -120,7 +120,7 @@ function addressedTeam(
   return { groupIds: [team.groupId], teamId: team.id };
 }
 
-/** What a group addresses to "groups" goes to its own members. */
+/** The visibility as people read it: a group's post for "groups" goes to its own members. */
 export function meaningOf(visibility: Visibility, authorGroupId: string | null): Visibility {
   return authorGroupId && visibility === 'groups' ? 'groupInternal' : visibility;
 }

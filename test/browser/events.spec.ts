@@ -32,8 +32,12 @@ test('acceptance 5: when the only place is given up, the person waiting gets it'
   await expect(shown(beat, 'You are going')).toBeVisible();
   await expect
     .poll(() => pushesTo(second.id))
-    .toEqual([
-      { title: 'A place is free: you are going', body: 'Card evening', link: `/post/${id}` },
+    .toMatchObject([
+      {
+        title: 'A place is free: you are going',
+        body: expect.stringMatching(/^Card evening · .+ · Parish hall$/),
+        link: `/post/${id}`,
+      },
     ]);
 });
 

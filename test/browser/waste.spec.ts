@@ -26,7 +26,7 @@ test('a clerk checks the dates that a zone holds', async ({ village, phoneOf }) 
   const page = await phoneOf(sandra);
   await page.goto(`/group/${zone.groupId}/waste/${zone.zoneId}`);
   await tap(page, 'Show the dates');
-  await expect(shown(page, 'Glass')).toBeVisible();
+  await expect(shown(page.getByRole('dialog'), 'Glass')).toBeVisible();
 });
 
 test('a zone without dates does not claim that nothing is collected', async ({

@@ -27,7 +27,7 @@ export const FETCHES_A_MINUTE = 120;
 // No cache may answer by itself, or a replaced key and a hidden post would live on in it.
 const ALWAYS = { 'Cache-Control': 'private, no-cache', 'X-Content-Type-Options': 'nosniff' };
 
-/** Without words, since a group's website would show them to visitors of any language. */
+/** An error has no body, since a website would show it to visitors of any language. */
 function refusedWith(status: number): FileAnswer {
   return { status, headers: { ...ALWAYS, 'Content-Type': 'text/plain' }, body: '' };
 }

@@ -47,7 +47,7 @@ export async function deleteSome(tx: Transaction, queries: Query<unknown>[]): Pr
 interface PagedWork<State, Data> {
   name: string;
   over(state: State): Query<Data>;
-  /** What it reads is newer than the page, so of two jobs the staler one cannot commit last. */
+  /** Runs after the page is read, so of two racing jobs the one with older data fails its commit. */
   visit(docs: QueryDocumentSnapshot<Data>[], state: State, context: StepContext): Promise<void>;
 }
 

@@ -81,20 +81,20 @@ export class Transaction {
     this.update(ref as DocumentReference, { touches: FieldValue.increment(1) });
   }
 
-  /** True once for each key: for what one commit should cause once, however much it changes. */
+  /** True the first time a key is seen in this transaction, to deduplicate side effects. */
   isFirst(key: string): boolean {
     if (this.seen.has(key)) return false;
     this.seen.add(key);
     return true;
   }
 
-  /** For what one commit should cause once, and can say only when it knows all items of a key. */
+  /** Collects items under a key, and hands them all to `beforeCommit` once. */
   gather<Item>(key: string, item: Item, beforeCommit: (items: Item[]) => unknown): void {
     const items = [...((this.gathered.get(key)?.items ?? []) as Item[]), item];
     this.gathered.set(key, { items, finish: () => beforeCommit(items) });
   }
 
-  /** False when someone else was quicker. */
+  /** Returns false if another commit changed a document first. */
   async commit(): Promise<boolean> {
     // One that finishes may gather more, which the loop then reaches too.
     for (const [key, { finish }] of this.gathered) {

@@ -21,7 +21,7 @@ export async function hidePost(
   const post = await change.tx.get(posts().doc(targetId));
   if (!post) return null;
 
-  // Dates that say the same go along, or a moderator would hide a year one week at a time.
+  // Also hides the series' dates with the same text, so that a moderator need not hide each.
   const siblings = (await areaOf(post.type).readSiblings?.(post, context)) ?? [];
   const alike = siblings.filter(
     (date) => date.id !== post.id && dequal(evidenceOfPost(date), evidenceOfPost(post)),

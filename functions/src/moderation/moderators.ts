@@ -35,7 +35,7 @@ function setOffice(userId: string, municipalityId: string, isHeld: boolean): Pro
   });
 }
 
-/** They can read it from now on, and a quoted message would give its reporter away. */
+/** A new moderator can read the case about themselves, whose excerpt would name the reporter. */
 async function unquoteOwnCase(tx: Transaction, userId: string): Promise<void> {
   const ref = cases().doc(caseIdOf({ targetType: 'user', targetId: userId }));
   if (await tx.get(ref)) tx.update(ref, { excerpt: '' });

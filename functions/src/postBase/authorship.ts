@@ -14,7 +14,7 @@ export interface Authorship {
   region: Region;
 }
 
-/** Who writes, and where. A post stays in its region and a group in its own, whoever moves. */
+/** The author's byline and the post's region, which stays the same if the author moves. */
 export async function readAuthorship(
   { authorGroupId, regionId }: Partial<Pick<Post, 'authorGroupId' | 'regionId'>>,
   { user, services }: ResidentContext,
@@ -27,7 +27,7 @@ export async function readAuthorship(
   return { author: { ...byline, authorGroup: group && authorGroupOf(group) }, region };
 }
 
-/** Nobody speaks for a group that has no owner. */
+/** Refuses a group without an owner, as which nobody may post. */
 export async function readGroupToWriteAs(groupId: string): Promise<Group> {
   const group = (await groups().doc(groupId).get()).data();
   refuseUnless(group, 'forbidden', 'authorGroupId');

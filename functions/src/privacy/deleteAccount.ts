@@ -12,7 +12,7 @@ import { reassignCasesOf } from '../moderation/moderators';
 import { numberOf } from '../people/phoneNumbers';
 import { eraseAccount } from './eraseAccount';
 
-/** Shuts the door and frees the number in one commit. Jobs, which resume, do all the rest. */
+/** Ends the account's access and frees its number in one commit. Jobs erase the rest. */
 export function closeAccount(
   userId: string,
   withPostsAndComments: boolean,
@@ -38,7 +38,7 @@ export function closeAccount(
 
     const erasure = { userId, withPostsAndComments, photoUrl: profile.photoUrl, stage: null };
     enqueue(tx, eraseAccount, { ...erasure, isLastSweep: false });
-    // For what was on its way in at this moment, such as an answer or a notification.
+    // A second sweep catches writes that were in flight, such as an answer or a notification.
     enqueue(tx, eraseAccount, { ...erasure, isLastSweep: true }, now + DAY);
   });
 }

@@ -12,7 +12,7 @@ export function eventText(event: EventDetails, translator: Translator, now: numb
   return dotted(event.cancelled && translator.t('events.cancelled'), when, event.place);
 }
 
-/** A website has no pin to take off, so an alert's title says when it has been called off. */
+/** On a website, the title of an alert says if the all-clear has been given. */
 export function newsText(post: Post, { t, language }: Translator): Wording {
   const { title, body } = wordingIn(language, post);
   const isCleared = isAlert(post) && post.alert.allClear;
