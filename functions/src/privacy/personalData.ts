@@ -107,6 +107,7 @@ export const IMPERSONAL_COLLECTIONS = [
   'regions',
   'municipalities',
   'teams',
+  'invitations',
   'wasteZones',
   'alertReach',
   'searchEntries',
