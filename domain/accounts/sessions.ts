@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { contract } from '../contract';
-import { DAY } from '../durations';
+import { DAY, HOUR, MINUTE } from '../durations';
 import { id, line } from '../fields';
 import type { Account, DeviceSession, User } from './user';
 
@@ -9,6 +9,9 @@ export const FIRST_SESSION = 'first';
 
 /** A further sign-in ends the session that has gone unused longest. */
 export const MAX_SESSIONS = 20;
+
+/** A closed browser cannot sign out. The lifetime lets a computer sleep through a lunch break. */
+export const TEMPORARY_SESSION = { renewedAfter: 15 * MINUTE, endsAfter: 3 * HOUR };
 
 export const MAX_DEVICE_NAME_LENGTH = 60;
 
@@ -21,10 +24,15 @@ export function sessionsOf({ sessions }: User): SessionEntry[] {
   return Object.entries(sessions).sort(([, one], [, other]) => other.activeAt - one.activeAt);
 }
 
-/** Reading makes no call, so the app tells the server once a day that it is still in use. */
-export function isRenewalDue({ user, sessionId }: Account, now: number): boolean {
-  const session = sessionId && user.sessions[sessionId];
-  return !session || now - session.activeAt >= DAY;
+export function ownSession({ user, sessionId }: Account): DeviceSession | undefined {
+  return sessionId ? user.sessions[sessionId] : undefined;
+}
+
+/** Reading makes no call, so the app tells the server now and then that it is still in use. */
+export function isRenewalDue(account: Account, now: number): boolean {
+  const session = ownSession(account);
+  const period = session?.isTemporary ? TEMPORARY_SESSION.renewedAfter : DAY;
+  return !session || now - session.activeAt >= period;
 }
 
 /** What a device signs in with. */

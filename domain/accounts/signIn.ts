@@ -92,6 +92,7 @@ export const verifyCodeCall = contract(
   'verifyCode',
   numberProof.extend({
     device: deviceName.nullish(),
+    isTemporary: z.boolean().nullish(),
     /** The reply to `notRegistered`. It counts before the details that `requestCode` was given. */
     signUp: signUpDetails.strict().nullish(),
     /** The reply to `answersNeeded`. */

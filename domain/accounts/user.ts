@@ -54,6 +54,8 @@ export interface DeviceSession {
   device: string | null;
   signedInAt: number;
   activeAt: number;
+  /** A browser that was not to stay signed in. The server ends it once it falls silent. */
+  isTemporary?: true;
 }
 
 /** `user.waste`. It names the unwanted kinds, so that nobody misses a new or renamed one. */

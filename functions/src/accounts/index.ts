@@ -2,7 +2,7 @@ import type { Area } from '../core/area';
 import { restampBylines } from '../people/restampBylines';
 import { changeNumber } from './changeNumber';
 import { moveHome } from './moveHome';
-import { endOtherSessions, endSession, isAccountDeleted, renewSession } from './sessions';
+import { endOtherSessions, endSession, expireSession, isAccountDeleted, renewSession } from './sessions';
 import { requestCode, verifyCode } from './signIn';
 
 export const accountsArea: Area = {
@@ -16,5 +16,5 @@ export const accountsArea: Area = {
     moveHome,
     changeNumber,
   ],
-  jobs: [restampBylines],
+  jobs: [restampBylines, expireSession],
 };

@@ -7,6 +7,7 @@ import {
   MAX_SESSIONS,
   renewSessionCall,
   sessionsOf,
+  TEMPORARY_SESSION,
   type Credentials,
   type SessionEntry,
 } from '@/domain/accounts/sessions';
@@ -14,6 +15,7 @@ import type { DeviceSession, User } from '@/domain/accounts/user';
 import { HOUR } from '@/domain/durations';
 import { publicCall, residentCall, signedInUser, type ResidentContext } from '../core/callable';
 import { users } from '../core/collections';
+import { enqueue, type JobKind } from '../core/jobs';
 import { consumeRateLimit, networkOf } from '../core/rateLimit';
 import { transact, type Transaction } from '../core/transaction';
 import { pushTokens } from '../notifications/pushTokens';
@@ -61,7 +63,9 @@ export async function openSession(
 ): Promise<SignedIn> {
   const sessionId = users().doc().id;
   const others = sessionsOf(user).slice(0, MAX_SESSIONS - 1);
-  return { sessionId, user: await keepSessions(tx, user, [[sessionId, session], ...others]) };
+  const opened = { sessionId, user: await keepSessions(tx, user, [[sessionId, session], ...others]) };
+  scheduleExpiry(tx, opened);
+  return opened;
 }
 
 /** Without an id none stays: devices whose tokens name no session cannot be told apart. */
@@ -72,6 +76,32 @@ export async function endSessionsExcept(
 ): Promise<void> {
   const own = sessionsOf(user).filter(([id]) => id === sessionId);
   await keepSessions(tx, user, own);
+}
+
+async function closeSession(tx: Transaction, user: User, sessionId: string): Promise<void> {
+  const others = sessionsOf(user).filter(([id]) => id !== sessionId);
+  await keepSessions(tx, user, others);
+}
+
+/** Ends a temporary session, or looks again later if it has been renewed. */
+export const expireSession: JobKind<{ userId: string; sessionId: string }> = {
+  name: 'expireSession',
+  async step({ userId, sessionId }, { tx, now }) {
+    const user = await tx.get(users().doc(userId));
+    const session = user?.phoneVerified && user.sessions[sessionId];
+    if (!session) return null;
+    if (now < expiryOf(session)) scheduleExpiry(tx, { user, sessionId });
+    else await closeSession(tx, user, sessionId);
+    return null;
+  },
+};
+
+const expiryOf = ({ activeAt }: DeviceSession): number => activeAt + TEMPORARY_SESSION.endsAfter;
+
+export function scheduleExpiry(tx: Transaction, { user, sessionId }: SignedIn): void {
+  const session = user.sessions[sessionId];
+  if (!session?.isTemporary) return;
+  enqueue(tx, expireSession, { userId: user.id, sessionId }, expiryOf(session));
 }
 
 /** For the operator's command. */
@@ -118,9 +148,7 @@ export const endSession = residentCall(
   (_, context) =>
     transact(async (tx) => {
       const { sessionId = FIRST_SESSION } = context;
-      const user = await readCaller(tx, context);
-      const others = sessionsOf(user).filter(([id]) => id !== sessionId);
-      await keepSessions(tx, user, others);
+      await closeSession(tx, await readCaller(tx, context), sessionId);
     }),
   { whileSuspended: true },
 );

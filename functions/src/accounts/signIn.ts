@@ -20,7 +20,7 @@ import { createResident, newcomerWith } from './newResident';
 import { announceSignIn } from './notices';
 import { readHolder, takeNumberFrom } from './numbers';
 import { checkOwner } from './ownerCheck';
-import { credentialsFor, newSession, openSession, type SignedIn } from './sessions';
+import { credentialsFor, newSession, openSession, scheduleExpiry, type SignedIn } from './sessions';
 import { redeemCode, sendCode } from './smsCodes';
 
 /** Its answer never tells whether the number has an account. */
@@ -44,12 +44,12 @@ async function hostOf(
 }
 
 export const verifyCode = publicCall(verifyCodeCall, async (input, context) => {
-  const { code, answers, takeOver, signUp } = input;
+  const { code, answers, takeOver, signUp, isTemporary } = input;
   const { services, now } = context;
   const phone = parseMobileNumber(input.phone, services.smsPolicy);
   const given =
     signUp && (await newcomerWith(signUp, await hostOf(signUp.invitation, phone, context)));
-  const session = newSession(input.device, now);
+  const session = { ...newSession(input.device, now), ...(isTemporary && { isTemporary }) };
 
   let invitation = signUp?.invitation;
   const signedIn = await redeemCode<SignedIn>({ phone, code }, now, async (tx, intent) => {
@@ -65,7 +65,9 @@ export const verifyCode = publicCall(verifyCodeCall, async (input, context) => {
     if (isGuest(newcomer)) await hostOf(invitation, phone, context);
     if (holder) await takeNumberFrom(tx, holder, now);
     const user = await createResident(tx, { phone, newcomer, session }, context);
-    return { user, sessionId: FIRST_SESSION };
+    const first = { user, sessionId: FIRST_SESSION };
+    scheduleExpiry(tx, first);
+    return first;
   });
   return credentialsFor(invitation ? await afterJoining(invitation, signedIn, context) : signedIn);
 });
