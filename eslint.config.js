@@ -6,6 +6,7 @@ const { configs: typescript } = require('typescript-eslint');
 
 /** What each folder that ships may import, besides itself. */
 const MAY_IMPORT = {
+  web: ['components', 'hooks', 'lib', 'constants', 'domain'],
   app: ['components', 'hooks', 'lib', 'constants', 'domain'],
   components: ['hooks', 'lib', 'constants', 'domain'],
   hooks: ['lib', 'constants', 'domain'],

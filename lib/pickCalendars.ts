@@ -10,8 +10,10 @@ export interface PickedCalendar {
   ics: string;
 }
 
+type PickedFile = Pick<DocumentPickerAsset, 'name' | 'size' | 'uri'>;
+
 /** A refusal names the file, which may be one of many. */
-async function readPicked({ name, size = 0, uri }: DocumentPickerAsset): Promise<PickedCalendar> {
+async function readPicked({ name, size = 0, uri }: PickedFile): Promise<PickedCalendar> {
   try {
     refuseUnless(size <= MAX_CALENDAR_BYTES, 'calendarTooLarge');
     return { name, ics: contentLines(await services().device.readPickedFile(uri)).join('\n') };
@@ -20,8 +22,12 @@ async function readPicked({ name, size = 0, uri }: DocumentPickerAsset): Promise
   }
 }
 
+export function readCalendars(files: PickedFile[]): Promise<PickedCalendar[]> {
+  return Promise.all(files.map(readPicked));
+}
+
 /** Empty when the person cancels. Any file can be picked, since phones often mislabel an .ics. */
 export async function pickCalendars(multiple: boolean): Promise<PickedCalendar[]> {
   const { assets } = await getDocumentAsync({ base64: false, multiple });
-  return Promise.all((assets ?? []).map(readPicked));
+  return readCalendars(assets ?? []);
 }

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { PlainStack } from '@/components/navigation/PlainStack';
+import { UnreadTitle } from '@/components/navigation/UnreadTitle';
 import { UpdateScreen } from '@/components/navigation/UpdateScreen';
 import { WideFrame } from '@/components/navigation/WideFrame';
 import { isGuest } from '@/domain/accounts/user';
@@ -32,6 +33,7 @@ function ResidentScreens(): ReactElement {
           ))}
         </Stack.Protected>
       </PlainStack>
+      <UnreadTitle />
     </WideFrame>
   );
 }

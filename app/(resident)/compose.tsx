@@ -18,6 +18,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { sectionOf } from '@/domain/posts/definitions';
 import { useComposer } from '@/hooks/posts/useComposer';
+import { useComposerAddress } from '@/hooks/posts/useComposerAddress';
 import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
 import { goBack, openSection, type ComposerParams } from '@/lib/navigation';
 import { startPost } from '@/lib/outboxes/startPost';
@@ -27,6 +28,7 @@ export default function ComposerScreen(): ReactElement {
   const closeScreen = useCloseScreen();
   const params = useLocalSearchParams<ComposerParams>();
   const [start] = useState(() => startPost(params));
+  useComposerAddress(start.id, params);
   const body = useRef<ScrollView>(null);
   const isEdit = start.content.original !== null;
   const { control, gallery, step, submit, busy } = useComposer(start, ({ type }) => {

@@ -5,7 +5,7 @@ import { ChosenPicture } from '@/components/pictures/ChosenPicture';
 import { IconButton } from '@/components/ui/IconButton';
 import { MESSAGE_LIMITS } from '@/domain/chat/message';
 import { useMessageDraft } from '@/hooks/chat/useMessageDraft';
-import { usePicturePicker } from '@/hooks/pictures/usePicturePicker';
+import { useDroppedPictures, usePicturePicker } from '@/hooks/pictures/usePicturePicker';
 
 interface Props {
   threadId: string;
@@ -16,6 +16,7 @@ export function MessageField({ threadId, postId }: Props): ReactElement {
   const { t } = useTranslation();
   const draft = useMessageDraft(threadId, postId);
   const picker = usePicturePicker(draft.attach);
+  useDroppedPictures(picker, 1);
 
   return (
     <>

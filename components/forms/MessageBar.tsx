@@ -1,7 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { Column } from '@/components/ui/Column';
 import { IconButton } from '@/components/ui/IconButton';
 import { inputColors } from '@/components/ui/inputColors';
@@ -11,6 +11,7 @@ import { radius, sizes, spacing, typography } from '@/constants/theme';
 import { dotted } from '@/domain/dotted';
 import { lengthOf, tidy } from '@/domain/text';
 import { useIsCramped } from '@/hooks/ui/useIsCramped';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { useTheme } from '@/hooks/ui/useTheme';
 
 interface Props {
@@ -38,13 +39,23 @@ export function MessageBar({
   const theme = useTheme();
   const [isFocused, setFocused] = useState(false);
   const isCramped = useIsCramped();
+  const isWide = useIsWide();
   const takesWholeLine = isCramped && input.value !== '';
   const used = lengthOf(tidy(input.value));
   const error = used > limit ? dotted(t('refusals.tooLong'), `${used}/${limit}`) : undefined;
+  const maySend = (used > 0 || mayBeEmpty) && used <= limit;
 
   function send(): void {
     void selectionAsync();
     onSend();
+  }
+
+  /** At a desk Enter sends, and Shift+Enter starts a line. Only a browser reports the Shift key. */
+  function sendOnEnter(event: TextInputKeyPressEvent): void {
+    const { key, shiftKey, isComposing }: Partial<KeyboardEvent> = event.nativeEvent;
+    if (!isWide || key !== 'Enter' || shiftKey !== false || isComposing) return;
+    event.preventDefault();
+    if (maySend) send();
   }
 
   return (
@@ -62,6 +73,7 @@ export function MessageBar({
           aria-label={label}
           placeholder={isCramped ? t('kit.write') : label}
           placeholderTextColor={theme.quiet}
+          onKeyPress={sendOnEnter}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           style={[
@@ -76,7 +88,7 @@ export function MessageBar({
           variant="primary"
           icon="send"
           label={t('drafts.send')}
-          disabled={(used === 0 && !mayBeEmpty) || used > limit}
+          disabled={!maySend}
           onPress={send}
         />
       </Row>

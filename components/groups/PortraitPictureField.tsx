@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { PictureGrid } from '@/components/ui/PictureGrid';
-import { usePicturePicker } from '@/hooks/pictures/usePicturePicker';
+import { useDroppedPictures, usePicturePicker } from '@/hooks/pictures/usePicturePicker';
 
 interface Props {
   uri: string | undefined;
@@ -13,6 +13,7 @@ interface Props {
 export function PortraitPictureField({ uri, onChange }: Props): ReactElement | null {
   const { t } = useTranslation();
   const picker = usePicturePicker(async ([picked]) => onChange(picked));
+  useDroppedPictures(picker, 1);
   if (!picker.isAvailable) return null;
   return (
     <Field label={t('groupAdmin.form.picture')}>

@@ -1,4 +1,4 @@
-import { readFileSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
 import { runQuietly } from './processes';
@@ -19,12 +19,12 @@ function megabytes(files: string[]): string {
   return `${(bytes / 1e6).toFixed(2)} MB`;
 }
 
-function requireOnlyShippedCode(bundle: string, entry: string): void {
+function requireOnlyShippedCode(bundle: string, entry: string, project = ''): void {
   const { sources } = readJson<{ sources: string[] }>(`${bundle}.map`);
-  // Metro names a source /lib/x.ts, and esbuild ../../lib/x.ts.
+  // Metro names a source /lib/x.ts, from its project's folder, and esbuild ../../lib/x.ts.
   const files = sources.map((source) =>
     source.startsWith('/')
-      ? source.slice(1)
+      ? path.posix.join(project, source.slice(1))
       : path.relative(ROOT, path.join(path.dirname(bundle), source)),
   );
   if (!files.includes(entry)) throw new Problem(`The source map of ${bundle} lacks ${entry}.`);
@@ -53,8 +53,39 @@ async function buildApp(): Promise<void> {
   }
 }
 
+/** Minified by esbuild rather than Metro, so that it shares Metro's cache with the tests' build. */
+async function buildBrowser(): Promise<void> {
+  // Expo looks for this file only in web/.
+  const settings = path.join(ROOT, '.env.local');
+  if (existsSync(settings)) process.loadEnvFile(settings);
+  const site = path.join(ROOT, 'dist/web');
+  const options = ['--platform=web', '--no-minify', '--source-maps', `--output-dir=${site}`];
+  await runQuietly('expo', ['export', ...options, 'web']);
+
+  const outdir = path.join(site, '_expo/static/js/web');
+  const scripts = readdirSync(outdir)
+    .filter((name) => name.endsWith('.js'))
+    .map((name) => path.join(outdir, name));
+  for (const script of scripts) {
+    requireOnlyShippedCode(script, 'web/index.ts', 'web');
+    rmSync(`${script}.map`);
+  }
+  await build({
+    entryPoints: scripts,
+    outdir,
+    allowOverwrite: true,
+    minify: true,
+    tsconfigRaw: {},
+    logLevel: 'error',
+  });
+  console.log(`browser: ${megabytes(scripts)} of script, in dist/web`);
+}
+
+/** In this order, since the phones' export empties dist/. */
+const PARTS = { server: buildServer, app: buildApp, browser: buildBrowser };
+
 runScript(async ([only]) => {
-  if (only && only !== 'app' && only !== 'server') throw new Problem('Build "app" or "server".');
-  if (only !== 'app') await buildServer();
-  if (only !== 'server') await buildApp();
+  const chosen = Object.entries(PARTS).filter(([name]) => !only || name === only);
+  if (chosen.length === 0) throw new Problem('Build "server", "app" or "browser".');
+  for (const [, buildPart] of chosen) await buildPart();
 });

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import type { Refusal } from '@/domain/refusal';
 import { useOneAtATime } from '@/hooks/actions/useOneAtATime';
 import { asRefusal } from '@/lib/failures';
-import { pickCalendars, type PickedCalendar } from '@/lib/pickCalendars';
+import { pickCalendars, readCalendars, type PickedCalendar } from '@/lib/pickCalendars';
+import { useDroppedFiles } from './useDroppedFiles';
 
 /** Sends the files to the server, which reports what importing them does or would do. */
 type Send<Report> = (...files: string[]) => Promise<Report>;
@@ -38,13 +39,16 @@ export function useFileImport<Report>(
     });
   }
 
-  async function pickAndPreview(): Promise<void> {
-    const picked = await pickCalendars(multiple);
+  async function previewFirst(picked: PickedCalendar[]): Promise<void> {
     if (picked.length === 0) return;
     setFiles(picked);
     setReport(undefined);
     setReport(await firstPreview(...textsOf(picked)));
   }
+
+  useDroppedFiles('', (dropped) =>
+    run(() => readCalendars(multiple ? dropped : dropped.slice(0, 1)).then(previewFirst)),
+  );
 
   return {
     fileNames: files.map(({ name }) => name),
@@ -52,7 +56,7 @@ export function useFileImport<Report>(
     report,
     refusal,
     busy,
-    pick: () => run(pickAndPreview),
+    pick: () => run(() => pickCalendars(multiple).then(previewFirst)),
     preview: (send) => run(() => send(...textsOf(files)).then(setReport)),
     commit: (send) => run(() => send(...textsOf(files))),
   };

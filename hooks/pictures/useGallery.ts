@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
+import { POST_LIMITS } from '@/domain/postBase/input';
 import { keepPicture, type DraftPicture, type Writing } from '@/lib/sync/draft';
-import { usePicturePicker, type PicturePicker } from './usePicturePicker';
+import { useDroppedPictures, usePicturePicker, type PicturePicker } from './usePicturePicker';
 
 export interface Gallery {
   pictures: DraftPicture[];
@@ -29,9 +30,12 @@ export function useGallery(
     changeTo([...latest.current, ...added]);
   }
 
+  const library = usePicturePicker(add);
+  useDroppedPictures(library, POST_LIMITS.images - pictures.length);
+
   return {
     pictures,
-    library: usePicturePicker(add),
+    library,
     camera: usePicturePicker(add, 'camera'),
     remove: (picture) => changeTo(latest.current.filter((other) => other !== picture)),
   };

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOneAtATime } from '@/hooks/actions/useOneAtATime';
-import { pickPictures, type PictureSource } from '@/lib/device/pictures';
+import { useDroppedFiles } from '@/hooks/forms/useDroppedFiles';
+import { pickPictures, redrawAll, type Picked, type PictureSource } from '@/lib/device/pictures';
+import type { DroppedFile } from '@/lib/device/types';
 import { showFailure } from '@/lib/failures';
 import { services } from '@/lib/services';
 import { showToast } from '@/lib/stores/toast';
@@ -13,6 +15,7 @@ export interface PicturePicker {
   wasRefused: boolean;
   busy: boolean;
   pick: (limit: number) => Promise<void>;
+  add: (files: DroppedFile[]) => Promise<void>;
 }
 
 export function usePicturePicker(
@@ -23,9 +26,9 @@ export function usePicturePicker(
   const [wasRefused, setRefused] = useState(false);
   const { busy, unlessBusy } = useOneAtATime();
 
-  async function pick(limit: number): Promise<void> {
+  async function receive(picking: Promise<Picked | 'refused'>): Promise<void> {
     try {
-      const picked = await pickPictures(limit, source);
+      const picked = await picking;
       setRefused(picked === 'refused');
       if (picked === 'refused') return;
       const { uris, unreadableCount: count } = picked;
@@ -39,6 +42,17 @@ export function usePicturePicker(
     isAvailable: services().media !== undefined,
     wasRefused,
     busy,
-    pick: (limit) => unlessBusy(() => pick(limit)),
+    pick: (limit) => unlessBusy(() => receive(pickPictures(limit, source))),
+    add: (files) => unlessBusy(() => receive(redrawAll(files))),
   };
+}
+
+/** Gives the picker up to `limit` of the pictures that are dropped or pasted on this screen. */
+export function useDroppedPictures({ isAvailable, add }: PicturePicker, limit: number): void {
+  const { t } = useTranslation();
+  function take(files: DroppedFile[]): void {
+    if (files.length > limit) showToast(t('desk.tooManyPhotos'), 'warm');
+    void add(files.slice(0, limit));
+  }
+  useDroppedFiles('image/', isAvailable ? take : undefined);
 }

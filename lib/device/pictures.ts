@@ -10,7 +10,7 @@ const PICKERS = { library: launchImageLibraryAsync, camera: launchCameraAsync };
 
 export type PictureSource = keyof typeof PICKERS;
 
-interface Picked {
+export interface Picked {
   /** Temporary JPEGs. */
   uris: string[];
   unreadableCount: number;
@@ -48,9 +48,13 @@ export async function pickPictures(
     // Otherwise iOS hands over a HEIC as it is, and the manipulator cannot draw one of 10 bits.
     preferredAssetRepresentationMode: Representation.Compatible,
   });
+  return redrawAll(assets?.slice(0, limit) ?? []);
+}
+
+export async function redrawAll(originals: { uri: string }[]): Promise<Picked> {
   const picked: Picked = { uris: [], unreadableCount: 0 };
   // One at a time: six decoded photos at once would exhaust a small phone's memory.
-  for (const { uri } of assets?.slice(0, limit) ?? []) {
+  for (const { uri } of originals) {
     try {
       picked.uris.push(await redraw(uri));
     } catch {

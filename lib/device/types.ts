@@ -56,6 +56,31 @@ export interface KeyboardMeterProps {
   onHeight: (height: number) => void;
 }
 
+export interface DroppedFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+  size: number;
+}
+
+export interface FileTaker {
+  /** The start of a MIME type, such as `image/`. */
+  type: string;
+  take(files: DroppedFile[]): void;
+}
+
+/** A browser can run the app several times at once, on the same files. */
+export interface BrowserTabs {
+  /** Reaches the other tabs, in the order told. */
+  tell(topic: string, message?: unknown): void;
+  listen<Message>(topic: string, listener: (message: Message) => void): void;
+  /** One tab leads at a time: the one that was used last. */
+  isLeading(): boolean;
+  onLead(listener: () => void): void;
+  /** Starts this tab anew, and so never settles. */
+  reload(): Promise<never>;
+}
+
 /** What the app needs of the device it runs on. */
 export interface Device {
   files: FileStore;
@@ -70,4 +95,12 @@ export interface Device {
   MomentPicker: ComponentType<MomentPickerProps>;
   /** An empty view that follows Android's keyboard in its own window. Expo Go has none. */
   KeyboardMeter?: ComponentType<KeyboardMeterProps>;
+
+  // Only a browser has the rest.
+  tabs?: BrowserTabs;
+  showUnread?(count: number): void;
+  /** Hands over dropped and pasted files, until the result is called. */
+  takeDroppedFiles?(taker: FileTaker): () => void;
+  /** On a device that others may use, the sign-in and the files outlast closing the app only by choice. */
+  setStaysSignedIn?(stays: boolean): Promise<void>;
 }

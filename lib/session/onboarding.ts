@@ -14,6 +14,7 @@ import { isRefusal, Refusal, type RefusalCode } from '@/domain/refusal';
 import { chooseHome } from '@/domain/regions';
 import { municipalitiesWith, requestCode } from '@/lib/api/accounts';
 import { currentLanguage, i18n } from '@/lib/i18n';
+import { services } from '@/lib/services';
 import { confirm } from '@/lib/stores/dialog';
 import { currentAccount } from '@/lib/stores/session';
 import { useSignUp, type SignUpState } from '@/lib/stores/signUp';
@@ -96,10 +97,11 @@ export async function sendCodeIfNeeded(): Promise<void> {
 /** Signs in or up, or opens the question that the server has. */
 export async function proveCode(code: string, replies: Replies = {}): Promise<void> {
   const signUp = signUpDetails();
-  const { phone, invitation } = useSignUp.getState();
+  const { phone, invitation, staysSignedIn } = useSignUp.getState();
+  const isTemporary = services().device.setStaysSignedIn !== undefined && !staysSignedIn;
   if (invitation) noteLink(invitationLink(invitation.code));
   try {
-    await signIn(phone, code, { signUp, ...replies }).catch(dropDeadInvitation);
+    await signIn(phone, code, { signUp, isTemporary, ...replies }).catch(dropDeadInvitation);
   } catch (error) {
     const question = error instanceof Refusal && FURTHER_QUESTIONS[error.code];
     if (!question) throw error;

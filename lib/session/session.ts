@@ -1,9 +1,9 @@
 import Constants from 'expo-constants';
-import { isRenewalDue, MAX_DEVICE_NAME_LENGTH } from '@/domain/accounts/sessions';
+import { isRenewalDue, ownSession, MAX_DEVICE_NAME_LENGTH } from '@/domain/accounts/sessions';
 import type { SignInRequest } from '@/domain/accounts/signIn';
 import type { Account } from '@/domain/accounts/user';
 import { isOlderVersion } from '@/domain/appVersion';
-import { SECOND } from '@/domain/durations';
+import { MINUTE, SECOND } from '@/domain/durations';
 import { shortened } from '@/domain/text';
 import {
   backendUserId,
@@ -16,12 +16,14 @@ import { reconnectNow } from '@/lib/api/connection';
 import { reportUploads } from '@/lib/api/uploads';
 import { onLeave, onReturn } from '@/lib/device/foreground';
 import { useNetwork } from '@/lib/device/network';
+import type { BrowserTabs } from '@/lib/device/types';
 import { asRefusal, inBackground } from '@/lib/failures';
 import { showLanguage } from '@/lib/i18n';
 import { OUTBOXES } from '@/lib/outboxes';
 import { services } from '@/lib/services';
 import { appVersion } from '@/lib/settings';
 import { currentAccount, useSession } from '@/lib/stores/session';
+import { followCacheOf } from '@/lib/sync/cache';
 import { closeAllLists } from '@/lib/sync/lists';
 import { createQueue } from '@/lib/sync/queue';
 import { dropAllOptimisticUpdates } from '@/lib/sync/optimistic';
@@ -44,6 +46,7 @@ const LONG_ABSENCE = 30 * SECOND;
 const RETRY_AFTER = 30 * SECOND;
 
 let stopWatching: (() => void) | undefined;
+let renewal: ReturnType<typeof setInterval> | undefined;
 let retry: ReturnType<typeof setTimeout> | undefined;
 
 /** Whatever changes Firebase Auth's user takes turns, so that a late sign-out ends no new session. */
@@ -72,6 +75,18 @@ export function resumeSession(): void {
     if (absence > LONG_ABSENCE) catchUp();
   });
   onLeave(() => OUTBOXES.forEach((outbox) => outbox.saveTyping()));
+
+  const { tabs } = services().device;
+  if (tabs) followOtherTabs(tabs);
+}
+
+function followOtherTabs(tabs: BrowserTabs): void {
+  followCacheOf(tabs);
+  OUTBOXES.forEach((outbox) => outbox.follow(tabs));
+  tabs.onLead(() => OUTBOXES.forEach((outbox) => outbox.send()));
+  // In turn, or this tab could take the new session for one that was left, and end it.
+  tabs.listen('signedIn', () => inTurn(tabs.reload));
+  tabs.listen('signedOut', () => useSession.getState().userId && inBackground(signOutHere()));
 }
 
 function catchUp(): void {
@@ -88,6 +103,7 @@ async function updateServer(): Promise<void> {
     clearTimeout(retry);
     const userId = await backendUserId();
     if (userId) await (useSession.getState().userId ? renewIfDue() : finishSignOut(userId));
+    if (!useSession.getState().userId) await services().device.setStaysSignedIn?.(false);
     await removeDeletedAccounts();
   }).catch((error: unknown) => {
     asRefusal(error);
@@ -110,15 +126,22 @@ export function signIn(
   void updateServer();
   return inTurn(async () => {
     const account = await signInWithCode({ ...replies, phone, code, device: deviceName() });
+    const { device } = services();
+    await device.setStaysSignedIn?.(!replies?.isTemporary);
     closeAllLists();
-    inBackground(writeStored(ACCOUNT_FILE, account));
+    inBackground(writeStored(ACCOUNT_FILE, account).then(() => device.tabs?.tell('signedIn')));
     inBackground(stopWaitingFor(account.user.id));
     enter(account);
   });
 }
 
 /** Removes the account's files at once. The server is told now, or when it can be reached. */
-export async function signOut(): Promise<void> {
+export function signOut(): Promise<void> {
+  services().device.tabs?.tell('signedOut');
+  return signOutHere();
+}
+
+async function signOutHere(): Promise<void> {
   const { id } = currentAccount().user;
   leave();
   await Promise.all([removeFilesOf(id), updateServer()]);
@@ -141,6 +164,7 @@ function enter(account: Account): void {
     onChange: keep,
     onClosed: loseAccess,
   });
+  if (ownSession(account)?.isTemporary) renewal = setInterval(updateServer, 5 * MINUTE);
 }
 
 function keep(account: Account): void {
@@ -163,6 +187,7 @@ function loseAccess(): void {
 }
 
 function leave(): void {
+  clearInterval(renewal);
   stopWatching?.();
   stopWatching = undefined;
   closeAllLists();

@@ -18,6 +18,8 @@ export interface SignUpState extends SignUpAnswers {
   sent: { phone: string; at: number; isForSignUp: boolean; isRationed: boolean } | null;
   /** A code that was right, but led to further questions. */
   provenCode: string | null;
+  /** Asked only on a device that others may use. */
+  staysSignedIn: boolean;
 }
 
 /** What has been answered so far, so that going back a step loses nothing. */
@@ -32,6 +34,7 @@ export const useSignUp = create<SignUpState>(() => ({
   invitation: null,
   sent: null,
   provenCode: null,
+  staysSignedIn: false,
 }));
 
 export type SignUpStep = 'name' | 'home' | 'rules' | 'phone' | 'code';

@@ -1,4 +1,5 @@
 /** The first page of each recent list, on disk, for the signed-in account only. */
+import type { BrowserTabs } from '@/lib/device/types';
 import { inBackground } from '@/lib/failures';
 import { newId } from '@/lib/ids';
 import { services } from '@/lib/services';
@@ -47,6 +48,12 @@ function store(folder: string, entry: Omit<Entry, 'ids'>, rows: Identified[]): v
   loaded = { folder, entries };
   inBackground(writeStored(`${folder}/${entry.file}`, rows));
   inBackground(writeStored(`${folder}/index.json`, entries));
+  services().device.tabs?.tell('cacheChanged');
+}
+
+/** Reads the index anew after another tab has changed it. */
+export function followCacheOf(tabs: BrowserTabs): void {
+  tabs.listen('cacheChanged', () => (loaded = null));
 }
 
 /** Null when the list has never been loaded, which is not the same as empty. */
@@ -81,4 +88,5 @@ export function clearCache(): void {
   if (!folder) return;
   loaded = { folder, entries: [] };
   inBackground(services().device.files.remove(folder));
+  services().device.tabs?.tell('cacheChanged');
 }

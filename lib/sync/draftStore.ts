@@ -2,6 +2,7 @@ import { dequal } from 'dequal';
 import { createStore } from 'zustand';
 import { SECOND } from '@/domain/durations';
 import { sendIdAfter } from '@/domain/sendIds';
+import type { BrowserTabs } from '@/lib/device/types';
 import { inBackground, showFailure } from '@/lib/failures';
 import { newId } from '@/lib/ids';
 import { services } from '@/lib/services';
@@ -19,6 +20,13 @@ export interface DraftsState<Content> {
   stalled: boolean;
   /** A submitted draft that its author has opened again. It is not sent meanwhile. */
   reopenedId?: string;
+}
+
+/** What one tab of a browser tells the others. Without a draft, it is gone. */
+interface DraftChange<Content> {
+  userId: string;
+  id: string;
+  draft: Draft<Content> | undefined;
 }
 
 /** One person's drafts of one kind, in memory and in one file. */
@@ -40,6 +48,17 @@ export class DraftStore<Content> {
     const stored = (userId && readStored<Draft<Content>[]>(this.fileOf(userId))) || [];
     const drafts = stored.map((draft) => ({ ...draft, content: this.complete(draft.content) }));
     this.store.setState({ drafts, stalled: false }, true);
+  }
+
+  /** Tabs exchange single drafts rather than the file, so that none overwrites another's. */
+  follow(tabs: BrowserTabs, onChange?: () => void): void {
+    tabs.listen<DraftChange<Content>>(`drafts/${this.name}`, ({ userId, id, draft }) => {
+      if (userId !== this.userId) return;
+      this.put(id, draft);
+      // The other tab may have written the file before it heard of this one's last change.
+      this.saveAfterPause();
+      onChange?.();
+    });
   }
 
   find(id: string): Draft<Content> | undefined {
@@ -99,7 +118,13 @@ export class DraftStore<Content> {
   }
 
   protected hold(id: string, draft: Draft<Content> | undefined): void {
-    if (!this.userId) return;
+    const { userId } = this;
+    if (!userId) return;
+    services().device.tabs?.tell(`drafts/${this.name}`, { userId, id, draft });
+    this.put(id, draft);
+  }
+
+  private put(id: string, draft: Draft<Content> | undefined): void {
     const byId = new Map(this.store.getState().drafts.map((one) => [one.id, one]));
     if (draft) byId.set(id, draft);
     else byId.delete(id);

@@ -1,8 +1,10 @@
 import { backOff, MINUTE, SECOND } from '@/domain/durations';
 import type { RefusalCode } from '@/domain/refusal';
 import { useNetwork } from '@/lib/device/network';
+import type { BrowserTabs } from '@/lib/device/types';
 import { asRefusal, inBackground, showNotSent } from '@/lib/failures';
 import { i18n } from '@/lib/i18n';
+import { services } from '@/lib/services';
 import { showToast } from '@/lib/stores/toast';
 import { useSession } from '@/lib/stores/session';
 import { refuseAsStorageFull, uploaded, type Draft, type Writing } from './draft';
@@ -33,6 +35,10 @@ export class Outbox<Content> extends DraftStore<Content> {
   override open(userId: string | null): void {
     super.open(userId);
     this.send();
+  }
+
+  override follow(tabs: BrowserTabs): void {
+    super.follow(tabs, this.sendNext);
   }
 
   /** Settles once the draft is on disk; sending goes on by itself. */
@@ -86,6 +92,7 @@ export class Outbox<Content> extends DraftStore<Content> {
     const next = this.store.getState().drafts.find((draft) => this.isDue(draft));
     if (!userId || !next || this.isSending || !useNetwork.getState().online) return;
     if (useSession.getState().needsUpdate) return;
+    if (services().device.tabs?.isLeading() === false) return;
 
     this.isSending = true;
     void this.tryToSend(next, userId).then((outcome) => {

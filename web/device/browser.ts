@@ -1,6 +1,9 @@
 import { copyText } from '@/lib/clipboard';
 import type { Device, DeviceNotifications, SharedFile } from '@/lib/device/types';
+import { takeDroppedFiles } from './droppedFiles';
 import { MomentPicker } from './MomentPicker';
+import { showUnread } from './page';
+import { tabs } from './tabs';
 
 /** A browser gets no pushes. The tab's title shows what is unread. */
 const notifications: DeviceNotifications = {
@@ -10,7 +13,7 @@ const notifications: DeviceNotifications = {
   onTap: () => () => {},
 };
 
-/** Entry points add the files, which take a moment to open. */
+/** `openBrowser` adds the files, which take a moment to open. */
 export const browser = {
   notifications,
   shareFile,
@@ -20,6 +23,9 @@ export const browser = {
   openSettings: async () => {},
   readPickedFile,
   MomentPicker,
+  tabs,
+  showUnread,
+  takeDroppedFiles,
 } satisfies Partial<Device>;
 
 /** A download takes the place of the share sheet. */

@@ -1,9 +1,5 @@
-import { browserLocalPersistence } from 'firebase/auth';
-
 import { useSignUp } from '@/lib/stores/signUp';
-import { browser } from '@/web/device/browser';
-import { openFiles } from '@/web/device/files';
-import { followOfflineMode } from '@/web/device/network';
+import { noteAddress, openBrowser } from '@/web/openBrowser';
 
 import { connectEmulators, machineServing } from '../emulators';
 import { localPush } from '../push';
@@ -13,21 +9,28 @@ import { mediaOn } from './media';
 import { notifications } from './notifications';
 import { storeHandedInSession } from './session';
 import { openSettings, shareText } from './system';
-import { layOutTextAsOnPhones } from './text';
+import { applyTextSize } from './text';
 
 const machine = machineServing(location.origin);
 
-followOfflineMode();
-layOutTextAsOnPhones();
+/** The preview stands for a phone, unless this entry asks for the release's way of signing in. */
+const maybeShared = localStorage.getItem('tilia:sharedComputer') !== null;
+
+applyTextSize();
 onSystemEvent('tilia:answers', useSignUp.setState);
-void openFiles().then(async (files) => {
-  const services: DevServices = {
-    // Firebase's browser build takes no store of ours, so the session lies in localStorage.
-    backend: connectEmulators(machine, browserLocalPersistence),
-    device: { ...browser, files, notifications, shareText, openSettings },
-    media: mediaOn(machine),
-    push: { ...localPush(files), onReceive: (listener) => onSystemEvent('tilia:push', listener) },
-  };
-  await storeHandedInSession(services);
-  startDevApp(machine, services);
-});
+void openBrowser((session) => connectEmulators(machine, session), { maybeShared }).then(
+  async ({ backend, device }) => {
+    const services: DevServices = {
+      backend,
+      device: { ...device, notifications, shareText, openSettings },
+      media: mediaOn(machine),
+      push: {
+        ...localPush(device.files),
+        onReceive: (listener) => onSystemEvent('tilia:push', listener),
+      },
+    };
+    await storeHandedInSession(services);
+    startDevApp(machine, services);
+    noteAddress();
+  },
+);

@@ -34,7 +34,7 @@ function styleSheetFor(fontScale: number): string {
  * Stands in for a phone's text size, given in percent as `localStorage['tilia:textSize']`.
  * As on a phone, icons and distances keep their size.
  */
-function applyTextSize(): void {
+export function applyTextSize(): void {
   const fontScale = Number(localStorage.getItem('tilia:textSize') ?? 100) / 100;
   if (fontScale === 1) return;
   addStyles(styleSheetFor(fontScale));
@@ -42,10 +42,4 @@ function applyTextSize(): void {
   const tellLayouts = () => Object.assign(Dimensions.get('window'), { fontScale });
   tellLayouts();
   Dimensions.addEventListener('change', tellLayouts);
-}
-
-export function layOutTextAsOnPhones(): void {
-  // A phone's multiline input grows with its text. A browser's stays two lines high.
-  addStyles('textarea { field-sizing: content }');
-  applyTextSize();
 }

@@ -2,7 +2,13 @@ import type { Area } from '../core/area';
 import { restampBylines } from '../people/restampBylines';
 import { changeNumber } from './changeNumber';
 import { moveHome } from './moveHome';
-import { endOtherSessions, endSession, expireSession, isAccountDeleted, renewSession } from './sessions';
+import {
+  endOtherSessions,
+  endSession,
+  expireSession,
+  isAccountDeleted,
+  renewSession,
+} from './sessions';
 import { requestCode, verifyCode } from './signIn';
 
 export const accountsArea: Area = {

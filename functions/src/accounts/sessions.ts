@@ -63,7 +63,10 @@ export async function openSession(
 ): Promise<SignedIn> {
   const sessionId = users().doc().id;
   const others = sessionsOf(user).slice(0, MAX_SESSIONS - 1);
-  const opened = { sessionId, user: await keepSessions(tx, user, [[sessionId, session], ...others]) };
+  const opened = {
+    sessionId,
+    user: await keepSessions(tx, user, [[sessionId, session], ...others]),
+  };
   scheduleExpiry(tx, opened);
   return opened;
 }
