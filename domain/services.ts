@@ -42,7 +42,7 @@ export interface PushService {
 }
 
 export interface MediaFile {
-  /** A JPEG on the device. */
+  /** A JPEG on the device, or for `uploadPdf` a PDF. */
   uri: string;
   ownerId: string;
 }
@@ -50,6 +50,8 @@ export interface MediaFile {
 export interface MediaStore {
   /** On the phone: stores the file and returns its URL. */
   upload(file: MediaFile): Promise<string>;
+  /** The same for a PDF. Without it, the app does not offer to attach any. */
+  uploadPdf?(file: MediaFile): Promise<string>;
   /** On the server: removing a file that is already gone succeeds. */
   remove(url: string): Promise<void>;
   /** Whose file the URL is, or null when it is not this store's. */

@@ -1,5 +1,5 @@
-import { openURL } from 'expo-linking';
 import { router, type Href } from 'expo-router';
+import { Linking } from 'react-native';
 import { isGuest } from '@/domain/accounts/user';
 import type { ReportSubject } from '@/domain/moderation/calls';
 import { postLink, type Section } from '@/domain/postBase/basePost';
@@ -55,6 +55,7 @@ export function openLink(link: string): void {
   if (/^\/(\w|$)/.test(link)) router.navigate(link as Href);
 }
 
+/** Not through expo-linking, which in a browser would put the page in the app's place. */
 export function openWebsite(url: string): void {
-  openURL(url).catch(() => showToast(i18n.t('kit.linkFailed'), 'danger'));
+  Linking.openURL(url).catch(() => showToast(i18n.t('kit.linkFailed'), 'danger'));
 }

@@ -10,7 +10,7 @@ export interface AppServices {
   operator: Operator;
   /** For faults that nobody expected; refusals and a missing network are not reported. */
   reportFault(error: unknown): void;
-  media?: Pick<MediaStore, 'upload' | 'ownerOf'>;
+  media?: Pick<MediaStore, 'upload' | 'uploadPdf' | 'ownerOf'>;
   push?: Pick<PushService, 'register' | 'onReceive'>;
 }
 

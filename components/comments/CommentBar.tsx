@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MessageBar } from '@/components/forms/MessageBar';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { Banner } from '@/components/ui/Banner';
+import { Text } from '@/components/ui/Text';
 import { COMMENT_LIMITS } from '@/domain/comments/comment';
 import type { Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/account/useAccount';
@@ -15,6 +16,14 @@ export function CommentBar({ post }: { post: Post }): ReactElement {
   const { user } = useAccount();
   const draft = useCommentDraft(post.id);
   if (user.suspended) return <HiddenNotice targetType="user" targetId={user.id} />;
+  // What was typed before comments were turned off stays within reach.
+  if (post.noComments && draft.body === '' && !draft.isEdit) {
+    return (
+      <Text variant="small" tone="quiet" centered>
+        {t('refusals.commentsOff')}
+      </Text>
+    );
+  }
   return (
     <>
       {draft.isEdit && (

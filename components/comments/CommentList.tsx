@@ -2,17 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LiveRows } from '@/components/lists/LiveRows';
 import { Folded } from '@/components/people/Folded';
+import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useComments, type ShownComment } from '@/hooks/comments/useComments';
 import { useBlockedIds } from '@/hooks/people/useBlockedIds';
 import { CommentRow } from './CommentRow';
 
-export function CommentList({
-  postId,
-  header,
-}: {
+interface Props {
   postId: string;
+  takesComments: boolean;
   header: ReactElement;
-}): ReactElement {
+}
+
+export function CommentList({ postId, takesComments, header }: Props): ReactElement {
   const { t } = useTranslation();
   const comments = useComments(postId);
   const blockedIds = useBlockedIds();
@@ -30,6 +31,7 @@ export function CommentList({
     );
   }
 
+  if (!takesComments && comments.rows.length === 0) return <ScrollBody>{header}</ScrollBody>;
   return (
     <LiveRows
       list={comments}

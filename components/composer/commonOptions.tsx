@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MunicipalityField } from '@/components/forms/MunicipalityField';
 import type { ComposerOption } from '@/components/postBase/postView';
+import { SCHEDULE_OPTIONS } from '@/components/schedule/scheduleOptions';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { homeOfAuthor, suitsWebsite } from '@/domain/posts/addressing';
 import { municipalityName } from '@/domain/regions';
@@ -18,6 +19,7 @@ export const COMMON_OPTIONS: ComposerOption[] = [
     summary: ({ onWebsite }) => onWebsite && i18n.t('composer.onWebsite'),
     Fields: WebsiteSwitch,
   },
+  ...SCHEDULE_OPTIONS,
   {
     name: () => i18n.t('composer.municipality'),
     paths: ['municipalityId'],

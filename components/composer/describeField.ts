@@ -1,5 +1,6 @@
 import type { FieldDescription } from '@/components/forms/FieldValue';
 import { viewOf } from '@/components/posts/views';
+import { timeText } from '@/components/schedule/timeText';
 import { isForGroups } from '@/domain/accounts/audiences';
 import { dotted } from '@/domain/dotted';
 import { meaningOf } from '@/domain/posts/addressing';
@@ -20,6 +21,26 @@ export function describePostField(name: string, input: PostInput, post: Post): F
       return { label: i18n.t('composer.body'), text: input.body };
     case 'pictures':
       return { label: i18n.t('pictures.label'), pictures: input.imageUrls ?? [] };
+    case 'documents':
+      return {
+        label: i18n.t('documents.label'),
+        text: input.documents?.map((one) => one.name).join('\n'),
+      };
+    case 'publishAt':
+      return {
+        label: i18n.t('schedule.publishAt'),
+        text: timeText('appears', input.schedule?.publishAt),
+      };
+    case 'showUntil':
+      return {
+        label: i18n.t('schedule.showUntil'),
+        text: timeText('ends', input.schedule?.showUntil),
+      };
+    case 'noComments':
+      return {
+        label: i18n.t('schedule.comments'),
+        text: i18n.t(input.noComments ? 'schedule.noComments' : 'schedule.commentsOn'),
+      };
     case 'readers':
       return { label: i18n.t('composer.visibility'), text: readersText(input, post) };
     default:

@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { dotted } from '@/domain/dotted';
 import { takesAnswers } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
+import { isShown } from '@/domain/postBase/basePost';
 import { useAttendance } from '@/hooks/events/useAttendance';
 import { formatMoment } from '@/lib/i18n/dates';
 import { EventFacts } from './EventFacts';
@@ -43,7 +44,7 @@ export function EventGlance({ post }: { post: EventPost }): ReactElement {
       <HelpWanted post={post} now={now} />
       <Row spread wrap>
         <EventStatus of={attending} />
-        {takesAnswers(event, now) && answer}
+        {isShown(post) && takesAnswers(event, now) && answer}
       </Row>
     </>
   );

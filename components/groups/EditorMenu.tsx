@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnlistedPostsRow } from '@/components/schedule/UnlistedPostsRow';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { inboxLink } from '@/domain/chat/enquiry';
@@ -28,6 +29,7 @@ export function EditorMenu({ group, hint }: Props): ReactElement {
         badge={open.rows.length}
         onPress={() => router.navigate(inboxLink(group.id))}
       />
+      <UnlistedPostsRow groupId={group.id} />
       {group.officialFor !== null && (
         <MenuRow
           icon="stats-chart-outline"

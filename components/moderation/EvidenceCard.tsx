@@ -1,12 +1,14 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { PictureGrid } from '@/components/ui/PictureGrid';
 import { Text } from '@/components/ui/Text';
 import { dotted } from '@/domain/dotted';
 import type { Evidence } from '@/domain/moderation/report';
 import { storePicture } from '@/lib/media';
+import { openWebsite } from '@/lib/navigation';
 
 interface Props extends PropsWithChildren {
   evidence: Evidence;
@@ -26,6 +28,16 @@ export function EvidenceCard({ evidence, note, children }: Props): ReactElement 
       {evidence.title !== '' && <Text variant="heading">{evidence.title}</Text>}
       {evidence.body !== '' && <Text>{evidence.body}</Text>}
       <PictureGrid uris={evidence.imageUrls.filter(storePicture)} label={kind} />
+      {evidence.documentUrls?.filter(storePicture).map((url, index) => (
+        <Button
+          key={url}
+          compact
+          variant="secondary"
+          icon="document-text-outline"
+          label={t('documents.open', { number: String(index + 1) })}
+          onPress={() => openWebsite(url)}
+        />
+      ))}
       {children}
     </Card>
   );

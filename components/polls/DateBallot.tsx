@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { VOTE_ANSWERS } from '@/domain/polls/calls';
 import { bestDate, periodOf, type DatePollPost } from '@/domain/polls/datePoll';
 import { mayVote } from '@/domain/polls/poll';
-import { mayManage } from '@/domain/postBase/basePost';
+import { isShown, mayManage } from '@/domain/postBase/basePost';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useVote } from '@/hooks/polls/useVote';
 import { useNow } from '@/hooks/ui/useNow';
@@ -23,7 +23,7 @@ export function DateBallot({ post }: { post: DatePollPost }): ReactElement {
   const { user } = useAccount();
   const now = useNow();
   const { poll, ownAnswers, isClosed, vote } = useVote(post);
-  const isRunning = !isClosed && post.status === 'published';
+  const isRunning = !isClosed && post.status === 'published' && isShown(post);
   const mayAnswer = isRunning && mayVote(user, post);
   const best = isRunning ? bestDate(poll, now) : undefined;
   const answers = VOTE_ANSWERS.map((value) => ({ value, label: t(`datePolls.answers.${value}`) }));

@@ -4,6 +4,7 @@ import { Column } from '@/components/ui/Column';
 import { Fact } from '@/components/ui/Fact';
 import { Row } from '@/components/ui/Row';
 import { countVoters, isMultiple, percentOf, type PollPost } from '@/domain/polls/poll';
+import { isShown } from '@/domain/postBase/basePost';
 import { useVote } from '@/hooks/polls/useVote';
 import { formatMoment } from '@/lib/i18n/dates';
 import { VoteButton } from './VoteButton';
@@ -15,7 +16,7 @@ export function PollBallot({ post }: { post: PollPost }): ReactElement {
   const multiple = isMultiple(poll);
   const moment = formatMoment(poll.closesAt, 'dayAndTime');
   // Until the server has closed it, votes that were sent in time may still arrive.
-  const isCounting = post.status === 'published';
+  const isCounting = post.status === 'published' && isShown(post);
 
   return (
     <Column gap="sm">

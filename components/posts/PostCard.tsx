@@ -1,12 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { PostDocuments } from '@/components/documents/PostDocuments';
+import { ScheduleStatus } from '@/components/schedule/ScheduleStatus';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { isShown } from '@/domain/postBase/basePost';
 import { wordingIn } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
 import { plainText } from '@/domain/richText';
@@ -31,6 +34,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
   return (
     <Card role="article">
       <PostHeading post={post} />
+      {post.schedule && <ScheduleStatus post={post} />}
       {Status && <Status post={post} />}
       <Tappable role="link" label={title} details={shortened(text, READ_ALOUD)} onPress={open}>
         <Column gap="xs">
@@ -39,16 +43,21 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
         </Column>
       </Tappable>
       <PostPictures post={post} />
+      <PostDocuments post={post} />
       {Details && <Details post={post} />}
-      <Row wrap spread style={styles.actions}>
-        <ThanksButton post={post} />
-        <CardAction
-          icon="chatbubble-outline"
-          label={t('comments.count', { count: post.commentCount })}
-          details={title}
-          onPress={open}
-        />
-      </Row>
+      {isShown(post) && (
+        <Row wrap spread style={styles.actions}>
+          <ThanksButton post={post} />
+          {(!post.noComments || post.commentCount > 0) && (
+            <CardAction
+              icon="chatbubble-outline"
+              label={t('comments.count', { count: post.commentCount })}
+              details={title}
+              onPress={open}
+            />
+          )}
+        </Row>
+      )}
     </Card>
   );
 });

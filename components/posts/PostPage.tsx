@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ContactButton } from '@/components/chat/ContactButton';
+import { PostDocuments } from '@/components/documents/PostDocuments';
+import { ScheduleStatus } from '@/components/schedule/ScheduleStatus';
 import { Card } from '@/components/ui/Card';
 import { RichText } from '@/components/ui/RichText';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { isShown } from '@/domain/postBase/basePost';
 import { wordingIn } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
 import { currentLanguage } from '@/lib/i18n';
@@ -20,15 +23,17 @@ export function PostPage({ post }: { post: Post }): ReactElement {
   return (
     <Card role="article" style={styles.page}>
       <PostHeading post={post} />
+      {post.schedule && <ScheduleStatus post={post} />}
       {Status && <Status post={post} />}
       <Text role="heading" variant="title">
         {title}
       </Text>
       {body !== '' && <RichText text={body} />}
       <PostPictures post={post} />
+      <PostDocuments post={post} />
       {Details && <Details post={post} />}
       <ContactButton post={post} />
-      {post.status !== 'hidden' && <ThanksButton post={post} />}
+      {isShown(post) && <ThanksButton post={post} />}
     </Card>
   );
 }

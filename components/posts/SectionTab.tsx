@@ -10,7 +10,7 @@ import { isGuest } from '@/domain/accounts/user';
 import { typesIn } from '@/domain/posts/definitions';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useNoneMatch } from '@/hooks/lists/useNoneMatch';
-import { sectionSource } from '@/lib/api/posts';
+import { officialSource, sectionSource } from '@/lib/api/posts';
 import { openComposer } from '@/lib/navigation';
 import { PostDrafts } from './PostDrafts';
 import { PostList } from './PostList';
@@ -25,25 +25,39 @@ interface Props {
 export function SectionTab({ section, empty }: Props): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
-  const [type, setType] = useState<TypeChoice>('all');
-  const noneMatch = useNoneMatch(() => setType('all'));
+  const [choice, setChoice] = useState<TypeChoice | 'official'>('all');
+  const type = choice === 'official' ? 'all' : choice;
+  const isResidentsFeed = section === 'feed' && !isGuest(account.user);
+  const official = {
+    value: 'official',
+    label: t('official.seal'),
+    icon: 'shield-checkmark-outline',
+  } as const;
+  const noneMatch = useNoneMatch(() => setChoice('all'));
   const write = (): void => openComposer({ type: type === 'all' ? typesIn(section)[0] : type });
 
   return (
     <TabScreen title={t(`tabs.${section}`)}>
-      <TypeFilter section={section} value={type} onChange={setType} />
+      <TypeFilter
+        section={section}
+        extras={isResidentsFeed ? [official] : []}
+        value={choice}
+        onChange={setChoice}
+      />
       <PostList
-        source={sectionSource(account, section, type)}
+        source={
+          choice === 'official' ? officialSource(account) : sectionSource(account, section, type)
+        }
         header={
           <>
             {section === 'feed' && <PinnedAlerts />}
-            {section === 'feed' && !isGuest(account.user) && <AlertPermission />}
+            {isResidentsFeed && <AlertPermission />}
             <PostDrafts section={section} />
             {section === 'feed' && <CommentDrafts onlyRefused />}
           </>
         }
         empty={
-          type === 'all'
+          choice === 'all'
             ? { ...empty, action: { label: t('posts.write'), onPress: write } }
             : noneMatch
         }

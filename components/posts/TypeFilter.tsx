@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Option } from '@/components/ui/choice';
 import { FilterChips } from '@/components/ui/FilterChips';
 import type { Section } from '@/domain/postBase/basePost';
 import { hasOwnFilter } from '@/domain/posts/definitions';
@@ -8,20 +9,26 @@ import { typeOptions } from './views';
 
 export type TypeChoice = PostType | 'all';
 
-interface Props extends PropsWithChildren {
+interface Props<Extra> extends PropsWithChildren {
   section: Section;
-  value: TypeChoice;
-  onChange: (type: TypeChoice) => void;
+  /** Chips between "All" and the types. */
+  extras?: Option<Extra>[];
+  value: TypeChoice | NoInfer<Extra>;
+  onChange: (choice: TypeChoice | NoInfer<Extra>) => void;
 }
 
-export function TypeFilter({ section, ...chips }: Props): ReactElement {
+export function TypeFilter<Extra = never>({
+  section,
+  extras = [],
+  ...chips
+}: Props<Extra>): ReactElement {
   const { t } = useTranslation();
   const types = typeOptions(section).filter(({ value }) => hasOwnFilter(value));
   return (
-    <FilterChips<TypeChoice>
+    <FilterChips<TypeChoice | Extra>
       {...chips}
       label={t('posts.filter')}
-      options={[{ value: 'all', label: t('posts.all'), icon: 'apps-outline' }, ...types]}
+      options={[{ value: 'all', label: t('posts.all'), icon: 'apps-outline' }, ...extras, ...types]}
     />
   );
 }

@@ -14,6 +14,7 @@ import { ALONE } from '@/domain/events/answer';
 import { helpersIn, type Attendance } from '@/domain/events/attendance';
 import type { EventPost } from '@/domain/events/eventPost';
 import { placesLeft, type AttendanceState, type Spot } from '@/domain/participants';
+import { isShown } from '@/domain/postBase/basePost';
 import { periodOfShift, takesHelpers, type Shift } from '@/domain/shifts/shift';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useRsvp } from '@/hooks/events/useRsvp';
@@ -58,7 +59,7 @@ export function ShiftRow({ post, shift, spot = NOT_HELPING, helpers, clash }: Pr
   });
   const { places, state } = rsvp;
   const signUp = (): Promise<void> => rsvp.accept(ALONE);
-  const isOpen = post.status !== 'hidden' && takesHelpers(post.event, shift, now);
+  const isOpen = isShown(post) && takesHelpers(post.event, shift, now);
   const when = shift.hours ? formatTimes(period, now) : t('shifts.thing.name');
   const button = { compact: true, details: dotted(shift.label, when) };
 

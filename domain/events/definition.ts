@@ -57,6 +57,9 @@ export const eventDefinition: PostDefinition<EventPost, typeof fields, Form> = {
       ...(repeat && !before && { series: newSeries(id, event.startsAt, repeat) }),
     };
   },
+  refusesSchedule: ({ repeat }, before) =>
+    before ? !!before.series || isImported(before) : !!repeat,
+  runsUntil: ({ event }) => event?.endsAt,
   texts: ({ event }) => [...event.shifts.map(({ label }) => label), event.place],
   exported({ event, series }) {
     const { startsAt, endsAt, allDay, place, cancelled } = event;

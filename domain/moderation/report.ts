@@ -25,6 +25,7 @@ export interface Evidence {
   title: string;
   body: string;
   imageUrls: string[];
+  documentUrls?: string[];
   messageId?: string;
 }
 
@@ -52,9 +53,16 @@ export function reportLink(reportId: string): `/reported/${string}` {
 }
 
 export function evidenceOfPost(post: Post): Evidence {
-  const { title, body, imageUrls } = post;
-  const texts = [body, ...definitionOf(post.type).texts(post)].filter(Boolean);
-  return { kind: 'post', title, body: texts.join('\n'), imageUrls };
+  const { title, body, imageUrls, documents = [], documentUrls } = post;
+  const names = documents.map(({ name }) => name);
+  const texts = [body, ...definitionOf(post.type).texts(post), ...names].filter(Boolean);
+  return {
+    kind: 'post',
+    title,
+    body: texts.join('\n'),
+    imageUrls,
+    ...(names.length > 0 && { documentUrls }),
+  };
 }
 
 export function evidenceOfComment({ body }: Comment): Evidence {

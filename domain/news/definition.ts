@@ -28,6 +28,7 @@ export const newsDefinition: PostDefinition<NewsPost, typeof fields, { alert: Al
     const isOfficial = isOfficialAuthor(user, { authorGroupId, municipalityId });
     refuseUnless(isOfficial && !isForGroups(visibility), 'notOfficial', 'alert.endsAt');
   },
+  refusesSchedule: ({ alert }, before) => !!(alert ?? before?.alert),
   texts: ({ alert }) =>
     alert?.translation ? [alert.translation.title, alert.translation.body] : [],
   translation: ({ alert }, language) =>

@@ -31,6 +31,7 @@ export const datePollDefinition: PostDefinition<DatePollPost, typeof fields, For
   inputOf: ({ datePoll }) => ({ datePoll }),
   formTexts: ({ datePoll }) => [datePoll.place, ...datePoll.dates.map(String)],
   revise: (input, before, now) => ({ poll: revisedDatePoll(datePollIn(input), before, now) }),
+  runsUntil: ({ datePoll }) => (datePoll?.dates.length ? Math.min(...datePoll.dates) : undefined),
   texts: ({ poll }) => [poll.place],
   exported: ({ poll: { options, place, duration, chosen } }) => ({
     poll: { options, place, duration, chosen },

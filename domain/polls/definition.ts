@@ -32,6 +32,7 @@ export const pollDefinition: PostDefinition<PollPost, typeof fields, { poll: Pol
   inputOf: ({ poll }) => ({ poll }),
   formTexts: ({ poll }) => poll.options,
   revise: (input, before, now) => ({ poll: revisedPoll(pollIn(input), before, now) }),
+  runsUntil: ({ poll }) => poll?.closesAt,
   texts: ({ poll }) => savedPollInput(poll).options,
   exported: ({ poll: { options, closesAt, voterCount, named } }) => ({
     poll: {

@@ -6,8 +6,10 @@ import {
 } from '../accounts/audiences';
 import type { User } from '../accounts/user';
 import type { Byline } from '../byline';
+import type { PostDocument } from '../documents';
 import type { Group } from '../groups/group';
 import { mayInGroup } from '../groups/roles';
+import { isUnlisted, type Phase, type Schedule } from './schedule';
 
 export const SECTIONS = ['feed', 'help', 'market'] as const;
 export type Section = (typeof SECTIONS)[number];
@@ -37,6 +39,13 @@ export interface BasePost<Type extends string = string> extends Byline, Addressi
   agendaOnly: boolean;
   onWebsite: boolean;
   imageUrls: string[];
+  documents?: PostDocument[];
+  /** Those of `documents`, by which a query finds the posts that hold a file. */
+  documentUrls?: string[];
+  noComments?: boolean;
+  schedule?: Schedule;
+  /** Where it stands in its schedule. A job moves it on. */
+  phase?: Phase;
   /** Drafts never leave the device. */
   status: 'published' | 'hidden' | 'closed';
   /** The post whose case hid this one, as for the dates of a series. */
@@ -53,8 +62,20 @@ export interface BasePost<Type extends string = string> extends Byline, Addressi
   updatedAt: number;
 }
 
-export function audiencesOfPost(post: Addressing & Pick<BasePost, 'status'>): string[] {
-  return post.status === 'hidden' ? [] : audiencesWhenShown(post);
+type Standing = Pick<BasePost, 'status' | 'phase'>;
+
+/** Neither hidden, nor waiting for its time, nor ended. */
+export function isShown(post: Standing): boolean {
+  return post.status !== 'hidden' && !isUnlisted(post);
+}
+
+export function audiencesOfPost(post: Addressing & Standing): string[] {
+  return isShown(post) ? audiencesWhenShown(post) : [];
+}
+
+/** Its pictures and PDFs, which the media store keeps alike. */
+export function mediaUrlsOf(post: Pick<BasePost, 'imageUrls' | 'documentUrls'>): string[] {
+  return [...post.imageUrls, ...(post.documentUrls ?? [])];
 }
 
 /** The same test that `mayReadPost` makes in firestore.rules. */

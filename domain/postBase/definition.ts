@@ -36,6 +36,10 @@ export interface PostDefinition<P extends BasePost, Fields extends z.ZodRawShape
   revise(input: BaseInput & InputOf<Fields>, before: P | undefined, now: number): Details<P>;
   /** Refuses an author or readers that this type does not allow. */
   checkAddressing?(to: Addressing, save: { input: InputOf<Fields>; before?: P; user: User }): void;
+  /** Whether "Publish on" and "Show until" are impossible for this post. */
+  refusesSchedule?(input: InputOf<Fields>, before: P | undefined): boolean;
+  /** When what it announces is over. It must appear before then, and stay until then. */
+  runsUntil?(input: InputOf<Fields>): number | undefined;
   /** What its author wrote beside title and body, for search and for a report's evidence. */
   texts(post: P): string[];
   /** Title and body in another language, if the author gave them. */

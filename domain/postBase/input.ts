@@ -1,8 +1,10 @@
 import * as z from 'zod';
 import { VISIBILITIES } from '../accounts/audiences';
+import { DOCUMENT_LIMITS, postDocument } from '../documents';
 import { id, line, paragraphs, pictureUrl } from '../fields';
 import type { PickField } from '../merge';
 import type { BasePost } from './basePost';
+import { NO_SCHEDULE, scheduleInput } from './schedule';
 
 export const POST_LIMITS = { title: 120, body: 5000, images: 6, groups: 20, hourly: 120 };
 
@@ -17,6 +19,9 @@ export const baseInput = z.strictObject({
   sendId: id.nullish(),
   ...wordingFields,
   imageUrls: z.array(pictureUrl).max(POST_LIMITS.images, 'tooMany').nullish(),
+  documents: z.array(postDocument).max(DOCUMENT_LIMITS.count, 'tooMany').nullish(),
+  schedule: scheduleInput.nullish(),
+  noComments: z.boolean().nullish(),
   visibility: z.enum(VISIBILITIES),
   authorGroupId: id.nullish(),
   onWebsite: z.boolean().nullish(),
@@ -38,6 +43,12 @@ export function pickBaseFields(field: PickField<BaseInput>): Omit<BaseInput, 'id
     title: field('title', ({ title }) => title),
     body: field('body', ({ body }) => body),
     imageUrls: field('pictures', ({ imageUrls }) => imageUrls),
+    documents: field('documents', ({ documents }) => documents ?? []),
+    schedule: {
+      publishAt: field('publishAt', ({ schedule }) => (schedule ?? NO_SCHEDULE).publishAt),
+      showUntil: field('showUntil', ({ schedule }) => (schedule ?? NO_SCHEDULE).showUntil),
+    },
+    noComments: field('noComments', ({ noComments }) => noComments ?? false),
     ...field('readers', ({ visibility, municipalityId, groupIds, teamId, onWebsite }) => ({
       visibility,
       municipalityId,

@@ -25,16 +25,22 @@ export function mergedPost(versions: Versions<PostInput>, merge: Merge): PostInp
     base.teamId === edited.teamId;
   const seen =
     hasGonePublic || hasLeftTeam ? { ...base, groupIds: [], municipalityId: null } : base;
-  const { imageUrls, ...common } = pickBaseFields(merge.fieldsOf({ base: seen, edited, stored }));
-  // A picture that was taken out meanwhile has left the media store.
-  const isGone = (url: string): boolean =>
-    !!base.imageUrls?.includes(url) && !stored.imageUrls?.includes(url);
+  const { imageUrls, documents, ...common } = pickBaseFields(
+    merge.fieldsOf({ base: seen, edited, stored }),
+  );
+  // A file that was taken out meanwhile has left the media store.
+  const isGone = (url: string): boolean => holdsFile(base, url) && !holdsFile(stored, url);
   return {
     ...edited,
     ...common,
     imageUrls: imageUrls?.filter((url) => !isGone(url)),
+    documents: documents?.filter(({ url }) => !isGone(url)),
     ...definitionOf(stored.type).mergedInput({ base, edited, stored }, merge),
   };
+}
+
+function holdsFile({ imageUrls, documents }: PostInput, url: string): boolean {
+  return !!imageUrls?.includes(url) || !!documents?.some((one) => one.url === url);
 }
 
 /** What an input leaves out stays as it was. */
@@ -42,6 +48,9 @@ function completed(input: PostInput, before: PostInput): PostInput {
   return {
     ...input,
     imageUrls: input.imageUrls ?? before.imageUrls,
+    documents: input.documents ?? before.documents,
+    schedule: input.schedule ?? before.schedule,
+    noComments: input.noComments ?? before.noComments,
     onWebsite: input.onWebsite ?? before.onWebsite,
     municipalityId: input.municipalityId ?? before.municipalityId,
     groupIds: input.groupIds ?? before.groupIds,

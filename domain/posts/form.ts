@@ -1,4 +1,5 @@
 import { isGuest, municipalityOf, type Account, type User } from '../accounts/user';
+import { NO_SCHEDULE, type Schedule } from '../postBase/schedule';
 import { homeOfAuthor, mayAddressMunicipality } from './addressing';
 import type { PostInput } from './calls';
 import { blankTypeForms, definitionOf, POST_TYPES, type TypeForms } from './definitions';
@@ -34,6 +35,8 @@ export interface PostForm extends CommonFields, TypeForms {
   original: KnownPost | null;
   /** The group from whose forum a new post was begun. It stays there. */
   forumId: string | null;
+  schedule: Schedule;
+  noComments: boolean;
 }
 
 /** Whom a person's own post goes to unless they choose otherwise. */
@@ -56,6 +59,8 @@ export function blankPostForm(user: User, type: PostType, now: number): PostForm
     teamId: null,
     authorGroupId: null,
     onWebsite: false,
+    schedule: NO_SCHEDULE,
+    noComments: false,
     ...blankTypeForms(now),
   };
 }
@@ -87,6 +92,8 @@ export function postFormOf(
       teamId: input.teamId ?? post.teamId,
       onWebsite: input.onWebsite ?? post.onWebsite,
     }),
+    schedule: input.schedule ?? NO_SCHEDULE,
+    noComments: input.noComments ?? false,
     ...definitionOf(post.type).formOf(input),
   };
 }
@@ -99,7 +106,16 @@ export function atPresentHome(form: PostForm, account: Account): PostForm {
 
 export function postInputOf(id: string, form: PostForm): PostInput {
   const details = definitionOf(form.type).inputOf(form, form.original ?? undefined);
-  return { id, ...commonFields(form), ...details };
+  const { authorGroupId, schedule, noComments } = form;
+  return { id, ...commonFields(form), ...(authorGroupId && { schedule, noComments }), ...details };
+}
+
+/** Whether saving the form leaves the post waiting for its time. */
+export function isForLater(
+  form: Pick<PostForm, 'authorGroupId' | 'schedule'>,
+  now: number,
+): boolean {
+  return form.authorGroupId !== null && (form.schedule.publishAt ?? 0) > now;
 }
 
 export function isBlank(form: PostForm): boolean {

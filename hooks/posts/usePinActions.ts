@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '@/constants/ui';
+import { isShown } from '@/domain/postBase/basePost';
 import { mayPin } from '@/domain/posts/pins';
 import type { Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/account/useAccount';
@@ -10,7 +11,7 @@ import { showToast } from '@/lib/stores/toast';
 /** Pin or Unpin, for an admin of the post's forum. */
 export function usePinActions(post: Post): MenuAction[] {
   const { t } = useTranslation();
-  if (!mayPin(useAccount().user, post)) return [];
+  if (!mayPin(useAccount().user, post) || !isShown(post)) return [];
 
   const pinned = !post.pinnedIn;
   async function toggle(): Promise<void> {

@@ -1,6 +1,6 @@
 import type { DocumentSnapshot } from 'firebase/firestore';
-import { followedAudiences } from '@/domain/accounts/audiences';
-import type { Account } from '@/domain/accounts/user';
+import { followedAudiences, isSelected, publicAudiences } from '@/domain/accounts/audiences';
+import { municipalityOf, type Account } from '@/domain/accounts/user';
 import type { SaveResult } from '@/domain/postBase/basePost';
 import {
   deletePostCall,
@@ -14,6 +14,7 @@ import type { OwnAnswers } from '@/domain/posts/ownAnswers';
 import type { Post, PostType } from '@/domain/posts/post';
 import { thankPostCall } from '@/domain/posts/thanks';
 import type { Identified, Source } from '@/lib/sync/source';
+import { MAX_ALTERNATIVES } from './audienceChunks';
 import { call } from './call';
 import { asStored, documentSource, listSource, type Filter } from './sources';
 
@@ -45,6 +46,16 @@ export function sectionSource(
   return newestPosts(followedAudiences(account), [
     [section === 'feed' ? 'inFeed' : 'inHelp', '==', true],
     ...typeFilter(type),
+  ]);
+}
+
+/** What the municipalities under My region say in public. One query can name 30 of them. */
+export function officialSource({ user, region }: Account): Source<Post> {
+  const selected = region.municipalityIds.filter((id) => isSelected(user, id));
+  const homeFirst = [...new Set([municipalityOf(user), ...selected])];
+  return newestPosts(publicAudiences(user), [
+    ['inFeed', '==', true],
+    ['authorGroup.officialFor', 'in', homeFirst.slice(0, MAX_ALTERNATIVES)],
   ]);
 }
 

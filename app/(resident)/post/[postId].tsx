@@ -11,7 +11,9 @@ import { PostDrafts } from '@/components/posts/PostDrafts';
 import { PostOptions } from '@/components/posts/PostOptions';
 import { PostPage } from '@/components/posts/PostPage';
 import { viewOf } from '@/components/posts/views';
+import { UnlistedPost } from '@/components/schedule/UnlistedPost';
 import { Screen } from '@/components/ui/Screen';
+import { isShown } from '@/domain/postBase/basePost';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { postSource } from '@/lib/api/posts';
 import { goBack } from '@/lib/navigation';
@@ -37,13 +39,14 @@ export default function PostScreen(): ReactElement {
       title={heading?.(post) ?? name()}
       onBack={goBack}
       actions={<PostOptions key={post.type} post={post} />}
-      footer={!isHidden && <CommentBar post={post} />}
+      footer={isShown(post) && <CommentBar post={post} />}
     >
-      {isHidden ? (
-        <HiddenPost post={post} />
-      ) : (
+      {isHidden && <HiddenPost post={post} />}
+      {!isHidden && !isShown(post) && <UnlistedPost post={post} />}
+      {isShown(post) && (
         <CommentList
           postId={post.id}
+          takesComments={!post.noComments}
           header={
             <>
               <PostDrafts postId={post.id} />

@@ -43,6 +43,7 @@ export const saveComment = residentCall(
         ? isOwn && before.postId === postId && mayDeleteComment(user, before)
         : !authorGroupId || groupsToCommentAs(user, post).includes(authorGroupId);
       refuseUnless(mayWrite, 'forbidden');
+      refuseUnless(before || !post.noComments, 'commentsOff');
       if (body === before?.body) {
         tx.update(ref, { sendIds });
         return saveResult(before.hidden);

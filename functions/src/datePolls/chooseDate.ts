@@ -1,6 +1,7 @@
 import type { EventPost } from '@/domain/events/eventPost';
 import { chooseDateCall } from '@/domain/polls/calls';
 import { periodOf, type DateOption, type DatePollPost } from '@/domain/polls/datePoll';
+import { isShown } from '@/domain/postBase/basePost';
 import { baseInputOf } from '@/domain/postBase/input';
 import type { PostInput } from '@/domain/posts/calls';
 import { refuseUnless } from '@/domain/refusal';
@@ -23,7 +24,7 @@ export const chooseDate = residentCall(chooseDateCall, ({ postId, optionId }, co
     const { user, now } = context;
     const post = await readManagedPost(tx, postId, user);
     refuseUnless(post.type === 'datePoll', 'invalidInput');
-    refuseUnless(post.status !== 'hidden', 'forbidden');
+    refuseUnless(isShown(post), 'forbidden');
     const { poll } = post;
     const date = poll.options.find(({ id }) => id === optionId);
     refuseUnless(date, 'invalidInput');
@@ -38,7 +39,7 @@ export const chooseDate = residentCall(chooseDateCall, ({ postId, optionId }, co
   }),
 );
 
-/** The pictures stay with the poll, since they leave the media store when it is deleted. */
+/** Pictures and PDFs stay with the poll, since they leave the media store when it is deleted. */
 function eventInputOf(post: DatePollPost, date: DateOption): PostInput {
   return {
     ...baseInputOf(post),
@@ -46,6 +47,8 @@ function eventInputOf(post: DatePollPost, date: DateOption): PostInput {
     type: 'event',
     authorGroupId: post.authorGroupId,
     imageUrls: [],
+    documents: [],
+    schedule: null,
     event: { ...periodOf(date, post.poll), place: post.poll.place },
   };
 }

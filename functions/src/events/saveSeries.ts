@@ -4,6 +4,7 @@ import { carryOver, type LaterDate } from '@/domain/events/carryOver';
 import type { EventPost } from '@/domain/events/eventPost';
 import { isSeriesDate, listing, type SeriesDate } from '@/domain/events/seriesDates';
 import { dateInputOf, fieldsThatDiffer, includesField } from '@/domain/events/usual';
+import { mediaUrlsOf } from '@/domain/postBase/basePost';
 import { baseInputOf } from '@/domain/postBase/input';
 import type { PostInput } from '@/domain/posts/calls';
 import { SERIES_LIMITS, type RepeatInput } from '@/domain/series/calls';
@@ -77,8 +78,8 @@ function editLaterDates(laterDates: LaterDate[], context: SaveContext): void {
     const date = { ...buildPost<EventPost>(dateContext), series: { ...before.series, ownFields } };
     tx.set(posts().doc(date.id), date);
     followEventEdit(date, dateContext);
-    before.imageUrls
-      .filter((url) => !date.imageUrls.includes(url))
+    mediaUrlsOf(before)
+      .filter((url) => !mediaUrlsOf(date).includes(url))
       .forEach((url) => droppedUrls.add(url));
   }
   discardPictures(tx, [...droppedUrls]);

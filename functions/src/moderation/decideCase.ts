@@ -1,6 +1,7 @@
 import type { Byline } from '@/domain/byline';
 import { decideCaseCall } from '@/domain/moderation/calls';
 import { caseIdOf, isInQueueOf, type Case, type Verdict } from '@/domain/moderation/case';
+import { mediaUrlsOf } from '@/domain/postBase/basePost';
 import { refuseUnless } from '@/domain/refusal';
 import { logStep, readOrOpenCase, storeCase, type Change } from '../cases/cases';
 import { cases, decisions } from '../cases/collections';
@@ -54,9 +55,9 @@ async function closeReports(itsCase: Case, state: Verdict, change: Change): Prom
   open.forEach(({ ref }) => tx.update(ref, { state }));
   const reviewed = open.map((doc) => doc.data());
   notifyReporters(itsCase, reviewed, change);
-  // Pictures that the author has taken out of the post since were kept only for this review.
+  // Files that the author has taken out of the post since were kept only for this review.
   const ofPosts = reviewed.map(({ evidence }) => evidence).filter(({ kind }) => kind === 'post');
-  discardPictures(tx, [...new Set(ofPosts.flatMap(({ imageUrls }) => imageUrls))]);
+  discardPictures(tx, [...new Set(ofPosts.flatMap(mediaUrlsOf))]);
 }
 
 async function hide(before: Case, reason: string, review: Review): Promise<Case> {

@@ -15,6 +15,7 @@ import {
 } from '@/domain/moderation/report';
 import type { Target, TargetType } from '@/domain/moderation/report';
 import { isAlert, isInForce } from '@/domain/news/alert';
+import { isShown } from '@/domain/postBase/basePost';
 import type { Post } from '@/domain/posts/post';
 import type { Change, CaseTarget } from '../cases/cases';
 import { cases, casesAbout } from '../cases/collections';
@@ -57,7 +58,7 @@ const readPost: Reader = async (id, { tx, now }) => {
     ...inPost(post),
     author: post,
     evidence: evidenceOfPost(post),
-    isHidden: post.status === 'hidden',
+    isHidden: !isShown(post),
     isAlert: isAlert(post) && isInForce(post.alert, now),
   };
 };
@@ -66,7 +67,7 @@ const readComment: Reader = async (id, { tx }) => {
   const comment = await tx.get(comments().doc(id));
   const post = comment && (await tx.get(posts().doc(comment.postId)));
   if (!post) return undefined;
-  const isHidden = comment.hidden || post.status === 'hidden';
+  const isHidden = comment.hidden || !isShown(post);
   return { ...inPost(post), author: comment, evidence: evidenceOfComment(comment), isHidden };
 };
 

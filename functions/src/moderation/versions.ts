@@ -5,8 +5,8 @@ import { digest } from '../core/secrets';
 import type { Transaction } from '../core/transaction';
 import { reportsIn } from './collections';
 
-export function versionOf({ title, body, imageUrls }: Evidence): string {
-  return digest(JSON.stringify([title, body, imageUrls]));
+export function versionOf({ title, body, imageUrls, documentUrls = [] }: Evidence): string {
+  return digest(JSON.stringify([title, body, imageUrls, ...documentUrls]));
 }
 
 /** The versions that a case shows in its reports and its history. */

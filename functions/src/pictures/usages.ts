@@ -1,4 +1,5 @@
-import { FieldValue, getFirestore, type Query } from 'firebase-admin/firestore';
+import { FieldValue, getFirestore, type DocumentData, type Query } from 'firebase-admin/firestore';
+import type { PostDocument } from '@/domain/documents';
 import { Transaction } from '../core/transaction';
 
 interface Usage {
@@ -7,9 +8,13 @@ interface Usage {
   isList?: boolean;
   /** Documents with these values keep the picture in the store. Without it, none does. */
   keepsWhile?: Record<string, string>;
+  /** What else changes in a document when the file is taken out of it. */
+  alsoChanges?(stored: DocumentData, url: string): DocumentData;
 }
 
-/** Every field in which a picture can appear. */
+const OPEN_POST_REPORT = { 'evidence.kind': 'post', state: 'open' };
+
+/** Every field in which a picture or PDF can appear. */
 const USAGES: Usage[] = [
   { collection: 'posts', field: 'imageUrls', isList: true, keepsWhile: {} },
   { collection: 'posts', field: 'authorGroup.portraitImageUrl' },
@@ -22,7 +27,23 @@ const USAGES: Usage[] = [
     collection: 'reports',
     field: 'evidence.imageUrls',
     isList: true,
-    keepsWhile: { 'evidence.kind': 'post', state: 'open' },
+    keepsWhile: OPEN_POST_REPORT,
+  },
+  {
+    collection: 'posts',
+    field: 'documentUrls',
+    isList: true,
+    keepsWhile: {},
+    alsoChanges: ({ documents }, url) => ({
+      documents: (documents as PostDocument[]).filter((one) => one.url !== url),
+    }),
+  },
+  { collection: 'caseLog', field: 'evidence.documentUrls', isList: true },
+  {
+    collection: 'reports',
+    field: 'evidence.documentUrls',
+    isList: true,
+    keepsWhile: OPEN_POST_REPORT,
   },
 ];
 
@@ -49,6 +70,8 @@ export async function isInUse(url: string): Promise<boolean> {
 export async function detachPicture(tx: Transaction, url: string): Promise<void> {
   for (const usage of USAGES) {
     const without = { [usage.field]: usage.isList ? FieldValue.arrayRemove(url) : null };
-    (await tx.query(showing(url, usage))).forEach(({ ref }) => tx.update(ref, without));
+    for (const found of await tx.query(showing(url, usage))) {
+      tx.update(found.ref, { ...without, ...usage.alsoChanges?.(found.data(), url) });
+    }
   }
 }

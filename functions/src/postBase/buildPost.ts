@@ -3,6 +3,7 @@ import { addressingOf, suitsWebsite } from '@/domain/posts/addressing';
 import { definitionOf, sectionOf } from '@/domain/posts/definitions';
 import { forumToPinIn } from '@/domain/posts/pins';
 import type { Post } from '@/domain/posts/post';
+import { revisedPublication } from '@/domain/posts/publication';
 import { municipalityName } from '@/domain/regions';
 import type { SaveContext } from './postArea';
 
@@ -34,7 +35,9 @@ export function buildPost<P extends Post>({
   const addressing = addressingOf(input, before, { user, region });
   const hold = heldWith &&
     lasting.status !== 'hidden' && { status: 'hidden' as const, hiddenWith: heldWith };
-  const placed = { ...lasting, ...addressing, ...hold };
+  const placed = { ...lasting, ...addressing, ...revisedPublication(input, before, now), ...hold };
+  const documents = input.documents ?? before?.documents ?? [];
+  const documentUrls = documents.map(({ url }) => url);
   const post: BasePost = {
     ...placed,
     audiences: audiencesOfPost(placed),
@@ -43,6 +46,7 @@ export function buildPost<P extends Post>({
     title: input.title,
     body: input.body,
     imageUrls: input.imageUrls ?? before?.imageUrls ?? [],
+    ...((documents.length > 0 || before?.documents) && { documents, documentUrls }),
     updatedAt: now,
   };
   if (post.pinnedIn !== forumToPinIn(post)) delete post.pinnedIn;

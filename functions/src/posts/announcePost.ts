@@ -1,4 +1,5 @@
 import { audience, isForGroups, isMemberAudience } from '@/domain/accounts/audiences';
+import { isShown } from '@/domain/postBase/basePost';
 import type { Post } from '@/domain/posts/post';
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
@@ -10,6 +11,7 @@ export function announcePost(
   { tx }: { tx: Transaction },
   toldOtherwiseIds: string[] = [],
 ): void {
+  if (!isShown(post)) return;
   // A block silences a person, and not the group for which they write.
   const actorId = post.authorGroupId ? null : post.authorUserId;
   const exceptIds = toldOtherwiseIds.concat(post.authorUserId ?? []);

@@ -1,3 +1,4 @@
+import { mediaUrlsOf } from '@/domain/postBase/basePost';
 import { deletePostCall } from '@/domain/posts/calls';
 import type { Post } from '@/domain/posts/post';
 import { residentCall } from '../core/callable';
@@ -21,7 +22,7 @@ export const deletePost = residentCall(
 
 export function removePost(tx: Transaction, post: Post, now: number): void {
   deleteForGood(tx, posts().doc(post.id), now);
-  discardPictures(tx, post.imageUrls);
+  discardPictures(tx, mediaUrlsOf(post));
   areaOf(post.type).afterDeletion?.(post, { tx, actorId: null, now });
   enqueue(tx, clearUpAfterPost, { postId: post.id });
 }

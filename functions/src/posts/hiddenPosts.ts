@@ -1,4 +1,5 @@
 import { evidenceOfPost } from '@/domain/moderation/report';
+import { isShown } from '@/domain/postBase/basePost';
 import type { Post } from '@/domain/posts/post';
 import { caseTargetOfPost } from '../cases/cases';
 import { holdForReview, listedWordsIn } from '../cases/wordList';
@@ -30,7 +31,8 @@ export async function holdIfListed(
   if (before) enqueue(tx, withdrawNotifications, { postId: post.id });
   if (!heldByTitle.has(post.title)) {
     heldByTitle.set(post.title, post.id);
-    await holdForReview(target, { words, statusBefore: status, isUnannounced: !before }, context);
+    const isUnannounced = !before || before.phase === 'scheduled';
+    await holdForReview(target, { words, statusBefore: status, isUnannounced }, context);
   }
   return heldByTitle.get(post.title);
 }
@@ -46,12 +48,12 @@ export function followHiding(post: Post, context: ChangeContext): void {
   areaOf(post.type).afterHiding?.(post, context);
 }
 
-/** Notifications quote a post's title, so they go when it is hidden. */
+/** Notifications quote a post's title, so they go when it is hidden or has ended. */
 export const withdrawNotifications: JobKind<{ postId: string }> = {
   name: 'withdrawNotifications',
   async step({ postId }, { tx }) {
     const post = await tx.get(posts().doc(postId));
-    if (post?.status !== 'hidden') return null;
+    if (!post || isShown(post)) return null;
     const quoting = notifications.all().where('postId', '==', postId);
     return (await deleteSome(tx, [quoting])) ? { postId } : null;
   },

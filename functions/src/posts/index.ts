@@ -5,6 +5,7 @@ import { markPost } from './markPost';
 import { pinPost } from './pinPost';
 import { ALL_POST_AREAS } from './postAreas';
 import { savePost } from './savePost';
+import { followSchedule } from './schedule';
 import { thankPost } from './thankPost';
 
 export const postsArea: Area = {
@@ -19,6 +20,7 @@ export const postsArea: Area = {
   jobs: [
     clearUpAfterPost,
     withdrawNotifications,
+    followSchedule,
     ...ALL_POST_AREAS.flatMap(({ jobs = [] }) => jobs),
   ],
 };

@@ -1,4 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import { isShown } from '@/domain/postBase/basePost';
 import { forumToPinIn, MAX_PINS, mayPin, pinPostCall } from '@/domain/posts/pins';
 import { refuseUnless } from '@/domain/refusal';
 import { residentCall } from '../core/callable';
@@ -20,8 +21,8 @@ export const pinPost = residentCall(pinPostCall, ({ postId, pinned }, { user }) 
     // This touches the group, so two admins cannot both take the last place.
     await requireOpenGroup(tx, pinnedIn);
     const others = await tx.query(posts().where('pinnedIn', '==', pinnedIn));
-    // No admin can see a hidden post to unpin it, so it gives way.
-    const hidden = others.filter((other) => other.data().status === 'hidden');
+    // No admin can unpin a hidden or ended post, so it gives way.
+    const hidden = others.filter((other) => !isShown(other.data()));
     refuseUnless(others.length - hidden.length < MAX_PINS, 'tooManyPins');
     hidden.forEach(({ ref }) => tx.update(ref, UNPINNED));
     tx.update(posts().doc(postId), { pinnedIn });

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import { mergeOrRefuse } from '@/domain/merge';
-import { mayManage, saveResult } from '@/domain/postBase/basePost';
+import { mayManage, mediaUrlsOf, saveResult } from '@/domain/postBase/basePost';
 import { POST_LIMITS } from '@/domain/postBase/input';
 import { savePostCall, type PostInput } from '@/domain/posts/calls';
 import { definitionOf } from '@/domain/posts/definitions';
@@ -20,6 +20,7 @@ import { indexPost } from '../search/entries';
 import { announcePost } from './announcePost';
 import { holdIfListed } from './hiddenPosts';
 import { areaOf } from './postAreas';
+import { scheduleNextPhase } from './schedule';
 
 export const savePost = residentCall(
   savePostCall,
@@ -42,7 +43,11 @@ export const savePost = residentCall(
       if (dequal(post, { ...before, updatedAt: post.updatedAt })) {
         tx.update(ref, { sendIds });
       } else {
-        swapPictures(tx, { before: before?.imageUrls ?? [], after: post.imageUrls }, context);
+        swapPictures(
+          tx,
+          { before: before ? mediaUrlsOf(before) : [], after: mediaUrlsOf(post) },
+          context,
+        );
         tx.set(ref, { ...post, sendIds });
         await afterSave(post, saveContext);
       }
@@ -62,8 +67,9 @@ function mergedWith(before: Post, { base, ...edited }: PostInput): PostInput {
 
 async function afterSave(post: Post, context: SaveContext): Promise<void> {
   const area = areaOf(post.type);
-  const isPublished = !context.before && !context.heldWith;
-  if (isPublished && !area.announcesItself?.(post)) announcePost(post, context);
+  const isNew = !context.before || context.before.phase === 'scheduled';
+  if (isNew && !area.announcesItself?.(post)) announcePost(post, context);
+  scheduleNextPhase(context.tx, post);
   indexPost(post, context, area.searchId?.(post));
   await area.afterSave?.(post, context);
 }

@@ -1,5 +1,6 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { audience, audiencesWhenShown } from '@/domain/accounts/audiences';
+import { isUnlisted } from '@/domain/postBase/schedule';
 import { definitionOf } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
 import { wordPrefixes } from '@/domain/words';
@@ -32,7 +33,7 @@ export function searchableText(post: Post): string {
 
 /** Search covers the whole region, whatever is selected under My region. */
 function searchAudiences(post: Post | undefined): string[] {
-  return post
+  return post && !isUnlisted(post)
     ? audiencesWhenShown(post).filter((key) => key !== audience.from(post.municipalityId))
     : [];
 }

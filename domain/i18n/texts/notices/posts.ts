@@ -10,7 +10,7 @@ export const posts = {
   official: {
     en: 'Official: {{author}}',
     de: 'Amtlich: {{author}}',
-    fr: 'Avis officiel: {{author}}',
+    fr: 'Avis officiel : {{author}}',
     it: 'Avviso ufficiale: {{author}}',
   },
   local: {

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Post } from '@/domain/posts/post';
+import { storePicture } from '@/lib/media';
+import { openWebsite } from '@/lib/navigation';
+import { DocumentRow } from './DocumentRow';
+
+export function PostDocuments({ post }: { post: Post }): ReactElement | null {
+  const documents = post.documents?.filter(({ url }) => storePicture(url)) ?? [];
+  if (documents.length === 0) return null;
+  return (
+    <View>
+      {documents.map((one) => (
+        <DocumentRow key={one.url} document={one} onPress={() => openWebsite(one.url)} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+/** "Publish on" and "Show until". Outside these times only the group's editors read a post. */
+import * as z from 'zod';
+import { moment } from '../fields';
+
+export const scheduleInput = z.strictObject({
+  publishAt: moment.nullable(),
+  showUntil: moment.nullable(),
+});
+
+export type Schedule = z.output<typeof scheduleInput>;
+
+export const NO_SCHEDULE: Schedule = { publishAt: null, showUntil: null };
+
+export const UNLISTED_PHASES = ['scheduled', 'ended'] as const;
+export type Phase = 'shown' | (typeof UNLISTED_PHASES)[number];
+
+export function hasTimes({ publishAt, showUntil }: Schedule): boolean {
+  return publishAt !== null || showUntil !== null;
+}
+
+export function phaseAt({ publishAt, showUntil }: Schedule, now: number): Phase {
+  if (now < (publishAt ?? 0)) return 'scheduled';
+  return now < (showUntil ?? Infinity) ? 'shown' : 'ended';
+}
+
+export function isUnlisted({ phase = 'shown' }: { phase?: Phase }): boolean {
+  return phase !== 'shown';
+}

@@ -1,0 +1,35 @@
+import { audiencesOfPost } from '@/domain/postBase/basePost';
+import type { Post } from '@/domain/posts/post';
+import { advanced } from '@/domain/posts/publication';
+import { posts } from '../core/collections';
+import { enqueue, scheduleOnce, type JobKind } from '../core/jobs';
+import type { Transaction } from '../core/transaction';
+import { indexPost } from '../search/entries';
+import { announcePost } from './announcePost';
+import { withdrawNotifications } from './hiddenPosts';
+import { areaOf } from './postAreas';
+
+export function scheduleNextPhase(tx: Transaction, { id, schedule, phase }: Post): void {
+  const dueAt = phase === 'scheduled' ? schedule?.publishAt : schedule?.showUntil;
+  if (dueAt && phase !== 'ended') scheduleOnce(tx, followSchedule, { postId: id }, dueAt);
+}
+
+/** Shows or ends a post. A job for a time that was changed since finds nothing to do. */
+export const followSchedule: JobKind<{ postId: string }> = {
+  name: 'followSchedule',
+  async step({ postId }, { tx, now }) {
+    const before = await tx.get(posts().doc(postId));
+    if (!before?.schedule) return null;
+    const changes = advanced(before.schedule, before, now);
+    if (changes.phase === before.phase) return null;
+
+    const audiences = audiencesOfPost({ ...before, ...changes });
+    const post = { ...before, ...changes, audiences };
+    tx.update(posts().doc(postId), { ...changes, audiences });
+    indexPost(post, { tx, before }, areaOf(post.type).searchId?.(post));
+    scheduleNextPhase(tx, post);
+    if (post.phase === 'ended') enqueue(tx, withdrawNotifications, { postId });
+    else announcePost(post, { tx });
+    return null;
+  },
+};
