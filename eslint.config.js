@@ -71,6 +71,7 @@ const LAYERS = {
     'calendars',
     'groups',
     'website',
+    'attendance',
     'moderation',
     'accounts',
     'privacy',

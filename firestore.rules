@@ -194,7 +194,7 @@ service cloud.firestore {
       allow get: if isOwner(userId);
       allow create, update: if isOwner(userId)
         && request.resource.data.keys()
-          .hasOnly(['groups', 'chat', 'events', 'feed', 'waste'])
+          .hasOnly(['groups', 'chat', 'events', 'answerReminders', 'dateReminders', 'feed', 'waste'])
         && request.resource.data.values().hasOnly([true, false]);
     }
 

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { PartySheet } from '@/components/answers/PartySheet';
 import { PlainStack } from '@/components/navigation/PlainStack';
 import { UnreadTitle } from '@/components/navigation/UnreadTitle';
 import { UpdateScreen } from '@/components/navigation/UpdateScreen';
@@ -33,6 +34,7 @@ function ResidentScreens(): ReactElement {
           ))}
         </Stack.Protected>
       </PlainStack>
+      <PartySheet />
       <UnreadTitle />
     </WideFrame>
   );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AwayChip } from '@/components/answers/AwayChip';
 import { OwnShifts } from '@/components/shifts/OwnShifts';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
@@ -33,6 +34,7 @@ export function Agenda({ onBrowse }: { onBrowse: () => void }): ReactElement {
           label={t('calendars.subscribe')}
           onPress={() => router.navigate('/settings/calendar')}
         />
+        <AwayChip />
       </Row>
       <UpcomingEvents
         sourceAt={(now) => agendaSource(user, now)}

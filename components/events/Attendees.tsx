@@ -5,8 +5,8 @@ import { PersonRow } from '@/components/people/PersonRow';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { dotted } from '@/domain/dotted';
 import type { EventPost } from '@/domain/events/eventPost';
-import type { AttendanceState } from '@/domain/participants';
 import { useLiveList } from '@/hooks/lists/useLiveList';
 import { attendeesSource } from '@/lib/api/events';
 import { nameOf } from '@/lib/i18n/names';
@@ -14,12 +14,12 @@ import { openProfile } from '@/lib/navigation';
 
 interface Props {
   post: EventPost;
-  state: AttendanceState;
+  state: 'accepted' | 'waitlisted';
   /** Called before a person's profile opens. */
   onLeave: () => void;
 }
 
-/** The names of those who attend, wait or have declined, in the order of their answers. */
+/** The names of those who attend or wait, in the order of their answers. */
 export function Attendees({ post, state, onLeave }: Props): ReactElement | null {
   const { t } = useTranslation();
   const list = useLiveList(attendeesSource(post.id, state));
@@ -33,15 +33,16 @@ export function Attendees({ post, state, onLeave }: Props): ReactElement | null 
   return (
     <Column role="group" aria-label={title}>
       {isSection && <SectionTitle>{title}</SectionTitle>}
-      {list.rows.map(({ id, userId, ...byline }, index) => (
+      {list.rows.map(({ id, userId, size, ...byline }, index) => (
         <PersonRow
           key={id}
           userId={userId}
           name={nameOf(byline)}
           photoUrl={byline.authorPhotoUrl}
-          subtitle={
-            state === 'waitlisted' ? t('events.position', { position: index + 1 }) : undefined
-          }
+          subtitle={dotted(
+            state === 'waitlisted' && t('events.position', { position: index + 1 }),
+            size > 1 && t('answers.people', { size }),
+          )}
           onPress={() => {
             onLeave();
             openProfile(userId);

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OwnAnswerRow } from '@/components/answers/OwnAnswerRow';
+import { SeriesAnswer } from '@/components/answers/SeriesAnswer';
 import { AllDates } from '@/components/series/AllDates';
 import { ProlongSeries } from '@/components/series/ProlongSeries';
 import { Roster } from '@/components/shifts/Roster';
@@ -7,7 +9,7 @@ import { Column } from '@/components/ui/Column';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { takesAnswers } from '@/domain/events/event';
-import type { EventPost } from '@/domain/events/eventPost';
+import { isImported, type EventPost } from '@/domain/events/eventPost';
 import { isSeriesDate } from '@/domain/events/seriesDates';
 import { mayManage } from '@/domain/postBase/basePost';
 import { useAccount } from '@/hooks/account/useAccount';
@@ -38,10 +40,14 @@ export function EventPanel({ post }: { post: EventPost }): ReactElement {
       )}
       <EventStatus of={attending} />
       {isOpen && <AnswerToggle of={attending} />}
+      {isOpen && <OwnAnswerRow post={post} of={attending} />}
       {event.shifts.length > 0 && <Roster key={post.id} post={post} />}
       <Column>
         <WhoIsComing post={post} />
         {isSeriesDate(post) && <AllDates post={post} />}
+        {isOpen && (isSeriesDate(post) || isImported(post)) && (
+          <SeriesAnswer post={post} party={attending.party} />
+        )}
         {isSeriesDate(post) && mayProlong && <ProlongSeries post={post} />}
         {isOpen && (
           <MenuRow

@@ -18,6 +18,7 @@ export function EventStatus({ of }: { of: Attending }): ReactElement {
   if (state === 'waitlisted')
     return <StatusPill tone="warm" label={waitingText(waitingPosition)} />;
   if (of.hasDeclined) return <StatusPill tone="neutral" label={t('events.youAreNotGoing')} />;
+  if (of.isTooLate) return <StatusPill tone="neutral" label={t('answers.tooLate')} />;
   if (count === 0) return <StatusPill tone="warm" label={t('events.full')} />;
   if (event.startsAt <= now) return <StatusPill tone="teal" label={t('events.running')} />;
   const label = count === Infinity ? t('events.noLimit') : t('events.placesLeft', { count });

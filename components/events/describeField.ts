@@ -1,12 +1,13 @@
 import type { FieldDescription } from '@/components/forms/FieldValue';
 import { dotted } from '@/domain/dotted';
 import { eventIn } from '@/domain/events/definition';
-import { shiftIdOf } from '@/domain/events/edit';
+import { answerOptionsOf, shiftIdOf } from '@/domain/events/edit';
 import type { EventPost } from '@/domain/events/eventPost';
 import type { PostInput } from '@/domain/posts/calls';
 import { movedHours, shiftOffset } from '@/domain/shifts/move';
 import { periodOn } from '@/domain/time/wallClock';
 import { i18n } from '@/lib/i18n';
+import { answerByText, guestsText } from '@/lib/i18n/answers';
 import { formatTimes } from '@/lib/i18n/eventTimes';
 
 export function describeEventField(
@@ -15,6 +16,7 @@ export function describeEventField(
   post: EventPost,
 ): FieldDescription {
   const { startsAt, endsAt, allDay, place, maxParticipants } = eventIn(input);
+  const options = answerOptionsOf(eventIn(input));
   switch (name) {
     case 'time':
       return {
@@ -25,6 +27,15 @@ export function describeEventField(
       return { label: i18n.t('events.place'), text: place };
     case 'maximum':
       return { label: i18n.t('events.maximum'), text: maxParticipants?.toString() };
+    case 'extraGuests':
+      return { label: i18n.t('answers.allowGuests'), text: guestsText(options.maxExtraGuests) };
+    case 'answerBy':
+      return { label: i18n.t('answers.answerBy'), text: answerByText({ ...options, startsAt }) };
+    case 'everyoneComes':
+      return {
+        label: i18n.t('events.people.accepted'),
+        text: options.everyoneComes ? i18n.t('answers.everyoneComes') : undefined,
+      };
     default:
       return { label: i18n.t('shifts.title'), text: shiftText(shiftIdOf(name), input, post) };
   }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ANSWER_OPTIONS } from '@/components/answers/answerOptions';
 import { FormText } from '@/components/forms/FormText';
 import type { ComposerOption } from '@/components/postBase/postView';
 import { RepeatFields } from '@/components/series/RepeatFields';
@@ -23,6 +24,7 @@ export const EVENT_OPTIONS: ComposerOption[] = [
       value.trim() && i18n.t('composer.setTo', { option: i18n.t('events.maximum'), value }),
     Fields: MaximumField,
   },
+  ...ANSWER_OPTIONS,
   {
     name: () => i18n.t('shifts.ask'),
     paths: ['event.shifts'],

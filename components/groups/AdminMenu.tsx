@@ -21,6 +21,13 @@ export function AdminMenu({ group }: { group: Group }): ReactElement {
           onPress={() => router.navigate(`/group/${group.id}/members`)}
         />
         <MenuRow
+          icon="grid-outline"
+          tone="warm"
+          label={t('tables.title')}
+          hint={t('tables.hint')}
+          onPress={() => router.navigate(`/group/${group.id}/lists`)}
+        />
+        <MenuRow
           icon="person-remove-outline"
           tone="neutral"
           label={t('groupAdmin.removed.title')}

@@ -2,16 +2,19 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { OptionsButton } from '@/components/ui/OptionsButton';
+import { dotted } from '@/domain/dotted';
 import type { Membership } from '@/domain/groups/membership';
 import { useMemberActions } from '@/hooks/groups/useMemberActions';
 import { nameOf } from '@/lib/i18n/names';
 import { MemberRow } from './MemberRow';
 
-export const MemberCard = memo(function MemberCard({
-  member,
-}: {
+interface Props {
   member: Membership;
-}): ReactElement {
+  /** The first names of those whom they have enrolled. */
+  enrolled: string;
+}
+
+export const MemberCard = memo(function MemberCard({ member, enrolled }: Props): ReactElement {
   const { t } = useTranslation();
   const actions = useMemberActions(member);
   const label = t('members.options', { name: nameOf(member) });
@@ -19,7 +22,10 @@ export const MemberCard = memo(function MemberCard({
     <MenuCard>
       <MemberRow
         member={member}
-        subtitle={t(`groups.roles.${member.role}`)}
+        subtitle={dotted(
+          t(`groups.roles.${member.role}`),
+          enrolled && t('family.with', { names: enrolled }),
+        )}
         trailing={<OptionsButton key={member.id} label={label} actions={actions} />}
       />
     </MenuCard>

@@ -6,6 +6,7 @@ import { Column } from '@/components/ui/Column';
 import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/constants/theme';
 import type { Membership } from '@/domain/groups/membership';
+import { useEnrolledNames } from '@/hooks/groups/useEnrolledNames';
 import { useSearchResults } from '@/hooks/search/useSearchResults';
 import { membersSource } from '@/lib/api/groups';
 import { nameOf } from '@/lib/i18n/names';
@@ -17,11 +18,13 @@ interface Props {
   renderMember?: (member: Membership) => ReactElement;
 }
 
-const asCard = (member: Membership): ReactElement => <MemberCard member={member} />;
-
 /** A group's members by name, a page at a time, with a search. */
-export function MemberList({ groupId, header, renderMember = asCard }: Props): ReactElement {
+export function MemberList({ groupId, header, renderMember }: Props): ReactElement {
   const { t } = useTranslation();
+  const enrolledBy = useEnrolledNames(groupId);
+  const asCard = (member: Membership): ReactElement => (
+    <MemberCard member={member} enrolled={enrolledBy(member.userId)} />
+  );
   const [typed, setTyped] = useState('');
   const list = useSearchResults<Membership>(
     typed,
@@ -32,7 +35,7 @@ export function MemberList({ groupId, header, renderMember = asCard }: Props): R
     <LiveRows
       list={list}
       skeleton="row"
-      renderRow={renderMember}
+      renderRow={renderMember ?? asCard}
       header={
         <Column gap="md" style={styles.header}>
           {header}

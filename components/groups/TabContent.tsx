@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ImportLinks } from '@/components/calendarImport/ImportLinks';
 import { UpcomingEvents } from '@/components/events/UpcomingEvents';
+import { FamilyRow } from '@/components/family/FamilyRow';
 import { PostDrafts } from '@/components/posts/PostDrafts';
 import { PostList } from '@/components/posts/PostList';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -71,6 +72,7 @@ export function TabContent({ group, tab }: TabProps): ReactElement {
             <>
               <Newcomers group={group} />
               <TeamList groupId={group.id} />
+              {group.kind !== 'business' && !group.officialFor && <FamilyRow groupId={group.id} />}
             </>
           }
         />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LiveRows } from '@/components/lists/LiveRows';
 import type { Team } from '@/domain/groups/team';
+import { useEnrolledNames } from '@/hooks/groups/useEnrolledNames';
 import { useLiveList } from '@/hooks/lists/useLiveList';
 import { saveTeam, teamMembersSource } from '@/lib/api/groups';
 import { MemberCard } from './MemberCard';
@@ -10,11 +11,12 @@ import { MemberSwitch } from './MemberSwitch';
 
 export function TeamMembers({ team }: { team: Team }): ReactElement {
   const { t } = useTranslation();
+  const enrolledBy = useEnrolledNames(team.groupId, team.id);
   return (
     <LiveRows
       list={useLiveList(teamMembersSource(team))}
       skeleton="row"
-      renderRow={(member) => <MemberCard member={member} />}
+      renderRow={(member) => <MemberCard member={member} enrolled={enrolledBy(member.userId)} />}
       empty={{
         icon: 'people-circle-outline',
         title: t('teams.empty'),

@@ -25,6 +25,8 @@ const LOOKS: Record<NotificationCategory, Look> = {
   feed: { icon: 'chatbubble-outline', tone: 'info' },
   localPosts: { icon: 'newspaper-outline', tone: 'teal' },
   official: { icon: 'ribbon-outline', tone: 'primary' },
+  answerReminders: { icon: 'help-circle-outline', tone: 'warm' },
+  dateReminders: { icon: 'alarm-outline', tone: 'warm' },
   waste: { icon: 'trash-bin-outline', tone: 'neutral' },
   essential: { icon: 'shield-checkmark-outline', tone: 'warm' },
   alert: { icon: 'warning', tone: 'danger' },

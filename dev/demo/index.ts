@@ -5,6 +5,7 @@ import { seedChat } from './chat';
 import { seedDeciding } from './deciding';
 import type { Demo } from './demo';
 import { seedEvents } from './events';
+import { seedFamilies } from './families';
 import { seedFeed } from './feed';
 import { seedGroups } from './groups';
 import { seedGuests } from './guests';
@@ -51,6 +52,7 @@ export async function seedDemo(
   await seedMarket(demo);
   await seedEvents(demo);
   await seedSeries(demo);
+  await seedFamilies(demo);
   await seedShifts(demo);
   await seedDeciding(demo);
   await seedImports(demo);

@@ -33,6 +33,9 @@ export interface User {
   teams?: Record<string, OwnTeam>;
   /** The municipalities for whose official groups they write. Rules cannot search `groups`. */
   speaksFor?: string[];
+  dependants?: Dependant[];
+  /** The groups of all dependants, in a list that a query can search. */
+  dependantsGroupIds?: string[];
   selectedMunicipalityIds: string[];
   defaultVisibility: 'municipality' | 'region' | 'groups';
   language: Language;
@@ -46,6 +49,14 @@ export interface User {
   createdAt: number;
   movedAt?: number;
   deletedAt: number | null;
+}
+
+/** A child, or someone else in a person's care. This is the only place that holds their name. */
+export interface Dependant {
+  id: string;
+  firstName: string;
+  groupIds: string[];
+  teamIds: string[];
 }
 
 /** One signed-in device. */

@@ -1,10 +1,11 @@
-import { memberAudiences, sharesAudience } from '../accounts/audiences';
+import { audiencesWhenShown, memberAudiences, sharesAudience } from '../accounts/audiences';
+import { audiencesOfDependant } from '../accounts/dependants';
 import type { User } from '../accounts/user';
 import { dotted } from '../dotted';
 import { isGoing, type AttendanceState } from '../participants';
 import type { Shift } from '../shifts/shift';
 import { overlaps } from '../time/days';
-import { NO_ANSWER, type Answer } from './answer';
+import { ALONE, NO_ANSWER, type Answer, type Party } from './answer';
 import { timesOfShift } from './duties';
 import { expectsEveryone, type EventTimes } from './event';
 import { byStart, type EventPost } from './eventPost';
@@ -42,7 +43,20 @@ export function distinctEvents(events: EventPost[]): EventPost[] {
 
 /** Whether the event is of one of the person's groups or teams. */
 export function isAskedTo(user: User, post: EventPost): boolean {
-  return sharesAudience(memberAudiences(user), post.audiences);
+  return sharesAudience(memberAudiences(user), audiencesWhenShown(post));
+}
+
+/** The person, and those of their dependants who are enrolled where the event takes place. */
+export function expectedParty(user: User, post: EventPost): Party {
+  const enrolled = (user.dependants ?? []).filter((dependant) =>
+    sharesAudience(audiencesOfDependant(user, dependant), audiencesWhenShown(post)),
+  );
+  return { ...ALONE, dependantIds: enrolled.map(({ id }) => id) };
+}
+
+/** Who comes on the person's answer, or who would if they accepted. */
+export function partyOf(user: User, post: EventPost, answer = NO_ANSWER): Party {
+  return isGoing(answer.state) ? (answer.party ?? ALONE) : expectedParty(user, post);
 }
 
 /** Where everyone comes unless they decline, a member's silence is a yes. */

@@ -1,11 +1,22 @@
 import * as z from 'zod';
+import { DEPENDANT_LIMITS } from '../accounts/dependants';
 import { contract } from '../contract';
 import { id, line, moment, paragraphs } from '../fields';
 import type { AttendanceState } from '../participants';
+import { refuseUnless } from '../refusal';
 import { shiftMove, shiftsInput } from '../shifts/calls';
+import { dayOf, type Period } from '../time/days';
 
 /** `people` counts those attending and those waiting together. */
-export const EVENT_LIMITS = { place: 200, people: 5000, days: 366, extraGuests: 10, reason: 200 };
+export const EVENT_LIMITS = {
+  place: 200,
+  people: 5000,
+  days: 366,
+  extraGuests: 10,
+  answerDaysBefore: 180,
+  reason: 200,
+  datesInSpan: 400,
+};
 
 const extraGuests = z.int().min(0).max(EVENT_LIMITS.extraGuests, 'tooManyGuests');
 
@@ -24,7 +35,7 @@ export const eventInput = z.strictObject({
   answerDaysBefore: z
     .int()
     .min(0, 'answerByTooLate')
-    .max(EVENT_LIMITS.days, 'answerByTooEarly')
+    .max(EVENT_LIMITS.answerDaysBefore, 'answerByTooEarly')
     .nullish(),
   everyoneComes: z.boolean().nullish(),
   shifts: shiftsInput.nullish(),
@@ -34,12 +45,17 @@ export const eventInput = z.strictObject({
 
 export type EventInput = z.output<typeof eventInput>;
 
-const answerInput = z.strictObject({
+/** Why someone declines. Only the organisers read it. */
+export const reason = line(EVENT_LIMITS.reason);
+
+export const answerInput = z.strictObject({
   postId: id,
   going: z.boolean(),
+  // Who comes. What an answer leaves out stays as it was: at first, the person alone.
+  withSelf: z.boolean().nullish(),
+  dependantIds: z.array(id).max(DEPENDANT_LIMITS.people, 'tooMany').nullish(),
   extraGuests: extraGuests.nullish(),
-  /** Why they decline. Only the organisers read it. */
-  reason: line(EVENT_LIMITS.reason).nullish(),
+  reason: reason.nullish(),
 });
 
 export type AnswerInput = z.output<typeof answerInput>;
@@ -47,6 +63,28 @@ export type AnswerInput = z.output<typeof answerInput>;
 export const answerEventCall = contract('answerEvent', answerInput).returning<{
   state: AttendanceState;
 }>();
+
+/** Gives the same answer to each coming date of that date's series, and counts the outcomes. */
+export const answerSeriesCall = contract('answerSeries', answerInput).returning<SeriesOutcome>();
+
+export type SeriesOutcome = Record<AttendanceState | 'refused', number>;
+
+/** Any moments of the first and the last day. */
+export const daySpan = z.strictObject({ from: moment, until: moment });
+
+export type DaySpan = z.output<typeof daySpan>;
+
+export function periodOf({ from, until }: DaySpan): Period {
+  refuseUnless(dayOf(from) <= until, 'endBeforeStart', 'until');
+  refuseUnless(dayOf(until) <= dayOf(from, EVENT_LIMITS.days), 'spanTooLong', 'until');
+  return { startsAt: dayOf(from), endsAt: dayOf(until, 1) };
+}
+
+/** Declines the dates in the caller's agenda that start on those days, and gives up such shifts. */
+export const declineSpanCall = contract(
+  'declineSpan',
+  daySpan.extend({ reason: reason.nullish() }),
+).returning<{ declinedCount: number }>();
 
 export const cancelEventCall = contract(
   'cancelEvent',

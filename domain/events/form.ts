@@ -5,13 +5,14 @@ import { shiftFormOf, type ShiftForm } from '../shifts/form';
 import { movesAsAWhole, shiftOffset } from '../shifts/move';
 import { dayOf, lastMomentOf } from '../time/days';
 import type { EventInput } from './calls';
+import { answerOptionsOf, type AnswerOptions } from './edit';
 import type { EventTimes } from './event';
 
 const USUAL_START = 19 * HOUR;
 const USUAL_END = 21 * HOUR;
 
 /** While `allDay` is on, the two moments stand for the first and the last day. */
-export interface EventForm {
+export interface EventForm extends AnswerOptions {
   /** False until the author has chosen one. The moments are then only where the picker opens. */
   hasDate: boolean;
   startsAt: number;
@@ -33,6 +34,7 @@ export function blankEventForm(now: number): EventForm {
     allDay: false,
     place: '',
     maxParticipants: '',
+    ...answerOptionsOf({}),
     shifts: [],
     shiftMove: null,
   };
@@ -46,6 +48,7 @@ export function eventFormOf(event: EventInput): EventForm {
     allDay: allDay ?? false,
     place,
     maxParticipants: String(maxParticipants ?? ''),
+    ...answerOptionsOf(event),
     shifts: (event.shifts ?? []).map(shiftFormOf),
     shiftMove: event.shiftMove ?? null,
   };

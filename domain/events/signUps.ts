@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import type { User } from '../accounts/user';
 import {
   EMPTY_QUEUE,
   everyoneIn,
@@ -13,7 +14,15 @@ import {
 import { refuseUnless } from '../refusal';
 import { SHIFT_LIMITS } from '../shifts/calls';
 import { takesHelpers } from '../shifts/shift';
-import { ALONE, NO_ANSWER, sizeOf, type Answer, type Party } from './answer';
+import {
+  ALONE,
+  hasSomeone,
+  NO_ANSWER,
+  sizeOf,
+  withKnownDependants,
+  type Answer,
+  type Party,
+} from './answer';
 import { EVENT_LIMITS } from './calls';
 import { takesAnswers, type EventDetails } from './event';
 
@@ -156,6 +165,23 @@ export function withHelper(
   refuseUnless(everyoneIn(queue).length <= SHIFT_LIMITS.people, 'waitlistFull');
   refuseUnless(helperIds(after).length <= SHIFT_LIMITS.helpers, 'waitlistFull');
   return after;
+}
+
+export function withPresent(signUps: SignUps, userId: string, party: Party): SignUps {
+  const others = omit(signUps.present, [userId]);
+  return { ...signUps, present: hasSomeone(party) ? { ...others, [userId]: party } : others };
+}
+
+/** Takes out those whom the person no longer lists. An answer that was only for them goes too. */
+export function withoutFormerDependants(signUps: SignUps, person: User): SignUps {
+  const { id } = person;
+  const [party, present] = [signUps.parties[id], signUps.present[id]].map(
+    (one) => one && withKnownDependants(person, one),
+  );
+  const ticked = present ? withPresent(signUps, id, present) : signUps;
+  if (!party) return ticked;
+  if (hasSomeone(party)) return { ...ticked, parties: { ...ticked.parties, [id]: party } };
+  return { ...without(ticked, [id]), parties: omit(ticked.parties, [id]) };
 }
 
 /** Leaves no trace of these people. */

@@ -6,6 +6,10 @@ export interface NotificationPrefs {
   groups: boolean;
   chat: boolean;
   events: boolean;
+  /** Of a group's event that the person has not answered. */
+  answerReminders: boolean;
+  /** The evening before an event that they come to, or a shift. */
+  dateReminders: boolean;
   /** Comments on one's own posts, and those that follow one's own comment. */
   feed: boolean;
   /** The evening before a collection, for those who have chosen a zone. */
@@ -16,6 +20,8 @@ export const DEFAULT_NOTIFICATION_PREFS: NotificationPrefs = {
   groups: true,
   chat: true,
   events: true,
+  answerReminders: true,
+  dateReminders: true,
   feed: true,
   waste: true,
 };

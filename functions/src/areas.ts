@@ -1,5 +1,6 @@
 // The types of post come with `postsArea`.
 export { accountsArea } from './accounts';
+export { attendanceArea } from './attendance';
 export { calendarImportArea } from './calendarImport';
 export { calendarsArea } from './calendars';
 export { chatArea } from './chat';

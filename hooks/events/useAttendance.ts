@@ -1,20 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { stateOf } from '@/domain/events/agenda';
-import { NO_ANSWER, type Party } from '@/domain/events/answer';
-import type { EventDetails } from '@/domain/events/event';
+import { partyOf, stateOf } from '@/domain/events/agenda';
+import { ALONE, mayBringOthers, NO_ANSWER, type Party } from '@/domain/events/answer';
+import { isPastAnswerBy, type EventDetails } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
 import type { AttendanceState } from '@/domain/participants';
+import { mayManage } from '@/domain/postBase/basePost';
 import { takesHelpers } from '@/domain/shifts/shift';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useOwnAnswers } from '@/hooks/posts/useOwnAnswers';
 import { useNow } from '@/hooks/ui/useNow';
 import { agendaSource, answerEvent } from '@/lib/api/events';
 import { takeShift } from '@/lib/api/shifts';
+import { askWhoIsComing } from '@/lib/stores/partyQuestion';
 import { useRsvp, type Rsvp } from './useRsvp';
 
 export interface Attending extends Omit<Rsvp<EventDetails>, 'places' | 'accept'> {
   event: EventDetails;
+  /** Asks who is coming, if the reader can bring anyone. */
   accept: () => void;
+  acceptFor: (party: Party) => void;
+  /** After "Answer by", only an organiser still accepts. */
+  isTooLate: boolean;
   now: number;
 }
 
@@ -29,10 +35,14 @@ export function useAttendance(post: EventPost): Attending {
 
   async function send(party: Party | null): Promise<AttendanceState> {
     if (!party) for (const { id } of ownShifts) await takeShift(post.id, id, false);
-    return answerEvent({ postId: post.id, going: party !== null });
+    return answerEvent({ ...party, postId: post.id, going: party !== null });
   }
 
-  const spot = { ...answer, state: stateOf(user, post, answer) };
+  const spot = {
+    ...answer,
+    state: stateOf(user, post, answer),
+    party: partyOf(user, post, answer),
+  };
   const { places: event, ...rsvp } = useRsvp(post.event, spot, {
     key: `answer/${post.id}`,
     send,
@@ -48,5 +58,12 @@ export function useAttendance(post: EventPost): Attending {
       },
     }),
   });
-  return { ...rsvp, event, now, accept: () => rsvp.accept(rsvp.party) };
+  return {
+    ...rsvp,
+    event,
+    now,
+    accept: () => (mayBringOthers(user, event) ? askWhoIsComing(post) : rsvp.accept(ALONE)),
+    acceptFor: rsvp.accept,
+    isTooLate: isPastAnswerBy(event, now) && !mayManage(user, post),
+  };
 }

@@ -2,7 +2,7 @@ import { Directory, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { openSettings } from 'expo-linking';
 import { discard, files, readPickedFile } from './files';
-import { sharedFolder, shareFile, shareText } from './sharing';
+import { printPage, sharedFolder, shareFile, shareText } from './sharing';
 import type { Device } from './types';
 
 /** Entry points add the notifications, whose library Expo Go on Android cannot even import. */
@@ -10,6 +10,7 @@ export const phone = {
   files,
   shareFile,
   shareText,
+  printPage,
   clearCaches,
   readPickedFile,
   openSettings,

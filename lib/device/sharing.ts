@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
@@ -6,11 +7,19 @@ import type { SharedFile } from './types';
 
 const APPLE_TYPES: Record<SharedFile['mimeType'], string> = {
   'text/calendar': 'com.apple.ical.ics',
+  'text/csv': 'public.comma-separated-values-text',
   'application/json': 'public.json',
 };
 
 export async function shareText(message: string): Promise<void> {
   await Share.share({ message });
+}
+
+export async function printPage(html: string): Promise<void> {
+  await printAsync({ html }).catch((error: { code?: string }) => {
+    // iOS reports a dialog that the person closes as a failure.
+    if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  });
 }
 
 export const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');

@@ -23,7 +23,7 @@ export interface SecretStore {
 
 export interface SharedFile {
   name: string;
-  mimeType: 'text/calendar' | 'application/json';
+  mimeType: 'text/calendar' | 'text/csv' | 'application/json';
   text: string;
 }
 
@@ -87,6 +87,7 @@ export interface Device {
   notifications: DeviceNotifications;
   shareFile(file: SharedFile): Promise<void>;
   shareText(message: string): Promise<void>;
+  printPage(html: string): Promise<void>;
   /** Removes the system's copies of shared files and of pictures that were shown. */
   clearCaches(): Promise<void>;
   /** The text of a file from the document picker. */

@@ -1,3 +1,4 @@
+import { answerOptionsOf } from '@/domain/events/edit';
 import type { PostForm } from '@/domain/posts/form';
 import type { Draft } from './draft';
 import { migrateEventEdit } from './eventEditsMigration';
@@ -39,6 +40,16 @@ export const FILE_MIGRATIONS: FileMigration[] = [
           ...draft,
           content: { ...content, event: { ...content.event, hasDate: content.type === 'event' } },
         })),
+    },
+  },
+  {
+    name: 'answerOptions',
+    files: {
+      'posts.json': (drafts: Draft<PostForm>[]) =>
+        drafts.map((draft) => {
+          const event = { ...draft.content.event, ...answerOptionsOf({}) };
+          return { ...draft, content: { ...draft.content, event } };
+        }),
     },
   },
 ];

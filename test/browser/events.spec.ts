@@ -53,9 +53,10 @@ test('the organiser sees who declined, and other guests do not', async ({ villag
   await expect(control(beat, 'Declined', 'radio')).toBeChecked();
 
   for (const page of [beat, anna]) await tap(page, 'Who is coming');
-  await expect(control(anna, 'Who is not coming', 'group')).toContainText('Beat Muster');
+  await tap(anna, 'Not coming 1', 'tab');
+  await expect(shown(anna, 'Beat Muster')).toBeVisible();
   await expect(control(beat, 'Who is coming', 'group')).toContainText('Anna Muster');
-  await expect(control(beat, 'Who is not coming', 'group')).toBeHidden();
+  await expect(beat.getByRole('dialog')).not.toContainText('Beat Muster');
 });
 
 test('an Accept shows at once, and corrects itself if the last place has gone', async ({

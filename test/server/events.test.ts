@@ -216,10 +216,11 @@ describe('losing access', () => {
     const [mona, target] = [await moderatorOf(village, 'Mona'), targetOf('post', post)];
     await reportAll(await threeNeighbours(village), target);
     await host.call(cancelEvent, { postId: post.id });
-    expect(await server.pushesTo(anna)).toEqual([]);
+    const hidden = 'An event in your agenda was hidden and may not take place';
+    expect(await server.pushesTo(anna)).toEqual([hidden]);
 
     await dismiss(mona, target);
-    expect(await server.pushesTo(anna)).toEqual([CANCELLED]);
+    expect(await server.pushesTo(anna)).toEqual([hidden, CANCELLED]);
   });
 
   test('narrowing an event frees the places of those it shuts out', async () => {

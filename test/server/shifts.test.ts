@@ -190,6 +190,7 @@ test('the subscription has a shift that one holds, and moves it with its event',
 
   await edit({ ...evening(200), shifts: null });
   expect(await subscribed(anna)).toEqual([[...entry, '1', evening(200).startsAt - 2 * HOUR]]);
+  await server.runJobs();
   expect(await answerOf(anna)).toMatchObject({ endsAt: evening(200).endsAt });
 });
 

@@ -17,6 +17,7 @@ const notifications: DeviceNotifications = {
 export const browser = {
   notifications,
   shareFile,
+  printPage,
   shareText: async (message) => copyText(message),
   // A page can reach neither the browser's caches nor its settings.
   clearCaches: async () => {},
@@ -27,6 +28,17 @@ export const browser = {
   showUnread,
   takeDroppedFiles,
 } satisfies Partial<Device>;
+
+/** The page gets a frame of its own, in which no script runs. */
+async function printPage(html: string): Promise<void> {
+  const frame = Object.assign(document.createElement('iframe'), { srcdoc: html, hidden: true });
+  frame.sandbox.add('allow-same-origin', 'allow-modals');
+  frame.addEventListener('load', () => {
+    frame.contentWindow?.addEventListener('afterprint', () => frame.remove());
+    frame.contentWindow?.print();
+  });
+  document.body.append(frame);
+}
 
 /** A download takes the place of the share sheet. */
 async function shareFile({ name, mimeType, text }: SharedFile): Promise<void> {

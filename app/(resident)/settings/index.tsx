@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DraftsRow } from '@/components/drafts/DraftsRow';
+import { FamilyRow } from '@/components/family/FamilyRow';
 import { ConnectionNote } from '@/components/lists/ConnectionNote';
 import { AccountMenu } from '@/components/privacy/AccountMenu';
 import { LanguageRow } from '@/components/settings/LanguageRow';
@@ -26,6 +27,7 @@ export default function SettingsScreen(): ReactElement {
       <ConnectionNote of={profile} />
       <ScrollBody>
         <ProfileSettings />
+        <FamilyRow />
 
         <SectionTitle>{t('settings.privacy')}</SectionTitle>
         <PrivacySettings />

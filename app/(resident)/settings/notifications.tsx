@@ -17,7 +17,15 @@ import { notificationPrefsSource, saveNotificationPrefs } from '@/lib/api/notifi
 import { attempt } from '@/lib/failures';
 import { goBack } from '@/lib/navigation';
 
-const CATEGORIES = ['chat', 'groups', 'events', 'feed', 'waste'] as const;
+const CATEGORIES = [
+  'chat',
+  'groups',
+  'events',
+  'answerReminders',
+  'dateReminders',
+  'feed',
+  'waste',
+] as const;
 
 export default function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -258,12 +258,6 @@ export const events = {
   people: {
     accepted: { en: 'Who is coming', de: 'Wer kommt', fr: 'Qui vient', it: 'Chi partecipa' },
     waitlisted: { en: 'Waitlist', de: 'Warteliste', fr: 'Liste d’attente', it: 'Lista d’attesa' },
-    declined: {
-      en: 'Who is not coming',
-      de: 'Wer nicht kommt',
-      fr: 'Qui ne vient pas',
-      it: 'Chi non partecipa',
-    },
   },
   nobodyYet: {
     en: 'Nobody has accepted yet',

@@ -86,6 +86,34 @@ export const notifications = {
     it: 'Le vede solo in Tilia. Può consentirle nelle impostazioni del telefono.',
   },
   categories: {
+    answerReminders: {
+      label: {
+        en: 'Reminders to answer',
+        de: 'Erinnerung ans Antworten',
+        fr: 'Rappels pour répondre',
+        it: 'Promemoria per rispondere',
+      },
+      hint: {
+        en: 'Two days ahead, if you have not answered an event of your group',
+        de: 'Zwei Tage vorher, wenn Ihre Antwort zu einem Anlass Ihrer Gruppe fehlt',
+        fr: 'Deux jours avant, si vous n’avez pas répondu à un événement de votre groupe',
+        it: 'Due giorni prima, se non ha risposto a un evento del suo gruppo',
+      },
+    },
+    dateReminders: {
+      label: {
+        en: 'Reminders of your dates',
+        de: 'Erinnerung an Ihre Termine',
+        fr: 'Rappels de vos rendez-vous',
+        it: 'Promemoria degli appuntamenti',
+      },
+      hint: {
+        en: 'At 18:00 the evening before you attend or help',
+        de: 'Um 18 Uhr am Vorabend, wenn Sie dabei sind oder helfen',
+        fr: 'À 18 h la veille, si vous participez ou aidez',
+        it: 'Alle 18 della sera prima, se partecipa o aiuta',
+      },
+    },
     waste: {
       label: {
         en: 'Waste days',

@@ -507,10 +507,10 @@ export const refusals = {
     it: 'Questo giorno è dopo l’inizio dell’evento.',
   },
   answerByTooEarly: {
-    en: 'This day has passed, or is over a year before the event.',
-    de: 'Dieser Tag ist vorbei oder liegt über ein Jahr vor dem Anlass.',
-    fr: 'Ce jour est passé, ou précède l’événement de plus d’un an.',
-    it: 'Questo giorno è passato o precede l’evento di oltre un anno.',
+    en: 'Please choose a day at most 180 days before the event.',
+    de: 'Bitte wählen Sie einen Tag höchstens 180 Tage vor dem Anlass.',
+    fr: 'Choisissez un jour au plus 180 jours avant l’événement.',
+    it: 'Scelga un giorno al massimo 180 giorni prima dell’evento.',
   },
   limitForEveryone: {
     en: 'Where everyone comes unless they decline, places cannot be limited.',

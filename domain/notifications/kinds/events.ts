@@ -1,6 +1,8 @@
 import { dequal } from 'dequal';
-import { isRescheduled } from '../../events/event';
+import { timesOfShift } from '../../events/duties';
+import { expectsEveryone, isRescheduled } from '../../events/event';
 import type { EventPost } from '../../events/eventPost';
+import { isGoing } from '../../participants';
 import {
   isChange,
   recheckDates,
@@ -23,6 +25,17 @@ function updated(date: DateNews, { title, event }: EventPost): DateNews {
 }
 
 const takesPlace: StillTrue = (date, post) => post && !post.event.cancelled && updated(date, post);
+
+/** A date that has moved since gets a notice of its own. */
+const isStillExpected: StillTrue = (date, post, { state, shifts }) => {
+  if (!post || post.event.cancelled) return false;
+  const shift = post.event.shifts.find(({ id }) => id === date.shiftId);
+  const comes = date.shiftId
+    ? shifts[date.shiftId]?.state === 'accepted'
+    : state === 'accepted' || (!state && expectsEveryone(post.event));
+  const times = shift ? timesOfShift(post.event, shift) : post.event;
+  return comes && !isRescheduled(date.times, times) && date;
+};
 
 function whatChanged(dates: DateNews[]): 'rescheduled' | 'relocated' | 'moved' | 'changed' {
   if (dates.some(({ title }) => title !== dates[0]?.title)) return 'changed';
@@ -67,6 +80,19 @@ export const eventNotices = {
     ({ dates }, { t }) =>
       t(`notices.events.${dates.some(isChange) ? 'restoredChanged' : 'restored'}`),
     takesPlace,
+  ),
+  dateTomorrow: eventNotice((_, { t }) => t('notices.events.reminder'), isStillExpected),
+  answerMissing: eventNotice(
+    (_, { t }) => t('notices.events.answerMissing'),
+    (date, post, answer) => answer.state === null && takesPlace(date, post, answer),
+  ),
+  acceptedForYou: eventNotice(
+    (_, { t }) => t('notices.events.acceptedForYou'),
+    (date, post, answer) => isGoing(answer.state) && takesPlace(date, post, answer),
+  ),
+  declinedForYou: eventNotice(
+    (_, { t }) => t('notices.events.declinedForYou'),
+    (date, post, answer) => answer.state === 'declined' && takesPlace(date, post, answer),
   ),
   eventPlaceFree: eventNotice(
     (_, { t }) => t('notices.events.promoted'),

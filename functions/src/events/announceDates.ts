@@ -6,13 +6,19 @@ import { groupBy } from '@/domain/groupBy';
 import type { DateNews } from '@/domain/notifications/dateNews';
 import type { eventNotices } from '@/domain/notifications/kinds/events';
 import type { shiftNotices } from '@/domain/notifications/kinds/shifts';
-import type { Notice } from '@/domain/notifications/notification';
+import type { Notice, NotificationCategory } from '@/domain/notifications/notification';
 import { announce } from '../notifications/announce';
 import type { ChangeContext } from '../postBase/postArea';
 
 const PUSHED_FOR = 7 * DAY;
 
 export type DateKind = keyof typeof eventNotices | keyof typeof shiftNotices;
+
+/** Each has a switch of its own. */
+const REMINDERS: Partial<Record<DateKind, NotificationCategory>> = {
+  answerMissing: 'answerReminders',
+  dateTomorrow: 'dateReminders',
+};
 
 interface Change {
   post: EventPost;
@@ -54,7 +60,7 @@ function noticeOf(kind: DateKind, changes: Change[], now: number): Notice {
   return {
     kind,
     params: { dates },
-    category: 'events',
+    category: REMINDERS[kind] ?? 'events',
     detail: '',
     link: '/events',
     actorId: null,

@@ -15,8 +15,10 @@ import { ownAnswers } from '../core/collections';
 import type { Context } from '../core/services';
 import { transact, type Transaction } from '../core/transaction';
 import { readOpenPost } from '../postBase/access';
+import { announceToPeople } from './announceDates';
 import { readSignUps, setOwnAnswer } from './attendance';
 import { changeSignUps } from './changeEvent';
+import { dateOf } from './notices';
 
 /** The person whose answer it is. */
 export interface Respondent {
@@ -74,16 +76,23 @@ export function giveAnswer(
     const { post, signUps: before } = await readOpenEvent(tx, input.postId, person);
     const { event } = post;
     refuseUnless(!isOver(event, now), 'eventOver');
-    const party = input.going ? partyIn(input, event, before.parties[person.id]) : null;
+    const party = input.going ? partyIn(input, person, event, before.parties[person.id]) : null;
     const isClosed = isPastAnswerBy(event, now) && !mayManage(user, post);
     refuseUnless(!isClosed || !asksForMore(before, person.id, party), 'answersClosed');
 
     const keepsTurn = party && everyoneIn(before).includes(person.id);
     // The clock is read on each attempt, so that answers sort as they were served.
     const turn = !keepsTurn && { updatedAt: services.now() };
-    const signature = { ...byline, ...turn, userId: person.id, reason: input.reason ?? '' };
-    const change = { before, after: withAnswer(before, event, person.id, party), signature };
-    const { queues } = changeSignUps(post, change, { tx, actorId: user.id, now });
+    const keepsReason = typeof input.reason !== 'string' && before.declinedIds.includes(person.id);
+    const why = !keepsReason && { reason: user.suspended ? '' : (input.reason ?? '') };
+    const signatures = [{ ...byline, ...turn, ...why, userId: person.id }];
+    const change = { before, after: withAnswer(before, event, person.id, party), signatures };
+    const context = { tx, actorId: user.id, now };
+    const { queues } = changeSignUps(post, change, context);
+    if (person.id !== user.id) {
+      const news = { post, date: dateOf(post, event), userIds: [person.id] };
+      announceToPeople(party ? 'acceptedForYou' : 'declinedForYou', news, context);
+    }
     return stateIn(queues, person.id);
   });
 }

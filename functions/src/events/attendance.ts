@@ -11,12 +11,12 @@ import type { Transaction } from '../core/transaction';
 export const attendance = collection<Attendance>('attendance');
 
 /** Whose answer is given, with what the sign-ups do not hold. A first answer needs all of that. */
-export type Signature = Pick<Attendance, 'userId'> & Partial<Attendance>;
+type Signature = Pick<Attendance, 'userId'> & Partial<Attendance>;
 
 export interface SignUpsChange {
   before: SignUps;
   after: SignUps;
-  signature?: Signature;
+  signatures?: Signature[];
 }
 
 export function attendanceRef(postId: string, userId: string): DocumentReference<Attendance> {
@@ -41,13 +41,13 @@ export function withSignUps(
 
 /** Writes the sign-ups, and the copies of each answer that has changed. */
 export function storeSignUps(tx: Transaction, post: EventPost, change: SignUpsChange): void {
-  const { before, after, signature } = change;
-  if (!signature && dequal(before, after)) return;
+  const { before, after, signatures = [] } = change;
+  if (signatures.length === 0 && dequal(before, after)) return;
   tx.set(signUps().doc(post.id), after);
 
   const [known, current] = [answersIn(before), answersIn(after)];
   for (const [userId, answer] of current) {
-    const signed = userId === signature?.userId ? signature : undefined;
+    const signed = signatures.find((one) => one.userId === userId);
     if (signed || !dequal(answer, known.get(userId)))
       copyAnswer(tx, post, answer, signed ?? { userId });
   }

@@ -4,7 +4,13 @@ import { audiencesWhenShown, sharesAudience } from '@/domain/accounts/audiences'
 import type { User } from '@/domain/accounts/user';
 import { eventStamp, type Attendance } from '@/domain/events/attendance';
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
-import { answersIn, NO_SIGN_UPS, withoutPeople, type SignUps } from '@/domain/events/signUps';
+import {
+  answersIn,
+  NO_SIGN_UPS,
+  withoutFormerDependants,
+  withoutPeople,
+  type SignUps,
+} from '@/domain/events/signUps';
 import { groupBy } from '@/domain/groupBy';
 import { ownAnswers, posts, signUps, users } from '../core/collections';
 import { enqueue, type StepContext } from '../core/jobs';
@@ -19,7 +25,7 @@ type Answers = { userId: string; groupId?: string } | { postId: string };
 /**
  * Goes through the answers of one person, or to one event, and withdraws each whose person is gone
  * or is no longer among those the event is for. Their places and shifts go to whoever waits. The
- * other answers take the event's present times and readers.
+ * other answers lose former dependants, and take the event's present times and readers.
  */
 export const releasePlaces = pagedJob({
   name: 'releasePlaces',
@@ -62,7 +68,9 @@ async function releaseIn(
 
   const readers = audiencesWhenShown(post);
   const lostIds = userIds.filter((id) => !sharesAudience(people.get(id)?.audiences ?? [], readers));
-  const after = withoutPeople(before, lostIds);
+  const after = userIds
+    .flatMap((id) => people.get(id) ?? [])
+    .reduce(withoutFormerDependants, withoutPeople(before, lostIds));
   const stale = answers.filter((answer) => !dequal(answer, { ...answer, ...eventStamp(post) }));
   if (stale.length === 0 && dequal(before, after)) return;
 

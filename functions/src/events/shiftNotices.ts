@@ -47,7 +47,7 @@ export async function notifyOrganiserOfGap(
   announceToPeople('helperWithdrew', { post, date, userIds: [organiserId] }, context);
 }
 
-function dateOfShift(post: EventPost, event: EventDetails, shift: Shift): DateNews {
+export function dateOfShift(post: EventPost, event: EventDetails, shift: Shift): DateNews {
   return {
     postId: post.id,
     shiftId: shift.id,

@@ -32,10 +32,10 @@ export function answerShift(
     if (isGoing(known) === taking) return known;
 
     const turn = !answersIn(before).has(person.id) && { updatedAt: now };
-    const signature = { ...byline, ...turn, userId: person.id };
+    const signatures = [{ ...byline, ...turn, userId: person.id }];
     const after = withHelper(before, shiftId, person.id, taking);
     const context = { tx, actorId: person.id, now };
-    const { event, queues } = changeSignUps(post, { before, after, signature }, context);
+    const { event, queues } = changeSignUps(post, { before, after, signatures }, context);
     const shift = event.shifts.find(({ id }) => id === shiftId) ?? earlier;
     if (placesLeft(shift) > placesLeft(earlier)) await notifyOrganiserOfGap(post, shift, context);
     return stateIn(queueOfShift(queues, shiftId), person.id);

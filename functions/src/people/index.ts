@@ -1,4 +1,8 @@
 import type { Area } from '../core/area';
+import { listEnrolments, removeDependant, saveDependant } from './dependants';
 import { profileChanged } from './profileChanged';
 
-export const peopleArea: Area = { endpoints: [profileChanged], jobs: [] };
+export const peopleArea: Area = {
+  endpoints: [saveDependant, removeDependant, listEnrolments, profileChanged],
+  jobs: [],
+};

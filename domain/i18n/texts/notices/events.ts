@@ -85,6 +85,30 @@ export const events = {
     fr: 'Un événement de votre agenda est de nouveau visible et a changé',
     it: 'Un evento della sua agenda è di nuovo visibile ed è cambiato',
   },
+  answerMissing: {
+    en: 'Are you coming? Your answer is missing',
+    de: 'Sind Sie dabei? Ihre Antwort fehlt noch',
+    fr: 'Serez-vous là ? Il manque votre réponse',
+    it: 'Ci sarà? Manca la sua risposta',
+  },
+  reminder: {
+    en: 'Reminder: you are expected',
+    de: 'Erinnerung: Sie werden erwartet',
+    fr: 'Rappel : on compte sur vous',
+    it: 'Promemoria: contiamo su di lei',
+  },
+  acceptedForYou: {
+    en: 'An organiser has accepted for you',
+    de: 'Die Organisation hat für Sie zugesagt',
+    fr: 'L’organisation a fait votre inscription',
+    it: 'Chi organizza ha fatto la sua iscrizione',
+  },
+  declinedForYou: {
+    en: 'An organiser has declined for you',
+    de: 'Die Organisation hat Sie abgemeldet',
+    fr: 'L’organisation a noté votre absence',
+    it: 'Chi organizza ha segnato la sua assenza',
+  },
   insteadOf: {
     en: '{{is}} (before: {{was}})',
     de: '{{is}} (bisher: {{was}})',

@@ -18,7 +18,9 @@ describe.each([RELEASE_1_0, RELEASE_1_1])('of $release', ({ stored, migrated }) 
   });
 
   test('everyone keeps their answer, their shifts and their turn', () => {
-    const answers = inCollection('attendance').filter(({ postId }) => stored[`posts/${postId}`]);
+    const answers = inCollection('attendance').filter(
+      ({ postId, state, helps }) => stored[`posts/${postId}`] && (state || helps),
+    );
     expect(answers).not.toEqual([]);
     for (const { id, postId, userId, state, authorName } of answers) {
       const { acceptedIds, waitingIds, shifts, startsAt } = stored[`posts/${postId}`].event;

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { FormText } from '@/components/forms/FormText';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { daySpan, EVENT_LIMITS, reason } from '@/domain/events/calls';
+import { dayOf, DAYS_A_WEEK } from '@/domain/time/days';
+import { useField } from '@/hooks/forms/useField';
+import { useServerForm } from '@/hooks/forms/useServerForm';
+import { useNow } from '@/hooks/ui/useNow';
+import { declineSpan } from '@/lib/api/attendance';
+import { showToast } from '@/lib/stores/toast';
+import { DaySpanFields } from './DaySpanFields';
+
+const awayForm = z.object({ span: daySpan, reason });
+
+export function AwayChip(): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Chip icon="airplane-outline" label={t('answers.away.title')} onPress={() => setOpen(true)} />
+      {isOpen && <AwaySheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+function AwaySheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const nextWeek = { from: dayOf(now, 1), until: dayOf(now, DAYS_A_WEEK) };
+  const form = useServerForm(awayForm, { span: nextWeek, reason: '' }, async (typed) => {
+    const dates = await declineSpan({ ...typed.span, reason: typed.reason });
+    onClose();
+    showToast(dates > 0 ? t('answers.series.declined', { dates }) : t('answers.away.nothing'));
+  });
+  const span = useField(form.control, 'span');
+  return (
+    <Sheet visible title={t('answers.away.title')} onClose={onClose}>
+      <Text tone="quiet">{t('answers.away.hint')}</Text>
+      <DaySpanFields {...span} />
+      <FormText
+        control={form.control}
+        name="reason"
+        label={t('answers.reason')}
+        hint={t('answers.reasonHint')}
+        limit={EVENT_LIMITS.reason}
+      />
+      <Button label={t('answers.away.confirm')} busy={form.busy} onPress={form.submit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,137 @@
+import { FieldPath } from 'firebase-admin/firestore';
+import { DAY, HOUR } from '@/domain/durations';
+import { EVENT_LIMITS } from '@/domain/events/calls';
+import { earliestEventEnd, timesOfShift } from '@/domain/events/duties';
+import { expectsEveryone, isOver, isPastAnswerBy, lastDayToAnswer } from '@/domain/events/event';
+import { isEvent, type EventPost } from '@/domain/events/eventPost';
+import { askedAudiences, remindUnansweredCall } from '@/domain/events/rollCall';
+import { answersIn, queueOfShift, type SignUps } from '@/domain/events/signUps';
+import { refuseUnless } from '@/domain/refusal';
+import { SHIFT_LIMITS } from '@/domain/shifts/calls';
+import { dayOf, type Period } from '@/domain/time/days';
+import { residentCall } from '../core/callable';
+import { posts } from '../core/collections';
+import { enqueue, type JobKind } from '../core/jobs';
+import { countUse } from '../core/rateLimit';
+import type { ServerServices } from '../core/services';
+import { transact, type Transaction } from '../core/transaction';
+import { announceToPeople } from '../events/announceDates';
+import { readSignUps } from '../events/attendance';
+import { dateOf } from '../events/notices';
+import { dateOfShift } from '../events/shiftNotices';
+import type { ChangeContext } from '../postBase/postArea';
+import { readMembers } from './members';
+import { readOrganised } from './rollCall';
+
+/** Reminders go out this long before midnight, at 18:00. Clocks never change in between. */
+const EVENING = 6 * HOUR;
+/** Before the event, or before the last day to answer it. */
+const DAYS_TO_ANSWER = 2;
+const EVENTS_A_STEP = 50;
+
+function isFirstToday(tx: Transaction, what: string, now: number): Promise<boolean> {
+  return countUse(tx, [{ key: `${what}/${dayOf(now)}`, limit: 1, period: 2 * DAY }], now);
+}
+
+async function readSilentIds(
+  tx: Transaction,
+  post: EventPost,
+  signUps: SignUps,
+): Promise<string[]> {
+  const answers = answersIn(signUps);
+  const members = await readMembers(tx, askedAudiences(post));
+  return members.map(({ id }) => id).filter((id) => !answers.get(id)?.state);
+}
+
+/** Returns how many it asks, or null if they have been asked today. */
+async function askForAnswers(
+  post: EventPost,
+  signUps: SignUps,
+  context: ChangeContext,
+): Promise<number | null> {
+  const { tx, actorId, now } = context;
+  if (!(await isFirstToday(tx, `remind/${post.id}`, now))) return null;
+  const userIds = (await readSilentIds(tx, post, signUps)).filter((id) => id !== actorId);
+  announceToPeople('answerMissing', { post, date: dateOf(post, post.event), userIds }, context);
+  return userIds.length;
+}
+
+export const remindUnanswered = residentCall(remindUnansweredCall, ({ postId }, { user, now }) =>
+  transact(async (tx) => {
+    const { post, signUps } = await readOrganised(tx, postId, user);
+    refuseUnless(post.status !== 'hidden', 'forbidden');
+    refuseUnless(!post.event.cancelled, 'eventCancelled');
+    refuseUnless(!isOver(post.event, now), 'eventOver');
+    refuseUnless(!isPastAnswerBy(post.event, now), 'answersClosed');
+    if (expectsEveryone(post.event)) return { remindedCount: 0 };
+    const remindedCount = await askForAnswers(post, signUps, { tx, actorId: user.id, now });
+    refuseUnless(remindedCount !== null, 'remindedToday');
+    return { remindedCount };
+  }),
+);
+
+/** One job an evening looks at the events as they are then, so no edit has a reminder to move. */
+export async function startEveningReminders(services: ServerServices): Promise<void> {
+  const now = services.now();
+  if (now < dayOf(now, 1) - EVENING) return;
+  await transact(async (tx) => {
+    if (await isFirstToday(tx, 'eveningReminders', now))
+      enqueue(tx, remindOfDates, { today: dayOf(now) });
+  });
+}
+
+interface Evening {
+  today: number;
+  after?: [endsAt: number, startsAt: number, id: string];
+}
+
+export const remindOfDates: JobKind<Evening> = {
+  name: 'remindOfDates',
+  async step({ today, after }, { tx, now }) {
+    // After an outage, it is too late for that evening.
+    if (dayOf(now) !== today) return null;
+    const horizon = Math.max(
+      SHIFT_LIMITS.daysAround + 1,
+      EVENT_LIMITS.answerDaysBefore + DAYS_TO_ANSWER,
+    );
+    const near = posts()
+      .where('event.endsAt', '>', earliestEventEnd(today))
+      .where('event.startsAt', '<', dayOf(today, horizon + 1))
+      .orderBy('event.endsAt')
+      .orderBy('event.startsAt')
+      .orderBy(FieldPath.documentId())
+      .limit(EVENTS_A_STEP);
+    const docs = await tx.query(after ? near.startAfter(...after) : near);
+    const events = docs.map((doc) => doc.data()).filter(isEvent);
+    const standing = events.filter(({ status, event }) => status !== 'hidden' && !event.cancelled);
+    await Promise.all(standing.map((post) => remindOf(post, { tx, actorId: null, now })));
+    const last = events[EVENTS_A_STEP - 1];
+    return last ? { today, after: [last.event.endsAt, last.event.startsAt, last.id] } : null;
+  },
+};
+
+async function remindOf(post: EventPost, context: ChangeContext): Promise<void> {
+  const { tx, now } = context;
+  const { event } = post;
+  const isTomorrow = ({ startsAt }: Period): boolean => dayOf(startsAt) === dayOf(now, 1);
+  const shifts = event.shifts.filter((shift) => isTomorrow(timesOfShift(event, shift)));
+  const lastDay = lastDayToAnswer(event) ?? dayOf(event.startsAt);
+  const wantsAnswers = lastDay === dayOf(now, DAYS_TO_ANSWER) && !expectsEveryone(event);
+  if (!wantsAnswers && !isTomorrow(event) && shifts.length === 0) return;
+
+  const signUps = await readSignUps(tx, post.id);
+  if (wantsAnswers) await askForAnswers(post, signUps, context);
+  if (isTomorrow(event)) {
+    const silentIds = expectsEveryone(event) ? await readSilentIds(tx, post, signUps) : [];
+    const userIds = [...signUps.acceptedIds, ...silentIds];
+    announceToPeople('dateTomorrow', { post, date: dateOf(post, event), userIds }, context);
+  }
+  for (const shift of shifts) {
+    const { acceptedIds: userIds } = queueOfShift(signUps, shift.id);
+    announceToPeople(
+      'dateTomorrow',
+      { post, date: dateOfShift(post, event, shift), userIds },
+      context,
+    );
+  }
+}

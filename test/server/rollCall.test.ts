@@ -1,0 +1,211 @@
+import { parse } from 'csv-parse/sync';
+import { HOUR } from '@/domain/durations';
+import { dayOf } from '@/domain/time/days';
+import { exportTable } from '@/functions/src/attendance/exportTable';
+import { answerSeries, declineSpan } from '@/functions/src/attendance/manyDates';
+import { remindUnanswered, startEveningReminders } from '@/functions/src/attendance/reminders';
+import { answerForMember, markPresent, rollCall } from '@/functions/src/attendance/rollCall';
+import { exportCalendar } from '@/functions/src/calendars/exportCalendar';
+import { notificationPrefs } from '@/functions/src/core/collections';
+import { answerEvent } from '@/functions/src/events/answerEvent';
+import { attendanceRef } from '@/functions/src/events/attendance';
+import { foundBand, statesAt } from '../support/band';
+import { answer, publishEvent } from '../support/events';
+import { datesOf, evening, publishSeries } from '../support/series';
+import { read, refusalOf, server } from '../support/server';
+import { CAKE, GRILL, take } from '../support/shifts';
+
+const MISSING = 'Are you coming? Your answer is missing';
+const EXPECTED = 'Reminder: you are expected';
+
+let village, ruedi, nina, beat, groupId, asBand;
+
+beforeEach(async () => {
+  village = await server.foundVillage();
+  ({ ruedi, nina, beat, groupId, asBand } = await foundBand(village.resident));
+});
+
+const publishIn = (days, event) => publishEvent(ruedi, { ...evening(days), ...event }, asBand);
+const decline = (person, { id }, reason) =>
+  person.call(answerEvent, { postId: id, going: false, reason });
+
+/** The first names of those who are pushed that title because of `act`. */
+async function whoHears(title, act) {
+  await server.runJobs();
+  server.pushes = [];
+  await act();
+  await server.runJobs();
+  const ids = server.pushes.filter(({ payload }) => payload.title === title).map(({ to }) => to);
+  const names = { [ruedi.id]: 'Ruedi', [nina.id]: 'Nina', [beat.id]: 'Beat' };
+  return ids.flatMap((id) => names[id] ?? []).sort();
+}
+
+/** The schedule fires twice at that hour, so many days from today. */
+const at = (days, hour) => async () => {
+  server.time = dayOf(Date.now(), days + 1) - (24 - hour) * HOUR;
+  await Promise.all([
+    startEveningReminders(server.services),
+    startEveningReminders(server.services),
+  ]);
+};
+
+test('the organiser sees three lists with the reasons, and reminds once a day', async () => {
+  const post = await publishIn(7, { shifts: [CAKE] });
+  const remind = () => ruedi.call(remindUnanswered, { postId: post.id });
+  await answer(ruedi, post);
+  await decline(beat, post, 'Night shift');
+  await decline(beat, post);
+  expect((await ruedi.call(rollCall, { postId: post.id })).entries).toMatchObject([
+    { name: 'Nina Burg', state: 'unanswered' },
+    { name: 'Lea', userName: 'Nina Burg', state: 'unanswered' },
+    { name: 'Ruedi Fluri', state: 'accepted' },
+    { name: 'Beat Zemp', state: 'declined', reason: 'Night shift' },
+  ]);
+
+  expect(await whoHears(MISSING, remind)).toEqual(['Nina']);
+  expect(await refusalOf(remind())).toBe('remindedToday');
+  server.time = dayOf(server.time, 1);
+  expect(await remind()).toEqual({ remindedCount: 1 });
+  expect(await refusalOf(nina.call(remindUnanswered, { postId: post.id }))).toBe('forbidden');
+
+  // Every reader may read a helper's answer.
+  await take(beat, post, CAKE);
+  expect(await read(attendanceRef(post.id, beat.id))).toMatchObject({ helps: true, reason: '' });
+});
+
+test('the silent are reminded two days before, and those who come or help the evening before', async () => {
+  const post = await publishIn(40, { shifts: [GRILL] });
+  await answer(ruedi, post);
+  await take(beat, post, GRILL);
+  await notificationPrefs().doc(beat.id).set({ answerReminders: false });
+  expect(await whoHears(MISSING, at(38, 17))).toEqual([]);
+  expect(await whoHears(MISSING, at(38, 18))).toEqual(['Nina']);
+
+  await answer(nina, post);
+  await notificationPrefs().doc(nina.id).set({ dateReminders: false });
+  expect(await whoHears(EXPECTED, at(39, 18))).toEqual(['Beat', 'Ruedi']);
+});
+
+test('"Answer by" brings the reminder forward, and afterwards only an organiser accepts', async () => {
+  const post = await publishIn(60, { answerDaysBefore: 10 });
+  expect(await whoHears(MISSING, at(48, 18))).toEqual(['Beat', 'Nina', 'Ruedi']);
+  server.time = dayOf(Date.now(), 51) - 1;
+  await answer(nina, post);
+  server.time += 1;
+  expect(await refusalOf(answer(beat, post))).toBe('answersClosed');
+  expect([await answer(nina, post), await answer(nina, post, false)]).toEqual([
+    'accepted',
+    'declined',
+  ]);
+
+  const acceptFor = ({ id }) =>
+    ruedi.call(answerForMember, { postId: post.id, userId: id, going: true });
+  expect(await whoHears('An organiser has accepted for you', () => acceptFor(beat))).toEqual([
+    'Beat',
+  ]);
+  expect(await refusalOf(acceptFor(await village.resident('Otto')))).toBe('notAMember');
+});
+
+test('where everyone comes unless they decline, silence is a yes', async () => {
+  const post = await publishIn(70, { everyoneComes: true });
+  await decline(beat, post);
+  expect(await statesAt(post, ruedi)).toEqual({
+    Ruedi: 'accepted',
+    Nina: 'accepted',
+    Lea: 'accepted',
+    Beat: 'declined',
+  });
+  expect(await nina.call(exportCalendar, {})).toMatchObject({ eventCount: 1 });
+  expect(await whoHears(MISSING, at(68, 18))).toEqual([]);
+  expect(await whoHears(EXPECTED, at(69, 18))).toEqual(['Nina', 'Ruedi']);
+  expect(await refusalOf(publishIn(80, { everyoneComes: true, maxParticipants: 5 }))).toBe(
+    'limitForEveryone',
+  );
+});
+
+test('one answers for a whole series, and declines the dates and shifts of a holiday', async () => {
+  const series = await publishSeries(ruedi, { answerDaysBefore: 8, shifts: [GRILL] }, asBand);
+  const dates = await datesOf(series);
+  const outcome = await nina.call(answerSeries, {
+    postId: series.id,
+    going: true,
+    dependantIds: ['lea'],
+  });
+  expect(outcome).toEqual({ accepted: 3, waitlisted: 0, declined: 0, refused: 1 });
+
+  await take(nina, dates[2], GRILL);
+  const holiday = { from: dayOf(server.time, 14), until: dayOf(server.time, 21), reason: 'Skiing' };
+  expect(await nina.call(declineSpan, holiday)).toEqual({ declinedCount: 3 });
+  const states = await Promise.all(dates.map(async (date) => (await statesAt(date, ruedi)).Lea));
+  expect(states).toEqual(['unanswered', 'declined', 'declined', 'accepted']);
+  expect(await read(attendanceRef(dates[2].id, nina.id))).toMatchObject({
+    helps: false,
+    reason: 'Skiing',
+  });
+  expect(
+    await refusalOf(nina.call(declineSpan, { ...holiday, until: dayOf(server.time, 400) })),
+  ).toBe('spanTooLong');
+});
+
+describe('tables', () => {
+  const textOf = async (input, format = 'csv') =>
+    (await ruedi.call(exportTable, { ...input, format })).text;
+  const rowsOf = async (input) =>
+    parse(await textOf(input), { bom: true, delimiter: ';' }).slice(1);
+
+  test('attendance counts who was ticked off, from the day of the event', async () => {
+    const [first] = await datesOf(await publishSeries(ruedi, {}, asBand));
+    await answer(ruedi, first);
+    await decline(beat, first);
+    const tick = (people, present = true) =>
+      ruedi.call(markPresent, { postId: first.id, people, present });
+    const [mother, lea] = [{ userId: nina.id }, { userId: nina.id, dependantId: 'lea' }];
+    expect(await refusalOf(tick([lea]))).toBe('eventNotBegun');
+    server.time = first.event.endsAt + HOUR;
+    await tick([mother, lea]);
+    await tick([mother], false);
+
+    const span = { from: first.event.startsAt, until: dayOf(first.event.startsAt, 7) };
+    expect(await rowsOf({ table: 'attendance', groupId, ...span })).toEqual([
+      ['Nina Burg', '0', '1', '0', '0', 'Was missing', 'Not answered'],
+      ['Lea (Nina Burg)', '1', '0', '0', '0', 'Was there', 'Not answered'],
+      ['Ruedi Fluri', '0', '1', '0', '0', 'Was missing', 'Not answered'],
+      ['Beat Zemp', '0', '0', '0', '1', 'Not coming', 'Not answered'],
+    ]);
+  });
+
+  test('the member list has children under their parent, and is for admins', async () => {
+    expect(await rowsOf({ table: 'members', groupId })).toEqual([
+      ['Burg', 'Nina', '', 'Member', ''],
+      ['', 'Lea', 'Nina Burg', '', ''],
+      ['Fluri', 'Ruedi', '', 'Owner', ''],
+      ['Zemp', 'Beat', '', 'Member', ''],
+    ]);
+    expect(
+      await refusalOf(beat.call(exportTable, { table: 'members', groupId, format: 'csv' })),
+    ).toBe('forbidden');
+  });
+
+  test('text stays text, in Excel and on paper', async () => {
+    const post = await publishIn(7, { shifts: [{ ...CAKE, label: '1-2', needed: 2 }] });
+    const reason = '=1+1; "Zoë" <img src=x>';
+    await decline(beat, post, reason);
+    await take(nina, post, CAKE);
+    const participants = { table: 'participants', postId: post.id };
+
+    expect(await textOf(participants)).toMatch(/^\uFEFF"Name";.*\r\n/);
+    expect((await rowsOf(participants)).at(-1)).toEqual([
+      'Beat Zemp',
+      '',
+      'Not coming',
+      '',
+      `'${reason}`,
+      '',
+    ]);
+    expect(await textOf(participants, 'html')).toContain('&quot;Zoë&quot; &lt;img');
+    expect(await rowsOf({ table: 'helpers', postId: post.id })).toEqual([
+      ["'1-2", expect.any(String), 'Nina Burg', 'Coming'],
+      ["'1-2", expect.any(String), '', 'Open'],
+    ]);
+  });
+});
