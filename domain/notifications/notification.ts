@@ -89,7 +89,13 @@ interface UnknownContent {
 
 /** `users/{userId}/notifications/{id}`. */
 export type Notification = BaseNotice &
-  (NoticeContent | UnknownContent) & { id: string; read: boolean; createdAt: number };
+  (NoticeContent | UnknownContent) & {
+    id: string;
+    read: boolean;
+    /** Only if it names several posts, so that each can be taken out by itself. */
+    postIds?: string[];
+    createdAt: number;
+  };
 
 /** `users/{userId}/blocks/{id}`, where the id is the blocked person's. */
 export interface Block {

@@ -3,7 +3,7 @@ import { DAY, HOUR } from '@/domain/durations';
 import { MAX_NAMED_DATES } from '@/domain/notifications/dateNews';
 import { importCalendar } from '@/functions/src/calendarImport/importCalendar';
 import { changeWordList } from '@/functions/src/cases/wordList';
-import { blocks, notifications } from '@/functions/src/core/collections';
+import { blocks, notifications, posts } from '@/functions/src/core/collections';
 import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { prolongSeries } from '@/functions/src/series/prolongSeries';
 import { answer, publishEvent } from '../support/events';
@@ -204,3 +204,28 @@ test('an event that was held back from the start is new, and not visible again',
   await release(moderator, targetOf('post', held));
   expect(await newPushesTo(anna)).toEqual([expect.stringMatching(/^New post by/)]);
 });
+
+test.each(['Assembly', 'Concert'])(
+  'hiding the %s takes only it out of a notice of several events',
+  async (title) => {
+    const ics = calendarFile(
+      { title: 'Assembly', day: march(10) },
+      { title: 'Concert', day: march(12) },
+    );
+    await editor.call(importCalendar, { groupId, ics });
+    await server.runJobs();
+    const [date] = (await readAll(posts().where('authorGroupId', '==', groupId))).filter(
+      (one) => one.title === title,
+    );
+    const target = targetOf('post', date);
+    await reportAll([anna], target);
+    await hide(await moderatorOf(village), target);
+    await server.runJobs();
+
+    const added = await readAll(notifications.of(anna.id).where('kind', '==', 'eventAdded'));
+    expect(added.map(({ detail }) => detail)).toEqual([
+      title === 'Concert' ? 'Assembly' : 'Concert',
+    ]);
+    expect(JSON.stringify(added)).not.toContain(title);
+  },
+);

@@ -10,7 +10,7 @@ import type { Transaction } from '../core/transaction';
 import { countReach } from './reach';
 import { readPeople, recipientOf } from './recipients';
 import { sendPushes } from './sendPushes';
-import { recheck, stillHolds } from './subjects';
+import { postIdsIn, recheck, stillHolds } from './subjects';
 import { whoShouldHear } from './whoShouldHear';
 
 const KEPT_FOR = 90 * DAY;
@@ -73,8 +73,16 @@ function listEntryOf(
   id: string,
   now: number,
 ): Notification & { expiresAt: Timestamp } {
+  const postIds = postIdsIn(notice as Notice);
   const expiresAt = Timestamp.fromMillis(now + KEPT_FOR);
-  return { ...notice, id, read: false, createdAt: now, expiresAt };
+  return {
+    ...notice,
+    ...(postIds.length > 1 && { postIds }),
+    id,
+    read: false,
+    createdAt: now,
+    expiresAt,
+  };
 }
 
 async function nextPeople(

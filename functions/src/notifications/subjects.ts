@@ -10,7 +10,9 @@ import { kindOf } from '@/domain/notifications/noticeText';
 import type { Notice, Subject } from '@/domain/notifications/notification';
 import { notifications, posts, signUps } from '../core/collections';
 import { enqueue, type JobKind, type StepContext } from '../core/jobs';
+import { deleteSome } from '../core/paging';
 import type { Transaction } from '../core/transaction';
+import { readPeople } from './recipients';
 
 const PATHS_A_QUERY = 30;
 
@@ -53,7 +55,7 @@ export async function recheck(
   { tx, now }: StepContext,
 ): Promise<{ to: User; notice: Notice }[]> {
   const check = kindOf(notice).recheck;
-  const postIds = [...new Set(check?.postIds(notice.params))];
+  const postIds = postIdsIn(notice);
   if (people.length === 0) return [];
   if (!check || postIds.length === 0) return people.map((to) => ({ to, notice }));
   const [stored, lists] = await Promise.all([
@@ -67,4 +69,37 @@ export async function recheck(
     const remainder = check.remainder(notice.params, { reader: to, posts: byId, answerTo, now });
     return remainder ? [{ to, notice: { ...notice, ...remainder } as Notice }] : [];
   });
+}
+
+export function postIdsIn(notice: Notice): string[] {
+  return [...new Set(kindOf(notice).recheck?.postIds(notice.params))];
+}
+
+const ENTRIES_A_STEP = 50;
+
+/**
+ * Takes a hidden or deleted post off some people's lists, and tells whether there may be more. An
+ * entry that names other posts too keeps those.
+ */
+export async function withdrawPost(postId: string, context: StepContext): Promise<boolean> {
+  const { tx } = context;
+  const shared = await tx.query(
+    notifications.all().where('postIds', 'array-contains', postId).limit(ENTRIES_A_STEP),
+  );
+  if (shared.length === 0)
+    return deleteSome(tx, [notifications.all().where('postId', '==', postId)]);
+
+  await Promise.all(
+    shared.map(async (entry) => {
+      const reader = await readPeople(tx, [entry.ref.parent.parent?.id ?? '']);
+      const [left] = await recheck(entry.data() as Notice, reader, context);
+      if (!left) return tx.delete(entry.ref);
+      tx.set(entry.ref, {
+        ...entry.data(),
+        ...left.notice,
+        postIds: postIdsIn(left.notice).filter((id) => id !== postId),
+      });
+    }),
+  );
+  return true;
 }

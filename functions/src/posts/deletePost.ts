@@ -2,11 +2,12 @@ import { mediaUrlsOf } from '@/domain/postBase/basePost';
 import { deletePostCall } from '@/domain/posts/calls';
 import type { Post } from '@/domain/posts/post';
 import { residentCall } from '../core/callable';
-import { comments, notifications, posts } from '../core/collections';
+import { comments, posts } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';
 import { deleteSome } from '../core/paging';
 import { deleteForGood } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
+import { withdrawPost } from '../notifications/subjects';
 import { discardPictures } from '../pictures/pictures';
 import { readDeletablePost } from '../postBase/access';
 import { searchEntries } from '../search/entries';
@@ -29,12 +30,13 @@ export function removePost(tx: Transaction, post: Post, now: number): void {
 
 export const clearUpAfterPost: JobKind<{ postId: string }> = {
   name: 'clearUpAfterPost',
-  async step({ postId }, { tx }) {
+  async step({ postId }, context) {
+    const { tx } = context;
+    if (await withdrawPost(postId, context)) return { postId };
     const dependents = [
       comments(),
       allThanks(),
       searchEntries(),
-      notifications.all(),
       ...ALL_POST_AREAS.flatMap((area) => area.dependents?.() ?? []),
     ];
     const queries = dependents.map((query) => query.where('postId', '==', postId));

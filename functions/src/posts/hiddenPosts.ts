@@ -3,9 +3,9 @@ import { isShown } from '@/domain/postBase/basePost';
 import type { Post } from '@/domain/posts/post';
 import { caseTargetOfPost } from '../cases/cases';
 import { holdForReview, listedWordsIn } from '../cases/wordList';
-import { notifications, posts } from '../core/collections';
+import { posts } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';
-import { deleteSome } from '../core/paging';
+import { withdrawPost } from '../notifications/subjects';
 import type { ChangeContext, SaveContext } from '../postBase/postArea';
 import { areaOf } from './postAreas';
 
@@ -51,10 +51,9 @@ export function followHiding(post: Post, context: ChangeContext): void {
 /** Notifications quote a post's title, so they go when it is hidden or has ended. */
 export const withdrawNotifications: JobKind<{ postId: string }> = {
   name: 'withdrawNotifications',
-  async step({ postId }, { tx }) {
-    const post = await tx.get(posts().doc(postId));
+  async step({ postId }, context) {
+    const post = await context.tx.get(posts().doc(postId));
     if (!post || isShown(post)) return null;
-    const quoting = notifications.all().where('postId', '==', postId);
-    return (await deleteSome(tx, [quoting])) ? { postId } : null;
+    return (await withdrawPost(postId, context)) ? { postId } : null;
   },
 };
