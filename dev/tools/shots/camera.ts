@@ -5,6 +5,7 @@ import { openScreen, untilLoaded } from '../browser/screens';
 
 const STILL_FOR_MS = 200;
 const MOST_TRIES = 15;
+const GAP = 16;
 const NO_DEV_PANEL = '[aria-label=Development] { display: none }';
 
 export interface Framing {
@@ -43,18 +44,35 @@ export async function stillPicture(page: Page): Promise<Buffer> {
   return picture;
 }
 
+/** A row for each scheme, with the widths side by side. */
 export async function contactSheet(
   page: Page,
   { widths, height, schemes }: Framing,
 ): Promise<sharp.Sharp> {
-  const pictures: Buffer[] = [];
+  const rows: Buffer[] = [];
   for (const colorScheme of schemes) {
+    const pictures: Buffer[] = [];
     await page.emulateMedia({ colorScheme });
     for (const width of widths) {
       await page.setViewportSize({ width, height });
       pictures.push(await stillPicture(page));
     }
+    rows.push(await sideBySide(pictures));
   }
-  if (pictures.length === 1) return sharp(pictures[0]);
-  return sharp(pictures, { join: { across: pictures.length, shim: 16, background: 'gray' } });
+  if (rows.length === 1) return sharp(rows[0]);
+  return sharp(rows, { join: { across: 1, shim: GAP, background: 'gray' } });
+}
+
+/** Sharp's own `join` would give each picture the width of the widest. */
+async function sideBySide(pictures: Buffer[]): Promise<Buffer> {
+  const placed: sharp.OverlayOptions[] = [];
+  const size = { width: -GAP, height: 0 };
+  for (const input of pictures) {
+    const { width, height } = await sharp(input).metadata();
+    placed.push({ input, left: size.width + GAP, top: 0 });
+    size.width += GAP + width;
+    size.height = height;
+  }
+  const ground = sharp({ create: { ...size, channels: 3, background: 'gray' } });
+  return ground.composite(placed).png().toBuffer();
 }
