@@ -2,7 +2,7 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, getAuth, signInWithCustomToken } from 'firebase/auth';
 import { acting } from '@/dev/demo/resident';
 import { MAX_SESSIONS } from '@/domain/accounts/sessions';
-import { DAY } from '@/domain/durations';
+import { DAY, HOUR } from '@/domain/durations';
 import {
   endOtherSessions,
   endSession,
@@ -60,6 +60,30 @@ test.each([
   await act();
   expect(await whoIsIn({ phone, tablet, unknown: withSession('unknown') })).toEqual(left);
   expect(await tokens()).toEqual(left);
+});
+
+test('a temporary session ends three hours after it was last renewed', async () => {
+  const { account } = await visitor.call(verifyCode, { ...(await proofOf(phone.phone)), isTemporary: true });
+  const browser = withSession(account.sessionId);
+  async function whoIsInAfter(hours) {
+    server.time += hours * HOUR;
+    await server.runJobs();
+    return whoIsIn({ phone, browser });
+  }
+
+  expect(await whoIsInAfter(2)).toEqual(['phone', 'browser']);
+  await browser.call(renewSession, {});
+  expect(await whoIsInAfter(2)).toEqual(['phone', 'browser']);
+  expect(await whoIsInAfter(1)).toEqual(['phone']);
+});
+
+test('a temporary session also ends if it began with the sign-up', async () => {
+  const { firstName, lastName, postalCode } = await read(users().doc(phone.id));
+  const proof = await proofOf(newPhone(), { firstName, lastName, postalCode });
+  const { account } = await visitor.call(verifyCode, { ...proof, isTemporary: true });
+  server.time += 3 * HOUR;
+  await server.runJobs();
+  expect((await read(users().doc(account.user.id))).sessions).toEqual({});
 });
 
 test('each ID token of a sign-in names its session, also after another sign-in', async () => {
