@@ -100,6 +100,8 @@ export interface Device {
   // Only a browser has the rest.
   tabs?: BrowserTabs;
   showUnread?(count: number): void;
+  /** Until the result is called, closing or reloading the page asks first. */
+  askBeforeClosing?(): () => void;
   /** Hands over dropped and pasted files, until the result is called. */
   takeDroppedFiles?(taker: FileTaker): () => void;
   /** On a device that others may use, the sign-in and the files outlast closing the app only by choice. */

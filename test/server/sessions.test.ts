@@ -63,7 +63,10 @@ test.each([
 });
 
 test('a temporary session ends three hours after it was last renewed', async () => {
-  const { account } = await visitor.call(verifyCode, { ...(await proofOf(phone.phone)), isTemporary: true });
+  const { account } = await visitor.call(verifyCode, {
+    ...(await proofOf(phone.phone)),
+    isTemporary: true,
+  });
   const browser = withSession(account.sessionId);
   async function whoIsInAfter(hours) {
     server.time += hours * HOUR;

@@ -26,6 +26,7 @@ export const browser = {
   MomentPicker,
   tabs,
   showUnread,
+  askBeforeClosing,
   takeDroppedFiles,
 } satisfies Partial<Device>;
 
@@ -38,6 +39,12 @@ async function printPage(html: string): Promise<void> {
     frame.contentWindow?.print();
   });
   document.body.append(frame);
+}
+
+function askBeforeClosing(): () => void {
+  const ask = (event: Event) => event.preventDefault();
+  addEventListener('beforeunload', ask);
+  return () => removeEventListener('beforeunload', ask);
 }
 
 /** A download takes the place of the share sheet. */

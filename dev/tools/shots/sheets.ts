@@ -24,7 +24,12 @@ function readOptions(): Options {
     .addOption(new Option('--as <person>', 'who opens them').choices(viewers).default('anna'))
     .addOption(new Option('--lang <language>', 'instead of English and German').choices(LANGUAGES))
     .option('--text <percent>', 'the size of the text', Number, 100)
-    .option('--widths <points>', 'with commas', (list) => list.split(',').map(Number), [390, 320, 1280])
+    .option(
+      '--widths <points>',
+      'with commas',
+      (list) => list.split(',').map(Number),
+      [390, 320, 1280],
+    )
     .option('--height <points>', 'more shows more of a long screen', Number, 844)
     .option('--schemes <names>', 'with commas', (list) => list.split(','), ['light', 'dark'])
     .parse()

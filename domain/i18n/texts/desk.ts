@@ -25,6 +25,12 @@ export const desk = {
     fr: 'Seulement sur un appareil que personne d’autre n’utilise. Sinon, fermer Tilia vous déconnecte et supprime vos brouillons.',
     it: 'Solo su un dispositivo che non usa nessun altro. Altrimenti, chiudendo Tilia la sessione termina e le Sue bozze vengono eliminate.',
   },
+  updateHint: {
+    en: 'This version is too old. Loading the page again brings the new one, and keeps your drafts.',
+    de: 'Diese Version ist zu alt. Laden Sie die Seite neu, um die neue zu erhalten. Ihre Entwürfe bleiben erhalten.',
+    fr: 'Cette version est trop ancienne. Rechargez la page pour obtenir la nouvelle. Vos brouillons sont conservés.',
+    it: 'Questa versione è troppo vecchia. Ricarichi la pagina per avere quella nuova. Le Sue bozze restano salvate.',
+  },
   wrongFile: {
     en: '“{{name}}” can’t be added here.',
     de: '«{{name}}» lässt sich hier nicht hinzufügen.',
