@@ -11,6 +11,7 @@ import { seedGroups } from './groups';
 import { seedGuests } from './guests';
 import { seedHelp } from './help';
 import { seedImports } from './imports';
+import { seedInboxes } from './inboxes';
 import { DEMO_PEOPLE, demoPhone } from './logins';
 import { seedMarket } from './market';
 import { seedModeration } from './moderation';
@@ -58,4 +59,5 @@ export async function seedDemo(
   await seedImports(demo);
   await seedModeration(demo);
   await seedChat(demo);
+  await seedInboxes(demo);
 }
