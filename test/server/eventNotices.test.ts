@@ -219,7 +219,7 @@ test.each(['Assembly', 'Concert'])(
     );
     const target = targetOf('post', date);
     await reportAll([anna], target);
-    await hide(await moderatorOf(village), target);
+    await hide(await moderatorOf(village, 'Mona'), target);
     await server.runJobs();
 
     const added = await readAll(notifications.of(anna.id).where('kind', '==', 'eventAdded'));
