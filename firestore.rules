@@ -130,13 +130,15 @@ service cloud.firestore {
           && (user.homeMunicipalityId == null
             || user.homeMunicipalityId in user.selectedMunicipalityIds)
           && (user.get('waste', null) == null || isWasteChoice(user.waste))
-          && user.get('wantsLocalPosts', false) is bool;
+          && user.get('wantsLocalPosts', false) is bool
+          && user.get('wantsOfficialPosts', true) is bool;
       }
 
       allow get: if isOwner(userId);
       allow update: if isOwner(userId)
         && changesOnly([
-          'language', 'defaultVisibility', 'selectedMunicipalityIds', 'waste', 'wantsLocalPosts'
+          'language', 'defaultVisibility', 'selectedMunicipalityIds', 'waste', 'wantsLocalPosts',
+          'wantsOfficialPosts'
         ])
         && hasValidSettings(request.resource.data);
 

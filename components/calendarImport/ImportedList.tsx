@@ -12,23 +12,31 @@ interface Imported {
   look: Look;
   title: string;
   dateCount: number;
+  onPress?: () => void;
   removal: ComponentProps<typeof RemoveButton>;
 }
 
 /** What earlier imports have brought, each with a way to remove it. */
-export function ImportedList({ rows }: { rows: Imported[] }): ReactElement | null {
+export function ImportedList({
+  rows,
+  heading,
+}: {
+  rows: Imported[];
+  heading?: string;
+}): ReactElement | null {
   const { t } = useTranslation();
   if (rows.length === 0) return null;
   return (
     <>
-      <SectionTitle>{t('calendarImport.imported')}</SectionTitle>
+      <SectionTitle>{heading ?? t('calendarImport.imported')}</SectionTitle>
       <MenuCard>
-        {rows.map(({ id, look, title, dateCount, removal }) => (
+        {rows.map(({ id, look, title, dateCount, onPress, removal }) => (
           <ListRow
             key={id}
             leading={<IconTile {...look} />}
             title={title}
             subtitle={t('calendarImport.comingDates', { count: dateCount })}
+            onPress={onPress}
             trailing={<RemoveButton {...removal} />}
           />
         ))}

@@ -11,7 +11,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { takesAnswers } from '@/domain/events/event';
 import { isImported, type EventPost } from '@/domain/events/eventPost';
 import { isSeriesDate } from '@/domain/events/seriesDates';
-import { mayManage } from '@/domain/postBase/basePost';
+import { isShown, mayManage } from '@/domain/postBase/basePost';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAttendance } from '@/hooks/events/useAttendance';
 import { attempt } from '@/lib/failures';
@@ -27,7 +27,7 @@ export function EventPanel({ post }: { post: EventPost }): ReactElement {
   const { user } = useAccount();
   const attending = useAttendance(post);
   const { event, now } = attending;
-  const isOpen = post.status !== 'hidden' && takesAnswers(event, now);
+  const isOpen = isShown(post) && takesAnswers(event, now);
   const mayProlong = post.status !== 'hidden' && mayManage(user, post);
   return (
     <>

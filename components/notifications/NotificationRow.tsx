@@ -24,7 +24,7 @@ const LOOKS: Record<NotificationCategory, Look> = {
   events: { icon: 'calendar-outline', tone: 'success' },
   feed: { icon: 'chatbubble-outline', tone: 'info' },
   localPosts: { icon: 'newspaper-outline', tone: 'teal' },
-  official: { icon: 'ribbon-outline', tone: 'primary' },
+  official: { icon: 'shield-checkmark', tone: 'info' },
   answerReminders: { icon: 'help-circle-outline', tone: 'warm' },
   dateReminders: { icon: 'alarm-outline', tone: 'warm' },
   waste: { icon: 'trash-bin-outline', tone: 'neutral' },

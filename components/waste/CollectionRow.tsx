@@ -7,18 +7,21 @@ import { formatDayHeading } from '@/lib/i18n/eventTimes';
 
 import { lookOf } from './looks';
 
+export function daysText({ day, lastDay }: Omit<CollectionDay, 'kinds'>, today: number): string {
+  return (lastDay ? [day, lastDay] : [day]).map((one) => formatDayHeading(one, today)).join(' – ');
+}
+
 export function CollectionRow({
-  day,
-  lastDay,
   kinds,
+  note,
   today,
+  ...days
 }: CollectionDay & { today: number }): ReactElement {
-  const days = lastDay ? [day, lastDay] : [day];
   return (
     <ListRow
       leading={<IconTile {...lookOf(kinds[0])} />}
       title={kinds.join(', ')}
-      subtitle={days.map((one) => formatDayHeading(one, today)).join(' – ')}
+      subtitle={[daysText(days, today), note].filter(Boolean).join('\n')}
     />
   );
 }

@@ -5,6 +5,7 @@ import { dayOf } from '@/domain/time/days';
 import { comingPickups, kindsIn, type WasteZone } from '@/domain/waste/zone';
 import { useNow } from '@/hooks/ui/useNow';
 import { removeWasteKind } from '@/lib/api/waste';
+import { openKindScreen } from './kindScreens';
 import { lookOf } from './looks';
 
 /** No file takes away another kind than its own, so one that is wrong or renamed is removed here. */
@@ -19,11 +20,13 @@ export function ImportedKinds({
   const coming = comingPickups(zone.pickups, dayOf(useNow()));
   return (
     <ImportedList
+      heading={t('wasteDates.kinds')}
       rows={kindsIn(coming).map((kind) => ({
         id: kind,
         look: lookOf(kind),
         title: kind,
         dateCount: coming.filter((pickup) => pickup.kind === kind).length,
+        onPress: () => openKindScreen('kind', { groupId, zoneId: zone.id, kind }),
         removal: {
           title: t('waste.removeKindQuestion', { kind }),
           message: t('waste.removeKindWarning'),

@@ -12,6 +12,7 @@ import { ImportedKinds } from './ImportedKinds';
 import { reachOf } from './reach';
 import { ZoneDatesSheet } from './ZoneDatesSheet';
 import { ZoneNameSheet } from './ZoneNameSheet';
+import { ZoneTools } from './ZoneTools';
 
 export function ZoneImport({ groupId, zoneId }: ZoneOfGroup): ReactElement {
   const { t } = useTranslation();
@@ -19,6 +20,7 @@ export function ZoneImport({ groupId, zoneId }: ZoneOfGroup): ReactElement {
   const { data: zone, ...loading } = useLiveDocument(wasteZoneSource(zoneId));
   const fileImport = useFileImport((...files) => importWasteDays(target, files, { dryRun: true }), {
     multiple: true,
+    withTables: true,
   });
   const [isRenaming, setRenaming] = useState(false);
   const [isChecking, setChecking] = useState(false);
@@ -36,7 +38,16 @@ export function ZoneImport({ groupId, zoneId }: ZoneOfGroup): ReactElement {
         hint: t('waste.importHint'),
         action: zone.pickups.length > 0 ? check : undefined,
       }}
-      imported={<ImportedKinds groupId={groupId} zone={zone} />}
+      imported={
+        <>
+          <ZoneTools
+            groupId={groupId}
+            zone={zone}
+            onTable={(text) => fileImport.take([{ name: t('wasteDates.table'), text }])}
+          />
+          <ImportedKinds groupId={groupId} zone={zone} />
+        </>
+      }
       onImport={(_, ...files) => importWasteDays(target, files, { dryRun: false })}
       actions={
         <>

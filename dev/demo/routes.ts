@@ -83,8 +83,13 @@ const ADDRESSES = {
     '/post/rohrbruch',
     '/group/gemeinde/inbox',
     '/group/gemeinde/figures',
+    '/group/gemeinde/scheduled',
     '/group/gemeinde/waste',
     '/group/gemeinde/waste/dorf',
+    '/group/gemeinde/waste/add?zoneId=dorf',
+    '/group/gemeinde/waste/kind?zoneId=dorf&kind=Kehricht',
+    '/post/einladung',
+    '/post/baugesuch',
   ],
   marco: [
     '/moderation',

@@ -10,12 +10,16 @@ async function askMediaServer(location: string, request: RequestInit): Promise<R
   return response;
 }
 
-/** Puts a picture on the media server as the app would, and returns its URL. */
-export async function storePicture(ownerId: string, jpeg: Buffer): Promise<string> {
+/** Puts a picture or a PDF on the media server as the app would, and returns its URL. */
+export async function storePicture(
+  ownerId: string,
+  content: Buffer,
+  type = 'image/jpeg',
+): Promise<string> {
   const response = await askMediaServer(`/media/${ownerId}`, {
     method: 'POST',
-    headers: { 'Content-Type': 'image/jpeg' },
-    body: new Uint8Array(jpeg),
+    headers: { 'Content-Type': type },
+    body: new Uint8Array(content),
   });
   const { url } = (await response.json()) as { url: string };
   return url;

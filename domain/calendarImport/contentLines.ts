@@ -45,6 +45,10 @@ function wasUtf8(text: string): boolean {
   return !text.includes('\uFFFD') || /[\u00A0-\uFEFE]/.test(text);
 }
 
+export function isCalendar(text: string): boolean {
+  return /BEGIN:VCALENDAR/i.test(text);
+}
+
 /**
  * The lines of an iCalendar file that an import reads, unfolded. The app sends only these: the
  * rest is most of Outlook's bulk, holds the addresses of those invited, and is often malformed.

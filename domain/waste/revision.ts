@@ -45,10 +45,14 @@ function replacedBy({ pickups, cancelled, incompleteKinds }: WasteFile, zone: Pi
 /** The zone's dates after an import. Files that come together take nothing from each other. */
 export function revisedPickups(before: Pickup[], files: WasteFile[]): Pickup[] {
   const replaced = new Set(files.flatMap((file) => replacedBy(file, before)));
-  const all = [
+  return distinctInOrder([
     ...before.filter((pickup) => !replaced.has(pickup)),
     ...files.flatMap(({ pickups }) => pickups),
-  ];
+  ]);
+}
+
+/** Of two collections of one kind on one day, the later named counts. */
+export function distinctInOrder(all: Pickup[]): Pickup[] {
   const distinct = new Map(all.map((pickup) => [nameOf(pickup), pickup]));
   return [...distinct.values()].sort((one, other) => one.day - other.day);
 }

@@ -1,6 +1,7 @@
 import type { User } from '../accounts/user';
+import { dotted } from '../dotted';
 import { roleMay } from '../groups/roles';
-import { dayOf, type Period } from '../time/days';
+import { dayOf, monthOf, type Period } from '../time/days';
 
 /** One kind of waste, collected on one day. The day is named by its first moment. */
 export interface Pickup {
@@ -20,11 +21,15 @@ export interface WasteZone {
   municipalityId: string;
   /** In order of time. */
   pickups: Pickup[];
+  /** What residents should know about a kind, such as "Out by 7:00". */
+  notes?: { kind: string; text: string }[];
+  /** When its dates last changed, from a file or by hand. */
   importedAt: number;
 }
 
 export interface CollectionDay extends Days {
   kinds: string[];
+  note?: string;
 }
 
 export const WASTE_LINK = '/waste';
@@ -68,12 +73,30 @@ export function collectionDays(
     ({ kind }) => !mutedKinds.includes(kind),
   );
   const distinct = new Map(wanted.map(({ kind: _, ...days }) => [keyOfDays(days), days]));
-  return [...distinct.values()].map((days) => ({
-    ...days,
-    kinds: kindsIn(
+  return [...distinct.values()].map((days) => {
+    const kinds = kindsIn(
       wanted.filter(({ day, lastDay }) => day === days.day && lastDay === days.lastDay),
-    ),
-  }));
+    );
+    const note = noteOn(zone, kinds);
+    return { ...days, kinds, ...(note && { note }) };
+  });
+}
+
+/** The notes of those kinds. Each names its kind, unless all kinds have the same. */
+export function noteOn({ notes = [] }: WasteZone, kinds: string[]): string {
+  const theirs = notes.filter(({ kind }) => kinds.includes(kind));
+  const text = theirs[0]?.text ?? '';
+  const isShared = theirs.length === kinds.length && theirs.every((note) => note.text === text);
+  return isShared ? text : dotted(...theirs.map((note) => `${note.kind}: ${note.text}`));
+}
+
+/** Far enough for the whole of next year, whenever its calendar comes out. */
+export function endOfReach(now: number): number {
+  return monthOf(now, 24);
+}
+
+export function isWithinReach(days: Days, now: number): boolean {
+  return lastDayOf(days) >= dayOf(now) && lastDayOf(days) < endOfReach(now);
 }
 
 export function keyOfDays(days: Days): string {

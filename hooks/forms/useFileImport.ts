@@ -15,17 +15,19 @@ export interface FileImport<Report> {
   refusal: Refusal | undefined;
   busy: boolean;
   pick: () => Promise<void>;
+  /** Previews what was pasted rather than picked. */
+  take: (files: PickedCalendar[]) => Promise<void>;
   /** Previews the same file in another way. */
   preview: (send: Send<Report>) => Promise<void>;
   commit: (send: Send<unknown>) => Promise<void>;
 }
 
-const textsOf = (files: PickedCalendar[]): string[] => files.map(({ ics }) => ics);
+const textsOf = (files: PickedCalendar[]): string[] => files.map(({ text }) => text);
 
 /** Picking calendar files, previewing and importing them. A failed step keeps what came before. */
 export function useFileImport<Report>(
   firstPreview: Send<Report>,
-  { multiple = false } = {},
+  { multiple = false, withTables = false } = {},
 ): FileImport<Report> {
   const [files, setFiles] = useState<PickedCalendar[]>([]);
   const [report, setReport] = useState<Report>();
@@ -47,7 +49,9 @@ export function useFileImport<Report>(
   }
 
   useDroppedFiles('', (dropped) =>
-    run(() => readCalendars(multiple ? dropped : dropped.slice(0, 1)).then(previewFirst)),
+    run(() =>
+      readCalendars(multiple ? dropped : dropped.slice(0, 1), withTables).then(previewFirst),
+    ),
   );
 
   return {
@@ -56,7 +60,8 @@ export function useFileImport<Report>(
     report,
     refusal,
     busy,
-    pick: () => run(() => pickCalendars(multiple).then(previewFirst)),
+    pick: () => run(() => pickCalendars(multiple, withTables).then(previewFirst)),
+    take: (pasted) => run(() => previewFirst(pasted)),
     preview: (send) => run(() => send(...textsOf(files)).then(setReport)),
     commit: (send) => run(() => send(...textsOf(files))),
   };

@@ -1,10 +1,13 @@
 import type { ImportReport } from '@/domain/calendarImport/calls';
+import { isCalendar } from '@/domain/calendarImport/contentLines';
 import {
   deleteWasteZoneCall,
   importWasteDaysCall,
   removeWasteKindCall,
+  saveWasteKindCall,
   saveWasteZoneCall,
   WASTE_LIMITS,
+  type KindChange,
   type ZoneOfGroup,
 } from '@/domain/waste/calls';
 import type { WasteZone } from '@/domain/waste/zone';
@@ -29,16 +32,24 @@ export function wasteZoneSource(zoneId: string): Source<WasteZone> {
   return documentSource<WasteZone>('wasteZones', zoneId);
 }
 
-export function saveWasteZone(zone: ZoneOfGroup, name: string): Promise<void> {
-  return call(saveWasteZoneCall, { ...zone, name });
+export function saveWasteZone(zone: ZoneOfGroup, name: string, copyOf?: string): Promise<void> {
+  return call(saveWasteZoneCall, { ...zone, name, copyOf });
 }
 
+/** Each file is a calendar or a table. */
 export function importWasteDays(
   zone: ZoneOfGroup,
-  ics: string[],
+  files: string[],
   { dryRun }: { dryRun: boolean },
 ): Promise<ImportReport> {
-  return call(importWasteDaysCall, { ...zone, ics, dryRun });
+  const unlessNone = (some: string[]): string[] | null => (some.length > 0 ? some : null);
+  const ics = unlessNone(files.filter(isCalendar));
+  const tables = unlessNone(files.filter((file) => !isCalendar(file)));
+  return call(importWasteDaysCall, { ...zone, ics, tables, dryRun });
+}
+
+export function saveWasteKind(change: KindChange): Promise<void> {
+  return call(saveWasteKindCall, change);
 }
 
 export function removeWasteKind(zone: ZoneOfGroup, kind: string): Promise<void> {

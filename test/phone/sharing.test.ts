@@ -71,7 +71,9 @@ describe('the file picker', () => {
   test('gives each file’s text, whatever type and size it reports, and keeps no copy', async () => {
     const names = ['Grüngut.ics', 'Papier.ics'];
     willPick({ name: names[0], size: 50 }, { name: names[1] });
-    expect(await pickCalendars(true)).toEqual(names.map((name) => ({ name, ics: calendar(name) })));
+    expect(await pickCalendars(true)).toEqual(
+      names.map((name) => ({ name, text: calendar(name) })),
+    );
     expect(NativePicker.getDocumentAsync.mock.lastCall).toMatchObject([
       { type: ['*/*'], multiple: true, copyToCacheDirectory: true },
     ]);

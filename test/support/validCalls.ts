@@ -206,6 +206,11 @@ export const VALID_CALLS = [
     anna,
     { id: 'committee', groupId: 'council', name: 'Board', add: ['beat'], drop: ['anna'] },
   ],
+  [
+    'saveWasteKind',
+    anna,
+    { ...zone, kind: 'Glass', note: 'Out by 7:00', add: [{ day: Date.now() + DAY }], remove: [0] },
+  ],
   ['saveWasteZone', anna, { ...zone, name: 'Centre' }],
   ['search', beat, { query: 'fair' }],
   [

@@ -41,6 +41,16 @@ export default function NotificationSettingsScreen(): ReactElement {
         <PushHint />
         <Text tone="quiet">{t('notifications.settingsHint')}</Text>
         <MenuCard>
+          {hasHome && (
+            <SwitchRow
+              label={t('notifications.categories.official.label')}
+              hint={t('notifications.categories.official.hint')}
+              value={user.wantsOfficialPosts ?? true}
+              onChange={(wantsOfficialPosts) =>
+                attempt(() => saveSettings(user.id, { wantsOfficialPosts }))
+              }
+            />
+          )}
           {CATEGORIES.filter((category) => hasHome || category !== 'waste').map((category) => (
             <SwitchRow
               key={category}

@@ -107,10 +107,10 @@ export const waste = {
     it: 'Come la conoscono gli abitanti, per esempio «Nucleo».',
   },
   importHint: {
-    en: 'Choose the zone’s collection calendar, as one or several .ics files. A file replaces only its own kinds of waste, from its first date to its last.',
-    de: 'Wählen Sie den Abfallkalender der Zone, als eine oder mehrere .ics-Dateien. Eine Datei ersetzt nur ihre eigenen Abfallarten, von ihrem ersten bis zu ihrem letzten Datum.',
-    fr: 'Choisissez le calendrier des collectes de la zone, en un ou plusieurs fichiers .ics. Un fichier ne remplace que ses propres types de déchets, de sa première à sa dernière date.',
-    it: 'Scelga il calendario delle raccolte della zona, in uno o più file .ics. Un file sostituisce solo i propri tipi di rifiuti, dalla sua prima data all’ultima.',
+    en: 'Enter dates, or choose a calendar (.ics) or a table (.csv). A file replaces only its own kinds of waste, from its first date to its last.',
+    de: 'Geben Sie Daten ein, oder wählen Sie einen Kalender (.ics) oder eine Tabelle (.csv). Eine Datei ersetzt nur ihre eigenen Abfallarten, von ihrem ersten bis zu ihrem letzten Datum.',
+    fr: 'Saisissez des dates, ou choisissez un calendrier (.ics) ou un tableau (.csv). Un fichier ne remplace que ses propres types de déchets, de sa première à sa dernière date.',
+    it: 'Inserisca le date, oppure scelga un calendario (.ics) o una tabella (.csv). Un file sostituisce solo i propri tipi di rifiuti, dalla sua prima data all’ultima.',
   },
   removeKind: {
     en: 'Remove “{{kind}}”',

@@ -1,5 +1,6 @@
 import type { User } from '@/domain/accounts/user';
-import { collectionDays, periodOf } from '@/domain/waste/zone';
+import { dotted } from '@/domain/dotted';
+import { collectionDays, noteOn, periodOf } from '@/domain/waste/zone';
 import { digest } from '../core/secrets';
 import { wasteZones } from '../waste/zones';
 import type { CalendarEntry } from './writeCalendar';
@@ -16,7 +17,7 @@ export async function readWasteEntries(
     kinds.map((kind) => ({
       id: digest(`${zone.id}/${days.day}/${kind}`),
       title: kind,
-      body: zone.name,
+      body: dotted(zone.name, noteOn(zone, [kind])),
       updatedAt: zone.importedAt,
       event: { ...periodOf(days), allDay: true, place: '', cancelled: false, sequence: 0 },
     })),

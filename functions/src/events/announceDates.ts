@@ -7,6 +7,7 @@ import type { DateNews } from '@/domain/notifications/dateNews';
 import type { eventNotices } from '@/domain/notifications/kinds/events';
 import type { shiftNotices } from '@/domain/notifications/kinds/shifts';
 import type { Notice, NotificationCategory } from '@/domain/notifications/notification';
+import { isUnlisted } from '@/domain/postBase/schedule';
 import { announce } from '../notifications/announce';
 import type { ChangeContext } from '../postBase/postArea';
 
@@ -28,6 +29,7 @@ interface Change {
 
 /** Tells a group's members of all its dates, and the other people named of their own series. */
 export function announceToAgendas(kind: DateKind, change: Change, context: ChangeContext): void {
+  if (isUnlisted(change.post)) return;
   const { tx, actorId, now } = context;
   const audiences = audiencesWhenShown(change.post).filter(isMemberAudience);
   tx.gather(`${kind}/${audiences}`, change, (changes) => {

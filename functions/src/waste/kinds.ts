@@ -1,19 +1,6 @@
-import { LANGUAGES } from '@/domain/language';
 import { shortened, tidyLine } from '@/domain/text';
 import { WASTE_LIMITS } from '@/domain/waste/calls';
-
-/** The names of all months or weekdays, long and short, in every language, as a pattern. */
-function namesOf(unit: 'month' | 'weekday'): string {
-  // The first days of a year's months fall on all seven weekdays.
-  const days = Array.from({ length: 12 }, (_, month) => Date.UTC(2027, month));
-  const names = LANGUAGES.flatMap((language) =>
-    ['long', 'short'].flatMap((style) => {
-      const format = new Intl.DateTimeFormat(language, { [unit]: style, timeZone: 'UTC' });
-      return days.map((day) => format.format(day).replace('.', ''));
-    }),
-  );
-  return `(?:${[...new Set(names)].join('|')})(?!\\p{L})\\.?`;
-}
+import { namesOf } from './dateWords';
 
 /** "am 12.01.2027", "Di, 12.1.", "du 5 au 9 avril" or "KW 12", but not "7.30" or "2-wöchentlich". */
 function datePattern(): RegExp {

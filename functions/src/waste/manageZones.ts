@@ -8,9 +8,10 @@ import {
 
 import { residentCall } from '../core/callable';
 import { transact } from '../core/transaction';
+import { storeDates } from './reminders';
 import { readZoneAs, wasteZones } from './zones';
 
-export const saveWasteZone = residentCall(saveWasteZoneCall, (input, { user }) =>
+export const saveWasteZone = residentCall(saveWasteZoneCall, (input, { user, now }) =>
   transact(async (tx) => {
     const { zoneId: id, name } = input;
     const { zone, place } = await readZoneAs(tx, input, user);
@@ -22,7 +23,19 @@ export const saveWasteZone = residentCall(saveWasteZoneCall, (input, { user }) =
       'zoneNameTaken',
       'name',
     );
-    tx.set(wasteZones().doc(id), { ...place, id, pickups: [], importedAt: 0, ...zone, name });
+    if (zone || !input.copyOf) {
+      return tx.set(wasteZones().doc(id), {
+        ...place,
+        id,
+        pickups: [],
+        importedAt: 0,
+        ...zone,
+        name,
+      });
+    }
+    const model = others.find((other) => other.id === input.copyOf);
+    refuseUnless(model, 'notFound');
+    storeDates(tx, { ...model, id, name }, now);
   }),
 );
 
@@ -31,7 +44,8 @@ export const removeWasteKind = residentCall(removeWasteKindCall, (input, { user 
     const { zone } = await readZoneAs(tx, input, user);
     refuseUnless(zone, 'notFound');
     const pickups = zone.pickups.filter(({ kind }) => kind !== input.kind);
-    tx.update(wasteZones().doc(zone.id), { pickups });
+    const notes = (zone.notes ?? []).filter(({ kind }) => kind !== input.kind);
+    tx.update(wasteZones().doc(zone.id), { pickups, notes });
   }),
 );
 

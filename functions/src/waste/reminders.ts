@@ -1,7 +1,9 @@
 import type { User } from '@/domain/accounts/user';
+import { dotted } from '@/domain/dotted';
 import { HOUR } from '@/domain/durations';
 import type { Notice } from '@/domain/notifications/notification';
-import { kindsIn, WASTE_LINK, type WasteZone } from '@/domain/waste/zone';
+import { dayOf } from '@/domain/time/days';
+import { kindsIn, noteOn, WASTE_LINK, type WasteZone } from '@/domain/waste/zone';
 import { users } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';
 import { pageAfter } from '../core/paging';
@@ -15,13 +17,22 @@ const NOTICE_TIME = 6 * HOUR;
 interface Reminder {
   zoneId: string;
   day: number;
-  /** Each import starts a new chain of reminders. A reminder from an older import stops. */
+  /** Each change of dates starts a new chain of reminders. One from an older chain stops. */
   importedAt: number;
   afterId?: string;
 }
 
+/** Stores a zone whose dates have changed, and starts its reminders anew. A note goes with its kind. */
+export function storeDates(tx: Transaction, changed: WasteZone, now: number): void {
+  const kinds = kindsIn(changed.pickups);
+  const notes = (changed.notes ?? []).filter(({ kind }) => kinds.includes(kind));
+  const zone = { ...changed, notes, importedAt: now };
+  tx.set(wasteZones().doc(zone.id), zone);
+  scheduleReminder(tx, zone, dayOf(now));
+}
+
 /** For the zone's first collection after the day of `moment`. That reminder schedules the next. */
-export function scheduleReminder(tx: Transaction, zone: WasteZone, moment: number): void {
+function scheduleReminder(tx: Transaction, zone: WasteZone, moment: number): void {
   const day = zone.pickups.find((pickup) => pickup.day > moment)?.day;
   if (day === undefined) return;
   enqueue(
@@ -56,8 +67,10 @@ async function remindSome(
     .where('homeMunicipalityId', '==', zone.municipalityId);
   const { docs, lastId } = await pageAfter(tx, residents, afterId);
   const kinds = kindsIn(zone.pickups.filter((pickup) => pickup.day === day));
-  const wantedBy = ({ waste }: User): string =>
-    kinds.filter((kind) => !waste?.mutedKinds.includes(kind)).join(', ');
+  function wantedBy({ waste }: User): string {
+    const wanted = kinds.filter((kind) => !waste?.mutedKinds.includes(kind));
+    return dotted(wanted.join(', '), noteOn(zone, wanted));
+  }
 
   const people = docs.map((doc) => doc.data());
   for (const wanted of new Set(people.map(wantedBy).filter(Boolean))) {

@@ -1,8 +1,9 @@
 import type { User } from '@/domain/accounts/user';
+import { MAX_CALENDAR_DATES } from '@/domain/calendarImport/limits';
 import { mayInGroup } from '@/domain/groups/roles';
 import { refuseUnless } from '@/domain/refusal';
-import type { ZoneOfGroup } from '@/domain/waste/calls';
-import type { WasteZone } from '@/domain/waste/zone';
+import { WASTE_LIMITS, type ZoneOfGroup } from '@/domain/waste/calls';
+import { kindsIn, type Pickup, type WasteZone } from '@/domain/waste/zone';
 import { collection, groups } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 
@@ -22,4 +23,10 @@ export async function readZoneAs(
   refuseUnless(group?.officialFor, 'forbidden');
   refuseUnless(!zone || zone.municipalityId === group.officialFor, 'forbidden');
   return { zone, place: { regionId: group.regionId, municipalityId: group.officialFor } };
+}
+
+/** Changes add up, and a zone's dates share one document. */
+export function requireRoomFor(pickups: Pickup[]): void {
+  refuseUnless(kindsIn(pickups).length <= WASTE_LIMITS.kinds, 'tooManyWasteKinds');
+  refuseUnless(pickups.length <= MAX_CALENDAR_DATES, 'calendarTooManyDates');
 }

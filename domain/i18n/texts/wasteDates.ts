@@ -1,0 +1,107 @@
+import type { Texts } from '../../language';
+
+export const wasteDates = {
+  add: { en: 'Enter dates', de: 'Daten eingeben', fr: 'Saisir des dates', it: 'Inserisci date' },
+  addHint: {
+    en: 'One date or a rhythm, by hand',
+    de: 'Ein Datum oder ein Rhythmus, von Hand',
+    fr: 'Une date ou un rythme, à la main',
+    it: 'Una data o un ritmo, a mano',
+  },
+  kinds: { en: 'Kinds of waste', de: 'Abfallarten', fr: 'Types de déchets', it: 'Tipi di rifiuti' },
+  kind: { en: 'Kind of waste', de: 'Abfallart', fr: 'Type de déchets', it: 'Tipo di rifiuti' },
+  kindHint: {
+    en: 'For example: Paper',
+    de: 'Zum Beispiel: Papier',
+    fr: 'Par exemple : Papier',
+    it: 'Per esempio: Carta',
+  },
+  firstDay: {
+    en: 'First collection',
+    de: 'Erste Abfuhr',
+    fr: 'Première collecte',
+    it: 'Prima raccolta',
+  },
+  once: {
+    en: 'Only on this day',
+    de: 'Nur an diesem Tag',
+    fr: 'Seulement ce jour-là',
+    it: 'Solo in questo giorno',
+  },
+  note: {
+    en: 'Note for residents',
+    de: 'Hinweis für die Bevölkerung',
+    fr: 'Remarque pour la population',
+    it: 'Nota per la popolazione',
+  },
+  noteHint: {
+    en: 'Optional. For example: Out by 7:00',
+    de: 'Freiwillig. Zum Beispiel: Bis 7 Uhr bereitstellen',
+    fr: 'Facultatif. Par exemple : À sortir avant 7 h',
+    it: 'Facoltativa. Per esempio: Esporre entro le 7',
+  },
+  holidays: {
+    en: 'Some dates fall on a holiday',
+    de: 'Einige Daten fallen auf einen Feiertag',
+    fr: 'Certaines dates tombent sur un jour férié',
+    it: 'Alcune date cadono in un giorno festivo',
+  },
+  holidaysHint: {
+    en: 'Say what happens then. You can correct any date later.',
+    de: 'Wählen Sie, was dann gilt. Jedes Datum lässt sich später korrigieren.',
+    fr: 'Indiquez ce qui vaut alors. Chaque date peut être corrigée plus tard.',
+    it: 'Indichi cosa vale in quei giorni. Ogni data si può correggere in seguito.',
+  },
+  takesPlace: { en: 'As usual', de: 'Findet statt', fr: 'Maintenue', it: 'Come sempre' },
+  dropped: { en: 'No collection', de: 'Fällt aus', fr: 'Supprimée', it: 'Annullata' },
+  saved: {
+    en: 'The dates are saved.',
+    de: 'Die Daten sind gespeichert.',
+    fr: 'Les dates sont enregistrées.',
+    it: 'Le date sono salvate.',
+  },
+  moveTo: { en: 'Move to', de: 'Verschieben auf', fr: 'Déplacer au', it: 'Sposta a' },
+  remove: {
+    en: 'Remove this date',
+    de: 'Dieses Datum entfernen',
+    fr: 'Retirer cette date',
+    it: 'Rimuovi questa data',
+  },
+  paste: {
+    en: 'Paste a table',
+    de: 'Tabelle einfügen',
+    fr: 'Coller un tableau',
+    it: 'Incolla una tabella',
+  },
+  pasteHint: {
+    en: 'Date and kind, copied from Excel',
+    de: 'Datum und Abfallart, aus Excel kopiert',
+    fr: 'Date et type, copiés depuis Excel',
+    it: 'Data e tipo, copiati da Excel',
+  },
+  table: { en: 'Table', de: 'Tabelle', fr: 'Tableau', it: 'Tabella' },
+  tableHint: {
+    en: 'One collection a row, such as: 12.1.27 Paper',
+    de: 'Eine Abfuhr pro Zeile, etwa: 12.1.27 Papier',
+    fr: 'Une collecte par ligne, par exemple : 12.1.27 Papier',
+    it: 'Una raccolta per riga, per esempio: 12.1.27 Carta',
+  },
+  preview: {
+    en: 'Show the preview',
+    de: 'Vorschau anzeigen',
+    fr: 'Afficher l’aperçu',
+    it: 'Mostra l’anteprima',
+  },
+  copy: {
+    en: 'Copy this zone',
+    de: 'Diese Zone kopieren',
+    fr: 'Copier cette zone',
+    it: 'Copia questa zona',
+  },
+  copyHint: {
+    en: 'As a new zone with the same dates',
+    de: 'Als neue Zone mit denselben Daten',
+    fr: 'En une nouvelle zone aux mêmes dates',
+    it: 'Come nuova zona con le stesse date',
+  },
+} as const satisfies Texts;
