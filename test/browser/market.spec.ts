@@ -87,7 +87,7 @@ test('a customer sees whose item it is, and lands on that shop’s offers', asyn
   await expect(card(page, 'Windfalls')).toContainText(/Given away.*Farm shop/);
   await tap(page, /^Windfalls/, 'link');
   await tap(page, 'Farm shop', 'link');
-  await expect(control(page, 'Posts', 'tab')).toHaveAttribute('aria-selected', 'true');
+  await expect(control(page, 'Offers', 'tab')).toHaveAttribute('aria-selected', 'true');
   await expect(control(page, 'Message')).toBeVisible();
   await expect(control(page, 'Ask to join')).toBeHidden();
   await tap(page, 'Portrait', 'tab');
