@@ -19,6 +19,7 @@ module.exports = {
     {
       ...inNode('server', ['server', 'rules']),
       setupFiles: ['<rootDir>/test/support/quietLog.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/shortStacks.ts'],
     },
     ...phoneProjects,
   ],
