@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { build } from 'esbuild';
 import express from 'express';
 import { runQuietly } from './processes';
 import { ROOT, type Sandbox } from './sandbox';
@@ -25,6 +26,20 @@ function hashOfInputs(): string {
   return hash.digest('hex');
 }
 
+/** A third of the bundle, which each test's browser parses anew. Names stay, for stack traces. */
+async function removeWhitespace(root: string): Promise<void> {
+  await build({
+    absWorkingDir: root,
+    entryPoints: ['./**/*.js'],
+    outbase: '.',
+    outdir: '.',
+    allowOverwrite: true,
+    minifyWhitespace: true,
+    tsconfigRaw: {},
+    logLevel: 'error',
+  });
+}
+
 /** Serves the app's dev entry on the sandbox's app port. It is exported anew only after a change. */
 export async function serveWebBuild(sandbox: Sandbox): Promise<void> {
   const root = path.join(sandbox.folder, 'web');
@@ -43,5 +58,6 @@ export async function serveWebBuild(sandbox: Sandbox): Promise<void> {
     `--output-dir=${root}`,
     'dev',
   ]);
+  await removeWhitespace(root);
   writeFileSync(upToDate, '');
 }
