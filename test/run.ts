@@ -48,6 +48,7 @@ async function runSuite(sandbox: Sandbox, name: string, { args = [], inBackgroun
   const run = await start(suite.program, [...suite.args(report), ...args], {
     stdio: inBackground ? 'pipe' : 'inherit',
     all: true,
+    detached: true,
     env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
   });
   const { passed, failed } = existsSync(report)

@@ -77,17 +77,15 @@ export async function exportData(sandbox: Sandbox, folder: string): Promise<void
   if (!response.ok) throw new Problem(`The data was not saved: ${await response.text()}`);
 }
 
-/** A CLI that crashes leaves the functions' process behind in its own group, and Java in another. */
-async function killLeftoversOf(sandbox: Sandbox, cli: ChildProcess): Promise<void> {
+/** A CLI that crashes leaves Java behind, outside the group that the supervisor stops. */
+async function endJavaWith(sandbox: Sandbox, cli: ChildProcess): Promise<void> {
   const running = await fetch(`${hubOf(sandbox)}/emulators`);
   const { firestore } = (await running.json()) as { firestore: { pid: number } };
   cli.once('exit', () => {
-    for (const group of [cli.pid!, firestore.pid]) {
-      try {
-        process.kill(-group, 'SIGKILL');
-      } catch {
-        // It has ended already, as it should.
-      }
+    try {
+      process.kill(firestore.pid, 'SIGKILL');
+    } catch {
+      // It has ended already, as it should.
     }
   });
 }
@@ -133,7 +131,7 @@ export async function startEmulators(
     });
     void emulators.then(giveUp);
   });
-  await killLeftoversOf(sandbox, emulators);
+  await endJavaWith(sandbox, emulators);
   void emulators.then(() => fail(new Problem(`The emulators have stopped: see ${logFile}.`)));
 
   Object.assign(process.env, {

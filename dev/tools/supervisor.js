@@ -30,7 +30,19 @@ function stop() {
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stop);
 setInterval(() => process.ppid !== Number(parentId) && stop(), CHECK_EVERY_MS).unref();
 
-child.on('exit', (code) => (process.exitCode = code ?? 1));
+/** Ends what a detached program has left behind, such as Jest's workers. */
+function stopGroup() {
+  try {
+    process.kill(-process.pid, 'SIGTERM');
+  } catch {
+    // Only a detached supervisor leads a group.
+  }
+}
+
+child.on('exit', (code) => {
+  process.exitCode = code ?? 1;
+  stopGroup();
+});
 child.on('error', (error) => {
   console.error(error.message);
   process.exitCode = 1;

@@ -21,6 +21,16 @@ test('a taken port names the process that holds it', async () => {
   );
 });
 
+/** Kills a script once its program has connected, and returns what that says until it hangs up. */
+async function lastWordsOf(program) {
+  const script = `require('./dev/tools/processes')
+    .start('node', ['--eval', ${JSON.stringify(program)}], { detached: true })`;
+  const parent = spawn(process.execPath, ['--import', 'tsx', '--eval', script]);
+  const [line] = await once(listener, 'connection');
+  parent.kill('SIGKILL');
+  return text(line);
+}
+
 test('after a SIGKILL, a script’s program gets one Ctrl-C, and can still print as it stops', async () => {
   const program = `
     const line = net.connect(${port}, '${LOOPBACK}');
@@ -29,12 +39,13 @@ test('after a SIGKILL, a script’s program gets one Ctrl-C, and can still print
       line.write('interrupted, ');
       setTimeout(() => line.end('saved'), 600);
     });`;
-  const script = `require('./dev/tools/processes')
-    .start('node', ['--eval', ${JSON.stringify(program)}], { detached: true })`;
-  const parent = spawn(process.execPath, ['--import', 'tsx', '--eval', script]);
-  const [line] = await once(listener, 'connection');
+  expect(await lastWordsOf(program)).toBe('interrupted, saved');
+});
 
-  parent.kill('SIGKILL');
-
-  expect(await text(line)).toBe('interrupted, saved');
+test('a worker that the program leaves behind is ended too', async () => {
+  const worker = `
+    const line = net.connect(${port}, '${LOOPBACK}');
+    process.on('SIGTERM', () => line.end('ended'));`;
+  const program = `child_process.spawn('node', ['--eval', ${JSON.stringify(worker)}])`;
+  expect(await lastWordsOf(program)).toBe('ended');
 });
