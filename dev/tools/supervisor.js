@@ -40,7 +40,8 @@ function stopGroup() {
 }
 
 child.on('exit', (code) => {
-  process.exitCode = code ?? 1;
+  // Expo reports success for an export that was interrupted.
+  process.exitCode = isStopping ? 1 : (code ?? 1);
   stopGroup();
 });
 child.on('error', (error) => {
