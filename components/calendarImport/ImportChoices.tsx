@@ -60,6 +60,7 @@ export function ImportChoices({ groupId, report, onChange }: Props): ReactElemen
       {isPublic && (
         <SwitchRow
           label={t('calendarImport.onWebsite')}
+          hint={t('composer.onWebsiteHint')}
           value={readers.onWebsite}
           onChange={(onWebsite) => onChange({ calendarId, readers: { ...readers, onWebsite } })}
         />

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { UnlistedPostsRow } from '@/components/schedule/UnlistedPostsRow';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
+import { WeekRow } from '@/components/website/WeekRow';
 import { inboxLink } from '@/domain/chat/enquiry';
 import type { Group } from '@/domain/groups/group';
+import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveList } from '@/hooks/lists/useLiveList';
 import { inboxSource } from '@/lib/api/inbox';
 
@@ -19,6 +21,8 @@ interface Props {
 export function EditorMenu({ group, hint }: Props): ReactElement {
   const { t } = useTranslation();
   const open = useLiveList(inboxSource(group.id, 'open'));
+  // Whoever lives there has the week's page on the Village tab.
+  const livesElsewhere = useAccount().user.homeMunicipalityId !== group.officialFor;
   return (
     <MenuCard>
       <MenuRow
@@ -37,6 +41,9 @@ export function EditorMenu({ group, hint }: Props): ReactElement {
           label={t('municipality.figures.title')}
           onPress={() => router.navigate(`/group/${group.id}/figures`)}
         />
+      )}
+      {group.officialFor !== null && livesElsewhere && (
+        <WeekRow municipalityId={group.officialFor} />
       )}
     </MenuCard>
   );

@@ -15,6 +15,7 @@ import { useWriteAction } from '@/hooks/groups/useWriteAction';
 import { goBack } from '@/lib/navigation';
 import { AdminButton } from './AdminButton';
 import { ChatButton } from './ChatButton';
+import { ShareButton } from './ShareButton';
 import { TabContent } from './TabContent';
 import { VisitorBar } from './VisitorBar';
 
@@ -48,6 +49,7 @@ export function GroupPage({ group }: { group: Group }): ReactElement {
       onBack={goBack}
       actions={
         <>
+          <ShareButton groupId={group.id} />
           {isMember && <ChatButton of="group" id={group.id} />}
           {mayInGroup(user, group.id, 'administer') && <AdminButton groupId={group.id} />}
         </>

@@ -13,10 +13,9 @@ import { JOIN_MODES, type Group } from '@/domain/groups/group';
 import { formatCode } from '@/domain/groups/invitation';
 import { useInvitation } from '@/hooks/groups/useInvitation';
 import { copyText } from '@/lib/clipboard';
-import { showFailure } from '@/lib/failures';
 import { formatMoment } from '@/lib/i18n/dates';
 import { goBack } from '@/lib/navigation';
-import { services } from '@/lib/services';
+import { share } from '@/lib/share';
 
 /** A group's invitation, for an admin to pass on or to hold up to a room. */
 export function SharingPage({ group: { id, name } }: { group: Group }): ReactElement {
@@ -26,15 +25,14 @@ export function SharingPage({ group: { id, name } }: { group: Group }): ReactEle
 
   const { url, endsAt, joinMode } = invitation;
   const code = formatCode(invitation.code);
-  const share = (): Promise<void> =>
-    services().device.shareText(t('invitations.message', { name, code, url })).catch(showFailure);
+  const send = (): void => share(t('invitations.message', { name, code, url }));
 
   return (
     <Screen
       title={t('invitations.title')}
       subtitle={name}
       onBack={goBack}
-      footer={<Button icon="share-outline" label={t('invitations.share')} onPress={share} />}
+      footer={<Button icon="share-outline" label={t('invitations.share')} onPress={send} />}
     >
       <ScrollBody>
         <Text tone="quiet">{t('invitations.intro')}</Text>

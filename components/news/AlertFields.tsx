@@ -5,6 +5,7 @@ import { MomentField } from '@/components/forms/MomentField';
 import { Banner } from '@/components/ui/Banner';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
 import { isAlert } from '@/domain/news/alert';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useField } from '@/hooks/forms/useField';
@@ -17,6 +18,7 @@ export function AlertFields({ control }: ComposerPart): ReactElement | null {
   const [authorGroupId, original] = useWatch({ control, name: ['authorGroupId', 'original'] });
   const isOn = useField(control, 'alert.isOn');
   const endsAt = useField(control, 'alert.endsAt');
+  const onWebsite = useField(control, 'onWebsite');
   if (!user.groups[authorGroupId ?? '']?.officialFor && !isOn.value) return null;
 
   if (isAlert(original) && original.alert.allClear) {
@@ -28,6 +30,12 @@ export function AlertFields({ control }: ComposerPart): ReactElement | null {
     );
   }
 
+  /** An alert should also reach those without the app. */
+  function switchAlert(value: boolean): void {
+    isOn.onChange(value);
+    onWebsite.onChange(value || (original?.onWebsite ?? false));
+  }
+
   const wasSent = isAlert(original);
   const effect = wasSent ? 'official.updateHint' : 'official.asAlertHint';
   return (
@@ -37,11 +45,17 @@ export function AlertFields({ control }: ComposerPart): ReactElement | null {
           label={t('official.asAlert')}
           hint={t(original?.status === 'hidden' ? 'decisions.nobodyIsTold' : effect)}
           {...isOn}
+          onChange={switchAlert}
           disabled={wasSent}
         />
       </MenuCard>
       {isOn.value && (
         <>
+          {onWebsite.value && (
+            <Text variant="small" tone="quiet">
+              {t('pages.week.alertIsPublic')}
+            </Text>
+          )}
           <MomentField label={t('official.endsAt')} {...endsAt} />
           <TranslationFields control={control} />
         </>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
 import { StatusPill } from '@/components/ui/StatusPill';
-import { isInForce, type Alert } from '@/domain/news/alert';
+import { stateOfAlert, type Alert } from '@/domain/news/alert';
 import { useNow } from '@/hooks/ui/useNow';
 import { formatMoment } from '@/lib/i18n/dates';
 
@@ -14,8 +14,7 @@ const LOOKS = {
 
 export function AlertStatus({ alert }: { alert: Alert }): ReactElement {
   const { t } = useTranslation();
-  const afterwards = alert.allClear ? 'allClear' : 'ended';
-  const state = isInForce(alert, useNow(alert.endsAt)) ? 'inForce' : afterwards;
+  const state = stateOfAlert(alert, useNow(alert.endsAt));
   const moment = formatMoment(alert.endsAt, 'dayAndTime');
   return (
     <Row>

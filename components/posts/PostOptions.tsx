@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionsButton } from '@/components/ui/OptionsButton';
+import { shareActionsOf } from '@/components/website/shareActions';
 import type { MenuAction, PostMenu } from '@/constants/ui';
 import { activeRole } from '@/domain/groups/membership';
 import { mayInGroup } from '@/domain/groups/roles';
@@ -19,22 +20,23 @@ export function PostOptions({ post }: { post: Post }): ReactElement {
   const { user } = useAccount();
   const { useMenu = plainMenu } = viewOf(post.type);
   const menu = usePostMenu(post);
-  const pinning = usePinActions(post);
-  const managing = [...pinning, ...useMenu(post, menu)];
+  const sharing = shareActionsOf(post);
+  const leading = [...sharing, ...usePinActions(post)];
+  const managing = [...leading, ...useMenu(post, menu)];
   const reporting = useReportActions({ targetType: 'post', targetId: post.id });
   const forumId = forumOf(post);
 
   if (mayManage(user, post)) return <OptionsButton label={t('posts.options')} actions={managing} />;
   if (forumId && mayInGroup(user, forumId, 'administer')) {
-    return <ForumAdminOptions {...{ post, forumId, pinning, reporting }} remove={menu.remove()} />;
+    return <ForumAdminOptions {...{ post, forumId, leading, reporting }} remove={menu.remove()} />;
   }
-  return <OptionsButton label={t('posts.options')} actions={reporting} />;
+  return <OptionsButton label={t('posts.options')} actions={[...sharing, ...reporting]} />;
 }
 
 interface ForumAdminProps {
   post: Post;
   forumId: string;
-  pinning: MenuAction[];
+  leading: MenuAction[];
   reporting: MenuAction[];
   remove: MenuAction;
 }
@@ -43,7 +45,7 @@ interface ForumAdminProps {
 function ForumAdminOptions({
   post,
   forumId,
-  pinning,
+  leading,
   reporting,
   remove,
 }: ForumAdminProps): ReactElement {
@@ -54,7 +56,7 @@ function ForumAdminOptions({
   return (
     <OptionsButton
       label={t('posts.options')}
-      actions={[...pinning, ...(hasLeft ? [remove] : []), ...reporting]}
+      actions={[...leading, ...(hasLeft ? [remove] : []), ...reporting]}
     />
   );
 }

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import type { Group } from '@/domain/groups/group';
 import { useLiveList } from '@/hooks/lists/useLiveList';
 import { saveWasteZone, wasteZonesSource } from '@/lib/api/waste';
@@ -38,6 +39,11 @@ export function ZoneList({
     >
       <LiveRows
         list={zones}
+        header={
+          <Text variant="small" tone="quiet">
+            {t('pages.week.wasteIsPublic')}
+          </Text>
+        }
         empty={{ icon: 'map-outline', title: t('waste.noZones'), hint: t('waste.noZonesHint') }}
         renderRow={(zone) => (
           <MenuCard>

@@ -3,6 +3,7 @@ import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { DEV_PROJECT, portsAt, type Ports } from '@/dev/ports';
+import { SERVER_LOCATION } from '@/domain/deployment';
 import { connectBackend, type Backend } from '@/lib/api/backend';
 
 export interface DevMachine {
@@ -21,5 +22,6 @@ export function connectEmulators({ host, ports }: DevMachine, session: Persisten
   connectAuthEmulator(backend.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(backend.firestore, host, ports.firestore);
   connectFunctionsEmulator(backend.functions, host, ports.functions);
-  return backend;
+  const functionsOrigin = `http://${host}:${ports.functions}/${DEV_PROJECT}/${SERVER_LOCATION}`;
+  return { ...backend, functionsOrigin };
 }

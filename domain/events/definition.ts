@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { timesText } from '../i18n/dates';
 import { mapVersions } from '../merge';
 import type { Places } from '../participants';
 import type { PostDefinition } from '../postBase/definition';
@@ -73,6 +74,11 @@ export const eventDefinition: PostDefinition<EventPost, typeof fields, Form> = {
       ...(series && { series: { id: series.id, rhythm: series.rhythm } }),
     };
   },
+  publicDetails: ({ event }, translator, now) => ({
+    labels: [event.cancelled && translator.t('events.cancelled')],
+    facts: [timesText(translator, event, now, 'longDay'), event.place],
+    date: event,
+  }),
   hasResponses: ({ event }) =>
     [event, ...event.shifts].some(
       ({ acceptedCount, waitingCount }) => acceptedCount + waitingCount > 0,

@@ -1,9 +1,17 @@
+import type { Translator } from '../i18n/translator';
 import type { BasePost } from '../postBase/basePost';
 import { plainDefinition } from '../postBase/definition';
+import type { PublicDetails } from '../postBase/publicDetails';
 
 export type HelpPost = BasePost<'helpSeek' | 'helpOffer'>;
 
 export const helpDefinition = {
   ...plainDefinition('help'),
+  publicDetails: ({ type, status }: HelpPost, { t }: Translator): PublicDetails => ({
+    labels: [
+      t(type === 'helpSeek' ? 'help.seek.name' : 'help.offer.name'),
+      status === 'closed' && t('help.settled'),
+    ],
+  }),
   isSettled: ({ status }: HelpPost): boolean => status === 'closed',
 };

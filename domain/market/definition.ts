@@ -9,6 +9,7 @@ import {
   type MarketPost,
 } from './market';
 import { formatAmount, parsePrice } from './price';
+import { priceWords, stateWords } from './wording';
 
 const fields = { market: marketInput.nullish() };
 
@@ -45,6 +46,13 @@ export const marketDefinition: PostDefinition<MarketPost, typeof fields, MarketF
   texts: () => [],
   exported: ({ market: { priceRappen, isFree, category, state } }) => ({
     market: { priceRappen, isFree, category, state },
+  }),
+  publicDetails: (post, translator) => ({
+    labels: [
+      post.type === 'marketSeek' && translator.t('market.seek.name'),
+      post.market.state !== 'available' && stateWords(translator, post),
+    ],
+    facts: [priceWords(translator, post.market)],
   }),
   isSettled: ({ market }) => market.state === 'sold',
 };

@@ -41,6 +41,11 @@ export function isInForce(alert: Alert, now: number): boolean {
   return !alert.allClear && now < alert.endsAt;
 }
 
+export function stateOfAlert(alert: Alert, now: number): 'inForce' | 'allClear' | 'ended' {
+  if (alert.allClear) return 'allClear';
+  return isInForce(alert, now) ? 'inForce' : 'ended';
+}
+
 /** When its editors are reminded: with a quarter of its time left, and at most a day. */
 export function reminderTime({ endsAt }: Alert, now: number): number {
   return endsAt - Math.min(DAY, Math.round((endsAt - now) / 4));

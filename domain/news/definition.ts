@@ -1,7 +1,8 @@
 import { isForGroups } from '../accounts/audiences';
+import { momentText } from '../i18n/dates';
 import type { PostDefinition } from '../postBase/definition';
 import { refuseUnless } from '../refusal';
-import { revisedAlert, isOfficialAuthor, type NewsPost } from './alert';
+import { revisedAlert, isOfficialAuthor, stateOfAlert, type NewsPost } from './alert';
 import { alertInput } from './calls';
 import { alertFormOf, alertInputOf, blankAlertForm, type AlertForm } from './form';
 
@@ -33,6 +34,15 @@ export const newsDefinition: PostDefinition<NewsPost, typeof fields, { alert: Al
     alert?.translation ? [alert.translation.title, alert.translation.body] : [],
   translation: ({ alert }, language) =>
     alert?.translation?.language === language ? alert.translation : undefined,
+  publicDetails({ alert, title }, translator, now) {
+    if (!alert) return {};
+    const { t } = translator;
+    const moment = momentText(translator, alert.endsAt, 'dayAndTime');
+    const state = t(`official.${stateOfAlert(alert, now)}`, { moment });
+    return alert.allClear
+      ? { title: t('notices.alerts.allClear', { title }), facts: [state] }
+      : { labels: [state], changesAt: alert.endsAt };
+  },
   exported({ alert }) {
     if (!alert) return {};
     const { endsAt, allClear, translation } = alert;

@@ -1,9 +1,16 @@
+import { timesText } from '../i18n/dates';
 import { mapVersions } from '../merge';
 import type { PostDefinition } from '../postBase/definition';
 import { refuseUnless } from '../refusal';
 import { datePollInput, type DatePollInput } from './calls';
-import { revisedDatePoll, type DatePollPost } from './datePoll';
-import { hasNamedVotes } from './poll';
+import {
+  chosenDate,
+  periodOf,
+  revisedDatePoll,
+  type DateOption,
+  type DatePollPost,
+} from './datePoll';
+import { hasNamedVotes, isOpen } from './poll';
 
 const fields = { datePoll: datePollInput.nullish() };
 
@@ -36,6 +43,20 @@ export const datePollDefinition: PostDefinition<DatePollPost, typeof fields, For
   exported: ({ poll: { options, place, duration, chosen } }) => ({
     poll: { options, place, duration, chosen },
   }),
+  publicDetails(post, translator, now) {
+    const { t } = translator;
+    const { poll } = post;
+    const textOf = (option: DateOption): string =>
+      timesText(translator, periodOf(option, poll), now, 'longDay');
+    const chosen = chosenDate(poll);
+    if (chosen) return { facts: [t('datePolls.chosen', { date: textOf(chosen) }), poll.place] };
+    return {
+      labels: [t('datePolls.name')],
+      facts: [poll.place, !isOpen(post, now) && t('pages.pollClosed')],
+      choices: poll.options.map(textOf),
+      changesAt: poll.closesAt,
+    };
+  },
   hasResponses: hasNamedVotes,
 };
 

@@ -1,9 +1,10 @@
 import { DAY, HOUR } from '../durations';
+import { momentText } from '../i18n/dates';
 import { mapVersions } from '../merge';
 import type { PostDefinition } from '../postBase/definition';
 import { refuseUnless } from '../refusal';
 import { pollInput, type PollInput } from './calls';
-import { hasNamedVotes, revisedPoll, savedPollInput, type PollPost } from './poll';
+import { hasNamedVotes, isOpen, revisedPoll, savedPollInput, type PollPost } from './poll';
 
 const fields = { poll: pollInput.nullish() };
 
@@ -42,6 +43,17 @@ export const pollDefinition: PostDefinition<PollPost, typeof fields, { poll: Pol
       named,
     },
   }),
+  publicDetails(post, translator, now) {
+    const { t } = translator;
+    const { options, closesAt } = savedPollInput(post.poll);
+    const moment = momentText(translator, closesAt, 'dayAndTime');
+    return {
+      labels: [t('polls.type.name')],
+      facts: [isOpen(post, now) ? t('polls.openUntil', { moment }) : t('pages.pollClosed')],
+      choices: options,
+      changesAt: closesAt,
+    };
+  },
   hasResponses: hasNamedVotes,
 };
 

@@ -1,10 +1,12 @@
 import type { z } from 'zod';
 import type { Addressing } from '../accounts/audiences';
 import type { User } from '../accounts/user';
+import type { Translator } from '../i18n/translator';
 import type { Language } from '../language';
 import type { Merge, Versions } from '../merge';
 import type { BasePost, Section, Wording } from './basePost';
 import type { BaseInput } from './input';
+import type { PublicDetails } from './publicDetails';
 
 type InputOf<Fields extends z.ZodRawShape> = z.output<z.ZodObject<Fields>>;
 
@@ -46,6 +48,8 @@ export interface PostDefinition<P extends BasePost, Fields extends z.ZodRawShape
   translation?(post: P, language: Language): Wording | undefined;
   /** What of its fields the author's data export shows. Anything not named here stays out. */
   exported(post: P): object;
+  /** What of its fields the public pages show, in words. */
+  publicDetails(post: P, translator: Translator, now: number): PublicDetails;
   /** Whether readers have put their names to it, as by attending. */
   hasResponses?(post: P): boolean;
   /** Whether it is dealt with, like a sold item. */
@@ -68,5 +72,6 @@ export function plainDefinition(section: Section): PostDefinition<BasePost, Noth
     revise: nothing,
     texts: () => [],
     exported: nothing,
+    publicDetails: nothing,
   };
 }

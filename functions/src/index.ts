@@ -25,6 +25,7 @@ module.exports = createFunctions(
     smsPolicy: DEFAULT_SMS_POLICY,
     functionUrl: (name) => `${functionsOrigin(projectID.value())}/${name}`,
     downloadUrl: () => process.env.TILIA_DOWNLOAD_URL,
+    webUrl: () => process.env.TILIA_WEB_URL,
     digestKey: () => digestKey.value(),
   },
   { secrets: [digestKey] },

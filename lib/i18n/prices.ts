@@ -1,10 +1,8 @@
 import type { MarketDetails } from '@/domain/market/market';
-import { formatAmount } from '@/domain/market/price';
+import { priceWords } from '@/domain/market/wording';
 
-import { i18n } from '.';
+import { currentTranslator } from '.';
 
-export function priceText({ isFree, priceRappen }: MarketDetails): string {
-  if (isFree) return i18n.t('market.free');
-  if (priceRappen === null) return i18n.t('market.byAgreement');
-  return i18n.t('market.francs', { amount: formatAmount(priceRappen) });
+export function priceText(item: MarketDetails): string {
+  return priceWords(currentTranslator(), item);
 }

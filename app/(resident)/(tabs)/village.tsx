@@ -14,6 +14,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { OwnGroups } from '@/components/village/OwnGroups';
 import { PersonalMenu } from '@/components/village/PersonalMenu';
 import { NextCollections } from '@/components/waste/NextCollections';
+import { WeekRow } from '@/components/website/WeekRow';
 import { isGuest, municipalityOf } from '@/domain/accounts/user';
 import { moderates } from '@/domain/moderation/case';
 import { municipalityName } from '@/domain/regions';
@@ -34,6 +35,7 @@ export default function VillageScreen(): ReactElement {
         <EmergencyNumbers />
         <MenuCard>
           {moderates(user) && <QueueEntry />}
+          <WeekRow municipalityId={municipalityOf(user)} />
           <MenuRow
             icon="flag-outline"
             label={t('groups.title')}

@@ -157,9 +157,9 @@ export const composer = {
     it: 'Anche sul nostro sito',
   },
   onWebsiteHint: {
-    en: 'Anyone on the internet can then read its title and text. Comments stay in Tilia.',
-    de: 'Titel und Text sind dann für alle im Internet lesbar. Kommentare bleiben in Tilia.',
-    fr: 'Tout le monde pourra lire son titre et son texte sur Internet. Les commentaires restent dans Tilia.',
-    it: 'Titolo e testo saranno leggibili da chiunque in Internet. I commenti restano in Tilia.',
+    en: 'Anyone on the internet can then see the post, with its pictures and PDFs, on a page of its own and in “This week in the village”. Names, comments and answers stay in Tilia. The page is gone at once if the post is hidden, ends or is deleted, or if you turn this off.',
+    de: 'Der Beitrag ist dann mit Bildern und PDFs für alle im Internet sichtbar, auf einer eigenen Seite und in «Diese Woche im Dorf». Namen, Kommentare und Antworten bleiben in Tilia. Die Seite verschwindet sofort, wenn der Beitrag ausgeblendet oder gelöscht wird, abläuft oder Sie dies ausschalten.',
+    fr: 'Tout le monde pourra voir la publication sur Internet, avec ses images et ses PDF, sur sa propre page et dans «\u00a0Cette semaine au village\u00a0». Noms, commentaires et réponses restent dans Tilia. La page disparaît dès que la publication est masquée, expirée ou supprimée, ou que vous désactivez ceci.',
+    it: 'Chiunque in Internet potrà vedere il post, con immagini e PDF, su una pagina propria e in «Questa settimana in paese». Nomi, commenti e risposte restano in Tilia. La pagina sparisce subito se il post viene nascosto, scade o viene eliminato, o se disattiva questa opzione.',
   },
 } as const satisfies Texts;

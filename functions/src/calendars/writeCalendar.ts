@@ -1,14 +1,14 @@
 import { formatISO } from 'date-fns/formatISO';
 import ical, { escape, ICalEventStatus, type ICalEventData } from 'ical-generator';
 import { HOUR, SECOND } from '@/domain/durations';
-import type { EventDetails } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
+import type { CalendarDate } from '@/domain/postBase/publicDetails';
 import { readingAt } from '@/domain/time/zone';
 
 export const CALENDAR_TYPE = 'text/calendar; charset=utf-8';
 
 export interface CalendarEntry extends Pick<EventPost, 'id' | 'title' | 'body' | 'updatedAt'> {
-  event: Pick<EventDetails, 'startsAt' | 'endsAt' | 'allDay' | 'place' | 'cancelled' | 'sequence'>;
+  event: CalendarDate;
   isTentative?: boolean;
 }
 

@@ -1,6 +1,8 @@
+import { pipeline } from 'node:stream/promises';
+import { gzipSync } from 'node:zlib';
 import { MINUTE } from '@/domain/durations';
 import { Refusal } from '@/domain/refusal';
-import type { HttpEndpoint } from './area';
+import type { HttpEndpoint, HttpHandler } from './area';
 import { addressOf } from './callServices';
 import { networkOf } from './rateLimit';
 import { digest } from './secrets';
@@ -10,6 +12,10 @@ export interface ServedFile {
   /** Its Content-Type, and whatever else it needs. */
   headers: Record<string, string>;
   body: string;
+  /** 200 unless given. */
+  status?: number;
+  /** A file of the media store, which is passed on in place of the body. */
+  sourceUrl?: string;
 }
 
 interface FileAnswer extends ServedFile {
@@ -48,6 +54,25 @@ function fetchLimit(): (address: string, now: number) => boolean {
   };
 }
 
+async function send(
+  file: FileAnswer,
+  ...[request, response]: Parameters<HttpHandler>
+): Promise<void> {
+  const { status, headers, body, sourceUrl } = file;
+  const source = sourceUrl ? await fetch(sourceUrl, { signal: AbortSignal.timeout(MINUTE) }) : null;
+  if (source && !source.ok) return send(refusedWith(502), request, response);
+
+  response.status(status).set(headers);
+  if (source?.body) {
+    // A visitor may leave before the file is through. The pipeline then closes both ends.
+    await pipeline(source.body as unknown as AsyncIterable<Uint8Array>, response).catch(() => {});
+  } else if (body && request.acceptsEncodings('gzip')) {
+    response.vary('Accept-Encoding').set('Content-Encoding', 'gzip').send(gzipSync(body));
+  } else {
+    response.send(body);
+  }
+}
+
 /** An HTTP function that serves files without an account. `find` may refuse with `notFound`. */
 export function fileEndpoint(
   name: string,
@@ -55,10 +80,11 @@ export function fileEndpoint(
 ): FileEndpoint {
   async function answer(services: ServerServices, path: string, known = ''): Promise<FileAnswer> {
     try {
-      const { body, ...file } = await find(path, { services, now: services.now() });
-      const headers = { ...ALWAYS, ...file.headers, ETag: `"${digest(body)}"` };
-      const isKnown = known.includes(headers.ETag);
-      return isKnown ? { status: 304, headers, body: '' } : { status: 200, headers, body };
+      const { status = 200, ...file } = await find(path, { services, now: services.now() });
+      const ETag = `"${digest(file.sourceUrl ?? file.body)}"`;
+      const headers = { ...ALWAYS, ...file.headers, ETag };
+      const isKnown = status === 200 && known.includes(ETag);
+      return isKnown ? { status: 304, headers, body: '' } : { ...file, status, headers };
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       return refusedWith(error.code === 'notFound' ? 404 : 429);
@@ -72,10 +98,10 @@ export function fileEndpoint(
     handlerWith(services) {
       const isAllowed = fetchLimit();
       return async (request, response) => {
-        const { status, headers, body } = isAllowed(addressOf(request), services.now())
+        const file = isAllowed(addressOf(request), services.now())
           ? await answer(services, request.path, request.get('If-None-Match'))
           : refusedWith(429);
-        response.status(status).set(headers).send(body);
+        await send(file, request, response);
       };
     },
   };

@@ -7,7 +7,7 @@ import type {
 import { collection } from './collections';
 import { newSecret } from './secrets';
 
-/** `pageCache/{scope}`: the public pages that show one group, as they were last served. */
+/** `pageCache/{scope}`: the public pages that show one group or municipality, as they were last served. */
 export interface PageCache {
   /** By file name, gzipped. */
   pages?: Record<string, { body: Buffer; validUntil: number }>;
@@ -18,11 +18,14 @@ export interface PageCache {
 export const pageCache = collection<PageCache>('pageCache');
 
 export const groupScope = (groupId: string): string => `group_${groupId}`;
+export const weekScope = (municipalityId: string): string => `week_${municipalityId}`;
 
 /** For each collection that public pages show: the scopes in which a document appears. */
 const SHOWN_IN: Record<string, (data: DocumentData) => string[]> = {
   groups: ({ id }) => [groupScope(id)],
-  posts: ({ onWebsite, authorGroupId }) => (onWebsite ? [groupScope(authorGroupId)] : []),
+  posts: ({ onWebsite, authorGroupId, municipalityId }) =>
+    onWebsite ? [groupScope(authorGroupId), weekScope(municipalityId)] : [],
+  wasteZones: ({ municipalityId }) => [weekScope(municipalityId)],
 };
 
 /** These change often, and no page shows them. A change to any other field counts. */

@@ -27,6 +27,8 @@ export interface ServerServices {
   functionUrl(name: string): string;
   /** A page that leads to the app in both stores. */
   downloadUrl?(): string | undefined;
+  /** The origin of the browser build, if the operator hosts it. */
+  webUrl?(): string | undefined;
   /** The secret behind the digests of phone numbers. It must stay out of the database. */
   digestKey(): string;
   sms?: SmsService;

@@ -2,9 +2,11 @@ import type { Query } from 'firebase-admin/firestore';
 import { audience } from '@/domain/accounts/audiences';
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
 import type { Group } from '@/domain/groups/group';
+import { NO_SCHEDULE, phaseAt } from '@/domain/postBase/schedule';
 import { definitionOf, POST_TYPES } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
+import { hasPublicPage } from '@/domain/website/addresses';
 import { WEBSITE_LIMITS } from '@/domain/website/calls';
 import { groups, posts } from '../core/collections';
 import type { ServedFile } from '../core/fileEndpoint';
@@ -22,6 +24,18 @@ export async function readGroup(groupId: string): Promise<Group> {
   return group;
 }
 
+/** A job ends a post up to a minute late. The pages do not wait for it. */
+function isPublic(post: Post, now: number): boolean {
+  return hasPublicPage(post) && phaseAt(post.schedule ?? NO_SCHEDULE, now) === 'shown';
+}
+
+/** Reads the group too, since a closed group's posts remain until a job has deleted them. */
+export async function readPublicPost(postId: string, now: number): Promise<Post | undefined> {
+  const post = (await posts().doc(postId).get()).data();
+  if (!post?.authorGroupId || !isPublic(post, now)) return undefined;
+  return (await groups().doc(post.authorGroupId).get()).exists ? post : undefined;
+}
+
 /** A hidden post has no audiences, so it takes up none of a page's places. */
 function markedBy(groupId: string): Query<Post> {
   return posts()
@@ -30,25 +44,27 @@ function markedBy(groupId: string): Query<Post> {
     .where('onWebsite', '==', true);
 }
 
-function isOpen(post: Post): boolean {
-  return !definitionOf(post.type).isSettled?.(post);
+/** What is sold or settled leaves the lists. Its own page stays, and says so. */
+export function isListed(post: Post, now: number): boolean {
+  return isPublic(post, now) && !definitionOf(post.type).isSettled?.(post);
 }
 
 export function readNews(
   groupId: string,
-  { withEvents }: { withEvents: boolean },
+  { withEvents, now }: { withEvents: boolean; now: number },
 ): Promise<Post[]> {
   const news = markedBy(groupId).where('agendaOnly', '==', false).orderBy('createdAt', 'desc');
   const types = POST_TYPES.filter((type) => withEvents || type !== 'event');
-  return firstMatching(news.where('type', 'in', types), WEBSITE_LIMITS.news, isOpen);
+  return firstMatching(news.where('type', 'in', types), WEBSITE_LIMITS.news, (post) =>
+    isListed(post, now),
+  );
 }
 
 export async function readEvents(
   groupId: string,
-  since: number,
-  limit: number,
+  { since, limit, now }: { since: number; limit: number; now: number },
 ): Promise<EventPost[]> {
   const coming = markedBy(groupId).where('event.endsAt', '>', since).orderBy('event.endsAt');
-  const found = await firstMatching(coming, limit, isOpen);
+  const found = await firstMatching(coming, limit, (post) => isListed(post, now));
   return found.filter(isEvent).sort((one, other) => one.event.startsAt - other.event.startsAt);
 }

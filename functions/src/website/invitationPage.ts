@@ -7,16 +7,13 @@ import type { ServedFile } from '../core/fileEndpoint';
 import type { Context } from '../core/services';
 import { translatorFor } from '../core/translator';
 import { openInvitation } from '../groups/invitations';
-import { LANGUAGE_HEADER, languageLinks, PAGE_HEADERS, renderPage } from './layout';
+import { ACTIONS, downloadActions, openingActions } from './appLinkPage';
+import { LANGUAGE_HEADER, languageLinks, renderPage, UNLISTED_HEADERS } from './layout';
 
-/** The address is the secret. */
-const HEADERS = { ...PAGE_HEADERS, 'X-Robots-Tag': 'noindex', 'Referrer-Policy': 'no-referrer' };
+const STYLE = `
+  .code { font-size: clamp(24px, 8vw, 32px); font-weight: 700; letter-spacing: 0.06em; text-align: center; user-select: all }`;
 
-const CONTENT = `<style>
-  .action { display: block; margin-top: 12px; padding: 14px 16px; border-radius: 12px; text-align: center; font-weight: 600; text-decoration: none; color: #fff; background: #7c3aed }
-  .code { font-size: clamp(24px, 8vw, 32px); font-weight: 700; letter-spacing: 0.06em; text-align: center; user-select: all }
-</style>
-${LANGUAGE_HEADER}
+const CONTENT = `${LANGUAGE_HEADER}
 <main>
 <h1>{{title}}</h1>
 {{#problem}}<article><p>{{.}}</p></article>{{/problem}}
@@ -26,7 +23,7 @@ ${LANGUAGE_HEADER}
 <h2>{{heading}}</h2>
 <p>{{text}}</p>
 {{#code}}<p class="code">{{.}}</p>{{/code}}
-{{#href}}<a class="action" href="{{.}}">{{label}}</a>{{/href}}
+${ACTIONS}
 </article>
 {{/steps}}
 </main>
@@ -40,14 +37,18 @@ export async function invitationPage(
 ): Promise<ServedFile> {
   const { t } = translatorFor(language);
   const page = (title: string, view: object): ServedFile => ({
-    headers: HEADERS,
-    body: renderPage(CONTENT, {
-      ...view,
-      title,
-      language,
-      languages: languageLinks(language),
-      standsAlone: true,
-    }),
+    headers: UNLISTED_HEADERS,
+    body: renderPage(
+      CONTENT,
+      {
+        ...view,
+        title,
+        language,
+        languages: languageLinks(language),
+        standsAlone: true,
+      },
+      STYLE,
+    ),
   });
   try {
     const code = parseOrRefuse(invitationCode, typed);
@@ -60,15 +61,13 @@ export async function invitationPage(
         {
           heading: t('invitations.page.get'),
           text: t('invitations.page.getHint'),
-          href: services.downloadUrl?.(),
-          label: t('invitations.page.download'),
+          actions: downloadActions(t, services),
         },
         {
           heading: t('invitations.page.join'),
           text: t('invitations.page.joinHint', { button: t('invitations.have') }),
           code: formatCode(code),
-          href: `tilia:/${invitationLink(code)}`,
-          label: t('invitations.page.open'),
+          actions: openingActions(invitationLink(code), t, services),
         },
       ],
     });

@@ -1,18 +1,21 @@
-import Mustache from 'mustache';
+import { dotted } from '@/domain/dotted';
 import { momentText } from '@/domain/i18n/dates';
 import type { Language } from '@/domain/language';
+import type { Post } from '@/domain/posts/post';
 import { WEBSITE_LIMITS } from '@/domain/website/calls';
 import { translatorFor } from '../core/translator';
 import { readEvents, readGroup, readNews, type WebsiteFile } from './content';
+import { escapeHtml, richTextHtml } from './html';
 import { PAGE_HEADERS, renderPage } from './layout';
-import { eventText, newsText } from './words';
+import { shownPost, TEXT_AND_CHOICES } from './shownPost';
 
+// A title opens its page in the frame, since a snippet with a bare `sandbox` allows no new tab.
 const CONTENT = `<main>
 <h1>{{title}}</h1>
 {{#sections}}
 <h2>{{heading}}</h2>
 {{#entries}}
-<article><h3>{{title}}</h3><small>{{facts}}</small>{{#body}}<p>{{body}}</p>{{/body}}</article>
+<article><h3><a href="{{url}}">{{title}}</a></h3><small>{{#label}}<b class="label">{{.}}</b> · {{/label}}{{details}}</small>${TEXT_AND_CHOICES}</article>
 {{/entries}}
 {{/sections}}
 {{^sections}}<p>{{nothing}}</p>{{/sections}}
@@ -23,39 +26,40 @@ const CONTENT = `<main>
 export function pageIn(language: Language): WebsiteFile {
   return {
     headers: PAGE_HEADERS,
-    async render(groupId, { now }) {
+    async render(groupId, context) {
+      const { now } = context;
       const [{ name }, events, news] = await Promise.all([
         readGroup(groupId),
-        readEvents(groupId, now, WEBSITE_LIMITS.events),
-        readNews(groupId, { withEvents: false }),
+        readEvents(groupId, { since: now, limit: WEBSITE_LIMITS.events, now }),
+        readNews(groupId, { withEvents: false, now }),
       ]);
       const translator = translatorFor(language);
       const { t } = translator;
+      function entryOf(post: Post) {
+        const shown = shownPost(post, language, context);
+        const written = !shown.date && momentText(translator, post.createdAt, 'longDate');
+        const details = dotted(...shown.facts, written);
+        return { ...shown, details, html: richTextHtml(shown.body) };
+      }
       const sections = [
-        {
-          heading: t('pages.events'),
-          entries: events.map(({ title, body, event }) => ({
-            title,
-            body,
-            facts: eventText(event, translator, now),
-          })),
-        },
-        {
-          heading: t('pages.news'),
-          entries: news.map((post) => ({
-            ...newsText(post, translator),
-            facts: momentText(translator, post.createdAt, 'longDate'),
-          })),
-        },
+        { heading: t('pages.events'), entries: events.map(entryOf) },
+        { heading: t('pages.news'), entries: news.map(entryOf) },
       ].filter(({ entries }) => entries.length > 0);
+      const changes = sections
+        .flatMap(({ entries }) => entries)
+        .map(({ date, validUntil }) => date?.endsAt ?? validUntil);
       return {
         body: renderPage(CONTENT, { language, title: name, sections, nothing: t('pages.nothing') }),
-        validUntil: Math.min(...events.map(({ event }) => event.endsAt)),
+        validUntil: Math.min(...changes),
       };
     },
   };
 }
 
+/** Lets a visitor open links, PDFs and calendar files, and no script run. */
+const SANDBOX =
+  'allow-downloads allow-popups allow-popups-to-escape-sandbox allow-top-navigation-by-user-activation';
+
 export function iframeFor(pageUrl: string, groupName: string): string {
-  return `<iframe src="${pageUrl}" title="${Mustache.escape(groupName)}" width="100%" height="600" style="border: 0" sandbox></iframe>`;
+  return `<iframe src="${pageUrl}" title="${escapeHtml(groupName)}" width="100%" height="600" style="border: 0" sandbox="${SANDBOX}"></iframe>`;
 }

@@ -1,19 +1,31 @@
+import { id } from '@/domain/fields';
 import { isLanguage } from '@/domain/language';
 import { refuseUnless } from '@/domain/refusal';
+import { PAGES_FUNCTION } from '@/domain/website/addresses';
 import { fileEndpoint } from '../core/fileEndpoint';
+import { appLinkPage } from './appLinkPage';
 import { invitationPage } from './invitationPage';
 import { PAGE_HEADERS } from './layout';
 import { LEGAL_PAGES, renderLegalPage } from './legalPages';
+import { postFile } from './postFiles';
+import { postPage } from './postPage';
+import { weekPage } from './weekPage';
 
-/** Serves `/<page>/<language>` and `/invitation/<code>/<language>`. */
-export const publicPages = fileEndpoint('pages', async (path, context) => {
-  const [language, name = '', parent] = path.split('/').reverse();
-  refuseUnless(isLanguage(language), 'notFound');
-  if (parent === 'invitation') return invitationPage(name, language, context);
+/** docs/data.md lists the addresses. They are read from the end, since hosts put different things first. */
+export const publicPages = fileEndpoint(PAGES_FUNCTION, async (path, context) => {
+  const [file = '', name = '', kind, prefix] = path.split('/').reverse();
+  if (kind === 'invitation' && isLanguage(file)) return invitationPage(name, file, context);
+  refuseUnless(id.safeParse(name).success, 'notFound');
+  if (kind === 'post' && !isLanguage(file)) return postFile(name, file, context);
+
+  refuseUnless(isLanguage(file), 'notFound');
+  if (prefix === 'open' && (kind === 'post' || kind === 'group')) {
+    return appLinkPage(kind, `/${kind}/${name}`, file, context.services);
+  }
+  if (kind === 'post') return postPage(name, file, context);
+  if (kind === 'week') return weekPage(name, file, context);
+
   const page = LEGAL_PAGES.find((one) => one.name === name);
   refuseUnless(page, 'notFound');
-  return {
-    headers: PAGE_HEADERS,
-    body: renderLegalPage(page, language, context.services.operator()),
-  };
+  return { headers: PAGE_HEADERS, body: renderLegalPage(page, file, context.services.operator()) };
 });

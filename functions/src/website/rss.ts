@@ -1,11 +1,8 @@
-import Mustache from 'mustache';
-import { isEvent } from '@/domain/events/eventPost';
-import type { Translator } from '@/domain/i18n/translator';
+import { dotted } from '@/domain/dotted';
 import type { Language } from '@/domain/language';
-import type { Post } from '@/domain/posts/post';
-import { translatorFor } from '../core/translator';
 import { readGroup, readNews, type WebsiteFile } from './content';
-import { eventText, newsText } from './words';
+import { fill, richTextHtml } from './html';
+import { shownPost, TEXT_AND_CHOICES, type ShownPost } from './shownPost';
 
 const RSS = `<?xml version="1.0" encoding="utf-8"?>
 <rss version="2.0">
@@ -17,6 +14,7 @@ const RSS = `<?xml version="1.0" encoding="utf-8"?>
 <item>
 <guid isPermaLink="false">{{id}}</guid>
 <title>{{title}}</title>
+<link>{{url}}</link>
 <description>{{html}}</description>
 <pubDate>{{date}}</pubDate>
 </item>
@@ -26,30 +24,30 @@ const RSS = `<?xml version="1.0" encoding="utf-8"?>
 `;
 
 /** Readers take a description for HTML, so it is escaped here as that, and by the template as XML. */
-function htmlOf(post: Post, translator: Translator, now: number): string {
-  const { body } = newsText(post, translator);
-  const text = isEvent(post) ? `${eventText(post.event, translator, now)}\n${body}` : body;
-  return Mustache.escape(text.trim()).replaceAll('\n', '<br>');
+function htmlOf({ label, facts, body, choices }: ShownPost): string {
+  const view = { details: dotted(label, ...facts), html: richTextHtml(body), choices };
+  return fill(`{{#details}}<p>{{.}}</p>{{/details}}${TEXT_AND_CHOICES}`, view);
 }
 
 export function rssIn(language: Language): WebsiteFile {
   return {
     headers: { 'Content-Type': 'application/rss+xml; charset=utf-8' },
-    async render(groupId, { services, now }) {
+    async render(groupId, context) {
       const [{ name, websiteUrl }, news] = await Promise.all([
         readGroup(groupId),
-        readNews(groupId, { withEvents: true }),
+        readNews(groupId, { withEvents: true, now: context.now }),
       ]);
-      const translator = translatorFor(language);
-      const items = news.map((post) => ({
-        id: post.id,
-        title: newsText(post, translator).title,
-        html: htmlOf(post, translator, now),
-        date: new Date(post.createdAt).toUTCString(),
-      }));
+      const items = news.map((post) => {
+        const shown = shownPost(post, language, context);
+        const date = new Date(post.createdAt).toUTCString();
+        return { ...shown, id: post.id, html: htmlOf(shown), date };
+      });
       // The format demands a link, also of a group that has named no website.
-      const link = websiteUrl ?? services.functionUrl('');
-      return { body: Mustache.render(RSS, { name, items, link }) };
+      const link = websiteUrl ?? context.services.functionUrl('');
+      return {
+        body: fill(RSS, { name, items, link }),
+        validUntil: Math.min(...items.map(({ validUntil }) => validUntil)),
+      };
     },
   };
 }

@@ -19,7 +19,11 @@ const calendar: WebsiteFile = {
   async render(groupId, { now }) {
     const [{ name }, events] = await Promise.all([
       readGroup(groupId),
-      readEvents(groupId, dayOf(now, -CALENDAR_LIMITS.pastDays), CALENDAR_LIMITS.events),
+      readEvents(groupId, {
+        since: dayOf(now, -CALENDAR_LIMITS.pastDays),
+        limit: CALENDAR_LIMITS.events,
+        now,
+      }),
     ]);
     return { body: writeCalendar(name, events) };
   },

@@ -1,0 +1,105 @@
+import { dotted } from '@/domain/dotted';
+import { groupBy } from '@/domain/groupBy';
+import { hoursText, momentText, timesText, type Times } from '@/domain/i18n/dates';
+import type { Translator } from '@/domain/i18n/translator';
+import type { Post } from '@/domain/posts/post';
+import { dayOf, DAYS_A_WEEK, lastMomentOf, overlaps } from '@/domain/time/days';
+import { keyOfDays, kindsIn, lastDayOf, periodOf } from '@/domain/waste/zone';
+import type { Context } from '../core/services';
+import { excerptOf, shownPost } from './shownPost';
+import type { Week } from './weekContent';
+
+export interface WeekEntry {
+  /** Where paper runs out, the lower ranks stay: each day gets one event before any gets two. */
+  rank: number;
+  time?: string;
+  label?: string;
+  name: string;
+  url?: string;
+  details: string;
+  text?: string;
+  validUntil?: number;
+}
+
+interface Section {
+  heading: string;
+  isUrgent?: boolean;
+  entries: WeekEntry[];
+}
+
+const FIRST_RANKS = { alerts: -100, waste: -50, official: -2, events: 0, others: 2 };
+const TEXT_LENGTHS = { alerts: 400, official: 160, others: 80 };
+
+export function sectionsOf(week: Week, translator: Translator, context: Context): Section[] {
+  const { t, language } = translator;
+
+  function noticeEntries(notices: Post[], kind: keyof typeof TEXT_LENGTHS): WeekEntry[] {
+    return notices.map((post, index) => {
+      const { title, label, url, facts, body, validUntil } = shownPost(post, language, context);
+      const day = momentText(translator, post.createdAt, 'dayAndMonth');
+      return {
+        ...{ label, url, validUntil, name: title, rank: FIRST_RANKS[kind] + index },
+        details: dotted(...facts, kind === 'others' && post.authorGroup?.name, day),
+        text: excerptOf(body, TEXT_LENGTHS[kind]),
+      };
+    });
+  }
+
+  /** What began before today stands under today. */
+  function eventEntries(day: number): WeekEntry[] {
+    return week.events
+      .filter(({ event }) => dayOf(Math.max(event.startsAt, week.startsAt)) === day)
+      .map((post, index) => {
+        const { title, label, url } = shownPost(post, language, context);
+        return {
+          ...{ label, url, name: title, rank: FIRST_RANKS.events + index },
+          time: timeUnderDay(post.event, translator, context.now),
+          details: dotted(post.event.place, post.authorGroup?.name),
+          validUntil: post.event.endsAt,
+        };
+      });
+  }
+
+  const days = Array.from({ length: DAYS_A_WEEK }, (_, later) => dayOf(week.startsAt, later));
+  return [
+    {
+      heading: t('pages.week.alerts'),
+      isUrgent: true,
+      entries: noticeEntries(week.alerts, 'alerts'),
+    },
+    { heading: t('pages.week.official'), entries: noticeEntries(week.officialNotices, 'official') },
+    { heading: t('waste.title'), entries: wasteEntries(week, translator) },
+    ...days.map((day) => ({
+      heading: momentText(translator, day, 'longDay'),
+      entries: eventEntries(day),
+    })),
+    { heading: t('pages.week.others'), entries: noticeEntries(week.otherNotices, 'others') },
+  ].filter(({ entries }) => entries.length > 0);
+}
+
+function timeUnderDay(times: Times, translator: Translator, now: number): string {
+  const isOneDay = dayOf(times.startsAt) === dayOf(lastMomentOf(times));
+  if (!isOneDay) return timesText(translator, times, now, 'day');
+  return times.allDay ? translator.t('events.allDay') : hoursText(translator, times);
+}
+
+/** One entry a day for all zones. A kind names its zones, unless it is collected in all. */
+function wasteEntries(week: Week, translator: Translator): WeekEntry[] {
+  const pickups = week.zones
+    .flatMap((zone) => zone.pickups.map((pickup) => ({ ...pickup, zone })))
+    .filter((pickup) => overlaps(periodOf(pickup), week))
+    .sort((one, other) => one.day - other.day || one.zone.name.localeCompare(other.zone.name));
+
+  return groupBy(pickups, keyOfDays).map((together) => {
+    const days = new Set(together.flatMap((pickup) => [pickup.day, lastDayOf(pickup)]));
+    const kinds = kindsIn(together).map((kind) => {
+      const zones = together.filter((pickup) => pickup.kind === kind).map(({ zone }) => zone.name);
+      return zones.length === week.zones.length ? kind : `${kind} (${zones.join(', ')})`;
+    });
+    return {
+      rank: FIRST_RANKS.waste,
+      name: [...days].map((day) => momentText(translator, day, 'longDay')).join(' – '),
+      details: dotted(...kinds),
+    };
+  });
+}
