@@ -1,8 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AcceptButton, SignUpButtons } from '@/components/invitations/AcceptButtons';
-import { InvitationCard } from '@/components/invitations/InvitationCard';
+import { InvitationPage } from '@/components/invitations/InvitationPage';
 import { PendingScreen } from '@/components/lists/PendingScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -13,7 +12,6 @@ import { useAnswer } from '@/hooks/lists/useAnswer';
 import { previewInvitation } from '@/lib/api/invitations';
 import { refusalText } from '@/lib/failures';
 import { goBack } from '@/lib/navigation';
-import { useSession } from '@/lib/stores/session';
 
 /** Such a refusal is the answer. Any other failure is worth a retry. */
 function reasonIn(error: unknown): Refusal {
@@ -24,7 +22,6 @@ function reasonIn(error: unknown): Refusal {
 export default function InvitationScreen(): ReactElement {
   const { t } = useTranslation();
   const { code } = useLocalSearchParams<{ code: string }>();
-  const isSignedIn = useSession((session) => session.userId !== null);
   const ask = useCallback(() => previewInvitation(code).catch(reasonIn), [code]);
   const { data: answer, ...loading } = useAnswer(ask);
   const title = t('invitations.title');
@@ -48,12 +45,5 @@ export default function InvitationScreen(): ReactElement {
       </Screen>
     );
   }
-  const Buttons = isSignedIn ? AcceptButton : SignUpButtons;
-  return (
-    <Screen title={title} onBack={goBack} footer={<Buttons code={code} group={answer} />}>
-      <ScrollBody>
-        <InvitationCard group={answer} />
-      </ScrollBody>
-    </Screen>
-  );
+  return <InvitationPage code={code} group={answer} />;
 }

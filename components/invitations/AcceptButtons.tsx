@@ -12,13 +12,13 @@ import { acceptInvitation } from '@/lib/api/invitations';
 import { askForNotifications } from '@/lib/push';
 import { beginWithInvitation } from '@/lib/session/onboarding';
 
-interface Props {
+export interface FoundInvitation {
   code: string;
   group: InvitingGroup;
 }
 
 /** For someone who is signed in. Once they are in, or wait to be, it leads on to the group's page. */
-export function AcceptButton({ code, group: { id } }: Props): ReactElement {
+export function AcceptButton({ code, group: { id } }: FoundInvitation): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const { data: own } = useLiveDocument(membershipSource(id, user.id));
@@ -34,7 +34,7 @@ export function AcceptButton({ code, group: { id } }: Props): ReactElement {
   return <Button label={t('invitations.accept')} busy={busy || hasAccepted} onPress={run} />;
 }
 
-export function SignUpButtons({ code, group }: Props): ReactElement {
+export function SignUpButtons({ code, group }: FoundInvitation): ReactElement {
   const { t } = useTranslation();
   const begin = (isNew: boolean): void =>
     beginWithInvitation({ code, groupName: group.name }, isNew);

@@ -6,8 +6,9 @@ import {
 import { HOURLY_IMPORTS, MAX_AGENDA_DATES } from '@/domain/calendarImport/limits';
 import { MEMBERS_ONLY } from '@/domain/events/origin';
 import { mayInGroup } from '@/domain/groups/roles';
+import { mayManage } from '@/domain/postBase/basePost';
 import { refuseUnless } from '@/domain/refusal';
-import { residentCall } from '../core/callable';
+import { residentCall, type ResidentContext } from '../core/callable';
 import { posts } from '../core/collections';
 import { tombstoneOf } from '../core/sends';
 import { transact } from '../core/transaction';
@@ -34,7 +35,7 @@ export const importCalendar = residentCall(
     refuseUnless(authorGroup, 'notFound');
 
     const file = await readComingYear(input.ics, now, authorGroup.name);
-    const { steps, report } = await prepare(file, input, now);
+    const { steps, report } = await prepare(file, input, context);
     const overruledIds = input.overruledIds ?? [];
     if (!input.dryRun) await carryOut(steps, { ...context, ...authorship, groupId, overruledIds });
     return report;
@@ -45,7 +46,7 @@ export const importCalendar = residentCall(
 async function prepare(
   file: AgendaFile,
   input: AgendaImport,
-  now: number,
+  { user, now }: ResidentContext,
 ): Promise<{ steps: Step[]; report: AgendaReport }> {
   const { groupId } = input;
   const agenda = await readOwnEvents(groupId, now);
@@ -62,12 +63,13 @@ async function prepare(
   const standing = calendars.get(calendarId)?.find(({ origin }) => !origin.cancelled);
   const readers = input.readers ?? standing?.origin.readers ?? MEMBERS_ONLY;
 
-  const steps = await withoutDeleted(
-    planImport(file, agenda, { groupId, calendarId, readers }, now),
-  );
+  // A date that has gone to a team is neither changed by other editors nor shown to them.
+  const closedIds = new Set(agenda.filter((post) => !mayManage(user, post)).map(({ id }) => id));
+  const planned = planImport(file, agenda, { groupId, calendarId, readers }, now);
+  const steps = await withoutDeleted(planned.filter(({ postId }) => !closedIds.has(postId)));
   const report = reportOn(steps, file, agenda);
   refuseUnless(agenda.length + report.added.length <= MAX_AGENDA_DATES, 'agendaFull');
-  const known = describeCalendars(calendars);
+  const known = describeCalendars(calendarsIn(agenda.filter(({ id }) => !closedIds.has(id))));
   return { steps, report: { ...report, calendarId, newCalendarId, known, readers } };
 }
 

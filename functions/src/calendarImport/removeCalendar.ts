@@ -1,8 +1,10 @@
+import type { User } from '@/domain/accounts/user';
 import { listCalendarsCall, removeCalendarCall } from '@/domain/calendarImport/calls';
 import { HOURLY_IMPORTS } from '@/domain/calendarImport/limits';
 import { chunksOf } from '@/domain/chunks';
-import { isImported } from '@/domain/events/eventPost';
+import { isImported, type ImportedPost } from '@/domain/events/eventPost';
 import { mayInGroup } from '@/domain/groups/roles';
+import { mayManage } from '@/domain/postBase/basePost';
 import { refuseUnless } from '@/domain/refusal';
 import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';
@@ -18,7 +20,7 @@ export const listCalendars = residentCall(
   listCalendarsCall,
   async ({ groupId }, { user, now }) => {
     refuseUnless(mayInGroup(user, groupId, 'postAsGroup'), 'forbidden');
-    return { calendars: describeCalendars(calendarsIn(await readOwnEvents(groupId, now))) };
+    return { calendars: describeCalendars(await readCalendars(groupId, user, now)) };
   },
   { hourlyLimit: HOURLY_IMPORTS },
 );
@@ -27,7 +29,7 @@ export const removeCalendar = residentCall(
   removeCalendarCall,
   async ({ groupId, calendarId }, { user, now }) => {
     refuseUnless(mayInGroup(user, groupId, 'postAsGroup'), 'forbidden');
-    const dates = calendarsIn(await readOwnEvents(groupId, now)).get(calendarId) ?? [];
+    const dates = (await readCalendars(groupId, user, now)).get(calendarId) ?? [];
     for (const some of chunksOf(dates, POSTS_A_COMMIT)) {
       await transact(async (tx) => {
         const stored = await tx.getAll(some.map(({ id }) => posts().doc(id)));
@@ -38,3 +40,8 @@ export const removeCalendar = residentCall(
   },
   { hourlyLimit: HOURLY_IMPORTS },
 );
+
+/** Without the dates of teams that the person is not in. */
+async function readCalendars(groupId: string, user: User, now: number): Promise<Map<string, ImportedPost[]>> {
+  return calendarsIn((await readOwnEvents(groupId, now)).filter((post) => mayManage(user, post)));
+}

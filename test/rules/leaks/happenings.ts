@@ -9,21 +9,15 @@ import { saveComment } from '@/functions/src/comments/saveComment';
 import { profiles, users } from '@/functions/src/core/collections';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
 import { followGroup } from '@/functions/src/groups/followers';
+import { acceptInvitation } from '@/functions/src/groups/invitations';
+import { saveTeam } from '@/functions/src/groups/teams';
 import { savePost } from '@/functions/src/posts/savePost';
 import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
 import { answer } from '../../support/events';
 import { dismiss, hide, report, targetOf } from '../../support/moderation';
 import { refusalOf, server } from '../../support/server';
 import { CAKE, take } from '../../support/shifts';
-import {
-  isCalledOff,
-  isForMembersOf,
-  isMeantFor,
-  isMember,
-  isPublic,
-  manages,
-  maySee,
-} from './whoMaySee';
+import { isCalledOff, isForMembersOf, isMeantFor, isMember, isPublic, manages, maySee, placeOf } from './whoMaySee';
 import { newWord } from './world';
 
 const TYPES = ['news', 'event', 'event', 'helpSeek', 'marketOffer'];
@@ -37,12 +31,14 @@ function detailsOf(type) {
 
 function chooseReaders({ pick, places, groups }, writer, { asGroup, place }) {
   const own = asGroup ? [asGroup] : groups.filter((group) => isMember(writer, group));
-  const { home } = asGroup ?? writer;
+  const inTeamOf = own.filter(({ team }) => team.members.has(writer));
+  const home = placeOf(asGroup ?? writer);
   // A post and a group stay in their region when the writer moves away.
   const region = places.filter(({ regionId }) => regionId === (place ?? home).regionId);
   const choice = pick([
     { visibility: 'region' },
     ...(region.includes(home) ? [{ visibility: 'municipality', place: home }] : []),
+    ...(inTeamOf.length > 0 ? [{ visibility: 'team', groups: [pick(inTeamOf)] }] : []),
     ...(own.length > 0 ? [{ visibility: 'groups', groups: [pick(own), pick(own)] }] : []),
     ...(own.length > 0 ? [{ visibility: 'groupInternal', groups: [pick(own)] }] : []),
   ]);
@@ -54,6 +50,7 @@ function save(writer, { id, type, word, visibility, place, groups, asGroup, onWe
     ...{ id, type, visibility, onWebsite, title: word, body: '', ...detailsOf(type) },
     municipalityId: place.id,
     groupIds: groups.map((group) => group.id),
+    teamId: groups[0]?.team.id,
     authorGroupId: asGroup?.id,
   });
 }
@@ -64,21 +61,43 @@ const newPost = (world, author, asGroup) => ({
   ...chooseReaders(world, author, { asGroup }),
 });
 
+const isBeyondGuest = (writer, post) => !!writer.host && !post.asGroup && isPublic(post);
+
 export async function write(world, { person, group }) {
   const asGroup = group.editors.has(person) ? world.pick([group, group, undefined]) : undefined;
   const post = newPost(world, person, asGroup);
-  await save(person, post);
+  const outcome = await refusalOf(save(person, post));
+  expect(outcome).toBe(isBeyondGuest(person, post) ? 'residentsOnly' : 'not refused');
+  if (outcome === 'not refused') world.posts.push(post);
+}
+
+export async function writeToTeam(world, { group }) {
+  const author = world.pick([...group.team.members]);
+  const asGroup = group.editors.has(author) ? group : undefined;
+  const readers = { visibility: 'team', groups: [group], place: placeOf(asGroup ?? author) };
+  const post = { ...newPost(world, author, asGroup), ...readers };
+  await save(author, post);
   world.posts.push(post);
+}
+
+async function changeTeam(_, { person, group }) {
+  if (!isMember(person, group)) return;
+  const { id, members } = group.team;
+  const change = members.delete(person) ? 'drop' : 'add';
+  if (change === 'add') members.add(person);
+  await group.owner.call(saveTeam, { id, groupId: group.id, [change]: [person.id] });
 }
 
 async function changeReaders(world, { post }) {
   const writer = post.asGroup?.owner ?? post.author;
   if (!manages(writer, post)) return;
   const readers = chooseReaders(world, writer, post);
+  if (isBeyondGuest(writer, { ...post, ...readers })) return;
+  const leavesTeam = post.visibility === 'team' && readers.visibility !== 'team';
   const hasResponses = post.comments.length + post.coming.size + post.helping.size > 0;
   const staysInside = isPublic(readers)
     ? readers.visibility === post.visibility && readers.place === post.place
-    : readers.groups.every((one) => isForMembersOf(one, post));
+    : !leavesTeam && readers.groups.every((one) => isForMembersOf(one, post));
   const isLocked = post.visibility !== 'region' && hasResponses && !staysInside;
   const outcome = await refusalOf(save(writer, { ...post, ...readers }));
   expect(outcome).toBe(isLocked ? 'audienceLocked' : 'not refused');
@@ -119,16 +138,17 @@ async function changeStanding({ pick }, { person, group }) {
     group.owner.call(changeMembership, { groupId: group.id, action, userId: person.id });
   if (person === group.owner || group.removed.has(person)) return;
   group.editors.delete(person);
+  group.team.members.delete(person);
   if (group.members.delete(person)) {
     if (pick([true, false])) group.removed.add(person);
     await (group.removed.has(person) ? decide('remove') : ask('leave'));
   } else if (group.asking.delete(person)) {
     await decide('approve');
     group.members.add(person);
-  } else if (person.home.regionId !== group.home.regionId) {
-    expect(await refusalOf(ask('join'))).toBe('notFound');
   } else {
-    await ask('join');
+    const isLocal = person.home.regionId === group.home.regionId;
+    expect(await refusalOf(ask('join'))).toBe(isLocal ? 'not refused' : 'notFound');
+    if (!isLocal) await person.call(acceptInvitation, { code: group.code });
     (group.joinMode === 'open' ? group.members : group.asking).add(person);
   }
 }
@@ -143,7 +163,7 @@ export async function dismissAuthor(world, { group }) {
     const readers = {
       visibility: 'groupInternal',
       groups: [group],
-      place: (asGroup ?? author).home,
+      place: placeOf(asGroup ?? author),
     };
     const post = { ...newPost(world, author, asGroup), ...readers, type: 'event' };
     await save(author, post);
@@ -154,6 +174,7 @@ export async function dismissAuthor(world, { group }) {
   await group.owner.call(changeMembership, { ...about, action: 'remove' });
   group.members.delete(author);
   group.editors.delete(author);
+  group.team.members.delete(author);
   group.removed.add(author);
 }
 
@@ -212,7 +233,7 @@ async function move(_, { person, place }) {
   await person.call(moveHome, { postalCode: place.postalCodes[0] });
   if (place.regionId !== person.home.regionId) person.turnedOff.clear();
   person.turnedOff.delete(place);
-  Object.assign(person, { home: place, hasMoved: true });
+  Object.assign(person, { home: place, host: undefined, hasMoved: true });
 }
 
 async function quit({ people, groups }, { person }) {
@@ -227,6 +248,7 @@ const times = (count, happening) => Array(count).fill(happening);
 export const HAPPENINGS = [
   ...times(10, respond),
   ...times(6, changeStanding),
+  ...times(4, changeTeam),
   ...times(4, changeReaders),
   ...times(3, turnOff),
   ...times(2, write),

@@ -4,7 +4,7 @@ import { exportData } from '@/functions/src/privacy/exportData';
 import { groupIdsOn } from '../../support/groups';
 import { takePhoneOf } from '../../support/lists';
 import { readAll, server } from '../../support/server';
-import { dismissAuthor, enquire, HAPPENINGS, letHappen, moderate, write } from './happenings';
+import { dismissAuthor, enquire, HAPPENINGS, letHappen, moderate, write, writeToTeam } from './happenings';
 import { losePhone, whatLostPhoneGets } from './lostPhones';
 import { directViews, listViews, websiteViews } from './views';
 import { isMember, isOnWebsiteOf, mayOpen, readsEnquiry, showsOnProfile } from './whoMaySee';
@@ -13,6 +13,7 @@ import { foundWorld, wordsIn } from './world';
 const WORLDS = Number(process.env.TILIA_WORLDS ?? 2);
 const FIRST_POSTS = 10;
 const FIRST_ENQUIRIES = 4;
+const FIRST_TEAM_POSTS = 3;
 const LATER_HAPPENINGS = 60;
 
 async function expectExactly({ name: whose }, views) {
@@ -72,6 +73,7 @@ async function expectNoLeaks(draw) {
   const world = await foundWorld(draw);
   const pushes = await liveThrough(world, [
     ...Array(FIRST_POSTS).fill(write),
+    ...Array(FIRST_TEAM_POSTS).fill(writeToTeam),
     ...Array(FIRST_ENQUIRIES).fill(enquire),
     dismissAuthor,
     losePhone,

@@ -40,6 +40,7 @@ export function directViews(person, { posts, groups, enquiries }) {
     ((ofOwnGroup(post) || rule.isOwn(person, post)) && !post.declining.has(person));
   const ofEach = (things, sourceOf) =>
     Promise.all(things.map(({ id }) => rowsUnlessDenied(sourceOf(id))));
+  const inEveryTeam = { teams: groups.map(({ team }) => team) };
   const commented = posts.filter(({ comments }) => comments.length > 0);
   function answersView(state, people, isShown) {
     const answered = posts.filter((post) => post[people].size > 0);
@@ -53,7 +54,7 @@ export function directViews(person, { posts, groups, enquiries }) {
     ['posts', ofEach(posts, postSource), wordsOf(posts, opens)],
     answersView('accepted', 'coming', (post) => sees(post) || organises(post)),
     answersView('declined', 'declining', organises),
-    ['forums', ofEach(groups, forumSource), wordsOf(posts, sees, isInternal)],
+    ['forums', Promise.all([{}, inEveryTeam].map((user) => ofEach(groups, (id) => forumSource(id, user)))), wordsOf(posts, sees, isInternal)],
     [
       'comments',
       ofEach(commented, commentsSource),

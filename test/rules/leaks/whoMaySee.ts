@@ -7,6 +7,12 @@ export const isMember = (person, group) => group?.members.has(person) ?? false;
 
 export const isPublic = (post) => ['municipality', 'region'].includes(post.visibility);
 
+/** A resident's home, or where a guest was invited. */
+export const placeOf = ({ home, host }) => host ?? home;
+
+const isOutsideItsTeam = (person, post) =>
+  post.visibility === 'team' && !post.groups[0].team.members.has(person);
+
 function isAddressed(person, post) {
   if (post.visibility === 'municipality') return person.home === post.place;
   if (post.visibility === 'region') return person.home.regionId === post.place.regionId;
@@ -15,13 +21,13 @@ function isAddressed(person, post) {
 
 /** What a group writes also reaches its members, wherever they live. */
 export const isMeantFor = (person, post) =>
-  !person.isGone && (isAddressed(person, post) || isMember(person, post.asGroup));
+  !person.isGone && !isOutsideItsTeam(person, post) && (isAddressed(person, post) || isMember(person, post.asGroup));
 
 export const maySee = (person, post) => !post.isHidden && isMeantFor(person, post);
 
 /** A group's post is its present editors'. A forum post is its author's while they are a member. */
 export function manages(person, post) {
-  if (person.isGone) return false;
+  if (person.isGone || isOutsideItsTeam(person, post)) return false;
   if (post.asGroup) return post.asGroup.editors.has(person);
   return (
     person === post.author && (post.visibility !== 'groupInternal' || isAddressed(person, post))
@@ -45,7 +51,7 @@ export const showsOnProfile = (reader, person, group) =>
   (isMember(reader, group) ||
     (group.joinMode === 'open' &&
       !person.isUnlisted &&
-      [person, group].every(({ home }) => home.regionId === reader.home.regionId)));
+      [person, group].every((one) => placeOf(one).regionId === reader.home.regionId)));
 
 /** My region narrows the lists, except for one's own municipality and groups. */
 export const follows = (person, post) =>

@@ -6,11 +6,30 @@ import { Column } from '@/components/ui/Column';
 import { Decoration } from '@/components/ui/Decoration';
 import { Fact } from '@/components/ui/Fact';
 import { IconTile } from '@/components/ui/IconTile';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { dotted } from '@/domain/dotted';
 import type { InvitingGroup } from '@/domain/groups/invitation';
+import { goBack } from '@/lib/navigation';
+import { useSession } from '@/lib/stores/session';
+import { AcceptButton, SignUpButtons, type FoundInvitation } from './AcceptButtons';
 
-export function InvitationCard({ group }: { group: InvitingGroup }): ReactElement {
+/** A valid invitation, as the invited person sees it. */
+export function InvitationPage(invitation: FoundInvitation): ReactElement {
+  const { t } = useTranslation();
+  const isSignedIn = useSession((session) => session.userId !== null);
+  const Buttons = isSignedIn ? AcceptButton : SignUpButtons;
+  return (
+    <Screen title={t('invitations.title')} onBack={goBack} footer={<Buttons {...invitation} />}>
+      <ScrollBody>
+        <GroupCard group={invitation.group} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function GroupCard({ group }: { group: InvitingGroup }): ReactElement {
   const { t } = useTranslation();
   const { name, kind, description, municipalityName, joinMode } = group;
   return (
