@@ -44,7 +44,7 @@ function startOverAt(screen: Href): void {
 
 export function beginWithInvitation(invitation: SignUpState['invitation'], isNew: boolean): void {
   useSignUp.setState({ invitation, isNew, provenCode: null });
-  startOverAt(isNew ? '/name' : '/phone');
+  router.dismissTo(isNew ? '/name' : '/phone');
 }
 
 /** With an invitation, any postal code will do. The question catches a resident's typing error. */

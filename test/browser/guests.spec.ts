@@ -4,7 +4,11 @@ import { foundGroup } from '../support/groups';
 import { newPhone, NOT_SERVED, publish } from '../support/village';
 import { card, control, expect, fill, shown, tap, test } from './support/test';
 
-test('an outsider signs up with the president’s code, waits, and is let in', async ({ page, village, phoneOf }) => {
+test('an outsider signs up with the president’s code, waits, and is let in', async ({
+  page,
+  village,
+  phoneOf,
+}) => {
   const ruedi = await village.resident('Ruedi');
   const { id: groupId } = await foundGroup(ruedi, { name: 'Brass band' });
   await village.guest('Jonas', ruedi, groupId, 'request');
@@ -42,7 +46,10 @@ test('an outsider signs up with the president’s code, waits, and is let in', a
   await expect(page.getByRole('tab')).toHaveText([/Feed/, /Events/, /Groups/]);
 });
 
-test('a resident is told of a replaced link, and joins with the new one', async ({ village, phoneOf }) => {
+test('a resident is told of a replaced link, and joins with the new one', async ({
+  village,
+  phoneOf,
+}) => {
   const ruedi = await village.resident('Ruedi');
   const { id: groupId } = await foundGroup(ruedi);
   const old = await ruedi.call(invitation, { groupId, joinMode: 'open' });

@@ -25,7 +25,12 @@ beforeAll(async () => {
   const guest = await village.guest('Reto', owner, groupId);
   const clerk = await village.guest('Karin', owner, groupId);
   const waiting = await village.guest('Jonas', owner, groupId, 'request');
-  await owner.call(changeMembership, { groupId, action: 'setRole', userId: clerk.id, role: 'editor' });
+  await owner.call(changeMembership, {
+    groupId,
+    action: 'setRole',
+    userId: clerk.id,
+    role: 'editor',
+  });
   people = { owner, neighbour, guest, clerk, waiting };
 });
 
@@ -33,7 +38,9 @@ const RESIDENTS = ['owner', 'neighbour'];
 const MEMBERS = ['owner', 'guest', 'clerk'];
 const readersOf = (path) => whoMay(people, (db) => db.doc(path).get());
 const listersOf = (collection, ...filters) =>
-  whoMay(people, (db) => filters.reduce((query, filter) => query.where(...filter), db.collection(collection)).get());
+  whoMay(people, (db) =>
+    filters.reduce((query, filter) => query.where(...filter), db.collection(collection)).get(),
+  );
 
 function writersIn(threadId, candidates = people) {
   return whoMay(candidates, (db, sender) => {
@@ -46,14 +53,18 @@ test('guests read what their group writes and the comments on it, and nothing el
   const own = await publish(people.clerk, { authorGroupId: groupId, visibility: 'municipality' });
   const everyoneIn = ['owner', 'neighbour', 'guest', 'clerk'];
   expect(await readersOf(`posts/${own.id}`)).toEqual(everyoneIn);
-  expect(await listersOf('comments', ['postId', '==', own.id], ['hidden', '==', false])).toEqual(everyoneIn);
+  expect(await listersOf('comments', ['postId', '==', own.id], ['hidden', '==', false])).toEqual(
+    everyoneIn,
+  );
   expect(await readersOf(`posts/${(await publish(people.owner)).id}`)).toEqual(RESIDENTS);
 });
 
 test('guests get no directory, and are in none', async () => {
   const listed = ['directoryOptOut', '==', false];
   expect(await listersOf('groups', ['regionId', '==', village.regionId])).toEqual(RESIDENTS);
-  expect(await listersOf('profiles', ['municipalityId', '==', village.balsthal.id], listed)).toEqual(RESIDENTS);
+  expect(
+    await listersOf('profiles', ['municipalityId', '==', village.balsthal.id], listed),
+  ).toEqual(RESIDENTS);
   expect(await listersOf('profiles', ['municipalityId', '==', null], listed)).toEqual([]);
   expect(await readersOf(`groups/${(await foundGroup(people.neighbour)).id}`)).toEqual(RESIDENTS);
 });
@@ -66,14 +77,17 @@ test('guests open only their own profile and those of fellow members', async () 
 
 test('a guest who waits sees the group and their request, but not its members', async () => {
   expect(await readersOf(`groups/${groupId}`)).toContain('waiting');
-  expect(await listersOf('memberships', ['groupId', '==', groupId], ['state', '==', 'active'])).toEqual(MEMBERS);
+  expect(
+    await listersOf('memberships', ['groupId', '==', groupId], ['state', '==', 'active']),
+  ).toEqual(MEMBERS);
   expect(await listersOf('memberships', ['userId', '==', people.waiting.id])).toEqual(['waiting']);
   takePhoneOf(people.waiting);
   expect(await rowsOf(ownRequestsSource(people.waiting.id))).toMatchObject([{ groupId }]);
 });
 
 test('of the guests, only a clerk reads waste zones, and only her municipality’s', async () => {
-  const zonesOf = ({ id }) => listersOf('wasteZones', ['regionId', '==', village.regionId], ['municipalityId', '==', id]);
+  const zonesOf = ({ id }) =>
+    listersOf('wasteZones', ['regionId', '==', village.regionId], ['municipalityId', '==', id]);
   expect(await zonesOf(village.balsthal)).toEqual([...RESIDENTS, 'clerk']);
   expect(await zonesOf(village.matzendorf)).toEqual(RESIDENTS);
 });
@@ -81,12 +95,17 @@ test('of the guests, only a clerk reads waste zones, and only her municipality�
 test('a guest changes their settings, but gives themselves no home, office or team', async () => {
   const { guest } = people;
   const mayChange = async (collection, changes) =>
-    (await whoMay({ guest }, (db) => db.doc(`${collection}/${guest.id}`).update(changes))).length > 0;
+    (await whoMay({ guest }, (db) => db.doc(`${collection}/${guest.id}`).update(changes))).length >
+    0;
   const homeId = village.balsthal.id;
   expect(await mayChange('users', { language: 'fr' })).toBe(true);
   expect(await mayChange('profiles', { bio: 'Tuba' })).toBe(true);
   expect(await mayChange('profiles', { municipalityId: homeId })).toBe(false);
-  for (const changes of [{ homeMunicipalityId: homeId }, { speaksFor: [homeId] }, { teams: { any: {} } }]) {
+  for (const changes of [
+    { homeMunicipalityId: homeId },
+    { speaksFor: [homeId] },
+    { teams: { any: {} } },
+  ]) {
     expect(await mayChange('users', changes)).toBe(false);
   }
 });
@@ -119,7 +138,9 @@ test('a team’s posts are closed to the group’s other editors, and to an auth
   const byGroup = await publish(owner, { authorGroupId: groupId, visibility: 'team', teamId });
   const byGuest = await publish(guest, { visibility: 'team', teamId });
   expect(await readersOf(`posts/${byGroup.id}`)).toEqual(['owner', 'guest']);
-  expect(await listersOf('posts', ['audiences', 'array-contains-any', [`team:${teamId}`]])).toEqual(['owner', 'guest']);
+  expect(await listersOf('posts', ['audiences', 'array-contains-any', [`team:${teamId}`]])).toEqual(
+    ['owner', 'guest'],
+  );
   expect(await listersOf('posts', ['authorGroupId', '==', groupId])).toEqual([]);
 
   await owner.call(saveTeam, { id: teamId, groupId, drop: [guest.id] });

@@ -45,20 +45,32 @@ test('a guest neither finds, joins nor founds other groups', async () => {
   const other = await foundGroup(nora, { name: 'Brass quartet', joinMode: 'open' });
   await publish(nora, { title: 'Brass lamp' });
   const { id } = await publish(ruedi, { ...forum, title: 'Brass polish' });
-  expect(await reto.call(search, { query: 'brass' })).toMatchObject({ groups: [{ id: groupId }], posts: [{ id }] });
-  expect(await refusalOf(reto.call(changeMembership, { groupId: other.id, action: 'join' }))).toBe('notFound');
+  expect(await reto.call(search, { query: 'brass' })).toMatchObject({
+    groups: [{ id: groupId }],
+    posts: [{ id }],
+  });
+  expect(await refusalOf(reto.call(changeMembership, { groupId: other.id, action: 'join' }))).toBe(
+    'notFound',
+  );
   expect(await refusalOf(foundGroup(reto))).toBe('residentsOnly');
 });
 
 test('a clerk who is a guest alerts the municipality, hears its comments and keeps its zones', async () => {
-  await ruedi.call(changeMembership, { groupId, action: 'setRole', userId: reto.id, role: 'editor' });
+  await ruedi.call(changeMembership, {
+    groupId,
+    action: 'setRole',
+    userId: reto.id,
+    role: 'editor',
+  });
   await setOfficial(groupId, village.balsthal.id);
   const official = { authorGroupId: groupId, visibility: 'municipality', title: 'Boil the water' };
   const { id: postId } = await publish(reto, { ...official, alert: { endsAt: server.time + DAY } });
   expect(await server.pushesTo(nora)).toHaveLength(1);
 
   await nora.call(saveComment, { id: randomUUID(), postId, body: 'For how long?' });
-  expect(await server.pushesTo(reto)).toContainEqual(expect.stringContaining('Nora Muster commented'));
+  expect(await server.pushesTo(reto)).toContainEqual(
+    expect.stringContaining('Nora Muster commented'),
+  );
   const zone = { groupId, zoneId: randomUUID(), name: 'Old town' };
   expect(await refusalOf(reto.call(saveWasteZone, zone))).toBe('not refused');
 });
@@ -87,14 +99,19 @@ test('a guest who moves into the region becomes a resident, and loses the label 
   await reto.call(moveHome, { postalCode: village.matzendorf.postalCodes[0] });
   await server.runJobs();
   expect(await labels()).toEqual([]);
-  expect(await read(profiles().doc(reto.id))).toMatchObject({ municipalityId: village.matzendorf.id });
+  expect(await read(profiles().doc(reto.id))).toMatchObject({
+    municipalityId: village.matzendorf.id,
+  });
   expect((await read(users().doc(reto.id))).groups).toHaveProperty([groupId]);
   expect(await refusalOf(publish(reto, { visibility: 'municipality' }))).toBe('not refused');
 });
 
 test('a guest exports their data and deletes their account', async () => {
   const { id } = await publish(reto, forum);
-  expect(await reto.call(exportData, {})).toMatchObject({ account: [{ postalCode: NOT_SERVED }], posts: [{ id }] });
+  expect(await reto.call(exportData, {})).toMatchObject({
+    account: [{ postalCode: NOT_SERVED }],
+    posts: [{ id }],
+  });
 
   await reto.call(deleteAccount, {});
   await server.runJobs();

@@ -5,7 +5,11 @@ import { groups, users } from '@/functions/src/core/collections';
 import { membershipRef } from '@/functions/src/core/memberships';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
 import { closeGroup } from '@/functions/src/groups/closeGroup';
-import { acceptInvitation, invitation, previewInvitation } from '@/functions/src/groups/invitations';
+import {
+  acceptInvitation,
+  invitation,
+  previewInvitation,
+} from '@/functions/src/groups/invitations';
 import { approveRequests } from '@/functions/src/groups/requests';
 import { saveGroup } from '@/functions/src/groups/saveGroup';
 import { publicPages } from '@/functions/src/website/publicPages';
@@ -29,7 +33,8 @@ const invite = (options) => ruedi.call(invitation, { groupId, ...options });
 const stateOf = async (person) => (await read(membershipRef(groupId, person.id)))?.state;
 const outcomeOf = (code) => refusalOf(visitor.call(previewInvitation, { code }));
 const memberCount = async () => (await read(groups().doc(groupId))).memberCount;
-const pageAt = (url) => publicPages.answer(server.services, url.replace('https://functions.test/pages', ''));
+const pageAt = (url) =>
+  publicPages.answer(server.services, url.replace('https://functions.test/pages', ''));
 
 describe('the code', () => {
   test('is for admins, and stays until it is replaced', async () => {
@@ -57,7 +62,12 @@ describe('the code', () => {
 
   test('is understood however it is typed or pasted', async () => {
     const { code, url } = await invite();
-    for (const typed of [formatCode(code).toLowerCase(), ` ${[...code].join(' ')}.`, url, `Join us!\n${url}`]) {
+    for (const typed of [
+      formatCode(code).toLowerCase(),
+      ` ${[...code].join(' ')}.`,
+      url,
+      `Join us!\n${url}`,
+    ]) {
       expect((await visitor.call(previewInvitation, { code: typed })).id).toBe(groupId);
     }
   });
@@ -88,7 +98,8 @@ describe('the code', () => {
 });
 
 describe('signing up', () => {
-  const ask = (details) => refusalOf(visitor.call(requestCode, { ...outsider, phone: newPhone(), ...details }));
+  const ask = (details) =>
+    refusalOf(visitor.call(requestCode, { ...outsider, phone: newPhone(), ...details }));
 
   test('from outside takes a valid invitation, and costs no SMS without one', async () => {
     const { code } = await invite();
@@ -102,7 +113,9 @@ describe('signing up', () => {
   test('admits at once or makes a request, as the admin chose', async () => {
     expect((await invite()).joinMode).toBe('request');
     expect(await stateOf(await village.guest('Reto', ruedi, groupId, 'open'))).toBe('active');
-    expect(await stateOf(await village.guest('Jonas', ruedi, groupId, 'request'))).toBe('requested');
+    expect(await stateOf(await village.guest('Jonas', ruedi, groupId, 'request'))).toBe(
+      'requested',
+    );
     expect(await server.pushesTo(ruedi)).toEqual([expect.stringContaining('Jonas Muster')]);
   });
 
@@ -117,10 +130,16 @@ describe('signing up', () => {
     const elsewhere = await server.foundVillage();
     const nora = await village.resident('Nora', village.matzendorf, { invitation: code });
     const sepp = await elsewhere.resident('Sepp');
-    const { account } = await visitor.call(verifyCode, await proofOf(sepp.phone, { invitation: code }));
+    const { account } = await visitor.call(
+      verifyCode,
+      await proofOf(sepp.phone, { invitation: code }),
+    );
     const groups = { [groupId]: { role: 'member' } };
     expect(account.user).toMatchObject({ groups, homeMunicipalityId: elsewhere.balsthal.id });
-    expect(await read(users().doc(nora.id))).toMatchObject({ groups, homeMunicipalityId: village.matzendorf.id });
+    expect(await read(users().doc(nora.id))).toMatchObject({
+      groups,
+      homeMunicipalityId: village.matzendorf.id,
+    });
   });
 });
 
@@ -147,7 +166,8 @@ describe('those who wait', () => {
 
   beforeEach(async () => {
     waiting = [];
-    for (const name of ['Reto', 'Mirjam', 'Jonas']) waiting.push(await village.guest(name, ruedi, groupId, 'request'));
+    for (const name of ['Reto', 'Mirjam', 'Jonas'])
+      waiting.push(await village.guest(name, ruedi, groupId, 'request'));
   });
 
   test('are approved together by an admin, except whoever has withdrawn', async () => {

@@ -20,7 +20,9 @@ let ruedi, anna, nina, groupId, team, toTeam;
 
 beforeEach(async () => {
   const village = await server.foundVillage();
-  [ruedi, anna, nina] = await Promise.all(['Ruedi', 'Anna', 'Nina'].map((name) => village.resident(name)));
+  [ruedi, anna, nina] = await Promise.all(
+    ['Ruedi', 'Anna', 'Nina'].map((name) => village.resident(name)),
+  );
   groupId = (await foundGroup(ruedi)).id;
   await admit(ruedi, groupId, anna);
   await admit(ruedi, groupId, nina, 'admin');
@@ -63,7 +65,9 @@ test('an admin outside the team neither writes to it nor touches its posts', asy
 test('a post needs a team, and a group writes only to its own', async () => {
   const other = await foundGroup(ruedi);
   expect(await refusalOf(publish(ruedi, { ...toTeam, teamId: null }))).toBe('chooseTeam');
-  expect(await refusalOf(publish(ruedi, { ...toTeam, authorGroupId: other.id }))).toBe('chooseTeam');
+  expect(await refusalOf(publish(ruedi, { ...toTeam, authorGroupId: other.id }))).toBe(
+    'chooseTeam',
+  );
 });
 
 test('a post with comments can narrow to a team, but not leave it', async () => {
@@ -76,13 +80,21 @@ test('a post with comments can narrow to a team, but not leave it', async () => 
 test('what was typed for a team does not reach the group by a merge', async () => {
   const base = await publish(ruedi, toTeam);
   await ruedi.call(savePost, { ...base, visibility: 'groups' });
-  expect(await refusalOf(ruedi.call(savePost, { ...base, base, body: 'A secret' }))).toBe('editConflict');
+  expect(await refusalOf(ruedi.call(savePost, { ...base, base, body: 'A secret' }))).toBe(
+    'editConflict',
+  );
   expect(await refusalOf(nina.call(deletePost, { postId: base.id }))).toBe('not refused');
 });
 
 test('every date of a series is the team’s, and goes with the team', async () => {
-  await publishEvent(ruedi, {}, { ...toTeam, repeat: { rhythm: 'weekly', until: server.time + 23 * DAY } });
-  expect((await postsOfTeam()).map(({ audiences }) => audiences)).toEqual(Array(3).fill([`team:${team.id}`]));
+  await publishEvent(
+    ruedi,
+    {},
+    { ...toTeam, repeat: { rhythm: 'weekly', until: server.time + 23 * DAY } },
+  );
+  expect((await postsOfTeam()).map(({ audiences }) => audiences)).toEqual(
+    Array(3).fill([`team:${team.id}`]),
+  );
   await nina.call(deleteTeam, { teamId: team.id });
   expect(await waysTo(anna)).toEqual([]);
   expect(await postsOfTeam()).toEqual([]);
@@ -96,7 +108,9 @@ test('an import by an editor outside the team leaves its dates alone, and unname
   await ruedi.call(savePost, { ...savedInputOf(date), ...toTeam });
 
   const report = await nina.call(importCalendar, { groupId, calendarId, ics: fileIn('Barn') });
-  expect(JSON.stringify([report, await nina.call(listCalendars, { groupId })])).not.toContain('Surprise');
+  expect(JSON.stringify([report, await nina.call(listCalendars, { groupId })])).not.toContain(
+    'Surprise',
+  );
   expect(await postsOfTeam()).toMatchObject([{ event: { place: 'Hall' } }]);
   await ruedi.call(importCalendar, { groupId, calendarId, ics: fileIn('Barn') });
   expect(await postsOfTeam()).toMatchObject([{ event: { place: 'Barn' } }]);
@@ -104,5 +118,7 @@ test('an import by an editor outside the team leaves its dates alone, and unname
 
 test('a team’s new name reaches its members', async () => {
   await nina.call(saveTeam, { ...team, name: 'Trumpets' });
-  expect((await read(users().doc(anna.id))).teams).toEqual({ [team.id]: { ...team, name: 'Trumpets' } });
+  expect((await read(users().doc(anna.id))).teams).toEqual({
+    [team.id]: { ...team, name: 'Trumpets' },
+  });
 });

@@ -42,6 +42,10 @@ export const removeCalendar = residentCall(
 );
 
 /** Without the dates of teams that the person is not in. */
-async function readCalendars(groupId: string, user: User, now: number): Promise<Map<string, ImportedPost[]>> {
+async function readCalendars(
+  groupId: string,
+  user: User,
+  now: number,
+): Promise<Map<string, ImportedPost[]>> {
   return calendarsIn((await readOwnEvents(groupId, now)).filter((post) => mayManage(user, post)));
 }

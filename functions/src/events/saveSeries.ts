@@ -4,7 +4,7 @@ import { carryOver, type LaterDate } from '@/domain/events/carryOver';
 import type { EventPost } from '@/domain/events/eventPost';
 import { isSeriesDate, listing, type SeriesDate } from '@/domain/events/seriesDates';
 import { dateInputOf, fieldsThatDiffer, includesField } from '@/domain/events/usual';
-import { mediaUrlsOf } from '@/domain/postBase/basePost';
+import { mayManage, mediaUrlsOf } from '@/domain/postBase/basePost';
 import { baseInputOf } from '@/domain/postBase/input';
 import type { PostInput } from '@/domain/posts/calls';
 import { SERIES_LIMITS, type RepeatInput } from '@/domain/series/calls';
@@ -37,7 +37,9 @@ export async function saveSeries(post: EventPost, context: SaveContext): Promise
   if (!input.andFollowing) return setOwnFields(tx, before, ownFields);
 
   const edit = { date: before, input: edited, following: input.following };
-  const { fields, laterDates } = carryOver(edit, await readDatesToChange(tx, post.series.id), now);
+  const dates = await readDatesToChange(tx, post.series.id);
+  const editable = dates.filter((date) => mayManage(context.user, date));
+  const { fields, laterDates } = carryOver(edit, editable, now);
   setOwnFields(
     tx,
     before,

@@ -17,7 +17,16 @@ import { answer } from '../../support/events';
 import { dismiss, hide, report, targetOf } from '../../support/moderation';
 import { refusalOf, server } from '../../support/server';
 import { CAKE, take } from '../../support/shifts';
-import { isCalledOff, isForMembersOf, isMeantFor, isMember, isPublic, manages, maySee, placeOf } from './whoMaySee';
+import {
+  isCalledOff,
+  isForMembersOf,
+  isMeantFor,
+  isMember,
+  isPublic,
+  manages,
+  maySee,
+  placeOf,
+} from './whoMaySee';
 import { newWord } from './world';
 
 const TYPES = ['news', 'event', 'event', 'helpSeek', 'marketOffer'];

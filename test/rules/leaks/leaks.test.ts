@@ -4,7 +4,15 @@ import { exportData } from '@/functions/src/privacy/exportData';
 import { groupIdsOn } from '../../support/groups';
 import { takePhoneOf } from '../../support/lists';
 import { readAll, server } from '../../support/server';
-import { dismissAuthor, enquire, HAPPENINGS, letHappen, moderate, write, writeToTeam } from './happenings';
+import {
+  dismissAuthor,
+  enquire,
+  HAPPENINGS,
+  letHappen,
+  moderate,
+  write,
+  writeToTeam,
+} from './happenings';
 import { losePhone, whatLostPhoneGets } from './lostPhones';
 import { directViews, listViews, websiteViews } from './views';
 import { isMember, isOnWebsiteOf, mayOpen, readsEnquiry, showsOnProfile } from './whoMaySee';

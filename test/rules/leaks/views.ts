@@ -54,7 +54,11 @@ export function directViews(person, { posts, groups, enquiries }) {
     ['posts', ofEach(posts, postSource), wordsOf(posts, opens)],
     answersView('accepted', 'coming', (post) => sees(post) || organises(post)),
     answersView('declined', 'declining', organises),
-    ['forums', Promise.all([{}, inEveryTeam].map((user) => ofEach(groups, (id) => forumSource(id, user)))), wordsOf(posts, sees, isInternal)],
+    [
+      'forums',
+      Promise.all([{}, inEveryTeam].map((user) => ofEach(groups, (id) => forumSource(id, user)))),
+      wordsOf(posts, sees, isInternal),
+    ],
     [
       'comments',
       ofEach(commented, commentsSource),

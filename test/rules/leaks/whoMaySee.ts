@@ -21,7 +21,9 @@ function isAddressed(person, post) {
 
 /** What a group writes also reaches its members, wherever they live. */
 export const isMeantFor = (person, post) =>
-  !person.isGone && !isOutsideItsTeam(person, post) && (isAddressed(person, post) || isMember(person, post.asGroup));
+  !person.isGone &&
+  !isOutsideItsTeam(person, post) &&
+  (isAddressed(person, post) || isMember(person, post.asGroup));
 
 export const maySee = (person, post) => !post.isHidden && isMeantFor(person, post);
 
