@@ -10,10 +10,11 @@ import { describePostField } from '@/components/composer/describeField';
 import { MoreOptions } from '@/components/composer/MoreOptions';
 import { PictureFields } from '@/components/composer/PictureFields';
 import { ReadersLine } from '@/components/composer/ReadersLine';
+import { SubmitButton } from '@/components/composer/SubmitButton';
 import { TypeFields } from '@/components/composer/TypeFields';
+import { DocumentFields } from '@/components/documents/DocumentFields';
 import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
 import { viewOf } from '@/components/posts/views';
-import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { sectionOf } from '@/domain/posts/definitions';
@@ -31,7 +32,7 @@ export default function ComposerScreen(): ReactElement {
   useComposerAddress(start.id, params);
   const body = useRef<ScrollView>(null);
   const isEdit = start.content.original !== null;
-  const { control, gallery, step, submit, busy } = useComposer(start, ({ type }) => {
+  const { control, gallery, attachments, step, submit, busy } = useComposer(start, ({ type }) => {
     if (sectionOf(type) === sectionOf(start.content.type)) closeScreen();
     else openSection(sectionOf(type));
   });
@@ -46,11 +47,7 @@ export default function ComposerScreen(): ReactElement {
       footer={
         <>
           <ReadersLine control={control} />
-          <Button
-            label={t(isEdit ? 'composer.save' : 'composer.publish')}
-            busy={busy}
-            onPress={submit}
-          />
+          <SubmitButton control={control} busy={busy} onPress={submit} />
         </>
       }
     >
@@ -59,6 +56,7 @@ export default function ComposerScreen(): ReactElement {
         {!isEdit && <TypeFields control={control} />}
         <ContentFields control={control} />
         <PictureFields {...gallery} />
+        <DocumentFields {...attachments} />
         {!isEdit && <AuthorField control={control} />}
         <AudienceFields control={control} />
         <MoreOptions

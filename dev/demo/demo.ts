@@ -1,3 +1,4 @@
+import type { PostDocument } from '@/domain/documents';
 import type { ServerServices } from '@/functions/src/core/services';
 
 import type { SceneName } from '../artwork/scenes';
@@ -10,4 +11,5 @@ export interface Demo {
   people: Record<DemoPerson, Resident>;
   /** Stores drawings as that person's pictures, and returns their URLs. */
   pictures(owner: Resident, ...scenes: SceneName[]): Promise<string[]>;
+  pdf(owner: Resident, heading: string, ...lines: string[]): Promise<PostDocument>;
 }

@@ -1,5 +1,6 @@
 import type { ServerServices } from '@/functions/src/core/services';
 
+import { drawPdf } from '../artwork/pdf';
 import { drawScene } from '../artwork/scenes';
 import { seedChat } from './chat';
 import { seedDeciding } from './deciding';
@@ -16,6 +17,7 @@ import { DEMO_PEOPLE, demoPhone } from './logins';
 import { seedMarket } from './market';
 import { seedModeration } from './moderation';
 import { seedNotices } from './notices';
+import { seedOfficialNotices } from './officialNotices';
 import { seedPeople } from './people';
 import { seedRegion } from './region';
 import { signUp } from './resident';
@@ -35,14 +37,19 @@ async function signUpResidents(services: ServerServices): Promise<Demo['people']
 /** Fills an empty database with the Thal district, through the server's own code. */
 export async function seedDemo(
   services: ServerServices,
-  storePicture: (ownerId: string, jpeg: Buffer) => Promise<string>,
+  storeFile: (ownerId: string, content: Buffer, type?: string) => Promise<string>,
 ): Promise<void> {
   await seedRegion();
   const demo: Demo = {
     services,
     people: await signUpResidents(services),
     pictures: (owner, ...scenes) =>
-      Promise.all(scenes.map(async (scene) => storePicture(owner.id, await drawScene(scene)))),
+      Promise.all(scenes.map(async (scene) => storeFile(owner.id, await drawScene(scene)))),
+    async pdf(owner, heading, ...lines) {
+      const content = drawPdf(heading, ...lines);
+      const url = await storeFile(owner.id, content, 'application/pdf');
+      return { url, name: `${heading}.pdf`, size: content.length };
+    },
   };
   await seedPeople(demo);
   await seedGroups(demo);
@@ -57,6 +64,7 @@ export async function seedDemo(
   await seedShifts(demo);
   await seedDeciding(demo);
   await seedImports(demo);
+  await seedOfficialNotices(demo);
   await seedModeration(demo);
   await seedChat(demo);
   await seedInboxes(demo);

@@ -8,14 +8,15 @@ import { ownerOf } from '@/dev/media';
 import type { Sandbox } from './sandbox';
 import { serve } from './serve';
 
-/** Keeps uploaded pictures on this computer's disk, so that a second browser sees them. */
+/** Keeps uploaded pictures and PDFs on this computer's disk, so that a second browser sees them. */
 export function startMediaServer(sandbox: Sandbox): Promise<void> {
   const origin = originOf('media');
-  const jpegBody = express.raw({ type: 'image/jpeg', limit: '10mb' });
+  const fileBody = express.raw({ type: ['image/jpeg', 'application/pdf'], limit: '10mb' });
   const app = express().use(cors());
 
-  app.post('/media/:ownerId', jpegBody, async (request, response) => {
-    const location = `/media/${request.params.ownerId}/${randomUUID()}.jpg`;
+  app.post('/media/:ownerId', fileBody, async (request, response) => {
+    const extension = request.is('application/pdf') ? 'pdf' : 'jpg';
+    const location = `/media/${request.params.ownerId}/${randomUUID()}.${extension}`;
     if (!ownerOf(origin + location)) return response.sendStatus(404);
     if (!Buffer.isBuffer(request.body)) return response.sendStatus(415);
     const file = path.join(sandbox.folder, location);

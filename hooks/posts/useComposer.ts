@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { PostInput } from '@/domain/posts/calls';
@@ -7,6 +7,7 @@ import type { PostForm } from '@/domain/posts/form';
 import { postFormSchema } from '@/domain/posts/formSchema';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useOneAtATime } from '@/hooks/actions/useOneAtATime';
+import { useAttachments, type Attachments } from '@/hooks/documents/useAttachments';
 import { useGallery, type Gallery } from '@/hooks/pictures/useGallery';
 import { keepPostDraft, postOutbox, showDraftKept } from '@/lib/outboxes/posts';
 import { showToast } from '@/lib/stores/toast';
@@ -20,6 +21,7 @@ export interface ComposerPart {
 
 interface Composer extends ComposerPart, Pick<Submission, 'step'> {
   gallery: Gallery;
+  attachments: Attachments;
   submit: () => Promise<void>;
   busy: boolean;
 }
@@ -38,18 +40,24 @@ export function useComposer(
   });
   const { busy, unlessBusy } = useOneAtATime();
   const submission = useSubmission(start, onSubmitted);
-  const gallery = useGallery(start, (changed) =>
-    keepPostDraft({ id, content: getValues(), pictures: changed }),
-  );
-  const { pictures } = gallery;
+  // Pictures and PDFs can arrive at the same time, from one drop.
+  const files = useRef({ pictures: start.pictures, documents: start.documents });
+
+  function keepFiles(changed: Partial<typeof files.current>): void {
+    files.current = { ...files.current, ...changed };
+    keepPostDraft({ id, content: getValues(), ...files.current });
+  }
+
+  const gallery = useGallery(start, (pictures) => keepFiles({ pictures }));
+  const attachments = useAttachments(start, (documents) => keepFiles({ documents }));
 
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => keepPostDraft({ id, content: values, pictures }),
+        callback: ({ values }) => keepPostDraft({ id, content: values, ...files.current }),
       }),
-    [subscribe, id, pictures],
+    [subscribe, id],
   );
 
   useEffect(() => {
@@ -60,7 +68,13 @@ export function useComposer(
     };
   }, [id]);
 
-  const send = (): Promise<void> => submission.start({ id, content: getValues(), pictures });
+  const send = (): Promise<void> =>
+    submission.start({
+      id,
+      content: getValues(),
+      pictures: gallery.pictures,
+      documents: attachments.documents,
+    });
   const submit = handleSubmit(send, (problems) => {
     // The title takes the focus, and a toast would cover its error.
     if (!problems.title) showToast(t('composer.checkFields'), 'danger');
@@ -68,9 +82,10 @@ export function useComposer(
   return {
     control,
     gallery,
+    attachments,
     step: submission.step,
     submit: () => unlessBusy(submit),
-    // Pictures that are still being shrunk would miss the post.
-    busy: busy || gallery.library.busy || gallery.camera.busy,
+    // Files that are still being shrunk or copied would miss the post.
+    busy: busy || gallery.library.busy || gallery.camera.busy || attachments.busy,
   };
 }

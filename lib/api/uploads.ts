@@ -8,18 +8,29 @@ import { useSession } from '@/lib/stores/session';
 import { accountFolder, readStored, writeStored } from '@/lib/sync/storedJson';
 import { call } from './call';
 
-const UPLOAD_DEADLINE = 90 * SECOND;
+const DEADLINES = { picture: 90 * SECOND, pdf: 180 * SECOND };
 
-/** Puts a picture into the media store, and sees to it that the server hears of it. */
-export async function uploadPicture(uri: string, ownerId: string): Promise<string> {
-  const { media } = services();
-  refuseUnless(media, 'uploadFailed');
-  const upload = media.upload({ uri, ownerId }).then((url) => {
-    // Also after the deadline, when nobody uses the picture any more.
+export function uploadPicture(uri: string, ownerId: string): Promise<string> {
+  return awaitUpload(services().media?.upload({ uri, ownerId }), ownerId, DEADLINES.picture);
+}
+
+export function uploadPdf(uri: string, ownerId: string): Promise<string> {
+  return awaitUpload(services().media?.uploadPdf?.({ uri, ownerId }), ownerId, DEADLINES.pdf);
+}
+
+/** Waits for the file's URL in the media store, and sees to it that the server hears of it. */
+async function awaitUpload(
+  started: Promise<string> | undefined,
+  ownerId: string,
+  deadline: number,
+): Promise<string> {
+  refuseUnless(started, 'uploadFailed');
+  const upload = started.then((url) => {
+    // Also after the deadline, when nobody uses the file any more.
     inBackground(noteUpload(url, ownerId));
     return url;
   });
-  return withDeadline(upload, UPLOAD_DEADLINE).catch(async () => {
+  return withDeadline(upload, deadline).catch(async () => {
     throw new Refusal((await reachesServer()) ? 'uploadFailed' : 'offline');
   });
 }

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { FileStore } from './types';
+import type { Device, FileStore } from './types';
 
 // A move cannot overwrite, so replacing a file takes steps between which the app may be killed.
 // The new text is `.partial` while it is written, and `.ready` until the old file has made way.
@@ -67,3 +67,13 @@ export function readPickedFile(uri: string): Promise<string> {
     .then((bytes) => new TextDecoder().decode(bytes))
     .finally(() => discard(copy));
 }
+
+export const peekFile: Device['peekFile'] = async (uri, length) => {
+  const file = new File(uri);
+  const handle = file.open();
+  try {
+    return { start: handle.readBytes(Math.min(length, file.size)), size: file.size };
+  } finally {
+    handle.close();
+  }
+};

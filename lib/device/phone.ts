@@ -1,7 +1,7 @@
 import { Directory, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { openSettings } from 'expo-linking';
-import { discard, files, readPickedFile } from './files';
+import { discard, files, peekFile, readPickedFile } from './files';
 import { printPage, sharedFolder, shareFile, shareText } from './sharing';
 import type { Device } from './types';
 
@@ -13,6 +13,7 @@ export const phone = {
   printPage,
   clearCaches,
   readPickedFile,
+  peekFile,
   openSettings,
 } satisfies Partial<Device>;
 

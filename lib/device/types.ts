@@ -8,7 +8,7 @@ export interface FileStore {
   write(path: string, text: string): Promise<void>;
   /** Removes a file, or a folder with all it holds. A missing one is fine. */
   remove(path: string): Promise<void>;
-  /** Copies a temporary picture to `path`, where it outlasts a restart. */
+  /** Copies a temporary picture or PDF to `path`, where it outlasts a restart. */
   keepPicture(temporaryUri: string, path: string): Promise<void>;
   downloadPicture(url: string, path: string): Promise<void>;
   /** Where a kept picture is now. Never store this: iOS moves the app's folder on every update. */
@@ -92,6 +92,8 @@ export interface Device {
   clearCaches(): Promise<void>;
   /** The text of a file from the document picker. */
   readPickedFile(uri: string): Promise<string>;
+  /** A picked file's size and first bytes, without reading the rest. */
+  peekFile(uri: string, length: number): Promise<{ start: Uint8Array; size: number }>;
   openSettings(): Promise<void>;
   MomentPicker: ComponentType<MomentPickerProps>;
   /** An empty view that follows Android's keyboard in its own window. Expo Go has none. */

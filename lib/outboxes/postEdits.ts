@@ -12,12 +12,16 @@ import { peekRow } from '@/lib/sync/lists';
 const addressOf = (picture: DraftPicture): string => picture.url ?? pictureUri(picture);
 
 export function versionsOf(
-  { id, content, pictures }: Writing<PostForm>,
+  { id, content, pictures, documents = [] }: Writing<PostForm>,
   post: KnownPost,
 ): Versions<PostInput> {
   return {
     base: savedInputOf(content.original ?? post),
-    edited: { ...postInputOf(id, content), imageUrls: pictures.map(addressOf) },
+    edited: {
+      ...postInputOf(id, content),
+      imageUrls: pictures.map(addressOf),
+      documents: documents.map((one) => ({ url: addressOf(one), name: one.name, size: one.size })),
+    },
     stored: savedInputOf(post),
   };
 }
@@ -33,7 +37,7 @@ export function hasKnownConflict(writing: Writing<PostForm>): boolean {
 
 /** The draft as an edit of the present post, saying what `input` says. */
 export function rebased(
-  { id, pictures }: Writing<PostForm>,
+  { id, pictures, documents = [] }: Writing<PostForm>,
   post: KnownPost,
   input: PostInput,
 ): Writing<PostForm> {
@@ -42,6 +46,9 @@ export function rebased(
     content: postFormOf(post, currentAccount().user, Date.now(), input),
     pictures: (input.imageUrls ?? []).map(
       (url) => pictures.find((picture) => addressOf(picture) === url) ?? { path: null, url },
+    ),
+    documents: input.documents?.map(
+      (one) => documents.find((own) => addressOf(own) === one.url) ?? { ...one, path: null },
     ),
   };
 }

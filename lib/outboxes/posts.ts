@@ -1,8 +1,10 @@
+import type { PostDocument } from '@/domain/documents';
 import { savedInputOf } from '@/domain/posts/edit';
 import {
   atPresentHome,
   completedPostForm,
   isBlank,
+  isForLater,
   postInputOf,
   type PostForm,
 } from '@/domain/posts/form';
@@ -17,11 +19,13 @@ import { Outbox } from '@/lib/sync/outbox';
 async function publish(
   { id, sendId, content }: Draft<PostForm>,
   imageUrls: string[],
+  documents: PostDocument[],
 ): Promise<void> {
   const input = postInputOf(id, atPresentHome(content, currentAccount()));
   const base = content.original && savedInputOf(content.original);
-  const saved = await savePost({ ...input, sendId, imageUrls, base });
+  const saved = await savePost({ ...input, sendId, imageUrls, documents, base });
   if (saved?.hidden) return showToast(i18n.t('decisions.savedHidden'));
+  if (isForLater(content, Date.now())) return showToast(i18n.t('schedule.saved'), 'success');
   // The list on screen may not be the one that shows it.
   showToast(i18n.t(content.original ? 'composer.saved' : 'composer.published'), 'success');
 }
@@ -36,6 +40,7 @@ export function showDraftKept(draftId: string): void {
 
 /** Keeps what is being written, unless nothing has been written. */
 export function keepPostDraft(writing: Writing<PostForm>): void {
-  if (isBlank(writing.content) && writing.pictures.length === 0) postOutbox.discard(writing.id);
+  const hasFiles = writing.pictures.length > 0 || !!writing.documents?.length;
+  if (isBlank(writing.content) && !hasFiles) postOutbox.discard(writing.id);
   else postOutbox.keepUnfinished(writing).catch(showFailure);
 }

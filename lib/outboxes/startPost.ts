@@ -22,7 +22,8 @@ export function startPost(params: ComposerParams): Writing<PostForm> {
   const post = params.postId && peekRow(postSource(params.postId));
   if (post && post.type !== 'unknown') {
     const pictures = post.imageUrls.map((url) => ({ path: null, url }));
-    return { id: post.id, content: postFormOf(post, user, Date.now()), pictures };
+    const documents = post.documents?.map((one) => ({ ...one, path: null }));
+    return { id: post.id, content: postFormOf(post, user, Date.now()), pictures, documents };
   }
 
   const type = POST_TYPES.find((known) => known === params.type) ?? POST_TYPES[0];

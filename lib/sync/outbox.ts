@@ -1,3 +1,4 @@
+import type { PostDocument } from '@/domain/documents';
 import { backOff, MINUTE, SECOND } from '@/domain/durations';
 import type { RefusalCode } from '@/domain/refusal';
 import { useNetwork } from '@/lib/device/network';
@@ -7,11 +8,21 @@ import { i18n } from '@/lib/i18n';
 import { services } from '@/lib/services';
 import { showToast } from '@/lib/stores/toast';
 import { useSession } from '@/lib/stores/session';
-import { refuseAsStorageFull, uploaded, type Draft, type Writing } from './draft';
+import {
+  refuseAsStorageFull,
+  uploaded,
+  type Draft,
+  type DraftPicture,
+  type Writing,
+} from './draft';
 import { DraftStore } from './draftStore';
 
 /** Hands a draft to the server. Repeating it must change nothing. */
-export type Deliver<Content> = (draft: Draft<Content>, pictureUrls: string[]) => Promise<unknown>;
+export type Deliver<Content> = (
+  draft: Draft<Content>,
+  pictureUrls: string[],
+  documents: PostDocument[],
+) => Promise<unknown>;
 
 /** Transient refusals, which are retried. An expired token that could not be renewed looks like `notSignedIn`. */
 const PASSING: RefusalCode[] = ['offline', 'busy', 'notSignedIn'];
@@ -116,18 +127,28 @@ export class Outbox<Content> extends DraftStore<Content> {
     // Its author may reopen or discard it, or sign out, while it is on its way.
     const isCurrent = (): boolean =>
       this.find(draft.id)?.sendId === draft.sendId && this.isDue(draft);
-    try {
-      const pictures = [...draft.pictures];
-      const urls: string[] = [];
-      for (const [index, picture] of draft.pictures.entries()) {
-        const stored = await uploaded(picture, userId);
-        if (!isCurrent()) return 'settled';
-        urls.push(stored.url);
-        pictures[index] = stored;
-        this.change(draft.id, { pictures: [...pictures] });
+    // Each URL is saved at once, so that another try does not upload that file again.
+    const uploadAll = async <File extends DraftPicture>(
+      field: 'pictures' | 'documents',
+      files: File[],
+    ) => {
+      const done: (File & { url: string })[] = [];
+      for (const file of files) {
+        if (isCurrent()) done.push(await uploaded(file, userId));
+        if (isCurrent()) this.change(draft.id, { [field]: [...done, ...files.slice(done.length)] });
       }
-      if (urls.length > 0) this.uploadFailures = 0;
-      await this.deliver(draft, urls);
+      return done;
+    };
+    try {
+      const pictures = await uploadAll('pictures', draft.pictures);
+      const documents = await uploadAll('documents', draft.documents ?? []);
+      if (!isCurrent()) return 'settled';
+      if (pictures.length + documents.length > 0) this.uploadFailures = 0;
+      await this.deliver(
+        draft,
+        pictures.map(({ url }) => url),
+        documents.map(({ url, name, size }) => ({ url, name, size })),
+      );
       if (isCurrent()) inBackground(this.remove(draft.id));
     } catch (error) {
       const { code } = asRefusal(error);

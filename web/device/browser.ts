@@ -23,6 +23,10 @@ export const browser = {
   clearCaches: async () => {},
   openSettings: async () => {},
   readPickedFile,
+  async peekFile(uri, length) {
+    const file = await (await fetch(uri)).blob();
+    return { start: new Uint8Array(await file.slice(0, length).arrayBuffer()), size: file.size };
+  },
   MomentPicker,
   tabs,
   showUnread,

@@ -2,7 +2,7 @@
 import { CsvError, parse, type Info } from 'csv-parse/sync';
 import { dequal } from 'dequal';
 import { Refusal, refuseUnless, type RefusalCode } from '@/domain/refusal';
-import { shortened, tidyLine, withoutInvisible } from '@/domain/text';
+import { shortened, tidyLine } from '@/domain/text';
 import { wholeDay } from '@/domain/time/days';
 import { namesOf } from './dateWords';
 import { dayReaderFor, looksLikeDate } from './tableDates';
@@ -59,7 +59,9 @@ export function readTable(text: string, range: { from: number; to: number }): Ti
 /** Split by the delimiter that gives the most rows a date and something beside it. */
 function rowsOf(text: string): Row[] {
   const lines = text.replace(/\r\n?/g, '\n');
-  const delimiter = mostOf(DELIMITERS, (one) => split(lines, one, false).filter(isEntry));
+  const delimiter = mostOf(DELIMITERS, (one) =>
+    split(lines, one, false).filter(({ cells }) => cells.length > 1 && cells.some(looksLikeDate)),
+  );
   try {
     return split(lines, delimiter, true).map((row) => {
       const typed = hasSeveralCells(row) ? null : DATE_THEN_KIND.exec(row.cells[0] ?? '');
@@ -82,7 +84,7 @@ function split(text: string, delimiter: string | undefined, heedsQuotes: boolean
   return records
     .map(({ record, info }) => ({
       line: info.lines,
-      cells: record.map((cell) => tidyLine(withoutInvisible(cell))),
+      cells: record.map(tidyLine),
     }))
     .filter(({ cells }) => cells.some(Boolean));
 }

@@ -1,9 +1,13 @@
 import { isExists } from 'date-fns/isExists';
+import { withoutInvisible } from '@/domain/text';
 import { momentOf } from '@/domain/time/zone';
 import { monthNumbers, namesOf } from './dateWords';
 
 const TIME_OF_DAY = /(?:,? |T)\d\d?:\d\d(?::\d\d)?(?: ?[AP]M)?$/i;
 const WITH_SLASHES = /^(\d\d?)[/-](\d\d?)[/-](\d{4}|\d\d)$/;
+
+/** A date in a cell without a date format: the days since 30 December 1899. */
+const SERIAL = /^[45]\d{4}$/;
 
 const FORMS = [
   /^(?<day>\d\d?)\. ?(?<month>\d\d?)\. ?(?<year>\d{4}|\d\d)$/,
@@ -19,7 +23,7 @@ const DATE_LIKE = new RegExp(`^(?:\\p{L}+[., ]+){0,2}(?:${DATE_START.source})`, 
 
 /** Whether a cell is meant as a date, even a wrong one. */
 export function looksLikeDate(cell = ''): boolean {
-  return DATE_LIKE.test(cell);
+  return DATE_LIKE.test(withoutInvisible(cell)) || SERIAL.test(cell);
 }
 
 export type DayReader = (cell: string) => number | 'ambiguous' | 'invalid';
@@ -29,13 +33,15 @@ export function dayReaderFor(column: string[]): DayReader {
   // "mar" is a Tuesday in French and Italian, and in "Mar 2, 2027" a month.
   const weekday = new RegExp(`^${namesOf('weekday')},? (?!\\d+,)`, 'iu');
   const months = monthNumbers();
-  const bare = (cell: string): string => cell.replace(weekday, '').replace(TIME_OF_DAY, '');
+  const bare = (cell: string): string =>
+    withoutInvisible(cell).replace(weekday, '').replace(TIME_OF_DAY, '');
   const slashed = column.map((cell) => WITH_SLASHES.exec(bare(cell)));
   const [isDayFirst, isMonthFirst] = [1, 2].map((position) =>
     slashed.some((parts) => Number(parts?.[position]) > 12),
   );
 
   return (cell) => {
+    if (SERIAL.test(cell)) return momentOf(Date.UTC(1899, 11, 30 + Number(cell)));
     if (WITH_SLASHES.test(bare(cell)) && isDayFirst === isMonthFirst) return 'ambiguous';
     const text = bare(cell).replace(WITH_SLASHES, isDayFirst ? '$1.$2.$3' : '$2.$1.$3');
     const parts = FORMS.map((form) => form.exec(text)?.groups).find(Boolean);

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { isForLater } from '@/domain/posts/form';
+import type { ComposerPart } from '@/hooks/posts/useComposer';
+import { useNow } from '@/hooks/ui/useNow';
+
+interface Props extends ComposerPart {
+  busy: boolean;
+  onPress: () => void;
+}
+
+export function SubmitButton({ control, ...button }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [original, authorGroupId, schedule] = useWatch({
+    control,
+    name: ['original', 'authorGroupId', 'schedule'],
+  });
+  const ifNew = isForLater({ authorGroupId, schedule }, useNow())
+    ? 'schedule.submit'
+    : 'composer.publish';
+  return <Button {...button} label={t(original ? 'composer.save' : ifNew)} />;
+}

@@ -1,0 +1,82 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DOCUMENT_LIMITS } from '@/domain/documents';
+import { dotted } from '@/domain/dotted';
+import { useOneAtATime } from '@/hooks/actions/useOneAtATime';
+import { useDroppedFiles } from '@/hooks/forms/useDroppedFiles';
+import { asRefusal, refusalText, showFailure } from '@/lib/failures';
+import { services } from '@/lib/services';
+import { keepDocument, type DraftDocument, type NamedFile, type Writing } from '@/lib/sync/draft';
+
+export interface Attachments {
+  /** False where the media store takes no PDFs. */
+  isAvailable: boolean;
+  documents: DraftDocument[];
+  /** Why files of the last choice were left out. */
+  problem: string;
+  busy: boolean;
+  pick: () => Promise<void>;
+  remove: (document: DraftDocument) => void;
+}
+
+/** The PDFs of a draft, with the means to add and remove some. */
+export function useAttachments(
+  draft: Writing<unknown>,
+  onChange: (documents: DraftDocument[]) => void,
+): Attachments {
+  const { t } = useTranslation();
+  const [documents, setDocuments] = useState(draft.documents ?? []);
+  const [problem, setProblem] = useState('');
+  const { busy, unlessBusy } = useOneAtATime();
+  // One may be removed while others are being copied.
+  const latest = useRef(documents);
+
+  function changeTo(changed: DraftDocument[]): void {
+    latest.current = changed;
+    setProblem('');
+    setDocuments(changed);
+    onChange(changed);
+  }
+
+  /** Returns why the file was left out, if it was. */
+  async function attach(file: NamedFile): Promise<string | void> {
+    const limit = DOCUMENT_LIMITS.count;
+    if (latest.current.length >= limit) return t('documents.tooMany', { limit: String(limit) });
+    return keepDocument(draft.id, file).then(
+      (kept) => changeTo([...latest.current, kept]),
+      (error: unknown) => refusalText(asRefusal(error).code),
+    );
+  }
+
+  async function add(files: NamedFile[]): Promise<void> {
+    const problems: string[] = [];
+    for (const file of files) {
+      const reason = await attach(file);
+      if (reason) problems.push(dotted(file.name, reason));
+    }
+    setProblem(problems.join('\n'));
+  }
+
+  async function pick(): Promise<void> {
+    const picked = await getDocumentAsync({
+      type: 'application/pdf',
+      multiple: true,
+      base64: false,
+    });
+    await add(picked.assets ?? []);
+  }
+
+  const isAvailable = services().media?.uploadPdf !== undefined;
+  // All that is no picture, so that someone who drops a Word file learns what to do.
+  useDroppedFiles('', isAvailable ? (files) => unlessBusy(() => add(files)) : undefined);
+
+  return {
+    isAvailable,
+    documents,
+    problem,
+    busy,
+    pick: () => unlessBusy(() => pick().catch(showFailure)),
+    remove: (document) => changeTo(latest.current.filter((other) => other !== document)),
+  };
+}
