@@ -13,6 +13,7 @@ export async function seedNotices({ people, pictures, services }: Demo): Promise
     type: 'news',
     authorGroupId: 'gemeinde',
     visibility: 'municipality',
+    onWebsite: true,
     title: 'Rohrbruch: Trinkwasser bitte abkochen',
     body: 'Im Oberdorf ist eine Leitung gebrochen. Kochen Sie Wasser zum Trinken und Zähneputzen ab, bis wir Entwarnung geben.',
     imageUrls: await pictures(sandra, 'roadworks'),

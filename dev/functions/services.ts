@@ -34,6 +34,7 @@ export const devServices: ServerServices = {
     totalDaily: Infinity,
   },
   functionUrl,
+  webUrl: () => originOf('app'),
   operator: () => DEV_OPERATOR,
   digestKey: () => 'only for development',
   sms: {

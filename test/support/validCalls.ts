@@ -41,6 +41,12 @@ async function offeredDate() {
   return { postId: datePoll.id, optionId: `${soon}` };
 }
 
+async function markedPost() {
+  const marked = post('news', { authorGroupId: 'council', onWebsite: true });
+  await anna.call(endpointNamed('savePost'), marked);
+  return { postId: marked.id };
+}
+
 async function doneEnquiry() {
   const { threadId } = await mona.call(endpointNamed('openChat'), { groupId: 'council' });
   await say(server.services, { ...mona, name: 'Mona' }, { threadId, text: 'When are you open?' });
@@ -238,6 +244,7 @@ export const VALID_CALLS = [
       answers: { lastName: 'Neu', postalCode: '4710' },
     }),
   ],
+  ['publicLink', beat, markedPost],
   ['websiteLinks', anna, { groupId: 'council', rotate: true }],
 ].map(([name, caller, input]) => ({
   name,
