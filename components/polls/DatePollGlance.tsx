@@ -4,7 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Fact } from '@/components/ui/Fact';
 import { chosenDate, periodOf, type DatePoll, type DatePollPost } from '@/domain/polls/datePoll';
-import { countVoters } from '@/domain/polls/poll';
+import { countVoters, mayVote } from '@/domain/polls/poll';
+import { useAccount } from '@/hooks/account/useAccount';
 import { useVote } from '@/hooks/polls/useVote';
 import { useNow } from '@/hooks/ui/useNow';
 import { formatTimes } from '@/lib/i18n/eventTimes';
@@ -13,18 +14,19 @@ import { openPost } from '@/lib/navigation';
 /** On the card, which has no room for three answers to each date. */
 export function DatePollGlance({ post }: { post: DatePollPost }): ReactElement {
   const { t } = useTranslation();
+  const { user } = useAccount();
   const { poll, ownAnswers, isClosed } = useVote(post);
   if (isClosed) return <Outcome poll={poll} />;
 
-  const hasAnswered = Object.keys(ownAnswers).length > 0;
+  const isAsked = mayVote(user, post) && Object.keys(ownAnswers).length === 0;
   return (
     <Column gap="sm">
       <Fact icon="calendar-outline" text={t('datePolls.offered', { count: poll.options.length })} />
       <Fact icon="people-outline" text={t('datePolls.answered', { count: countVoters(poll) })} />
       <Button
         compact
-        variant={hasAnswered ? 'secondary' : 'primary'}
-        label={t(hasAnswered ? 'datePolls.seeAnswers' : 'datePolls.answer')}
+        variant={isAsked ? 'primary' : 'secondary'}
+        label={t(isAsked ? 'datePolls.answer' : 'datePolls.seeAnswers')}
         details={post.title}
         onPress={() => openPost(post.id)}
       />

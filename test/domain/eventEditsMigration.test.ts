@@ -18,6 +18,6 @@ test.each([
   const { content } = migrateEventEdit({
     content: { original: { type: 'event', event: before }, event: form },
   });
-  const event = revisedEvent(eventInputOf(content.event, before), before, 0);
+  const event = revisedEvent(eventInputOf({ ...content.event, hasDate: true }, before), before, 0);
   expect(periodOfShift(event, event.shifts[0])).toEqual(expected);
 });

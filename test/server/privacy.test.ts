@@ -60,10 +60,10 @@ async function liveAFullLife() {
   await beat.call(thankPost, { postId: post.id, thanks: true });
   const poll = await publish(beat, {
     type: 'poll',
-    poll: { options: ['A', 'B'], closesAt: server.time + 60 * DAY },
+    poll: { options: ['A', 'B'], closesAt: server.time + 60 * DAY, named: true },
   });
   const commentId = `z${poll.id}`;
-  await zora.call(castVote, { postId: poll.id, optionId: '0' });
+  await zora.call(castVote, { postId: poll.id, optionId: '0', named: true });
   await zora.call(thankPost, { postId: poll.id, thanks: true });
   await zora.call(saveComment, { id: commentId, postId: poll.id, body: 'Good question' });
 

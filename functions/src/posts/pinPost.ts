@@ -22,9 +22,9 @@ export const pinPost = residentCall(pinPostCall, ({ postId, pinned }, { user }) 
     await requireOpenGroup(tx, pinnedIn);
     const others = await tx.query(posts().where('pinnedIn', '==', pinnedIn));
     // No admin can unpin a hidden or ended post, so it gives way.
-    const hidden = others.filter((other) => !isShown(other.data()));
-    refuseUnless(others.length - hidden.length < MAX_PINS, 'tooManyPins');
-    hidden.forEach(({ ref }) => tx.update(ref, UNPINNED));
+    const unseen = others.filter((other) => !isShown(other.data()));
+    refuseUnless(others.length - unseen.length < MAX_PINS, 'tooManyPins');
+    unseen.forEach(({ ref }) => tx.update(ref, UNPINNED));
     tx.update(posts().doc(postId), { pinnedIn });
   }),
 );
