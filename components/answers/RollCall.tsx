@@ -13,6 +13,7 @@ import { dotted } from '@/domain/dotted';
 import { expectsEveryone, isPastAnswerBy, takesAnswers } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
 import { askedAudiences, type RollCallEntry } from '@/domain/events/rollCall';
+import { isShown } from '@/domain/postBase/basePost';
 import { dayOf } from '@/domain/time/days';
 import { useAction } from '@/hooks/actions/useAction';
 import { useRollCall } from '@/hooks/events/useRollCall';
@@ -43,7 +44,7 @@ export function RollCall({ post }: { post: EventPost }): ReactElement {
     remindUnanswered(post.id).then(() => showToast(t('answers.reminded'))),
   );
 
-  const isOpen = post.status !== 'hidden' && takesAnswers(event, now);
+  const isOpen = isShown(post) && takesAnswers(event, now);
   const takesTicks = !event.cancelled && dayOf(event.startsAt) <= now;
   const awaitsAnswers = askedAudiences(post).length > 0 && !expectsEveryone(event);
   const rows = list.rows.filter((entry) => listOf(entry) === shown);

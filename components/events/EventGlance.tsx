@@ -44,7 +44,10 @@ export function EventGlance({ post }: { post: EventPost }): ReactElement {
       <HelpWanted post={post} now={now} />
       <Row spread wrap>
         <EventStatus of={attending} />
-        {isShown(post) && takesAnswers(event, now) && answer}
+        {isShown(post) &&
+          takesAnswers(event, now) &&
+          !(state === 'declined' && attending.isTooLate) &&
+          answer}
       </Row>
     </>
   );

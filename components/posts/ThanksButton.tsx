@@ -9,13 +9,10 @@ import { CardAction } from './CardAction';
 export function ThanksButton({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const { id, thanksCount } = post;
-  const isThanked = useOwnAnswers(
-    ({ thankedIds = [] }) => thankedIds.includes(id),
-    thanksCount > 0,
-  );
+  const isThanked = useOwnAnswers(({ thankedIds = [] }) => thankedIds.includes(id));
   const [{ hasThanked, count }, updateOptimistically] = useOptimisticValue(
     `thanks/${id}`,
-    { hasThanked: isThanked && thanksCount > 0, count: thanksCount },
+    { hasThanked: isThanked, count: thanksCount },
     (actual, expected) => actual.hasThanked === expected.hasThanked,
   );
   const toggled = { hasThanked: !hasThanked, count: count + (hasThanked ? -1 : 1) };

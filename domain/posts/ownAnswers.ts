@@ -1,20 +1,28 @@
 import { DAY } from '../durations';
 import type { OwnAnswer } from '../events/answer';
+import type { Answers } from '../polls/vote';
 
-/** `ownAnswers/{userId}`: what its owner has said to posts. One read serves every card. */
+/** One entry of each kind. Its `endsAt` is when the event ends or the poll closes. */
+export interface OwnEntries {
+  events: OwnAnswer;
+  votes: { answers: Answers; endsAt: number };
+}
+
+/** `ownAnswers/{userId}`: a copy of what its owner has said to posts. One read serves every card. */
 export interface OwnAnswers {
   /** By post id. */
-  events?: Record<string, OwnAnswer>;
+  events?: Record<string, OwnEntries['events']>;
+  votes?: Record<string, OwnEntries['votes']>;
   /** The latest last. */
   thankedIds?: string[];
 }
 
 /** What lies beyond `pastDays` or `thanks` still counts, but its card no longer marks it. */
-export const OWN_ANSWER_LIMITS = { events: 2000, pastDays: 366, thanks: 500 };
+export const OWN_ANSWER_LIMITS = { entries: 1500, pastDays: 366, thanks: 500 };
 
-export function outdatedEventIds({ events = {} }: OwnAnswers, now: number): string[] {
+export function outdatedIds(entries: Record<string, { endsAt: number }>, now: number): string[] {
   const since = now - OWN_ANSWER_LIMITS.pastDays * DAY;
-  return Object.entries(events).flatMap(([id, { endsAt }]) => (endsAt < since ? id : []));
+  return Object.entries(entries).flatMap(([id, { endsAt }]) => (endsAt < since ? id : []));
 }
 
 export function withThanks(own: OwnAnswers, postId: string, thanks: boolean): OwnAnswers {

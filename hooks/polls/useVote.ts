@@ -1,12 +1,11 @@
 import { dequal } from 'dequal';
 import type { VoteAnswer } from '@/domain/polls/calls';
 import { isOpen, type PollOption, type VotingPost } from '@/domain/polls/poll';
-import { answersIn, withAnswer, withVoteChanged, type Answers } from '@/domain/polls/vote';
-import { useAccount } from '@/hooks/account/useAccount';
+import { withAnswer, withVoteChanged, type Answers } from '@/domain/polls/vote';
 import { useOptimisticValue } from '@/hooks/actions/useOptimisticValue';
-import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
+import { useOwnAnswers } from '@/hooks/posts/useOwnAnswers';
 import { useNow } from '@/hooks/ui/useNow';
-import { castVote, ownVoteSource } from '@/lib/api/polls';
+import { castVote } from '@/lib/api/polls';
 import { attempt } from '@/lib/failures';
 
 interface Ballot<P extends VotingPost> {
@@ -18,12 +17,11 @@ interface Ballot<P extends VotingPost> {
 
 export function useVote<P extends VotingPost>(post: P): Ballot<P> {
   const { poll } = post;
-  const { user } = useAccount();
   const now = useNow(poll.closesAt);
-  const ownVote = useLiveDocument(ownVoteSource(user.id, post.id));
+  const ownVote = useOwnAnswers(({ votes }) => votes?.[post.id]?.answers ?? {});
   const [shown, updateOptimistically] = useOptimisticValue(
     `vote/${post.id}`,
-    { poll, ownAnswers: answersIn(ownVote.data) },
+    { poll, ownAnswers: ownVote },
     (actual, expected) => dequal(actual.ownAnswers, expected.ownAnswers),
   );
   const isClosed = !isOpen(post, now);

@@ -7,12 +7,12 @@ import { ownAnswersSource } from '@/lib/api/posts';
 import { holdListLast, listFor } from '@/lib/sync/lists';
 
 /**
- * A part of what the reader has said to posts. All cards share one listener, which opens only once
- * one of them needs it, and each is redrawn only when its own part changes.
+ * A part of what the reader has said to posts. All cards share one listener, and each is redrawn
+ * only when its own part changes.
  */
-export function useOwnAnswers<Part>(select: (own: OwnAnswers) => Part, isNeeded = true): Part {
+export function useOwnAnswers<Part>(select: (own: OwnAnswers) => Part): Part {
   const list = listFor(ownAnswersSource(useAccount().user.id));
-  useEffect(() => (isNeeded ? holdListLast(list) : undefined), [list, isNeeded]);
+  useEffect(() => holdListLast(list), [list]);
   const [stable] = useState(keepingEqualValues<Part>);
   return useStore(list.store, ({ rows }) => stable(select(rows[0] ?? {})));
 }

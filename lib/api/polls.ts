@@ -1,13 +1,9 @@
 import { castVoteCall, chooseDateCall, type VoteInput } from '@/domain/polls/calls';
-import type { NamedVote, Vote } from '@/domain/polls/vote';
-import type { Identified, Source } from '@/lib/sync/source';
+import type { NamedVote } from '@/domain/polls/vote';
+import type { Source } from '@/lib/sync/source';
 
 import { call } from './call';
-import { documentSource, listSource } from './sources';
-
-export function ownVoteSource(userId: string, postId: string): Source<Vote & Identified> {
-  return documentSource<Vote>(`users/${userId}/votes`, postId);
-}
+import { listSource } from './sources';
 
 export function namedVotesSource(postId: string): Source<NamedVote> {
   return listSource<NamedVote>({

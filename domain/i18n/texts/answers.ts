@@ -40,6 +40,12 @@ export const answers = {
     fr: 'Délai de réponse passé',
     it: 'Termine scaduto',
   },
+  acceptedFor: {
+    en: 'Accepted for {{names}}',
+    de: 'Zugesagt für {{names}}',
+    fr: 'Inscription pour {{names}}',
+    it: 'Iscrizione di {{names}}',
+  },
   yourParty: {
     en: 'You answered for',
     de: 'Sie haben zugesagt für',

@@ -6,6 +6,7 @@ import { expectsEveryone, isOver, isPastAnswerBy, lastDayToAnswer } from '@/doma
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
 import { askedAudiences, remindUnansweredCall } from '@/domain/events/rollCall';
 import { answersIn, queueOfShift, type SignUps } from '@/domain/events/signUps';
+import { isShown } from '@/domain/postBase/basePost';
 import { refuseUnless } from '@/domain/refusal';
 import { SHIFT_LIMITS } from '@/domain/shifts/calls';
 import { dayOf, type Period } from '@/domain/time/days';
@@ -59,7 +60,7 @@ async function askForAnswers(
 export const remindUnanswered = residentCall(remindUnansweredCall, ({ postId }, { user, now }) =>
   transact(async (tx) => {
     const { post, signUps } = await readOrganised(tx, postId, user);
-    refuseUnless(post.status !== 'hidden', 'forbidden');
+    refuseUnless(isShown(post), 'forbidden');
     refuseUnless(!post.event.cancelled, 'eventCancelled');
     refuseUnless(!isOver(post.event, now), 'eventOver');
     refuseUnless(!isPastAnswerBy(post.event, now), 'answersClosed');
@@ -103,7 +104,7 @@ export const remindOfDates: JobKind<Evening> = {
       .limit(EVENTS_A_STEP);
     const docs = await tx.query(after ? near.startAfter(...after) : near);
     const events = docs.map((doc) => doc.data()).filter(isEvent);
-    const standing = events.filter(({ status, event }) => status !== 'hidden' && !event.cancelled);
+    const standing = events.filter((post) => isShown(post) && !post.event.cancelled);
     await Promise.all(standing.map((post) => remindOf(post, { tx, actorId: null, now })));
     const last = events[EVENTS_A_STEP - 1];
     return last ? { today, after: [last.event.endsAt, last.event.startsAt, last.id] } : null;

@@ -7,16 +7,15 @@ import { isEvent, type EventPost } from '@/domain/events/eventPost';
 import { asksForMore, withAnswer, type SignUps } from '@/domain/events/signUps';
 import { everyoneIn, stateIn, type AttendanceState } from '@/domain/participants';
 import { mayManage } from '@/domain/postBase/basePost';
-import { outdatedEventIds, OWN_ANSWER_LIMITS } from '@/domain/posts/ownAnswers';
 import { refuseUnless } from '@/domain/refusal';
 import { readByline } from '../core/bylines';
 import { residentCall, type ResidentContext } from '../core/callable';
-import { ownAnswers } from '../core/collections';
 import type { Context } from '../core/services';
 import { transact, type Transaction } from '../core/transaction';
 import { readOpenPost } from '../postBase/access';
+import { makeRoom } from '../postBase/ownAnswers';
 import { announceToPeople } from './announceDates';
-import { readSignUps, setOwnAnswer } from './attendance';
+import { readSignUps } from './attendance';
 import { changeSignUps } from './changeEvent';
 import { dateOf } from './notices';
 
@@ -35,19 +34,13 @@ export const answerEvent = residentCall(
   { whileSuspended: ({ going }) => !going },
 );
 
-/** Also makes room among the person's own answers, which must fit into one document. */
+/** What is done once, ahead of a transaction that a crowd may force to start over. */
 export async function prepareToAnswer(
   person: User,
   postIds: string[],
   { services, now }: Context,
 ): Promise<Respondent> {
-  const makingRoom = transact(async (tx) => {
-    const own = (await tx.get(ownAnswers().doc(person.id))) ?? {};
-    const outdatedIds = outdatedEventIds(own, now);
-    const { size } = new Set([...Object.keys(own.events ?? {}), ...postIds]);
-    refuseUnless(size - outdatedIds.length <= OWN_ANSWER_LIMITS.events, 'tooMany');
-    outdatedIds.forEach((id) => setOwnAnswer(tx, id, person.id, null));
-  });
+  const makingRoom = transact((tx) => makeRoom(tx, 'events', { postIds, userId: person.id }, now));
   const [byline] = await Promise.all([readByline(person.id, services), makingRoom]);
   return { person, byline };
 }

@@ -1,12 +1,13 @@
 /** An event's sign-ups decide. Each answer is repeated for the event's readers, and for its person. */
 import { dequal } from 'dequal';
-import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
-import type { Answer, OwnAnswer } from '@/domain/events/answer';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import type { Answer } from '@/domain/events/answer';
 import { eventStamp, shownAnswer, type Attendance } from '@/domain/events/attendance';
 import type { EventPost } from '@/domain/events/eventPost';
 import { answersIn, NO_SIGN_UPS, type SignUps } from '@/domain/events/signUps';
-import { collection, ownAnswers, signUps } from '../core/collections';
+import { collection, signUps } from '../core/collections';
 import type { Transaction } from '../core/transaction';
+import { setOwnAnswer } from '../postBase/ownAnswers';
 
 export const attendance = collection<Attendance>('attendance');
 
@@ -66,21 +67,15 @@ export function copyAnswer(
   const groupIds = [...new Set([post.authorGroupId ?? [], post.groupIds].flat())];
   const ids = { id: ref.id, postId: post.id, groupIds };
   tx.upsert(ref, { ...signature, ...stamp, ...shown, ...noReason, ...ids });
-  setOwnAnswer(tx, post.id, signature.userId, { ...answer, ...stamp });
+  setOwnAnswer(
+    tx,
+    'events',
+    { postId: post.id, userId: signature.userId },
+    { ...answer, ...stamp },
+  );
 }
 
 export function deleteAnswer(tx: Transaction, postId: string, userId: string): void {
   tx.delete(attendanceRef(postId, userId));
-  setOwnAnswer(tx, postId, userId, null);
-}
-
-/** It touches only this event's entry, so a person's answers to two events never conflict. */
-export function setOwnAnswer(
-  tx: Transaction,
-  postId: string,
-  userId: string,
-  answer: OwnAnswer | null,
-): void {
-  const events = { [postId]: answer ?? FieldValue.delete() };
-  tx.upsert(ownAnswers().doc(userId), { events }, [`events.${postId}`]);
+  setOwnAnswer(tx, 'events', { postId, userId }, null);
 }

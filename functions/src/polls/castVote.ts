@@ -17,6 +17,7 @@ import { residentCall, type ResidentContext } from '../core/callable';
 import { collection, posts, votes } from '../core/collections';
 import { transact, type Transaction } from '../core/transaction';
 import { readOpenPost } from '../postBase/access';
+import { makeRoom, setOwnAnswer } from '../postBase/ownAnswers';
 import { closeIfDue } from './closing';
 
 export const namedVotes = collection<NamedVote>('namedVotes');
@@ -27,7 +28,11 @@ export const castVote = residentCall(castVoteCall, async (input, context) => {
   const answer = input.answer ?? 'yes';
   const voteRef = votes.of(user.id).doc(postId);
   const wasOpen = await transact(async (tx) => {
-    const [post, vote] = await Promise.all([readOpenPost(tx, postId, user), tx.get(voteRef)]);
+    const [post, vote] = await Promise.all([
+      readOpenPost(tx, postId, user),
+      tx.get(voteRef),
+      makeRoom(tx, 'votes', { postIds: [postId], userId: user.id }, now),
+    ]);
     refuseUnless(takesVotes(post), 'invalidInput');
     refuseUnless(mayVote(user, post), 'residentsOnly');
     const { poll } = post;
@@ -50,6 +55,7 @@ export const castVote = residentCall(castVoteCall, async (input, context) => {
         userId: user.id,
         ...(isMultiple(poll) ? { answers } : { optionId }),
       });
+    setOwnAnswer(tx, 'votes', { postId, userId: user.id }, { answers, endsAt: poll.closesAt });
     if (poll.named) await showToReaders(tx, post, answers, context);
     return true;
   });

@@ -71,7 +71,7 @@ export const PERSONAL_DATA: Record<string, PersonalData> = {
     ...byField('attendance', 'userId', { ...STAYS, shown: answerIn }),
     collection: 'signUps',
   },
-  recentAnswers: byId('ownAnswers', { shown: null }),
+  recentAnswers: byId('ownAnswers'),
   attendance: byField('attendance', 'userId', STAYS),
   memberships: byField('memberships', 'userId', STAYS),
   contactPersonOf: byField('groups', 'contactUserId', { ...STAYS, shown: only('id', 'name') }),

@@ -33,6 +33,7 @@ async function expectExactly({ name: whose }, views) {
 
 function expectNothingForbidden(person, { posts, groups, enquiries }, answer) {
   const allowed = [
+    person.child?.word,
     ...posts
       .filter((post) => mayOpen(person, post) || (post.author === person && !post.asGroup))
       .map(({ word }) => word),
@@ -86,6 +87,7 @@ async function expectNoLeaks(draw) {
     dismissAuthor,
     losePhone,
     ...Array.from({ length: LATER_HAPPENINGS }, () => world.pick(HAPPENINGS)),
+    bringChildren,
   ]);
   expect(wordsIn(pushes)).not.toEqual([]);
 
@@ -97,6 +99,7 @@ async function expectNoLeaks(draw) {
     await expectExactly(person, directViews(person, world));
     if (person.isGone) continue;
     await expectExactly(person, await listViews(person, world));
+    await expectExactly(person, childrenViews(person, world));
     await checkProfiles(person, world);
 
     const pushed = wordsIn(pushes.filter(({ to }) => to === person.id));

@@ -70,3 +70,10 @@ export const isOnWebsiteOf = (group, post) =>
 
 /** A person's own event is cancelled when their account goes. */
 export const isCalledOff = (post) => post.type === 'event' && !post.asGroup && post.author.isGone;
+
+/** An organiser sees a child who comes, and a group's editor also one who is enrolled there. */
+export const seesChildAt = (post, person, { child }) =>
+  seesDeclines(person, post) &&
+  (child.events.includes(post) ||
+    (post.visibility !== 'team' &&
+      child.groups.some((group) => group.editors.has(person) && isForMembersOf(group, post))));

@@ -8,6 +8,7 @@ import { noticesAsData } from './noticesAsData';
 import { oneJobPerPicture } from './oneJobPerPicture';
 import { ownFieldsOfDates } from './ownFieldsOfDates';
 import { ownTeams } from './ownTeams';
+import { ownVotes } from './ownVotes';
 import { privateDeclinesAndGroups } from './privateDeclinesAndGroups';
 import { sessions } from './sessions';
 import { caseDetails } from './caseDetails';
@@ -35,4 +36,5 @@ export const STEPS: MigrationStep[] = [
   answersBesidePosts,
   inboxReaders,
   tokenHomes,
+  ownVotes,
 ];

@@ -1,0 +1,63 @@
+import { readFileSync } from 'node:fs';
+import { askForCode, enterCode } from '@/dev/tools/browser/signIn';
+import { invitation } from '@/functions/src/groups/invitations';
+import { foundBand } from '../support/band';
+import { publishEvent, signUpsOf } from '../support/events';
+import { newPhone } from '../support/village';
+import { pushesTo } from './support/outbox';
+import { control, expect, fill, shown, tap, test } from './support/test';
+
+test('a guest goes from an invitation to answering for a child, and the president sees who is missing', async ({
+  page,
+  village,
+  phoneOf,
+}) => {
+  const { ruedi, beat, groupId, asBand } = await foundBand(village.resident);
+  const post = await publishEvent(ruedi, { maxParticipants: 10 }, asBand);
+  const { code } = await ruedi.call(invitation, { groupId, joinMode: 'open' });
+
+  await page.goto(`/invitation/${code}`);
+  await tap(page, 'Accept invitation');
+  await fill(page, 'First name', 'Mirjam');
+  await fill(page, 'Last name', 'Wyss');
+  await tap(page, 'Continue');
+  await fill(page, 'Postal code', '9999');
+  await tap(page, 'Continue');
+  await tap(page, 'Join as a guest');
+  await tap(page, 'I accept the rules');
+  await enterCode(page, await askForCode(page, newPhone()));
+
+  await tap(page, 'Members', 'tab');
+  await tap(page, 'Enrol a child');
+  await tap(page, 'Add a person');
+  await fill(page, 'First name', 'Noah');
+  await tap(page, 'Save');
+  await tap(page, 'Back');
+  await tap(page, 'Agenda', 'tab');
+  await tap(page, /^Accept/);
+  const question = page.getByRole('dialog');
+  await expect(control(question, 'Noah', 'switch')).toBeChecked();
+  await tap(question, 'Me', 'switch');
+  await tap(question, 'Accept');
+  await expect.poll(async () => (await signUpsOf(post)).acceptedIds).toHaveLength(1);
+
+  const president = await phoneOf(ruedi);
+  await president.goto(`/post/${post.id}`);
+  await expect(shown(president, '1 of 10 going')).toBeVisible();
+  await tap(president, 'Who is coming');
+  await expect(control(president, /^Noah.*In the care of Mirjam Wyss/)).toBeVisible();
+  await tap(president, 'Not answered 4', 'tab');
+  await tap(president, 'Remind them');
+  await expect
+    .poll(async () => (await pushesTo(beat.id))[0]?.title)
+    .toBe('Are you coming? Your answer is missing');
+
+  await tap(president, 'For Excel, or to print');
+  const [file] = await Promise.all([
+    president.waitForEvent('download'),
+    tap(president, 'Participants · File for Excel'),
+  ]);
+  expect(readFileSync(await file.path(), 'utf8')).toMatch(
+    /^\uFEFF"Name";.*"Noah";"Mirjam Wyss";"Coming"/s,
+  );
+});
