@@ -5,16 +5,14 @@ import { ChosenPicture } from '@/components/pictures/ChosenPicture';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
-import { POST_LIMITS } from '@/domain/postBase/input';
 import type { Gallery } from '@/hooks/pictures/useGallery';
 
 interface Props extends Gallery {
-  limit?: number;
   hint?: string;
 }
 
 export function PictureFields(props: Props): ReactElement | null {
-  const { pictures, library, camera, remove, limit = POST_LIMITS.images, hint } = props;
+  const { pictures, library, camera, remove, limit, hint } = props;
   const { t } = useTranslation();
   const room = limit - pictures.length;
   if (!library.isAvailable) return null;

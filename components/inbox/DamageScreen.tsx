@@ -67,7 +67,7 @@ function Form({ group, onSubmitted }: FormProps): ReactElement {
           hint={t('inbox.damage.whereHint')}
           limit={ENQUIRY_LIMITS.where}
         />
-        <PictureFields {...gallery} limit={1} hint={t('inbox.damage.photoHint')} />
+        <PictureFields {...gallery} hint={t('inbox.damage.photoHint')} />
         <Fact icon="lock-closed-outline" text={t('inbox.damage.readers', { name: group.name })} />
       </ScrollBody>
     </Screen>

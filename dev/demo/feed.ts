@@ -72,14 +72,15 @@ async function seedPolls({ people, pictures, services }: Demo): Promise<void> {
   await vote('dorfplatz', [[heidi, urs, vreni, ruedi], [arta, nina], [luc]]);
 
   const lastWeek = (person: Resident): Resident => person.ago(7 * DAY);
-  const askUntil = (closesAt: number): Promise<unknown> => lastWeek(vreni).call(savePost, {
-    id: 'markttag',
-    type: 'poll',
-    visibility: 'region',
-    title: 'Wann soll der Wochenmarkt stattfinden?',
-    body: '',
-    poll: { options: ['Freitagnachmittag', 'Samstagmorgen'], closesAt },
-  });
+  const askUntil = (closesAt: number): Promise<unknown> =>
+    lastWeek(vreni).call(savePost, {
+      id: 'markttag',
+      type: 'poll',
+      visibility: 'region',
+      title: 'Wann soll der Wochenmarkt stattfinden?',
+      body: '',
+      poll: { options: ['Freitagnachmittag', 'Samstagmorgen'], closesAt },
+    });
   // Its real end comes last, or the job that closes it could run before the votes are in.
   await askUntil(services.now() + DAY);
   await vote('markttag', [[marco].map(lastWeek), [peter, heidi, luc].map(lastWeek)]);

@@ -31,7 +31,7 @@ export function useDamageForm(
   const [start] = useState(() => startReport(groupId));
   const { id } = start;
   const [pictures, setPictures] = useState(start.pictures);
-  const gallery = useGallery(start, setPictures);
+  const gallery = useGallery(start, setPictures, 1);
   const form = useServerForm(damageForm, start.content, async (fields) => {
     await damageOutbox.submit({ id, content: { ...fields, groupId }, pictures });
     askForNotifications();

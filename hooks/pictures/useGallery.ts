@@ -5,6 +5,7 @@ import { useDroppedPictures, usePicturePicker, type PicturePicker } from './useP
 
 export interface Gallery {
   pictures: DraftPicture[];
+  limit: number;
   library: PicturePicker;
   camera: PicturePicker;
   remove: (picture: DraftPicture) => void;
@@ -14,6 +15,7 @@ export interface Gallery {
 export function useGallery(
   draft: Writing<unknown>,
   onChange: (pictures: DraftPicture[]) => void,
+  limit = POST_LIMITS.images,
 ): Gallery {
   const [pictures, setPictures] = useState(draft.pictures);
   // One may be removed while others are being picked.
@@ -31,10 +33,11 @@ export function useGallery(
   }
 
   const library = usePicturePicker(add);
-  useDroppedPictures(library, POST_LIMITS.images - pictures.length);
+  useDroppedPictures(library, limit - pictures.length);
 
   return {
     pictures,
+    limit,
     library,
     camera: usePicturePicker(add, 'camera'),
     remove: (picture) => changeTo(latest.current.filter((other) => other !== picture)),

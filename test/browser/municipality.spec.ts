@@ -38,7 +38,8 @@ test('a damage report, written offline, is taken to "done" at a desk', async ({
   await fill(phone, 'What is damaged?', 'The lamp is out');
   await pickPhoto(phone);
   await control(phone, 'Remove photo 1').waitFor();
-  await phone.reload();
+  await phone.goto('/village');
+  await tap(phone, 'Report damage');
   await fill(phone, 'Where is it?', 'Station Road 12');
   await tap(phone, 'Send report');
   await expect(shown(phone, report)).toBeVisible();
