@@ -4,7 +4,7 @@ import { hoursText, momentText, timesText, type Times } from '@/domain/i18n/date
 import type { Translator } from '@/domain/i18n/translator';
 import type { Post } from '@/domain/posts/post';
 import { dayOf, DAYS_A_WEEK, lastMomentOf, overlaps } from '@/domain/time/days';
-import { keyOfDays, kindsIn, lastDayOf, periodOf } from '@/domain/waste/zone';
+import { keyOfDays, lastDayOf, noteOn, periodOf } from '@/domain/waste/zone';
 import type { Context } from '../core/services';
 import { excerptOf, shownPost } from './shownPost';
 import type { Week } from './weekContent';
@@ -86,20 +86,25 @@ function timeUnderDay(times: Times, translator: Translator, now: number): string
 /** One entry a day for all zones. A kind names its zones, unless it is collected in all. */
 function wasteEntries(week: Week, translator: Translator): WeekEntry[] {
   const pickups = week.zones
-    .flatMap((zone) => zone.pickups.map((pickup) => ({ ...pickup, zone })))
-    .filter((pickup) => overlaps(periodOf(pickup), week))
-    .sort((one, other) => one.day - other.day || one.zone.name.localeCompare(other.zone.name));
+    .flatMap((zone) =>
+      zone.pickups
+        .filter((pickup) => overlaps(periodOf(pickup), week))
+        .map((pickup) => ({ ...pickup, zoneName: zone.name, note: noteOn(zone, [pickup.kind]) })),
+    )
+    .sort((one, other) => one.day - other.day || one.kind.localeCompare(other.kind, 'de'));
 
   return groupBy(pickups, keyOfDays).map((together) => {
     const days = new Set(together.flatMap((pickup) => [pickup.day, lastDayOf(pickup)]));
-    const kinds = kindsIn(together).map((kind) => {
-      const zones = together.filter((pickup) => pickup.kind === kind).map(({ zone }) => zone.name);
-      return zones.length === week.zones.length ? kind : `${kind} (${zones.join(', ')})`;
+    const kinds = together.map(({ kind, note }) => {
+      const alike = together.filter((other) => other.kind === kind && other.note === note);
+      const zones = alike.map(({ zoneName }) => zoneName).sort();
+      const where = zones.length === week.zones.length ? kind : `${kind} (${zones.join(', ')})`;
+      return note ? `${where}: ${note}` : where;
     });
     return {
       rank: FIRST_RANKS.waste,
       name: [...days].map((day) => momentText(translator, day, 'longDay')).join(' – '),
-      details: dotted(...kinds),
+      details: dotted(...new Set(kinds)),
     };
   });
 }
