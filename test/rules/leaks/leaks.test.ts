@@ -4,6 +4,7 @@ import { exportData } from '@/functions/src/privacy/exportData';
 import { groupIdsOn } from '../../support/groups';
 import { takePhoneOf } from '../../support/lists';
 import { readAll, server } from '../../support/server';
+import { bringChildren, childrenViews } from './children';
 import {
   dismissAuthor,
   enquire,
