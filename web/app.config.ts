@@ -2,9 +2,8 @@ import { getConfig, type ConfigContext, type ExpoConfig } from 'expo/config';
 
 /** An Expo project has one entry, so the browser's is a project of its own, with the same settings. */
 export default function browserConfig({ projectRoot }: ConfigContext): ExpoConfig {
-  const { name, slug, scheme, version, userInterfaceStyle, extra } = getConfig(
-    `${projectRoot}/..`,
-  ).exp;
+  const { exp } = getConfig(`${projectRoot}/..`);
+  const { name, slug, scheme, version, userInterfaceStyle, extra } = exp;
   return {
     name,
     slug,
@@ -12,8 +11,8 @@ export default function browserConfig({ projectRoot }: ConfigContext): ExpoConfi
     version,
     userInterfaceStyle,
     platforms: ['web'],
-    icon: '../assets/icon.png',
-    web: { bundler: 'metro', output: 'single', favicon: '../assets/favicon.png' },
+    // Expo finds the favicon from the working directory, which is the repository's root.
+    web: { bundler: 'metro', output: 'single', favicon: 'assets/favicon.png' },
     extra,
   };
 }

@@ -31,9 +31,15 @@ const handOver = (page, how, name, type, content) =>
     [how, name, type, [...content]],
   );
 
-test('a clerk answers a chat by keyboard, and drops and pastes into a post', async ({ village, phoneOf }) => {
+test('a clerk answers a chat by keyboard, and drops and pastes into a post', async ({
+  village,
+  phoneOf,
+}) => {
   const [anna, beat] = await Promise.all([village.resident('Anna'), village.resident('Beat')]);
-  await say(devServices, beat, { threadId: await chatBetween(beat, anna), text: 'Is the hall free?' });
+  await say(devServices, beat, {
+    threadId: await chatBetween(beat, anna),
+    text: 'Is the hall free?',
+  });
   const page = await phoneOf(anna, DESK);
   await expect(page).toHaveTitle('(1) Tilia');
 
@@ -88,7 +94,10 @@ test('two tabs send each draft once, and sign out together', async ({ village, p
 });
 
 for (const stays of [false, true]) {
-  test(`a shared computer ${stays ? 'stays signed in by choice' : 'keeps nothing'}`, async ({ village, newPhone }) => {
+  test(`a shared computer ${stays ? 'stays signed in by choice' : 'keeps nothing'}`, async ({
+    village,
+    newPhone,
+  }) => {
     const anna = await village.resident('Anna');
     const { id } = await publish(anna, { title: 'Village assembly' });
     const page = await newPhone(DESK);
