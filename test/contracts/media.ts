@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import sharp from 'sharp';
+import { drawPdf } from '@/dev/artwork/pdf';
 import { withDeadline } from '@/domain/durations';
 import { pictureUrl } from '@/domain/fields';
 import { SERVICE_DEADLINES, type MediaStore } from '@/domain/services';
@@ -31,6 +32,23 @@ export function mediaContract(test: Test, { media, ownerId }: MediaSetup): void 
       await remove(url);
     }
   });
+
+  const uploadPdf = media.uploadPdf?.bind(media);
+  if (uploadPdf) {
+    test('media: a PDF has its owner, is served unchanged as a PDF, and can be removed', async () => {
+      const pdf = drawPdf('Contract');
+      const url = await uploadPdf({
+        uri: `data:application/pdf;base64,${pdf.toString('base64')}`,
+        ownerId,
+      });
+      assert.equal(media.ownerOf(url), ownerId);
+      const served = await fetch(url);
+      assert.equal(served.headers.get('Content-Type'), 'application/pdf');
+      assert.ok(pdf.equals(Buffer.from(await served.arrayBuffer())));
+      await remove(url);
+      assert.equal((await fetch(url)).ok, false);
+    });
+  }
 
   test('media: a removed picture is gone, others stay, and removing it again succeeds', async () => {
     const [removed, kept] = [await upload(), await upload()];

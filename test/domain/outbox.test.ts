@@ -60,7 +60,7 @@ function startApp({ steps = Infinity } = {}) {
   const files = { ...disk, write: mortal(disk, 'write'), remove: mortal(disk, 'remove') };
   provideServices({
     device: { files },
-    media: { upload: mortal(media, 'upload') },
+    media: { upload: mortal(media, 'upload'), uploadPdf: mortal(media, 'uploadPdf') },
     reportFault() {},
   });
   const outbox = new Outbox('posts', mortal(server, 'save'));
@@ -352,4 +352,17 @@ test('a field shows the unfinished draft that was touched last, then the one bef
   expect(outbox.beingTyped(() => true).id).toBe('note');
   await outbox.submit(note);
   expect(outbox.beingTyped(() => true).id).toBe('sofa');
+});
+
+test('a PDF outlasts a restart, and is uploaded once and as a PDF', async () => {
+  const pdf = { name: 'Budget.pdf', size: 900 };
+  media.uploadPdf = jest.fn(async () => 'stored');
+  server.save = jest.fn(offline);
+  const documents = [{ ...pdf, path: 'accounts/anna/drafts/note/1.pdf', url: null }];
+  await startApp().submit({ ...note, documents });
+  await timePasses();
+  server.save = jest.fn(async () => {});
+  expect(await draftsAfterRestart()).toEqual([]);
+  expect(media.uploadPdf).toHaveBeenCalledTimes(1);
+  expect(server.save.mock.lastCall[2]).toEqual([{ ...pdf, url: 'stored' }]);
 });
