@@ -17,7 +17,7 @@ export function DocumentFields(attachments: Attachments): ReactElement | null {
   return (
     <Field
       label={t('documents.label')}
-      hint={t('documents.hint', { limit: String(limit), megabytes: String(megabytes) })}
+      hint={t('documents.hint', { limit, megabytes })}
       error={problem}
     >
       {documents.length > 0 && (

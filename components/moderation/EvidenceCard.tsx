@@ -34,7 +34,7 @@ export function EvidenceCard({ evidence, note, children }: Props): ReactElement 
           compact
           variant="secondary"
           icon="document-text-outline"
-          label={t('documents.open', { number: String(index + 1) })}
+          label={t('documents.open', { number: index + 1 })}
           onPress={() => openWebsite(url)}
         />
       ))}

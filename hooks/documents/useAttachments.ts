@@ -42,7 +42,7 @@ export function useAttachments(
   /** Returns why the file was left out, if it was. */
   async function attach(file: NamedFile): Promise<string | void> {
     const limit = DOCUMENT_LIMITS.count;
-    if (latest.current.length >= limit) return t('documents.tooMany', { limit: String(limit) });
+    if (latest.current.length >= limit) return t('documents.tooMany', { limit });
     return keepDocument(draft.id, file).then(
       (kept) => changeTo([...latest.current, kept]),
       (error: unknown) => refusalText(asRefusal(error).code),

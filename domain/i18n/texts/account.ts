@@ -222,10 +222,10 @@ export const account = {
       it: 'Elimina l’account',
     },
     gone: {
-      en: 'Your profile, your number and all your pictures are erased.',
-      de: 'Ihr Profil, Ihre Nummer und alle Ihre Bilder werden gelöscht.',
-      fr: 'Votre profil, votre numéro et toutes vos images sont effacés.',
-      it: 'Il suo profilo, il suo numero e tutte le sue immagini vengono cancellati.',
+      en: 'Your profile, your number and all your pictures and PDFs are erased.',
+      de: 'Ihr Profil, Ihre Nummer und alle Ihre Bilder und PDF-Dateien werden gelöscht.',
+      fr: 'Votre profil, votre numéro, toutes vos images et vos PDF sont effacés.',
+      it: 'Il suo profilo, il suo numero, tutte le sue immagini e i suoi PDF vengono cancellati.',
     },
     ends: {
       en: 'You leave all groups and chats, and your places at events go to others.',
