@@ -133,6 +133,7 @@ export const REFUSAL_CODES = [
   'shiftGone',
   // Waste days
   'tooManyZones',
+  'tooManyWatches',
   'zoneNameTaken',
   'tooManyWasteKinds',
   'dayOutOfRange',

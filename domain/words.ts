@@ -21,7 +21,7 @@ const PLAIN_LETTERS: Record<string, string> = {
   ı: 'i',
 };
 
-function fold(text: string): string {
+export function fold(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -29,7 +29,7 @@ function fold(text: string): string {
     .replace(/\p{L}/gu, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 
-function wordsIn(text: string, apostrophe: ' ' | '' = ' '): string[] {
+export function wordsIn(text: string, apostrophe: ' ' | '' = ' '): string[] {
   return text.replace(APOSTROPHES, apostrophe).match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [];
 }
 

@@ -35,7 +35,7 @@ export default function SearchScreen(): ReactElement {
           />
         </ScrollBody>
       ) : (
-        <FoundList query={query} />
+        <FoundList key={query} query={query} />
       )}
     </Screen>
   );

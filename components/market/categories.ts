@@ -1,6 +1,6 @@
 import type { Option } from '@/components/ui/choice';
 import type { IconName } from '@/constants/ui';
-import { MARKET_CATEGORIES, type MarketCategory } from '@/domain/market/market';
+import { MARKET_CATEGORIES, type MarketCategory } from '@/domain/marketCategories';
 import { i18n } from '@/lib/i18n';
 
 export const CATEGORY_ICONS: Record<MarketCategory, IconName> = {

@@ -30,6 +30,7 @@ const LOOKS: Record<NotificationCategory, Look> = {
   waste: { icon: 'trash-bin-outline', tone: 'neutral' },
   essential: { icon: 'shield-checkmark-outline', tone: 'warm' },
   alert: { icon: 'warning', tone: 'danger' },
+  watches: { icon: 'pricetag-outline', tone: 'primary' },
   allClear: { icon: 'checkmark-circle', tone: 'success' },
 };
 

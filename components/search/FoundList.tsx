@@ -2,20 +2,39 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupRow } from '@/components/groups/GroupRow';
 import { LiveRows } from '@/components/lists/LiveRows';
+import { WatchChip } from '@/components/market/WatchChip';
+import { PersonRow } from '@/components/people/PersonRow';
+import { fullName, isGuest } from '@/domain/accounts/user';
+import { isItem } from '@/domain/market/market';
+import { termsToFind } from '@/domain/searchTerms';
+import { useAccount } from '@/hooks/account/useAccount';
 import { useSearch } from '@/hooks/search/useSearch';
 import { useSpoken } from '@/hooks/ui/useSpoken';
+import type { Found } from '@/lib/api/search';
 import { FoundPost } from './FoundPost';
+import { FoundWasteRow } from './FoundWasteRow';
+
+function renderFound(found: Found): ReactElement {
+  if ('post' in found) return <FoundPost post={found.post} />;
+  if ('group' in found) return <GroupRow group={found.group} />;
+  if ('waste' in found) return <FoundWasteRow {...found.waste} />;
+  const { person } = found;
+  return <PersonRow userId={person.id} name={fullName(person)} photoUrl={person.photoUrl} />;
+}
 
 export function FoundList({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();
   const list = useSearch(query);
+  const { user } = useAccount();
+  const mayBeAnItem =
+    list.rows.length === 0 || list.rows.some((row) => 'post' in row && isItem(row.post));
+  const mayWatch = list.known && mayBeAnItem && !isGuest(user) && termsToFind(query).length > 0;
   useSpoken(list.known && t('search.found', { found: list.rows.length }));
   return (
     <LiveRows
       list={list}
-      renderRow={(found) =>
-        'post' in found ? <FoundPost post={found.post} /> : <GroupRow group={found.group} />
-      }
+      renderRow={renderFound}
+      header={mayWatch ? <WatchChip query={query} /> : undefined}
       skeleton="row"
       empty={{ icon: 'search-outline', title: t('search.nothing'), hint: t('search.nothingHint') }}
     />

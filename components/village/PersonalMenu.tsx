@@ -21,6 +21,13 @@ export function PersonalMenu(): ReactElement {
         photoUrl={profile?.photoUrl}
         subtitle={t('people.viewOwn')}
       />
+      {user.watchesMarket && (
+        <MenuRow
+          icon="notifications-outline"
+          label={t('watches.title')}
+          onPress={() => router.navigate('/watches')}
+        />
+      )}
       <MenuRow
         icon="settings-outline"
         label={t('settings.title')}

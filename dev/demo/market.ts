@@ -1,4 +1,5 @@
 import { HOUR } from '@/domain/durations';
+import { watchMarket } from '@/functions/src/market/watches';
 import { markPost } from '@/functions/src/posts/markPost';
 import { savePost } from '@/functions/src/posts/savePost';
 
@@ -16,6 +17,8 @@ const OFFERS = [
 ] as const;
 
 export async function seedMarket({ people, pictures }: Demo): Promise<void> {
+  await people.anna.call(watchMarket, { query: 'Velo', watching: true });
+  await people.anna.call(watchMarket, { category: 'garden', watching: true });
   for (const [index, [who, scene, category, priceRappen, title, body]] of OFFERS.entries()) {
     await people[who].ago((index * 7 + 1) * HOUR).call(savePost, {
       id: scene,

@@ -39,6 +39,7 @@ const ADDRESSES = {
     '/votes/fondueabend',
     '/votes/probetag',
     '/search',
+    '/watches',
     '/notifications',
     '/chat',
     '/chat/group_musikverein',

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { paragraphs } from '../fields';
+import { termsOf } from '../searchTerms';
 import { sortKey, wordPrefixes } from '../words';
 import { fullName, type Profile } from './user';
 
@@ -19,12 +20,13 @@ type Name = Pick<Profile, 'firstName' | 'lastName'>;
 export function profileName({
   firstName,
   lastName,
-}: Name): Name & Pick<Profile, 'sortKey' | 'searchPrefixes'> {
+}: Name): Name & Pick<Profile, 'sortKey' | 'searchPrefixes' | 'nameTerms'> {
   return {
     firstName,
     lastName,
     sortKey: sortKey(lastName, firstName),
     searchPrefixes: wordPrefixes(fullName({ firstName, lastName })),
+    nameTerms: termsOf(fullName({ firstName, lastName })),
   };
 }
 

@@ -1,7 +1,9 @@
 import type { OwnGroup } from '../groups/group';
 import type { OwnTeam } from '../groups/team';
 import type { Language } from '../language';
+import type { MarketCategory } from '../marketCategories';
 import type { Region } from '../regions';
+import type { Terms } from '../searchTerms';
 import type { Usage } from '../usage';
 
 /** `users/{id}`: private to its owner. */
@@ -44,6 +46,9 @@ export interface User {
   wantsLocalPosts?: boolean;
   /** On unless false. Here, so that telling a whole village takes one read a resident. */
   wantsOfficialPosts?: boolean;
+  watches?: Watch[];
+  /** Whether there are any, so that a new offer reads only those who have some. */
+  watchesMarket?: boolean;
   /** Kept by the server for the rules, which refuse a new photo past the daily limit. */
   photoChanges?: Usage;
   createdAt: number;
@@ -57,6 +62,12 @@ export interface Dependant {
   firstName: string;
   groupIds: string[];
   teamIds: string[];
+}
+
+/** Offers of which a person wants to be told. It serves nothing else. */
+export interface Watch {
+  query: string | null;
+  category: MarketCategory | null;
 }
 
 /** One signed-in device. */
@@ -90,9 +101,10 @@ export interface Profile {
   id: string;
   firstName: string;
   lastName: string;
-  /** Both follow from the name: see `profileName`. */
+  /** These three follow from the name: see `profileName`. */
   sortKey: string;
   searchPrefixes: string[];
+  nameTerms: Terms;
   photoUrl: string | null;
   bio: string;
   directoryOptOut: boolean;

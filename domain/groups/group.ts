@@ -1,3 +1,4 @@
+import type { Terms } from '../searchTerms';
 import type { ContactDetails } from './contactDetails';
 import { roleMay, type Role } from './roles';
 
@@ -18,6 +19,7 @@ export interface Group extends ContactDetails {
   name: string;
   sortKey: string;
   searchPrefixes: string[];
+  nameTerms: Terms;
   kind: GroupKind;
   regionId: string;
   municipalityId: string;

@@ -1,6 +1,7 @@
 import type { Merge, Versions } from '../merge';
 import { refuseUnless } from '../refusal';
 import { municipalityName, type Region } from '../regions';
+import { termsOf } from '../searchTerms';
 import { nameKeys } from '../words';
 import type { GroupInput } from './calls';
 import { mapContactFields } from './contactDetails';
@@ -19,6 +20,7 @@ export function portraitOf(input: GroupInput, region: Region, usualPlaceId: stri
   refuseUnless(isInRegion, 'chooseMunicipality', 'municipalityId');
   return {
     ...nameKeys(name),
+    nameTerms: termsOf(name),
     name,
     kind,
     description,

@@ -1,13 +1,8 @@
+import type { MarketCategory } from '../marketCategories';
 import { mapVersions } from '../merge';
 import type { PostDefinition } from '../postBase/definition';
 import { refuseUnless } from '../refusal';
-import {
-  marketInput,
-  revisedItem,
-  type MarketCategory,
-  type MarketInput,
-  type MarketPost,
-} from './market';
+import { marketInput, revisedItem, type MarketInput, type MarketPost } from './market';
 import { formatAmount, parsePrice } from './price';
 import { priceWords, stateWords } from './wording';
 

@@ -1,21 +1,7 @@
 import * as z from 'zod';
+import { MARKET_CATEGORIES, type MarketCategory } from '../marketCategories';
 import type { BasePost } from '../postBase/basePost';
 import { MAX_PRICE_RAPPEN } from './price';
-
-export const MARKET_CATEGORIES = [
-  'household',
-  'furniture',
-  'children',
-  'clothing',
-  'sport',
-  'garden',
-  'electronics',
-  'media',
-  'vehicles',
-  'food',
-  'other',
-] as const;
-export type MarketCategory = (typeof MARKET_CATEGORIES)[number];
 
 export const ITEM_STATES = ['available', 'reserved', 'sold'] as const;
 export type ItemState = (typeof ITEM_STATES)[number];

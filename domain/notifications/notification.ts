@@ -29,10 +29,16 @@ export const DEFAULT_NOTIFICATION_PREFS: NotificationPrefs = {
 /**
  * `localPosts`, the new posts of a municipality, and `official`, those of its official groups, have
  * their switches in the user document. `essential` cannot be turned off: a moderator's decision, for
- * example. Nor can an alert or its all-clear.
+ * example. Nor can an alert or its all-clear. `watches` are turned off by removing them.
  */
 export type NotificationCategory =
-  keyof NotificationPrefs | 'localPosts' | 'official' | 'essential' | 'alert' | 'allClear';
+  | keyof NotificationPrefs
+  | 'localPosts'
+  | 'official'
+  | 'watches'
+  | 'essential'
+  | 'alert'
+  | 'allClear';
 
 type Kinds = typeof NOTICE_KINDS;
 

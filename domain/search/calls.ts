@@ -1,19 +1,44 @@
 import * as z from 'zod';
-
+import type { Profile } from '../accounts/user';
 import { contract } from '../contract';
 import { line } from '../fields';
 import type { Group } from '../groups/group';
 import type { Post } from '../posts/post';
+import type { Pickup } from '../waste/zone';
 
-/** `candidates` are the newest that have the longest typed word; the results are among them. */
-export const SEARCH_LIMITS = { query: 100, candidates: 40, groups: 10 };
+/** `posts` and `names` are the sizes of a page. Groups and people each have their own. */
+export const SEARCH_LIMITS = { query: 100, posts: 40, names: 10 };
+
+const lastId = z.string().regex(/^[A-Za-z0-9][\w:-]{0,199}$/);
+const postsCursor = z.strictObject({ among: z.enum(['title', 'text']), afterId: lastId.nullish() });
+
+/** Where each kind of result goes on. Null for a kind that has no more. */
+const searchCursor = z.strictObject({
+  groups: lastId.nullable(),
+  people: lastId.nullable(),
+  posts: postsCursor.nullable(),
+});
+
+export type PostsCursor = z.output<typeof postsCursor>;
+export type SearchCursor = z.output<typeof searchCursor>;
+
+export interface FoundWaste {
+  kind: string;
+  /** In the person's own zone. */
+  next: Pickup | null;
+}
 
 export interface SearchResults {
   groups: Group[];
+  /** Their counts, such as of comments, may be out of date. */
   posts: Post[];
+  people: Profile[];
+  waste: FoundWaste[];
+  /** The `from` of the next page, as long as there may be more. */
+  next?: SearchCursor;
 }
 
 export const searchCall = contract(
   'search',
-  z.strictObject({ query: line(SEARCH_LIMITS.query) }),
+  z.strictObject({ query: line(SEARCH_LIMITS.query), from: searchCursor.nullish() }),
 ).returning<SearchResults>();

@@ -7,6 +7,7 @@ import { attempt, attemptIfSure } from '@/lib/failures';
 import { openComposer } from '@/lib/navigation';
 import { copyIntoDraft } from '@/lib/outboxes/copyPost';
 import { postOutbox } from '@/lib/outboxes/posts';
+import { notePostGone } from '@/lib/stores/gonePosts';
 
 export function usePostMenu(post: Post): PostMenu {
   const { t } = useTranslation();
@@ -14,6 +15,7 @@ export function usePostMenu(post: Post): PostMenu {
 
   function onDeleted(): void {
     postOutbox.discard(post.id);
+    notePostGone(post.id);
     closeScreen();
   }
 

@@ -4,7 +4,7 @@ import { useLiveList, type Live } from '@/hooks/lists/useLiveList';
 import type { Identified, Source } from '@/lib/sync/source';
 import { useDebouncedText } from './useDebouncedText';
 
-const ROWS_ON_A_SCREEN = 10;
+export const ROWS_ON_A_SCREEN = 10;
 
 /**
  * The rows whose text has every typed word. `sourceFor` asks the server for one of the words, with

@@ -1,8 +1,10 @@
 import { followedAudiences } from '@/domain/accounts/audiences';
-import type { Account } from '@/domain/accounts/user';
-import type { MarketCategory } from '@/domain/market/market';
+import type { Account, Watch } from '@/domain/accounts/user';
+import { watchMarketCall } from '@/domain/market/watch';
+import type { MarketCategory } from '@/domain/marketCategories';
 import type { Post, PostType } from '@/domain/posts/post';
 import type { Source } from '@/lib/sync/source';
+import { call } from './call';
 import { newestPosts } from './posts';
 import { unlessAll } from './sources';
 
@@ -19,4 +21,8 @@ export function marketSource(account: Account, filter: MarketFilter): Source<Pos
     ...unlessAll('market.category', filter.category),
     ...unlessAll('market.isFree', filter.onlyFree || 'all'),
   ]);
+}
+
+export function watchMarket(watch: Watch, watching: boolean): Promise<void> {
+  return call(watchMarketCall, { ...watch, watching });
 }

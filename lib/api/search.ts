@@ -1,15 +1,26 @@
+import type { Profile } from '@/domain/accounts/user';
 import type { Group } from '@/domain/groups/group';
 import { decodePost } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
-import { searchCall } from '@/domain/search/calls';
+import { searchCall, type FoundWaste, type SearchCursor } from '@/domain/search/calls';
 import { call } from './call';
 
-export type Found = { id: string; group: Group } | { id: string; post: Post };
+export type Found = { id: string } & (
+  { waste: FoundWaste } | { group: Group } | { person: Profile } | { post: Post }
+);
 
-export async function search(query: string): Promise<Found[]> {
-  const { groups, posts } = await call(searchCall, { query });
-  return [
+export interface FoundPage {
+  rows: Found[];
+  next?: SearchCursor;
+}
+
+export async function search(query: string, from?: SearchCursor): Promise<FoundPage> {
+  const { waste, groups, people, posts, next } = await call(searchCall, { query, from });
+  const rows = [
+    ...waste.map((one) => ({ id: `waste/${one.kind}`, waste: one })),
     ...groups.map((group) => ({ id: `group/${group.id}`, group })),
+    ...people.map((person) => ({ id: `person/${person.id}`, person })),
     ...posts.map((post) => ({ id: `post/${post.id}`, post: decodePost(post) })),
   ];
+  return { rows, next };
 }

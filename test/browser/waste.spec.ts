@@ -1,6 +1,6 @@
 import { dayOf } from '@/domain/time/days';
+import { wasteZones } from '@/functions/src/core/collections';
 import { deleteWasteZone } from '@/functions/src/waste/manageZones';
-import { wasteZones } from '@/functions/src/waste/zones';
 import { chooseZone, foundZone } from '../support/waste';
 import { control, expect, shown, tap, test } from './support/test';
 

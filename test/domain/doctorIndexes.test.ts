@@ -43,16 +43,14 @@ test('all that is declared and ready passes', async () => {
 });
 
 test('a missing index, one being built and a broken expiry are each named', async () => {
-  mockDeployed.indexes = mockDeployed.indexes.filter(
-    ({ name }) => !name.includes('/searchEntries/'),
-  );
+  mockDeployed.indexes = mockDeployed.indexes.filter(({ name }) => !name.includes('/profiles/'));
   field('votes/fields/postId').indexConfig.indexes[1].state = 'CREATING';
   field('smsCodes/fields/expiresAt').ttlConfig.state = 'NEEDS_REPAIR';
 
   const { verdict, text } = await check();
   expect(verdict).toBe('FAULT');
   for (const name of [
-    'searchEntries by prefixes[] audience',
+    'profiles by searchPrefixes[] directoryOptOut',
     'all votes by postId',
     'the expiry of smsCodes',
   ]) {

@@ -1,11 +1,10 @@
 import { calendarFile } from '@/dev/demo/calendarFiles';
 import { readCalendar } from '@/functions/src/calendarImport/reader/readCalendar';
 import { calendarFeed, calendarLink } from '@/functions/src/calendars/subscription';
-import { notificationPrefs, users } from '@/functions/src/core/collections';
+import { notificationPrefs, users, wasteZones } from '@/functions/src/core/collections';
 import { setOfficial } from '@/functions/src/groups/setOfficial';
 import { importWasteDays } from '@/functions/src/waste/importWasteDays';
 import { deleteWasteZone, removeWasteKind, saveWasteZone } from '@/functions/src/waste/manageZones';
-import { wasteZones } from '@/functions/src/waste/zones';
 import { admit } from '../support/groups';
 import { read, refusalOf, server } from '../support/server';
 import { chooseZone, foundZone } from '../support/waste';

@@ -22,6 +22,7 @@ const ONLY_EQUALITY = [
   'threads: audiences[] state topic',
   'threads: audiences[] topic',
   'threads: groupId kind',
+  'users: audiences[] watchesMarket',
   'users: homeMunicipalityId waste.zoneId',
   // Only tests ask these.
   '_devOutbox: kind to',
@@ -33,6 +34,9 @@ const ONLY_EQUALITY = [
   'profiles: directoryOptOut municipalityId',
   'profiles: directoryOptOut municipalityId searchPrefixes[]',
 ];
+
+/** These too have only equality filters, on fields that differ with every search. */
+const BY_SEARCH_TERMS = /\b(name|text|title)Terms\./;
 
 function nameOf({ fieldPath, order, arrayConfig }) {
   return `${order === 'DESCENDING' ? '-' : ''}${fieldPath}${arrayConfig ? '[]' : ''}`;
@@ -82,7 +86,7 @@ export async function complaintAboutIndexes(projectId) {
   const missing = (await neededIndexes(projectId))
     .filter((needed) => !declared.some((index) => serves(index, needed)))
     .map(({ scope, fields }) => `${scope}: ${fields.join(' ')}`)
-    .filter((name) => !ONLY_EQUALITY.includes(name));
+    .filter((name) => !ONLY_EQUALITY.includes(name) && !BY_SEARCH_TERMS.test(name));
   if (missing.length === 0) return null;
   return [
     'Queries need indexes that firestore.indexes.json lacks:',

@@ -220,6 +220,15 @@ export const VALID_CALLS = [
   ['saveWasteZone', anna, { ...zone, name: 'Centre' }],
   ['search', beat, { query: 'fair' }],
   [
+    'search',
+    beat,
+    {
+      query: 'fair',
+      from: { groups: 'a', people: 'a', posts: { among: 'title', afterId: '1:a' } },
+    },
+  ],
+  ['watchMarket', beat, { query: 'sledge', category: 'sport', watching: true }],
+  [
     'sendReport',
     anna,
     {

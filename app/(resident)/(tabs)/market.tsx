@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemGrid } from '@/components/market/ItemGrid';
 import { MarketFilters } from '@/components/market/MarketFilters';
+import { WatchChip } from '@/components/market/WatchChip';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { PostDrafts } from '@/components/posts/PostDrafts';
 import { AddButton } from '@/components/ui/AddButton';
@@ -32,7 +33,12 @@ export default function MarketScreen(): ReactElement {
       <MarketFilters value={filter} onChange={setFilter} />
       <ItemGrid
         source={source}
-        header={<PostDrafts section="market" />}
+        header={
+          <>
+            {filter.category !== 'all' && <WatchChip category={filter.category} />}
+            <PostDrafts section="market" />
+          </>
+        }
         empty={dequal(filter, EVERYTHING) ? nothingYet : noneMatch}
       />
       <AddButton label={t('composer.newPost')} onPress={add} />

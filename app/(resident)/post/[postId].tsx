@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CommentBar } from '@/components/comments/CommentBar';
 import { CommentDrafts } from '@/components/comments/CommentDrafts';
@@ -17,11 +17,16 @@ import { isShown } from '@/domain/postBase/basePost';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { postSource } from '@/lib/api/posts';
 import { goBack } from '@/lib/navigation';
+import { notePostGone } from '@/lib/stores/gonePosts';
 
 export default function PostScreen(): ReactElement {
   const { t } = useTranslation();
   const { postId } = useLocalSearchParams<{ postId: string }>();
   const { data: post, ...loading } = useLiveDocument(postSource(postId));
+  const isGone = loading.status === 'denied';
+  useEffect(() => {
+    if (isGone) notePostGone(postId);
+  }, [isGone, postId]);
   if (!post) {
     const leftovers = (
       <>

@@ -57,4 +57,5 @@ export { update } from './update';
 export { village } from './village';
 export { waste } from './waste';
 export { wasteDates } from './wasteDates';
+export { watches } from './watches';
 export { website } from './website';

@@ -722,6 +722,12 @@ export const refusals = {
     fr: 'Une commune peut avoir jusqu’à 30 zones.',
     it: 'Un comune può avere fino a 30 zone.',
   },
+  tooManyWatches: {
+    en: 'You already have 20 saved searches. Remove one under Village first.',
+    de: 'Sie haben schon 20 Suchabos. Entfernen Sie zuerst eines unter «Dorf».',
+    fr: 'Vous avez déjà 20 recherches suivies. Retirez-en d’abord une sous Village.',
+    it: 'Ha già 20 ricerche seguite. Ne rimuova prima una sotto Paese.',
+  },
   zoneNameTaken: {
     en: 'There already is a zone with this name.',
     de: 'Es gibt schon eine Zone mit diesem Namen.',

@@ -15,11 +15,12 @@ export const search = {
     it: 'Che cosa cerca?',
   },
   promptHint: {
-    en: 'Find posts, events, help, market items and groups. The start of a word is enough.',
-    de: 'Finden Sie Beiträge, Anlässe, Hilfe, Inserate und Gruppen. Der Wortanfang genügt.',
-    fr: 'Trouvez publications, événements, entraide, annonces et groupes. Le début d’un mot suffit.',
-    it: 'Trovi post, eventi, aiuto, annunci e gruppi. Basta l’inizio di una parola.',
+    en: 'Find posts, events, market items, groups, neighbours and waste days. Part of a word is enough.',
+    de: 'Finden Sie Beiträge, Anlässe, Inserate, Gruppen, Nachbarn und Abfuhrtage. Ein Wortteil genügt.',
+    fr: 'Trouvez publications, événements, annonces, groupes, voisins et collectes. Une partie d’un mot suffit.',
+    it: 'Trovi post, eventi, annunci, gruppi, vicini e raccolte. Basta una parte di una parola.',
   },
+  collection: { en: 'Waste collection', de: 'Abfuhr', fr: 'Collecte', it: 'Raccolta' },
   found: {
     en: 'Results: {{found, number}}',
     de: 'Treffer: {{found, number}}',
@@ -33,9 +34,9 @@ export const search = {
     it: 'Nessun risultato',
   },
   nothingHint: {
-    en: 'Try fewer words, or just the start of one.',
-    de: 'Versuchen Sie weniger Wörter oder nur den Wortanfang.',
-    fr: 'Essayez moins de mots, ou seulement le début d’un mot.',
-    it: 'Provi con meno parole o solo con l’inizio di una.',
+    en: 'Try fewer words, or just part of one.',
+    de: 'Versuchen Sie weniger Wörter oder nur einen Wortteil.',
+    fr: 'Essayez moins de mots, ou seulement une partie d’un mot.',
+    it: 'Provi con meno parole o solo con una parte.',
   },
 } as const satisfies Texts;

@@ -1,5 +1,5 @@
 import { momentText } from '../../i18n/dates';
-import { noticeKind } from '../noticeKind';
+import { fixedNotice, noticeKind } from '../noticeKind';
 
 export const postNotices = {
   groupPost: noticeKind<{ author: string }>({
@@ -12,6 +12,7 @@ export const postNotices = {
     headline: ({ startsAt }, translator) =>
       translator.t('datePolls.chosen', { date: momentText(translator, startsAt, 'dayAndTime') }),
   }),
+  watchedOffer: fixedNotice('watches.notice'),
   localPost: noticeKind<{ municipality: string }>({
     headline: ({ municipality }, { t }) => t('notices.posts.local', { municipality }),
   }),

@@ -1,8 +1,8 @@
 import type { User } from '@/domain/accounts/user';
 import { dotted } from '@/domain/dotted';
 import { collectionDays, noteOn, periodOf } from '@/domain/waste/zone';
+import { wasteZones } from '../core/collections';
 import { digest } from '../core/secrets';
-import { wasteZones } from '../waste/zones';
 import type { CalendarEntry } from './writeCalendar';
 
 /** The collections that the person has chosen, for their calendar subscription. */

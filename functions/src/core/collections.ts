@@ -18,6 +18,7 @@ import type { Vote } from '@/domain/polls/vote';
 import type { OwnAnswers } from '@/domain/posts/ownAnswers';
 import type { Post } from '@/domain/posts/post';
 import type { Municipality, Region } from '@/domain/regions';
+import type { WasteZone } from '@/domain/waste/zone';
 
 /** A typed collection. It is a function, because the database exists only once an entry ran. */
 export function collection<Data>(name: string): () => CollectionReference<Data> {
@@ -56,3 +57,4 @@ export const chatStates = collection<ChatState>('chatStates');
 export const groups = collection<Group>('groups');
 export const memberships = collection<Membership>('memberships');
 export const teams = collection<Team>('teams');
+export const wasteZones = collection<WasteZone>('wasteZones');

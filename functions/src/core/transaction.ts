@@ -15,6 +15,7 @@ import {
 import { backOff, SECOND } from '@/domain/durations';
 import { Refusal } from '@/domain/refusal';
 import { emptyOutdatedCaches, type Write } from './pageCache';
+import { updateSearchCopies } from './searchEntries';
 
 /** Of a union, such as `Post`, the fields of any one member. */
 type Changes<Data> = Data extends unknown ? UpdateData<Data> : never;
@@ -81,6 +82,10 @@ export class Transaction {
     this.update(ref as DocumentReference, { touches: FieldValue.increment(1) });
   }
 
+  hasWritten(ref: DocumentReference<unknown>): boolean {
+    return this.seen.has(`write/${ref.path}`);
+  }
+
   /** True the first time a key is seen in this transaction, to deduplicate side effects. */
   isFirst(key: string): boolean {
     if (this.seen.has(key)) return false;
@@ -101,7 +106,10 @@ export class Transaction {
       this.gathered.delete(key);
       await finish();
     }
-    await emptyOutdatedCaches(this.writes, this.batch);
+    await Promise.all([
+      emptyOutdatedCaches(this.writes, this.batch),
+      updateSearchCopies(this.writes, this.batch),
+    ]);
     try {
       if (this.writes.length > 0) await this.batch.commit();
       return true;

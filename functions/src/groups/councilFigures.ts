@@ -6,9 +6,8 @@ import { mayInGroup } from '@/domain/groups/roles';
 import { refuseUnless } from '@/domain/refusal';
 import { monthOf, wholeMonth, type Period } from '@/domain/time/days';
 import { residentCall } from '../core/callable';
-import { posts, threads, users } from '../core/collections';
+import { posts, threads, users, wasteZones } from '../core/collections';
 import { liveTokensIn } from '../notifications/pushTokens';
-import { wasteZones } from '../waste/zones';
 
 export const councilFigures = residentCall(
   councilFiguresCall,

@@ -34,6 +34,8 @@ export interface PostArea<P extends Post> extends Partial<Area> {
   afterSave?(post: P, context: SaveContext<P>): void | Promise<void>;
   /** Writes the other posts that a save is meant for, even if it leaves this one as it was. */
   saveSiblings?(post: P, context: SaveContext<P>): Promise<void>;
+  /** When others first see it: at its save, at its scheduled time, or once a moderator lets it. */
+  afterPublishing?(post: P, tx: Transaction): void;
   afterHiding?(post: P, context: ChangeContext): void;
   /** It is the first showing if the post has waited for a moderator from the start. */
   afterRestoring?(post: P, context: ChangeContext, isFirstShowing: boolean): void;

@@ -3,7 +3,8 @@ import { isShown } from '@/domain/postBase/basePost';
 import type { Post } from '@/domain/posts/post';
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
-import { aboutPost } from '../postBase/notices';
+import { aboutNewPost } from '../postBase/notices';
+import { areaOf } from './postAreas';
 
 /** Tells its groups or its team, its group's followers and the residents who want it, each once. */
 export function announcePost(
@@ -12,13 +13,13 @@ export function announcePost(
   toldOtherwiseIds: string[] = [],
 ): void {
   if (!isShown(post)) return;
-  // A block silences a person, and not the group for which they write.
-  const actorId = post.authorGroupId ? null : post.authorUserId;
+  areaOf(post.type).afterPublishing?.(post, tx);
+  const { onceAs, ...subject } = aboutNewPost(post);
   const exceptIds = toldOtherwiseIds.concat(post.authorUserId ?? []);
   const author = post.authorGroup?.name ?? post.authorName ?? '';
 
   const officialIn = isForGroups(post.visibility) ? null : post.authorGroup?.officialFor;
-  const notice = { ...aboutPost(post), actorId, ...(officialIn && { quietAtNight: true }) };
+  const notice = { ...subject, ...(officialIn && { quietAtNight: true }) };
   if (officialIn) {
     // Without `onceAs`, which would cost a second read for each resident.
     announce(
@@ -32,7 +33,7 @@ export function announcePost(
     );
   }
 
-  const about = { ...notice, onceAs: `new-${post.id}` };
+  const about = { ...notice, onceAs };
   const others = {
     exceptIds,
     ...(officialIn && { official: { municipalityId: officialIn, hears: false } }),

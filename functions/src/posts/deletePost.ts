@@ -5,12 +5,12 @@ import { residentCall } from '../core/callable';
 import { comments, posts } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';
 import { deleteSome } from '../core/paging';
+import { searchEntries } from '../core/searchEntries';
 import { deleteForGood } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
 import { withdrawPost } from '../notifications/subjects';
 import { discardPictures } from '../pictures/pictures';
 import { readDeletablePost } from '../postBase/access';
-import { searchEntries } from '../search/entries';
 import { ALL_POST_AREAS, areaOf } from './postAreas';
 import { allThanks } from './thankPost';
 

@@ -26,7 +26,7 @@ export const followSchedule: JobKind<{ postId: string }> = {
     const audiences = audiencesOfPost({ ...before, ...changes });
     const post = { ...before, ...changes, audiences };
     tx.update(posts().doc(postId), { ...changes, audiences });
-    indexPost(post, { tx, before }, areaOf(post.type).searchId?.(post));
+    indexPost(post, { tx }, areaOf(post.type).searchId?.(post));
     scheduleNextPhase(tx, post);
     if (post.phase === 'ended') enqueue(tx, withdrawNotifications, { postId });
     else announcePost(post, { tx });

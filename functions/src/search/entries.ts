@@ -1,95 +1,90 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
-import { audience, audiencesWhenShown } from '@/domain/accounts/audiences';
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { audiencesWhenShown } from '@/domain/accounts/audiences';
+import { chunksOf } from '@/domain/chunks';
 import { isUnlisted } from '@/domain/postBase/schedule';
 import { definitionOf } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
-import { wordPrefixes } from '@/domain/words';
-import { collection, posts } from '../core/collections';
+import { termsOf } from '@/domain/searchTerms';
+import { posts } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';
+import { IDS_A_QUERY, searchEntries, type SearchEntry } from '../core/searchEntries';
 import type { Transaction } from '../core/transaction';
 
 /**
- * `searchEntries/{searchId}:{audience}`. Firestore allows one array filter a query, which the words
- * take, so each audience has an entry of its own. They lie outside the post to keep cards small.
+ * How many terms one commit may add and remove. Each is an index entry of up to 250 bytes, which
+ * counts towards a commit's 10 MiB. A post has at most half, so that a commit can replace its entry.
  */
-interface SearchEntry {
-  postId: string;
-  audience: string;
-  prefixes: string[];
-  createdAt: number;
-}
-
-export const searchEntries = collection<SearchEntry>('searchEntries');
-
-/**
- * How many prefixes one commit may add and remove, and so how many a post may have in all. Each is
- * an index entry of some 250 bytes, which counts towards a commit's 10 MiB.
- */
-export const MAX_PREFIXES = 20_000;
+export const MAX_TERMS = 20_000;
 
 export function searchableText(post: Post): string {
   return [post.title, ...definitionOf(post.type).texts(post), post.body].join(' ');
 }
 
-/** Search covers the whole region, whatever is selected under My region. */
-function searchAudiences(post: Post | undefined): string[] {
-  return post && !isUnlisted(post)
-    ? audiencesWhenShown(post).filter((key) => key !== audience.from(post.municipalityId))
-    : [];
+function entryOf(post: Post, searchId: string): SearchEntry {
+  const titleTerms = termsOf(post.title);
+  const inTitle = Object.keys(titleTerms).length;
+  const textTerms = termsOf(searchableText(post), MAX_TERMS / 2 - inTitle);
+  const termCount = inTitle + Object.keys(textTerms).length;
+  const audiences = audiencesWhenShown(post);
+  return { postId: post.id, searchId, audiences, titleTerms, textTerms, termCount, post };
 }
 
-/** Those of each entry. Only a very long post to many groups loses its last words. */
-function prefixesOf(post: Post): string[] {
-  // At most half for one entry, so that a commit can replace it.
-  const shares = Math.max(searchAudiences(post).length, 2);
-  return wordPrefixes(searchableText(post)).slice(0, MAX_PREFIXES / shares);
+/** A search can order only by id, so the newest post gets the lowest. */
+function idOf({ post, searchId }: SearchEntry): string {
+  return `${Number.MAX_SAFE_INTEGER - post.createdAt}:${searchId}`;
 }
 
-function prefixCountOf(post: Post | undefined): number {
-  return post ? prefixesOf(post).length * searchAudiences(post).length : 0;
+/** Of the posts that share a `searchId`, the one indexed last is found. */
+export function indexPost(post: Post, { tx }: { tx: Transaction }, searchId = post.id): void {
+  if (!tx.isFirst(`search/${searchId}`)) return;
+  tx.gather('search', entryOf(post, searchId), (entries) => writeEntries(tx, entries));
 }
 
-function entryRef(searchId: string, key: string): DocumentReference<SearchEntry> {
-  return searchEntries().doc(`${searchId}:${key}`);
-}
+async function writeEntries(tx: Transaction, entries: SearchEntry[]): Promise<void> {
+  const ofSeries = entries.filter(({ post }) => post.type === 'event');
+  const stored = [
+    ...(await readAlike(tx, entries, 'postId')),
+    ...(await readAlike(tx, ofSeries, 'searchId')),
+  ];
+  let room = MAX_TERMS;
+  for (const entry of entries) {
+    const { post, postId, searchId } = entry;
+    const replaced = [...new Map(stored.map((doc) => [doc.id, doc])).values()].filter(
+      (doc) => doc.get('postId') === postId || doc.get('searchId') === searchId,
+    );
+    const size = replaced.reduce((sum, doc) => sum + (doc.get('termCount') ?? 0), entry.termCount);
+    if (size > room && room < MAX_TERMS) {
+      enqueue(tx, indexInSteps, { postId, searchId });
+      continue;
+    }
+    room -= size;
 
-/** Writes the entries for those audiences, or deletes them where the post no longer has one. */
-function writeEntries(tx: Transaction, post: Post, searchId: string, audiences: string[]): void {
-  const entry = { postId: post.id, prefixes: prefixesOf(post), createdAt: post.createdAt };
-  const current = searchAudiences(post);
-  for (const key of audiences) {
-    if (current.includes(key)) tx.set(entryRef(searchId, key), { ...entry, audience: key });
-    else tx.delete(entryRef(searchId, key));
+    const keptId = isUnlisted(post) ? null : idOf(entry);
+    replaced.filter(({ id }) => id !== keptId).forEach(({ ref }) => tx.delete(ref));
+    if (keptId) tx.set(searchEntries().doc(keptId), entry);
+    // It changes nothing, but fails the commit if the post has changed since it was copied.
+    if (!tx.hasWritten(posts().doc(postId))) tx.update(posts().doc(postId), { title: post.title });
   }
 }
 
-const prefixesInCommit = new WeakMap<Transaction, number>();
-
-/** Of the posts that share a `searchId`, the one indexed last is found. */
-export function indexPost(
-  post: Post,
-  { tx, before }: { tx: Transaction; before?: Post },
-  searchId = post.id,
-): void {
-  if (!tx.isFirst(`search/${searchId}`)) return;
-  const audiences = [...new Set([post, before].flatMap(searchAudiences))];
-  const count = (prefixesInCommit.get(tx) ?? 0) + prefixCountOf(before) + prefixCountOf(post);
-  if (count > MAX_PREFIXES)
-    return enqueue(tx, indexInSteps, { postId: post.id, searchId, audiences });
-  prefixesInCommit.set(tx, count);
-  writeEntries(tx, post, searchId, audiences);
+async function readAlike(
+  tx: Transaction,
+  entries: SearchEntry[],
+  field: 'postId' | 'searchId',
+): Promise<QueryDocumentSnapshot[]> {
+  const queries = chunksOf(entries, IDS_A_QUERY).map((some) => {
+    const ids = some.map((entry) => entry[field]);
+    return searchEntries().where(field, 'in', ids).select('postId', 'searchId', 'termCount');
+  });
+  return (await Promise.all(queries.map((query) => tx.query(query)))).flat();
 }
 
-/** Indexes what did not fit into the commit of its post, an audience a step. */
-export const indexInSteps: JobKind<{ postId: string; searchId: string; audiences: string[] }> = {
+/** Indexes a post that did not fit into the commit that saved it. */
+export const indexInSteps: JobKind<{ postId: string; searchId: string }> = {
   name: 'indexInSteps',
-  async step({ postId, searchId, audiences: [key, ...audiences] }, { tx }) {
-    if (!key) return null;
-    // The entry is read before the post, so that this step cannot overwrite a newer edit's entry.
-    await tx.get(entryRef(searchId, key));
+  async step({ postId, searchId }, { tx }) {
     const post = await tx.get(posts().doc(postId));
-    if (!post) return null;
-    writeEntries(tx, post, searchId, [key]);
-    return { postId, searchId, audiences };
+    if (post) indexPost(post, { tx }, searchId);
+    return null;
   },
 };

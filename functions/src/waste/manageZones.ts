@@ -7,9 +7,10 @@ import {
 } from '@/domain/waste/calls';
 
 import { residentCall } from '../core/callable';
+import { wasteZones } from '../core/collections';
 import { transact } from '../core/transaction';
 import { storeDates } from './reminders';
-import { readZoneAs, wasteZones } from './zones';
+import { readZoneAs } from './zones';
 
 export const saveWasteZone = residentCall(saveWasteZoneCall, (input, { user, now }) =>
   transact(async (tx) => {

@@ -4,12 +4,11 @@ import { HOUR } from '@/domain/durations';
 import type { Notice } from '@/domain/notifications/notification';
 import { dayOf } from '@/domain/time/days';
 import { kindsIn, noteOn, WASTE_LINK, type WasteZone } from '@/domain/waste/zone';
-import { users } from '../core/collections';
+import { users, wasteZones } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';
 import { pageAfter } from '../core/paging';
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
-import { wasteZones } from './zones';
 
 /** Reminders go out this long before the day, at 18:00. Clocks never change in between. */
 const NOTICE_TIME = 6 * HOUR;

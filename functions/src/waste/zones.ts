@@ -4,10 +4,8 @@ import { mayInGroup } from '@/domain/groups/roles';
 import { refuseUnless } from '@/domain/refusal';
 import { WASTE_LIMITS, type ZoneOfGroup } from '@/domain/waste/calls';
 import { kindsIn, type Pickup, type WasteZone } from '@/domain/waste/zone';
-import { collection, groups } from '../core/collections';
+import { groups, wasteZones } from '../core/collections';
 import type { Transaction } from '../core/transaction';
-
-export const wasteZones = collection<WasteZone>('wasteZones');
 
 /** A zone, if it exists yet, for an editor of a group that is official in its municipality. */
 export async function readZoneAs(

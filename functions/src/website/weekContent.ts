@@ -6,9 +6,8 @@ import { refuseUnless } from '@/domain/refusal';
 import { dayOf, DAYS_A_WEEK, type Period } from '@/domain/time/days';
 import type { WasteZone } from '@/domain/waste/zone';
 import { WEEK_LIMITS } from '@/domain/website/calls';
-import { municipalities, posts } from '../core/collections';
+import { municipalities, posts, wasteZones } from '../core/collections';
 import { firstMatching } from '../core/paging';
-import { wasteZones } from '../waste/zones';
 import { isListed } from './content';
 
 /** Today and the six days after it. Every post in it is marked public. */

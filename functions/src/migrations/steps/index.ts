@@ -10,6 +10,7 @@ import { ownFieldsOfDates } from './ownFieldsOfDates';
 import { ownTeams } from './ownTeams';
 import { ownVotes } from './ownVotes';
 import { privateDeclinesAndGroups } from './privateDeclinesAndGroups';
+import { searchTerms } from './searchTerms';
 import { sessions } from './sessions';
 import { caseDetails } from './caseDetails';
 import { keyedDigests } from './keyedDigests';
@@ -37,4 +38,5 @@ export const STEPS: MigrationStep[] = [
   inboxReaders,
   tokenHomes,
   ownVotes,
+  searchTerms,
 ];
