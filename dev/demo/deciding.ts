@@ -13,7 +13,7 @@ const FORUM = { visibility: 'groupInternal' as const, groupIds: ['musikverein'] 
 export async function seedDeciding(demo: Demo): Promise<void> {
   await seedDatePoll(demo);
   await seedNamedPoll(demo);
-  for (const postId of ['fondueabend', 'probetag'])
+  for (const postId of ['fondueabend', 'mitbringen'])
     await demo.people.ruedi.call(pinPost, { postId, pinned: true });
 }
 
@@ -44,7 +44,7 @@ async function seedDatePoll({ people, services }: Demo): Promise<void> {
 
 async function seedNamedPoll({ people, services }: Demo): Promise<void> {
   const { nina, heidi, urs } = people;
-  const postId = 'probetag';
+  const postId = 'mitbringen';
   await nina.ago(3 * DAY).call(savePost, {
     ...FORUM,
     id: postId,

@@ -90,10 +90,10 @@ export const answers = {
     it: 'Disdire resta possibile. In una serie, ogni data ha lo stesso anticipo.',
   },
   allowGuests: {
-    en: 'Further guests for each answer',
-    de: 'Begleitpersonen pro Zusage',
-    fr: 'Accompagnants par inscription',
-    it: 'Accompagnatori per iscrizione',
+    en: 'Further guests allowed per answer',
+    de: 'Erlaubte Begleitpersonen pro Zusage',
+    fr: 'Accompagnants admis par inscription',
+    it: 'Accompagnatori ammessi per iscrizione',
   },
   everyoneComes: {
     en: 'Everyone comes unless they decline',

@@ -45,7 +45,7 @@ const PAGE = `<!doctype html>
   table + table { break-before: page }
   tr { break-inside: avoid }
   th, td { padding: 3pt 4pt; border: 0.5pt solid #888; text-align: left }
-  {{#isWide}}th + th span { writing-mode: vertical-rl; max-height: 45mm; font-size: 8pt }{{/isWide}}
+  {{#isWide}}table { width: auto } th + th span { writing-mode: vertical-rl; max-height: 45mm; font-size: 8pt }{{/isWide}}
 </style>
 <h1>{{title}}</h1>
 <p>{{subtitle}}</p>
