@@ -295,7 +295,7 @@ service cloud.firestore {
       }
 
       function isOwnAndValid(message) {
-        return message.keys().hasOnly(['id', 'threadId', 'text', 'imageUrl', 'postId',
+        return message.keys().hasOnly(['id', 'threadId', 'text', 'imageUrl', 'postId', 'replyToId',
             'authorUserId', 'authorName', 'authorPhotoUrl', 'recorded', 'createdAt'])
           && message.id == messageId
           && isId(messageId)
@@ -305,6 +305,7 @@ service cloud.firestore {
           && isText(message.text, 2000)
           && (message.imageUrl == null ? message.text != '' : isText(message.imageUrl, 2000))
           && (!('postId' in message) || isId(message.postId))
+          && (!('replyToId' in message) || isId(message.replyToId))
           && message.recorded == false
           && message.createdAt == request.time;
       }

@@ -12,12 +12,13 @@ import { dotted } from '@/domain/dotted';
 import type { ShownMessage } from '@/hooks/chat/useMessages';
 import { useDrafts } from '@/hooks/posts/useDrafts';
 import { useTheme } from '@/hooks/ui/useTheme';
-import { readingOf, topicOf } from '@/lib/i18n/chat';
+import { readingOf, topicOf, wordsOf } from '@/lib/i18n/chat';
 import { formatMoment } from '@/lib/i18n/dates';
 import { guestLabel } from '@/lib/i18n/names';
 import { messageOutbox } from '@/lib/outboxes/messages';
 import { services } from '@/lib/services';
 import { pictureUri } from '@/lib/sync/draft';
+import { Quote } from './Quote';
 
 interface Props {
   message: ShownMessage;
@@ -39,6 +40,7 @@ export function Bubble({ message, isOwn, hasTail }: Props): ReactElement {
   const topic = topicOf(message);
   const facts = dotted(
     !isOwn && guestLabel(message),
+    !!message.revision && !message.deleted && t('chat.edited'),
     formatMoment(createdAt, 'time'),
     isOwn && !draft && t('chat.sent'),
   );
@@ -61,15 +63,16 @@ export function Bubble({ message, isOwn, hasTail }: Props): ReactElement {
             {topic}
           </Text>
         )}
+        {message.quote && <Quote quote={message.quote} tone={isOwn ? 'onPrimary' : 'quiet'} />}
         {picture !== null && (
           <View style={styles.picture}>
             <PictureGrid uris={[picture]} label={t('chat.photo')} />
           </View>
         )}
-        {message.hidden && (
+        {(message.hidden || message.deleted) && (
           <Fact
             icon="eye-off-outline"
-            text={t('chat.hidden')}
+            text={wordsOf(message)}
             tone={isOwn ? 'onPrimary' : 'quiet'}
           />
         )}

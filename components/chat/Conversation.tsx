@@ -90,7 +90,13 @@ export function Conversation({ thread }: { thread: Thread }): ReactElement {
         customBottomComponent={() => null}
         onSendPress={() => {}}
       />
-      {menu && <MessageOptions {...menu} onClose={() => setMenu({ ...menu, visible: false })} />}
+      {menu && (
+        <MessageOptions
+          {...menu}
+          message={messages.rows.find(({ id }) => id === menu.message.id) ?? menu.message}
+          onClose={() => setMenu({ ...menu, visible: false })}
+        />
+      )}
     </>
   );
 }

@@ -11,6 +11,7 @@ import { nameOf } from '@/lib/i18n/names';
 import { storePicture } from '@/lib/media';
 import { messageOutbox } from '@/lib/outboxes/messages';
 import { Bubble } from './Bubble';
+import { Reactions } from './Reactions';
 
 interface Props {
   message: ShownMessage;
@@ -36,6 +37,7 @@ export const MessageEntry = memo(function MessageEntry(props: Props): ReactEleme
         </Row>
       )}
       <Bubble message={message} isOwn={isOwn} hasTail={hasTail} />
+      <Reactions message={message} />
       {draft?.refusal && (
         <DraftStatus
           draft={draft}

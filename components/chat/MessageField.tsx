@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { MessageBar } from '@/components/forms/MessageBar';
 import { ChosenPicture } from '@/components/pictures/ChosenPicture';
 import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
 import { MESSAGE_LIMITS } from '@/domain/chat/message';
 import { useMessageDraft } from '@/hooks/chat/useMessageDraft';
 import { useDroppedPictures, usePicturePicker } from '@/hooks/pictures/usePicturePicker';
+import { Quote } from './Quote';
 
 interface Props {
   threadId: string;
@@ -20,6 +22,16 @@ export function MessageField({ threadId, postId }: Props): ReactElement {
 
   return (
     <>
+      {draft.quote && (
+        <Row>
+          <Quote quote={draft.quote} />
+          <IconButton
+            icon="close"
+            label={t('chat.dropQuote')}
+            onPress={() => draft.replyTo(null)}
+          />
+        </Row>
+      )}
       {draft.picture && (
         <ChosenPicture picture={draft.picture} number={1} onRemove={draft.detach} />
       )}

@@ -1,14 +1,19 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import type { MenuAction } from '@/constants/ui';
 import { useAccount } from '@/hooks/account/useAccount';
+import { useMessageDraft } from '@/hooks/chat/useMessageDraft';
 import type { ShownMessage } from '@/hooks/chat/useMessages';
 import { useReportActions } from '@/hooks/moderation/useReportActions';
+import { retractMessage } from '@/lib/api/chat';
 import { copyText } from '@/lib/clipboard';
+import { attemptIfSure } from '@/lib/failures';
 import { nameOf } from '@/lib/i18n/names';
 import { openPost, openProfile } from '@/lib/navigation';
 import { messageOutbox } from '@/lib/outboxes/messages';
+import { EditMessageSheet } from './EditMessageSheet';
+import { ReactionChoice } from './Reactions';
 
 interface Props {
   message: ShownMessage;
@@ -27,6 +32,10 @@ export function MessageOptions({ message, visible, onClose }: Props): ReactEleme
     threadId,
     messageId,
   });
+  const { replyTo } = useMessageDraft(threadId);
+  const [isEditing, setEditing] = useState(false);
+  const isLive = !message.draft && !message.hidden && !message.deleted;
+
   const copy = () => copyText(text);
 
   const actions: MenuAction[] = [];
@@ -35,6 +44,12 @@ export function MessageOptions({ message, visible, onClose }: Props): ReactEleme
     const onPress = () => messageOutbox.retry(messageId);
     actions.push({ icon: 'refresh', label: t('kit.retry'), onPress });
   }
+  if (isLive)
+    actions.push({
+      icon: 'arrow-undo-outline',
+      label: t('chat.reply'),
+      onPress: () => replyTo(message),
+    });
   if (text) actions.push({ icon: 'copy-outline', label: t('chat.copy'), onPress: copy });
   if (postId) {
     const onPress = () => openPost(postId);
@@ -45,8 +60,29 @@ export function MessageOptions({ message, visible, onClose }: Props): ReactEleme
     actions.push({ icon: 'person-outline', label: t('chat.showProfile'), onPress });
     if (!message.hidden) actions.push(...reporting);
   }
+  if (isLive && senderId === user.id) {
+    const label = t('chat.retract');
+    const question = {
+      title: t('chat.retractQuestion'),
+      message: t('comments.deleteWarning'),
+      confirmLabel: label,
+      destructive: true,
+    };
+    actions.push(
+      { icon: 'create-outline', label: t('posts.edit'), onPress: () => setEditing(true) },
+      {
+        icon: 'trash-outline',
+        tone: 'danger',
+        label,
+        onPress: () => attemptIfSure(question, () => retractMessage(messageId)),
+      },
+    );
+  }
+  if (isEditing) return <EditMessageSheet message={message} onClose={() => setEditing(false)} />;
   if (actions.length === 0) return null;
   return (
-    <ActionSheet visible={visible} title={nameOf(message)} actions={actions} onClose={onClose} />
+    <ActionSheet visible={visible} title={nameOf(message)} actions={actions} onClose={onClose}>
+      {isLive && <ReactionChoice message={message} onChosen={onClose} />}
+    </ActionSheet>
   );
 }

@@ -5,13 +5,16 @@ import { MenuRow } from './MenuRow';
 import { Sheet, type SheetProps } from './Sheet';
 
 interface Props extends Pick<SheetProps, 'visible' | 'title' | 'onClose'> {
+  /** Stands above the actions. */
+  children?: SheetProps['children'];
   actions: readonly MenuAction[];
 }
 
 /** Closes itself, then runs the chosen action. */
-export function ActionSheet({ actions, ...sheet }: Props): ReactElement {
+export function ActionSheet({ actions, children, ...sheet }: Props): ReactElement {
   return (
     <Sheet {...sheet}>
+      {children}
       <Actions actions={actions} onClose={sheet.onClose} />
     </Sheet>
   );

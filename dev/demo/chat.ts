@@ -1,5 +1,6 @@
 import { threadIdOf } from '@/domain/chat/thread';
 import { DAY, HOUR, MINUTE } from '@/domain/durations';
+import { reactToMessage } from '@/functions/src/chat/changeMessage';
 import { chatStates } from '@/functions/src/core/collections';
 import type { SceneName } from '../artwork/scenes';
 import type { Demo } from './demo';
@@ -71,6 +72,16 @@ export async function seedChat(demo: Demo): Promise<void> {
     ['peter', 'Perfekt, danke!'],
     ['nina', 'Ich bringe die neuen Noten mit.'],
   ]);
+  const inBand = { threadId: threadIdOf.group('musikverein'), at: demo.services.now() - 4 * HOUR };
+  const replyToId = await say(demo.services, ruedi, { ...inBand, text: 'Wer holt den Schlüssel?' });
+  const messageId = await say(demo.services, anna, {
+    ...inBand,
+    at: inBand.at + MINUTE,
+    text: 'Das mache ich.',
+    replyToId,
+  });
+  await ruedi.call(reactToMessage, { messageId, emoji: '🙏' });
+
   await talk(demo, threadIdOf.team('festwirtschaft'), DAY, [
     [
       'urs',

@@ -13,6 +13,7 @@ export interface Saying {
   text: string;
   imageUrl?: string;
   postId?: string;
+  replyToId?: string;
   at?: number;
 }
 

@@ -1,7 +1,11 @@
+import * as z from 'zod';
 import type { Byline } from '../byline';
+import { contract } from '../contract';
+import { id, paragraphs } from '../fields';
 import type { MediaStore } from '../services';
+import { previewText, type Preview } from './thread';
 
-/** `messages/{id}`: written once by its sender, and read by whoever may read its thread. */
+/** `messages/{id}`: written by its sender, changed only by calls, and read by whoever may read its thread. */
 export interface Message<Time = number> extends Byline {
   id: string;
   threadId: string;
@@ -11,6 +15,15 @@ export interface Message<Time = number> extends Byline {
   postId?: string;
   /** That post's title at the time, added by the server so that showing it costs no read. */
   postTitle?: string;
+  replyToId?: string;
+  /** The start of the message replied to. The server copies it, and keeps it up to date. */
+  quote?: Preview;
+  /** One for each person. */
+  reactions?: Reaction[];
+  /** How often its sender has changed it. */
+  revision?: number;
+  /** Its sender took it back. It keeps its place in the chat, without text or picture. */
+  deleted?: boolean;
   /** Whether the server has counted it, checked its picture and told the others. */
   recorded: boolean;
   /** Set by a moderator. Its text and picture are then kept elsewhere. */
@@ -19,7 +32,20 @@ export interface Message<Time = number> extends Byline {
   createdAt: Time;
 }
 
-export type MessageContent = Pick<Message, 'id' | 'threadId' | 'text' | 'imageUrl' | 'postId'>;
+export type MessageContent = Pick<
+  Message,
+  'id' | 'threadId' | 'text' | 'imageUrl' | 'postId' | 'replyToId'
+>;
+
+export const EMOJIS = ['👍', '❤️', '😂', '😮', '😢', '🙏'] as const;
+export type Emoji = (typeof EMOJIS)[number];
+
+export interface Reaction {
+  userId: string;
+  emoji: Emoji;
+}
+
+export const MAX_REACTIONS = 1000;
 
 /** firestore.rules enforces the same numbers. */
 export const MESSAGE_LIMITS = { text: 2000, hourly: 600 };
@@ -42,3 +68,42 @@ export function pictureOf(
   const ownerId = imageUrl && media?.ownerOf(imageUrl);
   return ownerId && (recorded || ownerId === authorUserId) ? imageUrl : null;
 }
+
+export function previewOfMessage(message: Message<unknown>): Preview {
+  const { authorUserId, authorName, text, hidden = false, deleted = false } = message;
+  return {
+    authorUserId,
+    authorName,
+    authorPhotoUrl: null,
+    text: previewText(text),
+    hidden,
+    deleted,
+  };
+}
+
+export function withReaction(
+  reactions: Reaction[],
+  userId: string,
+  emoji: Emoji | null,
+): Reaction[] {
+  const others = reactions.filter((reaction) => reaction.userId !== userId);
+  return emoji ? [...others, { userId, emoji }] : others;
+}
+
+export const messageForm = z.strictObject({ text: paragraphs(MESSAGE_LIMITS.text) });
+
+export const editMessageCall = contract(
+  'editMessage',
+  messageForm.extend({ messageId: id }),
+).returning<void>();
+
+export const retractMessageCall = contract(
+  'retractMessage',
+  z.strictObject({ messageId: id }),
+).returning<void>();
+
+/** Replaces the caller's reaction. Null takes it back. */
+export const reactToMessageCall = contract(
+  'reactToMessage',
+  z.strictObject({ messageId: id, emoji: z.enum(EMOJIS).nullable() }),
+).returning<void>();

@@ -10,6 +10,7 @@ import { excerpt } from '../text';
 export interface Preview extends Byline {
   text: string;
   hidden?: boolean;
+  deleted?: boolean;
 }
 
 const PREVIEW_LENGTH = 120;
@@ -27,7 +28,7 @@ export interface Thread {
   audiences: string[];
   /** The two sides of a direct chat, or whoever wrote to an inbox. */
   people: Byline[];
-  /** The help or market post that the chat was last opened about. */
+  /** The help or market post that was last written about, or that a new chat was opened about. */
   postId: string | null;
   /** The group for which one side answers while living elsewhere. It lets the two write. */
   contactOf?: string;

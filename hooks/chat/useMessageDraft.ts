@@ -1,6 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
+import { previewOfMessage, type Message } from '@/domain/chat/message';
+import type { Preview } from '@/domain/chat/thread';
 import { showFailure } from '@/lib/failures';
 import { newId } from '@/lib/ids';
 import { messageBeingTyped, messageOutbox, type MessageText } from '@/lib/outboxes/messages';
@@ -13,6 +15,8 @@ interface MessageDraft {
   type: (text: string) => void;
   attach: (uris: string[]) => Promise<void>;
   detach: () => void;
+  quote: Preview | undefined;
+  replyTo: (message: Message | null) => void;
   send: () => void;
 }
 
@@ -34,7 +38,8 @@ export function useMessageDraft(threadId: string, postId?: string): MessageDraft
   }
 
   function keep(writing: Writing<MessageText>): void {
-    const isEmpty = writing.content.text === '' && writing.pictures.length === 0;
+    const isEmpty =
+      writing.content.text === '' && writing.pictures.length === 0 && !writing.content.quote;
     if (isEmpty) messageOutbox.discard(writing.id);
     else messageOutbox.keepUnfinished(writing).catch(showFailure);
   }
@@ -51,6 +56,18 @@ export function useMessageDraft(threadId: string, postId?: string): MessageDraft
       keep({ ...current(), pictures });
     },
     detach: () => keep({ ...current(), pictures: [] }),
+    quote: draft?.content.quote,
+    replyTo(message) {
+      const writing = current();
+      const { replyToId, quote, ...plain } = writing.content;
+      keep({
+        ...writing,
+        content: {
+          ...plain,
+          ...(message && { replyToId: message.id, quote: previewOfMessage(message) }),
+        },
+      });
+    },
     send() {
       if (!messageBeingTyped(threadId)) return;
       messageOutbox.submit(current()).then(askForNotifications, showFailure);

@@ -8,15 +8,21 @@ import {
   type DocumentData,
   type DocumentSnapshot,
 } from 'firebase/firestore';
-
 import { memberAudiences } from '@/domain/accounts/audiences';
 import { fullName, type User } from '@/domain/accounts/user';
 import type { ChatState } from '@/domain/chat/chatState';
-import { newMessage, type Message, type MessageContent } from '@/domain/chat/message';
+import {
+  editMessageCall,
+  newMessage,
+  reactToMessageCall,
+  retractMessageCall,
+  type Emoji,
+  type Message,
+  type MessageContent,
+} from '@/domain/chat/message';
 import { chatAudiences, openChatCall, type ChatRequest, type Thread } from '@/domain/chat/thread';
 import { Refusal } from '@/domain/refusal';
 import type { Identified, Source } from '@/lib/sync/source';
-
 import { answerTo, call } from './call';
 import {
   asStored,
@@ -107,4 +113,16 @@ export function markAsRead(userId: string, threadId: string, messageCount: numbe
 
 export function setMuted(userId: string, threadId: string, muted: boolean): Promise<void> {
   return changeChatState(userId, { mutedIds: (muted ? arrayUnion : arrayRemove)(threadId) });
+}
+
+export function editMessage(messageId: string, text: string): Promise<void> {
+  return call(editMessageCall, { messageId, text });
+}
+
+export function retractMessage(messageId: string): Promise<void> {
+  return call(retractMessageCall, { messageId });
+}
+
+export function reactToMessage(messageId: string, emoji: Emoji | null): Promise<void> {
+  return call(reactToMessageCall, { messageId, emoji });
 }

@@ -1,7 +1,7 @@
 import type { User } from '@/domain/accounts/user';
 import { isEnquiry } from '@/domain/chat/enquiry';
 import type { Message } from '@/domain/chat/message';
-import { isFoldedAway, partnerIn, type Thread } from '@/domain/chat/thread';
+import { isFoldedAway, partnerIn, type Preview, type Thread } from '@/domain/chat/thread';
 import { dotted } from '@/domain/dotted';
 import { dayOf } from '@/domain/time/days';
 import { i18n } from '.';
@@ -28,12 +28,17 @@ export function kindOf(thread: Thread, reader: User): string | undefined {
   return kind === 'group' || kind === 'team' ? i18n.t(`chat.kinds.${kind}`) : undefined;
 }
 
+export function wordsOf({ text, hidden, deleted }: Preview): string {
+  if (hidden) return i18n.t('chat.hidden');
+  return deleted ? i18n.t('chat.deleted') : text || i18n.t('chat.photo');
+}
+
 export function previewOf(thread: Thread, readerId: string, blockedIds: string[]): string {
   const { lastMessage } = thread;
   if (!lastMessage) return i18n.t('chat.noMessages');
-  if (lastMessage.hidden) return i18n.t('chat.hidden');
+  if (lastMessage.hidden || lastMessage.deleted) return wordsOf(lastMessage);
   if (isFoldedAway(thread, lastMessage, blockedIds)) return i18n.t('chat.folded');
-  const text = lastMessage.text || i18n.t('chat.photo');
+  const text = wordsOf(lastMessage);
   if (lastMessage.authorUserId === readerId) return i18n.t('chat.youSaid', { text });
   if (thread.kind === 'direct') return text;
   return i18n.t('chat.someoneSaid', { name: nameOf(lastMessage), text });
@@ -45,7 +50,7 @@ export function topicOf({ postTitle }: Message): string | undefined {
 
 /** For someone who cannot see on which side a bubble stands. */
 export function readingOf(message: Message, isOwn: boolean): string {
-  const words = message.hidden ? i18n.t('chat.hidden') : message.text;
+  const words = message.hidden || message.deleted ? wordsOf(message) : message.text;
   const text = dotted(message.imageUrl && i18n.t('chat.photo'), words, topicOf(message));
   if (isOwn) return i18n.t('chat.youSaid', { text });
   return i18n.t('chat.someoneSaid', { name: nameOf(message), text });

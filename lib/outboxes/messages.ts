@@ -1,3 +1,4 @@
+import type { Preview } from '@/domain/chat/thread';
 import { tidy } from '@/domain/text';
 import { sendMessage } from '@/lib/api/chat';
 import { currentAccount } from '@/lib/stores/session';
@@ -8,11 +9,14 @@ export interface MessageText {
   threadId: string;
   text: string;
   postId?: string;
+  replyToId?: string;
+  /** Shown until the server has made its own copy. */
+  quote?: Preview;
 }
 
 export const messageOutbox = new Outbox<MessageText>(
   'messages',
-  ({ id, content }, [imageUrl = null]) =>
+  ({ id, content: { quote, ...content } }, [imageUrl = null]) =>
     sendMessage({ ...content, id, text: tidy(content.text), imageUrl }, currentAccount().user),
 );
 

@@ -1,6 +1,33 @@
 import type { Texts } from '../../language';
 
 export const chat = {
+  reply: { en: 'Reply', de: 'Antworten', fr: 'Répondre', it: 'Rispondi' },
+  dropQuote: {
+    en: 'Remove the quote',
+    de: 'Zitat entfernen',
+    fr: 'Retirer la citation',
+    it: 'Togli la citazione',
+  },
+  react: { en: 'React', de: 'Reagieren', fr: 'Réagir', it: 'Reagisci' },
+  edited: { en: 'edited', de: 'bearbeitet', fr: 'modifié', it: 'modificato' },
+  retract: {
+    en: 'Delete for everyone',
+    de: 'Für alle löschen',
+    fr: 'Supprimer pour tous',
+    it: 'Elimina per tutti',
+  },
+  retractQuestion: {
+    en: 'Delete this message?',
+    de: 'Diese Nachricht löschen?',
+    fr: 'Supprimer ce message\u00a0?',
+    it: 'Eliminare questo messaggio?',
+  },
+  deleted: {
+    en: 'This message was deleted',
+    de: 'Diese Nachricht wurde gelöscht',
+    fr: 'Ce message a été supprimé',
+    it: 'Questo messaggio è stato eliminato',
+  },
   title: { en: 'Chats', de: 'Chats', fr: 'Conversations', it: 'Chat' },
   message: {
     en: 'Message',

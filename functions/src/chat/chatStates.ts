@@ -2,7 +2,7 @@ import { afterSending, withCountsOf, withWaitingEnquiry } from '@/domain/chat/ch
 import { isEnquiry } from '@/domain/chat/enquiry';
 import type { Thread } from '@/domain/chat/thread';
 import { rolesThatMay } from '@/domain/groups/roles';
-import { chatStates } from '../core/collections';
+import { chatStates, threads } from '../core/collections';
 import { membersInRoles } from '../core/memberships';
 import type { Transaction } from '../core/transaction';
 
@@ -31,4 +31,19 @@ async function editorIdsOf(tx: Transaction, thread: Thread): Promise<string[]> {
   if (!isEnquiry(thread)) return [];
   const editors = await tx.query(membersInRoles(thread.groupId, rolesThatMay('postAsGroup')));
   return editors.map((editor) => editor.data().userId);
+}
+
+/** What was written before people joined a chat is not unread for them. */
+export async function skipHistory(
+  tx: Transaction,
+  threadId: string,
+  userIds: string[],
+): Promise<void> {
+  const count = userIds.length > 0 && (await tx.get(threads().doc(threadId)))?.messageCount;
+  if (!count) return;
+  const refs = userIds.map((id) => chatStates().doc(id));
+  const states = await tx.getAll(refs);
+  refs.forEach((ref, at) =>
+    tx.set(ref, { ...states[at], seen: { ...states[at]?.seen, [threadId]: count } }),
+  );
 }

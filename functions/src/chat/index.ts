@@ -1,11 +1,21 @@
 import type { Area } from '../core/area';
+import { editMessage, reactToMessage, retractMessage } from './changeMessage';
 import { openDamageReport, restampEnquiries, setEnquiryState } from './enquiries';
 import { openChat } from './openChat';
+import { restampQuotes } from './previews';
 import { messageCreated, recordMissedMessages } from './recordMessage';
 import { clearUpAfterThread } from './threads';
 
 export const chatArea: Area = {
-  endpoints: [openChat, openDamageReport, setEnquiryState, messageCreated],
-  jobs: [clearUpAfterThread, restampEnquiries],
+  endpoints: [
+    openChat,
+    openDamageReport,
+    setEnquiryState,
+    editMessage,
+    retractMessage,
+    reactToMessage,
+    messageCreated,
+  ],
+  jobs: [clearUpAfterThread, restampEnquiries, restampQuotes],
   catchUp: recordMissedMessages,
 };

@@ -2,14 +2,21 @@ import { audience } from '@/domain/accounts/audiences';
 import { isEnquiry, senderIdOf, type Enquiry } from '@/domain/chat/enquiry';
 import { threadLink, type Preview, type Thread } from '@/domain/chat/thread';
 import type { Notice } from '@/domain/notifications/notification';
-import { threads } from '../core/collections';
+import { messages, threads } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
 import { subjectOf } from '../notifications/subjects';
 
 /** An editor's answer goes only to the sender, and as the group's word no block silences it. */
-export function announceMessage(tx: Transaction, thread: Thread, message: Preview): void {
-  const notice = noticeOfMessage(thread, message);
+export function announceMessage(
+  tx: Transaction,
+  thread: Thread,
+  message: Preview,
+  messageId: string,
+): void {
+  // A push that is tried again must not bring back words that were changed or deleted.
+  const subject = subjectOf(messages().doc(messageId), { revision: 0 });
+  const notice = { ...noticeOfMessage(thread, message), subject };
   if (!isEnquiry(thread)) return announce(tx, notice, { audiences: thread.audiences });
   const senderId = senderIdOf(thread);
   if (message.authorUserId === senderId) {

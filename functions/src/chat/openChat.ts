@@ -71,7 +71,8 @@ async function openDirectChat(
     const people = await Promise.all(userIds.map((id) => readByline(id, services)));
     const audiences = userIds.map(audience.user);
     tx.set(ref, { ...EMPTY_THREAD, id: ref.id, kind: 'direct', audiences, people, postId });
-  } else if (postId || before.messageCount === 0) {
+  } else if (before.messageCount === 0) {
+    // Nobody sees the chat yet. Later, only a message changes its subject.
     tx.update(ref, { postId });
   }
   if (asContact) tx.update(ref, asContact);

@@ -15,6 +15,7 @@ import { withdrawOutdated } from '../notifications/subjects';
 import { discardPictures, notePicture } from '../pictures/pictures';
 import { updateChatStates } from './chatStates';
 import { announceMessage } from './notices';
+import { quoteIn } from './previews';
 import { deleteMessage } from './threads';
 
 export const messageCreated: Trigger = {
@@ -51,7 +52,16 @@ export function recordMessage(messageId: string, services: ServerServices): Prom
     const byline = authorUserId ? await readByline(authorUserId, services) : FORMER_MEMBER;
     const imageUrl = await takePicture(tx, { ...message, ...byline }, services);
     const topic = await readTopic(tx, message);
-    tx.update(messages().doc(messageId), { ...byline, ...topic, imageUrl, recorded: true });
+    const quote =
+      message.replyToId && quoteIn(message, await tx.get(messages().doc(message.replyToId)));
+    tx.update(messages().doc(messageId), {
+      ...byline,
+      ...topic,
+      ...(quote && { quote }),
+      imageUrl,
+      revision: 0,
+      recorded: true,
+    });
 
     const preview = { ...byline, text: previewText(message.text) };
     const sentAt = message.createdAt.toMillis();
@@ -60,6 +70,7 @@ export function recordMessage(messageId: string, services: ServerServices): Prom
       ...thread,
       messageCount: thread.messageCount + 1,
       ...(isLatest && { lastMessage: preview, activeAt: sentAt }),
+      ...(topic.postTitle && thread.kind === 'direct' && { postId: message.postId }),
     };
     const after = isEnquiry(counted) ? afterMessage(counted, message, byline) : counted;
     tx.set(threads().doc(thread.id), after);
@@ -67,7 +78,7 @@ export function recordMessage(messageId: string, services: ServerServices): Prom
       withdrawOutdated(tx, threads().doc(thread.id));
 
     await updateChatStates(tx, after, { by: byline.authorUserId, at: services.now() });
-    if (byline.authorUserId) announceMessage(tx, after, preview);
+    if (byline.authorUserId) announceMessage(tx, after, preview, messageId);
   });
 }
 

@@ -1,11 +1,13 @@
 /** Copies memberships and teams into the user document, where rules and calls read them. */
 import { FieldValue } from 'firebase-admin/firestore';
 import { audience } from '@/domain/accounts/audiences';
+import { threadIdOf } from '@/domain/chat/thread';
 import { GROUP_LIMITS } from '@/domain/groups/calls';
 import { municipalitiesSpokenFor, type OwnGroup } from '@/domain/groups/group';
 import { roleMay } from '@/domain/groups/roles';
 import type { Team } from '@/domain/groups/team';
 import { refuseUnless } from '@/domain/refusal';
+import { skipHistory } from '../chat/chatStates';
 import { memberships, users } from '../core/collections';
 import { membershipRef } from '../core/memberships';
 import type { Transaction } from '../core/transaction';
@@ -28,6 +30,7 @@ export async function setOwnGroup(
   const isMember = entry !== undefined;
   const others = Object.entries(user.groups).filter(([id]) => id !== groupId);
   refuseUnless(others.length < GROUP_LIMITS.groupsOfPerson || !isMember, 'tooManyGroups');
+  if (isMember && !user.groups[groupId]) await skipHistory(tx, threadIdOf.group(groupId), [userId]);
   const groups = { ...Object.fromEntries(others), ...(entry && { [groupId]: entry }) };
   const speaksFor = municipalitiesSpokenFor(groups);
   tx.update(userRef, {
@@ -52,6 +55,14 @@ export async function setInTeam(
     tx.getAll(userIds.map((id) => membershipRef(team.groupId, id))),
   ]);
   const { id, groupId, name } = team;
+  if (isIn)
+    await skipHistory(
+      tx,
+      threadIdOf.team(id),
+      people.flatMap((user) =>
+        user && !user.audiences.includes(audience.team(id)) ? user.id : [],
+      ),
+    );
   const access = {
     audiences: presence(audience.team(id), isIn),
     [`teams.${id}`]: isIn ? { id, groupId, name } : FieldValue.delete(),

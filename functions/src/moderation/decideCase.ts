@@ -56,8 +56,10 @@ async function closeReports(itsCase: Case, state: Verdict, change: Change): Prom
   const reviewed = open.map((doc) => doc.data());
   notifyReporters(itsCase, reviewed, change);
   // Files that the author has taken out of the post since were kept only for this review.
-  const ofPosts = reviewed.map(({ evidence }) => evidence).filter(({ kind }) => kind === 'post');
-  discardPictures(tx, [...new Set(ofPosts.flatMap(mediaUrlsOf))]);
+  const reviewedContent = reviewed
+    .map(({ evidence }) => evidence)
+    .filter(({ kind }) => kind !== 'profile');
+  discardPictures(tx, [...new Set(reviewedContent.flatMap(mediaUrlsOf))]);
 }
 
 async function hide(before: Case, reason: string, review: Review): Promise<Case> {

@@ -20,8 +20,14 @@ const USAGES: Usage[] = [
   { collection: 'posts', field: 'authorGroup.portraitImageUrl' },
   { collection: 'comments', field: 'authorGroup.portraitImageUrl' },
   { collection: 'groups', field: 'portraitImageUrl', keepsWhile: {} },
-  { collection: 'messages', field: 'imageUrl' },
-  { collection: 'hiddenMessages', field: 'imageUrl' },
+  { collection: 'messages', field: 'imageUrl', keepsWhile: {} },
+  { collection: 'hiddenMessages', field: 'imageUrl', keepsWhile: {} },
+  {
+    collection: 'reports',
+    field: 'evidence.imageUrls',
+    isList: true,
+    keepsWhile: { 'evidence.kind': 'message', state: 'open' },
+  },
   { collection: 'caseLog', field: 'evidence.imageUrls', isList: true },
   {
     collection: 'reports',

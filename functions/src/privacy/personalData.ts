@@ -2,7 +2,9 @@
 import { FieldPath, getFirestore, type DocumentData, type Query } from 'firebase-admin/firestore';
 import { audience } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
+import type { Reaction } from '@/domain/chat/message';
 import { feedKeysOfUser } from '../calendars/feedKeys';
+import { reactionStamps } from '../chat/stamps';
 import { exportedNotification } from '../notifications/exportedNotification';
 import { answerIn, shiftsIn } from './exportedAnswers';
 import { exportedPost } from './exportedPost';
@@ -83,8 +85,19 @@ export const PERSONAL_DATA: Record<string, PersonalData> = {
   chatState: byId('chatStates'),
   messages: byField('messages', 'authorUserId', {
     ...STAYS,
-    shown: (message) => ({ ...message, createdAt: message.createdAt.toMillis() }),
+    shown: ({ quote, reactions, ...message }) => ({
+      ...message,
+      createdAt: message.createdAt.toMillis(),
+    }),
   }),
+  reactions: {
+    ...byId('messages', STAYS),
+    of: reactionStamps.naming,
+    shown: ({ id, reactions }, user) => ({
+      messageId: id,
+      emoji: (reactions as Reaction[]).find(({ userId }) => userId === user.id)?.emoji,
+    }),
+  },
   hiddenMessages: byField('hiddenMessages', 'authorUserId'),
   blockedNumbers: listedIn('formerNumbers', 'blockerIds', ({ expiresAt }) => ({
     until: expiresAt.toMillis(),

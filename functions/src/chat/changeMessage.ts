@@ -1,0 +1,80 @@
+import type { Timestamp } from 'firebase-admin/firestore';
+import { sharesAudience } from '@/domain/accounts/audiences';
+import {
+  editMessageCall,
+  MAX_REACTIONS,
+  reactToMessageCall,
+  retractMessageCall,
+  withReaction,
+  type Message,
+} from '@/domain/chat/message';
+import type { Thread } from '@/domain/chat/thread';
+import { refuseUnless } from '@/domain/refusal';
+import { residentCall, type ResidentContext } from '../core/callable';
+import { blocks, messages, threads } from '../core/collections';
+import { transact, Transaction } from '../core/transaction';
+import { discardPictures } from '../pictures/pictures';
+import { restampPreviews } from './previews';
+import { recordMessage } from './recordMessage';
+
+export const editMessage = residentCall(editMessageCall, ({ messageId, text }, context) =>
+  withMessage(messageId, context, async (tx, message) => {
+    refuseUnless(message.authorUserId === context.user.id && !message.deleted, 'forbidden');
+    refuseUnless(text !== '' || message.imageUrl, 'required', 'text');
+    if (text !== message.text) await revise(tx, { ...message, text });
+  }),
+);
+
+export const retractMessage = residentCall(
+  retractMessageCall,
+  ({ messageId }, context) =>
+    withMessage(messageId, context, async (tx, message) => {
+      const { replyToId, quote, reactions, postId, postTitle, ...lasting } = message;
+      refuseUnless(message.authorUserId === context.user.id, 'forbidden');
+      if (message.imageUrl) discardPictures(tx, [message.imageUrl]);
+      await revise(tx, { ...lasting, text: '', imageUrl: null, deleted: true });
+    }),
+  { whileSuspended: true },
+);
+
+export const reactToMessage = residentCall(reactToMessageCall, ({ messageId, emoji }, context) =>
+  withMessage(
+    messageId,
+    context,
+    async (tx, { authorUserId, deleted, reactions: before = [] }, thread) => {
+      const { user } = context;
+      const isBlocked =
+        thread.kind === 'direct' &&
+        authorUserId &&
+        (await tx.get(blocks.of(authorUserId).doc(user.id)));
+      refuseUnless(!emoji || !(deleted || isBlocked), 'cannotWriteHere');
+      const reactions = withReaction(before, user.id, emoji);
+      refuseUnless(reactions.length <= MAX_REACTIONS, 'tooMany');
+      tx.update(messages().doc(messageId), { reactions });
+    },
+  ),
+);
+
+/** A message outside the caller's chats, or one that a moderator has hidden, looks missing. */
+async function withMessage(
+  messageId: string,
+  { user, services }: ResidentContext,
+  change: (tx: Transaction, message: Message<Timestamp>, thread: Thread) => Promise<void>,
+): Promise<void> {
+  // A quick hand can be ahead of the trigger.
+  await recordMessage(messageId, services);
+  await transact(async (tx) => {
+    const message = await tx.get(messages().doc(messageId));
+    const thread = message && (await tx.get(threads().doc(message.threadId)));
+    refuseUnless(
+      thread && !message.hidden && sharesAudience(user.audiences, thread.audiences),
+      'notFound',
+    );
+    await change(tx, message, thread);
+  });
+}
+
+async function revise(tx: Transaction, message: Message<Timestamp>): Promise<void> {
+  tx.set(messages().doc(message.id), { ...message, revision: (message.revision ?? 0) + 1 });
+  await restampPreviews(tx, message);
+}
