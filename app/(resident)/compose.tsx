@@ -12,7 +12,6 @@ import { PictureFields } from '@/components/composer/PictureFields';
 import { ReadersLine } from '@/components/composer/ReadersLine';
 import { SubmitButton } from '@/components/composer/SubmitButton';
 import { TypeFields } from '@/components/composer/TypeFields';
-import { DocumentFields } from '@/components/documents/DocumentFields';
 import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
 import { viewOf } from '@/components/posts/views';
 import { Screen } from '@/components/ui/Screen';
@@ -56,11 +55,11 @@ export default function ComposerScreen(): ReactElement {
         {!isEdit && <TypeFields control={control} />}
         <ContentFields control={control} />
         <PictureFields {...gallery} />
-        <DocumentFields {...attachments} />
         {!isEdit && <AuthorField control={control} />}
         <AudienceFields control={control} />
         <MoreOptions
           control={control}
+          attachments={attachments}
           onOpened={(y) => body.current?.scrollTo({ y, animated: false })}
         />
       </ScrollBody>

@@ -2,6 +2,7 @@ import { useRef, useState, type PropsWithChildren, type ReactElement } from 'rea
 import { get, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { DocumentFields } from '@/components/documents/DocumentFields';
 import { viewOf } from '@/components/posts/views';
 import { Icon } from '@/components/ui/Icon';
 import { MenuCard } from '@/components/ui/MenuCard';
@@ -11,6 +12,7 @@ import { spacing } from '@/constants/theme';
 import { dotted } from '@/domain/dotted';
 import type { PostForm } from '@/domain/posts/form';
 import { useAccount } from '@/hooks/account/useAccount';
+import type { Attachments } from '@/hooks/documents/useAttachments';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
 import { COMMON_OPTIONS } from './commonOptions';
 
@@ -20,12 +22,14 @@ const EXAMPLES = 3;
 const ROW_HEIGHT = 80;
 
 interface Props extends ComposerPart {
+  /** PDFs are offered with the options, but stay in view once there are any. */
+  attachments: Attachments;
   /** The row is the form's last, so its fields would open out of sight. Gets where to scroll to. */
   onOpened: (y: number) => void;
 }
 
 /** One row for all that a post can do without. Closed, it names what is set. */
-export function MoreOptions({ control, onOpened }: Props): ReactElement | null {
+export function MoreOptions({ control, attachments, onOpened }: Props): ReactElement | null {
   const { t } = useTranslation();
   const account = useAccount();
   const form = useWatch({ control }) as PostForm;
@@ -36,12 +40,14 @@ export function MoreOptions({ control, onOpened }: Props): ReactElement | null {
   );
   const hasError = options.some(({ paths }) => paths.some((path) => get(errors, path)));
   if (hasError && !isOpen) setOpen(true);
-  if (options.length === 0) return null;
+  const names = options.map((option) => option.name());
+  if (attachments.isAvailable) names.push(t('documents.add'));
+  const hasFiles = attachments.documents.length > 0 || attachments.problem !== '';
+  if (names.length === 0 && !hasFiles) return null;
 
-  const examples = options.slice(0, EXAMPLES).map((option) => option.name());
   const hint =
     dotted(...options.map((option) => option.summary(form, account))) ||
-    t('composer.example', { title: examples.join(', ') });
+    t('composer.example', { title: names.slice(0, EXAMPLES).join(', ') });
   return (
     <>
       <MenuCard>
@@ -64,6 +70,7 @@ export function MoreOptions({ control, onOpened }: Props): ReactElement | null {
           ))}
         </Opened>
       )}
+      {(isOpen || hasFiles) && <DocumentFields {...attachments} />}
     </>
   );
 }

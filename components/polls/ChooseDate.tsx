@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
-import { comingDates, type DateOption, type DatePollPost } from '@/domain/polls/datePoll';
+import { bestDate, comingDates, type DateOption, type DatePollPost } from '@/domain/polls/datePoll';
 import { useAction } from '@/hooks/actions/useAction';
 import { useNow } from '@/hooks/ui/useNow';
 import { chooseDate } from '@/lib/api/polls';
@@ -11,17 +11,13 @@ import { formatMoment } from '@/lib/i18n/dates';
 import { openPost } from '@/lib/navigation';
 import { confirm } from '@/lib/stores/dialog';
 
-interface Props {
-  post: DatePollPost;
-  best: DateOption | undefined;
-}
-
 const labelOf = ({ startsAt }: DateOption): string => formatMoment(startsAt, 'dayAndTime');
 
 /** Turns the best date into an event, or another if the organiser knows better. */
-export function ChooseDate({ post, best }: Props): ReactElement {
+export function ChooseDate({ post }: { post: DatePollPost }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
+  const best = bestDate(post.poll, now);
   const [isListOpen, setListOpen] = useState(false);
   const { run, busy } = useAction(async ({ id }: DateOption) => {
     openPost((await chooseDate(post.id, id)).eventId);

@@ -7,9 +7,9 @@ import { Row } from '@/components/ui/Row';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 import { VOTE_ANSWERS } from '@/domain/polls/calls';
-import { bestDate, periodOf, type DatePollPost } from '@/domain/polls/datePoll';
+import { bestDate, mayChooseDate, periodOf, type DatePollPost } from '@/domain/polls/datePoll';
 import { mayVote } from '@/domain/polls/poll';
-import { isShown, mayManage } from '@/domain/postBase/basePost';
+import { isShown } from '@/domain/postBase/basePost';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useVote } from '@/hooks/polls/useVote';
 import { useNow } from '@/hooks/ui/useNow';
@@ -59,7 +59,7 @@ export function DateBallot({ post }: { post: DatePollPost }): ReactElement {
         );
       })}
       <VotersButton post={post} label={t('datePolls.grid')} />
-      {isRunning && mayManage(user, post) && <ChooseDate post={post} best={best} />}
+      {mayChooseDate(user, post, now) && <ChooseDate post={post} />}
     </Column>
   );
 }

@@ -43,8 +43,8 @@ export function DateGrid({
   return (
     <>
       <Column gap="sm" style={styles.head}>
-        <Row wrap gap="md">
-          {VOTE_ANSWERS.map((answer) => (
+        <Row wrap>
+          {([...VOTE_ANSWERS, 'none'] as const).map((answer) => (
             <Fact key={answer} {...ANSWER_LOOKS[answer]} text={t(`datePolls.answers.${answer}`)} />
           ))}
         </Row>

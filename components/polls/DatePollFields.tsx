@@ -40,6 +40,7 @@ export function DatePollFields({ control }: ComposerPart): ReactElement {
             <Column grow>
               <MomentField
                 label={label}
+                dateStyle="day"
                 value={date}
                 isEmpty={isEmpty}
                 onChange={(picked) => replace(index, picked)}

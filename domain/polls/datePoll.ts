@@ -1,5 +1,6 @@
+import type { User } from '../accounts/user';
 import { HOUR } from '../durations';
-import type { BasePost } from '../postBase/basePost';
+import { isShown, mayManage, type BasePost } from '../postBase/basePost';
 import { refuseUnless } from '../refusal';
 import { dayOf, type Period } from '../time/days';
 import { movedToDay } from '../time/wallClock';
@@ -48,6 +49,10 @@ export function bestDate(poll: DatePoll, now: number): DateOption | undefined {
       (one, other) =>
         able(other) - able(one) || other.voteCount - one.voteCount || one.startsAt - other.startsAt,
     )[0];
+}
+
+export function mayChooseDate(user: User, post: DatePollPost, now: number): boolean {
+  return isShown(post) && isOpen(post, now) && mayManage(user, post);
 }
 
 export function chosenDate({ options, chosen }: DatePoll): DateOption | undefined {
