@@ -32,12 +32,17 @@ export function parseRichText(text: string): Block[] {
     );
 }
 
+/** For a calendar, which would show the stars. */
+export function withoutBold(text: string): string {
+  return text.replace(BOLD, '$1');
+}
+
 /** Without marks and empty lines, for a card or a preview. */
 export function plainText(text: string): string {
-  return text
+  return withoutBold(text)
     .split('\n')
     .filter((line) => line.trim() !== '')
-    .map((line) => line.replace(BULLET, '• ').replace(BOLD, '$1'))
+    .map((line) => line.replace(BULLET, '• '))
     .join('\n');
 }
 

@@ -80,7 +80,9 @@ export class DraftStore<Content> {
   async keepUnfinished(writing: Writing<Content>): Promise<void> {
     const before = this.find(writing.id);
     this.add(writing, 'unfinished');
-    const isTyping = before?.state === 'unfinished' && dequal(before.pictures, writing.pictures);
+    const isTyping =
+      before?.state === 'unfinished' &&
+      dequal([before.pictures, before.documents], [writing.pictures, writing.documents]);
     if (isTyping) this.saveAfterPause();
     else await this.save().catch(refuseAsStorageFull);
   }

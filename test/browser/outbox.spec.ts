@@ -78,7 +78,7 @@ test('a failed upload keeps the draft, until Retry publishes it', async () => {
     (await page.evaluate(() => window.storeIsUp)) ? route.continue() : route.abort(),
   );
   await write('With a photo', { photo: true });
-  await expect(shown(page, 'A picture could not be uploaded.')).toBeVisible();
+  await expect(shown(page, 'A picture or PDF could not be uploaded.')).toBeVisible();
   expect(await storedCount()).toBe(0);
   // Not before the tap, or a try of the outbox's own could be quicker.
   await page.evaluate(() => addEventListener('pointerdown', () => (window.storeIsUp = true), true));

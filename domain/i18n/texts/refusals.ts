@@ -231,10 +231,10 @@ export const refusals = {
     it: 'Può usare solo le immagini che ha aggiunto lei.',
   },
   uploadFailed: {
-    en: 'A picture could not be uploaded.',
-    de: 'Ein Bild liess sich nicht hochladen.',
-    fr: 'Une image n’a pas pu être envoyée.',
-    it: 'Non è stato possibile caricare un’immagine.',
+    en: 'A picture or PDF could not be uploaded.',
+    de: 'Ein Bild oder PDF liess sich nicht hochladen.',
+    fr: 'Une image ou un PDF n’a pas pu être envoyé.',
+    it: 'Non è stato possibile caricare un’immagine o un PDF.',
   },
   notAPdf: {
     en: 'This is not a PDF. Save or print the document as a PDF first.',

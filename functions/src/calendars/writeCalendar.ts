@@ -3,6 +3,7 @@ import ical, { escape, ICalEventStatus, type ICalEventData } from 'ical-generato
 import { HOUR, SECOND } from '@/domain/durations';
 import type { EventPost } from '@/domain/events/eventPost';
 import type { CalendarDate } from '@/domain/postBase/publicDetails';
+import { withoutBold } from '@/domain/richText';
 import { readingAt } from '@/domain/time/zone';
 
 export const CALENDAR_TYPE = 'text/calendar; charset=utf-8';
@@ -47,7 +48,7 @@ function entryOf({ id, title, body, event, updatedAt, isTentative }: CalendarEnt
     sequence: event.sequence,
     stamp: new Date(updatedAt),
     summary: title,
-    description: body || null,
+    description: withoutBold(body) || null,
     location: event.place || null,
     status: event.cancelled ? ICalEventStatus.CANCELLED : standing,
   };
