@@ -19,6 +19,7 @@ import { seedModeration } from './moderation';
 import { seedNotices } from './notices';
 import { seedOfficialNotices } from './officialNotices';
 import { seedPeople } from './people';
+import { seedPublicPosts } from './publicPosts';
 import { seedRegion } from './region';
 import { signUp } from './resident';
 import { seedSeries } from './series';
@@ -65,6 +66,7 @@ export async function seedDemo(
   await seedDeciding(demo);
   await seedImports(demo);
   await seedOfficialNotices(demo);
+  await seedPublicPosts(demo);
   await seedModeration(demo);
   await seedChat(demo);
   await seedInboxes(demo);

@@ -15,7 +15,7 @@ import {
   writeToTeam,
 } from './happenings';
 import { losePhone, whatLostPhoneGets } from './lostPhones';
-import { directViews, listViews, websiteViews } from './views';
+import { directViews, listViews, publicViews, websiteViews } from './views';
 import { isMember, isOnWebsiteOf, mayOpen, readsEnquiry, showsOnProfile } from './whoMaySee';
 import { foundWorld, wordsIn } from './world';
 
@@ -63,11 +63,12 @@ async function liveThrough(world, history) {
 }
 
 async function checkWebsite(group, world) {
-  await expectExactly(group, websiteViews(group, world));
+  const views = () => [...websiteViews(group, world), ...publicViews(world)];
+  await expectExactly(group, views());
   // Chance alone seldom hides one of the few posts that are on a website.
   const post = world.posts.find((one) => isOnWebsiteOf(group, one));
   if (post) await letHappen(world, () => moderate(world, { post }));
-  await expectExactly(group, websiteViews(group, world));
+  await expectExactly(group, views());
 }
 
 async function checkProfiles(reader, { people, groups }) {

@@ -1,10 +1,12 @@
 /** Every way in which texts reach a person, as [name, what it gives, what it should give]. */
 import { ENQUIRY_STATES } from '@/domain/chat/enquiry';
 import { threadIdOf } from '@/domain/chat/thread';
+import { DAY } from '@/domain/durations';
 import { exportCalendar } from '@/functions/src/calendars/exportCalendar';
 import { calendarFeed } from '@/functions/src/calendars/subscription';
 import { groups as storedGroups, regions, users } from '@/functions/src/core/collections';
 import { search } from '@/functions/src/search/search';
+import { publicPages } from '@/functions/src/website/publicPages';
 import { websiteFeed } from '@/functions/src/website/websiteFeed';
 import { messagesSource, threadSource, threadsSource } from '@/lib/api/chat';
 import { commentsSource } from '@/lib/api/comments';
@@ -160,5 +162,24 @@ export function websiteViews(group, { posts }) {
     ['calendar', fetchFeed(websiteFeed, calendarUrl), wordsOf(posts, isShown, ofType('event'))],
     ['news', fetchFeed(websiteFeed, rssUrl), wordsOf(posts, isShown)],
     ['page', fetchFeed(websiteFeed, rssUrl.replace(/rss$/, 'html')), wordsOf(posts, isShown)],
+  ];
+}
+
+/** What a stranger gets who tries the id of every post and municipality. */
+export function publicViews({ posts, places }) {
+  // Events lie a week ahead, which the week's page reaches only later.
+  const later = { ...server.services, now: () => server.time + 2 * DAY };
+  const fetchPage = (path) => publicPages.answer(later, path);
+  const ofEachPost = (pathOf) => Promise.all(posts.map(({ id }) => fetchPage(pathOf(id))));
+  const shown = (...tests) => wordsOf(posts, rule.isForAnyone, ...tests);
+  return [
+    ['pages of posts', ofEachPost((id) => `/post/${id}/en`), shown()],
+    ['calendar files', ofEachPost((id) => `/post/${id}/event.ics`), shown(ofType('event'))],
+    ['links into the app', ofEachPost((id) => `/open/post/${id}/en`), []],
+    ...places.map((place) => [
+      `week in ${place.id}`,
+      fetchPage(`/week/${place.id}/en`),
+      shown((post) => post.place === place),
+    ]),
   ];
 }

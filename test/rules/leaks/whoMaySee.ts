@@ -65,8 +65,11 @@ export const follows = (person, post) =>
 export const isForMembersOf = (group, post) =>
   post.asGroup === group || post.groups.includes(group);
 
-export const isOnWebsiteOf = (group, post) =>
-  post.asGroup === group && post.onWebsite && isPublic(post) && !post.isHidden;
+/** Only what a group says in public, and has marked so, leaves the app. */
+export const isForAnyone = (post) =>
+  Boolean(post.asGroup) && post.onWebsite && isPublic(post) && !post.isHidden;
+
+export const isOnWebsiteOf = (group, post) => post.asGroup === group && isForAnyone(post);
 
 /** A person's own event is cancelled when their account goes. */
 export const isCalledOff = (post) => post.type === 'event' && !post.asGroup && post.author.isGone;
