@@ -153,6 +153,15 @@ service cloud.firestore {
           && request.resource.data.read == true;
       }
 
+      match /bookmarks/{postId} {
+        allow read, delete: if isOwner(userId);
+        allow create, update: if isOwner(userId)
+          && request.resource.data.keys().hasOnly(['postId', 'createdAt'])
+          && request.resource.data.postId == postId
+          && request.resource.data.createdAt is int
+          && mayReadPost(postWithId(postId));
+      }
+
       match /blocks/{blockedId} {
         allow read, delete: if isOwner(userId);
         allow create, update: if isOwner(userId)

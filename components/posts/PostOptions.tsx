@@ -10,6 +10,7 @@ import type { Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { useReportActions } from '@/hooks/moderation/useReportActions';
+import { useBookmarkActions } from '@/hooks/posts/useBookmarkActions';
 import { usePinActions } from '@/hooks/posts/usePinActions';
 import { usePostMenu } from '@/hooks/posts/usePostMenu';
 import { membershipSource } from '@/lib/api/groups';
@@ -20,8 +21,8 @@ export function PostOptions({ post }: { post: Post }): ReactElement {
   const { user } = useAccount();
   const { useMenu = plainMenu } = viewOf(post.type);
   const menu = usePostMenu(post);
-  const sharing = shareActionsOf(post);
-  const leading = [...sharing, ...usePinActions(post)];
+  const forAll = [...shareActionsOf(post), ...useBookmarkActions(post)];
+  const leading = [...forAll, ...usePinActions(post)];
   const managing = [...leading, ...useMenu(post, menu)];
   const reporting = useReportActions({ targetType: 'post', targetId: post.id });
   const forumId = forumOf(post);
@@ -30,7 +31,7 @@ export function PostOptions({ post }: { post: Post }): ReactElement {
   if (forumId && mayInGroup(user, forumId, 'administer')) {
     return <ForumAdminOptions {...{ post, forumId, leading, reporting }} remove={menu.remove()} />;
   }
-  return <OptionsButton label={t('posts.options')} actions={[...sharing, ...reporting]} />;
+  return <OptionsButton label={t('posts.options')} actions={[...forAll, ...reporting]} />;
 }
 
 interface ForumAdminProps {

@@ -7,9 +7,10 @@ import { Card } from '@/components/ui/Card';
 import { RichText } from '@/components/ui/RichText';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { isShown } from '@/domain/postBase/basePost';
+import { sharesAudience } from '@/domain/accounts/audiences';
 import { wordingIn } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
+import { useAccount } from '@/hooks/account/useAccount';
 import { currentLanguage } from '@/lib/i18n';
 import { PostHeading } from './PostHeading';
 import { PostPictures } from './PostPictures';
@@ -20,6 +21,7 @@ import { viewOf } from './views';
 export function PostPage({ post }: { post: Post }): ReactElement {
   const { title, body } = wordingIn(currentLanguage(), post);
   const { Status, Page: Details } = viewOf(post.type);
+  const isReader = sharesAudience(useAccount().user.audiences, post.audiences);
   return (
     <Card role="article" style={styles.page}>
       <PostHeading post={post} />
@@ -32,8 +34,8 @@ export function PostPage({ post }: { post: Post }): ReactElement {
       <PostPictures post={post} />
       <PostDocuments post={post} />
       {Details && <Details post={post} />}
-      <ContactButton post={post} />
-      {isShown(post) && <ThanksButton post={post} />}
+      {isReader && <ContactButton post={post} />}
+      {isReader && <ThanksButton post={post} />}
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { GroupRow } from '@/components/groups/GroupRow';
 import { LiveRows } from '@/components/lists/LiveRows';
 import { WatchChip } from '@/components/market/WatchChip';
 import { PersonRow } from '@/components/people/PersonRow';
+import { PostRow } from '@/components/posts/PostRow';
 import { fullName, isGuest } from '@/domain/accounts/user';
 import { isItem } from '@/domain/market/market';
 import { termsToFind } from '@/domain/searchTerms';
@@ -11,11 +12,10 @@ import { useAccount } from '@/hooks/account/useAccount';
 import { useSearch } from '@/hooks/search/useSearch';
 import { useSpoken } from '@/hooks/ui/useSpoken';
 import type { Found } from '@/lib/api/search';
-import { FoundPost } from './FoundPost';
 import { FoundWasteRow } from './FoundWasteRow';
 
 function renderFound(found: Found): ReactElement {
-  if ('post' in found) return <FoundPost post={found.post} />;
+  if ('post' in found) return <PostRow post={found.post} />;
   if ('group' in found) return <GroupRow group={found.group} />;
   if ('waste' in found) return <FoundWasteRow {...found.waste} />;
   const { person } = found;

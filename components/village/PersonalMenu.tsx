@@ -21,6 +21,18 @@ export function PersonalMenu(): ReactElement {
         photoUrl={profile?.photoUrl}
         subtitle={t('people.viewOwn')}
       />
+      <MenuRow
+        icon="create-outline"
+        tone="info"
+        label={t('ownThings.posts')}
+        onPress={() => router.navigate('/mine')}
+      />
+      <MenuRow
+        icon="bookmark-outline"
+        tone="warm"
+        label={t('ownThings.saved')}
+        onPress={() => router.navigate('/saved')}
+      />
       {user.watchesMarket && (
         <MenuRow
           icon="notifications-outline"

@@ -1,4 +1,5 @@
 import { HOUR } from '@/domain/durations';
+import { bookmarks } from '@/functions/src/core/collections';
 import { watchMarket } from '@/functions/src/market/watches';
 import { markPost } from '@/functions/src/posts/markPost';
 import { savePost } from '@/functions/src/posts/savePost';
@@ -31,6 +32,8 @@ export async function seedMarket({ people, pictures }: Demo): Promise<void> {
       market: { category, priceRappen, isFree: priceRappen === null },
     });
   }
+  for (const [createdAt, postId] of ['table', 'honey', 'handyhilfe'].entries())
+    await bookmarks.of(people.anna.id).doc(postId).set({ postId, createdAt });
   await people.urs.call(markPost, { postId: 'sledge', mark: 'reserved' });
   await people.peter.ago(60 * HOUR).call(savePost, {
     id: 'mostpresse',

@@ -40,6 +40,8 @@ const ADDRESSES = {
     '/votes/probetag',
     '/search',
     '/watches',
+    '/mine',
+    '/saved',
     '/notifications',
     '/chat',
     '/chat/group_musikverein',

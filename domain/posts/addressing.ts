@@ -9,6 +9,7 @@ import {
 import { isGuest, municipalityOf, type Account, type User } from '../accounts/user';
 import { mayInGroup } from '../groups/roles';
 import { ownTeams } from '../groups/team';
+import { audiencesOfPost } from '../postBase/basePost';
 import { refuseUnless } from '../refusal';
 import type { PostInput } from './calls';
 import { definitionOf } from './definitions';
@@ -51,7 +52,9 @@ export function addressingOf(
     visibility === 'team'
       ? addressedTeam(input.teamId ?? before?.teamId, authorGroupId, user)
       : {
-          groupIds: addressedGroups(input, authorGroupId, user),
+          groupIds: staysWithoutGroups(input, before)
+            ? []
+            : addressedGroups(input, authorGroupId, user),
           ...(before?.teamId && { teamId: null }),
         };
   const addressing = { ...members, visibility, municipalityId, regionId: region.id, authorGroupId };
@@ -95,6 +98,20 @@ function gainsReaders(before: Addressing, after: Addressing): boolean {
   // A team is a part of its group.
   if (after.teamId && sharesAudience(earlier, after.groupIds.map(audience.group))) return false;
   return audiencesWhenShown(after).some((key) => !earlier.includes(key));
+}
+
+/** A post whose groups have all closed can be edited without finding it new readers. */
+function staysWithoutGroups(input: PostInput, before: Post | undefined): boolean {
+  return [input, before].every((one) => one?.visibility === 'groups' && !one.groupIds?.length);
+}
+
+/** What changes in a post when some of the groups that it is addressed to close. */
+export function withoutGroups(
+  post: Post,
+  closedIds: string[],
+): Pick<Post, 'groupIds' | 'audiences'> {
+  const groupIds = post.groupIds.filter((id) => !closedIds.includes(id));
+  return { groupIds, audiences: audiencesOfPost({ ...post, groupIds }) };
 }
 
 /** A group writes only to its own members, and a person to groups that they belong to. */

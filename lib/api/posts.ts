@@ -1,6 +1,11 @@
 import type { DocumentSnapshot } from 'firebase/firestore';
-import { followedAudiences, isSelected, publicAudiences } from '@/domain/accounts/audiences';
-import { municipalityOf, type Account } from '@/domain/accounts/user';
+import {
+  followedAudiences,
+  isSelected,
+  publicAudiences,
+  readableAudiences,
+} from '@/domain/accounts/audiences';
+import { municipalityOf, type Account, type User } from '@/domain/accounts/user';
 import type { SaveResult } from '@/domain/postBase/basePost';
 import {
   deletePostCall,
@@ -24,11 +29,16 @@ export function postIn<P extends Post = Post>(snapshot: DocumentSnapshot): P {
 }
 
 /** Posts for those audiences, newest first. */
-export function newestPosts(audiences: string[], filters: Filter[]): Source<Post> {
+export function newestPosts(
+  audiences: string[],
+  filters: Filter[],
+  orMatching?: Filter[],
+): Source<Post> {
   return listSource<Post>({
     collection: 'posts',
     audiences,
     filters,
+    orMatching,
     order: { field: 'createdAt', direction: 'desc', of: (post) => post.createdAt },
     decode: postIn,
   });
@@ -57,6 +67,21 @@ export function officialSource({ user, region }: Account): Source<Post> {
     ['inFeed', '==', true],
     ['authorGroup.officialFor', 'in', homeFirst.slice(0, MAX_ALTERNATIVES)],
   ]);
+}
+
+/** Also those whose readers the person no longer belongs to, as after a move. */
+export function ownPostsSource(user: User): Source<Post> {
+  return newestPosts(
+    readableAudiences(user),
+    [
+      ['authorUserId', '==', user.id],
+      ['agendaOnly', '==', false],
+    ],
+    [
+      ['authorGroupId', '==', null],
+      ['visibility', 'in', ['municipality', 'region', 'groups']],
+    ],
+  );
 }
 
 export function postSource(postId: string): Source<Post> {

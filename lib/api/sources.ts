@@ -33,6 +33,8 @@ export interface ListDescription<Row> {
   filters?: Filter[];
   /** Only rows for one of these. Any number works. */
   audiences?: string[];
+  /** Rows that match these are listed too, whatever their audiences. */
+  orMatching?: Filter[];
   order: {
     field: string;
     direction: 'asc' | 'desc';
@@ -61,6 +63,7 @@ export function asStored<Row>(snapshot: DocumentSnapshot): Row {
 
 export function listSource<Row extends Identified>(list: ListDescription<Row>): Source<Row> {
   const { filters = [], audiences, order, pageSize = PAGE_SIZE, decode = asStored<Row> } = list;
+  const { orMatching } = list;
   const question = JSON.stringify([list.collection, filters, order, pageSize]);
   const sign = order.direction === 'asc' ? 1 : -1;
   const compare = (one: Row, other: Row): number =>
@@ -72,7 +75,7 @@ export function listSource<Row extends Identified>(list: ListDescription<Row>): 
           ['audiences', 'array-contains-any', chunk],
         ])
       : [[]];
-    return alternatives.map((alternative) =>
+    return [...alternatives, ...(orMatching ? [orMatching] : [])].map((alternative) =>
       query(
         filtered(list.collection, [...alternative, ...filters]),
         orderBy(order.field, order.direction),
@@ -90,7 +93,7 @@ export function listSource<Row extends Identified>(list: ListDescription<Row>): 
     pageSize,
     compare,
     keeps: (row: Row & { audiences?: string[] }) =>
-      (!audiences || sharesAudience(audiences, row.audiences ?? [])) &&
+      (!audiences || !!orMatching || sharesAudience(audiences, row.audiences ?? [])) &&
       (list.cache?.keeps(row) ?? true),
     listen: (after, observer) =>
       listenToAll(pageQueries(after), observer, (snapshots) => {

@@ -12,6 +12,7 @@ const WRITTEN_BY_OWNERS = [
   'chatStates',
   'notifications',
   'blocks',
+  'bookmarks',
 ];
 const CLOSED = collectionNames().filter((name) => !ruledCollections().includes(name));
 

@@ -8,6 +8,7 @@ import { recordMessage } from '@/functions/src/chat/recordMessage';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import {
   blocks,
+  bookmarks,
   comments,
   groups,
   messages,
@@ -54,6 +55,7 @@ async function liveAFullLife() {
   await notificationPrefs().doc(zora.id).set({ chat: false });
   await zora.call(registerPushToken, { token: `token-${zora.id}`, platform: 'ios' });
   await zora.call(calendarLink, {});
+  await bookmarks.of(zora.id).doc('saved').set({ postId: 'saved', createdAt: 1 });
 
   const post = await publish(zora, { imageUrls: [picture()] });
   await beat.call(saveComment, { id: `b${post.id}`, postId: post.id, body: 'Nice' });

@@ -13,7 +13,8 @@ import { PostPage } from '@/components/posts/PostPage';
 import { viewOf } from '@/components/posts/views';
 import { UnlistedPost } from '@/components/schedule/UnlistedPost';
 import { Screen } from '@/components/ui/Screen';
-import { isShown } from '@/domain/postBase/basePost';
+import { sharesAudience } from '@/domain/accounts/audiences';
+import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { postSource } from '@/lib/api/posts';
 import { goBack } from '@/lib/navigation';
@@ -21,6 +22,7 @@ import { notePostGone } from '@/lib/stores/gonePosts';
 
 export default function PostScreen(): ReactElement {
   const { t } = useTranslation();
+  const { user } = useAccount();
   const { postId } = useLocalSearchParams<{ postId: string }>();
   const { data: post, ...loading } = useLiveDocument(postSource(postId));
   const isGone = loading.status === 'denied';
@@ -38,17 +40,18 @@ export default function PostScreen(): ReactElement {
   }
 
   const { heading, name } = viewOf(post.type);
+  const isReader = sharesAudience(user.audiences, post.audiences);
   const isHidden = post.status === 'hidden';
   return (
     <Screen
       title={heading?.(post) ?? name()}
       onBack={goBack}
       actions={<PostOptions key={post.type} post={post} />}
-      footer={isShown(post) && <CommentBar post={post} />}
+      footer={isReader && <CommentBar post={post} />}
     >
       {isHidden && <HiddenPost post={post} />}
-      {!isHidden && !isShown(post) && <UnlistedPost post={post} />}
-      {isShown(post) && (
+      {!isHidden && !isReader && <UnlistedPost post={post} />}
+      {isReader && (
         <CommentList
           postId={post.id}
           takesComments={!post.noComments}

@@ -35,6 +35,7 @@ export * as notices from './notices';
 export { notifications } from './notifications';
 export { official } from './official';
 export { onboarding } from './onboarding';
+export { ownThings } from './ownThings';
 export { pages } from './pages';
 export { people } from './people';
 export { pictures } from './pictures';

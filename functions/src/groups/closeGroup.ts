@@ -1,6 +1,7 @@
 import { threadIdOf } from '@/domain/chat/thread';
 import { closeGroupCall } from '@/domain/groups/calls';
 import { rolesThatMay } from '@/domain/groups/roles';
+import { withoutGroups } from '@/domain/posts/addressing';
 import { feedKeyRef } from '../calendars/feedKeys';
 import { enquiriesTo, removeEnquiry } from '../chat/enquiries';
 import { removeThread } from '../chat/threads';
@@ -51,6 +52,7 @@ export const clearUpAfterGroup: JobKind<{ groupId: string }> = {
       removeEnquiries,
       disbandNextTeam,
       removePosts,
+      readdressPosts,
       removeComments,
       dropFollowers,
     ];
@@ -91,6 +93,15 @@ async function removePosts(groupId: string, { tx, now }: StepContext): Promise<n
   const own = await tx.query(posts().where('authorGroupId', '==', groupId).limit(AT_A_TIME));
   const found = own.length > 0 ? own : await tx.query(forum.limit(AT_A_TIME));
   found.forEach((post) => removePost(tx, post.data(), now));
+  return found.length;
+}
+
+async function readdressPosts(groupId: string, { tx }: StepContext): Promise<number> {
+  const addressed = posts()
+    .where('visibility', '==', 'groups')
+    .where('groupIds', 'array-contains', groupId);
+  const found = await tx.query(addressed.limit(AT_A_TIME));
+  found.forEach((post) => tx.update(post.ref, withoutGroups(post.data(), [groupId])));
   return found.length;
 }
 

@@ -2,7 +2,7 @@ import { mediaUrlsOf } from '@/domain/postBase/basePost';
 import { deletePostCall } from '@/domain/posts/calls';
 import type { Post } from '@/domain/posts/post';
 import { residentCall } from '../core/callable';
-import { comments, posts } from '../core/collections';
+import { bookmarks, comments, posts } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';
 import { deleteSome } from '../core/paging';
 import { searchEntries } from '../core/searchEntries';
@@ -36,6 +36,7 @@ export const clearUpAfterPost: JobKind<{ postId: string }> = {
     const dependents = [
       comments(),
       allThanks(),
+      bookmarks.all(),
       searchEntries(),
       ...ALL_POST_AREAS.flatMap((area) => area.dependents?.() ?? []),
     ];

@@ -61,9 +61,15 @@ export const PERSONAL_DATA: Record<string, PersonalData> = {
   calendarLinks: { ...byId('feedKeys', { shown: only('kind') }), of: feedKeysOfUser },
   notifications: underUser('notifications', { shown: exportedNotification }),
   blocks: underUser('blocks'),
+  bookmarks: underUser('bookmarks'),
   votes: underUser('votes', STAYS),
   namedVotes: byField('namedVotes', 'userId'),
   posts: byField('posts', 'authorUserId', { ...STAYS, shown: exportedPost }),
+  // A copy follows its post, also when its author leaves.
+  postsInSearch: {
+    ...byField('posts', 'authorUserId', { ...STAYS, shown: null }),
+    collection: 'searchEntries',
+  },
   comments: byField('comments', 'authorUserId', STAYS),
   pictures: byField('pictures', 'ownerId', STAYS),
   thanks: byField('thanks', 'userId', { ...STAYS, shown: ({ postId }) => ({ id: postId }) }),
@@ -123,7 +129,6 @@ export const IMPERSONAL_COLLECTIONS = [
   'invitations',
   'wasteZones',
   'alertReach',
-  'searchEntries',
   'pageCache',
   'tombstones',
   'salts',

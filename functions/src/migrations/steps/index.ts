@@ -1,5 +1,6 @@
 import type { MigrationStep } from '../step';
 import { answersBesidePosts } from './answersBesidePosts';
+import { closedAddressees } from './closedAddressees';
 import { directChatCounts } from './directChatCounts';
 import { erasureStagesByName } from './erasureStagesByName';
 import { fileDigests } from './fileDigests';
@@ -39,4 +40,5 @@ export const STEPS: MigrationStep[] = [
   tokenHomes,
   ownVotes,
   searchTerms,
+  closedAddressees,
 ];

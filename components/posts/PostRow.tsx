@@ -1,15 +1,23 @@
 import { memo, type ReactElement } from 'react';
-import { viewOf } from '@/components/posts/views';
+import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { dotted } from '@/domain/dotted';
+import { isShown } from '@/domain/postBase/basePost';
 import { wordingIn } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
 import { currentLanguage } from '@/lib/i18n';
 import { formatMoment } from '@/lib/i18n/dates';
 import { openPost } from '@/lib/navigation';
+import { viewOf } from './views';
 
-export const FoundPost = memo(function FoundPost({ post }: { post: Post }): ReactElement {
+interface Props {
+  post: Post;
+  trailing?: ReactElement;
+}
+
+export const PostRow = memo(function PostRow({ post, trailing }: Props): ReactElement {
+  const { t } = useTranslation();
   const { look, name, summary } = viewOf(post.type);
   return (
     <ListRow
@@ -17,9 +25,11 @@ export const FoundPost = memo(function FoundPost({ post }: { post: Post }): Reac
       title={wordingIn(currentLanguage(), post).title}
       subtitle={dotted(
         name(),
+        !isShown(post) && t('ownThings.notShown'),
         post.municipalityName,
         summary?.(post) ?? formatMoment(post.createdAt, 'date'),
       )}
+      trailing={trailing}
       onPress={() => openPost(post.id)}
     />
   );

@@ -1,0 +1,24 @@
+import { deleteDoc, setDoc } from 'firebase/firestore';
+import type { Bookmark } from '@/domain/posts/bookmark';
+import type { Identified, Source } from '@/lib/sync/source';
+import { answerTo } from './call';
+import { documentAt, documentSource, listSource } from './sources';
+
+const bookmarksOf = (userId: string): string => `users/${userId}/bookmarks`;
+
+export function bookmarksSource(userId: string): Source<Bookmark & Identified> {
+  return listSource<Bookmark & Identified>({
+    collection: bookmarksOf(userId),
+    order: { field: 'createdAt', direction: 'desc', of: ({ createdAt }) => createdAt },
+  });
+}
+
+export function bookmarkSource(userId: string, postId: string): Source<Bookmark & Identified> {
+  return documentSource<Bookmark>(bookmarksOf(userId), postId);
+}
+
+export function setBookmark(userId: string, postId: string, isSaved: boolean): Promise<void> {
+  const ref = documentAt(bookmarksOf(userId), postId);
+  const bookmark: Bookmark = { postId, createdAt: Date.now() };
+  return answerTo(isSaved ? setDoc(ref, bookmark) : deleteDoc(ref));
+}
