@@ -33,7 +33,9 @@ const FURTHER_QUESTIONS: Partial<Record<RefusalCode, Href>> = {
 type Replies = Pick<SignInRequest, 'answers' | 'takeOver'>;
 
 function signUpDetails(): SignUpDetails | null {
-  const { isNew, phone, invitation, sent, provenCode, ...details } = useSignUp.getState();
+  const { isNew, invitation, firstName, lastName, postalCode, municipalityId, directoryOptOut } =
+    useSignUp.getState();
+  const details = { firstName, lastName, postalCode, municipalityId, directoryOptOut };
   return isNew ? { ...details, invitation: invitation?.code, language: currentLanguage() } : null;
 }
 

@@ -87,7 +87,14 @@ test('a guest who waits sees the group and their request, but not its members', 
 
 test('of the guests, only a clerk reads waste zones, and only her municipality’s', async () => {
   const zonesOf = ({ id }) =>
-    listersOf('wasteZones', ['regionId', '==', village.regionId], ['municipalityId', '==', id]);
+    whoMay(people, (db) =>
+      db
+        .collection('wasteZones')
+        .where('regionId', '==', village.regionId)
+        .where('municipalityId', '==', id)
+        .orderBy('name')
+        .get(),
+    );
   expect(await zonesOf(village.balsthal)).toEqual([...RESIDENTS, 'clerk']);
   expect(await zonesOf(village.matzendorf)).toEqual(RESIDENTS);
 });

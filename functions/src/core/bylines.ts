@@ -1,4 +1,9 @@
-import { FieldValue, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type Query,
+  type QueryDocumentSnapshot,
+  type UpdateData,
+} from 'firebase-admin/firestore';
 import { fullName } from '@/domain/accounts/user';
 import { FORMER_MEMBER, type Byline } from '@/domain/byline';
 import { collection, profiles } from './collections';
@@ -11,14 +16,18 @@ export interface Stamps<Data> {
   restamp(tx: Transaction, doc: QueryDocumentSnapshot<Data>, userId: string, byline: Byline): void;
 }
 
+/** What replaces a stored byline, a guest's label included. */
+export function bylineUpdate(byline: Partial<Byline>): UpdateData<Byline> {
+  return { authorIsGuest: FieldValue.delete(), ...byline };
+}
+
 export function bylinesIn(
   collectionName: string,
   stampOf = (byline: Byline): Partial<Byline> => byline,
 ): Stamps<Byline> {
   return {
     naming: (userId) => collection<Byline>(collectionName)().where('authorUserId', '==', userId),
-    restamp: (tx, { ref }, _, byline) =>
-      tx.update(ref, { authorIsGuest: FieldValue.delete(), ...stampOf(byline) }),
+    restamp: (tx, { ref }, _, byline) => tx.update(ref, bylineUpdate(stampOf(byline))),
   };
 }
 

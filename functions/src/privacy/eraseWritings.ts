@@ -1,6 +1,7 @@
 import { FORMER_MEMBER } from '@/domain/byline';
 import type { Post } from '@/domain/posts/post';
 import { removeComment } from '../comments/deleteComment';
+import { bylineUpdate } from '../core/bylines';
 import { comments, posts } from '../core/collections';
 import { Transaction } from '../core/transaction';
 import { removePost } from '../posts/deletePost';
@@ -20,7 +21,7 @@ export const erasePosts: Stage = async ({ userId, withPostsAndComments }, { tx, 
 };
 
 function leavePost(tx: Transaction, post: Post, now: number): void {
-  tx.update(posts().doc(post.id), FORMER_MEMBER);
+  tx.update(posts().doc(post.id), bylineUpdate(FORMER_MEMBER));
   areaOf(post.type).afterAuthorLeft?.(post, { tx, actorId: null, now });
 }
 
