@@ -17,8 +17,8 @@ export function SubmitButton({ control, ...button }: Props): ReactElement {
     control,
     name: ['original', 'authorGroupId', 'schedule'],
   });
-  const ifNew = isForLater({ authorGroupId, schedule }, useNow())
-    ? 'schedule.submit'
-    : 'composer.publish';
-  return <Button {...button} label={t(original ? 'composer.save' : ifNew)} />;
+  const isLater = isForLater({ authorGroupId, schedule }, useNow());
+  const isOut = original && original.phase !== 'scheduled';
+  const ifNotOut = isLater ? 'schedule.submit' : 'composer.publish';
+  return <Button {...button} label={t(isOut ? 'composer.save' : ifNotOut)} />;
 }

@@ -2,7 +2,8 @@ import { dayOf } from '@/domain/time/days';
 import { wasteZones } from '@/functions/src/core/collections';
 import { deleteWasteZone } from '@/functions/src/waste/manageZones';
 import { chooseZone, foundZone } from '../support/waste';
-import { control, expect, shown, tap, test } from './support/test';
+import { chooseDate } from './support/composer';
+import { control, expect, fill, shown, tap, test } from './support/test';
 
 async function openWasteDays(page) {
   await tap(page, 'Village', 'tab');
@@ -40,4 +41,28 @@ test('a zone without dates does not claim that nothing is collected', async ({
   await openWasteDays(page);
   await expect(shown(page, /has not entered the coming dates/)).toBeVisible();
   await expect(control(page, 'Manage zones and dates')).toBeHidden();
+});
+
+test('a clerk enters a date by hand, and corrects a pasted table', async ({ village, phoneOf }) => {
+  const sandra = await village.resident('Sandra');
+  const { groupId, zoneId } = await foundZone(sandra, village.balsthal.id);
+  const page = await phoneOf(sandra);
+  await page.goto(`/group/${groupId}/waste/${zoneId}`);
+  await tap(page, /^Enter dates/);
+  await fill(page, 'Kind of waste', 'Glass');
+  await chooseDate(page, 3, 'First collection');
+  await tap(page, 'Save');
+  await expect(control(page, /^Glass/)).toBeVisible();
+
+  async function paste(day) {
+    await tap(page, /^Paste a table/);
+    await fill(page, 'Table', `Date\tKind\n${day}.2.${new Date().getFullYear() + 1}\tPaper`);
+    await tap(page, 'Show the preview');
+  }
+  await paste(31);
+  await expect(shown(page, /^Row 2: .* has no valid date/)).toBeVisible();
+  await paste(13);
+  await tap(page, 'Import');
+  const stored = async () => (await wasteZones().doc(zoneId).get()).data().pickups;
+  await expect.poll(stored).toMatchObject([{ kind: 'Glass' }, { kind: 'Paper' }]);
 });

@@ -108,7 +108,7 @@ export const waste = {
   },
   importHint: {
     en: 'Enter dates, or choose a calendar (.ics) or a table (.csv). A file replaces only its own kinds of waste, from its first date to its last.',
-    de: 'Geben Sie Daten ein, oder wählen Sie einen Kalender (.ics) oder eine Tabelle (.csv). Eine Datei ersetzt nur ihre eigenen Abfallarten, von ihrem ersten bis zu ihrem letzten Datum.',
+    de: 'Geben Sie Abfuhrtage ein, oder wählen Sie einen Kalender (.ics) oder eine Tabelle (.csv). Eine Datei ersetzt nur ihre eigenen Abfallarten, von ihrem ersten bis zu ihrem letzten Datum.',
     fr: 'Saisissez des dates, ou choisissez un calendrier (.ics) ou un tableau (.csv). Un fichier ne remplace que ses propres types de déchets, de sa première à sa dernière date.',
     it: 'Inserisca le date, oppure scelga un calendario (.ics) o una tabella (.csv). Un file sostituisce solo i propri tipi di rifiuti, dalla sua prima data all’ultima.',
   },

@@ -1,7 +1,12 @@
 import type { Texts } from '../../language';
 
 export const wasteDates = {
-  add: { en: 'Enter dates', de: 'Daten eingeben', fr: 'Saisir des dates', it: 'Inserisci date' },
+  add: {
+    en: 'Enter dates',
+    de: 'Abfuhrtage eingeben',
+    fr: 'Saisir des dates',
+    it: 'Inserisci date',
+  },
   addHint: {
     en: 'One date or a rhythm, by hand',
     de: 'Ein Datum oder ein Rhythmus, von Hand',
@@ -42,7 +47,7 @@ export const wasteDates = {
   },
   holidays: {
     en: 'Some dates fall on a holiday',
-    de: 'Einige Daten fallen auf einen Feiertag',
+    de: 'Einige Abfuhren fallen auf einen Feiertag',
     fr: 'Certaines dates tombent sur un jour férié',
     it: 'Alcune date cadono in un giorno festivo',
   },
@@ -56,7 +61,7 @@ export const wasteDates = {
   dropped: { en: 'No collection', de: 'Fällt aus', fr: 'Supprimée', it: 'Annullata' },
   saved: {
     en: 'The dates are saved.',
-    de: 'Die Daten sind gespeichert.',
+    de: 'Die Abfuhrtage sind gespeichert.',
     fr: 'Les dates sont enregistrées.',
     it: 'Le date sono salvate.',
   },
