@@ -1,8 +1,10 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { dequal } from 'dequal';
 import { useEffect, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { damageForm, type DamageForm } from '@/domain/chat/enquiry';
-import { useServerForm, type ServerForm } from '@/hooks/forms/useServerForm';
+import { useOneAtATime } from '@/hooks/actions/useOneAtATime';
+import type { ServerForm } from '@/hooks/forms/useServerForm';
 import { useGallery, type Gallery } from '@/hooks/pictures/useGallery';
 import { showFailure } from '@/lib/failures';
 import { newId } from '@/lib/ids';
@@ -27,22 +29,27 @@ function keep(writing: Writing<DamageReport>): void {
 export function useDamageForm(
   groupId: string,
   onSubmitted: (draftId: string) => void,
-): ServerForm<DamageForm> & { gallery: Gallery } {
+): Omit<ServerForm<DamageForm>, 'focus'> & { gallery: Gallery } {
   const [start] = useState(() => startReport(groupId));
   const { id } = start;
   const [pictures, setPictures] = useState(start.pictures);
   const gallery = useGallery(start, setPictures, 1);
-  const form = useServerForm(damageForm, start.content, async (fields) => {
+  const { busy, unlessBusy } = useOneAtATime();
+  const { control, handleSubmit } = useForm<DamageForm>({
+    defaultValues: start.content,
+    resolver: zodResolver(damageForm),
+  });
+  const submit = handleSubmit(async (fields) => {
     await damageOutbox.submit({ id, content: { ...fields, groupId }, pictures });
     askForNotifications();
     onSubmitted(id);
   });
 
-  const [what, where] = useWatch({ control: form.control, name: ['what', 'where'] });
+  const [what, where] = useWatch({ control, name: ['what', 'where'] });
   useEffect(
     () => keep({ id, content: { groupId, what, where }, pictures }),
     [id, groupId, what, where, pictures],
   );
   useEffect(() => damageOutbox.putBack, []);
-  return { ...form, gallery };
+  return { control, gallery, busy, submit: () => unlessBusy(submit).catch(showFailure) };
 }
