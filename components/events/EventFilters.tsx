@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { FilterChips } from '@/components/ui/FilterChips';
 
 const ICONS = {
@@ -13,15 +12,18 @@ export type EventFilter = keyof typeof ICONS;
 
 interface Props {
   value: EventFilter;
+  offersWeek: boolean;
   onChange: (filter: EventFilter) => void;
 }
 
-export function EventFilters(choice: Props): ReactElement {
+export function EventFilters({ offersWeek, ...choice }: Props): ReactElement {
   const { t } = useTranslation();
-  const options = (Object.keys(ICONS) as EventFilter[]).map((value) => ({
-    value,
-    label: t(`events.filters.${value}`),
-    icon: ICONS[value],
-  }));
+  const options = (Object.keys(ICONS) as EventFilter[])
+    .filter((value) => offersWeek || value !== 'week')
+    .map((value) => ({
+      value,
+      label: t(`events.filters.${value}`),
+      icon: ICONS[value],
+    }));
   return <FilterChips {...choice} label={t('events.filter')} options={options} />;
 }

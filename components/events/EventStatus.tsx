@@ -1,31 +1,43 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusPill } from '@/components/ui/StatusPill';
+import { Text } from '@/components/ui/Text';
+import type { Tone } from '@/constants/theme';
+import type { User } from '@/domain/accounts/user';
 import { isOver } from '@/domain/events/event';
 import { placesLeft } from '@/domain/participants';
 import { useAccount } from '@/hooks/account/useAccount';
 import type { Attending } from '@/hooks/events/useAttendance';
 import { partyText, waitingText } from '@/lib/i18n/answers';
 
-/** An event's status pill: cancelled, the reader's answer, or the places left. */
-export function EventStatus({ of }: { of: Attending }): ReactElement {
-  const { t } = useTranslation();
+/** Cancelled, the reader's answer, or the places left: as a pill, or `plain` where room is short. */
+export function EventStatus({ of, plain }: { of: Attending; plain?: boolean }): ReactElement {
+  const { tone, label } = statusOf(of, useAccount().user, useTranslation().t);
+  if (!plain) return <StatusPill tone={tone} label={label} />;
+  return (
+    <Text variant="caption" tone={tone} bold centered>
+      {label}
+    </Text>
+  );
+}
+
+function statusOf(of: Attending, user: User, t: TFunction): { tone: Tone; label: string } {
   const { event, state, waitingPosition, now } = of;
-  const { user } = useAccount();
+
   const going = of.party.withSelf
     ? t('events.youAreGoing')
     : t('answers.acceptedFor', { names: partyText(user, of.party) });
   const count = placesLeft(event);
 
-  if (event.cancelled) return <StatusPill tone="danger" label={t('events.cancelled')} />;
-  if (isOver(event, now)) return <StatusPill tone="neutral" label={t('events.over')} />;
-  if (state === 'accepted') return <StatusPill tone="success" label={going} />;
-  if (state === 'waitlisted')
-    return <StatusPill tone="warm" label={waitingText(waitingPosition)} />;
-  if (of.hasDeclined) return <StatusPill tone="neutral" label={t('events.youAreNotGoing')} />;
-  if (of.isTooLate) return <StatusPill tone="neutral" label={t('answers.tooLate')} />;
-  if (count === 0) return <StatusPill tone="warm" label={t('events.full')} />;
-  if (event.startsAt <= now) return <StatusPill tone="teal" label={t('events.running')} />;
+  if (event.cancelled) return { tone: 'danger', label: t('events.cancelled') };
+  if (isOver(event, now)) return { tone: 'neutral', label: t('events.over') };
+  if (state === 'accepted') return { tone: 'success', label: going };
+  if (state === 'waitlisted') return { tone: 'warm', label: waitingText(waitingPosition) };
+  if (of.hasDeclined) return { tone: 'neutral', label: t('events.youAreNotGoing') };
+  if (of.isTooLate) return { tone: 'neutral', label: t('answers.tooLate') };
+  if (count === 0) return { tone: 'warm', label: t('events.full') };
+  if (event.startsAt <= now) return { tone: 'teal', label: t('events.running') };
   const label = count === Infinity ? t('events.noLimit') : t('events.placesLeft', { count });
-  return <StatusPill tone="info" label={label} />;
+  return { tone: 'info', label };
 }

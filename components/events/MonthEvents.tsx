@@ -1,23 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OwnShifts } from '@/components/shifts/OwnShifts';
-import { dayOf, monthOf, overlaps, restOfWeek, type Period } from '@/domain/time/days';
+import { dayOf, monthOf, overlaps, type Period } from '@/domain/time/days';
 import { useMonth } from '@/hooks/events/useMonth';
 import { useNow } from '@/hooks/ui/useNow';
-import type { EventFilter } from './EventFilters';
 import { EventList } from './EventList';
 import { MonthGrid, type MonthChoice } from './MonthGrid';
 
 /** A month's grid above its events. Choosing a day narrows them to that day. */
-export function MonthEvents({ filter }: { filter: EventFilter }): ReactElement {
+export function MonthEvents({ onlyAccepted }: { onlyAccepted: boolean }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const [{ month, day }, setChoice] = useState<MonthChoice>({ month: monthOf(now) });
-  const { events, shifts } = useMonth(month, filter === 'accepted');
+  const { events, shifts } = useMonth(month, onlyAccepted);
 
-  const week = restOfWeek(now);
-  const isMarked = (times: Period): boolean => filter !== 'week' || overlaps(times, week);
-  const isListed = (times: Period): boolean => isMarked(times) && (!day || overlaps(times, day));
+  const isListed = (times: Period): boolean => !day || overlaps(times, day);
   const listedShifts = shifts.filter(isListed);
   const dates = events.rows.map((post) => ({ ...post.event, id: post.id, post }));
   const nothing = day ? 'events.empty.day' : 'events.empty.month';
@@ -31,7 +28,7 @@ export function MonthEvents({ filter }: { filter: EventFilter }): ReactElement {
           <MonthGrid
             month={month}
             day={day}
-            entries={[...dates, ...shifts].filter(isMarked)}
+            entries={[...dates, ...shifts]}
             today={dayOf(now)}
             onChange={setChoice}
           />

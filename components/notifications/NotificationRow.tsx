@@ -49,6 +49,13 @@ export const NotificationRow = memo(function NotificationRow({
   const now = useNow();
   const { category, link, createdAt } = notification;
   const { headline, body } = noticeText(notification, currentTranslator(), now);
+  // What a post is about says more than "New post by…". An alert's headline is its title.
+  const leadsWithSubject =
+    !!notification.postId &&
+    body === notification.detail &&
+    category !== 'alert' &&
+    category !== 'allClear';
+  const [lead, rest] = leadsWithSubject && body ? [body, headline] : [headline, body];
   const isUnknown = notification.kind === 'unknown';
   const age = formatAge(createdAt, now);
   return (
@@ -64,8 +71,8 @@ export const NotificationRow = memo(function NotificationRow({
             <IconTile {...(LOOKS[category] ?? NEWER_CATEGORY)} />
           </Decoration>
           <Column grow gap="xs">
-            <Text variant={isNew ? 'strong' : 'body'}>{headline}</Text>
-            {body
+            <Text variant={isNew ? 'strong' : 'body'}>{lead}</Text>
+            {rest
               .split('\n')
               .filter(Boolean)
               .map((line, index) => (

@@ -42,11 +42,12 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
           {text !== '' && <Text numberOfLines={4}>{text}</Text>}
         </Column>
       </Tappable>
-      <PostPictures post={post} />
+      <PostPictures low post={post} />
       <PostDocuments post={post} />
       {Details && <Details post={post} />}
       {isShown(post) && (
-        <Row wrap spread style={styles.actions}>
+        // To the left, where the add button never covers them.
+        <Row wrap gap="md" style={styles.actions}>
           <ThanksButton post={post} />
           {(!post.noComments || post.commentCount > 0) && (
             <CardAction

@@ -4,6 +4,7 @@ import { CommentDrafts } from '@/components/comments/CommentDrafts';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { PinnedAlerts } from '@/components/news/PinnedAlerts';
 import { AlertPermission } from '@/components/notifications/AlertPermission';
+import { StartCard } from '@/components/onboarding/StartCard';
 import { AddButton } from '@/components/ui/AddButton';
 import type { EmptyStateProps } from '@/constants/ui';
 import { isGuest } from '@/domain/accounts/user';
@@ -52,6 +53,7 @@ export function SectionTab({ section, empty }: Props): ReactElement {
           <>
             {section === 'feed' && <PinnedAlerts />}
             {isResidentsFeed && <AlertPermission />}
+            {isResidentsFeed && choice === 'all' && <StartCard />}
             <PostDrafts section={section} />
             {section === 'feed' && <CommentDrafts onlyRefused />}
           </>

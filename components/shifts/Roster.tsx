@@ -1,13 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/ui/Column';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { agendaOf, clashingShift } from '@/domain/events/agenda';
 import type { EventPost } from '@/domain/events/eventPost';
 import { placesLeft } from '@/domain/participants';
-import { openShifts } from '@/domain/shifts/shift';
+import type { Shift } from '@/domain/shifts/shift';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useOwnShifts } from '@/hooks/events/useOwnShifts';
 import { useLiveList } from '@/hooks/lists/useLiveList';
@@ -22,12 +23,10 @@ export function Roster({ post }: { post: EventPost }): ReactElement {
   const { user } = useAccount();
   const { shifts } = post.event;
   const now = useNow();
-  // As they stood when the page opened, or a row would jump away under the finger that fills it.
-  const [openIds] = useState(() => openShifts(post.event, now).map(({ id }) => id));
-  const openFirst = [
-    ...shifts.filter(({ id }) => openIds.includes(id)),
-    ...shifts.filter(({ id }) => !openIds.includes(id)),
-  ];
+  const timed = shifts
+    .filter(({ hours }) => hours)
+    .sort((one, other) => (one.hours?.from ?? 0) - (other.hours?.from ?? 0));
+  const things = shifts.filter(({ hours }) => !hours);
   // This event's shifts come from the page itself, which is ahead of the list.
   const elsewhere = useOwnShifts(now).filter((entry) => entry.post.id !== post.id);
   const answers = useOwnAnswers(({ events = {} }) => events);
@@ -37,6 +36,17 @@ export function Roster({ post }: { post: EventPost }): ReactElement {
   const needed = shifts.reduce((sum, shift) => sum + shift.maxParticipants, 0);
   const taken = shifts.reduce((rest, shift) => rest - placesLeft(shift), needed);
   const progress = t('shifts.progress', { taken, needed });
+
+  const rowOf = (shift: Shift): ReactElement => (
+    <ShiftRow
+      key={shift.id}
+      post={post}
+      shift={shift}
+      spot={answers[post.id]?.shifts[shift.id]}
+      helpers={helpers}
+      clash={clashingShift(agenda, post, shift)}
+    />
+  );
 
   return (
     <Column gap="sm">
@@ -49,16 +59,9 @@ export function Roster({ post }: { post: EventPost }): ReactElement {
         </Text>
       </Row>
       <ProgressBar label={progress} value={taken / needed} />
-      {openFirst.map((shift) => (
-        <ShiftRow
-          key={shift.id}
-          post={post}
-          shift={shift}
-          spot={answers[post.id]?.shifts[shift.id]}
-          helpers={helpers}
-          clash={clashingShift(agenda, post, shift)}
-        />
-      ))}
+      {timed.map(rowOf)}
+      {things.length > 0 && timed.length > 0 && <SectionTitle>{t('shifts.toBring')}</SectionTitle>}
+      {things.map(rowOf)}
     </Column>
   );
 }

@@ -14,12 +14,19 @@ function cellStyle(index: number, total: number): ViewStyle {
   return styles.third;
 }
 
+function lowCellStyle(total: number): ViewStyle {
+  const columns = total === 4 ? 2 : Math.min(total, 3);
+  return { flexGrow: 1, width: `${Math.floor(100 / columns)}%`, height: total > 3 ? 80 : 140 };
+}
+
 interface Props {
   uris: readonly string[];
   label: string;
+  /** Flatter cells, so that a card in a list leaves room for the next. */
+  low?: boolean;
 }
 
-export function PictureGrid({ uris, label }: Props): ReactElement | null {
+export function PictureGrid({ uris, label, low }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { tint } = useTheme().tones.neutral;
   const [opened, setOpened] = useState<string>();
@@ -33,7 +40,7 @@ export function PictureGrid({ uris, label }: Props): ReactElement | null {
           key={index}
           label={t('kit.picture', { label, position: index + 1, total })}
           onPress={() => setOpened(uri)}
-          style={[styles.cell, cellStyle(index, total)]}
+          style={[styles.cell, low ? lowCellStyle(total) : cellStyle(index, total)]}
         >
           <Image
             source={uri}

@@ -11,6 +11,7 @@ import {
 import { savePost } from '@/lib/api/posts';
 import { showFailure } from '@/lib/failures';
 import { i18n } from '@/lib/i18n';
+import { noteFirstStep } from '@/lib/stores/firstSteps';
 import { currentAccount } from '@/lib/stores/session';
 import { showToast } from '@/lib/stores/toast';
 import type { Draft, Writing } from '@/lib/sync/draft';
@@ -24,6 +25,7 @@ async function publish(
   const input = postInputOf(id, atPresentHome(content, currentAccount()));
   const base = content.original && savedInputOf(content.original);
   const saved = await savePost({ ...input, sendId, imageUrls, documents, base });
+  noteFirstStep('hello');
   if (saved?.hidden) return showToast(i18n.t('decisions.savedHidden'));
   if (isForLater(content, Date.now())) return showToast(i18n.t('schedule.saved'), 'success');
   // The list on screen may not be the one that shows it.

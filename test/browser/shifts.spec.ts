@@ -70,7 +70,7 @@ test('removing a shift that someone took asks first, and the others keep their h
   await expect(control(ruedi, 'Grill', 'group')).toBeHidden();
 });
 
-test('open shifts come first and stay put when filled, and a name opens its profile', async ({
+test('shifts come before things to bring, filled or not, and a name opens its profile', async ({
   village,
   phoneOf,
 }) => {
@@ -82,7 +82,7 @@ test('open shifts come first and stay put when filled, and a name opens its prof
   await tap(ruedi, 'Festival', 'link');
   await tap(ruedi, 'Sign up');
   await expect(shown(ruedi, '2 of 2 found')).toBeVisible();
-  await expect(rows).toHaveText([/Cake/, /Grill/]);
+  await expect(rows).toHaveText([/Grill/, /Cake/]);
   await tap(ruedi, 'Anna Muster', 'link');
   await expect(control(ruedi, 'Message')).toBeVisible();
 });

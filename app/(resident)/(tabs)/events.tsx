@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Agenda } from '@/components/events/Agenda';
 import { EventFilters, type EventFilter } from '@/components/events/EventFilters';
 import { MonthEvents } from '@/components/events/MonthEvents';
@@ -21,7 +20,8 @@ export default function EventsScreen(): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
-  const [filter, setFilter] = useState<EventFilter>('all');
+  const [chosen, setFilter] = useState<EventFilter>('all');
+  const filter = view === 'month' && chosen === 'week' ? 'all' : chosen;
   const views = VIEWS.map((value) => ({ value, label: t(`events.views.${value}`) }));
 
   function browse(): void {
@@ -35,9 +35,11 @@ export default function EventsScreen(): ReactElement {
       <View style={styles.views}>
         <Segments label={t('events.view')} options={views} value={view} onChange={setView} />
       </View>
-      {view !== 'agenda' && <EventFilters value={filter} onChange={setFilter} />}
+      {view !== 'agenda' && (
+        <EventFilters offersWeek={view === 'list'} value={filter} onChange={setFilter} />
+      )}
       {view === 'list' && <RegionEvents filter={filter} />}
-      {view === 'month' && <MonthEvents filter={filter} />}
+      {view === 'month' && <MonthEvents onlyAccepted={filter === 'accepted'} />}
       {view === 'agenda' && <Agenda onBrowse={browse} />}
       <AddButton label={t('events.new')} onPress={() => openComposer({ type: 'event' })} />
     </TabScreen>

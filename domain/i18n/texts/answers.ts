@@ -85,7 +85,7 @@ export const answers = {
   },
   answerByHint: {
     en: 'Declining stays possible. In a series, each date has the same distance.',
-    de: 'Abmelden bleibt möglich. In einer Serie gilt für jeden Termin derselbe Abstand.',
+    de: 'Absagen bleibt möglich. In einer Serie gilt für jeden Termin derselbe Abstand.',
     fr: 'Il reste possible de se désister. Dans une série, l’écart est le même pour chaque date.',
     it: 'Disdire resta possibile. In una serie, ogni data ha lo stesso anticipo.',
   },
@@ -128,7 +128,7 @@ export const answers = {
     },
     decline: {
       en: 'Decline all dates',
-      de: 'Von allen Terminen abmelden',
+      de: 'Ich komme an keinen Termin',
       fr: 'Je ne viens à aucune date',
       it: 'Non partecipo a nessuna data',
     },
@@ -167,7 +167,7 @@ export const answers = {
     },
     confirm: {
       en: 'Decline these days',
-      de: 'Für diese Tage abmelden',
+      de: 'An diesen Tagen komme ich nicht',
       fr: 'Noter mon absence',
       it: 'Segna la mia assenza',
     },
@@ -202,7 +202,7 @@ export const answers = {
     },
     declined: {
       en: 'Nobody has declined',
-      de: 'Niemand hat sich abgemeldet',
+      de: 'Niemand hat abgesagt',
       fr: 'Personne ne s’est désisté',
       it: 'Nessuno ha disdetto',
     },
@@ -244,7 +244,7 @@ export const answers = {
     it: '{{name}} riceverà un avviso e potrà cambiare la risposta.',
   },
   acceptFor: { en: 'Accept', de: 'Zusagen', fr: 'Inscrire', it: 'Iscrivi' },
-  declineFor: { en: 'Decline', de: 'Abmelden', fr: 'Noter l’absence', it: 'Segna l’assenza' },
+  declineFor: { en: 'Decline', de: 'Kommt nicht', fr: 'Noter l’absence', it: 'Segna l’assenza' },
   openProfile: {
     en: 'Open the profile',
     de: 'Profil öffnen',

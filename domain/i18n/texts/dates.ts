@@ -31,6 +31,7 @@ export const dates = {
     dayAndMonth: { en: 'd MMM', de: 'd. MMM', fr: 'd MMM', it: 'd MMM' },
     dayOfMonth: { en: 'd', de: 'd', fr: 'd', it: 'd' },
     month: { en: 'LLLL yyyy', de: 'LLLL yyyy', fr: 'LLLL yyyy', it: 'LLLL yyyy' },
+    shortMonth: { en: 'MMM', de: 'MMM', fr: 'MMM', it: 'MMM' },
     year: { en: 'yyyy', de: 'yyyy', fr: 'yyyy', it: 'yyyy' },
     dayAndTime: {
       en: 'EEE d MMM, HH:mm',

@@ -1,6 +1,45 @@
 import type { Texts } from '../../language';
 
 export const onboarding = {
+  firstSteps: {
+    title: {
+      en: 'Your first steps',
+      de: 'Ihre ersten Schritte',
+      fr: 'Vos premiers pas',
+      it: 'I suoi primi passi',
+    },
+    alerts: {
+      en: 'Get alerts',
+      de: 'Warnungen erlauben',
+      fr: 'Recevoir les alertes',
+      it: 'Ricevi le allerte',
+    },
+    waste: {
+      en: 'Pick a waste zone',
+      de: 'Abfuhrzone wählen',
+      fr: 'Choisir sa zone de collecte',
+      it: 'Scegli la zona di raccolta',
+    },
+    groups: {
+      en: 'Find groups',
+      de: 'Gruppen finden',
+      fr: 'Trouver des groupes',
+      it: 'Trova dei gruppi',
+    },
+    hello: { en: 'Say hello', de: 'Grüezi sagen', fr: 'Dire bonjour', it: 'Saluta' },
+    invite: {
+      en: 'Invite a neighbour',
+      de: 'Nachbarn einladen',
+      fr: 'Inviter un voisin',
+      it: 'Invita un vicino',
+    },
+    dismiss: {
+      en: 'Hide the first steps',
+      de: 'Erste Schritte ausblenden',
+      fr: 'Masquer les premiers pas',
+      it: 'Nascondi i primi passi',
+    },
+  },
   appName: { en: 'Tilia', de: 'Tilia', fr: 'Tilia', it: 'Tilia' },
   tagline: {
     en: 'Where your village talks, meets, helps and trades.',

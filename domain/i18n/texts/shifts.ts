@@ -164,6 +164,7 @@ export const shifts = {
       it: 'Rinuncia a tutto',
     },
   },
+  toBring: { en: 'Things to bring', de: 'Zum Mitbringen', fr: 'À apporter', it: 'Da portare' },
   nothingElse: {
     en: 'Nothing else is planned',
     de: 'Sonst ist nichts geplant',

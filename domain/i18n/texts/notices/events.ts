@@ -105,7 +105,7 @@ export const events = {
   },
   declinedForYou: {
     en: 'An organiser has declined for you',
-    de: 'Die Organisation hat Sie abgemeldet',
+    de: 'Die Organisation hat Sie als abwesend eingetragen',
     fr: 'L’organisation a noté votre absence',
     it: 'Chi organizza ha segnato la sua assenza',
   },

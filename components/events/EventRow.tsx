@@ -1,0 +1,115 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { radius, spacing } from '@/constants/theme';
+import { isForGroups } from '@/domain/accounts/audiences';
+import { dotted } from '@/domain/dotted';
+import type { EventPost } from '@/domain/events/eventPost';
+import { dayOf, lastMomentOf } from '@/domain/time/days';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useAttendance } from '@/hooks/events/useAttendance';
+import { useIsCramped } from '@/hooks/ui/useIsCramped';
+import { useTheme } from '@/hooks/ui/useTheme';
+import { formatMoment } from '@/lib/i18n/dates';
+import { formatTimes } from '@/lib/i18n/eventTimes';
+import { nameOf } from '@/lib/i18n/names';
+import { teamLabel } from '@/lib/i18n/readers';
+import { openPost } from '@/lib/navigation';
+import { AnswerButton } from './AnswerButton';
+import { EventStatus } from './EventStatus';
+
+interface Props {
+  post: EventPost;
+  /** An event that began before this day is listed under it. */
+  firstDay: number;
+}
+
+export const EventRow = memo(function EventRow({ post, firstDay }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const attending = useAttendance(post);
+  const { event, state, now } = attending;
+  const reach = isForGroups(post.visibility)
+    ? (teamLabel(user, post) ?? t('composer.visibilities.groupInternal'))
+    : post.municipalityName;
+  const host = dotted(post.authorGroup?.name ?? nameOf(post), reach);
+  const hours = event.allDay
+    ? t('events.allDay')
+    : [...new Set([event.startsAt, event.endsAt])].map((at) => formatMoment(at, 'time')).join('–');
+  const isOneDay = dayOf(event.startsAt) === dayOf(lastMomentOf(event));
+  const isCramped = useIsCramped();
+  const lines = isCramped ? undefined : 1;
+
+  return (
+    <Card
+      role="article"
+      edge={state === 'accepted' && !event.cancelled ? 'success' : undefined}
+      style={styles.card}
+    >
+      <Tappable
+        role="link"
+        label={post.title}
+        details={dotted(formatTimes(event, now), event.place, host)}
+        onPress={() => openPost(post.id)}
+        style={styles.link}
+      >
+        <DateBlock day={Math.max(event.startsAt, firstDay)} />
+        <Column grow>
+          <Text variant="strong">{post.title}</Text>
+          <Text variant="small" numberOfLines={lines && 2}>
+            {dotted(isOneDay ? hours : formatTimes(event, now), event.place)}
+          </Text>
+          <Text variant="caption" tone="quiet" numberOfLines={lines}>
+            {host}
+          </Text>
+        </Column>
+      </Tappable>
+      <Column gap="xs" style={isCramped ? styles.wholeLine : styles.answer}>
+        <AnswerButton post={post} of={attending} />
+        <EventStatus of={attending} plain />
+      </Column>
+    </Card>
+  );
+});
+
+function DateBlock({ day }: { day: number }): ReactElement {
+  const { tint } = useTheme().tones.warm;
+  return (
+    <Column style={[styles.date, { backgroundColor: tint }]}>
+      <Text variant="caption" tone="warm">
+        {formatMoment(day, 'weekday')}
+      </Text>
+      <Text variant="heading" tone="warm">
+        {formatMoment(day, 'dayOfMonth')}
+      </Text>
+      <Text variant="caption" tone="warm">
+        {formatMoment(day, 'shortMonth')}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+  },
+  link: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 150,
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  date: { minWidth: 48, alignItems: 'center', padding: spacing.xs, borderRadius: radius.md },
+  answer: { maxWidth: 112 },
+  wholeLine: { flexBasis: '100%' },
+});
