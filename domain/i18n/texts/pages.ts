@@ -121,6 +121,12 @@ export const pages = {
       fr: 'Sociétés et commerces',
       it: 'Da associazioni e negozi',
     },
+    posted: {
+      en: 'posted {{day}}',
+      de: 'publiziert am {{day}}',
+      fr: 'publié le {{day}}',
+      it: 'pubblicato: {{day}}',
+    },
     more: {
       en: '+{{number, number}} online',
       de: '+{{number, number}} im Internet',

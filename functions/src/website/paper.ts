@@ -6,22 +6,31 @@ const SHEET = { width: 515, height: 760 };
 const CHARACTER = { width: 0.6, height: 1.3 };
 
 /** In points. */
-function heightOf(text: string, typeSize: number): number {
-  const perLine = SHEET.width / (typeSize * CHARACTER.width);
+function heightOf(text: string, typeSize: number, characterWidth = CHARACTER.width): number {
+  const perLine = SHEET.width / (typeSize * characterWidth);
   const lines = text
     .split('\n')
     .reduce((sum, line) => sum + Math.max(1, Math.ceil(line.length / perLine)), 0);
   return lines * typeSize * CHARACTER.height;
 }
 
-const POSTER = { typeSizes: [24, 20, 17, 14, 12], smallest: 10, frame: 230, picture: 150 };
+const POSTER = { textSizes: [20, 17, 14, 12], smallest: 10, frame: 210, picture: 150 };
+const BOLD_WIDTH = 0.75;
 
-/** The largest type in which a poster stays on one sheet. A text is never cut. */
-export function posterTypeSize(title: string, texts: string[], hasPicture: boolean): number {
+/** The largest type in which a poster stays on one sheet. No text is cut, and no word of the title. */
+export function posterTypeSizes(
+  title: string,
+  texts: string[],
+  hasPicture: boolean,
+): { title: number; text: number } {
+  const longestWord = Math.max(...title.split(/[\s-]/).map((word) => word.length));
+  const unbroken = Math.floor(SHEET.width / (longestWord * BOLD_WIDTH));
+  const titleSize = (size: number): number => Math.max(size, Math.min(2 * size + 4, unbroken));
   const room = SHEET.height - POSTER.frame - (hasPicture ? POSTER.picture : 0);
   const fits = (size: number): boolean =>
-    heightOf(title, 2 * size) + heightOf(texts.join('\n'), size) <= room;
-  return POSTER.typeSizes.find(fits) ?? POSTER.smallest;
+    heightOf(title, titleSize(size), BOLD_WIDTH) + heightOf(texts.join('\n'), size) <= room;
+  const text = POSTER.textSizes.find(fits) ?? POSTER.smallest;
+  return { title: titleSize(text), text };
 }
 
 export const WEEK_TYPE_SIZE = 14;

@@ -17,7 +17,7 @@ import { ACTIONS, appLinkPage, waysInto } from './appLinkPage';
 import { readPublicPost } from './content';
 import { qrCodeSvg, richTextHtml } from './html';
 import { LANGUAGE_LINKS, languageLinks, renderPage, UNLISTED_HEADERS } from './layout';
-import { posterTypeSize } from './paper';
+import { posterTypeSizes } from './paper';
 import { CALENDAR_FILE, fileNameOf } from './postFiles';
 import { excerptOf, pageUrl, shownPost, TEXT_AND_CHOICES } from './shownPost';
 
@@ -30,12 +30,13 @@ const STYLE = `
   .plain small { display: block; font-weight: 400 }
   .plain, aside .action { color: var(--accent); background: var(--card); border: 1px solid var(--edge) }
   @media print {
-    main { font-size: {{typeSize}}pt }
+    main { font-size: {{typeSizes.text}}pt }
     article { display: flex; flex-direction: column; min-height: 265mm }
-    article > h1 { font-size: 2em }
+    article > h1 { font-size: {{typeSizes.title}}pt }
     article > .author { font-size: 0.9em }
     .label { font-size: 1.3em }
     img { flex: 1 1 0; min-height: 45mm; max-height: none; margin-bottom: 8px; border-radius: 0 }
+    a[href^='tel:'] { white-space: nowrap }
     img ~ img { display: none }
     footer { margin-top: auto; padding-top: 4mm }
     svg { width: 42mm }
@@ -110,7 +111,7 @@ function renderPost(post: Post, language: Language, context: Context): string {
       size: dotted('PDF', sizeText(translator, pdf.size)),
     })),
     qrCode: qrCodeSvg(url),
-    typeSize: posterTypeSize(title, [label, ...facts, body, ...choices], !!firstPicture),
+    typeSizes: posterTypeSizes(title, [label, ...facts, body, ...choices], !!firstPicture),
     actions: waysInto(postLink(post.id), t, context.services),
     languages: languageLinks(language),
     words: {

@@ -47,7 +47,9 @@ export function shownPost(post: Post, language: Language, { services, now }: Con
   };
 }
 
-/** The start of a body, as one line. */
+/** The start of a body, as one line of whole words. */
 export function excerptOf(body: string, maxLength: number): string {
-  return shortened(plainText(body).replaceAll('\n', ' '), maxLength);
+  const line = plainText(body).replaceAll('\n', ' ');
+  const start = shortened(line, maxLength);
+  return start === line ? line : start.replace(/ \S*$/, ' …');
 }

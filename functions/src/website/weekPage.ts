@@ -21,6 +21,8 @@ const STYLE = `
   h1 + p { margin: 4px 0 16px }
   article p { margin-top: 12px }
   article a { font-weight: 700 }
+  span { display: block }
+  span:first-of-type { color: var(--quiet) }
   .urgent { border: 2px solid var(--warm) }
   @media print {
     body { font-size: ${WEEK_TYPE_SIZE}pt }
@@ -30,6 +32,8 @@ const STYLE = `
     article { clear: both; margin-top: 10pt }
     article > h2:first-child { font-size: 16pt; border-bottom: 1pt solid; break-after: avoid }
     article p { margin-top: 4pt; break-inside: avoid }
+    span:first-of-type { display: inline }
+    span:first-of-type::before { content: '· ' }
     .urgent { padding: 4pt 8pt }
     .urgent > h2:first-child { border: 0 }
     h2 small { float: right; font-size: 12pt; font-weight: 400; line-height: 20pt }
@@ -44,7 +48,7 @@ const CONTENT = `<main>
 <article{{#isUrgent}} class="urgent"{{/isUrgent}}>
 <h2>{{heading}}{{#more}} <small>{{.}}</small>{{/more}}</h2>
 {{#entries}}
-<p{{^isPrinted}} class="screen"{{/isPrinted}}>{{#time}}{{.}} {{/time}}{{#label}}<b class="label">{{.}}</b> · {{/label}}{{#url}}<a href="{{.}}">{{name}}</a>{{/url}}{{^url}}<b>{{name}}</b>{{/url}} · {{details}}{{#text}}<br>{{.}}{{/text}}</p>
+<p{{^isPrinted}} class="screen"{{/isPrinted}}>{{#time}}{{.}} {{/time}}{{#label}}<b class="label">{{.}}</b> · {{/label}}{{#url}}<a href="{{.}}">{{name}}</a>{{/url}}{{^url}}<b>{{name}}</b>{{/url}} <span>{{details}}</span>{{#text}}<span>{{.}}</span>{{/text}}</p>
 {{/entries}}
 </article>
 {{/sections}}

@@ -37,9 +37,10 @@ export function sectionsOf(week: Week, translator: Translator, context: Context)
     return notices.map((post, index) => {
       const { title, label, url, facts, body, validUntil } = shownPost(post, language, context);
       const day = momentText(translator, post.createdAt, 'dayAndMonth');
+      const posted = t('pages.week.posted', { day });
       return {
         ...{ label, url, validUntil, name: title, rank: FIRST_RANKS[kind] + index },
-        details: dotted(...facts, kind === 'others' && post.authorGroup?.name, day),
+        details: dotted(...facts, kind === 'others' && post.authorGroup?.name, posted),
         text: excerptOf(body, TEXT_LENGTHS[kind]),
       };
     });
