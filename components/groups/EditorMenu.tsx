@@ -1,15 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UnlistedPostsRow } from '@/components/schedule/UnlistedPostsRow';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { WeekRow } from '@/components/website/WeekRow';
 import { inboxLink } from '@/domain/chat/enquiry';
 import type { Group } from '@/domain/groups/group';
+import { UNLISTED_PHASES } from '@/domain/postBase/schedule';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveList } from '@/hooks/lists/useLiveList';
 import { inboxSource } from '@/lib/api/inbox';
+import { unlistedPostsSource } from '@/lib/api/schedule';
 
 interface Props {
   group: Pick<Group, 'id' | 'officialFor'>;
@@ -17,10 +18,11 @@ interface Props {
   hint?: string;
 }
 
-/** The group's inbox, whose badge counts the open enquiries, and an official group's figures. */
+/** The group's inbox, whose badge counts the open enquiries, its scheduled posts, and an official group's figures. */
 export function EditorMenu({ group, hint }: Props): ReactElement {
   const { t } = useTranslation();
   const open = useLiveList(inboxSource(group.id, 'open'));
+  const unlisted = useLiveList(unlistedPostsSource(group.id, UNLISTED_PHASES, 1));
   // Whoever lives there has the week's page on the Village tab.
   const livesElsewhere = useAccount().user.homeMunicipalityId !== group.officialFor;
   return (
@@ -33,7 +35,14 @@ export function EditorMenu({ group, hint }: Props): ReactElement {
         badge={open.rows.length}
         onPress={() => router.navigate(inboxLink(group.id))}
       />
-      <UnlistedPostsRow groupId={group.id} />
+      {unlisted.rows.length > 0 && (
+        <MenuRow
+          icon="time-outline"
+          tone="warm"
+          label={t('schedule.title')}
+          onPress={() => router.navigate(`/group/${group.id}/scheduled`)}
+        />
+      )}
       {group.officialFor !== null && (
         <MenuRow
           icon="stats-chart-outline"
