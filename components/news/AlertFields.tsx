@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { isAlert } from '@/domain/news/alert';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useField } from '@/hooks/forms/useField';
+import { useAlertChoice } from '@/hooks/news/useAlertChoice';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
 import { TranslationFields } from './TranslationFields';
 
@@ -18,7 +19,8 @@ export function AlertFields({ control }: ComposerPart): ReactElement | null {
   const [authorGroupId, original] = useWatch({ control, name: ['authorGroupId', 'original'] });
   const isOn = useField(control, 'alert.isOn');
   const endsAt = useField(control, 'alert.endsAt');
-  const onWebsite = useField(control, 'onWebsite');
+  const onWebsite = useWatch({ control, name: 'onWebsite' });
+  const { setOn } = useAlertChoice({ control });
   if (!user.groups[authorGroupId ?? '']?.officialFor && !isOn.value) return null;
 
   if (isAlert(original) && original.alert.allClear) {
@@ -30,12 +32,6 @@ export function AlertFields({ control }: ComposerPart): ReactElement | null {
     );
   }
 
-  /** An alert should also reach those without the app. */
-  function switchAlert(value: boolean): void {
-    isOn.onChange(value);
-    onWebsite.onChange(value || (original?.onWebsite ?? false));
-  }
-
   const wasSent = isAlert(original);
   const effect = wasSent ? 'official.updateHint' : 'official.asAlertHint';
   return (
@@ -45,13 +41,13 @@ export function AlertFields({ control }: ComposerPart): ReactElement | null {
           label={t('official.asAlert')}
           hint={t(original?.status === 'hidden' ? 'decisions.nobodyIsTold' : effect)}
           {...isOn}
-          onChange={switchAlert}
+          onChange={setOn}
           disabled={wasSent}
         />
       </MenuCard>
       {isOn.value && (
         <>
-          {onWebsite.value && (
+          {onWebsite && (
             <Text variant="small" tone="quiet">
               {t('pages.week.alertIsPublic')}
             </Text>

@@ -23,6 +23,8 @@ export function useAlertChoice({ control }: ComposerPart): AlertChoice {
   const author = useField(control, 'authorGroupId');
   const target = useField(control, 'municipalityId');
   const visibility = useField(control, 'visibility');
+  const onWebsite = useField(control, 'onWebsite');
+  const original = useWatch({ control, name: 'original' });
   const undo = useRef<() => void>(null);
   const groupIds = Object.keys(user.groups).filter((id) => mayInGroup(user, id, 'postAsGroup'));
   const senderId = [author.value, ...groupIds].find((id) => id && user.groups[id]?.officialFor);
@@ -31,6 +33,8 @@ export function useAlertChoice({ control }: ComposerPart): AlertChoice {
     if (isWanted) type.onChange('news');
     if (isWanted === alert.value) return;
     alert.onChange(isWanted);
+    // An alert should also reach those without the app.
+    onWebsite.onChange(isWanted || (original?.onWebsite ?? false));
     if (!isWanted || !senderId) return undo.current?.();
     undo.current = () => {
       author.onChange(author.value);

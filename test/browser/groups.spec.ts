@@ -264,6 +264,9 @@ test('an admin learns why the website’s page is empty, and opens it', async ({
   await page.goto(`/group/${id}/website`);
   await tap(page, 'Show the addresses');
   await expect(shown(page, 'The page stays empty until you mark a post')).toBeVisible();
-  await tap(page, 'Open the page');
-  await expect(shown(page, 'Nothing new at the moment.')).toBeVisible();
+  const [newTab] = await Promise.all([
+    page.context().waitForEvent('page'),
+    tap(page, 'Open the page'),
+  ]);
+  await expect(shown(newTab, 'Nothing new at the moment.')).toBeVisible();
 });
