@@ -205,7 +205,9 @@ service cloud.firestore {
       allow get: if isOwner(userId);
       allow create, update: if isOwner(userId)
         && request.resource.data.keys()
-          .hasOnly(['groups', 'chat', 'events', 'answerReminders', 'dateReminders', 'feed', 'waste'])
+          .hasOnly([
+            'groups', 'chat', 'events', 'answerReminders', 'dateReminders', 'feed', 'help', 'waste'
+          ])
         && request.resource.data.values().hasOnly([true, false]);
     }
 

@@ -134,6 +134,7 @@ export const REFUSAL_CODES = [
   // Waste days
   'tooManyZones',
   'tooManyWatches',
+  'returnDayInvalid',
   'zoneNameTaken',
   'tooManyWasteKinds',
   'dayOutOfRange',

@@ -12,6 +12,7 @@ export const helpSeekView: PostView<HelpPost> = {
   exampleTitle: () => i18n.t('help.seek.exampleTitle'),
   Card: Settled,
   Page: HelpPage,
+  summary: ({ status }) => (status === 'closed' ? i18n.t('help.settled') : undefined),
 };
 
 export const helpOfferView: PostView<HelpPost> = {

@@ -22,6 +22,9 @@ export function ItemBadges({
         <StatusPill {...GROUP_LOOKS.business} label={t('posts.business')} />
       )}
       {post.type === 'marketSeek' && <StatusPill {...look} label={name()} />}
+      {item.forLending && item.state !== 'lent' && (
+        <StatusPill tone="teal" icon="swap-horizontal" label={t('market.forLending')} />
+      )}
       {item.state !== 'available' && (
         <StatusPill
           tone={item.state === 'sold' ? 'danger' : 'warm'}

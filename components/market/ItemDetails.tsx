@@ -1,12 +1,13 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Fact } from '@/components/ui/Fact';
-import { ITEM_STATES, type MarketPost } from '@/domain/market/market';
+import { statesOf, type MarketPost } from '@/domain/market/market';
 import { mayManage } from '@/domain/postBase/basePost';
 import { useAccount } from '@/hooks/account/useAccount';
 import { usePostMark } from '@/hooks/posts/usePostMark';
 import { CATEGORY_ICONS } from './categories';
+import { LoanSheet } from './LoanSheet';
 import { PriceLine } from './PriceLine';
 import { stateName } from './wording';
 
@@ -15,16 +16,11 @@ export function ItemDetails({ post }: { post: MarketPost }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const [state, setState] = usePostMark(post.id, item.state);
-  const options =
-    post.type === 'marketSeek'
-      ? ([
-          { value: 'available', label: t('market.stillWanted') },
-          { value: 'sold', label: t('market.found') },
-        ] as const)
-      : ITEM_STATES.map((value) => ({
-          value,
-          label: stateName(post, { ...item, state: value }),
-        }));
+  const [isLending, setLending] = useState(false);
+  const options = statesOf(post).map((value) => ({
+    value,
+    label: stateName(post, { ...item, state: value }),
+  }));
 
   return (
     <>
@@ -35,9 +31,10 @@ export function ItemDetails({ post }: { post: MarketPost }): ReactElement {
           label={t('market.state')}
           options={options}
           value={state}
-          onChange={setState}
+          onChange={(chosen) => (chosen === 'lent' ? setLending(true) : setState(chosen))}
         />
       )}
+      {isLending && <LoanSheet post={post} onClose={() => setLending(false)} />}
     </>
   );
 }

@@ -20,8 +20,7 @@ import { ITEM_TYPES } from './looks';
 import { stateName } from './wording';
 
 export const ItemTile = memo(function ItemTile({ post }: { post: MarketPost }): ReactElement {
-  // Its words come from helpers, and must follow a change of language.
-  useTranslation();
+  const { t } = useTranslation();
   const { tint } = useTheme().tones.primary;
   const { market } = post;
 
@@ -32,7 +31,13 @@ export const ItemTile = memo(function ItemTile({ post }: { post: MarketPost }): 
     <Card role="article" style={styles.tile}>
       <Tappable
         role="link"
-        label={dotted(post.title, ITEM_TYPES[post.type].name(), priceText(market), state)}
+        label={dotted(
+          post.title,
+          ITEM_TYPES[post.type].name(),
+          market.forLending && t('market.forLending'),
+          priceText(market),
+          state,
+        )}
         details={dotted(post.authorGroup?.name, post.municipalityName)}
         onPress={() => openPost(post.id)}
       >

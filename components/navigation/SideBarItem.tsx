@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge } from '@/components/ui/Badge';
+import { Badge, Dot } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -14,10 +14,11 @@ export interface SideBarItemProps extends Pick<Action, 'label' | 'onPress'> {
   role?: 'tab';
   selected?: boolean;
   badge?: number;
+  hasNews?: boolean;
 }
 
 export function SideBarItem(props: SideBarItemProps): ReactElement {
-  const { label, icon, role, selected, badge = 0, onPress } = props;
+  const { label, icon, role, selected, badge = 0, hasNews, onPress } = props;
   const { t } = useTranslation();
   const { tint } = useTheme().tones.primary;
   const tone = selected ? 'primary' : 'quiet';
@@ -25,6 +26,7 @@ export function SideBarItem(props: SideBarItemProps): ReactElement {
     <Tappable
       role={role}
       label={badge > 0 ? t('kit.withBadge', { label, badge }) : label}
+      details={hasNews ? t('kit.hasNews') : undefined}
       aria-selected={role && selected}
       onPress={() => onPress()}
       style={[styles.item, selected && { backgroundColor: tint }]}
@@ -34,6 +36,7 @@ export function SideBarItem(props: SideBarItemProps): ReactElement {
         {label}
       </Text>
       {badge > 0 && <Badge count={badge} />}
+      {hasNews && <Dot />}
     </Tappable>
   );
 }

@@ -1,6 +1,8 @@
 import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Dot } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -15,11 +17,13 @@ import type { BottomTabBarProps } from '@/lib/reactNavigation';
 interface TabProps {
   label: string;
   icon?: PairedIcon;
+  hasNews?: boolean;
   selected: boolean;
   onPress: () => void;
 }
 
-function TabButton({ label, icon = 'ellipse', selected, onPress }: TabProps) {
+function TabButton({ label, icon = 'ellipse', hasNews, selected, onPress }: TabProps) {
+  const { t } = useTranslation();
   const { tint } = useTheme().tones.primary;
   const presence = useSpring(selected ? 1 : 0);
   const tone = selected ? 'primary' : 'quiet';
@@ -27,6 +31,7 @@ function TabButton({ label, icon = 'ellipse', selected, onPress }: TabProps) {
     <Tappable
       role="tab"
       label={label}
+      details={hasNews ? t('kit.hasNews') : undefined}
       aria-selected={selected}
       onPress={onPress}
       accessibilityShowsLargeContentViewer
@@ -41,6 +46,7 @@ function TabButton({ label, icon = 'ellipse', selected, onPress }: TabProps) {
           ]}
         />
         <Icon name={selected ? icon : `${icon}-outline`} size={22} tone={tone} />
+        {hasNews && <Dot style={styles.dot} />}
       </View>
       <Text variant="caption" tone={tone} bold numberOfLines={1} maxFontSizeMultiplier={1.15}>
         {label}
@@ -89,6 +95,7 @@ export function TabBar({ state, navigation, tabs }: Props): ReactElement {
               key={key}
               label={tab?.label ?? name}
               icon={tab?.icon}
+              hasNews={tab?.hasNews}
               selected={selected}
               onPress={open}
             />
@@ -119,5 +126,6 @@ const styles = StyleSheet.create({
   // A long label takes room from the short ones beside it.
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   icon: { alignItems: 'center', justifyContent: 'center', width: 48, height: 30 },
+  dot: { position: 'absolute', top: 0, right: 6 },
   bubble: { ...StyleSheet.absoluteFillObject, borderRadius: radius.full },
 });

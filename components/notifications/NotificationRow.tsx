@@ -30,7 +30,8 @@ const LOOKS: Record<NotificationCategory, Look> = {
   waste: { icon: 'trash-bin-outline', tone: 'neutral' },
   essential: { icon: 'shield-checkmark-outline', tone: 'warm' },
   alert: { icon: 'warning', tone: 'danger' },
-  watches: { icon: 'pricetag-outline', tone: 'primary' },
+  help: { icon: 'help-buoy-outline', tone: 'pink' },
+  market: { icon: 'pricetag-outline', tone: 'primary' },
   allClear: { icon: 'checkmark-circle', tone: 'success' },
 };
 

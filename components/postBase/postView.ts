@@ -48,8 +48,8 @@ export interface PostView<P extends BasePost> {
   Page?(props: { post: P }): ReactElement | null;
   /** The heading of its page, where that is not the type's name. */
   heading?(post: P): string | undefined;
-  /** What a search result shows in place of the day it was posted. */
-  summary?(post: P): string;
+  /** What its row, as in a search, shows in place of the day it was posted. */
+  summary?(post: P): string | undefined;
   /** The menu for someone who manages the post, where that is more than Edit and Delete. */
   useMenu?(post: P, base: PostMenu): MenuAction[];
 }

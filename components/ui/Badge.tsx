@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/useTheme';
@@ -23,7 +24,21 @@ export function Badge({ count, style }: Props): ReactElement {
   );
 }
 
+/** Says that something is new, without a count. */
+export function Dot({ style }: Pick<Props, 'style'>): ReactElement {
+  const { t } = useTranslation();
+  const backgroundColor = useTheme().tones.danger.text;
+  return (
+    <View
+      role="img"
+      aria-label={t('kit.hasNews')}
+      style={[styles.dot, { backgroundColor }, style]}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
+  dot: { width: 10, height: 10, borderRadius: radius.full },
   badge: {
     alignItems: 'center',
     minWidth: 20,

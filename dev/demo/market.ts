@@ -1,5 +1,6 @@
-import { HOUR } from '@/domain/durations';
+import { DAY, HOUR } from '@/domain/durations';
 import { bookmarks } from '@/functions/src/core/collections';
+import { lendItem } from '@/functions/src/market/loans';
 import { watchMarket } from '@/functions/src/market/watches';
 import { markPost } from '@/functions/src/posts/markPost';
 import { savePost } from '@/functions/src/posts/savePost';
@@ -17,7 +18,7 @@ const OFFERS = [
   ['anna', 'books', 'media', null, 'Eine Kiste Krimis', 'Alle einmal gelesen.'],
 ] as const;
 
-export async function seedMarket({ people, pictures }: Demo): Promise<void> {
+export async function seedMarket({ people, pictures, services }: Demo): Promise<void> {
   await people.anna.call(watchMarket, { query: 'Velo', watching: true });
   await people.anna.call(watchMarket, { category: 'garden', watching: true });
   for (const [index, [who, scene, category, priceRappen, title, body]] of OFFERS.entries()) {
@@ -35,6 +36,25 @@ export async function seedMarket({ people, pictures }: Demo): Promise<void> {
   for (const [createdAt, postId] of ['table', 'honey', 'handyhilfe'].entries())
     await bookmarks.of(people.anna.id).doc(postId).set({ postId, createdAt });
   await people.urs.call(markPost, { postId: 'sledge', mark: 'reserved' });
+  await people.claudia.ago(5 * HOUR).call(savePost, {
+    id: 'kartoffeln',
+    type: 'marketOffer',
+    authorGroupId: 'hofladen',
+    visibility: 'region',
+    title: 'Kartoffeln, festkochend',
+    body: 'Ab Samstag hat es wieder.',
+    market: { category: 'food', priceRappen: 250, unit: 'kg', isFree: false },
+  });
+  await people.claudia.call(markPost, { postId: 'kartoffeln', mark: 'soldOut' });
+  await people.anna.ago(12 * HOUR).call(savePost, {
+    id: 'racletteofen',
+    type: 'marketOffer',
+    visibility: 'municipality',
+    title: 'Racletteofen für acht',
+    body: 'Steht bei uns meistens im Keller. Bitte sauber zurückbringen.',
+    market: { category: 'household', isFree: true, forLending: true },
+  });
+  await people.anna.call(lendItem, { postId: 'racletteofen', until: services.now() + 5 * DAY });
   await people.peter.ago(60 * HOUR).call(savePost, {
     id: 'mostpresse',
     type: 'marketSeek',

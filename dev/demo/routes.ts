@@ -32,6 +32,7 @@ const ADDRESSES = {
     '/post/dorffest',
     '/post/fahrt',
     '/post/bicycle',
+    '/post/racletteofen',
     '/compose',
     '/compose?type=poll',
     '/compose?type=datePoll',

@@ -15,3 +15,6 @@ export const helpDefinition = {
   }),
   isSettled: ({ status }: HelpPost): boolean => status === 'closed',
 };
+
+/** Further requests of one person within a day are posted, but notify nobody. */
+export const ANNOUNCED_REQUESTS_A_DAY = 3;

@@ -4,6 +4,7 @@ import { withoutInvisible } from '../text';
 const RAPPEN_A_FRANC = 100;
 
 export const MAX_PRICE_RAPPEN = 100_000 * RAPPEN_A_FRANC;
+export const MAX_UNIT_LENGTH = 20;
 
 const FIELD = 'market.price';
 const CURRENCY = '(?:chf|franken|francs?|franchi|s?frs?)\\.?';
@@ -33,6 +34,21 @@ export function parsePrice(typed: string): number | null {
   const price = Number(francs.replace(/\D/g, '')) * RAPPEN_A_FRANC + Number(rappen.padEnd(2, '0'));
   refuseUnless(price <= MAX_PRICE_RAPPEN, 'priceTooHigh', FIELD);
   return price;
+}
+
+/** A unit has a letter, so that 10/20 is refused as a price. */
+const PER_UNIT = /^([^/]*\d[^/]*?)(?:\/|\s(?:pro|per|je|par|le|la|al|il)\s)(.*\p{L}.*)$/iu;
+
+/** "2.50/kg", "6.– pro 500 g" or a plain price. */
+export function parsePriceTag(typed: string): { priceRappen: number | null; unit?: string } {
+  const [, amount = typed, after] = PER_UNIT.exec(withoutInvisible(typed)) ?? [];
+  const unit = after?.trim();
+  refuseUnless(!unit || unit.length <= MAX_UNIT_LENGTH, 'tooLong', FIELD);
+  return { priceRappen: parsePrice(amount), ...(unit && { unit }) };
+}
+
+export function withUnit(price: string, unit: string | null | undefined): string {
+  return unit ? `${price} / ${unit}` : price;
 }
 
 /** 1’250.50 or 20.–, as price tags have it in every part of the country. */

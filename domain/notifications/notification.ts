@@ -12,6 +12,8 @@ export interface NotificationPrefs {
   dateReminders: boolean;
   /** Comments on one's own posts, and those that follow one's own comment. */
   feed: boolean;
+  /** Requests for help in one's municipality. */
+  help: boolean;
   /** The evening before a collection, for those who have chosen a zone. */
   waste: boolean;
 }
@@ -23,19 +25,21 @@ export const DEFAULT_NOTIFICATION_PREFS: NotificationPrefs = {
   answerReminders: true,
   dateReminders: true,
   feed: true,
+  help: true,
   waste: true,
 };
 
 /**
  * `localPosts`, the new posts of a municipality, and `official`, those of its official groups, have
  * their switches in the user document. `essential` cannot be turned off: a moderator's decision, for
- * example. Nor can an alert or its all-clear. `watches` are turned off by removing them.
+ * example. Nor can an alert or its all-clear. `market` is about a person's own items, loans and
+ * saved searches.
  */
 export type NotificationCategory =
   | keyof NotificationPrefs
   | 'localPosts'
   | 'official'
-  | 'watches'
+  | 'market'
   | 'essential'
   | 'alert'
   | 'allClear';

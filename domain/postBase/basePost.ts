@@ -35,6 +35,10 @@ export interface BasePost<Type extends string = string> extends Byline, Addressi
   audiences: string[];
   inFeed: boolean;
   inHelp: boolean;
+  /** Whose lists show it: `EVERYONE`, or from a day after `settledAt` the id of its author. */
+  listedFor: string | null;
+  /** When the item was sold, or the help found. */
+  settledAt?: number | null;
   /** Keeps the many dates of a series out of a group's posts, its forum and its website's news. */
   agendaOnly: boolean;
   onWebsite: boolean;
@@ -61,6 +65,8 @@ export interface BasePost<Type extends string = string> extends Byline, Addressi
   /** When its author last changed it. */
   updatedAt: number;
 }
+
+export const EVERYONE = 'everyone';
 
 type Standing = Pick<BasePost, 'status' | 'phase'>;
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { contract } from '../contract';
 import { id } from '../fields';
-import { ITEM_STATES } from '../market/market';
+import { ITEM_MARKS } from '../market/market';
 import type { SaveResult } from '../postBase/basePost';
 import { baseInput } from '../postBase/input';
 import { POST_TYPES, TYPE_FIELDS } from './definitions';
@@ -23,7 +23,7 @@ export const deletePostCall = contract(
   z.strictObject({ postId: id }),
 ).returning<void>();
 
-const mark = z.enum([...ITEM_STATES, 'open', 'settled']);
+const mark = z.enum([...ITEM_MARKS, 'open', 'settled']);
 
 /** The state of a market item, or of a help post. */
 export type PostMark = z.output<typeof mark>;

@@ -11,6 +11,13 @@ export function useNotificationBadge(): number {
   return useLiveList(unreadNotificationsSource(user.id), holdListLast).rows.length;
 }
 
+/** The Help tab's dot. It shares the bell's list, and so needs no listener of its own. */
+export function useHasNewRequests(): boolean {
+  const { user } = useAccount();
+  const { rows } = useLiveList(unreadNotificationsSource(user.id), holdListLast);
+  return rows.some(({ category }) => category === 'help');
+}
+
 export function useChatBadge(): number {
   const { user } = useAccount();
   const states = useLiveList(chatStateSource(user.id), holdListLast);

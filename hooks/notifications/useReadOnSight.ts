@@ -1,18 +1,22 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
+import type { NotificationCategory } from '@/domain/notifications/notification';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveList } from '@/hooks/lists/useLiveList';
 import { markNotificationsRead, unreadNotificationsSource } from '@/lib/api/notifications';
 import { inBackground } from '@/lib/failures';
 
-/** Marks everything as read while the screen is in front, and names what was new on this visit. */
-export function useReadOnSight(): string[] {
+/** Marks all, or one category, as read while the screen is in front, and names what was new. */
+export function useReadOnSight(only?: NotificationCategory): string[] {
   const userId = useAccount().user.id;
   const { rows: unread, status } = useLiveList(unreadNotificationsSource(userId));
   const isInSight = useIsFocused() && status === 'live';
 
   const [newIds, setNewIds] = useState<string[]>([]);
-  const arrivals = unread.map(({ id }) => id).filter((id) => !newIds.includes(id));
+  const arrivals = unread
+    .filter(({ category }) => !only || category === only)
+    .map(({ id }) => id)
+    .filter((id) => !newIds.includes(id));
   if (isInSight && arrivals.length > 0) setNewIds([...newIds, ...arrivals]);
 
   // Each is tried once a visit: a refused write brings its rows back as unread.

@@ -17,12 +17,13 @@ import {
 import { councilFiguresCall, type CouncilFigures } from '@/domain/groups/figures';
 import type { Group, GroupKind } from '@/domain/groups/group';
 import { membershipId, type Membership } from '@/domain/groups/membership';
+import { mayInGroup } from '@/domain/groups/roles';
 import type { Team } from '@/domain/groups/team';
 import type { Post } from '@/domain/posts/post';
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';
 import { callSource } from './callSource';
-import { newestPosts } from './posts';
+import { listedFor, newestPosts } from './posts';
 import { searchSource } from './searchSource';
 import { documentSource, listSource, unlessAll, type Filter } from './sources';
 
@@ -83,6 +84,7 @@ export function publicPostsSource(group: Group, user: User): Source<Post> {
   return newestPosts(audiences, [
     WITHOUT_MERE_DATES,
     ['authorGroupId', '==', group.id],
+    listedFor(mayInGroup(user, group.id, 'postAsGroup') ? group.id : null),
     ['visibility', 'in', ['municipality', 'region']],
   ]);
 }

@@ -1,11 +1,12 @@
 import { followedAudiences } from '@/domain/accounts/audiences';
 import type { Account, Watch } from '@/domain/accounts/user';
+import { lendItemCall, type Loan } from '@/domain/market/loan';
 import { watchMarketCall } from '@/domain/market/watch';
 import type { MarketCategory } from '@/domain/marketCategories';
 import type { Post, PostType } from '@/domain/posts/post';
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';
-import { newestPosts } from './posts';
+import { listedFor, newestPosts } from './posts';
 import { unlessAll } from './sources';
 
 export interface MarketFilter {
@@ -17,6 +18,7 @@ export interface MarketFilter {
 export function marketSource(account: Account, filter: MarketFilter): Source<Post> {
   return newestPosts(followedAudiences(account), [
     ['section', '==', 'market'],
+    listedFor(account.user.id),
     ...unlessAll('type', filter.type),
     ...unlessAll('market.category', filter.category),
     ...unlessAll('market.isFree', filter.onlyFree || 'all'),
@@ -25,4 +27,8 @@ export function marketSource(account: Account, filter: MarketFilter): Source<Pos
 
 export function watchMarket(watch: Watch, watching: boolean): Promise<void> {
   return call(watchMarketCall, { ...watch, watching });
+}
+
+export function lendItem(loan: Loan): Promise<void> {
+  return call(lendItemCall, loan);
 }

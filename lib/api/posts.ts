@@ -6,7 +6,7 @@ import {
   readableAudiences,
 } from '@/domain/accounts/audiences';
 import { municipalityOf, type Account, type User } from '@/domain/accounts/user';
-import type { SaveResult } from '@/domain/postBase/basePost';
+import { EVERYONE, type SaveResult } from '@/domain/postBase/basePost';
 import {
   deletePostCall,
   markPostCall,
@@ -44,6 +44,11 @@ export function newestPosts(
   });
 }
 
+/** Leaves out what was sold or settled over a day ago, unless that person or group wrote it. */
+export function listedFor(authorId: string | null): Filter {
+  return ['listedFor', 'in', [EVERYONE].concat(authorId ?? [])];
+}
+
 function typeFilter(chosen: PostType | 'all'): Filter[] {
   return chosen === 'all' ? [] : [['type', 'in', typesListedAs(chosen)]];
 }
@@ -55,6 +60,7 @@ export function sectionSource(
 ): Source<Post> {
   return newestPosts(followedAudiences(account), [
     [section === 'feed' ? 'inFeed' : 'inHelp', '==', true],
+    ...(section === 'help' ? [listedFor(account.user.id)] : []),
     ...typeFilter(type),
   ]);
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { formatAmount, MAX_PRICE_RAPPEN, parsePrice } from '@/domain/market/price';
+import { formatAmount, MAX_PRICE_RAPPEN, parsePrice, parsePriceTag } from '@/domain/market/price';
 
 test.each([
   ['7,5', 750],
@@ -39,4 +39,18 @@ test.each([
 test('a price that is shown and saved again stays the same', () => {
   const stays = (rappen) => expect(parsePrice(formatAmount(rappen))).toBe(rappen);
   fc.assert(fc.property(fc.nat(MAX_PRICE_RAPPEN), stays), { seed: 3 });
+});
+
+test.each([
+  ['2.50/kg', 250, 'kg'],
+  ['Fr. 6.– / 500 g', 600, '500 g'],
+  ['-.70 pro Stück', 70, 'Stück'],
+  ['4 fr. le kilo', 400, 'kilo'],
+  ['12', 1200, undefined],
+])('%j is %d rappen for the unit %j', (typed, priceRappen, unit) => {
+  expect(parsePriceTag(typed)).toEqual({ priceRappen, unit });
+});
+
+test.each(['10/20', '/kg', '2.50/'])('%j is no price with a unit', (typed) => {
+  expect(() => parsePriceTag(typed)).toThrow('priceInvalid');
 });

@@ -21,6 +21,7 @@ import {
 import { answerEvent } from '@/functions/src/events/answerEvent';
 import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { takeShift } from '@/functions/src/events/takeShift';
+import { loanParties } from '@/functions/src/market/loans';
 import { decideCase } from '@/functions/src/moderation/decideCase';
 import { appointModerator } from '@/functions/src/moderation/moderators';
 import { objectToDecision } from '@/functions/src/moderation/objectToDecision';
@@ -55,6 +56,9 @@ async function liveAFullLife() {
   await notificationPrefs().doc(zora.id).set({ chat: false });
   await zora.call(registerPushToken, { token: `token-${zora.id}`, platform: 'ios' });
   await zora.call(calendarLink, {});
+  await loanParties()
+    .doc('drill:borrower')
+    .set({ postId: 'drill', role: 'borrower', userId: zora.id });
   await bookmarks.of(zora.id).doc('saved').set({ postId: 'saved', createdAt: 1 });
 
   const post = await publish(zora, { imageUrls: [picture()] });

@@ -1,4 +1,5 @@
 import { DAY } from '@/domain/durations';
+import { nextDaytime } from '@/domain/notifications/night';
 import { calendarFeed } from '@/functions/src/calendars/subscription';
 import { jobs } from '@/functions/src/core/jobs';
 import { search } from '@/functions/src/search/search';
@@ -64,7 +65,7 @@ test('a stored number still signs in, a stored link answers, and stored words ar
 
 test('the jobs that were waiting run to their end', async () => {
   expect(await server.pushesTo(anna)).toEqual(['Beat Muster']);
-  server.time += 30 * DAY;
+  server.time = nextDaytime(server.time + 90 * DAY);
   await server.runJobs();
   expect(await readAll(jobs())).toEqual([]);
 });

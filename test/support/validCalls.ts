@@ -53,6 +53,18 @@ async function doneEnquiry() {
   return { threadId, state: 'done' };
 }
 
+async function loan() {
+  const market = {
+    priceRappen: 500,
+    unit: 'day',
+    isFree: false,
+    forLending: true,
+    category: 'garden',
+  };
+  await anna.call(endpointNamed('savePost'), post('marketOffer', { id: 'mower', market }));
+  return { postId: 'mower', until: server.time + DAY, threadId: 'direct_anna_beat' };
+}
+
 /** For each callable: who calls it, and an input that the snapshot accepts or a way to get one. */
 export const VALID_CALLS = [
   ['acceptInvitation', mona, invited],
@@ -101,6 +113,7 @@ export const VALID_CALLS = [
   ['importWasteDays', anna, { ...zone, ics, dryRun: false }],
   ['invitation', anna, { groupId: 'council', rotate: true, joinMode: 'open' }],
   ['isAccountDeleted', anna, { userId: 'beat' }],
+  ['lendItem', anna, loan],
   ['listCalendars', anna, { groupId: 'council' }],
   ['markPost', anna, { postId: 'sledge', mark: 'sold' }],
   ['moveHome', beat, { postalCode: '4713', municipalityId: '2427' }],

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SectionTab } from '@/components/posts/SectionTab';
+import { useReadOnSight } from '@/hooks/notifications/useReadOnSight';
 
 export default function HelpScreen(): ReactElement {
   const { t } = useTranslation();
+  useReadOnSight('help');
   return (
     <SectionTab
       section="help"

@@ -24,8 +24,11 @@ const CATEGORIES = [
   'answerReminders',
   'dateReminders',
   'feed',
+  'help',
   'waste',
 ] as const;
+
+const ABOUT_HOME = ['help', 'waste'];
 
 export default function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -51,17 +54,19 @@ export default function NotificationSettingsScreen(): ReactElement {
               }
             />
           )}
-          {CATEGORIES.filter((category) => hasHome || category !== 'waste').map((category) => (
-            <SwitchRow
-              key={category}
-              label={t(`notifications.categories.${category}.label`)}
-              hint={t(`notifications.categories.${category}.hint`)}
-              value={wants(prefs, category)}
-              onChange={(isOn) =>
-                attempt(() => saveNotificationPrefs(user.id, { [category]: isOn }))
-              }
-            />
-          ))}
+          {CATEGORIES.filter((category) => hasHome || !ABOUT_HOME.includes(category)).map(
+            (category) => (
+              <SwitchRow
+                key={category}
+                label={t(`notifications.categories.${category}.label`)}
+                hint={t(`notifications.categories.${category}.hint`)}
+                value={wants(prefs, category)}
+                onChange={(isOn) =>
+                  attempt(() => saveNotificationPrefs(user.id, { [category]: isOn }))
+                }
+              />
+            ),
+          )}
           {hasHome && (
             <SwitchRow
               label={t('notifications.categories.localPosts.label')}

@@ -9,6 +9,7 @@ export const kit = {
   search: { en: 'Search', de: 'Suchen', fr: 'Chercher', it: 'Cerca' },
   write: { en: 'Write', de: 'Schreiben', fr: 'Écrire', it: 'Scrivi' },
   clearSearch: { en: 'Clear', de: 'Leeren', fr: 'Effacer', it: 'Cancella' },
+  hasNews: { en: 'Something new', de: 'Es gibt Neues', fr: 'Du nouveau', it: 'Ci sono novità' },
   withBadge: {
     en: '{{label}}, {{badge, number}} new',
     de: '{{label}}, {{badge, number}} neu',

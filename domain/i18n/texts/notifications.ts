@@ -114,6 +114,20 @@ export const notifications = {
         it: 'Alle 18 della sera prima, se partecipa o aiuta',
       },
     },
+    help: {
+      label: {
+        en: 'Requests for help',
+        de: 'Bitten um Hilfe',
+        fr: 'Demandes d’aide',
+        it: 'Richieste di aiuto',
+      },
+      hint: {
+        en: 'From your municipality, never at night',
+        de: 'Aus Ihrer Gemeinde, nie in der Nacht',
+        fr: 'De votre commune, jamais la nuit',
+        it: 'Dal suo comune, mai di notte',
+      },
+    },
     waste: {
       label: {
         en: 'Waste days',

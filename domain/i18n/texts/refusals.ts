@@ -722,6 +722,12 @@ export const refusals = {
     fr: 'Une commune peut avoir jusqu’à 30 zones.',
     it: 'Un comune può avere fino a 30 zone.',
   },
+  returnDayInvalid: {
+    en: 'Choose a day between today and a year from now.',
+    de: 'Wählen Sie einen Tag zwischen heute und in einem Jahr.',
+    fr: 'Choisissez un jour entre aujourd’hui et dans un an.',
+    it: 'Scelga un giorno tra oggi e tra un anno.',
+  },
   tooManyWatches: {
     en: 'You already have 20 saved searches. Remove one under Village first.',
     de: 'Sie haben schon 20 Suchabos. Entfernen Sie zuerst eines unter «Dorf».',

@@ -12,6 +12,13 @@ export const postNotices = {
     headline: ({ startsAt }, translator) =>
       translator.t('datePolls.chosen', { date: momentText(translator, startsAt, 'dayAndTime') }),
   }),
+  helpRequest: noticeKind<{ author: string }>({
+    headline: ({ author }, { t }) => t('notices.posts.helpRequest', { author }),
+  }),
+  stillOffered: fixedNotice('notices.posts.stillOffered'),
+  stillWanted: fixedNotice('notices.posts.stillWanted'),
+  loanDueBack: fixedNotice('notices.posts.loanDueBack'),
+  loanToReturn: fixedNotice('notices.posts.loanToReturn'),
   watchedOffer: fixedNotice('watches.notice'),
   localPost: noticeKind<{ municipality: string }>({
     headline: ({ municipality }, { t }) => t('notices.posts.local', { municipality }),

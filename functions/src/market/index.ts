@@ -1,20 +1,30 @@
-import { ITEM_STATES, type MarketPost } from '@/domain/market/market';
+import { ITEM_MARKS, type MarketPost } from '@/domain/market/market';
 import { posts } from '../core/collections';
 import { enqueue } from '../core/jobs';
+import { withdrawOutdated } from '../notifications/subjects';
 import type { PostArea } from '../postBase/postArea';
+import { settleWithoutAuthor } from '../postBase/settling';
+import { lendItem, loanParties, remindOfLoan } from './loans';
+import { askIfStillThere, askLater } from './oldItems';
 import { tellWatchers, watchMarket } from './watches';
 
 export const marketArea: PostArea<MarketPost> = {
-  endpoints: [watchMarket],
-  jobs: [tellWatchers],
+  endpoints: [watchMarket, lendItem],
+  jobs: [tellWatchers, remindOfLoan, askIfStillThere],
+  afterSave(post, { tx, before }) {
+    if (!before) askLater(tx, post);
+  },
   afterPublishing({ id, type, audiences }, tx) {
     if (type === 'marketOffer') enqueue(tx, tellWatchers, { postId: id, audiences });
   },
-  afterAuthorLeft({ id, market }, { tx }) {
-    tx.update(posts().doc(id), { market: { ...market, state: 'sold' } });
+  afterDeletion: ({ id }, { tx }) => withdrawOutdated(tx, posts().doc(id)),
+  afterAuthorLeft(post, context) {
+    context.tx.update(posts().doc(post.id), { market: { ...post.market, state: 'sold' } });
+    settleWithoutAuthor(post, context);
   },
-  marked({ market }, mark) {
-    const state = ITEM_STATES.find((known) => known === mark);
+  dependents: () => [loanParties()],
+  marked({ market: { lentUntil, ...market } }, mark) {
+    const state = ITEM_MARKS.find((known) => known === mark);
     return state && { market: { ...market, state } };
   },
 };

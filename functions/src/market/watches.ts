@@ -43,7 +43,7 @@ export const tellWatchers = pagedJob({
         ...aboutNewPost(post),
         kind: 'watchedOffer',
         params: {},
-        category: 'watches',
+        category: 'market',
         quietAtNight: true,
       },
       { userIds },

@@ -1,4 +1,4 @@
-import { audiencesOfPost, type BasePost } from '@/domain/postBase/basePost';
+import { audiencesOfPost, EVERYONE, type BasePost } from '@/domain/postBase/basePost';
 import { addressingOf, suitsWebsite } from '@/domain/posts/addressing';
 import { definitionOf, sectionOf } from '@/domain/posts/definitions';
 import { forumToPinIn } from '@/domain/posts/pins';
@@ -25,6 +25,7 @@ export function buildPost<P extends Post>({
     type: input.type,
     inFeed: section === 'feed',
     inHelp: section === 'help',
+    listedFor: EVERYONE,
     agendaOnly: false,
     status: 'published' as const,
     commentCount: 0,

@@ -1,4 +1,5 @@
 import type { Area } from '../core/area';
+import { leaveLists } from '../postBase/settling';
 import { clearUpAfterPost, deletePost } from './deletePost';
 import { withdrawNotifications } from './hiddenPosts';
 import { markPost } from './markPost';
@@ -21,6 +22,7 @@ export const postsArea: Area = {
     clearUpAfterPost,
     withdrawNotifications,
     followSchedule,
+    leaveLists,
     ...ALL_POST_AREAS.flatMap(({ jobs = [] }) => jobs),
   ],
 };

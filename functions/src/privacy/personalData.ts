@@ -62,6 +62,7 @@ export const PERSONAL_DATA: Record<string, PersonalData> = {
   notifications: underUser('notifications', { shown: exportedNotification }),
   blocks: underUser('blocks'),
   bookmarks: underUser('bookmarks'),
+  loans: byField('loanParties', 'userId'),
   votes: underUser('votes', STAYS),
   namedVotes: byField('namedVotes', 'userId'),
   posts: byField('posts', 'authorUserId', { ...STAYS, shown: exportedPost }),

@@ -1,6 +1,7 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { audiencesWhenShown } from '@/domain/accounts/audiences';
 import { chunksOf } from '@/domain/chunks';
+import { EVERYONE } from '@/domain/postBase/basePost';
 import { isUnlisted } from '@/domain/postBase/schedule';
 import { definitionOf } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
@@ -59,7 +60,7 @@ async function writeEntries(tx: Transaction, entries: SearchEntry[]): Promise<vo
     }
     room -= size;
 
-    const keptId = isUnlisted(post) ? null : idOf(entry);
+    const keptId = isUnlisted(post) || post.listedFor !== EVERYONE ? null : idOf(entry);
     replaced.filter(({ id }) => id !== keptId).forEach(({ ref }) => tx.delete(ref));
     if (keptId) tx.set(searchEntries().doc(keptId), entry);
     // It changes nothing, but fails the commit if the post has changed since it was copied.

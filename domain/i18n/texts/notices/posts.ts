@@ -19,4 +19,34 @@ export const posts = {
     fr: 'Nouveau {{municipality, atPlace}}',
     it: 'Novità a {{municipality}}',
   },
+  helpRequest: {
+    en: '{{author}} is asking for help',
+    de: '{{author}} bittet um Hilfe',
+    fr: '{{author}} demande de l’aide',
+    it: '{{author}} chiede aiuto',
+  },
+  stillOffered: {
+    en: 'Is this still available?',
+    de: 'Ist das noch zu haben?',
+    fr: 'Est-ce toujours disponible\u00a0?',
+    it: 'È ancora disponibile?',
+  },
+  stillWanted: {
+    en: 'Are you still looking for this?',
+    de: 'Suchen Sie das noch?',
+    fr: 'Le cherchez-vous toujours\u00a0?',
+    it: 'Lo cerca ancora?',
+  },
+  loanDueBack: {
+    en: 'What you lent is due back today',
+    de: 'Ihre Ausleihe endet heute',
+    fr: 'Votre prêt se termine aujourd’hui',
+    it: 'Il suo prestito scade oggi',
+  },
+  loanToReturn: {
+    en: 'Please give this back today',
+    de: 'Bitte heute zurückgeben',
+    fr: 'À rendre aujourd’hui',
+    it: 'Da restituire oggi',
+  },
 } as const satisfies Texts;

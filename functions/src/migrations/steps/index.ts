@@ -16,6 +16,7 @@ import { sessions } from './sessions';
 import { caseDetails } from './caseDetails';
 import { keyedDigests } from './keyedDigests';
 import { reportTopics } from './reportTopics';
+import { settledPosts } from './settledPosts';
 import { tokenHomes } from './tokenHomes';
 
 export const DATA_VERSION = 2;
@@ -39,6 +40,7 @@ export const STEPS: MigrationStep[] = [
   inboxReaders,
   tokenHomes,
   ownVotes,
+  settledPosts,
   searchTerms,
   closedAddressees,
 ];

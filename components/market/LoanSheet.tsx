@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MomentField } from '@/components/forms/MomentField';
+import { Button } from '@/components/ui/Button';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { partnerIn } from '@/domain/chat/thread';
+import { isReturnDay } from '@/domain/market/loan';
+import type { MarketPost } from '@/domain/market/market';
+import { dayOf, DAYS_A_WEEK } from '@/domain/time/days';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useAction } from '@/hooks/actions/useAction';
+import { useLiveList } from '@/hooks/lists/useLiveList';
+import { useNow } from '@/hooks/ui/useNow';
+import { threadsSource } from '@/lib/api/chat';
+import { lendItem } from '@/lib/api/market';
+import { refusalText } from '@/lib/failures';
+
+const PEOPLE_OFFERED = 5;
+
+interface Props {
+  post: MarketPost;
+  onClose: () => void;
+}
+
+/** Asks until when an item is lent, and to which of the people whom its owner last chatted with. */
+export function LoanSheet({ post, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const now = useNow();
+  const [until, setUntil] = useState(post.market.lentUntil ?? dayOf(now, DAYS_A_WEEK));
+  const [threadId, setThreadId] = useState<string | null>();
+  const lend = useAction(() => lendItem({ postId: post.id, until, threadId }).then(onClose));
+  const isValid = isReturnDay(until, now);
+  const people = useLiveList(threadsSource(user)).rows.flatMap((thread) => {
+    const label = partnerIn(thread, user.id)?.authorName;
+    return label ? { value: thread.id, label } : [];
+  });
+
+  return (
+    <Sheet visible title={post.title} onClose={onClose}>
+      <MomentField
+        dateOnly
+        label={t('market.dueBack')}
+        value={until}
+        onChange={setUntil}
+        error={isValid ? undefined : refusalText('returnDayInvalid')}
+      />
+      {people.length > 0 && (
+        <ChoiceChips<string | null>
+          label={t('market.borrower')}
+          options={[
+            ...people.slice(0, PEOPLE_OFFERED),
+            { value: null, label: t('market.otherBorrower') },
+          ]}
+          value={threadId}
+          onChange={setThreadId}
+        />
+      )}
+      <Text tone="quiet">{t(threadId ? 'market.remindsBoth' : 'market.remindsLender')}</Text>
+      <Button
+        label={t('market.lend')}
+        busy={lend.busy}
+        disabled={!isValid}
+        onPress={() => lend.run()}
+      />
+    </Sheet>
+  );
+}
