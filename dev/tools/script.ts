@@ -1,7 +1,7 @@
 import { constants } from 'node:os';
 import { setTimeout } from 'node:timers/promises';
 import findProcess from 'find-process';
-import { SECOND } from '@/domain/durations';
+import { SECOND } from '../../domain/durations';
 
 /** Something that the person at the terminal can put right. It is printed without a stack. */
 export class Problem extends Error {}

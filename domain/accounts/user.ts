@@ -108,7 +108,6 @@ export interface Profile {
   photoUrl: string | null;
   bio: string;
   directoryOptOut: boolean;
-  groupIds: string[];
   /** Null for a guest, so that no directory lists them. */
   municipalityId: string | null;
   hostMunicipalityId?: string;

@@ -81,7 +81,6 @@ export async function createResident(
     ...profileName(details),
     photoUrl: null,
     bio: '',
-    groupIds: [],
     directoryOptOut,
     municipalityId: homeMunicipalityId,
     ...(hostMunicipalityId && { hostMunicipalityId }),
