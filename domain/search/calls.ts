@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Profile } from '../accounts/user';
 import { contract } from '../contract';
-import { line } from '../fields';
+import { id, line } from '../fields';
 import type { Group } from '../groups/group';
 import type { Post } from '../posts/post';
 import type { Pickup } from '../waste/zone';
@@ -9,13 +9,16 @@ import type { Pickup } from '../waste/zone';
 /** `posts` and `names` are the sizes of a page. Groups and people each have their own. */
 export const SEARCH_LIMITS = { query: 100, posts: 40, names: 10 };
 
-const lastId = z.string().regex(/^[A-Za-z0-9][\w:-]{0,199}$/);
-const postsCursor = z.strictObject({ among: z.enum(['title', 'text']), afterId: lastId.nullish() });
+const entryId = z.string().regex(/^\d{1,16}:[\w-]{1,128}$/);
+const postsCursor = z.strictObject({
+  among: z.enum(['title', 'text']),
+  afterId: entryId.nullish(),
+});
 
 /** Where each kind of result goes on. Null for a kind that has no more. */
 const searchCursor = z.strictObject({
-  groups: lastId.nullable(),
-  people: lastId.nullable(),
+  groups: id.nullable(),
+  people: id.nullable(),
   posts: postsCursor.nullable(),
 });
 
