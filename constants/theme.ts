@@ -20,7 +20,8 @@ export const sizes = {
   /** From this width on, a side bar takes the place of the tab bar. */
   wide: 900,
   sideBar: 224,
-  /** The column of a screen with a grid, in a wide window. */
+  /** In a wide window: the column of text, and that of a screen with a grid. */
+  deskColumn: 760,
   wideColumn: 1120,
 } as const;
 

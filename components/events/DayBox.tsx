@@ -13,7 +13,7 @@ import { openPost } from '@/lib/navigation';
 const MAX_LINES = 3;
 
 /** An event, or one of the reader's shifts. */
-export type DayEntry = Pick<AgendaEntry, 'id' | 'post' | 'startsAt' | 'endsAt' | 'allDay'>;
+export type DayEntry = Pick<AgendaEntry, 'id' | 'post' | 'shift' | 'startsAt' | 'endsAt' | 'allDay'>;
 
 export interface DayProps {
   day: number;
@@ -57,21 +57,22 @@ export function DayBox({ day, entries, isToday, isChosen, onPress }: DayProps): 
 
 function EntryLine({ entry, day }: { entry: DayEntry; day: number }): ReactElement {
   const { t } = useTranslation();
-  const { post, startsAt, allDay } = entry;
+  const { post, shift, startsAt, allDay } = entry;
   const { cancelled } = post.event;
+  const title = dotted(shift?.label, post.title);
   const tone = cancelled ? 'neutral' : 'warm';
   const { tint } = useTheme().tones[tone];
   const time = !allDay && startsAt >= day && formatMoment(startsAt, 'time');
   return (
     <Tappable
       role="link"
-      label={dotted(time, post.title, cancelled && t('events.cancelled'))}
+      label={dotted(time, title, cancelled && t('events.cancelled'))}
       onPress={() => openPost(post.id)}
       style={[styles.line, { backgroundColor: tint }]}
     >
       <Text variant="caption" numberOfLines={2} style={cancelled && styles.cancelled}>
         {time && <Text variant="caption" bold tone={tone}>{`${time} `}</Text>}
-        {post.title}
+        {title}
       </Text>
     </Tappable>
   );

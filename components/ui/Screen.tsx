@@ -24,7 +24,8 @@ export function Screen({ children, footer, wide, ...header }: Props): ReactEleme
   const theme = useTheme();
   const { top, left, right } = useSafeAreaInsets();
   const bottom = useBottomBars();
-  const maxWidth = useIsWide() && wide ? sizes.wideColumn : sizes.column;
+  const atDesk = wide ? sizes.wideColumn : sizes.deskColumn;
+  const maxWidth = useIsWide() ? atDesk : sizes.column;
   const role = useContext(ListPaneContext) ? 'complementary' : 'main';
 
   return (
