@@ -13,7 +13,10 @@ import { openPost } from '@/lib/navigation';
 const MAX_LINES = 3;
 
 /** An event, or one of the reader's shifts. */
-export type DayEntry = Pick<AgendaEntry, 'id' | 'post' | 'shift' | 'startsAt' | 'endsAt' | 'allDay'>;
+export type DayEntry = Pick<
+  AgendaEntry,
+  'id' | 'post' | 'shift' | 'startsAt' | 'endsAt' | 'allDay'
+>;
 
 export interface DayProps {
   day: number;

@@ -39,6 +39,7 @@ export function SectionTab({ section, empty }: Props): ReactElement {
 
   return (
     <TabScreen title={t(`tabs.${section}`)}>
+      <AddButton label={t('composer.newPost')} onPress={write} />
       <TypeFilter
         section={section}
         extras={isResidentsFeed ? [official] : []}
@@ -64,7 +65,6 @@ export function SectionTab({ section, empty }: Props): ReactElement {
             : noneMatch
         }
       />
-      <AddButton label={t('composer.newPost')} onPress={write} />
     </TabScreen>
   );
 }

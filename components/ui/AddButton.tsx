@@ -7,6 +7,7 @@ import { useTheme } from '@/hooks/ui/useTheme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
+/** Put it before its list: the Tab key and a screen reader never get past one that keeps loading. */
 export function AddButton({ label, onPress }: Action): ReactElement {
   const theme = useTheme();
   const bottom = useBottomBars() + spacing.md;
@@ -27,6 +28,7 @@ export function AddButton({ label, onPress }: Action): ReactElement {
 const styles = StyleSheet.create({
   button: {
     position: 'absolute',
+    zIndex: 1,
     right: spacing.md,
     alignItems: 'center',
     justifyContent: 'center',

@@ -53,7 +53,12 @@ test('a clerk answers a chat by keyboard, and drops and pastes into a post', asy
   await page.keyboard.press('Enter');
   await expect(row).toContainText('It is');
 
-  await control(page, 'Feed', 'tab').press('Space');
+  await control(page, 'Events', 'tab').press('Space');
+  await control(page, 'Month', 'tab').waitFor();
+  await control(page, 'Sign out').press('Tab');
+  await expect(control(page, 'New event')).toBeFocused();
+  await control(page, 'Events', 'tab').press('ArrowUp');
+  await page.keyboard.press('Enter');
   await tap(page, 'New post');
   await fill(page, 'Title', 'The new hall');
   await handOver(page, 'drop', 'hall.jpg', 'image/jpeg', await cameraPhoto());

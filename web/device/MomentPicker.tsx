@@ -4,16 +4,18 @@ import { parse } from 'date-fns/parse';
 import { useState, type CSSProperties, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { MomentFace } from '@/components/device/MomentFace';
+import { radius, spacing, typography } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/useTheme';
 import type { MomentPickerProps } from '@/lib/device/types';
 
 const DATE = 'yyyy-MM-dd';
 const TIME = 'HH:mm';
 
-/** The browser's input lies unseen over the app's words, since it writes dates its own way. */
+/** The browser's input writes dates its own way, so it lies unseen over the app's words until a key is used. */
 export function MomentPicker(props: MomentPickerProps): ReactElement {
   const { mode, label, value, isEmpty, valueText, timeZone, onChange } = props;
-  const { scheme } = useTheme();
+  const { scheme, card, text: color, tones } = useTheme();
+  const [isTyping, setTyping] = useState(false);
   const [isFocused, setFocused] = useState(false);
   // An input that is half typed reads as empty, and must not be reset under the typist's hands.
   const [halfTyped, setHalfTyped] = useState(false);
@@ -40,18 +42,32 @@ export function MomentPicker(props: MomentPickerProps): ReactElement {
           setFocused(true);
           setHalfTyped(false);
         }}
-        onBlur={() => setFocused(false)}
-        style={{ ...unseen, colorScheme: scheme }}
+        onKeyUp={() => setTyping(true)}
+        onBlur={() => {
+          setFocused(false);
+          setTyping(false);
+        }}
+        style={{
+          ...overlay,
+          opacity: Number(isTyping),
+          color,
+          background: card,
+          borderColor: tones.primary.text,
+          colorScheme: scheme,
+        }}
       />
     </View>
   );
 }
 
-const unseen: CSSProperties = {
+const overlay: CSSProperties = {
   position: 'absolute',
   boxSizing: 'border-box',
   width: '100%',
   height: '100%',
-  opacity: 0,
+  paddingLeft: spacing.sm,
+  borderStyle: 'solid',
+  borderRadius: radius.md,
+  font: `${typography.body.fontSize}px system-ui`,
   cursor: 'pointer',
 };

@@ -29,24 +29,25 @@ function onKey(event: KeyboardEvent): void {
   }
 }
 
-/** After going back, the focus returns to the control that led away. */
-function restoreFocusOnBack(): void {
+/** After going back, Tab resumes at the control that led away rather than at the top of the page. */
+function resumeAfterBack(): void {
   let trail: HTMLElement[] = [];
+  let wentBack = false;
+  addEventListener('popstate', () => (wentBack = true));
   addEventListener('focusin', ({ target }) => {
-    const earlier = trail.filter((element) => element.isConnected && element !== target);
-    if (target instanceof HTMLElement && target.matches('button, [role=link]'))
-      trail = [...earlier, target];
+    wentBack = false;
+    if (!(target instanceof HTMLElement)) return;
+    trail = [...trail.filter((element) => element.isConnected && element !== target), target];
   });
-  addEventListener('popstate', () =>
-    requestAnimationFrame(() => {
-      if (document.activeElement !== document.body) return;
-      trail.findLast(({ offsetParent }) => offsetParent)?.focus({ preventScroll: true });
-    }),
-  );
+  addEventListener('keydown', (event) => {
+    if (!wentBack || event.key !== 'Tab' || event.target !== document.body) return;
+    trail.findLast((element) => element.checkVisibility({ visibilityProperty: true }))?.focus();
+    if (document.activeElement !== document.body) event.preventDefault();
+  });
 }
 
 export function supportKeyboard(): void {
   // In the capture phase, since a Pressable keeps its keys from bubbling.
   addEventListener('keydown', onKey, true);
-  restoreFocusOnBack();
+  resumeAfterBack();
 }

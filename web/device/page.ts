@@ -11,6 +11,8 @@ const STYLES = `
   :root { color-scheme: light dark; scrollbar-color: var(--thumb) transparent }
   * { scrollbar-width: thin }
   textarea { field-sizing: content }
+  /* The other tabs lie behind the open one, where the Tab key would still reach them. */
+  [aria-hidden=true] [role=main] { visibility: hidden }
   :focus-visible:not(input, textarea) { outline: 2px solid var(--focus); outline-offset: 2px }
   body[data-accepts-drop]::after {
     content: ''; position: fixed; inset: 4px; pointer-events: none;
@@ -23,15 +25,21 @@ export function showUnread(count: number): void {
   document.title = count > 0 ? `(${count}) ${name}` : name;
 }
 
+function canScroll(element: Element): boolean {
+  const { scrollHeight, clientHeight } = element;
+  return scrollHeight > clientHeight && /auto|scroll/.test(getComputedStyle(element).overflowY);
+}
+
 /** A screen scrolls inside its centred column, so the wheel would do nothing in the margins. */
 function scrollFromMargins({ target, deltaY, ctrlKey: isZooming }: WheelEvent): void {
   const column = target instanceof Element && target.querySelector(':scope > [role=main]');
   if (!column || isZooming) return;
   const { left, width } = column.getBoundingClientRect();
-  document
+  const scroller = document
     .elementsFromPoint(left + width / 2, innerHeight / 2)
-    .findLast((element) => getComputedStyle(element).overflowY === 'auto')
-    ?.scrollBy(0, deltaY);
+    .findLast(canScroll);
+  // A chat's list is drawn upside down.
+  scroller?.scrollBy(0, deltaY * new DOMMatrix(getComputedStyle(scroller).transform).d);
 }
 
 export function preparePage(): void {

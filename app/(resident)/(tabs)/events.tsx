@@ -32,6 +32,7 @@ export default function EventsScreen(): ReactElement {
   if (isGuestWithoutGroups(user)) return <NoGroupsTab title={t('tabs.events')} />;
   return (
     <TabScreen wide title={t('tabs.events')}>
+      <AddButton label={t('events.new')} onPress={() => openComposer({ type: 'event' })} />
       <View style={styles.views}>
         <Segments label={t('events.view')} options={views} value={view} onChange={setView} />
       </View>
@@ -41,7 +42,6 @@ export default function EventsScreen(): ReactElement {
       {view === 'list' && <RegionEvents filter={filter} />}
       {view === 'month' && <MonthEvents onlyAccepted={filter === 'accepted'} />}
       {view === 'agenda' && <Agenda onBrowse={browse} />}
-      <AddButton label={t('events.new')} onPress={() => openComposer({ type: 'event' })} />
     </TabScreen>
   );
 }

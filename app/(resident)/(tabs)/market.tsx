@@ -30,6 +30,7 @@ export default function MarketScreen(): ReactElement {
 
   return (
     <TabScreen wide title={t('tabs.market')}>
+      <AddButton label={t('composer.newPost')} onPress={add} />
       <MarketFilters value={filter} onChange={setFilter} />
       <ItemGrid
         source={source}
@@ -41,7 +42,6 @@ export default function MarketScreen(): ReactElement {
         }
         empty={dequal(filter, EVERYTHING) ? nothingYet : noneMatch}
       />
-      <AddButton label={t('composer.newPost')} onPress={add} />
     </TabScreen>
   );
 }
