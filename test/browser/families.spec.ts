@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { askForCode, enterCode } from '@/dev/tools/browser/signIn';
 import { invitation } from '@/functions/src/groups/invitations';
 import { foundBand } from '../support/band';
 import { publishEvent, signUpsOf } from '../support/events';
-import { newPhone, NOT_SERVED } from '../support/village';
+import { acceptAsGuest } from './support/guests';
 import { pushesTo } from './support/outbox';
 import { control, expect, fill, shown, tap, test } from './support/test';
 
@@ -17,15 +16,7 @@ test('a guest goes from an invitation to answering for a child, and the presiden
   const { code } = await ruedi.call(invitation, { groupId, joinMode: 'open' });
 
   await page.goto(`/invitation/${code}`);
-  await tap(page, 'Accept invitation');
-  await fill(page, 'First name', 'Mirjam');
-  await fill(page, 'Last name', 'Wyss');
-  await tap(page, 'Continue');
-  await fill(page, 'Postal code', NOT_SERVED);
-  await tap(page, 'Continue');
-  await tap(page, 'Join as a guest');
-  await tap(page, 'I accept the rules');
-  await enterCode(page, await askForCode(page, newPhone()));
+  await acceptAsGuest(page, 'Mirjam', 'Wyss');
 
   await tap(page, 'Members', 'tab');
   await tap(page, 'Enrol a child');

@@ -1,7 +1,7 @@
-import { askForCode, enterCode } from '@/dev/tools/browser/signIn';
 import { invitation } from '@/functions/src/groups/invitations';
 import { foundGroup } from '../support/groups';
-import { newPhone, NOT_SERVED, publish } from '../support/village';
+import { publish } from '../support/village';
+import { acceptAsGuest } from './support/guests';
 import { card, control, expect, fill, shown, tap, test } from './support/test';
 
 test('an outsider signs up with the president’s code, waits, and is let in', async ({
@@ -24,15 +24,7 @@ test('an outsider signs up with the president’s code, waits, and is let in', a
   await tap(page, 'I have an invitation');
   await fill(page, 'Invitation code', code.toLowerCase());
   await tap(page, 'Continue');
-  await tap(page, 'Accept invitation');
-  await fill(page, 'First name', 'Reto');
-  await fill(page, 'Last name', 'Studer');
-  await tap(page, 'Continue');
-  await fill(page, 'Postal code', NOT_SERVED);
-  await tap(page, 'Continue');
-  await tap(page, 'Join as a guest');
-  await tap(page, 'I accept the rules');
-  await enterCode(page, await askForCode(page, newPhone()));
+  await acceptAsGuest(page, 'Reto', 'Studer');
   await expect(control(page, 'Withdraw request')).toBeVisible();
 
   await president.goto(`/group/${groupId}/requests`);

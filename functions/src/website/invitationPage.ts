@@ -17,7 +17,6 @@ const CONTENT = `${LANGUAGE_HEADER}
 <main>
 <h1>{{title}}</h1>
 {{#problem}}<article><p>{{.}}</p></article>{{/problem}}
-{{#group}}<article><h2>{{name}}</h2><small>{{facts}}</small><p>{{description}}</p></article>{{/group}}
 {{#steps}}
 <article>
 <h2>{{heading}}</h2>
@@ -26,6 +25,7 @@ const CONTENT = `${LANGUAGE_HEADER}
 ${ACTIONS}
 </article>
 {{/steps}}
+{{#group}}<article><h2>{{name}}</h2><small>{{facts}}</small><p>{{description}}</p></article>{{/group}}
 </main>
 `;
 
