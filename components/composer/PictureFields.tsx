@@ -18,7 +18,10 @@ export function PictureFields(props: Props): ReactElement | null {
   if (!library.isAvailable) return null;
 
   return (
-    <Field label={t('pictures.label')} hint={hint ?? t('pictures.hint', { limit })}>
+    <Field
+      label={t(limit === 1 ? 'chat.photo' : 'pictures.label')}
+      hint={hint ?? t('pictures.hint', { limit })}
+    >
       {pictures.length > 0 && (
         <Row wrap>
           {pictures.map((picture, index) => (
@@ -37,7 +40,7 @@ export function PictureFields(props: Props): ReactElement | null {
           <Button
             variant="secondary"
             icon="images-outline"
-            label={t('pictures.add')}
+            label={t(limit === 1 ? 'chat.addPhoto' : 'pictures.add')}
             busy={library.busy}
             disabled={camera.busy}
             onPress={() => library.pick(room)}

@@ -22,6 +22,7 @@ export function ContactFields({ control }: Pick<ServerForm<GroupForm>, 'control'
       control={control}
       name={field}
       label={t(`groupAdmin.form.${field}`)}
+      hint={field === 'openingHours' ? undefined : t('groupAdmin.form.contactHint')}
       limit={CONTACT_LIMITS[field]}
     />
   ));

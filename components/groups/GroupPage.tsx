@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { tabsOf, type GroupTab } from '@/constants/groupTabs';
 import { spacing } from '@/constants/theme';
+import { livesIn } from '@/domain/accounts/user';
 import { servesThePublic, type Group } from '@/domain/groups/group';
 import { mayInGroup } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/account/useAccount';
@@ -15,9 +16,10 @@ import { useWriteAction } from '@/hooks/groups/useWriteAction';
 import { goBack } from '@/lib/navigation';
 import { AdminButton } from './AdminButton';
 import { ChatButton } from './ChatButton';
+import { FollowButton } from './FollowButton';
+import { JoinBar } from './JoinBar';
 import { ShareButton } from './ShareButton';
 import { TabContent } from './TabContent';
-import { VisitorBar } from './VisitorBar';
 
 export function GroupPage({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
@@ -29,18 +31,19 @@ export function GroupPage({ group }: { group: Group }): ReactElement {
   const firstTab = isMember || servesThePublic(kind) ? 'posts' : 'portrait';
   const tab = tabs.find((known) => known === params.tab) ?? firstTab;
   const write = useWriteAction({ group, tab });
-  const offersMessage =
-    !mayInGroup(user, group.id, 'postAsGroup') &&
-    (tab === 'portrait' || (tab === 'posts' && servesThePublic(kind)));
-  const memberBar = write ? (
-    <Button icon="create-outline" {...write} />
-  ) : (
-    offersMessage && <MessageButton groupId={group.id} />
-  );
   const labelOf = (one: GroupTab): string =>
     one === 'posts' && servesThePublic(kind)
       ? t(`groups.postsTab.${kind}`)
       : t(`groups.tabs.${one}`);
+
+  /** People come to a club to join it, but to a shop or an office to ask. */
+  function mainAction(): ReactElement | false {
+    if (write) return <Button icon="create-outline" {...write} />;
+    if (servesThePublic(kind) && (isMember || livesIn(user, group.regionId))) {
+      return !mayInGroup(user, group.id, 'postAsGroup') && <MessageButton groupId={group.id} />;
+    }
+    return !isMember && <JoinBar group={group} />;
+  }
 
   return (
     <Screen
@@ -49,12 +52,13 @@ export function GroupPage({ group }: { group: Group }): ReactElement {
       onBack={goBack}
       actions={
         <>
+          {!isMember && <FollowButton group={group} />}
           <ShareButton groupId={group.id} />
           {isMember && <ChatButton of="group" id={group.id} />}
           {mayInGroup(user, group.id, 'administer') && <AdminButton groupId={group.id} />}
         </>
       }
-      footer={isMember ? memberBar : <VisitorBar group={group} tab={tab} />}
+      footer={mainAction()}
     >
       <View style={styles.tabs}>
         <Segments

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MessageButton } from '@/components/chat/MessageButton';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Fact } from '@/components/ui/Fact';
@@ -10,12 +11,13 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { livesIn } from '@/domain/accounts/user';
 import { CONTACT_FIELDS } from '@/domain/groups/contactDetails';
-import { isFrozen, type Group } from '@/domain/groups/group';
+import { isFrozen, servesThePublic, type Group } from '@/domain/groups/group';
 import { mayInGroup } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/account/useAccount';
 import { storePicture } from '@/lib/media';
 import { ContactDetails } from './ContactDetails';
 import { ContactPerson } from './ContactPerson';
+import { JoinBar } from './JoinBar';
 import { LeaveButton } from './LeaveButton';
 import { GROUP_LOOKS } from './looks';
 import { Seal } from './Seal';
@@ -28,6 +30,9 @@ export function GroupPortrait({ group }: { group: Group }): ReactElement {
   const isMember = mayInGroup(user, group.id, 'takePart');
   const seesContact = isMember || livesIn(user, group.regionId);
   const picture = storePicture(group.portraitImageUrl);
+  const secondAction = servesThePublic(group.kind)
+    ? !isMember && <JoinBar quiet group={group} />
+    : group.contactUserId !== user.id && <MessageButton variant="secondary" groupId={group.id} />;
   return (
     <ScrollBody>
       <Vacancy group={group} />
@@ -58,6 +63,7 @@ export function GroupPortrait({ group }: { group: Group }): ReactElement {
       {seesContact && (group.contactUserId || group.contactHasLeft) && (
         <ContactPerson userId={group.contactUserId} />
       )}
+      {seesContact && secondAction}
       {isMember && <LeaveButton group={group} />}
     </ScrollBody>
   );

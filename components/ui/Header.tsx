@@ -33,7 +33,11 @@ export function Header({
   const compactVariant = useIsCramped() ? 'strong' : 'heading';
   const back = onBack && <IconButton icon="chevron-back" label={t('kit.back')} onPress={onBack} />;
   const buttons = (
-    <Row gap={isNarrow ? 'xs' : 'sm'} style={styles.actions}>
+    <Row
+      wrap={wholeTitle}
+      gap={isNarrow ? 'xs' : 'sm'}
+      style={[styles.actions, wholeTitle && styles.wrapping]}
+    >
       {actions}
     </Row>
   );
@@ -99,5 +103,6 @@ const styles = StyleSheet.create({
   // A title too long for its line moves under the buttons instead of breaking mid-word.
   titleRow: { flexWrap: 'wrap-reverse' },
   title: { gap: 12, maxWidth: '100%' },
+  wrapping: { flexShrink: 1, justifyContent: 'flex-end' },
   actions: { marginLeft: 'auto', minHeight: sizes.target },
 });

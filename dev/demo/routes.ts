@@ -38,7 +38,7 @@ const ADDRESSES = {
     '/compose?type=datePoll',
     '/post/fondueabend',
     '/votes/fondueabend',
-    '/votes/probetag',
+    '/votes/mitbringen',
     '/search',
     '/watches',
     '/mine',

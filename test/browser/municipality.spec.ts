@@ -36,7 +36,7 @@ test('a damage report, written offline, is taken to "done" at a desk', async ({
   await expect(control(phone, 'Phone, 062 000 00 00', 'link')).toBeVisible();
   await tap(phone, 'Report damage');
   await fill(phone, 'What is damaged?', 'The lamp is out');
-  await pickPhoto(phone);
+  await pickPhoto(phone, 'Add a photo');
   await control(phone, 'Remove photo 1').waitFor();
   await phone.goto('/village');
   await tap(phone, 'Report damage');

@@ -36,6 +36,12 @@ export const groupAdmin = {
     kind: { en: 'Kind of group', de: 'Art der Gruppe', fr: 'Type de groupe', it: 'Tipo di gruppo' },
     municipality: { en: 'Municipality', de: 'Gemeinde', fr: 'Commune', it: 'Comune' },
     description: { en: 'Description', de: 'Beschreibung', fr: 'Description', it: 'Descrizione' },
+    contactHint: {
+      en: 'Optional. The whole region sees it.',
+      de: 'Freiwillig. Die ganze Region sieht diese Angabe.',
+      fr: 'Facultatif. Toute la région le voit.',
+      it: 'Facoltativo. Lo vede tutta la regione.',
+    },
     openingHours: {
       en: 'Opening hours',
       de: 'Öffnungszeiten',
