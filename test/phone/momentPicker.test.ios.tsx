@@ -23,7 +23,9 @@ test('an empty field takes a date only once the marked one is confirmed', () => 
   const props = { label: 'Starts', value: 0, valueText: 'Choose', onChange: jest.fn() };
   render(<MomentPicker {...props} isEmpty mode="date" timeZone="Europe/Zurich" />, {
     wrapper: ({ children }) => (
-      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>{children}</SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+        {children}
+      </SafeAreaInsetsContext>
     ),
   });
 
