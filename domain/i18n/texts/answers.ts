@@ -47,10 +47,10 @@ export const answers = {
     it: 'Iscrizione di {{names}}',
   },
   yourParty: {
-    en: 'You answered for',
-    de: 'Sie haben zugesagt für',
-    fr: 'Vous avez répondu pour',
-    it: 'Ha risposto per',
+    en: 'Your party',
+    de: 'Ihre Zusage',
+    fr: 'Votre inscription',
+    it: 'La sua iscrizione',
   },
   giveReason: {
     en: 'Give a reason',
