@@ -12,6 +12,7 @@ import type { ComposerPart } from '@/hooks/posts/useComposer';
 export function ContentFields({ control }: ComposerPart): ReactElement {
   const { t } = useTranslation();
   const [type, original] = useWatch({ control, name: ['type', 'original'] });
+  const isByGroup = useWatch({ control, name: 'authorGroupId' }) !== null;
   const isAlert = useIsAlert({ control });
   const { exampleTitle, titleLabel, LeadFields, Fields } = viewOf(type);
   const example = t('composer.example', { title: exampleTitle() });
@@ -30,6 +31,7 @@ export function ContentFields({ control }: ComposerPart): ReactElement {
         control={control}
         name="body"
         label={t('composer.body')}
+        hint={isByGroup && !isAlert ? t('composer.formatHint') : undefined}
         limit={POST_LIMITS.body}
         multiline
       />

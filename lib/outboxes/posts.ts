@@ -28,8 +28,9 @@ async function publish(
   noteFirstStep('hello');
   if (saved?.hidden) return showToast(i18n.t('decisions.savedHidden'));
   if (isForLater(content, Date.now())) return showToast(i18n.t('schedule.saved'), 'success');
+  const wasOut = content.original && content.original.phase !== 'scheduled';
   // The list on screen may not be the one that shows it.
-  showToast(i18n.t(content.original ? 'composer.saved' : 'composer.published'), 'success');
+  showToast(i18n.t(wasOut ? 'composer.saved' : 'composer.published'), 'success');
 }
 
 export const postOutbox = new Outbox<PostForm>('posts', publish, (stored) =>

@@ -43,6 +43,12 @@ export const composer = {
     fr: 'Membres de {{group}}',
     it: 'Membri di {{group}}',
   },
+  formatHint: {
+    en: 'Two stars make **bold**, and a line that starts with a dash makes a list.',
+    de: 'Zwei Sterne machen **fett**, ein Strich am Zeilenanfang ergibt eine Liste.',
+    fr: 'Deux étoiles mettent en **gras**, un tiret en début de ligne crée une liste.',
+    it: 'Due asterischi fanno il **grassetto**, un trattino a inizio riga crea un elenco.',
+  },
   moreOptions: {
     en: 'More options',
     de: 'Weitere Optionen',

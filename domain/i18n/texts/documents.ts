@@ -1,7 +1,7 @@
 import type { Texts } from '../../language';
 
 export const documents = {
-  label: { en: 'PDFs', de: 'PDF-Dateien', fr: 'Fichiers PDF', it: 'File PDF' },
+  label: { en: 'PDF files', de: 'PDF-Dateien', fr: 'Fichiers PDF', it: 'File PDF' },
   hint: {
     en: 'Up to {{limit, number}}, of at most {{megabytes, number}} MB each',
     de: 'Bis zu {{limit, number}}, je höchstens {{megabytes, number}} MB',
