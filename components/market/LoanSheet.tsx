@@ -31,12 +31,20 @@ export function LoanSheet({ post, onClose }: Props): ReactElement {
   const now = useNow();
   const [until, setUntil] = useState(post.market.lentUntil ?? dayOf(now, DAYS_A_WEEK));
   const [threadId, setThreadId] = useState<string | null>();
+  const [wasTried, setTried] = useState(false);
   const lend = useAction(() => lendItem({ postId: post.id, until, threadId }).then(onClose));
   const isValid = isReturnDay(until, now);
   const people = useLiveList(threadsSource(user)).rows.flatMap((thread) => {
     const label = partnerIn(thread, user.id)?.authorName;
     return label ? { value: thread.id, label } : [];
   });
+  // Prolonging a loan must not drop its borrower unasked.
+  const lacksBorrower = people.length > 0 && threadId === undefined;
+
+  function submit(): void {
+    setTried(true);
+    if (isValid && !lacksBorrower) void lend.run();
+  }
 
   return (
     <Sheet visible title={post.title} onClose={onClose}>
@@ -56,15 +64,11 @@ export function LoanSheet({ post, onClose }: Props): ReactElement {
           ]}
           value={threadId}
           onChange={setThreadId}
+          error={wasTried && lacksBorrower ? t('market.chooseBorrower') : undefined}
         />
       )}
       <Text tone="quiet">{t(threadId ? 'market.remindsBoth' : 'market.remindsLender')}</Text>
-      <Button
-        label={t('market.lend')}
-        busy={lend.busy}
-        disabled={!isValid}
-        onPress={() => lend.run()}
-      />
+      <Button label={t('market.lend')} busy={lend.busy} onPress={submit} />
     </Sheet>
   );
 }

@@ -43,6 +43,7 @@ export async function seedMarket({ people, pictures, services }: Demo): Promise<
     visibility: 'region',
     title: 'Kartoffeln, festkochend',
     body: 'Ab Samstag hat es wieder.',
+    imageUrls: await pictures(people.claudia, 'vegetables'),
     market: { category: 'food', priceRappen: 250, unit: 'kg', isFree: false },
   });
   await people.claudia.call(markPost, { postId: 'kartoffeln', mark: 'soldOut' });

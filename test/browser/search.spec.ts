@@ -2,7 +2,7 @@ import { foundGroup } from '../support/groups';
 import { publish } from '../support/village';
 import { control, expect, shown, tap, test } from './support/test';
 
-test('the start of a word finds an item and a group, and a tap opens it', async ({
+test('part of a word finds an item and a group, and a tap opens it', async ({
   village,
   phoneOf,
 }) => {
@@ -17,7 +17,31 @@ test('the start of a word finds an item and a group, and a tap opens it', async 
   await expect(shown(page, 'Kinderchor')).toBeVisible();
   await page.getByLabel('Search Tilia').fill('xylophon');
   await expect(shown(page, 'Nothing found')).toBeVisible();
-  await page.getByLabel('Search Tilia').fill('kinderv');
+  await tap(page, 'Tell me of new offers', 'checkbox');
+  await expect(shown(page, /^We will tell you/)).toBeVisible();
+  await page.getByLabel('Search Tilia').fill('velos');
   await shown(page, 'Kindervelo').click();
   await expect(control(page, 'Kindervelo', 'heading')).toBeVisible();
+});
+
+test('results page, and a post that is deleted leaves them', async ({ village, phoneOf }) => {
+  const anna = await village.resident('Anna');
+  await publish(anna.ago(9000), { title: 'The oldest lotto' });
+  for (let at = 1; at <= 40; at += 1) await publish(anna, { title: `Lotto ${at}` });
+  await publish(anna, { title: 'Superlotto' });
+  const page = await phoneOf(anna);
+  await tap(page, 'Search');
+  await page.getByLabel('Search Tilia').fill('lotto');
+  await tap(page, 'Superlotto');
+  await tap(page, 'Post options');
+  await tap(page, /^Delete/);
+  await tap(page.getByRole('dialog').filter({ hasText: 'cannot be undone' }), /^Delete/);
+  await expect(control(page, 'Lotto 40')).toBeVisible();
+  await expect(control(page, 'Superlotto')).toBeHidden();
+
+  await control(page, 'Lotto 40').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    expect(await control(page, 'The oldest lotto').isVisible()).toBe(true);
+  }).toPass();
 });

@@ -74,6 +74,12 @@ export const market = {
   },
   dueBack: { en: 'Due back on', de: 'Rückgabe am', fr: 'À rendre le', it: 'Da restituire il' },
   borrower: { en: 'Lent to', de: 'Verliehen an', fr: 'Prêté à', it: 'Prestato a' },
+  chooseBorrower: {
+    en: 'Choose who has it.',
+    de: 'Wählen Sie, wer es ausleiht.',
+    fr: 'Choisissez qui l’emprunte.',
+    it: 'Scelga chi lo prende in prestito.',
+  },
   otherBorrower: {
     en: 'Someone else',
     de: 'Jemand anderes',
