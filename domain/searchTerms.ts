@@ -15,6 +15,7 @@ const INFLECTIONS: [ending: RegExp, replacements: string[]][] = [
   [/[b-df-hj-np-tv-z]$/, ['$&en', '$&er', '$&es']], // Uhren, Kinder, boxes
   [/[elr]$/, ['$&n']], // Katzen
   [/in$/, ['innen']], // Helferinnen
+  [/ei$/, ['eier', 'eien']], // Eier, Bäckereien
   [/u$/, ['uen', 'ux']], // Frauen, jeux
   [/al$/, ['aux']], // chevaux
   [/aux$/, ['al']],
