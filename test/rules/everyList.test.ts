@@ -12,7 +12,7 @@ import { ownAnswersSource, sectionSource } from '@/lib/api/posts';
 import { datesSource } from '@/lib/api/series';
 import { helpedEventsSource, helpersSource } from '@/lib/api/shifts';
 import { rowsOf, takePhoneOf } from '../support/lists';
-import { beat, DOCUMENTS, mona, restoreSnapshot, TAKEN_AT } from '../support/snapshot';
+import { anna, beat, DOCUMENTS, mona, restoreSnapshot, TAKEN_AT } from '../support/snapshot';
 
 const user = DOCUMENTS['users/beat'];
 const account = { user, region: DOCUMENTS['regions/thal'] };
@@ -49,12 +49,7 @@ const SOURCES = {
     groups.officialGroupsSource(user.regionId, user.homeMunicipalityId),
     groups.teamMembersSource(DOCUMENTS['teams/committee']),
   ],
-  inbox: () => [
-    threadsSource(user),
-    groupChatsSource(user),
-    inboxSource('council', 'open'),
-    unreadNotificationsSource(user.id),
-  ],
+  inbox: () => [threadsSource(user), groupChatsSource(user), unreadNotificationsSource(user.id)],
 };
 
 beforeAll(restoreSnapshot);
@@ -68,6 +63,9 @@ async function expectRows(reader, sources) {
 test.each(Object.keys(SOURCES))('a resident is granted every list of %s', (name) =>
   expectRows(beat, SOURCES[name]()),
 );
+
+test('an editor is granted the inbox', () =>
+  expectRows(anna, [threadsSource(DOCUMENTS['users/anna']), inboxSource('council', 'open')]));
 
 test('a moderator is granted every list of a case', () =>
   expectRows(mona, [

@@ -3,7 +3,6 @@ import { changeNumber } from '@/functions/src/accounts/changeNumber';
 import { moveHome } from '@/functions/src/accounts/moveHome';
 import { requestCode } from '@/functions/src/accounts/signIn';
 import { posts, profiles, users } from '@/functions/src/core/collections';
-
 import { foundGroup } from '../support/groups';
 import { read, refusalOf, server } from '../support/server';
 import { newPhone, publish } from '../support/village';
@@ -29,6 +28,7 @@ test('a move swaps the home’s audiences, keeps the groups, and is allowed once
       `from:${balsthal.id}`,
       `from:${matzendorf.id}`,
       `group:${club.id}`,
+      `editors:${club.id}`,
     ],
   });
   expect(await read(profiles().doc(anna.id))).toMatchObject({

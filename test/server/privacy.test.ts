@@ -3,6 +3,7 @@ import { newMessage } from '@/domain/chat/message';
 import { DAY, MINUTE } from '@/domain/durations';
 import { requestCode } from '@/functions/src/accounts/signIn';
 import { calendarLink } from '@/functions/src/calendars/subscription';
+import { reactToMessage } from '@/functions/src/chat/changeMessage';
 import { openChat } from '@/functions/src/chat/openChat';
 import { recordMessage } from '@/functions/src/chat/recordMessage';
 import { saveComment } from '@/functions/src/comments/saveComment';
@@ -95,7 +96,8 @@ async function liveAFullLife() {
   await write(zora, enquiry.threadId, 'We will see to it');
 
   const { threadId } = await zora.call(openChat, { userId: beat.id });
-  await write(beat, threadId, 'Something private');
+  const theirs = await write(beat, threadId, 'Something private');
+  await zora.call(reactToMessage, { messageId: theirs, emoji: '👍' });
   const messageId = await write(zora, threadId, 'Hello', picture());
   await blocks.of(zora.id).doc('someone').set({ id: 'someone' });
   await blocks.of('someone').doc(zora.id).set({ id: zora.id });

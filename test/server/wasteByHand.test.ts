@@ -1,7 +1,7 @@
+import { wasteZones } from '@/functions/src/core/collections';
 import { importWasteDays } from '@/functions/src/waste/importWasteDays';
 import { saveWasteZone } from '@/functions/src/waste/manageZones';
 import { saveWasteKind } from '@/functions/src/waste/saveWasteKind';
-import { wasteZones } from '@/functions/src/waste/zones';
 import { newPushesTo } from '../support/pushes';
 import { read, refusalOf, server } from '../support/server';
 import { chooseZone, foundZone } from '../support/waste';
