@@ -51,11 +51,11 @@ test('it shows what is marked public in the municipality for seven days, and no 
 
   const text = await week();
   const inOrder = [
-    'Important Alert until Wed 11 Mar, 12:00 · Boil water · 10 Mar All of it.',
+    'Important Alert until Wed 11 Mar, 12:00 · Boil water posted 10 Mar All of it.',
     'From the municipality Assembly',
     'Wednesday 11 March 12:00–14:00 Cancelled · Lotto',
-    'Monday 16 March 12:00–14:00 Concert · Parish hall · Choir',
-    'From clubs and shops Second prize · Choir',
+    'Monday 16 March 12:00–14:00 Concert Parish hall · Choir',
+    'From clubs and shops Second prize Choir',
   ];
   expect(text).toMatch(new RegExp(inOrder.join('.*')));
   expect(text).not.toMatch(/Secret|Vogt/);
@@ -70,7 +70,7 @@ test('a waste day names its zones, unless it is in all', async () => {
   await clerk.call(saveWasteKind, { ...hill, kind: 'Paper', add: on(1) });
   await clerk.call(saveWasteKind, { ...hill, kind: 'Glass', add: on(2), note: 'out by 7:00' });
   expect((await week()).trim()).toMatch(
-    /Waste days Wednesday 11 March · Paper Thursday 12 March · Glass \(Hill\): out by 7:00$/,
+    /Waste days Wednesday 11 March Paper Thursday 12 March Glass \(Hill\): out by 7:00$/,
   );
 });
 

@@ -49,12 +49,15 @@ export function isListed(post: Post, now: number): boolean {
   return isPublic(post, now) && !definitionOf(post.type).isSettled?.(post);
 }
 
+/** Events are listed by their date, and these as news. */
+export const NEWS_TYPES = POST_TYPES.filter((type) => type !== 'event');
+
 export function readNews(
   groupId: string,
   { withEvents, now }: { withEvents: boolean; now: number },
 ): Promise<Post[]> {
   const news = markedBy(groupId).where('agendaOnly', '==', false).orderBy('createdAt', 'desc');
-  const types = POST_TYPES.filter((type) => withEvents || type !== 'event');
+  const types = withEvents ? POST_TYPES : NEWS_TYPES;
   return firstMatching(news.where('type', 'in', types), WEBSITE_LIMITS.news, (post) =>
     isListed(post, now),
   );

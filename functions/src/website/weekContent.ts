@@ -8,7 +8,7 @@ import type { WasteZone } from '@/domain/waste/zone';
 import { WEEK_LIMITS } from '@/domain/website/calls';
 import { municipalities, posts, wasteZones } from '../core/collections';
 import { firstMatching } from '../core/paging';
-import { isListed } from './content';
+import { isListed, NEWS_TYPES } from './content';
 
 /** Today and the six days after it. Every post in it is marked public. */
 export interface Week extends Period {
@@ -34,12 +34,12 @@ export async function readWeek(municipalityId: string, now: number): Promise<Wee
 
   function readNotices(days: number, official: boolean): Promise<Post[]> {
     const recent = marked
-      .where('agendaOnly', '==', false)
+      .where('type', 'in', NEWS_TYPES)
       .where('createdAt', '>=', dayOf(now, -days))
       .orderBy('createdAt', 'desc');
     return read(recent, WEEK_LIMITS.notices, (post) => {
       const isOfficial = post.authorGroup?.officialFor === municipalityId;
-      return isOfficial === official && !isEvent(post) && !isUrgent(post);
+      return isOfficial === official && !isUrgent(post);
     });
   }
 
