@@ -1,16 +1,33 @@
 import { randomInt, randomUUID } from 'node:crypto';
-
 import { seedRegion } from '@/dev/demo/region';
-import { signUp, type Resident } from '@/dev/demo/resident';
+import { acting, signUp, type Resident } from '@/dev/demo/resident';
+import { FIRST_SESSION } from '@/domain/accounts/sessions';
+import { signUpDetails, type CodeRequest } from '@/domain/accounts/signIn';
+import { fullName } from '@/domain/accounts/user';
 import type { JoinMode } from '@/domain/groups/group';
 import type { PostInput } from '@/domain/posts/calls';
+import { createResident, newcomerWith } from '@/functions/src/accounts/newResident';
+import { newSession } from '@/functions/src/accounts/sessions';
 import type { ServerServices } from '@/functions/src/core/services';
+import { transact } from '@/functions/src/core/transaction';
 import { invitation } from '@/functions/src/groups/invitations';
 import { savePost } from '@/functions/src/posts/savePost';
 
 export const NOT_SERVED = '8001';
 
 export const newPhone = () => `+4179${randomInt(1_000_000, 10_000_000)}`;
+
+/** Makes the account without the SMS steps, which cost five times as much and share counters. */
+async function register(services: ServerServices, request: CodeRequest): Promise<Resident> {
+  const { phone } = request;
+  const now = services.now();
+  const newcomer = await newcomerWith(signUpDetails.parse(request), undefined);
+  const session = newSession('iPhone', now);
+  const user = await transact((tx) =>
+    createResident(tx, { phone, newcomer, session }, { services, now }),
+  );
+  return acting({ id: user.id, name: fullName(user), phone, sessionId: FIRST_SESSION }, services);
+}
 
 /**
  * A region of its own with two municipalities, so that tests can share a database. `shared` is a
@@ -28,9 +45,10 @@ export async function foundVillage(services: ServerServices) {
   const [balsthal, matzendorf] = [place('Balsthal'), place('Matzendorf')];
   await seedRegion(regionId, [balsthal, matzendorf]);
 
-  async function resident(name: string, home = balsthal, details = {}) {
+  async function resident(name: string, home = balsthal, details: Partial<CodeRequest> = {}) {
     const [firstName, ...lastNames] = name.split(' ');
-    return signUp(services, {
+    const join = details.phone || details.invitation ? signUp : register;
+    return join(services, {
       firstName,
       lastName: lastNames.join(' ') || 'Muster',
       postalCode: home.postalCodes[0],
