@@ -18,7 +18,7 @@ export function ContactPerson({ userId }: { userId: string | null }): ReactEleme
   }
   return (
     <Card>
-      <ProfileRow userId={userId} subtitle={subtitle} />
+      <ProfileRow userId={userId} subtitle={subtitle} fallback={t('guests.fromElsewhere')} />
     </Card>
   );
 }

@@ -6,10 +6,13 @@ import { profileSource } from '@/lib/api/people';
 import { NamelessRow } from './NamelessRow';
 import { PersonRow } from './PersonRow';
 
-type Props = Omit<ComponentProps<typeof PersonRow>, 'name' | 'photoUrl'>;
+interface Props extends Omit<ComponentProps<typeof PersonRow>, 'name' | 'photoUrl'> {
+  /** Stands for the name when the profile is gone or closed to the reader. */
+  fallback: string;
+}
 
 /** The row of a person of whom only the id is known. It costs one read. */
-export function ProfileRow({ userId, ...row }: Props): ReactElement {
+export function ProfileRow({ userId, fallback, ...row }: Props): ReactElement {
   const { t } = useTranslation();
   const { data: profile, known } = useLiveDocument(profileSource(userId));
   if (profile) {
@@ -17,5 +20,5 @@ export function ProfileRow({ userId, ...row }: Props): ReactElement {
       <PersonRow {...row} userId={userId} name={fullName(profile)} photoUrl={profile.photoUrl} />
     );
   }
-  return <NamelessRow {...row} title={t(known ? 'posts.formerMember' : 'kit.loading')} />;
+  return <NamelessRow {...row} title={known ? fallback : t('kit.loading')} />;
 }

@@ -16,7 +16,7 @@ export const BlockedRow = memo(function BlockedRow({
   const { user } = useAccount();
   return (
     <MenuCard>
-      <ProfileRow userId={blockedId} />
+      <ProfileRow userId={blockedId} fallback={t('posts.formerMember')} />
       <Button
         compact
         variant="quiet"

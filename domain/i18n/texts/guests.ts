@@ -8,6 +8,12 @@ export const guests = {
     fr: 'Autre région',
     it: 'Altra regione',
   },
+  fromElsewhere: {
+    en: 'A member from another region',
+    de: 'Ein Mitglied aus einer anderen Region',
+    fr: 'Un membre d’une autre région',
+    it: 'Un membro di un’altra regione',
+  },
   invitationHint: {
     en: 'Has a club or the municipality invited you? Then you can join as a guest, wherever you live.',
     de: 'Hat ein Verein oder die Gemeinde Sie eingeladen? Dann können Sie als Gast mitmachen, wo immer Sie wohnen.',
