@@ -19,6 +19,7 @@ export function AnswerButton({
   const { t } = useTranslation();
   const { event, state, isSending, now, accept, decline } = of;
   if (!isShown(post) || !takesAnswers(event, now)) return null;
+  if (state === 'declined' && of.isTooLate) return null;
   const details = dotted(post.title, formatMoment(event.startsAt, 'longDay'));
   // Decline takes the place of Accept, where the second half of a double tap would hit it.
   return state === 'declined' ? (
