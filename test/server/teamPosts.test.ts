@@ -1,25 +1,31 @@
 import { randomUUID } from 'node:crypto';
 import { calendarFile } from '@/dev/demo/calendarFiles';
+import { threadIdOf } from '@/domain/chat/thread';
 import { DAY } from '@/domain/durations';
 import { savedInputOf } from '@/domain/posts/edit';
 import { importCalendar } from '@/functions/src/calendarImport/importCalendar';
 import { listCalendars } from '@/functions/src/calendarImport/removeCalendar';
 import { calendarFeed, calendarLink } from '@/functions/src/calendars/subscription';
+import { decisions } from '@/functions/src/cases/collections';
+import { openChat } from '@/functions/src/chat/openChat';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { notifications, posts, users } from '@/functions/src/core/collections';
 import { deleteTeam, saveTeam } from '@/functions/src/groups/teams';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { savePost } from '@/functions/src/posts/savePost';
 import { search } from '@/functions/src/search/search';
+import { endSeries } from '@/functions/src/series/endSeries';
 import { answer, publishEvent } from '../support/events';
 import { admit, formTeam, foundGroup } from '../support/groups';
+import { hide, moderatorOf, report, targetOf } from '../support/moderation';
+import { datesOf, publishSeries } from '../support/series';
 import { read, readAll, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
 
-let ruedi, anna, nina, groupId, team, toTeam;
+let village, ruedi, anna, nina, groupId, team, toTeam;
 
 beforeEach(async () => {
-  const village = await server.foundVillage();
+  village = await server.foundVillage();
   [ruedi, anna, nina] = await Promise.all(
     ['Ruedi', 'Anna', 'Nina'].map((name) => village.resident(name)),
   );
@@ -100,6 +106,38 @@ test('every date of a series is the team’s, and goes with the team', async () 
   expect(await postsOfTeam()).toEqual([]);
 });
 
+test.each(['cancel', 'delete'])(
+  'an editor outside the team cannot %s its date with the series',
+  async (ending) => {
+    const series = await publishSeries(ruedi, {}, { authorGroupId: groupId, visibility: 'groups' });
+    const [, second] = await datesOf(series);
+    await ruedi.call(savePost, { ...savedInputOf(second), ...toTeam });
+    await nina.call(endSeries, { postId: series.id, ending });
+    const standing = (await datesOf(series)).filter(({ event }) => !event.cancelled);
+    expect(standing).toMatchObject([{ id: second.id }]);
+  },
+);
+
+test('Contact on a team’s request leads to its writer, and not to the group’s inbox', async () => {
+  const post = await publish(ruedi, { ...toTeam, type: 'helpSeek' });
+  expect(await anna.call(openChat, { postId: post.id })).toEqual({
+    threadId: threadIdOf.direct(anna.id, ruedi.id),
+  });
+});
+
+test('only its writer hears that the group’s comment on a team’s post is hidden', async () => {
+  const marco = await moderatorOf(village, 'Marco');
+  const { id: postId } = await publish(ruedi, toTeam);
+  const comment = { id: randomUUID(), postId, authorGroupId: groupId, body: 'Surprise' };
+  await ruedi.call(saveComment, comment);
+  await report(anna, targetOf('comment', comment));
+  await hide(marco, targetOf('comment', comment));
+  expect(await read(decisions().doc(`comment_${comment.id}`))).toMatchObject({
+    userId: ruedi.id,
+    groupId: null,
+  });
+});
+
 test('an import by an editor outside the team leaves its dates alone, and unnamed', async () => {
   const day = server.time + 7 * DAY;
   const fileIn = (place) => calendarFile({ title: 'Outing', day, lines: [`LOCATION:${place}`] });
@@ -107,8 +145,8 @@ test('an import by an editor outside the team leaves its dates alone, and unname
   const [date] = await readAll(posts().where('authorGroupId', '==', groupId));
   await ruedi.call(savePost, { ...savedInputOf(date), ...toTeam });
 
-  const report = await nina.call(importCalendar, { groupId, calendarId, ics: fileIn('Barn') });
-  expect(JSON.stringify([report, await nina.call(listCalendars, { groupId })])).not.toContain(
+  const outcome = await nina.call(importCalendar, { groupId, calendarId, ics: fileIn('Barn') });
+  expect(JSON.stringify([outcome, await nina.call(listCalendars, { groupId })])).not.toContain(
     'Surprise',
   );
   expect(await postsOfTeam()).toMatchObject([{ event: { place: 'Hall' } }]);

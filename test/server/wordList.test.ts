@@ -9,7 +9,7 @@ import { setOfficial } from '@/functions/src/groups/setOfficial';
 import { savePost } from '@/functions/src/posts/savePost';
 import { search } from '@/functions/src/search/search';
 import { runAdmin } from '../support/admin';
-import { admit, foundGroup } from '../support/groups';
+import { admit, formTeam, foundGroup } from '../support/groups';
 import { hide, moderatorOf, release, targetOf } from '../support/moderation';
 import { whoMay } from '../support/rules';
 import { datesOf, publishSeries } from '../support/series';
@@ -129,4 +129,13 @@ test('the operator keeps the list, within its limits', async () => {
   await expect(runAdmin('words', 'add', 'x'.repeat(51))).rejects.toThrow('longer than 50');
   await expect(runAdmin('words', 'add', 'idiot*')).rejects.toThrow('without wildcards');
   await expect(runAdmin('words', 'remove', 'Esel')).rejects.toThrow('not on the list');
+});
+
+test('no editor outside a team is quoted a held comment on its post', async () => {
+  const { id: authorGroupId } = await foundGroup(anna);
+  await admit(anna, authorGroupId, rita, 'editor');
+  const { id: teamId } = await formTeam(anna, authorGroupId, [anna]);
+  const { id } = await publish(anna, { authorGroupId, visibility: 'team', teamId });
+  await anna.call(saveComment, { id, postId: id, authorGroupId, body: 'Löli' });
+  expect(await readersOf(`decisions/comment_${id}`)).toEqual(['anna']);
 });

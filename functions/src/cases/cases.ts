@@ -29,7 +29,7 @@ export interface CaseTarget extends Target {
   mustNotBeQuoted?: boolean;
 }
 
-/** A team's post is its writer's matter, since the group's other editors may not know of it. */
+/** What is written to a team is its writer's matter, since other editors may not know of it. */
 export function groupOf({
   authorGroupId: id,
   authorGroup,

@@ -38,7 +38,8 @@ async function findOrStart(
   }
   const post = await readOpenPost(tx, postId, context.user);
   refuseUnless(post.section !== 'feed' && (!userId || userId === post.authorUserId), 'forbidden');
-  if (post.authorGroupId) return openEnquiry(tx, post.authorGroupId, post, context);
+  // An enquiry would show a team's post to all the group's editors.
+  if (post.authorGroupId && !post.teamId) return openEnquiry(tx, post.authorGroupId, post, context);
   refuseUnless(post.authorUserId, 'takesNoMessages');
   return openDirectChat(tx, post.authorUserId, postId, context);
 }

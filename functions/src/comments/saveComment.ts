@@ -72,7 +72,7 @@ async function storeComment(
   const target: CaseTarget = {
     targetType: 'comment',
     targetId: written.id,
-    author: written,
+    author: { ...written, teamId: post.teamId },
     place: post,
     evidence: evidenceOfComment(written),
   };

@@ -68,7 +68,8 @@ const readComment: Reader = async (id, { tx }) => {
   const post = comment && (await tx.get(posts().doc(comment.postId)));
   if (!post) return undefined;
   const isHidden = comment.hidden || !isShown(post);
-  return { ...inPost(post), author: comment, evidence: evidenceOfComment(comment), isHidden };
+  const author = { ...comment, teamId: post.teamId };
+  return { ...inPost(post), author, evidence: evidenceOfComment(comment), isHidden };
 };
 
 function placeOf({ regionId, municipalityId, hostMunicipalityId }: Profile): Place {

@@ -1,5 +1,6 @@
 import { cancelledEvent, takesAnswers } from '@/domain/events/event';
 import { isSeriesDate } from '@/domain/events/seriesDates';
+import { mayManage } from '@/domain/postBase/basePost';
 import { refuseUnless } from '@/domain/refusal';
 import { endSeriesCall } from '@/domain/series/calls';
 import { residentCall } from '../core/callable';
@@ -16,7 +17,9 @@ export const endSeries = residentCall(
       const post = await readManagedPost(tx, postId, user);
       refuseUnless(isSeriesDate(post), 'invalidInput');
       const dates = await readDatesToChange(tx, post.series.id);
-      for (const date of dates.filter(({ series }) => series.position >= post.series.position)) {
+      const later = dates.filter(({ series }) => series.position >= post.series.position);
+      // A date that has gone to a team is not for other editors to end.
+      for (const date of later.filter((one) => mayManage(user, one))) {
         if (ending === 'delete') {
           removePost(tx, date, now);
         } else if (takesAnswers(date.event, now)) {
