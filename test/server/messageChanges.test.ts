@@ -92,6 +92,15 @@ test('each person has one reaction, which is exported and goes with the account'
   expect(await stored(replyId)).toMatchObject({ reactions: [], quote: { authorName: null } });
 });
 
+test('someone who is blocked can take a message back, but not write anew by editing it', async () => {
+  await blocks.of(beat.id).doc(anna.id).set({ id: anna.id, createdAt: 0 });
+  expect(await refusalOf(anna.call(editMessage, { messageId, text: 'Read this' }))).toBe(
+    'cannotWriteHere',
+  );
+  await anna.call(retractMessage, { messageId });
+  expect(await stored(messageId)).toMatchObject({ deleted: true });
+});
+
 test('Contact changes the subject only with the first message about it', async () => {
   const { id: postId } = await publish(beat, { type: 'helpOffer' });
   await chatBetween(anna, beat, postId);

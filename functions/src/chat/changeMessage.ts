@@ -8,7 +8,7 @@ import {
   withReaction,
   type Message,
 } from '@/domain/chat/message';
-import type { Thread } from '@/domain/chat/thread';
+import { partnerIn, type Thread } from '@/domain/chat/thread';
 import { refuseUnless } from '@/domain/refusal';
 import { residentCall, type ResidentContext } from '../core/callable';
 import { blocks, messages, threads } from '../core/collections';
@@ -18,8 +18,9 @@ import { restampPreviews } from './previews';
 import { recordMessage } from './recordMessage';
 
 export const editMessage = residentCall(editMessageCall, ({ messageId, text }, context) =>
-  withMessage(messageId, context, async (tx, message) => {
+  withMessage(messageId, context, async (tx, message, thread) => {
     refuseUnless(message.authorUserId === context.user.id && !message.deleted, 'forbidden');
+    refuseUnless(!(await isBlockedIn(tx, thread, context.user.id)), 'cannotWriteHere');
     refuseUnless(text !== '' || message.imageUrl, 'required', 'text');
     if (text !== message.text) await revise(tx, { ...message, text });
   }),
@@ -38,22 +39,20 @@ export const retractMessage = residentCall(
 );
 
 export const reactToMessage = residentCall(reactToMessageCall, ({ messageId, emoji }, context) =>
-  withMessage(
-    messageId,
-    context,
-    async (tx, { authorUserId, deleted, reactions: before = [] }, thread) => {
-      const { user } = context;
-      const isBlocked =
-        thread.kind === 'direct' &&
-        authorUserId &&
-        (await tx.get(blocks.of(authorUserId).doc(user.id)));
-      refuseUnless(!emoji || !(deleted || isBlocked), 'cannotWriteHere');
-      const reactions = withReaction(before, user.id, emoji);
-      refuseUnless(reactions.length <= MAX_REACTIONS, 'tooMany');
-      tx.update(messages().doc(messageId), { reactions });
-    },
-  ),
+  withMessage(messageId, context, async (tx, { deleted, reactions: before = [] }, thread) => {
+    const { user } = context;
+    const isBlocked = await isBlockedIn(tx, thread, user.id);
+    refuseUnless(!emoji || !(deleted || isBlocked), 'cannotWriteHere');
+    const reactions = withReaction(before, user.id, emoji);
+    refuseUnless(reactions.length <= MAX_REACTIONS, 'tooMany');
+    tx.update(messages().doc(messageId), { reactions });
+  }),
 );
+
+async function isBlockedIn(tx: Transaction, thread: Thread, userId: string): Promise<boolean> {
+  const partnerId = thread.kind === 'direct' && partnerIn(thread, userId)?.authorUserId;
+  return !!partnerId && (await tx.get(blocks.of(partnerId).doc(userId))) !== undefined;
+}
 
 /** A message outside the caller's chats, or one that a moderator has hidden, looks missing. */
 async function withMessage(
