@@ -8,7 +8,7 @@ import { followingInput, repeatInput } from '../series/calls';
 import { SINGLE_DATE, type SeriesForm } from '../series/form';
 import { newSeries } from '../series/series';
 import { eventInput, type EventInput } from './calls';
-import { mergedEvent } from './edit';
+import { answerOptionsOf, mergedEvent } from './edit';
 import { revisedEvent, savedEventInput } from './event';
 import { isImported, isUnderHelp, type EventPost } from './eventPost';
 import { blankEventForm, eventFormOf, eventInputOf, type EventForm } from './form';
@@ -70,7 +70,16 @@ export const eventDefinition: PostDefinition<EventPost, typeof fields, Form> = {
       ...countsOf(shift),
     }));
     return {
-      event: { startsAt, endsAt, allDay, place, cancelled, shifts, ...countsOf(event) },
+      event: {
+        startsAt,
+        endsAt,
+        allDay,
+        place,
+        cancelled,
+        shifts,
+        ...countsOf(event),
+        ...answerOptionsOf(event),
+      },
       ...(series && { series: { id: series.id, rhythm: series.rhythm } }),
     };
   },
