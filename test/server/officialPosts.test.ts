@@ -43,6 +43,14 @@ test('residents hear of it once unless they switch it off, and members elsewhere
   for (const person of [quiet, neighbour, clerk]) expect(await server.pushesTo(person)).toEqual([]);
 });
 
+test('the council’s request for help is told once, also with official posts off', async () => {
+  const quiet = await village.resident('Quirin');
+  await users().doc(quiet.id).update({ wantsOfficialPosts: false });
+  await notice({ type: 'helpSeek' });
+  expect(await server.pushesTo(anna)).toEqual([OFFICIAL]);
+  expect(await server.pushesTo(quiet)).toEqual(['Council is asking for help']);
+});
+
 test('what the council says to its members is no official notice', async () => {
   await notice({ visibility: 'groups' });
   expect(await server.pushesTo(anna)).toEqual([]);

@@ -6,9 +6,11 @@ import { answerSeries, declineSpan } from '@/functions/src/attendance/manyDates'
 import { remindUnanswered, startEveningReminders } from '@/functions/src/attendance/reminders';
 import { answerForMember, markPresent, rollCall } from '@/functions/src/attendance/rollCall';
 import { exportCalendar } from '@/functions/src/calendars/exportCalendar';
+import { saveComment } from '@/functions/src/comments/saveComment';
 import { notificationPrefs } from '@/functions/src/core/collections';
 import { answerEvent } from '@/functions/src/events/answerEvent';
 import { attendanceRef } from '@/functions/src/events/attendance';
+import { exportData } from '@/functions/src/privacy/exportData';
 import { foundBand, statesAt } from '../support/band';
 import { answer, publishEvent } from '../support/events';
 import { datesOf, evening, publishSeries } from '../support/series';
@@ -104,6 +106,22 @@ test('"Answer by" brings the reminder forward, and afterwards only an organiser 
     'Beat',
   ]);
   expect(await refusalOf(acceptFor(await village.resident('Otto')))).toBe('notAMember');
+});
+
+test('those who come by their silence hear of the organiser’s comment', async () => {
+  const post = await publishIn(90, { everyoneComes: true });
+  await decline(beat, post);
+  await server.runJobs();
+  server.pushes = [];
+  await ruedi.call(saveComment, { id: post.id, postId: post.id, body: 'In uniform' });
+  expect(await server.pushesTo(nina)).toEqual([expect.stringContaining('wrote about an event')]);
+  expect(await server.pushesTo(beat)).toEqual([]);
+});
+
+test('an organiser’s export has what they chose about answering', async () => {
+  const event = { everyoneComes: true, maxExtraGuests: 2, answerDaysBefore: 3 };
+  await publishIn(100, event);
+  expect((await ruedi.call(exportData, {})).posts).toMatchObject([{ event }]);
 });
 
 test('where everyone comes unless they decline, silence is a yes', async () => {

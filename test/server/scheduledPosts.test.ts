@@ -2,6 +2,7 @@ import { DAY, HOUR } from '@/domain/durations';
 import { UNLISTED_PHASES } from '@/domain/postBase/schedule';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { notifications } from '@/functions/src/core/collections';
+import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { search } from '@/functions/src/search/search';
 import { readNews } from '@/functions/src/website/content';
@@ -128,6 +129,19 @@ test('nobody hears that a scheduled event was moved or deleted', async () => {
   await editor.call(deletePost, { postId: post.id });
   await daysPass(1);
   expect(await server.pushesTo(member)).toEqual([]);
+});
+
+test('an event that is cancelled before it appears is not announced', async () => {
+  const post = await notice({ ...event(5), ...times(1) });
+  await editor.call(cancelEvent, { postId: post.id });
+  await daysPass(1);
+  expect(await server.pushesTo(member)).toEqual([]);
+});
+
+test('an event that is moved as it is published early is only announced as new', async () => {
+  const post = await notice({ ...event(5), ...times(1) });
+  await publish(editor, { ...post, ...event(6), ...times(null) });
+  expect(await server.pushesTo(member)).toEqual(['New post by Band']);
 });
 
 test('impossible times are refused', async () => {

@@ -12,9 +12,9 @@ import { momentText } from '@/domain/i18n/dates';
 import { refuseUnless } from '@/domain/refusal';
 import type { Period } from '@/domain/time/days';
 import { posts, signUps } from '../core/collections';
-import { teamsOf } from '../core/memberships';
+import { readMembers, teamsOf } from '../core/memberships';
 import type { TableContext } from './eventTables';
-import { readMembers, sortedByName } from './members';
+import { sortedByName } from './members';
 import type { Cell, Table } from './tableFiles';
 
 async function readOwnMembers(groupId: string, { tx, viewer }: TableContext): Promise<User[]> {

@@ -4,8 +4,8 @@ import { EVENT_LIMITS } from '@/domain/events/calls';
 import { earliestEventEnd, timesOfShift } from '@/domain/events/duties';
 import { expectsEveryone, isOver, isPastAnswerBy, lastDayToAnswer } from '@/domain/events/event';
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
-import { askedAudiences, remindUnansweredCall } from '@/domain/events/rollCall';
-import { answersIn, queueOfShift, type SignUps } from '@/domain/events/signUps';
+import { remindUnansweredCall } from '@/domain/events/rollCall';
+import { queueOfShift, type SignUps } from '@/domain/events/signUps';
 import { isShown } from '@/domain/postBase/basePost';
 import { refuseUnless } from '@/domain/refusal';
 import { SHIFT_LIMITS } from '@/domain/shifts/calls';
@@ -17,11 +17,10 @@ import { countUse } from '../core/rateLimit';
 import type { ServerServices } from '../core/services';
 import { transact, type Transaction } from '../core/transaction';
 import { announceToPeople } from '../events/announceDates';
-import { readSignUps } from '../events/attendance';
+import { readSignUps, readSilentIds } from '../events/attendance';
 import { dateOf } from '../events/notices';
 import { dateOfShift } from '../events/shiftNotices';
 import type { ChangeContext } from '../postBase/postArea';
-import { readMembers } from './members';
 import { readOrganised } from './rollCall';
 
 /** Reminders go out this long before midnight, at 18:00. Clocks never change in between. */
@@ -32,16 +31,6 @@ const EVENTS_A_STEP = 50;
 
 function isFirstToday(tx: Transaction, what: string, now: number): Promise<boolean> {
   return countUse(tx, [{ key: `${what}/${dayOf(now)}`, limit: 1, period: 2 * DAY }], now);
-}
-
-async function readSilentIds(
-  tx: Transaction,
-  post: EventPost,
-  signUps: SignUps,
-): Promise<string[]> {
-  const answers = answersIn(signUps);
-  const members = await readMembers(tx, askedAudiences(post));
-  return members.map(({ id }) => id).filter((id) => !answers.get(id)?.state);
 }
 
 /** Returns how many it asks, or null if they have been asked today. */

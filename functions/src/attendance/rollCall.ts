@@ -16,13 +16,14 @@ import { refuseUnless } from '@/domain/refusal';
 import { dayOf } from '@/domain/time/days';
 import { readByline } from '../core/bylines';
 import { residentCall } from '../core/callable';
+import { readMembers } from '../core/memberships';
 import { transact, type Transaction } from '../core/transaction';
 import { giveAnswer, prepareToAnswer } from '../events/answerEvent';
 import { attendance, readSignUps } from '../events/attendance';
 import { changeSignUps } from '../events/changeEvent';
 import { readPeople } from '../notifications/recipients';
 import { readManagedPost } from '../postBase/access';
-import { readMembers, sortedByName } from './members';
+import { sortedByName } from './members';
 
 /** An event, read for one of its organisers. */
 interface Organised {

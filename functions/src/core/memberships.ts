@@ -1,8 +1,9 @@
 import type { DocumentReference, Query } from 'firebase-admin/firestore';
+import type { User } from '@/domain/accounts/user';
 import { membershipId, type Membership } from '@/domain/groups/membership';
 import type { Role } from '@/domain/groups/roles';
 import type { Team } from '@/domain/groups/team';
-import { memberships, teams } from './collections';
+import { memberships, teams, users } from './collections';
 import { Transaction } from './transaction';
 
 export function membershipRef(groupId: string, userId: string): DocumentReference<Membership> {
@@ -32,4 +33,11 @@ export async function idsBySeniority(
     .map((holder) => holder.data())
     .sort((one, other) => one.since - other.since)
     .map(({ userId }) => userId);
+}
+
+/** Their user documents, since only those say who is in their care. */
+export async function readMembers(tx: Transaction, audiences: string[]): Promise<User[]> {
+  if (audiences.length === 0) return [];
+  const docs = await tx.query(users().where('audiences', 'array-contains-any', audiences));
+  return docs.map((doc) => doc.data());
 }

@@ -4,8 +4,10 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 import type { Answer } from '@/domain/events/answer';
 import { eventStamp, shownAnswer, type Attendance } from '@/domain/events/attendance';
 import type { EventPost } from '@/domain/events/eventPost';
+import { askedAudiences } from '@/domain/events/rollCall';
 import { answersIn, NO_SIGN_UPS, type SignUps } from '@/domain/events/signUps';
 import { collection, signUps } from '../core/collections';
+import { readMembers } from '../core/memberships';
 import type { Transaction } from '../core/transaction';
 import { setOwnAnswer } from '../postBase/ownAnswers';
 
@@ -26,6 +28,17 @@ export function attendanceRef(postId: string, userId: string): DocumentReference
 
 export async function readSignUps(tx: Transaction, postId: string): Promise<SignUps> {
   return (await tx.get(signUps().doc(postId))) ?? NO_SIGN_UPS;
+}
+
+/** The members who are asked to the event and have not answered. */
+export async function readSilentIds(
+  tx: Transaction,
+  post: EventPost,
+  signUps: SignUps,
+): Promise<string[]> {
+  const answers = answersIn(signUps);
+  const members = await readMembers(tx, askedAudiences(post));
+  return members.map(({ id }) => id).filter((id) => !answers.get(id)?.state);
 }
 
 /** Runs `work` just before the commit, so that the sign-ups of all its dates come in one request. */

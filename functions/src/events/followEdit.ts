@@ -14,7 +14,8 @@ export function followEventEdit(
   { tx, before, user, now }: SaveContext<EventPost>,
 ): void {
   const context = { tx, actorId: user.id, now };
-  if (!before) {
+  // Nobody knows a scheduled event yet, so there is no change to tell of.
+  if (!before || before.phase === 'scheduled') {
     // An event that is typed in is announced as a new post.
     if (post.origin) notifyOfAddedDates([post], [], context);
     return watchOpenShifts(tx, undefined, post, now);

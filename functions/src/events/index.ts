@@ -1,10 +1,10 @@
-import { cancelledEvent, takesAnswers } from '@/domain/events/event';
+import { cancelledEvent, expectsEveryone, takesAnswers } from '@/domain/events/event';
 import { isImported, type EventPost } from '@/domain/events/eventPost';
 import { everyoneConcerned } from '@/domain/events/signUps';
 import { signUps } from '../core/collections';
 import type { PostArea } from '../postBase/postArea';
 import { answerEvent } from './answerEvent';
-import { readSignUps, withSignUps } from './attendance';
+import { readSignUps, readSilentIds, withSignUps } from './attendance';
 import { cancelEvent } from './cancelEvent';
 import { changeEvent } from './changeEvent';
 import { followEventEdit } from './followEdit';
@@ -46,7 +46,12 @@ export const eventsArea: PostArea<EventPost> = {
       changeEvent(post, cancelledEvent(post.event), context);
   },
   announcesItself: isImported,
-  readFollowerIds: async ({ id }, tx) => everyoneConcerned(await readSignUps(tx, id)),
+  isCalledOff: ({ event }) => event.cancelled,
+  async readFollowerIds(post, tx) {
+    const stored = await readSignUps(tx, post.id);
+    const silentIds = expectsEveryone(post.event) ? await readSilentIds(tx, post, stored) : [];
+    return [...everyoneConcerned(stored), ...silentIds];
+  },
   readSiblings: readWholeSeries,
   searchId: searchIdOf,
 };

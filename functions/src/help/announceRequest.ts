@@ -23,6 +23,7 @@ export const announceRequest: JobKind<{ postId: string }> = {
 
     // `onceAs` costs a read for each resident, and only a group's members are told in another way.
     const { onceAs, ...about } = aboutNewPost(post);
+    const officialIn = post.authorGroup?.officialFor;
     announce(
       tx,
       {
@@ -34,7 +35,12 @@ export const announceRequest: JobKind<{ postId: string }> = {
         subject: subjectOf(posts().doc(postId), { status: 'published' }),
         quietAtNight: true,
       },
-      { audiences: [audience.home(post.municipalityId)], exceptIds: [post.authorUserId ?? ''] },
+      {
+        audiences: [audience.home(post.municipalityId)],
+        exceptIds: [post.authorUserId ?? ''],
+        // The others hear of it as an official post.
+        ...(officialIn && { official: { municipalityId: officialIn, hears: false } }),
+      },
     );
     return null;
   },

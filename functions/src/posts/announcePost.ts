@@ -12,7 +12,7 @@ export function announcePost(
   { tx }: { tx: Transaction },
   toldOtherwiseIds: string[] = [],
 ): void {
-  if (!isShown(post)) return;
+  if (!isShown(post) || areaOf(post.type).isCalledOff?.(post)) return;
   areaOf(post.type).afterPublishing?.(post, tx);
   const { onceAs, ...subject } = aboutNewPost(post);
   const exceptIds = toldOtherwiseIds.concat(post.authorUserId ?? []);
