@@ -16,6 +16,7 @@ import {
 import type { Target, TargetType } from '@/domain/moderation/report';
 import { isAlert, isInForce } from '@/domain/news/alert';
 import { isShown } from '@/domain/postBase/basePost';
+import { isUnlisted } from '@/domain/postBase/schedule';
 import type { Post } from '@/domain/posts/post';
 import type { Change, CaseTarget } from '../cases/cases';
 import { cases, casesAbout } from '../cases/collections';
@@ -48,7 +49,7 @@ export function isVisibleTo(user: User, { audiences, isHidden }: FoundTarget): b
 }
 
 function inPost(post: Post): Pick<FoundTarget, 'post' | 'place' | 'audiences'> {
-  return { post, place: post, audiences: audiencesWhenShown(post) };
+  return { post, place: post, audiences: isUnlisted(post) ? [] : audiencesWhenShown(post) };
 }
 
 const readPost: Reader = async (id, { tx, now }) => {
