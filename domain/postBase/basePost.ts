@@ -42,6 +42,8 @@ export interface BasePost<Type extends string = string> extends Byline, Addressi
   /** Keeps the many dates of a series out of a group's posts, its forum and its website's news. */
   agendaOnly: boolean;
   onWebsite: boolean;
+  /** Its editor agreed to publish only the title and text, so its page shows no picture. */
+  hasPrivatePictures?: true;
   imageUrls: string[];
   documents?: PostDocument[];
   /** Those of `documents`, by which a query finds the posts that hold a file. */

@@ -2,6 +2,7 @@ import { serverCost } from '@/bench/support/serverCost';
 import { DAY, HOUR } from '@/domain/durations';
 import { POST_LIMITS } from '@/domain/postBase/input';
 import { saveComment } from '@/functions/src/comments/saveComment';
+import { posts } from '@/functions/src/core/collections';
 import { createFunctions } from '@/functions/src/createFunctions';
 import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { closeGroup } from '@/functions/src/groups/closeGroup';
@@ -142,6 +143,21 @@ test.each([
   expect(await statuses()).toEqual([200, 200]);
   await change(post);
   expect(await statuses()).toEqual([404, 404]);
+});
+
+test('private pictures stay off the page through an edit, until the post is marked anew', async () => {
+  const { id, imageUrls } = await announce({ imageUrls: [server.uploadPicture(ruedi)] });
+  const url = await linkTo(ruedi, { id });
+  const [, picture] = (await fetchPage(url)).body.match(/"og:image" content="(.*?)"/);
+  await posts().doc(id).update({ hasPrivatePictures: true });
+
+  await announce({ id, imageUrls, title: 'Corrected' });
+  expect((await fetchPage(url)).body).not.toContain('.jpg');
+  expect((await fetchPage(picture)).status).toBe(404);
+
+  await announce({ id, imageUrls, onWebsite: false });
+  await announce({ id, imageUrls });
+  expect((await fetchPage(picture)).status).toBe(200);
 });
 
 test('a picture is passed on as a picture, whatever the store calls it', async () => {

@@ -51,5 +51,6 @@ export function buildPost<P extends Post>({
     updatedAt: now,
   };
   if (post.pinnedIn !== forumToPinIn(post)) delete post.pinnedIn;
+  if (!post.onWebsite) delete post.hasPrivatePictures;
   return { ...post, ...definitionOf(input.type).revise(input, before, now) } as P;
 }

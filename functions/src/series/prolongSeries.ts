@@ -39,6 +39,7 @@ export const prolongSeries = residentCall(
         return {
           ...buildPost<EventPost>({ ...context, ...authorship, tx, input, before: undefined }),
           ...listing(false),
+          ...(named.hasPrivatePictures && { hasPrivatePictures: true }),
           inHelp: false,
           series: { ...series, position: date.position, ownFields: [] },
           // As old as the other dates, so that the card keeps its place in the feed.

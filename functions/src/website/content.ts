@@ -33,7 +33,8 @@ function isPublic(post: Post, now: number): boolean {
 export async function readPublicPost(postId: string, now: number): Promise<Post | undefined> {
   const post = (await posts().doc(postId).get()).data();
   if (!post?.authorGroupId || !isPublic(post, now)) return undefined;
-  return (await groups().doc(post.authorGroupId).get()).exists ? post : undefined;
+  if (!(await groups().doc(post.authorGroupId).get()).exists) return undefined;
+  return post.hasPrivatePictures ? { ...post, imageUrls: [] } : post;
 }
 
 /** A hidden post has no audiences, so it takes up none of a page's places. */

@@ -11,6 +11,7 @@ import { ownFieldsOfDates } from './ownFieldsOfDates';
 import { ownTeams } from './ownTeams';
 import { ownVotes } from './ownVotes';
 import { privateDeclinesAndGroups } from './privateDeclinesAndGroups';
+import { privatePictures } from './privatePictures';
 import { searchTerms } from './searchTerms';
 import { sessions } from './sessions';
 import { caseDetails } from './caseDetails';
@@ -43,4 +44,5 @@ export const STEPS: MigrationStep[] = [
   settledPosts,
   searchTerms,
   closedAddressees,
+  privatePictures,
 ];
