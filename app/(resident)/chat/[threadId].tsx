@@ -33,7 +33,8 @@ export default function ThreadScreen(): ReactElement {
   }
 
   const kind = kindOf(thread, user);
-  const postId = thread.kind === 'direct' && about === thread.postId ? about : undefined;
+  const postId = thread.kind === 'direct' ? about : undefined;
+  const topicId = postId ?? thread.postId;
   return (
     <Screen
       title={titleOf(thread, user)}
@@ -43,7 +44,7 @@ export default function ThreadScreen(): ReactElement {
       footer={<ThreadFooter thread={thread} postId={postId} />}
     >
       {isEnquiry(thread) && <EnquiryStatus enquiry={thread} />}
-      {thread.postId !== null && <ThreadTopic postId={thread.postId} />}
+      {topicId !== null && <ThreadTopic postId={topicId} />}
       <Conversation key={thread.id} thread={thread} />
     </Screen>
   );
