@@ -12,7 +12,7 @@ export function useWriteAction({ group, tab }: TabProps): Action | null {
   const { user } = useAccount();
   const speaksForGroup = mayInGroup(user, group.id, 'postAsGroup') && !isFrozen(group);
 
-  if (tab === 'forum') {
+  if (tab === 'forum' && mayInGroup(user, group.id, 'takePart')) {
     const onPress = (): void => openComposer({ forumOf: group.id, type: 'discussion' });
     return { label: t('groups.page.writeInForum'), onPress };
   }
