@@ -30,6 +30,6 @@ test.each([
 });
 
 test('the chosen day of a month is a selected button', () => {
-  render(<DayCell day={0} eventCount={1} isToday={false} isChosen onPress={jest.fn()} />);
+  render(<DayCell day={0} entries={[]} isToday={false} isChosen onPress={jest.fn()} />);
   expect(screen.getByRole('button', { selected: true })).toBeOnTheScreen();
 });
