@@ -101,6 +101,7 @@ test('a guest who moves into the region becomes a resident, and loses the label 
   expect(await labels()).toEqual([]);
   expect(await read(profiles().doc(reto.id))).toMatchObject({
     municipalityId: village.matzendorf.id,
+    directoryOptOut: true,
   });
   expect((await read(users().doc(reto.id))).groups).toHaveProperty([groupId]);
   expect(await refusalOf(publish(reto, { visibility: 'municipality' }))).toBe('not refused');

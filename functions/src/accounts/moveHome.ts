@@ -43,6 +43,8 @@ export const moveHome = residentCall(
         municipalityId: homeMunicipalityId,
         hostMunicipalityId: FieldValue.delete(),
         regionId,
+        // A guest was never asked whether to be listed.
+        ...(hostMunicipalityId && { directoryOptOut: true }),
       });
       for (const { ref } of await tx.query(pushTokens().where('userId', '==', id))) {
         tx.update(ref, { municipalityId: homeMunicipalityId });
