@@ -10,13 +10,16 @@ export function isSeriesDate(post: BasePost | null | undefined): post is SeriesD
   return isEvent(post) && post.series !== undefined;
 }
 
-function shownInOrder(dates: SeriesDate[]): SeriesDate[] {
-  return dates.filter(({ status }) => status !== 'hidden').sort(byStart);
+/** A date that went to a team cannot stand for the others, since not all their readers see it. */
+function shownInOrder(dates: SeriesDate[], now: number): SeriesDate[] {
+  const shown = dates.filter(({ status }) => status !== 'hidden').sort(byStart);
+  const forAll = shown.filter(({ visibility }) => visibility !== 'team');
+  return forAll.some(({ event }) => !isOver(event, now)) ? forAll : shown;
 }
 
 /** The date that stands for its series in the feed: the next to take place, while there is one. */
 export function cardOf(dates: SeriesDate[], now: number): SeriesDate | undefined {
-  const shown = shownInOrder(dates);
+  const shown = shownInOrder(dates, now);
   return (
     shown.find(({ event }) => takesAnswers(event, now)) ??
     shown.find(({ event }) => !isOver(event, now)) ??
@@ -26,7 +29,7 @@ export function cardOf(dates: SeriesDate[], now: number): SeriesDate | undefined
 
 /** The date that stands for its series under Help: the next with an open shift. */
 export function helpCardOf(dates: SeriesDate[], now: number): SeriesDate | undefined {
-  return shownInOrder(dates).find(({ event }) => needsHelp(event, now));
+  return shownInOrder(dates, now).find(({ event }) => needsHelp(event, now));
 }
 
 /** Only the card is in lists of posts. Every date is in the agendas. */

@@ -118,6 +118,14 @@ test.each(['cancel', 'delete'])(
   },
 );
 
+test('a series keeps its card for everyone when its next date goes to a team', async () => {
+  const series = await publishSeries(ruedi, {}, { authorGroupId: groupId, visibility: 'groups' });
+  const [first, second] = await datesOf(series);
+  await ruedi.call(savePost, { ...savedInputOf(first), ...toTeam });
+  await server.runJobs();
+  expect((await datesOf(series)).filter(({ inFeed }) => inFeed)).toMatchObject([{ id: second.id }]);
+});
+
 test('Contact on a team’s request leads to its writer, and not to the group’s inbox', async () => {
   const post = await publish(ruedi, { ...toTeam, type: 'helpSeek' });
   expect(await anna.call(openChat, { postId: post.id })).toEqual({
