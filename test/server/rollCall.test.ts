@@ -192,6 +192,17 @@ describe('tables', () => {
     ]);
   });
 
+  test('attendance keeps an event that is no longer shown', async () => {
+    const times = evening(7);
+    const schedule = { publishAt: null, showUntil: times.endsAt };
+    await decline(beat, await publishEvent(ruedi, times, { ...asBand, schedule }));
+    server.time = times.endsAt + HOUR;
+    await server.runJobs();
+    const span = { from: times.startsAt, until: times.startsAt };
+    const rows = await rowsOf({ table: 'attendance', groupId, ...span });
+    expect(rows).toContainEqual(['Beat Zemp', '0', '0', '0', '1', 'Not coming']);
+  });
+
   test('the member list has children under their parent, and is for admins', async () => {
     expect(await rowsOf({ table: 'members', groupId })).toEqual([
       ['Burg', 'Nina', '', 'Member', ''],

@@ -149,11 +149,15 @@ async function readOrganisedDates(
   { tx, viewer }: TableContext,
 ): Promise<EventPost[]> {
   const teams = await tx.query(teamsOf(groupId));
+  const shown = [audience.group(groupId), ...teams.map(({ id }) => audience.team(id))].map((key) =>
+    posts().where('audiences', 'array-contains', key),
+  );
+  // "Show until" takes an event's audiences, but it took place all the same.
+  const ended = posts().where('authorGroupId', '==', groupId).where('phase', '==', 'ended');
   const lists = await Promise.all(
-    [audience.group(groupId), ...teams.map(({ id }) => audience.team(id))].map((key) =>
+    [...shown, ended].map((some) =>
       tx.query(
-        posts()
-          .where('audiences', 'array-contains', key)
+        some
           .where('event.startsAt', '>=', period.startsAt)
           .where('event.startsAt', '<', period.endsAt)
           .limit(EVENT_LIMITS.datesInSpan + 1),
@@ -167,5 +171,7 @@ async function readOrganisedDates(
       .filter(isEvent),
   );
   refuseUnless(events.length <= EVENT_LIMITS.datesInSpan, 'spanTooLong', 'until');
-  return events.filter((post) => !post.event.cancelled && organises(viewer, post));
+  return events.filter(
+    (post) => post.status !== 'hidden' && !post.event.cancelled && organises(viewer, post),
+  );
 }
