@@ -70,6 +70,18 @@ test('a clerk answers a chat by keyboard, and drops and pastes into a post', asy
   await expect(control(page, 'Remove photo 2')).toBeVisible();
 });
 
+test('a date is typed key by key, and typed over', async ({ village, phoneOf }) => {
+  const page = await phoneOf(await village.resident('Sandra'), DESK);
+  await page.goto('/compose?type=event');
+  // Day and month are alike, since their order depends on the browser's language.
+  for (const [keys, date] of Object.entries({ '03032037': '2037-03-03', 11112038: '2038-11-11' })) {
+    await control(page, 'Title', 'textbox').press('Tab');
+    await page.keyboard.type(keys);
+    await expect(page.getByLabel('Starts: date')).toHaveValue(date);
+    await expect(page.getByLabel('Ends: date')).toHaveValue(date);
+  }
+});
+
 test('two tabs send each draft once, and sign out together', async ({ village, phoneOf }) => {
   const [anna, beat] = await Promise.all([village.resident('Anna'), village.resident('Beat')]);
   const threadId = await chatBetween(anna, beat);

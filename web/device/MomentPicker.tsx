@@ -10,6 +10,8 @@ import type { MomentPickerProps } from '@/lib/device/types';
 
 const DATE = 'yyyy-MM-dd';
 const TIME = 'HH:mm';
+/** While a year is typed, the input reports 0002, 0020 and 0202 as if they were meant. */
+const REAL_DATES = { min: '1900-01-01', max: '9999-12-31' };
 
 /** The browser's input writes dates its own way, so it lies unseen over the app's words until a key is used. */
 export function MomentPicker(props: MomentPickerProps): ReactElement {
@@ -17,16 +19,16 @@ export function MomentPicker(props: MomentPickerProps): ReactElement {
   const { scheme, card, text: color, tones } = useTheme();
   const [isTyping, setTyping] = useState(false);
   const [isFocused, setFocused] = useState(false);
-  // An input that is half typed reads as empty, and must not be reset under the typist's hands.
-  const [halfTyped, setHalfTyped] = useState(false);
+  // What is half typed must not be reset under the typist's hands.
+  const [halfTyped, setHalfTyped] = useState<string>();
   const moment = new TZDate(value, timeZone);
   const shown = { date: format(moment, DATE), time: format(moment, TIME) };
 
-  function pick(text: string): void {
+  function pick({ value: text, validity }: HTMLInputElement): void {
+    const isWhole = text !== '' && validity.valid;
+    setHalfTyped(isWhole ? undefined : text);
     const { date, time }: typeof shown = { ...shown, [mode]: text };
-    const picked = parse(`${date} ${time}`, `${DATE} ${TIME}`, moment).getTime();
-    setHalfTyped(Number.isNaN(picked));
-    if (!Number.isNaN(picked)) onChange(picked);
+    if (isWhole) onChange(parse(`${date} ${time}`, `${DATE} ${TIME}`, moment).getTime());
   }
 
   return (
@@ -35,17 +37,16 @@ export function MomentPicker(props: MomentPickerProps): ReactElement {
       <input
         type={mode}
         aria-label={label}
-        value={isEmpty || (isFocused && halfTyped) ? '' : shown[mode]}
-        onChange={(event) => pick(event.target.value)}
+        {...(mode === 'date' && REAL_DATES)}
+        value={halfTyped ?? (isEmpty ? '' : shown[mode])}
+        onChange={(event) => pick(event.target)}
         onClick={(event) => event.currentTarget.showPicker()}
-        onFocus={() => {
-          setFocused(true);
-          setHalfTyped(false);
-        }}
+        onFocus={() => setFocused(true)}
         onKeyUp={() => setTyping(true)}
         onBlur={() => {
           setFocused(false);
           setTyping(false);
+          setHalfTyped(undefined);
         }}
         style={{
           ...overlay,
