@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { originOf } from '@/dev/addresses';
 import { DEMO_LOGINS } from '@/dev/demo/logins';
+import { userIdOf } from '@/dev/demo/userIds';
 import type { Ports } from '@/dev/ports';
 import { MINUTE } from '@/domain/durations';
 import { runDueJobs } from './backend';
@@ -37,10 +38,13 @@ async function untilAnswering(url: string): Promise<void> {
   while (!(await fetch(url).catch(() => null))) await setTimeout(250);
 }
 
-function printWelcome(): void {
+/** Data saved by an earlier release lacks the logins that the demo has gained since. */
+async function printWelcome(): Promise<void> {
   console.log(`\nTilia is running at ${originOf('app')}\n`);
   console.log('Sign up with any Swiss mobile number, or sign in as:');
-  for (const { name, phone, note } of DEMO_LOGINS) console.log(`  ${phone}  ${name}: ${note}`);
+  for (const { name, phone, note } of DEMO_LOGINS) {
+    if (await userIdOf(phone).catch(() => null)) console.log(`  ${phone}  ${name}: ${note}`);
+  }
   console.log('\nSMS codes appear here and in the app. Ctrl-C saves the data and stops.\n');
 }
 
