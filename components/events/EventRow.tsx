@@ -60,7 +60,7 @@ export const EventRow = memo(function EventRow({ post, firstDay }: Props): React
         <DateBlock day={Math.max(event.startsAt, firstDay)} />
         <Column grow>
           <Text variant="strong">{post.title}</Text>
-          <Text variant="small" numberOfLines={lines && 2}>
+          <Text variant="small" numberOfLines={lines}>
             {dotted(isOneDay ? hours : formatTimes(event, now), event.place)}
           </Text>
           <Text variant="caption" tone="quiet" numberOfLines={lines}>

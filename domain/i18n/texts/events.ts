@@ -125,7 +125,7 @@ export const events = {
   },
   yourAnswer: { en: 'Your answer', de: 'Ihre Antwort', fr: 'Votre réponse', it: 'La sua risposta' },
   accept: { en: 'Accept', de: 'Zusagen', fr: 'Je participe', it: 'Partecipo' },
-  decline: { en: 'Decline', de: 'Komme nicht', fr: 'Je ne viens pas', it: 'Non partecipo' },
+  decline: { en: 'Decline', de: 'Ablehnen', fr: 'Je ne viens pas', it: 'Non partecipo' },
   answers: {
     accepted: { en: 'Accepted', de: 'Zugesagt', fr: 'Inscription faite', it: 'Iscrizione fatta' },
     waitlisted: {
