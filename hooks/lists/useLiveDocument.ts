@@ -1,4 +1,4 @@
-import { peekRow } from '@/lib/sync/lists';
+import { holdList, peekRow } from '@/lib/sync/lists';
 import type { Identified, Source } from '@/lib/sync/source';
 import { useLiveList, type Loading } from './useLiveList';
 
@@ -7,8 +7,11 @@ export interface LiveDocument<Data> extends Loading {
   data: Data | undefined;
 }
 
-export function useLiveDocument<Data extends Identified>(source: Source<Data>): LiveDocument<Data> {
-  const { rows, status, known, refresh } = useLiveList(source);
+export function useLiveDocument<Data extends Identified>(
+  source: Source<Data>,
+  hold = holdList,
+): LiveDocument<Data> {
+  const { rows, status, known, refresh } = useLiveList(source, hold);
   const hasAnswer = status === 'live' || status === 'denied';
   const data = hasAnswer ? rows[0] : peekRow(source);
   return { data, status, known: known || data !== undefined, refresh };

@@ -7,11 +7,13 @@ import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { bookmarkSource, setBookmark } from '@/lib/api/bookmarks';
 import { attempt } from '@/lib/failures';
 import { showToast } from '@/lib/stores/toast';
+import { holdListLast } from '@/lib/sync/lists';
 
 export function useBookmarkActions(post: Post): MenuAction[] {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const isSaved = useLiveDocument(bookmarkSource(user.id, post.id)).data !== undefined;
+  const isSaved =
+    useLiveDocument(bookmarkSource(user.id, post.id), holdListLast).data !== undefined;
   if (post.status === 'hidden') return [];
 
   async function onPress(): Promise<void> {

@@ -2,8 +2,8 @@ import type { DocumentSnapshot } from 'firebase/firestore';
 import {
   followedAudiences,
   isSelected,
+  memberAudiences,
   publicAudiences,
-  readableAudiences,
 } from '@/domain/accounts/audiences';
 import { municipalityOf, type Account, type User } from '@/domain/accounts/user';
 import { EVERYONE, type SaveResult } from '@/domain/postBase/basePost';
@@ -78,7 +78,7 @@ export function officialSource({ user, region }: Account): Source<Post> {
 /** Also those whose readers the person no longer belongs to, as after a move. */
 export function ownPostsSource(user: User): Source<Post> {
   return newestPosts(
-    readableAudiences(user),
+    memberAudiences(user),
     [
       ['authorUserId', '==', user.id],
       ['agendaOnly', '==', false],
