@@ -14,7 +14,7 @@ import { seedHelp } from './help';
 import { seedImports } from './imports';
 import { seedInboxes } from './inboxes';
 import { DEMO_PEOPLE, demoPhone } from './logins';
-import { seedMarket } from './market';
+import { seedForgottenItems, seedMarket } from './market';
 import { seedModeration } from './moderation';
 import { seedNotices } from './notices';
 import { seedOfficialNotices } from './officialNotices';
@@ -59,6 +59,7 @@ export async function seedDemo(
   await seedNotices(demo);
   await seedHelp(demo);
   await seedMarket(demo);
+  await seedForgottenItems(demo);
   await seedEvents(demo);
   await seedSeries(demo);
   await seedFamilies(demo);

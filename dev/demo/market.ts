@@ -1,5 +1,7 @@
 import { DAY, HOUR } from '@/domain/durations';
 import { bookmarks } from '@/functions/src/core/collections';
+import { closeGroup } from '@/functions/src/groups/closeGroup';
+import { saveGroup } from '@/functions/src/groups/saveGroup';
 import { lendItem } from '@/functions/src/market/loans';
 import { watchMarket } from '@/functions/src/market/watches';
 import { markPost } from '@/functions/src/posts/markPost';
@@ -64,4 +66,36 @@ export async function seedMarket({ people, pictures, services }: Demo): Promise<
     body: 'Darf auch alt sein, Hauptsache dicht.',
     market: { category: 'garden', isFree: false },
   });
+}
+
+/** One that Anna is asked about after 60 days, and one that only My posts shows, since its group closed. */
+export async function seedForgottenItems({ people }: Demo): Promise<void> {
+  const anna = people.anna.ago(60 * DAY + HOUR);
+  const offer = { type: 'marketOffer', market: { category: 'household', isFree: true } } as const;
+  await anna.call(savePost, {
+    ...offer,
+    id: 'stehlampe',
+    visibility: 'region',
+    title: 'Stehlampe',
+    body: 'Mit Stoffschirm, funktioniert.',
+  });
+
+  const groupId = 'tauschring';
+  const lately = people.anna.ago(20 * DAY);
+  await lately.call(saveGroup, {
+    id: groupId,
+    name: 'Tauschring',
+    kind: 'club',
+    joinMode: 'open',
+    description: 'Wir tauschen, was übrig ist.',
+  });
+  await lately.call(savePost, {
+    ...offer,
+    id: 'glaeser',
+    visibility: 'groups',
+    groupIds: [groupId],
+    title: 'Einmachgläser',
+    body: 'Zwei Dutzend, mit Deckeln.',
+  });
+  await lately.call(closeGroup, { groupId });
 }
