@@ -64,8 +64,8 @@ export const events = {
   acceptHint: {
     en: 'Tap Accept on an event, and you will find it here.',
     de: 'Tippen Sie bei einem Anlass auf Zusagen, dann finden Sie ihn hier.',
-    fr: 'Touchez « Je participe » sur un événement pour le retrouver ici.',
-    it: 'Tocchi «Partecipo» su un evento e lo ritroverà qui.',
+    fr: 'Touchez « Participer » sur un événement pour le retrouver ici.',
+    it: 'Tocchi «Partecipa» su un evento e lo ritroverà qui.',
   },
   agendaHint: {
     en: 'Events that you accept appear here, and so do those of your groups.',
@@ -124,8 +124,8 @@ export const events = {
     it: 'Lasci vuoto se c’è posto per tutti.',
   },
   yourAnswer: { en: 'Your answer', de: 'Ihre Antwort', fr: 'Votre réponse', it: 'La sua risposta' },
-  accept: { en: 'Accept', de: 'Zusagen', fr: 'Je participe', it: 'Partecipo' },
-  decline: { en: 'Decline', de: 'Ablehnen', fr: 'Je ne viens pas', it: 'Non partecipo' },
+  accept: { en: 'Accept', de: 'Zusagen', fr: 'Participer', it: 'Partecipa' },
+  decline: { en: 'Decline', de: 'Ablehnen', fr: 'Décliner', it: 'Declina' },
   answers: {
     accepted: { en: 'Accepted', de: 'Zugesagt', fr: 'Inscription faite', it: 'Iscrizione fatta' },
     waitlisted: {
