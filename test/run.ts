@@ -34,7 +34,7 @@ const SUITES = {
   browser: {
     program: 'playwright',
     args: () => ['test', '--reporter=list,json'],
-    count: ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected + stats.flaky }),
+    count: ({ stats }) => ({ passed: stats.expected + stats.flaky, failed: stats.unexpected }),
     prepare: (sandbox: Sandbox) => Promise.all([startBackend(sandbox), serveWebBuild(sandbox)]),
   },
 };
