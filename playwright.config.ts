@@ -2,6 +2,9 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { systemChromium } from './dev/tools/browser/chromium';
 
+/** Each write costs the emulator more as its data grows, and late in a run these starve the others. */
+const MOST_WRITES = ['search.spec.ts', 'series.spec.ts'];
+/** It starts early, so that no worker is left alone with it at the end. */
 const LONGEST = 'screens.spec.ts';
 
 /** Run through `npm test -- browser`, which builds the app and starts its backend. */
@@ -12,8 +15,11 @@ export default defineConfig({
   fullyParallel: true,
   // More would only queue for the one process that serves the functions.
   workers: Math.min(availableParallelism(), 6),
-  // The longest file starts first, so that no worker is left alone with it at the end.
-  projects: [{ testMatch: LONGEST }, { testIgnore: LONGEST }],
+  projects: [
+    { testMatch: MOST_WRITES },
+    { testMatch: LONGEST },
+    { testIgnore: [...MOST_WRITES, LONGEST] },
+  ],
   forbidOnly: Boolean(process.env.CI),
   // For the emulator's missed updates. A test that needs its second try is printed as flaky.
   retries: process.env.CI ? 1 : 0,
