@@ -21,7 +21,7 @@ export default defineConfig({
     { testIgnore: [...MOST_WRITES, LONGEST] },
   ],
   forbidOnly: Boolean(process.env.CI),
-  // For the emulator's missed updates. A test that needs its second try is printed as flaky.
+  // For the emulator's late updates. A test that needs its second try is printed as flaky.
   retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },

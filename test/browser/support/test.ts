@@ -1,6 +1,5 @@
 import { devServices } from '@/dev/functions/services';
 import { signIn } from '@/dev/tools/browser/signIn';
-import { ownAnswers } from '@/functions/src/core/collections';
 
 import { foundVillage } from '../../support/village';
 import './outbox';
@@ -13,8 +12,6 @@ export const test = base.extend({
   village: async ({}, provide) => provide(await foundVillage(devServices)),
   phoneOf: ({ newPhone }, provide) =>
     provide(async (resident, options) => {
-      // On a busy emulator, a listener can miss a document's creation: see docs/testing.md.
-      await ownAnswers().doc(resident.id).set({}, { merge: true });
       const page = await newPhone(options);
       await signIn(page, resident.phone);
       return page;
