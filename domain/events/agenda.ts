@@ -43,7 +43,7 @@ export function distinctEvents(events: EventPost[]): EventPost[] {
 
 /** Whether the event is of one of the person's groups or teams. */
 export function isAskedTo(user: User, post: EventPost): boolean {
-  return sharesAudience(memberAudiences(user), audiencesWhenShown(post));
+  return sharesAudience(memberAudiences(user), post.audiences);
 }
 
 /** The person, and those of their dependants who are enrolled where the event takes place. */

@@ -1,4 +1,4 @@
-import { audience } from '@/domain/accounts/audiences';
+import { audience, audiencesWhenShown } from '@/domain/accounts/audiences';
 import { fullName, isGuest, type User } from '@/domain/accounts/user';
 import { dotted } from '@/domain/dotted';
 import { distinctEvents, isAskedTo } from '@/domain/events/agenda';
@@ -171,7 +171,7 @@ async function readOrganisedDates(
       .filter(isEvent),
   );
   refuseUnless(events.length <= EVENT_LIMITS.datesInSpan, 'spanTooLong', 'until');
-  return events.filter(
-    (post) => post.status !== 'hidden' && !post.event.cancelled && organises(viewer, post),
-  );
+  return events
+    .filter((post) => post.status !== 'hidden' && !post.event.cancelled && organises(viewer, post))
+    .map((post) => ({ ...post, audiences: audiencesWhenShown(post) }));
 }
