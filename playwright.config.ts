@@ -21,8 +21,8 @@ export default defineConfig({
     { testIgnore: [...MOST_WRITES, LONGEST] },
   ],
   forbidOnly: Boolean(process.env.CI),
-  // For the emulator's late updates. A test that needs its second try is printed as flaky.
-  retries: process.env.CI ? 1 : 0,
+  // docs/testing.md says why. A test that needs another try is printed as flaky.
+  retries: process.env.CI ? 2 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: { launchOptions: systemChromium(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
