@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import * as tsx from 'tsx/cjs/api';
 
+import './assets/cutIconFont.js';
 import type * as Theme from './constants/theme';
 import type { Translated } from './domain/language';
 import type { Settings } from './lib/settings';

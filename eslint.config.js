@@ -140,7 +140,7 @@ module.exports = defineConfig(
   },
   {
     files: ['**/*.js'],
-    languageOptions: { globals: { __dirname: 'readonly' } },
+    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
   },
   // Playwright wants `{}` as the first parameter of a fixture that needs no other.
   { files: within('test'), rules: { 'no-empty-pattern': 'off' } },
@@ -154,7 +154,7 @@ module.exports = defineConfig(
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
       ],
-      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|jpg|ttf)$'] }],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|jpg|ttf|json)$'] }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },

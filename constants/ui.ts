@@ -1,8 +1,8 @@
 /** What hooks and screens hand to the kit. */
-import type Ionicons from '@expo/vector-icons/Ionicons';
+import type { ICON_NAMES } from './icons';
 import type { Tone } from './theme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = (typeof ICON_NAMES)[number];
 
 export interface Look {
   icon: IconName;
@@ -40,4 +40,6 @@ export interface PostMenu {
 }
 
 /** An icon that comes both filled and as an outline. */
-export type PairedIcon<Name = IconName> = Name extends `${infer Filled}-outline` ? Filled : never;
+export type PairedIcon<Name = IconName> = Name extends `${infer Filled extends IconName}-outline`
+  ? Filled
+  : never;

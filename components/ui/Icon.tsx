@@ -1,8 +1,14 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
 import { inkOf, type TextTone } from '@/constants/theme';
 import type { IconName } from '@/constants/ui';
 import { useTheme } from '@/hooks/ui/useTheme';
+
+const Ionicons = createIconSet<IconName, string>(
+  require('@/assets/iconFont/glyphs.json'),
+  'ionicons',
+  require('@/assets/iconFont/ionicons.ttf'),
+);
 
 interface Props {
   name: IconName;
