@@ -1,12 +1,11 @@
 import { chunksOf } from '@/domain/chunks';
 import { dotted } from '@/domain/dotted';
-import { rolesThatMay } from '@/domain/groups/roles';
 import { caseLink, type Case } from '@/domain/moderation/case';
 import { decisionLink, type Outcome } from '@/domain/moderation/decision';
 import { reportLink, type Report } from '@/domain/moderation/report';
 import { mayManage } from '@/domain/postBase/basePost';
 import { posts, users } from '../core/collections';
-import { membersInRoles } from '../core/memberships';
+import { readIdsWhoMay } from '../core/memberships';
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
 import { subjectOf } from '../notifications/subjects';
@@ -100,10 +99,7 @@ export async function notifyAuthor(
 /** A group's present editors, or the author, unless they have left Tilia or the post's forum. */
 async function readAuthorIds(tx: Transaction, itsCase: Case): Promise<string[]> {
   const { targetType, targetId, authorUserId, authorName, group } = itsCase;
-  if (group) {
-    const editors = await tx.query(membersInRoles(group.id, rolesThatMay('postAsGroup')));
-    return editors.map((editor) => editor.data().userId);
-  }
+  if (group) return readIdsWhoMay(tx, group.id, 'postAsGroup');
   if (!authorUserId || !authorName) return [];
   const post = targetType === 'post' && (await tx.get(posts().doc(targetId)));
   const author = post && (await tx.get(users().doc(authorUserId)));

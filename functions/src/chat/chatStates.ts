@@ -1,9 +1,8 @@
 import { afterSending, withCountsOf, withWaitingEnquiry } from '@/domain/chat/chatState';
 import { isEnquiry } from '@/domain/chat/enquiry';
 import type { Thread } from '@/domain/chat/thread';
-import { rolesThatMay } from '@/domain/groups/roles';
 import { chatStates, threads } from '../core/collections';
-import { membersInRoles } from '../core/memberships';
+import { readIdsWhoMay } from '../core/memberships';
 import type { Transaction } from '../core/transaction';
 
 /**
@@ -16,7 +15,8 @@ export async function updateChatStates(
   sent?: { by: string | null; at: number },
 ): Promise<void> {
   const namedIds = thread.people.map(({ authorUserId }) => authorUserId);
-  const ids = new Set([sent?.by, ...namedIds, ...(await editorIdsOf(tx, thread))]);
+  const editorIds = isEnquiry(thread) ? await readIdsWhoMay(tx, thread.groupId, 'postAsGroup') : [];
+  const ids = new Set([sent?.by, ...namedIds, ...editorIds]);
   const refs = [...ids].flatMap((id) => (id ? chatStates().doc(id) : []));
   const states = await tx.getAll(refs);
   for (const [index, ref] of refs.entries()) {
@@ -25,12 +25,6 @@ export async function updateChatStates(
     if (namedIds.includes(ref.id)) tx.set(ref, withCountsOf(state, [thread]));
     else tx.set(ref, isEnquiry(thread) ? withWaitingEnquiry(state, thread) : state);
   }
-}
-
-async function editorIdsOf(tx: Transaction, thread: Thread): Promise<string[]> {
-  if (!isEnquiry(thread)) return [];
-  const editors = await tx.query(membersInRoles(thread.groupId, rolesThatMay('postAsGroup')));
-  return editors.map((editor) => editor.data().userId);
 }
 
 /** What was written before people joined a chat is not unread for them. */

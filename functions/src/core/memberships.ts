@@ -1,7 +1,7 @@
 import type { DocumentReference, Query } from 'firebase-admin/firestore';
 import type { User } from '@/domain/accounts/user';
 import { membershipId, type Membership } from '@/domain/groups/membership';
-import type { Role } from '@/domain/groups/roles';
+import { rolesThatMay, type Permission, type Role } from '@/domain/groups/roles';
 import type { Team } from '@/domain/groups/team';
 import { memberships, teams, users } from './collections';
 import { Transaction } from './transaction';
@@ -16,6 +16,16 @@ export function membershipsOf(groupId: string): Query<Membership> {
 
 export function membersInRoles(groupId: string, roles: Role[]): Query<Membership> {
   return membershipsOf(groupId).where('state', '==', 'active').where('role', 'in', roles);
+}
+
+/** The members whose role has that permission. */
+export async function readIdsWhoMay(
+  tx: Transaction,
+  groupId: string,
+  permission: Permission,
+): Promise<string[]> {
+  const found = await tx.query(membersInRoles(groupId, rolesThatMay(permission)));
+  return found.map((member) => member.data().userId);
 }
 
 export function teamsOf(groupId: string): Query<Team> {

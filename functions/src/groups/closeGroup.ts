@@ -1,6 +1,5 @@
 import { threadIdOf } from '@/domain/chat/thread';
 import { closeGroupCall } from '@/domain/groups/calls';
-import { rolesThatMay } from '@/domain/groups/roles';
 import { withoutGroups } from '@/domain/posts/addressing';
 import { feedKeyRef } from '../calendars/feedKeys';
 import { enquiriesTo, removeEnquiry } from '../chat/enquiries';
@@ -9,7 +8,7 @@ import { removeComment } from '../comments/deleteComment';
 import { residentCall } from '../core/callable';
 import { comments, groups, posts } from '../core/collections';
 import { enqueue, type JobKind, type StepContext } from '../core/jobs';
-import { membershipsOf, membersInRoles, teamsOf } from '../core/memberships';
+import { membershipsOf, readIdsWhoMay, teamsOf } from '../core/memberships';
 import { deleteForGood } from '../core/sends';
 import { transact } from '../core/transaction';
 import { withdrawOutdated } from '../notifications/subjects';
@@ -29,8 +28,8 @@ export const closeGroup = residentCall(closeGroupCall, ({ groupId }, { user, now
   transact(async (tx) => {
     const group = await readGroupFor(tx, groupId, user, 'close');
     // Members are notified by id, because the group's audience is gone by the time of delivery.
-    const members = await tx.query(membersInRoles(groupId, rolesThatMay('takePart')));
-    const otherIds = members.map((one) => one.data().userId).filter((id) => id !== user.id);
+    const memberIds = await readIdsWhoMay(tx, groupId, 'takePart');
+    const otherIds = memberIds.filter((id) => id !== user.id);
     notifyOfGroup(tx, group, 'closed', otherIds);
 
     deleteForGood(tx, groups().doc(groupId), now);

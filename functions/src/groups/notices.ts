@@ -1,10 +1,9 @@
 import { fullName, type User } from '@/domain/accounts/user';
 import type { MembershipChange } from '@/domain/groups/calls';
 import { groupLink, requestsLink, type Group } from '@/domain/groups/group';
-import { rolesThatMay } from '@/domain/groups/roles';
 import type { Notice, Subject } from '@/domain/notifications/notification';
 import { groups } from '../core/collections';
-import { membershipRef, membersInRoles } from '../core/memberships';
+import { membershipRef, readIdsWhoMay } from '../core/memberships';
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
 import { subjectOf } from '../notifications/subjects';
@@ -88,6 +87,5 @@ async function notifyOfRequest(tx: Transaction, group: Group, applicant: User): 
     postId: null,
     subject: subjectOf(membershipRef(group.id, applicant.id), { state: 'requested' }),
   };
-  const admins = await tx.query(membersInRoles(group.id, rolesThatMay('administer')));
-  announce(tx, notice, { userIds: admins.map((admin) => admin.data().userId) });
+  announce(tx, notice, { userIds: await readIdsWhoMay(tx, group.id, 'administer') });
 }

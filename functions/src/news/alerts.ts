@@ -1,6 +1,5 @@
 import { audience } from '@/domain/accounts/audiences';
 import { DAY } from '@/domain/durations';
-import { rolesThatMay } from '@/domain/groups/roles';
 import { inEveryLanguage, type Translated } from '@/domain/language';
 import {
   isAlert,
@@ -18,7 +17,7 @@ import { refuseUnless } from '@/domain/refusal';
 import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';
 import { scheduleOnce, type JobKind } from '../core/jobs';
-import { membersInRoles } from '../core/memberships';
+import { readIdsWhoMay } from '../core/memberships';
 import { transact, type Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
 import { alertReach } from '../notifications/reach';
@@ -135,7 +134,7 @@ export const remindOfExpiry: JobKind<{ postId: string; endsAt: number }> = {
     const post = await tx.get(posts().doc(postId));
     if (!isAlert(post) || !post.authorGroupId) return null;
     if (post.alert.endsAt !== endsAt || !isInForce(post.alert, now)) return null;
-    const editors = await tx.query(membersInRoles(post.authorGroupId, rolesThatMay('postAsGroup')));
+    const userIds = await readIdsWhoMay(tx, post.authorGroupId, 'postAsGroup');
     announce(
       tx,
       {
@@ -148,7 +147,7 @@ export const remindOfExpiry: JobKind<{ postId: string; endsAt: number }> = {
         pushUntil: endsAt,
         onceAs: `expiry-${postId}-${endsAt}`,
       },
-      { userIds: editors.map((editor) => editor.data().userId) },
+      { userIds },
     );
     return null;
   },
