@@ -5,21 +5,26 @@ import { TIME_ZONE } from '../deployment';
 import { DAY, HOUR, MINUTE } from '../durations';
 import { memoized } from '../memoized';
 
-/** A call of `Intl.DateTimeFormat`, which on a phone is a slow call of native code. */
-function lookUpOffset(moment: number): number {
-  return Math.round(tzOffset(TIME_ZONE, new Date(moment)) * MINUTE);
+/**
+ * How many milliseconds a zone's clocks are ahead of UTC at a moment. `Intl` is slow, above all on a
+ * phone, so its answers are kept.
+ */
+export function offsetsIn(timeZone: string): (moment: number) => number {
+  const lookUp = (moment: number): number =>
+    Math.round(tzOffset(timeZone, new Date(moment)) * MINUTE);
+  const known = memoized(lookUp);
+
+  return (moment) => {
+    // Clocks never change twice in a week, so an offset at both ends of such a span holds within it.
+    for (const span of [7 * DAY, DAY, HOUR]) {
+      const start = Math.floor(moment / span) * span;
+      if (known(start) === known(start + span)) return known(start);
+    }
+    return lookUp(moment);
+  };
 }
 
-const knownOffset = memoized(lookUpOffset);
-
-/** Clocks never change twice in a week, so an offset at both ends of such a span holds within it. */
-function offsetAt(moment: number): number {
-  for (const span of [7 * DAY, DAY, HOUR]) {
-    const start = Math.floor(moment / span) * span;
-    if (knownOffset(start) === knownOffset(start + span)) return knownOffset(start);
-  }
-  return lookUpOffset(moment);
-}
+const offsetAt = offsetsIn(TIME_ZONE);
 
 /** What the clocks show, as a date for date-fns. Its own number is no moment: see `momentOf`. */
 export function readingAt(moment: number): Date {

@@ -1,12 +1,12 @@
-import { tzOffset } from '@date-fns/tz';
 import windowsZones from 'cldr-core/supplemental/windowsZones.json';
 import { addYears } from 'date-fns/addYears';
 import ICAL from 'ical.js';
 
 import { TIME_ZONE } from '@/domain/deployment';
-import { DAY, MINUTE, SECOND } from '@/domain/durations';
+import { SECOND } from '@/domain/durations';
 
 import { memoized } from '@/domain/memoized';
+import { offsetsIn } from '@/domain/time/zone';
 import { UTC, type Range, type Zone } from './clock';
 import { parseMoment } from './moment';
 import { ifReadable, REJECTED_LINE } from './parse';
@@ -32,27 +32,14 @@ const VENDOR_PREFIX = /^\/(?:[^/]+\.[^/]+\/(?:\d[^/]*\/|Tzfile\/)?)?/;
 const CENTRAL_EUROPE =
   /^\(?(?:GMT|UTC) ?\+0?1(?:[:.]?00)?\)?$|^(?:CEST|MES?Z)$|mitteleurop|central europe|europ[ae] centrale/i;
 
-/** No place changes its clocks twice within it. */
-const STRETCH = 14 * DAY;
-
-/** Intl is slow, and a long history asks very often: so it is asked once for each stretch. */
-function ianaZone(name: string): Zone {
-  const exactly: Zone = (instant) => Math.round(tzOffset(name, new Date(instant)) * MINUTE);
-  const atStart = memoized((stretch: number) => exactly(stretch * STRETCH));
-  return (instant) => {
-    const stretch = Math.floor(instant / STRETCH);
-    return atStart(stretch) === atStart(stretch + 1) ? atStart(stretch) : exactly(instant);
-  };
-}
-
-export const REGION_ZONE = ianaZone(TIME_ZONE);
+export const REGION_ZONE = offsetsIn(TIME_ZONE);
 
 function knownZone(name: string): Zone | undefined {
   const timeZone = IANA_BY_WINDOWS_NAME.get(name.toLowerCase()) ?? name.replace(VENDOR_PREFIX, '');
   const format = ifReadable(() => new Intl.DateTimeFormat('en', { timeZone }));
   const canonical = format?.resolvedOptions().timeZone;
   if (!canonical) return undefined;
-  return canonical === 'UTC' ? UTC : ianaZone(canonical);
+  return canonical === 'UTC' ? UTC : offsetsIn(canonical);
 }
 
 /** As in "(GMT +01:00)" and "(UTC+00:00) Dublin, Edinburgh, Lisbon, London". */
@@ -61,7 +48,7 @@ function displayedZone(name: string): Zone | undefined {
   const cities = name.split(/[(),/]/).map((city) => `/${city.trim().replaceAll(' ', '_')}`);
   const ofCity = (zone: string): boolean => cities.some((city) => zone.endsWith(city));
   const found = Intl.supportedValuesOf('timeZone').find(ofCity);
-  return found ? ianaZone(found) : undefined;
+  return found ? offsetsIn(found) : undefined;
 }
 
 function offsetOf(observance: ICAL.Component, name: string): number {
