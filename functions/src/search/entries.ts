@@ -35,17 +35,26 @@ function idOf({ post, searchId }: SearchEntry): string {
   return `${Number.MAX_SAFE_INTEGER - post.createdAt}:${searchId}`;
 }
 
-/** Of the posts that share a `searchId`, the one indexed last is found. */
-export function indexPost(post: Post, { tx }: { tx: Transaction }, searchId = post.id): void {
-  if (!tx.isFirst(`search/${searchId}`)) return;
-  tx.gather('search', entryOf(post, searchId), (entries) => writeEntries(tx, entries));
+interface Indexing {
+  entry: SearchEntry;
+  /** Whether another post may hold the entry with its `searchId`. */
+  isShared: boolean;
 }
 
-async function writeEntries(tx: Transaction, entries: SearchEntry[]): Promise<void> {
-  const ofSeries = entries.filter(({ post }) => post.type === 'event');
+/** Of the posts that have the same `sharedId`, the one indexed last is found. */
+export function indexPost(post: Post, { tx }: { tx: Transaction }, sharedId?: string): void {
+  const searchId = sharedId ?? post.id;
+  if (!tx.isFirst(`search/${searchId}`)) return;
+  const indexing = { entry: entryOf(post, searchId), isShared: sharedId !== undefined };
+  tx.gather('search', indexing, (all) => writeEntries(tx, all));
+}
+
+async function writeEntries(tx: Transaction, all: Indexing[]): Promise<void> {
+  const entries = all.map(({ entry }) => entry);
+  const shared = all.flatMap(({ entry, isShared }) => (isShared ? entry : []));
   const stored = [
     ...(await readAlike(tx, entries, 'postId')),
-    ...(await readAlike(tx, ofSeries, 'searchId')),
+    ...(await readAlike(tx, shared, 'searchId')),
   ];
   let room = MAX_TERMS;
   for (const entry of entries) {
