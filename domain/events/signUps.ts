@@ -86,14 +86,14 @@ export function answersIn(signUps: SignUps): Map<string, Answer> {
 }
 
 /** Hands free places on, where there is still something to attend, and counts them for the post. */
-export function settled(
+export function withPlacesFilled(
   event: EventDetails,
   signUps: SignUps,
   now: number,
 ): { event: EventDetails; signUps: SignUps } {
-  const whole = settledQueue(event, signUps, takesAnswers(event, now), signUps.parties);
+  const whole = fillQueue(event, signUps, takesAnswers(event, now), signUps.parties);
   const shifts = event.shifts.map((shift) =>
-    settledQueue(shift, queueOfShift(signUps, shift.id), takesHelpers(event, shift, now)),
+    fillQueue(shift, queueOfShift(signUps, shift.id), takesHelpers(event, shift, now)),
   );
   const staffed = shifts.filter(({ queue }) => everyoneIn(queue).length > 0);
   return {
@@ -106,7 +106,7 @@ export function settled(
   };
 }
 
-function settledQueue<Of extends Places>(
+function fillQueue<Of extends Places>(
   places: Of,
   before: Queue,
   isOpen: boolean,

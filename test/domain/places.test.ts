@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { ALONE, sizeOf } from '@/domain/events/answer';
-import { NO_SIGN_UPS, settled, withAnswer } from '@/domain/events/signUps';
+import { NO_SIGN_UPS, withPlacesFilled, withAnswer } from '@/domain/events/signUps';
 import { everyoneIn, NOBODY_YET, placesLeft, promotedBetween } from '@/domain/participants';
 
 const maximum = fc.option(fc.integer({ min: 1, max: 5 }));
@@ -23,7 +23,7 @@ const emptyEvent = (maxParticipants) => ({
 function after({ event, signUps }, { userId, going, extraGuests, ...edit }) {
   const party = going ? { ...ALONE, extraGuests } : null;
   const answered = userId ? withAnswer(signUps, event, userId, party) : signUps;
-  return settled({ ...event, ...edit }, answered, 0);
+  return withPlacesFilled({ ...event, ...edit }, answered, 0);
 }
 
 function holdsForPeople(maxParticipants, history) {

@@ -1,5 +1,4 @@
 import type { Area } from '../core/area';
-import { restampBylines } from '../people/restampBylines';
 import { changeNumber } from './changeNumber';
 import { moveHome } from './moveHome';
 import {
@@ -22,5 +21,5 @@ export const accountsArea: Area = {
     moveHome,
     changeNumber,
   ],
-  jobs: [restampBylines, expireSession],
+  jobs: [expireSession],
 };

@@ -20,6 +20,7 @@ export interface StepContext extends Context {
 }
 
 export interface JobKind<State> {
+  /** Waiting jobs store it, so renaming it takes a migration. */
   name: string;
   /**
    * Does a bounded piece, and returns where to go on, or null when done. Its writes commit
@@ -38,7 +39,7 @@ export function enqueue<State>(
   tx.set(jobs().doc(), { kind: kind.name, state, dueAt, failures: 0 });
 }
 
-/** Commits a job for a time to come. RsvpOptions for the same job at the same time again adds none. */
+/** Commits a job for a time to come. Scheduling the same job for the same time again adds none. */
 export function scheduleOnce<State>(
   tx: Transaction,
   kind: JobKind<State>,

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import type { EventDetails } from '@/domain/events/event';
 import { isUnderHelp, type EventPost } from '@/domain/events/eventPost';
-import { settled } from '@/domain/events/signUps';
+import { withPlacesFilled } from '@/domain/events/signUps';
 import { posts } from '../core/collections';
 import type { ChangeContext } from '../postBase/postArea';
 import { storeSignUps, withSignUps, type SignUpsChange } from './attendance';
@@ -24,7 +24,7 @@ export function followEventChange(
 ): void {
   if (post.event.sequence !== before.sequence) refreshSeriesCards(context.tx, post);
   withSignUps(context.tx, post.id, (signUps) => {
-    const { event } = settle(before, post, { before: signUps, after: signUps }, context);
+    const { event } = applyChange(before, post, { before: signUps, after: signUps }, context);
     if (!dequal(event, post.event)) storeEvent(post, event, context);
   });
 }
@@ -35,7 +35,7 @@ export function changeSignUps(
   change: SignUpsChange,
   context: ChangeContext,
 ): EventState {
-  const state = settle(post.event, post, change, context);
+  const state = applyChange(post.event, post, change, context);
   // Even if no count has changed: it keeps an answer to an outdated event from committing.
   storeEvent(post, state.event, context);
   return state;
@@ -45,15 +45,15 @@ function storeEvent(post: EventPost, event: EventDetails, { tx, now }: ChangeCon
   tx.update(posts().doc(post.id), { event, inHelp: isUnderHelp(event, post, now) });
 }
 
-function settle(
+function applyChange(
   eventBefore: EventDetails,
-  unsettled: EventPost,
+  changed: EventPost,
   change: SignUpsChange,
   context: ChangeContext,
 ): EventState {
   const { tx, now } = context;
-  const { event, signUps } = settled(unsettled.event, change.after, now);
-  const post = { ...unsettled, event };
+  const { event, signUps } = withPlacesFilled(changed.event, change.after, now);
+  const post = { ...changed, event };
   const news = { post, queues: signUps, before: { event: eventBefore, queues: change.before } };
   storeSignUps(tx, post, { ...change, after: signUps });
   notifyAttendees(news, context);

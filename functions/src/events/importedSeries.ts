@@ -39,7 +39,7 @@ export async function readImportedSeries(
 }
 
 /** Points the search entry of an imported series at its next date, now and after each date. */
-export const indexNextNamesake: JobKind<ImportedSeries> = {
+export const indexNextImportedDate: JobKind<ImportedSeries> = {
   name: 'indexNextNamesake',
   async step(series, { tx, now }) {
     const dates = await readImportedSeries(tx, series, { since: now, limit: DATES_AHEAD });
@@ -47,7 +47,7 @@ export const indexNextNamesake: JobKind<ImportedSeries> = {
     if (!next) return null;
     indexPost(next, { tx }, searchIdOf(next));
     if (dates.length > 1)
-      scheduleOnce(tx, indexNextNamesake, importedSeriesOf(next), next.event.endsAt);
+      scheduleOnce(tx, indexNextImportedDate, importedSeriesOf(next), next.event.endsAt);
     return null;
   },
 };

@@ -9,7 +9,7 @@ import { cancelEvent } from './cancelEvent';
 import { changeEvent } from './changeEvent';
 import { followEventEdit } from './followEdit';
 import { notifyOfHiddenEvent, notifyOfRestoredEvent } from './hiddenEvents';
-import { indexNextNamesake, searchIdOf } from './importedSeries';
+import { indexNextImportedDate, searchIdOf } from './importedSeries';
 import { notifyOfAddedDates, notifyOfDeletedEvent } from './notices';
 import { leaveHelp } from './openShifts';
 import { readWholeSeries } from './readDates';
@@ -20,7 +20,7 @@ import { takeShift } from './takeShift';
 
 export const eventsArea: PostArea<EventPost> = {
   endpoints: [answerEvent, cancelEvent, takeShift],
-  jobs: [releasePlaces, placeCards, indexNextNamesake, leaveHelp],
+  jobs: [releasePlaces, placeCards, indexNextImportedDate, leaveHelp],
   beforeSave: limitNewSeries,
   afterSave: followEventEdit,
   saveSiblings: saveSeries,

@@ -5,7 +5,7 @@ import { posts } from '../core/collections';
 import { enqueue, scheduleOnce, type JobKind } from '../core/jobs';
 import { Transaction } from '../core/transaction';
 import { indexPost } from '../search/entries';
-import { importedSeriesOf, indexNextNamesake, searchIdOf } from './importedSeries';
+import { importedSeriesOf, indexNextImportedDate, searchIdOf } from './importedSeries';
 import { readDates } from './readDates';
 
 /**
@@ -38,5 +38,5 @@ export const placeCards: JobKind<{ seriesId: string }> = {
 export function refreshSeriesCards(tx: Transaction, post: EventPost): void {
   if (!tx.isFirst(`cards/${seriesKey(post)}`)) return;
   if (post.series) enqueue(tx, placeCards, { seriesId: post.series.id });
-  if (isImported(post)) enqueue(tx, indexNextNamesake, importedSeriesOf(post));
+  if (isImported(post)) enqueue(tx, indexNextImportedDate, importedSeriesOf(post));
 }

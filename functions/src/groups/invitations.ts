@@ -11,6 +11,7 @@ import {
   type Invitation,
 } from '@/domain/groups/invitation';
 import { refuseUnless } from '@/domain/refusal';
+import { PAGES_FUNCTION } from '@/domain/website/addresses';
 import { publicCall, residentCall } from '../core/callable';
 import { collection, groups } from '../core/collections';
 import { checkRateLimit, consumeRateLimit, networkOf, type RateLimit } from '../core/rateLimit';
@@ -45,7 +46,7 @@ export const invitation = residentCall(
         : { code: newCode(), endsAt: now + INVITATION.lifetime };
       const joinMode = chosen ?? before?.joinMode ?? null;
       tx.set(ref, { groupId, code, endsAt, joinMode });
-      const url = `${services.functionUrl('pages')}${invitationLink(code)}/${user.language}`;
+      const url = `${services.functionUrl(PAGES_FUNCTION)}${invitationLink(code)}/${user.language}`;
       return { code, url, endsAt, joinMode: joinMode ?? group.joinMode };
     }),
 );

@@ -6,16 +6,16 @@ import type { PostArea } from '../postBase/postArea';
 import { settleWithoutAuthor } from '../postBase/settling';
 import { lendItem, loanParties, remindOfLoan } from './loans';
 import { askIfStillThere, askLater } from './oldItems';
-import { tellWatchers, watchMarket } from './watches';
+import { notifyWatchers, watchMarket } from './watches';
 
 export const marketArea: PostArea<MarketPost> = {
   endpoints: [watchMarket, lendItem],
-  jobs: [tellWatchers, remindOfLoan, askIfStillThere],
+  jobs: [notifyWatchers, remindOfLoan, askIfStillThere],
   afterSave(post, { tx, before }) {
     if (!before) askLater(tx, post);
   },
   afterPublishing({ id, type, audiences }, tx) {
-    if (type === 'marketOffer') enqueue(tx, tellWatchers, { postId: id, audiences });
+    if (type === 'marketOffer') enqueue(tx, notifyWatchers, { postId: id, audiences });
   },
   afterDeletion: ({ id }, { tx }) => withdrawOutdated(tx, posts().doc(id)),
   afterAuthorLeft(post, context) {

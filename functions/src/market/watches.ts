@@ -26,7 +26,7 @@ export const watchMarket = residentCall(
   { whileSuspended: true },
 );
 
-export const tellWatchers = pagedJob({
+export const notifyWatchers = pagedJob({
   name: 'tellWatchers',
   over: ({ audiences }: { postId: string; audiences: string[] }) =>
     users().where('audiences', 'array-contains-any', audiences).where('watchesMarket', '==', true),

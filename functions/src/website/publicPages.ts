@@ -11,7 +11,7 @@ import { postFile } from './postFiles';
 import { postPage } from './postPage';
 import { weekPage } from './weekPage';
 
-/** docs/data.md lists the addresses. They are read from the end, since hosts put different things first. */
+/** See docs/public-pages.md. A path is read from its end, since its start differs by host. */
 export const publicPages = fileEndpoint(PAGES_FUNCTION, async (path, context) => {
   const [file = '', name = '', kind, prefix] = path.split('/').reverse();
   if (kind === 'invitation' && isLanguage(file)) return invitationPage(name, file, context);
