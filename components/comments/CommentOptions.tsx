@@ -40,7 +40,7 @@ export function CommentOptions({ comment }: { comment: ShownComment }): ReactEle
       // A recycled row must not hand its open menu to another comment.
       key={comment.id}
       label={t('comments.options')}
-      details={comment.authorGroup?.name ?? nameOf(comment)}
+      details={nameOf(comment)}
       actions={mayDeleteComment(user, comment) ? managing : reporting}
     />
   );

@@ -5,7 +5,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/theme';
 import { dotted } from '@/domain/dotted';
-import type { AgendaEntry } from '@/domain/events/agenda';
+import { titleOfEntry, type AgendaEntry } from '@/domain/events/agenda';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { formatMoment } from '@/lib/i18n/dates';
 import { openPost } from '@/lib/navigation';
@@ -60,9 +60,9 @@ export function DayBox({ day, entries, isToday, isChosen, onPress }: DayProps): 
 
 function EntryLine({ entry, day }: { entry: DayEntry; day: number }): ReactElement {
   const { t } = useTranslation();
-  const { post, shift, startsAt, allDay } = entry;
+  const { post, startsAt, allDay } = entry;
   const { cancelled } = post.event;
-  const title = dotted(shift?.label, post.title);
+  const title = titleOfEntry(entry);
   const tone = cancelled ? 'neutral' : 'warm';
   const { tint } = useTheme().tones[tone];
   const time = !allDay && startsAt >= day && formatMoment(startsAt, 'time');

@@ -9,11 +9,12 @@ import { radius, spacing } from '@/constants/theme';
 import { isForGroups } from '@/domain/accounts/audiences';
 import { dotted } from '@/domain/dotted';
 import type { EventPost } from '@/domain/events/eventPost';
-import { dayOf, lastMomentOf } from '@/domain/time/days';
+import { timesUnderDayText } from '@/domain/i18n/dates';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAttendance } from '@/hooks/events/useAttendance';
 import { useIsCramped } from '@/hooks/ui/useIsCramped';
 import { useTheme } from '@/hooks/ui/useTheme';
+import { currentTranslator } from '@/lib/i18n';
 import { formatMoment } from '@/lib/i18n/dates';
 import { formatTimes } from '@/lib/i18n/eventTimes';
 import { nameOf } from '@/lib/i18n/names';
@@ -36,11 +37,8 @@ export const EventRow = memo(function EventRow({ post, firstDay }: Props): React
   const reach = isForGroups(post.visibility)
     ? (teamLabel(user, post) ?? t('composer.visibilities.groupInternal'))
     : post.municipalityName;
-  const host = dotted(post.authorGroup?.name ?? nameOf(post), reach);
-  const hours = event.allDay
-    ? t('events.allDay')
-    : [...new Set([event.startsAt, event.endsAt])].map((at) => formatMoment(at, 'time')).join('–');
-  const isOneDay = dayOf(event.startsAt) === dayOf(lastMomentOf(event));
+  const host = dotted(nameOf(post), reach);
+  const hours = timesUnderDayText(currentTranslator(), event, now);
   const isCramped = useIsCramped();
   const lines = isCramped ? undefined : 1;
 
@@ -61,7 +59,7 @@ export const EventRow = memo(function EventRow({ post, firstDay }: Props): React
         <Column grow>
           <Text variant="strong">{post.title}</Text>
           <Text variant="small" numberOfLines={lines}>
-            {dotted(isOneDay ? hours : formatTimes(event, now), event.place)}
+            {dotted(hours, event.place)}
           </Text>
           <Text variant="caption" tone="quiet" numberOfLines={lines}>
             {host}

@@ -31,7 +31,7 @@ export function AuthorLine({ of, place, trailing }: Props): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const { authorGroup: group, authorGroupId: groupId } = of;
-  const name = group?.name ?? nameOf(of);
+  const name = nameOf(of);
   const wasEdited = of.updatedAt > of.createdAt;
   const facts = dotted(
     !group && guestLabel(of),

@@ -81,7 +81,7 @@ function entriesOfShifts(post: EventPost, { shifts }: Answer): AgendaEntry[] {
   });
 }
 
-export function titleOfEntry({ post, shift }: AgendaEntry): string {
+export function titleOfEntry({ post, shift }: Pick<AgendaEntry, 'post' | 'shift'>): string {
   return dotted(shift?.label, post.title);
 }
 

@@ -48,6 +48,8 @@ export function dayText(
   return year === momentText(translator, now, 'year') ? day : `${day} ${year}`;
 }
 
+const isOneDay = (times: Period): boolean => dayOf(times.startsAt) === dayOf(lastMomentOf(times));
+
 /** "Sat 27 Mar, 20:00–22:00". Hermes has no `formatRange` to do this. */
 export function timesText(
   translator: Translator,
@@ -58,15 +60,20 @@ export function timesText(
   const day = (moment: number): string => dayText(translator, moment, now, style);
   const time = (moment: number): string => momentText(translator, moment, 'time');
   const { startsAt, endsAt, allDay } = times;
-  const isOneDay = dayOf(startsAt) === dayOf(lastMomentOf(times));
-  if (allDay && isOneDay) return dotted(day(startsAt), translator.t('events.allDay'));
+  if (allDay && isOneDay(times)) return dotted(day(startsAt), translator.t('events.allDay'));
   if (allDay) return `${day(startsAt)} – ${day(lastMomentOf(times))}`;
 
-  if (isOneDay) return `${day(startsAt)}, ${hoursText(translator, times)}`;
+  if (isOneDay(times)) return `${day(startsAt)}, ${hoursText(translator, times)}`;
   return `${day(startsAt)}, ${time(startsAt)} – ${day(endsAt)}, ${time(endsAt)}`;
 }
 
 /** "20:00–22:00", or "20:00" for what has no end. */
 export function hoursText(translator: Translator, { startsAt, endsAt }: Period): string {
   return [...new Set([startsAt, endsAt])].map((at) => momentText(translator, at, 'time')).join('–');
+}
+
+/** For a list that shows the day already: only the hours, unless there are several days. */
+export function timesUnderDayText(translator: Translator, times: Times, now: number): string {
+  if (!isOneDay(times)) return timesText(translator, times, now, 'day');
+  return times.allDay ? translator.t('events.allDay') : hoursText(translator, times);
 }

@@ -1,10 +1,10 @@
-import type { Byline } from '@/domain/byline';
+import { shownAuthorName, type Authored, type Byline } from '@/domain/byline';
 import type { Region } from '@/domain/regions';
 import { i18n } from '.';
 
 /** A byline loses its name when the account is deleted. */
-export function nameOf(byline: Pick<Byline, 'authorName'> | undefined): string {
-  return byline?.authorName ?? i18n.t('posts.formerMember');
+export function nameOf(byline: Authored | undefined): string {
+  return (byline && shownAuthorName(byline)) ?? i18n.t('posts.formerMember');
 }
 
 /** What stands beside a guest's name, and beside nobody else's. */

@@ -1,4 +1,5 @@
 import type { User } from '@/domain/accounts/user';
+import { shownAuthorName } from '@/domain/byline';
 import { COMMENT_LIMITS, type Comment } from '@/domain/comments/comment';
 import type { commentNotices } from '@/domain/notifications/kinds/comments';
 import type { NotificationCategory } from '@/domain/notifications/notification';
@@ -33,7 +34,7 @@ export async function notifyOfComment(
     category: NotificationCategory,
     ids: string[],
   ): void {
-    const params = { name: comment.authorGroup?.name ?? comment.authorName ?? '' };
+    const params = { name: shownAuthorName(comment) ?? '' };
     const userIds = ids.filter((id) => id !== writer.id && tx.isFirst(`comment/${id}`));
     announce(tx, { ...aboutPost(post), kind, params, category, actorId, subject }, { userIds });
   }

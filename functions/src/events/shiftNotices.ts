@@ -1,4 +1,4 @@
-import { dotted } from '@/domain/dotted';
+import { titleOfEntry } from '@/domain/events/agenda';
 import { timesOfShift } from '@/domain/events/duties';
 import type { EventDetails } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
@@ -51,7 +51,7 @@ export function dateOfShift(post: EventPost, event: EventDetails, shift: Shift):
   return {
     postId: post.id,
     shiftId: shift.id,
-    title: dotted(shift.label, post.title),
+    title: titleOfEntry({ post, shift }),
     times: timesOfShift(event, shift),
     place: '',
   };

@@ -1,4 +1,5 @@
 import { audience } from '@/domain/accounts/audiences';
+import { shownAuthorName } from '@/domain/byline';
 import { DAY } from '@/domain/durations';
 import { ANNOUNCED_REQUESTS_A_DAY } from '@/domain/help/definition';
 import { posts } from '../core/collections';
@@ -30,7 +31,7 @@ export const announceRequest: JobKind<{ postId: string }> = {
         ...about,
         ...(post.authorGroupId && { onceAs }),
         kind: 'helpRequest',
-        params: { author: post.authorGroup?.name ?? post.authorName ?? '' },
+        params: { author: shownAuthorName(post) ?? '' },
         category: 'help',
         subject: subjectOf(posts().doc(postId), { status: 'published' }),
         quietAtNight: true,

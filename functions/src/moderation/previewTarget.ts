@@ -1,3 +1,4 @@
+import { shownAuthorName } from '@/domain/byline';
 import { previewTargetCall } from '@/domain/moderation/calls';
 import { caseIdOf, isInQueueOf, moderates } from '@/domain/moderation/case';
 import { mayRead } from '@/domain/postBase/basePost';
@@ -25,7 +26,7 @@ export const previewTarget = residentCall(previewTargetCall, (target, { user, se
       evidence: found?.evidence ?? null,
       version: found ? versionOf(found.evidence) : null,
       postId: found?.post && mayRead(user, found.post) ? found.post.id : null,
-      authorName: found?.author.authorGroup?.name ?? found?.author.authorName ?? null,
+      authorName: found ? shownAuthorName(found.author) : null,
       mayDecide,
     };
   }),

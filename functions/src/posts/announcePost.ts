@@ -1,4 +1,5 @@
 import { audience, isForGroups, isMemberAudience } from '@/domain/accounts/audiences';
+import { shownAuthorName } from '@/domain/byline';
 import { isShown } from '@/domain/postBase/basePost';
 import type { Post } from '@/domain/posts/post';
 import type { Transaction } from '../core/transaction';
@@ -16,7 +17,7 @@ export function announcePost(
   areaOf(post.type).afterPublishing?.(post, tx);
   const { onceAs, ...subject } = aboutNewPost(post);
   const exceptIds = toldOtherwiseIds.concat(post.authorUserId ?? []);
-  const author = post.authorGroup?.name ?? post.authorName ?? '';
+  const author = shownAuthorName(post) ?? '';
 
   const officialIn = isForGroups(post.visibility) ? null : post.authorGroup?.officialFor;
   const notice = { ...subject, ...(officialIn && { quietAtNight: true }) };

@@ -5,6 +5,8 @@ import type { Language } from '@/domain/language';
 import { postLink } from '@/domain/postBase/basePost';
 import type { Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
+import { plainText } from '@/domain/richText';
+import { excerpt } from '@/domain/text';
 import { hasPublicPage, postPagePath } from '@/domain/website/addresses';
 import { publicLinkCall } from '@/domain/website/calls';
 import { residentCall } from '../core/callable';
@@ -19,7 +21,7 @@ import { qrCodeSvg, richTextHtml } from './html';
 import { LANGUAGE_LINKS, languageLinks, renderPage, UNLISTED_HEADERS } from './layout';
 import { posterTypeSizes } from './paper';
 import { CALENDAR_FILE, fileNameOf } from './postFiles';
-import { excerptOf, pageUrl, shownPost, TEXT_AND_CHOICES } from './shownPost';
+import { pageUrl, shownPost, TEXT_AND_CHOICES } from './shownPost';
 
 const PREVIEW_LENGTH = 160;
 
@@ -91,7 +93,11 @@ function renderPost(post: Post, language: Language, context: Context): string {
     title: dotted(label, title),
     preview: {
       url,
-      description: dotted(post.authorGroup?.name, ...facts, excerptOf(body, PREVIEW_LENGTH)),
+      description: dotted(
+        post.authorGroup?.name,
+        ...facts,
+        excerpt(plainText(body), PREVIEW_LENGTH),
+      ),
       image: firstPicture && new URL(firstPicture.src, url).href,
     },
     author: post.authorGroup?.name,

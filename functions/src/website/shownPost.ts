@@ -4,8 +4,6 @@ import type { Wording } from '@/domain/postBase/basePost';
 import type { PublicDetails } from '@/domain/postBase/publicDetails';
 import { definitionOf, wordingIn } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
-import { plainText } from '@/domain/richText';
-import { shortened } from '@/domain/text';
 import { PAGES_FUNCTION, postPagePath } from '@/domain/website/addresses';
 import type { Context, ServerServices } from '../core/services';
 import { translatorFor } from '../core/translator';
@@ -45,11 +43,4 @@ export function shownPost(post: Post, language: Language, { services, now }: Con
       post.schedule?.showUntil ?? Infinity,
     ),
   };
-}
-
-/** The start of a body, as one line of whole words. */
-export function excerptOf(body: string, maxLength: number): string {
-  const line = plainText(body).replaceAll('\n', ' ');
-  const start = shortened(line, maxLength);
-  return start === line ? line : start.replace(/ \S*$/, ' …');
 }

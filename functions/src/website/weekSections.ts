@@ -1,12 +1,14 @@
 import { dotted } from '@/domain/dotted';
 import { groupBy } from '@/domain/groupBy';
-import { hoursText, momentText, timesText, type Times } from '@/domain/i18n/dates';
+import { momentText, timesUnderDayText } from '@/domain/i18n/dates';
 import type { Translator } from '@/domain/i18n/translator';
 import type { Post } from '@/domain/posts/post';
-import { dayOf, DAYS_A_WEEK, lastMomentOf, overlaps } from '@/domain/time/days';
+import { plainText } from '@/domain/richText';
+import { excerpt } from '@/domain/text';
+import { dayOf, DAYS_A_WEEK, overlaps } from '@/domain/time/days';
 import { keyOfDays, lastDayOf, noteOn, periodOf } from '@/domain/waste/zone';
 import type { Context } from '../core/services';
-import { excerptOf, shownPost } from './shownPost';
+import { shownPost } from './shownPost';
 import type { Week } from './weekContent';
 
 export interface WeekEntry {
@@ -41,7 +43,7 @@ export function sectionsOf(week: Week, translator: Translator, context: Context)
       return {
         ...{ label, url, validUntil, name: title, rank: FIRST_RANKS[kind] + index },
         details: dotted(...facts, kind === 'others' && post.authorGroup?.name, posted),
-        text: excerptOf(body, TEXT_LENGTHS[kind]),
+        text: excerpt(plainText(body), TEXT_LENGTHS[kind]),
       };
     });
   }
@@ -54,7 +56,7 @@ export function sectionsOf(week: Week, translator: Translator, context: Context)
         const { title, label, url } = shownPost(post, language, context);
         return {
           ...{ label, url, name: title, rank: FIRST_RANKS.events + index },
-          time: timeUnderDay(post.event, translator, context.now),
+          time: timesUnderDayText(translator, post.event, context.now),
           details: dotted(post.event.place, post.authorGroup?.name),
           validUntil: post.event.endsAt,
         };
@@ -76,12 +78,6 @@ export function sectionsOf(week: Week, translator: Translator, context: Context)
     })),
     { heading: t('pages.week.others'), entries: noticeEntries(week.otherNotices, 'others') },
   ].filter(({ entries }) => entries.length > 0);
-}
-
-function timeUnderDay(times: Times, translator: Translator, now: number): string {
-  const isOneDay = dayOf(times.startsAt) === dayOf(lastMomentOf(times));
-  if (!isOneDay) return timesText(translator, times, now, 'day');
-  return times.allDay ? translator.t('events.allDay') : hoursText(translator, times);
 }
 
 /** One entry a day for all zones. A kind names its zones, unless it is collected in all. */
