@@ -6,9 +6,9 @@ import { isGoing, type AttendanceState } from '../participants';
 import type { Shift } from '../shifts/shift';
 import { overlaps } from '../time/days';
 import { ALONE, NO_ANSWER, type Answer, type Party } from './answer';
-import { timesOfShift } from './duties';
 import { expectsEveryone, type EventTimes } from './event';
 import { byStart, type EventPost } from './eventPost';
+import { timesOfShift } from './shiftTimes';
 
 /** One of a person's dates: an event, or a shift at one. */
 export interface AgendaEntry extends EventTimes {

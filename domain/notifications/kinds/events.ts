@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
-import { timesOfShift } from '../../events/duties';
 import { expectsEveryone, isRescheduled } from '../../events/event';
 import type { EventPost } from '../../events/eventPost';
+import { timesOfShift } from '../../events/shiftTimes';
 import { isGoing } from '../../participants';
 import {
   isChange,

@@ -1,5 +1,5 @@
-import { timesOfShift } from '../../events/duties';
 import { isRescheduled } from '../../events/event';
+import { timesOfShift } from '../../events/shiftTimes';
 import { placesLeft, type Spot } from '../../participants';
 import type { Shift } from '../../shifts/shift';
 import { recheckDates, type Dates, type StillTrue } from '../dateNews';

@@ -1,8 +1,8 @@
 import type { User } from '@/domain/accounts/user';
 import { dotted } from '@/domain/dotted';
 import { helpersIn } from '@/domain/events/attendance';
-import { timesOfShift } from '@/domain/events/duties';
 import type { EventPost } from '@/domain/events/eventPost';
+import { timesOfShift } from '@/domain/events/shiftTimes';
 import { timesText } from '@/domain/i18n/dates';
 import type { Translator } from '@/domain/i18n/translator';
 import { placesLeft } from '@/domain/participants';

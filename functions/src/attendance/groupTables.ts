@@ -14,7 +14,7 @@ import type { Period } from '@/domain/time/days';
 import { posts, signUps } from '../core/collections';
 import { readMembers, teamsOf } from '../core/memberships';
 import type { TableContext } from './eventTables';
-import { sortedByName } from './members';
+import { sortedByName } from './rollCall';
 import type { Cell, Table } from './tableFiles';
 
 async function readOwnMembers(groupId: string, { tx, viewer }: TableContext): Promise<User[]> {

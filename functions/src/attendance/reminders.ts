@@ -1,10 +1,10 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import { DAY, HOUR } from '@/domain/durations';
 import { EVENT_LIMITS } from '@/domain/events/calls';
-import { earliestEventEnd, timesOfShift } from '@/domain/events/duties';
 import { expectsEveryone, isOver, isPastAnswerBy, lastDayToAnswer } from '@/domain/events/event';
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
 import { remindUnansweredCall } from '@/domain/events/rollCall';
+import { earliestEventEnd, timesOfShift } from '@/domain/events/shiftTimes';
 import { queueOfShift, type SignUps } from '@/domain/events/signUps';
 import { isShown } from '@/domain/postBase/basePost';
 import { refuseUnless } from '@/domain/refusal';

@@ -14,6 +14,7 @@ import {
 import { answersIn, withPresent, type SignUps } from '@/domain/events/signUps';
 import { refuseUnless } from '@/domain/refusal';
 import { dayOf } from '@/domain/time/days';
+import { sortKey } from '@/domain/words';
 import { readByline } from '../core/bylines';
 import { residentCall } from '../core/callable';
 import { readMembers } from '../core/memberships';
@@ -23,7 +24,6 @@ import { attendance, readSignUps } from '../events/attendance';
 import { changeSignUps } from '../events/changeEvent';
 import { readPeople } from '../notifications/recipients';
 import { readManagedPost } from '../postBase/access';
-import { sortedByName } from './members';
 
 /** An event, read for one of its organisers. */
 interface Organised {
@@ -159,3 +159,10 @@ export const markPresent = residentCall(
       changeSignUps(post, { before, after, signatures }, { tx, actorId: user.id, now });
     }),
 );
+
+export function sortedByName(people: User[]): User[] {
+  return people
+    .map((person) => ({ person, key: sortKey(`${person.lastName} ${person.firstName}`) }))
+    .sort((one, other) => one.key.localeCompare(other.key))
+    .map(({ person }) => person);
+}

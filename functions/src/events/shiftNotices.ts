@@ -1,7 +1,7 @@
 import { titleOfEntry } from '@/domain/events/agenda';
-import { timesOfShift } from '@/domain/events/duties';
 import type { EventDetails } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
+import { timesOfShift } from '@/domain/events/shiftTimes';
 import { queueOfShift } from '@/domain/events/signUps';
 import { isChange, withOldValues, type DateNews } from '@/domain/notifications/dateNews';
 import { everyoneIn, promotedBetween } from '@/domain/participants';

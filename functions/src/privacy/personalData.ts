@@ -5,9 +5,7 @@ import type { User } from '@/domain/accounts/user';
 import type { Reaction } from '@/domain/chat/message';
 import { feedKeysOfUser } from '../calendars/feedKeys';
 import { reactionStamps } from '../chat/stamps';
-import { exportedNotification } from '../notifications/exportedNotification';
-import { answerIn, shiftsIn } from './exportedAnswers';
-import { exportedPost } from './exportedPost';
+import { exportedAnswer, exportedNotification, exportedPost, exportedShifts } from './exported';
 
 interface PersonalData {
   collection: string;
@@ -74,10 +72,10 @@ export const PERSONAL_DATA: Record<string, PersonalData> = {
   comments: byField('comments', 'authorUserId', STAYS),
   pictures: byField('pictures', 'ownerId', STAYS),
   thanks: byField('thanks', 'userId', { ...STAYS, shown: ({ postId }) => ({ id: postId }) }),
-  shifts: byField('attendance', 'userId', { ...STAYS, shown: shiftsIn }),
+  shifts: byField('attendance', 'userId', { ...STAYS, shown: exportedShifts }),
   // Each person whom an event's sign-ups name has an `attendance` that leads there.
   answers: {
-    ...byField('attendance', 'userId', { ...STAYS, shown: answerIn }),
+    ...byField('attendance', 'userId', { ...STAYS, shown: exportedAnswer }),
     collection: 'signUps',
   },
   recentAnswers: byId('ownAnswers'),
