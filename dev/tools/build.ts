@@ -1,6 +1,7 @@
-import { existsSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
+import { exportSite } from './exportSite';
 import { runQuietly } from './processes';
 import { ROOT } from './sandbox';
 import { Problem, runScript } from './script';
@@ -53,31 +54,16 @@ async function buildApp(): Promise<void> {
   }
 }
 
-/** Minified by esbuild rather than Metro, so that it shares Metro's cache with the tests' build. */
 async function buildBrowser(): Promise<void> {
   // Expo looks for this file only in web/.
   const settings = path.join(ROOT, '.env.local');
   if (existsSync(settings)) process.loadEnvFile(settings);
   const site = path.join(ROOT, 'dist/web');
-  const options = ['--platform=web', '--no-minify', '--source-maps', `--output-dir=${site}`];
-  await runQuietly('expo', ['export', ...options, 'web']);
-
-  const outdir = path.join(site, '_expo/static/js/web');
-  const scripts = readdirSync(outdir)
-    .filter((name) => name.endsWith('.js'))
-    .map((name) => path.join(outdir, name));
+  const scripts = await exportSite('web', site, ['--source-maps']);
   for (const script of scripts) {
     requireOnlyShippedCode(script, 'web/index.ts', 'web');
     rmSync(`${script}.map`);
   }
-  await build({
-    entryPoints: scripts,
-    outdir,
-    allowOverwrite: true,
-    minify: true,
-    tsconfigRaw: {},
-    logLevel: 'error',
-  });
   console.log(`browser: ${megabytes(scripts)} of script, in dist/web`);
 }
 

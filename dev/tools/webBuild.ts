@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { build } from 'esbuild';
+import { gzipSync } from 'node:zlib';
 import express from 'express';
-import { runQuietly } from './processes';
+import { exportSite } from './exportSite';
 import { ROOT, type Sandbox } from './sandbox';
 import { serve } from './serve';
 
@@ -26,38 +26,31 @@ function hashOfInputs(): string {
   return hash.digest('hex');
 }
 
-/** A third of the bundle, which each test's browser parses anew. Names stay, for stack traces. */
-async function removeWhitespace(root: string): Promise<void> {
-  await build({
-    absWorkingDir: root,
-    entryPoints: ['./**/*.js'],
-    outbase: '.',
-    outdir: '.',
-    allowOverwrite: true,
-    minifyWhitespace: true,
-    tsconfigRaw: {},
-    logLevel: 'error',
-  });
+/** Exports the app's dev entry, unless nothing has changed since, and returns its folder. */
+export async function buildWeb(sandbox: Sandbox): Promise<string> {
+  const root = path.join(sandbox.folder, 'web');
+  const upToDate = path.join(root, `.made-from-${hashOfInputs()}`);
+  if (existsSync(upToDate)) return root;
+  rmSync(root, { recursive: true, force: true });
+  for (const script of await exportSite('dev', root)) {
+    writeFileSync(script, gzipSync(readFileSync(script), { level: 9 }));
+  }
+  writeFileSync(upToDate, '');
+  return root;
 }
 
-/** Serves the app's dev entry on the sandbox's app port. It is exported anew only after a change. */
-export async function serveWebBuild(sandbox: Sandbox): Promise<void> {
-  const root = path.join(sandbox.folder, 'web');
+/** Serves a build on the sandbox's app port as a web host would: gzipped, and to be cached. */
+export async function serveWebBuild(sandbox: Sandbox, built?: string): Promise<void> {
+  const root = built ?? (await buildWeb(sandbox));
+  const files = express.static(root, {
+    index: false,
+    immutable: true,
+    maxAge: '1y',
+    setHeaders: (response, file) =>
+      file.endsWith('.js') && response.set('Content-Encoding', 'gzip'),
+  });
   const app = express()
-    .use(express.static(root, { index: false, immutable: true, maxAge: '1y' }))
-    .use((_request, response) => response.sendFile('index.html', { root }));
+    .use(files)
+    .use((_, response) => response.sendFile('index.html', { root }));
   await serve(sandbox, 'app', app);
-
-  const upToDate = path.join(root, `.built-from-${hashOfInputs()}`);
-  if (existsSync(upToDate)) return;
-  rmSync(root, { recursive: true, force: true });
-  await runQuietly('expo', [
-    'export',
-    '--no-minify',
-    '--platform=web',
-    `--output-dir=${root}`,
-    'dev',
-  ]);
-  await removeWhitespace(root);
-  writeFileSync(upToDate, '');
 }
