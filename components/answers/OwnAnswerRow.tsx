@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { NameSheet } from '@/components/forms/NameSheet';
+import { TextSheet } from '@/components/forms/TextSheet';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { isAskedTo } from '@/domain/events/agenda';
 import { mayBringOthers } from '@/domain/events/answer';
@@ -14,7 +14,7 @@ import { ownAttendanceSource } from '@/lib/api/attendance';
 import { answerEvent } from '@/lib/api/events';
 import { partyText } from '@/lib/i18n/answers';
 
-const reasonForm = z.object({ name: reason });
+const reasonForm = z.object({ reason });
 
 /** What the reader can add to their answer: who comes with them, or why they do not come. */
 export function OwnAnswerRow({
@@ -55,16 +55,14 @@ function ReasonRow({ postId }: { postId: string }): ReactElement {
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <NameSheet
+        <TextSheet
           title={t('answers.giveReason')}
           label={t('answers.reason')}
           hint={t('answers.reasonHint')}
           limit={EVENT_LIMITS.reason}
           schema={reasonForm}
-          name={given}
-          onSave={async (typed) =>
-            void (await answerEvent({ postId, going: false, reason: typed }))
-          }
+          value={given}
+          onSave={(typed) => answerEvent({ postId, going: false, reason: typed })}
           onClose={() => setOpen(false)}
         />
       )}

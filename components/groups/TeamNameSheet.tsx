@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NameSheet, type NameSheetProps } from '@/components/forms/NameSheet';
+import { TextSheet, type TextSheetProps } from '@/components/forms/TextSheet';
 import { GROUP_LIMITS } from '@/domain/groups/calls';
 import { teamForm } from '@/domain/groups/form';
 import type { Team } from '@/domain/groups/team';
 import { saveTeam } from '@/lib/api/groups';
 
-interface Props extends Pick<NameSheetProps, 'title' | 'onSaved' | 'onClose'> {
+interface Props extends Pick<TextSheetProps, 'title' | 'onSaved' | 'onClose'> {
   team: Pick<Team, 'id' | 'groupId' | 'name'>;
 }
 
 export function TeamNameSheet({ team, ...sheet }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <NameSheet
+    <TextSheet
       {...sheet}
       schema={teamForm}
-      name={team.name}
+      value={team.name}
       label={t('teams.name')}
       limit={GROUP_LIMITS.teamName}
       onSave={(name) => saveTeam({ id: team.id, groupId: team.groupId, name })}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NameSheet } from '@/components/forms/NameSheet';
+import { TextSheet } from '@/components/forms/TextSheet';
 import { LongCard } from '@/components/lists/LongCard';
 import { PendingScreen } from '@/components/lists/PendingScreen';
 import { Button } from '@/components/ui/Button';
@@ -73,13 +73,13 @@ export function KindDates(target: KindOfZone): ReactElement {
         {pickups.length > 0 && <LongCard rows={pickups} renderRow={renderPickup} />}
       </ScrollBody>
       {edited === 'note' && (
-        <NameSheet
+        <TextSheet
           title={target.kind}
           label={t('wasteDates.note')}
           hint={t('wasteDates.noteHint')}
           limit={WASTE_LIMITS.note}
           schema={noteForm}
-          name={note}
+          value={note}
           onSave={(typed) => saveWasteKind({ ...target, note: typed })}
           onClose={close}
         />

@@ -66,7 +66,7 @@ export function ZoneImport({ groupId, zoneId }: ZoneOfGroup): ReactElement {
           {isRenaming && (
             <ZoneNameSheet
               title={t('waste.rename')}
-              name={zone.name}
+              value={zone.name}
               onSave={(name) => saveWasteZone(target, name)}
               onClose={() => setRenaming(false)}
             />

@@ -60,7 +60,7 @@ export function ZoneList({
       {newZoneId && (
         <ZoneNameSheet
           title={t('waste.addZone')}
-          name=""
+          value=""
           onSave={(name) => saveWasteZone({ groupId: group.id, zoneId: newZoneId }, name)}
           onSaved={() => open(newZoneId)}
           onClose={() => setNewZoneId(null)}

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NameSheet, type NameSheetProps } from '@/components/forms/NameSheet';
+import { TextSheet, type TextSheetProps } from '@/components/forms/TextSheet';
 import { WASTE_LIMITS, zoneForm } from '@/domain/waste/calls';
 
-export function ZoneNameSheet(sheet: NameSheetProps): ReactElement {
+export function ZoneNameSheet(sheet: TextSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <NameSheet
+    <TextSheet
       {...sheet}
       schema={zoneForm}
       label={t('waste.zoneName')}

@@ -74,7 +74,7 @@ export function ZoneTools({ groupId, zone, onTable }: Props): ReactElement {
       {copyId && (
         <ZoneNameSheet
           title={t('wasteDates.copy')}
-          name=""
+          value=""
           onSave={(name) => saveWasteZone({ groupId, zoneId: copyId }, name, zone.id)}
           onSaved={() => router.replace(`/group/${groupId}/waste/${copyId}`)}
           onClose={() => setCopyId(null)}

@@ -19,7 +19,7 @@ export const zoneForm = z.strictObject({ name: line(WASTE_LIMITS.zoneName).min(1
 
 export const kindName = line(WASTE_LIMITS.kindName).min(1, 'required');
 export const kindNote = line(WASTE_LIMITS.note);
-export const noteForm = z.strictObject({ name: kindNote });
+export const noteForm = z.strictObject({ note: kindNote });
 
 /** The group must be official. It speaks for its municipality, to which the zone belongs. */
 const zoneOfGroup = z.strictObject({ groupId: id, zoneId: id });
