@@ -1,8 +1,9 @@
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import type { LiveRowsProps } from '@/components/lists/LiveRows';
 import { isOver } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
 import { useLiveList } from '@/hooks/lists/useLiveList';
+import { useNarrowedList } from '@/hooks/lists/useNarrowedList';
 import { useNow } from '@/hooks/ui/useNow';
 import type { Source } from '@/lib/sync/source';
 import { EventList } from './EventList';
@@ -15,17 +16,8 @@ interface Props extends Pick<LiveRowsProps<EventPost>, 'empty' | 'header'> {
 export function UpcomingEvents({ sourceAt, ...frame }: Props): ReactElement {
   const now = useNow();
   const source = sourceAt(now);
-  const list = useLiveList(source);
-  const { hasMore, loadMore } = list;
-  const rows = useMemo(
-    () => list.rows.filter(({ event }) => !isOver(event, now)),
-    [list.rows, now],
-  );
+  const isAhead = useCallback(({ event }: EventPost) => !isOver(event, now), [now]);
+  const list = useNarrowedList(useLiveList(source), isAhead, 1);
 
-  // Late on a busy day, a whole page may be over.
-  useEffect(() => {
-    if (rows.length === 0 && hasMore) loadMore();
-  }, [rows, hasMore, loadMore]);
-
-  return <EventList {...frame} key={source.key} list={{ ...list, rows }} />;
+  return <EventList {...frame} key={source.key} list={list} />;
 }

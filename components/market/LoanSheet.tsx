@@ -5,19 +5,22 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { partnerIn } from '@/domain/chat/thread';
+import { partnerIn, type Thread } from '@/domain/chat/thread';
 import { isReturnDay } from '@/domain/market/loan';
 import type { MarketPost } from '@/domain/market/market';
 import { dayOf, DAYS_A_WEEK } from '@/domain/time/days';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAction } from '@/hooks/actions/useAction';
 import { useLiveList } from '@/hooks/lists/useLiveList';
+import { useNarrowedList } from '@/hooks/lists/useNarrowedList';
 import { useNow } from '@/hooks/ui/useNow';
 import { threadsSource } from '@/lib/api/chat';
 import { lendItem } from '@/lib/api/market';
 import { refusalText } from '@/lib/failures';
 
 const PEOPLE_OFFERED = 5;
+
+const isWithAPerson = ({ people }: Thread): boolean => people.length > 0;
 
 interface Props {
   post: MarketPost;
@@ -34,7 +37,8 @@ export function LoanSheet({ post, onClose }: Props): ReactElement {
   const [wasTried, setTried] = useState(false);
   const lend = useAction(() => lendItem({ postId: post.id, until, threadId }).then(onClose));
   const isValid = isReturnDay(until, now);
-  const people = useLiveList(threadsSource(user)).rows.flatMap((thread) => {
+  const chats = useNarrowedList(useLiveList(threadsSource(user)), isWithAPerson, PEOPLE_OFFERED);
+  const people = chats.rows.flatMap((thread) => {
     const label = partnerIn(thread, user.id)?.authorName;
     return label ? { value: thread.id, label } : [];
   });

@@ -2,9 +2,9 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useOneAtATime } from '@/hooks/actions/useOneAtATime';
 import { useAnswer } from '@/hooks/lists/useAnswer';
 import type { Live } from '@/hooks/lists/useLiveList';
+import { ROWS_ON_A_SCREEN } from '@/hooks/lists/useNarrowedList';
 import { search, type Found, type FoundPage } from '@/lib/api/search';
 import { useGonePost } from '@/lib/stores/gonePosts';
-import { ROWS_ON_A_SCREEN } from './useSearchResults';
 
 const nothing = (): void => undefined;
 

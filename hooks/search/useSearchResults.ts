@@ -1,10 +1,9 @@
-import { useEffect, useMemo } from 'react';
+import { useCallback } from 'react';
 import { matchesSearch } from '@/domain/words';
 import { useLiveList, type Live } from '@/hooks/lists/useLiveList';
+import { ROWS_ON_A_SCREEN, useNarrowedList } from '@/hooks/lists/useNarrowedList';
 import type { Identified, Source } from '@/lib/sync/source';
 import { useDebouncedText } from './useDebouncedText';
-
-export const ROWS_ON_A_SCREEN = 10;
 
 /**
  * The rows whose text has every typed word. `sourceFor` asks the server for one of the words, with
@@ -16,20 +15,13 @@ export function useSearchResults<Row extends Identified>(
   textOf: (row: Row) => string,
 ): Live<Row> {
   const asked = useDebouncedText(typed);
-  const list = useLiveList(sourceFor(asked));
-  const { rows: candidates, loadMore } = list;
-  const rows = useMemo(
-    () => candidates.filter((row) => matchesSearch(textOf(row), typed)),
-    [candidates, textOf, typed],
-  );
-
-  const needsMore = asked === typed && list.hasMore && rows.length < ROWS_ON_A_SCREEN;
-  useEffect(() => {
-    if (needsMore) loadMore();
-  }, [needsMore, loadMore, candidates]);
+  const matches = useCallback((row: Row) => matchesSearch(textOf(row), typed), [textOf, typed]);
+  // While typing goes on, the list is still that of an earlier search.
+  const enough = asked === typed ? ROWS_ON_A_SCREEN : 0;
+  const list = useNarrowedList(useLiveList(sourceFor(asked)), matches, enough);
 
   // Only the server can say that there is no match: the cache holds the results of another search.
   const isFinal = asked === typed && !list.hasMore && ['live', 'denied'].includes(list.status);
   const isSearching = typed !== '' || asked !== '';
-  return { ...list, rows, known: isSearching ? rows.length > 0 || isFinal : list.known };
+  return { ...list, known: isSearching ? list.rows.length > 0 || isFinal : list.known };
 }
