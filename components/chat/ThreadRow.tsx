@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { STATE_LOOKS, TOPIC_LOOKS } from '@/components/inbox/looks';
 import { Avatar } from '@/components/ui/Avatar';
-import { Badge } from '@/components/ui/Badge';
+import { Badge, labelWithBadge } from '@/components/ui/Badge';
 import { Column } from '@/components/ui/Column';
 import { Decoration } from '@/components/ui/Decoration';
 import { Icon } from '@/components/ui/Icon';
@@ -55,7 +55,7 @@ export const ThreadRow = memo(function ThreadRow({ thread, unread, muted }: Prop
   return (
     <Tappable
       role="link"
-      label={unread > 0 ? t('kit.withBadge', { label: title, badge: unread }) : title}
+      label={labelWithBadge(title, unread)}
       details={dotted(preview, enquiry && standingOf(enquiry), time, muted && t('chat.muted'))}
       onPress={open}
       style={[styles.row, isOpen && [styles.open, { backgroundColor: card }]]}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, Dot } from '@/components/ui/Badge';
+import { Badge, Dot, labelWithBadge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -25,7 +25,7 @@ export function SideBarItem(props: SideBarItemProps): ReactElement {
   return (
     <Tappable
       role={role}
-      label={badge > 0 ? t('kit.withBadge', { label, badge }) : label}
+      label={labelWithBadge(label, badge)}
       details={hasNews ? t('kit.hasNews') : undefined}
       aria-selected={role && selected}
       onPress={() => onPress()}

@@ -5,11 +5,11 @@ import { MomentField } from '@/components/forms/MomentField';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { usualRepeat } from '@/domain/series/form';
-import { fittedRhythm, RHYTHMS } from '@/domain/series/rhythm';
+import { fittedRhythm } from '@/domain/series/rhythm';
 import { useField } from '@/hooks/forms/useField';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
 import { problemText } from '@/lib/failures';
-import { formatRhythm, summariseSeries } from '@/lib/i18n/rhythms';
+import { rhythmOptions, summariseSeries } from '@/lib/i18n/rhythms';
 
 /** One switch, until the author wants the event to repeat. */
 export function RepeatFields({ control }: ComposerPart): ReactElement {
@@ -18,7 +18,6 @@ export function RepeatFields({ control }: ComposerPart): ReactElement {
   const { value: repeat, onChange } = useField(control, 'repeat');
   const problem = useFormState({ control }).errors.repeat?.until;
 
-  const rhythms = RHYTHMS.filter((rhythm) => fittedRhythm(rhythm, first) === rhythm);
   return (
     <>
       <SwitchRow
@@ -30,7 +29,7 @@ export function RepeatFields({ control }: ComposerPart): ReactElement {
         <>
           <ChoiceChips
             label={t('series.howOften')}
-            options={rhythms.map((value) => ({ value, label: formatRhythm(value, first) }))}
+            options={rhythmOptions(first)}
             value={fittedRhythm(repeat.rhythm, first)}
             onChange={(rhythm) => onChange({ ...repeat, rhythm })}
           />

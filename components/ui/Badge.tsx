@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/useTheme';
+import { i18n } from '@/lib/i18n';
 import { Text } from './Text';
 
 const MAX_SHOWN = 99;
@@ -12,7 +13,12 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A count of what is new. The control that wears it puts the count in its own label. */
+/** The label of a control that wears a badge, which screen readers skip. */
+export function labelWithBadge(label: string, badge: number): string {
+  return badge > 0 ? i18n.t('kit.withBadge', { label, badge }) : label;
+}
+
+/** A count of what is new. */
 export function Badge({ count, style }: Props): ReactElement {
   const theme = useTheme();
   return (

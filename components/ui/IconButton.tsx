@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radius, sizes, spacing } from '@/constants/theme';
 import type { Action, IconName } from '@/constants/ui';
 import { useTheme } from '@/hooks/ui/useTheme';
-import { Badge } from './Badge';
+import { Badge, labelWithBadge } from './Badge';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
@@ -26,11 +25,10 @@ export function IconButton({
   badge = 0,
   disabled,
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const theme = useTheme();
   return (
     <Tappable
-      label={badge > 0 ? t('kit.withBadge', { label, badge }) : label}
+      label={labelWithBadge(label, badge)}
       details={details}
       onPress={() => onPress()}
       disabled={disabled}

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MenuAction } from '@/constants/ui';
-import { Badge } from './Badge';
+import { Badge, labelWithBadge } from './Badge';
 import { Decoration } from './Decoration';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -26,10 +25,9 @@ export function MenuRow({
   chevron = true,
   onPress,
 }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <Tappable
-      label={badge > 0 ? t('kit.withBadge', { label, badge }) : label}
+      label={labelWithBadge(label, badge)}
       details={[value, hint].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={styles.row}

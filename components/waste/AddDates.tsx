@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { fittedRhythm, RHYTHMS } from '@/domain/series/rhythm';
+import { fittedRhythm } from '@/domain/series/rhythm';
 import { WASTE_LIMITS, type ZoneOfGroup } from '@/domain/waste/calls';
 import {
   blankDatesForm,
@@ -23,7 +23,7 @@ import { useServerForm } from '@/hooks/forms/useServerForm';
 import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
 import { saveWasteKind } from '@/lib/api/waste';
 import { formatMoment } from '@/lib/i18n/dates';
-import { formatRhythm } from '@/lib/i18n/rhythms';
+import { rhythmOptions } from '@/lib/i18n/rhythms';
 import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/stores/toast';
 import { HolidayFields } from './HolidayFields';
@@ -61,7 +61,6 @@ export function AddDates({ kind = '', ...target }: ZoneOfGroup & { kind?: string
   const first = form.day ?? now;
   const days = enteredDays(form);
   const last = days.at(-1);
-  const rhythms = RHYTHMS.filter((one) => fittedRhythm(one, first) === one);
   return (
     <Screen
       title={t('wasteDates.add')}
@@ -91,10 +90,7 @@ export function AddDates({ kind = '', ...target }: ZoneOfGroup & { kind?: string
         {form.day !== null && (
           <ChoiceChips<DatesForm['rhythm']>
             label={t('series.howOften')}
-            options={[
-              { value: 'once', label: t('wasteDates.once') },
-              ...rhythms.map((value) => ({ value, label: formatRhythm(value, first) })),
-            ]}
+            options={[{ value: 'once', label: t('wasteDates.once') }, ...rhythmOptions(first)]}
             value={form.rhythm === 'once' ? 'once' : fittedRhythm(form.rhythm, first)}
             onChange={rhythm.onChange}
           />

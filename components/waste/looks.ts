@@ -1,10 +1,4 @@
-import type { Tone } from '@/constants/theme';
-import type { IconName } from '@/constants/ui';
-
-interface Look {
-  icon: IconName;
-  tone: Tone;
-}
+import type { Look } from '@/constants/ui';
 
 /** A municipality names its kinds freely, in any of the four languages. */
 const LOOKS: [words: RegExp, look: Look][] = [

@@ -11,7 +11,7 @@ import {
 } from '@/domain/groups/form';
 import type { Group } from '@/domain/groups/group';
 import type { Versions } from '@/domain/merge';
-import { Refusal } from '@/domain/refusal';
+import { isRefusal } from '@/domain/refusal';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useOneAtATime } from '@/hooks/actions/useOneAtATime';
 import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
@@ -57,7 +57,7 @@ export function useGroupForm(
     const contactUserId = base ? base.contactUserId : user.id;
     const edited = { ...fields, id, contactUserId, portraitImageUrl: url };
     await send(edited, base).catch((error: unknown) => {
-      if (!(error instanceof Refusal && error.code === 'editConflict')) throw error;
+      if (!isRefusal(error, 'editConflict')) throw error;
       setRefused(edited);
     });
   }

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import { Refusal } from '@/domain/refusal';
+import { isRefusal } from '@/domain/refusal';
 import { useNetwork } from '@/lib/device/network';
 import type { LiveDocument } from './useLiveDocument';
 
@@ -19,8 +19,7 @@ export function useAnswer<Data>(ask: () => Promise<Data>): LiveDocument<Data> {
     };
     question.ask().then(
       (data) => settle('live', data),
-      (error) =>
-        settle(error instanceof Refusal && error.code === 'notFound' ? 'denied' : 'reconnecting'),
+      (error) => settle(isRefusal(error, 'notFound') ? 'denied' : 'reconnecting'),
     );
     return () => {
       isCurrent = false;

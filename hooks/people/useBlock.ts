@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/hooks/account/useAccount';
 import { block, unblock } from '@/lib/api/blocks';
-import { attempt } from '@/lib/failures';
-import { confirm } from '@/lib/stores/dialog';
+import { attempt, attemptIfSure } from '@/lib/failures';
 import { useBlockedIds } from './useBlockedIds';
 
 interface BlockSwitch {
@@ -27,7 +26,7 @@ export function useBlock(personId: string, name: string): BlockSwitch {
 
   async function toggle(): Promise<void> {
     if (isBlocked) await attempt(() => unblock(user.id, personId));
-    else if (await confirm(question)) await attempt(() => block(user.id, personId));
+    else await attemptIfSure(question, () => block(user.id, personId));
   }
   return { isBlocked, label, toggle };
 }

@@ -21,7 +21,7 @@ import {
   type MessageContent,
 } from '@/domain/chat/message';
 import { chatAudiences, openChatCall, type ChatRequest, type Thread } from '@/domain/chat/thread';
-import { Refusal } from '@/domain/refusal';
+import { isRefusal, Refusal } from '@/domain/refusal';
 import type { Identified, Source } from '@/lib/sync/source';
 import { answerTo, call } from './call';
 import {
@@ -86,8 +86,7 @@ export async function openChat(request: ChatRequest): Promise<string> {
   return (await call(openChatCall, request)).threadId;
 }
 
-const isForbidden = (error: unknown): boolean =>
-  error instanceof Refusal && error.code === 'forbidden';
+const isForbidden = (error: unknown): boolean => isRefusal(error, 'forbidden');
 
 export async function sendMessage(content: MessageContent, sender: User): Promise<void> {
   const ref = documentAt('messages', content.id);

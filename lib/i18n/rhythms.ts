@@ -1,5 +1,5 @@
 import type { RepeatInput } from '@/domain/series/calls';
-import { weekOfMonth, type Rhythm } from '@/domain/series/rhythm';
+import { fittedRhythm, RHYTHMS, weekOfMonth, type Rhythm } from '@/domain/series/rhythm';
 import { daysOfSeries, isWithinAYear } from '@/domain/series/series';
 
 import { i18n } from '.';
@@ -18,6 +18,12 @@ export function formatRhythm(rhythm: Rhythm, first: number): string {
     default:
       return i18n.t(`series.rhythms.${rhythm}`);
   }
+}
+
+/** The rhythms that are possible from that first date. */
+export function rhythmOptions(first: number): { value: Rhythm; label: string }[] {
+  const possible = RHYTHMS.filter((rhythm) => fittedRhythm(rhythm, first) === rhythm);
+  return possible.map((value) => ({ value, label: formatRhythm(value, first) }));
 }
 
 /** Nothing for a series that would be refused. */
