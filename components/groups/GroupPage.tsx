@@ -4,21 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MessageButton } from '@/components/chat/MessageButton';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { tabsOf, type GroupTab } from '@/constants/groupTabs';
 import { spacing } from '@/constants/theme';
 import { livesIn } from '@/domain/accounts/user';
-import { servesThePublic, type Group } from '@/domain/groups/group';
+import { groupLink, servesThePublic, type Group } from '@/domain/groups/group';
 import { mayInGroup } from '@/domain/groups/roles';
+import { appLinkPath } from '@/domain/website/addresses';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useWriteAction } from '@/hooks/groups/useWriteAction';
 import { goBack } from '@/lib/navigation';
+import { pageAddress, share } from '@/lib/share';
 import { AdminButton } from './AdminButton';
 import { ChatButton } from './ChatButton';
 import { FollowButton } from './FollowButton';
 import { JoinBar } from './JoinBar';
-import { ShareButton } from './ShareButton';
 import { TabContent } from './TabContent';
 
 export function GroupPage({ group }: { group: Group }): ReactElement {
@@ -70,6 +72,18 @@ export function GroupPage({ group }: { group: Group }): ReactElement {
       </View>
       <TabContent group={group} tab={tab} />
     </Screen>
+  );
+}
+
+/** Unlike an invitation, this link lets nobody in. */
+function ShareButton({ groupId }: { groupId: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon="share-outline"
+      label={t('pages.shareGroup')}
+      onPress={() => share(pageAddress(appLinkPath, groupLink(groupId)))}
+    />
   );
 }
 

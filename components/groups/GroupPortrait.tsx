@@ -5,6 +5,8 @@ import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Fact } from '@/components/ui/Fact';
 import { LinkedText } from '@/components/ui/LinkedText';
+import { MenuCard } from '@/components/ui/MenuCard';
+import { MenuRow } from '@/components/ui/MenuRow';
 import { PictureGrid } from '@/components/ui/PictureGrid';
 import { Row } from '@/components/ui/Row';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -15,6 +17,7 @@ import { isFrozen, servesThePublic, type Group } from '@/domain/groups/group';
 import { mayInGroup } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/account/useAccount';
 import { storePicture } from '@/lib/media';
+import { openWebsite } from '@/lib/navigation';
 import { ContactDetails } from './ContactDetails';
 import { ContactPerson } from './ContactPerson';
 import { JoinBar } from './JoinBar';
@@ -22,7 +25,6 @@ import { LeaveButton } from './LeaveButton';
 import { GROUP_LOOKS } from './looks';
 import { Seal } from './Seal';
 import { Vacancy } from './Vacancy';
-import { WebsiteLink } from './WebsiteLink';
 
 export function GroupPortrait({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
@@ -66,5 +68,20 @@ export function GroupPortrait({ group }: { group: Group }): ReactElement {
       {seesContact && secondAction}
       {isMember && <LeaveButton group={group} />}
     </ScrollBody>
+  );
+}
+
+function WebsiteLink({ url }: { url: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <MenuCard>
+      <MenuRow
+        icon="globe-outline"
+        tone="info"
+        label={t('groups.page.website')}
+        hint={url}
+        onPress={() => openWebsite(url)}
+      />
+    </MenuCard>
   );
 }

@@ -1,11 +1,14 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { isFrozen, type Group } from '@/domain/groups/group';
+import { isFrozen, requestsLink, type Group } from '@/domain/groups/group';
 import { mayInGroup } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useInviteAction } from '@/hooks/groups/useInviteAction';
-import { RequestsRow } from './RequestsRow';
+import { useLiveList } from '@/hooks/lists/useLiveList';
+import { membersSource } from '@/lib/api/groups';
 
 /** The ways by which a group grows: any member invites, and admins answer requests. */
 export function Newcomers({ group }: { group: Group }): ReactElement | null {
@@ -17,5 +20,19 @@ export function Newcomers({ group }: { group: Group }): ReactElement | null {
       {isAdmin && <RequestsRow groupId={group.id} />}
       <MenuRow {...invitation} chevron={isAdmin} />
     </MenuCard>
+  );
+}
+
+function RequestsRow({ groupId }: { groupId: string }): ReactElement {
+  const { t } = useTranslation();
+  const requests = useLiveList(membersSource({ groupId, state: 'requested' }));
+  return (
+    <MenuRow
+      icon="person-add-outline"
+      tone="warm"
+      label={t('groupAdmin.requested.title')}
+      badge={requests.rows.length}
+      onPress={() => router.navigate(requestsLink(groupId))}
+    />
   );
 }

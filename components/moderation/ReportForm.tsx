@@ -1,19 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/forms/FormText';
+import { NoRows } from '@/components/lists/NoRows';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Fact } from '@/components/ui/Fact';
+import { Field } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { MODERATION_LIMITS, shownTargetOf, type ReportSubject } from '@/domain/moderation/calls';
-import { REPORT_TOPICS } from '@/domain/moderation/report';
+import { REPORT_TOPICS, type Target } from '@/domain/moderation/report';
 import { useField } from '@/hooks/forms/useField';
 import { useReportForm } from '@/hooks/moderation/useReportForm';
+import { useTargetPreview } from '@/hooks/moderation/useTargetPreview';
 import { goBack } from '@/lib/navigation';
+import { EvidenceCard } from './EvidenceCard';
 import { MessagePicker } from './MessagePicker';
-import { TargetCopy } from './TargetCopy';
 
 export function ReportForm({ subject }: { subject: ReportSubject }): ReactElement {
   const { t } = useTranslation();
@@ -50,5 +53,17 @@ export function ReportForm({ subject }: { subject: ReportSubject }): ReactElemen
         <Fact icon="call-outline" text={t('reports.emergency')} />
       </ScrollBody>
     </Screen>
+  );
+}
+
+/** The copy that a report on the target sends along. */
+function TargetCopy({ target }: { target: Target }): ReactElement {
+  const { t } = useTranslation();
+  const { data, ...loading } = useTargetPreview(target);
+  if (!data?.evidence) return <NoRows of={loading} skeleton="row" />;
+  return (
+    <Field label={t('reports.sentAlong')}>
+      <EvidenceCard evidence={data.evidence} note={data.authorName} />
+    </Field>
   );
 }

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/forms/FormText';
+import { Banner } from '@/components/ui/Banner';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { dotted } from '@/domain/dotted';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/domain/language';
+import { isAlert } from '@/domain/news/alert';
+import { isHalfCorrected } from '@/domain/news/form';
 import { POST_LIMITS } from '@/domain/postBase/input';
 import { useField } from '@/hooks/forms/useField';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
-import { StaleWordingNote } from './StaleWordingNote';
 
 export function TranslationFields({ control }: ComposerPart): ReactElement {
   const { t } = useTranslation();
@@ -37,4 +40,14 @@ export function TranslationFields({ control }: ComposerPart): ReactElement {
         ))}
     </>
   );
+}
+
+function StaleWordingNote({ control }: ComposerPart): ReactElement | null {
+  const { t } = useTranslation();
+  const [original, title, body, translation] = useWatch({
+    control,
+    name: ['original', 'title', 'body', 'alert.translation'],
+  });
+  if (!isAlert(original) || !isHalfCorrected(original, { title, body }, translation)) return null;
+  return <Banner tone="warm" icon="language-outline" title={t('official.halfCorrected')} />;
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupRow } from '@/components/groups/GroupRow';
@@ -5,14 +6,22 @@ import { LiveRows } from '@/components/lists/LiveRows';
 import { WatchChip } from '@/components/market/WatchChip';
 import { PersonRow } from '@/components/people/PersonRow';
 import { PostRow } from '@/components/posts/PostRow';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { daysText } from '@/components/waste/CollectionRow';
+import { lookOf } from '@/components/waste/looks';
 import { fullName, isGuest } from '@/domain/accounts/user';
+import { dotted } from '@/domain/dotted';
 import { isItem } from '@/domain/market/market';
+import type { FoundWaste } from '@/domain/search/calls';
 import { termsToFind } from '@/domain/searchTerms';
+import { dayOf } from '@/domain/time/days';
+import { WASTE_LINK } from '@/domain/waste/zone';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useSearch } from '@/hooks/search/useSearch';
+import { useNow } from '@/hooks/ui/useNow';
 import { useSpoken } from '@/hooks/ui/useSpoken';
 import type { Found } from '@/lib/api/search';
-import { FoundWasteRow } from './FoundWasteRow';
 
 function renderFound(found: Found): ReactElement {
   if ('post' in found) return <PostRow post={found.post} />;
@@ -37,6 +46,19 @@ export function FoundList({ query }: { query: string }): ReactElement {
       header={mayWatch ? <WatchChip query={query} /> : undefined}
       skeleton="row"
       empty={{ icon: 'search-outline', title: t('search.nothing'), hint: t('search.nothingHint') }}
+    />
+  );
+}
+
+function FoundWasteRow({ kind, next }: FoundWaste): ReactElement {
+  const { t } = useTranslation();
+  const today = dayOf(useNow());
+  return (
+    <ListRow
+      leading={<IconTile {...lookOf(kind)} size={52} />}
+      title={kind}
+      subtitle={dotted(t('search.collection'), next && daysText(next, today))}
+      onPress={() => router.navigate(WASTE_LINK)}
     />
   );
 }

@@ -5,6 +5,7 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { bioForm, MAX_BIO_LENGTH } from '@/domain/accounts/profile';
 import type { Profile } from '@/domain/accounts/user';
 import { saveProfile } from '@/lib/api/people';
+import { attemptIfSure } from '@/lib/failures';
 
 export function BioRow({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
@@ -31,5 +32,25 @@ export function BioRow({ profile }: { profile: Profile }): ReactElement {
         />
       )}
     </>
+  );
+}
+
+export function RemoveBioRow({ userId }: { userId: string }): ReactElement {
+  const { t } = useTranslation();
+  const label = t('settings.bio.remove');
+  const question = {
+    title: t('settings.bio.removeQuestion'),
+    message: t('comments.deleteWarning'),
+    confirmLabel: label,
+    destructive: true,
+  };
+  return (
+    <MenuRow
+      icon="trash-outline"
+      tone="danger"
+      label={label}
+      chevron={false}
+      onPress={() => attemptIfSure(question, () => saveProfile(userId, { bio: '' }))}
+    />
   );
 }

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Fact } from '@/components/ui/Fact';
 import { Row } from '@/components/ui/Row';
+import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { fullName } from '@/domain/accounts/user';
@@ -17,13 +18,13 @@ import { placesLeft, type AttendanceState, type Spot } from '@/domain/participan
 import { isShown } from '@/domain/postBase/basePost';
 import { periodOfShift, takesHelpers, type Shift } from '@/domain/shifts/shift';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useRsvp } from '@/hooks/events/useRsvp';
+import { useRsvp, type Rsvp } from '@/hooks/events/useRsvp';
 import { useNow } from '@/hooks/ui/useNow';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { helpedEventsSource, takeShift } from '@/lib/api/shifts';
+import { waitingText } from '@/lib/i18n/answers';
 import { formatTimes } from '@/lib/i18n/eventTimes';
 import { HelperNames, type Helper } from './HelperNames';
-import { ShiftStatus } from './ShiftStatus';
 
 interface Props {
   post: EventPost;
@@ -112,6 +113,17 @@ export function ShiftRow({ post, shift, spot = NOT_HELPING, helpers, clash }: Pr
       )}
     </Column>
   );
+}
+
+function ShiftStatus({ of }: { of: Rsvp<Shift> }): ReactElement {
+  const { t } = useTranslation();
+  const { places, state, waitingPosition } = of;
+  const missing = placesLeft(places);
+
+  if (missing > 0) return <StatusPill tone="pink" label={t('shifts.missing', { missing })} />;
+  if (state === 'waitlisted')
+    return <StatusPill tone="warm" label={waitingText(waitingPosition)} />;
+  return <StatusPill tone="success" label={t('shifts.complete')} />;
 }
 
 const styles = StyleSheet.create({

@@ -8,9 +8,9 @@ import type { ZoneOfGroup } from '@/domain/waste/calls';
 import { useFileImport } from '@/hooks/forms/useFileImport';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { deleteWasteZone, importWasteDays, saveWasteZone, wasteZoneSource } from '@/lib/api/waste';
+import { ZoneDatesSheet } from './CollectionDays';
 import { ImportedKinds } from './ImportedKinds';
 import { reachOf } from './reach';
-import { ZoneDatesSheet } from './ZoneDatesSheet';
 import { ZoneNameSheet } from './ZoneNameSheet';
 import { ZoneTools } from './ZoneTools';
 
