@@ -9,7 +9,7 @@ import type { TableInput } from '@/domain/events/rollCall';
 import { dayOf, monthOf } from '@/domain/time/days';
 import { useAction } from '@/hooks/actions/useAction';
 import { useNow } from '@/hooks/ui/useNow';
-import { shareTable } from '@/lib/shareTable';
+import { shareTable } from '@/lib/shareFiles';
 import { DaySpanFields } from './DaySpanFields';
 import { TABLE_FORMATS } from './tableActions';
 

@@ -3,7 +3,7 @@ import { dotted } from '@/domain/dotted';
 import type { EventPost } from '@/domain/events/eventPost';
 import { attempt } from '@/lib/failures';
 import { i18n } from '@/lib/i18n';
-import { shareTable } from '@/lib/shareTable';
+import { shareTable } from '@/lib/shareFiles';
 
 export const TABLE_FORMATS = [
   { format: 'csv', icon: 'grid-outline' },

@@ -7,11 +7,11 @@ import { useMessageDraft } from '@/hooks/chat/useMessageDraft';
 import type { ShownMessage } from '@/hooks/chat/useMessages';
 import { useReportActions } from '@/hooks/moderation/useReportActions';
 import { retractMessage } from '@/lib/api/chat';
-import { copyText } from '@/lib/clipboard';
 import { attemptIfSure } from '@/lib/failures';
 import { nameOf } from '@/lib/i18n/names';
 import { openPost, openProfile } from '@/lib/navigation';
 import { messageOutbox } from '@/lib/outboxes/messages';
+import { copyText } from '@/lib/share';
 import { EditMessageSheet } from './EditMessageSheet';
 import { ReactionChoice } from './Reactions';
 

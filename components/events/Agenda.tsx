@@ -12,7 +12,7 @@ import { useAction } from '@/hooks/actions/useAction';
 import { useOwnShifts } from '@/hooks/events/useOwnShifts';
 import { useNow } from '@/hooks/ui/useNow';
 import { agendaSource } from '@/lib/api/events';
-import { shareCalendar } from '@/lib/shareCalendar';
+import { shareCalendar } from '@/lib/shareFiles';
 import { UpcomingEvents } from './UpcomingEvents';
 
 export function Agenda({ onBrowse }: { onBrowse: () => void }): ReactElement {

@@ -15,7 +15,7 @@ import { isShown, mayManage } from '@/domain/postBase/basePost';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAttendance } from '@/hooks/events/useAttendance';
 import { attempt } from '@/lib/failures';
-import { shareCalendar } from '@/lib/shareCalendar';
+import { shareCalendar } from '@/lib/shareFiles';
 import { AnswerToggle } from './AnswerToggle';
 import { EventFacts } from './EventFacts';
 import { EventStatus } from './EventStatus';

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { copyText } from '@/lib/clipboard';
+import { copyText } from '@/lib/share';
 
 interface Props extends PropsWithChildren {
   label: string;

@@ -12,10 +12,9 @@ import { Text } from '@/components/ui/Text';
 import { JOIN_MODES, type Group } from '@/domain/groups/group';
 import { formatCode } from '@/domain/groups/invitation';
 import { useInvitation } from '@/hooks/groups/useInvitation';
-import { copyText } from '@/lib/clipboard';
 import { formatMoment } from '@/lib/i18n/dates';
 import { goBack } from '@/lib/navigation';
-import { share } from '@/lib/share';
+import { copyText, share } from '@/lib/share';
 
 /** A group's invitation, for an admin to pass on or to hold up to a room. */
 export function SharingPage({ group: { id, name } }: { group: Group }): ReactElement {

@@ -4,8 +4,8 @@ import { GROUP_LOOKS } from '@/components/groups/looks';
 import { Row } from '@/components/ui/Row';
 import { StatusPill } from '@/components/ui/StatusPill';
 import type { MarketDetails, MarketPost } from '@/domain/market/market';
+import { stateName } from '@/lib/i18n/market';
 import { ITEM_TYPES } from './looks';
-import { stateName } from './wording';
 
 export function ItemBadges({
   post,

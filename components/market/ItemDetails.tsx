@@ -6,10 +6,10 @@ import { statesOf, type MarketPost } from '@/domain/market/market';
 import { mayManage } from '@/domain/postBase/basePost';
 import { useAccount } from '@/hooks/account/useAccount';
 import { usePostMark } from '@/hooks/posts/usePostMark';
+import { stateName } from '@/lib/i18n/market';
 import { CATEGORY_ICONS } from './categories';
 import { LoanSheet } from './LoanSheet';
 import { PriceLine } from './PriceLine';
-import { stateName } from './wording';
 
 export function ItemDetails({ post }: { post: MarketPost }): ReactElement {
   const item = post.market;

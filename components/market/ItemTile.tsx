@@ -11,13 +11,12 @@ import { spacing } from '@/constants/theme';
 import { dotted } from '@/domain/dotted';
 import type { MarketPost } from '@/domain/market/market';
 import { useTheme } from '@/hooks/ui/useTheme';
-import { priceText } from '@/lib/i18n/prices';
+import { priceText, stateName } from '@/lib/i18n/market';
 import { storePicture } from '@/lib/media';
 import { openPost } from '@/lib/navigation';
 import { CATEGORY_ICONS } from './categories';
 import { ItemBadges } from './ItemBadges';
 import { ITEM_TYPES } from './looks';
-import { stateName } from './wording';
 
 export const ItemTile = memo(function ItemTile({ post }: { post: MarketPost }): ReactElement {
   const { t } = useTranslation();

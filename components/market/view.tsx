@@ -3,12 +3,11 @@ import { dotted } from '@/domain/dotted';
 import { itemIn } from '@/domain/market/definition';
 import { revisedItem, type MarketPost } from '@/domain/market/market';
 import { i18n } from '@/lib/i18n';
-import { priceText } from '@/lib/i18n/prices';
+import { priceText, stateName } from '@/lib/i18n/market';
 import { ItemDetails } from './ItemDetails';
 import { ITEM_TYPES } from './looks';
 import { MarketFields } from './MarketFields';
 import { PriceLine } from './PriceLine';
-import { stateName } from './wording';
 
 export function marketView(type: MarketPost['type']): PostView<MarketPost> {
   return {

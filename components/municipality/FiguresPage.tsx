@@ -12,10 +12,10 @@ import { TOTALS, type CouncilFigures } from '@/domain/groups/figures';
 import type { Group } from '@/domain/groups/group';
 import { useAnswer } from '@/hooks/lists/useAnswer';
 import { councilFigures } from '@/lib/api/groups';
-import { copyText } from '@/lib/clipboard';
 import { i18n } from '@/lib/i18n';
 import { formatMoment } from '@/lib/i18n/dates';
 import { goBack } from '@/lib/navigation';
+import { copyText } from '@/lib/share';
 
 /** The first row holds the columns' titles. */
 type Rows = (string | number)[][];

@@ -13,9 +13,9 @@ import { DAY } from '@/domain/durations';
 import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useNow } from '@/hooks/ui/useNow';
-import { invite } from '@/lib/invite';
 import { openComposer } from '@/lib/navigation';
 import { turnOnNotifications, usePushPermission } from '@/lib/push';
+import { invite } from '@/lib/share';
 import { noteFirstStep, readFirstSteps, useFirstSteps } from '@/lib/stores/firstSteps';
 
 const NEW_FOR = 30 * DAY;

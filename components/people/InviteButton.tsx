@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { invite } from '@/lib/invite';
+import { invite } from '@/lib/share';
 
 export function InviteButton({ municipality }: { municipality: string }): ReactElement {
   const { t } = useTranslation();

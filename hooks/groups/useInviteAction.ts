@@ -4,7 +4,7 @@ import type { MenuAction } from '@/constants/ui';
 import type { Group } from '@/domain/groups/group';
 import { mayInGroup } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/account/useAccount';
-import { invite } from '@/lib/invite';
+import { invite } from '@/lib/share';
 
 /** Admins have the invitation. Other members tell where to find the group. */
 export function useInviteAction({ id, name }: Group): MenuAction {

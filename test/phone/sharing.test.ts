@@ -5,10 +5,10 @@ import { Share } from 'react-native';
 import { MAX_CALENDAR_BYTES } from '@/domain/calendarImport/limits';
 import { exportCalendar } from '@/lib/api/calendars';
 import { phone } from '@/lib/device/phone';
-import { invite } from '@/lib/invite';
 import { pickCalendars } from '@/lib/pickCalendars';
 import { provideServices } from '@/lib/services';
-import { shareCalendar } from '@/lib/shareCalendar';
+import { invite } from '@/lib/share';
+import { shareCalendar } from '@/lib/shareFiles';
 import { disk } from './support/fileSystem';
 
 jest.mock('expo-document-picker/build/ExpoDocumentPicker', () => ({ getDocumentAsync: jest.fn() }));

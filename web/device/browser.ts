@@ -1,5 +1,5 @@
-import { copyText } from '@/lib/clipboard';
 import type { Device, DeviceNotifications, SharedFile } from '@/lib/device/types';
+import { copyText } from '@/lib/share';
 import { takeDroppedFiles } from './droppedFiles';
 import { MomentPicker } from './MomentPicker';
 import { showUnread } from './page';
