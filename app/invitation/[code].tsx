@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { isDeadInvitation } from '@/domain/groups/invitation';
 import { isRefusal, Refusal } from '@/domain/refusal';
-import { useAnswer } from '@/hooks/lists/useAnswer';
+import { useRequest } from '@/hooks/lists/useRequest';
 import { previewInvitation } from '@/lib/api/invitations';
 import { refusalText } from '@/lib/failures';
 import { goBack } from '@/lib/navigation';
@@ -23,7 +23,7 @@ export default function InvitationScreen(): ReactElement {
   const { t } = useTranslation();
   const { code } = useLocalSearchParams<{ code: string }>();
   const ask = useCallback(() => previewInvitation(code).catch(reasonIn), [code]);
-  const { data: answer, ...loading } = useAnswer(ask);
+  const { data: answer, ...loading } = useRequest(ask);
   const title = t('invitations.title');
   if (!answer) return <PendingScreen title={title} of={loading} />;
 

@@ -1,13 +1,13 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAnswer } from '@/hooks/lists/useAnswer';
+import { useRequest } from '@/hooks/lists/useRequest';
 import { listCalendars, removeCalendar } from '@/lib/api/calendarImport';
 import { ImportedList } from './ImportedList';
 
 /** The calendars from which a group has coming dates. */
 export function ImportedCalendars({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation();
-  const { data: calendars = [] } = useAnswer(useCallback(() => listCalendars(groupId), [groupId]));
+  const { data: calendars = [] } = useRequest(useCallback(() => listCalendars(groupId), [groupId]));
   return (
     <ImportedList
       rows={calendars.map(({ id, firstTitle: title, dateCount }) => ({

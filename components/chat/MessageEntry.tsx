@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/account/useAccount';
 import type { ShownMessage } from '@/hooks/chat/useMessages';
 import { nameOf } from '@/lib/i18n/names';
-import { storePicture } from '@/lib/media';
+import { trustedMediaUrl } from '@/lib/media';
 import { messageOutbox } from '@/lib/outboxes/messages';
 import { Bubble } from './Bubble';
 import { Reactions } from './Reactions';
@@ -30,7 +30,7 @@ export const MessageEntry = memo(function MessageEntry(props: Props): ReactEleme
       {showsSender && !isOwn && (
         // The bubble's label names the sender.
         <Row aria-hidden>
-          <Avatar name={nameOf(message)} uri={storePicture(message.authorPhotoUrl)} size={32} />
+          <Avatar name={nameOf(message)} uri={trustedMediaUrl(message.authorPhotoUrl)} size={32} />
           <Text variant="small" bold>
             {nameOf(message)}
           </Text>

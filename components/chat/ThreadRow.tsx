@@ -24,7 +24,7 @@ import { useNow } from '@/hooks/ui/useNow';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { previewOf, timeOrDay, titleOf } from '@/lib/i18n/chat';
 import { standingOf, subjectOf } from '@/lib/i18n/inbox';
-import { storePicture } from '@/lib/media';
+import { trustedMediaUrl } from '@/lib/media';
 
 const PICTURE_SIZE = 52;
 
@@ -48,7 +48,7 @@ export const ThreadRow = memo(function ThreadRow({ thread, unread, muted }: Prop
   const enquiry = isEnquiry(thread) ? thread : undefined;
   const preview = enquiry ? subjectOf(enquiry, blockedIds) : previewOf(thread, user.id, blockedIds);
   const time = timeOrDay(thread.activeAt, useNow());
-  const photo = storePicture(partnerIn(thread, user.id)?.authorPhotoUrl);
+  const photo = trustedMediaUrl(partnerIn(thread, user.id)?.authorPhotoUrl);
   const { isOpen, open } = useDetailLink(threadLink(thread.id));
   const { card } = useTheme();
 

@@ -3,7 +3,7 @@ import { LiveRows, type LiveRowsProps } from '@/components/lists/LiveRows';
 import { isMuted, unreadFor } from '@/domain/chat/chatState';
 import type { Thread } from '@/domain/chat/thread';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useChatState } from '@/hooks/chat/useChats';
+import { useChatState } from '@/hooks/chat/useChatState';
 import { ThreadRow } from './ThreadRow';
 
 export function ThreadRows(props: Pick<LiveRowsProps<Thread>, 'list' | 'empty'>): ReactElement {

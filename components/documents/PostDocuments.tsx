@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Post } from '@/domain/posts/post';
-import { storePicture } from '@/lib/media';
+import { trustedMediaUrl } from '@/lib/media';
 import { openWebsite } from '@/lib/navigation';
 import { DocumentRow } from './DocumentRow';
 
 export function PostDocuments({ post }: { post: Post }): ReactElement | null {
-  const documents = post.documents?.filter(({ url }) => storePicture(url)) ?? [];
+  const documents = post.documents?.filter(({ url }) => trustedMediaUrl(url)) ?? [];
   if (documents.length === 0) return null;
   return (
     <View>

@@ -16,7 +16,7 @@ import { CONTACT_FIELDS } from '@/domain/groups/contactDetails';
 import { isFrozen, servesThePublic, type Group } from '@/domain/groups/group';
 import { mayInGroup } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/account/useAccount';
-import { storePicture } from '@/lib/media';
+import { trustedMediaUrl } from '@/lib/media';
 import { openWebsite } from '@/lib/navigation';
 import { ContactDetails } from './ContactDetails';
 import { ContactPerson } from './ContactPerson';
@@ -31,7 +31,7 @@ export function GroupPortrait({ group }: { group: Group }): ReactElement {
   const { user } = useAccount();
   const isMember = mayInGroup(user, group.id, 'takePart');
   const seesContact = isMember || livesIn(user, group.regionId);
-  const picture = storePicture(group.portraitImageUrl);
+  const picture = trustedMediaUrl(group.portraitImageUrl);
   const secondAction = servesThePublic(group.kind)
     ? !isMember && <JoinBar quiet group={group} />
     : group.contactUserId !== user.id && <MessageButton variant="secondary" groupId={group.id} />;

@@ -7,7 +7,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { dotted } from '@/domain/dotted';
 import { groupLink, type Group } from '@/domain/groups/group';
-import { storePicture } from '@/lib/media';
+import { trustedMediaUrl } from '@/lib/media';
 
 import { GROUP_LOOKS } from './looks';
 
@@ -15,7 +15,7 @@ const PICTURE_SIZE = 52;
 
 export const GroupRow = memo(function GroupRow({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
-  const picture = storePicture(group.portraitImageUrl);
+  const picture = trustedMediaUrl(group.portraitImageUrl);
   return (
     <ListRow
       leading={

@@ -12,7 +12,7 @@ import { dotted } from '@/domain/dotted';
 import type { MarketPost } from '@/domain/market/market';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { priceText, stateName } from '@/lib/i18n/market';
-import { storePicture } from '@/lib/media';
+import { trustedMediaUrl } from '@/lib/media';
 import { openPost } from '@/lib/navigation';
 import { CATEGORY_ICONS } from './categories';
 import { ItemBadges } from './ItemBadges';
@@ -23,7 +23,7 @@ export const ItemTile = memo(function ItemTile({ post }: { post: MarketPost }): 
   const { tint } = useTheme().tones.primary;
   const { market } = post;
 
-  const picture = storePicture(post.imageUrls[0]);
+  const picture = trustedMediaUrl(post.imageUrls[0]);
   const state = market.state !== 'available' && stateName(post, market);
 
   return (

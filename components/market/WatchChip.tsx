@@ -5,11 +5,11 @@ import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import { spacing } from '@/constants/theme';
 import type { Watch } from '@/domain/accounts/user';
-import { useWatch } from '@/hooks/market/useWatch';
+import { useIsWatching } from '@/hooks/market/useIsWatching';
 
 export function WatchChip({ query = null, category = null }: Partial<Watch>): ReactElement {
   const { t } = useTranslation();
-  const [isWatching, setWatching] = useWatch({ query, category });
+  const [isWatching, setWatching] = useIsWatching({ query, category });
   return (
     <Row wrap style={styles.row}>
       <Chip

@@ -7,7 +7,7 @@ import { PictureGrid } from '@/components/ui/PictureGrid';
 import { Text } from '@/components/ui/Text';
 import { dotted } from '@/domain/dotted';
 import type { Evidence } from '@/domain/moderation/report';
-import { storePicture } from '@/lib/media';
+import { trustedMediaUrl } from '@/lib/media';
 import { openWebsite } from '@/lib/navigation';
 
 interface Props extends PropsWithChildren {
@@ -27,8 +27,8 @@ export function EvidenceCard({ evidence, note, children }: Props): ReactElement 
       </Text>
       {evidence.title !== '' && <Text variant="heading">{evidence.title}</Text>}
       {evidence.body !== '' && <Text>{evidence.body}</Text>}
-      <PictureGrid uris={evidence.imageUrls.filter(storePicture)} label={kind} />
-      {evidence.documentUrls?.filter(storePicture).map((url, index) => (
+      <PictureGrid uris={evidence.imageUrls.filter(trustedMediaUrl)} label={kind} />
+      {evidence.documentUrls?.filter(trustedMediaUrl).map((url, index) => (
         <Button
           key={url}
           compact

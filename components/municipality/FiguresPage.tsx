@@ -10,7 +10,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { TOTALS, type CouncilFigures } from '@/domain/groups/figures';
 import type { Group } from '@/domain/groups/group';
-import { useAnswer } from '@/hooks/lists/useAnswer';
+import { useRequest } from '@/hooks/lists/useRequest';
 import { councilFigures } from '@/lib/api/groups';
 import { i18n } from '@/lib/i18n';
 import { formatMoment } from '@/lib/i18n/dates';
@@ -37,7 +37,7 @@ function tablesOf({ countedAt, totals, months }: CouncilFigures): [Rows, Rows] {
 export function FiguresPage({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const title = t('municipality.figures.title');
-  const { data, ...loading } = useAnswer(useCallback(() => councilFigures(group.id), [group.id]));
+  const { data, ...loading } = useRequest(useCallback(() => councilFigures(group.id), [group.id]));
   if (!data) return <PendingScreen title={title} of={loading} />;
 
   const [totals, months] = tablesOf(data);

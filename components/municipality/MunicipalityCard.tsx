@@ -22,14 +22,14 @@ import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveList } from '@/hooks/lists/useLiveList';
 import { officialGroupsSource } from '@/lib/api/groups';
-import { storePicture } from '@/lib/media';
+import { trustedMediaUrl } from '@/lib/media';
 
 /** The resident's municipality. One that has no official group yet shows only its name. */
 export function MunicipalityCard(): ReactElement {
   const { user, region } = useAccount();
   const homeId = municipalityOf(user);
   const office = officeAmong(useLiveList(officialGroupsSource(region.id, homeId)).rows);
-  const picture = storePicture(office?.portraitImageUrl);
+  const picture = trustedMediaUrl(office?.portraitImageUrl);
   return (
     <Card style={styles.card}>
       <Decoration>

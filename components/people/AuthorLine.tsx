@@ -15,7 +15,7 @@ import type { BasePost } from '@/domain/postBase/basePost';
 import { useNow } from '@/hooks/ui/useNow';
 import { formatAge } from '@/lib/i18n/dates';
 import { guestLabel, nameOf } from '@/lib/i18n/names';
-import { storePicture } from '@/lib/media';
+import { trustedMediaUrl } from '@/lib/media';
 import { profileLink } from '@/lib/navigation';
 
 interface Props {
@@ -45,7 +45,7 @@ export function AuthorLine({ of, place, trailing }: Props): ReactElement {
       <Decoration>
         <Avatar
           name={name}
-          uri={storePicture(group ? group.portraitImageUrl : of.authorPhotoUrl)}
+          uri={trustedMediaUrl(group ? group.portraitImageUrl : of.authorPhotoUrl)}
           size={40}
         />
       </Decoration>

@@ -7,7 +7,7 @@ import { useAccount } from '@/hooks/account/useAccount';
 import type { Loading } from '@/hooks/lists/useLiveList';
 import { markAsRead } from '@/lib/api/chat';
 import { inBackground } from '@/lib/failures';
-import { useChatState } from './useChats';
+import { useChatState } from './useChatState';
 
 function onAppStateChange(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', listener);

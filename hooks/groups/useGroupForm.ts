@@ -20,7 +20,7 @@ import { saveGroup } from '@/lib/api/groups';
 import { uploadPicture } from '@/lib/api/uploads';
 import { attempt } from '@/lib/failures';
 import { newId } from '@/lib/ids';
-import { storePicture } from '@/lib/media';
+import { trustedMediaUrl } from '@/lib/media';
 
 /** Another admin has changed the same fields meanwhile. */
 interface Conflict {
@@ -48,11 +48,11 @@ export function useGroupForm(
   const [base] = useState(stored);
   const [refused, setRefused] = useState<GroupInput>();
   const { busy, unlessBusy } = useOneAtATime();
-  const firstPicture = storePicture(base?.portraitImageUrl);
+  const firstPicture = trustedMediaUrl(base?.portraitImageUrl);
   const [picture, setPicture] = useState(firstPicture);
 
   async function save(fields: GroupForm): Promise<void> {
-    const url = picture && (storePicture(picture) ?? (await uploadPicture(picture, user.id)));
+    const url = picture && (trustedMediaUrl(picture) ?? (await uploadPicture(picture, user.id)));
     setPicture(url);
     const contactUserId = base ? base.contactUserId : user.id;
     const edited = { ...fields, id, contactUserId, portraitImageUrl: url };

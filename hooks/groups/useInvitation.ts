@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { JoinMode } from '@/domain/groups/group';
 import type { InvitationRequest, SharedInvitation } from '@/domain/groups/invitation';
 import { useAction, type ServerAction } from '@/hooks/actions/useAction';
-import { useAnswer } from '@/hooks/lists/useAnswer';
 import type { Loading } from '@/hooks/lists/useLiveList';
+import { useRequest } from '@/hooks/lists/useRequest';
 import { fetchInvitation } from '@/lib/api/invitations';
 
 interface OwnInvitation {
@@ -25,7 +25,7 @@ export function useInvitation(groupId: string): OwnInvitation {
   );
   return {
     invitation,
-    loading: useAnswer(ask),
+    loading: useRequest(ask),
     setJoinMode: useAction((joinMode: JoinMode) => ask({ joinMode })),
     replace: useAction(() => ask({ rotate: true }), {
       title: t('invitations.replaceQuestion'),

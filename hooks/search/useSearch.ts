@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useOneAtATime } from '@/hooks/actions/useOneAtATime';
-import { useAnswer } from '@/hooks/lists/useAnswer';
 import type { Live } from '@/hooks/lists/useLiveList';
 import { ROWS_ON_A_SCREEN } from '@/hooks/lists/useNarrowedList';
+import { useRequest } from '@/hooks/lists/useRequest';
 import { search, type Found, type FoundPage } from '@/lib/api/search';
 import { useGonePost } from '@/lib/stores/gonePosts';
 
@@ -28,7 +28,7 @@ function useGoneIds(): string[] {
 
 /** The server's answers, in the shape of a list. */
 export function useSearch(query: string): Live<Found> {
-  const { data: first, ...loading } = useAnswer(useCallback(() => search(query), [query]));
+  const { data: first, ...loading } = useRequest(useCallback(() => search(query), [query]));
   const [since, setSince] = useState(NOTHING_YET);
   const { pages, hasFailed } = since.first === first ? since : NOTHING_YET;
   const next = (pages.at(-1) ?? first)?.next;

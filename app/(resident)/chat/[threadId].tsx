@@ -14,7 +14,7 @@ import { isEnquiry } from '@/domain/chat/enquiry';
 import { partnerIn } from '@/domain/chat/thread';
 import { dotted } from '@/domain/dotted';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useChatState } from '@/hooks/chat/useChats';
+import { useChatState } from '@/hooks/chat/useChatState';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { threadSource } from '@/lib/api/chat';
 import { kindOf, titleOf } from '@/lib/i18n/chat';

@@ -6,7 +6,7 @@ import type { LiveDocument } from './useLiveDocument';
 type Answer<Data> = Pick<LiveDocument<Data>, 'data' | 'status'>;
 
 /** One answer of the server, in the shape of a document. It is never cached, and a new `ask` asks again. */
-export function useAnswer<Data>(ask: () => Promise<Data>): LiveDocument<Data> {
+export function useRequest<Data>(ask: () => Promise<Data>): LiveDocument<Data> {
   const [tries, setTries] = useState(0);
   const online = useNetwork((network) => network.online);
   const question = useMemo(() => ({ ask, tries, online }), [ask, tries, online]);

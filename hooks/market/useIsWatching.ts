@@ -7,7 +7,7 @@ import { watchMarket } from '@/lib/api/market';
 import { showToast } from '@/lib/stores/toast';
 
 /** Whether the person is told of such offers, changing at the tap. */
-export function useWatch(watch: Watch): [boolean, (watching: boolean) => Promise<void>] {
+export function useIsWatching(watch: Watch): [boolean, (watching: boolean) => Promise<void>] {
   const { t } = useTranslation();
   const { watches = [] } = useAccount().user;
   const key = watchKey(watch);
