@@ -20,7 +20,8 @@ import {
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';
 import { callSource } from './callSource';
-import { documentSource } from './sources';
+import { postSource } from './posts';
+import { documentSource, listSource } from './sources';
 
 export function ownAttendanceSource(postId: string, userId: string): Source<Attendance> {
   return documentSource<Attendance>('attendance', `${postId}_${userId}`);
@@ -34,10 +35,20 @@ export async function declineSpan(span: DaySpan & { reason: string }): Promise<n
   return (await call(declineSpanCall, span)).declinedCount;
 }
 
-/** In the server's order. */
+function newestAnswerSource(postId: string): Source<Attendance> {
+  return listSource<Attendance>({
+    collection: 'attendance',
+    filters: [['postId', '==', postId]],
+    order: { field: 'updatedAt', direction: 'desc', of: (answer) => answer.updatedAt },
+    pageSize: 1,
+  });
+}
+
+/** In the server's order. The post's counts miss a decline, and the newest answer a promotion. */
 export function rollCallSource(postId: string): Source<RollCallEntry> {
   const ask = async (): Promise<RollCallEntry[]> => (await call(rollCallCall, { postId })).entries;
-  return callSource(`roll call ${postId}`, ask, () => 0);
+  const changesWith = [postSource(postId), newestAnswerSource(postId)];
+  return callSource(`roll call ${postId}`, ask, () => 0, changesWith);
 }
 
 export async function answerForMember(userId: string, answer: AnswerInput): Promise<void> {

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { invitation } from '@/functions/src/groups/invitations';
 import { foundBand } from '../support/band';
-import { publishEvent, signUpsOf } from '../support/events';
+import { answer, publishEvent, signUpsOf } from '../support/events';
 import { acceptAsGuest } from './support/guests';
 import { pushesTo } from './support/outbox';
 import { control, expect, fill, shown, tap, test } from './support/test';
@@ -42,6 +42,8 @@ test('a guest goes from an invitation to answering for a child, and the presiden
   await expect
     .poll(async () => (await pushesTo(beat.id))[0]?.title)
     .toBe('Are you coming? Your answer is missing');
+  await answer(beat, post, false);
+  await expect(control(president, 'Not answered 3', 'tab')).toBeVisible();
 
   await tap(president, 'For Excel, or to print');
   const [file] = await Promise.all([
