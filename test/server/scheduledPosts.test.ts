@@ -2,7 +2,9 @@ import { DAY, HOUR } from '@/domain/durations';
 import { UNLISTED_PHASES } from '@/domain/postBase/schedule';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { notifications } from '@/functions/src/core/collections';
+import { jobs } from '@/functions/src/core/jobs';
 import { cancelEvent } from '@/functions/src/events/cancelEvent';
+import { clearUpAfterGroup, closeGroup } from '@/functions/src/groups/closeGroup';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { search } from '@/functions/src/search/search';
 import { readNews } from '@/functions/src/website/content';
@@ -119,6 +121,15 @@ test('a post that ended while it was hidden does not come back', async () => {
   await hide(moderator, targetOf('post', post));
   await daysPass(1);
   await release(moderator, targetOf('post', post));
+  expect(await reachOf(post)).toEqual(UNLISTED);
+});
+
+test('a closed group’s post does not appear while its deletion is held up', async () => {
+  const post = await notice(times(1));
+  await editor.call(closeGroup, { groupId: club.id });
+  const { docs } = await jobs().where('kind', '==', clearUpAfterGroup.name).get();
+  await docs[0].ref.update({ dueAt: inDays(2) });
+  await daysPass(1);
   expect(await reachOf(post)).toEqual(UNLISTED);
 });
 

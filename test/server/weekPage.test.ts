@@ -2,6 +2,7 @@ import { serverCost } from '@/bench/support/serverCost';
 import { DAY, HOUR } from '@/domain/durations';
 import { dayOf } from '@/domain/time/days';
 import { cancelEvent } from '@/functions/src/events/cancelEvent';
+import { closeGroup } from '@/functions/src/groups/closeGroup';
 import { giveAllClear } from '@/functions/src/news/alerts';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { saveWasteZone } from '@/functions/src/waste/manageZones';
@@ -80,6 +81,7 @@ test.each([
   ['deleted', ({ id }) => clerk.call(deletePost, { postId: id })],
   ['hidden', async (post) => hide(await moderatorOf(village, 'Mona'), targetOf('post', post))],
   ['ended', () => (server.time += HOUR)],
+  ['a closed group’s', () => clerk.call(closeGroup, { groupId: asChoir.authorGroupId })],
 ])('a post that is %s leaves it at once', async (_, change) => {
   const schedule = { publishAt: null, showUntil: NOON + HOUR };
   const post = await publish(clerk, { ...asChoir, title: 'Second prize', schedule });

@@ -4,7 +4,7 @@ import type {
   DocumentSnapshot,
   WriteBatch,
 } from 'firebase-admin/firestore';
-import { collection } from './collections';
+import { collection, groups, regions } from './collections';
 import { newSecret } from './secrets';
 
 /** `pageCache/{scope}`: the public pages that show one group or municipality, as they were last served. */
@@ -44,7 +44,14 @@ async function scopesOutdatedBy({ ref, before, fields }: Write): Promise<string[
   const isUnshown = fields && Object.keys(fields).every((name) => UNSHOWN_FIELDS.includes(name));
   if (!shownIn || isUnshown) return [];
   const stored = (before ?? (await ref.get())).data() as DocumentData | undefined;
-  return [stored ?? [], fields ? { ...stored, ...fields } : []].flat().flatMap(shownIn);
+  const scopes = [stored ?? [], fields ? { ...stored, ...fields } : []].flat().flatMap(shownIn);
+  const closesGroup = ref.parent.id === groups().id && stored && !fields;
+  return closesGroup ? [...scopes, ...(await weeksOfRegion(stored.regionId))] : scopes;
+}
+
+/** A group may have written to any municipality of its region. */
+async function weeksOfRegion(regionId: string): Promise<string[]> {
+  return (await regions().doc(regionId).get()).data()?.municipalityIds.map(weekScope) ?? [];
 }
 
 /** Every transaction ends with this, so that no writer can leave an outdated page behind. */

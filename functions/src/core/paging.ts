@@ -25,13 +25,15 @@ export async function pageAfter<Data>(
 export async function firstMatching<Data>(
   query: Query<Data>,
   count: number,
-  isWanted: (data: Data) => boolean,
+  isWanted: (data: Data) => boolean | Promise<boolean>,
 ): Promise<Data[]> {
   const found: Data[] = [];
   let next: Query<Data> | undefined = query;
   for (let size = count; next && found.length < count; size *= 2) {
     const { docs }: { docs: QueryDocumentSnapshot<Data>[] } = await next.limit(size).get();
-    found.push(...docs.map((doc) => doc.data()).filter(isWanted));
+    const page = docs.map((doc) => doc.data());
+    const wanted = await Promise.all(page.map(async (data) => isWanted(data)));
+    found.push(...page.filter((_, index) => wanted[index]));
     next = docs.length === size ? query.startAfter(docs.at(-1)) : undefined;
   }
   return found.slice(0, count);

@@ -18,3 +18,8 @@ export async function requireOpenGroup(
 export function owningGroupId(post: Post): string | undefined {
   return post.authorGroupId ?? forumOf(post);
 }
+
+/** A closed group's posts remain until a job has deleted them, and must reach nobody new meanwhile. */
+export async function isOpenGroup(groupId: string | null): Promise<boolean> {
+  return groupId !== null && (await groups().doc(groupId).get()).exists;
+}

@@ -4,6 +4,7 @@ import { advanced } from '@/domain/posts/publication';
 import { posts } from '../core/collections';
 import { enqueue, scheduleOnce, type JobKind } from '../core/jobs';
 import type { Transaction } from '../core/transaction';
+import { isOpenGroup } from '../postBase/openGroup';
 import { indexPost } from '../search/entries';
 import { announcePost } from './announcePost';
 import { withdrawNotifications } from './hiddenPosts';
@@ -22,6 +23,7 @@ export const followSchedule: JobKind<{ postId: string }> = {
     if (!before?.schedule) return null;
     const changes = advanced(before.schedule, before, now);
     if (changes.phase === before.phase) return null;
+    if (changes.phase === 'shown' && !(await isOpenGroup(before.authorGroupId))) return null;
 
     const audiences = audiencesOfPost({ ...before, ...changes });
     const post = { ...before, ...changes, audiences };

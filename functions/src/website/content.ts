@@ -12,6 +12,7 @@ import { groups, posts } from '../core/collections';
 import type { ServedFile } from '../core/fileEndpoint';
 import { firstMatching } from '../core/paging';
 import type { Context } from '../core/services';
+import { isOpenGroup } from '../postBase/openGroup';
 import type { Rendered } from './cachedPage';
 
 export interface WebsiteFile extends Pick<ServedFile, 'headers'> {
@@ -29,11 +30,9 @@ function isPublic(post: Post, now: number): boolean {
   return hasPublicPage(post) && phaseAt(post.schedule ?? NO_SCHEDULE, now) === 'shown';
 }
 
-/** Reads the group too, since a closed group's posts remain until a job has deleted them. */
 export async function readPublicPost(postId: string, now: number): Promise<Post | undefined> {
   const post = (await posts().doc(postId).get()).data();
-  if (!post?.authorGroupId || !isPublic(post, now)) return undefined;
-  if (!(await groups().doc(post.authorGroupId).get()).exists) return undefined;
+  if (!post || !isPublic(post, now) || !(await isOpenGroup(post.authorGroupId))) return undefined;
   return post.hasPrivatePictures ? { ...post, imageUrls: [] } : post;
 }
 

@@ -1,5 +1,6 @@
 import type { Query } from 'firebase-admin/firestore';
 import { byStart, isEvent, type EventPost } from '@/domain/events/eventPost';
+import { memoized } from '@/domain/memoized';
 import { isAlert, isInForce } from '@/domain/news/alert';
 import type { Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
@@ -8,6 +9,7 @@ import type { WasteZone } from '@/domain/waste/zone';
 import { WEEK_LIMITS } from '@/domain/website/calls';
 import { municipalities, posts, wasteZones } from '../core/collections';
 import { firstMatching } from '../core/paging';
+import { isOpenGroup } from '../postBase/openGroup';
 import { isListed, NEWS_TYPES } from './content';
 
 /** Today and the six days after it. Every post in it is marked public. */
@@ -28,8 +30,13 @@ export async function readWeek(municipalityId: string, now: number): Promise<Wee
   const marked = posts()
     .where('municipalityId', '==', municipalityId)
     .where('onWebsite', '==', true);
+  const isOpen = memoized(isOpenGroup);
   const read = (query: Query<Post>, limit: number, isWanted: (post: Post) => boolean) =>
-    firstMatching(query, limit, (post) => isListed(post, now) && isWanted(post));
+    firstMatching(
+      query,
+      limit,
+      (post) => isListed(post, now) && isWanted(post) && isOpen(post.authorGroupId),
+    );
   const isUrgent = (post: Post): boolean => isAlert(post) && isInForce(post.alert, now);
 
   function readNotices(days: number, official: boolean): Promise<Post[]> {
