@@ -33,6 +33,8 @@ test('the figures count one municipality, and only its clerks get them', async (
   await publish(anna, { visibility: 'municipality' });
   await publish(anna, { visibility: 'groupInternal', groupIds: [groupId] });
   await publish(beat);
+  const schedule = { publishAt: server.time + HOUR, showUntil: null };
+  await publish(clerk, { type: 'event', event, authorGroupId: groupId, schedule });
 
   await anna.call(openDamageReport, { id: 'never-sent', groupId });
   for (const state of ['inHand', 'done']) {

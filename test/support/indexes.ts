@@ -12,6 +12,7 @@ const ONLY_EQUALITY = [
   'memberships: groupId role state',
   'posts: authorGroupId authorUserId',
   'posts: groupIds[] visibility',
+  'posts: municipalityId phase status visibility',
   'comments: authorGroupId authorUserId',
   'reports: caseId reporterId',
   'reports: caseId reporterKey',

@@ -26,7 +26,7 @@ export const councilFigures = residentCall(
       countWasteSubscribers(municipalityId),
       count(damage),
       count(damage.where('state', '==', 'done')),
-      Promise.all(periods.map((month) => countMonth(municipalityId, month))),
+      countMonths(municipalityId, periods),
     ]);
     const totals = { residents, phones, wasteSubscribers, reports, reportsDone };
     return { countedAt: now, totals, months };
@@ -51,16 +51,37 @@ async function countWasteSubscribers(municipalityId: string): Promise<number> {
   return counts.reduce((sum, subscribers) => sum + subscribers, 0);
 }
 
-async function countMonth(municipalityId: string, month: Period): Promise<MonthFigures> {
+async function countMonths(municipalityId: string, months: Period[]): Promise<MonthFigures[]> {
   const publicPosts = posts()
     .where('municipalityId', '==', municipalityId)
     .where('visibility', 'in', ['municipality', 'region'])
     .where('status', 'in', ['published', 'closed']);
-  const within = (field: string): Query<unknown> =>
-    publicPosts.where(field, '>=', month.startsAt).where(field, '<', month.endsAt);
-  const [written, events] = await Promise.all([
-    count(within('createdAt').where('agendaOnly', '==', false)),
-    count(within('event.startsAt')),
-  ]);
-  return { startsAt: month.startsAt, posts: written, events };
+  // Most posts have no `phase`, so no filter can leave out the few that have yet to appear.
+  const scheduled = await publicPosts
+    .where('phase', '==', 'scheduled')
+    .select('createdAt', 'event.startsAt')
+    .get();
+
+  async function countIn(
+    { startsAt, endsAt }: Period,
+    query: Query<unknown>,
+    field: string,
+  ): Promise<number> {
+    const early = scheduled.docs.filter(
+      (doc) => doc.get(field) >= startsAt && doc.get(field) < endsAt,
+    );
+    return (
+      (await count(query.where(field, '>=', startsAt).where(field, '<', endsAt))) - early.length
+    );
+  }
+
+  return Promise.all(
+    months.map(async (month) => {
+      const [written, events] = await Promise.all([
+        countIn(month, publicPosts.where('agendaOnly', '==', false), 'createdAt'),
+        countIn(month, publicPosts, 'event.startsAt'),
+      ]);
+      return { startsAt: month.startsAt, posts: written, events };
+    }),
+  );
 }
