@@ -133,6 +133,16 @@ test('Contact on a team’s request leads to its writer, and not to the group’
   });
 });
 
+test('once its writer has left the team, comments and Contact go to someone who is in it', async () => {
+  const { id: postId } = await publish(ruedi, { ...toTeam, type: 'helpSeek' });
+  await ruedi.call(saveTeam, { id: team.id, groupId, add: [nina.id], drop: [ruedi.id] });
+  await anna.call(saveComment, { id: postId, postId, body: 'I can help.' });
+  expect(await server.pushesTo(nina)).toContain('Anna Muster commented on your post');
+  expect(await anna.call(openChat, { postId })).toEqual({
+    threadId: threadIdOf.direct(anna.id, nina.id),
+  });
+});
+
 test('only its writer hears that the group’s comment on a team’s post is hidden', async () => {
   const marco = await moderatorOf(village, 'Marco');
   const { id: postId } = await publish(ruedi, toTeam);

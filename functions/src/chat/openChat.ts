@@ -14,6 +14,7 @@ import { residentCall, type ResidentContext } from '../core/callable';
 import { blocks, groups, profiles, threads, users } from '../core/collections';
 import { transact, type Transaction } from '../core/transaction';
 import { readOpenPost } from '../postBase/access';
+import { responsibleFor } from '../postBase/responsible';
 import { openEnquiry } from './enquiries';
 
 export const openChat = residentCall(
@@ -40,8 +41,9 @@ async function findOrStart(
   refuseUnless(post.section !== 'feed' && (!userId || userId === post.authorUserId), 'forbidden');
   // An enquiry would show a team's post to all the group's editors.
   if (post.authorGroupId && !post.teamId) return openEnquiry(tx, post.authorGroupId, post, context);
-  refuseUnless(post.authorUserId, 'takesNoMessages');
-  return openDirectChat(tx, post.authorUserId, postId, context);
+  const responsibleId = await responsibleFor(tx, post);
+  refuseUnless(responsibleId, 'takesNoMessages');
+  return openDirectChat(tx, responsibleId, postId, context);
 }
 
 /** Refuses early, and with a reason, what `mayWriteTo` in firestore.rules would refuse later. */
