@@ -1,4 +1,5 @@
 import { Query } from 'firebase-admin/firestore';
+import { decisions } from '@/functions/src/cases/collections';
 import { deleteComment } from '@/functions/src/comments/deleteComment';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { comments } from '@/functions/src/core/collections';
@@ -6,13 +7,14 @@ import { closeGroup } from '@/functions/src/groups/closeGroup';
 import { setOfficial } from '@/functions/src/groups/setOfficial';
 import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
 import { admit, foundGroup } from '../support/groups';
+import { hide, moderatorOf, report, targetOf } from '../support/moderation';
 import { read, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
 
-let anna, clerk, colleague, council, comment;
+let village, anna, clerk, colleague, council, comment;
 
 beforeEach(async () => {
-  const village = await server.foundVillage();
+  village = await server.foundVillage();
   [anna, clerk, colleague] = await Promise.all(
     ['Anna', 'Sandra', 'Urs'].map((name) => village.resident(name)),
   );
@@ -46,6 +48,19 @@ test('it outlasts its writer’s account, and another editor can delete it', asy
   expect(await refusalOf(anna.call(deleteComment, { commentId: comment.id }))).toBe('forbidden');
   await colleague.call(deleteComment, { commentId: comment.id });
   expect(await stored()).toBeUndefined();
+});
+
+test('in another group’s forum, its hiding is not told to the other editors', async () => {
+  const club = await foundGroup(anna);
+  await admit(anna, club.id, clerk);
+  const { id } = await publish(anna, { visibility: 'groupInternal', groupIds: [club.id] });
+  await clerk.call(saveComment, { ...comment, id, postId: id });
+  await report(anna, targetOf('comment', { id }));
+  await hide(await moderatorOf(village, 'Marco'), targetOf('comment', { id }));
+  expect(await read(decisions().doc(`comment_${id}`))).toMatchObject({
+    userId: clerk.id,
+    groupId: null,
+  });
 });
 
 test('it goes with its group', async () => {

@@ -1,8 +1,14 @@
-import { audience } from '@/domain/accounts/audiences';
+import { audience, audiencesWhenShown, isForGroups } from '@/domain/accounts/audiences';
 import { FORMER_MEMBER, type Byline } from '@/domain/byline';
+import type { Comment } from '@/domain/comments/comment';
 import { caseIdOf, moderates, rankOf } from '@/domain/moderation/case';
 import type { Case, LogEntry, Place } from '@/domain/moderation/case';
-import { evidenceOfPost, type Evidence, type Target } from '@/domain/moderation/report';
+import {
+  evidenceOfComment,
+  evidenceOfPost,
+  type Evidence,
+  type Target,
+} from '@/domain/moderation/report';
 import type { Post } from '@/domain/posts/post';
 import { municipalityName } from '@/domain/regions';
 import { excerpt } from '@/domain/text';
@@ -21,7 +27,9 @@ export interface Change extends Context {
 
 /** What a case is about, whose it is, and where it belongs. */
 export interface CaseTarget extends Target {
-  author: Byline & Partial<Pick<Post, 'authorGroupId' | 'authorGroup' | 'teamId'>>;
+  author: Byline & Partial<Pick<Post, 'authorGroupId' | 'authorGroup'>>;
+  /** The post that it is or belongs to. */
+  post?: Post;
   place: Place;
   evidence: Evidence;
   isAlert?: boolean;
@@ -29,18 +37,30 @@ export interface CaseTarget extends Target {
   mustNotBeQuoted?: boolean;
 }
 
-/** What is written to a team is its writer's matter, since other editors may not know of it. */
-export function groupOf({
-  authorGroupId: id,
-  authorGroup,
-  teamId,
-}: CaseTarget['author']): Case['group'] {
-  return id && authorGroup && !teamId ? { id, name: authorGroup.name } : null;
+/** What a group says where its other editors cannot read, as in a team, is its writer's matter. */
+export function groupOf({ author, post }: Pick<CaseTarget, 'author' | 'post'>): Case['group'] {
+  const { authorGroupId: id, authorGroup } = author;
+  if (!id || !authorGroup || !post) return null;
+  const isOpenToEditors =
+    !isForGroups(post.visibility) || audiencesWhenShown(post).includes(audience.group(id));
+  return isOpenToEditors ? { id, name: authorGroup.name } : null;
 }
 
 export function caseTargetOfPost(post: Post): CaseTarget {
   const evidence = evidenceOfPost(post);
-  return { targetType: 'post', targetId: post.id, author: post, place: post, evidence };
+  return { targetType: 'post', targetId: post.id, author: post, post, place: post, evidence };
+}
+
+export function caseTargetOfComment(comment: Comment, post: Post): CaseTarget {
+  const evidence = evidenceOfComment(comment);
+  return {
+    targetType: 'comment',
+    targetId: comment.id,
+    author: comment,
+    post,
+    place: post,
+    evidence,
+  };
 }
 
 /** The target's case, new or with its history, described as the target is now. */
@@ -66,7 +86,7 @@ export async function readOrOpenCase(target: CaseTarget, { tx, now }: Change): P
     authorUserId: authorUserId ?? before?.authorUserId ?? null,
     authorName,
     authorPhotoUrl,
-    group: groupOf(author),
+    group: groupOf(target),
     kind: evidence.kind,
     excerpt: target.mustNotBeQuoted ? '' : excerpt(evidence.title || evidence.body, EXCERPT_LENGTH),
     isAlert: target.isAlert ?? false,

@@ -5,11 +5,10 @@ import {
   saveCommentCall,
 } from '@/domain/comments/comment';
 import type { Comment } from '@/domain/comments/comment';
-import { evidenceOfComment } from '@/domain/moderation/report';
 import { authorGroupOf, saveResult } from '@/domain/postBase/basePost';
 import type { Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
-import type { Change, CaseTarget } from '../cases/cases';
+import { caseTargetOfComment, type Change } from '../cases/cases';
 import { holdForReview, listedWordsIn } from '../cases/wordList';
 import { readByline } from '../core/bylines';
 import { residentCall } from '../core/callable';
@@ -69,13 +68,7 @@ async function storeComment(
   change: Change,
 ): Promise<Comment> {
   const { tx } = change;
-  const target: CaseTarget = {
-    targetType: 'comment',
-    targetId: written.id,
-    author: { ...written, teamId: post.teamId },
-    place: post,
-    evidence: evidenceOfComment(written),
-  };
+  const target = caseTargetOfComment(written, post);
   const words = written.hidden ? [] : await listedWordsIn(tx, target);
   const isHeld = words.length > 0;
   const comment = { ...written, hidden: written.hidden || isHeld };

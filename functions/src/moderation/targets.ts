@@ -7,18 +7,18 @@ import {
 import { municipalityOf, type Profile, type User } from '@/domain/accounts/user';
 import { FORMER_MEMBER } from '@/domain/byline';
 import type { Place } from '@/domain/moderation/case';
-import {
-  evidenceOfComment,
-  evidenceOfMessage,
-  evidenceOfPost,
-  plainEvidence,
-} from '@/domain/moderation/report';
+import { evidenceOfMessage, plainEvidence } from '@/domain/moderation/report';
 import type { Target, TargetType } from '@/domain/moderation/report';
 import { isAlert, isInForce } from '@/domain/news/alert';
 import { isShown } from '@/domain/postBase/basePost';
 import { isUnlisted } from '@/domain/postBase/schedule';
 import type { Post } from '@/domain/posts/post';
-import type { Change, CaseTarget } from '../cases/cases';
+import {
+  caseTargetOfComment,
+  caseTargetOfPost,
+  type CaseTarget,
+  type Change,
+} from '../cases/cases';
 import { cases, casesAbout } from '../cases/collections';
 import { readWholeMessage } from '../chat/hiddenMessages';
 import { readByline } from '../core/bylines';
@@ -29,8 +29,6 @@ export interface FoundTarget extends CaseTarget {
   /** Who sees it while it is not hidden. */
   audiences: string[];
   isHidden?: boolean;
-  /** The post that it is or belongs to. */
-  post?: Post;
 }
 
 type Reader = (id: string, change: Change) => Promise<Omit<FoundTarget, keyof Target> | undefined>;
@@ -48,17 +46,16 @@ export function isVisibleTo(user: User, { audiences, isHidden }: FoundTarget): b
   return !isHidden && sharesAudience(user.audiences, audiences);
 }
 
-function inPost(post: Post): Pick<FoundTarget, 'post' | 'place' | 'audiences'> {
-  return { post, place: post, audiences: isUnlisted(post) ? [] : audiencesWhenShown(post) };
+function readersOf(post: Post): string[] {
+  return isUnlisted(post) ? [] : audiencesWhenShown(post);
 }
 
 const readPost: Reader = async (id, { tx, now }) => {
   const post = await tx.get(posts().doc(id));
   if (!post) return undefined;
   return {
-    ...inPost(post),
-    author: post,
-    evidence: evidenceOfPost(post),
+    ...caseTargetOfPost(post),
+    audiences: readersOf(post),
     isHidden: !isShown(post),
     isAlert: isAlert(post) && isInForce(post.alert, now),
   };
@@ -69,8 +66,7 @@ const readComment: Reader = async (id, { tx }) => {
   const post = comment && (await tx.get(posts().doc(comment.postId)));
   if (!post) return undefined;
   const isHidden = comment.hidden || !isShown(post);
-  const author = { ...comment, teamId: post.teamId };
-  return { ...inPost(post), author, evidence: evidenceOfComment(comment), isHidden };
+  return { ...caseTargetOfComment(comment, post), audiences: readersOf(post), isHidden };
 };
 
 function placeOf({ regionId, municipalityId, hostMunicipalityId }: Profile): Place {

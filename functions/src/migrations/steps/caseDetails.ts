@@ -32,7 +32,7 @@ export const caseDetails: MigrationStep = {
       if (!home) throw new Error(`The municipality of ${ref.path} is missing.`);
       const queue = await readQueue({ regionId: home.regionId, municipalityId }, old.authorUserId);
       const details = {
-        group: post ? groupOf(post) : null,
+        group: post ? groupOf({ author: post, post }) : null,
         isAlert: isAlert(post) && isInForce(post.alert, now),
       };
       tx.update(ref, { ...queue, ...details, rank: rankOf({ ...old, ...details }) });
