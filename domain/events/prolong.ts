@@ -9,6 +9,8 @@ import { areInStep, modelFor, timesAt, usualInput, type DateInput, type Dates } 
 export interface FurtherDate {
   position: number;
   input: DateInput;
+  /** The date whose readers it takes. */
+  model: SeriesDate;
 }
 
 /** What carries the series on to `until` as it ended. Past and taken days are left out. */
@@ -21,6 +23,7 @@ export function furtherDates(dates: SeriesDate[], until: number, now: number): F
 
   const usual = usualInput([last, ...earlier]);
   const anchor = anchorOf([last, ...earlier]);
+  const model = modelFor('readers', [last, ...earlier]);
   const takenDays = new Set(dates.map(({ event }) => dayOf(event.startsAt)));
   const further: FurtherDate[] = [];
   for (
@@ -31,7 +34,7 @@ export function furtherDates(dates: SeriesDate[], until: number, now: number): F
     const event = { ...usual.event, ...timesAt(position, anchor) };
     if (dayOf(event.startsAt) > until) break;
     const isFree = event.startsAt > now && !takenDays.has(dayOf(event.startsAt));
-    if (isFree) further.push({ position, input: { ...usual, event } });
+    if (isFree) further.push({ position, input: { ...usual, event }, model });
   }
   return further;
 }

@@ -8,12 +8,14 @@ import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { closeGroup } from '@/functions/src/groups/closeGroup';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { markPost } from '@/functions/src/posts/markPost';
+import { prolongSeries } from '@/functions/src/series/prolongSeries';
 import { websiteFeed, websiteLinks } from '@/functions/src/website/websiteFeed';
 import { answer, entriesIn } from '../support/events';
 import { foundGroup } from '../support/groups';
 import { serveFunctions } from '../support/http';
 import { hide, moderatorOf, targetOf } from '../support/moderation';
 import { fetchPage, linkTo, textAt } from '../support/pages';
+import { datesOf, evening, publishSeries } from '../support/series';
 import { refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
 
@@ -143,6 +145,16 @@ test.each([
   expect(await statuses()).toEqual([200, 200]);
   await change(post);
   expect(await statuses()).toEqual([404, 404]);
+});
+
+test('further dates keep pictures private if the last one did, whichever date they are added from', async () => {
+  server.time = Date.now();
+  const series = await publishSeries(ruedi, {}, { authorGroupId: groupId, onWebsite: true });
+  await posts()
+    .doc((await datesOf(series)).at(-1).id)
+    .update({ hasPrivatePictures: true });
+  await ruedi.call(prolongSeries, { postId: series.id, until: evening(35).startsAt });
+  expect((await datesOf(series))[4].hasPrivatePictures).toBe(true);
 });
 
 test('private pictures stay off the page through an edit, until the post is marked anew', async () => {

@@ -11,6 +11,7 @@ import type { SaveContext } from './postArea';
 export function buildPost<P extends Post>({
   input,
   before,
+  model,
   author,
   region,
   user,
@@ -31,7 +32,9 @@ export function buildPost<P extends Post>({
     commentCount: 0,
     thanksCount: 0,
     sendIds: [],
-    createdAt: now,
+    // As old as its model, so that a series keeps its place in the feed.
+    createdAt: model?.createdAt ?? now,
+    ...(model?.hasPrivatePictures && { hasPrivatePictures: true as const }),
   };
   const addressing = addressingOf(input, before, { user, region });
   const hold = heldWith &&
@@ -48,7 +51,7 @@ export function buildPost<P extends Post>({
     body: input.body,
     imageUrls: input.imageUrls ?? before?.imageUrls ?? [],
     ...((documents.length > 0 || before?.documents) && { documents, documentUrls }),
-    updatedAt: now,
+    updatedAt: model?.updatedAt ?? now,
   };
   if (post.pinnedIn !== forumToPinIn(post)) delete post.pinnedIn;
   if (!post.onWebsite) delete post.hasPrivatePictures;

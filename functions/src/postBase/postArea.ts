@@ -20,6 +20,8 @@ export interface SaveContext<P extends Post = Post> extends ResidentContext, Aut
   input: PostInput;
   /** The stored post, when this is an edit. */
   before: P | undefined;
+  /** The post that a new one carries on, as a further date does its series. */
+  model?: Post;
   /** Set when all that this save writes waits for a moderator, in the case of that post. */
   heldWith?: string;
 }

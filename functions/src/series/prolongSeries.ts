@@ -34,17 +34,20 @@ export const prolongSeries = residentCall(
       refuseUnless(!lastId || standingIds.includes(lastId), 'seriesEnded');
       lastId = standingIds.at(-1);
 
-      const added = datesToAdd(dates, until, context.now).map((date): EventPost => {
+      const added = datesToAdd(dates, until, context.now).map(({ model, ...date }): EventPost => {
         const input = { ...date.input, id: posts().doc().id, type, authorGroupId };
         return {
-          ...buildPost<EventPost>({ ...context, ...authorship, tx, input, before: undefined }),
+          ...buildPost<EventPost>({
+            ...context,
+            ...authorship,
+            tx,
+            input,
+            before: undefined,
+            model,
+          }),
           ...listing(false),
-          ...(named.hasPrivatePictures && { hasPrivatePictures: true }),
           inHelp: false,
           series: { ...series, position: date.position, ownFields: [] },
-          // As old as the other dates, so that the card keeps its place in the feed.
-          createdAt: named.createdAt,
-          updatedAt: named.updatedAt,
         };
       });
       added.forEach((date) => tx.set(posts().doc(date.id), date));
