@@ -49,7 +49,7 @@ test("a fourth PDF, a large one and someone else's are refused", async () => {
 
 test("a PDF is in its owner's export, and goes with their account", async () => {
   const pdf = pdfOf(anna);
-  const post = await publish(anna, { documents: [pdf] });
+  const post = await publish(anna, { documents: [pdf, pdfOf(anna, 'Agenda.pdf')] });
   expect(JSON.stringify(await anna.call(exportData, {}))).toContain('Budget.pdf');
   await anna.call(deleteAccount, {});
   expect(await isStored(pdf)).toBe(false);

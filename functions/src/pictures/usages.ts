@@ -41,7 +41,9 @@ const USAGES: Usage[] = [
     isList: true,
     keepsWhile: {},
     alsoChanges: ({ documents }, url) => ({
-      documents: (documents as PostDocument[]).filter((one) => one.url !== url),
+      documents: FieldValue.arrayRemove(
+        ...(documents as PostDocument[]).filter((one) => one.url === url),
+      ),
     }),
   },
   { collection: 'caseLog', field: 'evidence.documentUrls', isList: true },
