@@ -51,3 +51,17 @@ export function enrolledWith(parent: User, dependant: Dependant): Dependant {
   const groupIds = Object.keys(parent.groups).filter((groupId) => wanted.includes(groupId));
   return { ...dependant, groupIds, teamIds: teams.map((team) => team.id) };
 }
+
+/** Leaving a group is also leaving its teams. */
+export function dependantsAfterLeaving(
+  parent: User,
+  left: { groupId?: string; teamId?: string },
+): Dependant[] {
+  const staysInTeam = (teamId: string): boolean =>
+    teamId !== left.teamId && parent.teams?.[teamId]?.groupId !== left.groupId;
+  return (parent.dependants ?? []).map(({ groupIds, teamIds, ...dependant }) => ({
+    ...dependant,
+    groupIds: groupIds.filter((groupId) => groupId !== left.groupId),
+    teamIds: teamIds.filter(staysInTeam),
+  }));
+}

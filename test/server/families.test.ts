@@ -3,12 +3,13 @@ import { ownAnswers, posts, users } from '@/functions/src/core/collections';
 import { answerEvent } from '@/functions/src/events/answerEvent';
 import { attendance } from '@/functions/src/events/attendance';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
+import { saveTeam } from '@/functions/src/groups/teams';
 import { listEnrolments, removeDependant, saveDependant } from '@/functions/src/people/dependants';
 import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
 import { exportData } from '@/functions/src/privacy/exportData';
 import { addChild, foundBand, statesAt } from '../support/band';
 import { answer, publishEvent, signUpsOf } from '../support/events';
-import { formTeam } from '../support/groups';
+import { admit, formTeam } from '../support/groups';
 import { read, readAll, refusalOf, server } from '../support/server';
 
 let ruedi, nina, beat, groupId, asBand, post;
@@ -102,6 +103,20 @@ test('only admins list the enrolled, and a team takes a child only along with it
   });
   expect(await refusalOf(beat.call(listEnrolments, { groupId }))).toBe('forbidden');
   expect(await refusalOf(beat.call(rollCall, { postId: post.id }))).toBe('forbidden');
+});
+
+test('a parent who comes back to a team or group does not bring the child unasked', async () => {
+  const { id } = await formTeam(ruedi, groupId, [nina]);
+  await addChild(nina, 'Lea', [], [id]);
+  const lea = async () => (await read(users().doc(nina.id))).dependants[0];
+  for (const change of ['drop', 'add'])
+    await ruedi.call(saveTeam, { id, groupId, [change]: [nina.id] });
+  expect(await lea()).toMatchObject({ groupIds: [groupId], teamIds: [] });
+
+  await addChild(nina, 'Lea', [], [id]);
+  await nina.call(changeMembership, { groupId, action: 'leave' });
+  await admit(ruedi, groupId, nina);
+  expect(await lea()).toMatchObject({ groupIds: [], teamIds: [] });
 });
 
 test('a member who puts an event into the forum learns only of children who come', async () => {

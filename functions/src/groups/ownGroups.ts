@@ -11,6 +11,7 @@ import { skipHistory } from '../chat/chatStates';
 import { memberships, users } from '../core/collections';
 import { membershipRef } from '../core/memberships';
 import type { Transaction } from '../core/transaction';
+import { endEnrolments } from '../people/dependants';
 
 function presence(value: string, isPresent: boolean): FieldValue {
   return isPresent ? FieldValue.arrayUnion(value) : FieldValue.arrayRemove(value);
@@ -38,6 +39,7 @@ export async function setOwnGroup(
     speaksFor: speaksFor.length > 0 ? speaksFor : FieldValue.delete(),
     audiences: presence(audience.group(groupId), isMember),
   });
+  if (!isMember) endEnrolments(tx, user, { groupId });
   const isEditor = roleMay(entry?.role, 'postAsGroup');
   if (isEditor !== user.audiences.includes(audience.editors(groupId))) {
     tx.update(userRef, { audiences: presence(audience.editors(groupId), isEditor) });
@@ -68,6 +70,9 @@ export async function setInTeam(
     [`teams.${id}`]: isIn ? { id, groupId, name } : FieldValue.delete(),
   };
   const teamIds = presence(id, isIn);
-  people.forEach((user) => user && tx.update(users().doc(user.id), access));
+  for (const user of people.filter((one) => one !== undefined)) {
+    tx.update(users().doc(user.id), access);
+    if (!isIn) endEnrolments(tx, user, { teamId: id });
+  }
   members.forEach((member) => member && tx.update(memberships().doc(member.id), { teamIds }));
 }

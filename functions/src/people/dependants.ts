@@ -1,5 +1,6 @@
 import {
   DEPENDANT_LIMITS,
+  dependantsAfterLeaving,
   enrolledWith,
   listEnrolmentsCall,
   removeDependantCall,
@@ -44,6 +45,15 @@ export const removeDependant = residentCall(
 function setDependants(tx: Transaction, parent: User, dependants: Dependant[]): void {
   const dependantsGroupIds = [...new Set(dependants.flatMap(({ groupIds }) => groupIds))];
   tx.update(users().doc(parent.id), { dependants, dependantsGroupIds });
+}
+
+/** Children leave a group or team with their parent, and do not come back unasked when the parent does. */
+export function endEnrolments(
+  tx: Transaction,
+  parent: User,
+  left: { groupId?: string; teamId?: string },
+): void {
+  if (parent.dependants?.length) setDependants(tx, parent, dependantsAfterLeaving(parent, left));
 }
 
 export const listEnrolments = residentCall(listEnrolmentsCall, async ({ groupId }, { user }) => {
