@@ -1,6 +1,7 @@
 import { chatBetween, say } from '@/dev/demo/messages';
 import { DAY, HOUR } from '@/domain/durations';
 import { dayOf } from '@/domain/time/days';
+import { moveHome } from '@/functions/src/accounts/moveHome';
 import { posts, regions, users } from '@/functions/src/core/collections';
 import { lendItem, loanParties } from '@/functions/src/market/loans';
 import { markPost } from '@/functions/src/posts/markPost';
@@ -10,14 +11,15 @@ import { marketSource } from '@/lib/api/market';
 import { sectionSource } from '@/lib/api/posts';
 import { foundGroup } from '../support/groups';
 import { rowsOf, takePhoneOf } from '../support/lists';
+import { newPushesTo } from '../support/pushes';
 import { read, readAll, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
 
-let anna, beat;
+let village, anna, beat;
 
 beforeEach(async () => {
   server.time = dayOf(server.time, 1) + 12 * HOUR;
-  const village = await server.foundVillage();
+  village = await server.foundVillage();
   [anna, beat] = [await village.resident('Anna'), await village.resident('Beat')];
 });
 
@@ -167,6 +169,23 @@ describe('a loan', () => {
       ['What you lent is due back today'],
       ['Please give this back today'],
     ]);
+  });
+
+  test('reminds both after they have moved away from the item’s readers', async () => {
+    await publish(anna, { ...drill, title: 'Drill', visibility: 'municipality' });
+    await lend(1);
+    const postalCode = village.matzendorf.postalCodes[0];
+    await Promise.all([anna, beat].map((person) => person.call(moveHome, { postalCode })));
+    await after(DAY);
+    expect(await newPushesTo(anna)).toContain('What you lent is due back today\nDrill');
+    expect(await newPushesTo(beat)).toEqual(['Please give this back today\nDrill · Anna Muster']);
+  });
+
+  test('does not tell the borrower the title of an item that is hidden', async () => {
+    await lend(1);
+    await posts().doc(drill.id).update({ status: 'hidden', audiences: [] });
+    await after(DAY);
+    expect(await newPushesTo(beat)).toEqual(['Please give this back today\nAnna Muster']);
   });
 
   test('that ends early reminds nobody, and is forgotten', async () => {

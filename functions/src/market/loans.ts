@@ -1,19 +1,23 @@
-import { sharesAudience } from '@/domain/accounts/audiences';
+import { isForGroups, sharesAudience } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
 import { partnerIn } from '@/domain/chat/thread';
+import { dotted } from '@/domain/dotted';
 import { isReturnDay, lendItemCall } from '@/domain/market/loan';
-import { isItem } from '@/domain/market/market';
+import { isItem, type MarketPost } from '@/domain/market/market';
 import { nextDaytime } from '@/domain/notifications/night';
+import { isShown, mayManage } from '@/domain/postBase/basePost';
 import { refuseUnless } from '@/domain/refusal';
 import { dayOf } from '@/domain/time/days';
 import { residentCall } from '../core/callable';
-import { collection, posts, threads } from '../core/collections';
+import { collection, posts, threads, users } from '../core/collections';
 import { scheduleOnce, type JobKind } from '../core/jobs';
 import { transact, type Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
 import { readManagedPost } from '../postBase/access';
 import { aboutPost } from '../postBase/notices';
+import { responsibleFor } from '../postBase/responsible';
 import { reopen } from '../postBase/settling';
+import { aboutOwnItem } from './notices';
 
 const ROLES = ['lender', 'borrower'] as const;
 
@@ -65,18 +69,34 @@ export const remindOfLoan: JobKind<{ postId: string }> = {
     const lentUntil = post && isItem(post) ? post.market.lentUntil : undefined;
     if (lentUntil && lentUntil > now) return null;
     parties.forEach(({ ref }) => tx.delete(ref));
-    if (!post || !lentUntil) return null;
+    if (!post || !isItem(post) || !lentUntil || parties.length === 0) return null;
 
-    const [lenderIds = [], borrowerIds = []] = ROLES.map((role) =>
-      parties.flatMap((party) => (party.data().role === role ? party.data().userId : [])),
+    const [lender, borrower] = await Promise.all(
+      ROLES.map(async (role) => {
+        const party = parties.find((one) => one.data().role === role);
+        return party && tx.get(users().doc(party.data().userId));
+      }),
     );
-    const about = { ...aboutPost(post), params: {}, category: 'market' } as const;
-    announce(tx, { ...about, kind: 'loanDueBack', actorId: null }, { userIds: lenderIds });
-    announce(
-      tx,
-      { ...about, kind: 'loanToReturn', actorId: lenderIds[0] ?? null },
-      { userIds: borrowerIds },
-    );
+    const notice = { ...aboutOwnItem(post), onceAs: `loan-${postId}-${lentUntil}` };
+    const lenderId = lender && mayManage(lender, post) ? lender.id : await responsibleFor(tx, post);
+    if (lenderId) announce(tx, { ...notice, kind: 'loanDueBack' }, { userIds: [lenderId] });
+    if (borrower) {
+      const about = aboutBorrowedItem(post, borrower);
+      const actorId = post.authorGroupId ? null : post.authorUserId;
+      announce(
+        tx,
+        { ...notice, ...about, kind: 'loanToReturn', actorId },
+        { userIds: [borrower.id] },
+      );
+    }
     return null;
   },
 };
+
+/** A borrower who can no longer open the item is told whose it is, and its title only if that is public. */
+function aboutBorrowedItem(post: MarketPost, borrower: User): ReturnType<typeof aboutPost> {
+  if (sharesAudience(borrower.audiences, post.audiences)) return aboutPost(post);
+  const isPublic = isShown(post) && !isForGroups(post.visibility);
+  const detail = dotted(isPublic && post.title, post.authorGroup?.name ?? post.authorName);
+  return { detail, link: '/chat', postId: null };
+}

@@ -5,8 +5,7 @@ import { posts } from '../core/collections';
 import { scheduleOnce, type JobKind } from '../core/jobs';
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
-import { subjectOf } from '../notifications/subjects';
-import { aboutPost } from '../postBase/notices';
+import { aboutOwnItem } from './notices';
 
 const ASKED_AFTER = 60 * DAY;
 
@@ -21,19 +20,10 @@ export const askIfStillThere: JobKind<{ postId: string }> = {
     const post = await tx.get(posts().doc(postId));
     if (!post?.authorUserId || !isItem(post) || !isShown(post)) return null;
     if (post.market.state === 'sold' || post.market.state === 'lent') return null;
+    const kind = post.type === 'marketSeek' ? 'stillWanted' : 'stillOffered';
     announce(
       tx,
-      {
-        ...aboutPost(post),
-        // With a `postId` it would reach only readers, which an author who has moved no longer is.
-        postId: null,
-        subject: subjectOf(posts().doc(postId), { market: post.market }),
-        kind: post.type === 'marketSeek' ? 'stillWanted' : 'stillOffered',
-        params: {},
-        category: 'market',
-        actorId: null,
-        quietAtNight: true,
-      },
+      { ...aboutOwnItem(post), kind, quietAtNight: true },
       { userIds: [post.authorUserId] },
     );
     return null;
