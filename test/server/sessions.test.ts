@@ -10,6 +10,7 @@ import {
   renewSession,
 } from '@/functions/src/accounts/sessions';
 import { verifyCode } from '@/functions/src/accounts/signIn';
+import { calendarFeed, calendarLink } from '@/functions/src/calendars/subscription';
 import { users } from '@/functions/src/core/collections';
 import { pushTokens, registerPushToken } from '@/functions/src/notifications/pushTokens';
 import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
@@ -60,6 +61,18 @@ test.each([
   await act();
   expect(await whoIsIn({ phone, tablet, unknown: withSession('unknown') })).toEqual(left);
   expect(await tokens()).toEqual(left);
+});
+
+test.each([
+  ['outlasts one device’s sign-out', () => tablet.call(endSession, {}), 200],
+  ['ends with the other sessions', () => tablet.call(endOtherSessions, {}), 404],
+  ['ends with the operator’s command', () => runAdmin('account', 'sign-out', phone.phone), 404],
+])('the calendar link %s', async (_, act, status) => {
+  const { url } = await phone.call(calendarLink, {});
+  await act();
+  expect(await calendarFeed.answer(server.services, url)).toMatchObject({ status });
+  const isTold = (await server.pushesTo(phone)).includes('Your calendar subscription has ended');
+  expect(isTold).toBe(status === 404);
 });
 
 test('a temporary session ends three hours after it was last renewed', async () => {

@@ -10,4 +10,8 @@ export const accountNotices = {
     ...fixedNotice('account.number.lost'),
     body: (_, { t }) => t('account.number.lostHint'),
   }),
+  calendarLinkEnded: noticeKind<object>({
+    ...fixedNotice('notices.accounts.calendarEnded'),
+    body: (_, { t }) => t('notices.accounts.calendarEndedHint'),
+  }),
 };

@@ -18,3 +18,11 @@ export function announceLostNumber(tx: Transaction, userId: string): void {
     { userIds: [userId] },
   );
 }
+
+export function announceEndedCalendarLink(tx: Transaction, userId: string): void {
+  announce(
+    tx,
+    { ...ABOUT_ACCOUNT, kind: 'calendarLinkEnded', params: {}, link: '/settings/calendar' },
+    { userIds: [userId] },
+  );
+}

@@ -13,6 +13,7 @@ import {
 } from '@/domain/accounts/sessions';
 import type { DeviceSession, User } from '@/domain/accounts/user';
 import { HOUR } from '@/domain/durations';
+import { feedKeyRef } from '../calendars/feedKeys';
 import { publicCall, residentCall, signedInUser, type ResidentContext } from '../core/callable';
 import { users } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';
@@ -20,6 +21,7 @@ import { consumeRateLimit, networkOf } from '../core/rateLimit';
 import { transact, type Transaction } from '../core/transaction';
 import { pushTokens } from '../notifications/pushTokens';
 import { readRegion } from '../regions/lookUp';
+import { announceEndedCalendarLink } from './notices';
 
 export interface SignedIn {
   user: User;
@@ -79,6 +81,15 @@ export async function endSessionsExcept(
 ): Promise<void> {
   const own = sessionsOf(user).filter(([id]) => id === sessionId);
   await keepSessions(tx, user, own);
+  await endCalendarLink(tx, user.id);
+}
+
+/** A lost phone's calendar app would go on showing where its owner will be. */
+async function endCalendarLink(tx: Transaction, userId: string): Promise<void> {
+  const ref = feedKeyRef({ kind: 'user', ownerId: userId });
+  if (!(await tx.get(ref))) return;
+  tx.delete(ref);
+  announceEndedCalendarLink(tx, userId);
 }
 
 async function closeSession(tx: Transaction, user: User, sessionId: string): Promise<void> {
@@ -111,7 +122,7 @@ export function scheduleExpiry(tx: Transaction, { user, sessionId }: SignedIn): 
 export function endAllSessions(userId: string): Promise<void> {
   return transact(async (tx) => {
     const user = await tx.get(users().doc(userId));
-    if (user?.phoneVerified) await keepSessions(tx, user, []);
+    if (user?.phoneVerified) await endSessionsExcept(tx, user, undefined);
   });
 }
 

@@ -19,4 +19,16 @@ export const accounts = {
     fr: 'Si ce n’était pas vous, déconnectez les autres appareils.',
     it: 'Se non è stato lei, disconnetta gli altri dispositivi.',
   },
+  calendarEnded: {
+    en: 'Your calendar subscription has ended',
+    de: 'Ihr Kalender-Abo ist beendet',
+    fr: 'Votre abonnement au calendrier a pris fin',
+    it: 'Il suo abbonamento al calendario è terminato',
+  },
+  calendarEndedHint: {
+    en: 'This keeps your dates from devices that were signed out. Subscribe again where you need it.',
+    de: 'So erhalten abgemeldete Geräte Ihre Termine nicht mehr. Abonnieren Sie neu, wo Sie es brauchen.',
+    fr: 'Les appareils déconnectés ne reçoivent ainsi plus vos dates. Réabonnez-vous si nécessaire.',
+    it: 'Così i dispositivi disconnessi non ricevono più le sue date. Si abboni di nuovo dove le serve.',
+  },
 } as const satisfies Texts;
