@@ -1,5 +1,6 @@
 import { KeyboardMeter } from '@/components/device/KeyboardMeter';
 import { MomentPicker } from '@/components/device/MomentPicker';
+import { functionsOrigin } from '@/domain/deployment';
 import { connectBackend, sessionIn } from '@/lib/api/backend';
 import { startDiagnostics } from '@/lib/device/diagnostics';
 import { notifications } from '@/lib/device/notifications';
@@ -13,6 +14,7 @@ import { startApp } from '@/startApp';
 startApp({
   reportFault: startDiagnostics(sentryAddress()),
   backend: connectBackend(firebaseSettings(), sessionIn(secrets)),
+  functionsOrigin: functionsOrigin(firebaseSettings().projectId),
   operator: operatorSettings(),
   device: { ...phone, notifications, MomentPicker, KeyboardMeter },
 });

@@ -14,9 +14,11 @@ const SERVED_APART: Record<string, CallService> = {
   importWasteDays: 'files',
 };
 
+const serviceOf = (name: string): CallService => SERVED_APART[name] ?? 'api';
+
 /** What the app and the server agree on about one call. */
-export interface Contract<Schema extends z.ZodType, Result> {
-  name: string;
+export interface Contract<Schema extends z.ZodType, Result, Name extends string = string> {
+  name: Name;
   service: CallService;
   input: Schema;
   /** Never set: it only carries the type of the answer. */
@@ -24,14 +26,14 @@ export interface Contract<Schema extends z.ZodType, Result> {
 }
 
 /** Declares a call: `contract('castVote', schema).returning<void>()`. */
-export function contract<Schema extends z.ZodType>(
-  name: string,
+export function contract<Name extends string, Schema extends z.ZodType>(
+  name: Name,
   input: Schema,
-): { returning<Result>(): Contract<Schema, Result> } {
-  return { returning: () => ({ name, service: SERVED_APART[name] ?? 'api', input }) };
+): { returning<Result>(): Contract<Schema, Result, Name> } {
+  return { returning: () => ({ name, service: serviceOf(name), input }) };
 }
 
 /** A call's address after the project and region, such as `api/castVote` or `requestCode`. */
-export function pathOfCall({ name, service }: { name: string; service: CallService }): string {
-  return name === service ? name : `${service}/${name}`;
+export function pathOfCall({ name }: { name: string }): string {
+  return name === serviceOf(name) ? name : `${serviceOf(name)}/${name}`;
 }

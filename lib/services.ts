@@ -5,7 +5,9 @@ import type { Device } from '@/lib/device/types';
 
 /** What an entry point hands to `startApp`. A feature whose service is absent says so or hides. */
 export interface AppServices {
-  backend: Backend;
+  backend: Backend | Promise<Backend>;
+  /** A Cloud Function's address is this, a slash and its name. */
+  functionsOrigin: string;
   device: Device;
   operator: Operator;
   /** For faults that nobody expected; refusals and a missing network are not reported. */

@@ -13,7 +13,7 @@ export function pageAddress(
   subject: string,
 ): string {
   const path = pathOf(subject, currentTranslator().language);
-  return `${services().backend.functionsOrigin}/${PAGES_FUNCTION}${path}`;
+  return `${services().functionsOrigin}/${PAGES_FUNCTION}${path}`;
 }
 
 /** Through the share sheet, so that the app never sees an address book. */

@@ -2,7 +2,7 @@ import { DEV_OPERATOR } from '@/dev/operator';
 import type { AppServices } from '@/lib/services';
 import { App, startApp } from '@/startApp';
 
-import type { DevMachine } from './emulators';
+import type { DevMachine } from './machine';
 import { DevFrame } from './panel/DevFrame';
 
 export type DevServices = Omit<AppServices, 'reportFault' | 'operator'>;

@@ -1,30 +1,18 @@
-import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
-import { getDocsFromServer, updateDoc } from 'firebase/firestore';
-
-import {
-  endOtherSessionsCall,
-  endSessionCall,
-  isAccountDeletedCall,
-  renewSessionCall,
-} from '@/domain/accounts/sessions';
-import {
-  requestCodeCall,
-  verifyCodeCall,
-  type CodeRequest,
-  type HomeInput,
-  type SignInRequest,
-} from '@/domain/accounts/signIn';
+import { type CodeRequest, type HomeInput, type SignInRequest } from '@/domain/accounts/signIn';
 import type { Account, User, UserSettings } from '@/domain/accounts/user';
 import { chooseHome, type Municipality, type Region } from '@/domain/regions';
-import { services } from '@/lib/services';
 import type { Source } from '@/lib/sync/source';
 
-import { answerTo, call } from './call';
-import { asStored, documentAt, documentSource, filtered } from './sources';
+import { call, request } from './call';
+import { firebase } from './connection';
+import type { Filter } from './query';
+import { asStored, documentSource } from './sources';
 
 export async function municipalitiesWith(postalCode: string): Promise<Municipality[]> {
-  const served = filtered('municipalities', [['postalCodes', 'array-contains', postalCode]]);
-  const { docs } = await answerTo(getDocsFromServer(served));
+  const filters: Filter[] = [['postalCodes', 'array-contains', postalCode]];
+  const { docs } = await request(({ getDocsFromServer, queryOf }) =>
+    getDocsFromServer(queryOf({ collection: 'municipalities', filters })),
+  );
   return docs.map(asStored<Municipality>);
 }
 
@@ -34,50 +22,50 @@ export async function findHome({ postalCode, municipalityId }: HomeInput): Promi
 
 /** Tells whether only a number with an account got the SMS. */
 export async function requestCode(request: CodeRequest): Promise<{ isRationed: boolean }> {
-  return (await call(requestCodeCall, request)) ?? { isRationed: false };
+  return (await call('requestCode', request)) ?? { isRationed: false };
 }
 
-function signInWithToken(token: string): Promise<unknown> {
-  return answerTo(signInWithCustomToken(services().backend.auth, token));
+export function signInWithToken(token: string): Promise<unknown> {
+  return request(({ signInWithCustomToken, auth }) => signInWithCustomToken(auth, token));
 }
 
 export async function signInWithCode(request: SignInRequest): Promise<Account> {
-  const { token, account } = await call(verifyCodeCall, request);
+  const { token, account } = await call('verifyCode', request);
   await signInWithToken(token);
   return account;
 }
 
 /** Returns the id of this device's session. */
 export async function renewSession(device: string): Promise<string> {
-  const { sessionId, token } = await call(renewSessionCall, { device });
+  const { sessionId, token } = await call('renewSession', { device });
   if (token) await signInWithToken(token);
   return sessionId;
 }
 
 export function endSession(): Promise<void> {
-  return call(endSessionCall, {});
+  return call('endSession', {});
 }
 
 export function endOtherSessions(): Promise<void> {
-  return call(endOtherSessionsCall, {});
+  return call('endOtherSessions', {});
 }
 
 export async function isAccountDeleted(userId: string): Promise<boolean> {
-  return (await call(isAccountDeletedCall, { userId })).isDeleted;
+  return (await call('isAccountDeleted', { userId })).isDeleted;
 }
 
 export async function backendUserId(): Promise<string | undefined> {
-  const { auth } = services().backend;
+  const { auth } = await firebase();
   await auth.authStateReady();
   return auth.currentUser?.uid;
 }
 
-export function signOutOfBackend(): Promise<void> {
-  return signOut(services().backend.auth);
+export async function signOutOfBackend(): Promise<void> {
+  await (await firebase()).auth.signOut();
 }
 
-export function onBackendUser(listener: (userId: string | null) => void): () => void {
-  return onAuthStateChanged(services().backend.auth, (user) => listener(user?.uid ?? null));
+export async function onBackendUser(listener: (userId: string | null) => void): Promise<void> {
+  (await firebase()).auth.onAuthStateChanged((user) => listener(user?.uid ?? null));
 }
 
 export function userSource(userId: string): Source<User> {
@@ -89,5 +77,5 @@ export function regionSource(regionId: string): Source<Region> {
 }
 
 export function saveSettings(userId: string, settings: Partial<UserSettings>): Promise<void> {
-  return answerTo(updateDoc(documentAt('users', userId), settings));
+  return request(({ updateDoc, documentAt }) => updateDoc(documentAt('users', userId), settings));
 }

@@ -1,7 +1,6 @@
 import { audience, isGroupAudience } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
 import type { AlertPost } from '@/domain/news/alert';
-import { giveAllClearCall } from '@/domain/news/calls';
 import type { AlertReach } from '@/domain/news/reach';
 import { dayOf } from '@/domain/time/days';
 import type { Identified, Source } from '@/lib/sync/source';
@@ -29,5 +28,5 @@ export function alertReachSource(postId: string): Source<AlertReach & Identified
 }
 
 export function giveAllClear(postId: string): Promise<void> {
-  return call(giveAllClearCall, { postId });
+  return call('giveAllClear', { postId });
 }

@@ -1,22 +1,7 @@
 import { chunksOf } from '@/domain/chunks';
 import type { Attendance } from '@/domain/events/attendance';
-import {
-  answerSeriesCall,
-  declineSpanCall,
-  type AnswerInput,
-  type DaySpan,
-  type SeriesOutcome,
-} from '@/domain/events/calls';
-import {
-  answerForMemberCall,
-  exportTableCall,
-  markPresentCall,
-  remindUnansweredCall,
-  rollCallCall,
-  TICKS_AT_ONCE,
-  type RollCallEntry,
-  type TableInput,
-} from '@/domain/events/rollCall';
+import { type AnswerInput, type DaySpan, type SeriesOutcome } from '@/domain/events/calls';
+import { TICKS_AT_ONCE, type RollCallEntry, type TableInput } from '@/domain/events/rollCall';
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';
 import { callSource } from './callSource';
@@ -28,11 +13,11 @@ export function ownAttendanceSource(postId: string, userId: string): Source<Atte
 }
 
 export function answerSeries(answer: AnswerInput): Promise<SeriesOutcome> {
-  return call(answerSeriesCall, answer);
+  return call('answerSeries', answer);
 }
 
 export async function declineSpan(span: DaySpan & { reason: string }): Promise<number> {
-  return (await call(declineSpanCall, span)).declinedCount;
+  return (await call('declineSpan', span)).declinedCount;
 }
 
 function newestAnswerSource(postId: string): Source<Attendance> {
@@ -46,17 +31,17 @@ function newestAnswerSource(postId: string): Source<Attendance> {
 
 /** In the server's order. The post's counts miss a decline, and the newest answer a promotion. */
 export function rollCallSource(postId: string): Source<RollCallEntry> {
-  const ask = async (): Promise<RollCallEntry[]> => (await call(rollCallCall, { postId })).entries;
+  const ask = async (): Promise<RollCallEntry[]> => (await call('rollCall', { postId })).entries;
   const changesWith = [postSource(postId), newestAnswerSource(postId)];
   return callSource(`roll call ${postId}`, ask, () => 0, changesWith);
 }
 
 export async function answerForMember(userId: string, answer: AnswerInput): Promise<void> {
-  await call(answerForMemberCall, { ...answer, userId });
+  await call('answerForMember', { ...answer, userId });
 }
 
 export async function remindUnanswered(postId: string): Promise<void> {
-  await call(remindUnansweredCall, { postId });
+  await call('remindUnanswered', { postId });
 }
 
 export async function markPresent(
@@ -66,10 +51,10 @@ export async function markPresent(
 ): Promise<void> {
   for (const some of chunksOf(entries, TICKS_AT_ONCE)) {
     const people = some.map(({ userId, dependantId }) => ({ userId, dependantId }));
-    await call(markPresentCall, { postId, people, present });
+    await call('markPresent', { postId, people, present });
   }
 }
 
 export function exportTable(input: TableInput): Promise<{ fileName: string; text: string }> {
-  return call(exportTableCall, input);
+  return call('exportTable', input);
 }

@@ -1,10 +1,8 @@
-import { deleteDoc, setDoc } from 'firebase/firestore';
-
 import type { Block } from '@/domain/notifications/notification';
 import type { Source } from '@/lib/sync/source';
 
-import { answerTo } from './call';
-import { documentAt, listSource } from './sources';
+import { request } from './call';
+import { listSource } from './sources';
 
 /** Far more than anyone blocks, so that the first page holds them all. */
 const BLOCKS_PER_PAGE = 1000;
@@ -21,9 +19,11 @@ export function blocksSource(userId: string): Source<Block> {
 
 export function block(userId: string, blockedId: string): Promise<void> {
   const entry: Block = { id: blockedId, createdAt: Date.now() };
-  return answerTo(setDoc(documentAt(blocksOf(userId), blockedId), entry));
+  return request(({ setDoc, documentAt }) =>
+    setDoc(documentAt(blocksOf(userId), blockedId), entry),
+  );
 }
 
 export function unblock(userId: string, blockedId: string): Promise<void> {
-  return answerTo(deleteDoc(documentAt(blocksOf(userId), blockedId)));
+  return request(({ deleteDoc, documentAt }) => deleteDoc(documentAt(blocksOf(userId), blockedId)));
 }

@@ -1,8 +1,7 @@
-import { deleteDoc, setDoc } from 'firebase/firestore';
 import type { Bookmark } from '@/domain/posts/bookmark';
 import type { Identified, Source } from '@/lib/sync/source';
-import { answerTo } from './call';
-import { documentAt, documentSource, listSource } from './sources';
+import { request } from './call';
+import { documentSource, listSource } from './sources';
 
 const bookmarksOf = (userId: string): string => `users/${userId}/bookmarks`;
 
@@ -18,7 +17,9 @@ export function bookmarkSource(userId: string, postId: string): Source<Bookmark 
 }
 
 export function setBookmark(userId: string, postId: string, isSaved: boolean): Promise<void> {
-  const ref = documentAt(bookmarksOf(userId), postId);
   const bookmark: Bookmark = { postId, createdAt: Date.now() };
-  return answerTo(isSaved ? setDoc(ref, bookmark) : deleteDoc(ref));
+  return request(({ setDoc, deleteDoc, documentAt }) => {
+    const ref = documentAt(bookmarksOf(userId), postId);
+    return isSaved ? setDoc(ref, bookmark) : deleteDoc(ref);
+  });
 }

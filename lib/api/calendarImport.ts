@@ -1,7 +1,4 @@
 import {
-  importCalendarCall,
-  listCalendarsCall,
-  removeCalendarCall,
   type AgendaImport,
   type AgendaReport,
   type KnownCalendar,
@@ -10,13 +7,13 @@ import {
 import { call } from './call';
 
 export function importCalendar(input: AgendaImport): Promise<AgendaReport> {
-  return call(importCalendarCall, input);
+  return call('importCalendar', input);
 }
 
 export async function listCalendars(groupId: string): Promise<KnownCalendar[]> {
-  return (await call(listCalendarsCall, { groupId })).calendars;
+  return (await call('listCalendars', { groupId })).calendars;
 }
 
 export function removeCalendar(groupId: string, calendarId: string): Promise<void> {
-  return call(removeCalendarCall, { groupId, calendarId });
+  return call('removeCalendar', { groupId, calendarId });
 }

@@ -1,11 +1,11 @@
-import { calendarLinkCall, exportCalendarCall, type CalendarFile } from '@/domain/calendars/calls';
+import { type CalendarFile } from '@/domain/calendars/calls';
 
 import { call } from './call';
 
 export function exportCalendar(postId?: string): Promise<CalendarFile> {
-  return call(exportCalendarCall, { postId });
+  return call('exportCalendar', { postId });
 }
 
 export async function calendarLink(rotate: boolean): Promise<string> {
-  return (await call(calendarLinkCall, { rotate })).url;
+  return (await call('calendarLink', { rotate })).url;
 }

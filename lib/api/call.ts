@@ -1,32 +1,33 @@
-import { FirebaseError } from 'firebase/app';
-import { httpsCallable } from 'firebase/functions';
-import type { z } from 'zod';
+import type { FirebaseError } from 'firebase/app';
 
-import { pathOfCall, type Contract } from '@/domain/contract';
+import { pathOfCall } from '@/domain/contract';
 import { SECOND, withDeadline } from '@/domain/durations';
 import { isRefusalCode, Refusal, type RefusalDetails } from '@/domain/refusal';
 import { services } from '@/lib/services';
 
-import { reconnectNow } from './connection';
+import { firebase, reconnectNow } from './connection';
+import type { CallName, InputOf, ResultOf } from './contracts';
+import type { Sdk } from './sdk';
 
 const ANSWER_DEADLINE = 20 * SECOND;
 
 /** Calls a Cloud Function. It fails only with a `Refusal`. */
-export async function call<Schema extends z.ZodType, Result>(
-  contract: Contract<Schema, Result>,
-  input: z.input<Schema>,
-): Promise<Result> {
-  const send = httpsCallable<z.input<Schema>, Result>(
-    services().backend.functions,
-    pathOfCall(contract),
-  );
-  return (await answerTo(send(input))).data;
+export async function call<Name extends CallName>(
+  name: Name,
+  input: InputOf<Name>,
+): Promise<ResultOf<Name>> {
+  const { data } = await request(({ callable }) => callable(pathOfCall({ name }))(input));
+  return data as ResultOf<Name>;
 }
 
 /** Waits a bounded time for any request to Firebase, and turns its failure into a `Refusal`. */
-export function answerTo<Result>(request: Promise<Result>): Promise<Result> {
-  return withDeadline(request, ANSWER_DEADLINE).catch((error: unknown) => {
-    if (error instanceof FirebaseError) throw refusalIn(error);
+export function request<Result>(send: (sdk: Sdk) => Promise<Result>): Promise<Result> {
+  // In two steps, so that a request which gave up waiting for the SDK is not sent after all.
+  const answer = withDeadline(firebase(), ANSWER_DEADLINE).then((sdk) =>
+    withDeadline(send(sdk), ANSWER_DEADLINE),
+  );
+  return answer.catch((error: FirebaseError) => {
+    if (error.name === 'FirebaseError') throw refusalIn(error);
     // A connection that has died in silence looks alive to the listeners, until they try anew.
     void reconnectNow();
     throw new Refusal('offline');

@@ -1,37 +1,14 @@
-import {
-  arrayRemove,
-  arrayUnion,
-  getDocFromServer,
-  serverTimestamp,
-  setDoc,
-  Timestamp,
-  type DocumentData,
-  type DocumentSnapshot,
-} from 'firebase/firestore';
+import type { DocumentData, DocumentSnapshot, Timestamp } from 'firebase/firestore';
 import { memberAudiences } from '@/domain/accounts/audiences';
 import { fullName, type User } from '@/domain/accounts/user';
 import type { ChatState } from '@/domain/chat/chatState';
-import {
-  editMessageCall,
-  newMessage,
-  reactToMessageCall,
-  retractMessageCall,
-  type Emoji,
-  type Message,
-  type MessageContent,
-} from '@/domain/chat/message';
-import { chatAudiences, openChatCall, type ChatRequest, type Thread } from '@/domain/chat/thread';
+import { newMessage, type Emoji, type Message, type MessageContent } from '@/domain/chat/message';
+import { chatAudiences, type ChatRequest, type Thread } from '@/domain/chat/thread';
 import { isRefusal, Refusal } from '@/domain/refusal';
 import type { Identified, Source } from '@/lib/sync/source';
-import { answerTo, call } from './call';
-import {
-  asStored,
-  documentAt,
-  documentSource,
-  listSource,
-  unlessAll,
-  type ListDescription,
-} from './sources';
+import { call, request } from './call';
+import type { Sdk } from './sdk';
+import { asStored, documentSource, listSource, unlessAll, type ListDescription } from './sources';
 
 /** The time of a message that Firestore lists before the server has accepted it. */
 export const NOT_YET_ACCEPTED = Number.MAX_SAFE_INTEGER;
@@ -71,7 +48,7 @@ export function messagesSource(threadId: string, senderId?: string): Source<Mess
       field: 'createdAt',
       direction: 'desc',
       of: (message) => message.createdAt,
-      cursorOf: (message) => Timestamp.fromMillis(message.createdAt),
+      cursorOf: (message) => new Date(message.createdAt),
     },
     pageSize: senderId ? 5 : 30,
     decode: decodeMessage,
@@ -83,18 +60,18 @@ export function chatStateSource(userId: string): Source<ChatState & Identified> 
 }
 
 export async function openChat(request: ChatRequest): Promise<string> {
-  return (await call(openChatCall, request)).threadId;
+  return (await call('openChat', request)).threadId;
 }
 
 const isForbidden = (error: unknown): boolean => isRefusal(error, 'forbidden');
 
 export async function sendMessage(content: MessageContent, sender: User): Promise<void> {
-  const ref = documentAt('messages', content.id);
-  const message = newMessage(content, { id: sender.id, name: fullName(sender) }, serverTimestamp());
-  await answerTo(setDoc(ref, message))
+  const author = { id: sender.id, name: fullName(sender) };
+  const refIn = (sdk: Sdk) => sdk.documentAt('messages', content.id);
+  await request((sdk) => sdk.setDoc(refIn(sdk), newMessage(content, author, sdk.serverTimestamp())))
     .catch((error: unknown) => {
       // The rules also refuse a message that is already there, and only that one can be read.
-      if (isForbidden(error)) return answerTo(getDocFromServer(ref));
+      if (isForbidden(error)) return request((sdk) => sdk.getDocFromServer(refIn(sdk)));
       throw error;
     })
     .catch((error: unknown) => {
@@ -102,26 +79,30 @@ export async function sendMessage(content: MessageContent, sender: User): Promis
     });
 }
 
-function changeChatState(userId: string, changes: DocumentData): Promise<void> {
-  return answerTo(setDoc(documentAt('chatStates', userId), changes, { merge: true }));
+function changeChatState(userId: string, changes: (sdk: Sdk) => DocumentData): Promise<void> {
+  return request((sdk) =>
+    sdk.setDoc(sdk.documentAt('chatStates', userId), changes(sdk), { merge: true }),
+  );
 }
 
 export function markAsRead(userId: string, threadId: string, messageCount: number): Promise<void> {
-  return changeChatState(userId, { seen: { [threadId]: messageCount } });
+  return changeChatState(userId, () => ({ seen: { [threadId]: messageCount } }));
 }
 
 export function setMuted(userId: string, threadId: string, muted: boolean): Promise<void> {
-  return changeChatState(userId, { mutedIds: (muted ? arrayUnion : arrayRemove)(threadId) });
+  return changeChatState(userId, ({ arrayUnion, arrayRemove }) => ({
+    mutedIds: (muted ? arrayUnion : arrayRemove)(threadId),
+  }));
 }
 
 export function editMessage(messageId: string, text: string): Promise<void> {
-  return call(editMessageCall, { messageId, text });
+  return call('editMessage', { messageId, text });
 }
 
 export function retractMessage(messageId: string): Promise<void> {
-  return call(retractMessageCall, { messageId });
+  return call('retractMessage', { messageId });
 }
 
 export function reactToMessage(messageId: string, emoji: Emoji | null): Promise<void> {
-  return call(reactToMessageCall, { messageId, emoji });
+  return call('reactToMessage', { messageId, emoji });
 }

@@ -1,4 +1,3 @@
-import { deleteCommentCall, saveCommentCall } from '@/domain/comments/comment';
 import type { Comment, CommentInput } from '@/domain/comments/comment';
 import type { SaveResult } from '@/domain/postBase/basePost';
 import type { Source } from '@/lib/sync/source';
@@ -19,9 +18,9 @@ export function commentsSource(postId: string): Source<Comment> {
 }
 
 export function saveComment(input: CommentInput): Promise<SaveResult> {
-  return call(saveCommentCall, input);
+  return call('saveComment', input);
 }
 
 export function deleteComment(commentId: string): Promise<void> {
-  return call(deleteCommentCall, { commentId });
+  return call('deleteComment', { commentId });
 }

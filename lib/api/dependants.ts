@@ -1,9 +1,4 @@
-import {
-  listEnrolmentsCall,
-  removeDependantCall,
-  saveDependantCall,
-  type Enrolment,
-} from '@/domain/accounts/dependants';
+import { type Enrolment } from '@/domain/accounts/dependants';
 import type { Dependant, User } from '@/domain/accounts/user';
 import { mayInGroup } from '@/domain/groups/roles';
 import type { Source } from '@/lib/sync/source';
@@ -11,17 +6,17 @@ import { call } from './call';
 import { callSource } from './callSource';
 
 export function saveDependant(dependant: Dependant): Promise<void> {
-  return call(saveDependantCall, dependant);
+  return call('saveDependant', dependant);
 }
 
 export function removeDependant(id: string): Promise<void> {
-  return call(removeDependantCall, { id });
+  return call('removeDependant', { id });
 }
 
 /** Empty, and without a request, for all but the group's admins. */
 export function enrolmentsSource(user: User, groupId: string): Source<Enrolment> {
   const isAdmin = mayInGroup(user, groupId, 'administer');
   const ask = async (): Promise<Enrolment[]> =>
-    isAdmin ? (await call(listEnrolmentsCall, { groupId })).enrolments : [];
+    isAdmin ? (await call('listEnrolments', { groupId })).enrolments : [];
   return callSource(`enrolments ${groupId} ${isAdmin}`, ask, () => 0);
 }

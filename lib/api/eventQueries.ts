@@ -1,21 +1,10 @@
-import {
-  and,
-  documentId,
-  limit,
-  or,
-  orderBy,
-  query,
-  startAfter,
-  where,
-  type Query,
-} from 'firebase/firestore';
 import { chunksOf } from '@/domain/chunks';
 import type { EventPost } from '@/domain/events/eventPost';
 import type { Period } from '@/domain/time/days';
 import { audienceChunks, MAX_ALTERNATIVES } from './audienceChunks';
-import { filtered, type Filter } from './sources';
+import { ID_FIELD, type Filter, type QueryDescription } from './query';
 
-const MAX_RUNNING = 200;
+const ALL_RUNNING: Partial<QueryDescription> = { order: [['event.endsAt']], limit: 200 };
 
 export interface EventScope {
   audiences: string[];
@@ -24,17 +13,18 @@ export interface EventScope {
   pageSize: number;
 }
 
-function postsFor({ audiences, filters = [] }: EventScope, further: Filter[]): Query[] {
-  return audienceChunks(audiences, [...filters, ...further]).map((chunk) =>
-    filtered('posts', [['audiences', 'array-contains-any', chunk], ...filters, ...further]),
-  );
+function postsFor({ audiences, filters = [] }: EventScope, further: Filter[]): QueryDescription[] {
+  return audienceChunks(audiences, [...filters, ...further]).map((chunk) => ({
+    collection: 'posts',
+    filters: [['audiences', 'array-contains-any', chunk], ...filters, ...further],
+  }));
 }
 
 /**
  * A page of the events that start in the period, and those that run into it. One query for both
  * would have to scan every past event.
  */
-export function eventsIn(scope: EventScope, after: EventPost | undefined): Query[] {
+export function eventsIn(scope: EventScope, after: EventPost | undefined): QueryDescription[] {
   const { startsAt, endsAt } = scope.period;
   const running = postsFor(scope, [
     ['event.endsAt', '>', startsAt],
@@ -44,26 +34,23 @@ export function eventsIn(scope: EventScope, after: EventPost | undefined): Query
     ['event.startsAt', '>=', startsAt],
     ['event.startsAt', '<', endsAt],
   ]);
-  const page = [
-    orderBy('event.startsAt'),
-    orderBy(documentId()),
-    ...(after && after.event.startsAt >= startsAt
-      ? [startAfter(after.event.startsAt, after.id)]
-      : []),
-    limit(scope.pageSize),
-  ];
+  const page: Partial<QueryDescription> = {
+    order: [['event.startsAt'], [ID_FIELD]],
+    ...(after &&
+      after.event.startsAt >= startsAt && { startAfter: [after.event.startsAt, after.id] }),
+    limit: scope.pageSize,
+  };
   return [
-    ...running.map((all) => query(all, orderBy('event.endsAt'), limit(MAX_RUNNING))),
-    ...starting.map((all) => query(all, ...page)),
+    ...running.map((all) => ({ ...all, ...ALL_RUNNING })),
+    ...starting.map((all) => ({ ...all, ...page })),
   ];
 }
 
 /** Asks for each through an audience, so that an event that is hidden or closed off just drops out. */
-export function eventsWithIds(events: { id: string; audience: string }[]): Query[] {
-  const alternatives = events.map(({ id, audience }) =>
-    and(where('audiences', 'array-contains', audience), where('id', '==', id)),
-  );
-  return chunksOf(alternatives, MAX_ALTERNATIVES).map((some) =>
-    query(filtered('posts', []), or(...some)),
-  );
+export function eventsWithIds(events: { id: string; audience: string }[]): QueryDescription[] {
+  const alternatives = events.map(({ id, audience }): Filter[] => [
+    ['audiences', 'array-contains', audience],
+    ['id', '==', id],
+  ]);
+  return chunksOf(alternatives, MAX_ALTERNATIVES).map((anyOf) => ({ collection: 'posts', anyOf }));
 }

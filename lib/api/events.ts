@@ -9,14 +9,15 @@ import {
 import type { Account, User } from '@/domain/accounts/user';
 import { agendaOf, stateOf } from '@/domain/events/agenda';
 import type { Attendance } from '@/domain/events/attendance';
-import { answerEventCall, cancelEventCall, type AnswerInput } from '@/domain/events/calls';
+import { type AnswerInput } from '@/domain/events/calls';
 import type { EventPost } from '@/domain/events/eventPost';
 import { isGoing, type AttendanceState } from '@/domain/participants';
 import { fromToday, restOfWeek, wholeMonth, type Period } from '@/domain/time/days';
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';
 import { eventSource } from './eventSource';
-import { listSource, type Filter } from './sources';
+import type { Filter } from './query';
+import { listSource } from './sources';
 
 /** The stretch of time that a list of events covers. */
 export interface Span {
@@ -114,9 +115,9 @@ export function attendeesSource(postId: string, state: AttendanceState): Source<
 }
 
 export async function answerEvent(answer: AnswerInput): Promise<AttendanceState> {
-  return (await call(answerEventCall, answer)).state;
+  return (await call('answerEvent', answer)).state;
 }
 
 export function cancelEvent(postId: string): Promise<void> {
-  return call(cancelEventCall, { postId });
+  return call('cancelEvent', { postId });
 }

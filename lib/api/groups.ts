@@ -1,20 +1,12 @@
 import { audience, audiencesInGroup, publicAudiences } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
 import {
-  approveRequestsCall,
-  changeMembershipCall,
-  closeGroupCall,
-  deleteTeamCall,
-  followGroupCall,
   GROUP_LIMITS,
-  groupsOfPersonCall,
-  saveGroupCall,
-  saveTeamCall,
   type GroupSave,
   type MembershipChange,
   type TeamInput,
 } from '@/domain/groups/calls';
-import { councilFiguresCall, type CouncilFigures } from '@/domain/groups/figures';
+import { type CouncilFigures } from '@/domain/groups/figures';
 import type { Group, GroupKind } from '@/domain/groups/group';
 import { membershipId, type Membership } from '@/domain/groups/membership';
 import { mayInGroup } from '@/domain/groups/roles';
@@ -25,7 +17,8 @@ import { call } from './call';
 import { callSource } from './callSource';
 import { listedFor, newestPosts } from './posts';
 import { searchSource } from './searchSource';
-import { documentSource, listSource, unlessAll, type Filter } from './sources';
+import type { Filter } from './query';
+import { documentSource, listSource, unlessAll } from './sources';
 
 const WITHOUT_MERE_DATES: Filter = ['agendaOnly', '==', false];
 
@@ -68,7 +61,7 @@ export function officialGroupsSource(regionId: string, municipalityId: string): 
 export function groupsOfPersonSource(userId: string): Source<Group> {
   return callSource(
     `groups of ${userId}`,
-    async () => (await call(groupsOfPersonCall, { userId })).groups,
+    async () => (await call('groupsOfPerson', { userId })).groups,
     (one, other) => one.sortKey.localeCompare(other.sortKey),
   );
 }
@@ -146,33 +139,33 @@ export function teamSource(teamId: string): Source<Team> {
 }
 
 export function saveGroup(input: GroupSave): Promise<void> {
-  return call(saveGroupCall, input);
+  return call('saveGroup', input);
 }
 
 export function closeGroup(groupId: string): Promise<void> {
-  return call(closeGroupCall, { groupId });
+  return call('closeGroup', { groupId });
 }
 
 export function changeMembership(change: MembershipChange): Promise<void> {
-  return call(changeMembershipCall, change);
+  return call('changeMembership', change);
 }
 
 export function followGroup(groupId: string, following: boolean): Promise<void> {
-  return call(followGroupCall, { groupId, following });
+  return call('followGroup', { groupId, following });
 }
 
 export function councilFigures(groupId: string): Promise<CouncilFigures> {
-  return call(councilFiguresCall, { groupId });
+  return call('councilFigures', { groupId });
 }
 
 export async function approveRequests(groupId: string, userIds: string[]): Promise<void> {
-  await call(approveRequestsCall, { groupId, userIds });
+  await call('approveRequests', { groupId, userIds });
 }
 
 export function saveTeam(input: TeamInput): Promise<void> {
-  return call(saveTeamCall, input);
+  return call('saveTeam', input);
 }
 
 export function deleteTeam(teamId: string): Promise<void> {
-  return call(deleteTeamCall, { teamId });
+  return call('deleteTeam', { teamId });
 }

@@ -1,10 +1,5 @@
 import { audience } from '@/domain/accounts/audiences';
-import {
-  openDamageReportCall,
-  setEnquiryStateCall,
-  type Enquiry,
-  type EnquiryState,
-} from '@/domain/chat/enquiry';
+import { type Enquiry, type EnquiryState } from '@/domain/chat/enquiry';
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';
 import { listSource } from './sources';
@@ -19,9 +14,9 @@ export function inboxSource(groupId: string, state: EnquiryState): Source<Enquir
 }
 
 export function setEnquiryState(threadId: string, state: EnquiryState): Promise<void> {
-  return call(setEnquiryStateCall, { threadId, state });
+  return call('setEnquiryState', { threadId, state });
 }
 
 export async function openDamageReport(id: string, groupId: string): Promise<string> {
-  return (await call(openDamageReportCall, { id, groupId })).threadId;
+  return (await call('openDamageReport', { id, groupId })).threadId;
 }

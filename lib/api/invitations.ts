@@ -1,7 +1,4 @@
 import {
-  acceptInvitationCall,
-  invitationCall,
-  previewInvitationCall,
   type InvitationRequest,
   type InvitingGroup,
   type SharedInvitation,
@@ -9,13 +6,13 @@ import {
 import { call } from './call';
 
 export function fetchInvitation(request: InvitationRequest): Promise<SharedInvitation> {
-  return call(invitationCall, request);
+  return call('invitation', request);
 }
 
 export function previewInvitation(code: string): Promise<InvitingGroup> {
-  return call(previewInvitationCall, { code });
+  return call('previewInvitation', { code });
 }
 
 export function acceptInvitation(code: string): Promise<void> {
-  return call(acceptInvitationCall, { code });
+  return call('acceptInvitation', { code });
 }

@@ -1,7 +1,6 @@
 import { followedAudiences } from '@/domain/accounts/audiences';
 import type { Account, Watch } from '@/domain/accounts/user';
-import { lendItemCall, type Loan } from '@/domain/market/loan';
-import { watchMarketCall } from '@/domain/market/watch';
+import { type Loan } from '@/domain/market/loan';
 import type { MarketCategory } from '@/domain/marketCategories';
 import type { Post, PostType } from '@/domain/posts/post';
 import type { Source } from '@/lib/sync/source';
@@ -26,9 +25,9 @@ export function marketSource(account: Account, filter: MarketFilter): Source<Pos
 }
 
 export function watchMarket(watch: Watch, watching: boolean): Promise<void> {
-  return call(watchMarketCall, { ...watch, watching });
+  return call('watchMarket', { ...watch, watching });
 }
 
 export function lendItem(loan: Loan): Promise<void> {
-  return call(lendItemCall, loan);
+  return call('lendItem', loan);
 }

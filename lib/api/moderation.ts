@@ -1,11 +1,5 @@
 import { readableAudiences } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
-import {
-  decideCaseCall,
-  objectToDecisionCall,
-  previewTargetCall,
-  sendReportCall,
-} from '@/domain/moderation/calls';
 import type { ReportInput, TargetPreview } from '@/domain/moderation/calls';
 import { caseIdOf, moderatedAudiences, type Case, type LogEntry } from '@/domain/moderation/case';
 import type { Decision } from '@/domain/moderation/decision';
@@ -15,7 +9,8 @@ import type { Source } from '@/lib/sync/source';
 
 import { call } from './call';
 import { newestPosts } from './posts';
-import { documentSource, listSource, type Filter } from './sources';
+import type { Filter } from './query';
+import { documentSource, listSource } from './sources';
 
 function casesWhere(moderator: User, filter: Filter): Source<Case> {
   return listSource<Case>({
@@ -76,24 +71,24 @@ export function postIfVisibleSource(user: User, postId: string): Source<Post> {
 }
 
 export function previewTarget({ targetType, targetId }: Target): Promise<TargetPreview> {
-  return call(previewTargetCall, { targetType, targetId });
+  return call('previewTarget', { targetType, targetId });
 }
 
 export function sendReport(report: ReportInput): Promise<{ isRepeat: boolean }> {
-  return call(sendReportCall, report);
+  return call('sendReport', report);
 }
 
 export function hideTarget({ targetType, targetId }: Target, reason: string): Promise<void> {
-  return call(decideCaseCall, { targetType, targetId, verdict: 'hidden', reason });
+  return call('decideCase', { targetType, targetId, verdict: 'hidden', reason });
 }
 
 export function dismissCase({ targetType, targetId }: Target, seen?: string | null): Promise<void> {
-  return call(decideCaseCall, { targetType, targetId, verdict: 'dismissed', seen });
+  return call('decideCase', { targetType, targetId, verdict: 'dismissed', seen });
 }
 
 export function objectToDecision(
   { targetType, targetId }: Target,
   objection: string,
 ): Promise<void> {
-  return call(objectToDecisionCall, { targetType, targetId, objection });
+  return call('objectToDecision', { targetType, targetId, objection });
 }

@@ -1,14 +1,10 @@
-import { setDoc, writeBatch } from 'firebase/firestore';
-
-import { registerPushTokenCall, removePushTokenCall } from '@/domain/notifications/calls';
 import { decodeNotification } from '@/domain/notifications/noticeText';
 import type { Notification, NotificationPrefs } from '@/domain/notifications/notification';
 import type { PushDevice } from '@/domain/services';
-import { services } from '@/lib/services';
 import type { Identified, Source } from '@/lib/sync/source';
 
-import { answerTo, call } from './call';
-import { asStored, documentAt, documentSource, listSource, type ListDescription } from './sources';
+import { call, request } from './call';
+import { asStored, documentSource, listSource, type ListDescription } from './sources';
 
 /** A badge says 99+ from here on. */
 const MAX_COUNTED = 100;
@@ -39,9 +35,11 @@ export function unreadNotificationsSource(userId: string): Source<Notification> 
 }
 
 export function markNotificationsRead(userId: string, ids: string[]): Promise<void> {
-  const batch = writeBatch(services().backend.firestore);
-  ids.forEach((id) => batch.update(documentAt(notificationsOf(userId), id), { read: true }));
-  return answerTo(batch.commit());
+  return request(({ writeBatch, firestore, documentAt }) => {
+    const batch = writeBatch(firestore);
+    ids.forEach((id) => batch.update(documentAt(notificationsOf(userId), id), { read: true }));
+    return batch.commit();
+  });
 }
 
 export function notificationPrefsSource(
@@ -54,13 +52,15 @@ export function saveNotificationPrefs(
   userId: string,
   changes: Partial<NotificationPrefs>,
 ): Promise<void> {
-  return answerTo(setDoc(documentAt('notificationPrefs', userId), changes, { merge: true }));
+  return request(({ setDoc, documentAt }) =>
+    setDoc(documentAt('notificationPrefs', userId), changes, { merge: true }),
+  );
 }
 
 export function registerPushToken(device: PushDevice): Promise<void> {
-  return call(registerPushTokenCall, device);
+  return call('registerPushToken', device);
 }
 
 export function removePushToken(token: string): Promise<void> {
-  return call(removePushTokenCall, { token });
+  return call('removePushToken', { token });
 }

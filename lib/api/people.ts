@@ -1,10 +1,10 @@
-import { updateDoc } from 'firebase/firestore';
 import type { ProfileChanges } from '@/domain/accounts/profile';
 import type { Profile } from '@/domain/accounts/user';
 import type { Source } from '@/lib/sync/source';
-import { answerTo } from './call';
+import { request } from './call';
 import { searchSource } from './searchSource';
-import { documentAt, documentSource, type Filter, type ListDescription } from './sources';
+import type { Filter } from './query';
+import { documentSource, type ListDescription } from './sources';
 
 export function profileSource(userId: string): Source<Profile> {
   return documentSource<Profile>('profiles', userId);
@@ -25,5 +25,5 @@ export function neighboursSource(municipalityId: string, search: string): Source
 }
 
 export function saveProfile(userId: string, changes: ProfileChanges): Promise<void> {
-  return answerTo(updateDoc(documentAt('profiles', userId), changes));
+  return request(({ updateDoc, documentAt }) => updateDoc(documentAt('profiles', userId), changes));
 }

@@ -1,5 +1,4 @@
 import { audience } from '@/domain/accounts/audiences';
-import { pinPostCall } from '@/domain/posts/pins';
 import type { Post } from '@/domain/posts/post';
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';
@@ -10,5 +9,5 @@ export function pinnedPostsSource(groupId: string): Source<Post> {
 }
 
 export function pinPost(postId: string, pinned: boolean): Promise<void> {
-  return call(pinPostCall, { postId, pinned });
+  return call('pinPost', { postId, pinned });
 }

@@ -1,4 +1,4 @@
-import { castVoteCall, chooseDateCall, type VoteInput } from '@/domain/polls/calls';
+import { type VoteInput } from '@/domain/polls/calls';
 import type { NamedVote } from '@/domain/polls/vote';
 import type { Source } from '@/lib/sync/source';
 
@@ -14,9 +14,9 @@ export function namedVotesSource(postId: string): Source<NamedVote> {
 }
 
 export function castVote(vote: VoteInput): Promise<void> {
-  return call(castVoteCall, vote);
+  return call('castVote', vote);
 }
 
 export function chooseDate(postId: string, optionId: string): Promise<{ eventId: string }> {
-  return call(chooseDateCall, { postId, optionId });
+  return call('chooseDate', { postId, optionId });
 }

@@ -7,21 +7,15 @@ import {
 } from '@/domain/accounts/audiences';
 import { municipalityOf, type Account, type User } from '@/domain/accounts/user';
 import { EVERYONE, type SaveResult } from '@/domain/postBase/basePost';
-import {
-  deletePostCall,
-  markPostCall,
-  savePostCall,
-  type PostInput,
-  type PostMark,
-} from '@/domain/posts/calls';
+import { type PostInput, type PostMark } from '@/domain/posts/calls';
 import { decodePost, typesListedAs } from '@/domain/posts/definitions';
 import type { OwnAnswers } from '@/domain/posts/ownAnswers';
 import type { Post, PostType } from '@/domain/posts/post';
-import { thankPostCall } from '@/domain/posts/thanks';
 import type { Identified, Source } from '@/lib/sync/source';
 import { MAX_ALTERNATIVES } from './audienceChunks';
 import { call } from './call';
-import { asStored, documentSource, listSource, type Filter } from './sources';
+import type { Filter } from './query';
+import { asStored, documentSource, listSource } from './sources';
 
 /** Every post enters the app through here. A query on one type's field names that type. */
 export function postIn<P extends Post = Post>(snapshot: DocumentSnapshot): P {
@@ -99,17 +93,17 @@ export function ownAnswersSource(userId: string): Source<OwnAnswers & Identified
 }
 
 export function savePost(input: PostInput): Promise<SaveResult> {
-  return call(savePostCall, input);
+  return call('savePost', input);
 }
 
 export function markPost(postId: string, mark: PostMark): Promise<void> {
-  return call(markPostCall, { postId, mark });
+  return call('markPost', { postId, mark });
 }
 
 export function deletePost(postId: string): Promise<void> {
-  return call(deletePostCall, { postId });
+  return call('deletePost', { postId });
 }
 
 export function thankPost(postId: string, thanks: boolean): Promise<void> {
-  return call(thankPostCall, { postId, thanks });
+  return call('thankPost', { postId, thanks });
 }

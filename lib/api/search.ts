@@ -2,7 +2,7 @@ import type { Profile } from '@/domain/accounts/user';
 import type { Group } from '@/domain/groups/group';
 import { decodePost } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
-import { searchCall, type FoundWaste, type SearchCursor } from '@/domain/search/calls';
+import { type FoundWaste, type SearchCursor } from '@/domain/search/calls';
 import { call } from './call';
 
 export type Found = { id: string } & (
@@ -15,7 +15,7 @@ export interface FoundPage {
 }
 
 export async function search(query: string, from?: SearchCursor): Promise<FoundPage> {
-  const { waste, groups, people, posts, next } = await call(searchCall, { query, from });
+  const { waste, groups, people, posts, next } = await call('search', { query, from });
   const rows = [
     ...waste.map((one) => ({ id: `waste/${one.kind}`, waste: one })),
     ...groups.map((group) => ({ id: `group/${group.id}`, group })),

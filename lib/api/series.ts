@@ -1,12 +1,7 @@
 import { readableAudiences } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
 import type { SeriesDate } from '@/domain/events/seriesDates';
-import {
-  endSeriesCall,
-  prolongSeriesCall,
-  SERIES_LIMITS,
-  type Ending,
-} from '@/domain/series/calls';
+import { SERIES_LIMITS, type Ending } from '@/domain/series/calls';
 import { dayOf } from '@/domain/time/days';
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';
@@ -43,9 +38,9 @@ export function lastDatesSource(user: User, seriesId: string): Source<SeriesDate
 }
 
 export function endSeries(postId: string, ending: Ending): Promise<void> {
-  return call(endSeriesCall, { postId, ending });
+  return call('endSeries', { postId, ending });
 }
 
 export async function prolongSeries(postId: string, until: number): Promise<number> {
-  return (await call(prolongSeriesCall, { postId, until })).addedCount;
+  return (await call('prolongSeries', { postId, until })).addedCount;
 }

@@ -5,7 +5,7 @@ import type { Attendance } from '@/domain/events/attendance';
 import type { EventPost } from '@/domain/events/eventPost';
 import { earliestEventEnd } from '@/domain/events/shiftTimes';
 import type { AttendanceState } from '@/domain/participants';
-import { SHIFT_LIMITS, takeShiftCall } from '@/domain/shifts/calls';
+import { SHIFT_LIMITS } from '@/domain/shifts/calls';
 import { fromToday } from '@/domain/time/days';
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';
@@ -42,5 +42,5 @@ export async function takeShift(
   shiftId: string,
   taking: boolean,
 ): Promise<AttendanceState> {
-  return (await call(takeShiftCall, { postId, shiftId, taking })).state;
+  return (await call('takeShift', { postId, shiftId, taking })).state;
 }

@@ -1,26 +1,11 @@
-import {
-  collection,
-  doc,
-  documentId,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  where,
-  type DocumentReference,
-  type DocumentSnapshot,
-  type Query,
-  type WhereFilterOp,
-} from 'firebase/firestore';
+import type { DocumentSnapshot } from 'firebase/firestore';
 import { sharesAudience } from '@/domain/accounts/audiences';
-import { services } from '@/lib/services';
 import type { Identified, Source } from '@/lib/sync/source';
 import { audienceChunks } from './audienceChunks';
 import { listenToAll, listenToDocument } from './listeners';
+import { ID_FIELD, type Filter, type QueryDescription } from './query';
 
 const PAGE_SIZE = 20;
-
-export type Filter = [field: string, operator: WhereFilterOp, value: unknown];
 
 /** The filter behind a row of chips, or none while "All" is chosen. */
 export function unlessAll(field: string, choice: unknown): Filter[] {
@@ -48,15 +33,6 @@ export interface ListDescription<Row> {
   cache?: { name: string; keeps: (row: Row) => boolean };
 }
 
-export function documentAt(collectionPath: string, id: string): DocumentReference {
-  return doc(services().backend.firestore, collectionPath, id);
-}
-
-export function filtered(collectionPath: string, filters: Filter[]): Query {
-  const all = collection(services().backend.firestore, collectionPath);
-  return query(all, ...filters.map((filter) => where(...filter)));
-}
-
 export function asStored<Row>(snapshot: DocumentSnapshot): Row {
   return { ...snapshot.data(), id: snapshot.id } as Row;
 }
@@ -69,21 +45,19 @@ export function listSource<Row extends Identified>(list: ListDescription<Row>): 
   const compare = (one: Row, other: Row): number =>
     sign * (ascending(order.of(one), order.of(other)) || ascending(one.id, other.id));
 
-  function pageQueries(after: Row | undefined): Query[] {
+  function pageQueries(after: Row | undefined): QueryDescription[] {
     const alternatives = audiences
       ? audienceChunks(audiences, filters).map((chunk): Filter[] => [
           ['audiences', 'array-contains-any', chunk],
         ])
       : [[]];
-    return [...alternatives, ...(orMatching ? [orMatching] : [])].map((alternative) =>
-      query(
-        filtered(list.collection, [...alternative, ...filters]),
-        orderBy(order.field, order.direction),
-        orderBy(documentId(), order.direction),
-        ...(after ? [startAfter((order.cursorOf ?? order.of)(after), after.id)] : []),
-        limit(pageSize),
-      ),
-    );
+    return [...alternatives, ...(orMatching ? [orMatching] : [])].map((alternative) => ({
+      collection: list.collection,
+      filters: [...alternative, ...filters],
+      order: [order.field, ID_FIELD].map((field) => [field, order.direction]),
+      startAfter: after && [(order.cursorOf ?? order.of)(after), after.id],
+      limit: pageSize,
+    }));
   }
 
   return {
@@ -118,7 +92,7 @@ export function documentSource<Data>(
     keeps: (row) => row.id === id,
     // An id from a link may hold a slash, which Firestore would take for part of the path.
     listen: (_, observer) =>
-      listenToDocument(documentAt(path, id.replaceAll('/', '_')), observer, (snapshot) =>
+      listenToDocument(path, id.replaceAll('/', '_'), observer, (snapshot) =>
         observer.onPage(snapshot.exists() ? [decode(snapshot)] : [], true),
       ),
   };

@@ -1,7 +1,7 @@
 import { chunksOf } from '@/domain/chunks';
 import { SECOND, withDeadline } from '@/domain/durations';
 import { Refusal, refuseUnless } from '@/domain/refusal';
-import { reportUploadsCall, UPLOAD_LIMITS } from '@/domain/uploads';
+import { UPLOAD_LIMITS } from '@/domain/uploads';
 import { asRefusal, inBackground } from '@/lib/failures';
 import { services } from '@/lib/services';
 import { useSession } from '@/lib/stores/session';
@@ -37,7 +37,7 @@ async function awaitUpload(
 
 /** A phone on a dead Wi-Fi believes that it is online, and a store's errors may be anything. */
 function reachesServer(): Promise<boolean> {
-  return call(reportUploadsCall, { urls: [] }).then(
+  return call('reportUploads', { urls: [] }).then(
     () => true,
     (error: unknown) => asRefusal(error).code !== 'offline',
   );
@@ -56,7 +56,7 @@ export async function reportUploads(): Promise<void> {
   const { userId } = useSession.getState();
   if (!userId) return;
   for (const urls of chunksOf(unreportedBy(userId), UPLOAD_LIMITS.perReport)) {
-    await call(reportUploadsCall, { urls });
+    await call('reportUploads', { urls });
     const rest = unreportedBy(userId).filter((url) => !urls.includes(url));
     const file = fileOf(userId);
     await (rest.length > 0 ? writeStored(file, rest) : services().device.files.remove(file));

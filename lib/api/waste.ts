@@ -1,15 +1,6 @@
 import type { ImportReport } from '@/domain/calendarImport/calls';
 import { isCalendar } from '@/domain/calendarImport/contentLines';
-import {
-  deleteWasteZoneCall,
-  importWasteDaysCall,
-  removeWasteKindCall,
-  saveWasteKindCall,
-  saveWasteZoneCall,
-  WASTE_LIMITS,
-  type KindChange,
-  type ZoneOfGroup,
-} from '@/domain/waste/calls';
+import { WASTE_LIMITS, type KindChange, type ZoneOfGroup } from '@/domain/waste/calls';
 import type { WasteZone } from '@/domain/waste/zone';
 import type { Source } from '@/lib/sync/source';
 
@@ -33,7 +24,7 @@ export function wasteZoneSource(zoneId: string): Source<WasteZone> {
 }
 
 export function saveWasteZone(zone: ZoneOfGroup, name: string, copyOf?: string): Promise<void> {
-  return call(saveWasteZoneCall, { ...zone, name, copyOf });
+  return call('saveWasteZone', { ...zone, name, copyOf });
 }
 
 /** Each file is a calendar or a table. */
@@ -45,17 +36,17 @@ export function importWasteDays(
   const unlessNone = (some: string[]): string[] | null => (some.length > 0 ? some : null);
   const ics = unlessNone(files.filter(isCalendar));
   const tables = unlessNone(files.filter((file) => !isCalendar(file)));
-  return call(importWasteDaysCall, { ...zone, ics, tables, dryRun });
+  return call('importWasteDays', { ...zone, ics, tables, dryRun });
 }
 
 export function saveWasteKind(change: KindChange): Promise<void> {
-  return call(saveWasteKindCall, change);
+  return call('saveWasteKind', change);
 }
 
 export function removeWasteKind(zone: ZoneOfGroup, kind: string): Promise<void> {
-  return call(removeWasteKindCall, { ...zone, kind });
+  return call('removeWasteKind', { ...zone, kind });
 }
 
 export function deleteWasteZone(zone: ZoneOfGroup): Promise<void> {
-  return call(deleteWasteZoneCall, zone);
+  return call('deleteWasteZone', zone);
 }

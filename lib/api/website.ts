@@ -1,7 +1,7 @@
-import { websiteLinksCall, type WebsiteLinks } from '@/domain/website/calls';
+import { type WebsiteLinks } from '@/domain/website/calls';
 
 import { call } from './call';
 
 export function websiteLinks(groupId: string, rotate: boolean): Promise<WebsiteLinks> {
-  return call(websiteLinksCall, { groupId, rotate });
+  return call('websiteLinks', { groupId, rotate });
 }

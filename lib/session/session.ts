@@ -61,7 +61,7 @@ export function resumeSession(): void {
   if (account) enter(account);
   void updateServer();
 
-  onBackendUser((backendId) => {
+  void onBackendUser((backendId) => {
     const { userId } = useSession.getState();
     if (userId && userId !== backendId) loseAccess();
   });

@@ -18,7 +18,6 @@ import { VISITOR_ANSWERS } from '@/dev/demo/routes';
 import { threadIdOf, threadLink } from '@/domain/chat/thread';
 import { useSignUp } from '@/lib/stores/signUp';
 import { HOUR, SECOND } from '@/domain/durations';
-import { saveGroupCall } from '@/domain/groups/calls';
 import { call } from '@/lib/api/call';
 import { showLanguage } from '@/lib/i18n';
 import * as connection from '@/lib/api/connection';
@@ -97,7 +96,7 @@ test('a push starts the app in its chat, where a message is sent and drawn', asy
   await enter(newcomer());
   const id = randomUUID();
   const choir = { name: `Choir ${id}`, kind: 'club', description: 'We sing.', joinMode: 'open' };
-  await call(saveGroupCall, { id, ...choir });
+  await call('saveGroup', { id, ...choir });
   const request = { content: { data: { link: threadLink(threadIdOf.group(id)) } } };
   getLastNotificationResponse.mockReturnValueOnce({ notification: { request } });
   openApp();

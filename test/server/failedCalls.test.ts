@@ -7,8 +7,7 @@ import { serveFunctions } from '../support/http';
 
 const reportFault = jest.fn();
 const api = jest.fn();
-const refusalOfCall = () =>
-  call({ name: 'savePost', service: 'api' }, {}).catch(({ code }) => code);
+const refusalOfCall = () => call('savePost', {}).catch(({ code }) => code);
 
 beforeAll(async () => {
   const functions = getFunctions(initializeApp({}), await serveFunctions({ api }));

@@ -25,7 +25,7 @@ const PHONE_FILES = RELEASE_1_0.phoneFiles;
 function startAppWith(stored) {
   const owner = acting(stored['account.json'].data.user, server.services);
   const files = newDisk(Object.entries(stored).map(([path, data]) => [path, JSON.stringify(data)]));
-  call.mockImplementation(({ name }, input) => owner.call(endpointNamed(name), input));
+  call.mockImplementation((name, input) => owner.call(endpointNamed(name), input));
   provideServices({
     backend: { firestore: clientOf(owner) },
     device: { files },

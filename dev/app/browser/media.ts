@@ -2,7 +2,7 @@ import { ownerOf } from '@/dev/media';
 import type { MediaFile } from '@/domain/services';
 import type { AppServices } from '@/lib/services';
 
-import type { DevMachine } from '../emulators';
+import type { DevMachine } from '../machine';
 
 /** Files go to the dev machine's disk, so that a second browser sees them. */
 export function mediaOn({ host, ports }: DevMachine): AppServices['media'] {

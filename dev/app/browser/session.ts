@@ -1,6 +1,6 @@
-import { signInWithCustomToken } from 'firebase/auth';
 import type { Account } from '@/domain/accounts/user';
 import { DEV_OPERATOR } from '@/dev/operator';
+import { signInWithToken } from '@/lib/api/accounts';
 import { provideServices } from '@/lib/services';
 import { writeStored } from '@/lib/sync/storedJson';
 import type { DevServices } from '../startDevApp';
@@ -17,6 +17,6 @@ export async function storeHandedInSession(services: DevServices): Promise<void>
   if (!window.tiliaCredentials) return;
   const { token, account } = window.tiliaCredentials;
   provideServices({ ...services, operator: DEV_OPERATOR, reportFault: console.error });
-  await signInWithCustomToken(services.backend.auth, token);
+  await signInWithToken(token);
   await writeStored('account.json', account);
 }

@@ -1,7 +1,8 @@
 import { useSignUp } from '@/lib/stores/signUp';
 import { noteAddress, openBrowser } from '@/web/openBrowser';
 
-import { connectEmulators, machineServing } from '../emulators';
+import { connectEmulators } from '../emulators';
+import { functionsOriginOn, machineServing } from '../machine';
 import { localPush } from '../push';
 import { startDevApp, type DevServices } from '../startDevApp';
 import { onSystemEvent } from './events';
@@ -22,6 +23,7 @@ void openBrowser((session) => connectEmulators(machine, session), { maybeShared 
   async ({ backend, device }) => {
     const services: DevServices = {
       backend,
+      functionsOrigin: functionsOriginOn(machine),
       device: { ...device, notifications, shareText, openSettings },
       media: mediaOn(machine),
       push: {

@@ -1,9 +1,9 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { services } from '@/lib/services';
+import { useSession } from '@/lib/stores/session';
 
-import type { DevMachine } from '../emulators';
+import type { DevMachine } from '../machine';
 import { SignInPanel } from './SignInPanel';
 
 interface Props {
@@ -13,9 +13,7 @@ interface Props {
 
 /** Gives the panel a strip of its own while nobody is signed in, so that it covers no field. */
 export function DevFrame({ machine, children }: Props): ReactElement {
-  const [signedOut, setSignedOut] = useState(false);
-  useEffect(() => services().backend.auth.onAuthStateChanged((user) => setSignedOut(!user)), []);
-
+  const signedOut = useSession(({ userId }) => !userId);
   return (
     <View style={styles.fill}>
       <View style={styles.fill}>{children}</View>

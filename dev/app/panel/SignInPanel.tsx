@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/theme';
 import { DEMO_LOGINS } from '@/dev/demo/logins';
 import { useTheme } from '@/hooks/ui/useTheme';
-import type { DevMachine } from '../emulators';
+import type { DevMachine } from '../machine';
 import { useNewestCode } from './useNewestCode';
 
 export function SignInPanel({ machine }: { machine: DevMachine }): ReactElement {

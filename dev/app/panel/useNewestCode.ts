@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { DEV_PROJECT } from '@/dev/ports';
 import { SERVER_LOCATION } from '@/domain/deployment';
 
-import type { DevMachine } from '../emulators';
+import type { DevMachine } from '../machine';
 
 const PAUSE_MS = 1500;
 

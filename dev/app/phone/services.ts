@@ -4,7 +4,8 @@ import { phone } from '@/lib/device/phone';
 import { secrets } from '@/lib/device/secrets';
 import type { AppServices } from '@/lib/services';
 
-import { connectEmulators, type DevMachine } from '../emulators';
+import { connectEmulators } from '../emulators';
+import { functionsOriginOn, type DevMachine } from '../machine';
 import { localPush } from '../push';
 import { media } from './media';
 import { loadNotifications } from './notifications';
@@ -12,6 +13,7 @@ import { loadNotifications } from './notifications';
 export function phoneServices(machine: DevMachine): Omit<AppServices, 'reportFault' | 'operator'> {
   return {
     backend: connectEmulators(machine, sessionIn(secrets)),
+    functionsOrigin: functionsOriginOn(machine),
     device: { ...phone, notifications: loadNotifications(), MomentPicker },
     media,
     push: localPush(phone.files),

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 
-import { machineServing } from '../emulators';
+import { machineServing } from '../machine';
 import { startDevApp } from '../startDevApp';
 import { phoneServices } from './services';
 

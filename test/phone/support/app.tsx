@@ -10,7 +10,7 @@ import { setLogLevel } from 'firebase/firestore';
 
 import { functionUrl, originOf } from '@/dev/addresses';
 import { DEV_OPERATOR } from '@/dev/operator';
-import { machineServing } from '@/dev/app/emulators';
+import { machineServing } from '@/dev/app/machine';
 import { phoneServices } from '@/dev/app/phone/services';
 import { MINUTE } from '@/domain/durations';
 import { requestCode } from '@/lib/api/accounts';
@@ -52,7 +52,7 @@ export function installApp() {
     expect(faults.splice(0)).toEqual([]);
   });
   afterAll(async () => {
-    await deleteApp(services().backend.auth.app);
+    await deleteApp((await services().backend).auth.app);
     jest.restoreAllMocks();
   });
 }
