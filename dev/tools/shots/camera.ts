@@ -64,7 +64,7 @@ export async function contactSheet(
 }
 
 /** Sharp's own `join` would give each picture the width of the widest. */
-async function sideBySide(pictures: Buffer[]): Promise<Buffer> {
+export async function sideBySide(pictures: Buffer[], background = 'gray'): Promise<Buffer> {
   const placed: sharp.OverlayOptions[] = [];
   const size = { width: -GAP, height: 0 };
   for (const input of pictures) {
@@ -73,6 +73,6 @@ async function sideBySide(pictures: Buffer[]): Promise<Buffer> {
     size.width += GAP + width;
     size.height = height;
   }
-  const ground = sharp({ create: { ...size, channels: 3, background: 'gray' } });
+  const ground = sharp({ create: { ...size, channels: 4, background } });
   return ground.composite(placed).png().toBuffer();
 }

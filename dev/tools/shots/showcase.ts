@@ -1,27 +1,47 @@
-import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import { themes } from '@/constants/theme';
+import type { DemoPerson } from '@/dev/demo/logins';
+import { memoized } from '@/domain/memoized';
 import { openSandbox, ROOT } from '../sandbox';
 import { runScript } from '../script';
-import { pose, stillPicture, travel } from './camera';
+import { pose, sideBySide, stillPicture, travel } from './camera';
 import { openStudio } from './studio';
 
-const SCENES = [
-  ['/', 'light'],
-  ['/post/dorffest', 'dark'],
-  ['/village', 'light'],
-  ['/market', 'dark'],
-  ['/chat/group_musikverein', 'light'],
-] as const;
+const WINDOWS = { phone: { width: 390, height: 800 }, desk: { width: 1180, height: 800 } };
 
-const FILE = path.join(ROOT, 'docs/images/screens.png');
+type Scene = [viewer: DemoPerson, journey: string, window: keyof typeof WINDOWS, scheme?: 'dark'];
+
+/** The files in docs/images, each with its screens from left to right. */
+const PICTURES: Record<string, Scene[]> = {
+  screens: [
+    ['anna', '/', 'phone'],
+    ['anna', '/post/dorffest', 'phone', 'dark'],
+    ['anna', '/market', 'desk'],
+  ],
+  residents: [
+    ['anna', '/events', 'phone'],
+    ['anna', '/chat/group_musikverein', 'phone'],
+    ['anna', '/village', 'phone'],
+  ],
+  groups: [
+    ['ruedi', '/group/musikverein/admin', 'phone'],
+    ['ruedi', '/answers/familientag', 'phone'],
+    ['ruedi', '/votes/fondueabend', 'phone'],
+  ],
+  municipalities: [
+    ['sandra', '/post/rohrbruch', 'phone'],
+    ['sandra', '/group/gemeinde/inbox', 'phone'],
+    ['sandra', '/group/gemeinde/waste/kind?zoneId=dorf&kind=Kehricht', 'phone'],
+  ],
+  moderators: [['marco', '/case/post_rendite', 'desk']],
+};
 
 async function framed(picture: Buffer): Promise<Buffer> {
   const { width, height } = await sharp(picture).metadata();
   const shape = (paint: string): Buffer =>
     Buffer.from(`<svg width="${width}" height="${height}">
-      <rect x="1" y="1" width="${width - 2}" height="${height - 2}" rx="44" ${paint} />
+      <rect x="1" y="1" width="${width - 2}" height="${height - 2}" rx="24" ${paint} />
     </svg>`);
   return sharp(picture)
     .composite([
@@ -32,19 +52,26 @@ async function framed(picture: Buffer): Promise<Buffer> {
 }
 
 runScript(async () => {
-  const phoneOf = await openStudio(openSandbox('shots'), { deviceScaleFactor: 1.5 });
-  const page = await phoneOf('anna', 'en');
-  await pose(page);
+  const phoneOf = await openStudio(openSandbox('shots'));
+  const pageOf = memoized(async (viewer: DemoPerson) => {
+    const page = await phoneOf(viewer, 'en');
+    await pose(page);
+    return page;
+  });
 
-  const pictures: Buffer[] = [];
-  for (const [journey, colorScheme] of SCENES) {
-    await page.emulateMedia({ colorScheme });
-    await travel(page, journey);
-    pictures.push(await framed(await stillPicture(page)));
+  for (const [name, scenes] of Object.entries(PICTURES)) {
+    const screens: Buffer[] = [];
+    for (const [viewer, journey, window, colorScheme = 'light'] of scenes) {
+      const page = await pageOf(viewer);
+      await page.setViewportSize(WINDOWS[window]);
+      await page.emulateMedia({ colorScheme });
+      await travel(page, journey);
+      screens.push(await framed(await stillPicture(page)));
+    }
+    const file = path.join(ROOT, `docs/images/${name}.png`);
+    await sharp(await sideBySide(screens, 'transparent'))
+      .png({ palette: true, dither: 0.3 })
+      .toFile(file);
+    console.log(file);
   }
-  await mkdir(path.dirname(FILE), { recursive: true });
-  await sharp(pictures, { join: { across: pictures.length, shim: 32, background: 'transparent' } })
-    .png({ palette: true, dither: 0.3 })
-    .toFile(FILE);
-  console.log(FILE);
 });
