@@ -1,6 +1,7 @@
 import { chatBetween, say } from '@/dev/demo/messages';
 import { devServices } from '@/dev/functions/services';
 import { moveHome } from '@/functions/src/accounts/moveHome';
+import { foundGroup } from '../support/groups';
 import { publish } from '../support/village';
 import { card, control, expect, fill, shown, tap, test } from './support/test';
 
@@ -46,6 +47,8 @@ test('a request marks the Help tab until it is seen, and can be saved', async ({
 test('an item with a price a day is lent to someone from a chat', async ({ village, phoneOf }) => {
   const [anna, beat] = [await village.resident('Anna'), await village.resident('Beat')];
   await say(devServices, beat, { threadId: await chatBetween(beat, anna), text: 'May I?' });
+  // Their chat is not on the first page.
+  for (let count = 0; count < 20; count += 1) await foundGroup(anna);
   const page = await phoneOf(anna);
   await tap(page, 'Market', 'tab');
   await tap(page, 'New post');
