@@ -11,8 +11,7 @@ import { digest } from '../core/secrets';
 import type { Transaction } from '../core/transaction';
 import { indexPost } from '../search/entries';
 
-/** Enough to look past the dates that are called off for a holiday. */
-const DATES_AHEAD = 20;
+const DATES_AT_FIRST = 20;
 
 /** The dates of one calendar that share a title, such as a weekly rehearsal. */
 interface ImportedSeries extends Pick<Post, 'authorGroupId' | 'title'> {
@@ -38,11 +37,23 @@ export async function readImportedSeries(
   return (await tx.query(query.limit(limit))).map((doc) => doc.data()).filter(isImported);
 }
 
+/** Its coming dates, at least as far as the first that takes place. */
+async function readPastCancelled(
+  tx: Transaction,
+  series: ImportedSeries,
+  now: number,
+  limit = DATES_AT_FIRST,
+): Promise<ImportedPost[]> {
+  const dates = await readImportedSeries(tx, series, { since: now, limit });
+  const isEnough = dates.length < limit || dates.some(({ event }) => !event.cancelled);
+  return isEnough ? dates : readPastCancelled(tx, series, now, 2 * limit);
+}
+
 /** Points the search entry of an imported series at its next date, now and after each date. */
 export const indexNextImportedDate: JobKind<ImportedSeries> = {
   name: 'indexNextNamesake',
   async step(series, { tx, now }) {
-    const dates = await readImportedSeries(tx, series, { since: now, limit: DATES_AHEAD });
+    const dates = await readPastCancelled(tx, series, now);
     const next = dates.find(({ event }) => !event.cancelled) ?? dates[0];
     if (!next) return null;
     indexPost(next, { tx }, searchIdOf(next));
