@@ -1,7 +1,6 @@
-import { chunksOf } from '@/domain/chunks';
+import { chunksOf, MAX_ALTERNATIVES } from '@/domain/chunks';
 
-// Firestore's limits for one query. The emulator checks only the first.
-export const MAX_ALTERNATIVES = 30;
+/** Firestore's limit for one query, which the emulator does not check. */
 const MAX_FILTERS_AND_SORTS = 100;
 
 /** Two sorts and the parent path. */

@@ -1,7 +1,7 @@
-import { chunksOf } from '@/domain/chunks';
+import { chunksOf, MAX_ALTERNATIVES } from '@/domain/chunks';
 import type { EventPost } from '@/domain/events/eventPost';
 import type { Period } from '@/domain/time/days';
-import { audienceChunks, MAX_ALTERNATIVES } from './audienceChunks';
+import { audienceChunks } from './audienceChunks';
 import { ID_FIELD, type Filter, type QueryDescription } from './query';
 
 const ALL_RUNNING: Partial<QueryDescription> = { order: [['event.endsAt']], limit: 200 };

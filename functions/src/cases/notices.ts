@@ -1,4 +1,4 @@
-import { chunksOf } from '@/domain/chunks';
+import { chunksOf, MAX_ALTERNATIVES } from '@/domain/chunks';
 import { dotted } from '@/domain/dotted';
 import { caseLink, type Case } from '@/domain/moderation/case';
 import { decisionLink, type Outcome } from '@/domain/moderation/decision';
@@ -14,8 +14,6 @@ import { decisions } from './collections';
 
 // A recipient can read a notice's actor, and notices about a post go when it is hidden.
 const ANONYMOUS = { category: 'essential', actorId: null, postId: null } as const;
-
-const AUDIENCES_A_NOTICE = 30;
 
 const TO_AUTHOR = {
   underReview: 'underReview',
@@ -43,7 +41,7 @@ export function notifyModerators(
   const notice = { ...ANONYMOUS, kind, params: {}, detail, link: caseLink(id) };
   // The moment of a report could tell a reported moderator who made it.
   const exceptIds = authorUserId ? [authorUserId] : [];
-  for (const some of chunksOf(audiences, AUDIENCES_A_NOTICE)) {
+  for (const some of chunksOf(audiences, MAX_ALTERNATIVES)) {
     announce(tx, notice, { audiences: some, exceptIds });
   }
 }

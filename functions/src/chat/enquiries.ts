@@ -21,7 +21,7 @@ import { readByline } from '../core/bylines';
 import { residentCall, type ResidentContext } from '../core/callable';
 import { chatStates, collection, groups, threads } from '../core/collections';
 import { membersInRoles } from '../core/memberships';
-import { pagedJob } from '../core/paging';
+import { countOf, pagedJob } from '../core/paging';
 import { digest } from '../core/secrets';
 import { transact, type Transaction } from '../core/transaction';
 import { withdrawOutdated } from '../notifications/subjects';
@@ -52,7 +52,7 @@ export async function openEnquiry(
     .where('topic', '==', about.topic)
     .where('postId', '==', about.postId);
   // Counted first, so that two calls at once either pick the same id or find each other's enquiry.
-  const { count } = (await earlier.count().get()).data();
+  const count = await countOf(earlier);
   const [unfinished] = await tx.query(earlier.where('state', 'in', ['open', 'inHand']).limit(1));
   return unfinished?.id ?? startEnquiry(tx, `${about.postId}/${count}`, group, about, context);
 }

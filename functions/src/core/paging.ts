@@ -21,6 +21,10 @@ export async function pageAfter<Data>(
   return { docs, lastId: docs[STEP_SIZE - 1]?.id ?? null };
 }
 
+export async function countOf(query: Query<unknown>): Promise<number> {
+  return (await query.count().get()).data().count;
+}
+
 /** The first `count` results that are wanted, however many others lie between them. */
 export async function firstMatching<Data>(
   query: Query<Data>,

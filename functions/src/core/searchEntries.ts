@@ -1,7 +1,7 @@
 /** A search entry holds a copy of its post, so that a result costs one read. Commits keep it current. */
 import { dequal } from 'dequal';
 import type { WriteBatch } from 'firebase-admin/firestore';
-import { chunksOf } from '@/domain/chunks';
+import { chunksOf, MAX_ALTERNATIVES } from '@/domain/chunks';
 import type { Post } from '@/domain/posts/post';
 import type { Terms } from '@/domain/searchTerms';
 import { collection, posts } from './collections';
@@ -24,8 +24,6 @@ export interface SearchEntry {
 
 export const searchEntries = collection<SearchEntry>('searchEntries');
 
-export const IDS_A_QUERY = 30;
-
 /** Repeats a commit's changes to posts in their search entries. */
 export async function updateSearchCopies(writes: Write[], batch: WriteBatch): Promise<void> {
   const changes = writes.filter(({ ref }) => ref.parent.id === posts().id).filter(changesCopy);
@@ -43,7 +41,7 @@ export async function updateSearchCopies(writes: Write[], batch: WriteBatch): Pr
   const otherIds = changes
     .filter(({ ref, before }) => before?.exists !== false && !indexedIds.includes(ref.id))
     .map(({ ref }) => ref.id);
-  for (const ids of chunksOf([...new Set(otherIds)], IDS_A_QUERY)) {
+  for (const ids of chunksOf([...new Set(otherIds)], MAX_ALTERNATIVES)) {
     const { docs } = await searchEntries().where('postId', 'in', ids).select('postId').get();
     for (const entry of docs.filter(({ id }) => !written.some(({ ref }) => ref.id === id))) {
       changesOf(entry.get('postId')).forEach((change, index) => {

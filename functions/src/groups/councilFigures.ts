@@ -7,6 +7,7 @@ import { refuseUnless } from '@/domain/refusal';
 import { monthOf, wholeMonth, type Period } from '@/domain/time/days';
 import { residentCall } from '../core/callable';
 import { posts, threads, users, wasteZones } from '../core/collections';
+import { countOf } from '../core/paging';
 import { liveTokensIn } from '../notifications/pushTokens';
 
 export const councilFigures = residentCall(
@@ -21,11 +22,11 @@ export const councilFigures = residentCall(
       wholeMonth(monthOf(now, -monthsAgo)),
     );
     const [residents, phones, wasteSubscribers, reports, reportsDone, months] = await Promise.all([
-      count(residentsOf(municipalityId)),
-      count(liveTokensIn(municipalityId, now)),
+      countOf(residentsOf(municipalityId)),
+      countOf(liveTokensIn(municipalityId, now)),
       countWasteSubscribers(municipalityId),
-      count(damage),
-      count(damage.where('state', '==', 'done')),
+      countOf(damage),
+      countOf(damage.where('state', '==', 'done')),
       countMonths(municipalityId, periods),
     ]);
     const totals = { residents, phones, wasteSubscribers, reports, reportsDone };
@@ -33,10 +34,6 @@ export const councilFigures = residentCall(
   },
   { hourlyLimit: FIGURES_LIMITS.hourly },
 );
-
-async function count(query: Query<unknown>): Promise<number> {
-  return (await query.count().get()).data().count;
-}
 
 function residentsOf(municipalityId: string): Query<unknown> {
   return users().where('homeMunicipalityId', '==', municipalityId);
@@ -46,7 +43,9 @@ function residentsOf(municipalityId: string): Query<unknown> {
 async function countWasteSubscribers(municipalityId: string): Promise<number> {
   const zones = await wasteZones().where('municipalityId', '==', municipalityId).select().get();
   const counts = await Promise.all(
-    zones.docs.map(({ id }) => count(residentsOf(municipalityId).where('waste.zoneId', '==', id))),
+    zones.docs.map(({ id }) =>
+      countOf(residentsOf(municipalityId).where('waste.zoneId', '==', id)),
+    ),
   );
   return counts.reduce((sum, subscribers) => sum + subscribers, 0);
 }
@@ -71,7 +70,7 @@ async function countMonths(municipalityId: string, months: Period[]): Promise<Mo
       (doc) => doc.get(field) >= startsAt && doc.get(field) < endsAt,
     );
     return (
-      (await count(query.where(field, '>=', startsAt).where(field, '<', endsAt))) - early.length
+      (await countOf(query.where(field, '>=', startsAt).where(field, '<', endsAt))) - early.length
     );
   }
 

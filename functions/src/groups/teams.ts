@@ -8,6 +8,7 @@ import { residentCall } from '../core/callable';
 import { posts, teams } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';
 import { membershipRef, teamsOf } from '../core/memberships';
+import { countOf } from '../core/paging';
 import { deleteForGood, wasDeleted } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
 import { releasePlaces } from '../events/releasePlaces';
@@ -44,8 +45,7 @@ export const saveTeam = residentCall(saveTeamCall, (input, { user, now }) =>
 );
 
 async function refuseTooManyTeams(groupId: string): Promise<void> {
-  const { count } = (await teamsOf(groupId).count().get()).data();
-  refuseUnless(count < GROUP_LIMITS.teams, 'tooManyTeams');
+  refuseUnless((await countOf(teamsOf(groupId))) < GROUP_LIMITS.teams, 'tooManyTeams');
 }
 
 async function refuseTakenName(tx: Transaction, { groupId, sortKey }: Team): Promise<void> {

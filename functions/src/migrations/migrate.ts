@@ -1,6 +1,6 @@
 import { FieldPath, getFirestore, type DocumentReference } from 'firebase-admin/firestore';
 import { collection, regions } from '../core/collections';
-import { STEP_SIZE } from '../core/paging';
+import { countOf, STEP_SIZE } from '../core/paging';
 import { transact, type Transaction } from '../core/transaction';
 import type { MigrationStep } from './step';
 import { STEPS } from './steps';
@@ -36,8 +36,8 @@ export async function isDataCurrent(): Promise<boolean> {
   return (await pendingSteps()).length === 0 || markCurrentIfEmpty();
 }
 
-export async function countDocuments(collectionName: string): Promise<number> {
-  return (await getFirestore().collectionGroup(collectionName).count().get()).data().count;
+export function countDocuments(collectionName: string): Promise<number> {
+  return countOf(getFirestore().collectionGroup(collectionName));
 }
 
 interface Run {

@@ -1,5 +1,5 @@
 import { warn } from 'firebase-functions/logger';
-import { chunksOf } from '@/domain/chunks';
+import { chunksOf, MAX_ALTERNATIVES } from '@/domain/chunks';
 import { backOff, HOUR, MINUTE, withDeadline } from '@/domain/durations';
 import { nextDaytime } from '@/domain/notifications/night';
 import { kindOf, noticeText } from '@/domain/notifications/noticeText';
@@ -17,7 +17,6 @@ import { whoShouldHear } from './whoShouldHear';
 /** For a notice without `pushUntil`. */
 const MAX_RETRIES = 5;
 const LONGEST_WAIT = { urgent: 5 * MINUTE, other: HOUR };
-const PEOPLE_A_QUERY = 30;
 /** Apple and Google refuse a push of more than 4 kB. */
 const MAX_BODY_LENGTH = 800;
 
@@ -100,7 +99,7 @@ async function stillToPush(
 /** Outside the transaction: a conflict would repeat the step, and with it every push. */
 async function readTokens(userIds: string[], now: number): Promise<PushToken[]> {
   const answers = await Promise.all(
-    chunksOf(userIds, PEOPLE_A_QUERY).map((ids) => pushTokens().where('userId', 'in', ids).get()),
+    chunksOf(userIds, MAX_ALTERNATIVES).map((ids) => pushTokens().where('userId', 'in', ids).get()),
   );
   return answers
     .flatMap(({ docs }) => docs.map((doc) => doc.data()))

@@ -2,7 +2,7 @@
 import { dequal } from 'dequal';
 import { getFirestore, type DocumentReference } from 'firebase-admin/firestore';
 import type { User } from '@/domain/accounts/user';
-import { chunksOf } from '@/domain/chunks';
+import { chunksOf, MAX_ALTERNATIVES } from '@/domain/chunks';
 import { NO_ANSWER, type Answer } from '@/domain/events/answer';
 import { answersIn, NO_SIGN_UPS } from '@/domain/events/signUps';
 import { groupBy } from '@/domain/groupBy';
@@ -13,8 +13,6 @@ import { enqueue, type JobKind, type StepContext } from '../core/jobs';
 import { deleteSome } from '../core/paging';
 import type { Transaction } from '../core/transaction';
 import { readPeople } from './recipients';
-
-const PATHS_A_QUERY = 30;
 
 /** For a notice that is true while the document exists and has these values. */
 export function subjectOf<Data>(
@@ -33,7 +31,7 @@ export async function stillHolds(subject: Subject | undefined): Promise<boolean>
 /** Call it on deleting or changing a subject. It takes what is no longer true off people's lists. */
 export function withdrawOutdated(tx: Transaction, subject: { path: string }): void {
   tx.gather('withdrawOutdated', subject.path, (all) =>
-    chunksOf(all, PATHS_A_QUERY).forEach((paths) => enqueue(tx, deleteOutdated, { paths })),
+    chunksOf(all, MAX_ALTERNATIVES).forEach((paths) => enqueue(tx, deleteOutdated, { paths })),
   );
 }
 

@@ -1,6 +1,6 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { audiencesWhenShown } from '@/domain/accounts/audiences';
-import { chunksOf } from '@/domain/chunks';
+import { chunksOf, MAX_ALTERNATIVES } from '@/domain/chunks';
 import { EVERYONE } from '@/domain/postBase/basePost';
 import { isUnlisted } from '@/domain/postBase/schedule';
 import { definitionOf } from '@/domain/posts/definitions';
@@ -8,7 +8,7 @@ import type { Post } from '@/domain/posts/post';
 import { termsOf } from '@/domain/searchTerms';
 import { posts } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';
-import { IDS_A_QUERY, searchEntries, type SearchEntry } from '../core/searchEntries';
+import { searchEntries, type SearchEntry } from '../core/searchEntries';
 import type { Transaction } from '../core/transaction';
 
 /**
@@ -82,7 +82,7 @@ async function readAlike(
   entries: SearchEntry[],
   field: 'postId' | 'searchId',
 ): Promise<QueryDocumentSnapshot[]> {
-  const queries = chunksOf(entries, IDS_A_QUERY).map((some) => {
+  const queries = chunksOf(entries, MAX_ALTERNATIVES).map((some) => {
     const ids = some.map((entry) => entry[field]);
     return searchEntries().where(field, 'in', ids).select('postId', 'searchId', 'termCount');
   });

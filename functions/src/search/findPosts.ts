@@ -1,15 +1,16 @@
 import type { Query } from 'firebase-admin/firestore';
 import { readableAudiences } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
-import { chunksOf } from '@/domain/chunks';
+import { chunksOf, MAX_ALTERNATIVES } from '@/domain/chunks';
 import { groupBy } from '@/domain/groupBy';
 import type { Post } from '@/domain/posts/post';
 import { SEARCH_LIMITS, type PostsCursor } from '@/domain/search/calls';
 import { hasWords, termsToFind } from '@/domain/searchTerms';
 import { posts } from '../core/collections';
-import { IDS_A_QUERY, searchEntries, type SearchEntry } from '../core/searchEntries';
+import { countOf } from '../core/paging';
+import { searchEntries, type SearchEntry } from '../core/searchEntries';
 import { searchableText } from './entries';
-import { countOf, readPage, TERMS_A_QUERY, withTerms } from './queries';
+import { readPage, TERMS_A_QUERY, withTerms } from './queries';
 
 /** A query may have 100 filters and sorts, counted anew for each of its audiences. */
 const AUDIENCES_A_QUERY = Math.floor(100 / (TERMS_A_QUERY + 2));
@@ -94,7 +95,7 @@ async function stillReadable(copies: Post[], held: string[]): Promise<Post[]> {
     held.find((key) => post?.audiences.includes(key));
   const shown = [...new Map(copies.map((post) => [post.id, post])).values()].filter(accessTo);
   const checks = groupBy(shown, accessTo)
-    .flatMap((alike) => chunksOf(alike, IDS_A_QUERY))
+    .flatMap((alike) => chunksOf(alike, MAX_ALTERNATIVES))
     .map(async (some) => {
       const ids = some.map(({ id }) => id);
       const readable = posts()

@@ -29,7 +29,3 @@ export async function readPage<Data>(
   const docs = [...distinct.values()].filter(({ id }) => !lastId || id <= lastId);
   return { docs: docs.sort((one, other) => (one.id < other.id ? -1 : 1)), lastId };
 }
-
-export async function countOf(query: Query<unknown>): Promise<number> {
-  return (await query.count().get()).data().count;
-}
