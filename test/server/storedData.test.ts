@@ -1,5 +1,5 @@
 import { DAY } from '@/domain/durations';
-import { nextDaytime } from '@/domain/notifications/night';
+import { nextDaytime } from '@/domain/notifications/timing';
 import { calendarFeed } from '@/functions/src/calendars/subscription';
 import { jobs } from '@/functions/src/core/jobs';
 import { search } from '@/functions/src/search/search';

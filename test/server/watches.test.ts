@@ -1,5 +1,5 @@
 import { WATCH_LIMITS } from '@/domain/market/watch';
-import { nextDaytime } from '@/domain/notifications/night';
+import { nextDaytime } from '@/domain/notifications/timing';
 import { watchMarket } from '@/functions/src/market/watches';
 import { refusalOf, server } from '../support/server';
 import { publish } from '../support/village';

@@ -1,11 +1,12 @@
 import { FieldPath } from 'firebase-admin/firestore';
-import { DAY, HOUR } from '@/domain/durations';
+import { DAY } from '@/domain/durations';
 import { EVENT_LIMITS } from '@/domain/events/calls';
 import { expectsEveryone, isOver, isPastAnswerBy, lastDayToAnswer } from '@/domain/events/event';
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
 import { remindUnansweredCall } from '@/domain/events/rollCall';
 import { earliestEventEnd, timesOfShift } from '@/domain/events/shiftTimes';
 import { queueOfShift, type SignUps } from '@/domain/events/signUps';
+import { eveningBefore } from '@/domain/notifications/timing';
 import { isShown } from '@/domain/postBase/basePost';
 import { refuseUnless } from '@/domain/refusal';
 import { SHIFT_LIMITS } from '@/domain/shifts/calls';
@@ -23,8 +24,6 @@ import { dateOfShift } from '../events/shiftNotices';
 import type { ChangeContext } from '../postBase/postArea';
 import { readOrganised } from './rollCall';
 
-/** Reminders go out this long before midnight, at 18:00. Clocks never change in between. */
-const EVENING = 6 * HOUR;
 /** Before the event, or before the last day to answer it. */
 const DAYS_TO_ANSWER = 2;
 const EVENTS_A_STEP = 50;
@@ -63,7 +62,7 @@ export const remindUnanswered = residentCall(remindUnansweredCall, ({ postId }, 
 /** One job an evening looks at the events as they are then, so no edit has a reminder to move. */
 export async function startEveningReminders(services: ServerServices): Promise<void> {
   const now = services.now();
-  if (now < dayOf(now, 1) - EVENING) return;
+  if (now < eveningBefore(dayOf(now, 1))) return;
   await transact(async (tx) => {
     if (await isFirstToday(tx, 'eveningReminders', now))
       enqueue(tx, remindOfDates, { today: dayOf(now) });

@@ -4,7 +4,7 @@ import { partnerIn } from '@/domain/chat/thread';
 import { dotted } from '@/domain/dotted';
 import { isReturnDay, lendItemCall } from '@/domain/market/loan';
 import { isItem, type MarketPost } from '@/domain/market/market';
-import { nextDaytime } from '@/domain/notifications/night';
+import { nextDaytime } from '@/domain/notifications/timing';
 import { isShown, mayManage } from '@/domain/postBase/basePost';
 import { refuseUnless } from '@/domain/refusal';
 import { dayOf } from '@/domain/time/days';

@@ -1,9 +1,9 @@
 import { warn } from 'firebase-functions/logger';
 import { chunksOf, MAX_ALTERNATIVES } from '@/domain/chunks';
 import { backOff, HOUR, MINUTE, withDeadline } from '@/domain/durations';
-import { nextDaytime } from '@/domain/notifications/night';
 import { kindOf, noticeText } from '@/domain/notifications/noticeText';
 import type { Notice } from '@/domain/notifications/notification';
+import { nextDaytime } from '@/domain/notifications/timing';
 import { SERVICE_DEADLINES, type PushPayload } from '@/domain/services';
 import { shortened } from '@/domain/text';
 import { enqueue, type JobKind, type StepContext } from '../core/jobs';

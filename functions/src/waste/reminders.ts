@@ -1,7 +1,7 @@
 import type { User } from '@/domain/accounts/user';
 import { dotted } from '@/domain/dotted';
-import { HOUR } from '@/domain/durations';
 import type { Notice } from '@/domain/notifications/notification';
+import { eveningBefore } from '@/domain/notifications/timing';
 import { dayOf } from '@/domain/time/days';
 import { kindsIn, noteOn, WASTE_LINK, type WasteZone } from '@/domain/waste/zone';
 import { users, wasteZones } from '../core/collections';
@@ -9,9 +9,6 @@ import { enqueue, type JobKind } from '../core/jobs';
 import { pageAfter } from '../core/paging';
 import type { Transaction } from '../core/transaction';
 import { announce } from '../notifications/announce';
-
-/** Reminders go out this long before the day, at 18:00. Clocks never change in between. */
-const NOTICE_TIME = 6 * HOUR;
 
 interface Reminder {
   zoneId: string;
@@ -38,7 +35,7 @@ function scheduleReminder(tx: Transaction, zone: WasteZone, moment: number): voi
     tx,
     remindOfCollection,
     { zoneId: zone.id, day, importedAt: zone.importedAt },
-    day - NOTICE_TIME,
+    eveningBefore(day),
   );
 }
 

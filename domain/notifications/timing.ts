@@ -10,3 +10,8 @@ export function nextDaytime(now: number): number {
   if (now < today.endsAt) return Math.max(now, today.startsAt);
   return periodOn(dayOf(now, 1), DAYTIME).startsAt;
 }
+
+/** When the reminders of a day go out: at 18:00 the day before. Clocks never change in between. */
+export function eveningBefore(day: number): number {
+  return day - 6 * HOUR;
+}
