@@ -1,9 +1,9 @@
 import { changeNumberCall } from '@/domain/accounts/changes';
 import { refuseUnless } from '@/domain/refusal';
-import { residentCall } from '../core/callable';
+import { readCaller, residentCall } from '../core/callable';
 import { parseMobileNumber } from '../people/phoneNumbers';
 import { giveNumberTo, readHolder, takeNumberFrom } from './numbers';
-import { endSessionsExcept, readCaller } from './sessions';
+import { endSessionsExcept } from './sessions';
 import { redeemCode } from './smsCodes';
 
 /** A new number often means a lost phone, so the other devices are signed out. */

@@ -14,7 +14,7 @@ import {
 import type { DeviceSession, User } from '@/domain/accounts/user';
 import { HOUR } from '@/domain/durations';
 import { feedKeyRef } from '../calendars/feedKeys';
-import { publicCall, residentCall, signedInUser, type ResidentContext } from '../core/callable';
+import { publicCall, readCaller, residentCall } from '../core/callable';
 import { users } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';
 import { consumeRateLimit, networkOf } from '../core/rateLimit';
@@ -124,14 +124,6 @@ export function endAllSessions(userId: string): Promise<void> {
     const user = await tx.get(users().doc(userId));
     if (user?.phoneVerified) await endSessionsExcept(tx, user, undefined);
   });
-}
-
-/** Checks the caller again, so that of two devices that sign each other out only one succeeds. */
-export async function readCaller(
-  tx: Transaction,
-  { user, sessionId }: ResidentContext,
-): Promise<User> {
-  return signedInUser(await tx.get(users().doc(user.id)), sessionId);
 }
 
 export const renewSession = residentCall(

@@ -8,6 +8,7 @@ import { users } from './collections';
 import { parseOrRefuse } from './failures';
 import { consumeRateLimit } from './rateLimit';
 import type { Context, ServerServices } from './services';
+import type { Transaction } from './transaction';
 
 export interface Caller {
   userId: string | null;
@@ -33,6 +34,14 @@ export function signedInUser(user: User | undefined, sessionId = FIRST_SESSION):
   refuseUnless(user?.phoneVerified, 'notVerified');
   refuseUnless(user.sessions[sessionId], 'sessionEnded');
   return user;
+}
+
+/** The caller as a transaction sees them, so that its commit fails if they were signed out meanwhile. */
+export async function readCaller(
+  tx: Transaction,
+  { user, sessionId }: ResidentContext,
+): Promise<User> {
+  return signedInUser(await tx.get(users().doc(user.id)), sessionId);
 }
 
 /** A call that needs no account. Its handler sets its own limits. */

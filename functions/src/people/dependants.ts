@@ -11,15 +11,15 @@ import type { Dependant, User } from '@/domain/accounts/user';
 import { mayInGroup } from '@/domain/groups/roles';
 import { refuseUnless } from '@/domain/refusal';
 import { sortKey } from '@/domain/words';
-import { residentCall, signedInUser } from '../core/callable';
+import { readCaller, residentCall } from '../core/callable';
 import { users } from '../core/collections';
 import { enqueue } from '../core/jobs';
 import { transact, type Transaction } from '../core/transaction';
 import { releasePlaces } from '../events/releasePlaces';
 
-export const saveDependant = residentCall(saveDependantCall, (input, { user, sessionId }) =>
+export const saveDependant = residentCall(saveDependantCall, (input, context) =>
   transact(async (tx) => {
-    const parent = signedInUser(await tx.get(users().doc(user.id)), sessionId);
+    const parent = await readCaller(tx, context);
     const before = parent.dependants ?? [];
     const others = before.filter(({ id }) => id !== input.id);
     const isTaken = others.some(({ firstName }) => sortKey(firstName) === sortKey(input.firstName));
@@ -33,11 +33,11 @@ export const saveDependant = residentCall(saveDependantCall, (input, { user, ses
 
 export const removeDependant = residentCall(
   removeDependantCall,
-  ({ id }, { user, sessionId }) =>
+  ({ id }, context) =>
     transact(async (tx) => {
-      const parent = signedInUser(await tx.get(users().doc(user.id)), sessionId);
+      const parent = await readCaller(tx, context);
       setDependants(tx, parent, parent.dependants?.filter((one) => one.id !== id) ?? []);
-      enqueue(tx, releasePlaces, { userId: user.id });
+      enqueue(tx, releasePlaces, { userId: parent.id });
     }),
   { whileSuspended: true },
 );
