@@ -13,9 +13,14 @@ export function LeaveButton({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const label = t('groups.joining.leave');
+  const names = (user.dependants ?? [])
+    .filter(({ groupIds }) => groupIds.includes(group.id))
+    .map(({ firstName }) => firstName)
+    .join(', ');
+  const warning = t('groups.joining.leaveWarning');
   const { run, busy } = useAction(() => changeMembership({ groupId: group.id, action: 'leave' }), {
     title: t('groups.joining.leaveQuestion', { name: group.name }),
-    message: t('groups.joining.leaveWarning'),
+    message: names ? `${warning} ${t('groups.joining.familyLeaves', { names })}` : warning,
     confirmLabel: label,
     destructive: true,
   });

@@ -16,7 +16,7 @@ export const BlockedRow = memo(function BlockedRow({
   const { user } = useAccount();
   return (
     <MenuCard>
-      <ProfileRow userId={blockedId} fallback={t('posts.formerMember')} />
+      <ProfileRow userId={blockedId} fallback={t('settings.blocked.unseen')} />
       <Button
         compact
         variant="quiet"

@@ -95,7 +95,7 @@ export const groups = {
     },
   },
   tabs: {
-    posts: { en: 'Posts', de: 'Beiträge', fr: 'Publications', it: 'Post' },
+    posts: { en: 'Posts', de: 'Beiträge', fr: 'Actus', it: 'Post' },
     forum: { en: 'Forum', de: 'Forum', fr: 'Forum', it: 'Forum' },
     agenda: { en: 'Agenda', de: 'Agenda', fr: 'Agenda', it: 'Agenda' },
     members: { en: 'Members', de: 'Mitglieder', fr: 'Membres', it: 'Membri' },
@@ -244,6 +244,12 @@ export const groups = {
       de: 'Sie verlieren das Forum, die Chats und Ihre Plätze an internen Anlässen.',
       fr: 'Vous perdez le forum, les conversations et vos places aux événements internes.',
       it: 'Perderà il forum, le chat e i suoi posti agli eventi interni.',
+    },
+    familyLeaves: {
+      en: 'This also takes {{names}} out of the group.',
+      de: 'Damit nehmen Sie auch {{names}} aus der Gruppe.',
+      fr: 'Vous retirez aussi {{names}} du groupe.',
+      it: 'Così toglie dal gruppo anche {{names}}.',
     },
   },
   onlyOwner: {

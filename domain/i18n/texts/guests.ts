@@ -69,9 +69,9 @@ export const guests = {
     it: 'Qui appare ciò che scrivono i suoi gruppi.',
   },
   moveHint: {
-    en: 'You then see the whole village, and are listed among its neighbours unless you switch that off. Your groups stay.',
-    de: 'Sie sehen dann das ganze Dorf und stehen in der Nachbarschaft, sofern Sie das nicht ausschalten. Ihre Gruppen bleiben.',
-    fr: 'Vous verrez tout le village et figurerez dans le voisinage, sauf si vous le désactivez. Vos groupes restent.',
-    it: 'Vedrà tutto il paese e figurerà nel vicinato, a meno che non lo disattivi. I suoi gruppi restano.',
+    en: 'You then see the whole village, and your groups stay. You are listed among the neighbours only if you switch that on.',
+    de: 'Sie sehen dann das ganze Dorf, und Ihre Gruppen bleiben. Unter «Nachbarschaft» stehen Sie erst, wenn Sie das einschalten.',
+    fr: 'Vous verrez tout le village, et vos groupes restent. Vous ne figurerez dans la liste des voisins que si vous l’activez.',
+    it: 'Vedrà tutto il paese e i suoi gruppi restano. Figurerà nel vicinato solo se lo attiva.',
   },
 } as const satisfies Texts;

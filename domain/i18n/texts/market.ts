@@ -58,7 +58,7 @@ export const market = {
     fr: 'Avec une unité au besoin, par exemple 2.50/kg. Laissez vide pour en convenir plus tard.',
     it: 'Anche con un’unità, per esempio 2.50/kg. Lasci vuoto per concordarlo più tardi.',
   },
-  forLending: { en: 'For lending', de: 'Zum Ausleihen', fr: 'En prêt', it: 'In prestito' },
+  forLending: { en: 'For lending', de: 'Zum Ausleihen', fr: 'À prêter', it: 'Da prestare' },
   toKeep: { en: 'To keep', de: 'Zum Behalten', fr: 'À garder', it: 'Da tenere' },
   lentUntil: {
     en: 'Lent until {{day}}',

@@ -117,6 +117,12 @@ export const settings = {
       fr: 'Personnes bloquées',
       it: 'Persone bloccate',
     },
+    unseen: {
+      en: 'Someone whose profile you no longer see',
+      de: 'Eine Person, deren Profil Sie nicht mehr sehen',
+      fr: 'Une personne dont vous ne voyez plus le profil',
+      it: 'Una persona di cui non vede più il profilo',
+    },
     empty: {
       en: 'You have blocked nobody',
       de: 'Sie haben niemanden blockiert',
