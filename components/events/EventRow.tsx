@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { radius, spacing } from '@/constants/theme';
+import { radius, sizes, spacing } from '@/constants/theme';
 import { isForGroups } from '@/domain/accounts/audiences';
 import { dotted } from '@/domain/dotted';
 import type { EventPost } from '@/domain/events/eventPost';
@@ -40,6 +40,7 @@ export const EventRow = memo(function EventRow({ post, firstDay }: Props): React
   const host = dotted(nameOf(post), reach);
   const hours = timesUnderDayText(currentTranslator(), event, now);
   const isCramped = useIsCramped();
+  const isNarrow = useWindowDimensions().width < sizes.narrow;
   const lines = isCramped ? undefined : 1;
 
   return (
@@ -57,7 +58,9 @@ export const EventRow = memo(function EventRow({ post, firstDay }: Props): React
       >
         <DateBlock day={Math.max(event.startsAt, firstDay)} />
         <Column grow>
-          <Text variant="strong">{post.title}</Text>
+          <Text variant={isNarrow ? 'small' : 'strong'} bold>
+            {post.title}
+          </Text>
           <Text variant="small" numberOfLines={lines}>
             {dotted(hours, event.place)}
           </Text>

@@ -12,8 +12,17 @@ import type { Attending } from '@/hooks/events/useAttendance';
 import { partyText, waitingText } from '@/lib/i18n/answers';
 
 /** Cancelled, the reader's answer, or the places left: as a pill, or `plain` where room is short. */
-export function EventStatus({ of, plain }: { of: Attending; plain?: boolean }): ReactElement {
-  const { tone, label } = statusOf(of, useAccount().user, useTranslation().t);
+export function EventStatus({
+  of,
+  plain,
+}: {
+  of: Attending;
+  plain?: boolean;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const status = statusOf(of, useAccount().user, t);
+  if (!status) return plain ? null : <StatusPill tone="info" label={t('events.noLimit')} />;
+  const { tone, label } = status;
   if (!plain) return <StatusPill tone={tone} label={label} />;
   return (
     <Text variant="caption" tone={tone} bold centered>
@@ -22,7 +31,8 @@ export function EventStatus({ of, plain }: { of: Attending; plain?: boolean }): 
   );
 }
 
-function statusOf(of: Attending, user: User, t: TFunction): { tone: Tone; label: string } {
+/** Null for an unanswered event with room for everyone. */
+function statusOf(of: Attending, user: User, t: TFunction): { tone: Tone; label: string } | null {
   const { event, state, waitingPosition, now } = of;
 
   const going = of.party.withSelf
@@ -38,6 +48,5 @@ function statusOf(of: Attending, user: User, t: TFunction): { tone: Tone; label:
   if (of.isTooLate) return { tone: 'neutral', label: t('answers.tooLate') };
   if (count === 0) return { tone: 'warm', label: t('events.full') };
   if (event.startsAt <= now) return { tone: 'teal', label: t('events.running') };
-  const label = count === Infinity ? t('events.noLimit') : t('events.placesLeft', { count });
-  return { tone: 'info', label };
+  return count === Infinity ? null : { tone: 'info', label: t('events.placesLeft', { count }) };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { Fact } from '@/components/ui/Fact';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -54,10 +55,14 @@ export function StartCard(): ReactElement | null {
     { name: 'invite', isDone: taken.includes('invite'), onPress: inviteNeighbour },
   ] as const;
   // Without a push service there is nothing to allow.
-  const offered = steps.filter(({ name }) => name !== 'alerts' || permission !== null);
+  const offered = steps
+    .filter(({ name }) => name !== 'alerts' || permission !== null)
+    .map((step) => ({ ...step, label: t(`onboarding.firstSteps.${step.name}`) }));
+  const open = offered.filter(({ isDone }) => !isDone);
+  const done = offered.filter(({ isDone }) => isDone);
   // One thing at a time: the question about alerts comes first.
   if (!isNew || permission === 'unasked') return null;
-  if (taken.includes('dismiss') || offered.every(({ isDone }) => isDone)) return null;
+  if (taken.includes('dismiss') || open.length === 0) return null;
 
   return (
     <Card role="group" aria-label={t('onboarding.firstSteps.title')} style={styles.card}>
@@ -72,21 +77,38 @@ export function StartCard(): ReactElement | null {
         />
       </Row>
       <Row wrap>
-        {offered.map(({ name, isDone, onPress }) => (
+        {open.map(({ label, onPress }) => (
           <Chip
-            key={name}
-            role="checkbox"
-            icon={isDone ? 'checkmark-circle' : 'ellipse-outline'}
-            label={t(`onboarding.firstSteps.${name}`)}
-            selected={isDone}
+            key={label}
+            icon="ellipse-outline"
+            label={label}
+            selected={false}
             onPress={onPress}
           />
         ))}
       </Row>
+      {done.length > 0 && (
+        <Row wrap style={styles.done}>
+          {done.map(({ label }) => (
+            <Row
+              key={label}
+              accessible
+              role="checkbox"
+              aria-label={label}
+              aria-checked
+              style={styles.step}
+            >
+              <Fact icon="checkmark-circle" tone="success" text={label} />
+            </Row>
+          ))}
+        </Row>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingTop: spacing.sm, marginBottom: spacing.sm },
+  done: { columnGap: spacing.md, marginTop: spacing.sm },
+  step: { maxWidth: '100%' },
 });

@@ -33,7 +33,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
   const { Status, Card: Details } = viewOf(post.type);
   return (
     <Card role="article">
-      <PostHeading post={post} />
+      <PostHeading showsType post={post} />
       {post.schedule && <ScheduleStatus post={post} />}
       {Status && <Status post={post} />}
       <Tappable role="link" label={title} details={shortened(text, READ_ALOUD)} onPress={open}>

@@ -10,7 +10,13 @@ import { useAccount } from '@/hooks/account/useAccount';
 import { teamLabel } from '@/lib/i18n/readers';
 import { viewOf } from './views';
 
-export function PostHeading({ post }: { post: Post }): ReactElement {
+interface Props {
+  post: Post;
+  /** A card names the type here. A page has it in its header. */
+  showsType?: boolean;
+}
+
+export function PostHeading({ post, showsType }: Props): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const { authorGroup, municipalityName: municipality } = post;
@@ -28,7 +34,7 @@ export function PostHeading({ post }: { post: Post }): ReactElement {
     <AuthorLine
       of={post}
       place={place()}
-      trailing={authorGroup?.officialFor ? <Seal /> : <TypePill type={post.type} />}
+      trailing={authorGroup?.officialFor ? <Seal /> : showsType && <TypePill type={post.type} />}
     />
   );
 }

@@ -16,7 +16,11 @@ function cellStyle(index: number, total: number): ViewStyle {
 
 function lowCellStyle(total: number): ViewStyle {
   const columns = total === 4 ? 2 : Math.min(total, 3);
-  return { flexGrow: 1, width: `${Math.floor(100 / columns)}%`, height: total > 3 ? 80 : 140 };
+  return {
+    flexGrow: 1,
+    width: `${Math.floor(100 / columns)}%`,
+    height: total > 3 ? '50%' : '100%',
+  };
 }
 
 interface Props {
@@ -34,7 +38,7 @@ export function PictureGrid({ uris, label, low }: Props): ReactElement | null {
   if (total === 0) return null;
 
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, low && styles.low]}>
       {uris.map((uri, index) => (
         <Tappable
           key={index}
@@ -64,8 +68,10 @@ export function PictureGrid({ uris, label, low }: Props): ReactElement | null {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
+  low: { aspectRatio: 7 / 3 },
   cell: { padding: 2 },
-  whole: { width: '100%', aspectRatio: 3 / 2 },
+  // Any higher, and at a desk it would push the page's main action out of view.
+  whole: { width: '100%', aspectRatio: 3 / 2, maxHeight: 340 },
   half: { width: '50%', aspectRatio: 4 / 3 },
   third: { width: '33.33%', aspectRatio: 1 },
   picture: { flex: 1, borderRadius: radius.md },

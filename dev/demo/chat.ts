@@ -9,6 +9,12 @@ import { chatBetween, say } from './messages';
 
 type Line = [speaker: DemoPerson, text: string, ...picture: SceneName[]];
 
+async function markSeen(userId: string, threadId: string, count: number): Promise<void> {
+  await chatStates()
+    .doc(userId)
+    .set({ seen: { [threadId]: count } }, { merge: true });
+}
+
 /** Everyone has read as far as their own last line. */
 export async function talk(
   demo: Demo,
@@ -24,9 +30,7 @@ export async function talk(
     const at = services.now() - ago + index * 3 * MINUTE;
     const postId = index === 0 && topicId;
     await say(services, sender, { ...(postId && { postId }), threadId, text, imageUrl, at });
-    await chatStates()
-      .doc(sender.id)
-      .set({ seen: { [threadId]: index + 1 } }, { merge: true });
+    await markSeen(sender.id, threadId, index + 1);
   }
 }
 
@@ -80,6 +84,7 @@ export async function seedChat(demo: Demo): Promise<void> {
     text: 'Das mache ich.',
     replyToId,
   });
+  await markSeen(anna.id, inBand.threadId, 7);
   await ruedi.call(reactToMessage, { messageId, emoji: '🙏' });
 
   await talk(demo, threadIdOf.team('festwirtschaft'), DAY, [
