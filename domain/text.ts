@@ -33,7 +33,7 @@ export function excerpt(text: string, maxLength: number): string {
   const line = tidyLine(text);
   if (lengthOf(line) <= maxLength) return line;
   const start = [...line].slice(0, maxLength).join('');
-  return `${start.replace(/ \S*$/, '')}…`;
+  return `${start.replace(/[.,;:]? \S*$/, '')}…`;
 }
 
 /** For text from a file, whose writer cannot be asked to keep to a limit. */

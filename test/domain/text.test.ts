@@ -9,6 +9,7 @@ test('stored text keeps paragraphs and emoji, and loses what cannot be printed',
 
 test('an excerpt ends between words', () => {
   expect(excerpt('The fountain\nis running', 14)).toBe('The fountain…');
+  expect(excerpt('Town clerk. Ask me', 14)).toBe('Town clerk…');
   expect(excerpt('Short', 14)).toBe('Short');
 });
 
