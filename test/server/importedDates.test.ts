@@ -48,6 +48,18 @@ test('a search finds the next date of a name, whatever became of those before it
   expect(found).toEqual(dates.slice(0, 4).map(({ id }) => [id]));
 });
 
+test('a search finds the date after a long holiday', async () => {
+  const daily = { ...weekly, lines: ['RRULE:FREQ=DAILY;COUNT=23'] };
+  await editor.call(importCalendar, { groupId, ics: calendarFile(daily) });
+  const rehearsals = (await readOwnEvents(groupId, server.time)).filter(
+    ({ title, event }) => title === 'Rehearsal' && !event.cancelled,
+  );
+  const last = rehearsals.pop();
+  for (const { id } of rehearsals) await editor.call(cancelEvent, { postId: id });
+  expect(rehearsals).toHaveLength(22);
+  expect(await foundIds()).toEqual([last.id]);
+});
+
 test('two groups that import the same file are both found', async () => {
   await importInto((await foundGroup(editor)).id);
   expect(await foundIds()).toHaveLength(2);
