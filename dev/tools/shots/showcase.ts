@@ -15,13 +15,13 @@ type Scene = [viewer: DemoPerson, journey: string, window: keyof typeof WINDOWS,
 /** The files in docs/images, each with its screens from left to right. */
 const PICTURES: Record<string, Scene[]> = {
   screens: [
-    ['anna', '/', 'phone'],
+    ['anna', '/ > Hide the first steps', 'phone'],
     ['anna', '/post/dorffest', 'phone', 'dark'],
     ['anna', '/market', 'desk'],
   ],
   residents: [
     ['anna', '/events', 'phone'],
-    ['anna', '/chat/group_musikverein', 'phone'],
+    ['anna', '/post/markttag', 'phone'],
     ['anna', '/village', 'phone'],
   ],
   groups: [
@@ -31,10 +31,10 @@ const PICTURES: Record<string, Scene[]> = {
   ],
   municipalities: [
     ['sandra', '/post/rohrbruch', 'phone'],
-    ['sandra', '/group/gemeinde/inbox', 'phone'],
+    ['sandra', '/group/gemeinde/inbox > Nina von Burg', 'phone'],
     ['sandra', '/group/gemeinde/waste/kind?zoneId=dorf&kind=Kehricht', 'phone'],
   ],
-  moderators: [['marco', '/case/post_rendite', 'desk']],
+  moderators: [['marco', '/moderation > Geheimtipp', 'desk']],
 };
 
 async function framed(picture: Buffer): Promise<Buffer> {
