@@ -16,7 +16,7 @@ import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
 import { viewOf } from '@/components/posts/views';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { sectionOf } from '@/domain/posts/definitions';
+import { sectionOf } from '@/domain/posts/post';
 import { useComposer } from '@/hooks/posts/useComposer';
 import { useComposerAddress } from '@/hooks/posts/useComposerAddress';
 import { useCloseScreen } from '@/hooks/ui/useCloseScreen';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { viewOf } from '@/components/posts/views';
+import { cardOf } from '@/components/posts/cards';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -22,7 +22,7 @@ export function ThreadTopic({ postId }: { postId: string }): ReactElement | null
   return (
     <Card style={styles.card}>
       <ListRow
-        leading={<IconTile {...viewOf(post.type).look} />}
+        leading={<IconTile {...cardOf(post.type).look} />}
         title={excerpt(post.title, TITLE_LENGTH)}
         subtitle={t('chat.about')}
         onPress={() => openPost(post.id)}

@@ -4,21 +4,19 @@ import type { EventPost } from '@/domain/events/eventPost';
 import { useEventMenu } from '@/hooks/events/useEventMenu';
 import { i18n } from '@/lib/i18n';
 import { formatMoment } from '@/lib/i18n/dates';
+import { eventCard } from './card';
 import { describeEventField } from './describeField';
 import { EventFields } from './EventFields';
-import { EventGlance } from './EventGlance';
 import { EVENT_OPTIONS } from './eventOptions';
 import { EventPanel } from './EventPanel';
 
 export const eventView: PostView<EventPost> = {
-  look: { icon: 'calendar-outline', tone: 'warm' },
-  name: () => i18n.t('events.type.name'),
+  ...eventCard,
   exampleTitle: () => i18n.t('events.type.exampleTitle'),
   LeadFields: EventFields,
   options: EVENT_OPTIONS,
   Review: LaterDatesReview,
   describeField: describeEventField,
-  Card: EventGlance,
   Page: EventPanel,
   summary: ({ event }) => formatMoment(event.startsAt, 'date'),
   useMenu: useEventMenu,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { viewOf } from '@/components/posts/views';
+import { cardOf } from '@/components/posts/cards';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { spacing } from '@/constants/theme';
@@ -23,7 +23,7 @@ export function PinnedPosts({ groupId }: { groupId: string }): ReactElement | nu
             key={id}
             icon="pin"
             label={title}
-            hint={dotted(t('pins.pinned'), viewOf(type).name())}
+            hint={dotted(t('pins.pinned'), cardOf(type).name())}
             onPress={() => openPost(id)}
           />
         ))}

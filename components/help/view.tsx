@@ -4,21 +4,19 @@ import type { HelpPost } from '@/domain/help/definition';
 import { mayManage } from '@/domain/postBase/basePost';
 import { useAccount } from '@/hooks/account/useAccount';
 import { i18n } from '@/lib/i18n';
+import { helpOfferCard, helpSeekCard } from './card';
 import { Settled } from './Settled';
 
 export const helpSeekView: PostView<HelpPost> = {
-  look: { icon: 'help-buoy-outline', tone: 'pink' },
-  name: () => i18n.t('help.seek.name'),
+  ...helpSeekCard,
   exampleTitle: () => i18n.t('help.seek.exampleTitle'),
-  Card: Settled,
   Page: HelpPage,
   summary: ({ status }) => (status === 'closed' ? i18n.t('help.settled') : undefined),
 };
 
 export const helpOfferView: PostView<HelpPost> = {
   ...helpSeekView,
-  look: { icon: 'heart-outline', tone: 'success' },
-  name: () => i18n.t('help.offer.name'),
+  ...helpOfferCard,
   exampleTitle: () => i18n.t('help.offer.exampleTitle'),
 };
 

@@ -4,14 +4,15 @@ import { itemIn } from '@/domain/market/definition';
 import { revisedItem, type MarketPost } from '@/domain/market/market';
 import { i18n } from '@/lib/i18n';
 import { priceText, stateName } from '@/lib/i18n/market';
+import { marketCard } from './card';
 import { ItemDetails } from './ItemDetails';
 import { ITEM_TYPES } from './looks';
 import { MarketFields } from './MarketFields';
-import { PriceLine } from './PriceLine';
 
 export function marketView(type: MarketPost['type']): PostView<MarketPost> {
   return {
-    ...ITEM_TYPES[type],
+    ...marketCard(type),
+    exampleTitle: ITEM_TYPES[type].exampleTitle,
     LeadFields: MarketFields,
     describeField(name, input, { market }) {
       const item = revisedItem(itemIn(input), market);
@@ -23,7 +24,6 @@ export function marketView(type: MarketPost['type']): PostView<MarketPost> {
         ? { label: i18n.t('market.price'), text: priceText(item) }
         : { label: i18n.t('market.category'), text: i18n.t(`market.categories.${item.category}`) };
     },
-    Card: ({ post }) => <PriceLine post={post} item={post.market} />,
     Page: ItemDetails,
     summary: (post) =>
       post.market.state === 'available'

@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { spacing } from '@/constants/theme';
 import { dotted } from '@/domain/dotted';
 import { isInForce, type AlertPost } from '@/domain/news/alert';
-import { wordingIn } from '@/domain/posts/definitions';
+import { wordingIn } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveList } from '@/hooks/lists/useLiveList';
 import { useNarrowedList } from '@/hooks/lists/useNarrowedList';

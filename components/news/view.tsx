@@ -7,18 +7,16 @@ import { useAlertMenu } from '@/hooks/news/useAllClear';
 import { i18n } from '@/lib/i18n';
 import { AlertFields } from './AlertFields';
 import { AlertReach } from './AlertReach';
-import { AlertStatus } from './AlertStatus';
 import { AllClearButton } from './AllClearButton';
+import { newsCard } from './card';
 import { describeAlertField } from './describeField';
 import { OtherWording } from './OtherWording';
 
 export const newsView: PostView<NewsPost> = {
-  look: { icon: 'megaphone-outline', tone: 'info' },
-  name: () => i18n.t('news.type.name'),
+  ...newsCard,
   exampleTitle: () => i18n.t('news.type.exampleTitle'),
   Fields: AlertFields,
   describeField: describeAlertField,
-  Status: ({ post }) => (post.alert ? <AlertStatus alert={post.alert} /> : null),
   Page: NewsPage,
   heading: ({ alert }) => alert && i18n.t('official.alert'),
   useMenu: useAlertMenu,

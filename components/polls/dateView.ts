@@ -3,13 +3,12 @@ import { datePollIn } from '@/domain/polls/dateDefinition';
 import type { DatePollPost } from '@/domain/polls/datePoll';
 import { i18n } from '@/lib/i18n';
 import { formatMoment } from '@/lib/i18n/dates';
+import { datePollCard } from './card';
 import { DateBallot } from './DateBallot';
 import { DatePollFields, DurationField, formatDuration } from './DatePollFields';
-import { DatePollGlance } from './DatePollGlance';
 
 export const datePollView: PostView<DatePollPost> = {
-  look: { icon: 'calendar-number-outline', tone: 'primary' },
-  name: () => i18n.t('datePolls.name'),
+  ...datePollCard,
   exampleTitle: () => i18n.t('datePolls.exampleTitle'),
   LeadFields: DatePollFields,
   options: [
@@ -28,6 +27,5 @@ export const datePollView: PostView<DatePollPost> = {
     const text = dates.map((date) => formatMoment(date, 'dayAndTime')).join('\n');
     return { label: i18n.t('datePolls.dates'), text };
   },
-  Card: DatePollGlance,
   Page: DateBallot,
 };

@@ -9,13 +9,13 @@ import { useField } from '@/hooks/forms/useField';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
 import { i18n } from '@/lib/i18n';
 import { formatMoment } from '@/lib/i18n/dates';
+import { pollCard } from './card';
 import { PollBallot } from './PollBallot';
 import { PollFields } from './PollFields';
 import { VotersButton } from './VotersButton';
 
 export const pollView: PostView<PollPost> = {
-  look: { icon: 'stats-chart-outline', tone: 'primary' },
-  name: () => i18n.t('polls.type.name'),
+  ...pollCard,
   exampleTitle: () => i18n.t('polls.type.exampleTitle'),
   titleLabel: () => i18n.t('composer.question'),
   LeadFields: PollFields,
@@ -30,7 +30,6 @@ export const pollView: PostView<PollPost> = {
       ? { label: i18n.t('polls.answers'), text: options.join('\n') }
       : { label: i18n.t('polls.closes'), text: formatMoment(closesAt, 'dayAndTime') };
   },
-  Card: PollBallot,
   Page: PollPage,
 };
 

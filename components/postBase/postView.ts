@@ -26,10 +26,17 @@ export interface ComposerOption {
   Fields(props: ComposerPart): ReactElement | null;
 }
 
-/** How a type of post is written and shown. */
-export interface PostView<P extends BasePost> {
+/** How a type of post is shown in a list. It is all of the type that a browser loads at its start. */
+export interface CardView<P extends BasePost> {
   look: Look;
   name(): string;
+  /** Above the title, on the card and on the page. */
+  Status?(props: { post: P }): ReactElement | null;
+  Card?(props: { post: P }): ReactElement | null;
+}
+
+/** How a type of post is written and shown. */
+export interface PostView<P extends BasePost> extends CardView<P> {
   /** What the composer suggests as a title. */
   exampleTitle(): string;
   titleLabel?(): string;
@@ -42,9 +49,6 @@ export interface PostView<P extends BasePost> {
   Review?(props: ReviewProps): ReactElement | null;
   /** A field that the definition's `mergedInput` names, as that input would leave it. */
   describeField?(name: string, input: PostInput, post: P): FieldDescription;
-  /** Above the title, on the card and on the page. */
-  Status?(props: { post: P }): ReactElement | null;
-  Card?(props: { post: P }): ReactElement | null;
   Page?(props: { post: P }): ReactElement | null;
   /** The heading of its page, where that is not the type's name. */
   heading?(post: P): string | undefined;

@@ -10,17 +10,16 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { isShown } from '@/domain/postBase/basePost';
-import { wordingIn } from '@/domain/posts/definitions';
-import type { Post } from '@/domain/posts/post';
+import { wordingIn, type Post } from '@/domain/posts/post';
 import { plainText } from '@/domain/richText';
 import { shortened } from '@/domain/text';
 import { currentLanguage } from '@/lib/i18n';
 import { openPost } from '@/lib/navigation';
 import { CardAction } from './CardAction';
+import { cardOf } from './cards';
 import { PostHeading } from './PostHeading';
 import { PostPictures } from './PostPictures';
 import { ThanksButton } from './ThanksButton';
-import { viewOf } from './views';
 
 /** About as many characters as the card's lines show. */
 const READ_ALOUD = 200;
@@ -30,7 +29,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
   const open = (): void => openPost(post.id);
   const { title, body } = wordingIn(currentLanguage(), post);
   const text = plainText(body);
-  const { Status, Card: Details } = viewOf(post.type);
+  const { Status, Card: Details } = cardOf(post.type);
   return (
     <Card role="article">
       <PostHeading showsType post={post} />

@@ -8,7 +8,7 @@ import { dotted } from '@/domain/dotted';
 import type { Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/account/useAccount';
 import { teamLabel } from '@/lib/i18n/readers';
-import { viewOf } from './views';
+import { cardOf } from './cards';
 
 interface Props {
   post: Post;
@@ -40,6 +40,6 @@ export function PostHeading({ post, showsType }: Props): ReactElement {
 }
 
 function TypePill({ type }: { type: Post['type'] }): ReactElement {
-  const { look, name } = viewOf(type);
+  const { look, name } = cardOf(type);
   return <StatusPill {...look} label={name()} />;
 }

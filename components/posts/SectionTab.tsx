@@ -8,7 +8,7 @@ import { StartCard } from '@/components/onboarding/StartCard';
 import { AddButton } from '@/components/ui/AddButton';
 import type { EmptyStateProps } from '@/constants/ui';
 import { isGuest } from '@/domain/accounts/user';
-import { typesIn } from '@/domain/posts/definitions';
+import { typesIn } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useNoneMatch } from '@/hooks/lists/useNoneMatch';
 import { officialSource, sectionSource } from '@/lib/api/posts';

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Option } from '@/components/ui/choice';
 import { FilterChips } from '@/components/ui/FilterChips';
 import type { Section } from '@/domain/postBase/basePost';
-import { hasOwnFilter } from '@/domain/posts/definitions';
-import type { PostType } from '@/domain/posts/post';
-import { typeOptions } from './views';
+import { hasOwnFilter, type PostType } from '@/domain/posts/post';
+import { typeOptions } from './cards';
 
 export type TypeChoice = PostType | 'all';
 

@@ -7,11 +7,8 @@ import { newsView } from '@/components/news/view';
 import { datePollView } from '@/components/polls/dateView';
 import { pollView } from '@/components/polls/view';
 import type { PostView } from '@/components/postBase/postView';
-import type { Option } from '@/components/ui/choice';
-import type { Section } from '@/domain/postBase/basePost';
-import { typesIn } from '@/domain/posts/definitions';
 import type { Post, PostOf, PostType, UnknownPost } from '@/domain/posts/post';
-import { i18n } from '@/lib/i18n';
+import { unknownCard } from './cards';
 
 const VIEWS: { [Type in PostType]: PostView<PostOf<Type>> } = {
   news: newsView,
@@ -26,21 +23,11 @@ const VIEWS: { [Type in PostType]: PostView<PostOf<Type>> } = {
 };
 
 const unknownView: PostView<UnknownPost> = {
-  look: { icon: 'document-text-outline', tone: 'neutral' },
-  name: () => i18n.t('posts.post'),
+  ...unknownCard,
   exampleTitle: () => '',
-  Card: UpdateHint,
   Page: UpdateHint,
 };
 
 export function viewOf(type: Post['type']): PostView<Post> {
   return type === 'unknown' ? unknownView : VIEWS[type];
-}
-
-export function typeOptions(section: Section): Option<PostType>[] {
-  return typesIn(section).map((type) => ({
-    value: type,
-    label: VIEWS[type].name(),
-    icon: VIEWS[type].look.icon,
-  }));
 }

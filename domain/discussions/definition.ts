@@ -3,4 +3,4 @@ import { plainDefinition } from '../postBase/definition';
 
 export type DiscussionPost = BasePost<'discussion'>;
 
-export const discussionDefinition = plainDefinition('feed');
+export const discussionDefinition = plainDefinition;

@@ -25,9 +25,6 @@ const fields = {
 type Form = SeriesForm & { event: EventForm };
 
 export const eventDefinition: PostDefinition<EventPost, typeof fields, Form> = {
-  section: 'feed',
-  // An event is under Help while it lacks helpers.
-  alsoListedAs: 'helpSeek',
   fields,
   savedInput: ({ event }) => ({ event: savedEventInput(event) }),
   mergedInput: (versions, merge) => ({ event: mergedEvent(mapVersions(versions, eventIn), merge) }),

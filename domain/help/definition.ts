@@ -6,7 +6,7 @@ import type { PublicDetails } from '../postBase/publicDetails';
 export type HelpPost = BasePost<'helpSeek' | 'helpOffer'>;
 
 export const helpDefinition = {
-  ...plainDefinition('help'),
+  ...plainDefinition,
   publicDetails: ({ type, status }: HelpPost, { t }: Translator): PublicDetails => ({
     labels: [
       t(type === 'helpSeek' ? 'help.seek.name' : 'help.offer.name'),

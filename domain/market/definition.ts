@@ -14,7 +14,6 @@ interface MarketForm {
 }
 
 export const marketDefinition: PostDefinition<MarketPost, typeof fields, MarketForm> = {
-  section: 'market',
   fields,
   savedInput: ({ market: { state, lentUntil, ...market } }) => ({ market }),
   mergedInput(versions, merge) {

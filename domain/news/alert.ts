@@ -67,3 +67,7 @@ export function saysTheSame(one: NewsPost, other: NewsPost): boolean {
 export function isSameWording(one: Wording, other: Wording): boolean {
   return one.title === other.title && one.body === other.body;
 }
+
+export function translationOfAlert({ alert }: NewsPost, language: Language): Wording | undefined {
+  return alert?.translation?.language === language ? alert.translation : undefined;
+}

@@ -2,14 +2,13 @@ import { isForGroups } from '../accounts/audiences';
 import { momentText } from '../i18n/dates';
 import type { PostDefinition } from '../postBase/definition';
 import { refuseUnless } from '../refusal';
-import { revisedAlert, isOfficialAuthor, stateOfAlert, type NewsPost } from './alert';
+import { isOfficialAuthor, revisedAlert, stateOfAlert, type NewsPost } from './alert';
 import { alertInput } from './calls';
 import { alertFormOf, alertInputOf, blankAlertForm, type AlertForm } from './form';
 
 const fields = { alert: alertInput.nullish() };
 
 export const newsDefinition: PostDefinition<NewsPost, typeof fields, { alert: AlertForm }> = {
-  section: 'feed',
   fields,
   savedInput: ({ alert }) =>
     alert ? { alert: { endsAt: alert.endsAt, translation: alert.translation } } : {},
@@ -32,8 +31,6 @@ export const newsDefinition: PostDefinition<NewsPost, typeof fields, { alert: Al
   refusesSchedule: ({ alert }, before) => !!(alert ?? before?.alert),
   texts: ({ alert }) =>
     alert?.translation ? [alert.translation.title, alert.translation.body] : [],
-  translation: ({ alert }, language) =>
-    alert?.translation?.language === language ? alert.translation : undefined,
   publicDetails({ alert, title }, translator, now) {
     if (!alert) return {};
     const { t } = translator;

@@ -17,8 +17,6 @@ const fields = { datePoll: datePollInput.nullish() };
 type Form = { datePoll: DatePollInput };
 
 export const datePollDefinition: PostDefinition<DatePollPost, typeof fields, Form> = {
-  section: 'feed',
-  alsoListedAs: 'poll',
   fields,
   savedInput: ({ poll: { options, place, duration } }) => ({
     datePoll: { dates: options.map(({ startsAt }) => startsAt), place, duration },

@@ -9,7 +9,6 @@ import { hasNamedVotes, isOpen, revisedPoll, savedPollInput, type PollPost } fro
 const fields = { poll: pollInput.nullish() };
 
 export const pollDefinition: PostDefinition<PollPost, typeof fields, { poll: PollInput }> = {
-  section: 'feed',
   fields,
   savedInput: ({ poll }) => ({ poll: savedPollInput(poll) }),
   mergedInput(versions, merge) {

@@ -2,9 +2,8 @@ import type { z } from 'zod';
 import type { Addressing } from '../accounts/audiences';
 import type { User } from '../accounts/user';
 import type { Translator } from '../i18n/translator';
-import type { Language } from '../language';
 import type { Merge, Versions } from '../merge';
-import type { BasePost, Section, Wording } from './basePost';
+import type { BasePost } from './basePost';
 import type { BaseInput } from './input';
 import type { PublicDetails } from './publicDetails';
 
@@ -15,9 +14,6 @@ type Details<P> = Omit<P, keyof BasePost> & Partial<Pick<BasePost, 'inHelp'>>;
 
 /** What app and server must know about a type of post. */
 export interface PostDefinition<P extends BasePost, Fields extends z.ZodRawShape, Form> {
-  section: Section;
-  /** Another type whose filter chip shows this one too. */
-  alsoListedAs?: string;
   /** What it adds to the input of `savePost`. */
   fields: Fields;
   /** The input that would save the post as it is. */
@@ -44,8 +40,6 @@ export interface PostDefinition<P extends BasePost, Fields extends z.ZodRawShape
   runsUntil?(input: InputOf<Fields>): number | undefined;
   /** What its author wrote beside title and body, for search and for a report's evidence. */
   texts(post: P): string[];
-  /** Title and body in another language, if the author gave them. */
-  translation?(post: P, language: Language): Wording | undefined;
   /** What of its fields the author's data export shows. Anything not named here stays out. */
   exported(post: P): object;
   /** What of its fields the public pages show, in words. */
@@ -58,20 +52,18 @@ export interface PostDefinition<P extends BasePost, Fields extends z.ZodRawShape
 
 type Nothing = Record<never, never>;
 
+const nothing = (): Nothing => ({});
+
 /** The definition of a type that has only a title, a body and pictures. */
-export function plainDefinition(section: Section): PostDefinition<BasePost, Nothing, Nothing> {
-  const nothing = (): Nothing => ({});
-  return {
-    section,
-    fields: {},
-    savedInput: nothing,
-    mergedInput: nothing,
-    blankForm: nothing,
-    formOf: nothing,
-    inputOf: nothing,
-    revise: nothing,
-    texts: () => [],
-    exported: nothing,
-    publicDetails: nothing,
-  };
-}
+export const plainDefinition: PostDefinition<BasePost, Nothing, Nothing> = {
+  fields: {},
+  savedInput: nothing,
+  mergedInput: nothing,
+  blankForm: nothing,
+  formOf: nothing,
+  inputOf: nothing,
+  revise: nothing,
+  texts: () => [],
+  exported: nothing,
+  publicDetails: nothing,
+};

@@ -4,7 +4,8 @@ import { id } from '../fields';
 import { ITEM_MARKS } from '../market/market';
 import type { SaveResult } from '../postBase/basePost';
 import { baseInput } from '../postBase/input';
-import { POST_TYPES, TYPE_FIELDS } from './definitions';
+import { TYPE_FIELDS } from './definitions';
+import { POST_TYPES } from './post';
 
 const postVersion = baseInput.extend({ type: z.enum(POST_TYPES), ...TYPE_FIELDS });
 

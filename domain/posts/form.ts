@@ -2,9 +2,9 @@ import { isGuest, municipalityOf, type Account, type User } from '../accounts/us
 import { NO_SCHEDULE, type Schedule } from '../postBase/schedule';
 import { homeOfAuthor, mayAddressMunicipality } from './addressing';
 import type { PostInput } from './calls';
-import { blankTypeForms, definitionOf, POST_TYPES, type TypeForms } from './definitions';
+import { blankTypeForms, definitionOf, type TypeForms } from './definitions';
 import { savedInputOf } from './edit';
-import type { KnownPost, PostType } from './post';
+import { POST_TYPES, type KnownPost, type PostType } from './post';
 
 /** What form, call and stored post have in the same shape. */
 type CommonFields = Pick<

@@ -8,10 +8,9 @@ import {
 import { municipalityOf, type Account, type User } from '@/domain/accounts/user';
 import { MAX_ALTERNATIVES } from '@/domain/chunks';
 import { EVERYONE, type SaveResult } from '@/domain/postBase/basePost';
-import { type PostInput, type PostMark } from '@/domain/posts/calls';
-import { decodePost, typesListedAs } from '@/domain/posts/definitions';
+import type { PostInput, PostMark } from '@/domain/posts/calls';
 import type { OwnAnswers } from '@/domain/posts/ownAnswers';
-import type { Post, PostType } from '@/domain/posts/post';
+import { decodePost, typesListedAs, type Post, type PostType } from '@/domain/posts/post';
 import type { Identified, Source } from '@/lib/sync/source';
 import { call } from './call';
 import type { Filter } from './query';

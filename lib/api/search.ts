@@ -1,8 +1,7 @@
 import type { Profile } from '@/domain/accounts/user';
 import type { Group } from '@/domain/groups/group';
-import { decodePost } from '@/domain/posts/definitions';
-import type { Post } from '@/domain/posts/post';
-import { type FoundWaste, type SearchCursor } from '@/domain/search/calls';
+import { decodePost, type Post } from '@/domain/posts/post';
+import type { FoundWaste, SearchCursor } from '@/domain/search/calls';
 import { call } from './call';
 
 export type Found = { id: string } & (

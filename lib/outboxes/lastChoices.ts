@@ -3,8 +3,8 @@ import type { User } from '@/domain/accounts/user';
 import { ownTeams } from '@/domain/groups/team';
 import { isAlertForm } from '@/domain/news/form';
 import type { Section } from '@/domain/postBase/basePost';
-import { sectionOf } from '@/domain/posts/definitions';
 import { usualReaders, type PostForm } from '@/domain/posts/form';
+import { sectionOf } from '@/domain/posts/post';
 import { inBackground } from '@/lib/failures';
 import { accountFolder, readStored, writeStored } from '@/lib/sync/storedJson';
 

@@ -1,9 +1,8 @@
 import type { User } from '@/domain/accounts/user';
 import { mayInGroup } from '@/domain/groups/roles';
 import { homeOfAuthor } from '@/domain/posts/addressing';
-import { POST_TYPES, sectionOf } from '@/domain/posts/definitions';
 import { atPresentHome, blankPostForm, postFormOf, type PostForm } from '@/domain/posts/form';
-import type { PostType } from '@/domain/posts/post';
+import { POST_TYPES, sectionOf, type PostType } from '@/domain/posts/post';
 import { postSource } from '@/lib/api/posts';
 import { newId } from '@/lib/ids';
 import type { ComposerParams } from '@/lib/navigation';

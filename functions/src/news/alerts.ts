@@ -4,15 +4,15 @@ import { inEveryLanguage, type Translated } from '@/domain/language';
 import {
   isAlert,
   isInForce,
+  isOfficialAuthor,
   reminderTime,
   saysTheSame,
-  isOfficialAuthor,
   type AlertPost,
   type NewsPost,
 } from '@/domain/news/alert';
 import { giveAllClearCall } from '@/domain/news/calls';
 import type { Broadcast } from '@/domain/news/reach';
-import { wordingIn } from '@/domain/posts/definitions';
+import { wordingIn } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
 import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';

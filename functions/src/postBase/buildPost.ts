@@ -1,8 +1,8 @@
 import { audiencesOfPost, EVERYONE, type BasePost } from '@/domain/postBase/basePost';
 import { addressingOf, suitsWebsite } from '@/domain/posts/addressing';
-import { definitionOf, sectionOf } from '@/domain/posts/definitions';
+import { definitionOf } from '@/domain/posts/definitions';
 import { forumToPinIn } from '@/domain/posts/pins';
-import type { Post } from '@/domain/posts/post';
+import { sectionOf, type Post } from '@/domain/posts/post';
 import { revisedPublication } from '@/domain/posts/publication';
 import { municipalityName } from '@/domain/regions';
 import type { SaveContext } from './postArea';
