@@ -4,14 +4,22 @@ import * as z from 'zod';
 import { FormText } from '@/components/forms/FormText';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { MenuCard } from '@/components/ui/MenuCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import type { Absence } from '@/domain/accounts/user';
+import { dotted } from '@/domain/dotted';
 import { daySpan, EVENT_LIMITS, reason } from '@/domain/events/calls';
-import { dayOf, DAYS_A_WEEK } from '@/domain/time/days';
+import { dayOf, DAYS_A_WEEK, lastMomentOf } from '@/domain/time/days';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useAction } from '@/hooks/actions/useAction';
 import { useField } from '@/hooks/forms/useField';
 import { useServerForm } from '@/hooks/forms/useServerForm';
 import { useNow } from '@/hooks/ui/useNow';
-import { declineSpan } from '@/lib/api/attendance';
+import { declineSpan, endAbsence } from '@/lib/api/attendance';
+import { formatTimes } from '@/lib/i18n/eventTimes';
 import { showToast } from '@/lib/stores/toast';
 import { DaySpanFields } from './DaySpanFields';
 
@@ -31,16 +39,24 @@ export function AwayChip(): ReactElement {
 function AwaySheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
+  const { absences = [] } = useAccount().user;
   const nextWeek = { from: dayOf(now, 1), until: dayOf(now, DAYS_A_WEEK) };
   const form = useServerForm(awayForm, { span: nextWeek, reason: '' }, async (typed) => {
     const dates = await declineSpan({ ...typed.span, reason: typed.reason });
     onClose();
-    showToast(dates > 0 ? t('answers.series.declined', { dates }) : t('answers.away.nothing'));
+    showToast(dates > 0 ? t('answers.series.declined', { dates }) : t('answers.away.noted'));
   });
   const span = useField(form.control, 'span');
   return (
     <Sheet visible title={t('answers.away.title')} onClose={onClose}>
       <Text tone="quiet">{t('answers.away.hint')}</Text>
+      {absences.length > 0 && (
+        <MenuCard>
+          {absences.map((absence) => (
+            <AbsenceRow key={`${absence.startsAt}-${absence.endsAt}`} absence={absence} />
+          ))}
+        </MenuCard>
+      )}
       <DaySpanFields {...span} />
       <FormText
         control={form.control}
@@ -51,5 +67,32 @@ function AwaySheet({ onClose }: { onClose: () => void }): ReactElement {
       />
       <Button label={t('answers.away.confirm')} busy={form.busy} onPress={form.submit} />
     </Sheet>
+  );
+}
+
+function AbsenceRow({ absence }: { absence: Absence }): ReactElement {
+  const { t } = useTranslation();
+  const days = formatTimes({ ...absence, allDay: true }, useNow());
+  const remove = useAction(
+    () => endAbsence({ from: absence.startsAt, until: lastMomentOf(absence) }),
+    {
+      title: t('answers.away.removeQuestion'),
+      message: t('answers.away.removeHint'),
+      confirmLabel: t('answers.away.remove'),
+    },
+  );
+  return (
+    <ListRow
+      title={days}
+      subtitle={absence.reason || undefined}
+      trailing={
+        <IconButton
+          icon="trash-outline"
+          label={dotted(t('answers.away.remove'), days)}
+          disabled={remove.busy}
+          onPress={() => remove.run()}
+        />
+      }
+    />
   );
 }

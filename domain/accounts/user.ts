@@ -4,6 +4,7 @@ import type { Language } from '../language';
 import type { MarketCategory } from '../marketCategories';
 import type { Region } from '../regions';
 import type { Terms } from '../searchTerms';
+import type { Period } from '../time/days';
 import type { Usage } from '../usage';
 
 /** `users/{id}`: private to its owner. */
@@ -49,6 +50,9 @@ export interface User {
   watches?: Watch[];
   /** Whether there are any, so that a new offer reads only those who have some. */
   watchesMarket?: boolean;
+  absences?: Absence[];
+  /** Whether there are any, so that a new date reads only those who have some. */
+  hasAbsences?: boolean;
   /** Kept by the server for the rules, which refuse a new photo past the daily limit. */
   photoChanges?: Usage;
   createdAt: number;
@@ -68,6 +72,11 @@ export interface Dependant {
 export interface Watch {
   query: string | null;
   category: MarketCategory | null;
+}
+
+/** Whole days of "I am away". It is kept until they are over. */
+export interface Absence extends Period {
+  reason: string;
 }
 
 /** One signed-in device. */

@@ -16,6 +16,7 @@ export const EVENT_LIMITS = {
   answerDaysBefore: 180,
   reason: 200,
   datesInSpan: 400,
+  absences: 30,
 };
 
 const extraGuests = z.int().min(0).max(EVENT_LIMITS.extraGuests, 'tooManyGuests');
@@ -80,11 +81,14 @@ export function periodOf({ from, until }: DaySpan): Period {
   return { startsAt: dayOf(from), endsAt: dayOf(until, 1) };
 }
 
-/** Declines the dates in the caller's agenda that start on those days, and gives up such shifts. */
+/** Declines the caller's dates that start on those days, also those added later, and gives up such shifts. */
 export const declineSpanCall = contract(
   'declineSpan',
   daySpan.extend({ reason: reason.nullish() }),
 ).returning<{ declinedCount: number }>();
+
+/** Forgets the absences within those days. What has been declined stays so. */
+export const endAbsenceCall = contract('endAbsence', daySpan).returning<void>();
 
 export const cancelEventCall = contract(
   'cancelEvent',

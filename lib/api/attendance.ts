@@ -20,6 +20,10 @@ export async function declineSpan(span: DaySpan & { reason: string }): Promise<n
   return (await call('declineSpan', span)).declinedCount;
 }
 
+export function endAbsence(span: DaySpan): Promise<void> {
+  return call('endAbsence', span);
+}
+
 function newestAnswerSource(postId: string): Source<Attendance> {
   return listSource<Attendance>({
     collection: 'attendance',

@@ -2,7 +2,7 @@ import { parse } from 'csv-parse/sync';
 import { HOUR } from '@/domain/durations';
 import { dayOf } from '@/domain/time/days';
 import { exportTable } from '@/functions/src/attendance/exportTable';
-import { answerSeries, declineSpan } from '@/functions/src/attendance/manyDates';
+import { answerSeries, declineSpan, endAbsence } from '@/functions/src/attendance/manyDates';
 import { remindUnanswered, startEveningReminders } from '@/functions/src/attendance/reminders';
 import { answerForMember, markPresent, rollCall } from '@/functions/src/attendance/rollCall';
 import { exportCalendar } from '@/functions/src/calendars/exportCalendar';
@@ -10,9 +10,13 @@ import { saveComment } from '@/functions/src/comments/saveComment';
 import { notificationPrefs } from '@/functions/src/core/collections';
 import { answerEvent } from '@/functions/src/events/answerEvent';
 import { attendanceRef } from '@/functions/src/events/attendance';
+import { saveTeam } from '@/functions/src/groups/teams';
 import { exportData } from '@/functions/src/privacy/exportData';
+import { prolongSeries } from '@/functions/src/series/prolongSeries';
 import { foundBand, statesAt } from '../support/band';
+import { edit } from '../support/edits';
 import { answer, publishEvent } from '../support/events';
+import { formTeam } from '../support/groups';
 import { datesOf, evening, publishSeries } from '../support/series';
 import { read, refusalOf, server } from '../support/server';
 import { CAKE, GRILL, take } from '../support/shifts';
@@ -163,6 +167,77 @@ test('one answers for a whole series, and declines the dates and shifts of a hol
   expect(
     await refusalOf(nina.call(declineSpan, { ...holiday, until: dayOf(server.time, 400) })),
   ).toBe('spanTooLong');
+});
+
+test('an answer that an organiser gives twice is told once', async () => {
+  const input = { postId: (await publishIn(7)).id, userId: nina.id, going: true };
+  await ruedi.call(answerForMember, input);
+  const told = await server.pushesTo(nina);
+  await ruedi.call(answerForMember, input);
+  expect(await server.pushesTo(nina)).toEqual(told);
+});
+
+describe('an absence', () => {
+  const holiday = () => ({ from: dayOf(server.time, 14), until: dayOf(server.time, 35) });
+  beforeEach(() => nina.call(declineSpan, { ...holiday(), reason: 'Skiing' }));
+
+  async function answersTo(dates) {
+    await server.runJobs();
+    const answers = await Promise.all(dates.map(({ id }) => read(attendanceRef(id, nina.id))));
+    return answers.map((one) => one && `${one.state} ${one.reason}`.trim());
+  }
+  const SKIING = 'declined Skiing';
+
+  test('declines the dates of a new or prolonged series, but none that she has accepted since', async () => {
+    const series = await publishSeries(ruedi, {}, asBand);
+    await server.runJobs();
+    await answer(nina, (await datesOf(series))[2]);
+    await ruedi.call(prolongSeries, { postId: series.id, until: evening(42).startsAt });
+    await edit(ruedi, (await datesOf(series))[2], { event: evening(22) });
+    expect(await answersTo(await datesOf(series))).toEqual([
+      undefined,
+      SKIING,
+      'accepted',
+      SKIING,
+      SKIING,
+      undefined,
+    ]);
+  });
+
+  test('declines a date that moves into it, appears on schedule, or is her new team’s', async () => {
+    const moved = await publishIn(7);
+    await edit(ruedi, moved, { event: evening(15) });
+    const schedule = { publishAt: server.time + HOUR, showUntil: null };
+    const scheduled = await publishEvent(ruedi, evening(16), { ...asBand, schedule });
+    const { id } = await formTeam(ruedi, groupId, [ruedi]);
+    const ofTeam = await publishEvent(ruedi, evening(17), {
+      ...asBand,
+      visibility: 'team',
+      teamId: id,
+    });
+    expect(await answersTo([moved, scheduled, ofTeam])).toEqual([SKIING, undefined, undefined]);
+    await ruedi.call(saveTeam, { id, groupId, add: [nina.id] });
+    server.time += HOUR;
+    expect(await answersTo([scheduled, ofTeam])).toEqual([SKIING, SKIING]);
+  });
+
+  test('keeps its reason from a member who adds an event, and stops once it is ended', async () => {
+    const byBeat = await publishEvent(beat, evening(15), {
+      visibility: 'groups',
+      groupIds: [groupId],
+    });
+    expect(await answersTo([byBeat])).toEqual(['declined']);
+    await nina.call(endAbsence, holiday());
+    expect(await answersTo([byBeat, await publishIn(16)])).toEqual(['declined', undefined]);
+  });
+
+  test('is in her export until it is over', async () => {
+    const exported = async () => (await nina.call(exportData, {})).account[0].absences;
+    expect(await exported()).toMatchObject([{ reason: 'Skiing' }]);
+    server.time = dayOf(server.time, 36);
+    await server.runJobs();
+    expect(await exported()).toEqual([]);
+  });
 });
 
 describe('tables', () => {

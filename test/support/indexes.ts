@@ -23,6 +23,7 @@ const ONLY_EQUALITY = [
   'threads: audiences[] state topic',
   'threads: audiences[] topic',
   'threads: groupId kind',
+  'users: audiences[] hasAbsences',
   'users: audiences[] watchesMarket',
   'users: homeMunicipalityId waste.zoneId',
   // Only tests ask these.

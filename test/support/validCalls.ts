@@ -94,6 +94,7 @@ export const VALID_CALLS = [
   ['deletePost', anna, { postId: 'sledge' }],
   ['deleteTeam', anna, { teamId: 'committee' }],
   ['deleteWasteZone', anna, zone],
+  ['endAbsence', beat, { from: TAKEN_AT, until: soon }],
   ['endOtherSessions', beat, {}],
   ['editMessage', beat, { messageId: 'offer', text: 'I take it.' }],
   ['reactToMessage', anna, { messageId: 'offer', emoji: '👍' }],

@@ -160,10 +160,10 @@ export const answers = {
   away: {
     title: { en: 'I am away', de: 'Ich bin weg', fr: 'Je m’absente', it: 'Sono via' },
     hint: {
-      en: 'Declines everything that is now in your agenda for these days, and gives up your shifts.',
-      de: 'Meldet Sie von allem ab, was jetzt für diese Tage in Ihrer Agenda steht, auch von Ihren Einsätzen.',
-      fr: 'Note votre absence à tout ce qui figure à présent dans votre agenda ces jours-là, tâches comprises.',
-      it: 'Segna la sua assenza a tutto ciò che ora è in agenda in quei giorni, turni compresi.',
+      en: 'Declines everything in your agenda on these days, also what is added later, and gives up your shifts.',
+      de: 'Meldet Sie an diesen Tagen von allen Terminen und Einsätzen ab, auch von Terminen, die später dazukommen.',
+      fr: 'Note votre absence à tout votre agenda ces jours-là, y compris les tâches et les dates ajoutées plus tard.',
+      it: 'Segna la sua assenza a tutto ciò che è in agenda in quei giorni, compresi i turni e le date aggiunte più tardi.',
     },
     confirm: {
       en: 'Decline these days',
@@ -171,11 +171,24 @@ export const answers = {
       fr: 'Noter mon absence',
       it: 'Segna la mia assenza',
     },
-    nothing: {
-      en: 'There was nothing to decline on these days.',
-      de: 'An diesen Tagen gab es nichts abzumelden.',
-      fr: 'Il n’y avait rien à annuler ces jours-là.',
-      it: 'In quei giorni non c’era nulla da disdire.',
+    noted: {
+      en: 'Your absence is noted.',
+      de: 'Ihre Abwesenheit ist notiert.',
+      fr: 'Votre absence est notée.',
+      it: 'La sua assenza è stata registrata.',
+    },
+    remove: { en: 'Remove', de: 'Entfernen', fr: 'Supprimer', it: 'Rimuovi' },
+    removeQuestion: {
+      en: 'Remove this absence?',
+      de: 'Diese Abwesenheit entfernen?',
+      fr: 'Supprimer cette absence ?',
+      it: 'Rimuovere questa assenza?',
+    },
+    removeHint: {
+      en: 'New dates are no longer declined. Those that are declined stay so until you accept them.',
+      de: 'Von neuen Terminen werden Sie nicht mehr abgemeldet. Bisherige Abmeldungen bleiben, bis Sie zusagen.',
+      fr: 'Votre absence ne sera plus notée aux nouvelles dates. Aux autres, elle reste jusqu’à ce que vous acceptiez.',
+      it: 'L’assenza non sarà più segnata per le nuove date. Per le altre resta finché non accetta.',
     },
   },
   from: { en: 'First day', de: 'Erster Tag', fr: 'Premier jour', it: 'Primo giorno' },

@@ -1,6 +1,6 @@
 import type { Area } from '../core/area';
 import { exportTable } from './exportTable';
-import { answerSeries, declineSpan } from './manyDates';
+import { answerSeries, declineSpan, endAbsence } from './manyDates';
 import { remindOfDates, remindUnanswered, startEveningReminders } from './reminders';
 import { answerForMember, markPresent, rollCall } from './rollCall';
 
@@ -12,6 +12,7 @@ export const attendanceArea: Area = {
     remindUnanswered,
     answerSeries,
     declineSpan,
+    endAbsence,
     exportTable,
   ],
   jobs: [remindOfDates],

@@ -1,9 +1,12 @@
 /** Each date is answered in a commit of its own, as if the person had tapped through them. */
 import { sharesAudience } from '@/domain/accounts/audiences';
+import type { Absence } from '@/domain/accounts/user';
 import { chunksOf } from '@/domain/chunks';
+import { absencesOutside } from '@/domain/events/absence';
 import {
   answerSeriesCall,
   declineSpanCall,
+  endAbsenceCall,
   EVENT_LIMITS,
   periodOf,
   type SeriesOutcome,
@@ -13,8 +16,10 @@ import { isEvent } from '@/domain/events/eventPost';
 import type { AttendanceState } from '@/domain/participants';
 import { isRefusal, Refusal, refuseUnless } from '@/domain/refusal';
 import { readOwnDates } from '../calendars/agenda';
-import { residentCall } from '../core/callable';
+import { readCaller, residentCall, type ResidentContext } from '../core/callable';
+import { scheduleOnce } from '../core/jobs';
 import { transact } from '../core/transaction';
+import { forgetPastAbsences, setAbsences } from '../events/absences';
 import { giveAnswer, prepareToAnswer } from '../events/answerEvent';
 import { readWholeSeries } from '../events/readDates';
 import { answerShift } from '../events/takeShift';
@@ -82,6 +87,7 @@ export const declineSpan = residentCall(
       context,
     );
 
+    await noteAbsence({ ...period, reason: reason ?? '' }, context);
     // Shifts first: a helper's answer is for every reader, and so takes no reason.
     const shifts = await answerEach(
       dates.flatMap(({ post, shift }) => (shift ? { postId: post.id, shiftId: shift.id } : [])),
@@ -94,4 +100,28 @@ export const declineSpan = residentCall(
     return { declinedCount: shifts.declined + events.declined };
   },
   { hourlyLimit: HOURLY_LIMIT, whileSuspended: true },
+);
+
+function noteAbsence(absence: Absence, context: ResidentContext): Promise<void> {
+  return transact(async (tx) => {
+    const user = await readCaller(tx, context);
+    const absences = [...absencesOutside(user, absence), absence];
+    refuseUnless(absences.length <= EVENT_LIMITS.absences, 'tooMany');
+    setAbsences(
+      tx,
+      user.id,
+      absences.sort((one, other) => one.startsAt - other.startsAt),
+    );
+    scheduleOnce(tx, forgetPastAbsences, { userId: user.id }, absence.endsAt);
+  });
+}
+
+export const endAbsence = residentCall(
+  endAbsenceCall,
+  (span, context) =>
+    transact(async (tx) => {
+      const user = await readCaller(tx, context);
+      setAbsences(tx, user.id, absencesOutside(user, periodOf(span)));
+    }),
+  { whileSuspended: true },
 );

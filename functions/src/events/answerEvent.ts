@@ -1,10 +1,11 @@
+import { dequal } from 'dequal';
 import type { User } from '@/domain/accounts/user';
 import type { Byline } from '@/domain/byline';
-import { partyIn } from '@/domain/events/answer';
+import { partyIn, type Answer } from '@/domain/events/answer';
 import { answerEventCall, type AnswerInput } from '@/domain/events/calls';
 import { isOver, isPastAnswerBy } from '@/domain/events/event';
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
-import { asksForMore, withAnswer, type SignUps } from '@/domain/events/signUps';
+import { answersIn, asksForMore, withAnswer, type SignUps } from '@/domain/events/signUps';
 import { everyoneIn, stateIn, type AttendanceState } from '@/domain/participants';
 import { mayManage } from '@/domain/postBase/basePost';
 import { refuseUnless } from '@/domain/refusal';
@@ -82,7 +83,8 @@ export function giveAnswer(
     const change = { before, after: withAnswer(before, event, person.id, party), signatures };
     const context = { tx, actorId: user.id, now };
     const { queues } = changeSignUps(post, change, context);
-    if (person.id !== user.id) {
+    const answerIn = (all: SignUps): Answer | undefined => answersIn(all).get(person.id);
+    if (person.id !== user.id && !dequal(answerIn(before), answerIn(change.after))) {
       const news = { post, date: dateOf(post, event), userIds: [person.id] };
       announceToPeople(party ? 'acceptedForYou' : 'declinedForYou', news, context);
     }

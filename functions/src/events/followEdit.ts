@@ -2,6 +2,7 @@ import { dequal } from 'dequal';
 import { eventStamp } from '@/domain/events/attendance';
 import type { EventPost } from '@/domain/events/eventPost';
 import type { SaveContext } from '../postBase/postArea';
+import { declineForAbsentMembers } from './absences';
 import { followEventChange } from './changeEvent';
 import { notifyOfHiddenEvent } from './hiddenEvents';
 import { notifyOfAddedDates } from './notices';
@@ -14,6 +15,8 @@ export function followEventEdit(
   { tx, before, user, now }: SaveContext<EventPost>,
 ): void {
   const context = { tx, actorId: user.id, now };
+  const isReplanned = !!before && !dequal(eventStamp(before), eventStamp(post));
+  if (!before || isReplanned) declineForAbsentMembers(tx, post);
   // Nobody knows a scheduled event yet, so there is no change to tell of.
   if (!before || before.phase === 'scheduled') {
     // An event that is typed in is announced as a new post.
@@ -26,5 +29,5 @@ export function followEventEdit(
     notifyOfHiddenEvent({ ...post, event: before.event }, context);
   }
   if (post.title !== before.title) refreshSeriesCards(tx, before);
-  if (!dequal(eventStamp(before), eventStamp(post))) reviewAnswers(tx, post.id);
+  if (isReplanned) reviewAnswers(tx, post.id);
 }

@@ -3,6 +3,7 @@ import { isImported, type EventPost } from '@/domain/events/eventPost';
 import { everyoneConcerned } from '@/domain/events/signUps';
 import { signUps } from '../core/collections';
 import type { PostArea } from '../postBase/postArea';
+import { declineForAbsentMembers, declineWhileAway, forgetPastAbsences } from './absences';
 import { answerEvent } from './answerEvent';
 import { readSignUps, readSilentIds, withSignUps } from './attendance';
 import { cancelEvent } from './cancelEvent';
@@ -20,10 +21,18 @@ import { takeShift } from './takeShift';
 
 export const eventsArea: PostArea<EventPost> = {
   endpoints: [answerEvent, cancelEvent, takeShift],
-  jobs: [releasePlaces, placeCards, indexNextImportedDate, leaveHelp],
+  jobs: [
+    releasePlaces,
+    placeCards,
+    indexNextImportedDate,
+    leaveHelp,
+    declineWhileAway,
+    forgetPastAbsences,
+  ],
   beforeSave: limitNewSeries,
   afterSave: followEventEdit,
   saveSiblings: saveSeries,
+  afterPublishing: (post, tx) => declineForAbsentMembers(tx, post),
   afterHiding(post, context) {
     notifyOfHiddenEvent(post, context);
     refreshSeriesCards(context.tx, post);
@@ -31,6 +40,7 @@ export const eventsArea: PostArea<EventPost> = {
   afterRestoring(post, context, isFirstShowing) {
     if (!isFirstShowing || post.eventWhenHidden) notifyOfRestoredEvent(post, context);
     else if (isImported(post)) notifyOfAddedDates([post], [], context);
+    declineForAbsentMembers(context.tx, post);
     refreshSeriesCards(context.tx, post);
   },
   afterDeletion(post, { tx, now }) {

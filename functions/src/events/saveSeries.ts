@@ -17,6 +17,7 @@ import type { Transaction } from '../core/transaction';
 import { discardPictures } from '../pictures/pictures';
 import { buildPost } from '../postBase/buildPost';
 import type { SaveContext } from '../postBase/postArea';
+import { declineForAbsentMembers } from './absences';
 import { followEventEdit } from './followEdit';
 import { readDatesToChange } from './readDates';
 import { refreshSeriesCards } from './seriesCards';
@@ -57,14 +58,16 @@ function addLaterDates(first: SeriesDate, repeat: RepeatInput, { tx }: SaveConte
   const [, ...laterDays] = daysOfSeries(first.event.startsAt, repeat);
   for (const [index, day] of laterDays.entries()) {
     const ref = posts().doc();
-    tx.set(ref, {
+    const date = {
       ...first,
       id: ref.id,
       ...listing(false),
       inHelp: false,
       event: { ...first.event, ...movedToDay(first.event, day) },
       series: { ...first.series, position: index + 1 },
-    });
+    };
+    tx.set(ref, date);
+    declineForAbsentMembers(tx, date);
   }
 }
 

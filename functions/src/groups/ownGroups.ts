@@ -1,6 +1,7 @@
 /** Copies memberships and teams into the user document, where rules and calls read them. */
 import { FieldValue } from 'firebase-admin/firestore';
 import { audience } from '@/domain/accounts/audiences';
+import type { User } from '@/domain/accounts/user';
 import { threadIdOf } from '@/domain/chat/thread';
 import { GROUP_LIMITS } from '@/domain/groups/calls';
 import { municipalitiesSpokenFor, type OwnGroup } from '@/domain/groups/group';
@@ -11,6 +12,7 @@ import { skipHistory } from '../chat/chatStates';
 import { memberships, users } from '../core/collections';
 import { membershipRef } from '../core/memberships';
 import type { Transaction } from '../core/transaction';
+import { declineForNewMember } from '../events/absences';
 import { endEnrolments } from '../people/dependants';
 
 function presence(value: string, isPresent: boolean): FieldValue {
@@ -31,7 +33,7 @@ export async function setOwnGroup(
   const isMember = entry !== undefined;
   const others = Object.entries(user.groups).filter(([id]) => id !== groupId);
   refuseUnless(others.length < GROUP_LIMITS.groupsOfPerson || !isMember, 'tooManyGroups');
-  if (isMember && !user.groups[groupId]) await skipHistory(tx, threadIdOf.group(groupId), [userId]);
+  if (isMember && !user.groups[groupId]) await welcome(tx, 'group', groupId, [user]);
   const groups = { ...Object.fromEntries(others), ...(entry && { [groupId]: entry }) };
   const speaksFor = municipalitiesSpokenFor(groups);
   tx.update(userRef, {
@@ -57,22 +59,37 @@ export async function setInTeam(
     tx.getAll(userIds.map((id) => membershipRef(team.groupId, id))),
   ]);
   const { id, groupId, name } = team;
+  const found = people.filter((user) => user !== undefined);
   if (isIn)
-    await skipHistory(
+    await welcome(
       tx,
-      threadIdOf.team(id),
-      people.flatMap((user) =>
-        user && !user.audiences.includes(audience.team(id)) ? user.id : [],
-      ),
+      'team',
+      id,
+      found.filter((user) => !user.audiences.includes(audience.team(id))),
     );
   const access = {
     audiences: presence(audience.team(id), isIn),
     [`teams.${id}`]: isIn ? { id, groupId, name } : FieldValue.delete(),
   };
   const teamIds = presence(id, isIn);
-  for (const user of people.filter((one) => one !== undefined)) {
+  for (const user of found) {
     tx.update(users().doc(user.id), access);
     if (!isIn) endEnrolments(tx, user, { teamId: id });
   }
   members.forEach((member) => member && tx.update(memberships().doc(member.id), { teamIds }));
+}
+
+/** Newcomers find the chat read, and the dates of their absences declined. */
+async function welcome(
+  tx: Transaction,
+  kind: 'group' | 'team',
+  id: string,
+  newcomers: User[],
+): Promise<void> {
+  await skipHistory(
+    tx,
+    threadIdOf[kind](id),
+    newcomers.map((user) => user.id),
+  );
+  newcomers.forEach((user) => declineForNewMember(tx, user, audience[kind](id)));
 }

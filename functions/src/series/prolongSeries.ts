@@ -7,6 +7,7 @@ import { prolongSeriesCall, SERIES_LIMITS } from '@/domain/series/calls';
 import { residentCall } from '../core/callable';
 import { posts, signUps } from '../core/collections';
 import { transact } from '../core/transaction';
+import { declineForAbsentMembers } from '../events/absences';
 import { notifyOfAddedDates } from '../events/notices';
 import { readDatesToChange } from '../events/readDates';
 import { refreshSeriesCards } from '../events/seriesCards';
@@ -50,7 +51,10 @@ export const prolongSeries = residentCall(
           series: { ...series, position: date.position, ownFields: [] },
         };
       });
-      added.forEach((date) => tx.set(posts().doc(date.id), date));
+      for (const date of added) {
+        tx.set(posts().doc(date.id), date);
+        declineForAbsentMembers(tx, date);
+      }
       const earlier = await tx.getAll(dates.map(({ id }) => signUps().doc(id)));
       const regulars = new Set(earlier.flatMap((one) => (one ? everyoneConcerned(one) : [])));
       notifyOfAddedDates(added, [...regulars], { tx, actorId: context.user.id, now: context.now });
