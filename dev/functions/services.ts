@@ -11,7 +11,7 @@ async function askMediaServer(location: string, request: RequestInit): Promise<R
 }
 
 /** Puts a picture or a PDF on the media server as the app would, and returns its URL. */
-export async function trustedMediaUrl(
+export async function storePicture(
   ownerId: string,
   content: Buffer,
   type = 'image/jpeg',
