@@ -6,6 +6,7 @@ import { startDiagnostics } from '@/lib/device/diagnostics';
 import { notifications } from '@/lib/device/notifications';
 import { phone } from '@/lib/device/phone';
 import { secrets } from '@/lib/device/secrets';
+import { bundledTexts } from '@/lib/i18n/bundled';
 import { firebaseSettings, operatorSettings, sentryAddress } from '@/lib/settings';
 import { startApp } from '@/startApp';
 
@@ -15,6 +16,7 @@ startApp({
   reportFault: startDiagnostics(sentryAddress()),
   backend: connectBackend(firebaseSettings(), sessionIn(secrets)),
   functionsOrigin: functionsOrigin(firebaseSettings().projectId),
+  textsIn: bundledTexts,
   operator: operatorSettings(),
   device: { ...phone, notifications, MomentPicker, KeyboardMeter },
 });

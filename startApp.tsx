@@ -1,22 +1,26 @@
-/// <reference types="expo/types" />
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
-import type { ComponentType, ReactElement } from 'react';
-
-import { startTranslations } from '@/lib/i18n';
+import { use, useEffect, type ComponentType, type ReactElement } from 'react';
+import { firstLanguageShown, i18n, startTranslations } from '@/lib/i18n';
+import { firstScreenDrawn, noteFirstScreen } from '@/lib/loading';
 import { startNotificationChannels } from '@/lib/notificationChannels';
 import { provideServices, type AppServices } from '@/lib/services';
 import { resumeSession } from '@/lib/session/session';
+import { preloadScreens, routes } from '@/routes';
 
 export function App(): ReactElement {
-  return <ExpoRoot context={require.context('./app')} />;
+  if (!i18n.language) use(firstLanguageShown);
+  useEffect(noteFirstScreen, []);
+  return <ExpoRoot context={routes} />;
 }
 
 /** An entry point that frames `App` with something of its own passes that as `Root`. */
 export function startApp(services: AppServices, Root: ComponentType = App): void {
   provideServices(services);
-  startTranslations();
   startNotificationChannels();
   resumeSession();
+  // After the session, which may ask for another language than the device's.
+  startTranslations(services.textsIn);
   registerRootComponent(Root);
+  void Promise.all([firstScreenDrawn, services.backend]).then(preloadScreens);
 }

@@ -1,5 +1,6 @@
 /** Paragraphs, simple lists and **bold**. The app and the public pages both draw from this. */
 import { splitAtLinks, type TextPart } from './links';
+import { BOLD, BULLET } from './plainText';
 
 export interface Span extends TextPart {
   isBold: boolean;
@@ -15,10 +16,7 @@ interface ListItem {
 export type Block =
   { kind: 'paragraph'; spans: Span[] } | { kind: 'bullets' | 'numbers'; items: ListItem[] };
 
-// U+F0B7 is the bullet that Word pastes.
-const BULLET = /^\s*[-–*•·\uF0B7]\s+(?=\S)/;
 const NUMBER = /^\s*([1-9]\d?)[.)]\s+(?=\S)/;
-const BOLD = /\*\*([^\s*](?:(?:[^*\n]|\*(?!\*))*[^\s*])?)\*\*/g;
 
 export function parseRichText(text: string): Block[] {
   return text
@@ -30,20 +28,6 @@ export function parseRichText(text: string): Block[] {
         ? { kind, spans: spansOf(lines.join('\n')) }
         : { kind, items: lines.map(itemOf) },
     );
-}
-
-/** For a calendar, which would show the stars. */
-export function withoutBold(text: string): string {
-  return text.replace(BOLD, '$1');
-}
-
-/** Without marks and empty lines, for a card or a preview. */
-export function plainText(text: string): string {
-  return withoutBold(text)
-    .split('\n')
-    .filter((line) => line.trim() !== '')
-    .map((line) => line.replace(BULLET, '• '))
-    .join('\n');
 }
 
 interface Run {

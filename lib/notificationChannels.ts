@@ -4,11 +4,8 @@ import { services } from '@/lib/services';
 
 /** Android lists the channels by name in its settings, so they follow the app's language. */
 export function startNotificationChannels(): void {
-  function setChannels(): void {
+  i18n.on('languageChanged', () => {
     const names = i18n.t('notifications.channels', { returnObjects: true });
     inBackground(services().device.notifications.setChannels(names));
-  }
-
-  setChannels();
-  i18n.on('languageChanged', setChannels);
+  });
 }

@@ -2,6 +2,7 @@ import type { Operator } from '@/domain/deployment';
 import type { MediaStore, PushService } from '@/domain/services';
 import type { Backend } from '@/lib/api/backend';
 import type { Device } from '@/lib/device/types';
+import type { TextSource } from '@/lib/i18n';
 
 /** What an entry point hands to `startApp`. A feature whose service is absent says so or hides. */
 export interface AppServices {
@@ -9,6 +10,7 @@ export interface AppServices {
   /** A Cloud Function's address is this, a slash and its name. */
   functionsOrigin: string;
   device: Device;
+  textsIn: TextSource;
   operator: Operator;
   /** For faults that nobody expected; refusals and a missing network are not reported. */
   reportFault(error: unknown): void;

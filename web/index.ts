@@ -1,11 +1,16 @@
+import type { Persistence } from 'firebase/auth';
 import { functionsOrigin } from '@/domain/deployment';
-import { connectBackend } from '@/lib/api/backend';
+import type { Backend } from '@/lib/api/backend';
 import { firebaseSettings, operatorSettings } from '@/lib/settings';
 import { startApp } from '@/startApp';
 import { noteAddress, openBrowser } from './openBrowser';
 
+async function connect(session: Persistence): Promise<Backend> {
+  return (await import('@/lib/api/backend')).connectBackend(firebaseSettings(), session);
+}
+
 // Tilia ships no vendor for pictures. Hand yours in here as `media`, as in the phones' index.ts.
-void openBrowser((session) => connectBackend(firebaseSettings(), session)).then((services) => {
+void openBrowser(connect).then((services) => {
   startApp({
     ...services,
     functionsOrigin: functionsOrigin(firebaseSettings().projectId),

@@ -1,10 +1,6 @@
-import {
-  browserLocalPersistence,
-  browserSessionPersistence,
-  setPersistence,
-  type Persistence,
-} from 'firebase/auth';
+import type { Persistence } from 'firebase/auth';
 import type { Backend } from '@/lib/api/backend';
+import { firstScreenDrawn, importWithRetry } from '@/lib/loading';
 import { countDrafts, OUTBOXES } from '@/lib/outboxes';
 import type { AppServices } from '@/lib/services';
 import { noteLink } from '@/lib/session/waitingLink';
@@ -16,6 +12,7 @@ import { followOfflineMode } from './device/network';
 import { preparePage } from './device/page';
 import { leadWhileInUse } from './device/tabs';
 import { joinVisit } from './device/visit';
+import { fetchTexts } from './texts';
 
 const STAYS_SIGNED_IN = 'tilia:staysSignedIn';
 
@@ -26,11 +23,14 @@ const NEEDS_NO_SIGN_IN = /^\/(welcome|name|home|rules|phone|code|taken|owner|leg
  * signed in without asking, as a phone does.
  */
 export async function openBrowser(
-  connect: (session: Persistence) => Backend,
-  { maybeShared = true } = {},
-): Promise<Pick<AppServices, 'backend' | 'device'>> {
+  connect: (session: Persistence) => Promise<Backend>,
+  { maybeShared = true, connectAfter = firstScreenDrawn } = {},
+): Promise<Pick<AppServices, 'backend' | 'device' | 'textsIn'>> {
   const staysSignedIn = () => !maybeShared || localStorage.getItem(STAYS_SIGNED_IN) !== null;
-  const session = () => (staysSignedIn() ? browserLocalPersistence : browserSessionPersistence);
+  async function session(): Promise<Persistence> {
+    const { browserLocalPersistence, browserSessionPersistence } = await import('firebase/auth');
+    return staysSignedIn() ? browserLocalPersistence : browserSessionPersistence;
+  }
 
   preparePage();
   supportKeyboard();
@@ -42,15 +42,16 @@ export async function openBrowser(
   });
 
   const files = await openFiles(await joinVisit(staysSignedIn()), staysSignedIn);
-  const backend = connect(session());
+  const backend = connectAfter.then(() => importWithRetry(() => session().then(connect)));
   leadWhileInUse();
 
-  function setStaysSignedIn(stays: boolean): Promise<void> {
+  async function setStaysSignedIn(stays: boolean): Promise<void> {
     if (stays) localStorage.setItem(STAYS_SIGNED_IN, 'true');
     else localStorage.removeItem(STAYS_SIGNED_IN);
-    return setPersistence(backend.auth, session());
+    await (await backend).auth.setPersistence(await session());
   }
-  return { backend, device: { ...browser, files, ...(maybeShared && { setStaysSignedIn }) } };
+  const device = { ...browser, files, ...(maybeShared && { setStaysSignedIn }) };
+  return { backend, device, textsIn: fetchTexts };
 }
 
 /** Call it after `startApp`, so that a pasted address opens once its reader has signed in. */

@@ -1,6 +1,7 @@
 const path = require('node:path');
 const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
+require('./texts/write');
 
 /** For web/ and dev/, which are Expo projects one folder below the code that they bundle. */
 module.exports = function sharedMetroConfig(projectRoot) {

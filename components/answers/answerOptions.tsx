@@ -6,7 +6,7 @@ import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { isForGroups } from '@/domain/accounts/audiences';
 import { DAY } from '@/domain/durations';
-import { EVENT_LIMITS } from '@/domain/events/calls';
+import { EVENT_LIMITS } from '@/domain/events/event';
 import { dayOf } from '@/domain/time/days';
 import { useField } from '@/hooks/forms/useField';
 import type { ComposerPart } from '@/hooks/posts/useComposer';

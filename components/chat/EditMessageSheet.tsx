@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextSheet } from '@/components/forms/TextSheet';
-import { MESSAGE_LIMITS, messageForm, type Message } from '@/domain/chat/message';
+import { messageForm } from '@/domain/chat/calls';
+import { MESSAGE_LIMITS, type Message } from '@/domain/chat/message';
 import { editMessage } from '@/lib/api/chat';
 
 export function EditMessageSheet({

@@ -4,7 +4,7 @@ import { FormText } from '@/components/forms/FormText';
 import { MomentField } from '@/components/forms/MomentField';
 import { ShiftMoveField } from '@/components/shifts/ShiftMoveField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { EVENT_LIMITS } from '@/domain/events/calls';
+import { EVENT_LIMITS } from '@/domain/events/event';
 import { useField } from '@/hooks/forms/useField';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
 

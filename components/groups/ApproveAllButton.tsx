@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
-import { GROUP_LIMITS } from '@/domain/groups/calls';
+import { GROUP_LIMITS } from '@/domain/groups/group';
 import type { Membership } from '@/domain/groups/membership';
 import { useAction } from '@/hooks/actions/useAction';
 import { approveRequests } from '@/lib/api/groups';

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { TextSheet, type TextSheetProps } from '@/components/forms/TextSheet';
-import { GROUP_LIMITS } from '@/domain/groups/calls';
 import { teamForm } from '@/domain/groups/form';
+import { GROUP_LIMITS } from '@/domain/groups/group';
 import type { Team } from '@/domain/groups/team';
 import { saveTeam } from '@/lib/api/groups';
 

@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Overlays } from '@/components/ui/Overlays';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { DarkTheme, DefaultTheme, ThemeProvider } from '@/lib/reactNavigation';
@@ -13,10 +12,10 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
   }, [scheme, background]);
 
   return (
-    <GestureHandlerRootView>
+    <>
       <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
       <Overlays />
       <StatusBar />
-    </GestureHandlerRootView>
+    </>
   );
 }

@@ -1,14 +1,21 @@
 import { usePathname } from 'expo-router';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ThreadList } from '@/components/chat/ThreadList';
-import { QueueList } from '@/components/moderation/QueueList';
+import { lazyComponent } from '@/components/ui/lazyComponent';
 import { moderates } from '@/domain/moderation/case';
 import { useAccount } from '@/hooks/account/useAccount';
 import { ListPaneContext } from '@/hooks/navigation/useDetailLink';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { SideBar } from './SideBar';
+
+const ThreadList = lazyComponent(
+  async () => (await import('@/components/chat/ThreadList')).ThreadList,
+);
+
+const QueueList = lazyComponent(
+  async () => (await import('@/components/moderation/QueueList')).QueueList,
+);
 
 /** Adds the side bar and a list beside the screens, which stay mounted when the window is resized. */
 export function WideFrame({ children }: PropsWithChildren): ReactElement {

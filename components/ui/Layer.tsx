@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Modal, type ModalProps } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 interface Props extends Pick<ModalProps, 'visible' | 'children'> {
   label: string;
@@ -21,8 +20,7 @@ export function Layer({ visible = true, label, onClose, children }: Props): Reac
       statusBarTranslucent
       navigationBarTranslucent
     >
-      {/* On Android a modal is a window of its own, which the app's root does not reach. */}
-      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+      {children}
     </Modal>
   );
 }

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { radius } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/useTheme';
-import { PictureViewer } from './PictureViewer';
+import { lazyComponent } from './lazyComponent';
 import { Tappable } from './Tappable';
+
+const PictureViewer = lazyComponent(async () => (await import('./PictureViewer')).PictureViewer);
 
 /** Every row is full: three pictures lie as 1 + 2, four as 2 + 2, five as 2 + 3, six as 3 + 3. */
 function cellStyle(index: number, total: number): ViewStyle {

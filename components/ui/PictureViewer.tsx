@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/ui/useBottomClearance';
@@ -34,37 +35,39 @@ export function PictureViewer({ uris, label, startIndex = 0, onClose }: Props): 
 
   return (
     <Layer label={label} onClose={onClose}>
-      <StatusBar style="light" />
-      <View style={[styles.stage, { backgroundColor: stage }]}>
-        <ZoomablePicture
-          key={index}
-          uri={uris[index]}
-          label={t('kit.picture', { label, ...place })}
-          onSwipe={turn}
-        />
-        <View style={[styles.close, { top }]}>
-          <IconButton icon="close" label={t('kit.close')} onPress={onClose} />
+      <GestureHandlerRootView>
+        <StatusBar style="light" />
+        <View style={[styles.stage, { backgroundColor: stage }]}>
+          <ZoomablePicture
+            key={index}
+            uri={uris[index]}
+            label={t('kit.picture', { label, ...place })}
+            onSwipe={turn}
+          />
+          <View style={[styles.close, { top }]}>
+            <IconButton icon="close" label={t('kit.close')} onPress={onClose} />
+          </View>
+          {uris.length > 1 && (
+            <Row gap="md" style={[styles.pager, { bottom, backgroundColor: stage }]}>
+              <IconButton
+                icon="chevron-back"
+                label={t('kit.previousPicture')}
+                disabled={index === 0}
+                onPress={() => turn(-1)}
+              />
+              <Text tone="onPrimary" bold aria-live="polite">
+                {t('kit.position', place)}
+              </Text>
+              <IconButton
+                icon="chevron-forward"
+                label={t('kit.nextPicture')}
+                disabled={index === uris.length - 1}
+                onPress={() => turn(1)}
+              />
+            </Row>
+          )}
         </View>
-        {uris.length > 1 && (
-          <Row gap="md" style={[styles.pager, { bottom, backgroundColor: stage }]}>
-            <IconButton
-              icon="chevron-back"
-              label={t('kit.previousPicture')}
-              disabled={index === 0}
-              onPress={() => turn(-1)}
-            />
-            <Text tone="onPrimary" bold aria-live="polite">
-              {t('kit.position', place)}
-            </Text>
-            <IconButton
-              icon="chevron-forward"
-              label={t('kit.nextPicture')}
-              disabled={index === uris.length - 1}
-              onPress={() => turn(1)}
-            />
-          </Row>
-        )}
-      </View>
+      </GestureHandlerRootView>
     </Layer>
   );
 }

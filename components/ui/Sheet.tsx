@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, sizes, spacing } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/ui/useBottomClearance';
@@ -70,8 +70,10 @@ function Panel({ visible, title, onClose, children }: SheetProps) {
 export function Sheet(panel: SheetProps): ReactElement {
   return (
     <Layer visible={panel.visible} label={panel.title} onClose={panel.onClose}>
-      <Panel {...panel} />
-      <Overlays />
+      <GestureHandlerRootView>
+        <Panel {...panel} />
+        <Overlays />
+      </GestureHandlerRootView>
     </Layer>
   );
 }

@@ -1,6 +1,8 @@
-import { readdirSync } from 'node:fs';
+import { createHash } from 'node:crypto';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
+import { FRAME } from '../artwork/frame';
 import { runQuietly } from './processes';
 
 /** Exports an Expo project for the browser, and returns the files of its scripts. */
@@ -26,5 +28,16 @@ export async function exportSite(
     tsconfigRaw: {},
     logLevel: 'error',
   });
+  finishPage(path.join(site, 'index.html'), scripts);
   return scripts;
+}
+
+function finishPage(page: string, scripts: string[]): void {
+  // The first script names the others, but Expo leaves their names out of the hash in its own.
+  const names = scripts.map((script) => path.basename(script)).join();
+  const version = createHash('sha256').update(names).digest('hex').slice(0, 8);
+  const html = readFileSync(page, 'utf8')
+    .replace('<div id="root">', `$&${FRAME}`)
+    .replace(/<script src="[^"]+/g, `$&?${version}`);
+  writeFileSync(page, html);
 }

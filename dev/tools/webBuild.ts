@@ -9,7 +9,7 @@ import { serve } from './serve';
 
 /** What the app cannot import. For node_modules, the lockfile and the patches stand in. */
 const NO_PART_OF_THE_APP =
-  /(^|\/)\.(?!env)|\.(md|log|rules|tsbuildinfo)$|^(node_modules|sandboxes|dist|android|ios|docs|test|bench|admin|functions|dev\/(tools|functions))$/;
+  /(^|\/)\.(?!env)|\.(md|log|rules|tsbuildinfo)$|^(node_modules|sandboxes|dist|android|ios|docs|test|bench|admin|functions|dev\/(tools|functions)|web\/texts\/..\.json)$/;
 
 function sourceFiles(folder = ''): string[] {
   return readdirSync(path.join(ROOT, folder), { withFileTypes: true }).flatMap((entry) => {

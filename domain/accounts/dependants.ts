@@ -1,40 +1,13 @@
-import * as z from 'zod';
-import { contract } from '../contract';
-import { id, line } from '../fields';
-import { GROUP_LIMITS } from '../groups/calls';
 import { audience } from './audiences';
 import type { Dependant, User } from './user';
 
 export const DEPENDANT_LIMITS = { people: 12, firstName: 40, teams: 100 };
-
-export const dependantForm = z.strictObject({
-  firstName: line(DEPENDANT_LIMITS.firstName).min(1, 'required'),
-  groupIds: z.array(id).max(GROUP_LIMITS.groupsOfPerson, 'tooMany'),
-  teamIds: z.array(id).max(DEPENDANT_LIMITS.teams, 'tooMany'),
-});
-
-/** Adds the dependant to the caller's list, or replaces the one with that id. */
-export const saveDependantCall = contract(
-  'saveDependant',
-  dependantForm.extend({ id }),
-).returning<void>();
-
-export const removeDependantCall = contract(
-  'removeDependant',
-  z.strictObject({ id }),
-).returning<void>();
 
 /** One member's dependants in a group. The id is the member's. */
 export interface Enrolment {
   id: string;
   dependants: Pick<Dependant, 'firstName' | 'teamIds'>[];
 }
-
-/** For the group's admins. */
-export const listEnrolmentsCall = contract(
-  'listEnrolments',
-  z.strictObject({ groupId: id }),
-).returning<{ enrolments: Enrolment[] }>();
 
 /** An enrolment opens nothing, and counts only while the parent is in that group or team too. */
 export function audiencesOfDependant(parent: User, { groupIds, teamIds }: Dependant): string[] {

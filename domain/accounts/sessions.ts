@@ -1,7 +1,4 @@
-import * as z from 'zod';
-import { contract } from '../contract';
 import { DAY, HOUR, MINUTE } from '../durations';
-import { id, line } from '../fields';
 import type { Account, DeviceSession, User } from './user';
 
 /** An ID token that names no session, as none did before 2.0, belongs to the account's first. */
@@ -14,8 +11,6 @@ export const MAX_SESSIONS = 20;
 export const TEMPORARY_SESSION = { renewedAfter: 15 * MINUTE, endsAfter: 3 * HOUR };
 
 export const MAX_DEVICE_NAME_LENGTH = 60;
-
-export const deviceName = line(MAX_DEVICE_NAME_LENGTH);
 
 export type SessionEntry = [id: string, session: DeviceSession];
 
@@ -41,21 +36,3 @@ export interface Credentials {
   token: string;
   account: Account;
 }
-
-/** A caller whose ID token names no session gets a session of its own, and a `token` for it. */
-export const renewSessionCall = contract(
-  'renewSession',
-  z.strictObject({ device: deviceName.nullish() }),
-).returning<{ sessionId: string; token?: string }>();
-
-export const endSessionCall = contract('endSession', z.strictObject({})).returning<void>();
-
-export const endOtherSessionsCall = contract(
-  'endOtherSessions',
-  z.strictObject({}),
-).returning<void>();
-
-export const isAccountDeletedCall = contract(
-  'isAccountDeleted',
-  z.strictObject({ userId: id }),
-).returning<{ isDeleted: boolean }>();

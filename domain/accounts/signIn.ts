@@ -1,5 +1,4 @@
 import * as z from 'zod';
-
 import { contract } from '../contract';
 import { DAY, MINUTE } from '../durations';
 import { id, line } from '../fields';
@@ -7,7 +6,8 @@ import { invitationCode } from '../groups/invitation';
 import { LANGUAGES } from '../language';
 import { refuseUnless } from '../refusal';
 import { withoutInvisible } from '../text';
-import { deviceName, type Credentials } from './sessions';
+import { deviceName } from './calls';
+import type { Credentials } from './sessions';
 
 export const SMS_CODE = { digits: 6, tries: 5, lifetime: 10 * MINUTE, hourly: 6, daily: 10 };
 

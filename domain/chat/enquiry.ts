@@ -1,8 +1,5 @@
-import * as z from 'zod';
 import { audience } from '../accounts/audiences';
 import type { Byline } from '../byline';
-import { contract } from '../contract';
-import { id, line, paragraphs } from '../fields';
 import { excerpt } from '../text';
 import type { Thread } from './thread';
 
@@ -73,25 +70,12 @@ export function damageLink(groupId: string): `/group/${string}/damage` {
   return `/group/${groupId}/damage`;
 }
 
-export const setEnquiryStateCall = contract(
-  'setEnquiryState',
-  z.strictObject({ threadId: id, state: z.enum(ENQUIRY_STATES) }),
-).returning<void>();
-
-export const damageForm = z.object({
-  what: paragraphs(ENQUIRY_LIMITS.what).min(1, 'required'),
-  where: line(ENQUIRY_LIMITS.where).min(1, 'required'),
-});
-
-export type DamageForm = z.output<typeof damageForm>;
+export interface DamageForm {
+  what: string;
+  where: string;
+}
 
 /** A report is the first message of its enquiry. The place leads, so that the subject has it. */
 export function damageText({ what, where }: DamageForm): string {
   return [where, what].filter(Boolean).join(': ');
 }
-
-/** Starts the enquiry for a damage report to an official group. The same `id` finds it again. */
-export const openDamageReportCall = contract(
-  'openDamageReport',
-  z.strictObject({ id, groupId: id }),
-).returning<{ threadId: string }>();

@@ -1,7 +1,4 @@
-import * as z from 'zod';
 import type { Byline } from '../byline';
-import { contract } from '../contract';
-import { id, paragraphs } from '../fields';
 import type { MediaStore } from '../services';
 import { previewText, type Preview } from './thread';
 
@@ -89,21 +86,3 @@ export function withReaction(
   const others = reactions.filter((reaction) => reaction.userId !== userId);
   return emoji ? [...others, { userId, emoji }] : others;
 }
-
-export const messageForm = z.strictObject({ text: paragraphs(MESSAGE_LIMITS.text) });
-
-export const editMessageCall = contract(
-  'editMessage',
-  messageForm.extend({ messageId: id }),
-).returning<void>();
-
-export const retractMessageCall = contract(
-  'retractMessage',
-  z.strictObject({ messageId: id }),
-).returning<void>();
-
-/** Replaces the caller's reaction. Null takes it back. */
-export const reactToMessageCall = contract(
-  'reactToMessage',
-  z.strictObject({ messageId: id, emoji: z.enum(EMOJIS).nullable() }),
-).returning<void>();

@@ -1,9 +1,6 @@
-import * as z from 'zod';
 import { audience, editorAudiences, memberAudiences } from '../accounts/audiences';
 import { livesIn, type User } from '../accounts/user';
 import type { Byline } from '../byline';
-import { contract } from '../contract';
-import { id } from '../fields';
 import { excerpt } from '../text';
 
 /** What the list of chats shows of a message. One with only a picture has no text. */
@@ -89,11 +86,3 @@ export function isFoldedAway(thread: Thread, sender: Byline, blockedIds: string[
   if (thread.kind === 'direct' || isAnswer) return false;
   return blockedIds.some((userId) => userId === sender.authorUserId);
 }
-
-/** Finds or starts the chat with a person, a group or a post's author. A group's is an enquiry. */
-export const openChatCall = contract(
-  'openChat',
-  z.strictObject({ userId: id.nullish(), groupId: id.nullish(), postId: id.nullish() }),
-).returning<{ threadId: string }>();
-
-export type ChatRequest = z.output<typeof openChatCall.input>;

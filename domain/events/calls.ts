@@ -6,18 +6,7 @@ import type { AttendanceState } from '../participants';
 import { refuseUnless } from '../refusal';
 import { shiftMove, shiftsInput } from '../shifts/calls';
 import { dayOf, type Period } from '../time/days';
-
-/** `people` counts those attending and those waiting together. */
-export const EVENT_LIMITS = {
-  place: 200,
-  people: 5000,
-  days: 366,
-  extraGuests: 10,
-  answerDaysBefore: 180,
-  reason: 200,
-  datesInSpan: 400,
-  absences: 30,
-};
+import { EVENT_LIMITS } from './event';
 
 const extraGuests = z.int().min(0).max(EVENT_LIMITS.extraGuests, 'tooManyGuests');
 

@@ -4,8 +4,20 @@ import { movedShift, shiftOffset } from '../shifts/move';
 import { checkShifts, revisedShifts, shiftInputOf } from '../shifts/revise';
 import type { Shift } from '../shifts/shift';
 import { dayOf, type Period } from '../time/days';
-import { EVENT_LIMITS, type EventInput } from './calls';
+import type { EventInput } from './calls';
 import { answerOptionsOf, eventEditOf, type AnswerOptions } from './edit';
+
+/** `people` counts those attending and those waiting together. */
+export const EVENT_LIMITS = {
+  place: 200,
+  people: 5000,
+  days: 366,
+  extraGuests: 10,
+  answerDaysBefore: 180,
+  reason: 200,
+  datesInSpan: 400,
+  absences: 30,
+};
 
 export interface EventDetails extends Period, Places, AnswerOptions {
   /** An all-day event runs from 00:00 on its first day to 00:00 after its last. */

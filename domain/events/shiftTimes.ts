@@ -1,5 +1,4 @@
-import { SHIFT_LIMITS } from '../shifts/calls';
-import { periodOfShift, type Shift } from '../shifts/shift';
+import { periodOfShift, SHIFT_LIMITS, type Shift } from '../shifts/shift';
 import { dayOf } from '../time/days';
 import type { EventTimes } from './event';
 

@@ -12,8 +12,7 @@ import {
   type Queue,
 } from '../participants';
 import { refuseUnless } from '../refusal';
-import { SHIFT_LIMITS } from '../shifts/calls';
-import { takesHelpers } from '../shifts/shift';
+import { SHIFT_LIMITS, takesHelpers } from '../shifts/shift';
 import {
   ALONE,
   hasSomeone,
@@ -23,8 +22,7 @@ import {
   type Answer,
   type Party,
 } from './answer';
-import { EVENT_LIMITS } from './calls';
-import { takesAnswers, type EventDetails } from './event';
+import { EVENT_LIMITS, takesAnswers, type EventDetails } from './event';
 
 /** The queues of an event and, by id, of its shifts. */
 export interface Queues extends Queue {

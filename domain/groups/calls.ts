@@ -2,23 +2,9 @@ import * as z from 'zod';
 import { contract } from '../contract';
 import { id, line, paragraphs, pictureUrl } from '../fields';
 import { contactFields, mapContactFields } from './contactDetails';
-import { GROUP_KINDS, JOIN_MODES, type Group } from './group';
+import { GROUP_KINDS, GROUP_LIMITS, JOIN_MODES, type Group } from './group';
 import { ROLES } from './roles';
 import { websiteUrl } from './websiteUrl';
-
-export const GROUP_LIMITS = {
-  name: 80,
-  description: 3000,
-  groupsOfPerson: 100,
-  followed: 100,
-  savesHourly: 60,
-  /** By one person, at one group. Each request notifies its admins. */
-  joinsDaily: 10,
-  approvalsAtOnce: 100,
-  teams: 50,
-  teamName: 60,
-  teamMembers: 200,
-};
 
 export const groupInput = z.strictObject({
   id,

@@ -2,6 +2,20 @@ import type { Terms } from '../searchTerms';
 import type { ContactDetails } from './contactDetails';
 import { roleMay, type Role } from './roles';
 
+export const GROUP_LIMITS = {
+  name: 80,
+  description: 3000,
+  groupsOfPerson: 100,
+  followed: 100,
+  savesHourly: 60,
+  /** By one person, at one group. Each request notifies its admins. */
+  joinsDaily: 10,
+  approvalsAtOnce: 100,
+  teams: 50,
+  teamName: 60,
+  teamMembers: 200,
+};
+
 export const GROUP_KINDS = ['club', 'institution', 'business', 'interest'] as const;
 export type GroupKind = (typeof GROUP_KINDS)[number];
 

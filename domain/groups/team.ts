@@ -1,6 +1,7 @@
 import { refuseUnless } from '../refusal';
 import { sortKey } from '../words';
-import { GROUP_LIMITS, type TeamInput } from './calls';
+import type { TeamInput } from './calls';
+import { GROUP_LIMITS } from './group';
 
 /** `teams/{id}`: some of a group's members, with a chat and posts of their own. The whole group reads it. */
 export interface Team {

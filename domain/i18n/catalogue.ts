@@ -4,7 +4,7 @@ export type InLanguage<Tree, L extends Language> = {
   [Key in keyof Tree]: Tree[Key] extends Translated ? Tree[Key][L] : InLanguage<Tree[Key], L>;
 };
 
-interface Catalogue {
+export interface Catalogue {
   [key: string]: string | Catalogue;
 }
 

@@ -1,10 +1,10 @@
 import * as z from 'zod';
 import { VISIBILITIES } from '../accounts/audiences';
-import { DOCUMENT_LIMITS, postDocument } from '../documents';
-import { id, line, paragraphs, pictureUrl } from '../fields';
+import { DOCUMENT_LIMITS, MAX_DOCUMENT_BYTES } from '../documents';
+import { id, line, moment, paragraphs, pictureUrl } from '../fields';
 import type { PickField } from '../merge';
 import type { BasePost } from './basePost';
-import { NO_SCHEDULE, scheduleInput } from './schedule';
+import { NO_SCHEDULE } from './schedule';
 
 export const POST_LIMITS = { title: 120, body: 5000, images: 6, groups: 20, hourly: 120 };
 
@@ -12,6 +12,17 @@ export const wordingFields = {
   title: line(POST_LIMITS.title).min(1, 'required'),
   body: paragraphs(POST_LIMITS.body),
 };
+
+const postDocument = z.strictObject({
+  url: pictureUrl,
+  name: line(DOCUMENT_LIMITS.name).min(1, 'required'),
+  size: z.number().int().min(1).max(MAX_DOCUMENT_BYTES, 'pdfTooLarge'),
+});
+
+const scheduleInput = z.strictObject({
+  publishAt: moment.nullable(),
+  showUntil: moment.nullable(),
+});
 
 /** What `savePost` takes for every type. */
 export const baseInput = z.strictObject({

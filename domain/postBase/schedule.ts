@@ -1,13 +1,9 @@
 /** "Publish on" and "Show until". Outside these times only the group's editors read a post. */
-import * as z from 'zod';
-import { moment } from '../fields';
 
-export const scheduleInput = z.strictObject({
-  publishAt: moment.nullable(),
-  showUntil: moment.nullable(),
-});
-
-export type Schedule = z.output<typeof scheduleInput>;
+export interface Schedule {
+  publishAt: number | null;
+  showUntil: number | null;
+}
 
 export const NO_SCHEDULE: Schedule = { publishAt: null, showUntil: null };
 

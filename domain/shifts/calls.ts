@@ -3,19 +3,7 @@ import { contract } from '../contract';
 import { DAY } from '../durations';
 import { id, line } from '../fields';
 import type { AttendanceState } from '../participants';
-
-/**
- * `people` counts one shift with its waitlist, and `helpers` everyone of one event. Setting up and
- * clearing away may lie `daysAround` the event.
- */
-export const SHIFT_LIMITS = {
-  shifts: 40,
-  label: 60,
-  needed: 100,
-  people: 200,
-  helpers: 1000,
-  daysAround: 7,
-};
+import { SHIFT_LIMITS } from './shift';
 
 const FURTHEST_READING = 400 * DAY;
 

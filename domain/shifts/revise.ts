@@ -2,8 +2,8 @@ import { NOBODY_YET } from '../participants';
 import { refuseUnless } from '../refusal';
 import { dayOf, type Period } from '../time/days';
 import { periodOn, type Hours } from '../time/wallClock';
-import { SHIFT_LIMITS, type ShiftInput } from './calls';
-import type { Shift } from './shift';
+import type { ShiftInput } from './calls';
+import { SHIFT_LIMITS, type Shift } from './shift';
 
 export function shiftInputOf({ id, label, maxParticipants, hours }: Shift): ShiftInput {
   return { id, label, needed: maxParticipants, hours };

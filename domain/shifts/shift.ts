@@ -2,6 +2,19 @@ import { placesLeft, type Places } from '../participants';
 import type { Period } from '../time/days';
 import { periodOn, type Hours } from '../time/wallClock';
 
+/**
+ * `people` counts one shift with its waitlist, and `helpers` everyone of one event. Setting up and
+ * clearing away may lie `daysAround` the event.
+ */
+export const SHIFT_LIMITS = {
+  shifts: 40,
+  label: 60,
+  needed: 100,
+  people: 200,
+  helpers: 1000,
+  daysAround: 7,
+};
+
 /** A job at an event, or a thing to bring to it. */
 export interface Shift extends Places {
   id: string;

@@ -1,9 +1,10 @@
 import type { DocumentData, DocumentSnapshot, Timestamp } from 'firebase/firestore';
 import { memberAudiences } from '@/domain/accounts/audiences';
 import { fullName, type User } from '@/domain/accounts/user';
+import type { ChatRequest } from '@/domain/chat/calls';
 import type { ChatState } from '@/domain/chat/chatState';
 import { newMessage, type Emoji, type Message, type MessageContent } from '@/domain/chat/message';
-import { chatAudiences, type ChatRequest, type Thread } from '@/domain/chat/thread';
+import { chatAudiences, type Thread } from '@/domain/chat/thread';
 import { isRefusal, Refusal } from '@/domain/refusal';
 import type { Identified, Source } from '@/lib/sync/source';
 import { call, request } from './call';

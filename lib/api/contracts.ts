@@ -2,15 +2,12 @@
 import type { z } from 'zod';
 import type { Contract } from '@/domain/contract';
 
-type Declared = typeof import('@/domain/accounts/changes') &
-  typeof import('@/domain/accounts/dependants') &
-  typeof import('@/domain/accounts/sessions') &
+type Declared = typeof import('@/domain/accounts/calls') &
+  typeof import('@/domain/accounts/changes') &
   typeof import('@/domain/accounts/signIn') &
   typeof import('@/domain/calendarImport/calls') &
   typeof import('@/domain/calendars/calls') &
-  typeof import('@/domain/chat/enquiry') &
-  typeof import('@/domain/chat/message') &
-  typeof import('@/domain/chat/thread') &
+  typeof import('@/domain/chat/calls') &
   typeof import('@/domain/comments/comment') &
   typeof import('@/domain/events/calls') &
   typeof import('@/domain/events/rollCall') &
@@ -30,7 +27,6 @@ type Declared = typeof import('@/domain/accounts/changes') &
   typeof import('@/domain/search/calls') &
   typeof import('@/domain/series/calls') &
   typeof import('@/domain/shifts/calls') &
-  typeof import('@/domain/uploads') &
   typeof import('@/domain/waste/calls') &
   typeof import('@/domain/website/calls');
 

@@ -1,13 +1,8 @@
 import { audience, audiencesInGroup, publicAudiences } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
-import {
-  GROUP_LIMITS,
-  type GroupSave,
-  type MembershipChange,
-  type TeamInput,
-} from '@/domain/groups/calls';
-import { type CouncilFigures } from '@/domain/groups/figures';
-import type { Group, GroupKind } from '@/domain/groups/group';
+import type { GroupSave, MembershipChange, TeamInput } from '@/domain/groups/calls';
+import type { CouncilFigures } from '@/domain/groups/figures';
+import { GROUP_LIMITS, type Group, type GroupKind } from '@/domain/groups/group';
 import { membershipId, type Membership } from '@/domain/groups/membership';
 import { mayInGroup } from '@/domain/groups/roles';
 import type { Team } from '@/domain/groups/team';
@@ -16,8 +11,8 @@ import type { Source } from '@/lib/sync/source';
 import { call } from './call';
 import { callSource } from './callSource';
 import { listedFor, newestPosts } from './posts';
-import { searchSource } from './searchSource';
 import type { Filter } from './query';
+import { searchSource } from './searchSource';
 import { documentSource, listSource, unlessAll } from './sources';
 
 const WITHOUT_MERE_DATES: Filter = ['agendaOnly', '==', false];

@@ -5,7 +5,7 @@ import type { Attendance } from '@/domain/events/attendance';
 import type { EventPost } from '@/domain/events/eventPost';
 import { earliestEventEnd } from '@/domain/events/shiftTimes';
 import type { AttendanceState } from '@/domain/participants';
-import { SHIFT_LIMITS } from '@/domain/shifts/calls';
+import { SHIFT_LIMITS } from '@/domain/shifts/shift';
 import { fromToday } from '@/domain/time/days';
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';

@@ -1,9 +1,17 @@
 import type { User } from '@/domain/accounts/user';
 import { mayInGroup } from '@/domain/groups/roles';
 import { homeOfAuthor } from '@/domain/posts/addressing';
-import { atPresentHome, blankPostForm, postFormOf, type PostForm } from '@/domain/posts/form';
+import {
+  atPresentHome,
+  blankPostForm,
+  completedPostForm,
+  isBlank,
+  postFormOf,
+  type PostForm,
+} from '@/domain/posts/form';
 import { POST_TYPES, sectionOf, type PostType } from '@/domain/posts/post';
 import { postSource } from '@/lib/api/posts';
+import { showFailure } from '@/lib/failures';
 import { newId } from '@/lib/ids';
 import type { ComposerParams } from '@/lib/navigation';
 import { currentAccount } from '@/lib/stores/session';
@@ -16,7 +24,10 @@ import { postOutbox } from './posts';
 export function startPost(params: ComposerParams): Writing<PostForm> {
   const { user } = currentAccount();
   const draft = postOutbox.find(params.draftId ?? params.postId ?? '');
-  if (draft) return { ...draft, content: atPresentHome(draft.content, currentAccount()) };
+  if (draft) {
+    const content = completedPostForm(draft.content, user, Date.now());
+    return { ...draft, content: atPresentHome(content, currentAccount()) };
+  }
 
   const post = params.postId && peekRow(postSource(params.postId));
   if (post && post.type !== 'unknown') {
@@ -40,4 +51,11 @@ function authorAndReaders(params: ComposerParams, type: PostType, user: User): P
   if (!authorGroupId || !mayInGroup(user, authorGroupId, 'postAsGroup')) return {};
   const municipalityId = homeOfAuthor(user, authorGroupId);
   return { authorGroupId, municipalityId, ...usualReadersOf(user, authorGroupId) };
+}
+
+/** Keeps what is being written, unless nothing has been written. */
+export function keepPostDraft(writing: Writing<PostForm>): void {
+  const hasFiles = writing.pictures.length > 0 || !!writing.documents?.length;
+  if (isBlank(writing.content) && !hasFiles) postOutbox.discard(writing.id);
+  else postOutbox.keepUnfinished(writing).catch(showFailure);
 }

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { isRenewalDue, ownSession, MAX_DEVICE_NAME_LENGTH } from '@/domain/accounts/sessions';
+import { isRenewalDue, MAX_DEVICE_NAME_LENGTH, ownSession } from '@/domain/accounts/sessions';
 import type { SignInRequest } from '@/domain/accounts/signIn';
 import type { Account } from '@/domain/accounts/user';
 import { isOlderVersion } from '@/domain/appVersion';
@@ -25,8 +25,8 @@ import { appVersion } from '@/lib/settings';
 import { currentAccount, useSession } from '@/lib/stores/session';
 import { followCacheOf } from '@/lib/sync/cache';
 import { closeAllLists } from '@/lib/sync/lists';
-import { createQueue } from '@/lib/sync/queue';
 import { dropAllOptimisticUpdates } from '@/lib/sync/optimistic';
+import { createQueue } from '@/lib/sync/queue';
 import { readStored, writeStored } from '@/lib/sync/storedJson';
 import {
   finishSignOut,

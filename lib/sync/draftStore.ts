@@ -35,18 +35,13 @@ export class DraftStore<Content> {
   protected userId: string | null = null;
   private unsaved: { since: number; timer: ReturnType<typeof setTimeout> } | undefined;
 
-  constructor(
-    private readonly name: string,
-    /** Completes what an earlier release has stored. */
-    private readonly complete = (stored: Content): Content => stored,
-  ) {}
+  constructor(private readonly name: string) {}
 
   /** Switches to that person's drafts, or to nobody's. The others stay on disk. */
   open(userId: string | null): void {
     this.saveTyping();
     this.userId = userId;
-    const stored = (userId && readStored<Draft<Content>[]>(this.fileOf(userId))) || [];
-    const drafts = stored.map((draft) => ({ ...draft, content: this.complete(draft.content) }));
+    const drafts = (userId && readStored<Draft<Content>[]>(this.fileOf(userId))) || [];
     this.store.setState({ drafts, stalled: false }, true);
   }
 

@@ -6,8 +6,8 @@ import type { BrowserTabs } from '@/lib/device/types';
 import { asRefusal, inBackground, showNotSent } from '@/lib/failures';
 import { i18n } from '@/lib/i18n';
 import { services } from '@/lib/services';
-import { showToast } from '@/lib/stores/toast';
 import { useSession } from '@/lib/stores/session';
+import { showToast } from '@/lib/stores/toast';
 import {
   refuseAsStorageFull,
   uploaded,
@@ -38,9 +38,8 @@ export class Outbox<Content> extends DraftStore<Content> {
   constructor(
     name: string,
     private readonly deliver: Deliver<Content>,
-    complete?: (stored: Content) => Content,
   ) {
-    super(name, complete);
+    super(name);
   }
 
   override open(userId: string | null): void {

@@ -1,4 +1,5 @@
-import { parseRichText, plainText } from '@/domain/richText';
+import { plainText } from '@/domain/plainText';
+import { parseRichText } from '@/domain/richText';
 
 const plain = (text) => ({ text, isBold: false });
 const bold = (text) => ({ text, isBold: true });

@@ -1,6 +1,7 @@
 import * as texts from '@/domain/i18n/texts';
 import { LANGUAGES } from '@/domain/language';
 import { i18n, startTranslations } from '@/lib/i18n';
+import { bundledTexts } from '@/lib/i18n/bundled';
 import { formatMoment } from '@/lib/i18n/dates';
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'fr' }] }));
@@ -24,7 +25,7 @@ test.each(LANGUAGES)('%s has every text, with the placeholders of the English on
 });
 
 describe('French', () => {
-  beforeAll(startTranslations);
+  beforeAll(() => startTranslations(bundledTexts));
 
   test.each([
     ['Delémont', 'Qui habite à Delémont'],

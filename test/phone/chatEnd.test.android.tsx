@@ -5,6 +5,7 @@ import { newMessage } from '@/domain/chat/message';
 import { EMPTY_THREAD } from '@/domain/chat/thread';
 import { messagesSource } from '@/lib/api/chat';
 import { startTranslations } from '@/lib/i18n';
+import { bundledTexts } from '@/lib/i18n/bundled';
 import { provideServices } from '@/lib/services';
 
 jest.mock(
@@ -24,7 +25,7 @@ const box = (y, height) => ({ nativeEvent: { layout: { x: 0, y, width: 390, heig
 
 // The chat library ignores `onEndReached` at a distance of 0, and the list reports it only once.
 test('older messages load after a fling that lands on the very end of the list', () => {
-  startTranslations();
+  startTranslations(bundledTexts);
   const listen = jest.fn(() => () => {});
   const compare = (one, other) => other.createdAt - one.createdAt;
   messagesSource.mockReturnValue({ key: 'messages', pageSize: 6, compare, listen });

@@ -1,14 +1,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-
 import { Overlays } from '@/components/ui/Overlays';
 import { startTranslations } from '@/lib/i18n';
+import { bundledTexts } from '@/lib/i18n/bundled';
 import { confirm } from '@/lib/stores/dialog';
 
 // The preset's stand-in vanishes at once, where the real one waits for the system.
 jest.unmock('react-native/Libraries/Modal/Modal');
 
 test('an answer takes effect only when the system has taken its dialog away', async () => {
-  startTranslations();
+  startTranslations(bundledTexts);
   const goOn = jest.fn();
   void confirm({ title: 'Sure?', message: 'It is lost.', confirmLabel: 'Discard' }).then(goOn);
   render(<Overlays />);

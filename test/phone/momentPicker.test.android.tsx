@@ -5,10 +5,10 @@ import {
 } from '@react-native-community/datetimepicker/jest';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
-
 import { MomentPicker } from '@/components/device/MomentPicker';
 import { TextField } from '@/components/ui/TextField';
 import { startTranslations } from '@/lib/i18n';
+import { bundledTexts } from '@/lib/i18n/bundled';
 
 const START = { label: 'Start', value: Date.UTC(2027, 2, 27, 19), valueText: '27 March' };
 
@@ -24,7 +24,7 @@ function EventForm({ onPick }) {
 
 const openPicker = () => userEvent.press(screen.getByRole('button', { name: 'Start, 27 March' }));
 
-beforeAll(startTranslations);
+beforeAll(() => startTranslations(bundledTexts));
 
 test('open the date picker, cancel, type a title: one dialog, and only after the tap', async () => {
   mockAndroidDialogDismissal();

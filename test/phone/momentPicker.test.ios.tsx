@@ -1,12 +1,12 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-
 import { MomentPicker } from '@/components/device/MomentPicker';
 import { showLanguage, startTranslations } from '@/lib/i18n';
+import { bundledTexts } from '@/lib/i18n/bundled';
 import { provideServices } from '@/lib/services';
 
 test('the picker speaks the reader’s language, and picks in the given time zone', () => {
-  startTranslations();
+  startTranslations(bundledTexts);
   showLanguage('fr');
   const props = { label: 'Début', value: 0, valueText: '', onChange: jest.fn() };
   render(<MomentPicker {...props} mode="time" timeZone="Europe/Zurich" />);

@@ -5,6 +5,7 @@ import { NO_SPOT, NOBODY_YET } from '@/domain/participants';
 import { useRsvp } from '@/hooks/events/useRsvp';
 import { speak } from '@/lib/device/speech';
 import { showLanguage, startTranslations } from '@/lib/i18n';
+import { bundledTexts } from '@/lib/i18n/bundled';
 
 jest.mock('@/lib/device/speech');
 jest.mock('@/lib/push');
@@ -12,7 +13,7 @@ jest.mock('@/lib/sync/lists');
 jest.useFakeTimers();
 
 beforeAll(() => {
-  startTranslations();
+  startTranslations(bundledTexts);
   showLanguage('en');
 });
 

@@ -2,6 +2,7 @@ import { renderHook } from '@testing-library/react-native';
 import { useSpokenArrivals } from '@/hooks/chat/useSpokenArrivals';
 import { speak } from '@/lib/device/speech';
 import { showLanguage, startTranslations } from '@/lib/i18n';
+import { bundledTexts } from '@/lib/i18n/bundled';
 
 jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 jest.mock('@/hooks/account/useAccount', () => ({ useAccount: () => ({ user: { id: 'Anna' } }) }));
@@ -9,7 +10,7 @@ jest.mock('@/hooks/people/useBlockedIds', () => ({ useBlockedIds: () => ['Sepp']
 jest.mock('@/lib/device/speech');
 
 test('an open chat speaks what arrives once, but nothing old, one’s own or folded away', () => {
-  startTranslations();
+  startTranslations(bundledTexts);
   showLanguage('en');
   let rows = [];
   const { rerender } = renderHook((list) => useSpokenArrivals({ kind: 'group' }, list), {

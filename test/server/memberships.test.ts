@@ -1,5 +1,5 @@
 import { DAY, HOUR } from '@/domain/durations';
-import { GROUP_LIMITS } from '@/domain/groups/calls';
+import { GROUP_LIMITS } from '@/domain/groups/group';
 import { calendarFeed, calendarLink } from '@/functions/src/calendars/subscription';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import {

@@ -1,7 +1,7 @@
+import { lazyComponent } from '@/components/ui/lazyComponent';
 import type { Device, DeviceNotifications, SharedFile } from '@/lib/device/types';
 import { copyText } from '@/lib/share';
 import { takeDroppedFiles } from './droppedFiles';
-import { MomentPicker } from './MomentPicker';
 import { showUnread } from './page';
 import { tabs } from './tabs';
 
@@ -27,7 +27,7 @@ export const browser = {
     const file = await (await fetch(uri)).blob();
     return { start: new Uint8Array(await file.slice(0, length).arrayBuffer()), size: file.size };
   },
-  MomentPicker,
+  MomentPicker: lazyComponent(async () => (await import('./MomentPicker')).MomentPicker),
   tabs,
   showUnread,
   askBeforeClosing,

@@ -2,10 +2,12 @@ import { getAuth } from 'firebase-admin/auth';
 import {
   endOtherSessionsCall,
   endSessionCall,
-  FIRST_SESSION,
   isAccountDeletedCall,
-  MAX_SESSIONS,
   renewSessionCall,
+} from '@/domain/accounts/calls';
+import {
+  FIRST_SESSION,
+  MAX_SESSIONS,
   sessionsOf,
   TEMPORARY_SESSION,
   type Credentials,

@@ -7,11 +7,10 @@ import {
   answerSeriesCall,
   declineSpanCall,
   endAbsenceCall,
-  EVENT_LIMITS,
   periodOf,
   type SeriesOutcome,
 } from '@/domain/events/calls';
-import { takesAnswers } from '@/domain/events/event';
+import { EVENT_LIMITS, takesAnswers } from '@/domain/events/event';
 import { isEvent } from '@/domain/events/eventPost';
 import type { AttendanceState } from '@/domain/participants';
 import { isRefusal, Refusal, refuseUnless } from '@/domain/refusal';

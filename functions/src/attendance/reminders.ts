@@ -1,7 +1,12 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import { DAY } from '@/domain/durations';
-import { EVENT_LIMITS } from '@/domain/events/calls';
-import { expectsEveryone, isOver, isPastAnswerBy, lastDayToAnswer } from '@/domain/events/event';
+import {
+  EVENT_LIMITS,
+  expectsEveryone,
+  isOver,
+  isPastAnswerBy,
+  lastDayToAnswer,
+} from '@/domain/events/event';
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
 import { remindUnansweredCall } from '@/domain/events/rollCall';
 import { earliestEventEnd, timesOfShift } from '@/domain/events/shiftTimes';
@@ -9,7 +14,7 @@ import { queueOfShift, type SignUps } from '@/domain/events/signUps';
 import { eveningBefore } from '@/domain/notifications/timing';
 import { isShown } from '@/domain/postBase/basePost';
 import { refuseUnless } from '@/domain/refusal';
-import { SHIFT_LIMITS } from '@/domain/shifts/calls';
+import { SHIFT_LIMITS } from '@/domain/shifts/shift';
 import { dayOf, type Period } from '@/domain/time/days';
 import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';

@@ -1,5 +1,5 @@
 import { IMPORTED_DAYS } from '@/domain/calendarImport/limits';
-import { EVENT_LIMITS } from '@/domain/events/calls';
+import { EVENT_LIMITS } from '@/domain/events/event';
 import type { Origin } from '@/domain/events/origin';
 import { POST_LIMITS } from '@/domain/postBase/input';
 import { shortened, tidyLine } from '@/domain/text';

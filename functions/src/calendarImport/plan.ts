@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import type { ListedDate, Outcome } from '@/domain/calendarImport/calls';
-import { EVENT_LIMITS } from '@/domain/events/calls';
+import { EVENT_LIMITS } from '@/domain/events/event';
 import type { EventPost, ImportedPost } from '@/domain/events/eventPost';
 import type { Origin, Readers } from '@/domain/events/origin';
 import { dayOf } from '@/domain/time/days';

@@ -2,8 +2,8 @@ import { formatISO } from 'date-fns/formatISO';
 import ical, { escape, ICalEventStatus, type ICalEventData } from 'ical-generator';
 import { HOUR, SECOND } from '@/domain/durations';
 import type { EventPost } from '@/domain/events/eventPost';
+import { withoutBold } from '@/domain/plainText';
 import type { CalendarDate } from '@/domain/postBase/publicDetails';
-import { withoutBold } from '@/domain/richText';
 import { readingAt } from '@/domain/time/zone';
 
 export const CALENDAR_TYPE = 'text/calendar; charset=utf-8';

@@ -1,13 +1,7 @@
 import type { Timestamp } from 'firebase-admin/firestore';
 import { sharesAudience } from '@/domain/accounts/audiences';
-import {
-  editMessageCall,
-  MAX_REACTIONS,
-  reactToMessageCall,
-  retractMessageCall,
-  withReaction,
-  type Message,
-} from '@/domain/chat/message';
+import { editMessageCall, reactToMessageCall, retractMessageCall } from '@/domain/chat/calls';
+import { MAX_REACTIONS, withReaction, type Message } from '@/domain/chat/message';
 import { partnerIn, type Thread } from '@/domain/chat/thread';
 import { refuseUnless } from '@/domain/refusal';
 import { residentCall, type ResidentContext } from '../core/callable';

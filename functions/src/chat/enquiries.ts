@@ -2,12 +2,11 @@
 import { FieldValue, type Query } from 'firebase-admin/firestore';
 import { audience } from '@/domain/accounts/audiences';
 import { livesIn, type User } from '@/domain/accounts/user';
+import { openDamageReportCall, setEnquiryStateCall } from '@/domain/chat/calls';
 import {
   ENQUIRY_LIMITS,
   isEnquiry,
-  openDamageReportCall,
   senderIdOf,
-  setEnquiryStateCall,
   subjectText,
   withState,
   type Enquiry,

@@ -1,13 +1,7 @@
 import { audience } from '@/domain/accounts/audiences';
 import { livesIn, type User } from '@/domain/accounts/user';
-import {
-  EMPTY_THREAD,
-  mayChat,
-  openChatCall,
-  threadIdOf,
-  type ChatRequest,
-  type Thread,
-} from '@/domain/chat/thread';
+import { openChatCall, type ChatRequest } from '@/domain/chat/calls';
+import { EMPTY_THREAD, mayChat, threadIdOf, type Thread } from '@/domain/chat/thread';
 import { refuseUnless } from '@/domain/refusal';
 import { readByline } from '../core/bylines';
 import { residentCall, type ResidentContext } from '../core/callable';

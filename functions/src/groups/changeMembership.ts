@@ -1,6 +1,7 @@
 import { livesIn, type User } from '@/domain/accounts/user';
 import { DAY } from '@/domain/durations';
-import { changeMembershipCall, GROUP_LIMITS, type MembershipChange } from '@/domain/groups/calls';
+import { changeMembershipCall, type MembershipChange } from '@/domain/groups/calls';
+import { GROUP_LIMITS } from '@/domain/groups/group';
 import { activeRole } from '@/domain/groups/membership';
 import { standingAfter } from '@/domain/groups/standing';
 import { residentCall, type ResidentContext } from '../core/callable';

@@ -1,7 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { audience, isFollowersAudience } from '@/domain/accounts/audiences';
 import { livesIn } from '@/domain/accounts/user';
-import { followGroupCall, GROUP_LIMITS } from '@/domain/groups/calls';
+import { followGroupCall } from '@/domain/groups/calls';
+import { GROUP_LIMITS } from '@/domain/groups/group';
 import { refuseUnless } from '@/domain/refusal';
 import { residentCall } from '../core/callable';
 import { groups, users } from '../core/collections';

@@ -1,12 +1,7 @@
 import { audience } from '@/domain/accounts/audiences';
-import {
-  GROUP_LIMITS,
-  saveGroupCall,
-  type GroupInput,
-  type GroupSave,
-} from '@/domain/groups/calls';
+import { saveGroupCall, type GroupInput, type GroupSave } from '@/domain/groups/calls';
 import { groupInputOf } from '@/domain/groups/form';
-import type { Group } from '@/domain/groups/group';
+import { GROUP_LIMITS, type Group } from '@/domain/groups/group';
 import { activeRole } from '@/domain/groups/membership';
 import { mergedPortrait, portraitOf, type Portrait } from '@/domain/groups/portrait';
 import { mergeOrRefuse } from '@/domain/merge';

@@ -1,5 +1,6 @@
 import { threadIdOf } from '@/domain/chat/thread';
-import { deleteTeamCall, GROUP_LIMITS, saveTeamCall } from '@/domain/groups/calls';
+import { deleteTeamCall, saveTeamCall } from '@/domain/groups/calls';
+import { GROUP_LIMITS } from '@/domain/groups/group';
 import { activeRole } from '@/domain/groups/membership';
 import { revisedTeam, type Team } from '@/domain/groups/team';
 import { refuseUnless } from '@/domain/refusal';

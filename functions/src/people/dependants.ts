@@ -1,10 +1,12 @@
 import {
-  DEPENDANT_LIMITS,
-  dependantsAfterLeaving,
-  enrolledWith,
   listEnrolmentsCall,
   removeDependantCall,
   saveDependantCall,
+} from '@/domain/accounts/calls';
+import {
+  DEPENDANT_LIMITS,
+  dependantsAfterLeaving,
+  enrolledWith,
   type Enrolment,
 } from '@/domain/accounts/dependants';
 import type { Dependant, User } from '@/domain/accounts/user';

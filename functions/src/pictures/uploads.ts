@@ -1,4 +1,5 @@
-import { reportUploadsCall, UPLOAD_LIMITS } from '@/domain/uploads';
+import { reportUploadsCall } from '@/domain/accounts/calls';
+import { UPLOAD_LIMITS } from '@/domain/uploads';
 import { residentCall } from '../core/callable';
 import { profiles } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';

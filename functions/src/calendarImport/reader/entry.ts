@@ -1,7 +1,5 @@
 import type ICAL from 'ical.js';
-
 import { tidyLine } from '@/domain/text';
-
 import { mayReach, salvageTimes } from './brokenEntry';
 import type { Range } from './clock';
 import type { Moment } from './moment';

@@ -1,0 +1,3 @@
+/// <reference types="expo/types" />
+
+export const allRoutes = require.context('./app');
