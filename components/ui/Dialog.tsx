@@ -8,6 +8,7 @@ import { answerDialog, passAnswerOn, useDialogStore, type Question } from '@/lib
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { Column } from './Column';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Layer } from './Layer';
 import { Pop } from './Pop';
 import { Text } from './Text';
@@ -54,6 +55,7 @@ export function Dialog(question: Question): ReactElement {
     <Layer visible={!isAnswered} label={question.title} onClose={cancel}>
       <Backdrop opacity={opacity} onPress={cancel} />
       <Panel {...question} />
+      <DoubleTapGuard />
     </Layer>
   );
 }
