@@ -1,19 +1,32 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '@/components/ui/Row';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { radius, spacing } from '@/constants/theme';
 import { EMOJIS, type Emoji, type Message } from '@/domain/chat/message';
 import { groupBy } from '@/domain/groupBy';
 import { useReactions } from '@/hooks/chat/useReactions';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 /** Each emoji with its count, under a bubble. */
 export function Reactions({ message }: { message: Message }): ReactElement | null {
   const { reactions } = useReactions(message);
+  const { tint } = useTheme().tones.primary;
   if (reactions.length === 0) return null;
   const counts = groupBy(reactions, ({ emoji }) => emoji).map(
     (alike) => `${alike[0]?.emoji} ${alike.length}`,
   );
-  return <Text variant="small">{counts.join('   ')}</Text>;
+  return (
+    <Row wrap gap="xs">
+      {counts.map((count) => (
+        <View key={count} style={[styles.count, { backgroundColor: tint }]}>
+          <Text variant="small">{count}</Text>
+        </View>
+      ))}
+    </Row>
+  );
 }
 
 /** Choosing one's own reaction again takes it back. */
@@ -25,6 +38,7 @@ export function ReactionChoice({
   onChosen: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const { primary } = useTheme();
   const { own, react } = useReactions(message);
 
   function choose(emoji: Emoji): void {
@@ -33,11 +47,24 @@ export function ReactionChoice({
   }
 
   return (
-    <ChoiceChips
-      label={t('chat.react')}
-      options={EMOJIS.map((value) => ({ value, label: value }))}
-      value={own}
-      onChange={choose}
-    />
+    <Row role="radiogroup" aria-label={t('chat.react')} wrap spread gap="xs">
+      {EMOJIS.map((emoji) => (
+        <Tappable
+          key={emoji}
+          role="radio"
+          label={emoji}
+          aria-checked={emoji === own}
+          onPress={() => choose(emoji)}
+          style={[styles.emoji, emoji === own && { backgroundColor: primary }]}
+        >
+          <Text variant="title">{emoji}</Text>
+        </Tappable>
+      ))}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  count: { paddingHorizontal: spacing.sm, paddingVertical: 2, borderRadius: radius.full },
+  emoji: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
+});

@@ -10,29 +10,33 @@ import { useNow } from '@/hooks/ui/useNow';
 import { formatTimes } from '@/lib/i18n/eventTimes';
 import { openPost } from '@/lib/navigation';
 
+/** Stands above a list of events, and so ends with that list's title. */
 export function OwnShifts({ shifts }: { shifts: AgendaEntry[] }): ReactElement | null {
   const { t } = useTranslation();
   const now = useNow();
   if (shifts.length === 0) return null;
   return (
-    <Column role="group" aria-label={t('shifts.own')} gap="sm">
-      <SectionTitle>{t('shifts.own')}</SectionTitle>
-      <MenuCard>
-        {shifts.map((entry) => (
-          <MenuRow
-            key={entry.id}
-            icon={entry.shift?.hours ? 'hand-left-outline' : 'basket-outline'}
-            tone={entry.post.event.cancelled ? 'danger' : 'pink'}
-            label={titleOfEntry(entry)}
-            hint={dotted(
-              entry.post.event.cancelled && t('events.cancelled'),
-              entry.answer === 'waitlisted' && t('events.answers.waitlisted'),
-              formatTimes(entry, now),
-            )}
-            onPress={() => openPost(entry.post.id)}
-          />
-        ))}
-      </MenuCard>
+    <Column gap="sm">
+      <Column role="group" aria-label={t('shifts.own')} gap="sm">
+        <SectionTitle>{t('shifts.own')}</SectionTitle>
+        <MenuCard>
+          {shifts.map((entry) => (
+            <MenuRow
+              key={entry.id}
+              icon={entry.shift?.hours ? 'hand-left-outline' : 'basket-outline'}
+              tone={entry.post.event.cancelled ? 'danger' : 'pink'}
+              label={titleOfEntry(entry)}
+              hint={dotted(
+                entry.post.event.cancelled && t('events.cancelled'),
+                entry.answer === 'waitlisted' && t('events.answers.waitlisted'),
+                formatTimes(entry, now),
+              )}
+              onPress={() => openPost(entry.post.id)}
+            />
+          ))}
+        </MenuCard>
+      </Column>
+      <SectionTitle>{t('tabs.events')}</SectionTitle>
     </Column>
   );
 }

@@ -99,7 +99,7 @@ export function ShiftRow({ post, shift, spot = NOT_HELPING, helpers, clash }: Pr
       style={[styles.row, { borderColor: border }]}
     >
       <Text variant="strong">{shift.label}</Text>
-      <Fact icon={shift.hours ? 'time-outline' : 'basket-outline'} text={when} />
+      {shift.hours && <Fact icon="time-outline" text={when} />}
       <HelperNames helpers={those('accepted')} />
       <HelperNames waiting helpers={those('waitlisted')} />
       {state === 'accepted' && (

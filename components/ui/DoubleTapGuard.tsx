@@ -11,5 +11,7 @@ export function DoubleTapGuard(): ReactElement | null {
     return () => clearTimeout(timer);
   }, []);
   if (isOver) return null;
-  return <View aria-hidden onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />;
+  return (
+    <View aria-hidden onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />
+  );
 }

@@ -97,7 +97,7 @@ export const answers = {
   },
   everyoneComes: {
     en: 'Everyone comes unless they decline',
-    de: 'Alle sind dabei, ausser sie melden sich ab',
+    de: 'Alle sind dabei, ausser sie lehnen ab',
     fr: 'Tout le monde vient, sauf avis contraire',
     it: 'Tutti partecipano, salvo disdetta',
   },
@@ -146,7 +146,7 @@ export const answers = {
     },
     declined: {
       en: 'Dates declined: {{dates, number}}',
-      de: 'Abgemeldete Termine: {{dates, number}}',
+      de: 'Abgelehnte Termine: {{dates, number}}',
       fr: 'Absences notées : {{dates, number}}',
       it: 'Assenze segnate: {{dates, number}}',
     },
@@ -161,7 +161,7 @@ export const answers = {
     title: { en: 'I am away', de: 'Ich bin weg', fr: 'Je m’absente', it: 'Sono via' },
     hint: {
       en: 'Declines everything in your agenda on these days, also what is added later, and gives up your shifts.',
-      de: 'Meldet Sie an diesen Tagen von allen Terminen und Einsätzen ab, auch von Terminen, die später dazukommen.',
+      de: 'Lehnt an diesen Tagen alle Termine ab, auch später dazukommende, und trägt Sie aus Ihren Einsätzen aus.',
       fr: 'Note votre absence à tout votre agenda ces jours-là, y compris les tâches et les dates ajoutées plus tard.',
       it: 'Segna la sua assenza a tutto ciò che è in agenda in quei giorni, compresi i turni e le date aggiunte più tardi.',
     },
@@ -186,7 +186,7 @@ export const answers = {
     },
     removeHint: {
       en: 'New dates are no longer declined. Those that are declined stay so until you accept them.',
-      de: 'Von neuen Terminen werden Sie nicht mehr abgemeldet. Bisherige Abmeldungen bleiben, bis Sie zusagen.',
+      de: 'Neue Termine werden nicht mehr abgelehnt. Die bisherigen bleiben abgelehnt, bis Sie zusagen.',
       fr: 'Votre absence ne sera plus notée aux nouvelles dates. Aux autres, elle reste jusqu’à ce que vous acceptiez.',
       it: 'L’assenza non sarà più segnata per le nuove date. Per le altre resta finché non accetta.',
     },
@@ -196,7 +196,7 @@ export const answers = {
   states: {
     accepted: { en: 'Coming', de: 'Dabei', fr: 'Vient', it: 'Partecipa' },
     waitlisted: { en: 'Waitlist', de: 'Warteliste', fr: 'En attente', it: 'In attesa' },
-    declined: { en: 'Not coming', de: 'Abgemeldet', fr: 'Ne vient pas', it: 'Non partecipa' },
+    declined: { en: 'Not coming', de: 'Nicht dabei', fr: 'Ne vient pas', it: 'Non partecipa' },
     unanswered: {
       en: 'Not answered',
       de: 'Ohne Antwort',

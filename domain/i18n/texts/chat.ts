@@ -8,6 +8,7 @@ export const chat = {
     fr: 'Retirer la citation',
     it: 'Togli la citazione',
   },
+  text: { en: 'Message', de: 'Nachricht', fr: 'Message', it: 'Messaggio' },
   react: { en: 'React', de: 'Reagieren', fr: 'Réagir', it: 'Reagisci' },
   edited: { en: 'edited', de: 'bearbeitet', fr: 'modifié', it: 'modificato' },
   retract: {

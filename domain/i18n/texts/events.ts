@@ -134,7 +134,7 @@ export const events = {
       fr: 'En liste d’attente',
       it: 'In lista d’attesa',
     },
-    declined: { en: 'Declined', de: 'Abgemeldet', fr: 'Absence notée', it: 'Assenza segnata' },
+    declined: { en: 'Declined', de: 'Abgelehnt', fr: 'Absence notée', it: 'Assenza segnata' },
   },
   youAreNotGoing: {
     en: 'You are not going',
@@ -146,7 +146,7 @@ export const events = {
     en: 'You are going',
     de: 'Sie sind dabei',
     fr: 'Vous participez',
-    it: 'Partecipa',
+    it: 'Lei partecipa',
   },
   youWait: {
     en: 'Waitlisted: no. {{position, number}}',
