@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import http, { type IncomingMessage, type ServerResponse } from 'node:http';
 import { connect, type AddressInfo } from 'node:net';
-import type { Duplex, Writable } from 'node:stream';
+import type { Duplex, Readable, Writable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { setTimeout } from 'node:timers/promises';
@@ -12,7 +12,17 @@ export interface Exchange {
   method: string;
   url: URL;
   body: Buffer;
-  onAnswer(listener: (answer: IncomingMessage) => void): void;
+  /** The answer's body, as it reaches the browser. */
+  onAnswer(listener: (answer: Readable) => void): void;
+  /** The answer is complete, or the browser no longer waits for it. */
+  ended: Promise<void>;
+}
+
+/** A slow connection, for the app's files and the backend alike. */
+export interface Link {
+  /** Milliseconds of a round trip. */
+  latency: number;
+  carry(answer: Readable): Readable;
 }
 
 const BACKEND = ['firestore', 'auth', 'functions', 'media'] as const;
@@ -26,6 +36,7 @@ const isBackend = (url: URL): boolean => BACKEND.map(originOf).includes(url.orig
 export class Network extends EventEmitter<{ exchange: [Exchange] }> {
   /** Milliseconds added to every request to the backend. */
   delay = 0;
+  link?: Link;
   private isCut = false;
   private readonly underWay = new Set<Writable>();
   private readonly proxy = http
@@ -63,21 +74,24 @@ export class Network extends EventEmitter<{ exchange: [Exchange] }> {
     const { method = 'GET', headers } = request;
     const url = new URL(request.url!);
     this.admit(url, client);
+    const ended = new Promise<void>((resolve) => client.on('close', resolve));
     const body = await buffer(request);
+    const readers: ((answer: Readable) => void)[] = [];
+    // Firestore's answers are read on their way, so they must not be compressed.
+    if (url.origin === originOf('firestore')) headers['accept-encoding'] = 'identity';
     const upstream = http
-      .request(url, {
-        method,
-        headers: { ...headers, 'accept-encoding': 'identity' },
-        agent: false,
-      })
+      .request(url, { method, headers, agent: false })
       .on('error', () => client.destroy())
-      .on('response', (answer) => {
-        client.writeHead(answer.statusCode!, answer.headers);
+      .on('response', (response) => {
+        const answer = this.link?.carry(response) ?? response;
+        client.writeHead(response.statusCode!, response.headers);
         pipeline(answer, client).catch(() => client.destroy());
+        readers.forEach((read) => read(answer));
       });
-    client.on('close', () => upstream.destroy());
-    this.emit('exchange', { method, url, body, onAnswer: (read) => upstream.on('response', read) });
-    if (isBackend(url)) await setTimeout(this.delay);
+    void ended.then(() => upstream.destroy());
+    this.emit('exchange', { method, url, body, ended, onAnswer: (read) => readers.push(read) });
+    const wait = (this.link?.latency ?? 0) + (isBackend(url) ? this.delay : 0);
+    if (wait > 0) await setTimeout(wait);
     upstream.end(body);
   }
 
