@@ -90,9 +90,16 @@ export class Network extends EventEmitter<{ exchange: [Exchange] }> {
       });
     void ended.then(() => upstream.destroy());
     this.emit('exchange', { method, url, body, ended, onAnswer: (read) => readers.push(read) });
-    const wait = (this.link?.latency ?? 0) + (isBackend(url) ? this.delay : 0);
-    if (wait > 0) await setTimeout(wait);
+    await this.hold(url);
     upstream.end(body);
+  }
+
+  /** Looks again now and then, so that ending a delay frees the requests that it holds. */
+  private async hold(url: URL): Promise<void> {
+    const sentAt = Date.now();
+    const timeLeft = (): number =>
+      sentAt + (this.link?.latency ?? 0) + (isBackend(url) ? this.delay : 0) - Date.now();
+    while (timeLeft() > 0) await setTimeout(Math.min(timeLeft(), 50));
   }
 
   /** Playwright's own requests, such as `route.fetch()`, come this way. */

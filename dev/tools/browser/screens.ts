@@ -32,3 +32,19 @@ export async function openScreen(page: Page, address: string): Promise<void> {
   );
   await untilLoaded(page);
 }
+
+/** A journey is written like `/events > Month`. */
+export function stepsOf(journey: string): string[] {
+  return journey.split('>').map((step) => step.trim());
+}
+
+/** A step is an address, the label or text of a thing to tap, or `Label := text` to type. */
+export async function takeStep(page: Page, step: string): Promise<void> {
+  if (step.startsWith('/')) return openScreen(page, step);
+  const [name = '', typed] = step.split(' := ');
+  const labelled = page.getByLabel(name, { exact: !!typed });
+  const candidates = typed ? labelled : labelled.or(page.getByText(name));
+  const target = candidates.filter({ visible: true }).last();
+  await (typed ? target.fill(typed) : target.click());
+  await untilLoaded(page);
+}

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { openScreen, untilLoaded } from '../browser/screens';
+import { stepsOf, takeStep, untilLoaded } from '../browser/screens';
 
 const STILL_FOR_MS = 200;
 const MOST_TRIES = 15;
@@ -22,14 +22,8 @@ export async function pose(page: Page, textPercent = 100): Promise<void> {
   await untilLoaded(page);
 }
 
-/** A journey is an address, then the label or text of each thing to tap: `/events > Month`. */
 export async function travel(page: Page, journey: string): Promise<void> {
-  const [address = '/', ...taps] = journey.split('>').map((part) => part.trim());
-  await openScreen(page, address);
-  for (const name of taps) {
-    await page.getByLabel(name).or(page.getByText(name)).filter({ visible: true }).last().click();
-    await untilLoaded(page);
-  }
+  for (const step of stepsOf(journey)) await takeStep(page, step);
 }
 
 /** A screenshot from when the screen has stopped changing. */
