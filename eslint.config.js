@@ -101,6 +101,8 @@ const LOOSE_FILES = [
   { target: 'functions/src/*/**/*.ts', from: 'functions/src/*.ts' },
 ];
 
+const ROOT_FILES = ['index.ts', 'startApp.tsx', 'routes.tsx', 'allRoutes.ts'];
+
 const FIREBASE = { regex: '^@?firebase(/|$)', message: 'Only lib/api talks to Firebase.' };
 const SERVER_ONLY = { regex: '^(firebase-(admin|functions)|node:)', message: 'Server only.' };
 const APP_ONLY = { regex: '^@?(react|expo)([-/]|$)', message: 'App only.' };
@@ -159,7 +161,7 @@ module.exports = defineConfig(
     },
   },
   {
-    files: ['index.ts', ...within(...SHIPPED)],
+    files: [...ROOT_FILES, ...within(...SHIPPED)],
     rules: {
       'import/no-restricted-paths': [
         'error',
@@ -169,7 +171,7 @@ module.exports = defineConfig(
             ...importDirections,
             ...Object.entries(LAYERS).flatMap(layerZones),
             ...LOOSE_FILES,
-            { target: 'index.ts', from: NEVER_SHIPPED },
+            { target: ROOT_FILES, from: NEVER_SHIPPED },
           ],
         },
       ],

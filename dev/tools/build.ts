@@ -1,5 +1,6 @@
 import { existsSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 import { exportSite } from './exportSite';
 import { runQuietly } from './processes';
@@ -11,6 +12,9 @@ interface ExportMetadata {
   fileMetadata: Record<'android' | 'ios', { bundle: string; assets: { path: string }[] }>;
 }
 
+/** With the texts of one language, that makes 520 kB before the first post. */
+const MAX_FIRST_SCRIPT_KB = 492;
+
 const NEVER_SHIPPED = /^(dev|test|bench)\//;
 
 const readJson = <T>(file: string): T => JSON.parse(readFileSync(file, 'utf8'));
@@ -20,24 +24,32 @@ function megabytes(files: string[]): string {
   return `${(bytes / 1e6).toFixed(2)} MB`;
 }
 
-function requireOnlyShippedCode(bundle: string, entry: string, project = ''): void {
+function gzippedKilobytes(files: string[]): number {
+  const sizes = files.map((file) => gzipSync(readFileSync(file), { level: 9 }).length);
+  return Math.round(sizes.reduce((sum, size) => sum + size, 0) / 1000);
+}
+
+function sourcesOf(bundle: string, project = ''): string[] {
   const { sources } = readJson<{ sources: string[] }>(`${bundle}.map`);
   // Metro names a source /lib/x.ts, from its project's folder, and esbuild ../../lib/x.ts.
-  const files = sources.map((source) =>
+  return sources.map((source) =>
     source.startsWith('/')
       ? path.posix.join(project, source.slice(1))
       : path.relative(ROOT, path.join(path.dirname(bundle), source)),
   );
-  if (!files.includes(entry)) throw new Problem(`The source map of ${bundle} lacks ${entry}.`);
-  const strays = files.filter((file) => NEVER_SHIPPED.test(file));
-  if (strays.length > 0) throw new Problem(`${bundle} must not hold ${strays.join(', ')}.`);
+}
+
+function requireOnlyShippedCode(sources: string[], entry: string): void {
+  if (!sources.includes(entry)) throw new Problem(`The source map lacks ${entry}.`);
+  const strays = sources.filter((file) => NEVER_SHIPPED.test(file));
+  if (strays.length > 0) throw new Problem(`${entry} must not bring ${strays.join(', ')}.`);
 }
 
 async function buildServer(): Promise<void> {
   const entry = 'functions/src/index.ts';
   const bundle = path.join(ROOT, 'functions/dist/index.js');
   await build(serverBundle(entry, bundle));
-  requireOnlyShippedCode(bundle, entry);
+  requireOnlyShippedCode(sourcesOf(bundle), entry);
   console.log(`server: ${megabytes([bundle])}`);
 }
 
@@ -48,7 +60,7 @@ async function buildApp(): Promise<void> {
   for (const [platform, files] of Object.entries(fileMetadata)) {
     const bundle = exported(files.bundle);
     const assets = files.assets.map((asset) => exported(asset.path));
-    requireOnlyShippedCode(bundle, 'index.ts');
+    requireOnlyShippedCode(sourcesOf(bundle), 'index.ts');
     const parts = `${megabytes([bundle])} of bytecode, ${megabytes(assets)} of assets`;
     console.log(`${platform}: ${megabytes([bundle, ...assets])} (${parts})`);
   }
@@ -60,11 +72,22 @@ async function buildBrowser(): Promise<void> {
   if (existsSync(settings)) process.loadEnvFile(settings);
   const site = path.join(ROOT, 'dist/web');
   const scripts = await exportSite('web', site, ['--source-maps']);
-  for (const script of scripts) {
-    requireOnlyShippedCode(script, 'web/index.ts', 'web');
-    rmSync(`${script}.map`);
+  requireOnlyShippedCode(
+    scripts.flatMap((script) => sourcesOf(script, 'web')),
+    'web/index.ts',
+  );
+  const first = scripts.filter((script) => sourcesOf(script, 'web').includes('web/index.ts'));
+  for (const script of scripts) rmSync(`${script}.map`);
+
+  const size = gzippedKilobytes(first);
+  console.log(
+    `browser: ${size} kB gzipped at the start, of ${gzippedKilobytes(scripts)}, in dist/web`,
+  );
+  if (size > MAX_FIRST_SCRIPT_KB) {
+    throw new Problem(
+      `The first script is over ${MAX_FIRST_SCRIPT_KB} kB: see docs/architecture.md.`,
+    );
   }
-  console.log(`browser: ${megabytes(scripts)} of script, in dist/web`);
 }
 
 /** In this order, since the phones' export empties dist/. */

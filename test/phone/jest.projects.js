@@ -1,7 +1,10 @@
 const path = require('node:path');
 
+const SOURCE = '\\.[jt]sx?$';
+
 function projectFor(platform) {
   const { watchPlugins: _globalOnly, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [babel, options] = preset.transform[SOURCE];
   return {
     ...preset,
     displayName: platform,
@@ -9,6 +12,14 @@ function projectFor(platform) {
     roots: [__dirname],
     testMatch: [`${__dirname}/*.test.ts?(x)`, `${__dirname}/*.test.${platform}.ts?(x)`],
     resolver: `${__dirname}/support/resolver.js`,
+    transform: {
+      ...preset.transform,
+      // Expo's preset leaves `import()` to Metro.
+      [SOURCE]: [
+        babel,
+        { ...options, plugins: [require.resolve('@babel/plugin-transform-dynamic-import')] },
+      ],
+    },
     transformIgnorePatterns: [
       // The chat library and FlashList are published as ES modules only.
       ...preset.transformIgnorePatterns.map((pattern) =>
