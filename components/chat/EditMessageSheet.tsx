@@ -17,7 +17,7 @@ export function EditMessageSheet({
     <TextSheet
       multiline
       title={t('posts.edit')}
-      label={t('chat.message')}
+      label={t('chat.text')}
       limit={MESSAGE_LIMITS.text}
       schema={messageForm}
       value={message.text}

@@ -10,6 +10,7 @@ import { useSheetMotion } from '@/hooks/ui/useSheetMotion';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Backdrop } from './Backdrop';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Layer } from './Layer';
 import { Overlays } from './Overlays';
@@ -34,6 +35,7 @@ function Panel({ visible, title, onClose, children }: SheetProps) {
   return (
     <>
       <Backdrop opacity={backdropOpacity} onPress={close} />
+      <DoubleTapGuard />
       <AboveKeyboard style={[styles.frame, isWide && styles.centered]}>
         <Animated.View
           onAccessibilityEscape={onClose}
@@ -45,7 +47,7 @@ function Panel({ visible, title, onClose, children }: SheetProps) {
         >
           <GestureDetector gesture={drag}>
             <View collapsable={false}>
-              <View style={[styles.handle, { backgroundColor: theme.border }]} />
+              <View style={[styles.handle, !isWide && { backgroundColor: theme.border }]} />
               <Row spread style={styles.header}>
                 <Text role="heading" variant="heading" numberOfLines={3}>
                   {title}
