@@ -9,7 +9,8 @@ const colorsOf = ({ background, card, border, text }: Theme): string =>
 export const FRAME = `<style>
   ${colorsOf(themes.light)}
   @media (prefers-color-scheme: dark) { ${colorsOf(themes.dark)} }
-  #frame { flex: 1; padding: 0 ${spacing.md}px; font: 700 24px system-ui, sans-serif }
+  body { margin: 0 }
+  #frame { flex: 1; padding: 0 ${spacing.md}px; font: 700 24px -apple-system, 'Segoe UI', Roboto, Arial, sans-serif }
   #frame > * { max-width: ${sizes.column}px; margin: ${spacing.md}px auto }
   #frame p { display: flex; align-items: center; gap: ${spacing.sm}px }
   #frame svg { width: 44px; border-radius: ${radius.md}px; background: ${themes.light.primary} }

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { build } from 'esbuild';
+import { minify } from '@swc/core';
 import { FRAME } from '../artwork/frame';
 import { runQuietly } from './processes';
 
@@ -17,19 +17,15 @@ export async function exportSite(
   const scripts = readdirSync(folder)
     .filter((name) => name.endsWith('.js'))
     .map((name) => path.join(folder, name));
-  // esbuild minifies in a second, where Metro would double the time of the export.
-  await build({
-    entryPoints: scripts,
-    outdir: folder,
-    allowOverwrite: true,
-    minify: true,
-    charset: 'utf8',
-    legalComments: 'external',
-    tsconfigRaw: {},
-    logLevel: 'error',
-  });
+  await Promise.all(scripts.map(minifyInPlace));
   finishPage(path.join(site, 'index.html'), scripts);
   return scripts;
+}
+
+/** SWC takes seconds, where Metro's minifier takes much longer. */
+async function minifyInPlace(script: string): Promise<void> {
+  const { code } = await minify(readFileSync(script, 'utf8'), { format: { comments: 'some' } });
+  writeFileSync(script, code);
 }
 
 function finishPage(page: string, scripts: string[]): void {
