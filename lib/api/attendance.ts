@@ -6,7 +6,7 @@ import type { Source } from '@/lib/sync/source';
 import { call } from './call';
 import { callSource } from './callSource';
 import { postSource } from './posts';
-import { documentSource, listSource } from './sources';
+import { documentSource, listSource, orderedBy } from './sources';
 
 export function ownAttendanceSource(postId: string, userId: string): Source<Attendance> {
   return documentSource<Attendance>('attendance', `${postId}_${userId}`);
@@ -28,7 +28,7 @@ function newestAnswerSource(postId: string): Source<Attendance> {
   return listSource<Attendance>({
     collection: 'attendance',
     filters: [['postId', '==', postId]],
-    order: { field: 'updatedAt', direction: 'desc', of: (answer) => answer.updatedAt },
+    order: orderedBy('updatedAt', 'desc'),
     pageSize: 1,
   });
 }

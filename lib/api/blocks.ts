@@ -2,7 +2,7 @@ import type { Block } from '@/domain/notifications/notification';
 import type { Source } from '@/lib/sync/source';
 
 import { request } from './call';
-import { listSource } from './sources';
+import { listSource, orderedBy } from './sources';
 
 /** Far more than anyone blocks, so that the first page holds them all. */
 const BLOCKS_PER_PAGE = 1000;
@@ -12,7 +12,7 @@ const blocksOf = (userId: string): string => `users/${userId}/blocks`;
 export function blocksSource(userId: string): Source<Block> {
   return listSource<Block>({
     collection: blocksOf(userId),
-    order: { field: 'createdAt', direction: 'desc', of: ({ createdAt }) => createdAt },
+    order: orderedBy('createdAt', 'desc'),
     pageSize: BLOCKS_PER_PAGE,
   });
 }

@@ -1,14 +1,14 @@
 import type { Bookmark } from '@/domain/posts/bookmark';
 import type { Identified, Source } from '@/lib/sync/source';
 import { request } from './call';
-import { documentSource, listSource } from './sources';
+import { documentSource, listSource, orderedBy } from './sources';
 
 const bookmarksOf = (userId: string): string => `users/${userId}/bookmarks`;
 
 export function bookmarksSource(userId: string): Source<Bookmark & Identified> {
   return listSource<Bookmark & Identified>({
     collection: bookmarksOf(userId),
-    order: { field: 'createdAt', direction: 'desc', of: ({ createdAt }) => createdAt },
+    order: orderedBy('createdAt', 'desc'),
   });
 }
 

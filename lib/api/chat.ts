@@ -9,7 +9,14 @@ import { isRefusal, Refusal } from '@/domain/refusal';
 import type { Identified, Source } from '@/lib/sync/source';
 import { call, request } from './call';
 import type { Sdk } from './sdk';
-import { asStored, documentSource, listSource, unlessAll, type ListDescription } from './sources';
+import {
+  asStored,
+  documentSource,
+  listSource,
+  orderedBy,
+  unlessAll,
+  type ListDescription,
+} from './sources';
 
 /** The time of a message that Firestore lists before the server has accepted it. */
 export const NOT_YET_ACCEPTED = Number.MAX_SAFE_INTEGER;
@@ -17,7 +24,7 @@ export const NOT_YET_ACCEPTED = Number.MAX_SAFE_INTEGER;
 const THREADS: ListDescription<Thread> = {
   collection: 'threads',
   filters: [['activeAt', '>', 0]],
-  order: { field: 'activeAt', direction: 'desc', of: (thread) => thread.activeAt },
+  order: orderedBy('activeAt', 'desc'),
 };
 
 export function threadsSource(user: User): Source<Thread> {

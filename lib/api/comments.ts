@@ -3,7 +3,7 @@ import type { SaveResult } from '@/domain/postBase/basePost';
 import type { Source } from '@/lib/sync/source';
 
 import { call } from './call';
-import { listSource } from './sources';
+import { listSource, orderedBy } from './sources';
 
 export function commentsSource(postId: string): Source<Comment> {
   return listSource<Comment>({
@@ -12,7 +12,7 @@ export function commentsSource(postId: string): Source<Comment> {
       ['postId', '==', postId],
       ['hidden', '==', false],
     ],
-    order: { field: 'createdAt', direction: 'asc', of: (comment) => comment.createdAt },
+    order: orderedBy('createdAt'),
     pageSize: 50,
   });
 }

@@ -17,7 +17,7 @@ import type { Source } from '@/lib/sync/source';
 import { call } from './call';
 import { eventSource } from './eventSource';
 import type { Filter } from './query';
-import { listSource } from './sources';
+import { listSource, orderedBy } from './sources';
 
 /** The stretch of time that a list of events covers. */
 export interface Span {
@@ -110,7 +110,7 @@ export function attendeesSource(postId: string, state: AttendanceState): Source<
       ['postId', '==', postId],
       ['state', '==', state],
     ],
-    order: { field: 'updatedAt', direction: 'asc', of: (answer) => answer.updatedAt },
+    order: orderedBy('updatedAt'),
   });
 }
 

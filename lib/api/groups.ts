@@ -13,15 +13,11 @@ import { callSource } from './callSource';
 import { listedFor, newestPosts } from './posts';
 import type { Filter } from './query';
 import { searchSource } from './searchSource';
-import { documentSource, listSource, unlessAll } from './sources';
+import { documentSource, listSource, orderedBy, unlessAll } from './sources';
 
 const WITHOUT_MERE_DATES: Filter = ['agendaOnly', '==', false];
 
-const BY_NAME = {
-  field: 'sortKey',
-  direction: 'asc',
-  of: (row: { sortKey: string }) => row.sortKey,
-} as const;
+const BY_NAME = orderedBy('sortKey');
 
 export function directorySource(
   regionId: string,
@@ -49,7 +45,7 @@ export function officialGroupsSource(regionId: string, municipalityId: string): 
       ['regionId', '==', regionId],
       ['officialFor', '==', municipalityId],
     ],
-    order: { field: 'createdAt', direction: 'asc', of: (group) => group.createdAt },
+    order: orderedBy('createdAt'),
   });
 }
 
@@ -112,7 +108,7 @@ export function ownRequestsSource(userId: string): Source<Membership> {
       ['userId', '==', userId],
       ['state', '==', 'requested'],
     ],
-    order: { field: 'since', direction: 'asc', of: (request) => request.since },
+    order: orderedBy('since'),
   });
 }
 

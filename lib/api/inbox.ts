@@ -2,14 +2,14 @@ import { audience } from '@/domain/accounts/audiences';
 import { type Enquiry, type EnquiryState } from '@/domain/chat/enquiry';
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';
-import { listSource } from './sources';
+import { listSource, orderedBy } from './sources';
 
 export function inboxSource(groupId: string, state: EnquiryState): Source<Enquiry> {
   return listSource<Enquiry>({
     collection: 'threads',
     audiences: [audience.editors(groupId)],
     filters: [['state', '==', state]],
-    order: { field: 'activeAt', direction: 'desc', of: (enquiry) => enquiry.activeAt },
+    order: orderedBy('activeAt', 'desc'),
   });
 }
 

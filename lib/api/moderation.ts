@@ -10,14 +10,14 @@ import type { Source } from '@/lib/sync/source';
 import { call } from './call';
 import { newestPosts } from './posts';
 import type { Filter } from './query';
-import { documentSource, listSource } from './sources';
+import { documentSource, listSource, orderedBy } from './sources';
 
 function casesWhere(moderator: User, filter: Filter): Source<Case> {
   return listSource<Case>({
     collection: 'cases',
     audiences: moderatedAudiences(moderator),
     filters: [filter],
-    order: { field: 'rank', direction: 'desc', of: (row) => row.rank },
+    order: orderedBy('rank', 'desc'),
   });
 }
 
@@ -45,7 +45,7 @@ function newestInCase<Row extends Report | LogEntry>(
   return listSource<Row>({
     collection,
     filters: [['caseId', '==', caseId]],
-    order: { field: 'createdAt', direction: 'desc', of: (row) => row.createdAt },
+    order: orderedBy('createdAt', 'desc'),
   });
 }
 

@@ -4,18 +4,14 @@ import type { PushDevice } from '@/domain/services';
 import type { Identified, Source } from '@/lib/sync/source';
 
 import { call, request } from './call';
-import { asStored, documentSource, listSource, type ListDescription } from './sources';
+import { asStored, documentSource, listSource, orderedBy, type ListDescription } from './sources';
 
 /** A badge says 99+ from here on. */
 const MAX_COUNTED = 100;
 
 const notificationsOf = (userId: string): string => `users/${userId}/notifications`;
 
-const NEWEST_FIRST: ListDescription<Notification>['order'] = {
-  field: 'createdAt',
-  direction: 'desc',
-  of: (notification) => notification.createdAt,
-};
+const NEWEST_FIRST = orderedBy('createdAt', 'desc');
 
 const decode: ListDescription<Notification>['decode'] = (snapshot) =>
   decodeNotification(asStored(snapshot));

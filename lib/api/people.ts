@@ -4,7 +4,7 @@ import type { Source } from '@/lib/sync/source';
 import { request } from './call';
 import { searchSource } from './searchSource';
 import type { Filter } from './query';
-import { documentSource, type ListDescription } from './sources';
+import { documentSource, orderedBy, type ListDescription } from './sources';
 
 export function profileSource(userId: string): Source<Profile> {
   return documentSource<Profile>('profiles', userId);
@@ -19,7 +19,7 @@ export function neighboursSource(municipalityId: string, search: string): Source
   const everyone: ListDescription<Profile> = {
     collection: 'profiles',
     filters: listed,
-    order: { field: 'sortKey', direction: 'asc', of: (profile) => profile.sortKey },
+    order: orderedBy('sortKey'),
   };
   return searchSource(everyone, search);
 }

@@ -3,13 +3,13 @@ import type { NamedVote } from '@/domain/polls/vote';
 import type { Source } from '@/lib/sync/source';
 
 import { call } from './call';
-import { listSource } from './sources';
+import { listSource, orderedBy } from './sources';
 
 export function namedVotesSource(postId: string): Source<NamedVote> {
   return listSource<NamedVote>({
     collection: 'namedVotes',
     filters: [['postId', '==', postId]],
-    order: { field: 'sortKey', direction: 'asc', of: (vote) => vote.sortKey },
+    order: orderedBy('sortKey'),
   });
 }
 

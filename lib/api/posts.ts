@@ -14,7 +14,7 @@ import { decodePost, typesListedAs, type Post, type PostType } from '@/domain/po
 import type { Identified, Source } from '@/lib/sync/source';
 import { call } from './call';
 import type { Filter } from './query';
-import { asStored, documentSource, listSource } from './sources';
+import { asStored, documentSource, listSource, orderedBy } from './sources';
 
 /** Every post enters the app through here. A query on one type's field names that type. */
 export function postIn<P extends Post = Post>(snapshot: DocumentSnapshot): P {
@@ -32,7 +32,7 @@ export function newestPosts(
     audiences,
     filters,
     orMatching,
-    order: { field: 'createdAt', direction: 'desc', of: (post) => post.createdAt },
+    order: orderedBy('createdAt', 'desc'),
     decode: postIn,
   });
 }

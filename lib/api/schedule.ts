@@ -3,7 +3,7 @@ import type { Phase } from '@/domain/postBase/schedule';
 import type { Post } from '@/domain/posts/post';
 import type { Source } from '@/lib/sync/source';
 import { postIn } from './posts';
-import { listSource } from './sources';
+import { listSource, orderedBy } from './sources';
 
 /** A group's scheduled or ended posts. They have no audiences, so only its editors may ask. */
 export function unlistedPostsSource(
@@ -18,7 +18,7 @@ export function unlistedPostsSource(
       ['phase', 'in', phases],
       ['visibility', 'in', VISIBILITIES.filter((visibility) => visibility !== 'team')],
     ],
-    order: { field: 'createdAt', direction: 'desc', of: (post) => post.createdAt },
+    order: orderedBy('createdAt', 'desc'),
     pageSize,
     decode: postIn,
   });

@@ -10,7 +10,7 @@ import { fromToday } from '@/domain/time/days';
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';
 import { eventSource } from './eventSource';
-import { listSource } from './sources';
+import { listSource, orderedBy } from './sources';
 
 /** The events in which the person has a shift or waits for one. */
 export function helpedEventsSource(user: User, now: number): Source<EventPost> {
@@ -32,7 +32,7 @@ export function helpersSource(postId: string): Source<Attendance> {
       ['postId', '==', postId],
       ['helps', '==', true],
     ],
-    order: { field: 'updatedAt', direction: 'asc', of: (helper) => helper.updatedAt },
+    order: orderedBy('updatedAt'),
     pageSize: SHIFT_LIMITS.helpers,
   });
 }

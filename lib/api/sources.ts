@@ -33,6 +33,13 @@ export interface ListDescription<Row> {
   cache?: { name: string; keeps: (row: Row) => boolean };
 }
 
+export function orderedBy<Field extends string>(
+  field: Field,
+  direction: 'asc' | 'desc' = 'asc',
+): ListDescription<Record<Field, string | number>>['order'] {
+  return { field, direction, of: (row) => row[field] };
+}
+
 export function asStored<Row>(snapshot: DocumentSnapshot): Row {
   return { ...snapshot.data(), id: snapshot.id } as Row;
 }

@@ -5,7 +5,7 @@ import type { WasteZone } from '@/domain/waste/zone';
 import type { Source } from '@/lib/sync/source';
 
 import { call } from './call';
-import { documentSource, listSource } from './sources';
+import { documentSource, listSource, orderedBy } from './sources';
 
 export function wasteZonesSource(regionId: string, municipalityId: string): Source<WasteZone> {
   return listSource<WasteZone>({
@@ -14,7 +14,7 @@ export function wasteZonesSource(regionId: string, municipalityId: string): Sour
       ['regionId', '==', regionId],
       ['municipalityId', '==', municipalityId],
     ],
-    order: { field: 'name', direction: 'asc', of: (zone) => zone.name },
+    order: orderedBy('name'),
     pageSize: WASTE_LIMITS.zones,
   });
 }
