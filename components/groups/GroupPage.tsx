@@ -29,8 +29,9 @@ export function GroupPage({ group }: { group: Group }): ReactElement {
   const isMember = mayInGroup(user, group.id, 'takePart');
   const params = useLocalSearchParams<{ tab?: string }>();
   const { kind } = group;
-  const tabs = tabsOf(group, isMember);
-  const firstTab = isMember || servesThePublic(kind) ? 'posts' : 'portrait';
+  const tabs = tabsOf(group, user);
+  const hasTabs = tabs.length > 1;
+  const firstTab = hasTabs && (isMember || servesThePublic(kind)) ? 'posts' : 'portrait';
   const tab = tabs.find((known) => known === params.tab) ?? firstTab;
   const write = useWriteAction({ group, tab });
   const labelOf = (one: GroupTab): string =>
@@ -62,14 +63,14 @@ export function GroupPage({ group }: { group: Group }): ReactElement {
       }
       footer={mainAction()}
     >
-      <View style={styles.tabs}>
+      {hasTabs && <View style={styles.tabs}>
         <Segments
           label={group.name}
           options={tabs.map((value) => ({ value, label: labelOf(value) }))}
           value={tab}
           onChange={(chosen) => router.setParams({ tab: chosen })}
         />
-      </View>
+      </View>}
       <TabContent group={group} tab={tab} />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { isFrozen, type Group } from '@/domain/groups/group';
@@ -32,16 +33,14 @@ export function JoinBar({ group, quiet }: { group: Group; quiet?: boolean }): Re
 
   if (own?.state === 'removed') return <Note text={t('refusals.removedFromGroup')} />;
   if (own?.state === 'requested') {
+    const withdraw = { label: t('groups.joining.withdraw'), onPress: () => change.run('leave') };
     return (
-      <>
-        <Note text={t('groups.joining.waiting')} />
-        <Button
-          variant="secondary"
-          label={t('groups.joining.withdraw')}
-          busy={change.busy}
-          onPress={() => change.run('leave')}
-        />
-      </>
+      <Banner
+        tone="info"
+        icon="hourglass-outline"
+        title={t('groups.joining.waiting')}
+        action={change.busy ? undefined : withdraw}
+      />
     );
   }
   if (isFrozen(group)) return <Note text={t('refusals.groupFrozen')} />;

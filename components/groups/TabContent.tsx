@@ -8,7 +8,6 @@ import { PostList } from '@/components/posts/PostList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import type { TabProps } from '@/constants/groupTabs';
-import { livesIn } from '@/domain/accounts/user';
 import { mayInGroup } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/account/useAccount';
 import { groupAgendaSource } from '@/lib/api/events';
@@ -28,10 +27,7 @@ export function TabContent({ group, tab }: TabProps): ReactElement {
     hint: t(`groups.page.${key}Hint`),
   });
 
-  // Someone who waits to join from elsewhere is not among the readers of its public posts.
-  const isForMembers = livesIn(user, group.regionId)
-    ? tab === 'forum' || tab === 'members'
-    : tab !== 'portrait';
+  const isForMembers = tab === 'forum' || tab === 'members';
   if (isForMembers && !mayInGroup(user, group.id, 'takePart')) {
     return (
       <ScrollBody>

@@ -26,6 +26,7 @@ test('an outsider signs up with the president’s code, waits, and is let in', a
   await tap(page, 'Continue');
   await acceptAsGuest(page, 'Reto', 'Studer');
   await expect(control(page, 'Withdraw request')).toBeVisible();
+  await expect(control(page, 'Forum', 'tab')).toBeHidden();
 
   await president.goto(`/group/${groupId}/requests`);
   await tap(president, 'Approve all 2');
