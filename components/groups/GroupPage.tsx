@@ -63,14 +63,16 @@ export function GroupPage({ group }: { group: Group }): ReactElement {
       }
       footer={mainAction()}
     >
-      {hasTabs && <View style={styles.tabs}>
-        <Segments
-          label={group.name}
-          options={tabs.map((value) => ({ value, label: labelOf(value) }))}
-          value={tab}
-          onChange={(chosen) => router.setParams({ tab: chosen })}
-        />
-      </View>}
+      {hasTabs && (
+        <View style={styles.tabs}>
+          <Segments
+            label={group.name}
+            options={tabs.map((value) => ({ value, label: labelOf(value) }))}
+            value={tab}
+            onChange={(chosen) => router.setParams({ tab: chosen })}
+          />
+        </View>
+      )}
       <TabContent group={group} tab={tab} />
     </Screen>
   );

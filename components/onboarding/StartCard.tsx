@@ -108,7 +108,7 @@ export function StartCard(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingTop: spacing.sm, marginBottom: spacing.sm },
+  card: { gap: spacing.xs, paddingTop: spacing.sm, marginVertical: spacing.sm },
   done: { columnGap: spacing.md, marginTop: spacing.sm },
   step: { maxWidth: '100%' },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, sizes, spacing, type Tone } from '@/constants/theme';
 import type { Action, IconName } from '@/constants/ui';
+import { useIsCramped } from '@/hooks/ui/useIsCramped';
 import { useSpoken } from '@/hooks/ui/useSpoken';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { Column } from './Column';
@@ -21,10 +22,11 @@ interface Props {
 
 export function Banner({ tone, icon, title, hint, action }: Props): ReactElement {
   const theme = useTheme();
+  const isCramped = useIsCramped();
   useSpoken(title);
   return (
     <Row wrap style={[styles.banner, { backgroundColor: theme.tones[tone].tint }]}>
-      <Row role="status" style={styles.message}>
+      <Row role="status" style={[styles.message, isCramped && styles.wholeLine]}>
         <Decoration>
           <Icon name={icon} size={22} tone={tone} />
         </Decoration>
@@ -59,6 +61,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
   },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: 12 },
+  wholeLine: { flexBasis: '100%' },
   action: {
     justifyContent: 'center',
     maxWidth: '100%',
