@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -36,6 +36,22 @@ export interface LiveRowsProps<Row> {
   revealedId?: string;
 }
 
+interface CellProps<Row> extends Pick<LiveRowsProps<Row>, 'renderRow'> {
+  row: Row;
+  previous: Row | undefined;
+}
+
+function PlainCell<Row>({ row, previous, renderRow }: CellProps<Row>): ReactElement {
+  return (
+    <View style={styles.cell}>
+      <RowBoundary row={row} render={() => renderRow(row, previous)} />
+    </View>
+  );
+}
+
+// The cast keeps the type parameter, which `memo` loses.
+const Cell = memo(PlainCell) as typeof PlainCell;
+
 /** Draws any live list, with its loading, empty, failed and offline states, and its paging. */
 export function LiveRows<Row extends Identified>(props: LiveRowsProps<Row>): ReactElement {
   const { list, renderRow, empty, skeleton = 'card', header, columns, holdsNewRows } = props;
@@ -62,9 +78,7 @@ export function LiveRows<Row extends Identified>(props: LiveRowsProps<Row>): Rea
         keyExtractor={(row) => row.id}
         getItemType={(row?: Row) => row && props.kindOf?.(row)}
         renderItem={({ item, index }) => (
-          <View style={styles.cell}>
-            <RowBoundary row={item} render={() => renderRow(item, shown[index - 1])} />
-          </View>
+          <Cell row={item} previous={shown[index - 1]} renderRow={renderRow} />
         )}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
@@ -74,7 +88,7 @@ export function LiveRows<Row extends Identified>(props: LiveRowsProps<Row>): Rea
           </View>
         }
         ListFooterComponent={
-          list.hasMore && list.status === 'live' ? <Skeleton shape={skeleton} count={1} /> : null
+          list.hasMore && list.status === 'live' ? <Skeleton still shape={skeleton} count={1} /> : null
         }
         ListFooterComponentStyle={styles.cell}
         onEndReached={list.loadMore}

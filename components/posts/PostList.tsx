@@ -9,6 +9,8 @@ interface Props extends Pick<LiveRowsProps<Post>, 'empty' | 'header'> {
   source: Source<Post>;
 }
 
+const renderCard = (post: Post): ReactElement => <PostCard post={post} />;
+
 export function PostList({ source, ...rows }: Props): ReactElement {
   return (
     <LiveRows
@@ -16,7 +18,7 @@ export function PostList({ source, ...rows }: Props): ReactElement {
       // A new query remounts the list, which scrolls it to the top.
       key={source.key}
       list={useLiveList(source)}
-      renderRow={(post) => <PostCard post={post} />}
+      renderRow={renderCard}
       kindOf={(post) => post.type}
       holdsNewRows
     />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View, type ViewStyle } from 'react-native';
 import { radius } from '@/constants/theme';
@@ -50,15 +50,16 @@ const SHAPES = { card: CardBones, row: RowBones, tile: TileBones };
 
 export type SkeletonShape = keyof typeof SHAPES;
 
-export function Skeleton({
-  shape,
-  count = 4,
-}: {
+interface Props {
   shape: SkeletonShape;
   count?: number;
-}): ReactElement {
+  /** For one that stays out of sight for long. A pulse costs every frame, seen or not. */
+  still?: boolean;
+}
+
+export const Skeleton = memo(function Skeleton({ shape, count = 4, still }: Props): ReactElement {
   const { t } = useTranslation();
-  const opacity = usePulse();
+  const opacity = usePulse(!still);
   const Bones = SHAPES[shape];
   return (
     <Animated.View
@@ -72,7 +73,7 @@ export function Skeleton({
       ))}
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { gap: 12 },

@@ -33,13 +33,14 @@ export function useSpring(target: number, from = target): Animated.Value {
   return value;
 }
 
-/** An opacity that breathes for as long as the component is shown. */
-export function usePulse(): Animated.Value {
+/** An opacity that breathes. It rests before each breath, so a short wait costs no frame. */
+export function usePulse(isOn: boolean): Animated.Value {
   const [value] = useState(() => new Animated.Value(1));
   useEffect(() => {
-    const fadeTo = (toValue: number) =>
-      Animated.timing(value, { toValue, duration: 800, isInteraction: false, useNativeDriver });
-    return play(Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)])));
-  }, [value]);
+    if (!isOn) return;
+    const fadeTo = (toValue: number, delay: number) =>
+      Animated.timing(value, { toValue, delay, duration: 800, isInteraction: false, useNativeDriver });
+    return play(Animated.loop(Animated.sequence([fadeTo(0.5, 800), fadeTo(1, 0)])));
+  }, [value, isOn]);
   return value;
 }
