@@ -40,6 +40,8 @@ export function splitAtLinks(text: string): TextPart[] {
 }
 
 function addressesIn(text: string): Link[] {
+  // Most texts have none, and linkify builds large tables at its first use.
+  if (!/:\/\/|www\.|@/i.test(text)) return [];
   return find(text.replace(CLOSING_MARKS, ' '), { defaultProtocol: 'https' }).filter(
     ({ type, value }) => (type === 'email' ? MAIL_ADDRESS : WEB_ADDRESS).test(value),
   );
