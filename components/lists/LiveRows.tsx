@@ -88,7 +88,9 @@ export function LiveRows<Row extends Identified>(props: LiveRowsProps<Row>): Rea
           </View>
         }
         ListFooterComponent={
-          list.hasMore && list.status === 'live' ? <Skeleton still shape={skeleton} count={1} /> : null
+          list.hasMore && list.status === 'live' ? (
+            <Skeleton still shape={skeleton} count={1} />
+          ) : null
         }
         ListFooterComponentStyle={styles.cell}
         onEndReached={list.loadMore}

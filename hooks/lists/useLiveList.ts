@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { dequal } from 'dequal';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { holdList, listFor } from '@/lib/sync/lists';
@@ -27,4 +28,25 @@ export function useLiveList<Row extends Identified>(
   );
   const { loadMore, restart, setVisibleIds } = list;
   return { ...state, loadMore, refresh: restart, setVisibleIds };
+}
+
+/** What `select` makes of the source's rows. The component is redrawn only when that changes. */
+export function useLiveSelector<Row extends Identified, Part>(
+  source: Source<Row>,
+  select: (rows: Row[]) => Part,
+  hold = holdList,
+): Part {
+  const list = listFor(source);
+  useEffect(() => hold(list), [hold, list]);
+  const keepIfEqual = useKeepIfEqual<Part>();
+  return useStore(list.store, ({ rows }) => keepIfEqual(select(rows)));
+}
+
+/** A function that returns its last value in place of an equal one. */
+export function useKeepIfEqual<Value>(): (value: Value) => Value {
+  const [keepIfEqual] = useState(() => {
+    let last: Value;
+    return (value: Value) => (dequal(last, value) ? last : (last = value));
+  });
+  return keepIfEqual;
 }

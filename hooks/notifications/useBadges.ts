@@ -1,21 +1,28 @@
 /** The counts in every tab's header. They load last, so that the tab's own list never waits. */
 import { enquiriesWaitingFor, totalUnread } from '@/domain/chat/chatState';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useLiveList } from '@/hooks/lists/useLiveList';
+import { useLiveList, useLiveSelector } from '@/hooks/lists/useLiveList';
 import { chatStateSource, groupChatsSource } from '@/lib/api/chat';
 import { unreadNotificationsSource } from '@/lib/api/notifications';
 import { holdListLast } from '@/lib/sync/lists';
 
 export function useNotificationBadge(): number {
   const { user } = useAccount();
-  return useLiveList(unreadNotificationsSource(user.id), holdListLast).rows.length;
+  return useLiveSelector(
+    unreadNotificationsSource(user.id),
+    (unread) => unread.length,
+    holdListLast,
+  );
 }
 
 /** The Help tab's dot. It shares the bell's list, and so needs no listener of its own. */
 export function useHasNewRequests(): boolean {
   const { user } = useAccount();
-  const { rows } = useLiveList(unreadNotificationsSource(user.id), holdListLast);
-  return rows.some(({ category }) => category === 'help');
+  return useLiveSelector(
+    unreadNotificationsSource(user.id),
+    (unread) => unread.some(({ category }) => category === 'help'),
+    holdListLast,
+  );
 }
 
 export function useChatBadge(): number {

@@ -39,7 +39,13 @@ export function usePulse(isOn: boolean): Animated.Value {
   useEffect(() => {
     if (!isOn) return;
     const fadeTo = (toValue: number, delay: number) =>
-      Animated.timing(value, { toValue, delay, duration: 800, isInteraction: false, useNativeDriver });
+      Animated.timing(value, {
+        toValue,
+        delay,
+        duration: 800,
+        isInteraction: false,
+        useNativeDriver,
+      });
     return play(Animated.loop(Animated.sequence([fadeTo(0.5, 800), fadeTo(1, 0)])));
   }, [value, isOn]);
   return value;

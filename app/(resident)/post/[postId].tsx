@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CommentBar } from '@/components/comments/CommentBar';
 import { CommentDrafts } from '@/components/comments/CommentDrafts';
@@ -14,6 +14,7 @@ import { viewOf } from '@/components/posts/views';
 import { UnlistedPost } from '@/components/schedule/UnlistedPost';
 import { Screen } from '@/components/ui/Screen';
 import { sharesAudience } from '@/domain/accounts/audiences';
+import type { Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { postSource } from '@/lib/api/posts';
@@ -22,7 +23,6 @@ import { notePostGone } from '@/lib/stores/gonePosts';
 
 export default function PostScreen(): ReactElement {
   const { t } = useTranslation();
-  const { user } = useAccount();
   const { postId } = useLocalSearchParams<{ postId: string }>();
   const { data: post, ...loading } = useLiveDocument(postSource(postId));
   const isGone = loading.status === 'denied';
@@ -38,7 +38,14 @@ export default function PostScreen(): ReactElement {
     );
     return <PendingScreen title={t('posts.post')} of={loading} leftovers={leftovers} />;
   }
+  return <OpenPost post={post} />;
+}
 
+/** The page opens with the list's copy of the post, and is not redrawn when the server confirms it. */
+const OpenPost = memo(function OpenPost({ post }: { post: Post }): ReactElement {
+  // The title and the wording follow the language.
+  useTranslation();
+  const { user } = useAccount();
   const { heading, name } = viewOf(post.type);
   const isReader = sharesAudience(user.audiences, post.audiences);
   const isHidden = post.status === 'hidden';
@@ -65,4 +72,4 @@ export default function PostScreen(): ReactElement {
       )}
     </Screen>
   );
-}
+});
