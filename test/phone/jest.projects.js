@@ -2,6 +2,12 @@ const path = require('node:path');
 
 const SOURCE = '\\.[jt]sx?$';
 
+/** Expo's preset leaves `import()` and `require.context` to Metro. */
+const LEFT_TO_METRO = [
+  require.resolve('@babel/plugin-transform-dynamic-import'),
+  require.resolve('./support/requireContext'),
+];
+
 function projectFor(platform) {
   const { watchPlugins: _globalOnly, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [babel, options] = preset.transform[SOURCE];
@@ -12,14 +18,7 @@ function projectFor(platform) {
     roots: [__dirname],
     testMatch: [`${__dirname}/*.test.ts?(x)`, `${__dirname}/*.test.${platform}.ts?(x)`],
     resolver: `${__dirname}/support/resolver.js`,
-    transform: {
-      ...preset.transform,
-      // Expo's preset leaves `import()` to Metro.
-      [SOURCE]: [
-        babel,
-        { ...options, plugins: [require.resolve('@babel/plugin-transform-dynamic-import')] },
-      ],
-    },
+    transform: { ...preset.transform, [SOURCE]: [babel, { ...options, plugins: LEFT_TO_METRO }] },
     transformIgnorePatterns: [
       // The chat library and FlashList are published as ES modules only.
       ...preset.transformIgnorePatterns.map((pattern) =>

@@ -4,7 +4,7 @@ import { format } from 'node:util';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
-import { getMockContext } from 'expo-router/testing-library';
+import 'expo-router/testing-library';
 import { deleteApp } from 'firebase/app';
 import { setLogLevel } from 'firebase/firestore';
 
@@ -19,6 +19,7 @@ import { services } from '@/lib/services';
 import { signIn, signOut } from '@/lib/session/session';
 import { noteLink } from '@/lib/session/waitingLink';
 import { useSession } from '@/lib/stores/session';
+import { routes } from '@/routes';
 import { startApp } from '@/startApp';
 
 const POLL_MS = 30;
@@ -59,7 +60,7 @@ export function installApp() {
 
 /** Not through `renderRouter`, whose fake timers would swallow those of Firebase's connections. */
 export function openApp(location = '/') {
-  render(<ExpoRoot context={getMockContext('./app')} location={location} />);
+  render(<ExpoRoot context={routes} location={location} />);
   // A real server answers when it will, outside any act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 }
