@@ -11,14 +11,14 @@ export function isSeriesDate(post: BasePost | null | undefined): post is SeriesD
 }
 
 /** A date that went to a team cannot stand for the others, since not all their readers see it. */
-function shownInOrder(dates: SeriesDate[], now: number): SeriesDate[] {
+function shownInOrder<One extends EventPost>(dates: One[], now: number): One[] {
   const shown = dates.filter(({ status }) => status !== 'hidden').sort(byStart);
   const forAll = shown.filter(({ visibility }) => visibility !== 'team');
   return forAll.some(({ event }) => !isOver(event, now)) ? forAll : shown;
 }
 
 /** The date that stands for its series in the feed: the next to take place, while there is one. */
-export function cardOf(dates: SeriesDate[], now: number): SeriesDate | undefined {
+export function cardOf<One extends EventPost>(dates: One[], now: number): One | undefined {
   const shown = shownInOrder(dates, now);
   return (
     shown.find(({ event }) => takesAnswers(event, now)) ??

@@ -7,8 +7,9 @@ import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { search } from '@/functions/src/search/search';
 
+import { edit } from '../support/edits';
 import { answer } from '../support/events';
-import { foundGroup } from '../support/groups';
+import { formTeam, foundGroup } from '../support/groups';
 import { dismiss, hide, moderatorOf, report, targetOf } from '../support/moderation';
 import { read, server } from '../support/server';
 
@@ -32,9 +33,9 @@ beforeEach(async () => {
   dates = await readOwnEvents(groupId, server.time);
 });
 
-async function foundIds() {
+async function foundIds(reader = editor) {
   await server.runJobs();
-  return (await editor.call(search, { query: 'rehears' })).posts.map(({ id }) => id);
+  return (await reader.call(search, { query: 'rehears' })).posts.map(({ id }) => id);
 }
 
 test('a search finds the next date of a name, whatever became of those before it', async () => {
@@ -58,6 +59,12 @@ test('a search finds the date after a long holiday', async () => {
   for (const { id } of rehearsals) await editor.call(cancelEvent, { postId: id });
   expect(rehearsals).toHaveLength(22);
   expect(await foundIds()).toEqual([last.id]);
+});
+
+test('a date that goes to a team does not take its series out of everyone else’s search', async () => {
+  const team = await formTeam(editor, groupId, [editor]);
+  await edit(editor, dates[0], { visibility: 'team', teamId: team.id });
+  expect(await foundIds(await village.resident('Anna'))).toEqual([dates[1].id]);
 });
 
 test('two groups that import the same file are both found', async () => {

@@ -238,6 +238,16 @@ describe('the card', () => {
     ]);
   });
 
+  test('does not hide from a search what only another date says, and is found once', async () => {
+    await edit(dates[2], { place: 'Church' });
+    await edit(dates[3], {}, { title: 'Concert' });
+    await server.runJobs();
+    const found = async (query) => (await anna.call(search, { query })).posts.map(({ id }) => id);
+    expect(await Promise.all(['rehears', 'church', 'concert'].map(found))).toEqual(
+      [0, 2, 3].map((at) => [dates[at].id]),
+    );
+  });
+
   test('goes to a date that is moved ahead of the others', async () => {
     await edit(dates[3], evening(2));
     expect(await cards()).toEqual([3]);

@@ -124,6 +124,8 @@ test('a series keeps its card for everyone when its next date goes to a team', a
   await ruedi.call(savePost, { ...savedInputOf(first), ...toTeam });
   await server.runJobs();
   expect((await datesOf(series)).filter(({ inFeed }) => inFeed)).toMatchObject([{ id: second.id }]);
+  expect(await waysTo(anna)).toContain('search');
+  expect(await waysTo(nina)).toEqual([]);
 });
 
 test('Contact on a team’s request leads to its writer, and not to the group’s inbox', async () => {

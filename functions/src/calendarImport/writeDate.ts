@@ -14,7 +14,7 @@ import type { ResidentContext } from '../core/callable';
 import { posts } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { followEventEdit } from '../events/followEdit';
-import { searchIdOf } from '../events/importedSeries';
+import { searchIdOf } from '../events/indexSeries';
 import { refreshSeriesCards } from '../events/seriesCards';
 import type { Authorship } from '../postBase/authorship';
 import { buildPost } from '../postBase/buildPost';

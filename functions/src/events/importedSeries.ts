@@ -1,15 +1,10 @@
-import {
-  isImported,
-  seriesKey,
-  type EventPost,
-  type ImportedPost,
-} from '@/domain/events/eventPost';
+import { isImported, type ImportedPost } from '@/domain/events/eventPost';
+import { cardOf } from '@/domain/events/seriesDates';
 import type { Post } from '@/domain/posts/post';
 import { posts } from '../core/collections';
 import { scheduleOnce, type JobKind } from '../core/jobs';
-import { digest } from '../core/secrets';
 import type { Transaction } from '../core/transaction';
-import { indexPost } from '../search/entries';
+import { indexSeries } from './indexSeries';
 
 const DATES_AT_FIRST = 20;
 
@@ -52,18 +47,14 @@ async function readPastCancelled(
 /** Points the search entry of an imported series at its next date, now and after each date. */
 export const indexNextImportedDate: JobKind<ImportedSeries> = {
   name: 'indexNextNamesake',
-  async step(series, { tx, now }) {
+  async step(series, context) {
+    const { tx, now } = context;
     const dates = await readPastCancelled(tx, series, now);
-    const next = dates.find(({ event }) => !event.cancelled) ?? dates[0];
+    const next = cardOf(dates, now);
     if (!next) return null;
-    indexPost(next, { tx }, searchIdOf(next));
+    indexSeries(next, dates, context);
     if (dates.length > 1)
       scheduleOnce(tx, indexNextImportedDate, importedSeriesOf(next), next.event.endsAt);
     return null;
   },
 };
-
-/** A series is found once. The key of an imported one holds its title, which is not safe in an id. */
-export function searchIdOf(post: EventPost): string {
-  return post.origin ? digest(seriesKey(post)) : seriesKey(post);
-}

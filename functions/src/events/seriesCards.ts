@@ -4,8 +4,8 @@ import { needsHelpUntil } from '@/domain/shifts/shift';
 import { posts } from '../core/collections';
 import { enqueue, scheduleOnce, type JobKind } from '../core/jobs';
 import { Transaction } from '../core/transaction';
-import { indexPost } from '../search/entries';
-import { importedSeriesOf, indexNextImportedDate, searchIdOf } from './importedSeries';
+import { importedSeriesOf, indexNextImportedDate } from './importedSeries';
+import { indexSeries } from './indexSeries';
 import { readDates } from './readDates';
 
 /**
@@ -14,7 +14,8 @@ import { readDates } from './readDates';
  */
 export const placeCards: JobKind<{ seriesId: string }> = {
   name: 'placeCards',
-  async step({ seriesId }, { tx, now }) {
+  async step({ seriesId }, context) {
+    const { tx, now } = context;
     const dates = await readDates(tx, seriesId);
     const card = cardOf(dates, now);
     const helpCard = helpCardOf(dates, now);
@@ -24,7 +25,7 @@ export const placeCards: JobKind<{ seriesId: string }> = {
         tx.update(posts().doc(date.id), flags);
       }
     }
-    if (card) indexPost(card, { tx }, searchIdOf(card));
+    if (card) indexSeries(card, dates, context);
     if (dates[0]) tx.touch(posts().doc(dates[0].id));
 
     for (const dueAt of [card?.event.endsAt, helpCard && needsHelpUntil(helpCard.event, now)]) {

@@ -2,6 +2,7 @@ import type { Query } from 'firebase-admin/firestore';
 import { readableAudiences } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
 import { chunksOf, MAX_ALTERNATIVES } from '@/domain/chunks';
+import { isEvent, seriesKey } from '@/domain/events/eventPost';
 import { groupBy } from '@/domain/groupBy';
 import type { Post } from '@/domain/posts/post';
 import { SEARCH_LIMITS, type PostsCursor } from '@/domain/search/calls';
@@ -35,7 +36,14 @@ export async function findPosts(
   const held = readableAudiences(user);
   const all = from ? null : await allMatchesIfFew(query, held);
   const { found, next } = all ?? (await nextMatches(query, held, from ?? { among: 'title' }));
-  return { found: await stillReadable(found, held), next };
+  return { found: withoutRepeats(await stillReadable(found, held)), next };
+}
+
+/** Of a series' dates with one title, only its card is shown, or else the first that was found. */
+function withoutRepeats(found: Post[]): Post[] {
+  return groupBy(found, (post) => [isEvent(post) ? seriesKey(post) : post.id, post.title]).flatMap(
+    (alike) => alike.find(({ agendaOnly }) => !agendaOnly) ?? alike.slice(0, 1),
+  );
 }
 
 function entriesWith(query: string, among: Scope, held: string[]): Query<Entry>[] {
