@@ -27,11 +27,12 @@ export class Merge {
 
   constructor(private readonly editWins: (name: string) => boolean = () => false) {}
 
-  fieldsOf<Version>(versions: Versions<Version>): PickField<Version> {
+  /** The fields in `guarded` count as changed by others, whatever they hold. */
+  fieldsOf<Version>(versions: Versions<Version>, guarded: string[] = []): PickField<Version> {
     return (name, valueIn) => {
       const { base, edited, stored } = mapVersions(versions, valueIn);
       if (dequal(edited, base) || dequal(edited, stored)) return stored;
-      if (!dequal(stored, base)) {
+      if (!dequal(stored, base) || guarded.includes(name)) {
         this.conflicts.push(name);
         if (!this.editWins(name)) return stored;
       }

@@ -36,6 +36,15 @@ export function isForGroups(visibility: Visibility): boolean {
   return visibility === 'groups' || visibility === 'groupInternal' || visibility === 'team';
 }
 
+type Readers = Pick<Addressing, 'visibility' | 'teamId'>;
+
+/** Whether these readers include people outside the groups or the team that a text was written for. */
+export function reachesBeyond(readers: Readers, writtenFor: Readers): boolean {
+  if (writtenFor.visibility === 'team')
+    return readers.visibility !== 'team' || readers.teamId !== writtenFor.teamId;
+  return isForGroups(writtenFor.visibility) && !isForGroups(readers.visibility);
+}
+
 /** The audiences as if the post were not hidden. Answers and search entries outlast a hiding. */
 export function audiencesWhenShown(post: Addressing): string[] {
   const { authorGroupId, visibility } = post;

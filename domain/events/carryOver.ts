@@ -1,4 +1,5 @@
 /** "This and all later dates": each later date is merged with the edit, against what is usual. */
+import { reachesBeyond } from '../accounts/audiences';
 import { Merge } from '../merge';
 import type { FollowingInput } from '../series/calls';
 import { shiftMove, type ShiftMove } from '../shifts/calls';
@@ -19,6 +20,8 @@ import {
   usualInput,
   type DateInput,
 } from './usual';
+
+const CONTENT_FIELDS = ['title', 'body', 'pictures', 'documents'];
 
 interface SeriesEdit {
   /** As it was before the edit. */
@@ -77,8 +80,13 @@ export function carryOver(edit: SeriesEdit, dates: SeriesDate[], now: number): C
       ? movedToDay(edited.event, base.event.startsAt)
       : timesAt(slot, { ...date, event: edited.event });
 
+    const takesReaders =
+      fields.includes('readers') && !fieldsThatDiffer(base, stored).includes('readers');
+    // What is written for members goes into a more public date only if the editor says so.
+    const guarded = !takesReaders && reachesBeyond(stored, edited) ? CONTENT_FIELDS : [];
+
     function mergedBy(merge: Merge): DateInput {
-      const field = merge.fieldsOf({ base, edited: withEvent(edited, times), stored });
+      const field = merge.fieldsOf({ base, edited: withEvent(edited, times), stored }, guarded);
       const merged = pickDateFields(
         (name, valueIn) => (includesField(fields, name) ? field(name, valueIn) : valueIn(stored)),
         [stored, edited, base],

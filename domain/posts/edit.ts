@@ -1,4 +1,4 @@
-import { isForGroups } from '../accounts/audiences';
+import { reachesBeyond } from '../accounts/audiences';
 import { mapVersions, type Merge, type Versions } from '../merge';
 import { baseInputOf, pickBaseFields } from '../postBase/input';
 import { postInput, type PostInput } from './calls';
@@ -18,13 +18,8 @@ export function mergedPost(versions: Versions<PostInput>, merge: Merge): PostInp
   const base = completed(tidied.base, stored);
   const edited = completed(tidied.edited, base);
   // What was written for members must not get out unasked, so its readers count as a change.
-  const hasGonePublic = isForGroups(edited.visibility) && !isForGroups(stored.visibility);
-  const hasLeftTeam =
-    edited.visibility === 'team' &&
-    edited.teamId !== stored.teamId &&
-    base.teamId === edited.teamId;
-  const seen =
-    hasGonePublic || hasLeftTeam ? { ...base, groupIds: [], municipalityId: null } : base;
+  const hasWidened = reachesBeyond(stored, edited) && !reachesBeyond(base, edited);
+  const seen = hasWidened ? { ...base, groupIds: [], municipalityId: null } : base;
   const { imageUrls, documents, ...common } = pickBaseFields(
     merge.fieldsOf({ base: seen, edited, stored }),
   );

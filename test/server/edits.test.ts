@@ -18,7 +18,7 @@ import { edit, overwrite, startEdit, storedPost } from '../support/edits';
 import { publishEvent } from '../support/events';
 import { admit, foundGroup } from '../support/groups';
 import { overtaken } from '../support/races';
-import { evening, on, publishSeries } from '../support/series';
+import { datesOf, evening, on, publishSeries } from '../support/series';
 import { read, refusalOf, server } from '../support/server';
 import { CAKE, GRILL, publishFestival } from '../support/shifts';
 import { publish } from '../support/village';
@@ -93,6 +93,29 @@ describe('an old draft', () => {
     const save = await startEdit(anna, post);
     await edit(beat, post, { visibility: 'region' });
     expect(await refusalOf(save({ body: 'Door code 4711' }))).toBe('editConflict');
+  });
+
+  test('takes a public post back to the members', async () => {
+    const post = await publish(anna, { ...asClub, visibility: 'region' });
+    await edit(anna, post, { visibility: 'groups' });
+    expect((await storedPost(post)).audiences).toEqual([`group:${groupId}`]);
+  });
+
+  test('of the members’ later dates reaches a public one only if that is overruled', async () => {
+    const [first, concert, third] = await datesOf(
+      await publishSeries(anna, {}, { ...asClub, visibility: 'groups' }),
+    );
+    await edit(anna, concert, { visibility: 'region' });
+    const bodies = () =>
+      Promise.all([concert, third].map(async (date) => (await storedPost(date)).body));
+    await edit(anna, first, { body: 'Door code 4711', andFollowing: true });
+    expect(await bodies()).toEqual([concert.body, 'Door code 4711']);
+    await edit(anna, first, {
+      body: 'Welcome',
+      andFollowing: true,
+      following: { overruledIds: [concert.id] },
+    });
+    expect(await bodies()).toEqual(['Welcome', 'Welcome']);
   });
 
   test('of a portrait does not open the club to all again', async () => {
