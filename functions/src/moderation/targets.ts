@@ -9,7 +9,6 @@ import { FORMER_MEMBER } from '@/domain/byline';
 import type { Place } from '@/domain/moderation/case';
 import { evidenceOfMessage, plainEvidence } from '@/domain/moderation/report';
 import type { Target, TargetType } from '@/domain/moderation/report';
-import { isAlert, isInForce } from '@/domain/news/alert';
 import { isShown } from '@/domain/postBase/basePost';
 import { isUnlisted } from '@/domain/postBase/schedule';
 import type { Post } from '@/domain/posts/post';
@@ -23,6 +22,7 @@ import { cases, casesAbout } from '../cases/collections';
 import { readWholeMessage } from '../chat/hiddenMessages';
 import { readByline } from '../core/bylines';
 import { comments, posts, profiles, threads, users } from '../core/collections';
+import { areaOf } from '../posts/postAreas';
 import { reports } from './collections';
 
 export interface FoundTarget extends CaseTarget {
@@ -57,7 +57,7 @@ const readPost: Reader = async (id, { tx, now }) => {
     ...caseTargetOfPost(post),
     audiences: readersOf(post),
     isHidden: !isShown(post),
-    isAlert: isAlert(post) && isInForce(post.alert, now),
+    isAlert: areaOf(post.type).isUrgent?.(post, now),
   };
 };
 

@@ -1,4 +1,4 @@
-import { isAlert, type NewsPost } from '@/domain/news/alert';
+import { isAlert, isInForce, type NewsPost } from '@/domain/news/alert';
 import { enqueue } from '../core/jobs';
 import { alertReach } from '../notifications/reach';
 import type { PostArea } from '../postBase/postArea';
@@ -13,4 +13,5 @@ export const newsArea: PostArea<NewsPost> = {
     if (alert) enqueue(tx, resumeBroadcast, { postId: id });
   },
   announcesItself: isAlert,
+  isUrgent: ({ alert }, now) => !!alert && isInForce(alert, now),
 };

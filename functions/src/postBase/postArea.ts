@@ -52,6 +52,8 @@ export interface PostArea<P extends Post> extends Partial<Area> {
   announcesItself?(post: P): boolean;
   /** Such a post is not announced as new when its scheduled time comes, or a moderator lets it out. */
   isCalledOff?(post: P): boolean;
+  /** Only a moderator can hide such a post, however many report it. */
+  isUrgent?(post: P, now: number): boolean;
   /** Who hears of the author's comments without having commented. */
   readFollowerIds?(post: P, tx: Transaction): Promise<string[]>;
   /** Posts that are hidden along with this one if they say the same. */
