@@ -7,7 +7,12 @@ import { Row } from '@/components/ui/Row';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 import { VOTE_ANSWERS } from '@/domain/polls/calls';
-import { bestDate, mayChooseDate, periodOf, type DatePollPost } from '@/domain/polls/datePoll';
+import {
+  bestDate,
+  mayChooseDate,
+  periodOfOption,
+  type DatePollPost,
+} from '@/domain/polls/datePoll';
 import { mayVote } from '@/domain/polls/poll';
 import { isShown } from '@/domain/postBase/basePost';
 import { useAccount } from '@/hooks/account/useAccount';
@@ -33,7 +38,7 @@ export function DateBallot({ post }: { post: DatePollPost }): ReactElement {
       {isClosed && <Outcome poll={poll} />}
       {mayAnswer && <Fact icon="eye-outline" tone="warm" text={t('datePolls.howTo')} />}
       {poll.options.map((date) => {
-        const label = formatTimes(periodOf(date, poll), now);
+        const label = formatTimes(periodOfOption(date, poll), now);
         return (
           <Column key={date.id} gap="xs">
             <Row wrap spread>

@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Fact } from '@/components/ui/Fact';
-import { chosenDate, periodOf, type DatePoll, type DatePollPost } from '@/domain/polls/datePoll';
+import {
+  chosenDate,
+  periodOfOption,
+  type DatePoll,
+  type DatePollPost,
+} from '@/domain/polls/datePoll';
 import { countVoters, mayVote } from '@/domain/polls/poll';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useVote } from '@/hooks/polls/useVote';
@@ -46,7 +51,7 @@ export function Outcome({ poll }: { poll: DatePoll }): ReactElement {
       <Fact
         icon="checkmark-circle"
         tone="success"
-        text={t('datePolls.chosen', { date: formatTimes(periodOf(date, poll), now) })}
+        text={t('datePolls.chosen', { date: formatTimes(periodOfOption(date, poll), now) })}
       />
       <Button
         compact

@@ -64,7 +64,7 @@ export const daySpan = z.strictObject({ from: moment, until: moment });
 
 export type DaySpan = z.output<typeof daySpan>;
 
-export function periodOf({ from, until }: DaySpan): Period {
+export function periodOfSpan({ from, until }: DaySpan): Period {
   refuseUnless(dayOf(from) <= until, 'endBeforeStart', 'until');
   refuseUnless(dayOf(until) <= dayOf(from, EVENT_LIMITS.days), 'spanTooLong', 'until');
   return { startsAt: dayOf(from), endsAt: dayOf(until, 1) };

@@ -5,7 +5,7 @@ import { refuseUnless } from '../refusal';
 import { datePollInput, type DatePollInput } from './calls';
 import {
   chosenDate,
-  periodOf,
+  periodOfOption,
   revisedDatePoll,
   type DateOption,
   type DatePollPost,
@@ -45,7 +45,7 @@ export const datePollDefinition: PostDefinition<DatePollPost, typeof fields, For
     const { t } = translator;
     const { poll } = post;
     const textOf = (option: DateOption): string =>
-      timesText(translator, periodOf(option, poll), now, 'longDay');
+      timesText(translator, periodOfOption(option, poll), now, 'longDay');
     const chosen = chosenDate(poll);
     if (chosen) return { facts: [t('datePolls.chosen', { date: textOf(chosen) }), poll.place] };
     return {

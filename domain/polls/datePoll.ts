@@ -32,7 +32,7 @@ export function takesVotes(post: BasePost | undefined): post is AnyPollPost {
   return post?.type === 'poll' || post?.type === 'datePoll';
 }
 
-export function periodOf({ startsAt }: DateOption, { duration }: DatePoll): Period {
+export function periodOfOption({ startsAt }: DateOption, { duration }: DatePoll): Period {
   return { startsAt, endsAt: startsAt + duration };
 }
 

@@ -1,6 +1,6 @@
 import type { ImportReport, ListedDate } from '../calendarImport/calls';
 import { DAY } from '../durations';
-import { lastDayOf, periodOf, type Pickup } from './zone';
+import { lastDayOf, periodOfPickup, type Pickup } from './zone';
 
 /** What one file says about a zone, past days included. */
 export interface WasteFile {
@@ -79,5 +79,5 @@ function onlyIn(pickups: Pickup[], others: Pickup[]): Pickup[] {
 }
 
 function listed(pickup: Pickup): ListedDate {
-  return { ...periodOf(pickup), title: pickup.kind, allDay: true };
+  return { ...periodOfPickup(pickup), title: pickup.kind, allDay: true };
 }

@@ -54,7 +54,7 @@ export function lastDayOf({ day, lastDay = day }: Days): number {
   return lastDay;
 }
 
-export function periodOf(days: Days): Period {
+export function periodOfPickup(days: Days): Period {
   return { startsAt: days.day, endsAt: dayOf(lastDayOf(days), 1) };
 }
 

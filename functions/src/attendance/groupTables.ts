@@ -2,7 +2,7 @@ import { audience, audiencesWhenShown } from '@/domain/accounts/audiences';
 import { fullName, isGuest, type User } from '@/domain/accounts/user';
 import { dotted } from '@/domain/dotted';
 import { distinctEvents, isAskedTo } from '@/domain/events/agenda';
-import { periodOf, type DaySpan } from '@/domain/events/calls';
+import { periodOfSpan, type DaySpan } from '@/domain/events/calls';
 import { EVENT_LIMITS } from '@/domain/events/event';
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
 import { entriesOfFamily, organises, type RollCallEntry } from '@/domain/events/rollCall';
@@ -88,7 +88,7 @@ export async function attendanceTable(
 ): Promise<Table> {
   const { tx, viewer, translator } = context;
   const { t } = translator;
-  const period = periodOf(span);
+  const period = periodOfSpan(span);
   const members = await readOwnMembers(groupId, context);
   const events = await readOrganisedDates(groupId, period, context);
   const stored = await tx.getAll(events.map(({ id }) => signUps().doc(id)));

@@ -7,7 +7,7 @@ import {
   answerSeriesCall,
   declineSpanCall,
   endAbsenceCall,
-  periodOf,
+  periodOfSpan,
   type SeriesOutcome,
 } from '@/domain/events/calls';
 import { EVENT_LIMITS, takesAnswers } from '@/domain/events/event';
@@ -71,7 +71,7 @@ export const declineSpan = residentCall(
   declineSpanCall,
   async ({ reason, ...span }, context) => {
     const { user, now } = context;
-    const period = periodOf(span);
+    const period = periodOfSpan(span);
     const dates = (await readOwnDates(user, Math.max(period.startsAt, now))).filter(
       ({ startsAt, answer, post }) =>
         startsAt >= period.startsAt &&
@@ -120,7 +120,7 @@ export const endAbsence = residentCall(
   (span, context) =>
     transact(async (tx) => {
       const user = await readCaller(tx, context);
-      setAbsences(tx, user.id, absencesOutside(user, periodOf(span)));
+      setAbsences(tx, user.id, absencesOutside(user, periodOfSpan(span)));
     }),
   { whileSuspended: true },
 );

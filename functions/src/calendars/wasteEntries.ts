@@ -1,6 +1,6 @@
 import type { User } from '@/domain/accounts/user';
 import { dotted } from '@/domain/dotted';
-import { collectionDays, noteOn, periodOf } from '@/domain/waste/zone';
+import { collectionDays, noteOn, periodOfPickup } from '@/domain/waste/zone';
 import { wasteZones } from '../core/collections';
 import { digest } from '../core/secrets';
 import type { CalendarEntry } from './writeCalendar';
@@ -19,7 +19,7 @@ export async function readWasteEntries(
       title: kind,
       body: dotted(zone.name, noteOn(zone, [kind])),
       updatedAt: zone.importedAt,
-      event: { ...periodOf(days), allDay: true, place: '', cancelled: false, sequence: 0 },
+      event: { ...periodOfPickup(days), allDay: true, place: '', cancelled: false, sequence: 0 },
     })),
   );
 }

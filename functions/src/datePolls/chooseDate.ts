@@ -1,6 +1,6 @@
 import type { EventPost } from '@/domain/events/eventPost';
 import { chooseDateCall } from '@/domain/polls/calls';
-import { periodOf, type DateOption, type DatePollPost } from '@/domain/polls/datePoll';
+import { periodOfOption, type DateOption, type DatePollPost } from '@/domain/polls/datePoll';
 import { isShown } from '@/domain/postBase/basePost';
 import { baseInputOf } from '@/domain/postBase/input';
 import type { PostInput } from '@/domain/posts/calls';
@@ -49,7 +49,7 @@ function eventInputOf(post: DatePollPost, date: DateOption): PostInput {
     imageUrls: [],
     documents: [],
     schedule: null,
-    event: { ...periodOf(date, post.poll), place: post.poll.place },
+    event: { ...periodOfOption(date, post.poll), place: post.poll.place },
   };
 }
 

@@ -6,7 +6,7 @@ import { plainText } from '@/domain/plainText';
 import type { Post } from '@/domain/posts/post';
 import { excerpt } from '@/domain/text';
 import { dayOf, DAYS_A_WEEK, overlaps } from '@/domain/time/days';
-import { keyOfDays, lastDayOf, noteOn, periodOf } from '@/domain/waste/zone';
+import { keyOfDays, lastDayOf, noteOn, periodOfPickup } from '@/domain/waste/zone';
 import type { Context } from '../core/services';
 import { shownPost } from './shownPost';
 import type { Week } from './weekContent';
@@ -85,7 +85,7 @@ function wasteEntries(week: Week, translator: Translator): WeekEntry[] {
   const pickups = week.zones
     .flatMap((zone) =>
       zone.pickups
-        .filter((pickup) => overlaps(periodOf(pickup), week))
+        .filter((pickup) => overlaps(periodOfPickup(pickup), week))
         .map((pickup) => ({ ...pickup, zoneName: zone.name, note: noteOn(zone, [pickup.kind]) })),
     )
     .sort((one, other) => one.day - other.day || one.kind.localeCompare(other.kind, 'de'));
