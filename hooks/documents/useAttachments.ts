@@ -1,9 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DOCUMENT_LIMITS } from '@/domain/documents';
 import { dotted } from '@/domain/dotted';
 import { useOneAtATime } from '@/hooks/actions/useOneAtATime';
+import { useDraftFiles } from '@/hooks/forms/useDraftFiles';
 import { useDroppedFiles } from '@/hooks/forms/useDroppedFiles';
 import { asRefusal, refusalText, showFailure } from '@/lib/failures';
 import { services } from '@/lib/services';
@@ -26,25 +27,19 @@ export function useAttachments(
   onChange: (documents: DraftDocument[]) => void,
 ): Attachments {
   const { t } = useTranslation();
-  const [documents, setDocuments] = useState(draft.documents ?? []);
   const [problem, setProblem] = useState('');
   const { busy, unlessBusy } = useOneAtATime();
-  // One may be removed while others are being copied.
-  const latest = useRef(documents);
-
-  function changeTo(changed: DraftDocument[]): void {
-    latest.current = changed;
+  const { files: documents, ...kept } = useDraftFiles(draft.documents ?? [], (changed) => {
     setProblem('');
-    setDocuments(changed);
     onChange(changed);
-  }
+  });
 
   /** Returns why the file was left out, if it was. */
   async function attach(file: NamedFile): Promise<string | void> {
     const limit = DOCUMENT_LIMITS.count;
-    if (latest.current.length >= limit) return t('documents.tooMany', { limit });
+    if (kept.count() >= limit) return t('documents.tooMany', { limit });
     return keepDocument(draft.id, file).then(
-      (kept) => changeTo([...latest.current, kept]),
+      (document) => kept.add([document]),
       (error: unknown) => refusalText(asRefusal(error).code),
     );
   }
@@ -77,6 +72,6 @@ export function useAttachments(
     problem,
     busy,
     pick: () => unlessBusy(() => pick().catch(showFailure)),
-    remove: (document) => changeTo(latest.current.filter((other) => other !== document)),
+    remove: kept.remove,
   };
 }

@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
 import { POST_LIMITS } from '@/domain/postBase/input';
+import { useDraftFiles } from '@/hooks/forms/useDraftFiles';
 import { keepPicture, type DraftPicture, type Writing } from '@/lib/sync/draft';
 import { useDroppedPictures, usePicturePicker, type PicturePicker } from './usePicturePicker';
 
@@ -17,29 +17,20 @@ export function useGallery(
   onChange: (pictures: DraftPicture[]) => void,
   limit = POST_LIMITS.images,
 ): Gallery {
-  const [pictures, setPictures] = useState(draft.pictures);
-  // One may be removed while others are being picked.
-  const latest = useRef(pictures);
+  const { files: pictures, add, remove } = useDraftFiles(draft.pictures, onChange);
 
-  function changeTo(changed: DraftPicture[]): void {
-    latest.current = changed;
-    setPictures(changed);
-    onChange(changed);
+  async function keep(uris: string[]): Promise<void> {
+    add(await Promise.all(uris.map((uri) => keepPicture(draft.id, uri))));
   }
 
-  async function add(uris: string[]): Promise<void> {
-    const added = await Promise.all(uris.map((uri) => keepPicture(draft.id, uri)));
-    changeTo([...latest.current, ...added]);
-  }
-
-  const library = usePicturePicker(add);
+  const library = usePicturePicker(keep);
   useDroppedPictures(library, limit - pictures.length);
 
   return {
     pictures,
     limit,
     library,
-    camera: usePicturePicker(add, 'camera'),
-    remove: (picture) => changeTo(latest.current.filter((other) => other !== picture)),
+    camera: usePicturePicker(keep, 'camera'),
+    remove,
   };
 }
