@@ -9,7 +9,7 @@ import { provideServices } from '@/lib/services';
 import { useSession } from '@/lib/stores/session';
 import { readStored } from '@/lib/sync/storedJson';
 import { newDisk } from '../support/disk';
-import { RELEASE_1_0, RELEASE_1_1 } from '../support/fixtures';
+import { RELEASE_1_0, RELEASE_1_1, RELEASE_2_0 } from '../support/fixtures';
 import { clientOf } from '../support/rules';
 import { read, server } from '../support/server';
 import { endpointNamed } from '../support/validCalls';
@@ -31,6 +31,7 @@ function startAppWith(stored) {
     device: { files },
     media: {
       upload: async ({ uri }) => files.read(uri) && `https://media.test/${owner.id}/table.jpg`,
+      uploadPdf: async ({ uri }) => files.read(uri) && `https://media.test/${owner.id}/agenda.pdf`,
     },
     reportFault: console.error,
   });
@@ -72,8 +73,8 @@ test('the drafts of release 1.0 open as they were left, and each can be sent', a
   ]);
 });
 
-test('the drafts of release 1.1, new and edits of every type, open and can be sent', async () => {
-  const { restore, phoneFiles, stored } = RELEASE_1_1;
+/** Opens the clerk's phone, finds her unsent drafts as she left them, and sends them all. */
+async function sendDraftsOf({ restore, phoneFiles }) {
   await restore();
   startAppWith(phoneFiles);
   const unsent = ['posts', 'comments', 'messages']
@@ -87,11 +88,21 @@ test('the drafts of release 1.1, new and edits of every type, open and can be se
     for (const draft of left[index]) await outbox.submit(draft);
     expect((await leftIn(outbox)).map(standing)).toEqual([]);
   }
+}
+
+async function expectStored(expected) {
+  const found = Object.keys(expected).map((path) => read(getFirestore().doc(path)));
+  expect(await Promise.all(found)).toMatchObject(Object.values(expected));
+}
+
+test('the drafts of release 1.1, new and edits of every type, open and can be sent', async () => {
+  const { stored } = RELEASE_1_1;
+  await sendDraftsOf(RELEASE_1_1);
   const uploaded = 'https://media.test/sandra/table.jpg';
   const importedDate = Object.keys(stored).find(
     (path) => stored[path].title === 'Gemeindeversammlung',
   );
-  const expected = {
+  await expectStored({
     'posts/new-news': { onWebsite: true, imageUrls: ['https://media.test/sandra/fountain.jpg'] },
     'posts/new-alert': { alert: { translation: { title: 'Tempête' } } },
     'posts/new-discussion': { visibility: 'groupInternal', groupIds: ['gemeinde'] },
@@ -123,9 +134,31 @@ test('the drafts of release 1.1, new and edits of every type, open and can be se
     'messages/new-message': { postId: 'lampe' },
     'messages/new-photo': { imageUrl: uploaded },
     'messages/half-message': { text: 'Guten Abend' },
-  };
-  const sent = Object.keys(expected).map((path) => read(getFirestore().doc(path)));
-  expect(await Promise.all(sent)).toMatchObject(Object.values(expected));
+  });
+});
+
+test('the drafts of release 2.0 open and can be sent', async () => {
+  await sendDraftsOf(RELEASE_2_0);
+  const uploaded = 'https://media.test/sandra/table.jpg';
+  await expectStored({
+    'posts/new-notice': { phase: 'scheduled', documents: [{ name: 'Traktanden.pdf' }] },
+    'posts/new-alert': { alert: { translation: { title: 'Tempête' } } },
+    'posts/new-discussion': { audiences: ['team:kanzlei'] },
+    'posts/new-poll': { poll: { options: [{ label: 'Rot' }, { label: 'Grün' }] } },
+    'posts/new-datePoll': { type: 'datePoll', groupIds: ['gemeinde'] },
+    'posts/new-series': { series: { rhythm: 'weekly' }, event: { everyoneComes: true } },
+    'posts/new-marketOffer': { market: { forLending: true }, imageUrls: [uploaded] },
+    'posts/baugesuch': {
+      body: 'Die Pläne liegen am Schalter auf.',
+      documents: RELEASE_2_0.stored['posts/baugesuch'].documents,
+    },
+    'posts/apero': { event: { place: 'Bibliothek', maxExtraGuests: 1 } },
+    'comments/new-comment': { authorGroupId: 'gemeinde' },
+    'comments/half-comment': { body: 'Herzlichen' },
+    'messages/new-reply': { replyToId: expect.any(String), imageUrl: uploaded },
+    'messages/half-message': { text: 'Guten Abend' },
+    'messages/new-damage': { text: 'Dorfstrasse 3: Die Lampe flackert.', imageUrl: uploaded },
+  });
 });
 
 test('a draft from before the form had some of its fields is completed and sent', async () => {

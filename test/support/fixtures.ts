@@ -1,4 +1,4 @@
-/** What earlier releases stored. Those files never change: later code must open them. */
+/** What each release stored. Those files never change: later code must open them. */
 import { readFileSync } from 'node:fs';
 import { getFirestore, Timestamp, WriteBatch } from 'firebase-admin/firestore';
 import { migrate } from '@/functions/src/migrations/migrate';
@@ -87,3 +87,6 @@ export const RELEASE_1_0 = fixtureOf('1.0', Date.UTC(2027, 0, 7, 9));
 
 /** The demo, with every kind of notification and waiting job. A user's id is their first name. */
 export const RELEASE_1_1 = fixtureOf('1.1', Date.UTC(2027, 0, 7, 18));
+
+/** The same for 2.0, with its guests, children, teams, enquiries, date polls and scheduled posts. */
+export const RELEASE_2_0 = fixtureOf('2.0', Date.UTC(2027, 0, 9, 18));

@@ -2,7 +2,7 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { migrate } from '@/functions/src/migrations/migrate';
 import { STEPS } from '@/functions/src/migrations/steps';
-import { readDatabase, RELEASE_1_0, RELEASE_1_1 } from '../../support/fixtures';
+import { readDatabase, RELEASE_1_0, RELEASE_1_1, RELEASE_2_0 } from '../../support/fixtures';
 import { server } from '../../support/server';
 
 beforeAll(RELEASE_1_0.restore);
@@ -12,11 +12,12 @@ describe.each(STEPS)('$name', ({ name }) => {
   jest.requireActual(`./steps/${name}`);
 });
 
-test.each([RELEASE_1_1, RELEASE_1_0])(
+test.each([RELEASE_1_1, RELEASE_1_0, RELEASE_2_0])(
   'no step changes the data of $release a second time',
-  async ({ restore, migrated }) => {
+  async ({ restore, stored, migrated }) => {
     await restore();
-    await getFirestore().doc('migrations/progress').delete();
+    const progress = getFirestore().doc('migrations/progress');
+    await (stored[progress.path] ? progress.set(stored[progress.path]) : progress.delete());
     await migrate({ now: server.services.now, report() {} });
     expect(await readDatabase()).toEqual(migrated);
   },
