@@ -5,6 +5,7 @@ import type { MarketCategory } from '../marketCategories';
 import type { Region } from '../regions';
 import type { Terms } from '../searchTerms';
 import type { Period } from '../time/days';
+import type { PushDevice } from '../services';
 import type { Usage } from '../usage';
 
 /** `users/{id}`: private to its owner. */
@@ -18,6 +19,8 @@ export interface User {
   phone: string | null;
   /** By id. Rules and callables let an ID token in only while its `sessionId` is listed here. */
   sessions: Record<string, DeviceSession>;
+  /** Copies of their push tokens, so that a push costs no further read. The newest comes last. */
+  pushDevices?: RegisteredDevice[];
   /** When any device last used the account, to the day. */
   activeAt: number;
   suspended: boolean;
@@ -87,6 +90,12 @@ export interface DeviceSession {
   activeAt: number;
   /** A browser that was not to stay signed in. The server ends it once it falls silent. */
   isTemporary?: true;
+}
+
+export interface RegisteredDevice extends PushDevice {
+  /** The token goes when this session ends. */
+  sessionId: string;
+  expiresAt: number;
 }
 
 /** `user.waste`. It names the unwanted kinds, so that nobody misses a new or renamed one. */

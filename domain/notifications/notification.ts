@@ -18,7 +18,8 @@ export interface NotificationPrefs {
   waste: boolean;
 }
 
-export const DEFAULT_NOTIFICATION_PREFS: NotificationPrefs = {
+/** All are on, so that the server need only look for those who have turned one off. */
+export const DEFAULT_NOTIFICATION_PREFS: Record<keyof NotificationPrefs, true> = {
   groups: true,
   chat: true,
   events: true,

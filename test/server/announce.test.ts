@@ -1,4 +1,6 @@
+import { MAX_SESSIONS } from '@/domain/accounts/sessions';
 import { DAY, HOUR, MINUTE } from '@/domain/durations';
+import { endSession } from '@/functions/src/accounts/sessions';
 import {
   blocks,
   notificationPrefs,
@@ -7,10 +9,16 @@ import {
   threads,
   users,
 } from '@/functions/src/core/collections';
+import { jobs, LEASE } from '@/functions/src/core/jobs';
 import { STEP_SIZE } from '@/functions/src/core/paging';
 import { transact } from '@/functions/src/core/transaction';
-import { announce } from '@/functions/src/notifications/announce';
-import { pushTokens, registerPushToken } from '@/functions/src/notifications/pushTokens';
+import { announce, fanOut } from '@/functions/src/notifications/announce';
+import {
+  PUSH_TOKEN_LIFETIME,
+  pushTokens,
+  registerPushToken,
+  removePushToken,
+} from '@/functions/src/notifications/pushTokens';
 import { read, readAll, server } from '../support/server';
 import { publish } from '../support/village';
 
@@ -129,4 +137,62 @@ test('a notification is set to expire after 90 days', async () => {
   await server.runJobs();
   const [{ expiresAt }] = await readAll(notifications.of(beat.id));
   expect(expiresAt.toMillis()).toBe(server.time + 90 * DAY);
+});
+
+test('among many, each person’s own preference and block count', async () => {
+  const template = await read(users().doc(beat.id));
+  const ids = Array.from({ length: 70 }, (_, index) => `${beat.id}-${index}`);
+  await transact(async (tx) => {
+    ids.forEach((id) => tx.set(users().doc(id), { ...template, id }));
+    tx.set(notificationPrefs().doc(ids[1]), { events: true, chat: false });
+    tx.set(blocks.of(ids[2]).doc(beat.id), { id: beat.id });
+    tx.set(notificationPrefs().doc(ids[40]), { events: false });
+    tx.set(blocks.of(ids[69]).doc(anna.id), { id: anna.id });
+  });
+  await notifyRegion();
+  await server.runJobs();
+  const pushed = server.pushes.map(({ to }) => to);
+  expect(ids.filter((id) => !pushed.includes(id))).toEqual([ids[40], ids[69]]);
+});
+
+test('of two notices that stand for the same and go out at once, one arrives', async () => {
+  await Promise.all([notifyRegion({ onceAs: 'same' }), notifyRegion({ onceAs: 'same' })]);
+  expect(await server.pushesTo(beat)).toEqual([IN_FRENCH]);
+});
+
+test('a push is made up for if the server dies while sending it', async () => {
+  await notifyRegion();
+  const [job] = (await jobs().where('dueAt', '==', 0).get()).docs;
+  await transact(async (tx) => {
+    const context = { tx, jobId: job.id, now: server.time, services: server.services };
+    await fanOut.step(job.data().state, { ...context, afterCommit() {} });
+    tx.delete(job.ref);
+  });
+  expect(await server.pushesTo(beat)).toEqual([]);
+  server.time += LEASE;
+  expect(await server.pushesTo(beat)).toEqual([IN_FRENCH]);
+});
+
+async function tokensPushedTo({ id }) {
+  await notifyRegion();
+  await server.runJobs();
+  return server.pushes.findLast(({ to }) => to === id).devices.map(({ token }) => token);
+}
+
+test.each([
+  ['is removed', () => beat.call(removePushToken, { token: beat.id })],
+  ['loses its session', () => beat.call(endSession, {})],
+  ['has expired', () => (server.time += PUSH_TOKEN_LIFETIME)],
+])('no push goes to a token that %s', async (_, end) => {
+  await beat.call(registerPushToken, { token: beat.id, platform: 'ios' });
+  expect(await tokensPushedTo(beat)).toEqual([beat.id]);
+  await end();
+  expect(await tokensPushedTo(beat)).toEqual([]);
+});
+
+test('one token too many replaces the oldest', async () => {
+  const tokens = Array.from({ length: MAX_SESSIONS + 1 }, (_, index) => `phone-${index}`);
+  for (const token of tokens) await beat.call(registerPushToken, { token, platform: 'ios' });
+  expect(await tokensPushedTo(beat)).toEqual(tokens.slice(1));
+  expect(await readAll(pushTokens().where('userId', '==', beat.id))).toHaveLength(MAX_SESSIONS);
 });

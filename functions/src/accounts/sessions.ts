@@ -51,13 +51,15 @@ export async function credentialsFor(signedIn: SignedIn): Promise<Credentials> {
 async function keepSessions(tx: Transaction, user: User, kept: SessionEntry[]): Promise<User> {
   const sessions = Object.fromEntries(kept);
   const activeAt = Math.max(user.activeAt, ...kept.map(([, session]) => session.activeAt));
-  tx.update(users().doc(user.id), { sessions, activeAt });
+  const pushDevices = user.pushDevices?.filter(({ sessionId }) => sessions[sessionId]);
+  const changes = { sessions, activeAt, ...(pushDevices && { pushDevices }) };
+  tx.update(users().doc(user.id), changes);
 
   if (Object.keys(user.sessions).some((id) => !sessions[id])) {
     const tokens = await tx.query(pushTokens().where('userId', '==', user.id));
     tokens.filter((doc) => !sessions[doc.data().sessionId]).forEach(({ ref }) => tx.delete(ref));
   }
-  return { ...user, sessions, activeAt };
+  return { ...user, ...changes };
 }
 
 export async function openSession(

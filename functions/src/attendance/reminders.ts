@@ -10,7 +10,7 @@ import {
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
 import { remindUnansweredCall } from '@/domain/events/rollCall';
 import { earliestEventEnd, timesOfShift } from '@/domain/events/shiftTimes';
-import { queueOfShift, type SignUps } from '@/domain/events/signUps';
+import { queueOfShift } from '@/domain/events/signUps';
 import { eveningBefore } from '@/domain/notifications/timing';
 import { isShown } from '@/domain/postBase/basePost';
 import { refuseUnless } from '@/domain/refusal';
@@ -22,7 +22,7 @@ import { enqueue, type JobKind } from '../core/jobs';
 import { countUse } from '../core/rateLimit';
 import type { ServerServices } from '../core/services';
 import { transact, type Transaction } from '../core/transaction';
-import { announceToPeople } from '../events/announceDates';
+import { announceToAgendas, announceToPeople } from '../events/announceDates';
 import { readSignUps, readSilentIds } from '../events/attendance';
 import { dateOf } from '../events/notices';
 import { dateOfShift } from '../events/shiftNotices';
@@ -37,19 +37,6 @@ function isFirstToday(tx: Transaction, what: string, now: number): Promise<boole
   return countUse(tx, [{ key: `${what}/${dayOf(now)}`, limit: 1, period: 2 * DAY }], now);
 }
 
-/** Returns how many it asks, or null if they have been asked today. */
-async function askForAnswers(
-  post: EventPost,
-  signUps: SignUps,
-  context: ChangeContext,
-): Promise<number | null> {
-  const { tx, actorId, now } = context;
-  if (!(await isFirstToday(tx, `remind/${post.id}`, now))) return null;
-  const userIds = (await readSilentIds(tx, post, signUps)).filter((id) => id !== actorId);
-  announceToPeople('answerMissing', { post, date: dateOf(post, post.event), userIds }, context);
-  return userIds.length;
-}
-
 export const remindUnanswered = residentCall(remindUnansweredCall, ({ postId }, { user, now }) =>
   transact(async (tx) => {
     const { post, signUps } = await readOrganised(tx, postId, user);
@@ -58,9 +45,11 @@ export const remindUnanswered = residentCall(remindUnansweredCall, ({ postId }, 
     refuseUnless(!isOver(post.event, now), 'eventOver');
     refuseUnless(!isPastAnswerBy(post.event, now), 'answersClosed');
     if (expectsEveryone(post.event)) return { remindedCount: 0 };
-    const remindedCount = await askForAnswers(post, signUps, { tx, actorId: user.id, now });
-    refuseUnless(remindedCount !== null, 'remindedToday');
-    return { remindedCount };
+    refuseUnless(await isFirstToday(tx, `remind/${postId}`, now), 'remindedToday');
+    const userIds = (await readSilentIds(tx, post, signUps)).filter((id) => id !== user.id);
+    const change = { post, date: dateOf(post, post.event), userIds };
+    announceToPeople('answerMissing', change, { tx, actorId: user.id, now });
+    return { remindedCount: userIds.length };
   }),
 );
 
@@ -114,11 +103,14 @@ async function remindOf(post: EventPost, context: ChangeContext): Promise<void> 
   if (!wantsAnswers && !isTomorrow(event) && shifts.length === 0) return;
 
   const signUps = await readSignUps(tx, post.id);
-  if (wantsAnswers) await askForAnswers(post, signUps, context);
+  const date = dateOf(post, event);
+  // Members are not read here. The fan-out reads them, and checks each one's answer.
+  if (wantsAnswers && (await isFirstToday(tx, `remind/${post.id}`, now))) {
+    announceToAgendas('answerMissing', { post, date, userIds: [] }, context);
+  }
   if (isTomorrow(event)) {
-    const silentIds = expectsEveryone(event) ? await readSilentIds(tx, post, signUps) : [];
-    const userIds = [...signUps.acceptedIds, ...silentIds];
-    announceToPeople('dateTomorrow', { post, date: dateOf(post, event), userIds }, context);
+    const announceTo = expectsEveryone(event) ? announceToAgendas : announceToPeople;
+    announceTo('dateTomorrow', { post, date, userIds: signUps.acceptedIds }, context);
   }
   for (const shift of shifts) {
     const { acceptedIds: userIds } = queueOfShift(signUps, shift.id);

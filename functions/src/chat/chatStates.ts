@@ -35,9 +35,7 @@ export async function skipHistory(
 ): Promise<void> {
   const count = userIds.length > 0 && (await tx.get(threads().doc(threadId)))?.messageCount;
   if (!count) return;
-  const refs = userIds.map((id) => chatStates().doc(id));
-  const states = await tx.getAll(refs);
-  refs.forEach((ref, at) =>
-    tx.set(ref, { ...states[at], seen: { ...states[at]?.seen, [threadId]: count } }),
-  );
+  for (const id of userIds) {
+    tx.upsert(chatStates().doc(id), { seen: { [threadId]: count } }, [`seen.${threadId}`]);
+  }
 }

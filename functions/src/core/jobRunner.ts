@@ -1,13 +1,16 @@
 import { error as logError } from 'firebase-functions/logger';
 import { backOff, HOUR, MINUTE } from '@/domain/durations';
 import type { CatchUp, Endpoint } from './area';
-import { jobs, type Job, type JobKind } from './jobs';
+import { jobs, LEASE, type JobKind } from './jobs';
 import type { ServerServices } from './services';
 import { transact } from './transaction';
 
-/** How long a runner may be silent before another takes its job over. */
-const LEASE = 2 * MINUTE;
 const JOBS_AT_ONCE = 50;
+
+interface StepResult {
+  hasMore: boolean;
+  followUps: (() => Promise<void>)[];
+}
 
 export class JobRunner {
   constructor(
@@ -17,16 +20,19 @@ export class JobRunner {
 
   /** Runs the job to its end, unless it is done, not yet due or in other hands. */
   async run(jobId: string): Promise<void> {
-    const job = await this.lease(jobId);
-    if (!job) return;
+    const running: Promise<void>[] = [];
     try {
-      while (await this.step(jobId));
+      for (let hasLease = false, hasMore = true; hasMore; hasLease = true) {
+        const result = await this.step(jobId, hasLease);
+        for (const work of result.followUps) {
+          running.push(work().catch((error) => logError('The follow-up of a job failed', error)));
+        }
+        hasMore = result.hasMore;
+      }
     } catch (error) {
-      logError(`A ${job.kind} job failed and will be tried again`, error);
-      const dueAt = this.services.now() + backOff(job.failures, MINUTE, 6 * HOUR);
-      await jobs()
-        .doc(jobId)
-        .update({ dueAt, failures: job.failures + 1 });
+      await this.postpone(jobId, error);
+    } finally {
+      await Promise.all(running);
     }
   }
 
@@ -38,30 +44,33 @@ export class JobRunner {
     await this.runDue();
   }
 
-  private lease(jobId: string): Promise<Job | null> {
+  /** The first step takes the lease. Of two runners that begin at once, only one can commit it. */
+  private step(jobId: string, hasLease: boolean): Promise<StepResult> {
     return transact(async (tx) => {
-      const now = this.services.now();
-      const job = await tx.get(jobs().doc(jobId));
-      if (!job || job.dueAt > now) return null;
-      tx.update(jobs().doc(jobId), { dueAt: now + LEASE });
-      return job;
-    });
-  }
-
-  /** Tells whether there is more to do. */
-  private step(jobId: string): Promise<boolean> {
-    return transact(async (tx) => {
+      const { services } = this;
       const ref = jobs().doc(jobId);
       const job = await tx.get(ref);
-      if (!job) return false;
+      const now = services.now();
+      const followUps: StepResult['followUps'] = [];
+      if (!job || (!hasLease && job.dueAt > now)) return { hasMore: false, followUps };
       const kind = this.kinds.find(({ name }) => name === job.kind);
       if (!kind) throw new Error(`No area lists the job ${job.kind}`);
 
-      const now = this.services.now();
-      const state = await kind.step(job.state, { tx, jobId, now, services: this.services });
+      const afterCommit = (work: () => Promise<void>): void => void followUps.push(work);
+      const state = await kind.step(job.state, { tx, jobId, now, services, afterCommit });
       if (state === null) tx.delete(ref);
       else tx.set(ref, { ...job, state, dueAt: now + LEASE });
-      return state !== null;
+      return { hasMore: state !== null, followUps };
+    });
+  }
+
+  private postpone(jobId: string, error: unknown): Promise<void> {
+    return transact(async (tx) => {
+      const job = await tx.get(jobs().doc(jobId));
+      if (!job) return;
+      logError(`A ${job.kind} job failed and will be tried again`, error);
+      const dueAt = this.services.now() + backOff(job.failures, MINUTE, 6 * HOUR);
+      tx.update(jobs().doc(jobId), { dueAt, failures: job.failures + 1 });
     });
   }
 }
@@ -73,7 +82,10 @@ export function jobEndpoints(kinds: JobKind<unknown>[], catchUps: CatchUp[]): En
       name: 'startJob',
       collection: 'jobs',
       on: 'created',
-      handle: (services, { id }) => new JobRunner(kinds, services).run(id),
+      async handle(services, { id, after }) {
+        const isForLater = after?.dueAt > services.now();
+        if (!isForLater) await new JobRunner(kinds, services).run(id);
+      },
     },
     {
       kind: 'schedule',

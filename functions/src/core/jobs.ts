@@ -1,3 +1,5 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { MINUTE } from '@/domain/durations';
 import { collection } from './collections';
 import { digest } from './secrets';
 import type { Context } from './services';
@@ -14,9 +16,14 @@ export interface Job {
 
 export const jobs = collection<Job>('jobs');
 
+/** How long a runner may be silent before another takes its job over. */
+export const LEASE = 2 * MINUTE;
+
 export interface StepContext extends Context {
   tx: Transaction;
   jobId: string;
+  /** For what a repeated step must not repeat, such as a push. It runs beside the next steps. */
+  afterCommit(work: () => Promise<void>): void;
 }
 
 export interface JobKind<State> {
@@ -35,8 +42,10 @@ export function enqueue<State>(
   kind: JobKind<State>,
   state: NoInfer<State>,
   dueAt = 0,
-): void {
-  tx.set(jobs().doc(), { kind: kind.name, state, dueAt, failures: 0 });
+): DocumentReference<Job> {
+  const ref = jobs().doc();
+  tx.set(ref, { kind: kind.name, state, dueAt, failures: 0 });
+  return ref;
 }
 
 /** Commits a job for a time to come. Scheduling the same job for the same time again adds none. */

@@ -1,4 +1,10 @@
-import { FieldPath, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import {
+  FieldPath,
+  type DocumentReference,
+  type Query,
+  type QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
+import { chunksOf, MAX_ALTERNATIVES } from '@/domain/chunks';
 import type { JobKind, StepContext } from './jobs';
 import type { Transaction } from './transaction';
 
@@ -23,6 +29,23 @@ export async function pageAfter<Data>(
 
 export async function countOf(query: Query<unknown>): Promise<number> {
   return (await query.count().get()).data().count;
+}
+
+/**
+ * Those of the documents that the query finds, each in its place. Fetching bills every document,
+ * even a missing one. This bills only those found, and at least one for each 30 asked.
+ */
+export async function findAmong<Data>(
+  query: Query<Data>,
+  refs: DocumentReference<Data>[],
+): Promise<(Data | undefined)[]> {
+  const answers = await Promise.all(
+    chunksOf(refs, MAX_ALTERNATIVES).map((some) =>
+      query.where(FieldPath.documentId(), 'in', some).get(),
+    ),
+  );
+  const byPath = new Map(answers.flatMap(({ docs }) => docs).map((doc) => [doc.ref.path, doc]));
+  return refs.map(({ path }) => byPath.get(path)?.data());
 }
 
 /** The first `count` results that are wanted, however many others lie between them. */

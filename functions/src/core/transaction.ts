@@ -28,18 +28,29 @@ export class Transaction {
   private readonly batch = getFirestore().batch();
   /** By path: the document as it was first read. */
   private readonly reads = new Map<string, DocumentSnapshot<unknown>>();
+  /** By path: what `getAll` has asked for, so that a document is fetched and billed once. */
+  private readonly fetches = new Map<string, Promise<Map<string, DocumentSnapshot>>>();
   private readonly writes: Write[] = [];
   private readonly seen = new Set<string>();
   private readonly gathered = new Map<string, { items: unknown[]; finish: () => unknown }>();
 
   async get<Data>(ref: DocumentReference<Data>): Promise<Data | undefined> {
-    return this.remember(await ref.get()).data();
+    return (await this.getAll([ref]))[0];
   }
 
   async getAll<Data>(refs: DocumentReference<Data>[]): Promise<(Data | undefined)[]> {
-    if (refs.length === 0) return [];
-    const snapshots = await getFirestore().getAll(...(refs as DocumentReference[]));
-    return snapshots.map((snapshot) => this.remember(snapshot).data() as Data | undefined);
+    const unread = refs.filter(({ path }) => !this.fetches.has(path)) as DocumentReference[];
+    if (unread.length > 0) {
+      const fetch = getFirestore()
+        .getAll(...unread)
+        .then((found) => new Map(found.map((one) => [one.ref.path, this.remember(one)])));
+      unread.forEach(({ path }) => this.fetches.set(path, fetch));
+    }
+    return Promise.all(
+      refs.map(
+        async ({ path }) => (await this.fetches.get(path))?.get(path)?.data() as Data | undefined,
+      ),
+    );
   }
 
   async query<Data>(query: Query<Data>): Promise<QueryDocumentSnapshot<Data>[]> {
@@ -54,6 +65,12 @@ export class Transaction {
     else if (!read.exists) this.batch.create(ref, data);
     // Only an update takes a condition, so this one replaces every field.
     else this.batch.update(ref, { ...erasureOf(read), ...data }, unchangedSince(read));
+  }
+
+  /** Conflicts if the document exists, whether or not it was read. */
+  create<Data extends DocumentData>(ref: DocumentReference<Data>, data: NoInfer<Data>): void {
+    this.takeForWriting(ref, data);
+    this.batch.create(ref, data);
   }
 
   update<Data>(ref: DocumentReference<Data>, changes: NoInfer<Changes<Data>>): void {

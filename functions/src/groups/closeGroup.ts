@@ -11,14 +11,16 @@ import { enqueue, type JobKind, type StepContext } from '../core/jobs';
 import { membershipsOf, readIdsWhoMay, teamsOf } from '../core/memberships';
 import { deleteForGood } from '../core/sends';
 import { transact } from '../core/transaction';
+import { releasePlaces } from '../events/releasePlaces';
 import { withdrawOutdated } from '../notifications/subjects';
 import { discardPictures } from '../pictures/pictures';
 import { removePost } from '../posts/deletePost';
 import { readGroupFor } from './access';
 import { dropFollowers } from './followers';
+import { forgetPost } from './forgetForum';
 import { invitations } from './invitations';
 import { notifyOfGroup } from './notices';
-import { shutOut } from './setStanding';
+import { setOwnGroup } from './ownGroups';
 import { disbandTeam } from './teams';
 
 /** Each member and each post takes several writes. */
@@ -62,9 +64,10 @@ export const clearUpAfterGroup: JobKind<{ groupId: string }> = {
   },
 };
 
+/** Their answers and notifications go with each post, so nothing that they have elsewhere is read. */
 async function endMemberships(groupId: string, { tx }: StepContext): Promise<number> {
   const found = await tx.query(membershipsOf(groupId).limit(AT_A_TIME));
-  await Promise.all(found.map((one) => shutOut(tx, groupId, one.data().userId)));
+  await Promise.all(found.map((one) => setOwnGroup(tx, one.data().userId, groupId, undefined)));
   for (const { ref } of found) {
     tx.delete(ref);
     withdrawOutdated(tx, ref);
@@ -100,7 +103,11 @@ async function readdressPosts(groupId: string, { tx }: StepContext): Promise<num
     .where('visibility', '==', 'groups')
     .where('groupIds', 'array-contains', groupId);
   const found = await tx.query(addressed.limit(AT_A_TIME));
-  found.forEach((post) => tx.update(post.ref, withoutGroups(post.data(), [groupId])));
+  for (const post of found) {
+    tx.update(post.ref, withoutGroups(post.data(), [groupId]));
+    enqueue(tx, releasePlaces, { postId: post.id });
+    enqueue(tx, forgetPost, { postId: post.id });
+  }
   return found.length;
 }
 

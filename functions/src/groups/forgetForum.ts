@@ -1,5 +1,6 @@
 import { mayRead } from '@/domain/postBase/basePost';
 import { notifications, posts, users } from '../core/collections';
+import type { JobKind } from '../core/jobs';
 import { pagedJob } from '../core/paging';
 
 /** Takes a former member's notifications of the group's internal posts, which hold their titles. */
@@ -18,3 +19,21 @@ export const forgetForum = pagedJob({
     stale.forEach(({ ref }) => tx.delete(ref));
   },
 });
+
+/** The same for one post, and everyone who could read it only through a group that has closed. */
+export const forgetPost: JobKind<{ postId: string }> = {
+  name: 'forgetPost',
+  async step({ postId }, { tx }) {
+    const post = await tx.get(posts().doc(postId));
+    if (!post) return null;
+    const entries = await tx.query(notifications.all().where('postId', '==', postId));
+    const readers = await tx.getAll(
+      entries.map(({ ref }) => users().doc(ref.parent.parent?.id ?? '')),
+    );
+    entries.forEach(({ ref }, index) => {
+      const reader = readers[index];
+      if (reader && !mayRead(reader, post)) tx.delete(ref);
+    });
+    return null;
+  },
+};

@@ -45,7 +45,9 @@ export async function setStanding(
     await setOwnGroup(tx, userId, group.id, ownGroupOf(group, role));
   } else if (activeRole(before)) {
     await leaveTeams(tx, group.id, userId);
-    await shutOut(tx, group.id, userId);
+    await setOwnGroup(tx, userId, group.id, undefined);
+    enqueue(tx, releasePlaces, { userId, groupId: group.id });
+    enqueue(tx, forgetForum, { userId, groupId: group.id });
   }
   await writeMembership(tx, move, context);
 
@@ -58,13 +60,6 @@ export async function setStanding(
   return { ...group, ...changes };
 }
 
-/** Ends a former member's access, and withdraws their answers to the group's internal events. */
-export async function shutOut(tx: Transaction, groupId: string, userId: string): Promise<void> {
-  await setOwnGroup(tx, userId, groupId, undefined);
-  enqueue(tx, releasePlaces, { userId, groupId });
-  enqueue(tx, forgetForum, { userId, groupId });
-}
-
 async function writeMembership(
   tx: Transaction,
   { group, userId, before, after }: Move,
@@ -75,8 +70,9 @@ async function writeMembership(
   if (!after) return tx.delete(ref);
   const lasting = before?.state === after.state ? before : { since: now, teamIds: [] };
   tx.set(ref, {
+    // `restampBylines` keeps the name on a stored membership current.
+    ...(before ?? memberStamp(await readByline(userId, services))),
     ...lasting,
-    ...memberStamp(await readByline(userId, services)),
     id: ref.id,
     groupId: group.id,
     userId,

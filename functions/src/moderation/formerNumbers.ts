@@ -33,7 +33,7 @@ export async function releaseNumber(
 ): Promise<void> {
   const history = await historyOfAccount(tx, userId);
   if (isEmpty(history)) return;
-  if (!services) return enqueue(tx, rememberNumber, { phone, history });
+  if (!services) return void enqueue(tx, rememberNumber, { phone, history });
   const change = { tx, now, services };
   const { ref, stored } = await readNumber(phone, change);
   storeHistory(ref, merged(stored, history), null, change);

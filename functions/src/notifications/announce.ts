@@ -8,10 +8,9 @@ import { enqueue, type JobKind } from '../core/jobs';
 import { pageAfter, STEP_SIZE } from '../core/paging';
 import type { Transaction } from '../core/transaction';
 import { countReach } from './reach';
-import { readPeople, recipientOf } from './recipients';
-import { sendPushes } from './sendPushes';
+import { readPeople, whoShouldHear } from './recipients';
+import { pushAfterCommit } from './sendPushes';
 import { postIdsIn, recheck, stillHolds } from './subjects';
-import { whoShouldHear } from './whoShouldHear';
 
 const KEPT_FOR = 90 * DAY;
 
@@ -45,7 +44,7 @@ export function announce(tx: Transaction, notice: Notice, to: Recipients): void 
 export const fanOut: JobKind<{ notice: Notice; to: Recipients }> = {
   name: 'fanOut',
   async step({ notice, to }, context) {
-    const { tx, jobId, now, services } = context;
+    const { tx, jobId, now } = context;
     const [holds, { people, rest }] = await Promise.all([
       stillHolds(notice.subject),
       nextPeople(tx, to),
@@ -54,14 +53,13 @@ export const fanOut: JobKind<{ notice: Notice; to: Recipients }> = {
     const told = await recheck(notice, await whoShouldHear(tx, people, notice), context);
     if (!notice.threadId) {
       const id = notice.onceAs ?? jobId;
+      // Of two jobs with the same `onceAs`, the later one conflicts here and looks again.
+      const write = notice.onceAs ? 'create' : 'set';
       told.forEach((one) =>
-        tx.set(notifications.of(one.to.id).doc(id), listEntryOf(one.notice, id, now)),
+        tx[write](notifications.of(one.to.id).doc(id), listEntryOf(one.notice, id, now)),
       );
     }
-    if (services.push && told.length > 0) {
-      const recipients = told.map((one) => recipientOf(one.to));
-      enqueue(tx, sendPushes, { noticeId: jobId, notice, recipients, failures: 0 });
-    }
+    pushAfterCommit({ noticeId: jobId, notice, failures: 0 }, told, context);
     countReach(tx, notice, 'residents', told.length);
     return rest && { notice, to: rest };
   },

@@ -1,18 +1,17 @@
 import { warn } from 'firebase-functions/logger';
-import { chunksOf, MAX_ALTERNATIVES } from '@/domain/chunks';
 import { backOff, HOUR, MINUTE, withDeadline } from '@/domain/durations';
-import { kindOf, noticeText } from '@/domain/notifications/noticeText';
+import { noticeText } from '@/domain/notifications/noticeText';
 import type { Notice } from '@/domain/notifications/notification';
 import { nextDaytime } from '@/domain/notifications/timing';
-import { SERVICE_DEADLINES, type PushPayload } from '@/domain/services';
+import { SERVICE_DEADLINES, type PushPayload, type PushService } from '@/domain/services';
 import { shortened } from '@/domain/text';
-import { enqueue, type JobKind, type StepContext } from '../core/jobs';
+import { enqueue, LEASE, type JobKind, type StepContext } from '../core/jobs';
+import { transact, type Transaction } from '../core/transaction';
 import { translatorFor } from '../core/translator';
-import { isLive, pushTokenRef, pushTokens, type PushToken } from './pushTokens';
+import { deletePushToken, liveDevicesOf } from './pushTokens';
 import { countReach } from './reach';
-import { readPeople, recipientOf, type Recipient } from './recipients';
-import { recheck, stillHolds } from './subjects';
-import { whoShouldHear } from './whoShouldHear';
+import { readPeople, whoShouldHear } from './recipients';
+import { recheck, stillHolds, type PersonalNotice } from './subjects';
 
 /** For a notice without `pushUntil`. */
 const MAX_RETRIES = 5;
@@ -20,53 +19,77 @@ const LONGEST_WAIT = { urgent: 5 * MINUTE, other: HOUR };
 /** Apple and Google refuse a push of more than 4 kB. */
 const MAX_BODY_LENGTH = 800;
 
-interface Delivery {
+interface Attempt {
   /** The same on every try. */
   noticeId: string;
   notice: Notice;
-  recipients: Recipient[];
   failures: number;
-  hasWaitedForMorning?: boolean;
 }
 
-interface Push {
-  to: Recipient;
-  notice: Notice;
+interface Delivery extends Attempt {
+  recipients: { id: string }[];
 }
 
-/** Pushes to each recipient, and tries again later for those it could not reach. */
+function deliveryOf({ noticeId, notice, failures }: Attempt, pushes: PersonalNotice[]): Delivery {
+  return { noticeId, notice, failures, recipients: pushes.map(({ to }) => ({ id: to.id })) };
+}
+
+/**
+ * A push that had to wait. Meanwhile the notice may be outdated, its post hidden or a person out of
+ * its group, so everything is checked again.
+ */
 export const sendPushes: JobKind<Delivery> = {
   name: 'sendPushes',
-  async step(delivery, context) {
-    const dueAt = delivery.notice.quietAtNight ? nextDaytime(context.now) : context.now;
-    if (dueAt > context.now) {
-      enqueue(context.tx, sendPushes, { ...delivery, hasWaitedForMorning: true }, dueAt);
-      return null;
-    }
-    const pushes = await stillToPush(delivery, context);
-    const tokens = await readTokens(
-      pushes.map(({ to }) => to.id),
-      context.now,
+  async step({ recipients, ...attempt }, context) {
+    const { notice } = attempt;
+    if (!(await stillHolds(notice.subject))) return null;
+    const people = await readPeople(
+      context.tx,
+      recipients.map(({ id }) => id),
     );
-    const results = await Promise.allSettled(
-      pushes.map(async (push) =>
-        send(push.to.id, payloadOf(push, delivery.noticeId, context.now), tokens, context),
-      ),
-    );
-    const phones = results.reduce(
-      (sum, one) => sum + (one.status === 'fulfilled' ? one.value : 0),
-      0,
-    );
-    countReach(context.tx, delivery.notice, 'phones', phones);
-    const missed = pushes.filter((_, index) => results[index]?.status === 'rejected');
-    if (missed.length > 0) {
-      retryLater({ ...delivery, recipients: missed.map(({ to }) => recipientOf(to)) }, context);
-    }
+    // Their lists hold this very notice by now, which makes it no repeat.
+    const told = await whoShouldHear(context.tx, people, { ...notice, onceAs: undefined });
+    pushAfterCommit(attempt, await recheck(notice, told, context), context);
     return null;
   },
 };
 
-function retryLater(delivery: Delivery, { tx, now }: StepContext): void {
+/** Pushes to people whom this step has just read and checked. Those not reached get a later try. */
+export function pushAfterCommit(
+  attempt: Attempt,
+  pushes: PersonalNotice[],
+  context: StepContext,
+): void {
+  const { notice, noticeId } = attempt;
+  const {
+    now,
+    services: { push: service },
+  } = context;
+  if (!service || pushes.length === 0 || now >= (notice.pushUntil ?? Infinity)) return;
+
+  const mustWait = notice.quietAtNight && nextDaytime(now) > now;
+  // Unless it waits for the morning, this job runs only if the server dies while pushing.
+  const dueAt = mustWait ? nextDaytime(now) : now + LEASE;
+  const job = enqueue(context.tx, sendPushes, deliveryOf(attempt, pushes), dueAt);
+  if (mustWait) return;
+
+  context.afterCommit(async () => {
+    const receipts = await Promise.all(
+      pushes.map((push) => send(service, push, noticeId, now).catch(() => null)),
+    );
+    const missed = pushes.filter((_, index) => !receipts[index]);
+    const phones = receipts.reduce((sum, receipt) => sum + (receipt?.phones ?? 0), 0);
+    const deadTokens = receipts.flatMap((receipt) => receipt?.deadTokens ?? []);
+    await transact(async (tx) => {
+      tx.delete(job);
+      countReach(tx, notice, 'phones', phones);
+      await Promise.all(deadTokens.map((token) => deletePushToken(tx, token)));
+      if (missed.length > 0) retryLater(tx, deliveryOf(attempt, missed), now);
+    });
+  });
+}
+
+function retryLater(tx: Transaction, delivery: Delivery, now: number): void {
   const { notice, recipients, failures } = delivery;
   warn(`The push service failed for ${recipients.length} people`, { failures });
   const dueAt =
@@ -76,39 +99,9 @@ function retryLater(delivery: Delivery, { tx, now }: StepContext): void {
   }
 }
 
-/** Time has passed: the notice may be outdated, its post hidden, or a person out of its group. */
-async function stillToPush(
-  { notice, recipients, failures, hasWaitedForMorning }: Delivery,
-  context: StepContext,
-): Promise<Push[]> {
-  const isExpired = context.now >= (notice.pushUntil ?? Infinity);
-  if (isExpired || !(await stillHolds(notice.subject))) return [];
-  // The first try follows the fan-out at once, which has just read these people.
-  const isFresh = failures === 0 && !hasWaitedForMorning;
-  if (isFresh && !kindOf(notice).recheck) return recipients.map((to) => ({ to, notice }));
-
-  const people = await readPeople(
-    context.tx,
-    recipients.map(({ id }) => id),
-  );
-  // Their lists hold this very notice by now, which makes it no repeat.
-  const told = await whoShouldHear(context.tx, people, { ...notice, onceAs: undefined });
-  return recheck(notice, told, context);
-}
-
-/** Outside the transaction: a conflict would repeat the step, and with it every push. */
-async function readTokens(userIds: string[], now: number): Promise<PushToken[]> {
-  const answers = await Promise.all(
-    chunksOf(userIds, MAX_ALTERNATIVES).map((ids) => pushTokens().where('userId', 'in', ids).get()),
-  );
-  return answers
-    .flatMap(({ docs }) => docs.map((doc) => doc.data()))
-    .filter((token) => isLive(token, now));
-}
-
 const isUrgent = ({ category }: Notice): boolean => category === 'alert';
 
-function payloadOf({ to, notice }: Push, noticeId: string, now: number): PushPayload {
+function payloadOf({ to, notice }: PersonalNotice, noticeId: string, now: number): PushPayload {
   const { headline, body } = noticeText(notice, translatorFor(to.language), now);
   return {
     id: `${noticeId}-${to.id}`,
@@ -122,17 +115,13 @@ function payloadOf({ to, notice }: Push, noticeId: string, now: number): PushPay
 
 /** Returns for how many of the person's phones the service took the push. */
 async function send(
-  userId: string,
-  payload: PushPayload,
-  tokens: PushToken[],
-  { tx, services }: StepContext,
-): Promise<number> {
-  if (!services.push) return 0;
-  const devices = tokens
-    .filter((token) => token.userId === userId)
-    .map(({ token, platform }) => ({ token, platform }));
-  const sent = services.push.send(userId, payload, devices);
+  service: Pick<PushService, 'send'>,
+  push: PersonalNotice,
+  noticeId: string,
+  now: number,
+): Promise<{ phones: number; deadTokens: string[] }> {
+  const devices = liveDevicesOf(push.to, now);
+  const sent = service.send(push.to.id, payloadOf(push, noticeId, now), devices);
   const { deadTokens } = await withDeadline(sent, SERVICE_DEADLINES.push);
-  deadTokens.forEach((token) => tx.delete(pushTokenRef(token)));
-  return devices.filter(({ token }) => !deadTokens.includes(token)).length;
+  return { phones: devices.filter(({ token }) => !deadTokens.includes(token)).length, deadTokens };
 }

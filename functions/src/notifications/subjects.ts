@@ -10,7 +10,7 @@ import { kindOf } from '@/domain/notifications/noticeText';
 import type { Notice, Subject } from '@/domain/notifications/notification';
 import { notifications, posts, signUps } from '../core/collections';
 import { enqueue, type JobKind, type StepContext } from '../core/jobs';
-import { deleteSome } from '../core/paging';
+import { deleteSome, findAmong } from '../core/paging';
 import type { Transaction } from '../core/transaction';
 import { readPeople } from './recipients';
 
@@ -46,19 +46,30 @@ export const deleteOutdated: JobKind<{ paths: string[] }> = {
   },
 };
 
+export interface PersonalNotice {
+  to: User;
+  notice: Notice;
+}
+
 /** What is left of the notice for each of these people. Those with nothing left are left out. */
 export async function recheck(
   notice: Notice,
   people: User[],
-  { tx, now }: StepContext,
-): Promise<{ to: User; notice: Notice }[]> {
+  { now }: StepContext,
+): Promise<PersonalNotice[]> {
   const check = kindOf(notice).recheck;
   const postIds = postIdsIn(notice);
   if (people.length === 0) return [];
   if (!check || postIds.length === 0) return people.map((to) => ({ to, notice }));
   const [stored, lists] = await Promise.all([
-    tx.getAll(postIds.map((id) => posts().doc(id))),
-    tx.getAll(postIds.map((id) => signUps().doc(id))),
+    findAmong(
+      posts(),
+      postIds.map((id) => posts().doc(id)),
+    ),
+    findAmong(
+      signUps(),
+      postIds.map((id) => signUps().doc(id)),
+    ),
   ]);
   const answers = new Map(postIds.map((id, at) => [id, answersIn(lists[at] ?? NO_SIGN_UPS)]));
   const byId = new Map(stored.flatMap((post) => (post ? [[post.id, post]] : [])));
@@ -76,16 +87,16 @@ export function postIdsIn(notice: Notice): string[] {
 const ENTRIES_A_STEP = 50;
 
 /**
- * Takes a hidden or deleted post off some people's lists, and tells whether there may be more. An
- * entry that names other posts too keeps those.
+ * Takes up to 30 hidden or deleted posts off some people's lists, and tells whether there may be
+ * more. An entry that names other posts too keeps those.
  */
-export async function withdrawPost(postId: string, context: StepContext): Promise<boolean> {
+export async function withdrawPosts(postIds: string[], context: StepContext): Promise<boolean> {
   const { tx } = context;
   const shared = await tx.query(
-    notifications.all().where('postIds', 'array-contains', postId).limit(ENTRIES_A_STEP),
+    notifications.all().where('postIds', 'array-contains-any', postIds).limit(ENTRIES_A_STEP),
   );
   if (shared.length === 0)
-    return deleteSome(tx, [notifications.all().where('postId', '==', postId)]);
+    return deleteSome(tx, [notifications.all().where('postId', 'in', postIds)]);
 
   await Promise.all(
     shared.map(async (entry) => {
@@ -95,7 +106,7 @@ export async function withdrawPost(postId: string, context: StepContext): Promis
       tx.set(entry.ref, {
         ...entry.data(),
         ...left.notice,
-        postIds: postIdsIn(left.notice).filter((id) => id !== postId),
+        postIds: postIdsIn(left.notice).filter((id) => !postIds.includes(id)),
       });
     }),
   );

@@ -23,11 +23,13 @@ const STAMPS: Record<string, Stamps<unknown>> = {
 /** Brings a person's bylines up to date with their profile, or with its being gone. */
 export const restampBylines: JobKind<{ userId: string; names?: string[]; afterId?: string }> = {
   name: 'restampBylines',
-  async step({ userId, names = Object.keys(STAMPS), afterId }, { tx, services }) {
+  async step({ userId, names = Object.keys(STAMPS), afterId }, context) {
+    const { tx, services } = context;
     const [name, ...later] = names;
     const stamps = name && STAMPS[name];
     if (!stamps) return null;
     const { docs, lastId } = await pageAfter(tx, stamps.naming(userId), afterId);
+    if (docs.length === 0) return restampBylines.step({ userId, names: later }, context);
     // Read after the page, so that of two jobs the one with the older profile cannot commit last.
     const byline = await readByline(userId, services);
     docs.forEach((doc) => stamps.restamp(tx, doc, userId, byline));

@@ -1,3 +1,4 @@
+import { chunksOf, MAX_ALTERNATIVES } from '@/domain/chunks';
 import { mediaUrlsOf } from '@/domain/postBase/basePost';
 import { deletePostCall } from '@/domain/posts/calls';
 import type { Post } from '@/domain/posts/post';
@@ -8,7 +9,7 @@ import { deleteSome } from '../core/paging';
 import { searchEntries } from '../core/searchEntries';
 import { deleteForGood } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
-import { withdrawPost } from '../notifications/subjects';
+import { withdrawPosts } from '../notifications/subjects';
 import { discardPictures } from '../pictures/pictures';
 import { readDeletablePost } from '../postBase/access';
 import { ALL_POST_AREAS, areaOf } from './postAreas';
@@ -25,14 +26,19 @@ export function removePost(tx: Transaction, post: Post, now: number): void {
   deleteForGood(tx, posts().doc(post.id), now);
   discardPictures(tx, mediaUrlsOf(post));
   areaOf(post.type).afterDeletion?.(post, { tx, actorId: null, now });
-  enqueue(tx, clearUpAfterPost, { postId: post.id });
+  tx.gather(clearUpAfterPosts.name, post.id, (all) =>
+    chunksOf(all, MAX_ALTERNATIVES).forEach((postIds) =>
+      enqueue(tx, clearUpAfterPosts, { postIds }),
+    ),
+  );
 }
 
-export const clearUpAfterPost: JobKind<{ postId: string }> = {
-  name: 'clearUpAfterPost',
-  async step({ postId }, context) {
+/** One job for many posts, since a query costs a read even if it finds nothing. */
+export const clearUpAfterPosts: JobKind<{ postIds: string[] }> = {
+  name: 'clearUpAfterPosts',
+  async step({ postIds }, context) {
     const { tx } = context;
-    if (await withdrawPost(postId, context)) return { postId };
+    if (await withdrawPosts(postIds, context)) return { postIds };
     const dependents = [
       comments(),
       allThanks(),
@@ -40,7 +46,7 @@ export const clearUpAfterPost: JobKind<{ postId: string }> = {
       searchEntries(),
       ...ALL_POST_AREAS.flatMap((area) => area.dependents?.() ?? []),
     ];
-    const queries = dependents.map((query) => query.where('postId', '==', postId));
-    return (await deleteSome(tx, queries)) ? { postId } : null;
+    const queries = dependents.map((query) => query.where('postId', 'in', postIds));
+    return (await deleteSome(tx, queries)) ? { postIds } : null;
   },
 };

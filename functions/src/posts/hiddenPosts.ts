@@ -5,7 +5,7 @@ import { caseTargetOfPost } from '../cases/cases';
 import { holdForReview, listedWordsIn } from '../cases/wordList';
 import { posts } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';
-import { withdrawPost } from '../notifications/subjects';
+import { withdrawPosts } from '../notifications/subjects';
 import type { ChangeContext, SaveContext } from '../postBase/postArea';
 import { areaOf } from './postAreas';
 
@@ -54,6 +54,6 @@ export const withdrawNotifications: JobKind<{ postId: string }> = {
   async step({ postId }, context) {
     const post = await context.tx.get(posts().doc(postId));
     if (!post || isShown(post)) return null;
-    return (await withdrawPost(postId, context)) ? { postId } : null;
+    return (await withdrawPosts([postId], context)) ? { postId } : null;
   },
 };

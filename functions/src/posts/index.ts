@@ -1,6 +1,6 @@
 import type { Area } from '../core/area';
 import { leaveLists } from '../postBase/settling';
-import { clearUpAfterPost, deletePost } from './deletePost';
+import { clearUpAfterPosts, deletePost } from './deletePost';
 import { withdrawNotifications } from './hiddenPosts';
 import { markPost } from './markPost';
 import { pinPost } from './pinPost';
@@ -19,7 +19,7 @@ export const postsArea: Area = {
     ...ALL_POST_AREAS.flatMap(({ endpoints = [] }) => endpoints),
   ],
   jobs: [
-    clearUpAfterPost,
+    clearUpAfterPosts,
     withdrawNotifications,
     followSchedule,
     leaveLists,

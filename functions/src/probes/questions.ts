@@ -3,8 +3,9 @@ import { getAuth } from 'firebase-admin/auth';
 import type { Request } from 'firebase-functions/https';
 import { SECOND, withDeadline } from '@/domain/durations';
 import { addressOf } from '../core/callServices';
+import { users } from '../core/collections';
 import type { ServerServices } from '../core/services';
-import { isLive, pushTokens } from '../notifications/pushTokens';
+import { liveDevicesOf } from '../notifications/pushTokens';
 
 /** Holds the probe's id. */
 export const PROBE_HEADER = 'X-Tilia-Probe';
@@ -35,11 +36,8 @@ const QUESTIONS = {
   },
   async sendPush({ services: { push, now }, to }) {
     if (!push) throw new Error('There is no adapter');
-    const { docs } = await pushTokens().where('userId', '==', to).get();
-    const devices = docs
-      .map((doc) => doc.data())
-      .filter((token) => isLive(token, now()))
-      .map(({ token, platform }) => ({ token, platform }));
+    const user = (await users().doc(to).get()).data();
+    const devices = user ? liveDevicesOf(user, now()) : [];
     const payload = { title: 'Tilia', body: 'Test', link: '/notifications' };
     const { deadTokens } = await push.send(to, payload, devices);
     return { deviceCount: devices.length - deadTokens.length };

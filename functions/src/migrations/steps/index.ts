@@ -10,12 +10,14 @@ import { oneJobPerPicture } from './oneJobPerPicture';
 import { ownFieldsOfDates } from './ownFieldsOfDates';
 import { ownTeams } from './ownTeams';
 import { ownVotes } from './ownVotes';
+import { postsClearedTogether } from './postsClearedTogether';
 import { privateDeclinesAndGroups } from './privateDeclinesAndGroups';
 import { privatePictures } from './privatePictures';
 import { searchTerms } from './searchTerms';
 import { sessions } from './sessions';
 import { caseDetails } from './caseDetails';
 import { keyedDigests } from './keyedDigests';
+import { pushDevices } from './pushDevices';
 import { reportTopics } from './reportTopics';
 import { settledPosts } from './settledPosts';
 import { tokenHomes } from './tokenHomes';
@@ -45,4 +47,6 @@ export const STEPS: MigrationStep[] = [
   searchTerms,
   closedAddressees,
   privatePictures,
+  pushDevices,
+  postsClearedTogether,
 ];

@@ -1,7 +1,7 @@
 import { acting } from '@/dev/demo/resident';
 import { isRenewalDue } from '@/domain/accounts/sessions';
 import { endOtherSessions, renewSession } from '@/functions/src/accounts/sessions';
-import { isLive, pushTokens } from '@/functions/src/notifications/pushTokens';
+import { pushTokens } from '@/functions/src/notifications/pushTokens';
 import { provideServices } from '@/lib/services';
 import { readStored } from '@/lib/sync/storedJson';
 import { RELEASE_1_0, RELEASE_1_1 } from '../../../support/fixtures';
@@ -23,7 +23,7 @@ test('a phone stays signed in and gets pushes, until another signs it out', asyn
   await RELEASE_1_0.restore();
   const device = (sessionId) => acting({ id: 'beat', sessionId }, server.services);
   const liveTokens = async () =>
-    (await readAll(pushTokens())).filter((token) => isLive(token, server.time));
+    (await readAll(pushTokens())).filter(({ expiresAt }) => expiresAt.toMillis() > server.time);
   const { sessionId } = await device(undefined).call(renewSession, {});
   expect(await liveTokens()).toMatchObject([{ token: 'phone-of-beat' }]);
 
