@@ -60,7 +60,9 @@ export function installApp() {
 
 /** Not through `renderRouter`, whose fake timers would swallow those of Firebase's connections. */
 export function openApp(location = '/') {
-  render(<ExpoRoot context={routes} location={location} />);
+  // With the same context, the router on Android would resume where the last test ended.
+  const context = Object.assign((file) => routes(file), routes);
+  render(<ExpoRoot context={context} location={location} />);
   // A real server answers when it will, outside any act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 }
