@@ -23,6 +23,13 @@ interface Setup {
 /** The most that an event-driven function may take. */
 const timeoutSeconds = 540;
 
+/** Without a maximum age, a browser would spend a round trip on a preflight before every call. */
+const CORS = {
+  'Access-Control-Allow-Origin': '*',
+  'Access-Control-Allow-Headers': 'Authorization, *',
+  'Access-Control-Max-Age': '86400',
+};
+
 export function deploy(declared: CloudFunction, setup: Setup): object {
   switch (declared.kind) {
     case 'http':
@@ -40,13 +47,16 @@ export function deploy(declared: CloudFunction, setup: Setup): object {
  */
 function deployHttp(endpoint: HttpEndpoint, { services, secrets, gate }: Setup): object {
   const handle = endpoint.handlerWith(services);
-  return onRequest({ invoker: 'public', secrets }, async (request, response) => {
-    if (await isProbe(request.get(PROBE_HEADER) ?? '')) {
+  // `cors: false` keeps the emulator from answering preflights in the function's place.
+  return onRequest({ invoker: 'public', cors: false, secrets }, async (request, response) => {
+    if (request.method === 'OPTIONS') {
+      response.set(CORS).sendStatus(204);
+    } else if (await isProbe(request.get(PROBE_HEADER) ?? '')) {
       response.json(await answerProbe(services, request));
     } else if (await gate.isOpen()) {
       await handle(request, response);
     } else {
-      response.status(503).json({ error: toHttpsError(new Refusal('busy')) });
+      response.set(CORS).status(503).json({ error: toHttpsError(new Refusal('busy')) });
     }
   });
 }

@@ -84,3 +84,15 @@ test('a newly deployed server leaves old data alone until it is migrated', async
   await triggered;
   expect(await readDatabase()).not.toHaveProperty([fanOut]);
 });
+
+test('a browser may keep its preflight, and can read that the server is busy', async () => {
+  await resetDatabaseTo(RELEASE_1_0.stored);
+  const url = `${await serveFunctions(createFunctions(server.services))}/api/search`;
+  const preflight = await fetch(url, { method: 'OPTIONS' });
+  const call = await fetch(url, { method: 'POST' });
+
+  expect([preflight.status, call.status]).toEqual([204, 503]);
+  expect(preflight.headers.get('Access-Control-Max-Age')).toBe('86400');
+  expect(preflight.headers.get('Access-Control-Allow-Headers')).toContain('Authorization');
+  expect(call.headers.get('Access-Control-Allow-Origin')).toBe('*');
+});
