@@ -56,7 +56,10 @@ function deployHttp(endpoint: HttpEndpoint, { services, secrets, gate }: Setup):
     } else if (await gate.isOpen()) {
       await handle(request, response);
     } else {
-      response.set(CORS).status(503).json({ error: toHttpsError(new Refusal('busy')) });
+      response
+        .set(CORS)
+        .status(503)
+        .json({ error: toHttpsError(new Refusal('busy')) });
     }
   });
 }
