@@ -133,6 +133,22 @@ test('a closed group’s post does not appear while its deletion is held up', as
   expect(await reachOf(post)).toEqual(UNLISTED);
 });
 
+test('a suspended writer’s post waits until another editor publishes it', async () => {
+  const post = await notice(times(1));
+  const colleague = await village.resident('Urs');
+  await admit(editor, club.id, colleague, 'editor');
+  await hide(await moderatorOf(village, 'Marco'), targetOf('user', editor));
+  await daysPass(1);
+  expect(await reachOf(post)).toEqual(UNLISTED);
+  const requests = () =>
+    readAll(notifications.of(colleague.id).where('kind', '==', 'postNotPublished'));
+  expect(await requests()).toMatchObject([{ detail: 'Assembly' }]);
+
+  await edit(colleague, post, {});
+  expect(await reachOf(post)).toEqual(SHOWN);
+  expect(await requests()).toEqual([]);
+});
+
 test('nobody hears that a scheduled event was moved or deleted', async () => {
   const post = await notice({ ...event(5), ...times(1) });
   await publish(editor, { ...post, ...event(6) });

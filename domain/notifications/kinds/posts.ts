@@ -15,6 +15,7 @@ export const postNotices = {
   helpRequest: noticeKind<{ author: string }>({
     headline: ({ author }, { t }) => t('notices.posts.helpRequest', { author }),
   }),
+  postNotPublished: fixedNotice('notices.posts.notPublished'),
   stillOffered: fixedNotice('notices.posts.stillOffered'),
   stillWanted: fixedNotice('notices.posts.stillWanted'),
   loanDueBack: fixedNotice('notices.posts.loanDueBack'),

@@ -9,7 +9,7 @@ import { deleteSome } from '../core/paging';
 import { searchEntries } from '../core/searchEntries';
 import { deleteForGood } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
-import { withdrawPosts } from '../notifications/subjects';
+import { withdrawOutdated, withdrawPosts } from '../notifications/subjects';
 import { discardPictures } from '../pictures/pictures';
 import { readDeletablePost } from '../postBase/access';
 import { ALL_POST_AREAS, areaOf } from './postAreas';
@@ -24,6 +24,7 @@ export const deletePost = residentCall(
 
 export function removePost(tx: Transaction, post: Post, now: number): void {
   deleteForGood(tx, posts().doc(post.id), now);
+  if (post.phase === 'scheduled') withdrawOutdated(tx, posts().doc(post.id));
   discardPictures(tx, mediaUrlsOf(post));
   areaOf(post.type).afterDeletion?.(post, { tx, actorId: null, now });
   tx.gather(clearUpAfterPosts.name, post.id, (all) =>

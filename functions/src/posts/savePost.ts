@@ -11,6 +11,7 @@ import { residentCall } from '../core/callable';
 import { posts } from '../core/collections';
 import { readForSend } from '../core/sends';
 import { transact } from '../core/transaction';
+import { withdrawOutdated } from '../notifications/subjects';
 import { swapPictures } from '../pictures/pictures';
 import { readAuthorship } from '../postBase/authorship';
 import { buildPost } from '../postBase/buildPost';
@@ -69,6 +70,7 @@ async function afterSave(post: Post, context: SaveContext): Promise<void> {
   const area = areaOf(post.type);
   const isNew = !context.before || context.before.phase === 'scheduled';
   if (isNew && !area.announcesItself?.(post)) announcePost(post, context);
+  if (context.before?.phase === 'scheduled') withdrawOutdated(context.tx, posts().doc(post.id));
   scheduleNextPhase(context.tx, post);
   indexPost(post, context, area.searchId?.(post));
   await area.afterSave?.(post, context);

@@ -25,6 +25,12 @@ export const posts = {
     fr: '{{author}} demande de l’aide',
     it: '{{author}} chiede aiuto',
   },
+  notPublished: {
+    en: 'This scheduled post has not appeared. Please check it and publish it',
+    de: 'Dieser geplante Beitrag ist nicht erschienen. Bitte prüfen und veröffentlichen Sie ihn',
+    fr: 'Cette publication programmée n’a pas paru. Veuillez la vérifier et la publier',
+    it: 'Questo post programmato non è apparso. Lo controlli e lo pubblichi',
+  },
   stillOffered: {
     en: 'Is this still available?',
     de: 'Ist das noch zu haben?',
