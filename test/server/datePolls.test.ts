@@ -2,6 +2,7 @@ import { DAY, HOUR } from '@/domain/durations';
 import { bestDate } from '@/domain/polls/datePoll';
 import { notifications, posts } from '@/functions/src/core/collections';
 import { chooseDate } from '@/functions/src/datePolls/chooseDate';
+import { changeMembership } from '@/functions/src/groups/changeMembership';
 import { namedVotes } from '@/functions/src/polls/castVote';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
@@ -114,6 +115,16 @@ test('after the first answer, dates can be added but not changed, nor readers ga
     [0, 0],
     [0, 0],
   ]);
+});
+
+test('whoever leaves the group no longer counts for a date, unless one has been chosen', async () => {
+  const leave = (member) =>
+    member.call(changeMembership, { groupId: band.id, action: 'leave' }).then(server.runJobs);
+  for (const member of [anna, beat]) await answerDates(member, post, 'yes');
+  await leave(anna);
+  await choose(ruedi, 0);
+  await leave(beat);
+  expect([(await counts())[0], await names()]).toEqual([[1, 0], ['Beat Muster']]);
 });
 
 test('bad dates are refused by name', async () => {

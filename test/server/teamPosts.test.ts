@@ -58,6 +58,7 @@ test('only the team hears of its event, and leaving it ends that and frees the p
 
   await nina.call(saveTeam, { id: team.id, groupId, drop: [anna.id] });
   expect(await waysTo(anna)).toEqual([]);
+  expect(await server.pushesTo(anna)).toContain('You were taken out of a team');
   expect(await answer(ruedi, event)).toBe('accepted');
 });
 

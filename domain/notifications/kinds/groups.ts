@@ -12,5 +12,6 @@ export const groupNotices = {
   madeContact: fixedNotice('notices.groups.madeContact'),
   groupInherited: fixedNotice('notices.groups.madeOwner'),
   removedFromGroup: fixedNotice('notices.groups.removed'),
+  removedFromTeam: fixedNotice('notices.groups.removedFromTeam'),
   groupClosed: fixedNotice('notices.groups.closed'),
 };

@@ -9,6 +9,7 @@ import { transact } from '../core/transaction';
 import { releasePlaces } from '../events/releasePlaces';
 import { pushTokens } from '../notifications/pushTokens';
 import { restampBylines } from '../people/restampBylines';
+import { withdrawNamedVotes } from '../polls/eraseVotes';
 import { findHome, readRegion } from '../regions/lookUp';
 
 /** It also makes a guest a resident. */
@@ -51,6 +52,7 @@ export const moveHome = residentCall(
       }
       if (hostMunicipalityId) enqueue(tx, restampBylines, { userId: id });
       enqueue(tx, releasePlaces, { userId: id });
+      enqueue(tx, withdrawNamedVotes, { userId: id });
     });
   },
 );

@@ -1,7 +1,10 @@
 import { mayRead } from '@/domain/postBase/basePost';
 import { notifications, posts, users } from '../core/collections';
-import type { JobKind } from '../core/jobs';
+import { enqueue, type JobKind } from '../core/jobs';
 import { pagedJob } from '../core/paging';
+import type { Transaction } from '../core/transaction';
+import { releasePlaces } from '../events/releasePlaces';
+import { withdrawNamedVotes } from '../polls/eraseVotes';
 
 /** Takes a former member's notifications of the group's internal posts, which hold their titles. */
 export const forgetForum = pagedJob({
@@ -37,3 +40,10 @@ export const forgetPost: JobKind<{ postId: string }> = {
     return null;
   },
 };
+
+/** Withdraws what someone had in the posts of a group, or of one of its teams, that they can no longer read. */
+export function clearUpAfterMember(tx: Transaction, groupId: string, userId: string): void {
+  enqueue(tx, releasePlaces, { userId, groupId });
+  enqueue(tx, withdrawNamedVotes, { userId });
+  enqueue(tx, forgetForum, { userId, groupId });
+}

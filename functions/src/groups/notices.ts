@@ -18,6 +18,7 @@ const KINDS = {
   approve: 'joinApproved',
   refuse: 'joinRefused',
   remove: 'removedFromGroup',
+  droppedFromTeam: 'removedFromTeam',
 } as const;
 
 /** Admins hear of a request, the applicant of its answer, and a member of their new role. */

@@ -8,13 +8,11 @@ import {
 import { countsAfter } from '@/domain/groups/standing';
 import { readByline } from '../core/bylines';
 import { groups } from '../core/collections';
-import { enqueue } from '../core/jobs';
 import { membershipRef } from '../core/memberships';
 import type { ServerServices } from '../core/services';
 import type { Transaction } from '../core/transaction';
-import { releasePlaces } from '../events/releasePlaces';
 import { withdrawOutdated } from '../notifications/subjects';
-import { forgetForum } from './forgetForum';
+import { clearUpAfterMember } from './forgetForum';
 import { setOwnGroup } from './ownGroups';
 import { leaveTeams } from './teams';
 
@@ -46,8 +44,7 @@ export async function setStanding(
   } else if (activeRole(before)) {
     await leaveTeams(tx, group.id, userId);
     await setOwnGroup(tx, userId, group.id, undefined);
-    enqueue(tx, releasePlaces, { userId, groupId: group.id });
-    enqueue(tx, forgetForum, { userId, groupId: group.id });
+    clearUpAfterMember(tx, group.id, userId);
   }
   await writeMembership(tx, move, context);
 

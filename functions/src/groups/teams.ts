@@ -1,4 +1,5 @@
 import { threadIdOf } from '@/domain/chat/thread';
+import { dotted } from '@/domain/dotted';
 import { deleteTeamCall, saveTeamCall } from '@/domain/groups/calls';
 import { GROUP_LIMITS } from '@/domain/groups/group';
 import { activeRole } from '@/domain/groups/membership';
@@ -12,10 +13,10 @@ import { membershipRef, teamsOf } from '../core/memberships';
 import { countOf } from '../core/paging';
 import { deleteForGood, wasDeleted } from '../core/sends';
 import { transact, type Transaction } from '../core/transaction';
-import { releasePlaces } from '../events/releasePlaces';
 import { removePost } from '../posts/deletePost';
 import { readGroupFor } from './access';
-import { forgetForum } from './forgetForum';
+import { clearUpAfterMember } from './forgetForum';
+import { notifyOfGroup } from './notices';
 import { setInTeam } from './ownGroups';
 
 export const saveTeam = residentCall(saveTeamCall, (input, { user, now }) =>
@@ -36,10 +37,14 @@ export const saveTeam = residentCall(saveTeamCall, (input, { user, now }) =>
 
     await setInTeam(tx, team, team.name === before?.name ? added : team.memberIds, true);
     await setInTeam(tx, team, dropped, false);
-    for (const userId of dropped) {
-      enqueue(tx, releasePlaces, { userId, groupId: group.id });
-      enqueue(tx, forgetForum, { userId, groupId: group.id });
-    }
+    dropped.forEach((userId) => clearUpAfterMember(tx, group.id, userId));
+    const named = { id: group.id, name: dotted(team.name, group.name) };
+    notifyOfGroup(
+      tx,
+      named,
+      'droppedFromTeam',
+      dropped.filter((id) => id !== user.id),
+    );
     await saveThreadOf(tx, { ...team, kind: 'team' }, now);
     tx.set(ref, team);
   }),

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { say } from '@/dev/demo/messages';
 import { threadIdOf } from '@/domain/chat/thread';
 import { DAY } from '@/domain/durations';
+import { MAX_PINS } from '@/domain/posts/pins';
 import { moveHome } from '@/functions/src/accounts/moveHome';
 import { openChat } from '@/functions/src/chat/openChat';
 import { saveComment } from '@/functions/src/comments/saveComment';
@@ -11,6 +12,8 @@ import { changeMembership } from '@/functions/src/groups/changeMembership';
 import { followGroup } from '@/functions/src/groups/followers';
 import { acceptInvitation } from '@/functions/src/groups/invitations';
 import { saveTeam } from '@/functions/src/groups/teams';
+import { castVote } from '@/functions/src/polls/castVote';
+import { pinPost } from '@/functions/src/posts/pinPost';
 import { savePost } from '@/functions/src/posts/savePost';
 import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
 import { answer } from '../../support/events';
@@ -18,6 +21,7 @@ import { dismiss, hide, report, targetOf } from '../../support/moderation';
 import { refusalOf, server } from '../../support/server';
 import { CAKE, take } from '../../support/shifts';
 import {
+  forumOf,
   isCalledOff,
   isForMembersOf,
   isMeantFor,
@@ -29,12 +33,13 @@ import {
 } from './whoMaySee';
 import { newWord } from './world';
 
-const TYPES = ['news', 'event', 'event', 'helpSeek', 'marketOffer'];
+const TYPES = ['news', 'event', 'event', 'poll', 'helpSeek', 'marketOffer'];
 
 function detailsOf(type) {
   const startsAt = server.time + 7 * DAY;
   const event = { startsAt, endsAt: startsAt, place: 'Hall', shifts: [{ ...CAKE, needed: 9 }] };
   if (type === 'event') return { event };
+  if (type === 'poll') return { poll: { options: ['Yes', 'No'], closesAt: startsAt, named: true } };
   return type === 'marketOffer' ? { market: { isFree: true, category: 'other' } } : {};
 }
 
@@ -67,6 +72,7 @@ function save(writer, { id, type, word, visibility, place, groups, asGroup, onWe
 const newPost = (world, author, asGroup) => ({
   ...{ id: randomUUID(), word: newWord(world), type: world.pick(TYPES), author, asGroup },
   ...{ isHidden: false, comments: [], coming: new Set(), helping: new Set(), declining: new Set() },
+  voting: new Set(),
   ...chooseReaders(world, author, { asGroup }),
 });
 
@@ -103,7 +109,8 @@ async function changeReaders(world, { post }) {
   const readers = chooseReaders(world, writer, post);
   if (isBeyondGuest(writer, { ...post, ...readers })) return;
   const leavesTeam = post.visibility === 'team' && readers.visibility !== 'team';
-  const hasResponses = post.comments.length + post.coming.size + post.helping.size > 0;
+  const hasResponses =
+    post.comments.length + post.coming.size + post.helping.size + post.voting.size > 0;
   const staysInside = isPublic(readers)
     ? readers.visibility === post.visibility && readers.place === post.place
     : !leavesTeam && readers.groups.every((one) => isForMembersOf(one, post));
@@ -111,6 +118,7 @@ async function changeReaders(world, { post }) {
   const outcome = await refusalOf(save(writer, { ...post, ...readers }));
   expect(outcome).toBe(isLocked ? 'audienceLocked' : 'not refused');
   if (!isLocked) Object.assign(post, readers);
+  if (post.pinnedIn !== forumOf(post)) post.pinnedIn = undefined;
 }
 
 async function respond(world, { person, post }) {
@@ -131,6 +139,37 @@ async function respond(world, { person, post }) {
   if (!isAnswer) return;
   const takesPart = post.coming.has(person) || post.helping.has(person);
   post.declining[takesPart ? 'delete' : 'add'](person);
+}
+
+async function vote({ posts, pick }, { person }) {
+  const post = pick(posts.filter(({ type }) => type === 'poll'));
+  const outcome = await refusalOf(
+    person.call(castVote, { postId: post.id, optionId: '0', named: true }),
+  );
+  const ifSeen = person.host && isPublic(post) ? 'residentsOnly' : 'not refused';
+  expect(outcome).toBe(maySee(person, post) ? ifSeen : 'notFound');
+  if (outcome === 'not refused') post.voting.add(person);
+}
+
+async function pin({ posts }, { person, post }) {
+  const forum = forumOf(post);
+  if (forum && posts.filter(({ pinnedIn }) => pinnedIn === forum).length === MAX_PINS) return;
+  for (const one of [person, forum?.owner ?? person]) {
+    const outcome = await refusalOf(one.call(pinPost, { postId: post.id, pinned: true }));
+    const ifSeen = one === forum?.owner ? 'not refused' : 'forbidden';
+    expect(outcome).toBe(maySee(one, post) ? ifSeen : 'notFound');
+    if (outcome === 'not refused') post.pinnedIn = forum;
+  }
+}
+
+/** Chance alone seldom has a forum's poll both answered and pinned. */
+export async function askMembers(world, { person, group }) {
+  const readers = { visibility: 'groupInternal', groups: [group], place: group.home };
+  const post = { ...newPost(world, group.owner, group), ...readers, type: 'poll' };
+  await save(group.owner, post);
+  world.posts.push(post);
+  for (const member of group.members) await vote({ ...world, posts: [post] }, { person: member });
+  await pin(world, { person, post });
 }
 
 export async function moderate({ people, moderator }, { post }) {
@@ -259,6 +298,8 @@ export const HAPPENINGS = [
   ...times(6, changeStanding),
   ...times(4, changeTeam),
   ...times(4, changeReaders),
+  ...times(3, vote),
+  ...times(2, pin),
   ...times(3, turnOff),
   ...times(2, write),
   ...times(3, moderate),
@@ -278,12 +319,13 @@ export async function letHappen(world, happening) {
   const person = pick(pick([people.filter(({ isGone }) => !isGone), [...group.members]]));
   await happening(world, { person, group, post: pick(posts), place: pick(places) });
   await server.runJobs();
-  // Whoever an event is no longer meant for loses their place and their shift.
+  // Whoever a post is no longer meant for loses their place, their shift and their named vote.
   for (const post of posts) {
     for (const outsider of people.filter((one) => !isMeantFor(one, post))) {
       post.coming.delete(outsider);
       post.helping.delete(outsider);
       post.declining.delete(outsider);
+      post.voting.delete(outsider);
     }
   }
 }

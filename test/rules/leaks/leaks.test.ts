@@ -6,6 +6,7 @@ import { takePhoneOf } from '../../support/lists';
 import { readAll, server } from '../../support/server';
 import { bringChildren, childrenViews } from './children';
 import {
+  askMembers,
   dismissAuthor,
   enquire,
   HAPPENINGS,
@@ -86,6 +87,8 @@ async function expectNoLeaks(draw) {
     ...Array(FIRST_POSTS).fill(write),
     ...Array(FIRST_TEAM_POSTS).fill(writeToTeam),
     ...Array(FIRST_ENQUIRIES).fill(enquire),
+    askMembers,
+    askMembers,
     dismissAuthor,
     losePhone,
     ...Array.from({ length: LATER_HAPPENINGS }, () => world.pick(HAPPENINGS)),

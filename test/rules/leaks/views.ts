@@ -14,6 +14,8 @@ import * as events from '@/lib/api/events';
 import { forumSource, publicPostsSource } from '@/lib/api/groups';
 import { inboxSource } from '@/lib/api/inbox';
 import { marketSource } from '@/lib/api/market';
+import { pinnedPostsSource } from '@/lib/api/pins';
+import { namedVotesSource } from '@/lib/api/polls';
 import { postSource, sectionSource } from '@/lib/api/posts';
 import { helpedEventsSource } from '@/lib/api/shifts';
 import { rowsOf, rowsUnlessDenied } from '../../support/lists';
@@ -30,7 +32,7 @@ const ofType =
     types.includes(post.type);
 
 /** What anyone can ask for who knows an id or a link, even after their account is gone. */
-export function directViews(person, { posts, groups, enquiries }) {
+export function directViews(person, { people, posts, groups, enquiries }) {
   const sees = (post) => rule.maySee(person, post);
   const opens = (post) => rule.mayOpen(person, post);
   const own = groups.filter((group) => rule.isMember(person, group));
@@ -51,11 +53,21 @@ export function directViews(person, { posts, groups, enquiries }) {
     );
     return [`who has ${state}`, shown, wordsOf(answered, isShown)];
   }
+  const polls = posts.filter(ofType('poll'));
+  const namedVotes = ofEach(polls, namedVotesSource);
   const organises = (post) => rule.seesDeclines(person, post);
   return [
     ['posts', ofEach(posts, postSource), wordsOf(posts, opens)],
     answersView('accepted', 'coming', (post) => sees(post) || organises(post)),
     answersView('declined', 'declining', organises),
+    ...people.map((voter) => [
+      `where ${voter.name} has voted`,
+      namedVotes.then((lists) =>
+        wordsOf(polls.filter((_, at) => lists[at].some(({ userId }) => userId === voter.id))),
+      ),
+      wordsOf(polls, sees, (post) => post.voting.has(voter)),
+    ]),
+    ['pins', ofEach(groups, pinnedPostsSource), wordsOf(posts, sees, (post) => post.pinnedIn)],
     [
       'forums',
       Promise.all([{}, inEveryTeam].map((user) => ofEach(groups, (id) => forumSource(id, user)))),
@@ -130,7 +142,7 @@ export async function listViews(person, { posts, groups, enquiries }) {
   }
 
   return [
-    ['feed', rowsOf(sectionSource(account, 'feed', 'all')), followed('news', 'event')],
+    ['feed', rowsOf(sectionSource(account, 'feed', 'all')), followed('news', 'event', 'poll')],
     [
       'help',
       rowsOf(sectionSource(account, 'help', 'all')),

@@ -65,6 +65,10 @@ export const follows = (person, post) =>
 export const isForMembersOf = (group, post) =>
   post.asGroup === group || post.groups.includes(group);
 
+/** A post can be pinned where it is for all members of just one group. */
+export const forumOf = ({ visibility, groups }) =>
+  visibility !== 'team' && new Set(groups).size === 1 ? groups[0] : undefined;
+
 /** Only what a group says in public, and has marked so, leaves the app. */
 export const isForAnyone = (post) =>
   Boolean(post.asGroup) && post.onWebsite && isPublic(post) && !post.isHidden;

@@ -7,6 +7,12 @@ export const groups = {
     fr: 'Un de vos groupes a été fermé',
     it: 'Uno dei suoi gruppi è stato chiuso',
   },
+  removedFromTeam: {
+    en: 'You were taken out of a team',
+    de: 'Sie wurden aus einem Team entfernt',
+    fr: 'Votre participation à une équipe a pris fin',
+    it: 'La sua partecipazione a una squadra è terminata',
+  },
   removed: {
     en: 'You were removed from a group',
     de: 'Sie wurden aus einer Gruppe entfernt',
