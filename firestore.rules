@@ -134,7 +134,8 @@ service cloud.firestore {
           && user.get('wantsOfficialPosts', true) is bool;
       }
 
-      allow get: if isOwner(userId);
+      // Not isOwner, whose look-up of this same document would be billed as a second read.
+      allow get: if request.auth != null && request.auth.uid == userId && admits(resource.data);
       allow update: if isOwner(userId)
         && changesOnly([
           'language', 'defaultVisibility', 'selectedMunicipalityIds', 'waste', 'wantsLocalPosts',
@@ -307,7 +308,7 @@ service cloud.firestore {
 
       function isOwnAndValid(message) {
         return message.keys().hasOnly(['id', 'threadId', 'text', 'imageUrl', 'postId', 'replyToId',
-            'authorUserId', 'authorName', 'authorPhotoUrl', 'recorded', 'createdAt'])
+            'authorUserId', 'authorName', 'authorPhotoUrl', 'recorded', 'createdAt', 'changedAt'])
           && message.id == messageId
           && isId(messageId)
           && isOwner(message.authorUserId)
@@ -318,7 +319,8 @@ service cloud.firestore {
           && (!('postId' in message) || isId(message.postId))
           && (!('replyToId' in message) || isId(message.replyToId))
           && message.recorded == false
-          && message.createdAt == request.time;
+          && message.createdAt == request.time
+          && message.get('changedAt', request.time) == request.time;
       }
 
       function mayReach(other, thread) {

@@ -1,7 +1,7 @@
 /** The permission to notify, and this phone's place among the signed-in person's devices. */
 import { create } from 'zustand';
 
-import { SECOND, withDeadline } from '@/domain/durations';
+import { DAY, SECOND, withDeadline } from '@/domain/durations';
 import { registerPushToken, removePushToken } from '@/lib/api/notifications';
 import type { PermissionState } from '@/lib/device/types';
 import { inBackground } from '@/lib/failures';
@@ -11,6 +11,8 @@ import { createQueue } from '@/lib/sync/queue';
 import { accountFolder, readStored, writeStored } from '@/lib/sync/storedJson';
 
 const TOKEN_DEADLINE = 10 * SECOND;
+/** The server keeps a token for 180 days, so this renews it once a month. */
+const RENEWED_BEFORE_EXPIRY = 150 * DAY;
 const ASKED_FILE = 'askedForNotifications.json';
 const POSTPONED_FILE = 'postponedNotifications.json';
 
@@ -28,6 +30,12 @@ const inTurn = createQueue();
 
 const tokenFile = (userId: string): string => `${accountFolder(userId)}/pushToken.json`;
 
+function isRegistered(token: string): boolean {
+  const { user, sessionId } = currentAccount();
+  const known = user.pushDevices?.find((one) => one.token === token && one.sessionId === sessionId);
+  return !!known && known.expiresAt - Date.now() > RENEWED_BEFORE_EXPIRY;
+}
+
 async function register(userId: string): Promise<void> {
   const { push } = services();
   const session = `${userId}/${currentAccount().sessionId}`;
@@ -35,6 +43,7 @@ async function register(userId: string): Promise<void> {
   registeredFor = null;
   const device = await withDeadline(push.register(), TOKEN_DEADLINE);
   const earlier = readStored<string>(tokenFile(userId));
+  if (earlier === device.token && isRegistered(earlier)) return;
   if (earlier && earlier !== device.token) await removePushToken(earlier);
   // Noted first: the server may store the token although its answer is lost.
   await writeStored(tokenFile(userId), device.token);

@@ -27,6 +27,8 @@ export interface Message<Time = number> extends Byline {
   hidden?: boolean;
   /** The server's time, so it is stored as a Firestore timestamp. */
   createdAt: Time;
+  /** The same for its last change of any kind. A script that sends messages may leave it out. */
+  changedAt?: Time;
 }
 
 export type MessageContent = Pick<
@@ -54,7 +56,7 @@ export function newMessage<Time>(
   createdAt: Time,
 ): Message<Time> {
   const byline = { authorUserId: sender.id, authorName: sender.name, authorPhotoUrl: null };
-  return { ...content, ...byline, recorded: false, createdAt };
+  return { ...content, ...byline, recorded: false, createdAt, changedAt: createdAt };
 }
 
 /** The message's picture, if its sender uploaded it. No other is shown, kept or removed. */

@@ -8,6 +8,7 @@ import { chatAudiences, type Thread } from '@/domain/chat/thread';
 import { isRefusal, Refusal } from '@/domain/refusal';
 import type { Identified, Source } from '@/lib/sync/source';
 import { call, request } from './call';
+import { changedRows } from './catchUp';
 import type { Sdk } from './sdk';
 import {
   asStored,
@@ -43,8 +44,13 @@ export function threadSource(threadId: string): Source<Thread> {
 }
 
 function decodeMessage(snapshot: DocumentSnapshot): Message {
-  const stored = asStored<Message<Timestamp | null>>(snapshot);
-  return { ...stored, createdAt: stored.createdAt?.toMillis() ?? NOT_YET_ACCEPTED };
+  const { createdAt, changedAt, ...stored } = asStored<Message<Timestamp | null>>(snapshot);
+  const timeOf = (stamp: Timestamp | null): number => stamp?.toMillis() ?? NOT_YET_ACCEPTED;
+  return {
+    ...stored,
+    createdAt: timeOf(createdAt),
+    ...(changedAt !== undefined && { changedAt: timeOf(changedAt) }),
+  };
 }
 
 /** Newest first: all of them, or a few of one sender at a time. */
@@ -60,6 +66,7 @@ export function messagesSource(threadId: string, senderId?: string): Source<Mess
     },
     pageSize: senderId ? 5 : 30,
     decode: decodeMessage,
+    catchUp: senderId ? undefined : changedRows(),
   });
 }
 

@@ -13,8 +13,9 @@ import type { OwnAnswers } from '@/domain/posts/ownAnswers';
 import { decodePost, typesListedAs, type Post, type PostType } from '@/domain/posts/post';
 import type { Identified, Source } from '@/lib/sync/source';
 import { call } from './call';
+import { topRows } from './catchUp';
 import type { Filter } from './query';
-import { asStored, documentSource, listSource, orderedBy } from './sources';
+import { asStored, documentSource, listSource, orderedBy, type ListDescription } from './sources';
 
 /** Every post enters the app through here. A query on one type's field names that type. */
 export function postIn<P extends Post = Post>(snapshot: DocumentSnapshot): P {
@@ -25,13 +26,13 @@ export function postIn<P extends Post = Post>(snapshot: DocumentSnapshot): P {
 export function newestPosts(
   audiences: string[],
   filters: Filter[],
-  orMatching?: Filter[],
+  options?: Pick<ListDescription<Post>, 'orMatching' | 'catchUp'>,
 ): Source<Post> {
   return listSource<Post>({
     collection: 'posts',
     audiences,
     filters,
-    orMatching,
+    ...options,
     order: orderedBy('createdAt', 'desc'),
     decode: postIn,
   });
@@ -46,16 +47,20 @@ function typeFilter(chosen: PostType | 'all'): Filter[] {
   return chosen === 'all' ? [] : [['type', 'in', typesListedAs(chosen)]];
 }
 
+/** More than fit on a phone's screen. */
+const CARDS_AT_START = 6;
+
 export function sectionSource(
   account: Account,
   section: 'feed' | 'help',
   type: PostType | 'all',
 ): Source<Post> {
-  return newestPosts(followedAudiences(account), [
+  const filters: Filter[] = [
     [section === 'feed' ? 'inFeed' : 'inHelp', '==', true],
     ...(section === 'help' ? [listedFor(account.user.id)] : []),
     ...typeFilter(type),
-  ]);
+  ];
+  return newestPosts(followedAudiences(account), filters, { catchUp: topRows(CARDS_AT_START) });
 }
 
 /** What the municipalities under My region say in public. One query can name 30 of them. */
@@ -76,10 +81,12 @@ export function ownPostsSource(user: User): Source<Post> {
       ['authorUserId', '==', user.id],
       ['agendaOnly', '==', false],
     ],
-    [
-      ['authorGroupId', '==', null],
-      ['visibility', 'in', ['municipality', 'region', 'groups']],
-    ],
+    {
+      orMatching: [
+        ['authorGroupId', '==', null],
+        ['visibility', 'in', ['municipality', 'region', 'groups']],
+      ],
+    },
   );
 }
 

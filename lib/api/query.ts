@@ -13,5 +13,6 @@ export interface QueryDescription {
   anyOf?: Filter[][];
   order?: [field: string, direction?: OrderByDirection][];
   startAfter?: unknown[];
+  endAt?: unknown[];
   limit?: number;
 }

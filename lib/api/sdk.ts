@@ -9,6 +9,8 @@ import {
   disableNetwork,
   doc,
   enableNetwork,
+  endAt,
+  getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
   limit,
@@ -37,6 +39,7 @@ const UNBOUND = {
   deleteDoc,
   disableNetwork,
   enableNetwork,
+  getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
   onSnapshot,
@@ -73,6 +76,7 @@ function queryOf(firestore: Firestore, described: QueryDescription): Query {
     ...conditions(filters),
     ...order.map((by) => orderBy(...by)),
     ...(described.startAfter ? [startAfter(...described.startAfter)] : []),
+    ...(described.endAt ? [endAt(...described.endAt)] : []),
     ...(described.limit ? [limit(described.limit)] : []),
   );
 }

@@ -1,7 +1,8 @@
 import type { DocumentSnapshot } from 'firebase/firestore';
 import { sharesAudience } from '@/domain/accounts/audiences';
-import type { Identified, Source } from '@/lib/sync/source';
+import type { Identified, PageObserver, Source } from '@/lib/sync/source';
 import { audienceChunks } from './audienceChunks';
+import type { CatchUp } from './catchUp';
 import { listenToAll, listenToDocument } from './listeners';
 import { ID_FIELD, type Filter, type QueryDescription } from './query';
 
@@ -31,6 +32,8 @@ export interface ListDescription<Row> {
   decode?: (snapshot: DocumentSnapshot) => Row;
   /** For filters that move, such as "from today": a lasting name, and the filter for its rows. */
   cache?: { name: string; keeps: (row: Row) => boolean };
+  /** How a full first page from the cache is brought up to date, without reading all of it. */
+  catchUp?: CatchUp<Row>;
 }
 
 export function orderedBy<Field extends string>(
@@ -52,6 +55,8 @@ export function listSource<Row extends Identified>(list: ListDescription<Row>): 
   const compare = (one: Row, other: Row): number =>
     sign * (ascending(order.of(one), order.of(other)) || ascending(one.id, other.id));
 
+  const cursorAt = (row: Row): unknown[] => [(order.cursorOf ?? order.of)(row), row.id];
+
   function pageQueries(after: Row | undefined): QueryDescription[] {
     const alternatives = audiences
       ? audienceChunks(audiences, filters).map((chunk): Filter[] => [
@@ -62,9 +67,16 @@ export function listSource<Row extends Identified>(list: ListDescription<Row>): 
       collection: list.collection,
       filters: [...alternative, ...filters],
       order: [order.field, ID_FIELD].map((field) => [field, order.direction]),
-      startAfter: after && [(order.cursorOf ?? order.of)(after), after.id],
+      startAfter: after && cursorAt(after),
       limit: pageSize,
     }));
+  }
+
+  function listenToPage(after: Row | undefined, observer: PageObserver<Row>): () => void {
+    return listenToAll(pageQueries(after), observer, (snapshots) => {
+      const rows = snapshots.map(decode).sort(compare);
+      observer.onPage(rows.slice(0, pageSize), rows.length < pageSize);
+    });
   }
 
   return {
@@ -76,11 +88,20 @@ export function listSource<Row extends Identified>(list: ListDescription<Row>): 
     keeps: (row: Row & { audiences?: string[] }) =>
       (!audiences || !!orMatching || sharesAudience(audiences, row.audiences ?? [])) &&
       (list.cache?.keeps(row) ?? true),
-    listen: (after, observer) =>
-      listenToAll(pageQueries(after), observer, (snapshots) => {
-        const rows = snapshots.map(decode).sort(compare);
-        observer.onPage(rows.slice(0, pageSize), rows.length < pageSize);
-      }),
+    listen(after, observer, cached) {
+      const [query, ...further] = pageQueries(after);
+      if (!list.catchUp || cached?.length !== pageSize || !query || further.length > 0) {
+        return listenToPage(after, observer);
+      }
+      const readWhole = (): void => {
+        stop();
+        stop = listenToPage(after, observer);
+      };
+      let stop: () => void =
+        list.catchUp({ cached, query, cursorAt, compare, decode }, observer, readWhole) ??
+        listenToPage(after, observer);
+      return () => stop();
+    },
   };
 }
 

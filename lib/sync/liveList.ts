@@ -4,7 +4,7 @@ import { backOff, SECOND } from '@/domain/durations';
 
 import { readCache, writeCache } from './cache';
 import { continuesAfter, isWithin, withPage, type Stretch } from './pages';
-import type { Identified, Source } from './source';
+import type { Identified, PageObserver, Source } from './source';
 
 export type ListStatus = 'loading' | 'live' | 'reconnecting' | 'denied';
 
@@ -42,6 +42,8 @@ export class LiveList<Row extends Identified> {
   private watches: Watch<Row>[] = [];
   private visibleIds = new Set<string>();
   private wantsMore = false;
+  /** Only the first listener builds on the cache. A refresh or a retry reads the whole page. */
+  private hasListened = false;
   private failures = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -124,15 +126,19 @@ export class LiveList<Row extends Identified> {
 
   private watchPageAfter(after: Row | undefined): void {
     if (this.watches.length >= MAX_WATCHES) this.stopOldestOffScreen();
+    const { rows, known } = this.store.getState();
+    const cached = known && !this.hasListened ? rows : undefined;
+    this.hasListened = true;
+    const observer: PageObserver<Row> = {
+      onPage: (page, isLastPage) => this.receive(watch, page, isLastPage),
+      onDisconnect: () => this.store.setState({ status: 'reconnecting' }),
+      onFailure: (reason) => (reason === 'denied' ? this.deny() : this.retryLater()),
+    };
     const watch: Watch<Row> = {
       after,
       last: undefined,
       answered: false,
-      stop: this.source.listen(after, {
-        onPage: (page, isLastPage) => this.receive(watch, page, isLastPage),
-        onDisconnect: () => this.store.setState({ status: 'reconnecting' }),
-        onFailure: (reason) => (reason === 'denied' ? this.deny() : this.retryLater()),
-      }),
+      stop: this.source.listen(after, observer, cached),
     };
     this.watches.push(watch);
   }

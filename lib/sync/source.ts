@@ -22,6 +22,9 @@ export interface Source<Row extends Identified> {
   compare(one: Row, other: Row): number;
   /** Whether a cached row still belongs in the list. */
   keeps(row: Row): boolean;
-  /** Watches the page that follows `after`, until the result is called. */
-  listen(after: Row | undefined, observer: PageObserver<Row>): () => void;
+  /**
+   * Watches the page that follows `after`, until the result is called. Given that page as it was
+   * `cached`, it may read less.
+   */
+  listen(after: Row | undefined, observer: PageObserver<Row>, cached?: Row[]): () => void;
 }

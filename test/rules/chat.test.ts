@@ -66,6 +66,7 @@ test('a message has no other shape than the app gives it', async () => {
     { postId: 'eggs', postTitle: 'Eggs' },
     { recorded: true },
     { createdAt: new Date(0) },
+    { changedAt: new Date(0) },
     { extra: true },
   ];
   for (const fault of faults) {

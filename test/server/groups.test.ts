@@ -1,9 +1,10 @@
-import { groups, posts, threads, users } from '@/functions/src/core/collections';
+import { groups, notifications, posts, threads, users } from '@/functions/src/core/collections';
 import { membershipRef, membershipsOf, teamsOf } from '@/functions/src/core/memberships';
 import { closeGroup } from '@/functions/src/groups/closeGroup';
 import { saveGroup } from '@/functions/src/groups/saveGroup';
 import { deleteTeam, saveTeam } from '@/functions/src/groups/teams';
 import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
+import { answer, publishEvent, signUpsOf } from '../support/events';
 import { admit, formTeam, foundGroup, groupIdsOn } from '../support/groups';
 import { read, readAll, refusalOf, server } from '../support/server';
 import { publish } from '../support/village';
@@ -134,6 +135,19 @@ test('closing a group removes what was its own, and its id is never used again',
   const left = await readAll(posts().where('regionId', '==', village.regionId));
   expect(left.map(({ id }) => id)).toEqual([addressed.id]);
   expect(await refusalOf(beat.call(saveGroup, group))).toBe('notFound');
+});
+
+test('an event that was only addressed to a closed group loses its answers and notices', async () => {
+  const event = await publishEvent(ruedi, {}, { visibility: 'groups', groupIds: [group.id] });
+  const notices = () => readAll(notifications.of(anna.id).where('postId', '==', event.id));
+  await answer(anna, event);
+  await server.runJobs();
+  expect(await notices()).toHaveLength(1);
+
+  await ruedi.call(closeGroup, { groupId: group.id });
+  await server.runJobs();
+  expect((await signUpsOf(event)).acceptedIds).toEqual([]);
+  expect(await notices()).toEqual([]);
 });
 
 test('the other members hear that their group was closed', async () => {

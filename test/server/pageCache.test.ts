@@ -11,7 +11,7 @@ import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { closeGroup } from '@/functions/src/groups/closeGroup';
 import { sendReport } from '@/functions/src/moderation/sendReport';
 import { deletePost } from '@/functions/src/posts/deletePost';
-import { cachedPage } from '@/functions/src/website/cachedPage';
+import { cachedPage } from '@/functions/src/core/cachedPage';
 import { websiteFeed, websiteLinks } from '@/functions/src/website/websiteFeed';
 import { admit, foundGroup } from '../support/groups';
 import { serveFunctions } from '../support/http';

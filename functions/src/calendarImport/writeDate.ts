@@ -62,8 +62,10 @@ export async function writeDate(
   tx.set(posts().doc(post.id), post);
   followEventEdit(post, saveContext);
   // Dates of one name share a search entry, which should lead to the next that takes place.
-  if (!tx.isFirst(`imported/${seriesKey(post)}`)) refreshSeriesCards(tx, post);
-  else if (!event.cancelled) indexPost(post, saveContext, searchIdOf(post));
+  tx.gather(`imported/${seriesKey(post)}`, post, (namesakes) => {
+    if (namesakes.length > 1) refreshSeriesCards(tx, post);
+    else if (!event.cancelled) indexPost(post, saveContext, searchIdOf(post));
+  });
 }
 
 function inputFor(

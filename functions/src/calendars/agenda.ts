@@ -1,6 +1,7 @@
 import type { Query } from 'firebase-admin/firestore';
 import { memberAudiences } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
+import { FORMER_MEMBER } from '@/domain/byline';
 import { CALENDAR_LIMITS } from '@/domain/calendars/calls';
 import { agendaOf, titleOfEntry, type AgendaEntry } from '@/domain/events/agenda';
 import { helps } from '@/domain/events/answer';
@@ -8,7 +9,9 @@ import { isEvent } from '@/domain/events/eventPost';
 import { earliestEventEnd } from '@/domain/events/shiftTimes';
 import { isGoing } from '@/domain/participants';
 import type { Post } from '@/domain/posts/post';
+import { cachedPage } from '../core/cachedPage';
 import { ownAnswers, posts } from '../core/collections';
+import { datesScope } from '../core/pageCache';
 import { transact } from '../core/transaction';
 import type { CalendarEntry } from './writeCalendar';
 
@@ -22,17 +25,35 @@ async function readEvents(query: Query<Post>, since: number): Promise<Post[]> {
   return docs.map((doc) => doc.data());
 }
 
+function readEventsFor(audience: string, since: number): Promise<Post[]> {
+  return readEvents(posts().where('audiences', 'array-contains', audience), since);
+}
+
+/** One copy serves the calendars of all members. It names no author, and its counts may be old. */
+async function readCachedEventsFor(audience: string, since: number, now: number): Promise<Post[]> {
+  const text = await cachedPage(
+    { scope: datesScope(audience), name: `${since}`, now },
+    async () => {
+      const events = await readEventsFor(audience, since);
+      return { body: JSON.stringify(events.map((post) => ({ ...post, ...FORMER_MEMBER }))) };
+    },
+  );
+  return JSON.parse(text) as Post[];
+}
+
 /** The person's dates that end after `since`, whatever they have answered. */
-export async function readOwnDates(user: User, since: number): Promise<AgendaEntry[]> {
+export async function readOwnDates(
+  user: User,
+  since: number,
+  readShared = readEventsFor,
+): Promise<AgendaEntry[]> {
   const [own, ...lists] = await Promise.all([
     ownAnswers().doc(user.id).get(),
     readEvents(
       posts().where('authorUserId', '==', user.id).where('authorGroupId', '==', null),
       since,
     ),
-    ...memberAudiences(user).map((key) =>
-      readEvents(posts().where('audiences', 'array-contains', key), since),
-    ),
+    ...memberAudiences(user).map((key) => readShared(key, since)),
   ]);
   const answers = own.data()?.events ?? {};
   const listedIds = new Set(lists.flat().map(({ id }) => id));
@@ -51,8 +72,8 @@ export async function readAccepted(user: User, since: number): Promise<CalendarE
 }
 
 /** All of the person's dates but those that they declined. */
-export async function readAgenda(user: User, since: number): Promise<CalendarEntry[]> {
-  const dates = await readOwnDates(user, since);
+export async function readAgenda(user: User, since: number, now: number): Promise<CalendarEntry[]> {
+  const dates = await readOwnDates(user, since, (key) => readCachedEventsFor(key, since, now));
   return dates.filter(({ answer }) => answer !== 'declined').map(asCalendarEntry);
 }
 

@@ -20,7 +20,10 @@ export const calendarFeed = secretFeed('calendarFeed', 'user', {
       const { hourly, pastDays } = CALENDAR_LIMITS;
       await consumeRateLimit([{ key: `calendarFeed/${userId}`, limit: hourly, period: HOUR }], now);
       const since = dayOf(now, -pastDays);
-      const entries = await Promise.all([readAgenda(user, since), readWasteEntries(user, since)]);
+      const entries = await Promise.all([
+        readAgenda(user, since, now),
+        readWasteEntries(user, since),
+      ]);
       return writeCalendar('Tilia', entries.flat());
     },
   },

@@ -1,13 +1,15 @@
+import { dequal } from 'dequal';
 import type {
   DocumentData,
   DocumentReference,
   DocumentSnapshot,
   WriteBatch,
 } from 'firebase-admin/firestore';
+import { isMemberAudience } from '@/domain/accounts/audiences';
 import { collection, groups, regions } from './collections';
 import { newSecret } from './secrets';
 
-/** `pageCache/{scope}`: the public pages that show one group or municipality, as they were last served. */
+/** `pageCache/{scope}`: what was last served of one group, municipality or audience. */
 export interface PageCache {
   /** By file name, gzipped. */
   pages?: Record<string, { body: Buffer; validUntil: number }>;
@@ -19,17 +21,17 @@ export const pageCache = collection<PageCache>('pageCache');
 
 export const groupScope = (groupId: string): string => `group_${groupId}`;
 export const weekScope = (municipalityId: string): string => `week_${municipalityId}`;
+export const datesScope = (audience: string): string => `dates_${audience}`;
 
-/** For each collection that public pages show: the scopes in which a document appears. */
+/** For each collection that pages and calendars show: the scopes in which a document appears. */
 const SHOWN_IN: Record<string, (data: DocumentData) => string[]> = {
   groups: ({ id }) => [groupScope(id)],
-  posts: ({ onWebsite, authorGroupId, municipalityId }) =>
-    onWebsite ? [groupScope(authorGroupId), weekScope(municipalityId)] : [],
+  posts: ({ onWebsite, authorGroupId, municipalityId, event, audiences }) => [
+    ...(onWebsite ? [groupScope(authorGroupId), weekScope(municipalityId)] : []),
+    ...(event ? audiences.filter(isMemberAudience).map(datesScope) : []),
+  ],
   wasteZones: ({ municipalityId }) => [weekScope(municipalityId)],
 };
-
-/** These change often, and no page shows them. A change to any other field counts. */
-const UNSHOWN_FIELDS = ['touches', 'memberCount', 'ownerCount', 'commentCount', 'thanksCount'];
 
 export interface Write {
   ref: DocumentReference<unknown>;
@@ -39,10 +41,20 @@ export interface Write {
   fields?: DocumentData;
 }
 
-async function scopesOutdatedBy({ ref, before, fields }: Write): Promise<string[]> {
+/** Votes, answers, thanks and comments come in bursts, and no page or search result shows their counts. */
+const COUNTS = /Count$|^touches$|^sendIds$/;
+
+export function changesMoreThanCounts({ before, fields }: Write): boolean {
+  const withoutCounts = (data: object): unknown =>
+    JSON.parse(JSON.stringify(data, (name, value) => (COUNTS.test(name) ? undefined : value)));
+  const stored = before?.data() ?? {};
+  return !fields || !dequal(withoutCounts(stored), withoutCounts({ ...stored, ...fields }));
+}
+
+async function scopesOutdatedBy(write: Write): Promise<string[]> {
+  const { ref, before, fields } = write;
   const shownIn = SHOWN_IN[ref.parent.path];
-  const isUnshown = fields && Object.keys(fields).every((name) => UNSHOWN_FIELDS.includes(name));
-  if (!shownIn || isUnshown) return [];
+  if (!shownIn || !changesMoreThanCounts(write)) return [];
   const stored = (before ?? (await ref.get())).data() as DocumentData | undefined;
   const scopes = [stored ?? [], fields ? { ...stored, ...fields } : []].flat().flatMap(shownIn);
   const closesGroup = ref.parent.id === groups().id && stored && !fields;

@@ -1,11 +1,10 @@
 /** A search entry holds a copy of its post, so that a result costs one read. Commits keep it current. */
-import { dequal } from 'dequal';
 import type { WriteBatch } from 'firebase-admin/firestore';
 import { chunksOf, MAX_ALTERNATIVES } from '@/domain/chunks';
 import type { Post } from '@/domain/posts/post';
 import type { Terms } from '@/domain/searchTerms';
 import { collection, posts } from './collections';
-import type { Write } from './pageCache';
+import { changesMoreThanCounts, type Write } from './pageCache';
 
 /** `searchEntries/{id}`. The terms lie outside the post to keep cards small. */
 export interface SearchEntry {
@@ -26,7 +25,9 @@ export const searchEntries = collection<SearchEntry>('searchEntries');
 
 /** Repeats a commit's changes to posts in their search entries. */
 export async function updateSearchCopies(writes: Write[], batch: WriteBatch): Promise<void> {
-  const changes = writes.filter(({ ref }) => ref.parent.id === posts().id).filter(changesCopy);
+  const changes = writes
+    .filter(({ ref }) => ref.parent.id === posts().id)
+    .filter(changesMoreThanCounts);
   const written = writes.filter(({ ref }) => ref.parent.id === searchEntries().id);
   const changesOf = (postId: string): Write[] => changes.filter(({ ref }) => ref.id === postId);
 
@@ -59,14 +60,4 @@ function inCopy(change: Write): object {
   if (setsWholePost(change)) return { post: change.fields };
   const fields = Object.entries(change.fields ?? {});
   return Object.fromEntries(fields.map(([path, value]) => [`post.${path}`, value]));
-}
-
-/** Votes, answers, thanks and comments come in bursts, and no search result shows their counts. */
-const COUNTS = /Count$|^touches$|^sendIds$/;
-
-function changesCopy({ before, fields }: Write): boolean {
-  const withoutCounts = (post: object): unknown =>
-    JSON.parse(JSON.stringify(post, (name, value) => (COUNTS.test(name) ? undefined : value)));
-  const stored = before?.data() ?? {};
-  return !fields || !dequal(withoutCounts(stored), withoutCounts({ ...stored, ...fields }));
 }

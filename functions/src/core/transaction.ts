@@ -14,6 +14,7 @@ import {
 } from 'firebase-admin/firestore';
 import { backOff, SECOND } from '@/domain/durations';
 import { Refusal } from '@/domain/refusal';
+import { messages } from './collections';
 import { emptyOutdatedCaches, type Write } from './pageCache';
 import { updateSearchCopies } from './searchEntries';
 
@@ -59,7 +60,8 @@ export class Transaction {
     return docs;
   }
 
-  set<Data extends DocumentData>(ref: DocumentReference<Data>, data: NoInfer<Data>): void {
+  set<Data extends DocumentData>(ref: DocumentReference<Data>, fields: NoInfer<Data>): void {
+    const data = withChangeTime(ref, fields);
     const read = this.takeForWriting(ref, data);
     if (!read) this.batch.set(ref, data);
     else if (!read.exists) this.batch.create(ref, data);
@@ -76,7 +78,7 @@ export class Transaction {
   update<Data>(ref: DocumentReference<Data>, changes: NoInfer<Changes<Data>>): void {
     const read = this.takeForWriting(ref, changes as DocumentData);
     const condition = read?.exists ? unchangedSince(read) : { exists: true };
-    this.batch.update(ref, changes as DocumentData, condition);
+    this.batch.update(ref, withChangeTime(ref, changes as DocumentData), condition);
   }
 
   /** Replaces the fields at these paths, and creates the document if there is none. Never conflicts. */
@@ -158,6 +160,16 @@ const CONFLICTS = [
   GrpcStatus.NOT_FOUND,
   GrpcStatus.ABORTED,
 ];
+
+/** An app that has a chat in its cache asks only for the messages that have changed since. */
+function withChangeTime<Fields extends DocumentData>(
+  ref: DocumentReference<unknown>,
+  fields: Fields,
+): Fields {
+  return ref.parent.id === messages().id
+    ? { ...fields, changedAt: FieldValue.serverTimestamp() }
+    : fields;
+}
 
 function unchangedSince(read: DocumentSnapshot<unknown>): Precondition {
   return { lastUpdateTime: read.updateTime };

@@ -90,7 +90,7 @@ export const PERSONAL_DATA: Record<string, PersonalData> = {
   chatState: byId('chatStates'),
   messages: byField('messages', 'authorUserId', {
     ...STAYS,
-    shown: ({ quote, reactions, ...message }) => ({
+    shown: ({ quote, reactions, changedAt, ...message }) => ({
       ...message,
       createdAt: message.createdAt.toMillis(),
     }),

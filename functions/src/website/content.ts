@@ -8,12 +8,12 @@ import { POST_TYPES, type Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
 import { hasPublicPage } from '@/domain/website/addresses';
 import { WEBSITE_LIMITS } from '@/domain/website/calls';
+import type { Rendered } from '../core/cachedPage';
 import { groups, posts } from '../core/collections';
 import type { ServedFile } from '../core/fileEndpoint';
 import { firstMatching } from '../core/paging';
 import type { Context } from '../core/services';
 import { isOpenGroup } from '../postBase/openGroup';
-import type { Rendered } from './cachedPage';
 
 export interface WebsiteFile extends Pick<ServedFile, 'headers'> {
   render(groupId: string, context: Context): Promise<Rendered>;

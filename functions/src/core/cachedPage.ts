@@ -1,7 +1,7 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { dayOf } from '@/domain/time/days';
-import { pageCache, type PageCache } from '../core/pageCache';
-import { transact } from '../core/transaction';
+import { pageCache, type PageCache } from './pageCache';
+import { transact } from './transaction';
 
 export interface Rendered {
   body: string;
@@ -17,7 +17,7 @@ function validPages(cache: PageCache | undefined, now: number): NonNullable<Page
   return Object.fromEntries(all.filter(([, { validUntil }]) => validUntil > now));
 }
 
-/** A public page in one read, unless what it shows has changed since it was last rendered. */
+/** A page, or a part of one, in one read, unless what it shows has changed since it was last rendered. */
 export async function cachedPage(
   { scope, name, now }: { scope: string; name: string; now: number },
   render: () => Promise<Rendered>,
