@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 import { AudienceFields } from '@/components/composer/AudienceFields';
 import { AuthorField } from '@/components/composer/AuthorField';
 import { ComparePosts } from '@/components/composer/ComparePosts';
@@ -29,7 +28,6 @@ export default function ComposerScreen(): ReactElement {
   const params = useLocalSearchParams<ComposerParams>();
   const [start] = useState(() => startPost(params));
   useComposerAddress(start.id, params);
-  const body = useRef<ScrollView>(null);
   const isEdit = start.content.original !== null;
   const { control, gallery, attachments, step, submit, busy } = useComposer(start, ({ type }) => {
     if (sectionOf(type) === sectionOf(start.content.type)) closeScreen();
@@ -51,7 +49,7 @@ export default function ComposerScreen(): ReactElement {
       }
     >
       <SuspensionNotice />
-      <ScrollBody ref={body}>
+      <ScrollBody>
         {!isEdit && <TypeFields control={control} />}
         <ContentFields control={control} />
         <PictureFields {...gallery} />
@@ -60,7 +58,6 @@ export default function ComposerScreen(): ReactElement {
         <MoreOptions
           control={control}
           attachments={attachments}
-          onOpened={(y) => body.current?.scrollTo({ y, animated: false })}
         />
       </ScrollBody>
     </Screen>

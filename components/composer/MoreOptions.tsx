@@ -1,12 +1,13 @@
-import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { get, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DocumentFields } from '@/components/documents/DocumentFields';
 import { viewOf } from '@/components/posts/views';
 import { Icon } from '@/components/ui/Icon';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { RowTexts } from '@/components/ui/RowTexts';
+import { useScrollIntoView } from '@/components/ui/ScrollBody';
 import { Tappable } from '@/components/ui/Tappable';
 import { spacing } from '@/constants/theme';
 import { dotted } from '@/domain/dotted';
@@ -18,23 +19,20 @@ import { COMMON_OPTIONS } from './commonOptions';
 
 const EXAMPLES = 3;
 
-/** The room that keeps the row itself in view above its fields. */
-const ROW_HEIGHT = 80;
-
 interface Props extends ComposerPart {
   /** PDFs are offered with the options, but stay in view once there are any. */
   attachments: Attachments;
-  /** The row is the form's last, so its fields would open out of sight. Gets where to scroll to. */
-  onOpened: (y: number) => void;
 }
 
 /** One row for all that a post can do without. Closed, it names what is set. */
-export function MoreOptions({ control, attachments, onOpened }: Props): ReactElement | null {
+export function MoreOptions({ control, attachments }: Props): ReactElement | null {
   const { t } = useTranslation();
   const account = useAccount();
   const form = useWatch({ control }) as PostForm;
   const { errors } = useFormState({ control });
   const [isOpen, setOpen] = useState(false);
+  // The row is the form's last, so its fields would open out of sight.
+  const section = useScrollIntoView(isOpen);
   const options = [...(viewOf(form.type).options ?? []), ...COMMON_OPTIONS].filter(
     (option) => option.isOffered?.(form, account) ?? true,
   );
@@ -49,7 +47,7 @@ export function MoreOptions({ control, attachments, onOpened }: Props): ReactEle
     dotted(...options.map((option) => option.summary(form, account))) ||
     t('composer.example', { title: names.slice(0, EXAMPLES).join(', ') });
   return (
-    <>
+    <View ref={section} style={styles.section}>
       <MenuCard>
         <Tappable
           label={t('composer.moreOptions')}
@@ -63,32 +61,13 @@ export function MoreOptions({ control, attachments, onOpened }: Props): ReactEle
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="quiet" />
         </Tappable>
       </MenuCard>
-      {isOpen && (
-        <Opened onOpened={onOpened}>
-          {options.map(({ paths, Fields }) => (
-            <Fields key={paths[0]} control={control} />
-          ))}
-        </Opened>
-      )}
+      {isOpen && options.map(({ paths, Fields }) => <Fields key={paths[0]} control={control} />)}
       {(isOpen || hasFiles) && <DocumentFields {...attachments} />}
-    </>
-  );
-}
-
-function Opened({ onOpened, children }: PropsWithChildren<Pick<Props, 'onOpened'>>): ReactElement {
-  const isLaidOut = useRef(false);
-  function onLayout({ nativeEvent }: LayoutChangeEvent): void {
-    if (!isLaidOut.current) onOpened(nativeEvent.layout.y - ROW_HEIGHT);
-    isLaidOut.current = true;
-  }
-  return (
-    <View style={styles.fields} onLayout={onLayout}>
-      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.md },
+  section: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
 });

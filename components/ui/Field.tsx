@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/constants/theme';
 import { dotted } from '@/domain/dotted';
 import { useSpoken } from '@/hooks/ui/useSpoken';
-import { Column } from './Column';
 import { Fact } from './Fact';
 import { Row } from './Row';
+import { useScrollIntoView } from './ScrollBody';
 import { Text } from './Text';
 
 export interface FieldTexts {
@@ -23,9 +24,10 @@ export function Field({
   children,
 }: FieldTexts & { children: ReactNode }): ReactElement {
   useSpoken(error && dotted(label, error));
+  const field = useScrollIntoView(error);
 
   return (
-    <Column gap="sm">
+    <View ref={field} style={styles.field}>
       <Row spread>
         <Text variant="label" tone="quiet">
           {label}
@@ -51,10 +53,11 @@ export function Field({
           {hint}
         </Text>
       )}
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
   counter: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, sizes, spacing } from '@/constants/theme';
@@ -15,6 +15,7 @@ import { IconButton } from './IconButton';
 import { Layer } from './Layer';
 import { Overlays } from './Overlays';
 import { Row } from './Row';
+import { ScrollBody } from './ScrollBody';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -56,13 +57,9 @@ function Panel({ visible, title, onClose, children }: SheetProps) {
               </Row>
             </View>
           </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={[styles.content, { paddingBottom }]}
-          >
-            {children}
-          </ScrollView>
+          <ScrollBody alwaysBounceVertical={false} contentContainerStyle={{ paddingBottom }}>
+{children}
+          </ScrollBody>
         </Animated.View>
       </AboveKeyboard>
     </>
@@ -99,5 +96,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
   },
   header: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
-  content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
 });
