@@ -24,6 +24,9 @@ function Panel({ title, message, confirmLabel, cancelLabel, destructive }: Quest
     <Pop fromScale={0.9} style={styles.frame}>
       <Column style={[styles.dialog, { backgroundColor: theme.card, borderColor: theme.border }]}>
         <ScrollView
+          // The question takes the focus, or a second Enter would answer it unread.
+          tabIndex={0}
+          style={styles.focused}
           alwaysBounceVertical={false}
           persistentScrollbar
           contentContainerStyle={styles.question}
@@ -70,6 +73,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   dialog: { flexShrink: 1, width: '100%', maxWidth: 344, borderRadius: radius.xl, borderWidth: 1 },
+  focused: { borderRadius: radius.xl },
   question: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.lg },
   answers: { padding: spacing.md, paddingTop: spacing.sm },
 });

@@ -82,6 +82,30 @@ test('a date is typed key by key, and typed over', async ({ village, phoneOf }) 
   }
 });
 
+test('a mistake scrolls into view, and a second Enter answers no question', async ({
+  village,
+  phoneOf,
+}) => {
+  const page = await phoneOf(await village.resident('Sandra'), DESK);
+  await page.goto('/compose?type=event');
+  await fill(page, 'Title', 'Assembly');
+  await fill(page, 'Place', 'Hall');
+  await tap(page, 'More options');
+  await tap(page, 'Ask for helpers');
+  await control(page, 'Attach a PDF').focus();
+  const date = page.getByLabel('Starts: date');
+  await expect(date).not.toBeInViewport();
+  await tap(page, 'Publish');
+  await expect(date).toBeInViewport();
+
+  await control(page, 'Sign out').press('Enter');
+  const question = page.getByRole('dialog');
+  await expect(question.locator(':focus')).toBeVisible();
+  await page.keyboard.press('Enter');
+  await page.keyboard.press('Tab');
+  await expect(control(question, 'Sign out')).toBeFocused();
+});
+
 test('two tabs send each draft once, and sign out together', async ({ village, phoneOf }) => {
   const [anna, beat] = await Promise.all([village.resident('Anna'), village.resident('Beat')]);
   const threadId = await chatBetween(anna, beat);
