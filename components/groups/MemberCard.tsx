@@ -12,9 +12,11 @@ interface Props {
   member: Membership;
   /** The first names of those whom they have enrolled. */
   enrolled: string;
+  /** Hides the menu, whose roles and removal would be taken for the team's. */
+  inTeam?: boolean;
 }
 
-export const MemberCard = memo(function MemberCard({ member, enrolled }: Props): ReactElement {
+export const MemberCard = memo(function MemberCard({ member, enrolled, inTeam }: Props): ReactElement {
   const { t } = useTranslation();
   const actions = useMemberActions(member);
   const label = t('members.options', { name: nameOf(member) });
@@ -26,7 +28,7 @@ export const MemberCard = memo(function MemberCard({ member, enrolled }: Props):
           t(`groups.roles.${member.role}`),
           enrolled && t('family.with', { names: enrolled }),
         )}
-        trailing={<OptionsButton key={member.id} label={label} actions={actions} />}
+        trailing={<OptionsButton key={member.id} label={label} actions={inTeam ? [] : actions} />}
       />
     </MenuCard>
   );
