@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/EmptyState';
 import type { Group } from '@/domain/groups/group';
 import { useFileImport } from '@/hooks/forms/useFileImport';
 import { importCalendar } from '@/lib/api/calendarImport';
@@ -22,15 +23,10 @@ export function AgendaImport({ group }: { group: Group }): ReactElement {
       of={fileImport}
       title={t('calendarImport.title')}
       subtitle={group.name}
-      intro={{
-        icon: 'calendar-outline',
-        title: t('calendarImport.intro'),
-        hint: t('calendarImport.introHint'),
-      }}
+      intro={<><EmptyState icon="calendar-outline" title={t('calendarImport.intro')} hint={t('calendarImport.introHint')} /><ImportedCalendars groupId={groupId} /></>}
       onImport={({ calendarId, readers }, ics) =>
         importCalendar({ groupId, ics, calendarId, readers, overruledIds })
       }
-      imported={<ImportedCalendars groupId={groupId} />}
     >
       {report && (
         <ImportChoices

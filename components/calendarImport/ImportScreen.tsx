@@ -2,13 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import type { HeaderProps } from '@/components/ui/Header';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import type { EmptyStateProps } from '@/constants/ui';
 import { changesAnything, type ImportReport } from '@/domain/calendarImport/calls';
 import type { FileImport } from '@/hooks/forms/useFileImport';
 import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
@@ -20,9 +18,7 @@ import { ReportLists } from './ReportLists';
 interface Props<Report> extends Pick<HeaderProps, 'title' | 'subtitle' | 'actions'> {
   of: FileImport<Report>;
   /** Shown until there is a preview. */
-  intro: EmptyStateProps;
-  /** Stands below the intro. */
-  imported?: ReactNode;
+  intro: ReactNode;
   onImport: (report: Report, ...files: string[]) => Promise<unknown>;
   /** Choices that stand above the preview. */
   children?: ReactNode;
@@ -31,7 +27,6 @@ interface Props<Report> extends Pick<HeaderProps, 'title' | 'subtitle' | 'action
 export function ImportScreen<Report extends ImportReport>({
   of,
   intro,
-  imported,
   onImport,
   children,
   ...header
@@ -93,10 +88,7 @@ export function ImportScreen<Report extends ImportReport>({
             <ReportLists report={report} />
           </>
         ) : (
-          <>
-            <EmptyState {...intro} />
-            {imported}
-          </>
+          intro
         )}
       </ScrollBody>
     </Screen>

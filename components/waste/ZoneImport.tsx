@@ -4,6 +4,9 @@ import { ImportScreen } from '@/components/calendarImport/ImportScreen';
 import { RemoveButton } from '@/components/calendarImport/RemoveButton';
 import { PendingScreen } from '@/components/lists/PendingScreen';
 import { IconButton } from '@/components/ui/IconButton';
+import { MenuCard } from '@/components/ui/MenuCard';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Text } from '@/components/ui/Text';
 import type { ZoneOfGroup } from '@/domain/waste/calls';
 import { useFileImport } from '@/hooks/forms/useFileImport';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
@@ -26,26 +29,25 @@ export function ZoneImport({ groupId, zoneId }: ZoneOfGroup): ReactElement {
   const [isChecking, setChecking] = useState(false);
   if (!zone) return <PendingScreen title={t('waste.title')} of={loading} />;
 
-  const check = { label: t('waste.showDates'), onPress: () => setChecking(true) };
   return (
     <ImportScreen
       of={fileImport}
       title={zone.name}
       subtitle={t('waste.title')}
-      intro={{
-        icon: 'calendar-number-outline',
-        title: reachOf(zone),
-        hint: t('waste.importHint'),
-        action: zone.pickups.length > 0 ? check : undefined,
-      }}
-      imported={
+      intro={
         <>
+          {zone.pickups.length > 0 && (
+            <MenuCard>
+              <MenuRow icon="calendar-number-outline" label={t('waste.showDates')} hint={reachOf(zone)} onPress={() => setChecking(true)} />
+            </MenuCard>
+          )}
+          <ImportedKinds groupId={groupId} zone={zone} />
+          <Text tone="quiet">{t('waste.importHint')}</Text>
           <ZoneTools
             groupId={groupId}
             zone={zone}
             onTable={(text) => fileImport.take([{ name: t('wasteDates.table'), text }])}
           />
-          <ImportedKinds groupId={groupId} zone={zone} />
         </>
       }
       onImport={(_, ...files) => importWasteDays(target, files, { dryRun: false })}

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { LiveRows } from '@/components/lists/LiveRows';
 import { Button } from '@/components/ui/Button';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import type { Group } from '@/domain/groups/group';
 import { useLiveList } from '@/hooks/lists/useLiveList';
 import { saveWasteZone, wasteZonesSource } from '@/lib/api/waste';
@@ -40,7 +42,7 @@ export function ZoneList({
       <LiveRows
         list={zones}
         header={
-          <Text variant="small" tone="quiet">
+          <Text variant="small" tone="quiet" style={styles.note}>
             {t('pages.week.wasteIsPublic')}
           </Text>
         }
@@ -69,3 +71,5 @@ export function ZoneList({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ note: { paddingBottom: spacing.sm } });
