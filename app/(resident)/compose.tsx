@@ -55,10 +55,7 @@ export default function ComposerScreen(): ReactElement {
         <PictureFields {...gallery} />
         {!isEdit && <AuthorField control={control} />}
         <AudienceFields control={control} />
-        <MoreOptions
-          control={control}
-          attachments={attachments}
-        />
+        <MoreOptions control={control} attachments={attachments} />
       </ScrollBody>
     </Screen>
   );

@@ -23,7 +23,16 @@ export function AgendaImport({ group }: { group: Group }): ReactElement {
       of={fileImport}
       title={t('calendarImport.title')}
       subtitle={group.name}
-      intro={<><EmptyState icon="calendar-outline" title={t('calendarImport.intro')} hint={t('calendarImport.introHint')} /><ImportedCalendars groupId={groupId} /></>}
+      intro={
+        <>
+          <EmptyState
+            icon="calendar-outline"
+            title={t('calendarImport.intro')}
+            hint={t('calendarImport.introHint')}
+          />
+          <ImportedCalendars groupId={groupId} />
+        </>
+      }
       onImport={({ calendarId, readers }, ics) =>
         importCalendar({ groupId, ics, calendarId, readers, overruledIds })
       }

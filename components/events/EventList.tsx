@@ -8,15 +8,16 @@ import { EventRow } from './EventRow';
 interface Props extends Pick<LiveRowsProps<EventPost>, 'list' | 'empty' | 'header'> {
   /** Events that began earlier stand under this day. Today, unless given. */
   firstDay?: number;
+  groupId?: string;
 }
 
-export function EventList({ firstDay, ...rows }: Props): ReactElement {
+export function EventList({ firstDay, groupId, ...rows }: Props): ReactElement {
   const today = dayOf(useNow());
   return (
     <LiveRows
       {...rows}
       skeleton="row"
-      renderRow={(post) => <EventRow post={post} firstDay={firstDay ?? today} />}
+      renderRow={(post) => <EventRow post={post} firstDay={firstDay ?? today} groupId={groupId} />}
     />
   );
 }

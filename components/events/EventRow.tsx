@@ -27,9 +27,11 @@ interface Props {
   post: EventPost;
   /** An event that began before this day is listed under it. */
   firstDay: number;
+  /** The group whose page this is. Its name would only crowd out who the event is for. */
+  groupId?: string;
 }
 
-export const EventRow = memo(function EventRow({ post, firstDay }: Props): ReactElement {
+export const EventRow = memo(function EventRow({ post, firstDay, groupId }: Props): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const attending = useAttendance(post);
@@ -37,7 +39,7 @@ export const EventRow = memo(function EventRow({ post, firstDay }: Props): React
   const reach = isForGroups(post.visibility)
     ? (teamLabel(user, post) ?? t('composer.visibilities.groupInternal'))
     : post.municipalityName;
-  const host = dotted(nameOf(post), reach);
+  const host = dotted(post.authorGroupId !== groupId && nameOf(post), reach);
   const hours = timesUnderDayText(currentTranslator(), event, now);
   const isCramped = useIsCramped();
   const isNarrow = useWindowDimensions().width < sizes.narrow;

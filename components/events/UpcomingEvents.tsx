@@ -10,6 +10,7 @@ import { EventList } from './EventList';
 
 interface Props extends Pick<LiveRowsProps<EventPost>, 'empty' | 'header'> {
   sourceAt: (now: number) => Source<EventPost>;
+  groupId?: string;
 }
 
 /** What is running or still to come. A source starts at midnight, so that it lasts the day. */

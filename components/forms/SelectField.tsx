@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.control,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radius.md,
     borderWidth: 1,
   },

@@ -16,7 +16,11 @@ interface Props {
   inTeam?: boolean;
 }
 
-export const MemberCard = memo(function MemberCard({ member, enrolled, inTeam }: Props): ReactElement {
+export const MemberCard = memo(function MemberCard({
+  member,
+  enrolled,
+  inTeam,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const actions = useMemberActions(member);
   const label = t('members.options', { name: nameOf(member) });

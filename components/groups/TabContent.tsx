@@ -55,6 +55,7 @@ export function TabContent({ group, tab }: TabProps): ReactElement {
     case 'agenda':
       return (
         <UpcomingEvents
+          groupId={group.id}
           sourceAt={(now) => groupAgendaSource(user, group.id, now)}
           header={
             <>

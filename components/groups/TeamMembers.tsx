@@ -16,7 +16,9 @@ export function TeamMembers({ team }: { team: Team }): ReactElement {
     <LiveRows
       list={useLiveList(teamMembersSource(team))}
       skeleton="row"
-      renderRow={(member) => <MemberCard inTeam member={member} enrolled={enrolledBy(member.userId)} />}
+      renderRow={(member) => (
+        <MemberCard inTeam member={member} enrolled={enrolledBy(member.userId)} />
+      )}
       empty={{
         icon: 'people-circle-outline',
         title: t('teams.empty'),

@@ -52,7 +52,8 @@ function useShortcuts(): Destination[] {
 
 /** The one of these paths that was open last, so that a post keeps its section marked. */
 function useLastOpened(paths: string[]): string | undefined {
-  const section = `/${usePathname().split('/')[1]}`;
+  const [, first] = usePathname().split('/');
+  const section = first === 'case' ? '/moderation' : `/${first}`;
   const [last, setLast] = useState<string>();
   if (section !== last && paths.includes(section)) setLast(section);
   return last;

@@ -36,7 +36,8 @@ export function DateGrid({
   const last = Math.min(first + fitting, total);
   const columns = {
     dates: poll.options.slice(first, last),
-    width: DATE_WIDTH * fontScale,
+    // On a wide screen the cells grow, to stay close to the names.
+    width: Math.max(DATE_WIDTH, (room - 2 * NAME_WIDTH) / Math.min(fitting, total)) * fontScale,
     markedId: (chosenDate(poll) ?? bestDate(poll, now))?.id,
   };
 

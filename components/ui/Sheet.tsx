@@ -58,7 +58,7 @@ function Panel({ visible, title, onClose, children }: SheetProps) {
             </View>
           </GestureDetector>
           <ScrollBody alwaysBounceVertical={false} contentContainerStyle={{ paddingBottom }}>
-{children}
+            {children}
           </ScrollBody>
         </Animated.View>
       </AboveKeyboard>

@@ -38,7 +38,12 @@ export function ZoneImport({ groupId, zoneId }: ZoneOfGroup): ReactElement {
         <>
           {zone.pickups.length > 0 && (
             <MenuCard>
-              <MenuRow icon="calendar-number-outline" label={t('waste.showDates')} hint={reachOf(zone)} onPress={() => setChecking(true)} />
+              <MenuRow
+                icon="calendar-number-outline"
+                label={t('waste.showDates')}
+                hint={reachOf(zone)}
+                onPress={() => setChecking(true)}
+              />
             </MenuCard>
           )}
           <ImportedKinds groupId={groupId} zone={zone} />

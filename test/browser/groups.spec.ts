@@ -263,7 +263,7 @@ test('an admin learns why the website’s page is empty, and opens it', async ({
   const page = await phoneOf(ruedi);
   await page.goto(`/group/${id}/website`);
   await tap(page, 'Show the addresses');
-  await expect(shown(page, 'The page stays empty until you mark a post')).toBeVisible();
+  await expect(shown(page, 'The page shows only the posts that you mark')).toBeVisible();
   const [newTab] = await Promise.all([
     page.context().waitForEvent('page'),
     tap(page, 'Open the page'),

@@ -128,7 +128,7 @@ export const invitations = {
   },
   approveAllWarning: {
     en: 'They can then read the forum, the chat and the list of members.',
-    de: 'Sie können dann das Forum, den Chat und die Mitgliederliste lesen.',
+    de: 'Wer aufgenommen ist, kann das Forum, den Chat und die Mitgliederliste lesen.',
     fr: 'Elles pourront lire le forum, la conversation et la liste des membres.',
     it: 'Potranno leggere il forum, la chat e l’elenco dei membri.',
   },

@@ -21,10 +21,10 @@ export const website = {
     it: 'Mostra gli indirizzi',
   },
   condition: {
-    en: 'The page stays empty until you mark a post',
-    de: 'Die Seite bleibt leer, bis Sie einen Beitrag markieren',
-    fr: 'La page reste vide tant qu’aucune publication n’est marquée',
-    it: 'La pagina resta vuota finché non segna un post',
+    en: 'The page shows only the posts that you mark',
+    de: 'Die Seite zeigt nur Beiträge, die Sie markieren',
+    fr: 'La page ne montre que les publications que vous marquez',
+    it: 'La pagina mostra solo i post che lei segna',
   },
   conditionHint: {
     en: 'Write or edit a public post as the group, and switch on “Also on our website”.',
