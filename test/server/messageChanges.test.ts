@@ -2,7 +2,7 @@ import { chatBetween, say } from '@/dev/demo/messages';
 import { unreadIn } from '@/domain/chat/chatState';
 import { threadIdOf } from '@/domain/chat/thread';
 import { editMessage, reactToMessage, retractMessage } from '@/functions/src/chat/changeMessage';
-import { blocks, chatStates, messages, threads } from '@/functions/src/core/collections';
+import { blocks, chatStates, messages, threads, users } from '@/functions/src/core/collections';
 import { reports } from '@/functions/src/moderation/collections';
 import { sendReport } from '@/functions/src/moderation/sendReport';
 import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
@@ -99,6 +99,12 @@ test('someone who is blocked can take a message back, but not write anew by edit
   );
   await anna.call(retractMessage, { messageId });
   expect(await stored(messageId)).toMatchObject({ deleted: true });
+});
+
+test('someone who is suspended can take a reaction back, but give none', async () => {
+  await users().doc(beat.id).update({ suspended: true });
+  const react = (emoji) => refusalOf(beat.call(reactToMessage, { messageId, emoji }));
+  expect([await react('👍'), await react(null)]).toEqual(['suspended', 'not refused']);
 });
 
 test('Contact changes the subject only with the first message about it', async () => {

@@ -1,10 +1,14 @@
 import { notifications, users } from '@/functions/src/core/collections';
+import { STEP_SIZE } from '@/functions/src/core/paging';
+import { transact } from '@/functions/src/core/transaction';
 import { setOfficial } from '@/functions/src/groups/setOfficial';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { readRegion } from '@/functions/src/regions/lookUp';
 import { officialSource } from '@/lib/api/posts';
+import { edit } from '../support/edits';
 import { admit, foundGroup } from '../support/groups';
 import { rowsOf, takePhoneOf } from '../support/lists';
+import { newPushesTo } from '../support/pushes';
 import { whoMay } from '../support/rules';
 import { read, readAll, server } from '../support/server';
 import { publish } from '../support/village';
@@ -66,6 +70,32 @@ test('at night it is listed at once, and pushed at seven if it still stands', as
   expect(await server.pushesTo(anna)).toEqual([]);
   server.time = Date.parse('2037-03-29T07:00+02:00');
   expect(await server.pushesTo(anna)).toEqual([OFFICIAL]);
+});
+
+test('a title that is corrected overnight is listed and pushed as corrected', async () => {
+  server.time = Date.parse('2037-03-28T22:00+01:00');
+  const post = await notice({ title: 'No water on Monday' });
+  await server.runJobs();
+  await edit(clerk, post, { title: 'No water on Tuesday' });
+  server.time = Date.parse('2037-03-29T07:00+02:00');
+  expect(await newPushesTo(anna)).toEqual([`${OFFICIAL}\nNo water on Tuesday`]);
+  expect(await readAll(notifications.of(anna.id))).toMatchObject([
+    { detail: 'No water on Tuesday' },
+  ]);
+});
+
+test('a post that is taken back to the members leaves everyone else’s list, however many they are', async () => {
+  await admit(clerk, council.id, max);
+  const post = await notice();
+  await server.runJobs();
+  await transact(async (tx) => {
+    for (let count = 0; count < STEP_SIZE; count += 1)
+      tx.set(notifications.of(anna.id).doc(), { postId: post.id });
+  });
+  await edit(clerk, post, { visibility: 'groups' });
+  await server.runJobs();
+  const { docs } = await notifications.all().where('postId', '==', post.id).get();
+  expect(docs.map(({ ref }) => ref.parent.parent.id)).toEqual([max.id]);
 });
 
 test('the Official chip lists what the person may read of official groups', async () => {

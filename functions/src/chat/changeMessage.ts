@@ -32,15 +32,18 @@ export const retractMessage = residentCall(
   { whileSuspended: true },
 );
 
-export const reactToMessage = residentCall(reactToMessageCall, ({ messageId, emoji }, context) =>
-  withMessage(messageId, context, async (tx, { deleted, reactions: before = [] }, thread) => {
-    const { user } = context;
-    const isBlocked = await isBlockedIn(tx, thread, user.id);
-    refuseUnless(!emoji || !(deleted || isBlocked), 'cannotWriteHere');
-    const reactions = withReaction(before, user.id, emoji);
-    refuseUnless(reactions.length <= MAX_REACTIONS, 'tooMany');
-    tx.update(messages().doc(messageId), { reactions });
-  }),
+export const reactToMessage = residentCall(
+  reactToMessageCall,
+  ({ messageId, emoji }, context) =>
+    withMessage(messageId, context, async (tx, { deleted, reactions: before = [] }, thread) => {
+      const { user } = context;
+      const isBlocked = await isBlockedIn(tx, thread, user.id);
+      refuseUnless(!emoji || !(deleted || isBlocked), 'cannotWriteHere');
+      const reactions = withReaction(before, user.id, emoji);
+      refuseUnless(reactions.length <= MAX_REACTIONS, 'tooMany');
+      tx.update(messages().doc(messageId), { reactions });
+    }),
+  { whileSuspended: ({ emoji }) => emoji === null },
 );
 
 async function isBlockedIn(tx: Transaction, thread: Thread, userId: string): Promise<boolean> {

@@ -14,10 +14,11 @@ import { transact } from '../core/transaction';
 import { releasePlaces } from '../events/releasePlaces';
 import { withdrawOutdated } from '../notifications/subjects';
 import { discardPictures } from '../pictures/pictures';
+import { withdrawNamedVotes } from '../polls/eraseVotes';
 import { removePost } from '../posts/deletePost';
+import { reviewNotifications } from '../posts/reviewNotifications';
 import { readGroupFor } from './access';
 import { dropFollowers } from './followers';
-import { forgetPost } from './forgetForum';
 import { invitations } from './invitations';
 import { notifyOfGroup } from './notices';
 import { setOwnGroup } from './ownGroups';
@@ -106,7 +107,8 @@ async function readdressPosts(groupId: string, { tx }: StepContext): Promise<num
   for (const post of found) {
     tx.update(post.ref, withoutGroups(post.data(), [groupId]));
     enqueue(tx, releasePlaces, { postId: post.id });
-    enqueue(tx, forgetPost, { postId: post.id });
+    enqueue(tx, withdrawNamedVotes, { postId: post.id });
+    enqueue(tx, reviewNotifications, { postId: post.id });
   }
   return found.length;
 }

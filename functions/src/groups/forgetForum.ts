@@ -1,6 +1,6 @@
 import { mayRead } from '@/domain/postBase/basePost';
 import { notifications, posts, users } from '../core/collections';
-import { enqueue, type JobKind } from '../core/jobs';
+import { enqueue } from '../core/jobs';
 import { pagedJob } from '../core/paging';
 import type { Transaction } from '../core/transaction';
 import { releasePlaces } from '../events/releasePlaces';
@@ -22,24 +22,6 @@ export const forgetForum = pagedJob({
     stale.forEach(({ ref }) => tx.delete(ref));
   },
 });
-
-/** The same for one post, and everyone who could read it only through a group that has closed. */
-export const forgetPost: JobKind<{ postId: string }> = {
-  name: 'forgetPost',
-  async step({ postId }, { tx }) {
-    const post = await tx.get(posts().doc(postId));
-    if (!post) return null;
-    const entries = await tx.query(notifications.all().where('postId', '==', postId));
-    const readers = await tx.getAll(
-      entries.map(({ ref }) => users().doc(ref.parent.parent?.id ?? '')),
-    );
-    entries.forEach(({ ref }, index) => {
-      const reader = readers[index];
-      if (reader && !mayRead(reader, post)) tx.delete(ref);
-    });
-    return null;
-  },
-};
 
 /** Withdraws what someone had in the posts of a group, or of one of its teams, that they can no longer read. */
 export function clearUpAfterMember(tx: Transaction, groupId: string, userId: string): void {

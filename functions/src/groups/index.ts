@@ -3,7 +3,7 @@ import { changeMembership } from './changeMembership';
 import { clearUpAfterGroup, closeGroup } from './closeGroup';
 import { councilFigures } from './councilFigures';
 import { followGroup } from './followers';
-import { forgetForum, forgetPost } from './forgetForum';
+import { forgetForum } from './forgetForum';
 import { groupsOfPerson } from './groupsOfPerson';
 import { acceptInvitation, invitation, previewInvitation } from './invitations';
 import { admitWaiting, approveRequests } from './requests';
@@ -35,6 +35,5 @@ export const groupsArea: Area = {
     clearUpAfterTeam,
     leaveAllGroups,
     forgetForum,
-    forgetPost,
   ],
 };

@@ -5,6 +5,7 @@ import type { Notice } from '@/domain/notifications/notification';
 import { nextDaytime } from '@/domain/notifications/timing';
 import { SERVICE_DEADLINES, type PushPayload, type PushService } from '@/domain/services';
 import { shortened } from '@/domain/text';
+import { posts } from '../core/collections';
 import { enqueue, LEASE, type JobKind, type StepContext } from '../core/jobs';
 import { transact, type Transaction } from '../core/transaction';
 import { translatorFor } from '../core/translator';
@@ -41,8 +42,8 @@ function deliveryOf({ noticeId, notice, failures }: Attempt, pushes: PersonalNot
 export const sendPushes: JobKind<Delivery> = {
   name: 'sendPushes',
   async step({ recipients, ...attempt }, context) {
-    const { notice } = attempt;
-    if (!(await stillHolds(notice.subject))) return null;
+    if (!(await stillHolds(attempt.notice.subject))) return null;
+    const notice = await withPresentTitle(context.tx, attempt.notice);
     const people = await readPeople(
       context.tx,
       recipients.map(({ id }) => id),
@@ -53,6 +54,12 @@ export const sendPushes: JobKind<Delivery> = {
     return null;
   },
 };
+
+/** What waits for the morning quotes its post's title, which may have been corrected overnight. */
+async function withPresentTitle(tx: Transaction, notice: Notice): Promise<Notice> {
+  const post = notice.quietAtNight && notice.postId && (await tx.get(posts().doc(notice.postId)));
+  return post ? { ...notice, detail: post.title } : notice;
+}
 
 /** Pushes to people whom this step has just read and checked. Those not reached get a later try. */
 export function pushAfterCommit(

@@ -5,6 +5,7 @@ import { withdrawNotifications } from './hiddenPosts';
 import { markPost } from './markPost';
 import { pinPost } from './pinPost';
 import { ALL_POST_AREAS } from './postAreas';
+import { reviewNotifications } from './reviewNotifications';
 import { savePost } from './savePost';
 import { followSchedule } from './schedule';
 import { thankPost } from './thankPost';
@@ -22,6 +23,7 @@ export const postsArea: Area = {
     clearUpAfterPosts,
     withdrawNotifications,
     followSchedule,
+    reviewNotifications,
     leaveLists,
     ...ALL_POST_AREAS.flatMap(({ jobs = [] }) => jobs),
   ],

@@ -21,6 +21,7 @@ import { indexPost } from '../search/entries';
 import { announcePost } from './announcePost';
 import { holdIfListed } from './hiddenPosts';
 import { areaOf } from './postAreas';
+import { reviewNotificationsAfterEdit } from './reviewNotifications';
 import { scheduleNextPhase } from './schedule';
 
 export const savePost = residentCall(
@@ -68,10 +69,12 @@ function mergedWith(before: Post, { base, ...edited }: PostInput): PostInput {
 
 async function afterSave(post: Post, context: SaveContext): Promise<void> {
   const area = areaOf(post.type);
-  const isNew = !context.before || context.before.phase === 'scheduled';
-  if (isNew && !area.announcesItself?.(post)) announcePost(post, context);
-  if (context.before?.phase === 'scheduled') withdrawOutdated(context.tx, posts().doc(post.id));
-  scheduleNextPhase(context.tx, post);
+  const { tx, before } = context;
+  const wasScheduled = before?.phase === 'scheduled';
+  if ((!before || wasScheduled) && !area.announcesItself?.(post)) announcePost(post, context);
+  if (wasScheduled) withdrawOutdated(tx, posts().doc(post.id));
+  else if (before) reviewNotificationsAfterEdit(tx, before, post);
+  scheduleNextPhase(tx, post);
   indexPost(post, context, area.searchId?.(post));
   await area.afterSave?.(post, context);
 }
