@@ -14,15 +14,18 @@ interface ExportMetadata {
 
 /** With the texts of one language, that makes 520 kB before the first post. */
 const MAX_FIRST_SCRIPT_KB = 492;
+/** A phone's bytecode and assets together. */
+const MAX_APP_MB = 6.2;
 
 const NEVER_SHIPPED = /^(dev|test|bench)\//;
 
 const readJson = <T>(file: string): T => JSON.parse(readFileSync(file, 'utf8'));
 
-function megabytes(files: string[]): string {
-  const bytes = [...new Set(files)].reduce((sum, file) => sum + statSync(file).size, 0);
-  return `${(bytes / 1e6).toFixed(2)} MB`;
+function bytesOf(files: string[]): number {
+  return [...new Set(files)].reduce((sum, file) => sum + statSync(file).size, 0);
 }
+
+const megabytes = (files: string[]): string => `${(bytesOf(files) / 1e6).toFixed(2)} MB`;
 
 function gzippedKilobytes(files: string[]): number {
   const sizes = files.map((file) => gzipSync(readFileSync(file), { level: 9 }).length);
@@ -63,6 +66,9 @@ async function buildApp(): Promise<void> {
     requireOnlyShippedCode(sourcesOf(bundle), 'index.ts');
     const parts = `${megabytes([bundle])} of bytecode, ${megabytes(assets)} of assets`;
     console.log(`${platform}: ${megabytes([bundle, ...assets])} (${parts})`);
+    if (bytesOf([bundle, ...assets]) > MAX_APP_MB * 1e6) {
+      throw new Problem(`The app for ${platform} must not exceed ${MAX_APP_MB} MB.`);
+    }
   }
 }
 
