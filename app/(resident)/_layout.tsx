@@ -21,7 +21,6 @@ export default function ResidentLayout(): ReactElement {
 }
 
 function ResidentScreens(): ReactElement {
-  usePush();
   useEffect(openWaitingLink, []);
   const { user } = useAccount();
   return (
@@ -36,6 +35,13 @@ function ResidentScreens(): ReactElement {
       </PlainStack>
       <PartySheet />
       <UnreadTitle />
+      <PushListener />
     </WideFrame>
   );
+}
+
+/** It follows the address, which in the layout itself would redraw every screen's frame. */
+function PushListener(): null {
+  usePush();
+  return null;
 }

@@ -44,6 +44,10 @@ test('the feed pages to its end, and a new post does not move what is being read
   for (let age = 1; age <= 45; age += 1)
     await publish(nora.ago(age * MINUTE), { title: `Note ${age}` });
   const anna = await phoneOf(await village.resident('Anna'));
+  await tap(anna, 'Note 1', 'link');
+  await expect(shown(anna, 'No comments yet')).toBeVisible();
+  await expect(anna.getByText('Note 15'), 'a covered feed draws no more cards').toHaveCount(0);
+  await tap(anna, 'Back');
   await shown(anna, 'Note 1').hover();
 
   const oldest = shown(anna, 'Note 45');

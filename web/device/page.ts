@@ -13,6 +13,8 @@ const STYLES = `
   textarea { field-sizing: content }
   /* The other tabs lie behind the open one, where the Tab key would still reach them. */
   [aria-hidden=true] [role=main] { visibility: hidden }
+  /* A covered screen keeps its size, as on a phone. With rows of no height, its list would draw them all. */
+  [aria-hidden=true][style*='display: none'] { display: flex !important; visibility: hidden }
   :focus-visible:not(input, textarea) { outline: 2px solid var(--focus); outline-offset: 2px }
   body[data-accepts-drop]::after {
     content: ''; position: fixed; inset: 4px; pointer-events: none;
