@@ -1,14 +1,21 @@
-import createIconSet from '@expo/vector-icons/createIconSet';
+import { isLoaded, loadAsync } from 'expo-font';
 import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { create } from 'zustand';
 import { inkOf, type TextTone } from '@/constants/theme';
 import type { IconName } from '@/constants/ui';
 import { useTheme } from '@/hooks/ui/useTheme';
+import { inBackground } from '@/lib/failures';
 
-const Ionicons = createIconSet<IconName, string>(
-  require('@/assets/iconFont/glyphs.json'),
-  'ionicons',
-  require('@/assets/iconFont/ionicons.ttf'),
-);
+const FONT = 'ionicons';
+const GLYPHS: Record<IconName, number> = require('@/assets/iconFont/glyphs.json');
+
+/** A browser can name a font that is still on its way. A phone has to wait for it. */
+const useHasFont = create<boolean>((set) => {
+  const loading = loadAsync(FONT, require('@/assets/iconFont/ionicons.ttf'));
+  inBackground(loading.then(() => set(true)));
+  return isLoaded(FONT);
+});
 
 interface Props {
   name: IconName;
@@ -19,5 +26,15 @@ interface Props {
 /** Decoration: the text or control around it says what it means. */
 export function Icon({ name, size = 20, tone }: Props): ReactElement {
   const color = inkOf(useTheme(), tone);
-  return <Ionicons aria-hidden name={name} size={size} color={color} />;
+  const hasFont = useHasFont();
+  if (!hasFont) return <Text />;
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.icon, { color, fontSize: size }]}>
+      {String.fromCodePoint(GLYPHS[name])}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: FONT, fontWeight: 'normal', fontStyle: 'normal', userSelect: 'none' },
+});
