@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -24,26 +25,15 @@ import { ThanksButton } from './ThanksButton';
 /** About as many characters as the card's lines show. */
 const READ_ALOUD = 200;
 
-export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactElement {
+interface Props {
+  post: Post;
+}
+
+export const PostCard = memo(function PostCard({ post }: Props): ReactElement {
   const { t } = useTranslation();
-  const open = (): void => openPost(post.id);
-  const { title, body } = wordingIn(currentLanguage(), post);
-  const text = plainText(body);
-  const { Status, Card: Details } = cardOf(post.type);
   return (
     <Card role="article">
-      <PostHeading showsType post={post} />
-      {post.schedule && <ScheduleStatus post={post} />}
-      {Status && <Status post={post} />}
-      <Tappable role="link" label={title} details={shortened(text, READ_ALOUD)} onPress={open}>
-        <Column gap="xs">
-          <Text variant="heading">{title}</Text>
-          {text !== '' && <Text numberOfLines={4}>{text}</Text>}
-        </Column>
-      </Tappable>
-      <PostPictures low post={post} />
-      <PostDocuments post={post} />
-      {Details && <Details post={post} />}
+      <Content post={post} />
       {isShown(post) && (
         // To the left, where the add button never covers them.
         <Row wrap gap="md" style={styles.actions}>
@@ -52,8 +42,8 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
             <CardAction
               icon="chatbubble-outline"
               label={t('comments.count', { count: post.commentCount })}
-              details={title}
-              onPress={open}
+              details={wordingIn(currentLanguage(), post).title}
+              onPress={() => openPost(post.id)}
             />
           )}
         </Row>
@@ -61,6 +51,41 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactE
     </Card>
   );
 });
+
+/** Thanks and comments arrive often, and change only the card's foot. */
+function isSameButForCounts(before: Props, { post }: Props): boolean {
+  const { thanksCount, commentCount } = post;
+  return dequal({ ...before.post, thanksCount, commentCount }, post);
+}
+
+const Content = memo(function Content({ post }: Props): ReactElement {
+  // The wording follows the language.
+  useTranslation();
+  const { title, body } = wordingIn(currentLanguage(), post);
+  const text = plainText(body);
+  const { Status, Card: Details } = cardOf(post.type);
+  return (
+    <>
+      <PostHeading showsType post={post} />
+      {post.schedule && <ScheduleStatus post={post} />}
+      {Status && <Status post={post} />}
+      <Tappable
+        role="link"
+        label={title}
+        details={shortened(text, READ_ALOUD)}
+        onPress={() => openPost(post.id)}
+      >
+        <Column gap="xs">
+          <Text variant="heading">{title}</Text>
+          {text !== '' && <Text numberOfLines={4}>{text}</Text>}
+        </Column>
+      </Tappable>
+      <PostPictures low post={post} />
+      <PostDocuments post={post} />
+      {Details && <Details post={post} />}
+    </>
+  );
+}, isSameButForCounts);
 
 const styles = StyleSheet.create({
   actions: { marginVertical: -spacing.sm },

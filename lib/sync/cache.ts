@@ -1,4 +1,6 @@
 /** The first page of each recent list, on disk, for the signed-in account only. */
+import { dequal } from 'dequal';
+
 import type { BrowserTabs } from '@/lib/device/types';
 import { inBackground } from '@/lib/failures';
 import { newId } from '@/lib/ids';
@@ -40,13 +42,17 @@ function rowsOf<Row>(folder: string, { file }: Entry): Row[] | null {
 }
 
 function store(folder: string, entry: Omit<Entry, 'ids'>, rows: Identified[]): void {
-  const others = entriesIn(folder).filter(({ name }) => name !== entry.name);
-  const entries = [...others, { ...entry, ids: rows.map(({ id }) => id) }];
+  const before = entriesIn(folder);
+  inBackground(writeStored(`${folder}/${entry.file}`, rows));
+  const updated = { ...entry, ids: rows.map(({ id }) => id) };
+  // The index needs no write if it has this entry, and far from its oldest.
+  if (before.slice(-MAX_LISTS / 2).some((other) => dequal(other, updated))) return;
+
+  const entries = [...before.filter(({ name }) => name !== entry.name), updated];
   for (const { file } of entries.splice(0, entries.length - MAX_LISTS)) {
     inBackground(services().device.files.remove(`${folder}/${file}`));
   }
   loaded = { folder, entries };
-  inBackground(writeStored(`${folder}/${entry.file}`, rows));
   inBackground(writeStored(`${folder}/index.json`, entries));
   services().device.tabs?.tell('cacheChanged');
 }
