@@ -10,6 +10,7 @@ import { spacing } from '@/constants/theme';
 import { sharesAudience } from '@/domain/accounts/audiences';
 import { wordingIn, type Post } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/account/useAccount';
+import { useIsNarrow } from '@/hooks/ui/useIsCramped';
 import { currentLanguage } from '@/lib/i18n';
 import { PostHeading } from './PostHeading';
 import { PostPictures } from './PostPictures';
@@ -20,13 +21,14 @@ import { viewOf } from './views';
 export function PostPage({ post }: { post: Post }): ReactElement {
   const { title, body } = wordingIn(currentLanguage(), post);
   const { Status, Page: Details } = viewOf(post.type);
+  const isNarrow = useIsNarrow();
   const isReader = sharesAudience(useAccount().user.audiences, post.audiences);
   return (
     <Card role="article" style={styles.page}>
       <PostHeading post={post} />
       {post.schedule && <ScheduleStatus post={post} />}
       {Status && <Status post={post} />}
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={isNarrow ? 'heading' : 'title'}>
         {title}
       </Text>
       {body !== '' && <RichText text={body} />}

@@ -5,8 +5,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import { dotted } from '@/domain/dotted';
 import { isShown } from '@/domain/postBase/basePost';
 import { wordingIn, type Post } from '@/domain/posts/post';
+import { useAccount } from '@/hooks/account/useAccount';
 import { currentLanguage } from '@/lib/i18n';
 import { formatMoment } from '@/lib/i18n/dates';
+import { reachLabel } from '@/lib/i18n/readers';
 import { openPost } from '@/lib/navigation';
 import { viewOf } from './views';
 
@@ -17,6 +19,7 @@ interface Props {
 
 export const PostRow = memo(function PostRow({ post, trailing }: Props): ReactElement {
   const { t } = useTranslation();
+  const { user } = useAccount();
   const { look, name, summary } = viewOf(post.type);
   return (
     <ListRow
@@ -25,7 +28,7 @@ export const PostRow = memo(function PostRow({ post, trailing }: Props): ReactEl
       subtitle={dotted(
         name(),
         !isShown(post) && t('ownThings.notShown'),
-        post.municipalityName,
+        reachLabel(user, post),
         summary?.(post) ?? formatMoment(post.createdAt, 'date'),
       )}
       trailing={trailing}

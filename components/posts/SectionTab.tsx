@@ -5,7 +5,6 @@ import { TabScreen } from '@/components/navigation/TabScreen';
 import { PinnedAlerts } from '@/components/news/PinnedAlerts';
 import { AlertPermission } from '@/components/notifications/AlertPermission';
 import { StartCard } from '@/components/onboarding/StartCard';
-import { AddButton } from '@/components/ui/AddButton';
 import type { EmptyStateProps } from '@/constants/ui';
 import { isGuest } from '@/domain/accounts/user';
 import { typesIn } from '@/domain/posts/post';
@@ -38,8 +37,7 @@ export function SectionTab({ section, empty }: Props): ReactElement {
   const write = (): void => openComposer({ type: type === 'all' ? typesIn(section)[0] : type });
 
   return (
-    <TabScreen title={t(`tabs.${section}`)}>
-      <AddButton label={t('composer.newPost')} onPress={write} />
+    <TabScreen title={t(`tabs.${section}`)} add={{ label: t('composer.newPost'), onPress: write }}>
       <TypeFilter
         section={section}
         extras={isResidentsFeed ? [official] : []}

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { MOST_FIXED_SCALE, sizes, spacing } from '@/constants/theme';
-import { useIsCramped } from '@/hooks/ui/useIsCramped';
+import { StyleSheet } from 'react-native';
+import { MOST_FIXED_SCALE, spacing } from '@/constants/theme';
+import { useIsCramped, useIsNarrow } from '@/hooks/ui/useIsCramped';
 import { Column } from './Column';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -27,7 +27,7 @@ export function Header({
   wholeTitle,
 }: HeaderProps): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useWindowDimensions().width < sizes.narrow;
+  const isNarrow = useIsNarrow();
 
   const largeVariant = isNarrow ? 'heading' : 'title';
   const compactVariant = useIsCramped() ? 'strong' : 'heading';

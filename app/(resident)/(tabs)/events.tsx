@@ -7,7 +7,6 @@ import { MonthEvents } from '@/components/events/MonthEvents';
 import { RegionEvents } from '@/components/events/RegionEvents';
 import { NoGroupsTab } from '@/components/guests/NoGroupsTab';
 import { TabScreen } from '@/components/navigation/TabScreen';
-import { AddButton } from '@/components/ui/AddButton';
 import { Segments } from '@/components/ui/Segments';
 import { spacing } from '@/constants/theme';
 import { isGuestWithoutGroups } from '@/domain/accounts/user';
@@ -31,8 +30,7 @@ export default function EventsScreen(): ReactElement {
 
   if (isGuestWithoutGroups(user)) return <NoGroupsTab title={t('tabs.events')} />;
   return (
-    <TabScreen wide title={t('tabs.events')}>
-      <AddButton label={t('events.new')} onPress={() => openComposer({ type: 'event' })} />
+    <TabScreen wide title={t('tabs.events')} add={{ label: t('events.new'), onPress: () => openComposer({ type: 'event' }) }}>
       <View style={styles.views}>
         <Segments label={t('events.view')} options={views} value={view} onChange={setView} />
       </View>

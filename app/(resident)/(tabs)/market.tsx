@@ -6,7 +6,6 @@ import { MarketFilters } from '@/components/market/MarketFilters';
 import { WatchChip } from '@/components/market/WatchChip';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { PostDrafts } from '@/components/posts/PostDrafts';
-import { AddButton } from '@/components/ui/AddButton';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useNoneMatch } from '@/hooks/lists/useNoneMatch';
 import { marketSource, type MarketFilter } from '@/lib/api/market';
@@ -29,8 +28,7 @@ export default function MarketScreen(): ReactElement {
   } as const;
 
   return (
-    <TabScreen wide title={t('tabs.market')}>
-      <AddButton label={t('composer.newPost')} onPress={add} />
+    <TabScreen wide title={t('tabs.market')} add={{ label: t('composer.newPost'), onPress: add }}>
       <MarketFilters value={filter} onChange={setFilter} />
       <ItemGrid
         source={source}
