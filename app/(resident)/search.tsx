@@ -7,12 +7,15 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/constants/theme';
+import { isGuest } from '@/domain/accounts/user';
 import { SEARCH_LIMITS } from '@/domain/search/calls';
+import { useAccount } from '@/hooks/account/useAccount';
 import { useDebouncedText } from '@/hooks/search/useDebouncedText';
 import { goBack } from '@/lib/navigation';
 
 export default function SearchScreen(): ReactElement {
   const { t } = useTranslation();
+  const { user } = useAccount();
   const [typed, setTyped] = useState('');
   const query = useDebouncedText(typed.trim());
   return (
@@ -31,7 +34,7 @@ export default function SearchScreen(): ReactElement {
           <EmptyState
             icon="search-outline"
             title={t('search.prompt')}
-            hint={t('search.promptHint')}
+            hint={t(isGuest(user) ? 'guests.searchHint' : 'search.promptHint')}
           />
         </ScrollBody>
       ) : (

@@ -5,6 +5,7 @@ import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
 import type { User } from '@/domain/accounts/user';
+import { dotted } from '@/domain/dotted';
 import { isOver } from '@/domain/events/event';
 import { placesLeft } from '@/domain/participants';
 import { useAccount } from '@/hooks/account/useAccount';
@@ -35,9 +36,10 @@ export function EventStatus({
 function statusOf(of: Attending, user: User, t: TFunction): { tone: Tone; label: string } | null {
   const { event, state, waitingPosition, now } = of;
 
+  const names = partyText(user, { ...of.party, withSelf: false });
   const going = of.party.withSelf
-    ? t('events.youAreGoing')
-    : t('answers.acceptedFor', { names: partyText(user, of.party) });
+    ? dotted(t('events.youAreGoing'), names)
+    : t('answers.acceptedFor', { names });
   const count = placesLeft(event);
 
   if (event.cancelled) return { tone: 'danger', label: t('events.cancelled') };

@@ -7,6 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { dependantForm } from '@/domain/accounts/calls';
 import { DEPENDANT_LIMITS } from '@/domain/accounts/dependants';
 import type { Dependant } from '@/domain/accounts/user';
+import { isForFamilies } from '@/domain/groups/group';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAction } from '@/hooks/actions/useAction';
 import { useField } from '@/hooks/forms/useField';
@@ -37,7 +38,9 @@ export function DependantSheet({ dependant: { id, ...saved }, onClose }: Props):
     confirmLabel: t('family.remove'),
     destructive: true,
   });
-  const groups = Object.entries(user.groups).map(([value, { name }]) => ({ value, label: name }));
+  const groups = Object.entries(user.groups)
+    .filter(([groupId, group]) => isForFamilies(group) || saved.groupIds.includes(groupId))
+    .map(([value, { name }]) => ({ value, label: name }));
 
   return (
     <Sheet visible title={saved.firstName || t('family.add')} onClose={onClose}>

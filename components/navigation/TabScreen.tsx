@@ -29,7 +29,9 @@ export function TabScreen({ title, wide, add, children }: Props): ReactElement {
       title={title}
       subtitle={subtitle}
       actions={
-        hasSideBar ? add && <Button compact icon="add" {...add} /> : (
+        hasSideBar ? (
+          add && <Button compact icon="add" {...add} />
+        ) : (
           <>
             <SearchButton />
             <NotificationBell />

@@ -5,6 +5,7 @@ import { LegalRow } from '@/components/legal/LegalRow';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { formatNumber } from '@/domain/accounts/phoneNumber';
+import { dotted } from '@/domain/dotted';
 import { useAccount } from '@/hooks/account/useAccount';
 import { homeLabel } from '@/lib/i18n/names';
 import { ExportRow } from './ExportRow';
@@ -18,7 +19,7 @@ export function AccountMenu(): ReactElement {
         icon="home-outline"
         tone="teal"
         label={t('account.move.title')}
-        hint={`${user.postalCode} ${homeLabel(region, user.homeMunicipalityId)}`}
+        hint={dotted(user.postalCode, homeLabel(region, user.homeMunicipalityId))}
         onPress={() => router.navigate('/settings/move')}
       />
       <MenuRow

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MOST_FIXED_SCALE, spacing } from '@/constants/theme';
+import { MOST_FIXED_SCALE, sizes, spacing } from '@/constants/theme';
 import { useIsCramped, useIsNarrow } from '@/hooks/ui/useIsCramped';
 import { Column } from './Column';
 import { IconButton } from './IconButton';

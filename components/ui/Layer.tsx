@@ -10,7 +10,13 @@ interface Props extends Pick<ModalProps, 'visible' | 'children'> {
 }
 
 /** Covers the whole window, system bars included, and keeps the focus inside. */
-export function Layer({ visible = true, label, isCovered, onClose, children }: Props): ReactElement {
+export function Layer({
+  visible = true,
+  label,
+  isCovered,
+  onClose,
+  children,
+}: Props): ReactElement {
   return (
     <Modal
       visible={visible}

@@ -24,6 +24,11 @@ export function servesThePublic(kind: GroupKind): kind is 'business' | 'institut
   return kind === 'business' || kind === 'institution';
 }
 
+/** Whether the app offers to enrol a child there. */
+export function isForFamilies({ kind, officialFor }: Pick<Group, 'kind' | 'officialFor'>): boolean {
+  return kind !== 'business' && !officialFor;
+}
+
 export const JOIN_MODES = ['open', 'request'] as const;
 export type JoinMode = (typeof JOIN_MODES)[number];
 

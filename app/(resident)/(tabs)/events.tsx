@@ -30,7 +30,11 @@ export default function EventsScreen(): ReactElement {
 
   if (isGuestWithoutGroups(user)) return <NoGroupsTab title={t('tabs.events')} />;
   return (
-    <TabScreen wide title={t('tabs.events')} add={{ label: t('events.new'), onPress: () => openComposer({ type: 'event' }) }}>
+    <TabScreen
+      wide
+      title={t('tabs.events')}
+      add={{ label: t('events.new'), onPress: () => openComposer({ type: 'event' }) }}
+    >
       <View style={styles.views}>
         <Segments label={t('events.view')} options={views} value={view} onChange={setView} />
       </View>

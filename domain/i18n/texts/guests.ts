@@ -68,6 +68,12 @@ export const guests = {
     fr: 'Ce qu’écrivent vos groupes paraît ici.',
     it: 'Qui appare ciò che scrivono i suoi gruppi.',
   },
+  searchHint: {
+    en: 'Find the posts and events of your groups. Part of a word is enough.',
+    de: 'Finden Sie Beiträge und Anlässe Ihrer Gruppen. Ein Wortteil genügt.',
+    fr: 'Trouvez les publications et les événements de vos groupes. Une partie d’un mot suffit.',
+    it: 'Trovi i post e gli eventi dei suoi gruppi. Basta una parte di una parola.',
+  },
   moveHint: {
     en: 'You then see the whole village, and your groups stay. You are listed among the neighbours only if you switch that on.',
     de: 'Sie sehen dann das ganze Dorf, und Ihre Gruppen bleiben. Unter «Nachbarschaft» stehen Sie erst, wenn Sie das einschalten.',

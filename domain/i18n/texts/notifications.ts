@@ -28,10 +28,10 @@ export const notifications = {
     it: 'Impostazioni delle notifiche',
   },
   settingsHint: {
-    en: 'Choose what Tilia tells you about. Alerts and a moderator’s decisions always reach you.',
-    de: 'Wählen Sie, worüber Tilia Sie informiert. Warnungen und Entscheide der Moderation erhalten Sie immer.',
-    fr: 'Choisissez ce dont Tilia vous informe. Les alertes et les décisions de la modération vous parviennent toujours.',
-    it: 'Scelga di che cosa Tilia la informa. Le allerte e le decisioni della moderazione le arrivano sempre.',
+    en: 'Choose what Tilia tells you about. A moderator’s decision always reaches you.',
+    de: 'Wählen Sie, worüber Tilia Sie informiert. Entscheide der Moderation erhalten Sie immer.',
+    fr: 'Choisissez ce dont Tilia vous informe. Les décisions de la modération vous parviennent toujours.',
+    it: 'Scelga di che cosa Tilia la informa. Le decisioni della moderazione le arrivano sempre.',
   },
   question: {
     en: 'Get your municipality’s alerts?',
@@ -186,10 +186,10 @@ export const notifications = {
         it: 'Avvisi ufficiali',
       },
       hint: {
-        en: 'From your municipality, never at night',
-        de: 'Von Ihrer Gemeinde, nie in der Nacht',
-        fr: 'De votre commune, jamais la nuit',
-        it: 'Dal suo comune, mai di notte',
+        en: 'From your municipality, never at night. Its alerts always reach you.',
+        de: 'Von Ihrer Gemeinde, nie in der Nacht. Warnungen erhalten Sie immer.',
+        fr: 'De votre commune, jamais la nuit. Ses alertes vous parviennent toujours.',
+        it: 'Dal suo comune, mai di notte. Le allerte le arrivano sempre.',
       },
     },
     localPosts: {

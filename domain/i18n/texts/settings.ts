@@ -75,10 +75,10 @@ export const settings = {
       it: 'Rimuovere il testo su di lei?',
     },
     readers: {
-      en: 'Everyone in your region can read this.',
-      de: 'Alle in Ihrer Region können das lesen.',
-      fr: 'Toute votre région peut lire ce texte.',
-      it: 'Tutti nella sua regione possono leggerlo.',
+      en: 'Everyone in the region and in your groups can read this.',
+      de: 'Alle in der Region und in Ihren Gruppen können das lesen.',
+      fr: 'Toute la région et vos groupes peuvent lire ce texte.',
+      it: 'Tutti nella regione e nei suoi gruppi possono leggerlo.',
     },
   },
   name: {
