@@ -12,7 +12,12 @@ import { useAttendance } from '@/hooks/events/useAttendance';
 import { formatTimes } from '@/lib/i18n/eventTimes';
 import { PartyFields } from './PartyFields';
 
-export function PartyForm({ post }: { post: EventPost }): ReactElement {
+interface Props {
+  post: EventPost;
+  onClose: () => void;
+}
+
+export function PartyForm({ post, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const { event, state, party: known, acceptFor, now } = useAttendance(post);
@@ -20,12 +25,12 @@ export function PartyForm({ post }: { post: EventPost }): ReactElement {
   const mustWait = state === 'declined' && sizeOf(party) > placesLeft(event);
 
   function accept(): void {
-    close();
+    onClose();
     acceptFor(party);
   }
 
   return (
-    <Sheet visible title={t('answers.whoComes')} onClose={close}>
+    <Sheet visible title={t('answers.whoComes')} onClose={onClose}>
       <Text tone="quiet">{dotted(post.title, formatTimes(event, now))}</Text>
       <PartyFields event={event} dependants={user.dependants} value={party} onChange={setParty} />
       {mustWait && <Text>{t('answers.partyWaits')}</Text>}

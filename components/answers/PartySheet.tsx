@@ -9,7 +9,7 @@ export function PartySheet(): ReactElement | null {
   const post = usePartyQuestion((question) => question.post);
   // The next account on this phone must not meet this one's question.
   useEffect(() => close, []);
-  return post && <PartyForm key={post.id} post={post} />;
+  return post && <PartyForm key={post.id} post={post} onClose={close} />;
 }
 
 const close = (): void => askWhoIsComing(null);
