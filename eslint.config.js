@@ -178,6 +178,8 @@ module.exports = defineConfig(
       'no-restricted-globals': [
         'error',
         { name: '__DEV__', message: 'The dev entry hands in whatever differs in development.' },
+        // The browser has globals of these names, so the type check misses a local one that is gone.
+        ...['close', 'confirm', 'event', 'name', 'open', 'status', 'stop', 'top'],
       ],
     },
   },

@@ -13,7 +13,7 @@ import { useSession } from '@/lib/stores/session';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
-const NOT_FOR_GUESTS = ['groups', 'group/new', 'neighbours', 'region', 'waste'];
+const NOT_FOR_GUESTS = ['groups', 'group/new', 'neighbours', 'region', 'waste', 'watches'];
 
 export default function ResidentLayout(): ReactElement {
   const needsUpdate = useSession((session) => session.needsUpdate);

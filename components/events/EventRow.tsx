@@ -1,24 +1,22 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { radius, sizes, spacing } from '@/constants/theme';
-import { isForGroups } from '@/domain/accounts/audiences';
+import { radius, spacing } from '@/constants/theme';
 import { dotted } from '@/domain/dotted';
 import type { EventPost } from '@/domain/events/eventPost';
 import { timesUnderDayText } from '@/domain/i18n/dates';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAttendance } from '@/hooks/events/useAttendance';
-import { useIsCramped } from '@/hooks/ui/useIsCramped';
+import { useIsCramped, useIsNarrow } from '@/hooks/ui/useIsCramped';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { currentTranslator } from '@/lib/i18n';
 import { formatMoment } from '@/lib/i18n/dates';
 import { formatTimes } from '@/lib/i18n/eventTimes';
 import { nameOf } from '@/lib/i18n/names';
-import { teamLabel } from '@/lib/i18n/readers';
+import { reachLabel } from '@/lib/i18n/readers';
 import { openPost } from '@/lib/navigation';
 import { AnswerButton } from './AnswerButton';
 import { EventStatus } from './EventStatus';
@@ -32,17 +30,13 @@ interface Props {
 }
 
 export const EventRow = memo(function EventRow({ post, firstDay, groupId }: Props): ReactElement {
-  const { t } = useTranslation();
   const { user } = useAccount();
   const attending = useAttendance(post);
   const { event, state, now } = attending;
-  const reach = isForGroups(post.visibility)
-    ? (teamLabel(user, post) ?? t('composer.visibilities.groupInternal'))
-    : post.municipalityName;
-  const host = dotted(post.authorGroupId !== groupId && nameOf(post), reach);
+  const host = dotted(post.authorGroupId !== groupId && nameOf(post), reachLabel(user, post));
   const hours = timesUnderDayText(currentTranslator(), event, now);
   const isCramped = useIsCramped();
-  const isNarrow = useWindowDimensions().width < sizes.narrow;
+  const isNarrow = useIsNarrow();
   const lines = isCramped ? undefined : 1;
 
   return (

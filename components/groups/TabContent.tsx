@@ -8,6 +8,7 @@ import { PostList } from '@/components/posts/PostList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import type { TabProps } from '@/constants/groupTabs';
+import { isForFamilies } from '@/domain/groups/group';
 import { mayInGroup } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/account/useAccount';
 import { groupAgendaSource } from '@/lib/api/events';
@@ -74,7 +75,7 @@ export function TabContent({ group, tab }: TabProps): ReactElement {
             <>
               <Newcomers group={group} />
               <TeamList groupId={group.id} />
-              {group.kind !== 'business' && !group.officialFor && <FamilyRow groupId={group.id} />}
+              {isForFamilies(group) && <FamilyRow groupId={group.id} />}
             </>
           }
         />

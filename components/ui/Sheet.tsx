@@ -8,6 +8,7 @@ import { useBottomInset } from '@/hooks/ui/useBottomClearance';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { useSheetMotion } from '@/hooks/ui/useSheetMotion';
 import { useTheme } from '@/hooks/ui/useTheme';
+import { useDialogStore } from '@/lib/stores/dialog';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Backdrop } from './Backdrop';
 import { DoubleTapGuard } from './DoubleTapGuard';
@@ -67,8 +68,9 @@ function Panel({ visible, title, onClose, children }: SheetProps) {
 }
 
 export function Sheet(panel: SheetProps): ReactElement {
+  const isAsking = useDialogStore(({ open, answer }) => open !== null && answer === null);
   return (
-    <Layer visible={panel.visible} label={panel.title} onClose={panel.onClose}>
+    <Layer isCovered={isAsking} visible={panel.visible} label={panel.title} onClose={panel.onClose}>
       <GestureHandlerRootView>
         <Panel {...panel} />
         <Overlays />
