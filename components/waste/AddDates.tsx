@@ -7,21 +7,23 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { dotted } from '@/domain/dotted';
 import { fittedRhythm } from '@/domain/series/rhythm';
 import { WASTE_LIMITS, type ZoneOfGroup } from '@/domain/waste/calls';
 import {
   blankDatesForm,
   datesFormSchema,
   enteredDays,
-  regularDays,
+  holidaysIn,
   usualEnd,
   type DatesForm,
 } from '@/domain/waste/form';
 import { useField } from '@/hooks/forms/useField';
 import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
 import { useServerForm } from '@/hooks/forms/useServerForm';
+import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
-import { saveWasteKind } from '@/lib/api/waste';
+import { saveWasteKind, wasteZoneSource } from '@/lib/api/waste';
 import { formatMoment } from '@/lib/i18n/dates';
 import { rhythmOptions } from '@/lib/i18n/rhythms';
 import { goBack } from '@/lib/navigation';
@@ -31,6 +33,7 @@ import { HolidayFields } from './HolidayFields';
 /** One date or a rhythm of them, for that kind or for one that is typed in. */
 export function AddDates({ kind = '', ...target }: ZoneOfGroup & { kind?: string }): ReactElement {
   const { t } = useTranslation();
+  const zone = useLiveDocument(wasteZoneSource(target.zoneId)).data;
   const [now] = useState(Date.now);
   const { control, submit, busy } = useServerForm(
     datesFormSchema(now),
@@ -64,7 +67,7 @@ export function AddDates({ kind = '', ...target }: ZoneOfGroup & { kind?: string
   return (
     <Screen
       title={t('wasteDates.add')}
-      subtitle={kind || t('waste.title')}
+      subtitle={dotted(zone?.name, kind)}
       onBack={goBack}
       footer={<Button label={t('groups.save')} busy={busy} onPress={submit} />}
     >
@@ -116,7 +119,7 @@ export function AddDates({ kind = '', ...target }: ZoneOfGroup & { kind?: string
             limit={WASTE_LIMITS.note}
           />
         )}
-        {form.rhythm !== 'once' && <HolidayFields days={regularDays(form)} {...exceptions} />}
+        <HolidayFields days={holidaysIn(form)} {...exceptions} />
       </ScrollBody>
     </Screen>
   );

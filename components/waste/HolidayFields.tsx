@@ -11,10 +11,11 @@ interface Props {
   days: number[];
   value: DatesForm['exceptions'];
   onChange: (exceptions: DatesForm['exceptions']) => void;
+  error: string | undefined;
 }
 
 /** Asks what becomes of each collection that falls on a holiday. */
-export function HolidayFields({ days, value, onChange }: Props): ReactElement | null {
+export function HolidayFields({ days, value, onChange, error }: Props): ReactElement | null {
   const { t } = useTranslation();
   const fields = days.flatMap((day) => {
     const holiday = holidayOn(day);
@@ -29,7 +30,8 @@ export function HolidayFields({ days, value, onChange }: Props): ReactElement | 
           { value: null, label: t('wasteDates.dropped') },
           ...others.map((other) => ({ value: other, label: formatMoment(other, 'day') })),
         ]}
-        value={day in value ? value[day] : day}
+        value={value[day]}
+        error={day in value ? undefined : error}
         onChange={(chosen) => onChange({ ...value, [day]: chosen })}
       />
     );

@@ -4,6 +4,7 @@ import { repeatedDay, RHYTHMS } from '../series/rhythm';
 import { dayOf, monthOf } from '../time/days';
 import { readingAt } from '../time/zone';
 import { kindName, kindNote } from './calls';
+import { holidayOn } from './holidays';
 import { isWithinReach } from './zone';
 
 const fields = z.object({
@@ -30,6 +31,10 @@ export function datesFormSchema(now: number): z.ZodType<DatesForm, DatesForm> {
     .refine(
       (form) => form.day === null || regularDays(form).length > 0,
       at('until', 'endBeforeStart'),
+    )
+    .refine(
+      (form) => holidaysIn(form).every((day) => day in form.exceptions),
+      at('exceptions', 'required'),
     );
 }
 
@@ -53,6 +58,11 @@ export function regularDays({ day, rhythm, until }: DatesForm): number[] {
   return Array.from({ length: MAX_REPEATS }, (_, repeats) =>
     repeatedDay(day, rhythm, repeats),
   ).filter((one) => one <= until);
+}
+
+/** The holidays that the rhythm hits. A single date on one is taken as meant. */
+export function holidaysIn(form: DatesForm): number[] {
+  return form.rhythm === 'once' ? [] : regularDays(form).filter(holidayOn);
 }
 
 export function enteredDays(form: DatesForm): number[] {

@@ -1,5 +1,5 @@
 import { dayOf } from '@/domain/time/days';
-import { blankDatesForm, enteredDays, usualEnd } from '@/domain/waste/form';
+import { blankDatesForm, datesFormSchema, enteredDays, usualEnd } from '@/domain/waste/form';
 import { holidayOn, workingDayBeside } from '@/domain/waste/holidays';
 
 const day = (date) => dayOf(Date.parse(`${date}T12:00Z`));
@@ -29,6 +29,16 @@ test('a rhythm includes its last day, and follows its exceptions', () => {
     exceptions: { [day('2027-03-29')]: day('2027-03-30'), [day('2027-04-12')]: null },
   };
   expect(enteredDays(form)).toEqual(['2027-03-15', '2027-03-30', '2027-04-26'].map(day));
+});
+
+test('a rhythm is refused until each holiday in it is decided, and a single date is not', () => {
+  const [now, easterMonday] = ['2027-01-09', '2027-03-29'].map(day);
+  const once = { ...blankDatesForm('Paper', now), day: easterMonday, until: day('2027-04-30') };
+  const weekly = { ...once, rhythm: 'weekly' };
+  const refused = (form) => datesFormSchema(now).safeParse(form).error?.issues[0].path;
+  expect(refused(weekly)).toEqual(['exceptions']);
+  expect(refused({ ...weekly, exceptions: { [easterMonday]: easterMonday } })).toBeUndefined();
+  expect(refused(once)).toBeUndefined();
 });
 
 test('a rhythm runs to the end of the year, and from December to that of the next', () => {
