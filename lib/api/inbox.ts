@@ -2,7 +2,7 @@ import { audience } from '@/domain/accounts/audiences';
 import { type Enquiry, type EnquiryState } from '@/domain/chat/enquiry';
 import type { Source } from '@/lib/sync/source';
 import { call } from './call';
-import { listSource, orderedBy } from './sources';
+import { listSource, MAX_COUNTED, orderedBy } from './sources';
 
 export function inboxSource(groupId: string, state: EnquiryState): Source<Enquiry> {
   return listSource<Enquiry>({
@@ -10,6 +10,7 @@ export function inboxSource(groupId: string, state: EnquiryState): Source<Enquir
     audiences: [audience.editors(groupId)],
     filters: [['state', '==', state]],
     order: orderedBy('activeAt', 'desc'),
+    pageSize: state === 'open' ? MAX_COUNTED : undefined,
   });
 }
 

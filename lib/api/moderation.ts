@@ -10,19 +10,20 @@ import type { Source } from '@/lib/sync/source';
 import { call } from './call';
 import { newestPosts } from './posts';
 import type { Filter } from './query';
-import { documentSource, listSource, orderedBy } from './sources';
+import { documentSource, listSource, MAX_COUNTED, orderedBy } from './sources';
 
-function casesWhere(moderator: User, filter: Filter): Source<Case> {
+function casesWhere(moderator: User, filter: Filter, pageSize?: number): Source<Case> {
   return listSource<Case>({
     collection: 'cases',
     audiences: moderatedAudiences(moderator),
     filters: [filter],
     order: orderedBy('rank', 'desc'),
+    pageSize,
   });
 }
 
 export function queueSource(moderator: User, state: ReviewState): Source<Case> {
-  return casesWhere(moderator, ['state', '==', state]);
+  return casesWhere(moderator, ['state', '==', state], state === 'open' ? MAX_COUNTED : undefined);
 }
 
 export function casesOfAuthorSource(moderator: User, { authorUserId }: Case): Source<Case> {

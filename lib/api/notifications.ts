@@ -4,10 +4,7 @@ import type { PushDevice } from '@/domain/services';
 import type { Identified, Source } from '@/lib/sync/source';
 
 import { call, request } from './call';
-import { asStored, documentSource, listSource, orderedBy, type ListDescription } from './sources';
-
-/** A badge says 99+ from here on. */
-const MAX_COUNTED = 100;
+import { asStored, documentSource, listSource, MAX_COUNTED, orderedBy, type ListDescription } from './sources';
 
 const notificationsOf = (userId: string): string => `users/${userId}/notifications`;
 

@@ -8,6 +8,9 @@ import { ID_FIELD, type Filter, type QueryDescription } from './query';
 
 const PAGE_SIZE = 20;
 
+/** The page size of a list that a badge counts. A badge says 99+ from here on. */
+export const MAX_COUNTED = 100;
+
 /** The filter behind a row of chips, or none while "All" is chosen. */
 export function unlessAll(field: string, choice: unknown): Filter[] {
   return choice === 'all' ? [] : [[field, '==', choice]];
