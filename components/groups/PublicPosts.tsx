@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PostDrafts } from '@/components/posts/PostDrafts';
 import { PostList } from '@/components/posts/PostList';
 import { Button } from '@/components/ui/Button';
-import type { Group } from '@/domain/groups/group';
+import { servesThePublic, type Group } from '@/domain/groups/group';
 import { mayInGroup } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useInviteAction } from '@/hooks/groups/useInviteAction';
@@ -25,7 +25,7 @@ export function PublicPosts({ group }: { group: Group }): ReactElement {
         <>
           <Vacancy group={group} />
           {isEditor && <EditorMenu group={group} />}
-          {isEditor && (
+          {isEditor && !servesThePublic(group.kind) && (
             <Button
               compact
               variant="quiet"
