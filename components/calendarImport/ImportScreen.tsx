@@ -33,7 +33,7 @@ export function ImportScreen<Report extends ImportReport>({
 }: Props<Report>): ReactElement {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const { fileNames, multiple, report, refusal, busy, pick, commit } = of;
+  const { fileNames, multiple, report, refusal, busy, pick, closePreview, commit } = of;
 
   const importAs = (previewed: Report): Promise<void> =>
     commit(async (...files) => {
@@ -72,7 +72,7 @@ export function ImportScreen<Report extends ImportReport>({
   );
 
   return (
-    <Screen {...header} onBack={goBack} footer={footer}>
+    <Screen {...header} onBack={report ? closePreview : goBack} footer={footer}>
       <ScrollBody>
         {report ? (
           <>

@@ -25,6 +25,8 @@ export function ZoneImport({ groupId, zoneId }: ZoneOfGroup): ReactElement {
     multiple: true,
     withTables: true,
   });
+  // Kept here, so that a table can be corrected after a refusal or a preview.
+  const [table, setTable] = useState('');
   const [isRenaming, setRenaming] = useState(false);
   const [isChecking, setChecking] = useState(false);
   if (!zone) return <PendingScreen title={t('waste.title')} of={loading} />;
@@ -51,7 +53,9 @@ export function ZoneImport({ groupId, zoneId }: ZoneOfGroup): ReactElement {
           <ZoneTools
             groupId={groupId}
             zone={zone}
-            onTable={(text) => fileImport.take([{ name: t('wasteDates.table'), text }])}
+            table={table}
+            onTableChange={setTable}
+            onPreview={() => fileImport.take([{ name: t('wasteDates.table'), text: table }])}
           />
         </>
       }

@@ -16,20 +16,20 @@ import { ZoneNameSheet } from './ZoneNameSheet';
 interface Props {
   groupId: string;
   zone: WasteZone;
-  onTable: (text: string) => void;
+  table: string;
+  onTableChange: (table: string) => void;
+  onPreview: () => void;
 }
 
 /** The ways to get dates without a file: by hand, from a pasted table, or as a zone's copy. */
-export function ZoneTools({ groupId, zone, onTable }: Props): ReactElement {
+export function ZoneTools({ groupId, zone, table, onTableChange, onPreview }: Props): ReactElement {
   const { t } = useTranslation();
   const [isPasting, setPasting] = useState(false);
-  // Kept while the sheet is closed, so that a refused table can be corrected.
-  const [table, setTable] = useState('');
   const [copyId, setCopyId] = useState<string | null>(null);
 
   function preview(): void {
     setPasting(false);
-    onTable(table);
+    onPreview();
   }
 
   return (
@@ -66,7 +66,7 @@ export function ZoneTools({ groupId, zone, onTable }: Props): ReactElement {
           label={t('wasteDates.table')}
           hint={t('wasteDates.tableHint')}
           value={table}
-          onChangeText={setTable}
+          onChangeText={onTableChange}
           style={styles.table}
         />
         <Button label={t('wasteDates.preview')} disabled={table.trim() === ''} onPress={preview} />

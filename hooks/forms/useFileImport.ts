@@ -19,6 +19,7 @@ export interface FileImport<Report> {
   take: (files: PickedCalendar[]) => Promise<void>;
   /** Previews the same file in another way. */
   preview: (send: Send<Report>) => Promise<void>;
+  closePreview: () => void;
   commit: (send: Send<unknown>) => Promise<void>;
 }
 
@@ -63,6 +64,10 @@ export function useFileImport<Report>(
     pick: () => run(() => pickCalendars(multiple, withTables).then(previewFirst)),
     take: (pasted) => run(() => previewFirst(pasted)),
     preview: (send) => run(() => send(...textsOf(files)).then(setReport)),
+    closePreview() {
+      setReport(undefined);
+      setRefusal(undefined);
+    },
     commit: (send) => run(() => send(...textsOf(files))),
   };
 }

@@ -4,7 +4,14 @@ import type { PushDevice } from '@/domain/services';
 import type { Identified, Source } from '@/lib/sync/source';
 
 import { call, request } from './call';
-import { asStored, documentSource, listSource, MAX_COUNTED, orderedBy, type ListDescription } from './sources';
+import {
+  asStored,
+  documentSource,
+  listSource,
+  MAX_COUNTED,
+  orderedBy,
+  type ListDescription,
+} from './sources';
 
 const notificationsOf = (userId: string): string => `users/${userId}/notifications`;
 

@@ -61,6 +61,9 @@ test('a clerk enters a date by hand, and corrects a pasted table', async ({ vill
   }
   await paste(31);
   await expect(shown(page, /^Row 2: .* has no valid date/)).toBeVisible();
+  await paste(12);
+  await control(page, 'Import').waitFor();
+  await tap(page, 'Back');
   await paste(13);
   await tap(page, 'Import');
   const stored = async () => (await wasteZones().doc(zoneId).get()).data().pickups;
