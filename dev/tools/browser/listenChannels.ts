@@ -1,4 +1,4 @@
-import type { Exchange } from './network';
+import type { ClientRequest } from 'node:http';
 
 interface Channel {
   /** Its latest request, whose number `RID` the next one must follow. */
@@ -14,36 +14,52 @@ interface ListenRequest {
 
 const NEW_CHANNEL_ID = /"c","([^"]+)"/;
 
+const isListenChannel = (url: URL): boolean => url.pathname.endsWith('/Listen/channel');
+
+/** The SDK sends this when its page unloads, its user changes or it is told to go offline. */
+export const endsListenChannel = (url: URL): boolean =>
+  isListenChannel(url) && url.searchParams.get('TYPE') === 'terminate';
+
 /**
- * The Firestore emulator keeps a closed page's listeners for good, and runs their queries again at
- * each write. This follows a page's web channels, so that its listeners can be removed for it.
+ * The Firestore emulator keeps the listeners of a lost or ended web channel for good, and each
+ * scans its whole collection again at every write there. Once the emulator has been told of the end,
+ * they cannot even be removed. This follows a browser's channels, to remove their listeners in time.
  */
 export class ListenChannels {
   private readonly channels = new Map<string, Channel>();
 
-  record({ url, body, onAnswer }: Exchange): void {
-    if (!url.pathname.endsWith('/Listen/channel') || body.length === 0) return;
-    onAnswer((answer) =>
+  record(request: ClientRequest, url: URL, body: Buffer): void {
+    if (!isListenChannel(url) || body.length === 0) return;
+    const form = new URLSearchParams(String(body));
+    const id = url.searchParams.get('SID');
+    if (id) return this.follow(id, url, form);
+    request.on('response', (answer) =>
       answer.once('data', (text) => {
-        const id = url.searchParams.get('SID') ?? NEW_CHANNEL_ID.exec(String(text))?.[1];
-        if (id) this.follow(id, url, new URLSearchParams(String(body)));
+        const newId = NEW_CHANNEL_ID.exec(String(text))?.[1];
+        if (newId) this.follow(newId, url, form);
       }),
     );
   }
 
-  async removeListeners(): Promise<void> {
-    const requests = [...this.channels].map(([id, { url, messagesSent, targetIds }]) => {
-      const database = url.searchParams.get('database');
-      const body = new URLSearchParams({ count: `${targetIds.size}`, ofs: `${messagesSent}` });
-      [...targetIds].forEach((removeTarget, index) =>
-        body.set(`req${index}___data__`, JSON.stringify({ database, removeTarget })),
-      );
-      url.searchParams.set('SID', id);
-      url.searchParams.set('RID', `${Number(url.searchParams.get('RID')) + 1}`);
-      return fetch(url, { method: 'POST', body, headers: { Connection: 'close' } });
-    });
+  async removeListeners(ids = [...this.channels.keys()]): Promise<void> {
     // The emulator may be stopping too.
-    await Promise.allSettled(requests);
+    await Promise.allSettled(ids.map((id) => this.empty(id)));
+  }
+
+  private async empty(id: string): Promise<void> {
+    const channel = this.channels.get(id);
+    this.channels.delete(id);
+    if (!channel?.targetIds.size) return;
+    const { messagesSent, targetIds } = channel;
+    const url = new URL(channel.url);
+    const database = url.searchParams.get('database');
+    const body = new URLSearchParams({ count: `${targetIds.size}`, ofs: `${messagesSent}` });
+    [...targetIds].forEach((removeTarget, index) =>
+      body.set(`req${index}___data__`, JSON.stringify({ database, removeTarget })),
+    );
+    url.searchParams.set('SID', id);
+    url.searchParams.set('RID', `${Number(url.searchParams.get('RID')) + 1}`);
+    await fetch(url, { method: 'POST', body, headers: { Connection: 'close' } });
   }
 
   private follow(id: string, url: URL, form: URLSearchParams): void {

@@ -7,6 +7,7 @@ import { pipeline } from 'node:stream/promises';
 import { setTimeout } from 'node:timers/promises';
 import { originOf } from '@/dev/addresses';
 import { LOOPBACK } from '../sandbox';
+import { endsListenChannel, ListenChannels } from './listenChannels';
 
 export interface Exchange {
   method: string;
@@ -39,6 +40,7 @@ export class Network extends EventEmitter<{ exchange: [Exchange] }> {
   link?: Link;
   private isCut = false;
   private readonly underWay = new Set<Writable>();
+  private readonly channels = new ListenChannels();
   private readonly proxy = http
     .createServer((request, client) => this.forward(request, client).catch(() => client.destroy()))
     .on('connect', (request, client) => this.tunnel(request, client).catch(() => client.destroy()));
@@ -49,9 +51,16 @@ export class Network extends EventEmitter<{ exchange: [Exchange] }> {
     return `http://${LOOPBACK}:${(this.proxy.address() as AddressInfo).port}`;
   }
 
-  close(): void {
-    this.cut();
+  close(): Promise<void> {
     this.proxy.close().closeAllConnections();
+    return this.reset();
+  }
+
+  /** Ends all that closed pages have left behind. */
+  reset(): Promise<void> {
+    this.cut();
+    this.restore();
+    return this.channels.removeListeners();
   }
 
   /** Drops the backend. The app's own files still load, as they would from a phone's storage. */
@@ -74,6 +83,10 @@ export class Network extends EventEmitter<{ exchange: [Exchange] }> {
     const { method = 'GET', headers } = request;
     const url = new URL(request.url!);
     this.admit(url, client);
+    if (endsListenChannel(url)) {
+      client.end();
+      return this.channels.removeListeners(url.searchParams.getAll('SID'));
+    }
     const ended = new Promise<void>((resolve) => client.on('close', resolve));
     const body = await buffer(request);
     const readers: ((answer: Readable) => void)[] = [];
@@ -87,10 +100,13 @@ export class Network extends EventEmitter<{ exchange: [Exchange] }> {
         client.writeHead(response.statusCode!, response.headers);
         pipeline(answer, client).catch(() => client.destroy());
         readers.forEach((read) => read(answer));
+        // Not sooner, so that a request which was recorded has arrived.
+        void ended.then(() => upstream.destroy());
       });
-    void ended.then(() => upstream.destroy());
     this.emit('exchange', { method, url, body, ended, onAnswer: (read) => readers.push(read) });
     await this.hold(url);
+    if (client.destroyed) return void upstream.destroy();
+    this.channels.record(upstream, url, body);
     upstream.end(body);
   }
 

@@ -1,15 +1,13 @@
 import type { Browser, BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
 import { originOf } from '@/dev/addresses';
 import { TIME_ZONE } from '@/domain/deployment';
-import { ListenChannels } from './listenChannels';
 import { Network } from './network';
 
 const networks = new WeakMap<BrowserContext, Network>();
 
 /** A browser the size of a phone, with storage and a network of its own. */
 export async function openPhone(browser: Browser, options?: BrowserContextOptions): Promise<Page> {
-  const channels = new ListenChannels();
-  const network = new Network().on('exchange', (exchange) => channels.record(exchange));
+  const network = new Network();
   const context = await browser.newContext({
     baseURL: originOf('app'),
     proxy: { server: await network.open(), bypass: '<-loopback>' },
@@ -20,10 +18,7 @@ export async function openPhone(browser: Browser, options?: BrowserContextOption
     ...options,
   });
   networks.set(context, network);
-  context.on('close', () => {
-    network.close();
-    void channels.removeListeners();
-  });
+  context.on('close', () => void network.close());
   return context.newPage();
 }
 
