@@ -2,9 +2,10 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { systemChromium } from './dev/tools/browser/chromium';
 
-/** Each write costs the emulator more as its data grows, and late in a run these starve the others. */
-const MOST_WRITES = ['search.spec.ts', 'series.spec.ts'];
-/** It starts early, so that no worker is left alone with it at the end. */
+// The headless shell is Chromium without its windows, which cost time though nobody sees them.
+const { args = [], ...chromium } = systemChromium(['chromium-headless-shell']);
+
+/** It starts first, so that no worker is left alone with it at the end. */
 const LONGEST = 'screens.spec.ts';
 
 /** Run through `npm test -- browser`, which builds the app and starts its backend. */
@@ -15,15 +16,14 @@ export default defineConfig({
   fullyParallel: true,
   // More would only queue for the one process that serves the functions.
   workers: Math.min(availableParallelism(), 6),
-  projects: [
-    { testMatch: MOST_WRITES },
-    { testMatch: LONGEST },
-    { testIgnore: [...MOST_WRITES, LONGEST] },
-  ],
+  projects: [{ testMatch: LONGEST }, { testIgnore: LONGEST }],
   forbidOnly: Boolean(process.env.CI),
-  // docs/testing.md says why. A test that needs another try is printed as flaky.
-  retries: process.env.CI ? 2 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  use: { launchOptions: systemChromium(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: {
+    // A new tab then joins the process that has compiled the app already.
+    launchOptions: { ...chromium, args: [...args, '--renderer-process-limit=1', '--disable-site-isolation-trials'] },
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
 });

@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import AxeBuilder from '@axe-core/playwright';
 import { demoPhone } from '@/dev/demo/logins';
 import { DEMO_ROUTES } from '@/dev/demo/routes';
+import { demoUserId } from '@/dev/demo/userIds';
 import { openScreen, untilLoaded } from '@/dev/tools/browser/screens';
 import { signIn } from '@/dev/tools/browser/signIn';
 import { lists } from '@/domain/i18n/texts/lists';
@@ -11,13 +12,17 @@ import { expect, shown, test } from './support/test';
 test.describe.configure({ mode: 'default', timeout: 300_000 });
 
 // In a process of its own, since Playwright cannot load what the server imports on demand.
-test.beforeAll(() => {
+function fillInDemo() {
   const script = 'require("./test/support/demo").openDemo()';
   execFileSync(process.execPath, ['--import', 'tsx', '--eval', script]);
-});
+}
+
+test.beforeAll(() => demoUserId('anna').catch(fillInDemo));
 
 async function seriousFaults(page) {
-  const { violations } = await new AxeBuilder({ page })
+  // Or each screen would have all of axe sent and compiled again.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? 'axe' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();

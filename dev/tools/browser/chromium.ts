@@ -33,11 +33,11 @@ const DISABLED_FEATURES = [
 ];
 
 /** How Playwright starts the installed Chromium, without its background traffic. */
-export function systemChromium(): LaunchOptions {
+export function systemChromium(preferred: string[] = []): LaunchOptions {
   const chosen = process.env.CHROMIUM_PATH;
   return {
     executablePath: requireProgram(
-      chosen ? [chosen] : USUAL_NAMES,
+      chosen ? [chosen] : [...preferred, ...USUAL_NAMES],
       'Chromium is missing: install it, or set CHROMIUM_PATH to where it is.',
     ),
     args: [

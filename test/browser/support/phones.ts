@@ -1,23 +1,50 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
-import { openPhone } from '@/dev/tools/browser/phone';
+import { originOf } from '@/dev/addresses';
+import { networkOf, openPhone } from '@/dev/tools/browser/phone';
 
 interface Phones {
   /** Opens a further person's browser, which shares nothing with `page`. */
   newPhone(options?: BrowserContextOptions): Promise<Page>;
 }
 
+/** Left by this worker's earlier tests. In one of these, the app starts in less than half the time. */
+const wipedPhones: Page[] = [];
+
+/** Returns a new tab of the same browser, in which nothing of the test is left. */
+async function wipe(page: Page) {
+  const context = page.context();
+  const usedTabs = context.pages();
+  const tab = await context.newPage();
+  await Promise.all(usedTabs.map((used) => used.close()));
+  const devTools = await context.newCDPSession(tab);
+  await Promise.all([
+    devTools.send('Storage.clearDataForOrigin', { origin: originOf('app'), storageTypes: 'all' }),
+    context.unrouteAll({ behavior: 'ignoreErrors' }),
+    context.setOffline(false),
+    context.clearPermissions(),
+    networkOf(tab).reset(),
+  ]);
+  await devTools.detach();
+  return tab;
+}
+
 /** Every page is a phone that reaches only this run's servers. An uncaught error fails the test. */
 export const test = base.extend<Phones>({
-  newPhone: async ({ browser }, provide) => {
-    const pages: Page[] = [];
+  newPhone: async ({ browser }, provide, testInfo) => {
+    const phones: { page: Page; options?: BrowserContextOptions }[] = [];
     const errors: Error[] = [];
+    const noteError = (thrown) => errors.push(thrown.error());
     await provide(async (options) => {
-      const page = await openPhone(browser, options);
-      page.context().on('weberror', (thrown) => errors.push(thrown.error()));
-      pages.push(page);
+      const page = (!options && wipedPhones.pop()) || (await openPhone(browser, options));
+      page.context().on('weberror', noteError);
+      phones.push({ page, options });
       return page;
     });
-    await Promise.all(pages.map((page) => page.context().close()));
+    for (const { page, options } of phones.reverse()) {
+      if (options || testInfo.status !== 'passed') await page.context().close();
+      else wipedPhones.push(await wipe(page));
+      page.context().off('weberror', noteError);
+    }
     expect(
       errors.map((error) => error.stack || error.message),
       'uncaught errors in the app',
