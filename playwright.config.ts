@@ -14,15 +14,18 @@ export default defineConfig({
   outputDir: 'sandboxes/test-results',
   tsconfig: 'tsconfig.json',
   fullyParallel: true,
-  // More would only queue for the one process that serves the functions.
-  workers: Math.min(availableParallelism(), 6),
+  // A test often waits. More than six would only queue for the one process that serves the functions.
+  workers: Math.min(Math.ceil(1.5 * availableParallelism()), 6),
   projects: [{ testMatch: LONGEST }, { testIgnore: LONGEST }],
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
     // A new tab then joins the process that has compiled the app already.
-    launchOptions: { ...chromium, args: [...args, '--renderer-process-limit=1', '--disable-site-isolation-trials'] },
+    launchOptions: {
+      ...chromium,
+      args: [...args, '--renderer-process-limit=1', '--disable-site-isolation-trials'],
+    },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -9,13 +9,13 @@ import { Problem, runScript } from '@/dev/tools/script';
 import { serveWebBuild } from '@/dev/tools/webBuild';
 import { complaintAboutIndexes } from './support/indexes';
 
-const jestSuite = (...selection: string[]) => ({
-  program: 'jest',
-  args: (report: string) => [...selection, '--json', `--outputFile=${report}`],
-  count: (report) => ({
-    passed: report.numPassedTests,
-    failed: report.numFailedTests + report.numRuntimeErrorTestSuites,
-  }),
+/** Jest and Vitest write the same report. */
+const count = (report) => ({ passed: report.numPassedTests, failed: report.numFailedTests });
+
+const nodeSuite = (name: string) => ({
+  program: 'vitest',
+  args: (report: string) => ['run', `--project=${name}*`, `--outputFile=${report}`],
+  count,
 });
 
 // On demand, because it loads the whole server.
@@ -23,18 +23,20 @@ const preparePhoneData = async () => (await import('./phone/support/data')).prep
 
 /** `prepare` starts what a suite needs when it runs alone. */
 const SUITES = {
-  domain: jestSuite('--selectProjects', 'domain'),
-  server: { ...jestSuite('--selectProjects', 'server'), prepare: startEmulators },
+  domain: nodeSuite('domain'),
+  server: { ...nodeSuite('server'), prepare: startEmulators },
   phone: {
+    program: 'jest',
     // One platform after the other: both sign in as the demo's people, and a number has one code.
     // Something of the app can outlive the last test and hold Jest open.
-    ...jestSuite('--runInBand', '--forceExit', '--ignoreProjects', 'domain', 'server'),
+    args: (report: string) => ['--runInBand', '--forceExit', '--json', `--outputFile=${report}`],
+    count,
     prepare: (sandbox: Sandbox) => startBackend(sandbox).then(preparePhoneData),
   },
   browser: {
     program: 'playwright',
     args: () => ['test', '--reporter=list,json'],
-    count: ({ stats }) => ({ passed: stats.expected + stats.flaky, failed: stats.unexpected }),
+    count: ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected }),
     prepare: (sandbox: Sandbox) => Promise.all([startBackend(sandbox), serveWebBuild(sandbox)]),
   },
 };
@@ -101,7 +103,7 @@ runScript(async ([chosen, ...args]) => {
     sum.passed += passed;
     sum.failed += failed;
   }
-  // The server suite's files each check their own project. The app's tests share this one.
+  // The server suite checks its own projects. The app's tests share this one.
   const usedApp = results.some(({ name }) => name === 'phone' || name === 'browser');
   const complaint = usedApp && (await complaintAboutIndexes(DEV_PROJECT));
   if (complaint) {

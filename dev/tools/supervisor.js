@@ -30,7 +30,7 @@ function stop() {
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stop);
 setInterval(() => process.ppid !== Number(parentId) && stop(), CHECK_EVERY_MS).unref();
 
-/** Ends what a detached program has left behind, such as Jest's workers. */
+/** Ends what a detached program has left behind, such as a test runner's workers. */
 function stopGroup() {
   try {
     process.kill(-process.pid, 'SIGTERM');

@@ -2,8 +2,8 @@ import { captureException, init } from '@sentry/react-native';
 
 import { startDiagnostics } from '@/lib/device/diagnostics';
 
-jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
-afterEach(jest.clearAllMocks);
+vi.mock('@sentry/react-native', () => ({ init: vi.fn(), captureException: vi.fn() }));
+afterEach(() => void vi.clearAllMocks());
 
 test('without an address, Sentry is never started', () => {
   startDiagnostics(undefined);

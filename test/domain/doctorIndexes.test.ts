@@ -2,40 +2,38 @@
 import { checkIndexes } from '@/admin/doctor/indexes';
 import { fieldOverrides, indexes } from '@/firestore.indexes.json';
 
-const mockDeployed = {};
-jest.mock('firebase-admin/firestore', () => ({
+const deployed = {};
+vi.mock('firebase-admin/firestore', () => ({
   v1: {
     FirestoreAdminClient: class {
-      listIndexes = async () => [mockDeployed.indexes];
-      listFields = async () => [mockDeployed.fields];
+      listIndexes = async () => [deployed.indexes];
+      listFields = async () => [deployed.fields];
     },
   },
 }));
 
 const GROUPS = 'projects/tilia/databases/(default)/collectionGroups';
 const check = () => checkIndexes({ projectId: 'tilia', isEmulated: false });
-const field = (path) => mockDeployed.fields.find(({ name }) => name === `${GROUPS}/${path}`);
+const field = (path) => deployed.fields.find(({ name }) => name === `${GROUPS}/${path}`);
 
 beforeEach(() => {
-  mockDeployed.indexes = indexes.map(({ collectionGroup, queryScope, fields }, id) => ({
+  deployed.indexes = indexes.map(({ collectionGroup, queryScope, fields }, id) => ({
     name: `${GROUPS}/${collectionGroup}/indexes/${id}`,
     queryScope,
     fields: [...fields, { fieldPath: '__name__', order: 'ASCENDING' }],
     state: 'READY',
   }));
-  mockDeployed.fields = fieldOverrides.map(
-    ({ collectionGroup, fieldPath, ttl, indexes: ofField }) => ({
-      name: `${GROUPS}/${collectionGroup}/fields/${fieldPath}`,
-      ttlConfig: ttl ? { state: 'ACTIVE' } : null,
-      indexConfig: {
-        indexes: ofField.map(({ queryScope, ...mode }) => ({
-          queryScope,
-          fields: [{ fieldPath, ...mode }],
-          state: 'READY',
-        })),
-      },
-    }),
-  );
+  deployed.fields = fieldOverrides.map(({ collectionGroup, fieldPath, ttl, indexes: ofField }) => ({
+    name: `${GROUPS}/${collectionGroup}/fields/${fieldPath}`,
+    ttlConfig: ttl ? { state: 'ACTIVE' } : null,
+    indexConfig: {
+      indexes: ofField.map(({ queryScope, ...mode }) => ({
+        queryScope,
+        fields: [{ fieldPath, ...mode }],
+        state: 'READY',
+      })),
+    },
+  }));
 });
 
 test('all that is declared and ready passes', async () => {
@@ -43,7 +41,7 @@ test('all that is declared and ready passes', async () => {
 });
 
 test('a missing index, one being built and a broken expiry are each named', async () => {
-  mockDeployed.indexes = mockDeployed.indexes.filter(({ name }) => !name.includes('/profiles/'));
+  deployed.indexes = deployed.indexes.filter(({ name }) => !name.includes('/profiles/'));
   field('votes/fields/postId').indexConfig.indexes[1].state = 'CREATING';
   field('smsCodes/fields/expiresAt').ttlConfig.state = 'NEEDS_REPAIR';
 

@@ -5,9 +5,9 @@ import { useSession } from '@/lib/stores/session';
 import { closeAllLists, holdList, listFor, reloadAllLists } from '@/lib/sync/lists';
 import { LiveList } from '@/lib/sync/liveList';
 
-jest.mock('@/lib/failures', () => ({ inBackground: () => {} }));
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-jest.useFakeTimers();
+vi.mock('@/lib/failures', () => ({ inBackground: () => {} }));
+vi.mock('expo-crypto', () => import('node:crypto'));
+vi.useFakeTimers();
 
 const PAGE_SIZE = 3;
 const compare = (one, other) => one.rank - other.rank;
@@ -153,7 +153,7 @@ test('a listener that fails keeps its rows and subscribes again', () => {
   const list = open(db);
   db.listeners.forEach(({ observer }) => observer.onFailure('failed'));
   expect(list.state()).toMatchObject({ rows: db.rows, status: 'reconnecting' });
-  jest.advanceTimersByTime(1000);
+  vi.advanceTimersByTime(1000);
   db.answer();
   expect(list.state().status).toBe('live');
 });

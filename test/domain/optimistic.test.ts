@@ -6,9 +6,9 @@ import {
   useOptimisticUpdates,
 } from '@/lib/sync/optimistic';
 
-jest.mock('@react-native-community/netinfo', () => ({ configure() {}, addEventListener() {} }));
-jest.mock('@/lib/i18n', () => ({ i18n: { t: (key) => key } }));
-jest.useFakeTimers();
+vi.mock('@react-native-community/netinfo', () => ({ configure() {}, addEventListener() {} }));
+vi.mock('@/lib/i18n', () => ({ i18n: { t: (key) => key } }));
+vi.useFakeTimers();
 
 const shownVote = () => useOptimisticUpdates.getState().vote?.value;
 
@@ -20,7 +20,7 @@ beforeEach(() => {
 test('a update ends by itself, also when no screen shows it', async () => {
   await updateOptimistically('vote', 'yes', async () => {});
   expect(shownVote()).toBe('yes');
-  jest.runAllTimers();
+  vi.runAllTimers();
   expect(shownVote()).toBeUndefined();
 });
 
@@ -33,12 +33,12 @@ test('a refused tap does not take back a later one', async () => {
 
 test('the next person on the phone neither sees nor sends the taps of the last', async () => {
   let answer;
-  const send = jest.fn(() => new Promise((resolve) => (answer = resolve)));
+  const send = vi.fn(() => new Promise((resolve) => (answer = resolve)));
   const taps = [
     updateOptimistically('vote', 'yes', send),
     updateOptimistically('vote', 'no', send),
   ];
-  await jest.runAllTimersAsync();
+  await vi.runAllTimersAsync();
 
   dropAllOptimisticUpdates();
   useSession.setState({ userId: 'beat' });

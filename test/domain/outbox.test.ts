@@ -10,12 +10,12 @@ import { Outbox } from '@/lib/sync/outbox';
 
 import { newDisk } from '../support/disk';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-jest.mock('@react-native-community/netinfo', () => ({ configure() {}, addEventListener() {} }));
-jest.mock('@/lib/i18n', () => ({ i18n: { t: (key) => key } }));
-jest.mock('@/lib/stores/toast', () => ({ showToast: jest.fn() }));
-jest.mock('@/lib/api/call', () => ({ call: jest.fn() }));
-jest.useFakeTimers();
+vi.mock('expo-crypto', () => import('node:crypto'));
+vi.mock('@react-native-community/netinfo', () => ({ configure() {}, addEventListener() {} }));
+vi.mock('@/lib/i18n', () => ({ i18n: { t: (key) => key } }));
+vi.mock('@/lib/stores/toast', () => ({ showToast: vi.fn() }));
+vi.mock('@/lib/api/call', () => ({ call: vi.fn() }));
+vi.useFakeTimers();
 
 const PICTURES = ['front', 'back'].map((name) => [`accounts/anna/drafts/sofa/${name}.jpg`, name]);
 const sofa = {
@@ -26,7 +26,7 @@ const sofa = {
 const note = { id: 'note', content: 'A note', pictures: [] };
 
 const never = () => new Promise(() => {});
-const timePasses = () => jest.advanceTimersByTimeAsync(5 * MINUTE);
+const timePasses = () => vi.advanceTimersByTimeAsync(5 * MINUTE);
 
 const offline = () => Promise.reject(new Refusal('offline'));
 const texts = () => [...received.values()].map(([text]) => text);
@@ -34,7 +34,7 @@ const texts = () => [...received.values()].map(([text]) => text);
 let disk, received, media, server;
 
 beforeEach(() => {
-  jest.clearAllMocks();
+  vi.clearAllMocks();
   call.mockResolvedValue();
   useSession.setState({ userId: 'anna' });
   useNetwork.setState({ online: true });
@@ -49,7 +49,7 @@ beforeEach(() => {
 
 /** Starts the app afresh. It is ended after so many `steps`: the start or end of anything it asks. */
 function startApp({ steps = Infinity } = {}) {
-  jest.clearAllTimers();
+  vi.clearAllTimers();
   const goOn = () => (steps-- > 0 ? undefined : never());
   const mortal =
     (service, name) =>
@@ -142,7 +142,7 @@ describe('a picture', () => {
   const reported = () => new Set(call.mock.calls.flatMap(([, { urls }]) => urls));
 
   test('whose upload hangs is tried again by itself, and only what is missing', async () => {
-    const upload = jest
+    const upload = vi
       .spyOn(media, 'upload')
       .mockResolvedValueOnce('front')
       .mockImplementationOnce(never);
@@ -160,7 +160,7 @@ describe('a picture', () => {
   ])(
     'that the store keeps refusing holds up no text, and goes at once after %s',
     async (_, act) => {
-      const outage = jest.spyOn(media, 'upload').mockRejectedValue(new Error('Store is down'));
+      const outage = vi.spyOn(media, 'upload').mockRejectedValue(new Error('Store is down'));
       const outbox = startApp();
       await outbox.submit(sofa);
       await outbox.submit(note);
@@ -170,14 +170,14 @@ describe('a picture', () => {
 
       outage.mockRestore();
       act(outbox);
-      await jest.advanceTimersByTimeAsync(0);
+      await vi.advanceTimersByTimeAsync(0);
       expect(texts()).toEqual(['A note', 'A sofa']);
     },
   );
 
   test('on a dead network that looks alive keeps its place, and goes out by itself', async () => {
     call.mockImplementation(offline);
-    const outage = jest.spyOn(media, 'upload').mockRejectedValue(new Error('Request failed'));
+    const outage = vi.spyOn(media, 'upload').mockRejectedValue(new Error('Request failed'));
     const outbox = startApp();
     await outbox.submit(sofa);
     await outbox.submit(note);
@@ -191,12 +191,12 @@ describe('a picture', () => {
   });
 
   test('is uploaded anew once the server may have swept it', async () => {
-    const upload = jest.spyOn(media, 'upload');
+    const upload = vi.spyOn(media, 'upload');
     server.save = () => Promise.reject(new Refusal('suspended'));
     const outbox = startApp();
     await outbox.submit(sofa);
     const uploadsAfter = async (wait) => {
-      await jest.advanceTimersByTimeAsync(wait);
+      await vi.advanceTimersByTimeAsync(wait);
       outbox.retry('sofa');
       await timePasses();
       return upload.mock.calls.length;
@@ -256,7 +256,7 @@ describe('a waiting draft that is opened again', () => {
   test('while a try is on its way keeps its pictures, and arrives once', async () => {
     const { save } = server;
     const outbox = startApp();
-    jest.spyOn(server, 'save').mockImplementationOnce((...sent) => {
+    vi.spyOn(server, 'save').mockImplementationOnce((...sent) => {
       outbox.reopen('sofa');
       return save(...sent);
     });
@@ -276,16 +276,16 @@ describe('typing', () => {
   async function type(outbox, text) {
     for (let length = 1; length <= text.length; length += 1) {
       await outbox.keepUnfinished({ ...note, content: text.slice(0, length) });
-      await jest.advanceTimersByTimeAsync(SECOND / 5);
+      await vi.advanceTimersByTimeAsync(SECOND / 5);
     }
   }
 
   test('is written at the first letter, every five seconds and after a pause', async () => {
-    const write = jest.spyOn(disk, 'write');
+    const write = vi.spyOn(disk, 'write');
     const text = 'x'.repeat(60);
     await type(startApp(), text);
     expect(write).toHaveBeenCalledTimes(3);
-    await jest.advanceTimersByTimeAsync(SECOND);
+    await vi.advanceTimersByTimeAsync(SECOND);
     expect([write.mock.calls.length, onDisk()]).toEqual([4, text]);
   });
 
@@ -296,7 +296,7 @@ describe('typing', () => {
     const outbox = startApp();
     await type(outbox, 'Hello');
     leave(outbox);
-    await jest.advanceTimersByTimeAsync(0);
+    await vi.advanceTimersByTimeAsync(0);
     expect(onDisk()).toBe('Hello');
   });
 
@@ -311,7 +311,7 @@ describe('typing', () => {
 });
 
 test('while the server is gone drafts wait, and then go out in order by themselves', async () => {
-  const outage = jest.spyOn(server, 'save').mockRejectedValue(new Refusal('offline'));
+  const outage = vi.spyOn(server, 'save').mockRejectedValue(new Refusal('offline'));
   const outbox = startApp();
   await outbox.submit(sofa);
   await outbox.submit(note);
@@ -356,12 +356,12 @@ test('a field shows the unfinished draft that was touched last, then the one bef
 
 test('a PDF outlasts a restart, and is uploaded once and as a PDF', async () => {
   const pdf = { name: 'Budget.pdf', size: 900 };
-  media.uploadPdf = jest.fn(async () => 'stored');
-  server.save = jest.fn(offline);
+  media.uploadPdf = vi.fn(async () => 'stored');
+  server.save = vi.fn(offline);
   const documents = [{ ...pdf, path: 'accounts/anna/drafts/note/1.pdf', url: null }];
   await startApp().submit({ ...note, documents });
   await timePasses();
-  server.save = jest.fn(async () => {});
+  server.save = vi.fn(async () => {});
   expect(await draftsAfterRestart()).toEqual([]);
   expect(media.uploadPdf).toHaveBeenCalledTimes(1);
   expect(server.save.mock.lastCall[2]).toEqual([{ ...pdf, url: 'stored' }]);

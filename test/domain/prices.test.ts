@@ -37,7 +37,7 @@ test.each([
 });
 
 test('a price that is shown and saved again stays the same', () => {
-  const stays = (rappen) => expect(parsePrice(formatAmount(rappen))).toBe(rappen);
+  const stays = (rappen) => void expect(parsePrice(formatAmount(rappen))).toBe(rappen);
   fc.assert(fc.property(fc.nat(MAX_PRICE_RAPPEN), stays), { seed: 3 });
 });
 

@@ -5,9 +5,9 @@ import { FILE_MIGRATIONS } from '@/lib/sync/fileMigrations';
 import { readStored, writeStored } from '@/lib/sync/storedJson';
 import { newDisk } from '../support/disk';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-jest.mock('@/lib/failures', () => ({ inBackground() {} }));
-jest.mock('@/lib/sync/fileMigrations', () => ({ FILE_MIGRATIONS: [] }));
+vi.mock('expo-crypto', () => import('node:crypto'));
+vi.mock('@/lib/failures', () => ({ inBackground() {} }));
+vi.mock('@/lib/sync/fileMigrations', () => ({ FILE_MIGRATIONS: [] }));
 
 const POSTS = 'accounts/anna/drafts/posts.json';
 const inFormat1 = (data) => JSON.stringify({ format: 1, data });

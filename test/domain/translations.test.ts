@@ -4,7 +4,7 @@ import { i18n, startTranslations } from '@/lib/i18n';
 import { bundledTexts } from '@/lib/i18n/bundled';
 import { formatMoment } from '@/lib/i18n/dates';
 
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'fr' }] }));
+vi.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'fr' }] }));
 
 const leavesOf = (node, key) =>
   typeof node.en === 'string'

@@ -104,7 +104,7 @@ test('a token belongs to the last account on that phone, and a dead one is dropp
   await beat.call(registerPushToken, { token: 'handed-on', platform: 'ios' });
   await anna.call(registerPushToken, { token: 'handed-on', platform: 'ios' });
   await beat.call(registerPushToken, { token: 'lost', platform: 'android' });
-  const send = jest.fn(async () => ({ deadTokens: ['lost'] }));
+  const send = vi.fn(async () => ({ deadTokens: ['lost'] }));
   server.services.push = { send };
   await notifyRegion();
   await server.runJobs();
@@ -120,7 +120,7 @@ test.each([
 ])('a failed push is not tried again for someone who has lost the %s', async (_, field, all) => {
   const subject = await all().add({ audiences: [`user:${beat.id}`] });
   const working = server.services.push;
-  const send = jest.fn().mockRejectedValue(new Error('down'));
+  const send = vi.fn().mockRejectedValue(new Error('down'));
   server.services.push = { send };
   await notifyRegion({ [field]: subject.id });
   await server.runJobs();

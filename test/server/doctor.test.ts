@@ -27,7 +27,7 @@ function deployWith(services) {
 /** Stands in for Eventarc, which tells the triggers of each write. */
 function deliverWrites() {
   const { set } = DocumentReference.prototype;
-  jest.spyOn(DocumentReference.prototype, 'set').mockImplementation(async function (data) {
+  vi.spyOn(DocumentReference.prototype, 'set').mockImplementation(async function (data) {
     const change = (await this.get()).exists ? 'updated' : 'created';
     await set.call(this, data);
     for (const { name, collection, on } of CLOUD_FUNCTIONS) {
@@ -47,7 +47,7 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  jest.restoreAllMocks();
+  vi.restoreAllMocks();
   await restoreSnapshot();
   server.time = Date.now();
   await Promise.all((await jobs().get()).docs.map(({ ref }) => ref.delete()));
@@ -120,7 +120,7 @@ test.each([
   ],
   [
     /^Sign-in tokens: failed.*TokenCreator/,
-    () => jest.spyOn(getAuth(), 'createCustomToken').mockImplementation(down),
+    () => vi.spyOn(getAuth(), 'createCustomToken').mockImplementation(down),
   ],
   [/^DIGEST_KEY: is missing/, () => deployWith({ digestKey: () => '' })],
   [/^Stored data: .*migrate/, () => getFirestore().doc('migrations/progress').delete()],

@@ -5,15 +5,15 @@ import { call } from '@/lib/api/call';
 import { provideServices } from '@/lib/services';
 import { serveFunctions } from '../support/http';
 
-const reportFault = jest.fn();
-const api = jest.fn();
+const reportFault = vi.fn();
+const api = vi.fn();
 const refusalOfCall = () => call('savePost', {}).catch(({ code }) => code);
 
 beforeAll(async () => {
   const functions = getFunctions(initializeApp({}), await serveFunctions({ api }));
   provideServices({ backend: { functions }, reportFault });
 });
-beforeEach(() => reportFault.mockClear());
+beforeEach(() => void reportFault.mockClear());
 
 test.each([
   [401, 'serverRefused'],

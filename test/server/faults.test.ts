@@ -10,11 +10,10 @@ import { anna, beat, DOCUMENTS, restoreSnapshot } from '../support/snapshot';
 import { endpointNamed } from '../support/validCalls';
 
 // A stand-in that works answers before any timer, so no deadline needs to be waited for.
-jest.mock('@/domain/durations', () => {
-  const durations = jest.requireActual('@/domain/durations');
+vi.mock('@/domain/durations', async (importOriginal) => {
+  const durations = await importOriginal();
   return { ...durations, withDeadline: (work) => durations.withDeadline(work, 0) };
 });
-jest.mock('firebase-functions/logger', () => ({ warn() {}, error() {} }));
 
 const COMMENTED = 'Beat Muster commented on your post';
 const comment = () => beat.call(saveComment, { id: 'new', postId: 'fair', body: 'Lovely' });
@@ -33,7 +32,7 @@ describe.each([
 ])('a service that %s', (_, broken) => {
   test('SMS: the person is told, and the next code works', async () => {
     const phone = '079 000 00 02';
-    jest.spyOn(server.services.sms, 'send').mockImplementationOnce(broken);
+    vi.spyOn(server.services.sms, 'send').mockImplementationOnce(broken);
     expect(await refusalOf(beat.call(requestCode, { phone }))).toBe('smsFailed');
 
     await beat.call(requestCode, { phone });
@@ -43,7 +42,7 @@ describe.each([
   });
 
   test('push: the list in the app has the news at once, and one push follows', async () => {
-    jest.spyOn(server.services.push, 'send').mockImplementationOnce(broken);
+    vi.spyOn(server.services.push, 'send').mockImplementationOnce(broken);
     await comment();
     expect(await server.pushesTo(anna)).toEqual([]);
     expect(await noticesOfComment()).toHaveLength(1);
@@ -55,7 +54,7 @@ describe.each([
   test('media: the post goes at once, and its picture when the store is back', async () => {
     const [url] = DOCUMENTS['posts/sledge'].imageUrls;
     server.pictures.add(url);
-    const outage = jest.spyOn(server.services.media, 'remove').mockImplementation(broken);
+    const outage = vi.spyOn(server.services.media, 'remove').mockImplementation(broken);
     await anna.call(deletePost, { postId: 'sledge' });
     for (const pause of [MINUTE, DAY]) {
       await server.runJobs();
@@ -73,7 +72,7 @@ describe.each([
 test('an identity that Firebase Auth failed to delete is deleted at the next try', async () => {
   await getAuth().createUser({ uid: beat.id });
   const errors = [{ index: 0, error: new Error('Internal error') }];
-  jest.spyOn(getAuth(), 'deleteUsers').mockResolvedValueOnce({ failureCount: 1, errors });
+  vi.spyOn(getAuth(), 'deleteUsers').mockResolvedValueOnce({ failureCount: 1, errors });
   await beat.call(endpointNamed('deleteAccount'), {});
   await server.runJobs();
   expect(await getAuth().getUser(beat.id)).toMatchObject({ uid: beat.id });

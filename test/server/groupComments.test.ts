@@ -71,7 +71,7 @@ test('it goes with its group', async () => {
 });
 
 test('an edit and a repeated send read no other comments', async () => {
-  const queries = jest.spyOn(Query.prototype, 'get');
+  const queries = vi.spyOn(Query.prototype, 'get');
   const edit = { ...comment, sendId: 'edit', body: 'It is mended.' };
   await clerk.call(saveComment, edit);
   await clerk.call(saveComment, edit);

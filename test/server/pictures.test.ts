@@ -10,8 +10,6 @@ import { foundGroup } from '../support/groups';
 import { readAll, server } from '../support/server';
 import { publish } from '../support/village';
 
-jest.mock('firebase-functions/logger', () => ({ warn() {}, error() {} }));
-
 let anna, beat;
 
 beforeEach(async () => {

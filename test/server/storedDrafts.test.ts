@@ -14,10 +14,13 @@ import { clientOf } from '../support/rules';
 import { read, server } from '../support/server';
 import { endpointNamed } from '../support/validCalls';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-jest.mock('@react-native-community/netinfo', () => ({ configure() {}, addEventListener() {} }));
-jest.mock('@/lib/i18n', () => ({ i18n: { t: (key) => key } }));
-jest.mock('@/lib/api/call', () => ({ ...jest.requireActual('@/lib/api/call'), call: jest.fn() }));
+vi.mock('expo-crypto', () => import('node:crypto'));
+vi.mock('@react-native-community/netinfo', () => ({ configure() {}, addEventListener() {} }));
+vi.mock('@/lib/i18n', () => ({ i18n: { t: (key) => key } }));
+vi.mock('@/lib/api/call', async (importOriginal) => ({
+  ...(await importOriginal()),
+  call: vi.fn(),
+}));
 
 const POSTS_FILE = 'accounts/anna/drafts/posts.json';
 const PHONE_FILES = RELEASE_1_0.phoneFiles;

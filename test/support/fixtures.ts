@@ -8,6 +8,8 @@ const changed = new Set();
 let inDatabase = {};
 
 // Each write of the Admin SDK goes through a batch.
+const unwatched = Object.getOwnPropertyDescriptors(WriteBatch.prototype);
+afterAll(() => void Object.defineProperties(WriteBatch.prototype, unwatched));
 for (const method of ['create', 'set', 'update', 'delete']) {
   const original = WriteBatch.prototype[method];
   WriteBatch.prototype[method] = function (ref, ...rest) {
@@ -54,13 +56,16 @@ export async function readDatabase() {
   return documents;
 }
 
+/** A migration takes seconds, so its result outlasts the test file. */
+const migratedInThisWorker = (globalThis.migratedFixtures ??= {});
+
 function fixtureOf(release, takenAt) {
   const readFile = (name) =>
     JSON.parse(readFileSync(`test/fixtures/${release}/${name}.json`, 'utf8'), (_, value) =>
       value?.timestamp ? Timestamp.fromMillis(value.timestamp) : value,
     );
   const stored = readFile('firestore');
-  const migrated = {};
+  const migrated = (migratedInThisWorker[release] ??= {});
 
   return {
     release,

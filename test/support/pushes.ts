@@ -12,7 +12,7 @@ export async function newPushesTo(person) {
 /** Does something while the push service is down, and returns the payloads that it failed on. */
 export async function duringOutage(act, duration = 0) {
   const working = server.services.push;
-  const send = jest.fn().mockRejectedValue(new Error('down'));
+  const send = vi.fn().mockRejectedValue(new Error('down'));
   server.services.push = { send };
   await act();
   await server.runJobs();

@@ -3,8 +3,8 @@ import { Transaction } from '@/functions/src/core/transaction';
 /** Runs `slow` up to its first commit that writes a post, then all of `quick`, then the rest. */
 export async function overtaken(slow, quick) {
   const { commit } = Transaction.prototype;
-  const writes = ['set', 'update', 'delete'].map((name) => jest.spyOn(Transaction.prototype, name));
-  const commits = jest.spyOn(Transaction.prototype, 'commit');
+  const writes = ['set', 'update', 'delete'].map((name) => vi.spyOn(Transaction.prototype, name));
+  const commits = vi.spyOn(Transaction.prototype, 'commit');
   const stopSpying = () => [commits, ...writes].forEach((spy) => spy.mockRestore());
 
   commits.mockImplementation(async function () {

@@ -1,16 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getApps, initializeApp } from 'firebase-admin/app';
 import { JobRunner } from '@/functions/src/core/jobRunner';
 import { DEFAULT_SMS_POLICY } from '@/functions/src/core/services';
 import { JOB_KINDS } from '@/functions/src/createFunctions';
 import { complaintAboutIndexes } from './indexes';
 import { foundVillage } from './village';
 
-export const projectId = `demo-${randomUUID().slice(0, 8)}`;
+const app = getApps()[0] ?? initializeApp({ projectId: `demo-${randomUUID().slice(0, 8)}` });
+
+/** This worker's own project in the emulators. Each test file finds it empty. */
+export const { projectId } = app.options;
 
 /**
- * The server in this process, on an emulator project of this test file's own. Its clock stands
- * still until a test moves `time`, and its jobs wait for `runJobs`.
+ * The server in this process. Its clock stands still until a test moves `time`, and its jobs wait
+ * for `runJobs`.
  */
 export const server = {
   time: 0,
@@ -56,17 +59,24 @@ const workingServices = () => ({
   },
 });
 
-const app = initializeApp({ projectId });
+async function erase(host, path) {
+  const url = `http://${host}/emulator/v1/projects/${projectId}/${path}`;
+  const { ok, status } = await fetch(url, { method: 'DELETE', headers: { Connection: 'close' } });
+  if (!ok) throw new Error(`The emulator did not erase ${path}: ${status}`);
+}
 
 function reset() {
   Object.assign(server, { time: Date.now(), sms: [], pushes: [] });
   Object.assign(server.services, workingServices());
 }
 
-beforeAll(reset);
+beforeAll(async () => {
+  await erase(process.env.FIRESTORE_EMULATOR_HOST, 'databases/(default)/documents');
+  await erase(process.env.FIREBASE_AUTH_EMULATOR_HOST, 'accounts');
+  reset();
+});
 beforeEach(reset);
 afterAll(async () => {
-  await deleteApp(app);
   const complaint = await complaintAboutIndexes(projectId);
   if (complaint) throw new Error(complaint);
 });

@@ -49,7 +49,7 @@ test('a database that starts empty is current', async () => {
 
 test('interrupted after every page, it still visits each document once', async () => {
   const steps = [counting('first')];
-  const interrupt = jest.fn(() => {
+  const interrupt = vi.fn(() => {
     throw new Error('Interrupted');
   });
   while ((await pendingSteps(steps)).length > 0) await run(steps, interrupt).catch(() => {});

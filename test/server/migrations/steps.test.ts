@@ -8,8 +8,8 @@ import { server } from '../../support/server';
 beforeAll(RELEASE_1_0.restore);
 beforeEach(RELEASE_1_1.restore);
 
-describe.each(STEPS)('$name', ({ name }) => {
-  jest.requireActual(`./steps/${name}`);
+describe.each(STEPS)('$name', async ({ name }) => {
+  await import(`./steps/${name}.ts`);
 });
 
 test.each([RELEASE_1_1, RELEASE_1_0, RELEASE_2_0])(

@@ -1,0 +1,52 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { defineConfig } from 'vitest/config';
+import { BaseSequencer } from 'vitest/node';
+
+const testsIn = (folder) =>
+  readdirSync(folder, { recursive: true })
+    .map((name) => `${folder}/${name}`)
+    .filter((file) => file.endsWith('.test.ts'));
+
+const mocksModules = (file) => readFileSync(file, 'utf8').includes('vi.mock(');
+
+/** Files share their workers. One that mocks a module gets its own, since a mock would stay. */
+function suite(name, folders) {
+  const files = folders.flatMap(testsIn);
+  const mocking = files.filter(mocksModules);
+  return [
+    { extends: true, test: { name, include: files, exclude: mocking, isolate: false } },
+    { extends: true, test: { name: `${name}, with mocks`, include: mocking } },
+  ];
+}
+
+const isLong = ({ moduleId }) =>
+  /\/(leaks|callables|steps|storedData|storedDemo)\.test/.test(moduleId);
+
+/** Leaves no worker alone with a long file at the end. A first run would go by the files' sizes. */
+class LongFirst extends BaseSequencer {
+  async sort(files) {
+    return (await super.sort(files)).sort((a, b) => isLong(b) - isLong(a));
+  }
+}
+
+/** The suites that run in Node. Run through `npm test`, which starts the emulators for `server`. */
+export default defineConfig({
+  resolve: { alias: { '@': import.meta.dirname } },
+  test: {
+    projects: [
+      ...suite('domain', ['test/domain']),
+      ...suite('server', ['test/server', 'test/rules']),
+    ],
+    runner: './vitest.runner.mjs',
+    sequence: { sequencer: LongFirst },
+    globals: true,
+    maxWorkers: Math.min(availableParallelism(), 8),
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    // Tests make services fail on purpose, and the server logs that.
+    silent: 'passed-only',
+    slowTestThreshold: 10_000,
+    reporters: ['default', 'json'],
+  },
+});
