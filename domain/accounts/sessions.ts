@@ -26,8 +26,11 @@ export function ownSession({ user, sessionId }: Account): DeviceSession | undefi
 /** Reading makes no call, so the app tells the server now and then that it is still in use. */
 export function isRenewalDue(account: Account, now: number): boolean {
   const session = ownSession(account);
-  const period = session?.isTemporary ? TEMPORARY_SESSION.renewedAfter : DAY;
-  return !session || now - session.activeAt >= period;
+  if (!session) return true;
+  const age = now - session.activeAt;
+  if (session.isTemporary) return age >= TEMPORARY_SESSION.renewedAfter;
+  // Only a person's other devices show the day on which this one was last used.
+  return age >= (sessionsOf(account.user).length > 1 ? DAY : 7 * DAY);
 }
 
 /** What a device signs in with. */

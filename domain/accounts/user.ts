@@ -21,7 +21,7 @@ export interface User {
   sessions: Record<string, DeviceSession>;
   /** Copies of their push tokens, so that a push costs no further read. The newest comes last. */
   pushDevices?: RegisteredDevice[];
-  /** When any device last used the account, to the day. */
+  /** When any device last used the account, to the week. */
   activeAt: number;
   suspended: boolean;
   role: 'resident' | 'moderator';

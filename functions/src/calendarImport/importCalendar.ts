@@ -88,8 +88,10 @@ async function carryOut(
   const possible = steps.filter(({ outcome }) => outcome !== 'tooLong');
   for (const some of inCommits(possible)) {
     await transact(async (tx) => {
-      await requireOpenGroup(tx, context.groupId);
-      const stored = await tx.getAll(some.map(({ postId }) => posts().doc(postId)));
+      const [stored] = await Promise.all([
+        tx.getAll(some.map(({ postId }) => posts().doc(postId))),
+        requireOpenGroup(tx, context.groupId),
+      ]);
       const commit = { ...context, tx, heldByTitle: new Map<string, string>() };
       for (const [index, step] of some.entries()) await writeDate(step, stored[index], commit);
     });

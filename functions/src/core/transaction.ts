@@ -29,29 +29,21 @@ export class Transaction {
   private readonly batch = getFirestore().batch();
   /** By path: the document as it was first read. */
   private readonly reads = new Map<string, DocumentSnapshot<unknown>>();
-  /** By path: what `getAll` has asked for, so that a document is fetched and billed once. */
-  private readonly fetches = new Map<string, Promise<Map<string, DocumentSnapshot>>>();
+  /** By path: what `get` has asked for, so that a document is fetched and billed once. */
+  private readonly fetches = new Map<string, Promise<DocumentSnapshot>>();
+  private nextRequest?: { refs: DocumentReference[]; answer: Promise<DocumentSnapshot[]> };
   private readonly writes: Write[] = [];
   private readonly seen = new Set<string>();
   private readonly gathered = new Map<string, { items: unknown[]; finish: () => unknown }>();
 
   async get<Data>(ref: DocumentReference<Data>): Promise<Data | undefined> {
-    return (await this.getAll([ref]))[0];
+    const fetch = this.fetches.get(ref.path) ?? this.fetch(ref as DocumentReference);
+    this.fetches.set(ref.path, fetch);
+    return (await fetch).data() as Data | undefined;
   }
 
-  async getAll<Data>(refs: DocumentReference<Data>[]): Promise<(Data | undefined)[]> {
-    const unread = refs.filter(({ path }) => !this.fetches.has(path)) as DocumentReference[];
-    if (unread.length > 0) {
-      const fetch = getFirestore()
-        .getAll(...unread)
-        .then((found) => new Map(found.map((one) => [one.ref.path, this.remember(one)])));
-      unread.forEach(({ path }) => this.fetches.set(path, fetch));
-    }
-    return Promise.all(
-      refs.map(
-        async ({ path }) => (await this.fetches.get(path))?.get(path)?.data() as Data | undefined,
-      ),
-    );
+  getAll<Data>(refs: DocumentReference<Data>[]): Promise<(Data | undefined)[]> {
+    return Promise.all(refs.map((ref) => this.get(ref)));
   }
 
   async query<Data>(query: Query<Data>): Promise<QueryDocumentSnapshot<Data>[]> {
@@ -136,6 +128,20 @@ export class Transaction {
       if (CONFLICTS.includes((error as { code: GrpcStatus }).code)) return false;
       throw error;
     }
+  }
+
+  /** Documents that are asked for in the same moment share one request. */
+  private async fetch(ref: DocumentReference): Promise<DocumentSnapshot> {
+    if (!this.nextRequest) {
+      const refs: DocumentReference[] = [];
+      const answer = Promise.resolve().then(() => {
+        this.nextRequest = undefined;
+        return getFirestore().getAll(...refs);
+      });
+      this.nextRequest = { refs, answer };
+    }
+    const index = this.nextRequest.refs.push(ref) - 1;
+    return this.remember((await this.nextRequest.answer)[index] as DocumentSnapshot);
   }
 
   private remember<Data>(snapshot: DocumentSnapshot<Data>): DocumentSnapshot<Data> {
