@@ -13,7 +13,7 @@ interface View extends Record<string, unknown> {
 /** The policy lets no script run, and nothing load from elsewhere. */
 export const PAGE_HEADERS = {
   'Content-Type': 'text/html; charset=utf-8',
-  'Content-Security-Policy': "default-src 'none'; style-src 'unsafe-inline'; img-src 'self'",
+  'Content-Security-Policy': "default-src 'none'; style-src 'unsafe-inline'; img-src 'self' data:",
   'Referrer-Policy': 'no-referrer',
 };
 
@@ -26,6 +26,8 @@ const LAYOUT = `<!doctype html>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>{{title}}</title>
+{{! Without an icon, a browser asks the host for one and gets a 404. }}
+<link rel="icon" href="data:,">
 {{#preview}}
 <meta property="og:type" content="website">
 <meta property="og:site_name" content="Tilia">

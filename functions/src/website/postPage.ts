@@ -26,11 +26,12 @@ import { pageUrl, shownPost, TEXT_AND_CHOICES } from './shownPost';
 const PREVIEW_LENGTH = 160;
 
 const STYLE = `
-  article > h1 { margin: 4px 0 0; font-size: clamp(22px, 7vw, 30px); line-height: 1.2 }
+  article > h1 { margin: 4px 0 0; font-size: clamp(19px, 6.1vw, 30px); line-height: 1.2 }
   .fact { font-size: 1.15em; font-weight: 600 }
   img { display: block; width: 100%; max-height: 80vh; margin-top: 16px; border-radius: 12px; object-fit: contain }
   .plain small { display: block; font-weight: 400 }
   .plain, aside .action { color: var(--accent); background: var(--card); border: 1px solid var(--edge) }
+  @media screen { article > .author, .fact { font-size: clamp(16px, 4.4vw, 18px) } }
   @media print {
     main { font-size: {{typeSizes.text}}pt }
     article { display: flex; flex-direction: column; min-height: 265mm }
