@@ -43,6 +43,7 @@ export function HidingForm({ target }: { target: Target }): ReactElement {
   return (
     <Screen
       title={title}
+      subtitle={preview.authorName ?? undefined}
       onBack={goBack}
       footer={mayDecide && <Button variant="danger" label={title} busy={busy} onPress={submit} />}
     >

@@ -37,6 +37,7 @@ export function StatementButton(props: Props): ReactElement {
           name="text"
           limit={MODERATION_LIMITS.text}
           multiline
+          autoFocus
         />
         <Button label={sendLabel} variant={variant} busy={busy} onPress={submit} />
       </Sheet>
