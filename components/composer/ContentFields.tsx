@@ -3,9 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/forms/FormText';
 import { viewOf } from '@/components/posts/views';
-import { ScopeField } from '@/components/series/ScopeField';
 import { POST_LIMITS } from '@/domain/postBase/input';
-import { useIsAlert } from '@/hooks/news/useAlertChoice';
+import { isUrgent } from '@/domain/posts/form';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
 
 /** Title and text, and whatever the post's type needs. */
@@ -13,17 +12,17 @@ export function ContentFields({ control }: ComposerPart): ReactElement {
   const { t } = useTranslation();
   const [type, original] = useWatch({ control, name: ['type', 'original'] });
   const isByGroup = useWatch({ control, name: 'authorGroupId' }) !== null;
-  const isAlert = useIsAlert({ control });
-  const { exampleTitle, titleLabel, LeadFields, Fields } = viewOf(type);
+  const urgent = useWatch({ control, compute: isUrgent });
+  const { exampleTitle, titleLabel, TopFields, LeadFields, Fields } = viewOf(type);
   const example = t('composer.example', { title: exampleTitle() });
   return (
     <>
-      <ScopeField control={control} />
+      {TopFields && <TopFields control={control} />}
       <FormText
         control={control}
         name="title"
         label={titleLabel?.() ?? t('composer.title')}
-        hint={original || isAlert ? undefined : example}
+        hint={original || urgent ? undefined : example}
         limit={POST_LIMITS.title}
       />
       {LeadFields && <LeadFields control={control} />}
@@ -31,7 +30,7 @@ export function ContentFields({ control }: ComposerPart): ReactElement {
         control={control}
         name="body"
         label={t('composer.body')}
-        hint={isByGroup && !isAlert ? t('composer.formatHint') : undefined}
+        hint={isByGroup && !urgent ? t('composer.formatHint') : undefined}
         limit={POST_LIMITS.body}
         multiline
       />

@@ -6,10 +6,10 @@ import type { IconName } from '@/constants/ui';
 import { isForGroups, type Visibility } from '@/domain/accounts/audiences';
 import { ownTeams } from '@/domain/groups/team';
 import { homeOfAuthor, mayWriteInPublic, meaningOf } from '@/domain/posts/addressing';
+import { isUrgent } from '@/domain/posts/form';
 import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useField } from '@/hooks/forms/useField';
-import { useIsAlert } from '@/hooks/news/useAlertChoice';
 import type { ComposerPart } from '@/hooks/posts/useComposer';
 import { teamOptions } from './groupOptions';
 
@@ -31,7 +31,7 @@ export function VisibilityField({ control }: ComposerPart): ReactElement | null 
     control,
     name: ['authorGroupId', 'groupIds', 'forumId'],
   });
-  const isAlert = useIsAlert({ control });
+  const urgent = useWatch({ control, compute: isUrgent });
   const [beganInForum] = useState(
     groupIds.length > 0 && ['groupInternal', 'team'].includes(visibility.value),
   );
@@ -40,7 +40,7 @@ export function VisibilityField({ control }: ComposerPart): ReactElement | null 
 
   const offered: Visibility[] =
     !forumId && mayWriteInPublic(user, authorGroupId) ? ['municipality', 'region'] : [];
-  const mayAddressGroups = Object.keys(user.groups).length > 0 && !isAlert;
+  const mayAddressGroups = Object.keys(user.groups).length > 0 && !urgent;
   if (mayAddressGroups) offered.push(beganInForum ? 'groupInternal' : 'groups');
   if (mayAddressGroups && teams.length > 0) offered.push('team');
   if (forumId && offered.length === 1 && !visibility.error && !team.error) return null;

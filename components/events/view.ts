@@ -1,5 +1,6 @@
 import type { PostView } from '@/components/postBase/postView';
 import { LaterDatesReview } from '@/components/series/LaterDatesReview';
+import { ScopeField } from '@/components/series/ScopeField';
 import type { EventPost } from '@/domain/events/eventPost';
 import { useEventMenu } from '@/hooks/events/useEventMenu';
 import { i18n } from '@/lib/i18n';
@@ -13,6 +14,7 @@ import { EventPanel } from './EventPanel';
 export const eventView: PostView<EventPost> = {
   ...eventCard,
   exampleTitle: () => i18n.t('events.type.exampleTitle'),
+  TopFields: ScopeField,
   LeadFields: EventFields,
   options: EVENT_OPTIONS,
   Review: LaterDatesReview,

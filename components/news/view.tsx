@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import type { PostView } from '@/components/postBase/postView';
-import { isOfficialAuthor, type NewsPost } from '@/domain/news/alert';
+import { isAlert, isOfficialAuthor, type NewsPost } from '@/domain/news/alert';
 import { mayManage } from '@/domain/postBase/basePost';
+import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAlertMenu } from '@/hooks/news/useAllClear';
 import { i18n } from '@/lib/i18n';
+import { formatMoment } from '@/lib/i18n/dates';
 import { AlertFields } from './AlertFields';
 import { AlertReach } from './AlertReach';
 import { AllClearButton } from './AllClearButton';
@@ -16,6 +18,13 @@ export const newsView: PostView<NewsPost> = {
   ...newsCard,
   exampleTitle: () => i18n.t('news.type.exampleTitle'),
   Fields: AlertFields,
+  warning({ alert, original, municipalityId }, { region }) {
+    if (!alert.isOn || (isAlert(original) && original.alert.allClear)) return undefined;
+    return i18n.t('composer.alertsEveryone', {
+      municipality: municipalityName(region, municipalityId),
+      moment: formatMoment(alert.endsAt, 'dayAndTime'),
+    });
+  },
   describeField: describeAlertField,
   Page: NewsPage,
   heading: ({ alert }) => alert && i18n.t('official.alert'),

@@ -40,11 +40,15 @@ export interface PostView<P extends BasePost> extends CardView<P> {
   /** What the composer suggests as a title. */
   exampleTitle(): string;
   titleLabel?(): string;
+  /** In the composer, above the title. */
+  TopFields?(props: ComposerPart): ReactElement | null;
   /** In the composer, between title and body. */
   LeadFields?(props: ComposerPart): ReactElement | null;
   /** In the composer, below the body. */
   Fields?(props: ComposerPart): ReactElement | null;
   options?: ComposerOption[];
+  /** Stands by the composer's button in place of the readers, where saving does more than publish. */
+  warning?(form: PostForm, account: Account): string | undefined;
   /** After the composer, where the definition's `needsReview` asks for it. */
   Review?(props: ReviewProps): ReactElement | null;
   /** A field that the definition's `mergedInput` names, as that input would leave it. */

@@ -5,9 +5,9 @@ import { MomentField } from '@/components/forms/MomentField';
 import type { ComposerOption } from '@/components/postBase/postView';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { DAY, HOUR, MINUTE } from '@/domain/durations';
-import { isAlertForm } from '@/domain/news/form';
 import { hasTimes, type Schedule } from '@/domain/postBase/schedule';
 import type { PostForm } from '@/domain/posts/form';
+import { canBeScheduled } from '@/domain/posts/publication';
 import { dayOf } from '@/domain/time/days';
 import { periodOn } from '@/domain/time/wallClock';
 import { useField } from '@/hooks/forms/useField';
@@ -22,11 +22,8 @@ const isByGroup = (form: PostForm): boolean => form.authorGroupId !== null;
 
 /** Times that are set stay in view, so that the form can say why they are refused. */
 function offersTimes(form: PostForm): boolean {
-  const { type, original, repeat, visibility, schedule } = form;
-  const isOneOfMany =
-    original?.type === 'event' ? (original.series ?? original.origin) : type === 'event' && repeat;
-  const isPossible = !isOneOfMany && !isAlertForm(form) && visibility !== 'team';
-  return isByGroup(form) && (isPossible || hasTimes(schedule));
+  const isPossible = canBeScheduled(form, form.original ?? undefined);
+  return isByGroup(form) && (isPossible || hasTimes(form.schedule));
 }
 
 /** What only a group's editors can choose. */

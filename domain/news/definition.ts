@@ -21,6 +21,7 @@ export const newsDefinition: PostDefinition<NewsPost, typeof fields, { alert: Al
   blankForm: (now) => ({ alert: blankAlertForm(now) }),
   formOf: ({ alert }) => (alert ? { alert: alertFormOf(alert) } : {}),
   inputOf: ({ alert }) => (alert.isOn ? { alert: alertInputOf(alert) } : {}),
+  isUrgent: ({ alert }) => alert.isOn,
   revise: ({ alert }, before, now) =>
     alert ? { alert: revisedAlert(alert, before?.alert, now) } : {},
   checkAddressing({ authorGroupId, municipalityId, visibility }, { input, before, user }) {
@@ -28,7 +29,10 @@ export const newsDefinition: PostDefinition<NewsPost, typeof fields, { alert: Al
     const isOfficial = isOfficialAuthor(user, { authorGroupId, municipalityId });
     refuseUnless(isOfficial && !isForGroups(visibility), 'notOfficial', 'alert.endsAt');
   },
-  refusesSchedule: ({ alert }, before) => !!(alert ?? before?.alert),
+  refusesSchedule({ alert }, before) {
+    const isOn = alert && 'isOn' in alert ? alert.isOn : !!alert;
+    return isOn || !!before?.alert;
+  },
   texts: ({ alert }) =>
     alert?.translation ? [alert.translation.title, alert.translation.body] : [],
   publicDetails({ alert, title }, translator, now) {

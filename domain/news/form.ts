@@ -11,11 +11,6 @@ export interface AlertForm {
 
 const NO_TRANSLATION = { language: null, title: '', body: '' };
 
-/** The switch keeps its state while another type is tried, so the type counts too. */
-export function isAlertForm({ type, alert }: { type: string; alert: AlertForm }): boolean {
-  return type === 'news' && alert.isOn;
-}
-
 export function blankAlertForm(now: number): AlertForm {
   return { isOn: false, endsAt: (Math.ceil(now / HOUR) + 6) * HOUR, translation: NO_TRANSLATION };
 }

@@ -28,6 +28,8 @@ export interface PostDefinition<P extends BasePost, Fields extends z.ZodRawShape
   inputOf(form: Form, original: P | undefined): InputOf<Fields>;
   /** Whether the save reaches beyond this post, so that its author must first see how far. */
   needsReview?(form: Form): boolean;
+  /** Whether it goes to everyone at once. The composer then drops its hints and private readers. */
+  isUrgent?(form: Form): boolean;
   /** Texts in the form that make a draft worth keeping even without a title. */
   formTexts?(form: Form): string[];
   /** Its fields after a save. Refuses what the type's rules forbid. */
@@ -35,7 +37,7 @@ export interface PostDefinition<P extends BasePost, Fields extends z.ZodRawShape
   /** Refuses an author or readers that this type does not allow. */
   checkAddressing?(to: Addressing, save: { input: InputOf<Fields>; before?: P; user: User }): void;
   /** Whether "Publish on" and "Show until" are impossible for this post. */
-  refusesSchedule?(input: InputOf<Fields>, before: P | undefined): boolean;
+  refusesSchedule?(edit: InputOf<Fields> | Form, before: P | undefined): boolean;
   /** When what it announces is over. It must appear before then, and stay until then. */
   runsUntil?(input: InputOf<Fields>): number | undefined;
   /** What its author wrote beside title and body, for search and for a report's evidence. */

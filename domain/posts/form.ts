@@ -118,6 +118,10 @@ export function isForLater(
   return form.authorGroupId !== null && (form.schedule.publishAt ?? 0) > now;
 }
 
+export function isUrgent(form: PostForm): boolean {
+  return definitionOf(form.type).isUrgent?.(form) ?? false;
+}
+
 export function isBlank(form: PostForm): boolean {
   const details = POST_TYPES.flatMap((type) => definitionOf(type).formTexts?.(form) ?? []);
   return [form.title, form.body, ...details].join('').trim() === '';

@@ -35,6 +35,14 @@ export function advanced(schedule: Schedule, before: Post | undefined, now: numb
   return { phase, ...(appears && { createdAt: now }) };
 }
 
+/** For an input or a form. The editors' list of scheduled posts is one query, without any team's. */
+export function canBeScheduled(
+  edit: Pick<PostInput, 'type' | 'visibility'>,
+  before: Post | undefined,
+): boolean {
+  return edit.visibility !== 'team' && !definitionOf(edit.type).refusesSchedule?.(edit, before);
+}
+
 /** A `publishAt` that has passed is no fault: the post may have waited in the outbox. */
 function checkSchedule(
   { publishAt, showUntil }: Schedule,
@@ -43,12 +51,13 @@ function checkSchedule(
   now: number,
 ): void {
   const [start, end] = ['schedule.publishAt', 'schedule.showUntil'];
-  const definition = definitionOf(input.type);
-  // The editors' list of scheduled posts is one query, which a team's posts cannot be part of.
-  const isPossible = input.visibility !== 'team' && !definition.refusesSchedule?.(input, before);
-  refuseUnless(isPossible, 'cannotBeScheduled', publishAt === null ? end : start);
+  refuseUnless(
+    canBeScheduled(input, before),
+    'cannotBeScheduled',
+    publishAt === null ? end : start,
+  );
 
-  const runsUntil = definition.runsUntil?.(input);
+  const runsUntil = definitionOf(input.type).runsUntil?.(input);
   if (publishAt !== null && publishAt > now) {
     refuseUnless(!before || before.phase === 'scheduled', 'alreadyPublished', start);
     refuseUnless(publishAt < (runsUntil ?? Infinity), 'appearsTooLate', start);

@@ -2,7 +2,6 @@ import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { isForGroups } from '@/domain/accounts/audiences';
 import { mayInGroup } from '@/domain/groups/roles';
-import { isAlertForm } from '@/domain/news/form';
 import { homeOfAuthor } from '@/domain/posts/addressing';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useField } from '@/hooks/forms/useField';
@@ -17,7 +16,6 @@ interface AlertChoice {
 /** An alert is news by an official group for its municipality. In a hurry, one tap sets all that. */
 export function useAlertChoice({ control }: ComposerPart): AlertChoice {
   const { user } = useAccount();
-  const isOn = useIsAlert({ control });
   const type = useField(control, 'type');
   const alert = useField(control, 'alert.isOn');
   const author = useField(control, 'authorGroupId');
@@ -45,10 +43,7 @@ export function useAlertChoice({ control }: ComposerPart): AlertChoice {
     target.onChange(homeOfAuthor(user, senderId));
     if (isForGroups(visibility.value)) visibility.onChange('municipality');
   }
+  // The switch keeps its state while another type is tried.
+  const isOn = type.value === 'news' && alert.value;
   return { isOffered: !!senderId, isOn, setOn };
-}
-
-export function useIsAlert({ control }: ComposerPart): boolean {
-  const [type, alert] = useWatch({ control, name: ['type', 'alert'] });
-  return isAlertForm({ type, alert });
 }

@@ -1,9 +1,8 @@
 /** What the composer remembers on this device, in place of settings. */
 import type { User } from '@/domain/accounts/user';
 import { ownTeams } from '@/domain/groups/team';
-import { isAlertForm } from '@/domain/news/form';
 import type { Section } from '@/domain/postBase/basePost';
-import { usualReaders, type PostForm } from '@/domain/posts/form';
+import { isUrgent, usualReaders, type PostForm } from '@/domain/posts/form';
 import { sectionOf } from '@/domain/posts/post';
 import { inBackground } from '@/lib/failures';
 import { accountFolder, readStored, writeStored } from '@/lib/sync/storedJson';
@@ -24,7 +23,7 @@ function lastChoices(user: User): LastChoices {
 
 /** An edit, a forum and an alert each dictate author and readers, so they set no habit. */
 export function rememberChoices(user: User, form: PostForm): void {
-  if (form.original || form.forumId || isAlertForm(form)) return;
+  if (form.original || form.forumId || isUrgent(form)) return;
   const { authorGroupId, teamId } = form;
   const visibility = form.visibility === 'groupInternal' ? 'groups' : form.visibility;
   const choices = lastChoices(user);
