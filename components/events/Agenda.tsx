@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AwayChip } from '@/components/answers/AwayChip';
 import { OwnShifts } from '@/components/shifts/OwnShifts';
 import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Row';
-import { spacing } from '@/constants/theme';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAction } from '@/hooks/actions/useAction';
 import { useOwnShifts } from '@/hooks/events/useOwnShifts';
@@ -22,20 +20,20 @@ export function Agenda({ onBrowse }: { onBrowse: () => void }): ReactElement {
   const shifts = useOwnShifts(useNow());
   return (
     <>
-      <Row wrap style={styles.actions}>
+      <ChipRow>
         <Chip
           icon="share-outline"
           label={t('calendars.export')}
           disabled={sharing.busy}
           onPress={sharing.run}
         />
+        <AwayChip />
         <Chip
           icon="sync-outline"
           label={t('calendars.subscribe')}
           onPress={() => router.navigate('/settings/calendar')}
         />
-        <AwayChip />
-      </Row>
+      </ChipRow>
       <UpcomingEvents
         sourceAt={(now) => agendaSource(user, now)}
         header={<OwnShifts shifts={shifts} />}
@@ -49,7 +47,3 @@ export function Agenda({ onBrowse }: { onBrowse: () => void }): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-});

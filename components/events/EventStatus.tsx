@@ -36,10 +36,10 @@ export function EventStatus({
 function statusOf(of: Attending, user: User, t: TFunction): { tone: Tone; label: string } | null {
   const { event, state, waitingPosition, now } = of;
 
-  const names = partyText(user, { ...of.party, withSelf: false });
+  const family = partyText(user, { ...of.party, withSelf: false, extraGuests: 0 });
   const going = of.party.withSelf
-    ? dotted(t('events.youAreGoing'), names)
-    : t('answers.acceptedFor', { names });
+    ? dotted(t('events.youAreGoing'), family && t('family.with', { names: family }))
+    : t('answers.acceptedFor', { names: partyText(user, of.party) });
   const count = placesLeft(event);
 
   if (event.cancelled) return { tone: 'danger', label: t('events.cancelled') };

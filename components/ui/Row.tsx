@@ -21,6 +21,7 @@ export function Row({ gap = 'sm', wrap, spread, style, ...props }: Props): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  wrap: { flexWrap: 'wrap' },
+  // Inside another row it would grow past the edge rather than wrap.
+  wrap: { flexWrap: 'wrap', maxWidth: '100%' },
   spread: { justifyContent: 'space-between' },
 });
