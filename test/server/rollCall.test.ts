@@ -7,7 +7,7 @@ import { remindUnanswered, startEveningReminders } from '@/functions/src/attenda
 import { answerForMember, markPresent, rollCall } from '@/functions/src/attendance/rollCall';
 import { exportCalendar } from '@/functions/src/calendars/exportCalendar';
 import { saveComment } from '@/functions/src/comments/saveComment';
-import { notificationPrefs } from '@/functions/src/core/collections';
+import { blocks, notificationPrefs } from '@/functions/src/core/collections';
 import { answerEvent } from '@/functions/src/events/answerEvent';
 import { attendanceRef } from '@/functions/src/events/attendance';
 import { saveTeam } from '@/functions/src/groups/teams';
@@ -175,6 +175,17 @@ test('an answer that an organiser gives twice is told once', async () => {
   const told = await server.pushesTo(nina);
   await ruedi.call(answerForMember, input);
   expect(await server.pushesTo(nina)).toEqual(told);
+});
+
+test('someone who is blocked answers for that member only at the group’s own events', async () => {
+  await blocks.of(nina.id).doc(ruedi.id).set({ id: ruedi.id, createdAt: 0 });
+  const own = await publishEvent(ruedi, {}, { visibility: 'groups', groupIds: [groupId] });
+  const tryAt = ({ id }) =>
+    refusalOf(ruedi.call(answerForMember, { postId: id, userId: nina.id, going: true }));
+  expect([await tryAt(own), await tryAt(await publishIn(7))]).toEqual([
+    'notAMember',
+    'not refused',
+  ]);
 });
 
 describe('an absence', () => {

@@ -17,6 +17,7 @@ import { dayOf } from '@/domain/time/days';
 import { sortKey } from '@/domain/words';
 import { readByline } from '../core/bylines';
 import { residentCall } from '../core/callable';
+import { blocks } from '../core/collections';
 import { readMembers } from '../core/memberships';
 import { transact, type Transaction } from '../core/transaction';
 import { giveAnswer, prepareToAnswer } from '../events/answerEvent';
@@ -124,9 +125,14 @@ export const answerForMember = residentCall(
       userId,
       dependantId,
     }));
-    const [person] = await transact(async (tx) =>
-      readListed(tx, await readOrganised(tx, input.postId, context.user), family),
-    );
+    const [person] = await transact(async (tx) => {
+      const organised = await readOrganised(tx, input.postId, context.user);
+      // Any member can organise an event, and must not get past a block by doing so.
+      const block =
+        !organised.post.authorGroupId && (await tx.get(blocks.of(userId).doc(context.user.id)));
+      refuseUnless(!block, 'notAMember');
+      return readListed(tx, organised, family);
+    });
     const respondent = await prepareToAnswer(person as User, [input.postId], context);
     return { state: await giveAnswer(input, respondent, context) };
   },
