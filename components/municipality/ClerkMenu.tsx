@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { EditorMenu } from '@/components/groups/EditorMenu';
-import { roleMay } from '@/domain/groups/roles';
+import { groupsSpokenFor } from '@/domain/groups/group';
 import { useAccount } from '@/hooks/account/useAccount';
 
 /** A short way to the desk of each official group for which the person writes. */
 export function ClerkMenu(): ReactElement[] {
-  return Object.entries(useAccount().user.groups)
-    .filter(([, { officialFor, role }]) => officialFor && roleMay(role, 'postAsGroup'))
-    .map(([id, group]) => <EditorMenu key={id} group={{ ...group, id }} hint={group.name} />);
+  return groupsSpokenFor(useAccount().user.groups).map((group) => <EditorMenu key={group.id} group={group} hint={group.name} />);
 }

@@ -72,11 +72,16 @@ export function ownGroupOf(
   return { name, kind, municipalityId, officialFor, role };
 }
 
+/** The official ones of someone's groups for which they write. */
+export function groupsSpokenFor(groups: Record<string, OwnGroup>): (OwnGroup & { id: string })[] {
+  return Object.entries(groups)
+    .filter(([, { officialFor, role }]) => officialFor && roleMay(role, 'postAsGroup'))
+    .map(([id, group]) => ({ ...group, id }));
+}
+
 /** The municipalities for which someone in these groups writes officially. */
 export function municipalitiesSpokenFor(groups: Record<string, OwnGroup>): string[] {
-  return Object.values(groups)
-    .filter(({ role }) => roleMay(role, 'postAsGroup'))
-    .flatMap(({ officialFor }) => officialFor ?? []);
+  return groupsSpokenFor(groups).flatMap(({ officialFor }) => officialFor ?? []);
 }
 
 /** Of a municipality's official groups, oldest first, the one with a counter, or else the first. */

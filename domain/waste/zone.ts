@@ -1,6 +1,6 @@
 import type { User } from '../accounts/user';
 import { dotted } from '../dotted';
-import { roleMay } from '../groups/roles';
+import { groupsSpokenFor } from '../groups/group';
 import { dayOf, monthOf, type Period } from '../time/days';
 
 /** One kind of waste, collected on one day. The day is named by its first moment. */
@@ -36,12 +36,7 @@ export const WASTE_LINK = '/waste';
 
 /** The official group, if any, as which the person may manage the zones of their home, or a guest any. */
 export function zoneKeeperOf({ groups, homeMunicipalityId }: User): string | undefined {
-  return Object.entries(groups).find(
-    ([, { officialFor, role }]) =>
-      officialFor &&
-      [officialFor, null].includes(homeMunicipalityId) &&
-      roleMay(role, 'postAsGroup'),
-  )?.[0];
+  return groupsSpokenFor(groups).find(({ officialFor }) => [officialFor, null].includes(homeMunicipalityId))?.id;
 }
 
 export function kindsIn(pickups: Pickup[]): string[] {

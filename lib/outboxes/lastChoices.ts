@@ -1,5 +1,6 @@
 /** What the composer remembers on this device, in place of settings. */
-import type { User } from '@/domain/accounts/user';
+import { isGuest, type User } from '@/domain/accounts/user';
+import { groupsSpokenFor } from '@/domain/groups/group';
 import { ownTeams } from '@/domain/groups/team';
 import type { Section } from '@/domain/postBase/basePost';
 import { isUrgent, usualReaders, type PostForm } from '@/domain/posts/form';
@@ -32,8 +33,11 @@ export function rememberChoices(user: User, form: PostForm): void {
   inBackground(writeStored(fileOf(user), choices));
 }
 
+/** A clerk who is a guest starts as her office, since in her own name she reaches only its members. */
 export function lastAuthorIn(section: Section, user: User): string | null {
-  return lastChoices(user).authors[section] ?? null;
+  const [office] = isGuest(user) ? groupsSpokenFor(user.groups) : [];
+  const last = lastChoices(user).authors[section];
+  return last === undefined ? (office?.id ?? null) : last;
 }
 
 /** The readers with which a post by that group, or by the person, starts. */

@@ -49,7 +49,7 @@ test('a clerk who is a guest takes a scheduled PDF notice to its public page', a
   const [desk, visitor] = await Promise.all([phoneOf(karin, DESK), newPhone(DESK)]);
   const pdf = drawPdf('Agenda');
 
-  await desk.goto(`/compose?type=news&authorGroupId=${groupId}`);
+  await tap(desk, 'New post');
   await fill(desk, 'Title', 'Village assembly');
   await openMoreOptions(desk);
   const [chooser] = await Promise.all([
