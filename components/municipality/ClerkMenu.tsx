@@ -5,5 +5,7 @@ import { useAccount } from '@/hooks/account/useAccount';
 
 /** A short way to the desk of each official group for which the person writes. */
 export function ClerkMenu(): ReactElement[] {
-  return groupsSpokenFor(useAccount().user.groups).map((group) => <EditorMenu key={group.id} group={group} hint={group.name} />);
+  return groupsSpokenFor(useAccount().user.groups).map((group) => (
+    <EditorMenu key={group.id} group={group} hint={group.name} />
+  ));
 }

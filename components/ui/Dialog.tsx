@@ -22,11 +22,12 @@ function Panel({ title, message, confirmLabel, cancelLabel, destructive }: Quest
   useEffect(() => passAnswerOn, []);
   return (
     <Pop fromScale={0.9} style={styles.frame}>
-      <Column style={[styles.dialog, { backgroundColor: theme.card, borderColor: theme.border }]}>
+      <Column
+        // Takes the focus from the first button, or a second Enter would answer the question unread.
+        tabIndex={-1}
+        style={[styles.dialog, { backgroundColor: theme.card, borderColor: theme.border }]}
+      >
         <ScrollView
-          // The question takes the focus, or a second Enter would answer it unread.
-          tabIndex={0}
-          style={styles.focused}
           alwaysBounceVertical={false}
           persistentScrollbar
           contentContainerStyle={styles.question}
@@ -73,7 +74,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   dialog: { flexShrink: 1, width: '100%', maxWidth: 344, borderRadius: radius.xl, borderWidth: 1 },
-  focused: { borderRadius: radius.xl },
   question: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.lg },
   answers: { padding: spacing.md, paddingTop: spacing.sm },
 });

@@ -19,6 +19,7 @@ export function MenuCard({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: 2 },
+  // A row's focus ring reaches past the card's edge.
+  card: { gap: 0, paddingVertical: 2, overflow: 'visible' },
   divided: { borderTopWidth: 1 },
 });

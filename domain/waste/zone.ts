@@ -36,7 +36,9 @@ export const WASTE_LINK = '/waste';
 
 /** The official group, if any, as which the person may manage the zones of their home, or a guest any. */
 export function zoneKeeperOf({ groups, homeMunicipalityId }: User): string | undefined {
-  return groupsSpokenFor(groups).find(({ officialFor }) => [officialFor, null].includes(homeMunicipalityId))?.id;
+  return groupsSpokenFor(groups).find(({ officialFor }) =>
+    [officialFor, null].includes(homeMunicipalityId),
+  )?.id;
 }
 
 export function kindsIn(pickups: Pickup[]): string[] {

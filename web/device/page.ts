@@ -10,6 +10,7 @@ const STYLES = `
   @media (prefers-color-scheme: dark) { ${colorsOf(themes.dark)} }
   :root { color-scheme: light dark; scrollbar-color: var(--thumb) transparent }
   * { scrollbar-width: thin }
+  [role=radio], [role=checkbox], [role=switch], [role=tab] { user-select: none }
   textarea { field-sizing: content }
   /* The other tabs lie behind the open one, where the Tab key would still reach them. */
   [aria-hidden=true] [role=main] { visibility: hidden }
