@@ -1,4 +1,5 @@
 /** Turns what the areas declare into Firebase's functions. */
+import compression from 'compression';
 import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
 import { warn } from 'firebase-functions/logger';
@@ -30,6 +31,9 @@ const CORS = {
   'Access-Control-Max-Age': '86400',
 };
 
+/** Cloud Run sends an answer as it is, and a large group's roll call has over 100 kB. */
+const compress = compression();
+
 export function deploy(declared: CloudFunction, setup: Setup): object {
   switch (declared.kind) {
     case 'http':
@@ -54,6 +58,7 @@ function deployHttp(endpoint: HttpEndpoint, { services, secrets, gate }: Setup):
     } else if (await isProbe(request.get(PROBE_HEADER) ?? '')) {
       response.json(await answerProbe(services, request));
     } else if (await gate.isOpen()) {
+      await new Promise((next) => compress(request, response, next));
       await handle(request, response);
     } else {
       response

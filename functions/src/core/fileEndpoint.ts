@@ -1,5 +1,4 @@
 import { pipeline } from 'node:stream/promises';
-import { gzipSync } from 'node:zlib';
 import { MINUTE } from '@/domain/durations';
 import { Refusal } from '@/domain/refusal';
 import type { HttpEndpoint, HttpHandler } from './area';
@@ -66,8 +65,6 @@ async function send(
   if (source?.body) {
     // A visitor may leave before the file is through. The pipeline then closes both ends.
     await pipeline(source.body as unknown as AsyncIterable<Uint8Array>, response).catch(() => {});
-  } else if (body && request.acceptsEncodings('gzip')) {
-    response.vary('Accept-Encoding').set('Content-Encoding', 'gzip').send(gzipSync(body));
   } else {
     response.send(body);
   }
