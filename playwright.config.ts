@@ -15,7 +15,7 @@ export default defineConfig({
   tsconfig: 'tsconfig.json',
   fullyParallel: true,
   // A test often waits. More than six would only queue for the one process that serves the functions.
-  workers: Math.min(Math.ceil(1.5 * availableParallelism()), 6),
+  workers: Math.min(availableParallelism() + 1, 6),
   projects: [{ testMatch: LONGEST }, { testIgnore: LONGEST }],
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,

@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { TIME_ZONE } from '@/domain/deployment';
 import { DAY, HOUR } from '@/domain/durations';
 import { monthOf } from '@/domain/time/days';
+import { copyPost } from '../support/copies';
 import { answer, publishEvent } from '../support/events';
 import { openMoreOptions } from './support/composer';
 import { pushesTo } from './support/outbox';
@@ -125,12 +126,12 @@ test('the list has running events and no past ones, filters, and goes past its f
     { startsAt: now - 3 * DAY, endsAt: now + DAY },
     { title: 'Exhibition' },
   );
-  const lessons = [];
-  for (let number = 1; number <= 22; number += 1) {
-    const startsAt = now + (8 + number) * DAY;
-    lessons.push(await publishEvent(host, { startsAt }, { title: `Lesson ${number}` }));
-  }
-  for (const lesson of lessons.slice(1)) await answer(host, lesson);
+  const first = await publishEvent(host, { startsAt: now + 9 * DAY }, { title: 'Lesson 1' });
+  const further = await copyPost(first, 21, ({ event }, at) => {
+    const startsAt = now + (10 + at) * DAY;
+    return { title: `Lesson ${at + 2}`, event: { ...event, startsAt, endsAt: startsAt + HOUR } };
+  });
+  for (const lesson of further) await answer(host, lesson);
 
   const anna = await phoneOf(host);
   const titles = anna.getByRole('article').getByRole('link');

@@ -27,7 +27,7 @@ test('a message is quoted, reacted to, corrected and deleted', async ({ village,
   await fill(anna, 'Message', 'At eight');
   await tap(anna, 'Save');
   await expect(card(anna, 'At eight')).toContainText('edited');
-  await shown(anna, 'At eight').click();
+  await shown(card(anna, 'At eight'), 'At eight').click();
   await tap(anna, 'Delete for everyone');
   await expect(shown(anna, 'Delete this message?')).toBeVisible();
   await tap(anna, 'Delete for everyone');

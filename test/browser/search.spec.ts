@@ -1,3 +1,4 @@
+import { copyPost, indexPosts } from '../support/copies';
 import { foundGroup } from '../support/groups';
 import { publish } from '../support/village';
 import { control, expect, shown, tap, test } from './support/test';
@@ -27,7 +28,8 @@ test('part of a word finds an item and a group, and a tap opens it', async ({
 test('results page, and a post that is deleted leaves them', async ({ village, phoneOf }) => {
   const anna = await village.resident('Anna');
   await publish(anna.ago(9000), { title: 'The oldest lotto' });
-  for (let at = 1; at <= 40; at += 1) await publish(anna, { title: `Lotto ${at}` });
+  const lotto = await publish(anna, { title: 'Lotto 40' });
+  await indexPosts(await copyPost(lotto, 39, (_, at) => ({ title: `Lotto ${39 - at}` })));
   await publish(anna, { title: 'Superlotto' });
   const page = await phoneOf(anna);
   await tap(page, 'Search');

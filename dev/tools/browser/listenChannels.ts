@@ -27,6 +27,7 @@ export const endsListenChannel = (url: URL): boolean =>
  */
 export class ListenChannels {
   private readonly channels = new Map<string, Channel>();
+  private readonly removals: Promise<void>[] = [];
 
   record(request: ClientRequest, url: URL, body: Buffer): void {
     if (!isListenChannel(url) || body.length === 0) return;
@@ -41,9 +42,11 @@ export class ListenChannels {
     );
   }
 
+  /** Also waits for the removals that are already under way. */
   async removeListeners(ids = [...this.channels.keys()]): Promise<void> {
+    this.removals.push(...ids.map((id) => this.empty(id)));
     // The emulator may be stopping too.
-    await Promise.allSettled(ids.map((id) => this.empty(id)));
+    await Promise.allSettled(this.removals);
   }
 
   private async empty(id: string): Promise<void> {

@@ -22,7 +22,6 @@ async function wipe(page: Page) {
     context.unrouteAll({ behavior: 'ignoreErrors' }),
     context.setOffline(false),
     context.clearPermissions(),
-    networkOf(tab).reset(),
   ]);
   await devTools.detach();
   return tab;
@@ -43,6 +42,7 @@ export const test = base.extend<Phones>({
     for (const { page, options } of phones.reverse()) {
       if (options || testInfo.status !== 'passed') await page.context().close();
       else wipedPhones.push(await wipe(page));
+      await networkOf(page).reset();
       page.context().off('weberror', noteError);
     }
     expect(

@@ -1,5 +1,7 @@
+import { getFirestore } from 'firebase-admin/firestore';
 import { devServices } from '@/dev/functions/services';
 import { signIn } from '@/dev/tools/browser/signIn';
+import { posts } from '@/functions/src/core/collections';
 
 import { foundVillage } from '../../support/village';
 import './outbox';
@@ -7,9 +9,21 @@ import { test as base } from './phones';
 
 export { expect } from '@playwright/test';
 
+/** At each write of a post, the emulator makes every open list scan all posts, and all else waits. */
+async function removePosts({ balsthal, matzendorf }) {
+  const own = posts().where('municipalityId', 'in', [balsthal.id, matzendorf.id]);
+  const batch = getFirestore().batch();
+  (await own.select().get()).forEach(({ ref }) => batch.delete(ref));
+  await batch.commit();
+}
+
 /** `village` is a region of the test's own, and `phoneOf(resident)` a browser signed in as them. */
 export const test = base.extend({
-  village: async ({}, provide) => provide(await foundVillage(devServices)),
+  village: async ({}, provide) => {
+    const village = await foundVillage(devServices);
+    await provide(village);
+    await removePosts(village);
+  },
   phoneOf: ({ newPhone }, provide) =>
     provide(async (resident, options) => {
       const page = await newPhone(options);
