@@ -1,3 +1,6 @@
+// First, since `import()` works only once Expo has set it up.
+import 'expo';
+
 import type { Persistence } from 'firebase/auth';
 import type { Backend } from '@/lib/api/backend';
 import { firstScreenDrawn, importWithRetry } from '@/lib/loading';

@@ -15,6 +15,11 @@ module.exports = function sharedMetroConfig(projectRoot) {
     /sandboxes[\\/]\w+-\d+([\\/]|$)/,
   );
 
+  // A module then runs when it is first used, and most of what a library's index names never does.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+
   // Babel writes the settings into a browser's bundle, and Metro's cache would keep earlier ones.
   const { version, extra } = getConfig(projectRoot).exp;
   if (extra.firebaseProjectId) config.cacheVersion = JSON.stringify({ version, extra });
