@@ -1,37 +1,36 @@
 /// <reference types="expo/types" />
+/**
+ * A browser starts with a few routes, and gets all others in one script. Expo Router's own async
+ * routes would cost every screen a round trip, and the layouts their settings.
+ */
 import type { ComponentType } from 'react';
 import { LoadingScreen } from '@/components/navigation/LoadingScreen';
 import { lazyComponent } from '@/components/ui/lazyComponent';
-import { memoized } from '@/domain/memoized';
+import { importWithRetry } from '@/lib/loading';
 
-/** All that a browser loads before its first screen. `npm run build` fails if that grows too large. */
+type Routes = ReturnType<typeof require.context>;
+type Route = { default: ComponentType };
+
 const firstRoutes = require.context(
   './app',
   true,
   /(_layout|native-intent|welcome|tabs\)\/index)\.tsx?$/,
 );
 
-// Expo Router's own async routes would cost every screen a round trip, and layouts their settings.
-const laterScreen = memoized((file: string) =>
-  lazyComponent(
-    async () => {
-      const { allRoutes } = await import('./allRoutes');
-      return allRoutes<{ default: ComponentType }>(file).default;
-    },
-    <LoadingScreen />,
-  ),
-);
+let allRoutes = process.env.EXPO_OS === 'web' ? undefined : require.context('./app');
 
+export async function loadAllRoutes(): Promise<Routes> {
+  return (allRoutes ??= (await importWithRetry(() => import('./allRoutes'))).allRoutes);
+}
+
+function routeIn(file: string): Route {
+  if (allRoutes) return allRoutes(file);
+  if (firstRoutes.keys().includes(file)) return firstRoutes(file);
+  const load = async () => (await loadAllRoutes())<Route>(file).default;
+  return { default: lazyComponent(load, <LoadingScreen />) };
+}
+
+// A lazy context names every file without loading it.
 const { keys } = require.context('./app', true, /\.tsx?$/, 'lazy');
 
-export const routes: typeof firstRoutes = Object.assign(
-  (file: string) =>
-    firstRoutes.keys().includes(file) ? firstRoutes(file) : { default: laterScreen(file) },
-  firstRoutes,
-  { keys },
-);
-
-/** One script holds all other screens. A post's page is the likeliest to be next. */
-export function preloadScreens(): void {
-  laterScreen('./(resident)/post/[postId].tsx').preload();
-}
+export const routes: Routes = Object.assign(routeIn, firstRoutes, { keys });

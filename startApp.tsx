@@ -2,16 +2,26 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { use, useEffect, type ComponentType, type ReactElement } from 'react';
 import { firstLanguageShown, i18n, startTranslations } from '@/lib/i18n';
-import { firstScreenDrawn, noteFirstScreen } from '@/lib/loading';
+import { wantBackend } from '@/lib/loading';
 import { startNotificationChannels } from '@/lib/notificationChannels';
 import { provideServices, type AppServices } from '@/lib/services';
 import { resumeSession } from '@/lib/session/session';
-import { preloadScreens, routes } from '@/routes';
+import { isCacheEmpty } from '@/lib/sync/cache';
+import { allListsSettled } from '@/lib/sync/lists';
+import { loadAllRoutes, routes } from '@/routes';
+
+async function loadTheRest(): Promise<void> {
+  wantBackend();
+  await allListsSettled();
+  await loadAllRoutes();
+}
 
 export function App(): ReactElement {
+  // First, so that a browser runs the router's modules while the texts are on their way.
+  const router = <ExpoRoot context={routes} />;
   if (!i18n.language) use(firstLanguageShown);
-  useEffect(noteFirstScreen, []);
-  return <ExpoRoot context={routes} />;
+  useEffect(() => void loadTheRest(), []);
+  return router;
 }
 
 /** An entry point that frames `App` with something of its own passes that as `Root`. */
@@ -21,6 +31,6 @@ export function startApp(services: AppServices, Root: ComponentType = App): void
   resumeSession();
   // After the session, which may ask for another language than the device's.
   startTranslations(services.textsIn);
+  if (isCacheEmpty()) wantBackend();
   registerRootComponent(Root);
-  void Promise.all([firstScreenDrawn, services.backend]).then(preloadScreens);
 }

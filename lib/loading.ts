@@ -3,12 +3,13 @@ import { SECOND } from '@/domain/durations';
 
 const RETRY_AFTER = 3 * SECOND;
 
-let onFirstScreen: () => void;
+let onWanted: () => void;
 
-export const firstScreenDrawn = new Promise<void>((resolve) => (onFirstScreen = resolve));
+/** Until then, Firebase's script would only delay what can be shown without it. */
+export const backendWanted = new Promise<void>((resolve) => (onWanted = resolve));
 
-export function noteFirstScreen(): void {
-  onFirstScreen();
+export function wantBackend(): void {
+  onWanted();
 }
 
 /** Repeats an `import()` until its script arrives. A phone has all scripts already. */

@@ -3,7 +3,7 @@ import 'expo';
 
 import type { Persistence } from 'firebase/auth';
 import type { Backend } from '@/lib/api/backend';
-import { firstScreenDrawn, importWithRetry } from '@/lib/loading';
+import { backendWanted, importWithRetry } from '@/lib/loading';
 import { countDrafts, OUTBOXES } from '@/lib/outboxes';
 import type { AppServices } from '@/lib/services';
 import { noteLink } from '@/lib/session/waitingLink';
@@ -27,7 +27,7 @@ const NEEDS_NO_SIGN_IN = /^\/(welcome|name|home|rules|phone|code|taken|owner|leg
  */
 export async function openBrowser(
   connect: (session: Persistence) => Promise<Backend>,
-  { maybeShared = true, connectAfter = firstScreenDrawn } = {},
+  { maybeShared = true, connectAfter = backendWanted } = {},
 ): Promise<Pick<AppServices, 'backend' | 'device' | 'textsIn'>> {
   const staysSignedIn = () => !maybeShared || localStorage.getItem(STAYS_SIGNED_IN) !== null;
   async function session(): Promise<Persistence> {

@@ -6,10 +6,10 @@ import { importWithRetry } from '@/lib/loading';
 export function lazyComponent<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
   fallback?: ReactNode,
-): ComponentType<Props> & { preload(): void } {
+): ComponentType<Props> {
   const useLoaded = create<{ Component?: ComponentType<Props>; error?: Error }>(() => ({}));
 
-  function preload(): void {
+  function loadOnce(): void {
     if (useLoaded.getState().Component) return;
     importWithRetry(load).then(
       (Component) => useLoaded.setState({ Component }),
@@ -19,10 +19,10 @@ export function lazyComponent<Props extends object>(
 
   function Lazy(props: Props): ReactNode {
     const { Component, error } = useLoaded();
-    useLayoutEffect(preload, []);
+    useLayoutEffect(loadOnce, []);
     if (error) throw error;
     return Component ? <Component {...props} /> : fallback;
   }
 
-  return Object.assign(Lazy, { preload });
+  return Lazy;
 }

@@ -62,6 +62,12 @@ export function followCacheOf(tabs: BrowserTabs): void {
   tabs.listen('cacheChanged', () => (loaded = null));
 }
 
+/** Whether someone is signed in for whom no list is saved. */
+export function isCacheEmpty(): boolean {
+  const folder = cacheFolder();
+  return !!folder && entriesIn(folder).length === 0;
+}
+
 /** Null when the list has never been loaded, which is not the same as empty. */
 export function readCache<Row extends Identified>(source: Source<Row>): Row[] | null {
   const folder = cacheFolder();

@@ -49,13 +49,17 @@ export function holdList<Row extends Identified>(held: LiveList<Row>): () => voi
   };
 }
 
+export function allListsSettled(): Promise<unknown> {
+  return Promise.all(allLists().map((list) => list.settled()));
+}
+
 /** Like `holdList`, but starts after the lists now loading, so as not to delay them. */
 export function holdListLast<Row extends Identified>(list: LiveList<Row>): () => void {
   let isWanted = true;
   let release: (() => void) | undefined;
   // Not at once: the lists further down the screen are held only after this one.
   queueMicrotask(() => {
-    void Promise.all(allLists().map((other) => other.settled())).then(() => {
+    void allListsSettled().then(() => {
       if (isWanted) release = holdList(list);
     });
   });
