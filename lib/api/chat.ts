@@ -8,7 +8,7 @@ import { chatAudiences, type Thread } from '@/domain/chat/thread';
 import { isRefusal, Refusal } from '@/domain/refusal';
 import type { Identified, Source } from '@/lib/sync/source';
 import { call, request } from './call';
-import { changedRows } from './catchUp';
+import { changedRows } from './fromCache';
 import type { Sdk } from './sdk';
 import {
   asStored,
@@ -66,7 +66,7 @@ export function messagesSource(threadId: string, senderId?: string): Source<Mess
     },
     pageSize: senderId ? 5 : 30,
     decode: decodeMessage,
-    catchUp: senderId ? undefined : changedRows(),
+    fromCache: senderId ? undefined : changedRows(),
   });
 }
 

@@ -13,7 +13,7 @@ import type { OwnAnswers } from '@/domain/posts/ownAnswers';
 import { decodePost, typesListedAs, type Post, type PostType } from '@/domain/posts/post';
 import type { Identified, Source } from '@/lib/sync/source';
 import { call } from './call';
-import { topRows } from './catchUp';
+import { topRows } from './fromCache';
 import type { Filter } from './query';
 import { asStored, documentSource, listSource, orderedBy, type ListDescription } from './sources';
 
@@ -26,7 +26,7 @@ export function postIn<P extends Post = Post>(snapshot: DocumentSnapshot): P {
 export function newestPosts(
   audiences: string[],
   filters: Filter[],
-  options?: Pick<ListDescription<Post>, 'orMatching' | 'catchUp'>,
+  options?: Pick<ListDescription<Post>, 'orMatching' | 'fromCache'>,
 ): Source<Post> {
   return listSource<Post>({
     collection: 'posts',
@@ -60,7 +60,7 @@ export function sectionSource(
     ...(section === 'help' ? [listedFor(account.user.id)] : []),
     ...typeFilter(type),
   ];
-  return newestPosts(followedAudiences(account), filters, { catchUp: topRows(CARDS_AT_START) });
+  return newestPosts(followedAudiences(account), filters, { fromCache: topRows(CARDS_AT_START) });
 }
 
 /** What the municipalities under My region say in public. One query can name 30 of them. */

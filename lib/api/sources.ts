@@ -2,7 +2,7 @@ import type { DocumentSnapshot } from 'firebase/firestore';
 import { sharesAudience } from '@/domain/accounts/audiences';
 import type { Identified, PageObserver, Source } from '@/lib/sync/source';
 import { audienceChunks } from './audienceChunks';
-import type { CatchUp } from './catchUp';
+import type { FromCache } from './fromCache';
 import { listenToAll, listenToDocument } from './listeners';
 import { ID_FIELD, type Filter, type QueryDescription } from './query';
 
@@ -36,7 +36,7 @@ export interface ListDescription<Row> {
   /** For filters that move, such as "from today": a lasting name, and the filter for its rows. */
   cache?: { name: string; keeps: (row: Row) => boolean };
   /** How a full first page from the cache is brought up to date, without reading all of it. */
-  catchUp?: CatchUp<Row>;
+  fromCache?: FromCache<Row>;
 }
 
 export function orderedBy<Field extends string>(
@@ -93,7 +93,7 @@ export function listSource<Row extends Identified>(list: ListDescription<Row>): 
       (list.cache?.keeps(row) ?? true),
     listen(after, observer, cached) {
       const [query, ...further] = pageQueries(after);
-      if (!list.catchUp || cached?.length !== pageSize || !query || further.length > 0) {
+      if (!list.fromCache || cached?.length !== pageSize || !query || further.length > 0) {
         return listenToPage(after, observer);
       }
       const readWhole = (): void => {
@@ -101,7 +101,7 @@ export function listSource<Row extends Identified>(list: ListDescription<Row>): 
         stop = listenToPage(after, observer);
       };
       let stop: () => void =
-        list.catchUp({ cached, query, cursorAt, compare, decode }, observer, readWhole) ??
+        list.fromCache({ cached, query, cursorAt, compare, decode }, observer, readWhole) ??
         listenToPage(after, observer);
       return () => stop();
     },

@@ -26,7 +26,7 @@ export const datesScope = (audience: string): string => `dates_${audience}`;
 /** For each collection that pages and calendars show: the scopes in which a document appears. */
 const SHOWN_IN: Record<string, (data: DocumentData) => string[]> = {
   groups: ({ id }) => [groupScope(id)],
-  posts: ({ onWebsite, authorGroupId, municipalityId, event, audiences }) => [
+  posts: ({ onWebsite, authorGroupId, municipalityId, event, audiences = [] }) => [
     ...(onWebsite ? [groupScope(authorGroupId), weekScope(municipalityId)] : []),
     ...(event ? audiences.filter(isMemberAudience).map(datesScope) : []),
   ],
@@ -39,6 +39,8 @@ export interface Write {
   before?: DocumentSnapshot<unknown>;
   /** Absent for a deletion. */
   fields?: DocumentData;
+  /** The document is known not to exist yet. */
+  isNew: boolean;
 }
 
 /** Votes, answers, thanks and comments come in bursts, and no page or search result shows their counts. */
@@ -52,10 +54,11 @@ export function changesMoreThanCounts({ before, fields }: Write): boolean {
 }
 
 async function scopesOutdatedBy(write: Write): Promise<string[]> {
-  const { ref, before, fields } = write;
+  const { ref, before, fields, isNew } = write;
   const shownIn = SHOWN_IN[ref.parent.path];
   if (!shownIn || !changesMoreThanCounts(write)) return [];
-  const stored = (before ?? (await ref.get())).data() as DocumentData | undefined;
+  const snapshot = isNew ? undefined : (before ?? (await ref.get()));
+  const stored = snapshot?.data() as DocumentData | undefined;
   const scopes = [stored ?? [], fields ? { ...stored, ...fields } : []].flat().flatMap(shownIn);
   const closesGroup = ref.parent.id === groups().id && stored && !fields;
   return closesGroup ? [...scopes, ...(await weeksOfRegion(stored.regionId))] : scopes;

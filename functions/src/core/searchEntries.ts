@@ -40,7 +40,7 @@ export async function updateSearchCopies(writes: Write[], batch: WriteBatch): Pr
 
   const indexedIds = written.map(({ fields }) => fields?.postId);
   const otherIds = changes
-    .filter(({ ref, before }) => before?.exists !== false && !indexedIds.includes(ref.id))
+    .filter(({ ref, isNew }) => !isNew && !indexedIds.includes(ref.id))
     .map(({ ref }) => ref.id);
   for (const ids of chunksOf([...new Set(otherIds)], MAX_ALTERNATIVES)) {
     const { docs } = await searchEntries().where('postId', 'in', ids).select('postId').get();

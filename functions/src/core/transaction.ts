@@ -63,7 +63,7 @@ export class Transaction {
 
   /** Conflicts if the document exists, whether or not it was read. */
   create<Data extends DocumentData>(ref: DocumentReference<Data>, data: NoInfer<Data>): void {
-    this.takeForWriting(ref, data);
+    this.takeForWriting(ref, data, true);
     this.batch.create(ref, data);
   }
 
@@ -153,9 +153,10 @@ export class Transaction {
   private takeForWriting(
     ref: DocumentReference<unknown>,
     fields?: DocumentData,
+    isCreation = false,
   ): DocumentSnapshot<unknown> | undefined {
     const before = this.reads.get(ref.path);
-    this.writes.push({ ref, before, fields });
+    this.writes.push({ ref, before, fields, isNew: isCreation || before?.exists === false });
     return this.isFirst(`write/${ref.path}`) ? before : undefined;
   }
 }

@@ -66,7 +66,7 @@ function addLaterDates(first: SeriesDate, repeat: RepeatInput, { tx }: SaveConte
       event: { ...first.event, ...movedToDay(first.event, day) },
       series: { ...first.series, position: index + 1 },
     };
-    tx.set(ref, date);
+    tx.create(ref, date);
     declineForAbsentMembers(tx, date);
   }
 }

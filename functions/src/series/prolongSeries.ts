@@ -52,7 +52,7 @@ export const prolongSeries = residentCall(
         };
       });
       for (const date of added) {
-        tx.set(posts().doc(date.id), date);
+        tx.create(posts().doc(date.id), date);
         declineForAbsentMembers(tx, date);
       }
       const earlier = await tx.getAll(dates.map(({ id }) => signUps().doc(id)));

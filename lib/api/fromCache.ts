@@ -18,7 +18,7 @@ interface FirstPage<Row> {
  * Listens until the result is called, or until it calls `readWhole` because too much has changed.
  * Null if the cached rows are of no use to it.
  */
-export type CatchUp<Row> = (
+export type FromCache<Row> = (
   page: FirstPage<Row>,
   observer: PageObserver<Row>,
   readWhole: () => void,
@@ -28,7 +28,7 @@ export type CatchUp<Row> = (
  * Watches the first rows only. The others are read when they come on screen, and at each connection
  * a count makes sure that none of them has been hidden or deleted.
  */
-export function topRows<Row extends Identified>(count: number): CatchUp<Row> {
+export function topRows<Row extends Identified>(count: number): FromCache<Row> {
   return ({ cached, query, cursorAt, compare, decode }, observer, readWhole) => {
     let known = cached;
     let isCounted = false;
@@ -77,7 +77,7 @@ export function topRows<Row extends Identified>(count: number): CatchUp<Row> {
 const COMMIT_DELAY = 10 * SECOND;
 
 /** For rows that never leave their list, and bear the server's time of their last change. */
-export function changedRows<Row extends Identified & { changedAt?: number }>(): CatchUp<Row> {
+export function changedRows<Row extends Identified & { changedAt?: number }>(): FromCache<Row> {
   return ({ cached, query, compare, decode }, observer, readWhole) => {
     const since = new Date(
       Math.max(...cached.map(({ changedAt = 0 }) => changedAt)) - COMMIT_DELAY,
