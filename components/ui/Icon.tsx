@@ -29,12 +29,12 @@ export function Icon({ name, size = 20, tone }: Props): ReactElement {
   const hasFont = useHasFont();
   if (!hasFont) return <Text />;
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.icon, { color, fontSize: size }]}>
+    <Text aria-hidden allowFontScaling={false} style={[styles.icon, { color, fontFamily: FONT, fontSize: size }]}>
       {String.fromCodePoint(GLYPHS[name])}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  icon: { fontFamily: FONT, fontWeight: 'normal', fontStyle: 'normal', userSelect: 'none' },
+  icon: { fontWeight: 'normal', fontStyle: 'normal', userSelect: 'none' },
 });
