@@ -29,7 +29,11 @@ export function Icon({ name, size = 20, tone }: Props): ReactElement {
   const hasFont = useHasFont();
   if (!hasFont) return <Text />;
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.icon, { color, fontFamily: FONT, fontSize: size }]}>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.icon, { color, fontFamily: FONT, fontSize: size }]}
+    >
       {String.fromCodePoint(GLYPHS[name])}
     </Text>
   );

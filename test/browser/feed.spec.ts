@@ -56,6 +56,10 @@ test('the feed pages to its end, and a new post does not move what is being read
     await expect(oldest).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [100] });
 
+  await tap(anna, 'Note 45', 'link');
+  await expect(shown(anna, 'No comments yet')).toBeVisible();
+  await tap(anna, 'Back');
+
   await publish(nora, { title: 'Breaking news' });
   await expect(control(anna, '1 new post')).toBeVisible();
   await expect(oldest).toBeInViewport();
