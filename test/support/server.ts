@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { getApps, initializeApp } from 'firebase-admin/app';
+import { deleteApp, getApps, initializeApp } from 'firebase-admin/app';
 import { JobRunner } from '@/functions/src/core/jobRunner';
 import { DEFAULT_SMS_POLICY } from '@/functions/src/core/services';
 import { JOB_KINDS } from '@/functions/src/createFunctions';
 import { complaintAboutIndexes } from './indexes';
 import { foundVillage } from './village';
 
-const app = getApps()[0] ?? initializeApp({ projectId: `demo-${randomUUID().slice(0, 8)}` });
+/** This test file's own project in the emulators. One that was emptied instead would stay slow. */
+export const projectId = `demo-${randomUUID().slice(0, 8)}`;
 
-/** This worker's own project in the emulators. Each test file finds it empty. */
-export const { projectId } = app.options;
+// The worker's previous file has left its app.
+await Promise.all(getApps().map(deleteApp));
+initializeApp({ projectId });
 
 /**
  * The server in this process. Its clock stands still until a test moves `time`, and its jobs wait
@@ -59,22 +61,12 @@ const workingServices = () => ({
   },
 });
 
-async function erase(host, path) {
-  const url = `http://${host}/emulator/v1/projects/${projectId}/${path}`;
-  const { ok, status } = await fetch(url, { method: 'DELETE', headers: { Connection: 'close' } });
-  if (!ok) throw new Error(`The emulator did not erase ${path}: ${status}`);
-}
-
 function reset() {
   Object.assign(server, { time: Date.now(), sms: [], pushes: [] });
   Object.assign(server.services, workingServices());
 }
 
-beforeAll(async () => {
-  await erase(process.env.FIRESTORE_EMULATOR_HOST, 'databases/(default)/documents');
-  await erase(process.env.FIREBASE_AUTH_EMULATOR_HOST, 'accounts');
-  reset();
-});
+beforeAll(reset);
 beforeEach(reset);
 afterAll(async () => {
   const complaint = await complaintAboutIndexes(projectId);
