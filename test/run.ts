@@ -37,7 +37,11 @@ const SUITES = {
     program: 'playwright',
     args: () => ['test', '--reporter=list,json'],
     count: ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected }),
-    prepare: (sandbox: Sandbox) => Promise.all([startBackend(sandbox), serveWebBuild(sandbox)]),
+    async prepare(sandbox: Sandbox, args: string[]) {
+      await Promise.all([startBackend(sandbox), serveWebBuild(sandbox)]);
+      // Or screens.spec.ts would fill in the demo while the other tests wait for their writes.
+      if (args.length === 0) await (await import('./support/demo')).openDemo();
+    },
   },
 };
 
@@ -71,7 +75,7 @@ async function runAlone(sandbox: Sandbox, name: string, args: string[]) {
     const names = Object.keys(SUITES).join(', ');
     throw new Problem(`There is no suite "${name}": choose one of ${names}.`);
   }
-  await SUITES[name].prepare?.(sandbox);
+  await SUITES[name].prepare?.(sandbox, args);
   return [await runSuite(sandbox, name, { args })];
 }
 

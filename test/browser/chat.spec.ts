@@ -1,9 +1,11 @@
+import { Timestamp } from 'firebase-admin/firestore';
 import { chatBetween, say, storeMessage } from '@/dev/demo/messages';
 import { devServices } from '@/dev/functions/services';
 import { threadIdOf, threadLink } from '@/domain/chat/thread';
 import { HOUR } from '@/domain/durations';
 import { blocks, chatStates, messages, threads } from '@/functions/src/core/collections';
 import { changeMembership } from '@/functions/src/groups/changeMembership';
+import { copyDocument } from '../support/copies';
 import { admit, foundGroup } from '../support/groups';
 import { publish } from '../support/village';
 import { cutConnection, restoreConnection } from './support/connection';
@@ -183,11 +185,11 @@ test('someone who opted out takes no message out of the blue, but one about thei
 test('older messages come on scroll', async () => {
   await chatBetween(beat, anna);
   const start = Date.now() - 100 * HOUR;
-  await Promise.all(
-    Array.from({ length: 70 }, (_, index) =>
-      storeMessage(beat, { threadId, text: `Number ${index}.`, at: start + index * HOUR }),
-    ),
-  );
+  const id = await say(devServices, beat, { threadId, text: 'Number 0.', at: start });
+  await copyDocument(messages().doc(id), 69, (_, index) => ({
+    text: `Number ${index + 1}.`,
+    createdAt: Timestamp.fromMillis(start + (index + 1) * HOUR),
+  }));
   await page.goto(threadLink(threadId));
   await bubble(page, 'Number 69.').hover();
   await expect(async () => {

@@ -1,5 +1,6 @@
 import { MINUTE } from '@/domain/durations';
 
+import { copyPost } from '../support/copies';
 import { admit, foundGroup } from '../support/groups';
 import { publish } from '../support/village';
 import { card, control, expect, fill, shown, tap, test } from './support/test';
@@ -41,8 +42,8 @@ test('the feed pages to its end, and a new post does not move what is being read
   phoneOf,
 }) => {
   const nora = await village.resident('Nora');
-  for (let age = 1; age <= 45; age += 1)
-    await publish(nora.ago(age * MINUTE), { title: `Note ${age}` });
+  const newest = await publish(nora.ago(MINUTE), { title: 'Note 1' });
+  await copyPost(newest, 44, (_, at) => ({ title: `Note ${at + 2}` }));
   const anna = await phoneOf(await village.resident('Anna'));
   await tap(anna, 'Note 1', 'link');
   await expect(shown(anna, 'No comments yet')).toBeVisible();
