@@ -140,3 +140,11 @@ test('a taken name, last year’s file and a calendar of other things are refuse
   expect(await refusalOf(send(meetings))).toBe('tooManyWasteKinds');
   expect(await stored()).toEqual([]);
 });
+
+test('of two zones that get one name at the same moment, one is refused', async () => {
+  const twins = ['a', 'b'].map((end) => ({ ...zone, zoneId: zone.zoneId + end, name: 'Hill' }));
+  const outcomes = await Promise.all(
+    twins.map((twin) => refusalOf(clerk.call(saveWasteZone, twin))),
+  );
+  expect(outcomes.sort()).toEqual(['not refused', 'zoneNameTaken']);
+});

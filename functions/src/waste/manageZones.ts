@@ -7,7 +7,7 @@ import {
 } from '@/domain/waste/calls';
 
 import { residentCall } from '../core/callable';
-import { wasteZones } from '../core/collections';
+import { groups, wasteZones } from '../core/collections';
 import { transact } from '../core/transaction';
 import { storeDates } from './reminders';
 import { readZoneAs } from './zones';
@@ -24,6 +24,7 @@ export const saveWasteZone = residentCall(saveWasteZoneCall, (input, { user, now
       'zoneNameTaken',
       'name',
     );
+    tx.touch(groups().doc(input.groupId));
     if (zone || !input.copyOf) {
       return tx.set(wasteZones().doc(id), {
         ...place,
