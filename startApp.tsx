@@ -17,11 +17,9 @@ async function loadTheRest(): Promise<void> {
 }
 
 export function App(): ReactElement {
-  // First, so that a browser runs the router's modules while the texts are on their way.
-  const router = <ExpoRoot context={routes} />;
   if (!i18n.language) use(firstLanguageShown);
   useEffect(() => void loadTheRest(), []);
-  return router;
+  return <ExpoRoot context={routes} />;
 }
 
 /** An entry point that frames `App` with something of its own passes that as `Root`. */

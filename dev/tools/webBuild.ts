@@ -47,7 +47,7 @@ export async function serveWebBuild(sandbox: Sandbox, built?: string): Promise<v
     immutable: true,
     maxAge: '1y',
     setHeaders: (response, file) =>
-      file.endsWith('.js') && response.set('Content-Encoding', 'gzip'),
+      /-\w+\.js$/.test(file) && response.set('Content-Encoding', 'gzip'),
   });
   const app = express()
     .use(files)
