@@ -52,7 +52,7 @@ export function VisibilityField({ control }: ComposerPart): ReactElement | null 
     group: user.groups[authorGroupId ?? groupIds[0] ?? '']?.name ?? '',
   };
   const readers = t(`composer.readers.${meaning}`, names);
-  const reachesMembersToo = authorGroupId && !isForGroups(meaning);
+  const reachesMembersToo = authorGroupId && names.group && !isForGroups(meaning);
 
   function choose(chosen: Visibility): void {
     if (chosen !== 'region') target.onChange(homeOfAuthor(user, authorGroupId));
