@@ -26,7 +26,7 @@ import { pageUrl, shownPost, TEXT_AND_CHOICES } from './shownPost';
 const PREVIEW_LENGTH = 160;
 
 const STYLE = `
-  article > h1 { margin: 4px 0 0; font-size: clamp(19px, 6.1vw, 30px); line-height: 1.2 }
+  article > h1 { margin: 4px 0 0; font-size: clamp(18px, 5.9vw, 30px); line-height: 1.2 }
   .fact { font-size: 1.15em; font-weight: 600 }
   img { display: block; width: 100%; max-height: 80vh; margin-top: 16px; border-radius: 12px; object-fit: contain }
   .plain small { display: block; font-weight: 400 }
