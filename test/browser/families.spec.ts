@@ -31,6 +31,10 @@ test('a guest goes from an invitation to answering for a child, and the presiden
   await tap(question, 'Me', 'switch');
   await tap(question, 'Accept');
   await expect.poll(async () => (await signUpsOf(post)).acceptedIds).toHaveLength(1);
+  await expect(shown(page, 'Accepted for Noah')).toBeVisible();
+  await tap(page, 'Portrait', 'tab');
+  await tap(page, 'Leave group');
+  await expect(question).toContainText('This also takes Noah out of the group.');
 
   const president = await phoneOf(ruedi);
   await president.goto(`/post/${post.id}`);

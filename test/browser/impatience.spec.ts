@@ -38,6 +38,24 @@ test('a double tap opens a screen once', async () => {
   await expect(card(page, 'Found again')).toBeVisible();
 });
 
+test('the second half of a double tap does not reach a question’s answer', async () => {
+  await openSettings(page);
+  const topmost = await control(page, 'Sign out').evaluate(
+    (button) =>
+      new Promise((resolve) => {
+        new MutationObserver(() => {
+          const answer = document.querySelector('[aria-modal] [aria-label="Sign out"]');
+          if (!answer) return;
+          const { x, y, width, height } = answer.getBoundingClientRect();
+          const layers = document.elementsFromPoint(x + width / 2, y + height / 2);
+          if (layers.includes(answer)) resolve(answer.contains(layers[0]!) ? 'answer' : 'guard');
+        }).observe(document.body, { subtree: true, childList: true, attributes: true });
+        button.click();
+      }),
+  );
+  expect(topmost).toBe('guard');
+});
+
 test('Enter pressed twice asks for one SMS code', async () => {
   await openSettings(page);
   await tap(page, 'Change my number');

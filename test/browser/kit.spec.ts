@@ -36,10 +36,10 @@ test('with large text on a small phone, errors and a dialog’s answers are in v
   await page.addInitScript("localStorage['tilia:textSize'] = 200");
 
   await page.goto(`/post/${post.id}`);
-  // The second half of a double tap lands beside the sheet, and must leave it open.
-  await control(page, 'Post options').dblclick();
+  await tap(page, 'Post options');
   await tap(page, 'Delete');
   await expect(control(page, 'Cancel')).toBeInViewport({ ratio: 1 });
+  // Hovering waits until the dialog takes taps.
   await control(page, 'Cancel').hover();
   await page.mouse.click(4, 4);
   await expect(page.getByRole('dialog')).toBeHidden();
