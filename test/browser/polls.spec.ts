@@ -52,9 +52,11 @@ test('acceptance 4: a closed poll rejects a vote and shows its final result', as
   phoneOf,
 }) => {
   const anna = (await village.resident('Anna')).ago(DAY);
-  const poll = { options: ['Friday', 'Saturday'], closesAt: Date.now() - HOUR };
+  const poll = { options: ['Friday', 'Saturday'], closesAt: Date.now() + HOUR };
   const { id } = await publish(anna, { type: 'poll', poll });
   await anna.call(castVote, { postId: id, optionId: '1' });
+  // Only now, or the job that closes the poll could overtake the vote.
+  await publish(anna, { id, type: 'poll', poll: { ...poll, closesAt: Date.now() - HOUR } });
 
   const beat = await phoneOf(await village.resident('Beat'));
   await tap(beat, 'Friday · 0%', 'radio');
