@@ -77,8 +77,7 @@ export interface BrowserTabs {
   /** One tab leads at a time: the one that was used last. */
   isLeading(): boolean;
   onLead(listener: () => void): void;
-  /** Starts this tab anew, and so never settles. */
-  reload(): Promise<never>;
+  reload(): void;
 }
 
 /** What the app needs of the device it runs on. */

@@ -48,6 +48,7 @@ const RETRY_AFTER = 30 * SECOND;
 let stopWatching: (() => void) | undefined;
 let renewal: ReturnType<typeof setInterval> | undefined;
 let retry: ReturnType<typeof setTimeout> | undefined;
+let hasOtherTabSignedIn = false;
 
 /** Whatever changes Firebase Auth's user takes turns, so that a late sign-out ends no new session. */
 const inTurn = createQueue();
@@ -84,8 +85,8 @@ function followOtherTabs(tabs: BrowserTabs): void {
   followCacheOf(tabs);
   OUTBOXES.forEach((outbox) => outbox.follow(tabs));
   tabs.onLead(() => OUTBOXES.forEach((outbox) => outbox.send()));
-  // In turn, or this tab could take the new session for one that was left, and end it.
-  tabs.listen('signedIn', () => inTurn(tabs.reload));
+  tabs.listen('signingIn', () => (hasOtherTabSignedIn = true));
+  tabs.listen('signedIn', tabs.reload);
   tabs.listen('signedOut', () => useSession.getState().userId && inBackground(signOutHere()));
 }
 
@@ -102,6 +103,8 @@ async function updateServer(): Promise<void> {
   await inTurn(async () => {
     clearTimeout(retry);
     const userId = await backendUserId();
+    // This tab would take the new session for one that was left, and end it.
+    if (hasOtherTabSignedIn) return;
     if (userId) await (useSession.getState().userId ? renewIfDue() : finishSignOut(userId));
     if (!useSession.getState().userId) await services().device.setStaysSignedIn?.(false);
     await removeDeletedAccounts();
@@ -127,6 +130,7 @@ export function signIn(
   return inTurn(async () => {
     const account = await signInWithCode({ ...replies, phone, code, device: deviceName() });
     const { device } = services();
+    device.tabs?.tell('signingIn');
     await device.setStaysSignedIn?.(!replies?.isTemporary);
     closeAllLists();
     inBackground(writeStored(ACCOUNT_FILE, account).then(() => device.tabs?.tell('signedIn')));

@@ -4,7 +4,7 @@ import { askForCode, enterCode } from '@/dev/tools/browser/signIn';
 import { threadLink } from '@/domain/chat/thread';
 import { messages, users } from '@/functions/src/core/collections';
 import { publish } from '../support/village';
-import { cutConnection, restoreConnection } from './support/connection';
+import { cutConnection, LATER_SCRIPTS, restoreConnection } from './support/connection';
 import { storedText } from './support/files';
 import { cameraPhoto } from './support/photos';
 import { answer } from './support/settings';
@@ -147,7 +147,10 @@ for (const stays of [false, true]) {
     await tap(page, SIGN_IN);
     if (stays) await control(page, 'Stay signed in', 'switch').press('Space');
     const code = await askForCode(page, anna.phone);
-    const other = await newTab(page, '/');
+    const other = await page.context().newPage();
+    // Its Firebase arrives late, and must not take the new session for one that was left.
+    await other.route(LATER_SCRIPTS, (script) => script.abort(), { times: 2 });
+    await other.goto('/');
     await other.getByRole('heading').first().waitFor();
     await enterCode(page, code);
     await expect(shown(page, 'Village assembly')).toBeVisible();

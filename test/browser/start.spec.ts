@@ -1,7 +1,6 @@
 import { publish } from '../support/village';
+import { LATER_SCRIPTS } from './support/connection';
 import { card, expect, shown, tap, test } from './support/test';
-
-const LATER_SCRIPTS = /\/(?!index-|de-|en-|fr-|it-)[^/]+\.js$/;
 
 test('the saved feed needs only the first script, and the rest works once it has arrived', async ({
   village,

@@ -25,7 +25,6 @@ export const tabs: BrowserTabs = {
   reload() {
     isReloading = true;
     location.reload();
-    return new Promise(() => {});
   },
 };
 

@@ -25,3 +25,6 @@ export async function restoreConnection(page: Page) {
   networkOf(page).restore();
   await page.context().setOffline(false);
 }
+
+/** Firebase, and the screens after the first. */
+export const LATER_SCRIPTS = /\/(?!index-|de-|en-|fr-|it-)[^/]+\.js$/;
