@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { radius, spacing } from '@/constants/theme';
+import { radius, spacing, typography } from '@/constants/theme';
 import { dotted } from '@/domain/dotted';
 import type { EventPost } from '@/domain/events/eventPost';
 import { timesUnderDayText } from '@/domain/i18n/dates';
@@ -21,6 +21,11 @@ import { openPost } from '@/lib/navigation';
 import { AnswerButton } from './AnswerButton';
 import { EventStatus } from './EventStatus';
 
+/** What the margins, the date and the answer take of the window's width. */
+const WIDTH_BESIDE_TITLE = 200;
+/** An average bold letter, as a share of the font size. */
+const LETTER_WIDTH = 0.6;
+
 interface Props {
   post: EventPost;
   /** An event that began before this day is listed under it. */
@@ -36,7 +41,8 @@ export const EventRow = memo(function EventRow({ post, firstDay, groupId }: Prop
   const host = dotted(post.authorGroupId !== groupId && nameOf(post), reachLabel(user, post));
   const hours = timesUnderDayText(currentTranslator(), event, now);
   const isCramped = useIsCramped();
-  const isNarrow = useIsNarrow();
+  const titleVariant = useIsNarrow() ? 'small' : 'strong';
+  const hasLongWord = useHasLongWord(post.title, typography[titleVariant].fontSize);
   const lines = isCramped ? undefined : 1;
 
   return (
@@ -54,7 +60,7 @@ export const EventRow = memo(function EventRow({ post, firstDay, groupId }: Prop
       >
         <DateBlock day={Math.max(event.startsAt, firstDay)} />
         <Column grow>
-          <Text variant={isNarrow ? 'small' : 'strong'} bold>
+          <Text variant={titleVariant} bold>
             {post.title}
           </Text>
           <Text variant="small" numberOfLines={lines}>
@@ -65,13 +71,20 @@ export const EventRow = memo(function EventRow({ post, firstDay, groupId }: Prop
           </Text>
         </Column>
       </Tappable>
-      <Column gap="xs" style={isCramped ? styles.wholeLine : styles.answer}>
+      <Column gap="xs" style={isCramped || hasLongWord ? styles.wholeLine : styles.answer}>
         <AnswerButton post={post} of={attending} />
         <EventStatus of={attending} plain />
       </Column>
     </Card>
   );
 });
+
+/** Whether a word would break beside the answer. Only Android would add a hyphen. */
+function useHasLongWord(title: string, fontSize: number): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const lettersPerLine = (width - WIDTH_BESIDE_TITLE) / (LETTER_WIDTH * fontSize * fontScale);
+  return title.split(/[\s-]/).some((word) => word.length > lettersPerLine);
+}
 
 function DateBlock({ day }: { day: number }): ReactElement {
   const { tint } = useTheme().tones.warm;

@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
+import { typography } from '@/constants/theme';
 import { TIME_ZONE } from '@/domain/deployment';
 import { DAY, HOUR } from '@/domain/durations';
 import { monthOf } from '@/domain/time/days';
@@ -40,6 +41,17 @@ test('acceptance 5: when the only place is given up, the person waiting gets it'
         link: `/post/${id}`,
       },
     ]);
+});
+
+test('a long word in a title stays whole on a small phone', async ({ village, phoneOf }) => {
+  const anna = await village.resident('Anna');
+  const { title } = await publishEvent(anna, {}, { title: 'Gemeindeversammlung' });
+  const page = await phoneOf(anna);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await tap(page, 'Events', 'tab');
+  await expect(control(page, 'Month', 'tab')).toBeVisible();
+  const oneLine = `${typography.small.lineHeight}px`;
+  await expect(shown(card(page, title), title)).toHaveCSS('height', oneLine);
 });
 
 test('the organiser sees who declined, and other guests do not', async ({ village, phoneOf }) => {
