@@ -24,7 +24,8 @@ export const datePollView: PostView<DatePollPost> = {
     if (name === 'place') return { label: i18n.t('events.place'), text: place };
     if (name === 'duration')
       return { label: i18n.t('datePolls.duration'), text: formatDuration(duration ?? 0) };
-    const text = dates.map((date) => formatMoment(date, 'dayAndTime')).join('\n');
+    const inOrder = [...dates].sort((a, b) => a - b);
+    const text = inOrder.map((date) => formatMoment(date, 'dayAndTime')).join('\n');
     return { label: i18n.t('datePolls.dates'), text };
   },
   Page: DateBallot,
