@@ -22,7 +22,11 @@ export function LoadingScreen(): ReactElement {
       {online ? (
         <Skeleton shape="card" count={3} />
       ) : (
-        <EmptyState icon="cloud-offline-outline" title={t('refusals.offline')} />
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={t('lists.offline')}
+          hint={t('lists.failedHint')}
+        />
       )}
     </View>
   );

@@ -27,7 +27,7 @@ export const accounts = {
   },
   calendarEndedHint: {
     en: 'This keeps your dates from devices that were signed out. Subscribe again where you need it.',
-    de: 'So erhalten abgemeldete Geräte Ihre Termine nicht mehr. Abonnieren Sie neu, wo Sie es brauchen.',
+    de: 'So erhalten abgemeldete Geräte Ihre Termine nicht mehr. Abonnieren Sie den Kalender bei Bedarf neu.',
     fr: 'Les appareils déconnectés ne reçoivent ainsi plus vos dates. Réabonnez-vous si nécessaire.',
     it: 'Così i dispositivi disconnessi non ricevono più le sue date. Si abboni di nuovo dove le serve.',
   },
