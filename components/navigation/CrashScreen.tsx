@@ -1,4 +1,4 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { router, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,8 +11,14 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
   useEffect(() => {
     services().reportFault(error);
   }, [error]);
+
+  /** Trying again opens the same screen, which may fail every time. */
+  function leave(): void {
+    router.replace('/');
+  }
+
   return (
-    <Screen title={t('onboarding.appName')}>
+    <Screen title={t('onboarding.appName')} onBack={leave}>
       <EmptyState
         icon="alert-circle-outline"
         title={t('refusals.internal')}

@@ -1,3 +1,4 @@
+import { originOf } from '@/dev/addresses';
 import { posts } from '@/functions/src/core/collections';
 import { publish } from '../support/village';
 import { card, expect, shown, tap, test } from './support/test';
@@ -24,4 +25,19 @@ test('a post of a newer type shows its words, and a broken one costs only its ro
   await tap(anna, 'Post options');
   await expect(shown(anna, 'Delete')).toBeVisible();
   await expect(shown(anna, 'Edit')).toBeHidden();
+});
+
+test('a screen that cannot be drawn has a way back to the feed', async ({ village, phoneOf }) => {
+  const resident = await village.resident('Anna');
+  await publish(resident, { title: 'Fountain' });
+  const broken = await publish(resident);
+  await posts().doc(broken.id).update('title', { en: 'Not a text' });
+
+  const anna = await phoneOf(resident);
+  await anna.goto(`${originOf('app')}/post/${broken.id}`);
+  await expect(shown(anna, 'That did not work. Please try again.')).toBeVisible();
+  await tap(anna, 'Back');
+  await tap(anna, 'Fountain', 'link');
+  await tap(anna, 'Post options');
+  await expect(shown(anna, 'Edit')).toBeVisible();
 });
