@@ -7,18 +7,22 @@ import { Row } from '@/components/ui/Row';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/theme';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { useNetwork } from '@/lib/device/network';
 
 /** Stands for a screen whose script has not reached the browser yet. It continues the page's frame. */
 export function LoadingScreen(): ReactElement {
   const { t } = useTranslation();
   const online = useNetwork((network) => network.online);
+  const hasSideBar = useIsWide();
   return (
     <View style={styles.column}>
-      <Row>
-        <Logo size={44} />
-        <Text variant="title">{t('onboarding.appName')}</Text>
-      </Row>
+      {!hasSideBar && (
+        <Row>
+          <Logo size={44} />
+          <Text variant="title">{t('onboarding.appName')}</Text>
+        </Row>
+      )}
       {online ? (
         <Skeleton shape="card" count={3} />
       ) : (
