@@ -11,8 +11,10 @@ export function saveRegion(
 ): Promise<Region> {
   const regionId = named.id;
   return transact(async (tx) => {
-    const before = await tx.get(regions().doc(regionId));
-    const stored = await tx.getAll(places.map(({ id }) => municipalities().doc(id)));
+    const [before, stored] = await Promise.all([
+      tx.get(regions().doc(regionId)),
+      tx.getAll(places.map(({ id }) => municipalities().doc(id))),
+    ]);
     const taken = stored.find((one) => one && one.regionId !== regionId);
     if (taken) throw new Error(`${taken.name} already belongs to the region "${taken.regionId}".`);
 
