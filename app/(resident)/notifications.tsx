@@ -15,7 +15,7 @@ import { goBack } from '@/lib/navigation';
 export default function NotificationsScreen(): ReactElement {
   const { t } = useTranslation();
   const notifications = useLiveList(notificationsSource(useAccount().user.id));
-  const newIds = useReadOnSight();
+  const newIds = useReadOnSight({ hasLoaded: notifications.status === 'live' });
   return (
     <Screen
       title={t('notifications.title')}

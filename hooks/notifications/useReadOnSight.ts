@@ -6,11 +6,17 @@ import { useLiveList } from '@/hooks/lists/useLiveList';
 import { markNotificationsRead, unreadNotificationsSource } from '@/lib/api/notifications';
 import { inBackground } from '@/lib/failures';
 
+interface Sight {
+  only?: NotificationCategory;
+  /** False while the notifications themselves are still on their way. */
+  hasLoaded?: boolean;
+}
+
 /** Marks all, or one category, as read while the screen is in front, and names what was new. */
-export function useReadOnSight(only?: NotificationCategory): string[] {
+export function useReadOnSight({ only, hasLoaded = true }: Sight): string[] {
   const userId = useAccount().user.id;
   const { rows: unread, status } = useLiveList(unreadNotificationsSource(userId));
-  const isInSight = useIsFocused() && status === 'live';
+  const isInSight = useIsFocused() && hasLoaded && status === 'live';
 
   const [newIds, setNewIds] = useState<string[]>([]);
   const arrivals = unread

@@ -6,7 +6,7 @@ import { useReadOnSight } from '@/hooks/notifications/useReadOnSight';
 
 export default function HelpScreen(): ReactElement {
   const { t } = useTranslation();
-  useReadOnSight('help');
+  useReadOnSight({ only: 'help' });
   return (
     <SectionTab
       section="help"
