@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Text } from '@/components/ui/Text';
 import { dotted } from '@/domain/dotted';
-import { lastOfEachKind } from '@/domain/news/reach';
+import { lastOfEachKind } from '@/domain/notifications/reach';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { alertReachSource } from '@/lib/api/alerts';
 import { formatMoment } from '@/lib/i18n/dates';

@@ -6,6 +6,7 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { SheetRow } from '@/components/ui/SheetRow';
 import type { MenuAction } from '@/constants/ui';
 import { stateOf } from '@/domain/events/agenda';
+import { ownEventAnswers } from '@/domain/events/answer';
 import { isOver } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
 import type { SeriesDate } from '@/domain/events/seriesDates';
@@ -44,7 +45,7 @@ function ComingDates({ seriesId, onChoose }: Props): ReactElement {
   const { user } = useAccount();
   const now = useNow();
   const list = useLiveList(datesSource(user, seriesId, now));
-  const answers = useOwnAnswers(({ events = {} }) => events);
+  const answers = useOwnAnswers(ownEventAnswers.of);
   const coming = list.rows.filter(({ event }) => !isOver(event, now));
   if (coming.length === 0) {
     return (

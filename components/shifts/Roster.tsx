@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { agendaOf, clashingShift } from '@/domain/events/agenda';
+import { ownEventAnswers } from '@/domain/events/answer';
 import type { EventPost } from '@/domain/events/eventPost';
 import { placesLeft } from '@/domain/participants';
 import type { Shift } from '@/domain/shifts/shift';
@@ -29,7 +30,7 @@ export function Roster({ post }: { post: EventPost }): ReactElement {
   const things = shifts.filter(({ hours }) => !hours);
   // This event's shifts come from the page itself, which is ahead of the list.
   const elsewhere = useOwnShifts(now).filter((entry) => entry.post.id !== post.id);
-  const answers = useOwnAnswers(({ events = {} }) => events);
+  const answers = useOwnAnswers(ownEventAnswers.of);
   const agenda = [...agendaOf(user, [post], answers), ...elsewhere];
 
   const helpers = useLiveList(helpersSource(post.id)).rows;

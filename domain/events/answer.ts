@@ -1,5 +1,6 @@
 import type { User } from '../accounts/user';
 import { NO_SPOT, type Spot } from '../participants';
+import { ownEntries } from '../postBase/ownAnswers';
 import { refuseUnless } from '../refusal';
 import type { Period } from '../time/days';
 import type { AnswerInput } from './calls';
@@ -34,6 +35,8 @@ export const NO_ANSWER: Answer = { ...NO_SPOT, shifts: {} };
 export interface OwnAnswer extends Answer, Period {
   audiences: string[];
 }
+
+export const ownEventAnswers = ownEntries<OwnAnswer>('events');
 
 export function helps({ shifts }: Answer): boolean {
   return Object.keys(shifts).length > 0;

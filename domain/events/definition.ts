@@ -10,7 +10,7 @@ import { newSeries } from '../series/series';
 import { eventInput, type EventInput } from './calls';
 import { answerOptionsOf, mergedEvent } from './edit';
 import { revisedEvent, savedEventInput } from './event';
-import { isImported, isUnderHelp, type EventPost } from './eventPost';
+import { isImported, isUnderHelp, seriesKey, type EventPost } from './eventPost';
 import { blankEventForm, eventFormOf, eventInputOf, type EventForm } from './form';
 
 const fields = {
@@ -83,8 +83,9 @@ export const eventDefinition: PostDefinition<EventPost, typeof fields, Form> = {
   publicDetails: ({ event }, translator, now) => ({
     labels: [event.cancelled && translator.t('events.cancelled')],
     facts: [timesText(translator, event, now, 'longDay'), event.place],
-    date: event,
   }),
+  dateOf: ({ event }) => event,
+  seriesKey,
   hasResponses: ({ event }) =>
     [event, ...event.shifts].some(
       ({ acceptedCount, waitingCount }) => acceptedCount + waitingCount > 0,

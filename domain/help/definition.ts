@@ -13,6 +13,10 @@ export const helpDefinition = {
       status === 'closed' && t('help.settled'),
     ],
   }),
+  marked(_: HelpPost, mark: string): Partial<HelpPost> | undefined {
+    if (mark === 'open') return { status: 'published' };
+    return mark === 'settled' ? { status: 'closed' } : undefined;
+  },
   isSettled: ({ status }: HelpPost): boolean => status === 'closed',
 };
 

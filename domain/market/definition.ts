@@ -2,7 +2,7 @@ import type { MarketCategory } from '../marketCategories';
 import { mapVersions } from '../merge';
 import type { PostDefinition } from '../postBase/definition';
 import { refuseUnless } from '../refusal';
-import { marketInput, revisedItem, type MarketInput, type MarketPost } from './market';
+import { ITEM_MARKS, marketInput, revisedItem, type MarketInput, type MarketPost } from './market';
 import { formatAmount, parsePriceTag, withUnit } from './price';
 import { priceWords, stateWords } from './wording';
 
@@ -59,6 +59,10 @@ export const marketDefinition: PostDefinition<MarketPost, typeof fields, MarketF
     ],
     facts: [priceWords(translator, post.market)],
   }),
+  marked({ market: { lentUntil, ...market } }, mark) {
+    const state = ITEM_MARKS.find((known) => known === mark);
+    return state && { market: { ...market, state } };
+  },
   isSettled: ({ market }) => market.state === 'sold',
 };
 

@@ -1,8 +1,6 @@
 import type { ParseKeys } from 'i18next';
 import type { User } from '../accounts/user';
-import type { Answer } from '../events/answer';
 import type { Translator } from '../i18n/translator';
-import type { Post } from '../posts/post';
 
 /** What one kind of notice says. Its parameters are stored, so they are data and never sentences. */
 export interface NoticeKind<Params> {
@@ -15,17 +13,16 @@ export interface NoticeKind<Params> {
 
 export interface Recheck<Params> {
   postIds(params: Params): string[];
-  /** What is left to tell this reader, given the posts as they are now. */
-  remainder(params: Params, facts: Facts): Remainder<Params> | null;
+  /** Reads how things stand now. The result tells what is left to say to each reader. */
+  load(
+    params: Params,
+    read: ReadByPost,
+    now: number,
+  ): Promise<(reader: User) => Remainder<Params> | null>;
 }
 
-export interface Facts {
-  reader: User;
-  posts: Map<string, Post>;
-  /** The reader's. */
-  answerTo(postId: string): Answer;
-  now: number;
-}
+/** The documents that a collection has under the ids of the notice's posts. */
+export type ReadByPost = <Data>(collection: string) => Promise<Map<string, Data | undefined>>;
 
 export interface Remainder<Params> {
   params: Params;

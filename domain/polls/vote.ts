@@ -1,4 +1,5 @@
 import type { Byline } from '../byline';
+import { ownEntries } from '../postBase/ownAnswers';
 import { sortKey } from '../words';
 import type { VoteAnswer } from './calls';
 import { isMultiple, type Poll, type PollOption } from './poll';
@@ -15,6 +16,8 @@ export interface Vote {
   /** In one that takes several. */
   answers?: Answers;
 }
+
+export const ownPollAnswers = ownEntries<{ answers: Answers; endsAt: number }>('votes');
 
 /** `namedVotes/{postId}:{userId}`: the copy for the post's readers, if the poll shows names. */
 export interface NamedVote extends Byline {

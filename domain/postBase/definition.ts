@@ -5,7 +5,7 @@ import type { Translator } from '../i18n/translator';
 import type { Merge, Versions } from '../merge';
 import type { BasePost } from './basePost';
 import type { BaseInput } from './input';
-import type { PublicDetails } from './publicDetails';
+import type { CalendarDate, PublicDetails } from './publicDetails';
 
 type InputOf<Fields extends z.ZodRawShape> = z.output<z.ZodObject<Fields>>;
 
@@ -46,8 +46,14 @@ export interface PostDefinition<P extends BasePost, Fields extends z.ZodRawShape
   exported(post: P): object;
   /** What of its fields the public pages show, in words. */
   publicDetails(post: P, translator: Translator, now: number): PublicDetails;
+  /** When and where it takes place. Pages list such a type by its date, and not as news. */
+  dateOf?(post: P): CalendarDate;
+  /** Equal for posts that repeat one another, of which a search shows one. */
+  seriesKey?(post: P): string;
   /** Whether readers have put their names to it, as by attending. */
   hasResponses?(post: P): boolean;
+  /** What `markPost` changes, if the type has a state of that name. */
+  marked?(post: P, mark: string): Partial<P> | undefined;
   /** Whether it is dealt with, like a sold item. */
   isSettled?(post: P): boolean;
 }

@@ -20,8 +20,6 @@ export interface PublicDetails {
   facts?: Lines;
   /** What readers can choose from. */
   choices?: string[];
-  /** What "Add to calendar" adds. */
-  date?: CalendarDate;
   /** When time alone changes any of this. */
   changesAt?: number;
 }

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { contract } from '../contract';
 import { id } from '../fields';
-import { ITEM_MARKS } from '../market/market';
 import type { SaveResult } from '../postBase/basePost';
 import { baseInput } from '../postBase/input';
 import { TYPE_FIELDS } from './definitions';
@@ -24,12 +23,8 @@ export const deletePostCall = contract(
   z.strictObject({ postId: id }),
 ).returning<void>();
 
-const mark = z.enum([...ITEM_MARKS, 'open', 'settled']);
-
-/** The state of a market item, or of a help post. */
-export type PostMark = z.output<typeof mark>;
-
+/** Sets a state that the post's type knows, such as "sold". */
 export const markPostCall = contract(
   'markPost',
-  z.strictObject({ postId: id, mark }),
+  z.strictObject({ postId: id, mark: id }),
 ).returning<void>();

@@ -8,6 +8,7 @@ import { datePollDefinition } from '../polls/dateDefinition';
 import { pollDefinition } from '../polls/definition';
 import type { BasePost } from '../postBase/basePost';
 import { plainDefinition, type PostDefinition } from '../postBase/definition';
+import type { CalendarDate } from '../postBase/publicDetails';
 import type { Post, PostType } from './post';
 
 const DEFINITIONS = {
@@ -32,6 +33,10 @@ type Intersection<Union> = (Union extends unknown ? (part: Union) => void : neve
 
 export function definitionOf(type: Post['type']): AnyDefinition {
   return type === 'unknown' ? plainDefinition : DEFINITIONS[type];
+}
+
+export function dateOf(post: Post): CalendarDate | undefined {
+  return definitionOf(post.type).dateOf?.(post);
 }
 
 /** What all types together add to the input of `savePost`. */

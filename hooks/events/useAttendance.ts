@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { partyOf, stateOf } from '@/domain/events/agenda';
-import { ALONE, mayBringOthers, NO_ANSWER, type Party } from '@/domain/events/answer';
+import {
+  ALONE,
+  mayBringOthers,
+  NO_ANSWER,
+  ownEventAnswers,
+  type Party,
+} from '@/domain/events/answer';
 import { isPastAnswerBy, type EventDetails } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
 import type { AttendanceState } from '@/domain/participants';
@@ -28,7 +34,7 @@ export function useAttendance(post: EventPost): Attending {
   const { t } = useTranslation();
   const { user } = useAccount();
   const now = useNow(post.event.endsAt);
-  const answer = useOwnAnswers(({ events }) => events?.[post.id] ?? NO_ANSWER);
+  const answer = useOwnAnswers((own) => ownEventAnswers.of(own)[post.id] ?? NO_ANSWER);
   const ownShifts = post.event.shifts.filter(
     (shift) => answer.shifts[shift.id] && takesHelpers(post.event, shift, now),
   );

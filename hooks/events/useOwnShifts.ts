@@ -1,4 +1,5 @@
 import { agendaOf, type AgendaEntry } from '@/domain/events/agenda';
+import { ownEventAnswers } from '@/domain/events/answer';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveList } from '@/hooks/lists/useLiveList';
 import { useOwnAnswers } from '@/hooks/posts/useOwnAnswers';
@@ -9,6 +10,6 @@ import { holdListLast } from '@/lib/sync/lists';
 export function useOwnShifts(since: number): AgendaEntry[] {
   const { user } = useAccount();
   const { rows } = useLiveList(helpedEventsSource(user, since), holdListLast);
-  const answers = useOwnAnswers(({ events = {} }) => events);
+  const answers = useOwnAnswers(ownEventAnswers.of);
   return agendaOf(user, rows, answers).filter(({ shift, endsAt }) => shift && endsAt > since);
 }

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import type { VoteAnswer } from '@/domain/polls/calls';
 import { isOpen, type PollOption, type VotingPost } from '@/domain/polls/poll';
-import { withAnswer, withVoteChanged, type Answers } from '@/domain/polls/vote';
+import { ownPollAnswers, withAnswer, withVoteChanged, type Answers } from '@/domain/polls/vote';
 import { useOptimisticValue } from '@/hooks/actions/useOptimisticValue';
 import { useOwnAnswers } from '@/hooks/posts/useOwnAnswers';
 import { useNow } from '@/hooks/ui/useNow';
@@ -18,7 +18,7 @@ interface Ballot<P extends VotingPost> {
 export function useVote<P extends VotingPost>(post: P): Ballot<P> {
   const { poll } = post;
   const now = useNow(poll.closesAt);
-  const ownVote = useOwnAnswers(({ votes }) => votes?.[post.id]?.answers ?? {});
+  const ownVote = useOwnAnswers((own) => ownPollAnswers.of(own)[post.id]?.answers ?? {});
   const [shown, updateOptimistically] = useOptimisticValue(
     `vote/${post.id}`,
     { poll, ownAnswers: ownVote },

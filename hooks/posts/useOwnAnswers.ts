@@ -1,4 +1,4 @@
-import type { OwnAnswers } from '@/domain/posts/ownAnswers';
+import type { OwnAnswers } from '@/domain/postBase/ownAnswers';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveSelector } from '@/hooks/lists/useLiveList';
 import { ownAnswersSource } from '@/lib/api/posts';

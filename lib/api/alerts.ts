@@ -1,7 +1,7 @@
 import { audience, isGroupAudience } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
 import type { AlertPost } from '@/domain/news/alert';
-import type { AlertReach } from '@/domain/news/reach';
+import type { AlertReach } from '@/domain/notifications/reach';
 import { dayOf } from '@/domain/time/days';
 import type { Identified, Source } from '@/lib/sync/source';
 import { call } from './call';

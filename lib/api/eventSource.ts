@@ -1,6 +1,6 @@
 import type { DocumentSnapshot } from 'firebase/firestore';
 import { sharesAudience } from '@/domain/accounts/audiences';
-import type { OwnAnswer } from '@/domain/events/answer';
+import { ownEventAnswers, type OwnAnswer } from '@/domain/events/answer';
 import { byStart, type EventPost } from '@/domain/events/eventPost';
 import { overlaps } from '@/domain/time/days';
 import type { PageObserver, Source } from '@/lib/sync/source';
@@ -75,7 +75,7 @@ export function eventSource(list: EventListDescription): Source<EventPost> {
 
     const stopAnswers = ownAnswersSource(userId).listen(undefined, {
       ...observer,
-      onPage: ([own]) => ask(own?.events ?? {}, Math.ceil(pageSize * SPARE)),
+      onPage: ([own]) => ask(ownEventAnswers.of(own), Math.ceil(pageSize * SPARE)),
     });
     return () => {
       stopAnswers();

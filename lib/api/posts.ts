@@ -8,8 +8,8 @@ import {
 import { municipalityOf, type Account, type User } from '@/domain/accounts/user';
 import { MAX_ALTERNATIVES } from '@/domain/chunks';
 import { EVERYONE, type SaveResult } from '@/domain/postBase/basePost';
-import type { PostInput, PostMark } from '@/domain/posts/calls';
-import type { OwnAnswers } from '@/domain/posts/ownAnswers';
+import type { PostInput } from '@/domain/posts/calls';
+import type { OwnAnswers } from '@/domain/postBase/ownAnswers';
 import { decodePost, typesListedAs, type Post, type PostType } from '@/domain/posts/post';
 import type { Identified, Source } from '@/lib/sync/source';
 import { call } from './call';
@@ -102,7 +102,7 @@ export function savePost(input: PostInput): Promise<SaveResult> {
   return call('savePost', input);
 }
 
-export function markPost(postId: string, mark: PostMark): Promise<void> {
+export function markPost(postId: string, mark: string): Promise<void> {
   return call('markPost', { postId, mark });
 }
 

@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@/domain/durations';
 import { isInForce } from '@/domain/news/alert';
-import { lastOfEachKind } from '@/domain/news/reach';
+import { lastOfEachKind } from '@/domain/notifications/reach';
 import { notifications, posts } from '@/functions/src/core/collections';
 import { setOfficial } from '@/functions/src/groups/setOfficial';
 import { giveAllClear } from '@/functions/src/news/alerts';

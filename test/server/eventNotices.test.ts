@@ -1,6 +1,6 @@
 import { calendarFile } from '@/dev/demo/calendarFiles';
 import { DAY, HOUR } from '@/domain/durations';
-import { MAX_NAMED_DATES } from '@/domain/notifications/dateNews';
+import { MAX_NAMED_DATES } from '@/domain/notifications/kinds/dateNews';
 import { importCalendar } from '@/functions/src/calendarImport/importCalendar';
 import { changeWordList } from '@/functions/src/cases/wordList';
 import { blocks, notifications, posts } from '@/functions/src/core/collections';

@@ -11,8 +11,8 @@ import {
   type DateNews,
   type Dates,
   type StillTrue,
-} from '../dateNews';
-import { datesText } from '../datesText';
+} from './dateNews';
+import { datesText } from './datesText';
 import type { NoticeKind } from '../noticeKind';
 
 /** The date as it is now. Where a value has changed again since, a later notice tells of that. */

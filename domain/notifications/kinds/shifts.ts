@@ -2,8 +2,8 @@ import { isRescheduled } from '../../events/event';
 import { timesOfShift } from '../../events/shiftTimes';
 import { placesLeft, type Spot } from '../../participants';
 import type { Shift } from '../../shifts/shift';
-import { recheckDates, type Dates, type StillTrue } from '../dateNews';
-import { datesText } from '../datesText';
+import { recheckDates, type Dates, type StillTrue } from './dateNews';
+import { datesText } from './datesText';
 import { noticeKind } from '../noticeKind';
 
 const shiftNotice = (text: 'promoted' | 'moved' | 'removed' | 'withdrawn', stillTrue: StillTrue) =>

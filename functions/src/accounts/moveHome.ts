@@ -6,10 +6,9 @@ import { residentCall } from '../core/callable';
 import { profiles, users } from '../core/collections';
 import { enqueue } from '../core/jobs';
 import { transact } from '../core/transaction';
-import { releasePlaces } from '../events/releasePlaces';
 import { pushTokens } from '../notifications/pushTokens';
 import { restampBylines } from '../people/restampBylines';
-import { withdrawNamedVotes } from '../polls/eraseVotes';
+import { followAccessLoss } from '../posts/postAreas';
 import { findHome, readRegion } from '../regions/lookUp';
 
 /** It also makes a guest a resident. */
@@ -51,8 +50,7 @@ export const moveHome = residentCall(
         tx.update(ref, { municipalityId: homeMunicipalityId });
       }
       if (hostMunicipalityId) enqueue(tx, restampBylines, { userId: id });
-      enqueue(tx, releasePlaces, { userId: id });
-      enqueue(tx, withdrawNamedVotes, { userId: id });
+      followAccessLoss(tx, { userId: id });
     });
   },
 );

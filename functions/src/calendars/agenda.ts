@@ -4,7 +4,7 @@ import type { User } from '@/domain/accounts/user';
 import { FORMER_MEMBER } from '@/domain/byline';
 import { CALENDAR_LIMITS } from '@/domain/calendars/calls';
 import { agendaOf, titleOfEntry, type AgendaEntry } from '@/domain/events/agenda';
-import { helps } from '@/domain/events/answer';
+import { helps, ownEventAnswers } from '@/domain/events/answer';
 import { isEvent } from '@/domain/events/eventPost';
 import { earliestEventEnd } from '@/domain/events/shiftTimes';
 import { isGoing } from '@/domain/participants';
@@ -55,7 +55,7 @@ export async function readOwnDates(
     ),
     ...memberAudiences(user).map((key) => readShared(key, since)),
   ]);
-  const answers = own.data()?.events ?? {};
+  const answers = ownEventAnswers.of(own.data());
   const listedIds = new Set(lists.flat().map(({ id }) => id));
   const furtherIds = Object.entries(answers)
     .filter(([id, { endsAt }]) => !listedIds.has(id) && endsAt > earliestEventEnd(since))

@@ -16,7 +16,7 @@ import type { Team } from '@/domain/groups/team';
 import type { Block, Notification, NotificationPrefs } from '@/domain/notifications/notification';
 import type { Vote } from '@/domain/polls/vote';
 import type { Bookmark } from '@/domain/posts/bookmark';
-import type { OwnAnswers } from '@/domain/posts/ownAnswers';
+import type { OwnAnswers } from '@/domain/postBase/ownAnswers';
 import type { Post } from '@/domain/posts/post';
 import type { Municipality, Region } from '@/domain/regions';
 import type { WasteZone } from '@/domain/waste/zone';

@@ -3,10 +3,11 @@ import { FieldPath } from 'firebase-admin/firestore';
 import { isMemberAudience, sharesAudience } from '@/domain/accounts/audiences';
 import type { Absence, User } from '@/domain/accounts/user';
 import { absenceAt } from '@/domain/events/absence';
+import { ownEventAnswers } from '@/domain/events/answer';
 import { takesAnswers } from '@/domain/events/event';
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
 import { answersIn, withAnswer } from '@/domain/events/signUps';
-import { OWN_ANSWER_LIMITS } from '@/domain/posts/ownAnswers';
+import { OWN_ANSWER_LIMITS } from '@/domain/postBase/ownAnswers';
 import type { Period } from '@/domain/time/days';
 import { readByline } from '../core/bylines';
 import { ownAnswers, posts, users } from '../core/collections';
@@ -81,7 +82,7 @@ export const declineWhileAway: JobKind<MissedDates> = {
       tx.get(ownAnswers().doc(missed.userId)),
       tx.query(missed.after ? inOrder.startAfter(...missed.after) : inOrder),
     ]);
-    const answerCount = Object.keys(own?.events ?? {}).length;
+    const answerCount = Object.keys(ownEventAnswers.of(own)).length;
     if (!user || answerCount + docs.length > OWN_ANSWER_LIMITS.entries) return null;
 
     const dates = docs.map((doc) => doc.data()).filter(isEvent);

@@ -3,7 +3,7 @@ import { audiencesWhenShown, isMemberAudience } from '@/domain/accounts/audience
 import { DAY } from '@/domain/durations';
 import { seriesKey, type EventPost } from '@/domain/events/eventPost';
 import { groupBy } from '@/domain/groupBy';
-import type { DateNews } from '@/domain/notifications/dateNews';
+import type { DateNews } from '@/domain/notifications/kinds/dateNews';
 import type { eventNotices } from '@/domain/notifications/kinds/events';
 import type { shiftNotices } from '@/domain/notifications/kinds/shifts';
 import type { Notice, NotificationCategory } from '@/domain/notifications/notification';

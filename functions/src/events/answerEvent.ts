@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import type { User } from '@/domain/accounts/user';
 import type { Byline } from '@/domain/byline';
-import { partyIn, type Answer } from '@/domain/events/answer';
+import { ownEventAnswers, partyIn, type Answer } from '@/domain/events/answer';
 import { answerEventCall, type AnswerInput } from '@/domain/events/calls';
 import { isOver, isPastAnswerBy } from '@/domain/events/event';
 import { isEvent, type EventPost } from '@/domain/events/eventPost';
@@ -41,7 +41,9 @@ export async function prepareToAnswer(
   postIds: string[],
   { services, now }: Context,
 ): Promise<Respondent> {
-  const makingRoom = transact((tx) => makeRoom(tx, 'events', { postIds, userId: person.id }, now));
+  const makingRoom = transact((tx) =>
+    makeRoom(tx, ownEventAnswers, { postIds, userId: person.id }, now),
+  );
   const [byline] = await Promise.all([readByline(person.id, services), makingRoom]);
   return { person, byline };
 }

@@ -1,7 +1,7 @@
 /** An event's sign-ups decide. Each answer is repeated for the event's readers, and for its person. */
 import { dequal } from 'dequal';
 import type { DocumentReference } from 'firebase-admin/firestore';
-import type { Answer } from '@/domain/events/answer';
+import { ownEventAnswers, type Answer } from '@/domain/events/answer';
 import { eventStamp, shownAnswer, type Attendance } from '@/domain/events/attendance';
 import type { EventPost } from '@/domain/events/eventPost';
 import { askedAudiences } from '@/domain/events/rollCall';
@@ -82,7 +82,7 @@ export function copyAnswer(
   tx.upsert(ref, { ...signature, ...stamp, ...shown, ...noReason, ...ids });
   setOwnAnswer(
     tx,
-    'events',
+    ownEventAnswers,
     { postId: post.id, userId: signature.userId },
     { ...answer, ...stamp },
   );
@@ -90,5 +90,5 @@ export function copyAnswer(
 
 export function deleteAnswer(tx: Transaction, postId: string, userId: string): void {
   tx.delete(attendanceRef(postId, userId));
-  setOwnAnswer(tx, 'events', { postId, userId }, null);
+  setOwnAnswer(tx, ownEventAnswers, { postId, userId }, null);
 }

@@ -2,6 +2,7 @@ import { cancelledEvent, expectsEveryone, takesAnswers } from '@/domain/events/e
 import { isImported, type EventPost } from '@/domain/events/eventPost';
 import { everyoneConcerned } from '@/domain/events/signUps';
 import { signUps } from '../core/collections';
+import { enqueue } from '../core/jobs';
 import type { PostArea } from '../postBase/postArea';
 import { declineForAbsentMembers, declineWhileAway, forgetPastAbsences } from './absences';
 import { answerEvent } from './answerEvent';
@@ -56,6 +57,7 @@ export const eventsArea: PostArea<EventPost> = {
     if (takesAnswers(post.event, context.now))
       changeEvent(post, cancelledEvent(post.event), context);
   },
+  afterAccessLost: (loss, tx) => enqueue(tx, releasePlaces, loss),
   announcesItself: isImported,
   isCalledOff: ({ event }) => event.cancelled,
   async readFollowerIds(post, tx) {
@@ -65,4 +67,8 @@ export const eventsArea: PostArea<EventPost> = {
   },
   readSiblings: readWholeSeries,
   searchId: searchIdOf,
+  datesAmong(all, { since, until }) {
+    const coming = all.where('event.endsAt', '>', since).orderBy('event.endsAt');
+    return until ? coming.where('event.startsAt', '<', until).orderBy('event.startsAt') : coming;
+  },
 };

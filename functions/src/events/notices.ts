@@ -1,7 +1,12 @@
 import { isOver, takesAnswers, type EventDetails } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
 import { everyoneConcerned, type Queues } from '@/domain/events/signUps';
-import { isChange, timesOf, withOldValues, type DateNews } from '@/domain/notifications/dateNews';
+import {
+  isChange,
+  timesOf,
+  withOldValues,
+  type DateNews,
+} from '@/domain/notifications/kinds/dateNews';
 import { promotedBetween } from '@/domain/participants';
 import type { Transaction } from '../core/transaction';
 import type { ChangeContext } from '../postBase/postArea';

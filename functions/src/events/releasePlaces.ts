@@ -16,11 +16,9 @@ import { ownAnswers, posts, signUps, users } from '../core/collections';
 import { enqueue, type StepContext } from '../core/jobs';
 import { pagedJob } from '../core/paging';
 import type { Transaction } from '../core/transaction';
+import type { AccessLoss } from '../postBase/postArea';
 import { attendance, copyAnswer, deleteAnswer, readSignUps, withSignUps } from './attendance';
 import { changeSignUps } from './changeEvent';
-
-/** With the group that the person has left, their answers elsewhere are not even read. */
-type Answers = { userId: string; groupId?: string } | { postId: string };
 
 /**
  * Goes through the answers of one person, or to one event, and withdraws each whose person is gone
@@ -29,7 +27,7 @@ type Answers = { userId: string; groupId?: string } | { postId: string };
  */
 export const releasePlaces = pagedJob({
   name: 'releasePlaces',
-  over(whose: Answers): Query<Attendance> {
+  over(whose: AccessLoss): Query<Attendance> {
     if ('postId' in whose) return attendance().where('postId', '==', whose.postId);
     const all = attendance().where('userId', '==', whose.userId);
     return whose.groupId ? all.where('groupIds', 'array-contains', whose.groupId) : all;

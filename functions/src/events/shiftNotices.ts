@@ -3,7 +3,7 @@ import type { EventDetails } from '@/domain/events/event';
 import type { EventPost } from '@/domain/events/eventPost';
 import { timesOfShift } from '@/domain/events/shiftTimes';
 import { queueOfShift } from '@/domain/events/signUps';
-import { isChange, withOldValues, type DateNews } from '@/domain/notifications/dateNews';
+import { isChange, withOldValues, type DateNews } from '@/domain/notifications/kinds/dateNews';
 import { everyoneIn, promotedBetween } from '@/domain/participants';
 import { takesHelpers, type Shift } from '@/domain/shifts/shift';
 import type { ChangeContext } from '../postBase/postArea';

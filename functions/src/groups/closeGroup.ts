@@ -11,10 +11,9 @@ import { enqueue, type JobKind, type StepContext } from '../core/jobs';
 import { membershipsOf, readIdsWhoMay, teamsOf } from '../core/memberships';
 import { deleteForGood } from '../core/sends';
 import { transact } from '../core/transaction';
-import { releasePlaces } from '../events/releasePlaces';
 import { withdrawOutdated } from '../notifications/subjects';
 import { discardPictures } from '../pictures/pictures';
-import { withdrawNamedVotes } from '../polls/eraseVotes';
+import { followAccessLoss } from '../posts/postAreas';
 import { removePost } from '../posts/deletePost';
 import { reviewNotifications } from '../posts/reviewNotifications';
 import { readGroupFor } from './access';
@@ -106,8 +105,7 @@ async function readdressPosts(groupId: string, { tx }: StepContext): Promise<num
   const found = await tx.query(addressed.limit(AT_A_TIME));
   for (const post of found) {
     tx.update(post.ref, withoutGroups(post.data(), [groupId]));
-    enqueue(tx, releasePlaces, { postId: post.id });
-    enqueue(tx, withdrawNamedVotes, { postId: post.id });
+    followAccessLoss(tx, { postId: post.id });
     enqueue(tx, reviewNotifications, { postId: post.id });
   }
   return found.length;

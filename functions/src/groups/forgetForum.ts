@@ -3,8 +3,7 @@ import { notifications, posts, users } from '../core/collections';
 import { enqueue } from '../core/jobs';
 import { pagedJob } from '../core/paging';
 import type { Transaction } from '../core/transaction';
-import { releasePlaces } from '../events/releasePlaces';
-import { withdrawNamedVotes } from '../polls/eraseVotes';
+import { followAccessLoss } from '../posts/postAreas';
 
 /** Takes a former member's notifications of the group's internal posts, which hold their titles. */
 export const forgetForum = pagedJob({
@@ -25,7 +24,6 @@ export const forgetForum = pagedJob({
 
 /** Withdraws what someone had in the posts of a group, or of one of its teams, that they can no longer read. */
 export function clearUpAfterMember(tx: Transaction, groupId: string, userId: string): void {
-  enqueue(tx, releasePlaces, { userId, groupId });
-  enqueue(tx, withdrawNamedVotes, { userId });
+  followAccessLoss(tx, { userId, groupId });
   enqueue(tx, forgetForum, { userId, groupId });
 }

@@ -16,8 +16,4 @@ export const helpArea: PostArea<HelpPost> = {
     if (post.status === 'published') context.tx.update(posts().doc(post.id), { status: 'closed' });
     settleWithoutAuthor(post, context);
   },
-  marked(_, mark) {
-    if (mark === 'open') return { status: 'published' };
-    return mark === 'settled' ? { status: 'closed' } : undefined;
-  },
 };

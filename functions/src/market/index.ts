@@ -1,4 +1,4 @@
-import { ITEM_MARKS, type MarketPost } from '@/domain/market/market';
+import type { MarketPost } from '@/domain/market/market';
 import { posts } from '../core/collections';
 import { enqueue } from '../core/jobs';
 import { withdrawOutdated } from '../notifications/subjects';
@@ -23,8 +23,4 @@ export const marketArea: PostArea<MarketPost> = {
     settleWithoutAuthor(post, context);
   },
   dependents: () => [loanParties()],
-  marked({ market: { lentUntil, ...market } }, mark) {
-    const state = ITEM_MARKS.find((known) => known === mark);
-    return state && { market: { ...market, state } };
-  },
 };

@@ -11,7 +11,7 @@ import {
   type NewsPost,
 } from '@/domain/news/alert';
 import { giveAllClearCall } from '@/domain/news/calls';
-import type { Broadcast } from '@/domain/news/reach';
+import type { Broadcast } from '@/domain/notifications/reach';
 import { wordingIn } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
 import { residentCall } from '../core/callable';

@@ -14,4 +14,5 @@ export const newsArea: PostArea<NewsPost> = {
   },
   announcesItself: isAlert,
   isUrgent: ({ alert }, now) => !!alert && isInForce(alert, now),
+  urgentAmong: (all, now) => all.where('alert.endsAt', '>', now).orderBy('alert.endsAt'),
 };

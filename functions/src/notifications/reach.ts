@@ -1,5 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import type { AlertReach } from '@/domain/news/reach';
+import type { AlertReach } from '@/domain/notifications/reach';
 import type { Notice } from '@/domain/notifications/notification';
 import { collection } from '../core/collections';
 import type { Transaction } from '../core/transaction';

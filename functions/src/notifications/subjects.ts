@@ -3,12 +3,11 @@ import { dequal } from 'dequal';
 import { getFirestore, type DocumentReference } from 'firebase-admin/firestore';
 import type { User } from '@/domain/accounts/user';
 import { chunksOf, MAX_ALTERNATIVES } from '@/domain/chunks';
-import { NO_ANSWER, type Answer } from '@/domain/events/answer';
-import { answersIn, NO_SIGN_UPS } from '@/domain/events/signUps';
 import { groupBy } from '@/domain/groupBy';
+import type { ReadByPost } from '@/domain/notifications/noticeKind';
 import { kindOf } from '@/domain/notifications/noticeText';
 import type { Notice, Subject } from '@/domain/notifications/notification';
-import { notifications, posts, signUps } from '../core/collections';
+import { collection, notifications } from '../core/collections';
 import { enqueue, type JobKind, type StepContext } from '../core/jobs';
 import { deleteSome, findAmong } from '../core/paging';
 import type { Transaction } from '../core/transaction';
@@ -61,23 +60,20 @@ export async function recheck(
   const postIds = postIdsIn(notice);
   if (people.length === 0) return [];
   if (!check || postIds.length === 0) return people.map((to) => ({ to, notice }));
-  const [stored, lists] = await Promise.all([
-    findAmong(
-      posts(),
-      postIds.map((id) => posts().doc(id)),
-    ),
-    findAmong(
-      signUps(),
-      postIds.map((id) => signUps().doc(id)),
-    ),
-  ]);
-  const answers = new Map(postIds.map((id, at) => [id, answersIn(lists[at] ?? NO_SIGN_UPS)]));
-  const byId = new Map(stored.flatMap((post) => (post ? [[post.id, post]] : [])));
+  const remainderFor = await check.load(notice.params, readerOf(postIds), now);
   return people.flatMap((to) => {
-    const answerTo = (postId: string): Answer => answers.get(postId)?.get(to.id) ?? NO_ANSWER;
-    const remainder = check.remainder(notice.params, { reader: to, posts: byId, answerTo, now });
+    const remainder = remainderFor(to);
     return remainder ? [{ to, notice: { ...notice, ...remainder } as Notice }] : [];
   });
+}
+
+function readerOf(postIds: string[]): ReadByPost {
+  return async <Data>(name: string) => {
+    const all = collection<Data>(name)();
+    const refs = postIds.map((id) => all.doc(id));
+    const found = await findAmong(all, refs);
+    return new Map(postIds.map((id, index) => [id, found[index]]));
+  };
 }
 
 export function postIdsIn(notice: Notice): string[] {

@@ -5,6 +5,7 @@ import { isMultiple, isOpen, mayVote, type VotingPost } from '@/domain/polls/pol
 import {
   allowsAnswer,
   answersIn,
+  ownPollAnswers,
   voterStamp,
   withAnswer,
   withVoteChanged,
@@ -31,7 +32,7 @@ export const castVote = residentCall(castVoteCall, async (input, context) => {
     const [post, vote] = await Promise.all([
       readOpenPost(tx, postId, user),
       tx.get(voteRef),
-      makeRoom(tx, 'votes', { postIds: [postId], userId: user.id }, now),
+      makeRoom(tx, ownPollAnswers, { postIds: [postId], userId: user.id }, now),
     ]);
     refuseUnless(takesVotes(post), 'invalidInput');
     refuseUnless(mayVote(user, post), 'residentsOnly');
@@ -55,7 +56,12 @@ export const castVote = residentCall(castVoteCall, async (input, context) => {
         userId: user.id,
         ...(isMultiple(poll) ? { answers } : { optionId }),
       });
-    setOwnAnswer(tx, 'votes', { postId, userId: user.id }, { answers, endsAt: poll.closesAt });
+    setOwnAnswer(
+      tx,
+      ownPollAnswers,
+      { postId, userId: user.id },
+      { answers, endsAt: poll.closesAt },
+    );
     if (poll.named) await showToReaders(tx, post, answers, context);
     return true;
   });

@@ -3,12 +3,19 @@ import { audiencesWhenShown, sharesAudience } from '@/domain/accounts/audiences'
 import { groupBy } from '@/domain/groupBy';
 import { takesVotes, type AnyPollPost } from '@/domain/polls/datePoll';
 import { isOpen } from '@/domain/polls/poll';
-import { answersIn, withVoteChanged, type Answers, type NamedVote } from '@/domain/polls/vote';
+import {
+  answersIn,
+  ownPollAnswers,
+  withVoteChanged,
+  type Answers,
+  type NamedVote,
+} from '@/domain/polls/vote';
 import { posts, users, votes } from '../core/collections';
 import type { StepContext } from '../core/jobs';
 import { pagedJob, STEP_SIZE } from '../core/paging';
 import type { Transaction } from '../core/transaction';
 import { setOwnAnswer } from '../postBase/ownAnswers';
+import type { AccessLoss } from '../postBase/postArea';
 import { namedVotes } from './castVote';
 
 function countOut(tx: Transaction, post: AnyPollPost, withdrawn: Answers[]): void {
@@ -34,7 +41,7 @@ export async function eraseVotes(userId: string, { tx, now }: StepContext): Prom
  */
 export const withdrawNamedVotes = pagedJob({
   name: 'withdrawNamedVotes',
-  over: (whose: { userId: string } | { postId: string }): Query<NamedVote> =>
+  over: (whose: AccessLoss): Query<NamedVote> =>
     'postId' in whose
       ? namedVotes().where('postId', '==', whose.postId)
       : namedVotes().where('userId', '==', whose.userId),
@@ -66,6 +73,6 @@ async function withdrawOutsiders(cast: NamedVote[], { tx, now }: StepContext): P
   for (const vote of lost) {
     tx.delete(namedVotes().doc(vote.id));
     tx.delete(votes.of(vote.userId).doc(post.id));
-    setOwnAnswer(tx, 'votes', vote, null);
+    setOwnAnswer(tx, ownPollAnswers, vote, null);
   }
 }

@@ -9,7 +9,7 @@ import { castVote, namedVotes } from './castVote';
 import { closeIfDue, closePoll, scheduleClosing } from './closing';
 import { eraseVotes, withdrawNamedVotes } from './eraseVotes';
 
-export const pollsArea: Omit<PostArea<AnyPollPost>, 'marked'> = {
+export const pollsArea: PostArea<AnyPollPost> = {
   endpoints: [castVote],
   jobs: [closePoll, withdrawNamedVotes],
   afterSave(post, context) {
@@ -24,6 +24,7 @@ export const pollsArea: Omit<PostArea<AnyPollPost>, 'marked'> = {
   },
   // Its time may have run out while it was hidden.
   afterRestoring: (post, { tx, now }) => closeIfDue(tx, post, now),
+  afterAccessLost: (loss, tx) => enqueue(tx, withdrawNamedVotes, loss),
   eraseResponses: eraseVotes,
   dependents: () => [votes.all(), namedVotes()],
 };

@@ -1,10 +1,10 @@
 import type { Query } from 'firebase-admin/firestore';
-import type { PostInput, PostMark } from '@/domain/posts/calls';
+import type { PostInput } from '@/domain/posts/calls';
 import type { Post } from '@/domain/posts/post';
 import type { Area } from '../core/area';
 import type { ResidentContext } from '../core/callable';
 import type { StepContext } from '../core/jobs';
-import { Transaction } from '../core/transaction';
+import type { Transaction } from '../core/transaction';
 import type { Authorship } from './authorship';
 
 /** Who changes a post, when, and in which commit. */
@@ -26,6 +26,15 @@ export interface SaveContext<P extends Post = Post> extends ResidentContext, Aut
   heldWith?: string;
 }
 
+/** A person who has moved or left that group, or a post that has lost readers. */
+export type AccessLoss = { userId: string; groupId?: string } | { postId: string };
+
+/** What ends after `since`, and starts before `until` if that is given. */
+export interface Span {
+  since: number;
+  until?: number;
+}
+
 /**
  * The server's side of a type of post: its calls and jobs, and hooks for what happens to any post.
  * What a hook writes commits with its cause.
@@ -44,6 +53,8 @@ export interface PostArea<P extends Post> extends Partial<Area> {
   afterDeletion?(post: P, context: ChangeContext): void;
   /** Calls off whatever the post needs its author for. */
   afterAuthorLeft?(post: P, context: ChangeContext): void;
+  /** Withdraws the responses of those who can no longer read what they answered. */
+  afterAccessLost?(loss: AccessLoss, tx: Transaction): void;
   /** Erases some of what a deleted account has answered, and tells whether there may be more. */
   eraseResponses?(userId: string, context: StepContext): Promise<boolean>;
   /** Documents with a `postId`, which are deleted with their post. */
@@ -52,14 +63,16 @@ export interface PostArea<P extends Post> extends Partial<Area> {
   announcesItself?(post: P): boolean;
   /** Such a post is not announced as new when its scheduled time comes, or a moderator lets it out. */
   isCalledOff?(post: P): boolean;
-  /** Only a moderator can hide such a post, however many report it. */
+  /** Such a post heads the week's page, and only a moderator can hide it, however many report it. */
   isUrgent?(post: P, now: number): boolean;
+  /** Narrows a query to the posts that may be urgent now. */
+  urgentAmong?(all: Query<Post>, now: number): Query<Post>;
   /** Who hears of the author's comments without having commented. */
   readFollowerIds?(post: P, tx: Transaction): Promise<string[]>;
   /** Posts that are hidden along with this one if they say the same. */
   readSiblings?(post: P, context: ChangeContext): Promise<Post[]>;
   /** Posts that share this id are found as one. */
   searchId?(post: P): string;
-  /** What `markPost` changes, if the type knows that mark. */
-  marked?(post: P, mark: PostMark): Partial<Omit<P, 'type'>> | undefined;
+  /** Narrows a query to the posts whose date lies in the span. It goes with the definition's `dateOf`. */
+  datesAmong?(all: Query<Post>, span: Span): Query<Post>;
 }

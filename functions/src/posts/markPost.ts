@@ -8,17 +8,17 @@ import { transact } from '../core/transaction';
 import { withdrawOutdated } from '../notifications/subjects';
 import { readManagedPost } from '../postBase/access';
 import { reopen, settle } from '../postBase/settling';
-import { areaOf } from './postAreas';
 
 export const markPost = residentCall(markPostCall, ({ postId, mark }, { user, now }) =>
   transact(async (tx) => {
     const post = await readManagedPost(tx, postId, user);
     refuseUnless(post.status !== 'hidden', 'forbidden');
-    const changes = areaOf(post.type).marked?.(post, mark);
+    const definition = definitionOf(post.type);
+    const changes = definition.marked?.(post, mark) as Partial<Post> | undefined;
     refuseUnless(changes, 'invalidInput');
     tx.update(posts().doc(postId), changes);
     const marked = { ...post, ...changes } as Post;
-    const follow = definitionOf(post.type).isSettled?.(marked) ? settle : reopen;
+    const follow = definition.isSettled?.(marked) ? settle : reopen;
     follow(marked, { tx, now });
     withdrawOutdated(tx, posts().doc(postId));
   }),

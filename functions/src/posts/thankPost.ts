@@ -1,4 +1,4 @@
-import { withThanks } from '@/domain/posts/ownAnswers';
+import { withThanks } from '@/domain/postBase/ownAnswers';
 import { thankPostCall, type Thanks } from '@/domain/posts/thanks';
 import { residentCall } from '../core/callable';
 import { collection, ownAnswers, posts } from '../core/collections';

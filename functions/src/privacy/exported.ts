@@ -1,16 +1,12 @@
 /** What a data export shows of the documents that it cannot show as they are stored. */
 import type { DocumentData } from 'firebase-admin/firestore';
 import type { User } from '@/domain/accounts/user';
-import type { Attendance } from '@/domain/events/attendance';
-import { isEvent } from '@/domain/events/eventPost';
-import { answersIn, NO_SIGN_UPS } from '@/domain/events/signUps';
 import { inEveryLanguage } from '@/domain/language';
 import { noticeText } from '@/domain/notifications/noticeText';
 import type { Notification } from '@/domain/notifications/notification';
 import { mayRead, type BasePost } from '@/domain/postBase/basePost';
 import { definitionOf } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
-import { posts, signUps } from '../core/collections';
 import { translatorFor } from '../core/translator';
 
 /** In words, since an export is read without the app. */
@@ -58,19 +54,4 @@ export function exportedPost(stored: DocumentData, author: User): unknown {
     ...Object.fromEntries(EXPORTED.map((field) => [field, post[field]])),
     ...definitionOf(post.type).exported(post),
   };
-}
-
-export async function exportedShifts(stored: DocumentData): Promise<unknown> {
-  const { postId, helps, shifts } = stored as Attendance;
-  const post = helps ? (await posts().doc(postId).get()).data() : undefined;
-  if (!isEvent(post)) return undefined;
-  const own = post.event.shifts.filter(({ id }) => shifts[id]);
-  return { postId, shifts: own.map(({ id, label }) => ({ label, state: shifts[id]?.state })) };
-}
-
-export async function exportedAnswer(stored: DocumentData): Promise<unknown> {
-  const { postId, userId } = stored as Attendance;
-  const all = (await signUps().doc(postId).get()).data() ?? NO_SIGN_UPS;
-  const { state = null, party = null } = answersIn(all).get(userId) ?? {};
-  return { postId, state, party, present: all.present[userId] ?? null };
 }

@@ -5,7 +5,8 @@ import type { User } from '@/domain/accounts/user';
 import type { Reaction } from '@/domain/chat/message';
 import { feedKeysOfUser } from '../calendars/feedKeys';
 import { reactionStamps } from '../chat/stamps';
-import { exportedAnswer, exportedNotification, exportedPost, exportedShifts } from './exported';
+import { exportedAnswer, exportedShifts } from '../events/exported';
+import { exportedNotification, exportedPost } from './exported';
 
 interface PersonalData {
   collection: string;

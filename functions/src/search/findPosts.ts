@@ -2,8 +2,8 @@ import type { Query } from 'firebase-admin/firestore';
 import { readableAudiences } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
 import { chunksOf, MAX_ALTERNATIVES } from '@/domain/chunks';
-import { isEvent, seriesKey } from '@/domain/events/eventPost';
 import { groupBy } from '@/domain/groupBy';
+import { definitionOf } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
 import { SEARCH_LIMITS, type PostsCursor } from '@/domain/search/calls';
 import { hasWords, termsToFind } from '@/domain/searchTerms';
@@ -41,7 +41,8 @@ export async function findPosts(
 
 /** Of a series' dates with one title, only its card is shown, or else the first that was found. */
 function withoutRepeats(found: Post[]): Post[] {
-  return groupBy(found, (post) => [isEvent(post) ? seriesKey(post) : post.id, post.title]).flatMap(
+  const keyOf = (post: Post): string => definitionOf(post.type).seriesKey?.(post) ?? post.id;
+  return groupBy(found, (post) => [keyOf(post), post.title]).flatMap(
     (alike) => alike.find(({ agendaOnly }) => !agendaOnly) ?? alike.slice(0, 1),
   );
 }

@@ -1,9 +1,9 @@
 import type { Query } from 'firebase-admin/firestore';
 import { audience } from '@/domain/accounts/audiences';
-import { isEvent, type EventPost } from '@/domain/events/eventPost';
 import type { Group } from '@/domain/groups/group';
+import type { CalendarDate } from '@/domain/postBase/publicDetails';
 import { NO_SCHEDULE, phaseAt } from '@/domain/postBase/schedule';
-import { definitionOf } from '@/domain/posts/definitions';
+import { dateOf, definitionOf } from '@/domain/posts/definitions';
 import { POST_TYPES, type Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
 import { hasPublicPage } from '@/domain/website/addresses';
@@ -14,6 +14,8 @@ import type { ServedFile } from '../core/fileEndpoint';
 import { firstMatching } from '../core/paging';
 import type { Context } from '../core/services';
 import { isOpenGroup } from '../postBase/openGroup';
+import type { Span } from '../postBase/postArea';
+import { ALL_POST_AREAS } from '../posts/postAreas';
 
 export interface WebsiteFile extends Pick<ServedFile, 'headers'> {
   render(groupId: string, context: Context): Promise<Rendered>;
@@ -49,8 +51,8 @@ export function isListed(post: Post, now: number): boolean {
   return isPublic(post, now) && !definitionOf(post.type).isSettled?.(post);
 }
 
-/** Events are listed by their date, and these as news. */
-export const NEWS_TYPES = POST_TYPES.filter((type) => type !== 'event');
+/** The other types are listed by their date. */
+export const NEWS_TYPES = POST_TYPES.filter((type) => !definitionOf(type).dateOf);
 
 export function readNews(
   groupId: string,
@@ -63,11 +65,27 @@ export function readNews(
   );
 }
 
-export async function readEvents(
+export type DatedPost = Post & { date: CalendarDate };
+
+/** The posts that take place in the span, by their start. `read` answers each type's query. */
+export async function readDated(
+  all: Query<Post>,
+  span: Span,
+  read: (query: Query<Post>) => Promise<Post[]>,
+): Promise<DatedPost[]> {
+  const queries = ALL_POST_AREAS.flatMap((area) => area.datesAmong?.(all, span) ?? []);
+  const dated = (await Promise.all(queries.map(read))).flat().flatMap((post) => {
+    const date = dateOf(post);
+    return date ? { ...post, date } : [];
+  });
+  return dated.sort((one, other) => one.date.startsAt - other.date.startsAt);
+}
+
+export function readEvents(
   groupId: string,
   { since, limit, now }: { since: number; limit: number; now: number },
-): Promise<EventPost[]> {
-  const coming = markedBy(groupId).where('event.endsAt', '>', since).orderBy('event.endsAt');
-  const found = await firstMatching(coming, limit, (post) => isListed(post, now));
-  return found.filter(isEvent).sort((one, other) => one.event.startsAt - other.event.startsAt);
+): Promise<DatedPost[]> {
+  return readDated(markedBy(groupId), { since }, (query) =>
+    firstMatching(query, limit, (post) => isListed(post, now)),
+  );
 }

@@ -1,4 +1,4 @@
-import type { Language } from '@/domain/language';
+import { dateOf } from '@/domain/posts/definitions';
 import type { Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
 import { CALENDAR_TYPE, writeCalendar } from '../calendars/writeCalendar';
@@ -7,12 +7,8 @@ import { digest } from '../core/secrets';
 import type { Context } from '../core/services';
 import { readPublicPost } from './content';
 import { NO_INDEX } from './layout';
-import { shownPost } from './shownPost';
 
 export const CALENDAR_FILE = 'event.ics';
-
-/** A calendar file holds none of our own words. */
-const ANY_LANGUAGE: Language = 'de';
 
 /** A media store's URL names its uploader and outlives a hiding, so a page never gives it away. */
 export function fileNameOf(url: string, extension: 'jpg' | 'pdf'): string {
@@ -51,15 +47,15 @@ export async function postFile(
 ): Promise<ServedFile> {
   const post = await readPublicPost(postId, context.now);
   refuseUnless(post, 'notFound');
-  if (file === CALENDAR_FILE) return calendarFile(post, context);
+  if (file === CALENDAR_FILE) return calendarFile(post);
 
   const stored = storedFile(post, file);
   refuseUnless(stored && context.services.media?.ownerOf(stored.url), 'notFound');
   return { headers: { ...stored.headers, ...NO_INDEX }, body: '', sourceUrl: stored.url };
 }
 
-function calendarFile(post: Post, context: Context): ServedFile {
-  const { date } = shownPost(post, ANY_LANGUAGE, context);
+function calendarFile(post: Post): ServedFile {
+  const date = dateOf(post);
   refuseUnless(date, 'notFound');
   return {
     headers: { 'Content-Type': CALENDAR_TYPE },

@@ -1,19 +1,20 @@
 import { dotted } from '@/domain/dotted';
 import type { Language } from '@/domain/language';
 import type { Wording } from '@/domain/postBase/basePost';
-import type { PublicDetails } from '@/domain/postBase/publicDetails';
-import { definitionOf } from '@/domain/posts/definitions';
+import type { CalendarDate } from '@/domain/postBase/publicDetails';
+import { dateOf, definitionOf } from '@/domain/posts/definitions';
 import { wordingIn, type Post } from '@/domain/posts/post';
 import { PAGES_FUNCTION, postPagePath } from '@/domain/website/addresses';
 import type { Context, ServerServices } from '../core/services';
 import { translatorFor } from '../core/translator';
 
 /** The words of a post that are public. No template is handed the post itself. */
-export interface ShownPost extends Wording, Pick<PublicDetails, 'date'> {
+export interface ShownPost extends Wording {
   url: string;
   label: string;
   facts: string[];
   choices: string[];
+  date?: CalendarDate;
   validUntil: number;
 }
 
@@ -29,7 +30,7 @@ export function shownPost(post: Post, language: Language, { services, now }: Con
   const { title, body } = wordingIn(language, post);
   const translated = { ...post, title, body };
   const details = definitionOf(post.type).publicDetails(translated, translatorFor(language), now);
-  const { labels = [], facts = [], choices = [], date, changesAt = now } = details;
+  const { labels = [], facts = [], choices = [], changesAt = now } = details;
   return {
     url: pageUrl(services, postPagePath(post.id, language)),
     title: details.title ?? title,
@@ -37,7 +38,7 @@ export function shownPost(post: Post, language: Language, { services, now }: Con
     label: dotted(...labels),
     facts: facts.flatMap((fact) => fact || []),
     choices,
-    date,
+    date: dateOf(post),
     validUntil: Math.min(
       changesAt > now ? changesAt : Infinity,
       post.schedule?.showUntil ?? Infinity,

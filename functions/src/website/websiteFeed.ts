@@ -25,7 +25,8 @@ const calendar: WebsiteFile = {
         now,
       }),
     ]);
-    return { body: writeCalendar(name, events) };
+    const entries = events.map((post) => ({ ...post, event: post.date }));
+    return { body: writeCalendar(name, entries) };
   },
 };
 

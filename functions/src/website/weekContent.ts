@@ -1,7 +1,5 @@
 import type { Query } from 'firebase-admin/firestore';
-import { byStart, isEvent, type EventPost } from '@/domain/events/eventPost';
 import { memoized } from '@/domain/memoized';
-import { isAlert, isInForce } from '@/domain/news/alert';
 import type { Post } from '@/domain/posts/post';
 import { refuseUnless } from '@/domain/refusal';
 import { dayOf, DAYS_A_WEEK, type Period } from '@/domain/time/days';
@@ -10,13 +8,14 @@ import { WEEK_LIMITS } from '@/domain/website/calls';
 import { municipalities, posts, wasteZones } from '../core/collections';
 import { firstMatching } from '../core/paging';
 import { isOpenGroup } from '../postBase/openGroup';
-import { isListed, NEWS_TYPES } from './content';
+import { ALL_POST_AREAS, areaOf } from '../posts/postAreas';
+import { isListed, NEWS_TYPES, readDated, type DatedPost } from './content';
 
 /** Today and the six days after it. Every post in it is marked public. */
 export interface Week extends Period {
   municipalityName: string;
   alerts: Post[];
-  events: EventPost[];
+  events: DatedPost[];
   officialNotices: Post[];
   otherNotices: Post[];
   zones: WasteZone[];
@@ -37,7 +36,7 @@ export async function readWeek(municipalityId: string, now: number): Promise<Wee
       limit,
       (post) => isListed(post, now) && isWanted(post) && isOpen(post.authorGroupId),
     );
-  const isUrgent = (post: Post): boolean => isAlert(post) && isInForce(post.alert, now);
+  const isUrgent = (post: Post): boolean => areaOf(post.type).isUrgent?.(post, now) ?? false;
 
   function readNotices(days: number, official: boolean): Promise<Post[]> {
     const recent = marked
@@ -50,15 +49,11 @@ export async function readWeek(municipalityId: string, now: number): Promise<Wee
     });
   }
 
-  const ofTheWeek = marked
-    .where('event.endsAt', '>', now)
-    .where('event.startsAt', '<', period.endsAt)
-    .orderBy('event.endsAt')
-    .orderBy('event.startsAt');
-  const unended = marked.where('alert.endsAt', '>', now).orderBy('alert.endsAt');
+  const ahead = { since: now, until: period.endsAt };
+  const unended = ALL_POST_AREAS.flatMap((area) => area.urgentAmong?.(marked, now) ?? []);
   const [alerts, events, officialNotices, otherNotices, zones] = await Promise.all([
-    read(unended, WEEK_LIMITS.alerts, isUrgent),
-    read(ofTheWeek, WEEK_LIMITS.events, isEvent),
+    Promise.all(unended.map((query) => read(query, WEEK_LIMITS.alerts, isUrgent))),
+    readDated(marked, ahead, (query) => read(query, WEEK_LIMITS.events, () => true)),
     readNotices(WEEK_LIMITS.officialDays, true),
     readNotices(DAYS_A_WEEK, false),
     wasteZones().where('municipalityId', '==', municipalityId).get(),
@@ -66,8 +61,8 @@ export async function readWeek(municipalityId: string, now: number): Promise<Wee
   return {
     ...period,
     municipalityName: municipality.name,
-    alerts,
-    events: events.filter(isEvent).sort(byStart),
+    alerts: alerts.flat(),
+    events,
     officialNotices,
     otherNotices,
     zones: zones.docs.map((zone) => zone.data()),

@@ -51,14 +51,14 @@ export function sectionsOf(week: Week, translator: Translator, context: Context)
   /** What began before today stands under today. */
   function eventEntries(day: number): WeekEntry[] {
     return week.events
-      .filter(({ event }) => dayOf(Math.max(event.startsAt, week.startsAt)) === day)
+      .filter(({ date }) => dayOf(Math.max(date.startsAt, week.startsAt)) === day)
       .map((post, index) => {
         const { title, label, url } = shownPost(post, language, context);
         return {
           ...{ label, url, name: title, rank: FIRST_RANKS.events + index },
-          time: timesUnderDayText(translator, post.event, context.now),
-          details: dotted(post.event.place, post.authorGroup?.name),
-          validUntil: post.event.endsAt,
+          time: timesUnderDayText(translator, post.date, context.now),
+          details: dotted(post.date.place, post.authorGroup?.name),
+          validUntil: post.date.endsAt,
         };
       });
   }

@@ -1,5 +1,5 @@
 import { takesVotes } from '@/domain/polls/datePoll';
-import { answersIn, type Vote } from '@/domain/polls/vote';
+import { answersIn, ownPollAnswers, type Vote } from '@/domain/polls/vote';
 import { posts } from '../../core/collections';
 import { setOwnAnswer } from '../../postBase/ownAnswers';
 import type { MigrationStep } from '../step';
@@ -11,7 +11,10 @@ export const ownVotes: MigrationStep = {
     async votes(vote: Vote, { tx }) {
       const post = await tx.get(posts().doc(vote.postId));
       if (!takesVotes(post)) return;
-      setOwnAnswer(tx, 'votes', vote, { answers: answersIn(vote), endsAt: post.poll.closesAt });
+      setOwnAnswer(tx, ownPollAnswers, vote, {
+        answers: answersIn(vote),
+        endsAt: post.poll.closesAt,
+      });
     },
   },
 };

@@ -4,7 +4,7 @@ import { DAY } from '@/domain/durations';
 import { isEvent } from '@/domain/events/eventPost';
 import { inEveryLanguage, type Translated } from '@/domain/language';
 import { isAlert, isInForce } from '@/domain/news/alert';
-import { timesOf } from '@/domain/notifications/dateNews';
+import { timesOf } from '@/domain/notifications/kinds/dateNews';
 import type { Post } from '@/domain/posts/post';
 import { comments, posts } from '../../../core/collections';
 import { membershipRef } from '../../../core/memberships';

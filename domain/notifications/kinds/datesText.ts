@@ -1,8 +1,8 @@
-import { dotted } from '../dotted';
-import type { EventTimes } from '../events/event';
-import { hoursText, timesText } from '../i18n/dates';
-import type { Translator } from '../i18n/translator';
-import { dayOf, lastMomentOf } from '../time/days';
+import { dotted } from '../../dotted';
+import type { EventTimes } from '../../events/event';
+import { hoursText, timesText } from '../../i18n/dates';
+import type { Translator } from '../../i18n/translator';
+import { dayOf, lastMomentOf } from '../../time/days';
 import type { DateNews, Dates } from './dateNews';
 
 /** A line for each date: "Rehearsal · Tuesday 2 March, 19:30–21:30 (was 20:00–22:00) · Church". */

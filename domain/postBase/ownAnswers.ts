@@ -1,26 +1,33 @@
 import { DAY } from '../durations';
-import type { OwnAnswer } from '../events/answer';
-import type { Answers } from '../polls/vote';
 
-/** One entry of each kind. Its `endsAt` is when the event ends or the poll closes. */
-export interface OwnEntries {
-  events: OwnAnswer;
-  votes: { answers: Answers; endsAt: number };
-}
-
-/** `ownAnswers/{userId}`: a copy of what its owner has said to posts. One read serves every card. */
+/**
+ * `ownAnswers/{userId}`: a copy of what its owner has said to posts. One read serves every card.
+ * Each type that takes answers adds a field to it with `ownEntries`.
+ */
 export interface OwnAnswers {
-  /** By post id. */
-  events?: Record<string, OwnEntries['events']>;
-  votes?: Record<string, OwnEntries['votes']>;
   /** The latest last. */
   thankedIds?: string[];
+}
+
+export interface OwnEntry {
+  /** When the post takes no more answers. */
+  endsAt: number;
+}
+
+export interface OwnEntries<Entry extends OwnEntry> {
+  field: string;
+  /** By post id. */
+  of: (own: OwnAnswers | undefined) => Record<string, Entry>;
+}
+
+export function ownEntries<Entry extends OwnEntry>(field: string): OwnEntries<Entry> {
+  return { field, of: (own = {}) => (own as Record<string, Record<string, Entry>>)[field] ?? {} };
 }
 
 /** What lies beyond `pastDays` or `thanks` still counts, but its card no longer marks it. */
 export const OWN_ANSWER_LIMITS = { entries: 1500, pastDays: 366, thanks: 500 };
 
-export function outdatedIds(entries: Record<string, { endsAt: number }>, now: number): string[] {
+export function outdatedIds(entries: Record<string, OwnEntry>, now: number): string[] {
   const since = now - OWN_ANSWER_LIMITS.pastDays * DAY;
   return Object.entries(entries).flatMap(([id, { endsAt }]) => (endsAt < since ? id : []));
 }
