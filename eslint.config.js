@@ -80,9 +80,13 @@ const LAYERS = {
   ],
 };
 
-function layerZones([root, layers]) {
+function foldersIn(root) {
   const entries = readdirSync(`${__dirname}/${root}`, { withFileTypes: true });
-  const folders = entries.filter((entry) => entry.isDirectory()).map(({ name }) => name);
+  return entries.filter((entry) => entry.isDirectory()).map(({ name }) => name);
+}
+
+function layerZones([root, layers]) {
+  const folders = foldersIn(root);
   const levelOf = (folder) => layers.indexOf(layers.includes(folder) ? folder : POST_TYPES);
   return folders
     .map((folder) => ({
@@ -94,6 +98,21 @@ function layerZones([root, layers]) {
     }))
     .filter(({ from }) => from.length > 0);
 }
+
+/** The code that handles any post. Of it, only the tables import a type's folder. */
+const GENERAL = [
+  '{domain,functions/src,components,hooks}/{postBase,posts,composer,comments,moderation,website}',
+  '{domain,functions/src}/{notifications,search,cases}',
+];
+const TYPE_TABLES = ['post', 'definitions', 'postAreas', 'cards', 'views'];
+
+const generalZone = {
+  target: GENERAL.map((folders) => `${folders}/!(${TYPE_TABLES.join('|')}).{ts,tsx}`),
+  from: foldersIn('domain')
+    .filter((folder) => !LAYERS.domain.includes(folder))
+    .map((type) => `{domain,functions/src,components,hooks}/${type}/**`),
+  message: "General code names no type of post. Ask the type's definition, area, card or view.",
+};
 
 /** The loose files of domain/ lie below its folders, and those of the server above them. */
 const LOOSE_FILES = [
@@ -170,6 +189,7 @@ module.exports = defineConfig(
           zones: [
             ...importDirections,
             ...Object.entries(LAYERS).flatMap(layerZones),
+            generalZone,
             ...LOOSE_FILES,
             { target: ROOT_FILES, from: NEVER_SHIPPED },
           ],

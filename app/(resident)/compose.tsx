@@ -29,10 +29,11 @@ export default function ComposerScreen(): ReactElement {
   const [start] = useState(() => startPost(params));
   useComposerAddress(start.id, params);
   const isEdit = start.content.original !== null;
-  const { control, gallery, attachments, step, submit, busy } = useComposer(start, ({ type }) => {
+  const composer = useComposer(start, ({ type }) => {
     if (sectionOf(type) === sectionOf(start.content.type)) closeScreen();
     else openSection(sectionOf(type));
   });
+  const { control, setValues, gallery, attachments, step, submit, busy } = composer;
 
   const { Review } = viewOf(start.content.type);
   if (step?.name === 'compare') return <ComparePosts {...step} />;
@@ -50,8 +51,8 @@ export default function ComposerScreen(): ReactElement {
     >
       <SuspensionNotice />
       <ScrollBody>
-        {!isEdit && <TypeFields control={control} />}
-        <ContentFields control={control} />
+        {!isEdit && <TypeFields control={control} setValues={setValues} />}
+        <ContentFields control={control} setValues={setValues} />
         <PictureFields {...gallery} />
         {!isEdit && <AuthorField control={control} />}
         <AudienceFields control={control} />

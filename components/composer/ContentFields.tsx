@@ -5,10 +5,10 @@ import { FormText } from '@/components/forms/FormText';
 import { viewOf } from '@/components/posts/views';
 import { POST_LIMITS } from '@/domain/postBase/input';
 import { isUrgent } from '@/domain/posts/form';
-import type { ComposerPart } from '@/hooks/posts/useComposer';
+import type { PresettingPart } from '@/hooks/posts/useComposer';
 
 /** Title and text, and whatever the post's type needs. */
-export function ContentFields({ control }: ComposerPart): ReactElement {
+export function ContentFields({ control, setValues }: PresettingPart): ReactElement {
   const { t } = useTranslation();
   const [type, original] = useWatch({ control, name: ['type', 'original'] });
   const isByGroup = useWatch({ control, name: 'authorGroupId' }) !== null;
@@ -34,7 +34,7 @@ export function ContentFields({ control }: ComposerPart): ReactElement {
         limit={POST_LIMITS.body}
         multiline
       />
-      {Fields && <Fields control={control} />}
+      {Fields && <Fields control={control} setValues={setValues} />}
     </>
   );
 }

@@ -2,39 +2,49 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SelectButton } from '@/components/forms/SelectField';
+import type { Variant } from '@/components/postBase/postView';
 import { typeOptions } from '@/components/posts/cards';
+import { viewOf } from '@/components/posts/views';
 import type { Option } from '@/components/ui/choice';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
-import { isGuest } from '@/domain/accounts/user';
-import { SECTIONS } from '@/domain/postBase/basePost';
+import { isGuest, type User } from '@/domain/accounts/user';
+import { SECTIONS, type Section } from '@/domain/postBase/basePost';
 import { sectionOf, typesIn, type PostType } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useField } from '@/hooks/forms/useField';
-import { useAlertChoice } from '@/hooks/news/useAlertChoice';
-import type { ComposerPart } from '@/hooks/posts/useComposer';
+import type { PresettingPart } from '@/hooks/posts/useComposer';
 
-type Kind = PostType | 'alert';
+type Kind = PostType | Variant;
+
+function variantOptions(section: Section, user: User): Option<Kind>[] {
+  return typesIn(section)
+    .flatMap((type) => viewOf(type).variant ?? [])
+    .filter((variant) => variant.isOffered(user))
+    .map((variant) => ({ value: variant, label: variant.name(), icon: variant.icon }));
+}
 
 /** One row, since the screen that opened the composer has usually chosen rightly. */
-export function TypeFields({ control }: ComposerPart): ReactElement {
+export function TypeFields({ control, setValues }: PresettingPart): ReactElement {
   const { t } = useTranslation();
-  const { value: type, onChange } = useField(control, 'type');
   const { user } = useAccount();
-  const forumId = useWatch({ control, name: 'forumId' });
+  const [type, forumId] = useWatch({ control, name: ['type', 'forumId'] });
+  const isVariant = useWatch({ control, compute: (form) => viewOf(form.type).variant?.isOn(form) });
   const [isOpen, setOpen] = useState(false);
-  const alert = useAlertChoice({ control });
-  const kinds: Option<Kind>[] = typeOptions(sectionOf(type));
-  if (alert.isOffered && sectionOf(type) === 'feed' && !forumId) {
-    kinds.push({ value: 'alert', label: t('official.alert'), icon: 'warning-outline' });
-  }
-
-  const chosen: Kind = alert.isOn ? 'alert' : type;
+  const { variant } = viewOf(type);
+  const section = sectionOf(type);
+  const kinds: Option<Kind>[] = [
+    ...typeOptions(section),
+    ...(forumId ? [] : variantOptions(section, user)),
+  ];
+  const chosen = variant && isVariant ? variant : type;
 
   function choose(kind: Kind): void {
-    if (kind !== 'alert') onChange(kind);
-    alert.setOn(kind === 'alert');
+    if (kind === chosen) return;
+    setValues((form) => {
+      const plain = variant?.switched(form, false, user) ?? form;
+      return typeof kind === 'string' ? { ...plain, type: kind } : kind.switched(plain, true, user);
+    });
   }
 
   return (
@@ -50,8 +60,8 @@ export function TypeFields({ control }: ComposerPart): ReactElement {
           <Segments
             label={t('composer.section')}
             options={SECTIONS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-            value={sectionOf(type)}
-            onChange={(section) => choose(typesIn(section)[0] ?? type)}
+            value={section}
+            onChange={(other) => choose(typesIn(other)[0] ?? type)}
           />
         )}
         <RadioChips

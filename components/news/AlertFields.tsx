@@ -7,20 +7,19 @@ import { MenuCard } from '@/components/ui/MenuCard';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { isAlert } from '@/domain/news/alert';
+import { withAlertSwitched } from '@/domain/news/form';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useField } from '@/hooks/forms/useField';
-import { useAlertChoice } from '@/hooks/news/useAlertChoice';
-import type { ComposerPart } from '@/hooks/posts/useComposer';
+import type { PresettingPart } from '@/hooks/posts/useComposer';
 import { TranslationFields } from './TranslationFields';
 
-export function AlertFields({ control }: ComposerPart): ReactElement | null {
+export function AlertFields({ control, setValues }: PresettingPart): ReactElement | null {
   const { t } = useTranslation();
   const { user } = useAccount();
   const [authorGroupId, original] = useWatch({ control, name: ['authorGroupId', 'original'] });
   const isOn = useField(control, 'alert.isOn');
   const endsAt = useField(control, 'alert.endsAt');
   const onWebsite = useWatch({ control, name: 'onWebsite' });
-  const { setOn } = useAlertChoice({ control });
   if (!user.groups[authorGroupId ?? '']?.officialFor && !isOn.value) return null;
 
   if (isAlert(original) && original.alert.allClear) {
@@ -41,7 +40,7 @@ export function AlertFields({ control }: ComposerPart): ReactElement | null {
           label={t('official.asAlert')}
           hint={t(original?.status === 'hidden' ? 'decisions.nobodyIsTold' : effect)}
           {...isOn}
-          onChange={setOn}
+          onChange={(isWanted) => setValues((form) => withAlertSwitched(form, isWanted, user))}
           disabled={wasSent}
         />
       </MenuCard>

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import type { PostView } from '@/components/postBase/postView';
+import { groupsSpokenFor } from '@/domain/groups/group';
 import { isAlert, isOfficialAuthor, type NewsPost } from '@/domain/news/alert';
+import { withAlertSwitched } from '@/domain/news/form';
 import { mayManage } from '@/domain/postBase/basePost';
 import { municipalityName } from '@/domain/regions';
 import { useAccount } from '@/hooks/account/useAccount';
@@ -17,6 +19,13 @@ import { OtherWording } from './OtherWording';
 export const newsView: PostView<NewsPost> = {
   ...newsCard,
   exampleTitle: () => i18n.t('news.type.exampleTitle'),
+  variant: {
+    name: () => i18n.t('official.alert'),
+    icon: 'warning-outline',
+    isOffered: ({ groups }) => groupsSpokenFor(groups).length > 0,
+    isOn: ({ alert }) => alert.isOn,
+    switched: (form, isOn, user) => withAlertSwitched({ ...form, type: 'news' }, isOn, user),
+  },
   Fields: AlertFields,
   warning({ alert, original, municipalityId }, { region }) {
     if (!alert.isOn || (isAlert(original) && original.alert.allClear)) return undefined;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import type { FieldPath } from 'react-hook-form';
 import type { FieldDescription } from '@/components/forms/FieldValue';
-import type { Look, MenuAction, PostMenu } from '@/constants/ui';
-import type { Account } from '@/domain/accounts/user';
+import type { IconName, Look, MenuAction, PostMenu } from '@/constants/ui';
+import type { Account, User } from '@/domain/accounts/user';
 import type { BasePost } from '@/domain/postBase/basePost';
 import type { PostInput } from '@/domain/posts/calls';
 import type { PostForm } from '@/domain/posts/form';
 import type { Post } from '@/domain/posts/post';
-import type { ComposerPart } from '@/hooks/posts/useComposer';
+import type { ComposerPart, PresettingPart } from '@/hooks/posts/useComposer';
 import type { SubmissionStep } from '@/hooks/posts/useSubmission';
 
 export interface ReviewProps extends SubmissionStep {
@@ -26,6 +26,15 @@ export interface ComposerOption {
   Fields(props: ComposerPart): ReactElement | null;
 }
 
+/** A special use of a type, which the composer offers beside the types. */
+export interface Variant {
+  name(): string;
+  icon: IconName;
+  isOffered(user: User): boolean;
+  isOn(form: PostForm): boolean;
+  switched(form: PostForm, isOn: boolean, user: User): PostForm;
+}
+
 /** How a type of post is shown in a list. It is all of the type that a browser loads at its start. */
 export interface CardView<P extends BasePost> {
   look: Look;
@@ -33,6 +42,8 @@ export interface CardView<P extends BasePost> {
   /** Above the title, on the card and on the page. */
   Status?(props: { post: P }): ReactElement | null;
   Card?(props: { post: P }): ReactElement | null;
+  /** Its posts that stand above its section's list. */
+  Pinned?(): ReactElement[];
 }
 
 /** How a type of post is written and shown. */
@@ -40,12 +51,13 @@ export interface PostView<P extends BasePost> extends CardView<P> {
   /** What the composer suggests as a title. */
   exampleTitle(): string;
   titleLabel?(): string;
+  variant?: Variant;
   /** In the composer, above the title. */
   TopFields?(props: ComposerPart): ReactElement | null;
   /** In the composer, between title and body. */
   LeadFields?(props: ComposerPart): ReactElement | null;
   /** In the composer, below the body. */
-  Fields?(props: ComposerPart): ReactElement | null;
+  Fields?(props: PresettingPart): ReactElement | null;
   options?: ComposerOption[];
   /** Stands by the composer's button in place of the readers, where saving does more than publish. */
   warning?(form: PostForm, account: Account): string | undefined;

@@ -2,16 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CommentDrafts } from '@/components/comments/CommentDrafts';
 import { TabScreen } from '@/components/navigation/TabScreen';
-import { PinnedAlerts } from '@/components/news/PinnedAlerts';
 import { AlertPermission } from '@/components/notifications/AlertPermission';
 import { StartCard } from '@/components/onboarding/StartCard';
 import type { EmptyStateProps } from '@/constants/ui';
 import { isGuest } from '@/domain/accounts/user';
-import { typesIn } from '@/domain/posts/post';
+import { typesIn, type PostType } from '@/domain/posts/post';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useNoneMatch } from '@/hooks/lists/useNoneMatch';
 import { officialSource, sectionSource } from '@/lib/api/posts';
 import { openComposer } from '@/lib/navigation';
+import { cardOf } from './cards';
 import { PostDrafts } from './PostDrafts';
 import { PostList } from './PostList';
 import { TypeFilter, type TypeChoice } from './TypeFilter';
@@ -19,6 +19,11 @@ import { TypeFilter, type TypeChoice } from './TypeFilter';
 interface Props {
   section: 'feed' | 'help';
   empty: EmptyStateProps;
+}
+
+function renderPinned(type: PostType): ReactElement | undefined {
+  const { Pinned } = cardOf(type);
+  return Pinned && <Pinned key={type} />;
 }
 
 /** A tab of post cards, with chips for its types and a button to add one. */
@@ -50,7 +55,7 @@ export function SectionTab({ section, empty }: Props): ReactElement {
         }
         header={
           <>
-            {section === 'feed' && <PinnedAlerts />}
+            {typesIn(section).map(renderPinned)}
             {isResidentsFeed && <AlertPermission />}
             {isResidentsFeed && choice === 'all' && <StartCard />}
             <PostDrafts section={section} />

@@ -12,7 +12,6 @@ import { daysText } from '@/components/waste/CollectionRow';
 import { lookOf } from '@/components/waste/looks';
 import { fullName, isGuest } from '@/domain/accounts/user';
 import { dotted } from '@/domain/dotted';
-import { isItem } from '@/domain/market/market';
 import type { FoundWaste } from '@/domain/search/calls';
 import { termsToFind } from '@/domain/searchTerms';
 import { dayOf } from '@/domain/time/days';
@@ -36,7 +35,8 @@ export function FoundList({ query }: { query: string }): ReactElement {
   const list = useSearch(query);
   const { user } = useAccount();
   const mayBeAnItem =
-    list.rows.length === 0 || list.rows.some((row) => 'post' in row && isItem(row.post));
+    list.rows.length === 0 ||
+    list.rows.some((row) => 'post' in row && row.post.section === 'market');
   const mayWatch = list.known && mayBeAnItem && !isGuest(user) && termsToFind(query).length > 0;
   useSpoken(list.known && t('search.found', { found: list.rows.length }));
   return (

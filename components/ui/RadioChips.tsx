@@ -19,9 +19,9 @@ export function RadioChips<T>({
 }: Props<T>): ReactElement {
   return (
     <Row role="radiogroup" aria-label={label} wrap={wrap}>
-      {options.map((option) => (
+      {options.map((option, index) => (
         <Chip
-          key={String(option.value)}
+          key={index}
           role="radio"
           grow={grow}
           label={option.label}

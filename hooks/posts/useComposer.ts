@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef } from 'react';
-import { useForm, type Control, type FieldValues } from 'react-hook-form';
+import { useForm, type Control, type FieldValues, type UseFormSetValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { PostInput } from '@/domain/posts/calls';
 import type { PostForm } from '@/domain/posts/form';
@@ -20,7 +20,12 @@ export interface ComposerPart {
   control: Control<PostForm, unknown, FieldValues>;
 }
 
-interface Composer extends ComposerPart, Pick<Submission, 'step'> {
+/** The props of a part that sets several fields at once. */
+export interface PresettingPart extends ComposerPart {
+  setValues: UseFormSetValues<PostForm>;
+}
+
+interface Composer extends PresettingPart, Pick<Submission, 'step'> {
   gallery: Gallery;
   attachments: Attachments;
   submit: () => Promise<void>;
@@ -35,7 +40,11 @@ export function useComposer(
   const { t } = useTranslation();
   const { id } = start;
   const schema = postFormSchema(useAccount(), start.content.original, Date.now);
-  const { control, subscribe, getValues, handleSubmit } = useForm<PostForm, unknown, PostInput>({
+  const { control, subscribe, getValues, setValues, handleSubmit } = useForm<
+    PostForm,
+    unknown,
+    PostInput
+  >({
     defaultValues: start.content,
     resolver: zodResolver(schema),
   });
@@ -82,6 +91,7 @@ export function useComposer(
   });
   return {
     control,
+    setValues,
     gallery,
     attachments,
     step: submission.step,
