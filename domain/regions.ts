@@ -20,6 +20,8 @@ export interface Region {
   municipalityNames: Record<string, string>;
   /** An older app asks to be updated. It stands here because every app watches its region. */
   minAppVersion?: string;
+  /** By public audience: when its newest open request or offer of help appeared, or 0. */
+  newestHelp?: Record<string, number>;
 }
 
 export function regionOf(

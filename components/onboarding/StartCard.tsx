@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Fact } from '@/components/ui/Fact';
@@ -17,7 +18,7 @@ import { useNow } from '@/hooks/ui/useNow';
 import { openComposer } from '@/lib/navigation';
 import { turnOnNotifications, usePushPermission } from '@/lib/push';
 import { invite } from '@/lib/share';
-import { noteFirstStep, readFirstSteps, useFirstSteps } from '@/lib/stores/firstSteps';
+import { firstStepsOf, noteFirstStep } from '@/lib/stores/remembered';
 
 const NEW_FOR = 30 * DAY;
 
@@ -26,8 +27,7 @@ export function StartCard(): ReactElement | null {
   const { t } = useTranslation();
   const { user, region } = useAccount();
   const { state: permission } = usePushPermission();
-  const [stored] = useState(() => readFirstSteps(user.id));
-  const taken = useFirstSteps((all) => all[user.id]) ?? stored;
+  const taken = useStore(firstStepsOf(user.id));
   const isNew = useNow() - user.createdAt < NEW_FOR;
 
   function openWaste(): void {

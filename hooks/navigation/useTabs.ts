@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { PairedIcon } from '@/constants/ui';
 import { isGuest } from '@/domain/accounts/user';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useHasNewRequests } from '@/hooks/notifications/useBadges';
+import { useHasNewHelp } from '@/hooks/help/useNewHelp';
 
 export const TAB_ROUTES = ['index', 'events', 'help', 'market', 'village'] as const;
 
@@ -17,7 +17,7 @@ export interface Tab {
 export function useTabs(): Tab[] {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const hasNews = useHasNewRequests();
+  const hasNews = useHasNewHelp();
   const forAll: Tab[] = [
     { route: 'index', label: t('tabs.feed'), icon: 'newspaper' },
     { route: 'events', label: t('tabs.events'), icon: 'calendar' },

@@ -15,16 +15,6 @@ export function useNotificationBadge(): number {
   );
 }
 
-/** The Help tab's dot. It shares the bell's list, and so needs no listener of its own. */
-export function useHasNewRequests(): boolean {
-  const { user } = useAccount();
-  return useLiveSelector(
-    unreadNotificationsSource(user.id),
-    (unread) => unread.some(({ category }) => category === 'help'),
-    holdListLast,
-  );
-}
-
 export function useChatBadge(): number {
   const { user } = useAccount();
   const states = useLiveList(chatStateSource(user.id), holdListLast);

@@ -9,7 +9,7 @@ import {
 } from '@/domain/posts/form';
 import { savePost } from '@/lib/api/posts';
 import { i18n } from '@/lib/i18n';
-import { noteFirstStep } from '@/lib/stores/firstSteps';
+import { noteFirstStep } from '@/lib/stores/remembered';
 import { currentAccount } from '@/lib/stores/session';
 import { showToast } from '@/lib/stores/toast';
 import type { Draft } from '@/lib/sync/draft';

@@ -1,9 +1,12 @@
 import { DAY, HOUR } from '@/domain/durations';
 import { ANNOUNCED_REQUESTS_A_DAY } from '@/domain/help/definition';
 import { dayOf } from '@/domain/time/days';
-import { notificationPrefs, notifications } from '@/functions/src/core/collections';
+import { notificationPrefs, notifications, regions } from '@/functions/src/core/collections';
+import { deletePost } from '@/functions/src/posts/deletePost';
 import { markPost } from '@/functions/src/posts/markPost';
-import { readAll, server } from '../support/server';
+import { foundGroup } from '../support/groups';
+import { hide, moderatorOf, targetOf } from '../support/moderation';
+import { read, readAll, server } from '../support/server';
 import { publish } from '../support/village';
 
 const ASKED = 'Heidi Muster is asking for help';
@@ -45,4 +48,46 @@ test('at night a request waits for the morning, and is dropped if it is settled 
   server.time += 9 * HOUR;
   expect(await server.pushesTo(beat)).toEqual([ASKED]);
   expect(await readAll(notifications.of(beat.id))).toHaveLength(1);
+});
+
+describe('the region’s time for the dot', () => {
+  async function newestHelp() {
+    await server.runJobs();
+    return (await read(regions().doc(village.regionId))).newestHelp;
+  }
+
+  test('is that of the newest request or offer, for its public readers only', async () => {
+    const askedAt = server.time;
+    await ask();
+    server.time += HOUR;
+    await publish(beat, { type: 'helpOffer', visibility: 'region' });
+    server.time += HOUR;
+    const { id } = await foundGroup(beat);
+    await publish(beat, { type: 'helpOffer', visibility: 'groups', groupIds: [id] });
+    expect(await newestHelp()).toEqual({
+      [`home:${village.balsthal.id}`]: askedAt,
+      [`from:${village.balsthal.id}`]: askedAt + HOUR,
+      [`region:${village.regionId}`]: askedAt + HOUR,
+    });
+  });
+
+  test.each([
+    ['settled', ({ id }) => beat.call(markPost, { postId: id, mark: 'settled' })],
+    ['deleted', ({ id }) => beat.call(deletePost, { postId: id })],
+    ['hidden', async (post) => hide(await moderatorOf(village, 'Marco'), targetOf('post', post))],
+    ['for members only', (post) => publish(beat, { ...post, visibility: 'groups' })],
+    ['ended', () => (server.time += DAY)],
+  ])('goes back once a post is %s', async (_, withdraw) => {
+    const askedAt = server.time;
+    await ask();
+    server.time += HOUR;
+    const offer = await publish(beat, {
+      type: 'helpOffer',
+      authorGroupId: (await foundGroup(beat)).id,
+      schedule: { publishAt: null, showUntil: server.time + DAY },
+    });
+    expect(Object.values(await newestHelp())).toEqual([askedAt + HOUR]);
+    await withdraw(offer);
+    expect(Object.values(await newestHelp())).toEqual([askedAt]);
+  });
 });

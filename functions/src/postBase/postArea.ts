@@ -47,9 +47,12 @@ export interface PostArea<P extends Post> extends Partial<Area> {
   saveSiblings?(post: P, context: SaveContext<P>): Promise<void>;
   /** When others first see it: at its save, at its scheduled time, or once a moderator lets it. */
   afterPublishing?(post: P, tx: Transaction): void;
+  afterMarking?(post: P, context: ChangeContext): void;
   afterHiding?(post: P, context: ChangeContext): void;
   /** It is the first showing if the post has waited for a moderator from the start. */
   afterRestoring?(post: P, context: ChangeContext, isFirstShowing: boolean): void;
+  /** When its "Show until" has come. */
+  afterEnding?(post: P, context: ChangeContext): void;
   afterDeletion?(post: P, context: ChangeContext): void;
   /** Calls off whatever the post needs its author for. */
   afterAuthorLeft?(post: P, context: ChangeContext): void;

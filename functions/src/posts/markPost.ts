@@ -8,6 +8,7 @@ import { transact } from '../core/transaction';
 import { withdrawOutdated } from '../notifications/subjects';
 import { readManagedPost } from '../postBase/access';
 import { reopen, settle } from '../postBase/settling';
+import { areaOf } from './postAreas';
 
 export const markPost = residentCall(markPostCall, ({ postId, mark }, { user, now }) =>
   transact(async (tx) => {
@@ -21,5 +22,6 @@ export const markPost = residentCall(markPostCall, ({ postId, mark }, { user, no
     const follow = definition.isSettled?.(marked) ? settle : reopen;
     follow(marked, { tx, now });
     withdrawOutdated(tx, posts().doc(postId));
+    areaOf(post.type).afterMarking?.(marked, { tx, actorId: user.id, now });
   }),
 );

@@ -34,8 +34,12 @@ export const followSchedule: JobKind<{ postId: string }> = {
     tx.update(posts().doc(postId), { ...changes, audiences });
     indexPost(post, { tx }, areaOf(post.type).searchId?.(post));
     scheduleNextPhase(tx, post);
-    if (post.phase === 'ended') enqueue(tx, withdrawNotifications, { postId });
-    else announcePost(post, { tx });
+    if (post.phase === 'ended') {
+      enqueue(tx, withdrawNotifications, { postId });
+      areaOf(post.type).afterEnding?.(post, { tx, actorId: null, now });
+    } else {
+      announcePost(post, { tx });
+    }
     return null;
   },
 };
