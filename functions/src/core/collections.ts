@@ -60,3 +60,6 @@ export const groups = collection<Group>('groups');
 export const memberships = collection<Membership>('memberships');
 export const teams = collection<Team>('teams');
 export const wasteZones = collection<WasteZone>('wasteZones');
+
+/** Every change to these sets `changedAt`, so that an app can ask for only what its cache lacks. */
+export const WITH_CHANGE_TIME = [messages];

@@ -14,7 +14,7 @@ import {
 } from 'firebase-admin/firestore';
 import { backOff, SECOND } from '@/domain/durations';
 import { Refusal } from '@/domain/refusal';
-import { messages } from './collections';
+import { WITH_CHANGE_TIME } from './collections';
 import { emptyOutdatedCaches, type Write } from './pageCache';
 import { updateSearchCopies } from './searchEntries';
 
@@ -168,12 +168,11 @@ const CONFLICTS = [
   GrpcStatus.ABORTED,
 ];
 
-/** An app that has a chat in its cache asks only for the messages that have changed since. */
 function withChangeTime<Fields extends DocumentData>(
   ref: DocumentReference<unknown>,
   fields: Fields,
 ): Fields {
-  return ref.parent.id === messages().id
+  return WITH_CHANGE_TIME.some((collection) => collection().id === ref.parent.id)
     ? { ...fields, changedAt: FieldValue.serverTimestamp() }
     : fields;
 }
