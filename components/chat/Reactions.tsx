@@ -5,24 +5,22 @@ import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/theme';
-import { EMOJIS, type Emoji, type Message } from '@/domain/chat/message';
-import { groupBy } from '@/domain/groupBy';
+import type { Message } from '@/domain/chat/message';
+import { EMOJIS, type Emoji } from '@/domain/chat/reaction';
 import { useReactions } from '@/hooks/chat/useReactions';
 import { useTheme } from '@/hooks/ui/useTheme';
 
 /** Each emoji with its count, under a bubble. */
 export function Reactions({ message }: { message: Message }): ReactElement | null {
-  const { reactions } = useReactions(message);
+  const { counts } = useReactions(message);
   const { tint } = useTheme().tones.primary;
-  if (reactions.length === 0) return null;
-  const counts = groupBy(reactions, ({ emoji }) => emoji).map(
-    (alike) => `${alike[0]?.emoji} ${alike.length}`,
-  );
+  const chosen = EMOJIS.filter((emoji) => counts[emoji]);
+  if (chosen.length === 0) return null;
   return (
     <Row wrap gap="xs">
-      {counts.map((count) => (
-        <View key={count} style={[styles.count, { backgroundColor: tint }]}>
-          <Text variant="small">{count}</Text>
+      {chosen.map((emoji) => (
+        <View key={emoji} style={[styles.count, { backgroundColor: tint }]}>
+          <Text variant="small">{`${emoji} ${counts[emoji]}`}</Text>
         </View>
       ))}
     </Row>

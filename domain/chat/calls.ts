@@ -2,7 +2,8 @@ import * as z from 'zod';
 import { contract } from '../contract';
 import { id, line, paragraphs } from '../fields';
 import { ENQUIRY_LIMITS, ENQUIRY_STATES } from './enquiry';
-import { EMOJIS, MESSAGE_LIMITS } from './message';
+import { MESSAGE_LIMITS } from './message';
+import { EMOJIS } from './reaction';
 
 /** Finds or starts the chat with a person, a group or a post's author. A group's is an enquiry. */
 export const openChatCall = contract(

@@ -1,5 +1,6 @@
 import type { Byline } from '../byline';
 import type { MediaStore } from '../services';
+import type { ReactionCounts } from './reaction';
 import { previewText, type Preview } from './thread';
 
 /** `messages/{id}`: written by its sender, changed only by calls, and read by whoever may read its thread. */
@@ -15,8 +16,7 @@ export interface Message<Time = number> extends Byline {
   replyToId?: string;
   /** The start of the message replied to. The server copies it, and keeps it up to date. */
   quote?: Preview;
-  /** One for each person. */
-  reactions?: Reaction[];
+  reactionCounts?: ReactionCounts;
   /** How often its sender has changed it. */
   revision?: number;
   /** Its sender took it back. It keeps its place in the chat, without text or picture. */
@@ -35,16 +35,6 @@ export type MessageContent = Pick<
   Message,
   'id' | 'threadId' | 'text' | 'imageUrl' | 'postId' | 'replyToId'
 >;
-
-export const EMOJIS = ['👍', '❤️', '😂', '😮', '😢', '🙏'] as const;
-export type Emoji = (typeof EMOJIS)[number];
-
-export interface Reaction {
-  userId: string;
-  emoji: Emoji;
-}
-
-export const MAX_REACTIONS = 1000;
 
 /** firestore.rules enforces the same numbers. */
 export const MESSAGE_LIMITS = { text: 2000, hourly: 600 };
@@ -78,13 +68,4 @@ export function previewOfMessage(message: Message<unknown>): Preview {
     hidden,
     deleted,
   };
-}
-
-export function withReaction(
-  reactions: Reaction[],
-  userId: string,
-  emoji: Emoji | null,
-): Reaction[] {
-  const others = reactions.filter((reaction) => reaction.userId !== userId);
-  return emoji ? [...others, { userId, emoji }] : others;
 }

@@ -55,11 +55,13 @@ export function reportLink(reportId: string): `/reported/${string}` {
 export function evidenceOfPost(post: Post): Evidence {
   const { title, body, imageUrls, documents = [], documentUrls } = post;
   const names = documents.map(({ name }) => name);
-  const texts = [body, ...definitionOf(post.type).texts(post), ...names].filter(Boolean);
+  const paragraphs = [[body], definitionOf(post.type).texts(post), names]
+    .map((lines) => lines.filter(Boolean).join('\n'))
+    .filter(Boolean);
   return {
     kind: 'post',
     title,
-    body: texts.join('\n'),
+    body: paragraphs.join('\n\n'),
     imageUrls,
     ...(names.length > 0 && { documentUrls }),
   };

@@ -1,12 +1,13 @@
 import { DAY } from '../durations';
 
 /**
- * `ownAnswers/{userId}`: a copy of what its owner has said to posts. One read serves every card.
- * Each type that takes answers adds a field to it with `ownEntries`.
+ * `ownAnswers/{userId}`: a copy of what its owner has said to posts and messages. One read serves
+ * every card. Each type that takes answers adds a field to it with `ownEntries`.
  */
 export interface OwnAnswers {
-  /** The latest last. */
+  /** Both lists have the latest last. */
   thankedIds?: string[];
+  reactions?: { messageId: string; emoji: string }[];
 }
 
 export interface OwnEntry {
@@ -24,8 +25,8 @@ export function ownEntries<Entry extends OwnEntry>(field: string): OwnEntries<En
   return { field, of: (own = {}) => (own as Record<string, Record<string, Entry>>)[field] ?? {} };
 }
 
-/** What lies beyond `pastDays` or `thanks` still counts, but its card no longer marks it. */
-export const OWN_ANSWER_LIMITS = { entries: 1500, pastDays: 366, thanks: 500 };
+/** What lies beyond the last three still counts, but is no longer marked as one's own. */
+export const OWN_ANSWER_LIMITS = { entries: 1500, pastDays: 366, thanks: 500, reactions: 200 };
 
 export function outdatedIds(entries: Record<string, OwnEntry>, now: number): string[] {
   const since = now - OWN_ANSWER_LIMITS.pastDays * DAY;

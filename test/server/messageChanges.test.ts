@@ -2,7 +2,8 @@ import { chatBetween, say } from '@/dev/demo/messages';
 import { unreadIn } from '@/domain/chat/chatState';
 import { threadIdOf } from '@/domain/chat/thread';
 import { editMessage, reactToMessage, retractMessage } from '@/functions/src/chat/changeMessage';
-import { blocks, chatStates, messages, threads, users } from '@/functions/src/core/collections';
+import { reactions } from '@/functions/src/chat/reactions';
+import { blocks, chatStates, messages, ownAnswers, threads, users } from '@/functions/src/core/collections';
 import { reports } from '@/functions/src/moderation/collections';
 import { sendReport } from '@/functions/src/moderation/sendReport';
 import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
@@ -15,6 +16,7 @@ let anna, beat, cleo, threadId, messageId, replyId, imageUrl;
 
 const send = (sender, saying) => say(server.services, sender, { threadId, ...saying });
 const stored = (id) => read(messages().doc(id));
+const reactionsTo = (id) => readAll(reactions().where('messageId', '==', id));
 const thread = () => read(threads().doc(threadId));
 
 beforeEach(async () => {
@@ -89,7 +91,25 @@ test('each person has one reaction, which is exported and goes with the account'
 
   await anna.call(deleteAccount, {});
   await server.runJobs();
-  expect(await stored(replyId)).toMatchObject({ reactions: [], quote: { authorName: null } });
+  const { reactionCounts, quote } = await stored(replyId);
+  expect([reactionCounts, quote.authorName, await reactionsTo(replyId)]).toEqual([{}, null, []]);
+});
+
+test('a message only counts its reactions, exactly, and they go when it is taken back', async () => {
+  const react = (person, emoji) => person.call(reactToMessage, { messageId, emoji });
+  await Promise.all([react(anna, '👍'), react(beat, '👍'), react(beat, '👍')]);
+  expect((await stored(messageId)).reactionCounts).toEqual({ '👍': 2 });
+  expect(JSON.stringify({ ...(await stored(messageId)), threadId: '' })).not.toContain(beat.id);
+
+  await Promise.all([react(anna, null), react(beat, '❤️')]);
+  expect((await stored(messageId)).reactionCounts).toEqual({ '❤️': 1 });
+  expect(await read(ownAnswers().doc(anna.id))).toEqual({ reactions: [] });
+  expect(await read(ownAnswers().doc(beat.id))).toEqual({ reactions: [{ messageId, emoji: '❤️' }] });
+
+  await anna.call(retractMessage, { messageId });
+  await server.runJobs();
+  expect(await stored(messageId)).not.toHaveProperty('reactionCounts');
+  expect(await reactionsTo(messageId)).toEqual([]);
 });
 
 test('someone who is blocked can take a message back, but not write anew by editing it', async () => {

@@ -3,6 +3,7 @@ import { cases } from '@/functions/src/cases/collections';
 import { posts } from '@/functions/src/core/collections';
 import { setOfficial } from '@/functions/src/groups/setOfficial';
 import { objectToDecision } from '@/functions/src/moderation/objectToDecision';
+import { previewTarget } from '@/functions/src/moderation/previewTarget';
 import { savePost } from '@/functions/src/posts/savePost';
 import { admit, foundGroup } from '../support/groups';
 import {
@@ -64,4 +65,12 @@ test('when a moderator hides it, every editor is told, can open it and can objec
   const object = (person) => person.call(objectToDecision, { ...target, objection: 'It is real' });
   expect(await refusalOf(object(member))).toBe('notFound');
   expect(await refusalOf(object(editor))).toBe('not refused');
+});
+
+test('its evidence keeps its two languages apart', async () => {
+  const translation = { language: 'fr', title: 'Fuite de gaz', body: 'Restez dedans.' };
+  const { endsAt } = alert.alert;
+  await clerk.call(savePost, { ...alert, body: 'Stay inside.', alert: { endsAt, translation } });
+  const { evidence } = await marco.call(previewTarget, target);
+  expect(evidence.body).toBe('Stay inside.\n\nFuite de gaz\nRestez dedans.');
 });

@@ -1,14 +1,15 @@
 import type { Timestamp } from 'firebase-admin/firestore';
 import { sharesAudience } from '@/domain/accounts/audiences';
 import { editMessageCall, reactToMessageCall, retractMessageCall } from '@/domain/chat/calls';
-import { MAX_REACTIONS, withReaction, type Message } from '@/domain/chat/message';
+import type { Message } from '@/domain/chat/message';
 import { partnerIn, type Thread } from '@/domain/chat/thread';
 import { refuseUnless } from '@/domain/refusal';
 import { residentCall, type ResidentContext } from '../core/callable';
 import { blocks, messages, threads } from '../core/collections';
-import { transact, Transaction } from '../core/transaction';
+import { transact, type Transaction } from '../core/transaction';
 import { discardPictures } from '../pictures/pictures';
 import { restampPreviews } from './previews';
+import { discardReactions, setReaction } from './reactions';
 import { recordMessage } from './recordMessage';
 
 export const editMessage = residentCall(editMessageCall, ({ messageId, text }, context) =>
@@ -24,9 +25,10 @@ export const retractMessage = residentCall(
   retractMessageCall,
   ({ messageId }, context) =>
     withMessage(messageId, context, async (tx, message) => {
-      const { replyToId, quote, reactions, postId, postTitle, ...lasting } = message;
+      const { replyToId, quote, reactionCounts, postId, postTitle, ...lasting } = message;
       refuseUnless(message.authorUserId === context.user.id, 'forbidden');
       if (message.imageUrl) discardPictures(tx, [message.imageUrl]);
+      discardReactions(tx, message);
       await revise(tx, { ...lasting, text: '', imageUrl: null, deleted: true });
     }),
   { whileSuspended: true },
@@ -35,13 +37,11 @@ export const retractMessage = residentCall(
 export const reactToMessage = residentCall(
   reactToMessageCall,
   ({ messageId, emoji }, context) =>
-    withMessage(messageId, context, async (tx, { deleted, reactions: before = [] }, thread) => {
+    withMessage(messageId, context, async (tx, message, thread) => {
       const { user } = context;
       const isBlocked = await isBlockedIn(tx, thread, user.id);
-      refuseUnless(!emoji || !(deleted || isBlocked), 'cannotWriteHere');
-      const reactions = withReaction(before, user.id, emoji);
-      refuseUnless(reactions.length <= MAX_REACTIONS, 'tooMany');
-      tx.update(messages().doc(messageId), { reactions });
+      refuseUnless(!emoji || !(message.deleted || isBlocked), 'cannotWriteHere');
+      await setReaction(tx, message, user.id, emoji);
     }),
   { whileSuspended: ({ emoji }) => emoji === null },
 );

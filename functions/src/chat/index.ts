@@ -3,6 +3,7 @@ import { editMessage, reactToMessage, retractMessage } from './changeMessage';
 import { openDamageReport, restampEnquiries, setEnquiryState } from './enquiries';
 import { openChat } from './openChat';
 import { restampQuotes } from './previews';
+import { deleteReactions } from './reactions';
 import { messageCreated, recordMissedMessages } from './recordMessage';
 import { clearUpAfterThread } from './threads';
 
@@ -16,6 +17,6 @@ export const chatArea: Area = {
     reactToMessage,
     messageCreated,
   ],
-  jobs: [clearUpAfterThread, restampEnquiries, restampQuotes],
+  jobs: [clearUpAfterThread, deleteReactions, restampEnquiries, restampQuotes],
   catchUp: recordMissedMessages,
 };

@@ -1,8 +1,7 @@
-import { Filter, type DocumentData, type Timestamp } from 'firebase-admin/firestore';
+import { Filter, type DocumentData } from 'firebase-admin/firestore';
 import { audience } from '@/domain/accounts/audiences';
 import type { Byline } from '@/domain/byline';
 import { isEnquiry } from '@/domain/chat/enquiry';
-import { EMOJIS, withReaction, type Message } from '@/domain/chat/message';
 import type { Thread } from '@/domain/chat/thread';
 import type { Stamps } from '../core/bylines';
 import { messages, threads } from '../core/collections';
@@ -43,18 +42,4 @@ export const quoteStamps: Stamps<DocumentData> = {
   naming: (userId) => messages().where('quote.authorUserId', '==', userId),
   restamp: (tx, { ref }, _, { authorUserId, authorName }) =>
     tx.update(ref, { 'quote.authorUserId': authorUserId, 'quote.authorName': authorName }),
-};
-
-/** A reaction shows no name, and goes with its person's account. */
-export const reactionStamps: Stamps<Message<Timestamp>> = {
-  naming: (userId) =>
-    messages().where(
-      'reactions',
-      'array-contains-any',
-      EMOJIS.map((emoji) => ({ userId, emoji })),
-    ),
-  restamp(tx, doc, userId, { authorUserId }) {
-    if (!authorUserId)
-      tx.update(doc.ref, { reactions: withReaction(doc.data().reactions ?? [], userId, null) });
-  },
 };

@@ -8,6 +8,7 @@ import type { ServerServices } from '../core/services';
 import type { Transaction } from '../core/transaction';
 import { discardPictures } from '../pictures/pictures';
 import { hiddenMessages, readWholeMessage } from './hiddenMessages';
+import { discardReactions } from './reactions';
 
 export interface ThreadOwner {
   kind: 'group' | 'team';
@@ -46,6 +47,7 @@ export function deleteMessage(
 ): void {
   tx.delete(messages().doc(message.id));
   if (message.hidden) tx.delete(hiddenMessages().doc(message.id));
+  discardReactions(tx, message);
   const picture = pictureOf(message, media);
   if (picture) discardPictures(tx, [picture]);
 }

@@ -1,7 +1,7 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { Transaction } from '../core/transaction';
 
-interface MigrationContext {
+export interface MigrationContext {
   tx: Transaction;
   /** The document that is being migrated. */
   ref: DocumentReference;

@@ -1,6 +1,6 @@
 import { memberStamp } from '@/domain/groups/membership';
 import { voterStamp } from '@/domain/polls/vote';
-import { quoteStamps, reactionStamps, threadStamps } from '../chat/stamps';
+import { quoteStamps, threadStamps } from '../chat/stamps';
 import { bylinesIn, readByline, type Stamps } from '../core/bylines';
 import type { JobKind } from '../core/jobs';
 import { pageAfter } from '../core/paging';
@@ -16,7 +16,6 @@ const STAMPS: Record<string, Stamps<unknown>> = {
   messages: bylinesIn('messages'),
   namedVotes: bylinesIn('namedVotes', voterStamp),
   quotes: quoteStamps,
-  reactions: reactionStamps,
   threads: threadStamps,
 };
 

@@ -1,4 +1,5 @@
 import { getAuth } from 'firebase-admin/auth';
+import { withdrawReactions } from '../chat/reactions';
 import { blocks, notifications, users } from '../core/collections';
 import { enqueue, type JobKind } from '../core/jobs';
 import { deleteSome, STEP_SIZE } from '../core/paging';
@@ -65,6 +66,7 @@ const STAGES: Record<string, Stage> = {
   notices: withdrawNotices,
   thanksAndReports: withdrawThanksAndReports,
   responses: eraseResponses,
+  reactions: ({ userId }, { tx }) => withdrawReactions(tx, userId),
   pictures: erasePictures,
   identity: deleteIdentity,
 };

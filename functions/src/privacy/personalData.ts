@@ -2,9 +2,7 @@
 import { FieldPath, getFirestore, type DocumentData, type Query } from 'firebase-admin/firestore';
 import { audience } from '@/domain/accounts/audiences';
 import type { User } from '@/domain/accounts/user';
-import type { Reaction } from '@/domain/chat/message';
 import { feedKeysOfUser } from '../calendars/feedKeys';
-import { reactionStamps } from '../chat/stamps';
 import { exportedAnswer, exportedShifts } from '../events/exported';
 import { exportedNotification, exportedPost } from './exported';
 
@@ -91,19 +89,12 @@ export const PERSONAL_DATA: Record<string, PersonalData> = {
   chatState: byId('chatStates'),
   messages: byField('messages', 'authorUserId', {
     ...STAYS,
-    shown: ({ quote, reactions, changedAt, ...message }) => ({
+    shown: ({ quote, reactionCounts, changedAt, ...message }) => ({
       ...message,
       createdAt: message.createdAt.toMillis(),
     }),
   }),
-  reactions: {
-    ...byId('messages', STAYS),
-    of: reactionStamps.naming,
-    shown: ({ id, reactions }, user) => ({
-      messageId: id,
-      emoji: (reactions as Reaction[]).find(({ userId }) => userId === user.id)?.emoji,
-    }),
-  },
+  reactions: byField('reactions', 'userId', { ...STAYS, shown: only('messageId', 'emoji') }),
   hiddenMessages: byField('hiddenMessages', 'authorUserId'),
   blockedNumbers: listedIn('formerNumbers', 'blockerIds', ({ expiresAt }) => ({
     until: expiresAt.toMillis(),

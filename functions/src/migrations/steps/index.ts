@@ -3,6 +3,7 @@ import { answersBesidePosts } from './answersBesidePosts';
 import { closedAddressees } from './closedAddressees';
 import { directChatCounts } from './directChatCounts';
 import { erasureStagesByName } from './erasureStagesByName';
+import { evidenceParagraphs } from './evidenceParagraphs';
 import { fileDigests } from './fileDigests';
 import { inboxReaders } from './inboxReaders';
 import { noticesAsData } from './noticesAsData';
@@ -18,6 +19,7 @@ import { sessions } from './sessions';
 import { caseDetails } from './caseDetails';
 import { keyedDigests } from './keyedDigests';
 import { pushDevices } from './pushDevices';
+import { reactionsBesideMessages } from './reactionsBesideMessages';
 import { reportTopics } from './reportTopics';
 import { settledPosts } from './settledPosts';
 import { tokenHomes } from './tokenHomes';
@@ -49,4 +51,6 @@ export const STEPS: MigrationStep[] = [
   privatePictures,
   pushDevices,
   postsClearedTogether,
+  reactionsBesideMessages,
+  evidenceParagraphs,
 ];
