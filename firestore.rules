@@ -76,6 +76,12 @@ service cloud.firestore {
       return holdsAnyOf(post.audiences) || managesPost(post);
     }
 
+    // An author who has left all the groups that their event is for learns no more of them.
+    function organises(post) {
+      return managesPost(post)
+        && (post.visibility != 'groups' || me().groups.keys().hasAny(post.groupIds));
+    }
+
     function moderates(aCase) {
       return holdsAnyOf(aCase.audiences) && me().role == 'moderator' && !me().suspended;
     }
@@ -253,13 +259,11 @@ service cloud.firestore {
       allow get: if isOwner(userId);
     }
 
-    match /attendance/{attendanceId} {
-      // An author who has left all the groups that their event is for learns no more of them.
-      function organises(post) {
-        return managesPost(post)
-          && (post.visibility != 'groups' || me().groups.keys().hasAny(post.groupIds));
-      }
+    match /signUps/{postId} {
+      allow get: if organises(postWithId(postId));
+    }
 
+    match /attendance/{attendanceId} {
       // Only organisers see who declined. A helper's answer is never `declined`.
       function mayReadAnswer(answer, post) {
         return organises(post) || (holdsAnyOf(post.audiences)

@@ -30,8 +30,8 @@ export interface Queues extends Queue {
 }
 
 /**
- * `signUps/{postId}`: decides who has a place at an event. Only the server reads it. The post's
- * counts, `attendance` and `ownAnswers` repeat what their readers may know of it.
+ * `signUps/{postId}`: decides who has a place at an event. Its organisers may read it. The
+ * post's counts, `attendance` and `ownAnswers` repeat what their readers may know of it.
  */
 export interface SignUps extends Queues {
   declinedIds: string[];

@@ -2,7 +2,8 @@ import { chunksOf } from '@/domain/chunks';
 import type { Attendance } from '@/domain/events/attendance';
 import { type AnswerInput, type DaySpan, type SeriesOutcome } from '@/domain/events/calls';
 import { TICKS_AT_ONCE, type RollCallEntry, type TableInput } from '@/domain/events/rollCall';
-import type { Source } from '@/lib/sync/source';
+import type { SignUps } from '@/domain/events/signUps';
+import type { Identified, Source } from '@/lib/sync/source';
 import { call } from './call';
 import { callSource } from './callSource';
 import { postSource } from './posts';
@@ -38,6 +39,10 @@ export function rollCallSource(postId: string): Source<RollCallEntry> {
   const ask = async (): Promise<RollCallEntry[]> => (await call('rollCall', { postId })).entries;
   const changesWith = [postSource(postId), newestAnswerSource(postId)];
   return callSource(`roll call ${postId}`, ask, () => 0, changesWith);
+}
+
+export function signUpsSource(postId: string): Source<SignUps & Identified> {
+  return documentSource<SignUps>('signUps', postId);
 }
 
 export async function answerForMember(userId: string, answer: AnswerInput): Promise<void> {

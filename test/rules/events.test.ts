@@ -43,6 +43,7 @@ test('only the organiser learns who declined, even of a helper', async () => {
   expect(await whoMayList(post.id, 'declined')).toEqual(['owner']);
   expect(await whoMay(people, unfiltered)).toEqual(['owner']);
   expect(await whoMay(people, (db) => db.doc(path).get())).toEqual(['owner', 'neighbour']);
+  expect(await whoMay(people, (db) => db.doc(`signUps/${post.id}`).get())).toEqual(['owner']);
 
   for (const act of [
     () => take(people.neighbour, post, CAKE),

@@ -33,6 +33,7 @@ const SAMPLES = {
   wasteZones: ['wasteZones/', RESIDENTS],
   posts: ['posts/ladder', ['anna', 'beat']],
   ownAnswers: ['ownAnswers/beat', ['beat']],
+  signUps: ['signUps/fair', ['anna']],
   attendance: ['attendance/fair_beat', RESIDENTS],
   namedVotes: ['namedVotes/', ['anna', 'beat']],
   comments: ['comments/question', RESIDENTS],
