@@ -127,7 +127,7 @@ const SERVER_ONLY = { regex: '^(firebase-(admin|functions)|node:)', message: 'Se
 const APP_ONLY = { regex: '^@?(react|expo)([-/]|$)', message: 'App only.' };
 const NAVIGATION = { regex: '^@react-navigation/', message: 'Take it from lib/reactNavigation.' };
 const WHOLE_LIBRARY = {
-  regex: '^(date-fns(/locale)?|@expo/vector-icons)$',
+  regex: '^date-fns(/locale)?$',
   allowTypeImports: true,
   message: 'Import by subpath, or all of it ends up in the bundle.',
 };

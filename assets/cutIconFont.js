@@ -9,7 +9,8 @@ const tsx = require('tsx/cjs/api');
 
 const { ICON_NAMES } = tsx.require('../constants/icons.ts', __filename);
 
-const IONICONS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
+// package.json keeps it from being linked, which would put the whole font into the app.
+const IONICONS = '@react-native-vector-icons/ionicons';
 const allGlyphs = require(`${IONICONS}/glyphmaps/Ionicons.json`);
 const glyphs = Object.fromEntries(ICON_NAMES.map((name) => [name, allGlyphs[name]]));
 
@@ -17,7 +18,7 @@ const folder = path.join(__dirname, 'iconFont');
 const glyphFile = path.join(folder, 'glyphs.json');
 
 if (!existsSync(glyphFile) || readFileSync(glyphFile, 'utf8') !== JSON.stringify(glyphs)) {
-  const whole = readFileSync(require.resolve(`${IONICONS}/Fonts/Ionicons.ttf`));
+  const whole = readFileSync(require.resolve(`${IONICONS}/fonts/Ionicons.ttf`));
   const font = createFont(whole, { type: 'ttf', subset: Object.values(glyphs) });
   mkdirSync(folder, { recursive: true });
   writeFileSync(path.join(folder, 'ionicons.ttf'), font.write({ type: 'ttf' }));

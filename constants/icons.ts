@@ -1,4 +1,4 @@
-import type Ionicons from '@expo/vector-icons/Ionicons';
+import type { IoniconsIconName } from '@react-native-vector-icons/ionicons';
 
 /**
  * The Ionicons in the app's font, which assets/cutIconFont.js makes from this list. After adding
@@ -155,4 +155,4 @@ export const ICON_NAMES = [
   'warning',
   'warning-outline',
   'wine-outline',
-] as const satisfies (keyof typeof Ionicons.glyphMap)[];
+] as const satisfies IoniconsIconName[];
