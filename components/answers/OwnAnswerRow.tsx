@@ -7,9 +7,8 @@ import { isAskedTo } from '@/domain/events/agenda';
 import { mayBringOthers } from '@/domain/events/answer';
 import { reason } from '@/domain/events/calls';
 import { EVENT_LIMITS } from '@/domain/events/event';
-import type { EventPost } from '@/domain/events/eventPost';
 import { useAccount } from '@/hooks/account/useAccount';
-import type { Attending } from '@/hooks/events/useAttendance';
+import type { AnswerProps } from '@/hooks/events/useAttendance';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { ownAttendanceSource } from '@/lib/api/attendance';
 import { answerEvent } from '@/lib/api/events';
@@ -18,13 +17,7 @@ import { partyText } from '@/lib/i18n/answers';
 const reasonForm = z.object({ reason });
 
 /** What the reader can add to their answer: who comes with them, or why they do not come. */
-export function OwnAnswerRow({
-  post,
-  of,
-}: {
-  post: EventPost;
-  of: Attending;
-}): ReactElement | null {
+export function OwnAnswerRow({ post, of }: AnswerProps): ReactElement | null {
   const { t } = useTranslation();
   const { user } = useAccount();
   if (of.hasDeclined)

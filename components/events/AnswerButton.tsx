@@ -3,19 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { dotted } from '@/domain/dotted';
 import { takesAnswers } from '@/domain/events/event';
-import type { EventPost } from '@/domain/events/eventPost';
 import { isShown } from '@/domain/postBase/basePost';
-import type { Attending } from '@/hooks/events/useAttendance';
+import type { AnswerProps } from '@/hooks/events/useAttendance';
 import { formatMoment } from '@/lib/i18n/dates';
 
 /** The one answer that is open. */
-export function AnswerButton({
-  post,
-  of,
-}: {
-  post: EventPost;
-  of: Attending;
-}): ReactElement | null {
+export function AnswerButton({ post, of }: AnswerProps): ReactElement | null {
   const { t } = useTranslation();
   const { event, state, isSending, now, accept, decline } = of;
   if (!isShown(post) || !takesAnswers(event, now)) return null;
@@ -25,7 +18,6 @@ export function AnswerButton({
   return state === 'declined' ? (
     <Button
       compact
-
       label={t('events.accept')}
       details={details}
       onPress={accept}

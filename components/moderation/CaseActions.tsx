@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import type { TargetPreview } from '@/domain/moderation/calls';
-import type { Case } from '@/domain/moderation/case';
+import type { Case, LogEntry } from '@/domain/moderation/case';
 import { useAction } from '@/hooks/actions/useAction';
 import type { LiveDocument } from '@/hooks/lists/useLiveDocument';
 import { useLiveList } from '@/hooks/lists/useLiveList';
+import { useNarrowedList } from '@/hooks/lists/useNarrowedList';
 import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
 import { caseLogSource, dismissCase, hideTarget } from '@/lib/api/moderation';
 import { nameOf } from '@/lib/i18n/names';
@@ -19,14 +20,16 @@ interface Props {
   preview: LiveDocument<TargetPreview>;
 }
 
+const isHiding = ({ step }: LogEntry): boolean => step === 'hidden';
+
 /** Both verdicts on an open case, and on a decided one the verdict that reverses it. */
 export function CaseActions({ of, preview }: Props): ReactElement {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const wording = wordingFor(of);
   const wasHidden = of.hiddenBy === 'moderator';
-  const log = useLiveList(caseLogSource(of.id));
-  const contested = wasHidden ? log.rows.find(({ step }) => step === 'hidden') : undefined;
+  const hidings = useNarrowedList(useLiveList(caseLogSource(of.id)), isHiding, 1);
+  const contested = wasHidden ? hidings.rows[0] : undefined;
   const dismissalLabel = {
     reports: t('moderation.dismiss'),
     moderator: t(`moderation.${wording}.restore`),

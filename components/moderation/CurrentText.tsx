@@ -5,8 +5,10 @@ import { Banner } from '@/components/ui/Banner';
 import { Fact } from '@/components/ui/Fact';
 import type { TargetPreview } from '@/domain/moderation/calls';
 import type { Case } from '@/domain/moderation/case';
+import type { Report } from '@/domain/moderation/report';
 import type { LiveDocument } from '@/hooks/lists/useLiveDocument';
 import { useLiveList } from '@/hooks/lists/useLiveList';
+import { useNarrowedList } from '@/hooks/lists/useNarrowedList';
 import { reportsSource } from '@/lib/api/moderation';
 import { EvidenceCard } from './EvidenceCard';
 
@@ -15,11 +17,14 @@ interface Props {
   preview: LiveDocument<TargetPreview>;
 }
 
+/** A report of what is hidden already has none. */
+const hasCopy = ({ evidence }: Report): boolean => evidence.title + evidence.body !== '';
+
 /** What the case's text says now, unless the latest report below shows just that. */
 export function CurrentText({ of, preview }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const reports = useLiveList(reportsSource(of.id));
-  const reported = reports.rows.find(({ evidence }) => evidence.title || evidence.body)?.evidence;
+  const reports = useNarrowedList(useLiveList(reportsSource(of.id)), hasCopy, 1);
+  const reported = reports.rows[0]?.evidence;
   if (preview.status === 'reconnecting') {
     const retry = { label: t('kit.retry'), onPress: preview.refresh };
     return (

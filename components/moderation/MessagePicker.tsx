@@ -14,6 +14,7 @@ import { spacing } from '@/constants/theme';
 import { pictureOf, type Message } from '@/domain/chat/message';
 import { MODERATION_LIMITS } from '@/domain/moderation/calls';
 import { useLiveList } from '@/hooks/lists/useLiveList';
+import { useNarrowedList } from '@/hooks/lists/useNarrowedList';
 import { messagesSource } from '@/lib/api/chat';
 import { formatMoment } from '@/lib/i18n/dates';
 import { services } from '@/lib/services';
@@ -25,11 +26,14 @@ interface Props {
   onChange: (messageIds: string[]) => void;
 }
 
+const hasContent = ({ hidden, deleted }: Message): boolean => !hidden && !deleted;
+
 /** A person's messages in one chat, of which a reporter ticks those to send along. */
 export function MessagePicker({ threadId, senderId, value, onChange }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const list = useLiveList(messagesSource(threadId, senderId));
-  const messages = list.rows.filter(({ hidden }) => !hidden);
+  const source = messagesSource(threadId, senderId);
+  const list = useNarrowedList(useLiveList(source), hasContent, source.pageSize);
+  const messages = list.rows;
   if (!list.known) return <NoRows of={list} skeleton="row" />;
   if (messages.length === 0 && !list.hasMore) return null;
 

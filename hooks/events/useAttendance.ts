@@ -30,6 +30,12 @@ export interface Attending extends Omit<Rsvp<EventDetails>, 'places' | 'accept'>
   now: number;
 }
 
+/** The props of a part that shows the reader's answer to an event. */
+export interface AnswerProps {
+  post: EventPost;
+  of: Attending;
+}
+
 export function useAttendance(post: EventPost): Attending {
   const { t } = useTranslation();
   const { user } = useAccount();

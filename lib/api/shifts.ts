@@ -5,6 +5,7 @@ import type { Attendance } from '@/domain/events/attendance';
 import type { EventPost } from '@/domain/events/eventPost';
 import { earliestEventEnd } from '@/domain/events/shiftTimes';
 import type { AttendanceState } from '@/domain/participants';
+import { OWN_ANSWER_LIMITS } from '@/domain/postBase/ownAnswers';
 import { SHIFT_LIMITS } from '@/domain/shifts/shift';
 import { fromToday } from '@/domain/time/days';
 import type { Source } from '@/lib/sync/source';
@@ -18,7 +19,7 @@ export function helpedEventsSource(user: User, now: number): Source<EventPost> {
   return eventSource({
     name: 'helped events',
     period,
-    pageSize: 100,
+    pageSize: OWN_ANSWER_LIMITS.entries,
     audiences: readableAudiences(user),
     selection: { userId: user.id, asksFor: helps, scopes: [], includes: () => true },
   });

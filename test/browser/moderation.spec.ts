@@ -158,9 +158,11 @@ test('a reporter picks chat messages, and a moderator hides one', async ({ villa
   const [anna, rita] = await Promise.all(['Anna', 'Rita'].map((name) => village.resident(name)));
   const marco = await moderatorOf(village, 'Marco');
   const { threadId } = await anna.call(openChat, { userId: rita.id });
-  for (const text of ['Something private', 'Watch out']) {
+  // The newest page holds only messages that she has taken back.
+  for (const text of ['Something private', 'Watch out', ...Array(5).fill('')]) {
     const ref = messages().doc();
-    await ref.set(newMessage({ id: ref.id, threadId, text, imageUrl: null }, anna, new Date()));
+    const message = newMessage({ id: ref.id, threadId, text, imageUrl: null }, anna, new Date());
+    await ref.set(text ? message : { ...message, recorded: true, deleted: true });
   }
   const [reporter, moderator] = await Promise.all([phoneOf(rita), phoneOf(marco)]);
   await reporter.goto(`/chat/${threadId}`);
@@ -168,6 +170,7 @@ test('a reporter picks chat messages, and a moderator hides one', async ({ villa
   await tap(reporter, 'Report');
   await tap(reporter, 'Insult or threat', 'radio');
   await tap(reporter, 'Watch out', 'checkbox');
+  await expect(control(reporter, 'Photo', 'checkbox')).toBeHidden();
   await tap(reporter, 'Send report');
 
   await openCase(moderator, /Watch out/);

@@ -17,7 +17,7 @@ beforeEach(() => {
   useSession.setState({ userId: 'anna' });
 });
 
-test('a update ends by itself, also when no screen shows it', async () => {
+test('an update ends by itself, also when no screen shows it', async () => {
   await updateOptimistically('vote', 'yes', async () => {});
   expect(shownVote()).toBe('yes');
   vi.runAllTimers();

@@ -7,6 +7,7 @@ import { messages, posts, regions, users } from '@/functions/src/core/collection
 import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
 import { messagesSource } from '@/lib/api/chat';
 import { sectionSource } from '@/lib/api/posts';
+import { copyDocument, copyPost } from '../support/copies';
 import { rowsOf, takePhoneOf } from '../support/lists';
 import { read, server } from '../support/server';
 import { publish } from '../support/village';
@@ -18,16 +19,6 @@ beforeEach(async () => {
   [anna, beat] = await Promise.all([village.resident('Anna'), village.resident('Beat')]);
   takePhoneOf(anna);
 });
-
-/** Stores copies of a document, without the stamps that a transaction adds. */
-async function copy(ref, count, fieldsOf) {
-  const [original, batch] = [await read(ref), ref.firestore.batch()];
-  for (let index = 1; index <= count; index += 1) {
-    const twin = ref.parent.doc();
-    batch.set(twin, { ...original, id: twin.id, ...fieldsOf(index) });
-  }
-  await batch.commit();
-}
 
 const firstPageOf = async (source) => (await rowsOf(source)).slice(0, source.pageSize);
 
@@ -45,7 +36,7 @@ describe('the feed', () => {
 
   beforeEach(async () => {
     ref = posts().doc((await publish(beat)).id);
-    await copy(ref, 24, (index) => ({ createdAt: server.time - index }));
+    await copyPost(ref, 24);
     const account = {
       user: await read(users().doc(anna.id)),
       region: await read(regions().doc(village.regionId)),
@@ -63,7 +54,7 @@ describe('the feed', () => {
   });
 
   test('reads its whole page if the new posts do not reach the cached ones', async () => {
-    await copy(ref, 6, (index) => ({ createdAt: server.time + index }));
+    await copyPost(ref, 6, (_, index) => ({ id: `${ref.id}-new${index}`, createdAt: server.time + index + 1 }));
     expect(await answersTo(source, cached)).toEqual([await firstPageOf(source)]);
   });
 });
@@ -74,8 +65,8 @@ describe('a chat', () => {
   beforeEach(async () => {
     threadId = await chatBetween(beat, anna);
     const id = await say(server.services, beat, { threadId, text: 'Hello' });
-    await copy(messages().doc(id), 35, (index) => {
-      const createdAt = Timestamp.fromMillis(Date.now() - index * HOUR);
+    await copyDocument(messages().doc(id), 35, (_, index) => {
+      const createdAt = Timestamp.fromMillis(Date.now() - (index + 1) * HOUR);
       return { createdAt, changedAt: createdAt };
     });
     source = messagesSource(threadId);

@@ -4,7 +4,7 @@ import { dayOf } from '@/domain/time/days';
 import { exportTable } from '@/functions/src/attendance/exportTable';
 import { answerSeries, declineSpan, endAbsence } from '@/functions/src/attendance/manyDates';
 import { remindUnanswered, startEveningReminders } from '@/functions/src/attendance/reminders';
-import { answerForMember, markPresent, rollCall } from '@/functions/src/attendance/rollCall';
+import { answerForMember, markPresent, rollCall, sortedByName } from '@/functions/src/attendance/rollCall';
 import { exportCalendar } from '@/functions/src/calendars/exportCalendar';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { blocks, notificationPrefs } from '@/functions/src/core/collections';
@@ -169,10 +169,20 @@ test('one answers for a whole series, and declines the dates and shifts of a hol
   ).toBe('spanTooLong');
 });
 
+test('people are listed as under Neighbours, every Meier before a Meier-Huber', () => {
+  const people = [
+    { lastName: 'Meier', firstName: 'Zoe' },
+    { lastName: 'Meier-Huber', firstName: 'Anna' },
+  ];
+  expect(sortedByName(people.toReversed())).toEqual(people);
+});
+
 test('an answer that an organiser gives twice is told once', async () => {
   const input = { postId: (await publishIn(7)).id, userId: nina.id, going: true };
+  const earlier = await server.pushesTo(nina);
   await ruedi.call(answerForMember, input);
   const told = await server.pushesTo(nina);
+  expect(told).toHaveLength(earlier.length + 1);
   await ruedi.call(answerForMember, input);
   expect(await server.pushesTo(nina)).toEqual(told);
 });

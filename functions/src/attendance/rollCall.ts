@@ -168,7 +168,7 @@ export const markPresent = residentCall(
 
 export function sortedByName(people: User[]): User[] {
   return people
-    .map((person) => ({ person, key: sortKey(`${person.lastName} ${person.firstName}`) }))
+    .map((person) => ({ person, key: sortKey(person.lastName, person.firstName) }))
     .sort((one, other) => one.key.localeCompare(other.key))
     .map(({ person }) => person);
 }
