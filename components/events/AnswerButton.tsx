@@ -16,12 +16,7 @@ export function AnswerButton({ post, of }: AnswerProps): ReactElement | null {
   const details = dotted(post.title, formatMoment(event.startsAt, 'longDay'));
   // Decline takes the place of Accept, where the second half of a double tap would hit it.
   return state === 'declined' ? (
-    <Button
-      compact
-      label={t('events.accept')}
-      details={details}
-      onPress={accept}
-    />
+    <Button compact label={t('events.accept')} details={details} onPress={accept} />
   ) : (
     <Button
       compact

@@ -14,7 +14,11 @@ export interface Reaction {
 export type ReactionCounts = Partial<Record<Emoji, number>>;
 
 /** The counts after one person has changed their reaction. Null stands for none. */
-export function recounted(counts: ReactionCounts, from: string | null, to: Emoji | null): ReactionCounts {
+export function recounted(
+  counts: ReactionCounts,
+  from: string | null,
+  to: Emoji | null,
+): ReactionCounts {
   const entries = EMOJIS.flatMap((emoji) => {
     const count = (counts[emoji] ?? 0) - Number(emoji === from) + Number(emoji === to);
     return count > 0 ? [[emoji, count]] : [];
@@ -22,7 +26,11 @@ export function recounted(counts: ReactionCounts, from: string | null, to: Emoji
   return Object.fromEntries(entries);
 }
 
-export function withOwnReaction(own: OwnAnswers, messageId: string, emoji: Emoji | null): OwnAnswers {
+export function withOwnReaction(
+  own: OwnAnswers,
+  messageId: string,
+  emoji: Emoji | null,
+): OwnAnswers {
   const others = (own.reactions ?? []).filter((reaction) => reaction.messageId !== messageId);
   const reactions = emoji ? [...others, { messageId, emoji }] : others;
   return { ...own, reactions: reactions.slice(-OWN_ANSWER_LIMITS.reactions) };

@@ -12,7 +12,9 @@ interface ReactionState {
 }
 
 export function useReactions({ id, reactionCounts = {} }: Message): ReactionState {
-  const given = useOwnAnswers(({ reactions }) => reactions?.find(({ messageId }) => messageId === id));
+  const given = useOwnAnswers(({ reactions }) =>
+    reactions?.find(({ messageId }) => messageId === id),
+  );
   const stored = { counts: reactionCounts, own: given?.emoji ?? null };
   const [{ counts, own }, update] = useOptimisticValue(`reaction/${id}`, stored, dequal);
 

@@ -54,7 +54,10 @@ describe('the feed', () => {
   });
 
   test('reads its whole page if the new posts do not reach the cached ones', async () => {
-    await copyPost(ref, 6, (_, index) => ({ id: `${ref.id}-new${index}`, createdAt: server.time + index + 1 }));
+    await copyPost(ref, 6, (_, index) => ({
+      id: `${ref.id}-new${index}`,
+      createdAt: server.time + index + 1,
+    }));
     expect(await answersTo(source, cached)).toEqual([await firstPageOf(source)]);
   });
 });

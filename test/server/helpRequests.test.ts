@@ -58,7 +58,7 @@ describe('the region’s time for the dot', () => {
 
   test('is that of the newest request or offer, for its public readers only', async () => {
     const askedAt = server.time;
-    await ask();
+    await publish(heidi, { type: 'helpSeek', visibility: 'municipality' });
     server.time += HOUR;
     await publish(beat, { type: 'helpOffer', visibility: 'region' });
     server.time += HOUR;
@@ -86,8 +86,8 @@ describe('the region’s time for the dot', () => {
       authorGroupId: (await foundGroup(beat)).id,
       schedule: { publishAt: null, showUntil: server.time + DAY },
     });
-    expect(Object.values(await newestHelp())).toEqual([askedAt + HOUR]);
+    expect(Object.values(await newestHelp())).toEqual([askedAt + HOUR, askedAt + HOUR]);
     await withdraw(offer);
-    expect(Object.values(await newestHelp())).toEqual([askedAt]);
+    expect(Object.values(await newestHelp())).toEqual([askedAt, askedAt]);
   });
 });

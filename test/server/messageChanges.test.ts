@@ -3,7 +3,14 @@ import { unreadIn } from '@/domain/chat/chatState';
 import { threadIdOf } from '@/domain/chat/thread';
 import { editMessage, reactToMessage, retractMessage } from '@/functions/src/chat/changeMessage';
 import { reactions } from '@/functions/src/chat/reactions';
-import { blocks, chatStates, messages, ownAnswers, threads, users } from '@/functions/src/core/collections';
+import {
+  blocks,
+  chatStates,
+  messages,
+  ownAnswers,
+  threads,
+  users,
+} from '@/functions/src/core/collections';
 import { reports } from '@/functions/src/moderation/collections';
 import { sendReport } from '@/functions/src/moderation/sendReport';
 import { deleteAccount } from '@/functions/src/privacy/deleteAccount';
@@ -104,7 +111,9 @@ test('a message only counts its reactions, exactly, and they go when it is taken
   await Promise.all([react(anna, null), react(beat, '❤️')]);
   expect((await stored(messageId)).reactionCounts).toEqual({ '❤️': 1 });
   expect(await read(ownAnswers().doc(anna.id))).toEqual({ reactions: [] });
-  expect(await read(ownAnswers().doc(beat.id))).toEqual({ reactions: [{ messageId, emoji: '❤️' }] });
+  expect(await read(ownAnswers().doc(beat.id))).toEqual({
+    reactions: [{ messageId, emoji: '❤️' }],
+  });
 
   await anna.call(retractMessage, { messageId });
   await server.runJobs();

@@ -4,7 +4,12 @@ import { dayOf } from '@/domain/time/days';
 import { exportTable } from '@/functions/src/attendance/exportTable';
 import { answerSeries, declineSpan, endAbsence } from '@/functions/src/attendance/manyDates';
 import { remindUnanswered, startEveningReminders } from '@/functions/src/attendance/reminders';
-import { answerForMember, markPresent, rollCall, sortedByName } from '@/functions/src/attendance/rollCall';
+import {
+  answerForMember,
+  markPresent,
+  rollCall,
+  sortedByName,
+} from '@/functions/src/attendance/rollCall';
 import { exportCalendar } from '@/functions/src/calendars/exportCalendar';
 import { saveComment } from '@/functions/src/comments/saveComment';
 import { blocks, notificationPrefs } from '@/functions/src/core/collections';

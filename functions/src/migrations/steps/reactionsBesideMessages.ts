@@ -20,15 +20,23 @@ export const reactionsBesideMessages: MigrationStep = {
       const lasting = reactions.filter((_, index) => people[index] && !people[index].deletedAt);
       for (const { userId, emoji } of lasting) {
         tx.set(reactionRef(messageId, userId), { messageId, userId, emoji });
-        tx.upsert(ownAnswers().doc(userId), { reactions: FieldValue.arrayUnion({ messageId, emoji }) });
+        tx.upsert(ownAnswers().doc(userId), {
+          reactions: FieldValue.arrayUnion({ messageId, emoji }),
+        });
       }
-      const reactionCounts = lasting.reduce((counts, { emoji }) => recounted(counts, null, emoji), {});
+      const reactionCounts = lasting.reduce(
+        (counts, { emoji }) => recounted(counts, null, emoji),
+        {},
+      );
       tx.update(ref, { reactionCounts, reactions: FieldValue.delete() });
     },
     jobs({ kind, state }: { kind: string; state: { names?: string[] } }, { tx, ref }) {
       if (kind !== 'restampBylines' || !state.names?.includes('reactions')) return;
       // Its `afterId` may be a message's. Without one, it only repeats some of its work.
-      tx.update(ref, { 'state.names': FieldValue.arrayRemove('reactions'), 'state.afterId': FieldValue.delete() });
+      tx.update(ref, {
+        'state.names': FieldValue.arrayRemove('reactions'),
+        'state.afterId': FieldValue.delete(),
+      });
     },
   },
 };

@@ -13,8 +13,14 @@ test('a reaction moves beside its message, unless its person is being erased', a
   const earlier = {
     'migrations/progress': stored['migrations/progress'],
     'users/leaver': { id: 'leaver', phoneVerified: false, deletedAt: server.time },
-    'jobs/leaver': { kind: 'restampBylines', state: { userId: 'leaver', names: ['reactions', 'threads'], afterId: 'a' } },
-    [message]: { ...stored[message], reactions: [...stored[message].reactions, { userId: 'leaver', emoji }] },
+    'jobs/leaver': {
+      kind: 'restampBylines',
+      state: { userId: 'leaver', names: ['reactions', 'threads'], afterId: 'a' },
+    },
+    [message]: {
+      ...stored[message],
+      reactions: [...stored[message].reactions, { userId: 'leaver', emoji }],
+    },
   };
   for (const [path, data] of Object.entries(earlier)) await getFirestore().doc(path).set(data);
   await migrate({ now: server.services.now, report() {} });
@@ -23,9 +29,20 @@ test('a reaction moves beside its message, unless its person is being erased', a
   for (const documents of [migrated, after]) {
     expect(documents[message].reactionCounts).toEqual({ [emoji]: 1 });
     expect(documents[message]).not.toHaveProperty('reactions');
-    expect(documents[`reactions/${messageId}:ruedi`]).toEqual({ messageId, userId: 'ruedi', emoji });
-    expect(documents['ownAnswers/ruedi']).toEqual({ ...stored['ownAnswers/ruedi'], reactions: [{ messageId, emoji }] });
+    expect(documents[`reactions/${messageId}:ruedi`]).toEqual({
+      messageId,
+      userId: 'ruedi',
+      emoji,
+    });
+    expect(documents['ownAnswers/ruedi']).toEqual({
+      ...stored['ownAnswers/ruedi'],
+      reactions: [{ messageId, emoji }],
+    });
   }
-  expect(Object.keys(after).filter((path) => path.endsWith('leaver')).sort()).toEqual(['jobs/leaver', 'users/leaver']);
+  expect(
+    Object.keys(after)
+      .filter((path) => path.endsWith('leaver'))
+      .sort(),
+  ).toEqual(['jobs/leaver', 'users/leaver']);
   expect(after['jobs/leaver'].state).toEqual({ userId: 'leaver', names: ['threads'] });
 });
