@@ -24,7 +24,7 @@ const DEFINITIONS = {
 } satisfies Record<PostType, AnyDefinition>;
 
 type AnyDefinition = PostDefinition<BasePost, z.ZodRawShape, object>;
-type Definition = (typeof DEFINITIONS)[PostType];
+type Definition = (typeof DEFINITIONS)[keyof typeof DEFINITIONS];
 type Intersection<Union> = (Union extends unknown ? (part: Union) => void : never) extends (
   all: infer All,
 ) => void
