@@ -18,8 +18,6 @@ export default defineConfig({
   workers: Math.min(availableParallelism() + 1, 6),
   projects: [{ testMatch: LONGEST }, { testIgnore: LONGEST }],
   forbidOnly: Boolean(process.env.CI),
-  // For the emulator's lost updates. A test that needs its second try is printed as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {

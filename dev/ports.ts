@@ -4,6 +4,7 @@ export const DEV_PROJECT = 'demo-tilia';
 export type Ports = Record<
   | 'app'
   | 'firestore'
+  | 'behindGate'
   | 'auth'
   | 'functions'
   | 'media'
@@ -21,6 +22,8 @@ export function portsAt(offset: number): Ports {
   return {
     app: 8081 + offset,
     firestore: 8080 + offset,
+    // In tests the gate takes Firestore's port, and its emulator moves here.
+    behindGate: 8083 + offset,
     auth: 9099 + offset,
     functions: 5001 + offset,
     media: 8082 + offset,

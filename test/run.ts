@@ -3,8 +3,9 @@ import path from 'node:path';
 import { DEV_PROJECT } from '@/dev/ports';
 import { startBackend } from '@/dev/tools/backend';
 import { startEmulators } from '@/dev/tools/emulators';
+import { openGate } from '@/dev/tools/gate';
 import { start } from '@/dev/tools/processes';
-import { openSandbox, type Sandbox } from '@/dev/tools/sandbox';
+import { LOOPBACK, openSandbox, type Sandbox } from '@/dev/tools/sandbox';
 import { Problem, runScript } from '@/dev/tools/script';
 import { serveWebBuild } from '@/dev/tools/webBuild';
 import { complaintAboutIndexes } from './support/indexes';
@@ -17,6 +18,8 @@ const nodeSuite = (name: string) => ({
   args: (report: string) => ['run', `--project=${name}*`, `--outputFile=${report}`],
   count,
 });
+
+const startGatedBackend = async (sandbox: Sandbox) => startBackend(await openGate(sandbox));
 
 // On demand, because it loads the whole server.
 const preparePhoneData = async () => (await import('./phone/support/data')).preparePhoneData();
@@ -31,14 +34,16 @@ const SUITES = {
     // Something of the app can outlive the last test and hold Jest open.
     args: (report: string) => ['--runInBand', '--forceExit', '--json', `--outputFile=${report}`],
     count,
-    prepare: (sandbox: Sandbox) => startBackend(sandbox).then(preparePhoneData),
+    prepare: (sandbox: Sandbox) => startGatedBackend(sandbox).then(preparePhoneData),
   },
   browser: {
     program: 'playwright',
     args: () => ['test', '--reporter=list,json'],
-    count: ({ stats }) => ({ passed: stats.expected + stats.flaky, failed: stats.unexpected }),
+    count: ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected }),
+    // The tests' own writes pass the gate too.
+    env: ({ ports }: Sandbox) => ({ FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${ports.firestore}` }),
     async prepare(sandbox: Sandbox, args: string[]) {
-      await Promise.all([startBackend(sandbox), serveWebBuild(sandbox)]);
+      await Promise.all([startGatedBackend(sandbox), serveWebBuild(sandbox)]);
       // Or screens.spec.ts would fill in the demo while the other tests wait for their writes.
       if (args.length === 0) await (await import('./support/demo')).openDemo();
     },
@@ -55,7 +60,7 @@ async function runSuite(sandbox: Sandbox, name: string, { args = [], inBackgroun
     stdio: inBackground ? 'pipe' : 'inherit',
     all: true,
     detached: true,
-    env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
+    env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report, ...suite.env?.(sandbox) },
   });
   const { passed, failed } = existsSync(report)
     ? suite.count(JSON.parse(readFileSync(report, 'utf8')))
@@ -81,7 +86,7 @@ async function runAlone(sandbox: Sandbox, name: string, args: string[]) {
 
 /** Each suite waits only for what it uses. The phone's takes one core, so it runs beside the rest. */
 function runAll(sandbox: Sandbox) {
-  const backend = startBackend(sandbox);
+  const backend = startGatedBackend(sandbox);
   const demo = backend.then(preparePhoneData);
   const webBuild = serveWebBuild(sandbox);
   const after = (steps, name: string, options?) =>

@@ -1,7 +1,7 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { devServices } from '@/dev/functions/services';
 import { signIn } from '@/dev/tools/browser/signIn';
-import { ownAnswers, posts } from '@/functions/src/core/collections';
+import { posts } from '@/functions/src/core/collections';
 
 import { foundVillage } from '../../support/village';
 import './outbox';
@@ -26,8 +26,6 @@ export const test = base.extend({
   },
   phoneOf: ({ newPhone }, provide) =>
     provide(async (resident, options) => {
-      // On a busy emulator, a listener can miss a document's creation: see docs/testing.md.
-      await ownAnswers().doc(resident.id).set({}, { merge: true });
       const page = await newPhone(options);
       await signIn(page, resident.phone);
       return page;
