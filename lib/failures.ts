@@ -4,7 +4,7 @@ import { useNetwork } from '@/lib/device/network';
 import { i18n } from '@/lib/i18n';
 import { services } from '@/lib/services';
 import { confirm, type Question } from '@/lib/stores/dialog';
-import { showToast } from '@/lib/stores/toast';
+import { hideToast, showToast } from '@/lib/stores/toast';
 
 /** Any failure as something to tell the person. One that nobody expected is also reported. */
 export function asRefusal(error: unknown): Refusal {
@@ -31,6 +31,7 @@ export async function attempt(action: () => Promise<unknown>): Promise<boolean> 
   try {
     if (!useNetwork.getState().online) throw new Refusal('offline');
     await action();
+    hideToast(refusalText('offline'));
     return true;
   } catch (error) {
     showFailure(error);

@@ -6,14 +6,11 @@ import type { IconName } from '@/constants/ui';
 import { useSpring } from '@/hooks/ui/useMotion';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { speak } from '@/lib/device/speech';
-import { hideToast, type ToastMessage } from '@/lib/stores/toast';
+import type { ToastMessage } from '@/lib/stores/toast';
 import { Decoration } from './Decoration';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
-
-const NOTICING_MS = 3000;
-const READING_MS_PER_LETTER = 60;
 
 const ICONS: Partial<Record<Tone, IconName>> = {
   success: 'checkmark-circle',
@@ -26,11 +23,7 @@ export function Toast({ toast }: { toast: ToastMessage }): ReactElement {
   const top = useSafeAreaInsets().top + spacing.sm;
   const translateY = useSpring(0, -spacing.lg);
 
-  useEffect(() => {
-    speak(toast.message);
-    const timer = setTimeout(hideToast, NOTICING_MS + toast.message.length * READING_MS_PER_LETTER);
-    return () => clearTimeout(timer);
-  }, [toast]);
+  useEffect(() => speak(toast.message), [toast]);
 
   return (
     <Animated.View style={[styles.frame, { top, transform: [{ translateY }] }]}>
