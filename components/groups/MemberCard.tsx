@@ -22,7 +22,7 @@ export const MemberCard = memo(function MemberCard({
   inTeam,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const actions = useMemberActions(member);
+  const actions = useMemberActions(member, enrolled);
   const label = t('members.options', { name: nameOf(member) });
   return (
     <MenuCard>

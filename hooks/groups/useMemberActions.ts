@@ -15,8 +15,8 @@ const ROLE_ICONS: Record<Role, IconName> = {
   owner: 'key-outline',
 };
 
-/** What the reader may do to a member. */
-export function useMemberActions(member: Membership): MenuAction[] {
+/** What the reader may do to a member, whose `enrolled` children would leave with them. */
+export function useMemberActions(member: Membership, enrolled: string): MenuAction[] {
   const { t } = useTranslation();
   const { user } = useAccount();
   const { groupId, userId } = member;
@@ -47,9 +47,11 @@ export function useMemberActions(member: Membership): MenuAction[] {
     hint: t(`members.may.${role}`),
     onPress: () => assign(role),
   }));
+  const warning = t('members.removeWarning');
+  const family = t('groups.joining.familyLeaves', { names: enrolled });
   const question = {
     title: t('members.removeQuestion', { name }),
-    message: t('members.removeWarning'),
+    message: enrolled ? `${warning} ${family}` : warning,
     confirmLabel: t('members.remove'),
     destructive: true,
   };

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { openScreen } from '@/dev/tools/browser/screens';
 import { invitation } from '@/functions/src/groups/invitations';
 import { foundBand } from '../support/band';
 import { answer, publishEvent, signUpsOf } from '../support/events';
@@ -57,4 +58,10 @@ test('a guest goes from an invitation to answering for a child, and the presiden
   expect(readFileSync(await file.path(), 'utf8')).toMatch(
     /^\uFEFF"Name";.*"Noah";"Mirjam Wyss";"Coming"/s,
   );
+
+  await openScreen(president, `/group/${groupId}/members`);
+  await expect(shown(president, /With Noah/)).toBeVisible();
+  await tap(president, 'Manage Mirjam Wyss');
+  await tap(president, 'Remove from the group');
+  await expect(shown(president, /This also takes Noah out of the group/)).toBeVisible();
 });

@@ -121,10 +121,10 @@ export const composer = {
       it: 'Solo chi abita a {{municipality}}.',
     },
     region: {
-      en: 'Everyone in {{region}} who follows {{municipality}}.',
+      en: 'Everyone in {{region}} who has {{municipality}} turned on.',
       de: 'Alle in der Region {{region}}, die {{municipality}} eingeschaltet haben.',
-      fr: 'Toutes les personnes de la région {{region}} qui suivent {{municipality}}.',
-      it: 'Chiunque nella regione {{region}} segua {{municipality}}.',
+      fr: 'Toutes les personnes de la région {{region}} qui ont activé {{municipality}}.',
+      it: 'Chiunque nella regione {{region}} abbia attivato {{municipality}}.',
     },
   },
   municipality: {

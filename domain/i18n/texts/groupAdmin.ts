@@ -151,9 +151,9 @@ export const groupAdmin = {
     it: 'Sciogliere definitivamente {{name}}?',
   },
   closeWarning: {
-    en: 'Its posts, events, forum, teams and chats are deleted for everyone. This cannot be undone.',
-    de: 'Beiträge, Anlässe, Forum, Teams und Chats werden für alle gelöscht. Das lässt sich nicht rückgängig machen.',
-    fr: 'Ses publications, événements, forum, équipes et conversations seront supprimés pour tout le monde. C’est irréversible.',
-    it: 'Post, eventi, forum, squadre e chat saranno eliminati per tutti. Non si può annullare.',
+    en: 'Its posts, events, forum, teams, chats and enquiries are deleted for everyone. This cannot be undone.',
+    de: 'Beiträge, Anlässe, Forum, Teams, Chats und Anfragen werden für alle gelöscht. Das lässt sich nicht rückgängig machen.',
+    fr: 'Ses publications, événements, forum, équipes, conversations et demandes seront supprimés pour tout le monde. C’est irréversible.',
+    it: 'Post, eventi, forum, squadre, chat e richieste saranno eliminati per tutti. Non si può annullare.',
   },
 } as const satisfies Texts;

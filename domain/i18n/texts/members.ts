@@ -66,10 +66,10 @@ export const members = {
       it: 'Partecipa al forum e alla chat.',
     },
     editor: {
-      en: 'Also posts in the group’s name.',
-      de: 'Schreibt auch im Namen der Gruppe.',
-      fr: 'Publie aussi au nom du groupe.',
-      it: 'Pubblica anche a nome del gruppo.',
+      en: 'Also posts in the group’s name, and reads and answers its inbox.',
+      de: 'Schreibt auch im Namen der Gruppe, liest und beantwortet den Posteingang.',
+      fr: 'Publie aussi au nom du groupe, lit sa boîte de réception et y répond.',
+      it: 'Pubblica anche a nome del gruppo, legge la posta in arrivo e risponde.',
     },
     admin: {
       en: 'Also manages members, teams and the portrait.',

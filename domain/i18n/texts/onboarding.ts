@@ -180,10 +180,10 @@ export const onboarding = {
       it: 'Mostrami nel vicinato',
     },
     directoryHint: {
-      en: 'People in your municipality can then find you and write to you. Nobody sees your number.',
-      de: 'Leute aus Ihrer Gemeinde können Sie dann finden und Ihnen schreiben. Ihre Nummer sieht niemand.',
-      fr: 'Les gens de votre commune peuvent alors vous trouver et vous écrire. Personne ne voit votre numéro.',
-      it: 'Chi abita nel suo comune potrà trovarla e scriverle. Nessuno vede il suo numero.',
+      en: 'People in your municipality can then find you, and anyone in the region can write to you. Nobody sees your number.',
+      de: 'Leute aus Ihrer Gemeinde können Sie dann finden, und alle in der Region können Ihnen schreiben. Ihre Nummer sieht niemand.',
+      fr: 'Les gens de votre commune peuvent alors vous trouver, et toute la région peut vous écrire. Personne ne voit votre numéro.',
+      it: 'Chi abita nel suo comune potrà trovarla, e chiunque nella regione potrà scriverle. Nessuno vede il suo numero.',
     },
     accept: {
       en: 'I accept the rules',
