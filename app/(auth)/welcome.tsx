@@ -39,6 +39,7 @@ export default function WelcomeScreen(): ReactElement {
             {t('onboarding.tagline')}
           </Text>
         </Column>
+        <LanguageChoice onChange={showLanguage} />
         <Points
           points={[
             { icon: 'people-outline', tone: 'primary', text: t('onboarding.promises.realNames') },
@@ -50,7 +51,6 @@ export default function WelcomeScreen(): ReactElement {
             },
           ]}
         />
-        <LanguageChoice onChange={showLanguage} />
       </ScrollBody>
     </Screen>
   );

@@ -31,8 +31,8 @@ export default function WasteScreen(): ReactElement {
             }}
           />
         )}
-        {zone && <WasteReminders />}
         {zone && <CollectionDays zone={zone} days={days} today={today} />}
+        {zone && <WasteReminders />}
       </ScrollBody>
     </Screen>
   );

@@ -30,6 +30,7 @@ export function PollBallot({ post }: { post: PollPost }): ReactElement {
             percent={isClosed || count > 0 ? percentOf(option, poll) : undefined}
             role={multiple ? 'checkbox' : 'radio'}
             isChosen={option.id in ownAnswers}
+            isClosed={isClosed}
             onPress={() => vote(option, multiple && option.id in ownAnswers ? 'no' : 'yes')}
           />
         ))}

@@ -19,18 +19,29 @@ interface Props {
   label: string;
   percent: number | undefined;
   isChosen: boolean;
+  /** Leaves out the empty mark, which would invite a vote. */
+  isClosed: boolean;
   role: keyof typeof MARKS;
   onPress: () => void;
 }
 
-export function VoteButton({ label, percent, isChosen, role, onPress }: Props): ReactElement {
+export function VoteButton({
+  label,
+  percent,
+  isChosen,
+  isClosed,
+  role,
+  onPress,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { tones, border } = useTheme();
   const isCramped = useIsCramped();
   const share = percent !== undefined && t('polls.percent', { percent });
   const tone = isChosen ? 'primary' : 'quiet';
   const { text: ink, tint } = tones.primary;
-  const mark = <Icon name={MARKS[role][isChosen ? 'on' : 'off']} size={22} tone={tone} />;
+  const mark = (isChosen || !isClosed) && (
+    <Icon name={MARKS[role][isChosen ? 'on' : 'off']} size={22} tone={tone} />
+  );
   return (
     <Tappable
       role={role}
