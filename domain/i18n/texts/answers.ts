@@ -85,7 +85,7 @@ export const answers = {
   },
   answerByHint: {
     en: 'Declining stays possible. In a series, each date has the same distance.',
-    de: 'Absagen bleibt möglich. In einer Serie gilt für jeden Termin derselbe Abstand.',
+    de: 'Ablehnen bleibt möglich. In einer Serie gilt für jeden Termin derselbe Abstand.',
     fr: 'Il reste possible de se désister. Dans une série, l’écart est le même pour chaque date.',
     it: 'Disdire resta possibile. In una serie, ogni data ha lo stesso anticipo.',
   },
@@ -215,7 +215,7 @@ export const answers = {
     },
     declined: {
       en: 'Nobody has declined',
-      de: 'Niemand hat abgesagt',
+      de: 'Niemand hat abgelehnt',
       fr: 'Personne ne s’est désisté',
       it: 'Nessuno ha disdetto',
     },

@@ -135,7 +135,7 @@ export const moderation = {
   },
   accountDeleted: {
     en: 'The account is deleted, and this case goes after four weeks. A suspension applies to its mobile number.',
-    de: 'Das Konto ist gelöscht, dieser Fall verfällt nach vier Wochen. Eine Sperre gilt für die Mobilnummer.',
+    de: 'Das Konto ist gelöscht, dieser Fall verfällt nach vier Wochen. Eine Sperre gilt für die Handynummer.',
     fr: 'Le compte est supprimé et ce cas expire après quatre semaines. Une suspension s’applique à son numéro de mobile.',
     it: 'L’account è eliminato e questo caso scade dopo quattro settimane. Una sospensione vale per il suo numero di cellulare.',
   },

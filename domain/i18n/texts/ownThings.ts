@@ -28,7 +28,7 @@ export const ownThings = {
   },
   leftBehindHint: {
     en: 'You have moved or left, or the group has closed. You can still edit or delete your post from the menu at the top.',
-    de: 'Sie sind umgezogen oder ausgetreten, oder die Gruppe wurde geschlossen. Im Menü oben können Sie Ihren Beitrag weiterhin bearbeiten oder löschen.',
+    de: 'Sie sind umgezogen oder ausgetreten, oder die Gruppe wurde aufgelöst. Im Menü oben können Sie Ihren Beitrag weiterhin bearbeiten oder löschen.',
     fr: 'Vous avez déménagé ou quitté le groupe, ou celui-ci a fermé. Le menu en haut permet toujours de modifier ou de supprimer votre publication.',
     it: 'Ha traslocato o lasciato il gruppo, oppure il gruppo ha chiuso. Dal menu in alto può ancora modificare o eliminare il post.',
   },

@@ -51,7 +51,7 @@ export const polls = {
       it: 'Più risposte',
     },
     hint: {
-      en: 'Each person may tick more than one. The first vote fixes this.',
+      en: 'Each person may tick more than one. After the first vote, this cannot be changed.',
       de: 'Jede Person darf mehrere wählen. Nach der ersten Stimme bleibt das so.',
       fr: 'Chacun peut en cocher plusieurs. Ne change plus après le premier vote.',
       it: 'Ognuno può sceglierne più di una. Dopo il primo voto non cambia più.',
@@ -66,7 +66,7 @@ export const polls = {
   named: {
     name: { en: 'Show names', de: 'Namen zeigen', fr: 'Afficher les noms', it: 'Mostra i nomi' },
     hint: {
-      en: 'Readers see who voted for what. The first vote fixes this.',
+      en: 'Readers see who voted for what. After the first vote, this cannot be changed.',
       de: 'Wer den Beitrag sieht, sieht auch, wer wie gestimmt hat. Nach der ersten Stimme bleibt das so.',
       fr: 'Les destinataires voient qui a voté quoi. Ne change plus après le premier vote.',
       it: 'I destinatari vedono chi ha votato cosa. Dopo il primo voto non cambia più.',

@@ -514,7 +514,7 @@ export const refusals = {
   },
   limitForEveryone: {
     en: 'Where everyone comes unless they decline, places cannot be limited.',
-    de: 'Wenn alle ohne Absage dabei sind, lassen sich die Plätze nicht begrenzen.',
+    de: 'Wenn alle dabei sind, die nicht ablehnen, lassen sich die Plätze nicht begrenzen.',
     fr: 'Si tout le monde vient sauf avis contraire, les places ne peuvent pas être limitées.',
     it: 'Se tutti partecipano salvo disdetta, i posti non possono essere limitati.',
   },

@@ -151,7 +151,7 @@ export const series = {
     },
     hint: {
       en: 'The series goes on as it ended, up to a year ahead.',
-      de: 'Die Reihe geht weiter, wie sie geendet hat, höchstens ein Jahr im Voraus.',
+      de: 'Die Serie geht weiter, wie sie geendet hat, höchstens ein Jahr im Voraus.',
       fr: 'La série continue comme elle s’est terminée, jusqu’à un an à l’avance.',
       it: 'La serie prosegue com’era alla fine, fino a un anno in anticipo.',
     },

@@ -153,13 +153,13 @@ export const shifts = {
     },
     warning: {
       en: 'If you decline, you also give up: {{shifts}}',
-      de: 'Wenn Sie absagen, geben Sie auch das ab: {{shifts}}',
+      de: 'Wenn Sie ablehnen, geben Sie auch das ab: {{shifts}}',
       fr: 'En déclinant, vous renoncez aussi à\u00a0: {{shifts}}',
       it: 'Se non partecipa, rinuncia anche a: {{shifts}}',
     },
     confirm: {
       en: 'Decline and withdraw',
-      de: 'Absagen und austragen',
+      de: 'Ablehnen und austragen',
       fr: 'Décliner et me retirer',
       it: 'Rinuncia a tutto',
     },
