@@ -5,7 +5,10 @@ import { dependencies } from '@/functions/package.json';
 import { ROOT, type Sandbox } from './sandbox';
 import { Problem } from './script';
 
-/** A deployment installs only what functions/package.json lists, so all else is inlined. */
+/**
+ * A deployment installs only what functions/package.json lists, so all else is inlined. The libraries
+ * that read files are listed there, since every cold start would otherwise parse them.
+ */
 export function serverBundle(entry: string, outfile: string): BuildOptions {
   return {
     absWorkingDir: ROOT,
