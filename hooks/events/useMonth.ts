@@ -18,7 +18,7 @@ export function useMonth(
   const within = useMemo(() => span.month(month), [month]);
   const list = useLiveList((onlyAccepted ? acceptedSource : eventsSource)(account, within));
   const own = useLiveList(ownEventsSource(account.user, within), holdListLast).rows;
-  const shifts = useOwnShifts(Math.min(month, monthOf(useNow())));
+  const shifts = useOwnShifts(Math.min(month, monthOf(useNow())), list.rows);
 
   const isShown = (entry: AgendaEntry): boolean =>
     overlaps(entry, within.period) && (!onlyAccepted || entry.answer === 'accepted');
