@@ -31,6 +31,8 @@ function useShortcuts(): Destination[] {
   const { t } = useTranslation();
   const { user } = useAccount();
   const [notices, messages] = [useNotificationBadge(), useChatBadge()];
+  // That screen marks them as read a hundred at a time, which after a long absence takes seconds.
+  const isReadingNotices = usePathname() === '/notifications';
   const queue: Destination = {
     path: '/moderation',
     label: t('moderation.queue'),
@@ -42,7 +44,7 @@ function useShortcuts(): Destination[] {
       path: '/notifications',
       label: t('notifications.title'),
       icon: 'notifications',
-      badge: notices,
+      badge: isReadingNotices ? 0 : notices,
     },
     { path: '/chat', label: t('chat.title'), icon: 'chatbubbles', badge: messages },
     ...(moderates(user) ? [queue] : []),
