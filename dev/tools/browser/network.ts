@@ -21,8 +21,8 @@ export interface Exchange {
 
 /** A slow connection, for the app's files and the backend alike. */
 export interface Link {
-  /** Milliseconds of a round trip. */
-  latency: number;
+  /** Milliseconds of a round trip that sends so many bytes. */
+  roundTrip(bytes: number): number;
   carry(answer: Readable): Readable;
 }
 
@@ -104,17 +104,17 @@ export class Network extends EventEmitter<{ exchange: [Exchange] }> {
         void ended.then(() => upstream.destroy());
       });
     this.emit('exchange', { method, url, body, ended, onAnswer: (read) => readers.push(read) });
-    await this.hold(url);
+    await this.hold(url, body);
     if (client.destroyed) return void upstream.destroy();
     this.channels.record(upstream, url, body);
     upstream.end(body);
   }
 
   /** Looks again now and then, so that ending a delay frees the requests that it holds. */
-  private async hold(url: URL): Promise<void> {
-    const sentAt = Date.now();
+  private async hold(url: URL, body: Buffer): Promise<void> {
+    const arrivesAt = Date.now() + (this.link?.roundTrip(body.length) ?? 0);
     const timeLeft = (): number =>
-      sentAt + (this.link?.latency ?? 0) + (isBackend(url) ? this.delay : 0) - Date.now();
+      arrivesAt + (isBackend(url) ? this.delay : 0) - Date.now();
     while (timeLeft() > 0) await setTimeout(Math.min(timeLeft(), 50));
   }
 

@@ -1,11 +1,13 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { VISITOR_ANSWERS } from '@/dev/demo/routes';
 import { withUserIds } from '@/dev/demo/userIds';
 
 /** Runs in the page. A skeleton below the window only stands for a list's next page. */
 function isLoaded(): boolean {
+  // Behind a question, the button that asked it stays busy.
+  const front = document.querySelector('[aria-modal=true]') ?? document;
   const loading = [
-    ...document.querySelectorAll('[role=progressbar]:not([aria-valuenow])'),
+    ...front.querySelectorAll('[role=progressbar]:not([aria-valuenow])'),
     ...[...document.images].filter((image) => !image.complete),
   ];
   return !loading.some(
@@ -38,13 +40,19 @@ export function stepsOf(journey: string): string[] {
   return journey.split('>').map((step) => step.trim());
 }
 
+/** What has just this label, or else the last thing whose label or text contains the name. */
+async function find(page: Page, name: string): Promise<Locator> {
+  const exact = page.getByLabel(name, { exact: true }).filter({ visible: true });
+  const similar = page.getByLabel(name).or(page.getByText(name)).filter({ visible: true });
+  await similar.last().waitFor();
+  return ((await exact.count()) > 0 ? exact : similar).last();
+}
+
 /** A step is an address, the label or text of a thing to tap, or `Label := text` to type. */
 export async function takeStep(page: Page, step: string): Promise<void> {
   if (step.startsWith('/')) return openScreen(page, step);
   const [name = '', typed] = step.split(' := ');
-  const labelled = page.getByLabel(name, { exact: !!typed });
-  const candidates = typed ? labelled : labelled.or(page.getByText(name));
-  const target = candidates.filter({ visible: true }).last();
+  const target = await find(page, name);
   await (typed ? target.fill(typed) : target.click());
   await untilLoaded(page);
 }
