@@ -1,10 +1,11 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode as Representation,
 } from 'expo-image-picker';
+import { services } from '@/lib/services';
+import type { JpegOptions } from './types';
 
 const PICKERS = { library: launchImageLibraryAsync, camera: launchCameraAsync };
 
@@ -16,21 +17,7 @@ export interface Picked {
   unreadableCount: number;
 }
 
-const LONGEST_SIDE = 1600;
-const JPEG_QUALITY = 0.8;
-
-/** Drawing a picture anew turns it upright and leaves its tags behind, the position among them. */
-async function redraw(uri: string): Promise<string> {
-  const context = ImageManipulator.manipulate(uri);
-  // The picker's own measures can be zero, or those of the picture lying on its side.
-  const original = await context.renderAsync();
-  const side = original.width >= original.height ? 'width' : 'height';
-  if (original[side] > LONGEST_SIDE) context.resize({ [side]: LONGEST_SIDE });
-  const redrawn = await context.renderAsync();
-  const saved = await redrawn.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  for (const held of [context, original, redrawn]) held.release();
-  return saved.uri;
-}
+const JPEG: JpegOptions = { longestSide: 1600, quality: 0.8 };
 
 /** Lets the person choose up to `limit` pictures. Cancelling gives none. */
 export async function pickPictures(
@@ -56,7 +43,7 @@ export async function redrawAll(originals: { uri: string }[]): Promise<Picked> {
   // One at a time: six decoded photos at once would exhaust a small phone's memory.
   for (const { uri } of originals) {
     try {
-      picked.uris.push(await redraw(uri));
+      picked.uris.push(await services().device.redrawPicture(uri, JPEG));
     } catch {
       picked.unreadableCount += 1;
     }

@@ -27,6 +27,13 @@ export interface SharedFile {
   text: string;
 }
 
+export interface JpegOptions {
+  /** A larger picture is shrunk to this many pixels. */
+  longestSide: number;
+  /** From 0 to 1. */
+  quality: number;
+}
+
 export type PermissionState = 'granted' | 'refused' | 'unasked';
 
 export interface DeviceNotifications {
@@ -93,6 +100,8 @@ export interface Device {
   readPickedFile(uri: string): Promise<string>;
   /** A picked file's size and first bytes, without reading the rest. */
   peekFile(uri: string, length: number): Promise<{ start: Uint8Array; size: number }>;
+  /** Makes a temporary JPEG that is upright and has none of the picture's tags, such as its position. */
+  redrawPicture(uri: string, options: JpegOptions): Promise<string>;
   openSettings(): Promise<void>;
   MomentPicker: ComponentType<MomentPickerProps>;
   /** An empty view that follows Android's keyboard in its own window. Expo Go has none. */

@@ -1,5 +1,7 @@
 import NativePicker from 'expo-image-picker/build/ExponentImagePicker';
+import { phone } from '@/lib/device/phone';
 import { pickPictures } from '@/lib/device/pictures';
+import { provideServices } from '@/lib/services';
 
 jest.mock('expo-image-picker/build/ExponentImagePicker', () => ({
   requestMediaLibraryPermissionsAsync: jest.fn(),
@@ -22,6 +24,8 @@ jest.mock('expo-image-manipulator', () => {
   });
   return { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg' } };
 });
+
+provideServices({ device: phone });
 
 const CANCELLED = { canceled: true, assets: null };
 const NOTHING = { uris: [], unreadableCount: 0 };

@@ -1,5 +1,5 @@
 import { lazyComponent } from '@/components/ui/lazyComponent';
-import type { Device, DeviceNotifications, SharedFile } from '@/lib/device/types';
+import type { Device, DeviceNotifications, JpegOptions, SharedFile } from '@/lib/device/types';
 import { copyText } from '@/lib/share';
 import { takeDroppedFiles } from './droppedFiles';
 import { showUnread } from './page';
@@ -27,6 +27,7 @@ export const browser = {
     const file = await (await fetch(uri)).blob();
     return { start: new Uint8Array(await file.slice(0, length).arrayBuffer()), size: file.size };
   },
+  redrawPicture,
   MomentPicker: lazyComponent(async () => (await import('./MomentPicker')).MomentPicker),
   tabs,
   showUnread,
@@ -61,4 +62,20 @@ async function shareFile({ name, mimeType, text }: SharedFile): Promise<void> {
 
 async function readPickedFile(uri: string): Promise<string> {
   return (await fetch(uri)).text();
+}
+
+/** Not through expo-image-manipulator, which in a browser shrinks pixel by pixel and takes seconds. */
+async function redrawPicture(uri: string, { longestSide, quality }: JpegOptions): Promise<string> {
+  const original = Object.assign(new Image(), { src: uri });
+  await original.decode();
+  const scale = Math.min(1, longestSide / Math.max(original.width, original.height));
+  const scaled = (length: number): number => Math.max(1, Math.round(scale * length));
+  const canvas = new OffscreenCanvas(scaled(original.width), scaled(original.height));
+  const context = canvas.getContext('2d')!;
+  // In a JPEG, what is transparent would turn black.
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(original, 0, 0, canvas.width, canvas.height);
+  return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality }));
 }
