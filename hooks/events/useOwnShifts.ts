@@ -12,5 +12,7 @@ export function useOwnShifts(since: number, atHand: EventPost[] = []): AgendaEnt
   const { user } = useAccount();
   const { rows } = useLiveList(helpedEventsSource(user, since), holdListLast);
   const answers = useOwnAnswers(ownEventAnswers.of);
-  return agendaOf(user, [...rows, ...atHand], answers).filter(({ shift, endsAt }) => shift && endsAt > since);
+  return agendaOf(user, [...rows, ...atHand], answers).filter(
+    ({ shift, endsAt }) => shift && endsAt > since,
+  );
 }

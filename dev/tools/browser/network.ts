@@ -113,8 +113,7 @@ export class Network extends EventEmitter<{ exchange: [Exchange] }> {
   /** Looks again now and then, so that ending a delay frees the requests that it holds. */
   private async hold(url: URL, body: Buffer): Promise<void> {
     const arrivesAt = Date.now() + (this.link?.roundTrip(body.length) ?? 0);
-    const timeLeft = (): number =>
-      arrivesAt + (isBackend(url) ? this.delay : 0) - Date.now();
+    const timeLeft = (): number => arrivesAt + (isBackend(url) ? this.delay : 0) - Date.now();
     while (timeLeft() > 0) await setTimeout(Math.min(timeLeft(), 50));
   }
 
