@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RemoveButton } from '@/components/calendarImport/RemoveButton';
 import { TextSheet } from '@/components/forms/TextSheet';
 import { LongCard } from '@/components/lists/LongCard';
 import { PendingScreen } from '@/components/lists/PendingScreen';
@@ -15,7 +16,7 @@ import { holidayOn } from '@/domain/waste/holidays';
 import { comingPickups, noteOn, type Pickup } from '@/domain/waste/zone';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { useNow } from '@/hooks/ui/useNow';
-import { saveWasteKind, wasteZoneSource } from '@/lib/api/waste';
+import { removeWasteKind, saveWasteKind, wasteZoneSource } from '@/lib/api/waste';
 import { goBack } from '@/lib/navigation';
 import { daysText } from './CollectionRow';
 import { openKindScreen } from './kindScreens';
@@ -24,13 +25,14 @@ import { PickupSheet } from './PickupSheet';
 /** A kind's note and its coming dates, each of which can be corrected. */
 export function KindDates(target: KindOfZone): ReactElement {
   const { t } = useTranslation();
+  const { groupId, zoneId, kind } = target;
   const today = dayOf(useNow());
-  const { data: zone, ...loading } = useLiveDocument(wasteZoneSource(target.zoneId));
+  const { data: zone, ...loading } = useLiveDocument(wasteZoneSource(zoneId));
   const [edited, setEdited] = useState<Pickup | 'note' | null>(null);
-  if (!zone) return <PendingScreen title={target.kind} of={loading} />;
+  if (!zone) return <PendingScreen title={kind} of={loading} />;
 
-  const pickups = comingPickups(zone.pickups, today).filter(({ kind }) => kind === target.kind);
-  const note = noteOn(zone, [target.kind]);
+  const pickups = comingPickups(zone.pickups, today).filter((pickup) => pickup.kind === kind);
+  const note = noteOn(zone, [kind]);
   const close = (): void => setEdited(null);
 
   function renderPickup(pickup: Pickup): ReactElement {
@@ -49,9 +51,17 @@ export function KindDates(target: KindOfZone): ReactElement {
 
   return (
     <Screen
-      title={target.kind}
+      title={kind}
       subtitle={zone.name}
       onBack={goBack}
+      actions={
+        <RemoveButton
+          title={t('waste.removeKindQuestion', { kind })}
+          message={t('waste.removeKindWarning')}
+          confirmLabel={t('waste.removeKind', { kind })}
+          onRemove={() => removeWasteKind({ groupId, zoneId }, kind)}
+        />
+      }
       footer={
         <Button
           icon="add"
@@ -74,7 +84,7 @@ export function KindDates(target: KindOfZone): ReactElement {
       </ScrollBody>
       {edited === 'note' && (
         <TextSheet
-          title={target.kind}
+          title={kind}
           label={t('wasteDates.note')}
           hint={t('wasteDates.noteHint')}
           limit={WASTE_LIMITS.note}

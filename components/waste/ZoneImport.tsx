@@ -12,8 +12,8 @@ import { useFileImport } from '@/hooks/forms/useFileImport';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { deleteWasteZone, importWasteDays, saveWasteZone, wasteZoneSource } from '@/lib/api/waste';
 import { ZoneDatesSheet } from './CollectionDays';
-import { ImportedKinds } from './ImportedKinds';
 import { reachOf } from './reach';
+import { ZoneKinds } from './ZoneKinds';
 import { ZoneNameSheet } from './ZoneNameSheet';
 import { ZoneTools } from './ZoneTools';
 
@@ -48,7 +48,7 @@ export function ZoneImport({ groupId, zoneId }: ZoneOfGroup): ReactElement {
               />
             </MenuCard>
           )}
-          <ImportedKinds groupId={groupId} zone={zone} />
+          <ZoneKinds groupId={groupId} zone={zone} />
           <Text tone="quiet">{t('waste.importHint')}</Text>
           <ZoneTools
             groupId={groupId}

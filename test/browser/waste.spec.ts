@@ -19,7 +19,7 @@ test('a clerk finds the way to the first zone under Village', async ({ village, 
   await expect(control(page, 'Add a zone')).toBeVisible();
 });
 
-test('a clerk checks the dates that a zone holds', async ({ village, phoneOf }) => {
+test('a clerk checks a zone’s dates, and removes a kind', async ({ village, phoneOf }) => {
   const sandra = await village.resident('Sandra');
   const zone = await foundZone(sandra, village.balsthal.id);
   const pickups = [{ kind: 'Glass', day: dayOf(Date.now(), 2) }];
@@ -28,6 +28,13 @@ test('a clerk checks the dates that a zone holds', async ({ village, phoneOf }) 
   await page.goto(`/group/${zone.groupId}/waste/${zone.zoneId}`);
   await tap(page, 'Show the dates');
   await expect(shown(page.getByRole('dialog'), 'Glass')).toBeVisible();
+
+  await page.keyboard.press('Escape');
+  await tap(page, 'Glass');
+  await tap(page, 'Remove “Glass”');
+  await tap(page.getByRole('dialog'), 'Remove “Glass”');
+  await expect(control(page, 'Paste a table')).toBeVisible();
+  await expect(control(page, 'Glass')).toBeHidden();
 });
 
 test('a zone without dates does not claim that nothing is collected', async ({
