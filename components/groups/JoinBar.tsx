@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { isFrozen, type Group } from '@/domain/groups/group';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAction } from '@/hooks/actions/useAction';
+import { useLeaving } from '@/hooks/groups/useLeaving';
 import { useLiveDocument } from '@/hooks/lists/useLiveDocument';
 import { changeMembership, membershipSource } from '@/lib/api/groups';
 import { askForNotifications } from '@/lib/push';
@@ -24,22 +25,22 @@ export function JoinBar({ group, quiet }: { group: Group; quiet?: boolean }): Re
   const { t } = useTranslation();
   const { user } = useAccount();
   const { data: own } = useLiveDocument(membershipSource(group.id, user.id));
-  const change = useAction(async (action: 'join' | 'leave') => {
-    await changeMembership({ groupId: group.id, action });
-    if (action === 'leave') return;
+  const withdrawal = useAction(useLeaving(group).leave);
+  const joining = useAction(async () => {
+    await changeMembership({ groupId: group.id, action: 'join' });
     if (group.joinMode === 'open') showToast(t('groups.joining.welcome'), 'success');
     askForNotifications();
   });
 
   if (own?.state === 'removed') return <Note text={t('refusals.removedFromGroup')} />;
   if (own?.state === 'requested') {
-    const withdraw = { label: t('groups.joining.withdraw'), onPress: () => change.run('leave') };
+    const withdraw = { label: t('groups.joining.withdraw'), onPress: withdrawal.run };
     return (
       <Banner
         tone="info"
         icon="hourglass-outline"
         title={t('groups.joining.waiting')}
-        action={change.busy ? undefined : withdraw}
+        action={withdrawal.busy ? undefined : withdraw}
       />
     );
   }
@@ -49,8 +50,8 @@ export function JoinBar({ group, quiet }: { group: Group; quiet?: boolean }): Re
       variant={quiet ? 'quiet' : 'primary'}
       icon="person-add-outline"
       label={t(`groups.joining.${group.joinMode}`)}
-      busy={change.busy}
-      onPress={() => change.run('join')}
+      busy={joining.busy}
+      onPress={joining.run}
     />
   );
 }

@@ -6,21 +6,26 @@ import type { Group } from '@/domain/groups/group';
 import { roleIn } from '@/domain/groups/roles';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAction } from '@/hooks/actions/useAction';
-import { changeMembership } from '@/lib/api/groups';
+import { useLeaving } from '@/hooks/groups/useLeaving';
 import { confirm } from '@/lib/stores/dialog';
 
 export function LeaveButton({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
+  const { leave, isOutsider } = useLeaving(group);
   const label = t('groups.joining.leave');
   const names = (user.dependants ?? [])
     .filter(({ groupIds }) => groupIds.includes(group.id))
     .map(({ firstName }) => firstName)
     .join(', ');
-  const warning = t('groups.joining.leaveWarning');
-  const { run, busy } = useAction(() => changeMembership({ groupId: group.id, action: 'leave' }), {
+  const warnings = [
+    t('groups.joining.leaveWarning'),
+    names && t('groups.joining.familyLeaves', { names }),
+    isOutsider && t('guests.returnByInvitation'),
+  ];
+  const { run, busy } = useAction(leave, {
     title: t('groups.joining.leaveQuestion', { name: group.name }),
-    message: names ? `${warning} ${t('groups.joining.familyLeaves', { names })}` : warning,
+    message: warnings.filter(Boolean).join(' '),
     confirmLabel: label,
     destructive: true,
   });

@@ -4,7 +4,7 @@ import { publish } from '../support/village';
 import { acceptAsGuest } from './support/guests';
 import { card, control, expect, fill, shown, tap, test } from './support/test';
 
-test('an outsider signs up with the president’s code, waits, and is let in', async ({
+test('an outsider signs up with the president’s code, waits, is let in and leaves', async ({
   page,
   village,
   phoneOf,
@@ -37,6 +37,14 @@ test('an outsider signs up with the president’s code, waits, and is let in', a
   await expect(card(page, 'For the band')).toBeVisible();
   await expect(card(page, 'For the village')).toBeHidden();
   await expect(page.getByRole('tab')).toHaveText([/Feed/, /Events/, /Groups/]);
+
+  await tap(page, 'Groups', 'tab');
+  await shown(page, 'Brass band').last().click();
+  await tap(page, 'Portrait', 'tab');
+  await tap(page, 'Leave group');
+  await expect(shown(page, /To return, you need an invitation/)).toBeVisible();
+  await tap(page.getByRole('dialog'), 'Leave group');
+  await expect(control(page, 'I have an invitation')).toBeVisible();
 });
 
 test('a resident is told of a replaced link, and joins with the new one', async ({

@@ -74,6 +74,12 @@ export const guests = {
     fr: 'Trouvez les publications et les événements de vos groupes. Une partie d’un mot suffit.',
     it: 'Trovi i post e gli eventi dei suoi gruppi. Basta una parte di una parola.',
   },
+  returnByInvitation: {
+    en: 'To return, you need an invitation.',
+    de: 'Für eine Rückkehr brauchen Sie eine Einladung.',
+    fr: 'Pour revenir, il vous faudra une invitation.',
+    it: 'Per tornare le servirà un invito.',
+  },
   moveHint: {
     en: 'You then see the whole village, and your groups stay. You are listed among the neighbours only if you switch that on.',
     de: 'Sie sehen dann das ganze Dorf, und Ihre Gruppen bleiben. Unter «Nachbarschaft» stehen Sie erst, wenn Sie das einschalten.',
