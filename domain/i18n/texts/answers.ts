@@ -135,8 +135,8 @@ export const answers = {
     accepted: {
       en: 'Dates accepted: {{dates, number}}',
       de: 'Zugesagte Termine: {{dates, number}}',
-      fr: 'Inscriptions : {{dates, number}}',
-      it: 'Iscrizioni: {{dates, number}}',
+      fr: 'Dates acceptées : {{dates, number}}',
+      it: 'Date accettate: {{dates, number}}',
     },
     waitlisted: {
       en: 'On the waitlist: {{dates, number}}',
