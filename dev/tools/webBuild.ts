@@ -7,14 +7,14 @@ import { exportSite } from './exportSite';
 import { ROOT, type Sandbox } from './sandbox';
 import { serve } from './serve';
 
-/** What the app cannot import. For node_modules, the lockfile and the patches stand in. */
-const NO_PART_OF_THE_APP =
-  /(^|\/)\.(?!env)|\.(md|log|rules|tsbuildinfo)$|^(node_modules|sandboxes|dist|android|ios|docs|test|bench|admin|functions|dev\/(tools|functions)|web\/texts\/..\.json)$/;
+/** What cannot change the build. For node_modules, the lockfile and the patches stand in. */
+const NOT_AN_INPUT =
+  /(^|\/)\.(?!env)|\.(md|log|rules|tsbuildinfo)$|^(node_modules|sandboxes|dist|android|ios|docs|test|bench|admin|functions|dev\/functions|web\/texts\/..\.json)$/;
 
 function sourceFiles(folder = ''): string[] {
   return readdirSync(path.join(ROOT, folder), { withFileTypes: true }).flatMap((entry) => {
     const name = path.posix.join(folder, entry.name);
-    if (NO_PART_OF_THE_APP.test(name)) return [];
+    if (NOT_AN_INPUT.test(name)) return [];
     return entry.isDirectory() ? sourceFiles(name) : [name];
   });
 }
