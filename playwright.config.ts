@@ -2,8 +2,19 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { systemChromium } from './dev/tools/browser/chromium';
 
-// The headless shell is Chromium without its windows, which cost time though nobody sees them.
-const { args = [], ...chromium } = systemChromium(['chromium-headless-shell']);
+const launchOptions = systemChromium({
+  // Chromium without its windows, which cost time though nobody sees them.
+  preferred: ['chromium-headless-shell'],
+  // These would compile a script while it arrives, although the process has compiled it before.
+  disabledFeatures: ['ScriptStreaming', 'BackgroundResourceFetch'],
+  args: [
+    // A new tab joins the process that has compiled the app already.
+    '--renderer-process-limit=1',
+    '--disable-site-isolation-trials',
+    // A page lives for seconds, too briefly for the optimising compilers to pay.
+    '--js-flags=--no-maglev --no-turbofan --no-flush-bytecode',
+  ],
+});
 
 /** It starts first, so that no worker is left alone with it at the end. */
 const LONGEST = 'screens.spec.ts';
@@ -21,11 +32,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
-    // A new tab then joins the process that has compiled the app already.
-    launchOptions: {
-      ...chromium,
-      args: [...args, '--renderer-process-limit=1', '--disable-site-isolation-trials'],
-    },
+    launchOptions,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -32,8 +32,16 @@ const DISABLED_FEATURES = [
   'PaintHolding',
 ];
 
+interface Extras {
+  /** Programs to take before Chromium itself. */
+  preferred?: string[];
+  disabledFeatures?: string[];
+  args?: string[];
+}
+
 /** How Playwright starts the installed Chromium, without its background traffic. */
-export function systemChromium(preferred: string[] = []): LaunchOptions {
+export function systemChromium(extras: Extras = {}): LaunchOptions {
+  const { preferred = [], disabledFeatures = [], args = [] } = extras;
   const chosen = process.env.CHROMIUM_PATH;
   return {
     executablePath: requireProgram(
@@ -47,8 +55,9 @@ export function systemChromium(preferred: string[] = []): LaunchOptions {
       '--disable-quic',
       '--no-first-run',
       '--disable-gpu',
-      `--disable-features=${DISABLED_FEATURES.join()}`,
+      `--disable-features=${[...DISABLED_FEATURES, ...disabledFeatures].join()}`,
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      ...args,
     ],
   };
 }
