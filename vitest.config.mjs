@@ -10,40 +10,54 @@ const testsIn = (folder) =>
 
 const mocksModules = (file) => readFileSync(file, 'utf8').includes('vi.mock(');
 
+/** Projects do not extend the root's options, since `--maxWorkers` would then have no effect. */
+const projectWith = (options) => ({
+  resolve: { alias: { '@': import.meta.dirname } },
+  test: {
+    runner: './vitest.runner.mjs',
+    globals: true,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    ...options,
+  },
+});
+
 /** Files share their workers. One that mocks a module gets its own, since a mock would stay. */
 function suite(name, folders) {
   const files = folders.flatMap(testsIn);
   const mocking = files.filter(mocksModules);
   return [
-    { extends: true, test: { name, include: files, exclude: mocking, isolate: false } },
-    { extends: true, test: { name: `${name}, with mocks`, include: mocking } },
+    projectWith({ name, include: files, exclude: mocking, isolate: false }),
+    projectWith({ name: `${name}, with mocks`, include: mocking }),
   ];
 }
 
 const isLong = ({ moduleId }) =>
   /\/(leaks|callables|steps|storedData|storedDemo)\.test/.test(moduleId);
 
-/** Leaves no worker alone with a long file at the end. A first run would go by the files' sizes. */
+const isIsolated = ({ project }) => project.config.isolate;
+
+/**
+ * Leaves no worker alone with a long file at the end. A first run would go by the files' sizes.
+ * Isolated files come before all others, since each would end a shared worker.
+ */
 class LongFirst extends BaseSequencer {
   async sort(files) {
-    return (await super.sort(files)).sort((a, b) => isLong(b) - isLong(a));
+    return (await super.sort(files)).sort(
+      (a, b) => isIsolated(b) - isIsolated(a) || isLong(b) - isLong(a),
+    );
   }
 }
 
 /** The suites that run in Node. Run through `npm test`, which starts the emulators for `server`. */
 export default defineConfig({
-  resolve: { alias: { '@': import.meta.dirname } },
   test: {
     projects: [
       ...suite('domain', ['test/domain']),
       ...suite('server', ['test/server', 'test/rules']),
     ],
-    runner: './vitest.runner.mjs',
     sequence: { sequencer: LongFirst },
-    globals: true,
     maxWorkers: Math.min(availableParallelism(), 8),
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
     // Tests make services fail on purpose, and the server logs that.
     silent: 'passed-only',
     slowTestThreshold: 10_000,
