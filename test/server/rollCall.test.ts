@@ -22,7 +22,7 @@ import { foundBand, statesAt } from '../support/band';
 import { edit } from '../support/edits';
 import { answer, publishEvent } from '../support/events';
 import { formTeam } from '../support/groups';
-import { datesOf, evening, publishSeries } from '../support/series';
+import { datesOf, dayIn, evening, publishSeries } from '../support/series';
 import { read, refusalOf, server } from '../support/server';
 import { CAKE, GRILL, take } from '../support/shifts';
 
@@ -53,7 +53,7 @@ async function whoHears(title, act) {
 
 /** The schedule fires twice at that hour, so many days from today. */
 const at = (days, hour) => async () => {
-  server.time = dayOf(Date.now(), days + 1) - (24 - hour) * HOUR;
+  server.time = dayIn(days + 1) - (24 - hour) * HOUR;
   await Promise.all([
     startEveningReminders(server.services),
     startEveningReminders(server.services),
@@ -100,7 +100,7 @@ test('the silent are reminded two days before, and those who come or help the ev
 test('"Answer by" brings the reminder forward, and afterwards only an organiser accepts', async () => {
   const post = await publishIn(60, { answerDaysBefore: 10 });
   expect(await whoHears(MISSING, at(48, 18))).toEqual(['Beat', 'Nina', 'Ruedi']);
-  server.time = dayOf(Date.now(), 51) - 1;
+  server.time = dayIn(51) - 1;
   await answer(nina, post);
   server.time += 1;
   expect(await refusalOf(answer(beat, post))).toBe('answersClosed');

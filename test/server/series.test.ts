@@ -1,5 +1,4 @@
 import { postFormOf, postInputOf } from '@/domain/posts/form';
-import { dayOf } from '@/domain/time/days';
 import { posts, users } from '@/functions/src/core/collections';
 import { jobs } from '@/functions/src/core/jobs';
 import { cancelEvent } from '@/functions/src/events/cancelEvent';
@@ -11,7 +10,7 @@ import { prolongSeries } from '@/functions/src/series/prolongSeries';
 import { answer } from '../support/events';
 import { admit, foundGroup } from '../support/groups';
 import { hide, moderatorOf, release, report, targetOf } from '../support/moderation';
-import { datesOf, evening, publishSeries } from '../support/series';
+import { datesOf, dayIn, evening, publishSeries } from '../support/series';
 import { read, readAll, refusalOf, server } from '../support/server';
 import { CAKE, take } from '../support/shifts';
 
@@ -55,10 +54,7 @@ describe('a new series', () => {
     const band = await foundGroup(host, { name: 'Band' });
     await admit(host, band.id, anna);
     const earlier = await server.pushesTo(anna);
-    await start(
-      {},
-      { authorGroupId: band.id, repeat: { rhythm: 'weekly', until: dayOf(Date.now(), 371) } },
-    );
+    await start({}, { authorGroupId: band.id, repeat: { rhythm: 'weekly', until: dayIn(371) } });
     expect(dates).toHaveLength(53);
     expect(await server.pushesTo(anna)).toEqual([...earlier, 'New post by Band']);
   });
@@ -152,7 +148,7 @@ describe('ending a series', () => {
 
 describe('prolonging a series', () => {
   const prolong = ({ id }, daysAhead, person = host) =>
-    person.call(prolongSeries, { postId: id, until: dayOf(Date.now(), daysAhead) });
+    person.call(prolongSeries, { postId: id, until: dayIn(daysAhead) });
   const added = async () => (await each(({ event }) => event.startsAt)).slice(dates.length);
 
   test('adds each date once, also when it is asked for again or twice at once', async () => {

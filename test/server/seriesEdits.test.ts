@@ -1,13 +1,12 @@
 import { between } from '@/dev/demo/weekdays';
 import { periodOfShift } from '@/domain/shifts/shift';
-import { dayOf } from '@/domain/time/days';
 import { periodOn } from '@/domain/time/wallClock';
 import { posts } from '@/functions/src/core/collections';
 import { endSeries } from '@/functions/src/series/endSeries';
 import { prolongSeries } from '@/functions/src/series/prolongSeries';
 import { edit, overwrite } from '../support/edits';
 import { overtaken } from '../support/races';
-import { datesOf, evening, on, publishSeries } from '../support/series';
+import { datesOf, dayIn, evening, on, publishSeries } from '../support/series';
 import { refusalOf, server } from '../support/server';
 import { GRILL } from '../support/shifts';
 
@@ -27,8 +26,7 @@ async function start(event, fields) {
 const each = async (partOf) => (await datesOf(dates[0])).map(({ event }) => partOf(event));
 const times = () => each(({ startsAt, endsAt }) => ({ startsAt, endsAt }));
 const places = () => each(({ place }) => place);
-const prolong = (until = dayOf(Date.now(), 35)) =>
-  host.call(prolongSeries, { postId: dates[0].id, until });
+const prolong = (until = dayIn(35)) => host.call(prolongSeries, { postId: dates[0].id, until });
 
 describe.each([
   ['the app', edit],

@@ -15,7 +15,13 @@ import { savePost } from '@/functions/src/posts/savePost';
 
 export const NOT_SERVED = '8001';
 
-export const newPhone = () => `+4179${randomInt(1_000_000, 10_000_000)}`;
+// Among a run's hundreds of random numbers, two would now and then be the same. So each of
+// Playwright's workers counts within a million of its own, from where no earlier one is likely to have been.
+const ownMillion = 1 + (Number(process.env.TEST_PARALLEL_INDEX ?? 8) % 9);
+let lastNumber = ownMillion * 1_000_000 + randomInt(900_000);
+const unusedNumber = () => ++lastNumber;
+
+export const newPhone = () => `+4179${unusedNumber()}`;
 
 /** Makes the account without the SMS steps, which cost five times as much and share counters. */
 async function register(services: ServerServices, request: CodeRequest): Promise<Resident> {
@@ -35,7 +41,7 @@ async function register(services: ServerServices, request: CodeRequest): Promise
  */
 export async function foundVillage(services: ServerServices) {
   const regionId = `r${randomUUID().slice(0, 8)}`;
-  const code = () => String(randomInt(10_000_000, 100_000_000));
+  const code = () => `1${unusedNumber()}`;
   const shared = code();
   const place = (name: string) => ({
     id: `${regionId}-${name}`,

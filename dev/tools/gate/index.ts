@@ -45,6 +45,7 @@ class Gate {
     const kind = url.pathname.endsWith('/Write/channel') ? 'write' : 'listen';
     // The emulator answers a web channel's request only once it has told the listeners.
     await this.turns.take(kind, unescape(String(body)), async () => {
+      // A connection each, since the emulator closes used ones without notice.
       const upstream = http.request(url, { method, headers, agent: false }).end(body);
       upstream.on('error', () => client.destroy());
       const [answer] = (await once(upstream, 'response')) as [IncomingMessage];

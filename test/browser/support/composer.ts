@@ -2,8 +2,8 @@ import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 
 import { TIME_ZONE } from '@/domain/deployment';
-import { dayOf } from '@/domain/time/days';
 
+import { dayIn } from '../../support/series';
 import { tap } from './test';
 
 /** Chooses in the composer's first row, such as "Event", or "Offer" in "Market". */
@@ -18,6 +18,6 @@ export async function chooseType(page, type, section?) {
 export const chooseDate = (page, daysAhead = 1, field = 'Starts') =>
   page
     .getByLabel(`${field}: date`)
-    .fill(format(new TZDate(dayOf(Date.now(), daysAhead), TIME_ZONE), 'yyyy-MM-dd'));
+    .fill(format(new TZDate(dayIn(daysAhead), TIME_ZONE), 'yyyy-MM-dd'));
 
 export const openMoreOptions = (page) => tap(page, 'More options');
