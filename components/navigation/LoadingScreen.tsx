@@ -1,20 +1,40 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Logo } from '@/components/ui/Logo';
 import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/theme';
+import { SECOND } from '@/domain/durations';
 import { useIsWide } from '@/hooks/ui/useIsWide';
+import { useNow } from '@/hooks/ui/useNow';
 import { useNetwork } from '@/lib/device/network';
+import { goBack } from '@/lib/navigation';
+
+const OVERDUE_AFTER = 8 * SECOND;
 
 /** Stands for a screen whose script has not reached the browser yet. It continues the page's frame. */
 export function LoadingScreen(): ReactElement {
   const { t } = useTranslation();
   const online = useNetwork((network) => network.online);
   const hasSideBar = useIsWide();
+  const [dueAt] = useState(() => Date.now() + OVERDUE_AFTER);
+  const isOverdue = useNow(dueAt) >= dueAt;
+
+  if (isOverdue || !online) {
+    return (
+      <Screen title={t('onboarding.appName')} onBack={goBack}>
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={t(online ? 'lists.overdue' : 'lists.offline')}
+          hint={t('lists.failedHint')}
+        />
+      </Screen>
+    );
+  }
   return (
     <View style={styles.column}>
       {!hasSideBar && (
@@ -23,15 +43,7 @@ export function LoadingScreen(): ReactElement {
           <Text variant="title">{t('onboarding.appName')}</Text>
         </Row>
       )}
-      {online ? (
-        <Skeleton shape="card" count={3} />
-      ) : (
-        <EmptyState
-          icon="cloud-offline-outline"
-          title={t('lists.offline')}
-          hint={t('lists.failedHint')}
-        />
-      )}
+      <Skeleton shape="card" count={3} />
     </View>
   );
 }

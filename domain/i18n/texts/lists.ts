@@ -37,6 +37,12 @@ export const lists = {
     fr: 'Chargement impossible',
     it: 'Caricamento non riuscito',
   },
+  overdue: {
+    en: 'This is taking longer than usual',
+    de: 'Das dauert länger als sonst',
+    fr: 'Cela prend plus de temps que d’habitude',
+    it: 'Ci vuole più tempo del solito',
+  },
   failedHint: {
     en: 'Please check your connection.',
     de: 'Bitte prüfen Sie Ihre Verbindung.',
