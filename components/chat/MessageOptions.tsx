@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '@/components/ui/ActionSheet';
+import { Text } from '@/components/ui/Text';
 import type { MenuAction } from '@/constants/ui';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useMessageDraft } from '@/hooks/chat/useMessageDraft';
@@ -8,6 +9,7 @@ import type { ShownMessage } from '@/hooks/chat/useMessages';
 import { useReportActions } from '@/hooks/moderation/useReportActions';
 import { retractMessage } from '@/lib/api/chat';
 import { attemptIfSure } from '@/lib/failures';
+import { wordsOf } from '@/lib/i18n/chat';
 import { nameOf } from '@/lib/i18n/names';
 import { openPost, openProfile } from '@/lib/navigation';
 import { messageOutbox } from '@/lib/outboxes/messages';
@@ -82,6 +84,9 @@ export function MessageOptions({ message, visible, onClose }: Props): ReactEleme
   if (actions.length === 0) return null;
   return (
     <ActionSheet visible={visible} title={nameOf(message)} actions={actions} onClose={onClose}>
+      <Text tone="quiet" numberOfLines={2}>
+        {wordsOf(message)}
+      </Text>
       {isLive && <ReactionChoice message={message} onChosen={onClose} />}
     </ActionSheet>
   );
