@@ -29,6 +29,7 @@ export function ImportScreen<Report extends ImportReport>({
   intro,
   onImport,
   children,
+  actions,
   ...header
 }: Props<Report>): ReactElement {
   const { t } = useTranslation();
@@ -72,7 +73,12 @@ export function ImportScreen<Report extends ImportReport>({
   );
 
   return (
-    <Screen {...header} onBack={report ? closePreview : goBack} footer={footer}>
+    <Screen
+      {...header}
+      actions={!report && actions}
+      onBack={report ? closePreview : goBack}
+      footer={footer}
+    >
       <ScrollBody>
         {report ? (
           <>

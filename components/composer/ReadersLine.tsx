@@ -24,7 +24,7 @@ export function ReadersLine({ control }: ComposerPart): ReactElement {
   const group = author ?? groupIds.flatMap((id) => user.groups[id]?.name ?? []).join(', ');
   const readers =
     teamLabel(user, { visibility, teamId }) ??
-    (isForGroups(visibility) && group
+    (isForGroups(visibility) && visibility !== 'team' && group
       ? t('composer.membersOf', { group })
       : t(`composer.visibilities.${meaningOf(visibility, authorGroupId)}`));
   const reach = isHidden

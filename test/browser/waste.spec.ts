@@ -15,7 +15,7 @@ test('a clerk finds the way to the first zone under Village', async ({ village, 
   await sandra.call(deleteWasteZone, await foundZone(sandra, village.balsthal.id));
   const page = await phoneOf(sandra);
   await openWasteDays(page);
-  await tap(page, 'Manage zones and dates');
+  await tap(page, 'Manage the waste days');
   await expect(control(page, 'Add a zone')).toBeVisible();
 });
 
@@ -47,7 +47,7 @@ test('a zone without dates does not claim that nothing is collected', async ({
   const page = await phoneOf(anna);
   await openWasteDays(page);
   await expect(shown(page, /has not entered the coming dates/)).toBeVisible();
-  await expect(control(page, 'Manage zones and dates')).toBeHidden();
+  await expect(control(page, 'Manage the waste days')).toBeHidden();
 });
 
 test('a clerk enters a date by hand, and corrects a pasted table', async ({ village, phoneOf }) => {
@@ -70,6 +70,7 @@ test('a clerk enters a date by hand, and corrects a pasted table', async ({ vill
   await expect(shown(page, /^Row 2: .* has no valid date/)).toBeVisible();
   await paste(12);
   await control(page, 'Import').waitFor();
+  await expect(control(page, 'Delete zone')).toBeHidden();
   await tap(page, 'Back');
   await paste(13);
   await tap(page, 'Import');

@@ -65,10 +65,10 @@ export const waste = {
     it: 'Date fino al {{date}}',
   },
   manage: {
-    en: 'Manage zones and dates',
-    de: 'Zonen und Daten verwalten',
-    fr: 'Gérer les zones et les dates',
-    it: 'Gestisci zone e date',
+    en: 'Manage the waste days',
+    de: 'Abfuhrdaten verwalten',
+    fr: 'Gérer les jours de collecte',
+    it: 'Gestisci i giorni di raccolta',
   },
   showDates: {
     en: 'Show the dates',
