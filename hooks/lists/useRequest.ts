@@ -9,13 +9,17 @@ type Answer<Data> = Pick<LiveDocument<Data>, 'data' | 'status'>;
 export function useRequest<Data>(ask: () => Promise<Data>): LiveDocument<Data> {
   const [tries, setTries] = useState(0);
   const online = useNetwork((network) => network.online);
-  const question = useMemo(() => ({ ask, tries, online }), [ask, tries, online]);
-  const [answer, setAnswer] = useState<Answer<Data> & { question: object }>();
+  const question = useMemo(() => ({ ask, tries }), [ask, tries]);
+  const [answer, setAnswer] = useState<Answer<Data> & { question: object; online: boolean }>();
+  // A change of the connection repeats only what has failed, so no screen loses what it shows.
+  const isSettled =
+    answer?.question === question && (answer.status === 'live' || answer.online === online);
 
   useEffect(() => {
+    if (isSettled) return undefined;
     let isCurrent = true;
     const settle = (status: Answer<Data>['status'], data?: Data): void => {
-      if (isCurrent) setAnswer({ question, status, data });
+      if (isCurrent) setAnswer({ question, online, status, data });
     };
     question.ask().then(
       (data) => settle('live', data),
@@ -24,8 +28,8 @@ export function useRequest<Data>(ask: () => Promise<Data>): LiveDocument<Data> {
     return () => {
       isCurrent = false;
     };
-  }, [question]);
+  }, [question, online, isSettled]);
 
-  const { data, status = 'loading' } = answer?.question === question ? answer : {};
+  const { data, status = 'loading' } = isSettled ? answer : {};
   return { data, status, known: data !== undefined, refresh: () => setTries((count) => count + 1) };
 }
