@@ -69,15 +69,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     opacity: 0.9,
   },
-  hill: {
-    position: 'absolute',
-    width: '45%',
-    aspectRatio: 1,
-    borderRadius: radius.full,
-    transform: [{ scaleX: 2 }],
-  },
-  farHill: { top: 40, left: '2%', opacity: 0.18 },
-  nearHill: { top: 62, right: '2%', opacity: 0.3 },
+  hill: { position: 'absolute', width: '90%', height: 160, borderRadius: '50%' },
+  farHill: { top: 40, left: '-20%', opacity: 0.18 },
+  nearHill: { top: 62, right: '-20%', opacity: 0.3 },
   street: {
     flexDirection: 'row',
     alignItems: 'flex-end',
