@@ -4,6 +4,7 @@ import { typography } from '@/constants/theme';
 import { TIME_ZONE } from '@/domain/deployment';
 import { DAY, HOUR } from '@/domain/durations';
 import { monthOf } from '@/domain/time/days';
+import { markPresent } from '@/functions/src/attendance/rollCall';
 import { copyPost } from '../support/copies';
 import { answer, publishEvent } from '../support/events';
 import { openMoreOptions } from './support/composer';
@@ -54,9 +55,12 @@ test('a long word in a title stays whole on a small phone', async ({ village, ph
   await expect(shown(card(page, title), title)).toHaveCSS('height', oneLine);
 });
 
-test('the organiser sees who declined, and other guests do not', async ({ village, phoneOf }) => {
+test('only the organiser sees who declined, and ticks arrive live', async ({
+  village,
+  phoneOf,
+}) => {
   const people = [await village.resident('Anna'), await village.resident('Beat')];
-  await publishEvent(people[0]);
+  const { id: postId } = await publishEvent(people[0].ago(DAY), { startsAt: Date.now() });
   const [anna, beat] = await Promise.all(people.map((person) => phoneOf(person)));
 
   for (const page of [anna, beat]) await tap(page, 'Card evening', 'link');
@@ -70,6 +74,9 @@ test('the organiser sees who declined, and other guests do not', async ({ villag
   await expect(shown(anna, 'Beat Muster')).toBeVisible();
   await expect(control(beat, 'Who is coming', 'group')).toContainText('Anna Muster');
   await expect(beat.getByRole('dialog')).not.toContainText('Beat Muster');
+
+  await people[0].call(markPresent, { postId, people: [{ userId: people[1].id }], present: true });
+  await expect(control(anna, 'Beat Muster was there', 'checkbox')).toBeChecked();
 });
 
 test('an Accept shows at once, and corrects itself if the last place has gone', async ({
