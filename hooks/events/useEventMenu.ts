@@ -51,7 +51,7 @@ function useEndSeries(post: EventPost, ending: Ending, onEnded?: () => void): Me
 
   const question = {
     title: t(`series.${ending}.question`),
-    message: t('series.endWarning'),
+    message: `${t(`series.${ending}.result`)} ${t('series.endWarning')}`,
     confirmLabel: t(`series.${ending}.confirm`),
     cancelLabel: t('series.keep'),
     destructive: true,

@@ -66,6 +66,6 @@ export const comments = {
     en: 'This cannot be undone.',
     de: 'Das lässt sich nicht rückgängig machen.',
     fr: 'Il sera impossible de revenir en arrière.',
-    it: 'L’operazione è irreversibile.',
+    it: 'L’operazione è definitiva.',
   },
 } as const satisfies Texts;

@@ -154,6 +154,6 @@ export const groupAdmin = {
     en: 'Its posts, events, forum, teams, chats and enquiries are deleted for everyone. This cannot be undone.',
     de: 'Beiträge, Anlässe, Forum, Teams, Chats und Anfragen werden für alle gelöscht. Das lässt sich nicht rückgängig machen.',
     fr: 'Ses publications, événements, forum, équipes, conversations et demandes seront supprimés pour tout le monde. C’est irréversible.',
-    it: 'Post, eventi, forum, squadre, chat e richieste saranno eliminati per tutti. L’operazione è irreversibile.',
+    it: 'Post, eventi, forum, squadre, chat e richieste saranno eliminati per tutti. L’operazione è definitiva.',
   },
 } as const satisfies Texts;

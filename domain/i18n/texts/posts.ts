@@ -59,7 +59,7 @@ export const posts = {
     en: 'It is removed for everyone, with its comments. This cannot be undone.',
     de: 'Er wird samt Kommentaren für alle entfernt. Das lässt sich nicht rückgängig machen.',
     fr: 'Elle sera retirée pour tout le monde, avec ses commentaires. C’est définitif.',
-    it: 'Sarà rimosso per tutti, con i suoi commenti. L’operazione è irreversibile.',
+    it: 'Sarà rimosso per tutti, con i suoi commenti. L’operazione è definitiva.',
   },
   business: { en: 'Business', de: 'Gewerbe', fr: 'Commerce', it: 'Azienda' },
   thanks_zero: { en: 'Thanks', de: 'Danke', fr: 'Merci', it: 'Grazie' },

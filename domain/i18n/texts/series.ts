@@ -205,6 +205,12 @@ export const series = {
     },
   },
   cancel: {
+    result: {
+      en: 'They stay visible as cancelled.',
+      de: 'Die Termine bleiben als abgesagt sichtbar.',
+      fr: 'Elles restent visibles comme annulées.',
+      it: 'Restano visibili come annullate.',
+    },
     one: {
       en: 'Call off this date',
       de: 'Diesen Termin absagen',
@@ -231,6 +237,12 @@ export const series = {
     },
   },
   delete: {
+    result: {
+      en: 'They are deleted with their answers and comments.',
+      de: 'Die Termine werden samt Antworten und Kommentaren gelöscht.',
+      fr: 'Elles sont supprimées avec leurs réponses et leurs commentaires.',
+      it: 'Vengono eliminate con le risposte e i commenti.',
+    },
     one: {
       en: 'Delete this date',
       de: 'Diesen Termin löschen',
