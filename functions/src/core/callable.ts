@@ -6,9 +6,9 @@ import { HOUR } from '@/domain/durations';
 import { refuseUnless } from '@/domain/refusal';
 import { users } from './collections';
 import { parseOrRefuse } from './failures';
-import { consumeRateLimit } from './rateLimit';
+import { countUse } from './rateLimit';
 import type { Context, ServerServices } from './services';
-import type { Transaction } from './transaction';
+import { transact, type Transaction } from './transaction';
 
 export interface Caller {
   userId: string | null;
@@ -74,13 +74,19 @@ export function residentCall<Schema extends z.ZodType, Result>(
 ): Callable<z.input<Schema>, Result> {
   return publicCall(contract, async (input, { userId, sessionId, services, now }) => {
     refuseUnless(userId, 'notSignedIn');
-    const user = signedInUser((await users().doc(userId).get()).data(), sessionId);
     const isExempt = typeof whileSuspended === 'function' ? whileSuspended(input) : whileSuspended;
-    refuseUnless(isExempt || !user.suspended, 'suspended');
-    await consumeRateLimit(
-      [{ key: `${contract.name}/${userId}`, limit: hourlyLimit, period: HOUR }],
-      now,
-    );
+    const limit = { key: `${contract.name}/${userId}`, limit: hourlyLimit, period: HOUR };
+    const user = await transact(async (tx) => {
+      // Asked together, the two documents take one request.
+      const [stored, isWithinLimit] = await Promise.all([
+        tx.get(users().doc(userId)),
+        countUse(tx, [limit], now),
+      ]);
+      const caller = signedInUser(stored, sessionId);
+      refuseUnless(isExempt || !caller.suspended, 'suspended');
+      refuseUnless(isWithinLimit, 'tooOften');
+      return caller;
+    });
     return handle(input, { user, sessionId, services, now });
   });
 }
