@@ -127,21 +127,25 @@ test('the app connects anew after a long time in the background, but not after a
   await reconnect.mock.results[0].value;
 });
 
+function stateOfScreen() {
+  const signs = screen.UNSAFE_root.findAll(({ type }) => type === NoRows || type === Gone);
+  return {
+    path: currentPath(),
+    isLoading: signs.some(({ type, props }) => type === NoRows && !props.of.known),
+    isGone: signs.some(({ type }) => type === Gone),
+  };
+}
+
 test.each(Object.entries(tours))('every route draws for %s', async (viewer, addresses) => {
   if (viewer === 'visitor') useSignUp.setState(VISITOR_ANSWERS);
   else await enter({ phone: demoPhone(viewer) });
   openApp();
 
-  const state = () => ({
-    path: currentPath(),
-    isLoading: screen.UNSAFE_queryAllByType(NoRows).some(({ props }) => !props.of.known),
-    isGone: screen.UNSAFE_queryAllByType(Gone).length > 0,
-  });
-
   for (const address of addresses) {
     const drawn = { path: address.split('?')[0], isLoading: false, isGone: address === '/nowhere' };
     router.replace(address);
-    await until(() => dequal(state(), drawn));
-    expect(state()).toEqual(drawn);
+    let state;
+    await until(() => dequal((state = stateOfScreen()), drawn));
+    expect(state).toEqual(drawn);
   }
 });

@@ -1,6 +1,7 @@
 const path = require('node:path');
 
 const SOURCE = '\\.[jt]sx?$';
+const TRANSFORMER = require.resolve('./support/transformer');
 
 /** Expo's preset leaves `import()` and `require.context` to Metro. */
 const LEFT_TO_METRO = [
@@ -14,11 +15,16 @@ function projectFor(platform) {
   return {
     ...preset,
     displayName: platform,
+    // Names the cache's folder, which the platforms share.
+    id: 'tilia',
     rootDir: path.join(__dirname, '../..'),
     roots: [__dirname],
     testMatch: [`${__dirname}/*.test.ts?(x)`, `${__dirname}/*.test.${platform}.ts?(x)`],
     resolver: `${__dirname}/support/resolver.js`,
-    transform: { ...preset.transform, [SOURCE]: [babel, { ...options, plugins: LEFT_TO_METRO }] },
+    transform: {
+      ...preset.transform,
+      [SOURCE]: [TRANSFORMER, { babel, ...options, plugins: LEFT_TO_METRO }],
+    },
     transformIgnorePatterns: [
       // The chat library and FlashList are published as ES modules only.
       ...preset.transformIgnorePatterns.map((pattern) =>

@@ -22,7 +22,8 @@ import { useSession } from '@/lib/stores/session';
 import { routes } from '@/routes';
 import { startApp } from '@/startApp';
 
-const POLL_MS = 30;
+/** A search of the app's tree takes tens of milliseconds. */
+const POLL_MS = 150;
 
 const faults = [];
 const reportFault = (...fault) => void faults.push(format(...fault));
@@ -33,6 +34,8 @@ const reportFault = (...fault) => void faults.push(format(...fault));
  */
 export function installApp() {
   beforeAll(() => {
+    // React takes a stack for each element, and Jest would have it take a hundred frames.
+    Error.stackTraceLimit = 10;
     // While Jest compiles the routes, Firestore would complain of a slow connection.
     setLogLevel('silent');
     jest.spyOn(console, 'error').mockImplementation(reportFault);
