@@ -1,3 +1,4 @@
+const { readFileSync } = require('node:fs');
 const path = require('node:path');
 const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
@@ -20,9 +21,11 @@ module.exports = function sharedMetroConfig(projectRoot) {
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
 
-  // Babel writes the settings into a browser's bundle, and Metro's cache would keep earlier ones.
+  // Metro's cache knows neither Babel's config nor the settings that Babel writes into the bundle.
   const { version, extra } = getConfig(projectRoot).exp;
-  if (extra.firebaseProjectId) config.cacheVersion = JSON.stringify({ version, extra });
+  const settings = extra.firebaseProjectId && { version, extra };
+  const babelConfig = readFileSync(require.resolve('./babel.config'), 'utf8');
+  config.cacheVersion = JSON.stringify([settings, babelConfig]);
 
   return config;
 };
