@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveList } from '@/hooks/lists/useLiveList';
 import { useReadOnSight } from '@/hooks/notifications/useReadOnSight';
-import { notificationsSource } from '@/lib/api/notifications';
+import { notificationsSource } from '@/lib/api/notificationList';
 import { goBack } from '@/lib/navigation';
 
 export default function NotificationsScreen(): ReactElement {

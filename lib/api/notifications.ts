@@ -1,36 +1,20 @@
-import { decodeNotification } from '@/domain/notifications/noticeText';
 import type { Notification, NotificationPrefs } from '@/domain/notifications/notification';
 import type { PushDevice } from '@/domain/services';
 import type { Identified, Source } from '@/lib/sync/source';
 
 import { call, request } from './call';
-import {
-  asStored,
-  documentSource,
-  listSource,
-  MAX_COUNTED,
-  orderedBy,
-  type ListDescription,
-} from './sources';
+import { documentSource, listSource, MAX_COUNTED, orderedBy } from './sources';
 
-const notificationsOf = (userId: string): string => `users/${userId}/notifications`;
+export const notificationsOf = (userId: string): string => `users/${userId}/notifications`;
 
-const NEWEST_FIRST = orderedBy('createdAt', 'desc');
+type Unread = Pick<Notification, 'id' | 'category' | 'createdAt'>;
 
-const decode: ListDescription<Notification>['decode'] = (snapshot) =>
-  decodeNotification(asStored(snapshot));
-
-export function notificationsSource(userId: string): Source<Notification> {
-  return listSource({ collection: notificationsOf(userId), order: NEWEST_FIRST, decode });
-}
-
-export function unreadNotificationsSource(userId: string): Source<Notification> {
-  return listSource({
+export function unreadNotificationsSource(userId: string): Source<Unread> {
+  return listSource<Unread>({
     collection: notificationsOf(userId),
     filters: [['read', '==', false]],
-    order: NEWEST_FIRST,
+    order: orderedBy('createdAt', 'desc'),
     pageSize: MAX_COUNTED,
-    decode,
   });
 }
 

@@ -4,20 +4,17 @@ import { create } from 'react-test-renderer';
 import NotificationsScreen from '@/app/(resident)/notifications';
 import { markNotificationsRead } from '@/lib/api/notifications';
 
-const observers = vi.hoisted(() => ({}));
+const observers = {};
 
-vi.mock('@/lib/api/notifications', () => {
-  const source = (key) => () => ({
-    key,
-    compare: () => 0,
-    listen: (_, observer) => void (observers[key] = observer),
-  });
-  return {
-    notificationsSource: source('all'),
-    unreadNotificationsSource: source('unread'),
-    markNotificationsRead: vi.fn(),
-  };
-});
+function source(key) {
+  return { key, compare: () => 0, listen: (_, observer) => void (observers[key] = observer) };
+}
+
+vi.mock('@/lib/api/notificationList', () => ({ notificationsSource: () => source('all') }));
+vi.mock('@/lib/api/notifications', () => ({
+  unreadNotificationsSource: () => source('unread'),
+  markNotificationsRead: vi.fn(),
+}));
 vi.mock('@/components/lists/LiveRows', () => ({ LiveRows: 'LiveRows' }));
 vi.mock('@/components/notifications/NotificationRow', () => ({ NotificationRow: 'Row' }));
 vi.mock('@/components/notifications/PushHint', () => ({ PushHint: 'PushHint' }));
