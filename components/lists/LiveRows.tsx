@@ -19,6 +19,8 @@ import { RowBoundary } from './RowBoundary';
 /** Half the gap between two rows. */
 const GUTTER = 6;
 const AT_THE_TOP = 24;
+/** As on a phone. In a browser FlashList would draw twice as far ahead. */
+const DRAW_DISTANCE = 250;
 
 export interface LiveRowsProps<Row> {
   list: Live<Row>;
@@ -75,6 +77,7 @@ export function LiveRows<Row extends Identified>(props: LiveRowsProps<Row>): Rea
         ref={scroller}
         data={shown}
         numColumns={columns}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={(row) => row.id}
         getItemType={(row?: Row) => row && props.kindOf?.(row)}
         renderItem={({ item, index }) => (
