@@ -1,4 +1,4 @@
-import { existsSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
@@ -12,8 +12,8 @@ interface ExportMetadata {
   fileMetadata: Record<'android' | 'ios', { bundle: string; assets: { path: string }[] }>;
 }
 
-/** With the texts of one language, that makes 520 kB before the first post. */
-const MAX_FIRST_SCRIPT_KB = 492;
+/** With a language and Firebase's Auth and Functions, that makes 520 kB before the first post. */
+const MAX_FIRST_SCRIPT_KB = 436;
 /** A phone's bytecode and assets together. */
 const MAX_APP_MB = 6.2;
 
@@ -78,13 +78,17 @@ async function buildBrowser(): Promise<void> {
   if (existsSync(settings)) process.loadEnvFile(settings);
   const site = path.join(ROOT, 'dist/web');
   const scripts = await exportSite('web', site, ['--source-maps']);
+  const bundles = readdirSync(site, { recursive: true, encoding: 'utf8' })
+    .filter((name) => name.endsWith('.js.map'))
+    .map((name) => path.join(site, name.replace(/\.map$/, '')));
   requireOnlyShippedCode(
-    scripts.flatMap((script) => sourcesOf(script, 'web')),
+    bundles.flatMap((bundle) => sourcesOf(bundle, 'web')),
     'web/index.ts',
   );
-  const first = scripts.filter((script) => sourcesOf(script, 'web').includes('web/index.ts'));
-  for (const script of scripts) rmSync(`${script}.map`);
+  for (const bundle of bundles) rmSync(`${bundle}.map`);
 
+  const page = readFileSync(path.join(site, 'index.html'), 'utf8');
+  const first = scripts.filter((script) => page.includes(path.basename(script)));
   const size = gzippedKilobytes(first);
   console.log(
     `browser: ${size} kB gzipped at the start, of ${gzippedKilobytes(scripts)}, in dist/web`,

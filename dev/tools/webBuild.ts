@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
+import compression from 'compression';
 import express from 'express';
 import { exportSite } from './exportSite';
 import { ROOT, type Sandbox } from './sandbox';
@@ -50,6 +51,7 @@ export async function serveWebBuild(sandbox: Sandbox, built?: string): Promise<v
       /-\w+\.js$/.test(file) && response.set('Content-Encoding', 'gzip'),
   });
   const app = express()
+    .use(compression())
     .use(files)
     .use((_, response) => response.sendFile('index.html', { root }));
   await serve(sandbox, 'app', app);
