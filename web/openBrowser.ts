@@ -15,19 +15,22 @@ import { followOfflineMode } from './device/network';
 import { preparePage } from './device/page';
 import { leadWhileInUse } from './device/tabs';
 import { joinVisit } from './device/visit';
+import { previewFeed } from './previewFeed';
 import { fetchTexts } from './texts';
 
 const STAYS_SIGNED_IN = 'tilia:staysSignedIn';
 
 const NEEDS_NO_SIGN_IN = /^\/(welcome|name|home|rules|phone|code|taken|owner|legal|invitation)\b/;
 
+export type Connect = (session: Persistence, databaseWanted: Promise<void>) => Backend;
+
 /**
  * Prepares the page, and returns the services of a browser. One that is not `maybeShared` stays
  * signed in without asking, as a phone does.
  */
 export async function openBrowser(
-  connect: (session: Persistence) => Promise<Backend>,
-  { maybeShared = true, connectAfter = backendWanted } = {},
+  loadBackend: () => Promise<Connect>,
+  { maybeShared = true } = {},
 ): Promise<Pick<AppServices, 'backend' | 'device' | 'textsIn'>> {
   const staysSignedIn = () => !maybeShared || localStorage.getItem(STAYS_SIGNED_IN) !== null;
   async function session(): Promise<Persistence> {
@@ -35,6 +38,8 @@ export async function openBrowser(
     return staysSignedIn() ? browserLocalPersistence : browserSessionPersistence;
   }
 
+  // Its script arrives while the first screen is drawn, and runs only once it is wanted.
+  const connect = importWithRetry(loadBackend);
   preparePage();
   supportKeyboard();
   watchForFiles();
@@ -45,7 +50,8 @@ export async function openBrowser(
   });
 
   const files = await openFiles(await joinVisit(staysSignedIn()), staysSignedIn);
-  const backend = connectAfter.then(() => importWithRetry(() => session().then(connect)));
+  const feedShown = backendWanted.then(previewFeed);
+  const backend = backendWanted.then(async () => (await connect)(await session(), feedShown));
   leadWhileInUse();
 
   async function setStaysSignedIn(stays: boolean): Promise<void> {

@@ -1,5 +1,4 @@
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { DEV_PROJECT } from '@/dev/ports';
@@ -7,10 +6,20 @@ import { connectBackend, type Backend } from '@/lib/api/backend';
 
 import type { DevMachine } from './machine';
 
-export function connectEmulators({ host, ports }: DevMachine, session: Persistence): Backend {
-  const backend = connectBackend({ projectId: DEV_PROJECT, apiKey: 'unchecked' }, session);
+const PROJECT = { projectId: DEV_PROJECT, apiKey: 'unchecked' };
+
+export function connectEmulators(
+  { host, ports }: DevMachine,
+  session: Persistence,
+  databaseWanted?: Promise<void>,
+): Backend {
+  const backend = connectBackend(PROJECT, session, databaseWanted);
   connectAuthEmulator(backend.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
-  connectFirestoreEmulator(backend.firestore, host, ports.firestore);
   connectFunctionsEmulator(backend.functions, host, ports.functions);
-  return backend;
+  const database = backend.database.then(async (loaded) => {
+    const { connectFirestoreEmulator } = await import('firebase/firestore');
+    connectFirestoreEmulator(loaded.firestore, host, ports.firestore);
+    return loaded;
+  });
+  return { ...backend, database };
 }

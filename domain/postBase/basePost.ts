@@ -14,6 +14,9 @@ import { isUnlisted, type Phase, type Schedule } from './schedule';
 export const SECTIONS = ['feed', 'help', 'market'] as const;
 export type Section = (typeof SECTIONS)[number];
 
+/** More than fit on a phone's screen. */
+export const CARDS_AT_START = 6;
+
 export type AuthorGroup = Pick<Group, 'name' | 'kind' | 'portraitImageUrl' | 'officialFor'>;
 
 export function authorGroupOf({ name, kind, portraitImageUrl, officialFor }: Group): AuthorGroup {

@@ -4,7 +4,7 @@ import { id } from '../fields';
 import type { SaveResult } from '../postBase/basePost';
 import { baseInput } from '../postBase/input';
 import { TYPE_FIELDS } from './definitions';
-import { POST_TYPES } from './post';
+import { POST_TYPES, type Post } from './post';
 
 const postVersion = baseInput.extend({ type: z.enum(POST_TYPES), ...TYPE_FIELDS });
 
@@ -28,3 +28,6 @@ export const markPostCall = contract(
   'markPost',
   z.strictObject({ postId: id, mark: id }),
 ).returning<void>();
+
+/** The top of the caller's feed, for a browser that has not loaded Firestore yet. */
+export const firstPostsCall = contract('firstPosts', z.strictObject({})).returning<Post[]>();

@@ -1,10 +1,10 @@
 import { type CodeRequest, type HomeInput, type SignInRequest } from '@/domain/accounts/signIn';
 import type { Account, User, UserSettings } from '@/domain/accounts/user';
 import { chooseHome, type Municipality, type Region } from '@/domain/regions';
+import { services } from '@/lib/services';
 import type { Source } from '@/lib/sync/source';
 
-import { call, request } from './call';
-import { firebase } from './connection';
+import { call, request, requestTo } from './call';
 import type { Filter } from './query';
 import { asStored, documentSource } from './sources';
 
@@ -26,7 +26,7 @@ export async function requestCode(request: CodeRequest): Promise<{ isRationed: b
 }
 
 export function signInWithToken(token: string): Promise<unknown> {
-  return request(({ signInWithCustomToken, auth }) => signInWithCustomToken(auth, token));
+  return requestTo(services().backend, ({ signIn }) => signIn(token));
 }
 
 export async function signInWithCode(request: SignInRequest): Promise<Account> {
@@ -55,17 +55,17 @@ export async function isAccountDeleted(userId: string): Promise<boolean> {
 }
 
 export async function backendUserId(): Promise<string | undefined> {
-  const { auth } = await firebase();
+  const { auth } = await services().backend;
   await auth.authStateReady();
   return auth.currentUser?.uid;
 }
 
 export async function signOutOfBackend(): Promise<void> {
-  await (await firebase()).auth.signOut();
+  await (await services().backend).auth.signOut();
 }
 
 export async function onBackendUser(listener: (userId: string | null) => void): Promise<void> {
-  (await firebase()).auth.onAuthStateChanged((user) => listener(user?.uid ?? null));
+  (await services().backend).auth.onAuthStateChanged((user) => listener(user?.uid ?? null));
 }
 
 export function userSource(userId: string): Source<User> {

@@ -1,15 +1,24 @@
+/** Firebase's Auth and Functions. Other files get them from `services().backend`. */
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import {
   getReactNativePersistence,
   initializeAuth,
+  signInWithCustomToken,
   type Auth,
   type Persistence,
 } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore';
-import { getFunctions, type Functions } from 'firebase/functions';
+import {
+  getFunctions,
+  httpsCallable,
+  type Functions,
+  type HttpsCallable,
+} from 'firebase/functions';
 
 import { SERVER_LOCATION } from '@/domain/deployment';
 import type { SecretStore } from '@/lib/device/types';
+import { importWithRetry } from '@/lib/loading';
+
+import type { Database } from './database';
 
 // The package's React Native build has this function, but its published types are the browser's.
 declare module 'firebase/auth' {
@@ -18,19 +27,32 @@ declare module 'firebase/auth' {
 
 export interface Backend {
   auth: Auth;
-  firestore: Firestore;
   functions: Functions;
+  signIn(token: string): Promise<unknown>;
+  callable(path: string): HttpsCallable;
+  database: Promise<Database>;
 }
 
 export function sessionIn(secrets: SecretStore): Persistence {
   return getReactNativePersistence(secrets);
 }
 
-export function connectBackend(project: FirebaseOptions, session: Persistence): Backend {
+/** Firestore is a script of its own, which a browser loads only once it is `databaseWanted`. */
+export function connectBackend(
+  project: FirebaseOptions,
+  session: Persistence,
+  databaseWanted = Promise.resolve(),
+): Backend {
   const app = initializeApp(project);
+  const auth = initializeAuth(app, { persistence: session });
+  const functions = getFunctions(app, SERVER_LOCATION);
   return {
-    auth: initializeAuth(app, { persistence: session }),
-    firestore: getFirestore(app),
-    functions: getFunctions(app, SERVER_LOCATION),
+    auth,
+    functions,
+    signIn: (token) => signInWithCustomToken(auth, token),
+    callable: (path) => httpsCallable(functions, path),
+    database: databaseWanted
+      .then(() => importWithRetry(() => import('./database')))
+      .then(({ openDatabase }) => openDatabase(app)),
   };
 }

@@ -5,9 +5,9 @@ import { SECOND, withDeadline } from '@/domain/durations';
 import { isRefusalCode, Refusal, type RefusalDetails } from '@/domain/refusal';
 import { services } from '@/lib/services';
 
-import { firebase, reconnectNow } from './connection';
+import { database, reconnectNow } from './connection';
 import type { CallName, InputOf, ResultOf } from './contracts';
-import type { Sdk } from './sdk';
+import type { Database } from './database';
 
 const ANSWER_DEADLINE = 20 * SECOND;
 
@@ -16,14 +16,22 @@ export async function call<Name extends CallName>(
   name: Name,
   input: InputOf<Name>,
 ): Promise<ResultOf<Name>> {
-  const { data } = await request(({ callable }) => callable(pathOfCall({ name }))(input));
+  const path = pathOfCall({ name });
+  const { data } = await requestTo(services().backend, ({ callable }) => callable(path)(input));
   return data as ResultOf<Name>;
 }
 
+export function request<Result>(send: (sdk: Database) => Promise<Result>): Promise<Result> {
+  return requestTo(database(), send);
+}
+
 /** Waits a bounded time for any request to Firebase, and turns its failure into a `Refusal`. */
-export function request<Result>(send: (sdk: Sdk) => Promise<Result>): Promise<Result> {
+export function requestTo<Sdk, Result>(
+  loading: Sdk | Promise<Sdk>,
+  send: (sdk: Sdk) => Promise<Result>,
+): Promise<Result> {
   // In two steps, so that a request which gave up waiting for the SDK is not sent after all.
-  const answer = withDeadline(firebase(), ANSWER_DEADLINE).then((sdk) =>
+  const answer = withDeadline(Promise.resolve(loading), ANSWER_DEADLINE).then((sdk) =>
     withDeadline(send(sdk), ANSWER_DEADLINE),
   );
   return answer.catch((error: FirebaseError) => {

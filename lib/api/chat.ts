@@ -10,7 +10,7 @@ import { isRefusal, Refusal } from '@/domain/refusal';
 import type { Identified, Source } from '@/lib/sync/source';
 import { call, request } from './call';
 import { changedRows } from './fromCache';
-import type { Sdk } from './sdk';
+import type { Database } from './database';
 import {
   asStored,
   documentSource,
@@ -83,7 +83,7 @@ const isForbidden = (error: unknown): boolean => isRefusal(error, 'forbidden');
 
 export async function sendMessage(content: MessageContent, sender: User): Promise<void> {
   const author = { id: sender.id, name: fullName(sender) };
-  const refIn = (sdk: Sdk) => sdk.documentAt('messages', content.id);
+  const refIn = (sdk: Database) => sdk.documentAt('messages', content.id);
   await request((sdk) => sdk.setDoc(refIn(sdk), newMessage(content, author, sdk.serverTimestamp())))
     .catch((error: unknown) => {
       // The rules also refuse a message that is already there, and only that one can be read.
@@ -95,7 +95,7 @@ export async function sendMessage(content: MessageContent, sender: User): Promis
     });
 }
 
-function changeChatState(userId: string, changes: (sdk: Sdk) => DocumentData): Promise<void> {
+function changeChatState(userId: string, changes: (sdk: Database) => DocumentData): Promise<void> {
   return request((sdk) =>
     sdk.setDoc(sdk.documentAt('chatStates', userId), changes(sdk), { merge: true }),
   );

@@ -2,7 +2,7 @@
 import type { DocumentSnapshot } from 'firebase/firestore';
 import { SECOND } from '@/domain/durations';
 import type { Identified, PageObserver } from '@/lib/sync/source';
-import { firebase } from './connection';
+import { database } from './connection';
 import { listenToAll } from './listeners';
 import type { QueryDescription } from './query';
 
@@ -35,7 +35,7 @@ export function topRows<Row extends Identified>(count: number): FromCache<Row> {
     let isStopped = false;
 
     async function areAllThere(after: Row, rest: Row[]): Promise<boolean> {
-      const { getCountFromServer, queryOf } = await firebase();
+      const { getCountFromServer, queryOf } = await database();
       const between = { startAfter: cursorAt(after), endAt: cursorAt(rest.at(-1) ?? after) };
       const answer = await getCountFromServer(queryOf({ ...query, ...between, limit: undefined }));
       return answer.data().count === rest.length;

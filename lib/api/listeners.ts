@@ -3,9 +3,9 @@ import type { DocumentSnapshot, FirestoreError, QuerySnapshot } from 'firebase/f
 import { services } from '@/lib/services';
 import type { PageObserver } from '@/lib/sync/source';
 
-import { firebase } from './connection';
+import { database } from './connection';
+import type { Database } from './database';
 import type { QueryDescription } from './query';
-import type { Sdk } from './sdk';
 
 type Connection = Omit<PageObserver<unknown>, 'onPage'>;
 
@@ -19,7 +19,7 @@ interface Observer<Snapshot> {
 
 /** Passes on only what the server confirmed: an offline snapshot may be empty or partial. */
 function listen<Snapshot extends DocumentSnapshot | QuerySnapshot>(
-  subscribe: (sdk: Sdk, observer: Observer<Snapshot>) => () => void,
+  subscribe: (sdk: Database, observer: Observer<Snapshot>) => () => void,
   connection: Connection,
   onAnswer: (snapshot: Snapshot) => void,
 ): () => void {
@@ -41,7 +41,7 @@ function listen<Snapshot extends DocumentSnapshot | QuerySnapshot>(
   };
 
   let unsubscribe: (() => void) | undefined;
-  firebase()
+  database()
     .then((sdk) => {
       if (isWanted) unsubscribe = subscribe(sdk, observer);
     })
@@ -49,7 +49,7 @@ function listen<Snapshot extends DocumentSnapshot | QuerySnapshot>(
   return () => {
     isWanted = false;
     // It waits as a start does, so that starts and stops reach Firestore in their order.
-    void firebase().then(() => unsubscribe?.());
+    void database().then(() => unsubscribe?.());
   };
 }
 

@@ -7,7 +7,7 @@ import {
 } from '@/domain/accounts/audiences';
 import { municipalityOf, type Account, type User } from '@/domain/accounts/user';
 import { MAX_ALTERNATIVES } from '@/domain/chunks';
-import { EVERYONE, type SaveResult } from '@/domain/postBase/basePost';
+import { CARDS_AT_START, EVERYONE, type SaveResult } from '@/domain/postBase/basePost';
 import type { PostInput } from '@/domain/posts/calls';
 import type { OwnAnswers } from '@/domain/postBase/ownAnswers';
 import { decodePost, typesListedAs, type Post, type PostType } from '@/domain/posts/post';
@@ -47,9 +47,6 @@ function typeFilter(chosen: PostType | 'all'): Filter[] {
   return chosen === 'all' ? [] : [['type', 'in', typesListedAs(chosen)]];
 }
 
-/** More than fit on a phone's screen. */
-const CARDS_AT_START = 6;
-
 export function sectionSource(
   account: Account,
   section: 'feed' | 'help',
@@ -61,6 +58,10 @@ export function sectionSource(
     ...typeFilter(type),
   ];
   return newestPosts(followedAudiences(account), filters, { fromCache: topRows(CARDS_AT_START) });
+}
+
+export async function firstPosts(): Promise<Post[]> {
+  return (await call('firstPosts', {})).map(decodePost);
 }
 
 /** What the municipalities under My region say in public. One query can name 30 of them. */

@@ -83,6 +83,12 @@ export class LiveList<Row extends Identified> {
     this.watches.splice(0).forEach((watch) => watch.stop());
   }
 
+  /** Shows the first rows, got another way, unless the listener has answered already. */
+  preview = (rows: Row[]): void => {
+    const state = this.store.getState();
+    if (this.isRunning && !state.known) this.publish({ ...state, rows, known: true });
+  };
+
   loadMore = (): void => {
     this.wantsMore = true;
     this.watchWhatIsWanted();

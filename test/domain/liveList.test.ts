@@ -79,6 +79,24 @@ test('a long scroll reads each row once, and keeps few listeners', () => {
   expect(db.listeners.size).toBe(4);
 });
 
+test('a preview shows until the answer, and never after it or once the list is closed', () => {
+  const db = database([1, 3]);
+  const list = listFor(db.source);
+  holdList(list);
+  list.preview([rowOf(1), rowOf(2)]);
+  expect(list.store.getState()).toMatchObject({ rows: [rowOf(1), rowOf(2)], status: 'loading' });
+  db.answer();
+  list.preview([rowOf(2)]);
+  expect(list.store.getState().rows).toEqual(db.rows);
+
+  const unanswered = database([], 'others');
+  const closed = listFor(unanswered.source);
+  holdList(closed);
+  closeAllLists();
+  closed.preview([rowOf(1)]);
+  expect(unanswered.afterRestart().known).toBe(false);
+});
+
 test('a change to one row replaces only that row', () => {
   const db = database([1, 2, 3]);
   const list = open(db);

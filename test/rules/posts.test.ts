@@ -1,10 +1,13 @@
 import { DAY } from '@/domain/durations';
 import { saveComment } from '@/functions/src/comments/saveComment';
-import { comments, posts } from '@/functions/src/core/collections';
+import { comments, posts, regions, users } from '@/functions/src/core/collections';
 import { castVote } from '@/functions/src/polls/castVote';
+import { firstPosts } from '@/functions/src/posts/firstPosts';
+import { sectionSource } from '@/lib/api/posts';
 
+import { rowsOf, takePhoneOf } from '../support/lists';
 import { castOfPeople, whoMay } from '../support/rules';
-import { server } from '../support/server';
+import { read, server } from '../support/server';
 import { publish } from '../support/village';
 
 let village, people;
@@ -75,4 +78,24 @@ test('a vote is secret, even from the author of the poll', async () => {
   expect(await whoMayRead(path)).toEqual(['owner']);
   expect(await whoMay(people, (db) => db.doc(path).update({ optionId: '1' }))).toEqual([]);
   expect(await whoMay(people, (db) => db.collectionGroup('votes').get())).toEqual([]);
+});
+
+test('firstPosts answers the top of the feed, also for more groups than one query can name', async () => {
+  const reader = await (await server.foundVillage()).resident('Vreni');
+  const ref = users().doc(reader.id);
+  const groups = Array.from({ length: 40 }, (_, index) => `group:club${index}`);
+  await ref.update({ audiences: [...(await read(ref)).audiences, ...groups] });
+  for (const among of [[0], [39], [0, 39], [], [39], [], [0, 39], [0]]) {
+    server.time += 1;
+    const { id } = await publish(reader);
+    const audiences = among.map((index) => groups[index]);
+    if (among.length > 0) await posts().doc(id).update({ audiences });
+  }
+
+  const user = await read(ref);
+  const account = { user, region: await read(regions().doc(user.regionId)) };
+  takePhoneOf(reader);
+  const feed = await rowsOf(sectionSource(account, 'feed', 'all'));
+  expect(feed).toHaveLength(8);
+  expect(await reader.call(firstPosts, {})).toEqual(feed.slice(0, 6));
 });

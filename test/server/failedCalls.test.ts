@@ -1,6 +1,6 @@
 /** The app's calls through Firebase's own SDK, against what Google answers in Tilia's place. */
 import { initializeApp } from 'firebase/app';
-import { getFunctions } from 'firebase/functions';
+import { getFunctions, httpsCallable } from 'firebase/functions';
 import { call } from '@/lib/api/call';
 import { provideServices } from '@/lib/services';
 import { serveFunctions } from '../support/http';
@@ -11,7 +11,7 @@ const refusalOfCall = () => call('savePost', {}).catch(({ code }) => code);
 
 beforeAll(async () => {
   const functions = getFunctions(initializeApp({}), await serveFunctions({ api }));
-  provideServices({ backend: { functions }, reportFault });
+  provideServices({ backend: { callable: (path) => httpsCallable(functions, path) }, reportFault });
 });
 beforeEach(() => void reportFault.mockClear());
 

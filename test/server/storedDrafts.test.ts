@@ -10,7 +10,7 @@ import { useSession } from '@/lib/stores/session';
 import { readStored } from '@/lib/sync/storedJson';
 import { newDisk } from '../support/disk';
 import { RELEASE_1_0, RELEASE_1_1, RELEASE_2_0 } from '../support/fixtures';
-import { clientOf } from '../support/rules';
+import { backendOf } from '../support/lists';
 import { read, server } from '../support/server';
 import { endpointNamed } from '../support/validCalls';
 
@@ -30,7 +30,7 @@ function startAppWith(stored) {
   const files = newDisk(Object.entries(stored).map(([path, data]) => [path, JSON.stringify(data)]));
   call.mockImplementation((name, input) => owner.call(endpointNamed(name), input));
   provideServices({
-    backend: { firestore: clientOf(owner) },
+    backend: backendOf(owner),
     device: { files },
     media: {
       upload: async ({ uri }) => files.read(uri) && `https://media.test/${owner.id}/table.jpg`,

@@ -1,10 +1,13 @@
+import { databaseOn } from '@/lib/api/database';
 import { provideServices } from '@/lib/services';
 
 import { clientOf } from './rules';
 
+export const backendOf = (person) => ({ database: databaseOn(clientOf(person)) });
+
 /** From now on the app's own queries go out as that person's. */
 export function takePhoneOf(person) {
-  provideServices({ backend: { firestore: clientOf(person) }, reportFault: console.error });
+  provideServices({ backend: backendOf(person), reportFault: console.error });
 }
 
 function pageAfter(source, after) {

@@ -104,6 +104,7 @@ export const VALID_CALLS = [
   ['exportCalendar', beat, { postId: 'fair' }],
   ['exportData', beat, {}],
   ['followGroup', mona, { groupId: 'council', following: true }],
+  ['firstPosts', anna, {}],
   ['groupsOfPerson', beat, { userId: 'anna' }],
   ['giveAllClear', anna, { postId: 'alert' }],
   [

@@ -1,7 +1,6 @@
-import type { Persistence } from 'firebase/auth';
 import type { Language } from '@/domain/language';
 import { useSignUp } from '@/lib/stores/signUp';
-import { noteAddress, openBrowser } from '@/web/openBrowser';
+import { noteAddress, openBrowser, type Connect } from '@/web/openBrowser';
 import { functionsOriginOn, machineServing } from '../machine';
 import { localPush } from '../push';
 import { startDevApp, type DevServices } from '../startDevApp';
@@ -17,32 +16,29 @@ const machine = machineServing(location.origin);
 /** The preview stands for a phone, unless this entry asks for the release's way of signing in. */
 const maybeShared = localStorage.getItem('tilia:sharedComputer') !== null;
 
-const connect = async (session: Persistence) =>
-  (await import('../emulators')).connectEmulators(machine, session);
-
-/** A session that is handed in must be stored before the first screen. */
-const connectAfter = window.tiliaCredentials && Promise.resolve();
+async function loadBackend(): Promise<Connect> {
+  const { connectEmulators } = await import('../emulators');
+  return connectEmulators.bind(null, machine);
+}
 
 applyTextSize();
 onSystemEvent('tilia:answers', useSignUp.setState);
-void openBrowser(connect, { maybeShared, connectAfter }).then(
-  async ({ backend, device, textsIn }) => {
-    const services: DevServices = {
-      backend,
-      functionsOrigin: functionsOriginOn(machine),
-      device: { ...device, notifications, shareText, openSettings },
-      // The dev server reads the texts' source, so that an edit shows at once.
-      textsIn: __DEV__
-        ? async (language: Language) => (await import('@/lib/i18n/bundled')).bundledTexts(language)
-        : textsIn,
-      media: mediaOn(machine),
-      push: {
-        ...localPush(device.files),
-        onReceive: (listener) => onSystemEvent('tilia:push', listener),
-      },
-    };
-    await storeHandedInSession(services);
-    startDevApp(machine, services);
-    noteAddress();
-  },
-);
+void openBrowser(loadBackend, { maybeShared }).then(async ({ backend, device, textsIn }) => {
+  const services: DevServices = {
+    backend,
+    functionsOrigin: functionsOriginOn(machine),
+    device: { ...device, notifications, shareText, openSettings },
+    // The dev server reads the texts' source, so that an edit shows at once.
+    textsIn: __DEV__
+      ? async (language: Language) => (await import('@/lib/i18n/bundled')).bundledTexts(language)
+      : textsIn,
+    media: mediaOn(machine),
+    push: {
+      ...localPush(device.files),
+      onReceive: (listener) => onSystemEvent('tilia:push', listener),
+    },
+  };
+  await storeHandedInSession(services);
+  startDevApp(machine, services);
+  noteAddress();
+});

@@ -1,6 +1,7 @@
 import type { Area } from '../core/area';
 import { leaveLists } from '../postBase/settling';
 import { clearUpAfterPosts, deletePost } from './deletePost';
+import { firstPosts } from './firstPosts';
 import { withdrawNotifications } from './hiddenPosts';
 import { markPost } from './markPost';
 import { pinPost } from './pinPost';
@@ -12,6 +13,7 @@ import { thankPost } from './thankPost';
 
 export const postsArea: Area = {
   endpoints: [
+    firstPosts,
     savePost,
     markPost,
     pinPost,

@@ -2,9 +2,11 @@
 import { ENQUIRY_STATES } from '@/domain/chat/enquiry';
 import { threadIdOf } from '@/domain/chat/thread';
 import { DAY } from '@/domain/durations';
+import { CARDS_AT_START } from '@/domain/postBase/basePost';
 import { exportCalendar } from '@/functions/src/calendars/exportCalendar';
 import { calendarFeed } from '@/functions/src/calendars/subscription';
 import { groups as storedGroups, regions, users } from '@/functions/src/core/collections';
+import { firstPosts } from '@/functions/src/posts/firstPosts';
 import { search } from '@/functions/src/search/search';
 import { publicPages } from '@/functions/src/website/publicPages';
 import { websiteFeed } from '@/functions/src/website/websiteFeed';
@@ -141,8 +143,10 @@ export async function listViews(person, { posts, groups, enquiries }) {
     ];
   }
 
+  const feed = rowsOf(sectionSource(account, 'feed', 'all'));
   return [
-    ['feed', rowsOf(sectionSource(account, 'feed', 'all')), followed('news', 'event', 'poll')],
+    ['feed', feed, followed('news', 'event', 'poll')],
+    ['first posts', person.call(firstPosts, {}), (await feed).slice(0, CARDS_AT_START)],
     [
       'help',
       rowsOf(sectionSource(account, 'help', 'all')),

@@ -1,5 +1,5 @@
-/** What the app uses of Firebase. Other files get it from `firebase()`, and import only its types. */
-import { signInWithCustomToken } from 'firebase/auth';
+/** What the app uses of Firestore. Other files get it from `database()`, and import only its types. */
+import type { FirebaseApp } from 'firebase/app';
 import {
   and,
   arrayRemove,
@@ -13,6 +13,7 @@ import {
   getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
+  getFirestore,
   limit,
   onSnapshot,
   or,
@@ -28,9 +29,7 @@ import {
   type Firestore,
   type Query,
 } from 'firebase/firestore';
-import { httpsCallable, type HttpsCallable } from 'firebase/functions';
 
-import type { Backend } from './backend';
 import type { Filter, QueryDescription } from './query';
 
 const UNBOUND = {
@@ -45,25 +44,26 @@ const UNBOUND = {
   onSnapshot,
   serverTimestamp,
   setDoc,
-  signInWithCustomToken,
   updateDoc,
   writeBatch,
 };
 
-export type Sdk = Backend &
-  typeof UNBOUND & {
-    callable(path: string): HttpsCallable;
-    documentAt(collectionPath: string, id: string): DocumentReference;
-    queryOf(description: QueryDescription): Query;
-  };
+export type Database = typeof UNBOUND & {
+  firestore: Firestore;
+  documentAt(collectionPath: string, id: string): DocumentReference;
+  queryOf(description: QueryDescription): Query;
+};
 
-export function sdkFor(backend: Backend): Sdk {
+export function openDatabase(app: FirebaseApp): Database {
+  return databaseOn(getFirestore(app));
+}
+
+export function databaseOn(firestore: Firestore): Database {
   return {
-    ...backend,
     ...UNBOUND,
-    callable: (path) => httpsCallable(backend.functions, path),
-    documentAt: (collectionPath, id) => doc(backend.firestore, collectionPath, id),
-    queryOf: (description) => queryOf(backend.firestore, description),
+    firestore,
+    documentAt: (collectionPath, id) => doc(firestore, collectionPath, id),
+    queryOf: (description) => queryOf(firestore, description),
   };
 }
 
