@@ -126,6 +126,7 @@ test('settings apply at once, and signing out warns of a draft', async ({ villag
   await openSettings(page);
   await tap(page, 'Who sees my posts');
   await tap(page, 'My municipality', 'radio');
+  await expect(control(page, 'Who sees my posts')).toContainText('My municipality');
   await tap(page, 'Back');
   await tap(page, 'Feed', 'tab');
   await tap(page, 'New post');
