@@ -36,7 +36,7 @@ export function LoadingScreen(): ReactElement {
     );
   }
   return (
-    <View style={styles.column}>
+    <View role="main" style={styles.column}>
       {!hasSideBar && (
         <Row>
           <Logo size={44} />
