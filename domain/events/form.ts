@@ -4,12 +4,12 @@ import type { ShiftMove } from '../shifts/calls';
 import { shiftFormOf, type ShiftForm } from '../shifts/form';
 import { movesAsAWhole, shiftOffset } from '../shifts/move';
 import { dayOf, lastMomentOf } from '../time/days';
+import { periodOn } from '../time/wallClock';
 import type { EventInput } from './calls';
 import { answerOptionsOf, type AnswerOptions } from './edit';
 import type { EventTimes } from './event';
 
-const USUAL_START = 19 * HOUR;
-const USUAL_END = 21 * HOUR;
+const USUAL_HOURS = { from: 19 * HOUR, until: 21 * HOUR };
 
 /** While `allDay` is on, the two moments stand for the first and the last day. */
 export interface EventForm extends AnswerOptions {
@@ -88,7 +88,10 @@ function timesIn({ startsAt, endsAt, allDay }: EventForm): EventTimes {
 }
 
 function usualHours(firstDay: number, lastDay: number): Pick<EventForm, 'startsAt' | 'endsAt'> {
-  return { startsAt: firstDay + USUAL_START, endsAt: lastDay + USUAL_END };
+  return {
+    startsAt: periodOn(firstDay, USUAL_HOURS).startsAt,
+    endsAt: periodOn(lastDay, USUAL_HOURS).endsAt,
+  };
 }
 
 /** `Number` alone would read "1.000" as one. */

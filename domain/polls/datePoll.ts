@@ -3,7 +3,7 @@ import { HOUR } from '../durations';
 import { isShown, mayManage, type BasePost } from '../postBase/basePost';
 import { refuseUnless } from '../refusal';
 import { dayOf, type Period } from '../time/days';
-import { movedToDay } from '../time/wallClock';
+import { movedToDay, periodOn } from '../time/wallClock';
 import type { DatePollInput } from './calls';
 import { countVoters, isOpen, type Poll, type PollOption, type PollPost } from './poll';
 
@@ -61,7 +61,7 @@ export function chosenDate({ options, chosen }: DatePoll): DateOption | undefine
 
 /** Where the picker opens for one more date: a day after the last, at the same time. */
 export function suggestedDate(dates: number[], now: number): number {
-  const last = dates.at(-1) ?? dayOf(now) + USUAL_START;
+  const last = dates.at(-1) ?? periodOn(now, { from: USUAL_START, until: USUAL_START }).startsAt;
   return movedToDay({ startsAt: last, endsAt: last }, dayOf(last, 1)).startsAt;
 }
 

@@ -2,6 +2,7 @@ import { HOUR } from '@/domain/durations';
 import { eventInput } from '@/domain/events/calls';
 import { revisedEvent } from '@/domain/events/event';
 import { blankEventForm, eventFormOf, eventInputOf } from '@/domain/events/form';
+import { suggestedDate } from '@/domain/polls/datePoll';
 import { overlaps, restOfWeek, weeksOf, wholeMonth } from '@/domain/time/days';
 
 const at = Date.parse;
@@ -61,4 +62,15 @@ test('a last day before the first is refused', () => {
 test.each(['0', '-3', '2.5', '1.000', 'ten', '5001'])('a maximum of %s is refused', (text) => {
   const { error } = eventInput.safeParse(inputOf({ maxParticipants: text }));
   expect(error.issues).toMatchObject([{ path: ['maxParticipants'], message: 'maximumInvalid' }]);
+});
+
+test.each([
+  ['2027-03-27', '2027-03-28T19:00+02:00'],
+  ['2027-03-28', '2027-03-29T19:00+02:00'],
+  ['2027-10-30', '2027-10-31T19:00+01:00'],
+  ['2027-10-31', '2027-11-01T19:00+01:00'],
+])('on %s, around a change of the clocks, a new date is proposed for 19:00', (today, proposed) => {
+  const [now, startsAt] = [at(today), at(proposed)];
+  expect(blankEventForm(now)).toMatchObject({ startsAt, endsAt: startsAt + 2 * HOUR });
+  expect(suggestedDate([], now)).toBe(startsAt);
 });
