@@ -12,11 +12,11 @@ test('acceptance 12: a deleted account is a former member, and no neighbour', as
 }) => {
   const leaver = await village.resident('Zora Zumstein');
   await publish(leaver, { title: 'Farewell' });
-  const [zora, beat] = [await phoneOf(leaver), await phoneOf(await village.resident('Beat'))];
+  const beat = await phoneOf(await village.resident('Beat'));
   await beat.goto('/neighbours');
   await expect(shown(beat, 'Zora Zumstein')).toBeVisible();
 
-  await zora.goto('/settings');
+  const zora = await phoneOf(leaver, { at: '/settings' });
   await tap(zora, 'Delete account');
   await tap(zora, 'Delete my account');
   await tap(zora.getByRole('dialog'), 'Delete');
@@ -32,9 +32,8 @@ test('a resident moves, changes their number, and finds both in their export', a
   phoneOf,
 }) => {
   const anna = await village.resident('Anna');
-  const page = await phoneOf(anna);
+  const page = await phoneOf(anna, { at: '/settings' });
   const phone = newPhone();
-  await page.goto('/settings');
 
   await tap(page, /^I have moved/);
   await fill(page, 'Postal code', village.matzendorf.postalCodes[0]);
@@ -68,8 +67,7 @@ test('before a deletion, a group’s only owner is led to hand it over', async (
   const choir = await foundGroup(ruedi, { name: 'Choir' });
   await admit(ruedi, band.id, beat);
   await admit(ruedi, choir.id, beat, 'owner');
-  const page = await phoneOf(ruedi);
-  await page.goto('/settings/delete');
+  const page = await phoneOf(ruedi, { at: '/settings/delete' });
 
   await expect(shown(page, 'Hand your group over first')).toBeVisible();
   await expect(shown(page, 'Choir')).toBeHidden();

@@ -8,8 +8,8 @@ test.beforeEach(async ({ village, phoneOf }) => {
   const [president, member] = [await village.resident('Ruedi'), await village.resident('Heidi')];
   const band = await foundGroup(president, { name: 'Band' });
   await admit(president, band.id, member);
-  [ruedi, heidi] = [await phoneOf(president), await phoneOf(member)];
-  await ruedi.goto(`/group/${band.id}?tab=forum`);
+  ruedi = await phoneOf(president, { at: `/group/${band.id}?tab=forum` });
+  heidi = await phoneOf(member);
   await tap(ruedi, 'Write in the forum');
 });
 

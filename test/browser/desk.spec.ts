@@ -71,8 +71,10 @@ test('a clerk answers a chat by keyboard, and drops and pastes into a post', asy
 });
 
 test('a date is typed key by key, and typed over', async ({ village, phoneOf }) => {
-  const page = await phoneOf(await village.resident('Sandra'), DESK);
-  await page.goto('/compose?type=event');
+  const page = await phoneOf(await village.resident('Sandra'), {
+    ...DESK,
+    at: '/compose?type=event',
+  });
   // Day and month are alike, since their order depends on the browser's language.
   for (const [keys, date] of Object.entries({ '03032037': '2037-03-03', 11112038: '2038-11-11' })) {
     await control(page, 'Title', 'textbox').press('Tab');
@@ -86,8 +88,10 @@ test('a mistake scrolls into view, and a second Enter answers no question', asyn
   village,
   phoneOf,
 }) => {
-  const page = await phoneOf(await village.resident('Sandra'), DESK);
-  await page.goto('/compose?type=event');
+  const page = await phoneOf(await village.resident('Sandra'), {
+    ...DESK,
+    at: '/compose?type=event',
+  });
   await fill(page, 'Title', 'Assembly');
   await fill(page, 'Place', 'Hall');
   await tap(page, 'More options');
@@ -109,8 +113,7 @@ test('a mistake scrolls into view, and a second Enter answers no question', asyn
 test('two tabs send each draft once, and sign out together', async ({ village, phoneOf }) => {
   const [anna, beat] = await Promise.all([village.resident('Anna'), village.resident('Beat')]);
   const threadId = await chatBetween(anna, beat);
-  const first = await phoneOf(anna, DESK);
-  await first.goto(threadLink(threadId));
+  const first = await phoneOf(anna, { ...DESK, at: threadLink(threadId) });
   const second = await newTab(first, threadLink(threadId));
   for (const tab of [first, second]) await control(tab, 'Your message', 'textbox').waitFor();
 

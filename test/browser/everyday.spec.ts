@@ -10,8 +10,7 @@ test('a message is quoted, reacted to, corrected and deleted', async ({ village,
   const [resident, beat] = [await village.resident('Anna'), await village.resident('Beat')];
   const threadId = await chatBetween(beat, resident);
   await say(devServices, beat, { threadId, text: 'When do we meet?' });
-  const anna = await phoneOf(resident);
-  await anna.goto(threadLink(threadId));
+  const anna = await phoneOf(resident, { at: threadLink(threadId) });
 
   await shown(anna, 'When do we meet?').click();
   await tap(anna, '👍', 'radio');

@@ -37,8 +37,7 @@ test('a guest goes from an invitation to answering for a child, and the presiden
   await tap(page, 'Leave group');
   await expect(question).toContainText('This also takes Noah out of the group.');
 
-  const president = await phoneOf(ruedi);
-  await president.goto(`/post/${post.id}`);
+  const president = await phoneOf(ruedi, { at: `/post/${post.id}` });
   await expect(shown(president, '1 of 10 going')).toBeVisible();
   await tap(president, 'Who is coming');
   await expect(control(president, 'Noah')).toContainText('In the care of Mirjam Wyss');

@@ -205,8 +205,7 @@ test.describe('a club with one owner', () => {
     const internal = { authorGroupId: groupId, visibility: 'groupInternal', groupIds: [groupId] };
     const { title } = await publish(ruedi, internal);
     await anna.call(changeMembership, { groupId, action: 'join' });
-    const page = await phoneOf(ruedi);
-    await page.goto(`/group/${groupId}?tab=members`);
+    const page = await phoneOf(ruedi, { at: `/group/${groupId}?tab=members` });
     await expect(control(page, 'Invite members')).toBeVisible();
     for (const label of ['Requests to join, 1 new', 'Approve', 'Back']) await tap(page, label);
     await tap(page, 'Posts', 'tab');
@@ -216,8 +215,7 @@ test.describe('a club with one owner', () => {
 
   test('is handed over before that owner leaves', async ({ phoneOf }) => {
     await admit(ruedi, groupId, anna);
-    const page = await phoneOf(ruedi);
-    await page.goto(`/group/${groupId}?tab=portrait`);
+    const page = await phoneOf(ruedi, { at: `/group/${groupId}?tab=portrait` });
     await tap(page, 'Leave group');
     await answer(page, 'Choose someone');
     for (const label of ['Manage Anna Muster', 'Make an owner']) await tap(page, label);
@@ -234,8 +232,7 @@ test.describe('a club with one owner', () => {
   }) => {
     await admit(ruedi, groupId, anna, 'admin');
     await ruedi.call(deleteAccount, {});
-    const page = await phoneOf(anna);
-    await page.goto(`/group/${groupId}?tab=portrait`);
+    const page = await phoneOf(anna, { at: `/group/${groupId}?tab=portrait` });
     await expect(shown(page, 'Former member')).toBeVisible();
     await tap(page, 'Choose someone');
     await tap(page, 'Anna Muster', 'radio');
@@ -247,8 +244,7 @@ test.describe('a club with one owner', () => {
   test('tells its members whom to ask when there is no heir', async ({ phoneOf }) => {
     await admit(ruedi, groupId, anna, 'editor');
     await ruedi.call(deleteAccount, {});
-    const page = await phoneOf(anna);
-    await page.goto(`/group/${groupId}`);
+    const page = await phoneOf(anna, { at: `/group/${groupId}` });
     await expect(shown(page, /Would you take it on\? Ask /)).toBeVisible();
     await expect(control(page, 'Post as the group')).toBeHidden();
   });
@@ -260,8 +256,7 @@ test('an admin learns why the website’s page is empty, and opens it', async ({
 }) => {
   const ruedi = await village.resident('Ruedi');
   const { id } = await foundGroup(ruedi);
-  const page = await phoneOf(ruedi);
-  await page.goto(`/group/${id}/website`);
+  const page = await phoneOf(ruedi, { at: `/group/${id}/website` });
   await tap(page, 'Show the addresses');
   await expect(shown(page, 'The page shows only the posts that you mark')).toBeVisible();
   const [newTab] = await Promise.all([

@@ -15,8 +15,7 @@ test('an outsider signs up with the president’s code, waits, is let in and lea
   await publish(ruedi, { title: 'For the village' });
   await publish(ruedi, { title: 'For the band', visibility: 'groupInternal', groupIds: [groupId] });
 
-  const president = await phoneOf(ruedi);
-  await president.goto(`/group/${groupId}/admin`);
+  const president = await phoneOf(ruedi, { at: `/group/${groupId}/admin` });
   await tap(president, 'Invite members');
   const code = await president.getByText(/^\w{5}-\w{5}$/).innerText();
 
@@ -56,8 +55,7 @@ test('a resident is told of a replaced link, and joins with the new one', async 
   const old = await ruedi.call(invitation, { groupId, joinMode: 'open' });
   const { url } = await ruedi.call(invitation, { groupId, rotate: true });
 
-  const page = await phoneOf(await village.resident('Anna'));
-  await page.goto(`/invitation/${old.code}`);
+  const page = await phoneOf(await village.resident('Anna'), { at: `/invitation/${old.code}` });
   await expect(shown(page, 'This invitation does not work')).toBeVisible();
   await tap(page, 'Enter another code');
   await fill(page, 'Invitation code', url);

@@ -67,8 +67,7 @@ test('a shop’s own page shows the price and state of its items', async ({ vill
   });
   await farmer.call(markPost, { postId: honey.id, mark: 'sold' });
 
-  const page = await phoneOf(farmer);
-  await page.goto(`/group/${shop.id}`);
+  const page = await phoneOf(farmer, { at: `/group/${shop.id}` });
   await expect(card(page, 'Honey')).toContainText(/12\.50.*Sold/);
 });
 
@@ -116,8 +115,7 @@ test('each order keeps its item, and names its sender, for both sides', async ({
     await expect(control(page, `You: ${text} · About: ${title}`, 'group')).toBeVisible();
   }
 
-  const seller = await phoneOf(beat);
-  await seller.goto(threadLink(threadIdOf.direct(anna.id, beat.id)));
+  const seller = await phoneOf(beat, { at: threadLink(threadIdOf.direct(anna.id, beat.id)) });
   await send(seller, 'Both are ready');
   await expect(control(page, 'Beat Muster: Both are ready', 'group')).toBeVisible();
   for (const [title, text] of orders) {

@@ -122,8 +122,7 @@ test('a suspended person can only take things off their profile', async ({ villa
   await profiles().doc(anna.id).update({ bio: 'Rude words' });
   await report(marco, targetOf('user', anna));
   await hide(marco, targetOf('user', anna));
-  const page = await phoneOf(anna);
-  await page.goto('/settings');
+  const page = await phoneOf(anna, { at: '/settings' });
 
   await expect(shown(page, 'Rude words')).toBeVisible();
   await expect(shown(page, 'Your account is suspended')).toBeVisible();
@@ -164,8 +163,10 @@ test('a reporter picks chat messages, and a moderator hides one', async ({ villa
     const message = newMessage({ id: ref.id, threadId, text, imageUrl: null }, anna, new Date());
     await ref.set(text ? message : { ...message, recorded: true, deleted: true });
   }
-  const [reporter, moderator] = await Promise.all([phoneOf(rita), phoneOf(marco)]);
-  await reporter.goto(`/chat/${threadId}`);
+  const [reporter, moderator] = await Promise.all([
+    phoneOf(rita, { at: `/chat/${threadId}` }),
+    phoneOf(marco),
+  ]);
   await tap(reporter, 'Chat options');
   await tap(reporter, 'Report');
   await tap(reporter, 'Insult or threat', 'radio');

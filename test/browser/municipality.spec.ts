@@ -68,14 +68,13 @@ test('a shop adds its details, and a customer follows it and asks about an item'
 }) => {
   const [vreni, anna] = await Promise.all([village.resident('Vreni'), village.resident('Anna')]);
   const { id: groupId } = await foundGroup(vreni, { name: 'Farm shop', kind: 'business' });
-  const [shop, customer] = await Promise.all([phoneOf(vreni), phoneOf(anna)]);
 
-  await shop.goto(`/group/${groupId}/edit`);
+  const shop = await phoneOf(vreni, { at: `/group/${groupId}/edit` });
   await fill(shop, 'Opening hours', 'Saturday 8–12');
   await fill(shop, 'E-mail', 'shop@example.ch');
   await tap(shop, 'Save');
 
-  await customer.goto(`/group/${groupId}?tab=portrait`);
+  const customer = await phoneOf(anna, { at: `/group/${groupId}?tab=portrait` });
   await expect(shown(customer, 'Saturday 8–12')).toBeVisible();
   const tabs = control(customer, 'Farm shop', 'tablist').getByRole('tab');
   await expect(tabs).toHaveText(['Offers', 'Portrait', 'Agenda']);

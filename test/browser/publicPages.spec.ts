@@ -93,8 +93,7 @@ test('the link to any other post shows nothing, and opens it for a reader', asyn
 }) => {
   const anna = await village.resident('Anna');
   const post = await publish(anna);
-  const page = await phoneOf(anna);
-  await page.goto(`/post/${post.id}`);
+  const page = await phoneOf(anna, { at: `/post/${post.id}` });
   await tap(page, 'Post options');
   await page.goto(await sharedLink(page));
   expect(await page.content()).not.toContain(post.title);

@@ -23,12 +23,13 @@ export async function startSignIn(page: Page, phone: string): Promise<string> {
 }
 
 /** Starts the app as a registered resident, without the SMS screens. */
-export async function signIn(page: Page, phone: string): Promise<void> {
+export async function signIn(page: Page, phone: string, address = '/'): Promise<void> {
   const handOver = await page.addInitScript(
     (tiliaCredentials) => Object.assign(window, { tiliaCredentials }),
     await credentialsOf(phone),
   );
-  await page.goto('/');
+  await page.goto(address);
   await handOver.dispose();
-  await page.getByRole('tablist').waitFor();
+  const signOfStart = address === '/' ? 'tablist' : 'heading';
+  await page.getByRole(signOfStart).first().waitFor();
 }

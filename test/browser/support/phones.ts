@@ -30,17 +30,18 @@ async function wipe(page: Page) {
 /** Every page is a phone that reaches only this run's servers. An uncaught error fails the test. */
 export const test = base.extend<Phones>({
   newPhone: async ({ browser }, provide, testInfo) => {
-    const phones: { page: Page; options?: BrowserContextOptions }[] = [];
+    const phones: { page: Page; isStandard: boolean }[] = [];
     const errors: Error[] = [];
     const noteError = (thrown) => errors.push(thrown.error());
-    await provide(async (options) => {
-      const page = (!options && wipedPhones.pop()) || (await openPhone(browser, options));
+    await provide(async (options = {}) => {
+      const isStandard = Object.keys(options).length === 0;
+      const page = (isStandard && wipedPhones.pop()) || (await openPhone(browser, options));
       page.context().on('weberror', noteError);
-      phones.push({ page, options });
+      phones.push({ page, isStandard });
       return page;
     });
-    for (const { page, options } of phones.reverse()) {
-      if (options || testInfo.status !== 'passed') await page.context().close();
+    for (const { page, isStandard } of phones.reverse()) {
+      if (!isStandard || testInfo.status !== 'passed') await page.context().close();
       else wipedPhones.push(await wipe(page));
       await networkOf(page).reset();
       page.context().off('weberror', noteError);

@@ -17,7 +17,10 @@ async function removePosts({ balsthal, matzendorf }) {
   await batch.commit();
 }
 
-/** `village` is a region of the test's own, and `phoneOf(resident)` a browser signed in as them. */
+/**
+ * `village` is a region of the test's own, and `phoneOf(resident)` a browser signed in as them. It
+ * opens the feed, or the address `at`.
+ */
 export const test = base.extend({
   village: async ({}, provide) => {
     const village = await foundVillage(devServices);
@@ -25,9 +28,9 @@ export const test = base.extend({
     await removePosts(village);
   },
   phoneOf: ({ newPhone }, provide) =>
-    provide(async (resident, options) => {
+    provide(async (resident, { at, ...options } = {}) => {
       const page = await newPhone(options);
-      await signIn(page, resident.phone);
+      await signIn(page, resident.phone, at);
       return page;
     }),
 });
