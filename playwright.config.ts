@@ -11,8 +11,10 @@ const launchOptions = systemChromium({
     // A new tab joins the process that has compiled the app already.
     '--renderer-process-limit=1',
     '--disable-site-isolation-trials',
+    // That process needs no copy of the compiled app in the browser's cache.
+    '--v8-cache-options=none',
     // A page lives for seconds, too briefly for the optimising compilers to pay.
-    '--js-flags=--no-maglev --no-turbofan --no-flush-bytecode',
+    '--js-flags=--no-maglev --no-turbofan --no-flush-bytecode --initial-old-space-size=400',
   ],
 });
 
@@ -26,7 +28,7 @@ export default defineConfig({
   tsconfig: 'tsconfig.json',
   fullyParallel: true,
   // A test often waits. More than six would only queue for the one process that serves the functions.
-  workers: Math.min(availableParallelism() + 1, 6),
+  workers: Math.min(availableParallelism() + 2, 6),
   projects: [{ testMatch: LONGEST }, { testIgnore: LONGEST }],
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,

@@ -4,7 +4,7 @@ import { DEV_PROJECT } from '@/dev/ports';
 import { startBackend } from '@/dev/tools/backend';
 import { startEmulators } from '@/dev/tools/emulators';
 import { openGate } from '@/dev/tools/gate';
-import { start } from '@/dev/tools/processes';
+import { runQuietly, start } from '@/dev/tools/processes';
 import { LOOPBACK, openSandbox, type Sandbox } from '@/dev/tools/sandbox';
 import { Problem, runScript } from '@/dev/tools/script';
 import { serveWebBuild } from '@/dev/tools/webBuild';
@@ -89,13 +89,15 @@ function runAll(sandbox: Sandbox) {
   const backend = startGatedBackend(sandbox);
   const demo = backend.then(preparePhoneData);
   const webBuild = serveWebBuild(sandbox);
+  // Playwright compiles the specs on one core, and keeps them. Later, the other cores would wait.
+  const specs = backend.then(() => runQuietly('playwright', ['test', '--list']));
   const after = (steps, name: string, options?) =>
     Promise.all(steps).then(() => runSuite(sandbox, name, options));
 
   const domain = runSuite(sandbox, 'domain');
   const server = after([domain, backend], 'server');
   const phone = after([demo], 'phone', { inBackground: true });
-  const browser = after([server, demo, webBuild], 'browser');
+  const browser = after([server, demo, webBuild, specs], 'browser');
   return Promise.all([domain, server, phone, browser]);
 }
 
