@@ -21,12 +21,19 @@ export interface EmulatorOptions {
 const DATABASE_PORTS: (keyof Ports)[] = ['firestore', 'auth', 'hub', 'websocket'];
 const FUNCTIONS_PORTS: (keyof Ports)[] = ['functions', 'eventarc', 'tasks', 'debugger'];
 
+const JAVA_OPTIONS = [
+  // In a run of minutes, deep inlining and the parallel collector cost more than they save.
+  '-XX:MaxInlineLevel=5 -XX:FreqInlineSize=70 -XX:InlineSmallCode=600',
+  '-XX:+UseSerialGC -Xmn256m',
+  process.platform === 'linux' ? '-XX:+UseTransparentHugePages' : '',
+  process.env.JAVA_TOOL_OPTIONS,
+];
+
 const TUNING = {
   // By default the CLI lists the functions over a random port from 8000 up, and waits only 10 s.
   FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
-  // In a run of minutes, Java's optimising compiler and parallel collector cost more than they save.
-  JAVA_TOOL_OPTIONS: `-XX:TieredStopAtLevel=1 -XX:+UseSerialGC -Xmn256m ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
+  JAVA_TOOL_OPTIONS: JAVA_OPTIONS.join(' '),
 };
 
 function writeJson(file: string, content: object): void {
