@@ -11,7 +11,7 @@ import type { EventPost } from '@/domain/events/eventPost';
 import { placesLeft } from '@/domain/participants';
 import type { Shift } from '@/domain/shifts/shift';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useOwnShifts } from '@/hooks/events/useOwnShifts';
+import { useAwaitsOtherShifts, useOwnShifts } from '@/hooks/events/useOwnShifts';
 import { useLiveList } from '@/hooks/lists/useLiveList';
 import { useOwnAnswers } from '@/hooks/posts/useOwnAnswers';
 import { useNow } from '@/hooks/ui/useNow';
@@ -30,6 +30,7 @@ export function Roster({ post }: { post: EventPost }): ReactElement {
   const things = shifts.filter(({ hours }) => !hours);
   // This event's shifts come from the page itself, which is ahead of the list.
   const elsewhere = useOwnShifts(now).filter((entry) => entry.post.id !== post.id);
+  const isClashUnknown = useAwaitsOtherShifts(post.id, now);
   const answers = useOwnAnswers(ownEventAnswers.of);
   const agenda = [...agendaOf(user, [post], answers), ...elsewhere];
 
@@ -45,6 +46,7 @@ export function Roster({ post }: { post: EventPost }): ReactElement {
       shift={shift}
       spot={answers[post.id]?.shifts[shift.id]}
       helpers={helpers}
+      isClashUnknown={isClashUnknown}
       clash={clashingShift(agenda, post, shift)}
     />
   );

@@ -35,11 +35,19 @@ interface Props {
   helpers: Attendance[];
   /** Another shift of the reader's at the same time. */
   clash: AgendaEntry | undefined;
+  isClashUnknown: boolean;
 }
 
 const NOT_HELPING: Spot = { state: 'declined', position: 0 };
 
-export function ShiftRow({ post, shift, spot = NOT_HELPING, helpers, clash }: Props): ReactElement {
+export function ShiftRow({
+  post,
+  shift,
+  spot = NOT_HELPING,
+  helpers,
+  clash,
+  isClashUnknown,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const { border } = useTheme();
@@ -84,10 +92,11 @@ export function ShiftRow({ post, shift, spot = NOT_HELPING, helpers, clash }: Pr
         />
       );
     }
+    const joining = { ...button, disabled: isClashUnknown, onPress: signUp };
     return placesLeft(places) > 0 ? (
-      <Button {...button} label={t('shifts.signUp')} onPress={signUp} />
+      <Button {...joining} label={t('shifts.signUp')} />
     ) : (
-      <Button {...button} variant="secondary" label={t('shifts.wait')} onPress={signUp} />
+      <Button {...joining} variant="secondary" label={t('shifts.wait')} />
     );
   }
 

@@ -1,5 +1,5 @@
 import { agendaOf, type AgendaEntry } from '@/domain/events/agenda';
-import { ownEventAnswers } from '@/domain/events/answer';
+import { helps, ownEventAnswers } from '@/domain/events/answer';
 import type { EventPost } from '@/domain/events/eventPost';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useLiveList } from '@/hooks/lists/useLiveList';
@@ -15,4 +15,14 @@ export function useOwnShifts(since: number, atHand: EventPost[] = []): AgendaEnt
   return agendaOf(user, [...rows, ...atHand], answers).filter(
     ({ shift, endsAt }) => shift && endsAt > since,
   );
+}
+
+/** Whether the reader may help at another event, whose times are still on their way. */
+export function useAwaitsOtherShifts(postId: string, now: number): boolean {
+  const helped = useLiveList(helpedEventsSource(useAccount().user, now), holdListLast);
+  const atHand = [postId, ...helped.rows.map(({ id }) => id)];
+  const isOneMissing = Object.entries(useOwnAnswers(ownEventAnswers.of)).some(
+    ([id, answer]) => helps(answer) && answer.endsAt > now && !atHand.includes(id),
+  );
+  return helped.status === 'loading' && (!helped.known || isOneMissing);
 }

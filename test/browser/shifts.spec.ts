@@ -86,3 +86,17 @@ test('shifts come before things to bring, filled or not, and a name opens its pr
   await tap(ruedi, 'Anna Muster', 'link');
   await expect(control(ruedi, 'Message')).toBeVisible();
 });
+
+test('a shift that overlaps one at another event asks first, also on a new phone', async ({
+  village,
+  phoneOf,
+}) => {
+  const [host, anna] = [await village.resident('Ruedi'), await village.resident('Anna')];
+  await take(anna, await publishFestival(host, [GRILL], { title: 'Market' }), GRILL);
+  await publishFestival(host, [GRILL]);
+  const page = await phoneOf(anna);
+
+  await tap(page, 'Festival', 'link');
+  await tap(control(page, 'Grill', 'group'), 'Sign up');
+  await expect(shown(page, /At that time you already have: .*Market/)).toBeVisible();
+});
