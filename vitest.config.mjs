@@ -57,7 +57,8 @@ export default defineConfig({
       ...suite('server', ['test/server', 'test/rules']),
     ],
     sequence: { sequencer: LongFirst },
-    maxWorkers: Math.min(availableParallelism(), 8),
+    // A worker of the server suite waits for the emulator more than half of its time.
+    maxWorkers: Math.min(availableParallelism() + 2, 8),
     // Tests make services fail on purpose, and the server logs that.
     silent: 'passed-only',
     slowTestThreshold: 10_000,

@@ -94,7 +94,8 @@ function runAll(sandbox: Sandbox) {
   const after = (steps, name: string, options?) =>
     Promise.all(steps).then(() => runSuite(sandbox, name, options));
 
-  const domain = runSuite(sandbox, 'domain');
+  // It has until the emulators are up, and each further worker would load all the code again.
+  const domain = runSuite(sandbox, 'domain', { args: ['--maxWorkers=2'] });
   const server = after([domain, backend], 'server');
   const phone = after([demo], 'phone', { inBackground: true });
   const browser = after([server, demo, webBuild, specs], 'browser');
