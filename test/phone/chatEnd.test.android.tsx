@@ -14,6 +14,7 @@ jest.mock(
 );
 jest.mock('@/hooks/account/useAccount', () => ({ useAccount: () => ({ user: { id: 'anna' } }) }));
 jest.mock('@/hooks/chat/useMarkAsRead', () => ({ useMarkAsRead() {} }));
+jest.mock('@/hooks/chat/useReactions', () => ({ useReactions: () => ({ counts: {} }) }));
 jest.mock('@/hooks/chat/useSpokenArrivals', () => ({ useSpokenArrivals() {} }));
 jest.mock('@/hooks/people/useBlockedIds', () => ({ useBlockedIds: () => [] }));
 jest.mock('@/lib/api/chat', () => ({ messagesSource: jest.fn() }));
