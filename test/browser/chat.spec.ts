@@ -9,6 +9,7 @@ import { copyDocument } from '../support/copies';
 import { admit, foundGroup } from '../support/groups';
 import { publish } from '../support/village';
 import { cutConnection, restoreConnection } from './support/connection';
+import { storedText } from './support/files';
 import { pushesTo } from './support/outbox';
 import { pickPhoto } from './support/photos';
 import { answer } from './support/settings';
@@ -136,6 +137,8 @@ test('offline after a restart, a chat is readable and nothing typed is lost', as
   await tap(page, 'Chats, 1 new');
   await tap(page, 'Beat Muster, 1 new', 'link');
   await bubble(page, 'See you at eight').waitFor();
+  // The messages can arrive before the chat's own document.
+  await expect.poll(() => storedText(page)).toContain(`threads/${threadId}`);
   await cutConnection(page);
   await send(page, 'I will be there');
   await control(page, 'Your message', 'textbox').pressSequentially('Half a thought');
