@@ -3,13 +3,11 @@ import { firebaseSettings, operatorSettings } from '@/lib/settings';
 import { startApp } from '@/startApp';
 import { noteAddress, openBrowser, type Connect } from './openBrowser';
 
-async function loadBackend(): Promise<Connect> {
-  const { connectBackend } = await import('@/lib/api/backend');
-  return connectBackend.bind(null, firebaseSettings());
-}
+const connect: Connect = async (...how) =>
+  (await import('@/lib/api/backend')).connectBackend(firebaseSettings(), ...how);
 
 // Tilia ships no vendor for pictures. Hand yours in here as `media`, as in the phones' index.ts.
-void openBrowser(loadBackend).then((services) => {
+void openBrowser(connect).then((services) => {
   startApp({
     ...services,
     functionsOrigin: functionsOrigin(firebaseSettings().projectId),

@@ -22,14 +22,14 @@ const STAYS_SIGNED_IN = 'tilia:staysSignedIn';
 
 const NEEDS_NO_SIGN_IN = /^\/(welcome|name|home|rules|phone|code|taken|owner|legal|invitation)\b/;
 
-export type Connect = (session: Persistence, databaseWanted: Promise<void>) => Backend;
+export type Connect = (session: Persistence, databaseWanted: Promise<void>) => Promise<Backend>;
 
 /**
  * Prepares the page, and returns the services of a browser. One that is not `maybeShared` stays
  * signed in without asking, as a phone does.
  */
 export async function openBrowser(
-  loadBackend: () => Promise<Connect>,
+  connect: Connect,
   { maybeShared = true } = {},
 ): Promise<Pick<AppServices, 'backend' | 'device' | 'textsIn'>> {
   const staysSignedIn = () => !maybeShared || localStorage.getItem(STAYS_SIGNED_IN) !== null;
@@ -38,8 +38,6 @@ export async function openBrowser(
     return staysSignedIn() ? browserLocalPersistence : browserSessionPersistence;
   }
 
-  // Its script arrives while the first screen is drawn, and runs only once it is wanted.
-  const connect = importWithRetry(loadBackend);
   preparePage();
   supportKeyboard();
   watchForFiles();
@@ -51,7 +49,9 @@ export async function openBrowser(
 
   const files = await openFiles(await joinVisit(staysSignedIn()), staysSignedIn);
   const feedShown = backendWanted.then(previewFeed);
-  const backend = backendWanted.then(async () => (await connect)(await session(), feedShown));
+  const backend = backendWanted.then(() =>
+    importWithRetry(async () => connect(await session(), feedShown)),
+  );
   leadWhileInUse();
 
   async function setStaysSignedIn(stays: boolean): Promise<void> {

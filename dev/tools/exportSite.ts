@@ -69,12 +69,23 @@ async function minifyInPlace(script: string): Promise<void> {
   writeFileSync(script, `${COMPILE_HINT}\n${code}`);
 }
 
-/** Asks for the texts in the browser's language beside the first script, and not after it. */
+/**
+ * Asks for the texts in the browser's language beside the first script, and for the backend once a
+ * part of that has arrived. The link would otherwise idle while the app starts.
+ */
 function preloaderFor(names: string[]): string {
   return `{
-    const texts = ${JSON.stringify(names)}.find((name) => name.startsWith(navigator.language.slice(0, 2) + '-'));
-    const link = { rel: 'preload', as: 'script', href: '${SCRIPTS}/' + texts };
-    if (texts) document.head.append(Object.assign(document.createElement('link'), link));
+    const preload = (pattern) => {
+      const name = ${JSON.stringify(names)}.find((name) => name.match(pattern));
+      const link = { rel: 'preload', as: 'script', href: '${SCRIPTS}/' + name };
+      if (name) document.head.append(Object.assign(document.createElement('link'), link));
+    };
+    preload('^' + navigator.language.slice(0, 2) + '-');
+    new PerformanceObserver((arrived, observer) => {
+      if (!arrived.getEntries().some(({ name }) => name.includes('/index-'))) return;
+      observer.disconnect();
+      preload('^(backend|emulators)-');
+    }).observe({ type: 'resource', buffered: true });
   }`;
 }
 

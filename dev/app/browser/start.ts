@@ -16,14 +16,12 @@ const machine = machineServing(location.origin);
 /** The preview stands for a phone, unless this entry asks for the release's way of signing in. */
 const maybeShared = localStorage.getItem('tilia:sharedComputer') !== null;
 
-async function loadBackend(): Promise<Connect> {
-  const { connectEmulators } = await import('../emulators');
-  return connectEmulators.bind(null, machine);
-}
+const connect: Connect = async (...how) =>
+  (await import('../emulators')).connectEmulators(machine, ...how);
 
 applyTextSize();
 onSystemEvent('tilia:answers', useSignUp.setState);
-void openBrowser(loadBackend, { maybeShared }).then(async ({ backend, device, textsIn }) => {
+void openBrowser(connect, { maybeShared }).then(async ({ backend, device, textsIn }) => {
   const services: DevServices = {
     backend,
     functionsOrigin: functionsOriginOn(machine),
