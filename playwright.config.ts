@@ -18,18 +18,22 @@ const launchOptions = systemChromium({
   ],
 });
 
-/** It starts first, so that no worker is left alone with it at the end. */
-const LONGEST = 'screens.spec.ts';
+/** These wait for no job, so a whole run has them beside the server's tests. */
+const EARLY = /(screens|kit|newerData|onboarding|start|update)\.spec/;
+
+const project = (name: string) => ({ name, outputDir: `sandboxes/test-results/${name}` });
 
 /** Run through `npm test -- browser`, which builds the app and starts its backend. */
 export default defineConfig({
   testDir: 'test/browser',
-  outputDir: 'sandboxes/test-results',
   tsconfig: 'tsconfig.json',
   fullyParallel: true,
   // A test often waits. More than six would only queue for the one process that serves the functions.
   workers: Math.min(availableParallelism() + 2, 6),
-  projects: [{ testMatch: LONGEST }, { testIgnore: LONGEST }],
+  projects: [
+    { ...project('early'), testMatch: EARLY },
+    { ...project('main'), testIgnore: EARLY },
+  ],
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -58,7 +58,7 @@ export default defineConfig({
     ],
     sequence: { sequencer: LongFirst },
     // A worker of the server suite waits for the emulator more than half of its time.
-    maxWorkers: Math.min(availableParallelism() + 2, 8),
+    maxWorkers: Math.min(availableParallelism() + 1, 8),
     // Tests make services fail on purpose, and the server logs that.
     silent: 'passed-only',
     slowTestThreshold: 10_000,

@@ -51,8 +51,11 @@ const SUITES = {
 };
 
 /** A suite `inBackground` returns its output instead of printing it. */
-async function runSuite(sandbox: Sandbox, name: string, { args = [], inBackground = false } = {}) {
-  const suite = SUITES[name];
+async function runSuite(
+  sandbox: Sandbox,
+  name: string,
+  { suite = SUITES[name], args = [], inBackground = false } = {},
+) {
   const report = path.join(sandbox.folder, `${name}.json`);
   rmSync(report, { force: true });
   const startedAt = process.uptime();
@@ -98,12 +101,18 @@ function runAll(sandbox: Sandbox) {
   const domain = runSuite(sandbox, 'domain', { args: ['--maxWorkers=2'] });
   const server = after([domain, backend], 'server');
   const phone = after([demo], 'phone', { inBackground: true });
-  const browser = after([server, demo, webBuild, specs], 'browser');
-  return Promise.all([domain, server, phone, browser]);
+  // The server's tests wait much for the emulator, which leaves room for some of the browser's.
+  const early = after([phone, webBuild, specs], 'browser-early', {
+    suite: SUITES.browser,
+    args: ['--project=early', '--workers=2'],
+    inBackground: true,
+  });
+  const browser = after([server, demo, webBuild, specs], 'browser', { args: ['--project=main'] });
+  return Promise.all([domain, server, phone, early, browser]);
 }
 
 const timeLine = (name: string, seconds: number) =>
-  `${name.padEnd(8)}${seconds.toFixed().padStart(4)} s`;
+  `${name.padEnd(14)}${seconds.toFixed().padStart(4)} s`;
 
 runScript(async ([chosen, ...args]) => {
   const sandbox = openSandbox('test');
