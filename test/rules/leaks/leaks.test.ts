@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import { HOUR } from '@/domain/durations';
+import { dayOf } from '@/domain/time/days';
 import { notifications } from '@/functions/src/core/collections';
 import { exportData } from '@/functions/src/privacy/exportData';
 import { groupIdsOn } from '../../support/groups';
@@ -82,6 +84,8 @@ async function checkProfiles(reader, { people, groups }) {
 }
 
 async function expectNoLeaks(draw) {
+  // At night some notices are listed long before they are pushed.
+  server.time = dayOf(Date.now(), 1) + 12 * HOUR;
   const world = await foundWorld(draw);
   const pushes = await liveThrough(world, [
     ...Array(FIRST_POSTS).fill(write),
